@@ -1,0 +1,65 @@
+import type { z } from 'zod';
+import type { Surroundings } from '@/entities/surroundings';
+import type { CardMark, SceneNode, Size } from '@/scene/nodes';
+
+export type RawConfig = Record<string, unknown>;
+
+/** A card's wishes for the section grid, in the words of Home Assistant's `grid_options`. */
+export interface GridOptions {
+  columns?: number | 'full';
+  rows?: number | 'auto';
+  min_columns?: number;
+  max_columns?: number;
+  min_rows?: number;
+  max_rows?: number;
+}
+
+/** A card with its config and data settled, ready to be placed. */
+export interface Card {
+  /** Twelve columns and automatic height unless it says otherwise. */
+  grid?: GridOptions;
+  /** Its weight when a masonry view balances columns, in Home Assistant's units of about 50 dp. */
+  masonrySize?: number;
+  /** The height it takes when no rows are set for it. */
+  height(width: number): number;
+  /** Nodes from the card's own top left. The size can differ from the one it asked for. */
+  draw(size: Size): SceneNode[];
+  /** Heights at which it may continue on the next page. A card without any is drawn shorter. */
+  breaks?(width: number): number[];
+  /** A page never ends with it. */
+  keepWithNext?: boolean;
+  /** `native` unless it says otherwise. A container is counted through the cards inside it. */
+  drawn?: CardMark['drawn'] | 'container';
+}
+
+export interface CardContext extends Surroundings {
+  /** The whole dashboard's config, where custom cards keep their named templates. */
+  dashboard: RawConfig;
+  /** The widget's size as the dashboard sees it, for `screen` conditions. */
+  viewport: Size;
+  /** Section columns across the view, for `view_columns` conditions. */
+  viewColumns: number;
+  /** Pixels per dp, for asking for pictures of the right size. */
+  density: number;
+  /** The tile server's URL template while the map background is on. */
+  tileTemplate: string | undefined;
+  /** Only a tile's icon acts, and not its whole row. */
+  iconOnly: boolean;
+  /** Every visibility condition counts as met. */
+  ignoreConditions: boolean;
+  /** Resolves a nested card, which fails alone. Null if it is hidden. */
+  card(config: unknown): Card | null;
+}
+
+/** Turns a card's config into a card, or null if it shows nothing. Throwing makes an error card. */
+export type CardKind = (config: RawConfig, context: CardContext) => Card | null;
+
+/** Each kind is behind a function, so that its code is evaluated only when a view uses it. */
+export type CardFamily = Record<string, () => CardKind>;
+
+export function defineCard<Config>(
+  schema: z.ZodType<Config>,
+  resolve: (config: Config, context: CardContext) => Card | null,
+): CardKind {
+  return (config, context) => resolve(schema.parse(config), context);
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+// Configs are typed into YAML, and the frontend shrugs at most slips. So an optional field that is
+// null or of the wrong kind reads as absent, and a number in quotes reads as the number.
+
+export function optional<T>(schema: z.ZodType<T>): z.ZodType<T | undefined> {
+  return schema.optional().catch(undefined);
+}
+
+const scalarText = z.union([z.string(), z.number().transform(String)]);
+const numeric = z.union([z.number(), z.string().trim().min(1).transform(Number).pipe(z.number())]);
+
+export const textField = optional(scalarText);
+export const numberField = optional(numeric);
+export const flagField = optional(z.boolean());
+export const recordField = optional(z.record(z.string(), z.unknown()));
+/** For values that a shared reader takes as they are: names, actions, conditions and nested cards. */
+export const rawField = z.unknown().optional();
+export const entityField = z.string().trim().min(1);
+
+/** A list in which a lone item counts as a list of one and items that do not fit are left out. */
+export function listField<T>(item: z.ZodType<T>): z.ZodType<T[] | undefined> {
+  return z
+    .unknown()
+    .transform((value) => (value == null ? undefined : [value].flat().flatMap((each) => fitting(item, each))))
+    .optional();
+}
+
+function fitting<T>(schema: z.ZodType<T>, value: unknown): T[] {
+  const parsed = schema.safeParse(value);
+  return parsed.success ? [parsed.data] : [];
+}
+
+export function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}

@@ -1,0 +1,12 @@
+import type { Locale } from '@/i18n/locale';
+import type { Theme } from '@/scene/theme';
+import type { Home } from '@/snapshot/home';
+
+/** All that showing an entity depends on. */
+export interface Surroundings {
+  home: Home;
+  locale: Locale;
+  theme: Theme;
+  /** Milliseconds since the epoch. */
+  now: number;
+}

@@ -1,0 +1,107 @@
+import { Connection, type ConnectionOptions, type HaWebSocket } from 'home-assistant-js-websocket';
+import { z } from 'zod';
+import { CommandError, ConnectionError } from './errors';
+import type { Socket } from './socket';
+import { withTimeout } from './timeout';
+
+export type Command = { type: string } & Record<string, unknown>;
+
+/** One signed-in socket. It never reconnects, so a command is sent at most once. */
+export interface Session {
+  readonly version: string;
+  readonly isOpen: boolean;
+  command<T>(command: Command, reply: z.ZodType<T>): Promise<T>;
+  /** For data that the server offers only as a subscription. */
+  firstEvent<T>(command: Command, event: z.ZodType<T>): Promise<T>;
+  /** Resolves, with the way to stop, once the server has agreed. Malformed events are dropped. */
+  subscribe<T>(command: Command, event: z.ZodType<T>, listener: (event: T) => void): Promise<() => void>;
+  /** Resolves when the socket has closed, for whatever reason. */
+  readonly closed: Promise<void>;
+  close(): void;
+}
+
+const refusal = z.object({ code: z.string(), message: z.string() });
+
+export function startSession(socket: Socket, version: string): Session {
+  const neverReconnect: ConnectionOptions = {
+    setupRetry: 0,
+    createSocket: () => Promise.reject(new ConnectionError('lost')),
+  };
+  const waiting = new Set<(error: ConnectionError) => void>();
+  let isOpen = true;
+  let announceClosed: () => void;
+  const closed = new Promise<void>((resolve) => (announceClosed = resolve));
+
+  function close(cause: ConnectionError = new ConnectionError('lost')): void {
+    if (!isOpen) return;
+    isOpen = false;
+    waiting.forEach((reject) => reject(cause));
+    connection.close();
+    announceClosed();
+  }
+
+  // Added before the library's own listener, so that it finds the close requested and does not retry.
+  socket.addEventListener('close', () => close());
+  const connection = new Connection(socket as unknown as HaWebSocket, neverReconnect);
+  connection.addEventListener('disconnected', () => close());
+
+  async function answered<T>(send: () => Promise<T>): Promise<T> {
+    if (!isOpen) throw new ConnectionError('lost');
+    let abandon!: (error: ConnectionError) => void;
+    const answer = new Promise<T>((resolve, reject) => {
+      waiting.add((abandon = reject));
+      send().then(resolve, (error: unknown) => {
+        const refused = refusal.safeParse(error).data;
+        reject(refused ? new CommandError(refused.code, refused.message) : new ConnectionError('lost'));
+      });
+    });
+    try {
+      return await withTimeout(answer);
+    } finally {
+      waiting.delete(abandon);
+    }
+  }
+
+  async function listen(command: Command, listener: (event: unknown) => void): Promise<() => void> {
+    const unsubscribe = await connection.subscribeMessage(listener, { ...command }, { resubscribe: false });
+    // A subscription that could not be ended ends with the socket.
+    return () => void (isOpen && unsubscribe().catch(() => undefined));
+  }
+
+  return {
+    version,
+    closed,
+    get isOpen() {
+      return isOpen;
+    },
+    command: async (command, reply) =>
+      checked(command, reply, await answered(() => connection.sendMessagePromise({ ...command }))),
+    async firstEvent(command, event) {
+      const first = (): Promise<unknown> =>
+        new Promise((resolve, reject) => {
+          let heard = false;
+          const listening = listen(command, (received) => {
+            if (!heard) listening.then((stop) => stop(), reject);
+            heard = true;
+            resolve(received);
+          });
+          listening.catch(reject);
+        });
+      return checked(command, event, await answered(first));
+    },
+    subscribe: (command, event, listener) =>
+      answered(() =>
+        listen(command, (received) => {
+          const parsed = event.safeParse(received);
+          if (parsed.success) listener(parsed.data);
+        }),
+      ),
+    close: () => close(),
+  };
+}
+
+function checked<T>(command: Command, schema: z.ZodType<T>, reply: unknown): T {
+  const parsed = schema.safeParse(reply);
+  if (parsed.success) return parsed.data;
+  throw new CommandError('bad_reply', `${command.type}: ${z.prettifyError(parsed.error)}`);
+}

@@ -1,0 +1,31 @@
+import type { Locale } from './locale';
+
+// Making an Intl formatter costs far more than using one, above all on Hermes.
+const numberFormats = new Map<string, Intl.NumberFormat>();
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+function remembered<T>(formats: Map<string, T>, key: string, make: () => T): T {
+  const format = formats.get(key) ?? make();
+  formats.set(key, format);
+  return format;
+}
+
+export function formatNumber(locale: Locale, value: number, options: Intl.NumberFormatOptions = {}): string {
+  const key = locale.tag + JSON.stringify(options);
+  return remembered(numberFormats, key, () => new Intl.NumberFormat(locale.tag, options)).format(value);
+}
+
+/** A moment, in the phone's time zone and clock unless the options say otherwise. */
+export function formatDate(locale: Locale, time: number, options: Intl.DateTimeFormatOptions): string {
+  const all: Intl.DateTimeFormatOptions = {
+    timeZone: locale.timeZone,
+    hourCycle: locale.hour12 ? 'h12' : 'h23',
+    ...options,
+  };
+  const key = locale.tag + JSON.stringify(all);
+  return remembered(dateFormats, key, () => new Intl.DateTimeFormat(locale.tag, all)).format(time);
+}
+
+export function formatTime(locale: Locale, time: number): string {
+  return formatDate(locale, time, { hour: locale.hour12 ? 'numeric' : '2-digit', minute: '2-digit' });
+}

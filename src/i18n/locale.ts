@@ -1,0 +1,32 @@
+import { isLanguage, type Language } from './languages';
+import { translatorFor, type Translate } from './translator';
+
+export interface Locale {
+  language: Language;
+  /** The BCP 47 tag for numbers and dates: the phone's own where it is of the same language. */
+  tag: string;
+  rightToLeft: boolean;
+  hour12: boolean;
+  timeZone: string;
+  t: Translate;
+}
+
+export interface SystemLocale {
+  /** The phone's languages as BCP 47 tags, the preferred one first. */
+  tags: string[];
+  hour12: boolean;
+  timeZone: string;
+}
+
+export function createLocale(choice: Language | 'system', { tags, hour12, timeZone }: SystemLocale): Locale {
+  const languageOf = (tag: string): string => tag.split('-')[0] ?? tag;
+  const language = choice === 'system' ? (tags.map(languageOf).find(isLanguage) ?? 'en') : choice;
+  return {
+    language,
+    tag: tags.find((tag) => languageOf(tag) === language) ?? language,
+    rightToLeft: language === 'ar',
+    hour12,
+    timeZone,
+    t: translatorFor(language),
+  };
+}

@@ -1,0 +1,13 @@
+import { createMMKV } from 'react-native-mmkv';
+
+export interface KeyValueStore {
+  getString(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): unknown;
+  getAllKeys(): string[];
+}
+
+/** MMKV on Android; in a browser the same library uses local storage. */
+export function openStore(id: string): KeyValueStore {
+  return createMMKV({ id });
+}

@@ -1,0 +1,46 @@
+import type { FontWeight } from './nodes';
+import advances from './roboto-advances.json';
+
+export interface Font {
+  size: number;
+  weight?: FontWeight;
+}
+
+/** Width in dp. Kerning, which nearly always narrows a line, is left out. */
+export function textWidth(content: string, { size, weight = 400 }: Font): number {
+  let total = 0;
+  for (const character of content) total += advance(character.codePointAt(0) ?? 0, weight);
+  return (total * size) / 1000;
+}
+
+/** The longest start of the text that is at most so wide. Marks stay with their letter. */
+export function fittingStart(content: string, { size, weight = 400 }: Font, width: number): string {
+  let room = (width * 1000) / size + 1;
+  let length = 0;
+  for (const character of content) {
+    room -= advance(character.codePointAt(0) ?? 0, weight);
+    if (room < 0) break;
+    length += character.length;
+  }
+  return content.slice(0, length);
+}
+
+function advance(code: number, weight: FontWeight): number {
+  for (const run of advances[weight]) {
+    const offset = code - (run[0] as number);
+    if (offset < 0) break;
+    if (offset < run.length - 1) return run[offset + 1] as number;
+  }
+  return estimate(code);
+}
+
+const ZERO_WIDTH = /[\p{Mn}\p{Cf}]/u;
+
+/** Other scripts are drawn in the phone's own fonts, so these err on the wide side. */
+function estimate(code: number): number {
+  if (ZERO_WIDTH.test(String.fromCodePoint(code))) return 0;
+  if (code >= 0x590 && code < 0x900) return 580; // Hebrew and Arabic
+  if (code >= 0x900 && code < 0x1100) return 700; // Indic scripts and Thai
+  if (code >= 0x1f000 || (code >= 0x2600 && code < 0x2c00)) return 1280; // Emoji
+  return 1020;
+}

@@ -1,0 +1,60 @@
+/** What an entity will look like if a call works. It is drawn at once, marked as pending. */
+export interface Expectation {
+  entityId: string;
+  state?: string;
+  attributes?: Record<string, unknown>;
+}
+
+export interface ServiceCall {
+  domain: string;
+  service: string;
+  data?: Record<string, unknown>;
+  target?: Record<string, unknown>;
+}
+
+/** The dashboard's own request to ask first. Risky calls are asked about whether or not it is set. */
+export interface Confirmation {
+  text?: string;
+}
+
+export interface CallTap extends ServiceCall {
+  kind: 'call';
+  expect?: Expectation[];
+  confirm?: Confirmation;
+}
+
+/** One press of a stepper. Presses add up, and one call goes out after a pause. */
+export interface StepTap {
+  kind: 'step';
+  entityId: string;
+  /** The attribute that holds the value; without it, the state does. */
+  attribute?: string;
+  /** The value in the picture that was tapped, with earlier presses included. */
+  shown: number;
+  /** Signed size of one step. */
+  by: number;
+  min: number;
+  max: number;
+  domain: string;
+  service: string;
+  /** The key of the new value in the call's data. */
+  field: string;
+  /** Attributes that the service demands alongside, such as the other end of a range. */
+  alongside?: string[];
+}
+
+/** Plain data, since it travels through Android and may come back to a new process. */
+export type Tap =
+  | CallTap
+  | StepTap
+  /** Opens the full dashboard at the shown view, with the entity's dialog if one is named. */
+  | { kind: 'open'; entityId?: string }
+  /** A dashboard's `navigate` action: a view inside the widget, else a page on the server. */
+  | { kind: 'navigate'; path: string; confirm?: Confirmation }
+  | { kind: 'url'; url: string; confirm?: Confirmation }
+  | { kind: 'view'; view: string }
+  | { kind: 'back' }
+  | { kind: 'page'; page: number }
+  | { kind: 'refresh' }
+  | { kind: 'edit-account' }
+  | { kind: 'configure' };

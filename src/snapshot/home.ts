@@ -1,0 +1,26 @@
+import type { EntityDisplay, EntityState } from '@/home-assistant/entity';
+import type { Resource } from './resource';
+
+export interface ResourceFailure {
+  code: string;
+  message: string;
+}
+
+/**
+ * The stored snapshot of a server, as cards see it. Reading never waits, and reading is how a card
+ * declares a need: a refresh draws the view, notes what was read, and fetches exactly that.
+ */
+export interface Home {
+  /** With any unconfirmed tap applied. Undefined if the server has no such entity. */
+  state(entityId: string): EntityState | undefined;
+  /** Undefined for an entity that is not in the registry. */
+  display(entityId: string): EntityDisplay | undefined;
+  /** Makes every refresh download every entity, so use it only where a list is generated. */
+  allStates(): EntityState[];
+  /** True while `state` shows the result of a tap that the server has not confirmed. */
+  isPending(entityId: string): boolean;
+  /** Undefined until it has been fetched, and if the server refused it. */
+  read<T>(resource: Resource<T>): T | undefined;
+  /** Why the server refused the resource at the last refresh. */
+  failure(resource: Resource<unknown>): ResourceFailure | undefined;
+}

@@ -1,0 +1,21 @@
+import type { Session } from '@/home-assistant/session';
+import type { Account } from '@/storage/accounts';
+
+export interface FetchSource<T> {
+  session: Session;
+  account: Account;
+  /** The stored value, so that only what is new need be asked for. */
+  previous: T | undefined;
+  now: number;
+}
+
+/** Something besides entities that a view needs from the server. Its value is stored as JSON. */
+export interface Resource<T> {
+  /** Resources of one account with the same key are the same resource. */
+  key: string;
+  /** How long a stored value is good. Without it, every refresh fetches again. */
+  keep?: 'server-version' | { ms: number };
+  /** Fetched after the view is drawn, so that it delays nothing; a failure keeps the last value. */
+  late?: boolean;
+  fetch(source: FetchSource<T>): Promise<T>;
+}

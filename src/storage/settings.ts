@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { isLanguage, type Language } from '@/i18n/languages';
+import { table } from './table';
+
+export const DEFAULT_TILE_TEMPLATE = 'https://tile.openstreetmap.org/{z}/{x}/{y}.png';
+
+const settingsSchema = z.object({
+  language: z
+    .custom<Language | 'system'>((code) => typeof code === 'string' && isLanguage(code))
+    .catch('system'),
+  mapEnabled: z.boolean().catch(false),
+  tileTemplate: z.string().catch(DEFAULT_TILE_TEMPLATE),
+});
+
+export type AppSettings = z.infer<typeof settingsSchema>;
+
+const settings = table('settings', settingsSchema);
+
+export function readSettings(): AppSettings {
+  return settings.get('app') ?? settingsSchema.parse({});
+}
+
+export function updateSettings(change: Partial<AppSettings>): void {
+  settings.put('app', { ...readSettings(), ...change });
+}

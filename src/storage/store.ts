@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { openStore, type KeyValueStore } from '@/platform/key-value';
+
+// Compiling a parser costs a short-lived process more than it saves.
+z.config({ jitless: true });
+
+export const STORAGE_FORMAT = 1;
+
+/** The data was written by a later release. It is left as it is. */
+export class NewerStorageError extends Error {
+  constructor(readonly format: string) {
+    super(`The stored data has format ${format}, and this release reads format ${STORAGE_FORMAT}.`);
+  }
+}
+
+let records: KeyValueStore | undefined;
+let cache: KeyValueStore | undefined;
+
+/** What the owner entered: accounts, widgets and settings. */
+export function recordStore(): KeyValueStore {
+  if (records) return records;
+  const store = openStore('records');
+  const format = store.getString('format');
+  if (format === undefined) store.set('format', String(STORAGE_FORMAT));
+  else if (Number(format) > STORAGE_FORMAT) throw new NewerStorageError(format);
+  return (records = store);
+}
+
+/** What can be fetched again. It has its own file, so that damage to it never costs an account. */
+export function cacheStore(): KeyValueStore {
+  recordStore();
+  return (cache ??= openStore('cache'));
+}
+
+/** A damaged value reads as absent. */
+export function readJson(store: KeyValueStore, key: string): unknown {
+  const stored = store.getString(key);
+  try {
+    return stored === undefined ? undefined : JSON.parse(stored);
+  } catch {
+    return undefined;
+  }
+}

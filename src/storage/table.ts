@@ -1,0 +1,48 @@
+import type { z } from 'zod';
+import { readJson, recordStore } from './store';
+
+export interface Table<Row> {
+  get(id: string | number): Row | undefined;
+  all(): Row[];
+  put(id: string | number, row: Row): void;
+  /** Changes the row as it is stored now, and does nothing if it has been removed meanwhile. */
+  update(id: string | number, change: Partial<Row>): void;
+  remove(id: string | number): void;
+}
+
+const listeners = new Set<() => void>();
+
+/** Calls back after any row of any table has changed. Returns the way to stop. */
+export function onRecordsChanged(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+/** Rows are stored one to a key, so that a damaged one takes no other with it. */
+export function table<Row extends object>(name: string, schema: z.ZodType<Row>): Table<Row> {
+  const prefix = `${name}/`;
+  const read = (key: string): Row | undefined => schema.safeParse(readJson(recordStore(), key)).data;
+  const changed = (): void => listeners.forEach((listener) => listener());
+  const put = (id: string | number, row: Row): void => {
+    const json = JSON.stringify(schema.parse(row));
+    if (json === recordStore().getString(prefix + id)) return;
+    recordStore().set(prefix + id, json);
+    changed();
+  };
+  return {
+    get: (id) => read(prefix + id),
+    all: () =>
+      recordStore()
+        .getAllKeys()
+        .flatMap((key) => (key.startsWith(prefix) ? (read(key) ?? []) : [])),
+    put,
+    update(id, change) {
+      const row = read(prefix + id);
+      if (row) put(id, { ...row, ...change });
+    },
+    remove(id) {
+      recordStore().remove(prefix + id);
+      changed();
+    },
+  };
+}
