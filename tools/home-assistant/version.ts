@@ -1,0 +1,8 @@
+export const PINNED_VERSION = '2026.12.4';
+
+/** Whether a release such as "2025.12.5" came out in that month or later. */
+export function isAtLeast(version: string, year: number, month: number): boolean {
+  const match = /^(\d{4})\.(\d{1,2})\.\d+$/.exec(version);
+  if (!match) throw new Error(`"${version}" is not a release like ${PINNED_VERSION}.`);
+  return Number(match[1]) * 12 + Number(match[2]) >= year * 12 + month;
+}
