@@ -1,0 +1,49 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+import {
+  getWidgetInfo,
+  registerWidgetTaskHandler,
+  requestPinWidget as requestPin,
+  type WidgetInfo,
+} from 'react-native-android-widget';
+import { providerNames, type PlacedWidget, type WidgetEvent, type WidgetPicture } from './widget-types';
+
+interface NativeWidgets extends TurboModule {
+  drawWidgetById(picture: WidgetPicture, widgetName: string, widgetId: number): void;
+}
+
+const EVENT_TYPES = {
+  WIDGET_ADDED: 'added',
+  WIDGET_UPDATE: 'update',
+  WIDGET_RESIZED: 'resized',
+  WIDGET_DELETED: 'deleted',
+  WIDGET_CLICK: 'click',
+} as const;
+
+/** The library's own functions take only JSX, so a finished tree goes straight to its native module. */
+export function drawWidget({ surface, widgetId }: PlacedWidget, picture: WidgetPicture): void {
+  const native = TurboModuleRegistry.getEnforcing<NativeWidgets>('AndroidWidget');
+  native.drawWidgetById(picture, providerNames[surface], widgetId);
+}
+
+export async function listPlacedWidgets(): Promise<PlacedWidget[]> {
+  const byProvider = await Promise.all(Object.values(providerNames).map((name) => getWidgetInfo(name)));
+  return byProvider.flat().map(placedWidget);
+}
+
+/** Asks the launcher to offer a new home-screen widget. False if it cannot. */
+export function requestPinWidget(): Promise<boolean> {
+  return requestPin({ widgetName: providerNames.home });
+}
+
+/** Call it once, from the entry file. Android keeps the process's timers running until the handler ends. */
+export function onWidgetEvent(handler: (event: WidgetEvent) => Promise<void>): void {
+  registerWidgetTaskHandler(({ widgetAction, widgetInfo, clickActionData = {} }) => {
+    const type = EVENT_TYPES[widgetAction];
+    const widget = placedWidget(widgetInfo);
+    return handler(type === 'click' ? { type, widget, data: clickActionData } : { type, widget });
+  });
+}
+
+function placedWidget({ widgetId, widgetName, width, height }: WidgetInfo): PlacedWidget {
+  return { widgetId, surface: widgetName === providerNames.cover ? 'cover' : 'home', width, height };
+}

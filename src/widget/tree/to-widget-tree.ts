@@ -1,0 +1,48 @@
+import type { WidgetTree } from '@/platform/widget-types';
+import type { Rect, Scene, SceneNode } from '@/scene/nodes';
+import { whole } from '@/scene/shapes';
+import { intersection, isDrawable, moved, overlaps } from './areas';
+import { leafView } from './leaf-view';
+import { frame, placeProps, radiusProps } from './props';
+import { tapViews, type ClickOf, type VisibleTap } from './tap-views';
+
+/** A frame that is being filled. Both rectangles are measured from the widget's top left. */
+interface Layer {
+  area: Rect;
+  visible: Rect;
+  views: WidgetTree[];
+}
+
+/** The JSON for the library's Java. Only a group that clips becomes a view; the others add their offset. */
+export function toWidgetTree(scene: Scene, clickOf: ClickOf): WidgetTree {
+  const taps: VisibleTap[] = [];
+
+  function add(nodes: SceneNode[], left: number, top: number, layer: Layer): void {
+    for (const node of nodes) {
+      const area = moved(node, left, top);
+      if (node.kind === 'group' && node.clip === undefined) {
+        add(node.children, area.x, area.y, layer);
+        continue;
+      }
+      if (!isDrawable(area) || !overlaps(area, layer.visible)) continue;
+      const inLayer = moved(area, -layer.area.x, -layer.area.y);
+      if (node.kind === 'tap') {
+        // Android would let a tap area reach beyond whatever clips it.
+        taps.push({ node, area: intersection(area, layer.visible) });
+      } else if (node.kind === 'group') {
+        const inner: Layer = { area, visible: intersection(area, layer.visible), views: [] };
+        add(node.children, area.x, area.y, inner);
+        const props = { ...placeProps(inLayer), ...radiusProps(area, node.clip), overflow: 'hidden' };
+        if (inner.views.length > 0) layer.views.push(frame(props, inner.views));
+      } else {
+        const view = leafView(node, inLayer);
+        if (view) layer.views.push(view);
+      }
+    }
+  }
+
+  const root: Layer = { area: whole(scene), visible: whole(scene), views: [] };
+  add(scene.nodes, 0, 0, root);
+  const props = { ...placeProps(root.area), accessibilityLabel: scene.label };
+  return frame(props, [...root.views, ...tapViews(taps, clickOf)]);
+}
