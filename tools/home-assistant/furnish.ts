@@ -53,7 +53,11 @@ async function createAreas(admin: Admin): Promise<void> {
 }
 
 async function configureEnergy(admin: Admin, version: string): Promise<void> {
-  const from = { stat_energy_from: 'sensor.grid_import' };
+  const from = {
+    stat_energy_from: 'sensor.grid_import',
+    entity_energy_price: null,
+    number_energy_price: null,
+  };
   const to = { stat_energy_to: 'sensor.grid_export' };
   const grid = isAtLeast(version, 2026, 3) ? { ...from, ...to } : { flow_from: [from], flow_to: [to] };
   await admin.command({

@@ -1,6 +1,7 @@
 """Keep Home Assistant on loopback, which its configuration alone cannot do."""
 
 import ipaddress
+import os
 import socket
 import sys
 from importlib.util import find_spec
@@ -36,6 +37,9 @@ def guard_sockets() -> None:
 
 def disable_outside_services(map_tiles_url: str) -> None:
     """Switch off the parts of Home Assistant that would run into the guard."""
+    # Older releases import litellm, which otherwise downloads a price list on import.
+    os.environ["LITELLM_LOCAL_MODEL_COST_MAP"] = "True"
+
     from aiohttp.resolver import ThreadedResolver
     from homeassistant import bootstrap
     from homeassistant.components.network import util as network_util
