@@ -17,6 +17,8 @@ export interface EntityDisplay {
   icon: string | null;
   translationKey?: string;
   hasEntityName?: boolean;
+  /** What stands before the entity's own name in its full name: `device` or `area`. */
+  nextNamePart?: string;
   deviceId?: string;
   areaId?: string;
   category?: string;

@@ -13,6 +13,8 @@ export interface ResourceFailure {
 export interface Home {
   /** With any unconfirmed tap applied. Undefined if the server has no such entity. */
   state(entityId: string): EntityState | undefined;
+  /** False until the server has been asked about the entity, when its absence means nothing yet. */
+  isFetched(entityId: string): boolean;
   /** Undefined for an entity that is not in the registry. */
   display(entityId: string): EntityDisplay | undefined;
   /** Makes every refresh download every entity, so use it only where a list is generated. */

@@ -1,0 +1,54 @@
+import type { RawConfig } from '@/cards/card';
+import { isRecord } from '@/cards/fields';
+import type { Surroundings } from '@/entities/surroundings';
+import type { Home } from '@/snapshot/home';
+import { dashboardConfig, frontendData, panels } from '@/snapshot/resources/dashboards';
+import { generateDashboard, generatedPanels } from './strategies/generate';
+import { viewsOf, type View } from './views';
+
+export interface Dashboard {
+  /** The first part of its address on the server. */
+  path: string;
+  config: RawConfig;
+  views: View[];
+}
+
+/** `unfetched` until the server has been asked, and `missing` if it has no such dashboard for this user. */
+export function loadDashboard(
+  s: Surroundings,
+  chosenPath: string | null,
+): Dashboard | 'unfetched' | 'missing' {
+  const path = chosenPath ?? defaultPath(s.home);
+  const stored = path === undefined ? 'unfetched' : storedConfig(s.home, path);
+  if (stored === 'missing' && chosenPath === null) return loadDashboard(s, 'home');
+  if (path === undefined || typeof stored === 'string') return stored as 'unfetched' | 'missing';
+  const config = isRecord(stored.strategy) ? generateDashboard(stored.strategy, s) : stored;
+  return { path, config, views: viewsOf(config, s.home) };
+}
+
+function defaultPath(home: Home): string | undefined {
+  const settings = [frontendData('user', 'core'), frontendData('system', 'core')];
+  const answers = settings.map((resource) => home.read(resource) ?? home.failure(resource));
+  if (answers.includes(undefined)) return undefined;
+  const chosen = settings.map((resource) => home.read(resource)?.default_panel).find(Boolean);
+  if (typeof chosen === 'string') return chosen;
+  // Servers from before the Overview was generated as `home` open `lovelace`.
+  const available = home.read(panels);
+  return (
+    available && (available.home && settings.every((resource) => home.read(resource)) ? 'home' : 'lovelace')
+  );
+}
+
+function storedConfig(home: Home, path: string): RawConfig | 'unfetched' | 'missing' {
+  if (generatedPanels.includes(path)) return { strategy: { type: path } };
+  const resource = dashboardConfig(path);
+  const config = home.read(resource);
+  if (config) return config;
+  const failure = home.failure(resource);
+  if (!failure) return 'unfetched';
+  if (failure.code !== 'config_not_found') return 'missing';
+  // The server answers alike for a dashboard that does not exist and for one that was never edited.
+  const available = home.read(panels);
+  if (!available) return 'unfetched';
+  return available[path]?.config ? { strategy: { type: 'original-states' } } : 'missing';
+}

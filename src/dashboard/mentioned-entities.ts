@@ -1,0 +1,18 @@
+import { isEntityId } from '@/home-assistant/entity';
+
+/** Their values look like entity ids and are not. */
+const OTHER_KEYS = new Set(['service', 'perform_action', 'action', 'image', 'icon', 'path']);
+
+/** The entity ids in a config, in order, whether or not their cards are visible now. */
+export function mentionedEntities(config: unknown): string[] {
+  const found = new Set<string>();
+  const unread: unknown[] = [config];
+  while (unread.length > 0) {
+    const value = unread.pop();
+    if (typeof value === 'object' && value !== null) {
+      for (const [key, child] of Object.entries(value).reverse())
+        if (!OTHER_KEYS.has(key)) unread.push(child);
+    } else if (isEntityId(value) && /^[a-z]/.test(value)) found.add(value);
+  }
+  return [...found];
+}

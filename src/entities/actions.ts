@@ -1,0 +1,109 @@
+import { z } from 'zod';
+import { domainOf, type EntityState } from '@/home-assistant/entity';
+import type { Confirmation, Tap } from '@/scene/tap';
+import { currentUser } from '@/snapshot/resources/server';
+import { entityName } from './name';
+import type { Surroundings } from './surroundings';
+import { toggleOf } from './toggle';
+
+/** What a tap does, and what a screen reader says for it. */
+export interface Control {
+  tap: Tap;
+  label: string;
+}
+
+const ONE_TAP_DOMAINS = new Set(
+  'light switch fan input_boolean group automation humidifier valve button input_button scene script'.split(
+    ' ',
+  ),
+);
+
+const data = z.record(z.string(), z.unknown()).nullish();
+const actionSchema = z.object({
+  action: z.string(),
+  entity: z.string().nullish(),
+  navigation_path: z.string().nullish(),
+  url_path: z.string().nullish(),
+  perform_action: z.string().nullish(),
+  service: z.string().nullish(),
+  data,
+  service_data: data,
+  target: data,
+  confirmation: z.unknown().optional(),
+});
+const confirmationSchema = z.object({
+  text: z.string().optional().catch(undefined),
+  exemptions: z.array(z.object({ user: z.string() })).catch([]),
+});
+
+export function toggleControl(s: Surroundings, entity: EntityState, name?: string): Control | undefined {
+  if (entity.state === 'unavailable') return undefined;
+  const { verb, tap } = toggleOf(entity);
+  return { tap, label: s.locale.t(`action.${verb}`, { name: name ?? entityName(s, entity) }) };
+}
+
+/** The toggle, run or press of an entity that has one. */
+export function oneTapControl(s: Surroundings, entity: EntityState, name?: string): Control | undefined {
+  return ONE_TAP_DOMAINS.has(domainOf(entity.entityId)) ? toggleControl(s, entity, name) : undefined;
+}
+
+/** A config's `tap_action`. One that is missing or that a widget cannot perform opens the server. */
+export function actionControl(
+  s: Surroundings,
+  config: unknown,
+  entityId?: string,
+  name?: string,
+): Control | undefined {
+  const { t } = s.locale;
+  const action = actionSchema.safeParse(config).data;
+  const entity = entityId ? s.home.state(entityId) : undefined;
+  const subject = name ?? (entity ? entityName(s, entity) : t('action.dashboard'));
+  const confirm = confirmationOf(s, action?.confirmation);
+  const [domain, service] = (action?.perform_action ?? action?.service ?? '').trim().split('.');
+
+  switch (action?.action) {
+    case 'none':
+      return undefined;
+    case 'toggle': {
+      const control = entity && toggleControl(s, entity, subject);
+      return control?.tap.kind === 'call' ? { ...control, tap: { ...control.tap, confirm } } : undefined;
+    }
+    case 'perform-action':
+    case 'call-service':
+      if (!domain || !service) break;
+      return {
+        label: t('action.run', { name: subject }),
+        tap: {
+          kind: 'call',
+          domain,
+          service,
+          data: action.data ?? action.service_data ?? undefined,
+          target: action.target ?? undefined,
+          confirm,
+        },
+      };
+    case 'navigate':
+      if (!action.navigation_path) break;
+      return {
+        label: t('action.goTo', { name: subject }),
+        tap: { kind: 'navigate', path: action.navigation_path, confirm },
+      };
+    case 'url':
+      if (!action.url_path) break;
+      return {
+        label: t('action.link', { name: subject }),
+        tap: { kind: 'url', url: action.url_path, confirm },
+      };
+  }
+  return {
+    label: t('action.details', { name: subject }),
+    tap: { kind: 'open', entityId: action?.entity ?? entityId },
+  };
+}
+
+function confirmationOf(s: Surroundings, config: unknown): Confirmation | undefined {
+  if (!config) return undefined;
+  const { text, exemptions = [] } = confirmationSchema.safeParse(config).data ?? {};
+  const isExempt = exemptions.some(({ user }) => user === s.home.read(currentUser)?.id);
+  return isExempt ? undefined : { text };
+}

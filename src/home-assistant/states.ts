@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import type { EntityState } from './entity';
+import type { Command, Session } from './session';
+
+// Checked without being copied key by key: a large server sends a hundred thousand attributes.
+const attributes = z.custom<Record<string, unknown>>((value) => typeof value === 'object' && value !== null);
+/** Seconds, within what a Date can hold. */
+const seconds = z.number().min(0).max(1e11);
+const compressed = z.object({ s: z.string(), a: attributes, lc: seconds, lu: seconds.optional() });
+const difference = z.object({
+  '+': compressed.partial().optional(),
+  '-': z.object({ a: z.array(z.string()).optional() }).optional(),
+});
+const statesEvent = z.object({
+  a: z.record(z.string(), compressed).optional(),
+  c: z.record(z.string(), difference).optional(),
+  r: z.array(z.string()).optional(),
+});
+
+/** States by entity id; null for one that the server does not have. */
+export type States = Map<string, EntityState | null>;
+
+/** The server reads an empty list as every entity, so callers must not pass one. */
+export type EntitySelection = string[] | 'all';
+
+function subscription(selection: EntitySelection): Command {
+  return selection === 'all'
+    ? { type: 'subscribe_entities' }
+    : { type: 'subscribe_entities', entity_ids: selection };
+}
+
+export async function fetchStates(session: Session, selection: EntitySelection): Promise<States> {
+  const event = await session.firstEvent(subscription(selection), statesEvent);
+  return new Map([...absent(selection), ...changesIn(event, new Map())]);
+}
+
+/** Reports the present states first, and then each change. Resolves with the way to stop. */
+export function watchStates(
+  session: Session,
+  selection: EntitySelection,
+  listener: (changes: States) => void,
+): Promise<() => void> {
+  const known: States = new Map();
+  let unreported = absent(selection);
+  return session.subscribe(subscription(selection), statesEvent, (event) => {
+    const changes = new Map([...unreported, ...changesIn(event, known)]);
+    unreported = [];
+    changes.forEach((state, entityId) => known.set(entityId, state));
+    listener(changes);
+  });
+}
+
+function absent(selection: EntitySelection): [string, null][] {
+  return selection === 'all' ? [] : selection.map((entityId) => [entityId, null]);
+}
+
+function changesIn(event: z.infer<typeof statesEvent>, known: States): States {
+  const changes: States = new Map(absent(event.r ?? []));
+  for (const [entityId, { s, a, lc, lu }] of Object.entries(event.a ?? {})) {
+    const lastChanged = iso(lc);
+    changes.set(entityId, {
+      entityId,
+      state: s,
+      attributes: a,
+      lastChanged,
+      lastUpdated: lu ? iso(lu) : lastChanged,
+    });
+  }
+  for (const [entityId, { '+': added = {}, '-': removed }] of Object.entries(event.c ?? {})) {
+    const before = known.get(entityId);
+    if (!before) continue;
+    const merged = { ...before.attributes, ...added.a };
+    removed?.a?.forEach((name) => delete merged[name]);
+    const updated = added.lu ?? added.lc;
+    changes.set(entityId, {
+      entityId,
+      state: added.s ?? before.state,
+      attributes: merged,
+      lastChanged: added.lc ? iso(added.lc) : before.lastChanged,
+      lastUpdated: updated ? iso(updated) : before.lastUpdated,
+    });
+  }
+  return changes;
+}
+
+function iso(time: number): string {
+  return new Date(time * 1000).toISOString();
+}

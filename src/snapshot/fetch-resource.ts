@@ -1,0 +1,39 @@
+import { CommandError } from '@/home-assistant/errors';
+import type { Session } from '@/home-assistant/session';
+import type { Account } from '@/storage/accounts';
+import type { StoredResource } from './keys';
+import type { Resource } from './resource';
+
+export function isFresh(
+  { keep }: Resource<unknown>,
+  stored: StoredResource | undefined,
+  session: Session,
+): boolean {
+  if (!keep || !stored || stored.failure) return false;
+  if (keep === 'server-version') return stored.serverVersion === session.version;
+  const age = Date.now() - stored.fetchedAt;
+  return age >= 0 && age < keep.ms;
+}
+
+/** A refusal concerns one resource and is stored with it. A broken connection concerns the whole refresh. */
+export async function fetchResource(
+  resource: Resource<unknown>,
+  stored: StoredResource | undefined,
+  session: Session,
+  account: Account,
+): Promise<StoredResource> {
+  const stamp = { fetchedAt: Date.now(), serverVersion: session.version };
+  try {
+    return {
+      ...stamp,
+      value: await resource.fetch({ session, account, previous: stored?.value, now: stamp.fetchedAt }),
+    };
+  } catch (error) {
+    if (!(error instanceof CommandError) && !resource.late) throw error;
+    const failure = {
+      code: error instanceof CommandError ? error.code : 'failed',
+      message: error instanceof Error ? error.message : String(error),
+    };
+    return { ...stamp, failure, value: resource.late ? stored?.value : undefined };
+  }
+}

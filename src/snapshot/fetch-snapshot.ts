@@ -1,0 +1,100 @@
+import { fetchDisplays } from '@/home-assistant/displays';
+import type { Session } from '@/home-assistant/session';
+import { fetchStates, type EntitySelection, type States } from '@/home-assistant/states';
+import { cacheOf } from '@/storage/account-cache';
+import type { Account } from '@/storage/accounts';
+import { fetchResource, isFresh } from './fetch-resource';
+import type { Home } from './home';
+import { snapshotKeys, type SnapshotSource, type StoredResource } from './keys';
+import { openHome, type Needs } from './open-home';
+import type { Resource } from './resource';
+import { presentMoment, storeStates } from './store-states';
+
+/** Each flight can reveal further needs. Real dashboards settle in five or fewer when nothing is stored. */
+const MOST_FLIGHTS = 10;
+
+/**
+ * Fetches what `use` reads from the home, until it reads nothing new. The first flight holds all that
+ * the stored snapshot calls for, so an unchanged dashboard takes one. Nothing is stored before the last
+ * flight, so a refresh that breaks off leaves the old snapshot whole.
+ */
+export async function fetchSnapshot<T>(
+  session: Session,
+  account: Account,
+  use: (home: Home) => T,
+): Promise<{ result: T; needs: Needs }> {
+  const cache = cacheOf(account.id);
+  const askedAt = presentMoment();
+  const fetched = new Map<string, unknown>();
+  const states: States = new Map();
+  const source: SnapshotSource = {
+    get: <V>(key: string) => (fetched.has(key) ? fetched.get(key) : cache.get(key)) as V,
+  };
+
+  async function fetchEntities(selection: EntitySelection): Promise<void> {
+    const [heard, displays] = await Promise.all([
+      fetchStates(session, selection),
+      fetchDisplays(session, selection),
+    ]);
+    if (selection === 'all') fetched.set(snapshotKeys.entityIds, [...heard.keys()]);
+    for (const [entityId, state] of heard) keepEntity(entityId, state, displays.get(entityId) ?? null);
+  }
+
+  function keepEntity(
+    entityId: string,
+    state: ReturnType<States['get']> = null,
+    display: unknown = null,
+  ): void {
+    states.set(entityId, state);
+    fetched.set(snapshotKeys.state(entityId), state).set(snapshotKeys.display(entityId), display);
+  }
+
+  function entityRequests(needs: Needs): Promise<void>[] {
+    const unheard = [...needs.entityIds].filter((entityId) => !states.has(entityId));
+    if (!fetched.has(snapshotKeys.entityIds)) {
+      if (needs.allEntities) return [fetchEntities('all')];
+      return unheard.length > 0 ? [fetchEntities(unheard)] : [];
+    }
+    // The server has listed every entity, so the rest do not exist.
+    const wasShown = unheard.some((entityId) => source.get(snapshotKeys.state(entityId)));
+    unheard.forEach((entityId) => keepEntity(entityId));
+    return wasShown ? [Promise.resolve()] : [];
+  }
+
+  function resourceRequests(resource: Resource<unknown>): Promise<unknown>[] {
+    const key = snapshotKeys.resource(resource.key);
+    const stored = cache.get<StoredResource>(key);
+    if (resource.late || fetched.has(key) || isFresh(resource, stored, session)) return [];
+    return [fetchResource(resource, stored, session, account).then((value) => fetched.set(key, value))];
+  }
+
+  for (let flight = 0; ; flight += 1) {
+    const { home, needs } = openHome(source);
+    const result = use(home);
+    const requests =
+      flight < MOST_FLIGHTS
+        ? [...entityRequests(needs), ...[...needs.resources.values()].flatMap(resourceRequests)]
+        : [];
+    if (requests.length > 0) {
+      await Promise.all(requests);
+      continue;
+    }
+    storeStates(cache, states, askedAt);
+    for (const entityId of states.keys()) fetched.delete(snapshotKeys.state(entityId));
+    fetched.forEach((value, key) => cache.set(key, value));
+    return { result, needs };
+  }
+}
+
+/** Fetches the resources that must not delay a view. Says whether there were any to fetch. */
+export async function fetchLateResources(session: Session, account: Account, needs: Needs): Promise<boolean> {
+  const cache = cacheOf(account.id);
+  const requests = [...needs.resources.values()].flatMap((resource) => {
+    const key = snapshotKeys.resource(resource.key);
+    const stored = cache.get<StoredResource>(key);
+    if (!resource.late || isFresh(resource, stored, session)) return [];
+    return fetchResource(resource, stored, session, account).then((value) => cache.set(key, value));
+  });
+  await Promise.all(requests);
+  return requests.length > 0;
+}

@@ -1,0 +1,20 @@
+import type { ResourceFailure } from './home';
+
+/** Where the parts of a snapshot lie in an account's cache. */
+export const snapshotKeys = {
+  state: (entityId: string): string => `state/${entityId}`,
+  display: (entityId: string): string => `display/${entityId}`,
+  entityIds: 'entity-ids',
+  resource: (key: string): string => `resource/${key}`,
+};
+
+export interface StoredResource {
+  value?: unknown;
+  failure?: ResourceFailure;
+  fetchedAt: number;
+  serverVersion: string;
+}
+
+export interface SnapshotSource {
+  get<T>(key: string): T | undefined;
+}

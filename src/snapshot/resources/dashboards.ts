@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import type { Resource } from '../resource';
+
+const anyRecord = z.record(z.string(), z.unknown());
+
+/** A stored dashboard's config. The server refuses with `config_not_found` if none was ever saved. */
+export function dashboardConfig(urlPath: string): Resource<Record<string, unknown>> {
+  // The dashboard at `lovelace` is older than paths, and is asked for without one.
+  const command = { type: 'lovelace/config', url_path: urlPath === 'lovelace' ? null : urlPath };
+  return { key: `dashboard/${urlPath}`, fetch: ({ session }) => session.command(command, anyRecord) };
+}
+
+const panelsReply = z.record(
+  z.string(),
+  z.object({
+    component_name: z.string(),
+    title: z.string().nullish(),
+    icon: z.string().nullish(),
+    config: anyRecord.nullish(),
+  }),
+);
+
+export type Panels = z.infer<typeof panelsReply>;
+
+/** The pages that this user may see, by path. */
+export const panels: Resource<Panels> = {
+  key: 'panels',
+  fetch: ({ session }) => session.command({ type: 'get_panels' }, panelsReply),
+};
+
+const dataReply = z.object({ value: anyRecord.nullable() }).transform(({ value }) => value ?? {});
+
+/** The frontend's own settings, for this user or for everyone. */
+export function frontendData(scope: 'user' | 'system', key: string): Resource<Record<string, unknown>> {
+  return {
+    key: `frontend-data/${scope}/${key}`,
+    fetch: ({ session }) => session.command({ type: `frontend/get_${scope}_data`, key }, dataReply),
+  };
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import type { Resource } from '../resource';
+
+const configReply = z
+  .object({
+    unit_system: z.record(z.string(), z.string()),
+    time_zone: z.string(),
+    currency: z.string().optional(),
+    location_name: z.string().optional(),
+    latitude: z.number().optional(),
+    longitude: z.number().optional(),
+    components: z.array(z.string()),
+    state: z.string().optional(),
+  })
+  .transform((config) => ({
+    temperatureUnit: config.unit_system.temperature ?? '°C',
+    unitSystem: config.unit_system,
+    timeZone: config.time_zone,
+    currency: config.currency,
+    locationName: config.location_name,
+    latitude: config.latitude,
+    longitude: config.longitude,
+    components: config.components,
+    state: config.state,
+  }));
+
+export type ServerConfig = z.output<typeof configReply>;
+
+export const serverConfig: Resource<ServerConfig> = {
+  key: 'server-config',
+  fetch: ({ session }) => session.command({ type: 'get_config' }, configReply),
+};
+
+const userReply = z
+  .object({ id: z.string(), name: z.string().nullable(), is_admin: z.boolean() })
+  .transform((user) => ({ id: user.id, name: user.name ?? '', isAdmin: user.is_admin }));
+
+export const currentUser: Resource<z.output<typeof userReply>> = {
+  key: 'user',
+  fetch: ({ session }) => session.command({ type: 'auth/current_user' }, userReply),
+};

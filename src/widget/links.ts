@@ -1,0 +1,98 @@
+import { loadDashboard } from '@/dashboard/load-dashboard';
+import { findView, type View } from '@/dashboard/views';
+import { isEntityId } from '@/home-assistant/entity';
+import type { Tap } from '@/scene/tap';
+import { cacheOf } from '@/storage/account-cache';
+import { accounts } from '@/storage/accounts';
+import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
+import { storedHome, surroundingsOf } from './surroundings';
+
+// Any app or web page can send a deep link, so one carries ids and never an address or a service.
+const SCHEME = 'hawidget://';
+const LINKS_KEY = 'links';
+const MOST_LINKS = 500;
+
+interface Click {
+  clickAction: string;
+  clickActionData: Record<string, unknown>;
+}
+
+/** A tap that opens the app must be a link, since Android does not let a background task start it. */
+export function clicksFor(
+  widgetId: number,
+  config: WidgetConfig | undefined,
+  { view = '', views }: { view: string | undefined; views: View[] },
+): (tap: Tap) => Click {
+  const link = (path: string): Click => ({
+    clickAction: 'OPEN_URI',
+    clickActionData: { uri: SCHEME + path },
+  });
+  const task = (tap: Tap): Click => ({ clickAction: 'TAP', clickActionData: { tap } });
+  const dashboard = (more: string): Click =>
+    link(`dashboard/${widgetId}?view=${encodeURIComponent(view)}${more}`);
+  const stored = (target: string): Click =>
+    dashboard(config ? `&link=${storeLink(config.accountId, target)}` : '');
+  return (tap) => {
+    switch (tap.kind) {
+      case 'open':
+        return dashboard(isEntityId(tap.entityId) ? `&entity=${tap.entityId}` : '');
+      case 'url':
+        return stored(tap.url);
+      case 'navigate':
+        return config && viewAt(config, views, tap.path) ? task(tap) : stored(tap.path);
+      case 'edit-account':
+        return link(`account/${encodeURIComponent(config?.accountId ?? '')}`);
+      case 'configure':
+        return link(`configure/${widgetId}`);
+      default:
+        return task(tap);
+    }
+  };
+}
+
+/** The view of the widget's own dashboard that a `navigate` action names, if it names one. */
+export function viewAt(config: WidgetConfig, views: View[], path: string): View | undefined {
+  const parts = path.split(/[?#]/)[0]?.split('/') ?? [];
+  if (!path.startsWith('/')) return parts[0] ? findView(views, parts[0]) : undefined;
+  const dashboard = loadDashboard(surroundingsOf(storedHome(config.accountId)), config.dashboardPath);
+  return typeof dashboard !== 'string' && parts[1] === dashboard.path
+    ? findView(views, parts[2] ?? '')
+    : undefined;
+}
+
+function storeLink(accountId: string, target: string): string {
+  const links = cacheOf(accountId).get<[string, string][]>(LINKS_KEY) ?? [];
+  const known = links.find(([, each]) => each === target);
+  if (known) return known[0];
+  const id = Math.random().toString(36).slice(2);
+  cacheOf(accountId).set(LINKS_KEY, [...links.slice(1 - MOST_LINKS), [id, target]]);
+  return id;
+}
+
+/** The address that a card's `url` or `navigate` action leads to. */
+export function linkTarget(widgetId: number, linkId: string): string | undefined {
+  const account = accounts.get(widgetConfigs.get(widgetId)?.accountId ?? '');
+  const target =
+    account &&
+    cacheOf(account.id)
+      .get<[string, string][]>(LINKS_KEY)
+      ?.find(([id]) => id === linkId)?.[1];
+  return account && target && /^\/(?![/\\])/.test(target) ? account.baseUrl + target : target;
+}
+
+/** The widget's view on its server, with an entity's dialog open if one is named. */
+export function serverPageUrl(
+  widgetId: number,
+  { view, entity }: { view?: string; entity?: string },
+): string | undefined {
+  const config = widgetConfigs.get(widgetId);
+  const account = config && accounts.get(config.accountId);
+  if (!account) return undefined;
+  const dashboard = loadDashboard(surroundingsOf(storedHome(account.id)), config.dashboardPath);
+  const parts =
+    typeof dashboard === 'string'
+      ? [config.dashboardPath]
+      : [dashboard.path, findView(dashboard.views, view ?? config.viewPath)?.path];
+  const path = parts.flatMap((part) => (part ? encodeURIComponent(part) : [])).join('/');
+  return `${account.baseUrl}/${path}${isEntityId(entity) ? `?more-info-entity-id=${entity}` : ''}`;
+}

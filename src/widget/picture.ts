@@ -1,0 +1,35 @@
+import type { WidgetPicture, WidgetTree } from '@/platform/widget-types';
+import type { Size } from '@/scene/nodes';
+import type { Appearance, WidgetConfig } from '@/storage/widget-configs';
+import { composeMessage, composeWidget, type Composed } from './compose';
+import type { Message } from './frame/message';
+import { clicksFor } from './links';
+import { toWidgetTree } from './tree/to-widget-tree';
+
+/** What Android is given for a widget, from storage alone. */
+export function pictureOf(config: WidgetConfig, size: Size): WidgetPicture {
+  return inThemes(
+    config.widgetId,
+    config.appearance.theme,
+    (dark) => composeWidget(config, size, { dark }),
+    config,
+  );
+}
+
+export function messagePicture(widgetId: number, message: Message, size: Size): WidgetPicture {
+  return inThemes(widgetId, 'system', (dark) => composeMessage(message, size, dark));
+}
+
+/** With both pictures at hand, the launcher follows the system's theme without waking the app. */
+function inThemes(
+  widgetId: number,
+  theme: Appearance['theme'],
+  compose: (dark: boolean) => Composed,
+  config?: WidgetConfig,
+): WidgetPicture {
+  function tree(dark: boolean): WidgetTree {
+    const composed = compose(dark);
+    return toWidgetTree(composed.scene, clicksFor(widgetId, config, composed));
+  }
+  return { light: tree(theme === 'dark'), dark: theme === 'system' ? tree(true) : null };
+}

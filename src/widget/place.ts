@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { table } from '@/storage/table';
+
+const placeSchema = z.object({
+  /** The key of the shown view, when it is not the configured one. */
+  view: z.string().optional(),
+  page: z.number().int().default(1),
+  /** The views that Back returns to, the latest last. */
+  trail: z.array(z.string()).default([]),
+  toast: z.object({ text: z.string(), until: z.number() }).optional(),
+});
+
+/** Where a widget's owner has turned to. It stays put across taps and refreshes. */
+export type Place = z.infer<typeof placeSchema>;
+
+export const places = table('place', placeSchema);
+
+export function placeOf(widgetId: number): Place {
+  return places.get(widgetId) ?? placeSchema.parse({});
+}
+
+export function showPlace(widgetId: number, change: Partial<Place>): void {
+  const page = change.page ?? (change.view === undefined ? placeOf(widgetId).page : 1);
+  places.put(widgetId, { ...placeOf(widgetId), ...change, page });
+}
