@@ -1,0 +1,48 @@
+import type { IconBadge } from '@/entities/icon-badge';
+import { faded } from '@/scene/color';
+import { icon } from '@/scene/icon';
+import type { Color, Rect, SceneNode } from '@/scene/nodes';
+import { box, group, rect, whole } from '@/scene/shapes';
+
+export const TILE_ICON_SIZE = 36;
+const BADGE_SIZE = 16;
+const BADGE_OVERHANG = 3;
+
+export interface TileIcon {
+  icon: string;
+  color: Color;
+  /** The tinted disc behind the icon, by which the frontend marks an icon that can be tapped. */
+  disc: boolean;
+  /** Shown instead of the icon, from the top left of a square of `TILE_ICON_SIZE`. */
+  picture?: SceneNode[];
+  /** The picture is round unless this says otherwise. */
+  pictureRadius?: number;
+  badge?: IconBadge;
+  /** A tap has changed the state, and the server has not confirmed it yet. */
+  pending?: boolean;
+}
+
+export function tileIcon(area: Rect, parts: TileIcon): SceneNode[] {
+  const radius = area.width / 2;
+  const { color, picture, pending } = parts;
+  const face = picture?.length
+    ? [group(area, picture, { clip: parts.pictureRadius ?? radius })]
+    : [
+        ...(parts.disc ? [box(area, { fill: faded(color, pending ? 0.1 : 0.2), radius })] : []),
+        icon(area, parts.icon, pending ? faded(color, 0.6) : color),
+      ];
+  return [
+    ...face,
+    ...(pending ? [box(area, { border: color, radius })] : []),
+    ...(parts.badge ? [cornerBadge(area, parts.badge)] : []),
+  ];
+}
+
+function cornerBadge(iconArea: Rect, badge: IconBadge): SceneNode {
+  const left = iconArea.x + iconArea.width + BADGE_OVERHANG - BADGE_SIZE;
+  const area = rect(left, iconArea.y - BADGE_OVERHANG, BADGE_SIZE, BADGE_SIZE);
+  return group(area, [
+    box(whole(area), { fill: badge.color, radius: BADGE_SIZE / 2 }),
+    ...(badge.icon ? [icon(whole(area), badge.icon, '#ffffff', 12)] : []),
+  ]);
+}

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { tileColor } from '@/entities/color';
+import { entityIcon } from '@/entities/icon';
+import { iconBadge } from '@/entities/icon-badge';
+import { entityName } from '@/entities/name';
+import { readEntity } from '@/entities/read';
+import { stateContent } from '@/entities/state-content';
+import { domainOf } from '@/home-assistant/entity';
+import { defineCard, type CardKind } from '../card';
+import { drawFeature } from '../features/draw-feature';
+import { entityField, flagField, listField, rawField, textField } from '../fields';
+import { missingEntityCard } from '../parts/notice';
+import { actionKind, tileControls } from '../parts/tile-controls';
+import { tileLayout, tileSizing } from '../parts/tile-layout';
+
+const schema = z.object({
+  entity: entityField,
+  name: rawField,
+  icon: textField,
+  color: rawField,
+  hide_state: flagField,
+  state_content: rawField,
+  time_format: rawField,
+  vertical: flagField,
+  tap_action: rawField,
+  icon_tap_action: rawField,
+  icon_hold_action: rawField,
+  icon_double_tap_action: rawField,
+  features: listField(z.unknown()),
+  features_position: textField,
+});
+
+type TileConfig = z.infer<typeof schema>;
+
+const DOMAINS_WITH_ICON_ACTION = [
+  'automation',
+  'button',
+  'fan',
+  'group',
+  'humidifier',
+  'input_boolean',
+  'input_button',
+  'light',
+  'scene',
+  'switch',
+  'valve',
+];
+
+export const tileCard: CardKind = defineCard(schema, (config, context) => {
+  const entity = readEntity(context, config.entity);
+  const { vertical, features = [] } = config;
+  const shape = { vertical, features, inlineFeatures: config.features_position === 'inline' };
+  // The warning takes the tile's room, so that the cards around it stay where they were.
+  if (!entity) return { ...missingEntityCard(context, config.entity), ...tileSizing(shape) };
+
+  const name = entityName(context, entity, config.name);
+  const state = stateContent(context, entity, config.state_content, { timeFormat: config.time_format });
+  const color = tileColor(context, entity, config.color);
+  const controls = tileControls(context, entity, config, { name, state });
+  return tileLayout(context.theme, {
+    ...shape,
+    ...controls,
+    icon: entityIcon(context, entity, config.icon),
+    color,
+    disc: Boolean(controls.row ?? controls.iconControl) || hasIconActionOnServer(config),
+    badge: iconBadge(context, entity),
+    pending: context.home.isPending(entity.entityId),
+    primary: name,
+    secondary: config.hide_state ? undefined : state,
+    features: features.map((feature) => (slot) => drawFeature(feature, { context, entity, color }, slot)),
+  });
+});
+
+function hasIconActionOnServer(config: TileConfig): boolean {
+  const byDefault = DOMAINS_WITH_ICON_ACTION.includes(domainOf(config.entity)) ? 'toggle' : 'none';
+  return [
+    actionKind(config.icon_tap_action) ?? byDefault,
+    actionKind(config.icon_hold_action) ?? 'none',
+    actionKind(config.icon_double_tap_action) ?? 'none',
+  ].some((kind) => kind !== 'none');
+}

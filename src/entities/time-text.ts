@@ -1,0 +1,66 @@
+import dayjs from 'dayjs';
+import { z } from 'zod';
+import { formatDate } from '@/i18n/format';
+import type { Locale } from '@/i18n/locale';
+import { relativeTime, timeSpan } from './relative-time';
+import type { Surroundings } from './surroundings';
+import { capitalised } from './words';
+
+const formatType = z.enum(['relative', 'total', 'date', 'time', 'datetime']);
+const timeFormat = z.union([
+  formatType.transform((type) => ({ type, style: undefined })),
+  z.object({ type: formatType, style: z.string().optional() }),
+]);
+
+export type TimeFormat = z.infer<typeof formatType>;
+
+const LONG_DATE = { year: 'numeric', month: 'long', day: 'numeric' } as const;
+const NUMERIC_DATE = { year: 'numeric', month: 'numeric', day: 'numeric' } as const;
+
+/** Milliseconds since the epoch. A time without a zone is taken as the phone's, as a browser does. */
+export function parseTime(value: unknown): number | undefined {
+  const looksLikeTime = typeof value === 'number' || (typeof value === 'string' && /^\d{4}-\d\d/.test(value));
+  const time = looksLikeTime ? dayjs(value).valueOf() : NaN;
+  return Number.isNaN(time) ? undefined : time;
+}
+
+function clock(locale: Locale): Intl.DateTimeFormatOptions {
+  return { hour: locale.hour12 ? 'numeric' : '2-digit', minute: '2-digit' };
+}
+
+export function dateTimeText(locale: Locale, time: number, seconds?: '2-digit'): string {
+  return formatDate(locale, time, { ...LONG_DATE, ...clock(locale), second: seconds });
+}
+
+/** "2020-01-01", "07:30:00" or both, which name no zone and so are never shifted. */
+export function wallClockText(locale: Locale, value: string): string | undefined {
+  const [, date, time] = /^(\d{4}-\d\d-\d\d)? ?(\d\d:\d\d(?::\d\d)?)?$/.exec(value) ?? [];
+  const moment = Date.parse(`${date ?? '2000-01-01'}T${time ?? '00:00'}Z`);
+  if (!(date || time) || Number.isNaN(moment)) return undefined;
+  return formatDate(locale, moment, { ...(date && LONG_DATE), ...(time && clock(locale)), timeZone: 'UTC' });
+}
+
+/** A moment as a card's `time_format` asks: a type, or a type with a style. */
+export function timeText(
+  s: Surroundings,
+  time: number,
+  formatConfig?: unknown,
+  fallback: TimeFormat = 'relative',
+): string {
+  const { locale } = s;
+  const { type, style } = timeFormat.safeParse(formatConfig).data ?? { type: fallback };
+  switch (type) {
+    case 'relative':
+      return capitalised(relativeTime(s, time));
+    case 'total':
+      return capitalised(timeSpan(s, time));
+    case 'date':
+      return formatDate(locale, time, style === 'short' ? NUMERIC_DATE : LONG_DATE);
+    case 'time':
+      return formatDate(locale, time, { ...clock(locale), second: style === 'long' ? '2-digit' : undefined });
+    case 'datetime':
+      return style === 'short'
+        ? formatDate(locale, time, { month: 'short', day: 'numeric', ...clock(locale) })
+        : dateTimeText(locale, time);
+  }
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import type { Locale } from '@/i18n/locale';
+import type { Resource } from '../resource';
+
+/** `entity_component` holds what a domain shares, `entity` what an integration adds to it. */
+export type PresentationCategory = 'entity_component' | 'entity';
+
+/** Keyed by what follows `component.<integration>.<category>.`, such as `_.state.on`. */
+export type Translations = Record<string, string>;
+
+const reply = z.object({ resources: z.record(z.string(), z.unknown()) });
+
+/** The server splits two of our languages, and answers in English for a code that it lacks. */
+function serverLanguage({ language, tag }: Locale): string {
+  if (language === 'zh') return /-(Hant|TW|HK|MO)\b/.test(tag) && !/-Hans/.test(tag) ? 'zh-Hant' : 'zh-Hans';
+  return language === 'pt' && /-BR\b/.test(tag) ? 'pt-BR' : language;
+}
+
+export function translations(
+  locale: Locale,
+  category: PresentationCategory,
+  integration: string,
+): Resource<Translations> {
+  const language = serverLanguage(locale);
+  return {
+    key: `translations/${language}/${category}/${integration}`,
+    keep: 'server-version',
+    async fetch({ session }) {
+      const { resources } = await session.command(
+        { type: 'frontend/get_translations', language, category, integration: [integration] },
+        reply,
+      );
+      const prefix = `component.${integration}.${category}.`;
+      return Object.fromEntries(
+        Object.entries(resources).flatMap(([key, words]) =>
+          key.startsWith(prefix) && typeof words === 'string' ? [[key.slice(prefix.length), words]] : [],
+        ),
+      );
+    },
+  };
+}
