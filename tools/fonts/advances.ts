@@ -1,4 +1,5 @@
-import { openSync, type Font } from 'fontkit';
+import { readFileSync } from 'node:fs';
+import { create, type Font } from 'fontkit';
 import { fontFiles } from './files';
 
 /** Per weight, runs of neighbouring code points: the first one, then each width in 1/1000 em. */
@@ -11,7 +12,7 @@ export function readAdvances(): Record<string, number[][]> {
 }
 
 function runsOf(file: string): number[][] {
-  const font = openSync(file) as Font;
+  const font = create(readFileSync(file)) as Font;
   const runs: number[][] = [];
   let next = -1;
   for (const code of [...font.characterSet].filter((each) => each < 0xffff).sort((a, b) => a - b)) {

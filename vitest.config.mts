@@ -7,6 +7,8 @@ export default defineConfig({
   test: {
     // One core is left for Home Assistant and Chromium, which run beside the workers.
     maxWorkers: Math.max(2, Math.min(4, availableParallelism() - 1)),
+    // Its sources are TypeScript, which Node cannot load by itself.
+    server: { deps: { inline: ['react-native-android-widget'] } },
     projects: [
       {
         extends: true,

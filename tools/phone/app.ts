@@ -1,0 +1,19 @@
+/**
+ * The entry point of a process on the virtual phone: what `index.ts` does on Android, without the screens.
+ * What it exports is `phone.app`. Export a module here when a test needs to reach it.
+ */
+import { onWidgetEvent } from '@/platform/widgets';
+import { handleWidgetEvent } from '@/widget/handle-event';
+
+export * from '@/platform/widgets';
+export * from '@/storage/account-cache';
+export * from '@/storage/accounts';
+export * from '@/storage/credentials';
+export * from '@/storage/settings';
+export * from '@/storage/widget-configs';
+export * from '@/widget/compose';
+export * from '@/widget/place';
+export * from '@/widget/refresh';
+export * from '@/widget/save-widget';
+
+onWidgetEvent(handleWidgetEvent);

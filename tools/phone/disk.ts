@@ -1,0 +1,12 @@
+/** The app's storage, which outlives its processes. */
+export interface Disk {
+  /** MMKV's values, by store and key. */
+  stores: Map<string, Map<string, string>>;
+  /** By `file://` address. */
+  files: Map<string, Uint8Array>;
+  secrets: Map<string, string>;
+}
+
+export function emptyDisk(): Disk {
+  return { stores: new Map(), files: new Map(), secrets: new Map() };
+}

@@ -1,0 +1,4 @@
+import { randomUUID } from 'node:crypto';
+import type { Fake } from './fake';
+
+export const crypto: Fake = () => ({ randomUUID });

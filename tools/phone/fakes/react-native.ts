@@ -1,0 +1,16 @@
+import { androidWidget } from './android-widget';
+import type { Fake } from './fake';
+
+export const reactNative: Fake = (process) => {
+  const { settings } = process.device;
+  const NativeModules: Record<string, object> = { AndroidWidget: androidWidget(process) };
+  return {
+    Platform: { OS: 'android' },
+    NativeModules,
+    TurboModuleRegistry: { getEnforcing: (name: string) => NativeModules[name] },
+    AppRegistry: { registerHeadlessTask: process.headlessTasks.set.bind(process.headlessTasks) },
+    Appearance: { getColorScheme: () => (settings.dark ? 'dark' : 'light') },
+    PixelRatio: { get: () => settings.density, getFontScale: () => settings.fontScale },
+    StyleSheet: { create: (styles: object) => styles },
+  };
+};

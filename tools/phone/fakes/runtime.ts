@@ -1,0 +1,33 @@
+import { format } from 'node:util';
+import type { Fake } from './fake';
+
+type Callback = (...values: unknown[]) => void;
+
+/** The globals in which Hermes differs from Node, and those that follow the phone's clock. */
+export const runtime: Fake = ({ device, timers }) => {
+  const starter =
+    (repeats: boolean) =>
+    (callback: Callback, ms: number = 0, ...values: unknown[]): number =>
+      timers.start(() => callback(...values), ms, repeats);
+  const clear = (id: number): void => timers.clear(id);
+  const now = (): number => device.clock.now();
+  const log: Callback = (...values) => void device.log.push(format(...values));
+  const { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales } = Intl;
+  return {
+    setTimeout: starter(false),
+    setInterval: starter(true),
+    setImmediate: (callback: Callback) => timers.start(callback, 0),
+    clearTimeout: clear,
+    clearInterval: clear,
+    clearImmediate: clear,
+    Date: new Proxy(Date, {
+      construct: (target, values) => Reflect.construct(target, values.length > 0 ? values : [now()]),
+      get: (target, key) => (key === 'now' ? now : Reflect.get(target, key)),
+    }),
+    Intl: { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales },
+    console: { debug: log, log, info: log, warn: log, error: log },
+    process: { env: {} },
+    Buffer: undefined,
+    crypto: undefined,
+  };
+};

@@ -1,0 +1,202 @@
+import { tapAreaAt, tapAreasOf, type TapArea } from '@/platform/tree-html';
+import { providerNames, type PlacedWidget, type WidgetTree } from '@/platform/widget-types';
+import { AppProcess } from './app-process';
+import { Clock } from './clock';
+import type { Connection, Device, Drawing, Network, SystemSettings } from './device';
+import { emptyDisk, type Disk } from './disk';
+import { labelled, textsOfTree } from './read-tree';
+
+export interface PhoneOptions {
+  settings?: Partial<SystemSettings>;
+  network?: Partial<Network>;
+  disk?: Disk;
+  /** Where the clock starts; the present by default. */
+  now?: Date | number | string;
+}
+
+/** A point in dp, or the accessibility label of exactly one tap area. */
+export type TapTarget = { x: number; y: number } | string | RegExp;
+
+const TASK_LIMIT_MS = 30_000;
+
+/**
+ * Android's part: the home screen, and the app's processes. Each event resolves when its task has ended
+ * or its process has been killed. Events that are not awaited overlap, as they do on a phone.
+ */
+export class Launcher<App> implements Device {
+  readonly clock = new Clock();
+  readonly disk: Disk;
+  readonly settings: SystemSettings;
+  readonly network: Network;
+  readonly widgets = new Map<number, PlacedWidget>();
+  readonly drawings: Drawing[] = [];
+  readonly connections: Connection[] = [];
+  readonly requests: Device['requests'] = [];
+  readonly log: string[] = [];
+  readonly faults: Error[] = [];
+  /** The links that taps have opened. */
+  readonly openedUris: string[] = [];
+  private process?: AppProcess<App>;
+  private lastWidgetId = 0;
+
+  constructor(
+    private readonly bundle: string,
+    { settings, network, disk = emptyDisk(), now }: PhoneOptions = {},
+  ) {
+    this.disk = disk;
+    this.settings = {
+      languages: ['en-US'],
+      timeZone: 'UTC',
+      hour12: false,
+      fontScale: 1,
+      density: 2,
+      dark: false,
+      ...settings,
+    };
+    this.network = { type: 'WIFI', ipAddress: '192.168.1.20', loopbackOnly: true, ...network };
+    if (now !== undefined) this.clock.set(now);
+  }
+
+  /** The product's modules inside the process, which starts if none is running. */
+  get app(): App {
+    return this.running().app;
+  }
+
+  /** Android would stall these, since timers run only while a task lasts. */
+  get pendingTimers(): number {
+    return this.process?.timers.count ?? 0;
+  }
+
+  /** Cuts the process's timers, sockets and writes. The next event starts a new one. */
+  kill(): void {
+    this.process?.lifetime.end();
+    this.process = undefined;
+  }
+
+  /** Call it at the end of a test. */
+  close(): void {
+    this.kill();
+    this.throwFaults();
+  }
+
+  /** Puts a widget on the screen without telling the app, as if it had been there all along. */
+  restoreWidget(choice: Partial<PlacedWidget> = {}): number {
+    const { widgetId = this.lastWidgetId + 1, surface = 'home' } = choice;
+    const { width = surface === 'cover' ? 352 : 380, height = surface === 'cover' ? 339 : 500 } = choice;
+    this.lastWidgetId = Math.max(this.lastWidgetId, widgetId);
+    this.widgets.set(widgetId, { widgetId, surface, width, height });
+    return widgetId;
+  }
+
+  /** Adds a widget that is not configured yet, and resolves with its id. */
+  async placeWidget(choice?: Partial<PlacedWidget>): Promise<number> {
+    const widgetId = this.restoreWidget(choice);
+    await this.runTask(this.widget(widgetId), 'WIDGET_ADDED');
+    return widgetId;
+  }
+
+  resize(widgetId: number, width: number, height: number): Promise<void> {
+    this.widgets.set(widgetId, { ...this.widget(widgetId), width, height });
+    return this.runTask(this.widget(widgetId), 'WIDGET_RESIZED');
+  }
+
+  deleteWidget(widgetId: number): Promise<void> {
+    const widget = this.widget(widgetId);
+    this.widgets.delete(widgetId);
+    return this.runTask({ ...widget, width: 0, height: 0 }, 'WIDGET_DELETED');
+  }
+
+  /** The periodic update of every widget, after so many minutes have passed. */
+  async tick(minutes: number = 0): Promise<void> {
+    this.clock.advance(minutes * 60_000);
+    await Promise.all([...this.widgets.values()].map((widget) => this.runTask(widget, 'WIDGET_UPDATE')));
+  }
+
+  /** A point with no tap area does nothing. A label is pressed where no other area covers it. */
+  async tap(widgetId: number, target: TapTarget): Promise<void> {
+    const tree = this.lastDrawing(widgetId).light;
+    const area =
+      typeof target === 'string' || target instanceof RegExp
+        ? labelled(tree, target)
+        : tapAreaAt(tree, target.x, target.y);
+    if (!area) return;
+    const { clickAction, clickActionData } = area;
+    if (clickAction === 'OPEN_URI') return void this.openedUris.push(String(clickActionData.uri));
+    const click = { clickAction, clickActionData: JSON.stringify(clickActionData) };
+    await this.runTask(this.widget(widgetId), 'WIDGET_CLICK', click);
+  }
+
+  widget(widgetId: number): PlacedWidget {
+    const widget = this.widgets.get(widgetId);
+    if (!widget) throw new Error(`There is no widget ${widgetId} on the phone.`);
+    return widget;
+  }
+
+  /** Every tree that the widget has shown, the oldest first, light or dark as the system is now. */
+  pictures(widgetId: number): WidgetTree[] {
+    this.throwFaults();
+    return this.drawings
+      .filter((drawing) => drawing.widgetId === widgetId)
+      .map((drawing) => this.shown(drawing));
+  }
+
+  picture(widgetId: number): WidgetTree {
+    return this.shown(this.lastDrawing(widgetId));
+  }
+
+  /** The lines of text on the screen, shortened as they are there. */
+  texts(widgetId: number): string[] {
+    return textsOfTree(this.picture(widgetId));
+  }
+
+  tapAreas(widgetId: number): TapArea[] {
+    return tapAreasOf(this.lastDrawing(widgetId).light);
+  }
+
+  private shown({ light, dark }: Drawing): WidgetTree {
+    return (this.settings.dark && dark) || light;
+  }
+
+  private lastDrawing(widgetId: number): Drawing {
+    this.throwFaults();
+    const drawing = this.drawings.findLast((each) => each.widgetId === widgetId);
+    if (!drawing) throw new Error([`Widget ${widgetId} has not been drawn.`, ...this.log].join('\n'));
+    return drawing;
+  }
+
+  private running(): AppProcess<App> {
+    return (this.process ??= new AppProcess(this, this.bundle));
+  }
+
+  private async runTask(
+    { surface, ...widget }: PlacedWidget,
+    widgetAction: string,
+    click?: object,
+  ): Promise<void> {
+    const { headlessTasks, lifetime } = this.running();
+    const task = headlessTasks.get('RNWidgetBackgroundTask')?.();
+    if (!task) throw new Error('The app has registered no widget task.');
+    await new Promise<void>((resolve, reject) => {
+      const limit = setTimeout(
+        () => reject(new Error(`${widgetAction} outlasted Android's 30 seconds.`)),
+        TASK_LIMIT_MS,
+      );
+      const withdraw = lifetime.onEnd(() => {
+        clearTimeout(limit);
+        resolve();
+      });
+      task({ ...widget, widgetName: providerNames[surface], widgetAction, ...click })
+        .finally(() => {
+          clearTimeout(limit);
+          withdraw();
+        })
+        .then(resolve, reject);
+    });
+    this.throwFaults();
+  }
+
+  protected throwFaults(): void {
+    const [fault] = this.faults.splice(0);
+    if (fault) throw fault;
+  }
+}

@@ -1,0 +1,56 @@
+import type { Clock } from './clock';
+import type { Lifetime } from './lifetime';
+
+interface Timer {
+  due: number;
+  fire: () => void;
+  handle?: NodeJS.Timeout;
+}
+
+/** A process's timers. They follow the phone's clock and end with the process. */
+export class Timers {
+  private readonly pending = new Map<number, Timer>();
+  private lastId = 0;
+
+  constructor(
+    private readonly clock: Clock,
+    private readonly lifetime: Lifetime,
+  ) {
+    const rearmAll = (): void =>
+      [...this.pending.values()]
+        .sort((one, other) => one.due - other.due)
+        .forEach((timer) => this.arm(timer));
+    lifetime.onEnd(clock.onJump(rearmAll));
+    lifetime.onEnd(() => [...this.pending.keys()].forEach((id) => this.clear(id)));
+  }
+
+  get count(): number {
+    return this.pending.size;
+  }
+
+  start(callback: () => void, ms: number, repeats: boolean = false): number {
+    const id = ++this.lastId;
+    const schedule = (): void => {
+      const timer = { due: this.clock.now() + ms, fire };
+      this.pending.set(id, timer);
+      this.arm(timer);
+    };
+    const fire = (): void => {
+      if (repeats) schedule();
+      else this.pending.delete(id);
+      callback();
+    };
+    if (this.lifetime.isAlive) schedule();
+    return id;
+  }
+
+  clear(id: number): void {
+    clearTimeout(this.pending.get(id)?.handle);
+    this.pending.delete(id);
+  }
+
+  private arm(timer: Timer): void {
+    clearTimeout(timer.handle);
+    timer.handle = setTimeout(timer.fire, Math.max(0, timer.due - this.clock.now()));
+  }
+}
