@@ -43,6 +43,7 @@ export function testHome(contents: TestHomeContents = {}): TestHome {
       const display = displays.find((entry) => entry.entityId === entityId);
       return display && { platform: 'test', displayPrecision: null, name: null, icon: null, ...display };
     },
+    isFetched: () => true,
     allStates: () => entities,
     isPending: (entityId) => pending.includes(entityId),
     read<T>({ key }: Resource<T>) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { actionControl } from '@/entities/actions';
+import { actionControl, type Control } from '@/entities/actions';
 import { inlineIconColor, namedColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
@@ -11,7 +11,6 @@ import { box, inset } from '@/scene/shapes';
 import type { CardContext } from '../card';
 import { conditionsMet } from '../conditions';
 import { flagField, rawField, textField } from '../fields';
-import type { Control } from '../parts/control';
 import { iconLabel } from '../parts/icon-label';
 import { actionKind } from '../parts/tile-controls';
 

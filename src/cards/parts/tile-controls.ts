@@ -1,8 +1,7 @@
-import { actionControl, oneTapControl } from '@/entities/actions';
+import { actionControl, oneTapControl, type Control } from '@/entities/actions';
 import type { EntityState } from '@/home-assistant/entity';
 import type { CardContext } from '../card';
 import { isRecord } from '../fields';
-import type { Control } from './control';
 import type { TileControls } from './tile-layout';
 
 export interface TileActions {

@@ -1,8 +1,9 @@
+import type { Control } from '@/entities/actions';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { box, centred, whole } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
 import type { Card } from '../card';
-import { controlArea, type Control } from './control';
+import { controlArea } from './control';
 import { featureRows, featureSlots, featuresHeight, type FeatureArrangement } from './feature-slots';
 import { cardSurface } from './surface';
 import { headerHeight, tileHeader, type TileHeader } from './tile-header';
