@@ -12,6 +12,7 @@ export * from '@/storage/credentials';
 export * from '@/storage/settings';
 export * from '@/storage/widget-configs';
 export * from '@/widget/compose';
+export * from '@/widget/draw';
 export * from '@/widget/place';
 export * from '@/widget/refresh';
 export * from '@/widget/save-widget';

@@ -168,7 +168,7 @@ export class Launcher<App> implements Device {
     return (this.process ??= new AppProcess(this, this.bundle));
   }
 
-  private async runTask(
+  protected async runTask(
     { surface, ...widget }: PlacedWidget,
     widgetAction: string,
     click?: object,

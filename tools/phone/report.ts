@@ -1,9 +1,10 @@
 import { tapAreasOf } from '@/platform/tree-html';
 import type { WidgetTree } from '@/platform/widget-types';
-import type { CardMark, GroupNode, Rect, Scene, SceneNode } from '@/scene/nodes';
+import type { CardMark, Rect, Scene, SceneNode } from '@/scene/nodes';
 import type { Tap } from '@/scene/tap';
-import { textsOf, walk } from '@/scene/transform';
-import { rounded } from '@/widget/tree/areas';
+import { whole } from '@/scene/shapes';
+import { textsOf } from '@/scene/transform';
+import { intersection, moved, overlaps, rounded } from '@/widget/tree/areas';
 import { toWidgetTree } from '@/widget/tree/to-widget-tree';
 import { validateTree } from '@/widget/tree/validate-tree';
 
@@ -29,6 +30,13 @@ export interface PageReport {
   tree: WidgetTree;
 }
 
+/** Both rectangles are measured from the widget's top left. */
+interface ShownNode {
+  node: SceneNode;
+  area: Rect;
+  visible: Rect;
+}
+
 export function reportPage(scene: Scene): PageReport {
   const tree = toWidgetTree(scene, (tap) => ({ clickAction: 'TAP', clickActionData: { tap } }));
   validateTree(tree);
@@ -37,41 +45,46 @@ export function reportPage(scene: Scene): PageReport {
     ...roundedArea(area),
     tap: area.clickActionData.tap as Tap,
   }));
-  const footers = groupsOf(scene.nodes, (group) => group.role === 'footer');
-  const footer = footers.flatMap(({ group }) => textsOf(group.children)).join(' ');
-  return { footer, texts: textsOf(scene.nodes), taps, scene, tree };
+  const shown = shownNodes(scene.nodes, whole(scene)).map(({ node }) => node);
+  const footer = textsOf(shown.filter((node) => node.kind === 'group' && node.role === 'footer')).join(' ');
+  return { footer, texts: textsOf(shown.filter((node) => node.kind === 'text')), taps, scene, tree };
 }
 
-/** The leaf cards of a view, given the scene of each page. A card that goes on to the next page counts once. */
+/**
+ * The leaf cards of a view, given the scene of each page. A card that goes on to further pages is
+ * reported where it starts, with the area that it takes there and all of its texts.
+ */
 export function reportCards(pages: Scene[]): CardReport[] {
-  const cards: CardReport[] = [];
-  const isCard = (group: GroupNode): boolean => group.card !== undefined;
-  pages.forEach((scene, at) => {
-    for (const { group, area } of groupsOf(scene.nodes, isCard)) {
-      if (!group.card || groupsOf(group.children, isCard).length > 0) continue;
-      const { type, drawn } = group.card;
-      cards.push({
+  return pages.flatMap((scene, at) =>
+    shownNodes(scene.nodes, whole(scene)).flatMap(({ node, area, visible }) => {
+      const startedEarlier = visible.y > area.y + 0.5;
+      if (node.kind !== 'group' || !node.card || node.children.some(holdsCard) || startedEarlier) return [];
+      const { type, drawn } = node.card;
+      return {
         type,
         drawn,
         page: at + 1,
-        ...roundedArea(area),
-        texts: textsOf(group.children),
-        nodes: group.children,
-      });
-    }
-  });
-  return cards;
+        ...roundedArea(visible),
+        texts: textsOf(node.children),
+        nodes: node.children,
+      };
+    }),
+  );
 }
 
-function groupsOf(
-  nodes: SceneNode[],
-  wanted: (group: GroupNode) => boolean,
-): { group: GroupNode; area: Rect }[] {
-  const found: { group: GroupNode; area: Rect }[] = [];
-  walk(nodes, (node, area) => {
-    if (node.kind === 'group' && wanted(node)) found.push({ group: node, area });
+function holdsCard(node: SceneNode): boolean {
+  return node.kind === 'group' && (node.card !== undefined || node.children.some(holdsCard));
+}
+
+/** The nodes at any depth that their clips leave something of. */
+function shownNodes(nodes: SceneNode[], clip: Rect, left: number = 0, top: number = 0): ShownNode[] {
+  return nodes.flatMap((node) => {
+    const area = moved(node, left, top);
+    const visible = intersection(area, clip);
+    const own = overlaps(area, clip) ? [{ node, area, visible }] : [];
+    if (node.kind !== 'group') return own;
+    return [...own, ...shownNodes(node.children, node.clip === undefined ? clip : visible, area.x, area.y)];
   });
-  return found;
 }
 
 function roundedArea({ x, y, width, height }: Rect): Rect {

@@ -1,0 +1,40 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import type { Browser, Page } from 'playwright-core';
+import { treeToHtml } from '@/platform/tree-html';
+import type { WidgetTree } from '@/platform/widget-types';
+import { launchChromium } from '../browser/chromium';
+import { fontFiles } from '../fonts/files';
+import type { Disk } from '../phone/disk';
+
+const GAP = 16;
+
+/** A page with the trees side by side in its `main` element, at two pixels to the dp. */
+export async function showTrees(browser: Browser, trees: WidgetTree[], files?: Disk['files']): Promise<Page> {
+  const fileUrl = (uri: string): string => dataUrl('image/png', files?.get(uri) ?? new Uint8Array());
+  const fonts = Object.entries(fontFiles).map(([family, file]) => {
+    const source = dataUrl('font/ttf', readFileSync(path.join(__dirname, '../..', file)));
+    return `@font-face{font-family:${family};src:url(${source})}`;
+  });
+  const page = await browser.newPage({ deviceScaleFactor: 2 });
+  await page.setContent(
+    `<!doctype html><style>${fonts.join('')}body{margin:0}main{display:flex;gap:${GAP}px;width:max-content}</style>` +
+      `<main>${trees.map((tree) => treeToHtml(tree, { fileUrl })).join('')}</main>`,
+  );
+  await page.evaluate('Promise.all([...document.fonts].map((font) => font.load())).then(() => {})');
+  return page;
+}
+
+export async function pngOf(trees: WidgetTree[], files?: Disk['files']): Promise<Buffer> {
+  const browser = await launchChromium();
+  try {
+    const page = await showTrees(browser, trees, files);
+    return await page.locator('main').screenshot({ omitBackground: true });
+  } finally {
+    await browser.close();
+  }
+}
+
+function dataUrl(type: string, bytes: Uint8Array): string {
+  return `data:${type};base64,${Buffer.from(bytes).toString('base64')}`;
+}
