@@ -60,7 +60,7 @@ export function timeText(
       return formatDate(locale, time, { ...clock(locale), second: style === 'long' ? '2-digit' : undefined });
     case 'datetime':
       return style === 'short'
-        ? formatDate(locale, time, { month: 'short', day: 'numeric', ...clock(locale) })
+        ? formatDate(locale, time, { ...NUMERIC_DATE, ...clock(locale) })
         : dateTimeText(locale, time);
   }
 }
