@@ -1,0 +1,13 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Providers } from '@/screens/roots/Providers';
+
+export { ErrorBoundary } from 'expo-router';
+
+export default function Layout(): ReactElement {
+  return (
+    <Providers>
+      <Stack screenOptions={{ headerShown: false }} />
+    </Providers>
+  );
+}

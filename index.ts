@@ -1,0 +1,13 @@
+// Android starts this file for every widget task too. Metro's inline requires put off each import until
+// it is used, so the screens are named only inside components and load only when one is shown.
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { registerWidgetConfigurationScreen } from 'react-native-android-widget';
+import { onWidgetEvent } from '@/platform/widgets';
+import { ConfigurationRoot } from '@/screens/roots/ConfigurationRoot';
+import { RouterRoot } from '@/screens/roots/RouterRoot';
+import { handleWidgetEvent } from '@/widget/handle-event';
+
+onWidgetEvent(handleWidgetEvent);
+registerWidgetConfigurationScreen((props) => createElement(ConfigurationRoot, props));
+registerRootComponent(() => createElement(RouterRoot));

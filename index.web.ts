@@ -1,0 +1,10 @@
+import { registerRootComponent } from 'expo';
+import { onWidgetEvent } from '@/platform/widgets';
+import { restoreDemoToken } from '@/screens/accounts/demo-account';
+import { RouterRoot } from '@/screens/roots/RouterRoot';
+import { handleWidgetEvent } from '@/widget/handle-event';
+
+void restoreDemoToken().then(() => {
+  onWidgetEvent(handleWidgetEvent);
+  registerRootComponent(RouterRoot);
+});

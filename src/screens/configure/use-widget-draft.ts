@@ -1,0 +1,57 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { PlacedWidget } from '@/platform/widget-types';
+import type { Account } from '@/storage/accounts';
+import { newWidgetConfig, widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
+import { loadDashboards, loadViews, type DashboardChoice, type ViewChoice } from '@/widget/choices';
+
+/** In minutes. Null is manual. */
+export const refreshIntervals = [5, 15, 30, 60, null];
+
+export interface WidgetDraft {
+  config: WidgetConfig;
+  account: Account;
+  dashboards: UseQueryResult<DashboardChoice[]>;
+  views: UseQueryResult<ViewChoice[]>;
+  chooseAccount(accountId: string): void;
+  chooseDashboard(dashboardPath: string | null): void;
+  chooseView(viewPath: string): void;
+  chooseInterval(refreshMinutes: number | null): void;
+}
+
+const NOT_FETCHED = { lastUpdated: null, lastError: null };
+const DEFAULT_SOURCE = { dashboardPath: null, viewPath: '', ...NOT_FETCHED };
+
+/** A widget's config while it is being chosen. Each choice resets those that depend on it. */
+export function useWidgetDraft(
+  { widgetId, surface }: PlacedWidget,
+  accounts: [Account, ...Account[]],
+): WidgetDraft {
+  const [draft, setDraft] = useState(
+    () =>
+      widgetConfigs.get(widgetId) ??
+      newWidgetConfig({ widgetId, surface, accountId: accounts[0].id, ...DEFAULT_SOURCE }),
+  );
+  const known = accounts.find(({ id }) => id === draft.accountId);
+  const account = known ?? accounts[0];
+  const config = known ? draft : { ...draft, ...DEFAULT_SOURCE, accountId: account.id };
+  const change = (choices: Partial<WidgetConfig>): void => setDraft({ ...config, ...choices });
+  const dashboards = useQuery({
+    queryKey: ['dashboards', account.id],
+    queryFn: () => loadDashboards(account),
+  });
+  const views = useQuery({
+    queryKey: ['views', account.id, config.dashboardPath],
+    queryFn: () => loadViews(account, config.dashboardPath),
+  });
+  return {
+    config,
+    account,
+    dashboards,
+    views,
+    chooseAccount: (accountId) => change({ ...DEFAULT_SOURCE, accountId }),
+    chooseDashboard: (dashboardPath) => change({ ...DEFAULT_SOURCE, dashboardPath }),
+    chooseView: (viewPath) => change({ ...NOT_FETCHED, viewPath }),
+    chooseInterval: (refreshMinutes) => change({ refreshMinutes }),
+  };
+}

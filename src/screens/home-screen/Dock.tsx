@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useIsDark } from '@/platform/color-scheme';
+import { setDark } from '@/platform/color-scheme.web';
+import { requestPinWidget } from '@/platform/widgets';
+import { useTranslate } from '../use-records';
+import { Glyph, type GlyphName } from './Glyph';
+
+export function Dock({ inert }: { inert: boolean }): ReactElement {
+  const t = useTranslate();
+  const dark = useIsDark();
+  const items: [icon: GlyphName, label: string, act: () => unknown][] = [
+    ['home-variant-outline', t('app.home.openApp'), () => router.push('/')],
+    ['view-grid-plus-outline', t('app.home.addWidget'), requestPinWidget],
+    dark
+      ? ['white-balance-sunny', t('app.home.light'), () => setDark(false)]
+      : ['weather-night', t('app.home.dark'), () => setDark(true)],
+  ];
+  return (
+    <nav className="dock" inert={inert}>
+      {items.map(([icon, label, act], position) => (
+        <button key={position} type="button" onClick={act}>
+          <span className="dock-icon">
+            <Glyph name={icon} size={26} />
+          </span>
+          {label}
+        </button>
+      ))}
+    </nav>
+  );
+}

@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { removeWidget, sendEvent, startConfiguring } from '@/platform/browser/launcher';
+import { TreeHtml } from '@/platform/browser/TreeHtml';
+import { useIsDark } from '@/platform/color-scheme';
+import type { PlacedWidget, WidgetPicture } from '@/platform/widget-types';
+import { useTranslate } from '../use-records';
+import { Glyph } from './Glyph';
+import { ResizeHandle } from './ResizeHandle';
+import { SizePicker } from './SizePicker';
+
+/** One placed widget, with the controls that a launcher offers on a long press. */
+export function WidgetFrame({
+  widget,
+  picture,
+}: {
+  widget: PlacedWidget;
+  picture?: WidgetPicture;
+}): ReactElement {
+  const t = useTranslate();
+  const tree = (useIsDark() && picture?.dark) || picture?.light;
+  const { widgetId, width, height } = widget;
+  const tools = [
+    { icon: 'pencil-outline', label: t('app.home.configure'), act: startConfiguring },
+    { icon: 'trash-can-outline', label: t('app.home.remove'), act: removeWidget },
+  ] as const;
+
+  function tapped(clickAction: string, data: Record<string, unknown>): void {
+    if (clickAction === 'OPEN_URI') router.push(String(data.uri).replace(/^\w+:\//, ''));
+    else sendEvent({ type: 'click', widget, data });
+  }
+
+  return (
+    <section className="widget" aria-label={t('app.home.widget', { widgetId })}>
+      <div className="widget-picture" style={{ width, height }}>
+        {tree && <TreeHtml tree={tree} onTap={tapped} />}
+      </div>
+      <div className="widget-tools">
+        <SizePicker widget={widget} />
+        {tools.map(({ icon, label, act }) => (
+          <button key={icon} type="button" aria-label={label} title={label} onClick={() => act(widget)}>
+            <Glyph name={icon} />
+          </button>
+        ))}
+      </div>
+      <ResizeHandle widget={widget} />
+    </section>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Icon, Text } from 'react-native-paper';
+import { usePalette } from '../theme';
+import { useTranslate } from '../use-records';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Row } from './Row';
+import { Fact, SecondaryText } from './text';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  /** A machine fact that tells apart options of the same name. */
+  fact?: string;
+}
+
+interface ChoiceProps<Value> {
+  label: string;
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  loading?: boolean;
+}
+
+/** A row that shows the chosen option and opens the list of all. */
+export function Choice<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  loading,
+}: ChoiceProps<Value>): ReactElement {
+  const t = useTranslate();
+  const { ink } = usePalette();
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const chosen = options.find((option) => option.value === value)?.label;
+  const shown = chosen ?? (loading ? t('app.loading') : options.length > 0 ? t('app.choose') : t('app.none'));
+  return (
+    <>
+      <Row
+        aria-label={t('app.choice', { label, value: shown })}
+        disabled={options.length === 0}
+        onPress={() => setOpen(true)}
+        trailing={
+          loading ? <ActivityIndicator size={20} /> : <Icon source="menu-down" size={24} color={ink} />
+        }
+      >
+        <View style={styles.line}>
+          <SecondaryText>{label}</SecondaryText>
+          <Text variant="bodyLarge" numberOfLines={2} style={styles.value}>
+            {shown}
+          </Text>
+        </View>
+      </Row>
+      {isOpen && (
+        <Dialog
+          title={label}
+          onDismiss={close}
+          buttons={
+            <Button mode="text" onPress={close}>
+              {t('app.cancel')}
+            </Button>
+          }
+        >
+          <ScrollView role="radiogroup" style={styles.options}>
+            {options.map((option) => (
+              <Row
+                key={String(option.value)}
+                role="radio"
+                aria-checked={option.value === value}
+                icon={option.value === value ? 'radiobox-marked' : 'radiobox-blank'}
+                onPress={() => {
+                  close();
+                  if (option.value !== value) onChange(option.value);
+                }}
+              >
+                <Text variant="bodyLarge">{option.label}</Text>
+                {option.fact ? <Fact>{option.fact}</Fact> : null}
+              </Row>
+            ))}
+          </ScrollView>
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 16 },
+  value: { flexShrink: 1 },
+  options: { paddingHorizontal: 8 },
+});
