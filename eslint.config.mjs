@@ -81,7 +81,7 @@ export default defineConfig(
   },
   {
     files: ['index.ts', '{app,src}/**/*.{ts,tsx}'],
-    ignores: [...TESTS, '**/*.web.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}', 'src/platform/browser/**'],
     rules: {
       'no-restricted-properties': ['error', ...missingFromHermes],
       'no-restricted-globals': [

@@ -85,7 +85,7 @@ test('the button under a point is the tap area that Android would press', async 
     [220, 110],
   ]) {
     const label = await page.evaluate(
-      ([x, y]) => document.elementFromPoint(x, y).closest('button')?.ariaLabel,
+      ([x, y]) => document.elementFromPoint(2 * x, 2 * y).closest('button')?.ariaLabel,
       [x, y],
     );
     expect(label).toBe(tapAreaAt(tree, x, y)?.label);

@@ -5,6 +5,7 @@
 import { onWidgetEvent } from '@/platform/widgets';
 import { handleWidgetEvent } from '@/widget/handle-event';
 
+export * from '@/demo/in-process';
 export * from '@/platform/widgets';
 export * from '@/storage/account-cache';
 export * from '@/storage/accounts';

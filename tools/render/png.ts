@@ -16,9 +16,10 @@ export async function showTrees(browser: Browser, trees: WidgetTree[], files?: D
     const source = dataUrl('font/ttf', readFileSync(path.join(__dirname, '../..', file)));
     return `@font-face{font-family:${family};src:url(${source})}`;
   });
-  const page = await browser.newPage({ deviceScaleFactor: 2 });
+  // With an emulated device scale in place of the zoom, Chromium would snap everything to whole dp.
+  const page = await browser.newPage();
   await page.setContent(
-    `<!doctype html><style>${fonts.join('')}body{margin:0}main{display:flex;gap:${GAP}px;width:max-content}</style>` +
+    `<!doctype html><style>${fonts.join('')}body{margin:0}main{zoom:2;display:flex;gap:${GAP}px;width:max-content}</style>` +
       `<main>${trees.map((tree) => treeToHtml(tree, { fileUrl })).join('')}</main>`,
   );
   await page.evaluate('Promise.all([...document.fonts].map((font) => font.load())).then(() => {})');
