@@ -1,0 +1,3 @@
+import type { CardFamily } from '../card';
+
+export const layoutCards: CardFamily = {};
