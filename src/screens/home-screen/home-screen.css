@@ -256,6 +256,12 @@
   touch-action: none;
 }
 
+.widget-handle::before {
+  content: '';
+  position: absolute;
+  inset: -20px 0 100% 28px;
+}
+
 .widget-handle::after {
   content: '';
   position: absolute;

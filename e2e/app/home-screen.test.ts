@@ -1,0 +1,97 @@
+import { expect, test } from 'vitest';
+import { choose, firstWidget } from './steps';
+import { button, setUpVisits, text } from './visitor';
+
+const visit = setUpVisits();
+
+async function demoWidget(options?) {
+  const page = await visit('/home-screen?demo', options);
+  const widget = firstWidget(page);
+  await text(widget, /^updated just now/).waitFor();
+  return { page, widget };
+}
+
+const drawnSize = (widget) =>
+  widget.getByRole('group').evaluate(({ offsetWidth, offsetHeight }) => [offsetWidth, offsetHeight]);
+
+test('the demo link places one widget, whose lights switch, also in a later tab', async () => {
+  const { page, widget } = await demoWidget();
+  await page.evaluate(() => sessionStorage.clear());
+  await page.reload();
+  const light = button(widget, /^Turn on /).first();
+  const name = (await light.getAttribute('aria-label')).replace('Turn on ', '');
+  await light.click();
+  await button(widget, `Turn off ${name}`).waitFor();
+  await page.goto('/');
+  expect(await button(page, /Demo home/).innerText()).toContain('Connected');
+  await button(page, 'Home screen').click();
+  await widget.waitFor();
+  expect(await page.getByRole('region', { name: /^Widget/ }).count()).toBe(1);
+});
+
+test('a widget is drawn again at the size of a preset or a drag, and keeps it', async () => {
+  const { page, widget } = await demoWidget({ viewport: { width: 1280, height: 900 } });
+  await widget.getByLabel('Size', { exact: true }).selectOption({ label: 'Strip, 4×2' });
+  await expect.poll(() => drawnSize(widget)).toEqual([380, 196]);
+
+  const { x, y } = await button(widget, /^Drag to resize/).boundingBox();
+  await page.mouse.move(x + 20, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 20 - 80, y + 20 + 104, { steps: 4 });
+  await page.mouse.up();
+  await expect.poll(() => drawnSize(widget)).toEqual([300, 300]);
+  await page.reload();
+  expect(await drawnSize(widget)).toEqual([300, 300]);
+});
+
+test('the switch shows the dark picture', async () => {
+  const { page, widget } = await demoWidget({ colorScheme: 'light' });
+  const textColor = () => text(widget, /^updated/).evaluate((node) => getComputedStyle(node).color);
+  const light = await textColor();
+  await button(page, 'Dark').click();
+  await expect.poll(textColor).not.toBe(light);
+  await button(page, 'Light').click();
+  await expect.poll(textColor).toBe(light);
+});
+
+test('a tick every five minutes keeps the footer true', async () => {
+  const { page, widget } = await demoWidget();
+  await page.clock.install();
+  await page.reload();
+  await text(widget, /^updated just now/).waitFor();
+  await page.clock.fastForward('05:01');
+  expect(await text(widget, /^updated \d/).innerText()).toMatch(/^updated 5 min ago/);
+});
+
+test('a widget is set up again from its tools or by its link', async () => {
+  const { page, widget } = await demoWidget();
+  await button(widget, 'Set up widget').click();
+  await choose(page, 'Refresh', 'Manually');
+  await button(page, 'Save').click();
+  await button(page, 'Save').waitFor({ state: 'detached' });
+  await page.goto('/configure/1');
+  expect(await button(page, /^Refresh: /).getAttribute('aria-label')).toBe('Refresh: Manually');
+});
+
+test('placing a widget with no account offers one, and cancelling takes the widget away', async () => {
+  const page = await visit('/home-screen');
+  await button(page, 'Add widget').click();
+  await button(page, 'Try demo').click();
+  await text(page.getByRole('img', { name: /^Preview/ }), /^updated just now/).waitFor();
+  await button(page, 'Back').click();
+  await text(page, /^No widgets yet/).waitFor();
+  expect(await firstWidget(page).count()).toBe(0);
+});
+
+test.each([
+  '/configure/7',
+  '/dashboard/7',
+  '/dashboard/1?link=https://example.invalid',
+  '/account/none',
+  '/elsewhere',
+])('the link %s leads nowhere', async (link) => {
+  const { page } = await demoWidget();
+  await page.goto(link);
+  await text(page, 'Not found').waitFor();
+  expect(page.context().pages()).toHaveLength(1);
+});

@@ -1,0 +1,44 @@
+import type { Locator, Page } from 'playwright-core';
+import { inject } from 'vitest';
+import { button } from './visitor';
+
+export function field(page: Page, name: 'Name' | 'Address' | 'Long-lived access token'): Locator {
+  return page.getByLabel(name, { exact: true });
+}
+
+export async function enterServer(
+  page: Page,
+  token: string = inject('homeAssistant').userToken,
+): Promise<void> {
+  await button(page, 'Add a server').click();
+  await field(page, 'Name').fill('Test home');
+  await field(page, 'Address').fill(inject('homeAssistant').url);
+  await field(page, 'Long-lived access token').fill(token);
+}
+
+/** Signs in as the user who is no administrator. */
+export async function addServer(page: Page): Promise<void> {
+  await enterServer(page);
+  await button(page, 'Save').click();
+  await field(page, 'Address').waitFor({ state: 'detached' });
+}
+
+export async function choose(page: Page, label: string, option: string): Promise<void> {
+  await button(page, new RegExp(`^${label}: `)).click();
+  await page.getByRole('radio', { name: option }).click();
+}
+
+export function firstWidget(page: Page): Locator {
+  return page.getByRole('region', { name: 'Widget 1' });
+}
+
+/** From a fresh install to a widget on the home screen. */
+export async function placeWidget(page: Page, dashboard: string, view: string): Promise<Locator> {
+  await addServer(page);
+  await button(page, /^Add to home screen/).click();
+  await choose(page, 'Dashboard', dashboard);
+  await choose(page, 'View', view);
+  await button(page, 'Save').click();
+  await button(page, 'Save').waitFor({ state: 'detached' });
+  return firstWidget(page);
+}
