@@ -44,6 +44,16 @@ test('a widget is drawn again at the size of a preset or a drag, and keeps it', 
   expect(await drawnSize(widget)).toEqual([300, 300]);
 });
 
+test('a second widget is placed in view, also in a short window', async () => {
+  const { page } = await demoWidget({ viewport: { width: 1366, height: 650 } });
+  await button(page, 'Add widget').click();
+  await button(page, 'Save').click();
+  await button(page, 'Save').waitFor({ state: 'detached' });
+  const second = await page.getByRole('region', { name: 'Widget 2' }).boundingBox();
+  expect(second.y).toBeGreaterThan(0);
+  expect(second.y + second.height).toBeLessThan((await button(page, 'Add widget').boundingBox()).y);
+});
+
 test('the switch shows the dark picture', async () => {
   const { page, widget } = await demoWidget({ colorScheme: 'light' });
   const textColor = () => text(widget, /^updated/).evaluate((node) => getComputedStyle(node).color);

@@ -7,7 +7,7 @@ import {
   setEventHandler,
   startConfiguring,
 } from './browser/launcher';
-import { fitted, sizePresets } from './browser/widget-sizes';
+import { startingSize } from './browser/widget-sizes';
 import type { PlacedWidget, WidgetEvent, WidgetPicture } from './widget-types';
 
 const TICK_MS = 5 * 60_000;
@@ -21,7 +21,7 @@ export async function listPlacedWidgets(): Promise<PlacedWidget[]> {
 }
 
 export async function requestPinWidget(): Promise<boolean> {
-  startConfiguring(placeWidget(fitted(sizePresets.tall)), true);
+  startConfiguring(placeWidget(startingSize()), true);
   router.dismissTo('/home-screen');
   return true;
 }

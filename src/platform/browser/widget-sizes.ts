@@ -1,6 +1,8 @@
 import type { Size } from './launcher';
 
 const SCREEN_MARGINS = 32;
+/** The frame, status bar, date, tools and dock. */
+const HEIGHT_AROUND = 300;
 const LIMITS = { minWidth: 180, minHeight: 110, maxWidth: 720, maxHeight: 900 };
 
 /** Launcher cells on a common phone, and a width that only a tablet has. */
@@ -21,4 +23,10 @@ export function fitted({ width, height }: Size): Size {
     width: within(width, LIMITS.minWidth, Math.min(LIMITS.maxWidth, window.innerWidth - SCREEN_MARGINS)),
     height: within(height, LIMITS.minHeight, LIMITS.maxHeight),
   };
+}
+
+/** As tall as leaves the widget's footer and tools in view in a short window. */
+export function startingSize(): Size {
+  const { width, height } = sizePresets.tall;
+  return fitted({ width, height: Math.min(height, Math.max(300, window.innerHeight - HEIGHT_AROUND)) });
 }

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { travelsInClear } from '@/home-assistant/address';
 import { accounts, type Account } from '@/storage/accounts';
 import { deleteAccount, saveAccount, widgetsOf } from '../accounts/manage-accounts';
@@ -50,6 +51,8 @@ export function useAccountEditor({ account, saved, onClose }: EditedAccount, ask
 
   /** Undefined if the owner would rather not send the token in the clear. */
   async function test({ access }: AccountEntry): Promise<TestResult | undefined> {
+    // The result appears where the keyboard is.
+    Keyboard.dismiss();
     if (travelsInClear(access.baseUrl) && access.baseUrl !== approvedUrl) {
       const agreed = await ask({
         title: t('app.account.plainHttp.title'),

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
-import { removeWidget, sendEvent, startConfiguring } from '@/platform/browser/launcher';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { readLauncher, removeWidget, sendEvent, startConfiguring } from '@/platform/browser/launcher';
 import { TreeHtml } from '@/platform/browser/TreeHtml';
 import { useIsDark } from '@/platform/color-scheme';
 import type { PlacedWidget, WidgetPicture } from '@/platform/widget-types';
@@ -20,6 +20,11 @@ export function WidgetFrame({
   const t = useTranslate();
   const tree = (useIsDark() && picture?.dark) || picture?.light;
   const { widgetId, width, height } = widget;
+  const frame = useRef<HTMLElement>(null);
+  useEffect(() => {
+    const isBeingPlaced = readLauncher().configuring?.widget.widgetId === widgetId;
+    if (isBeingPlaced) frame.current?.scrollIntoView({ block: 'nearest' });
+  }, [widgetId]);
   const tools = [
     { icon: 'pencil-outline', label: t('app.home.configure'), act: startConfiguring },
     { icon: 'trash-can-outline', label: t('app.home.remove'), act: removeWidget },
@@ -31,7 +36,7 @@ export function WidgetFrame({
   }
 
   return (
-    <section className="widget" aria-label={t('app.home.widget', { widgetId })}>
+    <section ref={frame} className="widget" aria-label={t('app.home.widget', { widgetId })}>
       <div className="widget-picture" style={{ width, height }}>
         {tree && <TreeHtml tree={tree} onTap={tapped} />}
       </div>
