@@ -3,7 +3,7 @@ import type { Credentials } from '@/storage/credentials';
 import { ConnectionError } from './errors';
 import { openSocket } from './network';
 import { startSession, type Session } from './session';
-import type { Socket, SocketEvent } from './socket';
+import type { SocketEvent } from './socket';
 import { withTimeout } from './timeout';
 
 const greeting = z.object({
@@ -11,25 +11,21 @@ const greeting = z.object({
   ha_version: z.string().default(''),
 });
 
+/** The token is sent only after the other end has greeted as Home Assistant does. */
 export async function connect(baseUrl: string, { token, headers }: Credentials): Promise<Session> {
   const socket = openSocket(baseUrl, headers);
-  try {
-    return await withTimeout(signIn(socket, token));
-  } catch (error) {
-    socket.close();
-    throw error;
-  }
-}
-
-/** The token is sent only after the other end has greeted as Home Assistant does. */
-function signIn(socket: Socket, token: string): Promise<Session> {
-  return new Promise((resolve, reject) => {
-    const onFailure = (event: SocketEvent): void =>
-      reject(new ConnectionError('unreachable', event.message || event.reason));
+  let abandoned = false;
+  const signedIn = new Promise<Session>((resolve, reject) => {
+    const refuse = (error: ConnectionError): void => {
+      abandoned = true;
+      reject(error);
+    };
     const onMessage = (event: SocketEvent): void => {
+      // Android ignores a close while it is still connecting, so an abandoned socket can yet open.
+      if (abandoned) return socket.close();
       const message = readGreeting(event.data);
-      if (!message) return reject(new ConnectionError('not-home-assistant'));
-      if (message.type === 'auth_invalid') return reject(new ConnectionError('unauthorized'));
+      if (!message) return refuse(new ConnectionError('not-home-assistant'));
+      if (message.type === 'auth_invalid') return refuse(new ConnectionError('unauthorized'));
       if (message.type === 'auth_required')
         return socket.send(JSON.stringify({ type: 'auth', access_token: token }));
       socket.removeEventListener('message', onMessage);
@@ -37,8 +33,17 @@ function signIn(socket: Socket, token: string): Promise<Session> {
       resolve(startSession(socket, message.ha_version));
     };
     socket.addEventListener('message', onMessage);
-    socket.addEventListener('close', onFailure);
+    socket.addEventListener('close', (event) =>
+      refuse(new ConnectionError('unreachable', event.message || event.reason)),
+    );
   });
+  try {
+    return await withTimeout(signedIn);
+  } catch (error) {
+    abandoned = true;
+    socket.close();
+    throw error;
+  }
 }
 
 function readGreeting(data: unknown): z.infer<typeof greeting> | undefined {

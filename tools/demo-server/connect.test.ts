@@ -92,6 +92,13 @@ test('leaves a server that greets otherwise', async () => {
   await until(() => server.connections.open === 0);
 });
 
+test('sends no token to a server that greets rightly only at the second try', async () => {
+  server.setFaults({ badFrames: { at: 'greeting', frames: ['hello'] } });
+  await expect(open()).rejects.toMatchObject({ fault: 'not-home-assistant' });
+  await until(() => server.connections.open === 0);
+  expect(home.log.signIns).toEqual([]);
+});
+
 test.each(['upgrade', 'greeting', 'auth'])('gives up on a hang at the %s after 10 s', async (hangAt) => {
   server.setFaults({ hangAt });
   useFakeClock();
