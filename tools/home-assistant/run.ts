@@ -10,8 +10,8 @@ export async function run(program: string, args: string[]): Promise<string> {
 }
 
 export function findOnPath(...names: string[]): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   return names
-    .flatMap((name) => directories.map((directory: string) => path.join(directory, name)))
+    .flatMap((name) => directories.map((directory) => path.join(directory, name)))
     .find((file) => existsSync(file));
 }
