@@ -39,6 +39,9 @@ export type WidgetConfig = z.infer<typeof widgetConfigSchema>;
 
 export const widgetConfigs = table('widget', widgetConfigSchema);
 
+/** Widgets whose config the owner has removed in the app. An app cannot take one off the launcher. */
+export const removedWidgets = table('removed', z.object({ widgetId: z.number().int() }));
+
 /** A config with the defaults filled in. */
 export function newWidgetConfig(choices: z.input<typeof widgetConfigSchema>): WidgetConfig {
   return widgetConfigSchema.parse(choices);
