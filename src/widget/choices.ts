@@ -1,5 +1,10 @@
 import { loadDashboard } from '@/dashboard/load-dashboard';
+import { mentionedEntities } from '@/dashboard/mentioned-entities';
+import { generatedView, sectionsOf, type Section } from '@/dashboard/sections';
 import { generatedPanels } from '@/dashboard/strategies/generate';
+import { findView } from '@/dashboard/views';
+import { entityName } from '@/entities/name';
+import type { Surroundings } from '@/entities/surroundings';
 import { ConnectionError } from '@/home-assistant/errors';
 import { withSession } from '@/home-assistant/shared-session';
 import { fetchSnapshot } from '@/snapshot/fetch-snapshot';
@@ -21,6 +26,11 @@ export interface ViewChoice {
   title: string;
   icon?: string;
   isSubview: boolean;
+}
+
+export interface SectionChoice {
+  key: string;
+  title: string;
 }
 
 /** The dashboards that this user may see. */
@@ -52,6 +62,30 @@ export function loadViews(account: Account, dashboardPath: string | null): Promi
         isSubview: view.isSubview,
       }));
   });
+}
+
+/** The sections that `appearance.hiddenSections` can name. Only a sections view has any. */
+export function loadSections(
+  account: Account,
+  dashboardPath: string | null,
+  viewKey: string,
+): Promise<SectionChoice[]> {
+  return freshOrStored(account, (home) => {
+    const s = surroundingsOf(home);
+    const dashboard = loadDashboard(s, dashboardPath);
+    if (typeof dashboard === 'string') return dashboard === 'missing' ? [] : undefined;
+    const view = findView(dashboard.views, viewKey);
+    const sections = view ? sectionsOf(generatedView(view.config, s), s) : [];
+    return sections.map((section, at) => ({ key: section.key, title: sectionName(section, at, s) }));
+  });
+}
+
+/** A section without a heading is recognised by the first thing in it. */
+function sectionName({ title, config }: Section, at: number, s: Surroundings): string {
+  if (title) return title;
+  const numbered = s.locale.t('widget.unnamedSection', { number: at + 1 });
+  const entity = s.home.state(mentionedEntities(config.cards)[0] ?? '');
+  return entity ? `${numbered} · ${entityName(s, entity)}` : numbered;
 }
 
 async function freshOrStored<T>(account: Account, read: (home: Home) => T[] | undefined): Promise<T[]> {

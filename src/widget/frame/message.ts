@@ -13,6 +13,11 @@ const MESSAGES = {
   viewNotFound: { icon: 'map-marker-question-outline', tap: { kind: 'configure' } },
   notLoaded: { icon: 'cloud-off-outline', tap: { kind: 'refresh' } },
   emptyView: { icon: 'view-dashboard-outline', tap: { kind: 'open' } },
+  noViews: { icon: 'view-dashboard-outline', tap: { kind: 'open' } },
+  removed: { icon: 'account-remove-outline', tap: { kind: 'configure' } },
+  failed: { icon: 'alert-circle-outline', tap: { kind: 'refresh' } },
+  newerData: { icon: 'update', tap: { kind: 'refresh' } },
+  wrongNetwork: { icon: 'wifi-lock', tap: { kind: 'refresh' } },
   loading: { icon: 'view-dashboard-outline', tap: { kind: 'refresh' } },
 } satisfies Record<string, { icon: string; tap: Tap }>;
 

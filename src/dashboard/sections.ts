@@ -1,0 +1,54 @@
+import type { RawConfig } from '@/cards/card';
+import { isRecord } from '@/cards/fields';
+import type { Surroundings } from '@/entities/surroundings';
+import { distinctKeys } from './distinct-keys';
+import { mentionedEntities } from './mentioned-entities';
+import { generateSection, generateView } from './strategies/generate';
+
+export interface Section {
+  /** Finds the section again after the view has been edited or reordered. */
+  key: string;
+  /** Its first heading. */
+  title?: string;
+  inSidebar: boolean;
+  config: RawConfig;
+}
+
+/** A view's or section's config, with what its strategy generates in place of the strategy. */
+export function generatedView(stored: RawConfig, s: Surroundings): RawConfig {
+  return isRecord(stored.strategy) ? { ...stored, ...generateView(stored.strategy, s) } : stored;
+}
+
+function generatedSection(stored: RawConfig, s: Surroundings): RawConfig {
+  return isRecord(stored.strategy) ? { ...stored, ...generateSection(stored.strategy, s) } : stored;
+}
+
+function recordsIn(list: unknown): RawConfig[] {
+  return Array.isArray(list) ? list.filter(isRecord) : [];
+}
+
+/** The sections of a view, and then those of its sidebar. */
+export function sectionsOf(view: RawConfig, s: Surroundings): Section[] {
+  const main = recordsIn(view.sections);
+  const stored = [...main, ...recordsIn(isRecord(view.sidebar) && view.sidebar.sections)];
+  const sections = stored.map((each, at) => {
+    const config = generatedSection(each, s);
+    return { title: titleOf(config), inSidebar: at >= main.length, config };
+  });
+  // The stored config names a generated section, whose cards change from hour to hour.
+  const contentOf = (at: number): string => {
+    const { strategy, cards } = stored[at] ?? {};
+    return String(isRecord(strategy) ? strategy.type : (mentionedEntities(cards)[0] ?? ''));
+  };
+  const keys = distinctKeys(
+    sections.map(({ title }, at) => title ?? `~${contentOf(at)}`),
+    contentOf,
+  );
+  return sections.map((section, at) => ({ ...section, key: keys[at] ?? '' }));
+}
+
+function titleOf(section: RawConfig): string | undefined {
+  const heading = recordsIn(section.cards).find((card) => card.type === 'heading' && card.heading);
+  const title = section.title || heading?.heading;
+  return title ? String(title) : undefined;
+}
