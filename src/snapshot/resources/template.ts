@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { CommandError, ConnectionError } from '@/home-assistant/errors';
+import type { Session } from '@/home-assistant/session';
+import type { Resource } from '../resource';
+
+export type TemplateVariables = Record<string, unknown>;
+
+/** Wrapped, since null is a result too. The server turns text that reads as a number or a list into one. */
+export interface Rendering {
+  result: unknown;
+}
+
+/** Shorter than a command's limit, so that a slow template fails alone. */
+const LONGEST_WAIT_MS = 5000;
+
+// Warnings, such as one about an undefined variable, come first and are followed by the result.
+const outcome = z.union([
+  z.object({ error: z.string(), level: z.literal('ERROR') }),
+  z.object({ result: z.unknown(), listeners: z.object({}) }),
+]);
+
+export function templateRendering(template: string, variables: TemplateVariables = {}): Resource<Rendering> {
+  return {
+    key: `template/${JSON.stringify([template, variables])}`,
+    fetch: ({ session }) => render(session, template, variables),
+  };
+}
+
+async function render(session: Session, template: string, variables: TemplateVariables): Promise<Rendering> {
+  let hear!: (event: z.infer<typeof outcome>) => void;
+  const heard = new Promise<z.infer<typeof outcome>>((resolve) => (hear = resolve));
+  // Without `report_errors` the server says nothing at all about a faulty template.
+  const command = { type: 'render_template', template, variables, report_errors: true };
+  const stop = await session.subscribe(command, outcome, hear);
+  const timer = setTimeout(() => hear({ error: 'No answer', level: 'ERROR' }), LONGEST_WAIT_MS);
+  const event = await Promise.race([heard, session.closed]);
+  clearTimeout(timer);
+  stop();
+  if (!event) throw new ConnectionError('lost');
+  if ('error' in event) throw new CommandError('template_error', event.error);
+  return { result: event.result };
+}
