@@ -1,0 +1,59 @@
+import { faded } from '@/scene/color';
+import type { Color, Rect, SceneNode } from '@/scene/nodes';
+import { centred, columns, inset } from '@/scene/shapes';
+import { iconLabel } from '../../parts/icon-label';
+import type { Button, ControlLook } from '../model';
+import { buttonTap, FINGER, fingersAcross, ground, ICON_SIZE, inkOf, valueBox } from './style';
+
+const GAP = 12;
+const LEAST_GAP = 4;
+/** A button that was asked for is worth having narrower than a finger, down to this. */
+const NARROWEST = 28;
+
+/** A button's icon and text, centred. The icon goes first where both do not fit. */
+export function buttonFace(area: Rect, button: Pick<Button, 'icon' | 'text'>, color: Color): SceneNode[] {
+  const room = inset(area, button.text ? 4 : 0, 0);
+  const style = { size: 14, minSize: 11, weight: 500, color } as const;
+  const parts = { icon: button.icon, label: button.text, iconSize: ICON_SIZE, gap: 6, style };
+  const both = iconLabel(parts);
+  const face = button.text && both.width > room.width ? iconLabel({ ...parts, icon: undefined }) : both;
+  return face.draw(centred(room, Math.min(face.width, room.width), room.height));
+}
+
+export function drawButton(area: Rect, button: Button, look: ControlLook, reach: Rect = area): SceneNode[] {
+  const color = button.color ?? look.color;
+  const tinted = button.selected && !look.disabled;
+  return [
+    tinted && look.pending
+      ? valueBox(area, look, color)
+      : ground(area, look, tinted ? faded(color, 0.2) : undefined),
+    ...buttonFace(area, button, tinted && !button.text ? color : inkOf(look, button)),
+    ...buttonTap(reach, look, button),
+  ];
+}
+
+/** Equal cells, whose gaps shrink before they do. Narrow ones reach into the gaps for their taps. */
+function cellsOf(area: Rect, count: number): { cell: Rect; reach: Rect }[] {
+  const spare = (area.width - count * FINGER) / Math.max(1, count - 1);
+  const reaches = columns(area, count);
+  return columns(area, count, Math.min(GAP, Math.max(LEAST_GAP, spare))).map((cell, at) => ({
+    cell,
+    reach: cell.width < FINGER ? (reaches[at] as Rect) : cell,
+  }));
+}
+
+export function buttonRow(area: Rect, buttons: Button[], look: ControlLook): SceneNode[] {
+  const shown = buttons.slice(0, Math.max(1, Math.floor(area.width / NARROWEST)));
+  return cellsOf(area, shown.length).flatMap(({ cell, reach }, at) =>
+    drawButton(cell, shown[at] as Button, look, reach),
+  );
+}
+
+export function swatchRow(area: Rect, swatches: Button[], look: ControlLook): SceneNode[] {
+  const shown = swatches.slice(0, fingersAcross(area.width));
+  return cellsOf(area, shown.length).flatMap(({ cell, reach }, at) => {
+    const swatch = shown[at] as Button;
+    const fill = faded(swatch.color ?? look.color, look.disabled ? 0.2 : 1);
+    return [{ ...ground(cell, look, fill), border: look.theme.divider }, ...buttonTap(reach, look, swatch)];
+  });
+}

@@ -1,0 +1,67 @@
+import { faded } from '@/scene/color';
+import type { Color, Rect, SceneNode } from '@/scene/nodes';
+import { box, centred, columns, group, rect, vector, whole } from '@/scene/shapes';
+import type { ControlLook, SliderModel } from '../model';
+import { shareOf, sliderStops } from '../slider-stops';
+import { buttonTap, FINGER, fingersAcross, ground, radiusOf, valueBox } from './style';
+
+/** The zones may run this far into the card's padding, which gives a half-width tile a fourth one. */
+const OVERHANG = 8;
+const HANDLE_ROOM = 14;
+
+/** A bar of tap zones, each of which sets the value that its dot marks. */
+export function drawSlider(area: Rect, model: SliderModel, look: ControlLook): SceneNode[] {
+  const stops = sliderStops(model, fingersAcross(area.width + OVERHANG));
+  const bar = whole(area);
+  const zones = columns({ ...bar, width: Math.max(bar.width, stops.length * FINGER) }, stops.length);
+  const nodes = [
+    ...(model.gradient ? gradientBar(bar, model, model.gradient, look) : filledBar(bar, model, stops, look)),
+    ...zones.flatMap((zone, at) => buttonTap(zone, look, model.set(stops[at] as number))),
+  ];
+  return [group(area, nodes, { leftToRight: !!model.gradient })];
+}
+
+function filledBar(bar: Rect, model: SliderModel, stops: number[], look: ControlLook): SceneNode[] {
+  const endOf = (value: number): number => HANDLE_ROOM + shareOf(model, value) * (bar.width - HANDLE_ROOM);
+  const markAt = (value: number): Rect => rect(endOf(value) - HANDLE_ROOM, 0, HANDLE_ROOM, bar.height);
+  const { value } = model;
+  const filled = value === undefined ? 0 : endOf(value);
+  const radius = radiusOf(look, bar);
+  const dots = stops
+    .filter((stop) => !look.disabled && Math.abs(endOf(stop) - filled) > HANDLE_ROOM / 2)
+    .map((stop) => {
+      const fill = endOf(stop) < filled ? '#ffffff99' : faded(look.color, 0.6);
+      return box(centred(markAt(stop), 4), { fill, radius: 2 });
+    });
+  const fill = (shown: number): SceneNode[] => [
+    valueBox({ ...bar, width: filled }, { ...look, radius: Math.min(radius, 8) }),
+    box(centred(markAt(shown), 4, bar.height / 2), { fill: '#ffffff', radius: 2 }),
+  ];
+  return [
+    ground(bar, look, look.disabled ? undefined : faded(look.color, 0.2)),
+    ...(value === undefined ? [] : [group(bar, fill(value), { clip: radius })]),
+    ...dots,
+  ];
+}
+
+function gradientBar(bar: Rect, model: SliderModel, colors: Color[], look: ControlLook): SceneNode[] {
+  const opacity = look.disabled ? 0.2 : look.pending ? 0.5 : 1;
+  const stops = colors.map((color, at) => ({
+    offset: at / (colors.length - 1),
+    color: faded(color, opacity),
+  }));
+  const fill = { from: { x: 0, y: 0 }, to: { x: bar.width, y: 0 }, stops };
+  const track = vector(bar, [{ d: `M0 0H${bar.width}V${bar.height}H0Z`, fill }]);
+  const cursor = (value: number): SceneNode[] => {
+    const area = rect(shareOf(model, value) * (bar.width - 11), 0, 11, bar.height);
+    return [
+      box(area, { fill: '#ffffff', border: '#00000033', radius: 4 }),
+      box(centred(area, 3, bar.height / 2), { fill: '#5e5e5e', radius: 1.5 }),
+    ];
+  };
+  return [
+    group(bar, [track, ...(model.value === undefined ? [] : cursor(model.value))], {
+      clip: radiusOf(look, bar),
+    }),
+  ];
+}

@@ -1,0 +1,34 @@
+import { faded } from '@/scene/color';
+import type { Color, Rect, SceneNode } from '@/scene/nodes';
+import { columns, rect } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import type { Button, ControlLook, Stepper } from '../model';
+import { buttonFace } from './buttons';
+import { buttonTap, ground, inkOf } from './style';
+
+const END_WIDTH = 36;
+
+/** A text between two buttons. Each button takes the taps on its half of the whole. */
+export function drawStepper(area: Rect, stepper: Stepper, look: ControlLook): SceneNode[] {
+  const end = Math.min(END_WIDTH, area.width / 4.5);
+  const [first, second] = columns(area, 2) as [Rect, Rect];
+  const ink = look.disabled ? look.theme.disabledText : (stepper.color ?? look.theme.text);
+  const color: Color = look.pending ? look.theme.secondaryText : ink;
+  const face = (x: number, button: Button): SceneNode[] =>
+    buttonFace(rect(x, area.y, end, area.height), button, inkOf(look, button));
+  const middle = rect(area.x + end, area.y, area.width - 2 * end, area.height);
+  return [
+    look.pending ? { ...ground(area, look, faded(look.color, 0.1)), border: look.color } : ground(area, look),
+    ...face(area.x, stepper.down),
+    text(middle, stepper.text, { size: 14, minSize: 10, weight: 500, color, align: 'center' }),
+    ...face(area.x + area.width - end, stepper.up),
+    ...buttonTap(first, look, stepper.down),
+    ...buttonTap(second, look, stepper.up),
+  ];
+}
+
+export function stepperRow(area: Rect, steppers: Stepper[], look: ControlLook): SceneNode[] {
+  return columns(area, steppers.length, area.width > 240 ? 12 : 4).flatMap((cell, at) =>
+    drawStepper(cell, steppers[at] as Stepper, look),
+  );
+}
