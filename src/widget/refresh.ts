@@ -11,6 +11,7 @@ import { canvasFor } from './canvas';
 import { layOut } from './lay-out';
 import { placeOf } from './place';
 import { surroundingsOf } from './surroundings';
+import { rehearseTaps } from './taps/rehearse';
 import { markViewUpdated } from './view-updates';
 
 /**
@@ -58,7 +59,7 @@ export function rehearse(
   if (typeof layout === 'string') return undefined;
   // Hidden cards too, since a tap can reveal one before any refresh.
   mentionedEntities(layout.view.config).forEach((entityId) => home.state(entityId));
-  layout.pages.forEach((items) => drawPage(items, s.theme));
+  layout.pages.forEach((items) => rehearseTaps(drawPage(items, s.theme), s));
   return layout.view.key;
 }
 
