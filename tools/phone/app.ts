@@ -6,7 +6,9 @@ import { onWidgetEvent } from '@/platform/widgets';
 import { handleWidgetEvent } from '@/widget/handle-event';
 
 export * from '@/demo/in-process';
+export * from '@/home-assistant/http';
 export * from '@/platform/widgets';
+export * from '@/snapshot/resources/picture-store';
 export * from '@/storage/account-cache';
 export * from '@/storage/accounts';
 export * from '@/storage/credentials';

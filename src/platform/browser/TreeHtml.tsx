@@ -4,6 +4,7 @@ import { Roboto_700Bold } from '@expo-google-fonts/roboto/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts, type FontSource } from 'expo-font';
 import { useLayoutEffect, useRef, type MouseEvent, type ReactElement } from 'react';
+import { fileUrl } from '../files.web';
 import { treeToHtml } from '../tree-html';
 import type { FontFamily } from '../widget-fonts';
 import type { WidgetTree } from '../widget-types';
@@ -22,7 +23,7 @@ interface TreeHtmlProps {
 
 export function TreeHtml({ tree, onTap }: TreeHtmlProps): ReactElement {
   const host = useRef<HTMLDivElement>(null);
-  const html = treeToHtml(tree);
+  const html = treeToHtml(tree, { fileUrl });
   useFonts(fonts);
   useLayoutEffect(() => void (host.current && replaceKeepingFocus(host.current, html)), [html]);
 

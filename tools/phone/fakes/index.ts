@@ -2,6 +2,7 @@ import { crypto } from './crypto';
 import type { Fake } from './fake';
 import { fetch } from './fetch';
 import { fileSystem } from './file-system';
+import { imageManipulator } from './image-manipulator';
 import { localization } from './localization';
 import { mmkv } from './mmkv';
 import { network } from './network';
@@ -15,6 +16,7 @@ export const fakeModules: Record<string, Fake | undefined> = {
   'expo/fetch': fetch,
   'expo-crypto': crypto,
   'expo-file-system': fileSystem,
+  'expo-image-manipulator': imageManipulator,
   'expo-localization': localization,
   'expo-network': network,
   'expo-secure-store': secureStore,

@@ -1,0 +1,12 @@
+import { version } from '../../package.json';
+
+/** React Native's own `fetch` follows redirects whatever it is told. Expo's turns them off in OkHttp. */
+export { fetch } from 'expo/fetch';
+
+/** OpenStreetMap's tile policy asks an app to name itself. */
+export const tileHeaders: Record<string, string> = {
+  'User-Agent': `home-assistant-dashboard-widget/${version} (Android)`,
+};
+
+/** Keeps a server's replies out of OkHttp's disk cache, where they would outlive their account. */
+export const serverHeaders: Record<string, string> = { 'Cache-Control': 'no-store' };

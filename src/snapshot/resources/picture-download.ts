@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import { requestServer, requestTile, type HttpReply } from '@/home-assistant/http';
+import { withTimeout } from '@/home-assistant/timeout';
+import { accounts } from '@/storage/accounts';
+import { readCredentials } from '@/storage/credentials';
+import type { FetchSource } from '../resource';
+import { isCameraPath, type PictureRequest, type StoredPicture } from './picture';
+import { fitPicture } from './picture-fit';
+import { isMediaSource, picturePath } from './picture-path';
+import {
+  forgetLostPictures,
+  noteRejectedPath,
+  rejectedPaths,
+  reusePicture,
+  storePicture,
+} from './picture-store';
+
+type Source = FetchSource<StoredPicture>;
+
+interface Download {
+  key: string;
+  width: number;
+  version?: string;
+  request(): Promise<HttpReply>;
+  keepMs(reply: HttpReply): number;
+}
+
+const LIMITS = { timeoutMs: 8_000, maxBytes: 12 * 1024 * 1024 };
+const SHRINK_TIMEOUT_MS = 5_000;
+const HOUR_MS = 3_600_000;
+/** A burst of taps refreshes the view each time, and should not wake the camera each time. */
+const CAMERA_KEEP_MS = 5_000;
+/** The least that OpenStreetMap's tile policy accepts of a cache that does not revalidate. */
+const TILE_KEEP_MS = 7 * 24 * HOUR_MS;
+const TILE_PIXELS = 512;
+/** Everything else on a server is public. */
+const NEEDS_TOKEN = /^\/(api|media)\//;
+
+const resolvedMedia = z.object({ url: z.string() });
+
+export function downloadPicture(
+  key: string,
+  request: PictureRequest,
+  source: Source,
+): Promise<StoredPicture> {
+  const { path, width, version } = request;
+  const isCamera = isCameraPath(path) || path.startsWith('media-source://camera/');
+  const keepMs = (): number => (isCamera ? CAMERA_KEEP_MS : HOUR_MS);
+  return download({ key, width, version, keepMs, request: () => askServer(request, source) }, source);
+}
+
+export function downloadTile(key: string, url: string, source: Source): Promise<StoredPicture> {
+  const keepMs = (reply: HttpReply): number =>
+    Math.max(
+      TILE_KEEP_MS,
+      1000 * Number(/max-age=(\d+)/.exec(reply.header('cache-control') ?? '')?.[1] ?? 0),
+    );
+  const request = (): Promise<HttpReply> => requestTile(url, { timeoutMs: LIMITS.timeoutMs });
+  return download({ key, width: TILE_PIXELS, keepMs, request }, source);
+}
+
+async function download(
+  { key, width, version, request, keepMs }: Download,
+  { account, previous, now }: Source,
+): Promise<StoredPicture> {
+  if (previous && !reusePicture(previous.uri)) forgetLostPictures();
+  else if (previous && previous.version === version && previous.fetchedAt <= now && now < previous.goodUntil)
+    return previous;
+
+  const reply = await request();
+  if (reply.status !== 200) throw new Error(`The picture was refused with status ${reply.status}.`);
+  const { bytes, ...size } = await withTimeout(fitPicture(reply.bytes, width), SHRINK_TIMEOUT_MS);
+  if (!accounts.get(account.id)) throw new Error('The account has been deleted.');
+  const uri = storePicture(account.id, key, bytes);
+  return { uri, ...size, version, fetchedAt: now, goodUntil: now + keepMs(reply) };
+}
+
+async function askServer({ path: named, width }: PictureRequest, source: Source): Promise<HttpReply> {
+  const { account } = source;
+  const path = isMediaSource(named) ? await resolveMedia(named, source) : named;
+  const bare = path.replace(/\?.*/, '');
+  if (rejectedPaths(account.id).includes(bare))
+    throw new Error('The server has rejected this request before.');
+  const credentials = await readCredentials(account);
+  if (!credentials) throw new Error('The account has no token.');
+  const reply = await requestServer(account.baseUrl, sized(path, width), {
+    ...LIMITS,
+    headers: credentials.headers,
+    token: NEEDS_TOKEN.test(path) ? credentials.token : undefined,
+  });
+  if (reply.status === 401) noteRejectedPath(account.id, bare);
+  return reply;
+}
+
+async function resolveMedia(mediaId: string, { session, account }: Source): Promise<string> {
+  const command = { type: 'media_source/resolve_media', media_content_id: mediaId };
+  const path = picturePath((await session.command(command, resolvedMedia)).url, account.baseUrl);
+  if (!path || isMediaSource(path)) throw new Error('The picture lies on another host.');
+  // Cameras and image entities resolve to endless streams, beside which lies a still.
+  return path.replace(/^(\/api\/(camera|image)_proxy)_stream\//, '$1/');
+}
+
+/** Asks for a small picture wherever the server can make one. A camera scales only if given both sides. */
+function sized(path: string, width: number): string {
+  if (isCameraPath(path) && !path.includes('?'))
+    return `${path}?width=${width}&height=${Math.round((width * 9) / 16)}`;
+  return width <= 256 ? path.replace(/^(\/api\/image\/serve\/\w+)\/512x512$/, '$1/256x256') : path;
+}

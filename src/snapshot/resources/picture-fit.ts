@@ -1,0 +1,43 @@
+import { imageMeta } from 'image-meta';
+import { shrinkPicture } from '@/platform/shrink-picture';
+
+export interface FittedPicture {
+  bytes: Uint8Array;
+  width: number;
+  height: number;
+}
+
+/** What every Android version's `BitmapFactory` reads. */
+const DECODABLE = ['jpg', 'png', 'gif', 'webp', 'bmp'];
+/** Every draw of a widget decodes each of its pictures whole, at four bytes a pixel. */
+export const MOST_STORED_PIXELS = 2_000_000;
+/** Shrinking decodes the picture whole too, but only once. This allows a 5K camera or a 16 MP photo. */
+const MOST_DECODED_PIXELS = 17_000_000;
+/** Small pictures are cropped to squares, which a wide one must still fill. */
+const LARGEST_THUMBNAIL = 256;
+/** Slightly too large is cheaper to keep than to shrink. */
+const TOLERATED_SCALE = 0.7;
+
+let lastShrinking: Promise<unknown> = Promise.resolve();
+
+/** The picture, upright and not much wider than it is shown. Throws if Android could not safely draw it. */
+export async function fitPicture(bytes: Uint8Array, shownWidth: number): Promise<FittedPicture> {
+  const { type = '', orientation = 1, ...stored } = imageMeta(bytes);
+  if (!DECODABLE.includes(type)) throw new Error(`A widget cannot show a picture in ${type} format.`);
+  const [width, height] = orientation > 4 ? [stored.height, stored.width] : [stored.width, stored.height];
+  const pixels = width * height;
+  if (!(pixels > 0 && pixels <= MOST_DECODED_PIXELS))
+    throw new Error(`A widget cannot show a picture of ${width} × ${height} pixels.`);
+
+  const wanted = Math.max(shownWidth / width, Math.min(shownWidth, LARGEST_THUMBNAIL) / height);
+  // The widget's decoder ignores a photo's orientation.
+  if (wanted >= TOLERATED_SCALE && pixels <= MOST_STORED_PIXELS && orientation <= 1)
+    return { bytes, width, height };
+
+  const scale = Math.min(1, wanted, Math.sqrt(MOST_STORED_PIXELS / pixels));
+  const scaled = (side: number): number => Math.max(1, Math.floor(side * scale + 1e-6));
+  const size = { width: scaled(width), height: scaled(height) };
+  const shrinking = lastShrinking.then(() => shrinkPicture(bytes, size, type === 'jpg' ? 'jpeg' : 'png'));
+  lastShrinking = shrinking.catch(() => undefined);
+  return { bytes: await shrinking, ...size };
+}
