@@ -1,0 +1,47 @@
+import type { Point } from '@/scene/chart/chart';
+import type { History } from '@/snapshot/resources/history';
+import { recordedNumber } from '@/snapshot/resources/series/history-rows';
+
+/** A recorded value. In a thinned series it also answers for the numbers dropped after it. */
+export interface Sample extends Point {
+  droppedCount?: number;
+  droppedSum?: number;
+}
+
+/** One for each row, of the state or of an attribute. */
+export function historySamples(
+  history: History,
+  attribute?: string,
+  toNumber: (recorded: unknown) => number | null = recordedNumber,
+): Sample[] {
+  const { times, thinned } = history;
+  const column = attribute === undefined ? history.states : (history.attributes[attribute] ?? []);
+  return times.map((time, at) => ({
+    time,
+    value: toNumber(column[at]),
+    droppedCount: thinned?.counts[at],
+    droppedSum: thinned?.sums[at],
+  }));
+}
+
+/** Carries the last value on to a moment, which is never later than the series was fetched. */
+export function heldUntil(points: Point[], until: number): Point[] {
+  const last = points.at(-1);
+  return last && last.time < until ? [...points, { time: until, value: last.value }] : points;
+}
+
+const derivations = new WeakMap<object, Map<string, unknown>>();
+
+/** Works something out once for a stored series, which keeps its identity until it changes. */
+export function derived<T>(series: object, name: string, derive: () => T): T {
+  const known = derivations.get(series) ?? new Map<string, unknown>();
+  derivations.set(series, known);
+  if (!known.has(name)) known.set(name, derive());
+  return known.get(name) as T;
+}
+
+export function historyPoints(history: History, attribute?: string): Point[] {
+  return derived(history, `points/${attribute}`, () =>
+    heldUntil(historySamples(history, attribute), history.until),
+  );
+}

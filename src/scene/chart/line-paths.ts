@@ -1,0 +1,100 @@
+import {
+  curveLinear,
+  curveMonotoneX,
+  curveStepAfter,
+  curveStepBefore,
+  line,
+  type CurveFactory,
+} from 'd3-shape';
+import { faded } from '../color';
+import type { VectorPath } from '../nodes';
+import type { Curve, LineSeries, Position, Reading } from './chart';
+import { fadingGradient, thresholdGradient } from './paint';
+
+export interface LineLayer {
+  series: LineSeries;
+  runs: Reading[][];
+  baseRuns?: Reading[][];
+}
+
+export interface Projection {
+  x: Position;
+  y: Position;
+  height: number;
+}
+
+// A monotone curve never swings beyond its points, so it shows no value that was not recorded.
+const CURVES: Record<Curve, CurveFactory> = {
+  step: curveStepAfter,
+  straight: curveLinear,
+  smooth: curveMonotoneX,
+};
+/** A run shorter than this is drawn as a dot, since its line would not be seen. */
+const SHORTEST_LINE = 1;
+
+function trace(run: Reading[], curve: CurveFactory, { x, y }: Projection): string {
+  const generate = line<Reading>(
+    (point) => x(point.time),
+    (point) => y(point.value),
+  );
+  return (generate.curve(curve).digits(1)(run) ?? '').replace(/Z$/, '');
+}
+
+export function tenths(dp: number): number {
+  return Math.round(dp * 10) / 10;
+}
+
+export function dotPath(x: number, y: number, radius: number): string {
+  const half = (direction: number): string => `a${radius},${radius} 0 1 0 ${2 * radius * direction},0`;
+  return `M${tenths(x - radius)},${tenths(y)}${half(1)}${half(-1)}`;
+}
+
+/** Fills and strokes apart, so that no series' fill veils another's line. */
+export function linePaths(
+  layer: LineLayer,
+  projection: Projection,
+): { fills: VectorPath[]; strokes: VectorPath[] } {
+  const { series, runs } = layer;
+  const { x, y } = projection;
+  const { width, dash, thresholds, dots } = series;
+  const traces = runs.map((run) => trace(run, CURVES[series.curve], projection));
+  const paint = thresholds ? thresholdGradient(thresholds, y, 1) : series.color;
+  const isSpeck = (run: Reading[]): boolean =>
+    x((run.at(-1) as Reading).time) - x((run[0] as Reading).time) < SHORTEST_LINE;
+  const dotted = dots ? runs.flat() : width > 0 ? runs.filter(isSpeck).flat() : [];
+  const radius = dots ?? Math.max(2, width);
+  const strokes: VectorPath[] = [
+    {
+      d: width > 0 ? traces.join('') : '',
+      stroke: paint,
+      strokeWidth: width,
+      cap: dash ? 'butt' : 'round',
+      dash,
+    },
+    { d: dotted.map(({ time, value }) => dotPath(x(time), y(value), radius)).join(''), fill: paint },
+  ];
+  return { fills: fillPaths(layer, traces, projection), strokes: strokes.filter(({ d }) => d) };
+}
+
+function fillPaths(
+  { series, runs, baseRuns }: LineLayer,
+  traces: string[],
+  projection: Projection,
+): VectorPath[] {
+  const { fill, thresholds, color, curve } = series;
+  if (!fill || runs.length === 0) return [];
+  const { x, y, height } = projection;
+  const baseline = fill.toBottom ? height : tenths(Math.min(height, Math.max(0, y(0))));
+  const wayBack = (run: Reading[], base: Reading[] | undefined): string =>
+    base
+      ? `L${trace([...base].reverse(), curve === 'step' ? curveStepBefore : CURVES[curve], projection).slice(1)}`
+      : `V${baseline}H${tenths(x((run[0] as Reading).time))}`;
+  const d = runs.map((run, at) => `${traces[at]}${wayBack(run, baseRuns?.[at])}Z`).join('');
+  if (thresholds) return [{ d, fill: thresholdGradient(thresholds, y, fill.opacity / (fill.fade ? 2 : 1)) }];
+  return [
+    {
+      d,
+      fill: fill.fade ? fadingGradient(color, fill.opacity, baseline, height) : faded(color, fill.opacity),
+    },
+  ];
+}

@@ -1,0 +1,83 @@
+import { scaleLinear, scaleLog } from 'd3-scale';
+import { formatNumber } from '@/i18n/format';
+import type { Locale } from '@/i18n/locale';
+import type { Position, ValueAxis } from './chart';
+
+export interface ValueScale {
+  y: Position;
+  min: number;
+  max: number;
+  ticks: number[];
+}
+
+/** The lowest and highest values to be shown. */
+export type Extent = [low: number, high: number];
+
+const DP_PER_TICK = 36;
+
+/** Spreads values over the dp from `bottom` up to `top`. */
+export function valueScale(axis: ValueAxis, data: Extent, bottom: number, top: number): ValueScale {
+  const count = Math.max(2, Math.min(6, Math.round((bottom - top) / DP_PER_TICK)));
+  const hasTicks = (axis.labels ?? 'ticks') === 'ticks';
+  const [low, high] = limits(axis, data);
+  const isLogarithmic = axis.logarithmic && low > 0;
+  const scale = (isLogarithmic ? scaleLog() : scaleLinear()).domain([low, high]).range([bottom, top]);
+  if (hasTicks && !axis.alignTo && !isLogarithmic) {
+    const [niceLow = low, niceHigh = high] = scaleLinear().domain([low, high]).nice(count).domain();
+    scale.domain([axis.min === low ? low : niceLow, axis.max === high ? high : niceHigh]);
+  }
+  const [min = low, max = high] = scale.domain();
+  const ticks = !hasTicks ? [] : spaced(isLogarithmic ? logTicks(min, max) : scale.ticks(count), scale);
+  return {
+    // A logarithmic axis has no place for zero or less, which rest on its floor.
+    y: isLogarithmic ? (value) => scale(Math.max(value, min)) : scale,
+    min,
+    max,
+    ticks: hasTicks && ticks.length < 2 ? [min, max] : ticks,
+  };
+}
+
+function limits(axis: ValueAxis, [least, most]: Extent): Extent {
+  const { alignTo, leastRange = 0 } = axis;
+  let low = Math.min(least - (axis.marginBelow ?? 0), axis.softMin ?? Infinity);
+  let high = Math.max(most + (axis.marginAbove ?? 0), axis.softMax ?? -Infinity);
+  if (alignTo) [low, high] = [Math.floor(low / alignTo) * alignTo, Math.ceil(high / alignTo) * alignTo];
+  [low, high] = [axis.min ?? low, axis.max ?? high];
+  const lacking = Math.max(0, leastRange - (high - low)) / 2;
+  [low, high] = [low - lacking, high + lacking];
+  if (high - low > Math.abs(high) * 1e-9) return [low, high];
+
+  // A flat line lies in the middle, or at zero on the floor; a fixed end stays where it is.
+  const room = Math.abs(axis.min ?? high) / 10 || 1;
+  if (axis.min !== undefined || (low === 0 && axis.max === undefined)) return [low, low + room];
+  return [high - room, axis.max ?? high + room];
+}
+
+function logTicks(min: number, max: number): number[] {
+  const all = scaleLog().domain([min, max]).ticks();
+  const leading = max / min > 300 ? /^1e/ : max / min > 10 ? /^[125]e/ : /./;
+  return all.filter((tick) => leading.test(tick.toExponential()));
+}
+
+const LEAST_TICK_GAP = 15;
+
+function spaced(ticks: number[], y: Position): number[] {
+  let lastY = Infinity;
+  return ticks.filter((tick) => {
+    if (lastY - y(tick) < LEAST_TICK_GAP) return false;
+    lastY = y(tick);
+    return true;
+  });
+}
+
+/** All with as many decimals as it takes to tell the truth about each. */
+export function tickLabels(values: number[], axis: ValueAxis, locale: Locale): string[] {
+  if (axis.text) return values.map(axis.text);
+  const spread = Math.max(...values) - Math.min(...values);
+  const telling = Math.max(0, Math.min(8, 2 - Math.floor(Math.log10(spread || 1))));
+  const decimalsOf = (value: number): number =>
+    value.toFixed(axis.logarithmic ? 4 : telling).replace(/^[^.]*\.?|0+$/g, '').length;
+  const needed = Math.max(axis.decimals ?? 0, ...values.map(decimalsOf));
+  const digits = { minimumFractionDigits: axis.logarithmic ? 0 : needed, maximumFractionDigits: needed };
+  return values.map((value) => formatNumber(locale, value || 0, digits));
+}

@@ -1,0 +1,35 @@
+import type { z } from 'zod';
+import type { Command, Session } from '@/home-assistant/session';
+
+interface Batch {
+  ids: Set<string>;
+  reply: Promise<unknown>;
+}
+
+const gathering = new WeakMap<Session, Map<string, Batch>>();
+
+/**
+ * Sends one command for all callers of this turn whose commands differ only in the id, and gives each
+ * the whole reply. Series are stored one by one, and this keeps a view of eighty from sending eighty.
+ */
+export function batched<T>(
+  session: Session,
+  command: Command,
+  idsField: string,
+  id: string,
+  reply: z.ZodType<T>,
+): Promise<T> {
+  const batches = gathering.get(session) ?? new Map<string, Batch>();
+  gathering.set(session, batches);
+  const key = JSON.stringify(command);
+  const batch: Batch = batches.get(key) ?? {
+    ids: new Set(),
+    reply: Promise.resolve().then(() => {
+      batches.delete(key);
+      return session.command({ ...command, [idsField]: [...batch.ids] }, reply);
+    }),
+  };
+  batches.set(key, batch);
+  batch.ids.add(id);
+  return batch.reply as Promise<T>;
+}

@@ -1,0 +1,23 @@
+import { z } from 'zod';
+import type { Resource } from '../resource';
+
+export const SUMMARY_TYPES = ['change', 'max', 'mean', 'min'] as const;
+export type SummaryType = (typeof SUMMARY_TYPES)[number];
+
+/** In the server's words, and so in its time zone. With none of them, all time. */
+export type SummaryPeriod = Partial<Record<'calendar' | 'fixed_period' | 'rolling_window', object>>;
+
+const reply = z.record(z.string(), z.number().nullable());
+
+/** One figure for a whole period, or null if nothing was recorded in it. */
+export function statisticSummary(
+  statisticId: string,
+  type: SummaryType,
+  period: SummaryPeriod,
+): Resource<number | null> {
+  const command = { type: 'recorder/statistic_during_period', statistic_id: statisticId, types: [type] };
+  return {
+    key: `statistics-summary/${statisticId}/${type}/${JSON.stringify(period)}`,
+    fetch: async ({ session }) => (await session.command({ ...command, ...period }, reply))[type] ?? null,
+  };
+}
