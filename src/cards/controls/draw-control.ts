@@ -27,7 +27,7 @@ export function drawControl(area: Rect, model: ControlModel | undefined, look: C
     case 'cycler':
       return optionCycler(area, model, look);
     case 'slider':
-      return drawSlider(area, model, look);
+      return drawSlider(area, model, { ...look, color: model.color ?? look.color });
     case 'steppers':
       return stepperRow(area, model.steppers, look);
     case 'row':

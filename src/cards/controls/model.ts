@@ -11,6 +11,8 @@ export interface Button {
   label: string;
   /** Absent while the button is disabled. */
   tap?: Tap;
+  /** Drawn dim like a disabled one, but it keeps its tap, which knows the limit. */
+  atLimit?: boolean;
   selected?: boolean;
   /** Replaces the control's colour while the button is selected. */
   color?: Color;
@@ -36,6 +38,8 @@ export interface SelectModel {
   /** What is being chosen, which a cycler shows while no option is selected. */
   title: string;
   options: Button[];
+  /** Replaces the cycler where passing through the options on the way to one would do harm. */
+  overflow?: Button;
 }
 
 export interface SliderModel {
@@ -48,6 +52,7 @@ export interface SliderModel {
   skipsMin?: boolean;
   /** Colours along the track, on which a cursor marks the value. */
   gradient?: Color[];
+  color?: Color;
   set(value: number): Control;
 }
 

@@ -2,24 +2,26 @@ import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { columns, group, whole } from '@/scene/shapes';
 import type { Button, ControlLook, SelectModel } from '../model';
-import { buttonFace } from './buttons';
+import { buttonFace, drawButton } from './buttons';
 import { drawStepper } from './stepper';
 import { buttonTap, ground, inkOf, inkOn, valueBox } from './style';
 
-/** A little under a finger, so that a half-width tile has room for four. */
-const NARROWEST_SEGMENT = 34;
+/** Under a finger, so that a half-width tile has room for five. */
+const NARROWEST_SEGMENT = 30;
 
 /** Options show their icon if all have one, and else their text. */
 export function segmentedSelect(area: Rect, model: SelectModel, look: ControlLook): SceneNode[] {
   const { options } = model;
   const hasIcons = options.every((option) => option.icon);
   const widthOf = ({ text = '' }: Button): number =>
-    Math.max(NARROWEST_SEGMENT, hasIcons ? 0 : textWidth(text, { size: 11, weight: 500 }) + 8);
-  if (Math.max(...options.map(widthOf)) * options.length > area.width) return optionCycler(area, model, look);
+    Math.max(NARROWEST_SEGMENT, hasIcons ? 0 : textWidth(text, { size: 14, weight: 500 }) + 8);
+  if (Math.max(...options.map(widthOf)) * options.length > area.width) {
+    return model.overflow ? drawButton(area, model.overflow, look) : optionCycler(area, model, look);
+  }
 
   const segments = columns(area, options.length).flatMap((cell, at) => {
     const option = options[at] as Button;
-    const ink = option.selected ? inkOn(look, option.color, hasIcons ? 1.5 : 4.5) : inkOf(look, option);
+    const ink = option.selected ? inkOn(look, option.color, hasIcons ? 1.5 : 3) : inkOf(look, option);
     return [
       ...(option.selected ? [valueBox(cell, look, option.color)] : []),
       ...buttonFace(cell, hasIcons ? { icon: option.icon } : { text: option.text }, ink),

@@ -28,8 +28,8 @@ export function inkOn(look: ControlLook, color: Color = look.color, least: numbe
   return contrast('#ffffff', color) >= least ? '#ffffff' : '#141414';
 }
 
-export function inkOf(look: ControlLook, { tap }: Pick<Button, 'tap'>): Color {
-  return tap && !look.disabled ? look.theme.text : look.theme.disabledText;
+export function inkOf(look: ControlLook, { tap, atLimit }: Button): Color {
+  return tap && !atLimit && !look.disabled ? look.theme.text : look.theme.disabledText;
 }
 
 /**

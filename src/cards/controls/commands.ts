@@ -1,0 +1,45 @@
+import { lookUp } from '@/entities/lookup';
+import type { Verb } from '@/entities/toggle';
+import type { english } from '@/i18n/locales/en';
+import type { Button, ButtonsModel } from './model';
+import { callOn, type Outcome, type Subject } from './subject';
+
+export type Phrase = `action.${Verb}` | `control.do.${keyof typeof english.control.do}`;
+
+/** One thing that an entity can be told to do. */
+export interface Command {
+  icon?: string;
+  text?: string;
+  phrase: Phrase;
+  service: string;
+  data?: Record<string, unknown>;
+  /** An unsupported command is not drawn, and a disabled one is drawn dim. Both hold unless false. */
+  supported?: boolean;
+  enabled?: boolean;
+  selected?: boolean;
+  becomes?: Outcome;
+}
+
+/** By the names that a config uses for them. */
+export type Commands = Record<string, Command>;
+
+export function commandButton({ s, entity, name }: Subject, command: Command): Button {
+  const { icon, text, selected, service, data, becomes } = command;
+  const label = s.locale.t(command.phrase, { name });
+  return command.enabled === false
+    ? { icon, text, selected, label: s.locale.t('control.notNow', { action: label }) }
+    : { icon, text, selected, label, tap: callOn(entity, service, data, becomes) };
+}
+
+/** The wanted commands that the entity supports, in the order asked for. */
+export function commandButtons(
+  subject: Subject,
+  commands: Commands,
+  wanted: string[] = Object.keys(commands),
+): ButtonsModel | undefined {
+  const buttons = wanted.flatMap((key) => {
+    const command = lookUp(commands, key);
+    return command && command.supported !== false ? [commandButton(subject, command)] : [];
+  });
+  return buttons.length > 0 ? { kind: 'buttons', buttons } : undefined;
+}

@@ -1,0 +1,83 @@
+import type { Control } from '@/entities/actions';
+import { attributeName } from '@/entities/attribute-text';
+import { tileColor } from '@/entities/color';
+import { entityName } from '@/entities/name';
+import type { Surroundings } from '@/entities/surroundings';
+import { domainOf, type EntityState } from '@/home-assistant/entity';
+import type { Color } from '@/scene/nodes';
+import type { CallTap, Expectation } from '@/scene/tap';
+import type { Button, ControlLook } from './model';
+
+/** The entity that a control acts on, with the name by which its labels call it. */
+export interface Subject {
+  s: Surroundings;
+  entity: EntityState;
+  name: string;
+}
+
+export type Outcome = Omit<Expectation, 'entityId'>;
+
+export function subjectOf(s: Surroundings, entity: EntityState, name?: string): Subject {
+  return { s, entity, name: name || entityName(s, entity) };
+}
+
+export function lookOf({ s, entity }: Subject, color: Color = tileColor(s, entity)): ControlLook {
+  return {
+    theme: s.theme,
+    color,
+    pending: s.home.isPending(entity.entityId),
+    disabled: entity.state === 'unavailable',
+  };
+}
+
+/** A service of the entity's own domain. Where the outcome cannot be known, it only looks pending. */
+export function callOn(
+  { entityId }: EntityState,
+  service: string,
+  data?: Record<string, unknown>,
+  becomes?: Outcome,
+): CallTap {
+  return {
+    kind: 'call',
+    domain: domainOf(entityId),
+    service,
+    data,
+    target: { entity_id: entityId },
+    expect: [{ entityId, ...becomes }],
+  };
+}
+
+/** "Brightness of Kitchen", or just "Kitchen" where the state itself is set. */
+export function settingName({ s, entity, name }: Subject, attribute?: string): string {
+  return attribute
+    ? s.locale.t('control.setting', { name, setting: attributeName(s, entity, attribute) })
+    : name;
+}
+
+export function settingControl(
+  subject: Subject,
+  attribute: string | undefined,
+  value: string,
+  tap: CallTap,
+): Control {
+  return { tap, label: subject.s.locale.t('control.set', { name: settingName(subject, attribute), value }) };
+}
+
+/** For what takes a keyboard or a dialog. */
+export function serverButton(
+  { s, entity, name }: Subject,
+  text: string,
+  icon: string = 'open-in-new',
+): Button {
+  return {
+    icon,
+    text,
+    label: s.locale.t('action.details', { name }),
+    tap: { kind: 'open', entityId: entity.entityId },
+  };
+}
+
+/** The device does not report back, so every command stays on offer. */
+export function isAssumed(entity: EntityState): boolean {
+  return entity.attributes.assumed_state === true;
+}
