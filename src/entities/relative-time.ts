@@ -8,7 +8,7 @@ type Unit = 'second' | 'minute' | 'hour' | 'day' | 'week' | 'month' | 'year';
 type Distance = [amount: number, unit: Unit];
 
 /** Sunday is 0. Other languages start their week on Monday. */
-const FIRST_WEEKDAY: Partial<Record<Language, number>> = { en: 0, hi: 0, ja: 0, ko: 0, ar: 6 };
+export const FIRST_WEEKDAY: Partial<Record<Language, number>> = { en: 0, hi: 0, ja: 0, ko: 0, ar: 6 };
 
 /** "5 minutes ago", "tomorrow". Hermes has no Intl.RelativeTimeFormat. */
 export function relativeTime({ locale, now }: Pick<Surroundings, 'locale' | 'now'>, time: number): string {
@@ -48,7 +48,7 @@ function distance(locale: Locale, from: number, to: number): Distance {
 }
 
 /** The date in the locale's time zone. dayjs's time zone plugin parses text that Hermes cannot. */
-function calendarDay(locale: Locale, time: number): Dayjs {
+export function calendarDay(locale: Locale, time: number): Dayjs {
   const digits = { year: 'numeric', month: 'numeric', day: 'numeric' } as const;
   const date = formatDate({ ...locale, tag: 'en-US' }, time, digits);
   const [month = 1, day = 1, year = 0] = date.split('/').map(Number);
