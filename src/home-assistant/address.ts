@@ -1,16 +1,33 @@
+const HOME_ASSISTANT_PORT = 8123;
+
 /**
- * The origin of an address as people type or paste it, or undefined if it is none.
- * Without a scheme it is https: a token is never sent in the clear on a guess.
+ * The origins that an address may mean, as people type or paste it, the likeliest first.
+ * Empty if it is no address.
  */
-export function parseAddress(typed: string): string | undefined {
-  const text = typed.trim();
+export function originsOf(typed: string): string[] {
+  // Keyboards put a space after a full stop or a colon.
+  const text = typed.trim().replace(/\s*([.:/])\s*/g, '$1');
+  const [, scheme, authority = ''] = /^(?:([a-z]+):\/\/)?([^/?#]*)/i.exec(text) ?? [];
+  const isBareIpv6 = /^[\da-f]*:[\da-f]*:[\da-f:.]*$/i.test(authority);
+  const [, host, port] = /^(.+?)(?::(\d+))?$/.exec(isBareIpv6 ? `[${authority}]` : authority) ?? [];
+  if (!host || !isHost(host) || (scheme && !/^https?$/i.test(scheme))) return [];
+  const ports = port ? [`:${port}`] : ['', `:${HOME_ASSISTANT_PORT}`];
+  return (scheme ? [scheme] : ['https', 'http']).flatMap((each) =>
+    ports.flatMap((suffix) => originOf(`${each}://${host}${suffix}`) ?? []),
+  );
+}
+
+function isHost(host: string): boolean {
+  // A URL parser would read 192.168.1 as 192.168.0.1, and 010 as 8.
+  if (/(^|\.)(\d+|0x[\da-f]*)\.?$/i.test(host)) return /^((0|[1-9]\d*)\.){3}(0|[1-9]\d*)$/.test(host);
+  return /^(\[[\da-f:.]+\]|[\p{L}\d_-]+(\.[\p{L}\d_-]+)*\.?)$/iu.test(host);
+}
+
+/** Undefined unless the URL is an http or https one. */
+export function originOf(url: string): string | undefined {
   try {
-    const url = new URL(text.includes('://') ? text : `https://${text}`);
-    const isWeb = url.protocol === 'http:' || url.protocol === 'https:';
-    // In "home.example@other.example" the host is not the one that a reader sees first.
-    const hasUser = url.username !== '' || url.password !== '';
-    const isHost = /^(\[[\da-f:.]+\]|[\p{L}\d_-]+(\.[\p{L}\d_-]+)*\.?)$/iu.test(url.hostname);
-    return isWeb && isHost && !hasUser ? url.origin.toLowerCase() : undefined;
+    const { protocol, origin } = new URL(url);
+    return protocol === 'http:' || protocol === 'https:' ? origin.toLowerCase() : undefined;
   } catch {
     return undefined;
   }

@@ -11,7 +11,7 @@ const greeting = z.object({
   ha_version: z.string().default(''),
 });
 
-/** The token is sent only after the other end has greeted as Home Assistant does. */
+/** The token is sent only after the other end has greeted as Home Assistant does. See also `openSession`. */
 export async function connect(baseUrl: string, { token, headers }: Credentials): Promise<Session> {
   const socket = openSocket(baseUrl, headers);
   let abandoned = false;
@@ -33,9 +33,7 @@ export async function connect(baseUrl: string, { token, headers }: Credentials):
       resolve(startSession(socket, message.ha_version));
     };
     socket.addEventListener('message', onMessage);
-    socket.addEventListener('close', (event) =>
-      refuse(new ConnectionError('unreachable', event.message || event.reason)),
-    );
+    socket.addEventListener('close', (event) => refuse(closedEarly(event)));
   });
   try {
     return await withTimeout(signedIn);
@@ -44,6 +42,28 @@ export async function connect(baseUrl: string, { token, headers }: Credentials):
     socket.close();
     throw error;
   }
+}
+
+/** Resolves if Home Assistant greets at this origin, and hangs up there. */
+export async function awaitGreeting(
+  baseUrl: string,
+  headers: Credentials['headers'],
+  timeoutMs: number,
+): Promise<void> {
+  const socket = openSocket(baseUrl, headers);
+  const greeted = new Promise<void>((resolve, reject) => {
+    socket.addEventListener('close', (event) => reject(closedEarly(event)));
+    socket.addEventListener('message', (event) => {
+      if (readGreeting(event.data)?.type === 'auth_required') resolve();
+      else reject(new ConnectionError('not-home-assistant'));
+      socket.close();
+    });
+  });
+  await withTimeout(greeted, timeoutMs).finally(() => socket.close());
+}
+
+function closedEarly({ message, reason }: SocketEvent): ConnectionError {
+  return new ConnectionError('unreachable', message || reason);
 }
 
 function readGreeting(data: unknown): z.infer<typeof greeting> | undefined {

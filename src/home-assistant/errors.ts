@@ -1,5 +1,17 @@
 /** Why the server could not be talked to. */
-export type ConnectionFault = 'unauthorized' | 'unreachable' | 'timeout' | 'lost' | 'not-home-assistant';
+export type ConnectionFault =
+  | 'unauthorized'
+  | 'unreachable'
+  | 'timeout'
+  | 'lost'
+  | 'not-home-assistant'
+  /** The server refuses this device's address after too many failed logins. */
+  | 'banned'
+  | 'certificate'
+  /** An access proxy wants its own login. */
+  | 'login-page'
+  /** Plain http, on a network that the owner has not approved. */
+  | 'wrong-network';
 
 export class ConnectionError extends Error {
   constructor(

@@ -2,6 +2,7 @@ import { BUILT_IN_DEMO_URL } from '@/demo/address';
 import { builtInHome } from '@/demo/in-process';
 import { fetch, serverHeaders, tileHeaders } from '@/platform/http';
 import { ConnectionError } from './errors';
+import { requireApprovedNetwork } from './plain-http';
 import { TIMEOUT_MS, withTimeout } from './timeout';
 
 // Every HTTP request of the app is made here. None follows a redirect or carries a cookie.
@@ -25,6 +26,8 @@ export interface ServerRequest extends Limits {
   headers?: Record<string, string>;
   /** Makes the request a POST of this form. */
   form?: Record<string, string>;
+  /** For an account that is not stored yet. */
+  approvedNetworks?: string[];
 }
 
 interface Exchange extends Limits {
@@ -44,11 +47,12 @@ const DEFAULT_MAX_BYTES = 1024 * 1024;
 export async function requestServer(
   baseUrl: string,
   path: string,
-  { token, headers, form, ...limits }: ServerRequest = {},
+  { token, headers, form, approvedNetworks, ...limits }: ServerRequest = {},
 ): Promise<HttpReply> {
   // Appended to an origin, anything else could name another host.
   if (!path.startsWith('/')) throw new Error(`${path} is not a path on the server.`);
   if (baseUrl === BUILT_IN_DEMO_URL) return demoReply(path);
+  await requireApprovedNetwork(baseUrl, approvedNetworks);
   return exchange(baseUrl + path, {
     ...limits,
     headers: {

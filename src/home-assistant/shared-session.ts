@@ -1,7 +1,7 @@
 import { accounts, type Account } from '@/storage/accounts';
 import { readCredentials } from '@/storage/credentials';
-import { connect } from './connect';
 import { ConnectionError } from './errors';
+import { openSession } from './open-session';
 import type { Session } from './session';
 
 interface Shared {
@@ -51,5 +51,5 @@ async function open(account: Account): Promise<Session> {
   if (accounts.get(account.id)?.lastStatus === 'unauthorized') throw new ConnectionError('unauthorized');
   const credentials = await readCredentials(account);
   if (!credentials) throw new ConnectionError('unauthorized');
-  return connect(account.baseUrl, credentials);
+  return openSession({ ...credentials, baseUrl: account.baseUrl });
 }

@@ -8,6 +8,8 @@ const accountSchema = z.object({
   baseUrl: z.string(),
   /** The key of the account's credentials in secure storage. */
   tokenRef: z.string(),
+  /** The ids of the networks on which a plain-http address may be used. */
+  approvedNetworks: z.array(z.string()).optional(),
   isDemo: z.boolean(),
   lastStatus: z.enum(['ok', 'unauthorized', 'unreachable', 'unknown']),
   createdAt: z.string(),

@@ -6,7 +6,10 @@ import { onWidgetEvent } from '@/platform/widgets';
 import { handleWidgetEvent } from '@/widget/handle-event';
 
 export * from '@/demo/in-process';
+export * from '@/home-assistant/find-server';
 export * from '@/home-assistant/http';
+export * from '@/home-assistant/login';
+export * from '@/home-assistant/open-session';
 export * from '@/platform/widgets';
 export * from '@/snapshot/resources/picture-store';
 export * from '@/storage/account-cache';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseAddress } from '@/home-assistant/address';
+import { originsOf } from '@/home-assistant/address';
 import type { Translate } from '@/i18n/translator';
 import type { Access } from '../accounts/test-connection';
 
@@ -24,7 +24,7 @@ export function accountSchema(t: Translate, saved?: Access): z.ZodType<AccountEn
       name: z.string().trim().min(1, nameError).max(MAX_NAME_LENGTH, nameError),
       address: z
         .string()
-        .transform(parseAddress)
+        .transform((typed) => originsOf(typed)[0])
         .pipe(z.string(t('app.account.errors.address'))),
       token: z
         .string()

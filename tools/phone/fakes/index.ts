@@ -1,4 +1,5 @@
 import { crypto } from './crypto';
+import { expo } from './expo';
 import type { Fake } from './fake';
 import { fetch } from './fetch';
 import { fileSystem } from './file-system';
@@ -13,6 +14,7 @@ import { webSocket } from './web-socket';
 
 /** Only native code is faked. A new native module takes one file and one line here. */
 export const fakeModules: Record<string, Fake | undefined> = {
+  expo,
   'expo/fetch': fetch,
   'expo-crypto': crypto,
   'expo-file-system': fileSystem,

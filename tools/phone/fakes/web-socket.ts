@@ -56,14 +56,15 @@ export const webSocket: Fake = ({ device, lifetime, timers }) => {
         origin: new URL(connection.url).origin.replace(/^ws/, 'http'),
         ...connection.headers,
       };
-      const socket = (this.socket = new NodeWebSocket(connection.url, { headers, followRedirects: true }));
+      const socket = (this.socket = new NodeWebSocket(connection.url, { headers }));
       const withdraw = lifetime.onEnd(() => {
         connection.isOpen = false;
         socket.terminate();
       });
-      socket.on('redirect', (url, request) => {
-        const obstacle = unreachable(device.network, url);
-        if (obstacle) request.destroy(new Error(obstacle));
+      // A redirect ends here too, since the app's native module tells OkHttp not to follow one.
+      socket.on('unexpected-response', (_request, { statusCode, statusMessage }) => {
+        this.fail(`Expected HTTP 101 response but was '${statusCode} ${statusMessage}'`);
+        socket.terminate();
       });
       socket.on('open', () => {
         connection.isOpen = true;

@@ -1,0 +1,9 @@
+import type { Fake } from './fake';
+
+/** The app's own native module. */
+export const expo: Fake = ({ device, lifetime }) => {
+  const modules: Record<string, object> = {
+    NetworkGuard: { isVpnActive: () => lifetime.call(() => device.network.type === 'VPN') },
+  };
+  return { requireNativeModule: (name: string) => modules[name] };
+};
