@@ -12,7 +12,8 @@ export interface PlacedWidget {
 }
 
 export type WidgetEvent =
-  | { type: 'added' | 'update' | 'resized' | 'deleted'; widget: PlacedWidget }
+  /** `tick` is the app's own alarm. `update` is Android asking for a picture, which it may have lost. */
+  | { type: 'added' | 'tick' | 'update' | 'resized' | 'deleted'; widget: PlacedWidget }
   /** `data` is the `clickActionData` of the tap area. */
   | { type: 'click'; widget: PlacedWidget; data: Record<string, unknown> };
 

@@ -14,6 +14,8 @@ interface NativeWidgets extends TurboModule {
 const EVENT_TYPES = {
   WIDGET_ADDED: 'added',
   WIDGET_UPDATE: 'update',
+  // From the library's patch.
+  WIDGET_TICK: 'tick',
   WIDGET_RESIZED: 'resized',
   WIDGET_DELETED: 'deleted',
   WIDGET_CLICK: 'click',

@@ -29,6 +29,8 @@ const widgetConfigSchema = z.object({
   lastUpdated: z.string().nullable().default(null),
   /** The name of the cause of the last refresh's failure. */
   lastError: z.string().nullable().default(null),
+  /** The refreshes that have failed in a row, and when the last one did. */
+  failures: z.object({ count: z.number().int(), lastAt: z.number() }).optional(),
   appearance: appearanceSchema.prefault({}),
   /** Every visibility condition counts as met. Only the render command sets it. */
   ignoreConditions: z.boolean().optional(),

@@ -1,27 +1,46 @@
-import type { WidgetEvent } from '@/platform/widget-types';
+import type { PlacedWidget, WidgetEvent } from '@/platform/widget-types';
 import type { Tap } from '@/scene/tap';
-import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
-import { redraw } from './draw';
-import { refreshWidget } from './refresh';
+import { widgetConfigs } from '@/storage/widget-configs';
+import { forgetPicture, redraw, showFault } from './draw';
+import { asLastReported, notePlacement, readPlacements } from './life/placements';
+import { refreshIfDue } from './life/refresh-due';
 import { forgetWidget } from './save-widget';
 import { handleTap } from './taps/handle-tap';
 
-/** Ticks are inexact, and one that comes a little early must not cost a whole interval. */
-const SLACK_MS = 90_000;
+/** Android stops a task's timers after 30 seconds. */
+const TASK_LIMIT_MS = 25_000;
 
-/** All that Android asks of the app's widgets comes through here. */
+/** All that Android asks of the app's widgets comes through here. It never throws, and ends in time. */
 export async function handleWidgetEvent(event: WidgetEvent): Promise<void> {
-  const { widget } = event;
-  if (event.type === 'deleted') return forgetWidget(widget.widgetId);
-  const config = widgetConfigs.get(widget.widgetId);
-  if (!config) return redraw(widget);
-  if (event.type === 'click') return handleTap(event.data.tap as Tap, config, widget);
-  if (event.type !== 'update' || !isDue(config)) redraw(widget);
-  if (isDue(config)) await refreshWidget(config, widget, undefined, () => redraw(widget));
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const timeIsUp = new Promise<void>((resolve) => {
+    timer = setTimeout(() => {
+      redraw(event.widget);
+      resolve();
+    }, TASK_LIMIT_MS);
+  });
+  const work = respond(event).catch((error: unknown) => showFault(asLastReported(event.widget), error));
+  await Promise.race([work, timeIsUp]);
+  clearTimeout(timer);
 }
 
-function isDue({ refreshMinutes, lastUpdated }: WidgetConfig): boolean {
-  if (lastUpdated === null) return true;
-  const age = Date.now() - Date.parse(lastUpdated);
-  return refreshMinutes !== null && (age < 0 || age >= refreshMinutes * 60_000 - SLACK_MS);
+async function respond(event: WidgetEvent): Promise<void> {
+  const { widget } = event;
+  if (event.type === 'deleted') return forgetWidget(widget.widgetId);
+  if (event.type === 'click') return respondToTap(event.data.tap as Tap, widget);
+
+  const placed = await readPlacements();
+  // A task can outlive its widget in Android's queue.
+  if (!placed.some(({ widgetId }) => widgetId === widget.widgetId)) return;
+  if (event.type !== 'tick') {
+    forgetPicture(widget.widgetId);
+    redraw(widget);
+  }
+  if (!(await refreshIfDue(widget, placed)) && event.type === 'tick') redraw(widget);
+}
+
+async function respondToTap(tap: Tap, widget: PlacedWidget): Promise<void> {
+  notePlacement(widget);
+  const config = widgetConfigs.get(widget.widgetId);
+  return config ? handleTap(tap, config, widget) : redraw(widget);
 }

@@ -2,6 +2,7 @@ import { drawPage } from '@/dashboard/draw-page';
 import { mentionedEntities } from '@/dashboard/mentioned-entities';
 import { ConnectionError } from '@/home-assistant/errors';
 import { withSession } from '@/home-assistant/shared-session';
+import { withTimeout } from '@/home-assistant/timeout';
 import type { Size } from '@/scene/nodes';
 import { fetchLateResources, fetchSnapshot } from '@/snapshot/fetch-snapshot';
 import type { Home } from '@/snapshot/home';
@@ -14,37 +15,71 @@ import { surroundingsOf } from './surroundings';
 import { rehearseTaps } from './taps/rehearse';
 import { markViewUpdated } from './view-updates';
 
+/** Connecting included. It leaves a task the time to draw the outcome. */
+const REFRESH_LIMIT_MS = 22_000;
+
+const underWay = new Set<Promise<void>>();
+
 /**
  * Fetches what the shown view needs. It never throws: a failure is stored, and the picture tells of it.
  * `onChange` is called whenever there is something new to draw.
  */
-export async function refreshWidget(
+export function refreshWidget(
   config: WidgetConfig,
   size: Size,
   view: string | undefined = placeOf(config.widgetId).view,
   onChange: () => void = () => undefined,
 ): Promise<void> {
+  const refresh = fetchView(config, size, view, onChange)
+    .catch((error: unknown) => {
+      recordFailure(config, error);
+      onChange();
+    })
+    .finally(() => underWay.delete(refresh));
+  underWay.add(refresh);
+  return refresh;
+}
+
+/** Resolves once the refreshes that are under way have stored what they fetched. */
+export async function refreshesEnded(): Promise<void> {
+  await Promise.allSettled([...underWay]);
+}
+
+async function fetchView(
+  config: WidgetConfig,
+  size: Size,
+  view: string | undefined,
+  onChange: () => void,
+): Promise<void> {
   const account = accounts.get(config.accountId);
   if (!account) return;
-  try {
-    await withSession(account, async (session) => {
-      const { result: shown, needs } = await fetchSnapshot(session, account, (home) =>
-        rehearse(config, size, home, view),
-      );
-      const now = Date.now();
-      if (shown !== undefined) markViewUpdated(config, shown, now);
-      accounts.update(account.id, { lastStatus: 'ok' });
-      record(config, {
-        lastUpdated: new Date(now).toISOString(),
-        lastError: shown === undefined ? 'view-not-found' : null,
-      });
-      onChange();
-      if (await fetchLateResources(session, account, needs)) onChange();
+  const deadline = Date.now() + REFRESH_LIMIT_MS;
+  const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, deadline - Date.now());
+  await withSession(account, async (session) => {
+    const { result: shown, needs } = await inTime(
+      fetchSnapshot(session, account, (home) => rehearse(config, size, home, view)),
+    );
+    const now = Date.now();
+    if (shown !== undefined) markViewUpdated(config, shown, now);
+    accounts.update(account.id, { lastStatus: 'ok' });
+    record(config, {
+      lastUpdated: new Date(now).toISOString(),
+      lastError: shown === undefined ? 'view-not-found' : null,
+      failures: undefined,
     });
-  } catch (error) {
-    record(config, { lastError: error instanceof ConnectionError ? error.fault : 'failed' });
     onChange();
-  }
+    // Pictures that come too late do not make the view offline, and those that have come are drawn.
+    if (await inTime(fetchLateResources(session, account, needs)).catch(() => true)) onChange();
+  });
+}
+
+function recordFailure(config: WidgetConfig, error: unknown): void {
+  if (!(error instanceof ConnectionError)) console.warn('A refresh failed:', error);
+  const count = (widgetConfigs.get(config.widgetId)?.failures?.count ?? 0) + 1;
+  record(config, {
+    lastError: error instanceof ConnectionError ? error.fault : 'failed',
+    failures: { count, lastAt: Date.now() },
+  });
 }
 
 /** Draws every page for nothing but what that reads. Returns the view's key. */

@@ -1,35 +1,49 @@
 import type { PlacedWidget } from '@/platform/widget-types';
 import { removedWidgets, widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
-import { listPlacedWidgets } from '@/platform/widgets';
-import { redraw } from './draw';
+import { forgetPicture, redraw } from './draw';
+import { asLastReported, forgetPlacement, hasSize, readPlacements } from './life/placements';
+import { sweepCaches } from './life/sweep-cache';
 import { places } from './place';
 import { refreshWidget } from './refresh';
 
 /** Stores and draws before it first waits, so that a configuration screen can close right after the call. */
-export function saveWidget(config: WidgetConfig, widget: PlacedWidget): Promise<void> {
-  const saved = { ...config, surface: widget.surface };
+export async function saveWidget(config: WidgetConfig, widget: PlacedWidget): Promise<void> {
+  const saved = { ...config, surface: widget.surface, failures: undefined };
   widgetConfigs.put(widget.widgetId, saved);
   removedWidgets.remove(widget.widgetId);
   places.remove(widget.widgetId);
+  forgetPicture(widget.widgetId);
   redraw(widget);
-  return refreshWidget(saved, widget, undefined, () => redraw(widget));
+  // A configuration screen knows the size from when it opened, which is often 0.
+  await readPlacements();
+  const placed = asLastReported(widget);
+  if (placed.width !== widget.width || placed.height !== widget.height) redraw(placed);
+  if (hasSize(placed)) await refreshWidget(saved, placed, undefined, () => redraw(placed));
 }
 
 /** Deletes the config before it first waits. A widget still on the launcher then offers set-up again. */
 export async function removeWidget(widgetId: number): Promise<void> {
-  forgetWidget(widgetId);
-  const widget = (await listPlacedWidgets()).find((each) => each.widgetId === widgetId);
-  if (!widget) return;
-  removedWidgets.put(widgetId, { widgetId });
-  redraw(widget);
+  forgetRows(widgetId);
+  const widget = (await readPlacements()).find((each) => each.widgetId === widgetId);
+  if (widget) {
+    removedWidgets.put(widgetId, { widgetId });
+    redraw(widget);
+  }
+  await sweepCaches();
 }
 
 export function isRemoved(widgetId: number): boolean {
   return removedWidgets.get(widgetId) !== undefined;
 }
 
-export function forgetWidget(widgetId: number): void {
-  removedWidgets.remove(widgetId);
-  widgetConfigs.remove(widgetId);
-  places.remove(widgetId);
+/** For a widget that has left the launcher. Its rows are gone before this first waits. */
+export function forgetWidget(widgetId: number): Promise<void> {
+  forgetRows(widgetId);
+  forgetPicture(widgetId);
+  forgetPlacement(widgetId);
+  return sweepCaches();
+}
+
+function forgetRows(widgetId: number): void {
+  for (const rows of [widgetConfigs, removedWidgets, places]) rows.remove(widgetId);
 }

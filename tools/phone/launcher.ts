@@ -106,10 +106,27 @@ export class Launcher<App> implements Device {
     return this.runTask({ ...widget, width: 0, height: 0 }, 'WIDGET_DELETED');
   }
 
-  /** The periodic update of every widget, after so many minutes have passed. */
-  async tick(minutes: number = 0): Promise<void> {
+  /** The five-minute alarm, after so many minutes have passed. Android may run its tasks in turn. */
+  async tick(minutes: number = 0, { inTurn = false }: { inTurn?: boolean } = {}): Promise<void> {
     this.clock.advance(minutes * 60_000);
-    await Promise.all([...this.widgets.values()].map((widget) => this.runTask(widget, 'WIDGET_UPDATE')));
+    if (!inTurn) return this.runForAll('WIDGET_TICK');
+    for (const widget of [...this.widgets.values()]) await this.runTask(widget, 'WIDGET_TICK');
+  }
+
+  /** Android asks for every picture: each half hour, and whenever it has dropped them. */
+  systemUpdate(): Promise<void> {
+    return this.runForAll('WIDGET_UPDATE');
+  }
+
+  /** A restart of the phone, or an update of the app: the process and the launcher's pictures are gone. */
+  reboot(): Promise<void> {
+    this.kill();
+    this.drawings.length = 0;
+    return this.systemUpdate();
+  }
+
+  private async runForAll(widgetAction: string): Promise<void> {
+    await Promise.all([...this.widgets.values()].map((widget) => this.runTask(widget, widgetAction)));
   }
 
   /** A point with no tap area does nothing. A label is pressed where no other area covers it. */

@@ -13,7 +13,7 @@ export const now = (): Date => new Date();
 
 onWidgetEvent(async (event) => {
   events.push(event);
-  if (event.type !== 'update') return;
+  if (event.type !== 'tick') return;
   store.set('update', 'started');
   await new Promise((resolve) => setTimeout(resolve, 10_000));
   store.set('update', 'finished');

@@ -14,13 +14,21 @@ export class InvalidTreeError extends Error {
 /** Throws, since Android would swallow the error and keep showing the old picture. */
 export function validateTree(tree: WidgetTree): void {
   const problems: string[] = [];
-  checkNode(tree, 'root', problems);
+  checkNode(tree, 'root', problems, true);
   // Positions mean nothing until every node is sound.
   if (problems.length === 0) checkTapAreas(tree, problems);
   if (problems.length > 0) throw new InvalidTreeError(problems);
 }
 
-function checkNode({ type, props, children }: WidgetTree, path: string, problems: string[]): void {
+/** Only the faults for which Android would draw nothing. It is cheap enough for every draw on a phone. */
+export function validateNodes(tree: WidgetTree): void {
+  const problems: string[] = [];
+  checkNode(tree, 'root', problems, false);
+  if (problems.length > 0) throw new InvalidTreeError(problems);
+}
+
+function checkNode(node: WidgetTree, path: string, problems: string[], measuresText: boolean): void {
+  const { type, props, children } = node;
   const report = (problem: string): void => void problems.push(`${type} at ${path} ${problem}`);
   const rule = nodeRules[type];
   if (!rule) return report('is not a known node');
@@ -31,10 +39,11 @@ function checkNode({ type, props, children }: WidgetTree, path: string, problems
     else if (!check(props[name])) report(`has a bad ${name}: ${JSON.stringify(props[name])?.slice(0, 200)}`);
   }
   if ('clickAction' in props && !('clickActionData' in props)) report('lacks clickActionData');
-  if (type === 'TextWidget' && wouldWrap(props)) report(`is too narrow for "${String(props.text)}"`);
+  if (measuresText && type === 'TextWidget' && wouldWrap(props))
+    report(`is too narrow for "${String(props.text)}"`);
   if (type === 'FrameLayoutWidget' && !children) report('lacks its list of children');
   if (type !== 'FrameLayoutWidget' && children?.length) report('cannot have children');
-  children?.forEach((child, at) => checkNode(child, `${path}/${at}`, problems));
+  children?.forEach((child, at) => checkNode(child, `${path}/${at}`, problems, measuresText));
 }
 
 function wouldWrap({ text, fontFamily, fontSize, width }: WidgetTree['props']): boolean {

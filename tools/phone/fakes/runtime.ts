@@ -12,6 +12,11 @@ export const runtime: Fake = ({ device, timers }) => {
   const clear = (id: number): void => timers.clear(id);
   const now = (): number => device.clock.now();
   const log: Callback = (...values) => void device.log.push(format(...values));
+  const error: Callback = (...values) => {
+    log(...values);
+    // The app turns its own faults into a message on the widget, which a test must not overlook.
+    if (values[0] === 'Widget fault:') device.faults.push(values[1] as Error);
+  };
   const { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales } = Intl;
   return {
     setTimeout: starter(false),
@@ -25,7 +30,7 @@ export const runtime: Fake = ({ device, timers }) => {
       get: (target, key) => (key === 'now' ? now : Reflect.get(target, key)),
     }),
     Intl: { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales },
-    console: { debug: log, log, info: log, warn: log, error: log },
+    console: { debug: log, log, info: log, warn: log, error },
     process: { env: {} },
     Buffer: undefined,
     crypto: undefined,

@@ -1,0 +1,9 @@
+import { NewerStorageError } from '@/storage/store';
+import type { Message } from '../frame/message';
+
+/** Logs a fault of the app's own, where `adb logcat` shows it, and names what the widget says about it. */
+export function reportFault(error: unknown): Message {
+  if (error instanceof NewerStorageError) return 'newerData';
+  console.error('Widget fault:', error);
+  return 'failed';
+}
