@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
-import type { Confirmation, Tap } from '@/scene/tap';
+import type { CallTap, Confirmation, Tap } from '@/scene/tap';
 import { currentUser } from '@/snapshot/resources/server';
+import { namedEntities } from './call-target';
 import { entityName } from './name';
 import type { Surroundings } from './surroundings';
-import { toggleOf } from './toggle';
+import { directed, toggleOf } from './toggle';
 
 /** What a tap does, and what a screen reader says for it. */
 export interface Control {
@@ -59,7 +60,7 @@ export function actionControl(
   const entity = entityId ? s.home.state(entityId) : undefined;
   const subject = name ?? (entity ? entityName(s, entity) : t('action.dashboard'));
   const confirm = confirmationOf(s, action?.confirmation);
-  const [domain, service] = (action?.perform_action ?? action?.service ?? '').trim().split('.');
+  const [domain, service] = (action?.perform_action ?? action?.service ?? '').trim().toLowerCase().split('.');
 
   switch (action?.action) {
     case 'none':
@@ -69,19 +70,18 @@ export function actionControl(
       return control?.tap.kind === 'call' ? { ...control, tap: { ...control.tap, confirm } } : undefined;
     }
     case 'perform-action':
-    case 'call-service':
+    case 'call-service': {
       if (!domain || !service) break;
-      return {
-        label: t('action.run', { name: subject }),
-        tap: {
-          kind: 'call',
-          domain,
-          service,
-          data: action.data ?? action.service_data ?? undefined,
-          target: action.target ?? undefined,
-          confirm,
-        },
+      const given = {
+        data: action.data ?? action.service_data ?? undefined,
+        target: action.target ?? undefined,
       };
+      const call: CallTap = { kind: 'call', domain, service, ...given, confirm };
+      // Only the card's own entity is known to be shown, and only a shown state says which way was meant.
+      const toggle =
+        entity && namedEntities(call).join() === entity.entityId ? directed(call, entity) : undefined;
+      return { label: t(`action.${toggle?.verb ?? 'run'}`, { name: subject }), tap: toggle?.tap ?? call };
+    }
     case 'navigate':
       if (!action.navigation_path) break;
       return {
@@ -97,7 +97,7 @@ export function actionControl(
   }
   return {
     label: t('action.details', { name: subject }),
-    tap: { kind: 'open', entityId: action?.entity ?? entityId },
+    tap: { kind: 'open', entityId: action?.entity ?? entityId, confirm },
   };
 }
 

@@ -53,3 +53,17 @@ export function toggleOf({ entityId, state }: EntityState): { verb: Verb; tap: C
   };
   return { verb, tap };
 }
+
+/** A call of a `toggle` service, as the direction that the shown state calls for. Undefined for any other. */
+export function directed(call: CallTap, entity: EntityState): { verb: Verb; tap: CallTap } | undefined {
+  const isToggle =
+    call.service === 'toggle' && [domainOf(entity.entityId), 'homeassistant'].includes(call.domain);
+  if (!isToggle || ['unknown', 'unavailable'].includes(entity.state)) return undefined;
+  const { verb, tap } = toggleOf(entity);
+  // The server refuses a brightness or a colour on the way to off.
+  const kept = Object.entries(call.data ?? {}).filter(
+    ([key]) => key !== 'entity_id' && (verb !== 'turnOff' || key === 'transition' || key === 'flash'),
+  );
+  const data = kept.length > 0 ? Object.fromEntries(kept) : undefined;
+  return { verb, tap: { ...tap, data, expect: data ? undefined : tap.expect, confirm: call.confirm } };
+}

@@ -43,15 +43,31 @@ export interface StepTap {
   alongside?: string[];
 }
 
-/** Plain data, since it travels through Android and may come back to a new process. */
-export type Tap =
+/** A tap that can wait for a confirming one. */
+export type GuardedTap =
   | CallTap
-  | StepTap
   /** Opens the full dashboard at the shown view, with the entity's dialog if one is named. */
-  | { kind: 'open'; entityId?: string }
+  | { kind: 'open'; entityId?: string; confirm?: Confirmation }
   /** A dashboard's `navigate` action: a view inside the widget, else a page on the server. */
   | { kind: 'navigate'; path: string; confirm?: Confirmation }
-  | { kind: 'url'; url: string; confirm?: Confirmation }
+  | { kind: 'url'; url: string; confirm?: Confirmation };
+
+/** Stands in for a tap that needs confirming. The tap rules make it; cards never do. */
+export interface AskTap {
+  kind: 'ask';
+  question: string;
+  tap: GuardedTap;
+  /** The tapped area, which the Confirm control keeps clear of. */
+  from: { x: number; y: number; width: number; height: number };
+}
+
+/** Plain data, since it travels through Android and may come back to a new process. */
+export type Tap =
+  | GuardedTap
+  | StepTap
+  | AskTap
+  | { kind: 'confirm'; questionId: string }
+  | { kind: 'dismiss' }
   | { kind: 'view'; view: string }
   | { kind: 'back' }
   | { kind: 'page'; page: number }

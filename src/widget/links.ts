@@ -6,11 +6,19 @@ import { cacheOf } from '@/storage/account-cache';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { storedHome, surroundingsOf } from './surroundings';
+import { stamped } from './taps/claim';
+import { randomId } from './taps/random-id';
 
 // Any app or web page can send a deep link, so one carries ids and never an address or a service.
 const SCHEME = 'hawidget://';
 const LINKS_KEY = 'links';
 const MOST_LINKS = 500;
+/** These run code, read the phone's files, start any activity or lead back into this app. */
+const REFUSED_SCHEMES = 'javascript vbscript data blob about file content intent android-app hawidget'.split(
+  ' ',
+);
+/** WorkManager throws, in the app's receiver, at more than 10 kB of input. A character takes up to 3 bytes. */
+const LONGEST_TAP = 3000;
 
 interface Click {
   clickAction: string;
@@ -27,7 +35,11 @@ export function clicksFor(
     clickAction: 'OPEN_URI',
     clickActionData: { uri: SCHEME + path },
   });
-  const task = (tap: Tap): Click => ({ clickAction: 'TAP', clickActionData: { tap } });
+  const stamp = stamped(widgetId);
+  const task = (tap: Tap): Click =>
+    JSON.stringify(tap).length > LONGEST_TAP
+      ? dashboard('')
+      : { clickAction: 'TAP', clickActionData: { tap: stamp(tap) } };
   const dashboard = (more: string): Click =>
     link(`dashboard/${widgetId}?view=${encodeURIComponent(view)}${more}`);
   const stored = (target: string): Click =>
@@ -64,12 +76,12 @@ function storeLink(accountId: string, target: string): string {
   const links = cacheOf(accountId).get<[string, string][]>(LINKS_KEY) ?? [];
   const known = links.find(([, each]) => each === target);
   if (known) return known[0];
-  const id = Math.random().toString(36).slice(2);
+  const id = randomId();
   cacheOf(accountId).set(LINKS_KEY, [...links.slice(1 - MOST_LINKS), [id, target]]);
   return id;
 }
 
-/** The address that a card's `url` or `navigate` action leads to. */
+/** The address that a card's `url` or `navigate` action leads to, if it is safe to open. */
 export function linkTarget(widgetId: number, linkId: string): string | undefined {
   const account = accounts.get(widgetConfigs.get(widgetId)?.accountId ?? '');
   const target =
@@ -77,7 +89,12 @@ export function linkTarget(widgetId: number, linkId: string): string | undefined
     cacheOf(account.id)
       .get<[string, string][]>(LINKS_KEY)
       ?.find(([id]) => id === linkId)?.[1];
-  return account && target && /^\/(?![/\\])/.test(target) ? account.baseUrl + target : target;
+  if (!account || !target) return undefined;
+  // A browser passes over control characters, so they could hide a scheme.
+  const address = target.replace(/\p{Cc}/gu, '').trim();
+  if (/^\/(?![/\\])/.test(address)) return account.baseUrl + address;
+  const scheme = /^[a-z][a-z\d+.-]*(?=:)/i.exec(address)?.[0].toLowerCase();
+  return scheme && !REFUSED_SCHEMES.includes(scheme) ? address : undefined;
 }
 
 /** The widget's view on its server, with an entity's dialog open if one is named. */

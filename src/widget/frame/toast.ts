@@ -3,15 +3,18 @@ import { box, inset, rect } from '@/scene/shapes';
 import { paragraph, wrap } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 
-const LINE_HEIGHT = 18;
+const MOST_LINES = 3;
 
-/** At the foot of the area, in the theme's colours reversed. */
+/** At the foot of the area, in the theme's colours reversed. A small area gets small type. */
 export function drawToast(area: Rect, message: string, theme: Theme): SceneNode[] {
-  const style = { size: 13, color: theme.card };
-  const height = wrap(message, style, area.width - 28, 2).length * LINE_HEIGHT + 20;
+  const isTight = area.width < 200 || area.height < 60;
+  const [size, lineHeight, side, top] = isTight ? [11, 14, 8, 5] : [13, 18, 14, 10];
+  const style = { size, color: theme.card.slice(0, 7) };
+  const lines = Math.max(1, Math.min(MOST_LINES, Math.floor((area.height - 2 * top) / lineHeight)));
+  const height = wrap(message, style, area.width - 2 * side, lines).length * lineHeight + 2 * top;
   const bar = rect(area.x, area.y + area.height - height, area.width, height);
   return [
     box(bar, { fill: theme.text, radius: 8 }),
-    ...paragraph(inset(bar, 14, 10), message, style, LINE_HEIGHT),
+    ...paragraph(inset(bar, side, top), message, style, lineHeight),
   ];
 }

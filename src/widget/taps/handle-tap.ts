@@ -1,38 +1,66 @@
-import { loadDashboard } from '@/dashboard/load-dashboard';
 import type { PlacedWidget } from '@/platform/widget-types';
-import type { Tap } from '@/scene/tap';
+import type { AskTap, CallTap, StepTap } from '@/scene/tap';
+import { accounts, type Account } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
-import { redraw } from '../draw';
-import { viewAt } from '../links';
-import { placeOf, showPlace, type Place } from '../place';
+import { redraw, redrawAll } from '../draw';
 import { refreshWidget } from '../refresh';
-import { storedHome, surroundingsOf } from '../surroundings';
+import { currentLocale, storedHome } from '../surroundings';
+import { claim, type StampedTap } from './claim';
+import { move } from './move';
+import { showQuestion, showToast } from './notices';
 import { performCall } from './perform-call';
+import { afterPress, performStep } from './step';
+import { changeTapState, ifCurrent, tapStateOf } from './tap-state';
+import { placementOf, verdictOn } from './verdict';
 
-export async function handleTap(tap: Tap, config: WidgetConfig, widget: PlacedWidget): Promise<void> {
-  const refresh = (): Promise<void> => refreshWidget(config, widget, undefined, () => redraw(widget));
-  const turnTo = (place: Partial<Place>): Promise<void> => {
-    showPlace(widget.widgetId, place);
-    redraw(widget);
-    return refresh();
-  };
-  const { view = config.viewPath, trail } = placeOf(widget.widgetId);
+export async function handleTap(tap: StampedTap, config: WidgetConfig, widget: PlacedWidget): Promise<void> {
+  const account = accounts.get(config.accountId);
+  const { t } = currentLocale();
+  // Any tap ends an open question, so that it can be confirmed only once.
+  const question = ifCurrent(tapStateOf(widget.widgetId).question, Date.now());
+  changeTapState(widget.widgetId, { question: undefined });
+  if (!account) return redraw(widget);
   switch (tap.kind) {
     case 'call':
-      return performCall(tap, config, widget);
-    case 'refresh':
-      return refresh();
-    case 'page':
-      showPlace(widget.widgetId, { page: tap.page });
-      return redraw(widget);
-    case 'view':
-      return turnTo({ view: tap.view, trail: [] });
-    case 'back':
-      return turnTo({ view: trail.at(-1) ?? config.viewPath, trail: trail.slice(0, -1) });
-    case 'navigate': {
-      const dashboard = loadDashboard(surroundingsOf(storedHome(config.accountId)), config.dashboardPath);
-      const target = typeof dashboard === 'string' ? undefined : viewAt(config, dashboard.views, tap.path);
-      return target ? turnTo({ view: target.key, trail: [...trail.slice(-9), view] }) : redraw(widget);
+    case 'step':
+    case 'ask':
+      return act(tap, config, account, widget);
+    case 'confirm': {
+      const isOpen = question?.id === tap.questionId && question.accountId === account.id;
+      if (isOpen && question.ask.tap.kind === 'call') {
+        changeTapState(widget.widgetId, { confirmedId: question.id });
+        return performCall(question.ask.tap, account, widget);
+      }
+      const isRepeat = tapStateOf(widget.widgetId).confirmedId === tap.questionId;
+      return isRepeat ? showTruth(config, widget) : showToast(widget, t('action.lapsed'));
     }
+    case 'dismiss':
+      return redraw(widget);
+    default:
+      return move(tap, config, widget);
   }
+}
+
+async function act(
+  tap: CallTap | StepTap | AskTap,
+  config: WidgetConfig,
+  account: Account,
+  widget: PlacedWidget,
+): Promise<void> {
+  const settings = tap.kind === 'step' ? afterPress(account.id, tap) : [];
+  if (!settings) return;
+  if (!claim(widget.widgetId, tap)) return showTruth(config, widget);
+  if (tap.kind === 'ask') return showQuestion(widget, account.id, tap);
+  // Another widget's refresh may have found out, since this picture was drawn, that the tap is risky.
+  if (verdictOn(tap, storedHome(account.id), placementOf(config)).rule !== 'act')
+    return showToast(widget, currentLocale().t('action.outdated'));
+  return tap.kind === 'step'
+    ? performStep(tap, settings, account, widget)
+    : performCall(tap, account, widget);
+}
+
+/** For a tap that has been handled before, by a task that may not have lived to hear the outcome. */
+function showTruth(config: WidgetConfig, widget: PlacedWidget): Promise<void> {
+  redraw(widget);
+  return refreshWidget(config, widget).then(() => redrawAll(config.accountId));
 }

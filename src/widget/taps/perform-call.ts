@@ -1,66 +1,84 @@
 import { z } from 'zod';
-import { ConnectionError } from '@/home-assistant/errors';
+import { CommandError, ConnectionError } from '@/home-assistant/errors';
 import type { Session } from '@/home-assistant/session';
 import { withSession } from '@/home-assistant/shared-session';
-import { watchStates } from '@/home-assistant/states';
+import { TIMEOUT_MS, withTimeout } from '@/home-assistant/timeout';
 import type { PlacedWidget } from '@/platform/widget-types';
-import type { CallTap } from '@/scene/tap';
-import { clearPending, setPending } from '@/snapshot/pending';
-import { storeStates } from '@/snapshot/store-states';
-import { cacheOf } from '@/storage/account-cache';
-import { accounts } from '@/storage/accounts';
-import type { WidgetConfig } from '@/storage/widget-configs';
+import type { CallTap, ServiceCall } from '@/scene/tap';
+import { accounts, type Account } from '@/storage/accounts';
 import { redraw, redrawAll } from '../draw';
-import { showPlace } from '../place';
 import { currentLocale } from '../surroundings';
+import { expectationsOf } from './expectations';
+import { listen, type Flight } from './listen';
+import { showToast } from './notices';
+import { expectOutcome, type Outcome } from './outcome';
 
-const PENDING_MS = 15_000;
-/** The reply to a call does not carry the new state, and a slow device reports it later. */
-const LISTEN_MS = 3000;
-const TOAST_MS = 4000;
+const RECHECK_MS = 3000;
 
-const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+/** The call to send, or why there is none: the picture was wrong, or nothing is left to do. */
+export type Decision = ServiceCall | 'outdated' | 'needless';
 
-export async function performCall(tap: CallTap, config: WidgetConfig, widget: PlacedWidget): Promise<void> {
-  const account = accounts.get(config.accountId);
-  if (!account) return redraw(widget);
-  const tapId = Math.random().toString(36).slice(2);
-  for (const { entityId, ...expected } of tap.expect ?? []) {
-    setPending(account.id, entityId, { ...expected, tapId, until: Date.now() + PENDING_MS });
-  }
+export function performCall(tap: CallTap, account: Account, widget: PlacedWidget): Promise<void> {
+  const dueAt = Date.now();
+  const outcome = expectOutcome(account.id, tap.expect ?? expectationsOf(tap));
   redraw(widget);
-  try {
-    await withSession(account, (session) => callAndListen(session, tap, account.id));
-    clearPending(account.id, tapId);
-    await redrawAll(account.id);
-  } catch (error) {
-    clearPending(account.id, tapId);
-    showPlace(widget.widgetId, { toast: { text: causeOf(error), until: Date.now() + TOAST_MS } });
-    redraw(widget);
-    await pause(TOAST_MS);
-    redraw(widget);
-  }
+  return sendOnce(account, widget, outcome, async () => tap, dueAt);
 }
 
-async function callAndListen(session: Session, tap: CallTap, accountId: string): Promise<void> {
-  const { domain, service, data, target, expect = [] } = tap;
-  const call = session.command(
-    { type: 'call_service', domain, service, service_data: data, target },
-    z.unknown(),
+/** Sends at most one call, and none after the limit, and leaves every widget showing the server's state. */
+export async function sendOnce(
+  account: Account,
+  widget: PlacedWidget,
+  outcome: Outcome,
+  decide: (session: Session) => Promise<Decision>,
+  dueAt: number,
+): Promise<void> {
+  const deadline = dueAt + TIMEOUT_MS;
+  const flight: Flight = { accountId: account.id, widgetId: widget.widgetId, outcome, deadline };
+  const { t } = currentLocale();
+  let isSent = false;
+  let trouble: string | undefined;
+  let fault: unknown = new ConnectionError('timeout');
+  try {
+    await withSession(account, async (session) => {
+      const decision = await withTimeout(decide(session), deadline - Date.now());
+      if (decision === 'outdated') trouble = t('action.outdated');
+      if (typeof decision === 'string') return;
+      // Android can freeze a process, and its timers with it.
+      if (Date.now() >= deadline) throw new ConnectionError('timeout');
+      isSent = true;
+      send(session, decision, flight);
+      await listen(session, flight);
+    });
+  } catch (error) {
+    fault = error;
+    if (isSent) await learnWhatHappened(account, flight);
+    else trouble = causeOf(error);
+  }
+
+  if (flight.refusal) trouble = causeOf(flight.refusal);
+  else if (isSent && flight.answeredAt === undefined && !outcome.isProven())
+    trouble = t('action.unconfirmed', { cause: causeOf(fault) });
+  const isStale =
+    outcome.withdraw().length > 0 || accounts.get(account.id)?.lastStatus !== account.lastStatus;
+  await Promise.all([trouble && showToast(widget, trouble), isStale && redrawAll(account.id)]);
+}
+
+function send(session: Session, { domain, service, data, target }: ServiceCall, flight: Flight): void {
+  session.command({ type: 'call_service', domain, service, service_data: data, target }, z.unknown()).then(
+    () => (flight.answeredAt = Date.now()),
+    // A broken socket is for the listener to notice.
+    (error: unknown) => error instanceof CommandError && (flight.refusal = error),
   );
-  if (expect.length === 0) return void (await call);
-  let onArrival!: () => void;
-  const arrived = new Promise<void>((resolve) => (onArrival = resolve));
-  const entityIds = expect.map(({ entityId }) => entityId);
-  const watching = watchStates(session, entityIds, (changes) => {
-    storeStates(cacheOf(accountId), changes);
-    if (expect.every(({ entityId, state }) => changes.get(entityId)?.state === state)) onArrival();
-  });
-  const [, stop] = await Promise.all([call, watching]);
-  const timer = setTimeout(onArrival, LISTEN_MS);
-  await arrived;
-  clearTimeout(timer);
-  stop();
+}
+
+/** The socket broke with the call on it. A new one only listens: the call may have been carried out. */
+async function learnWhatHappened(account: Account, flight: Flight): Promise<void> {
+  if (flight.refusal || Date.now() + RECHECK_MS > flight.deadline) return;
+  const listenAgain = (session: Session): Promise<void> =>
+    listen(session, { ...flight, deadline: Date.now() + RECHECK_MS });
+  // The account's status tells of a second failure.
+  await withSession(account, listenAgain).catch(() => undefined);
 }
 
 function causeOf(error: unknown): string {

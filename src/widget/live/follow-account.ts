@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import type { Session } from '@/home-assistant/session';
+import { withSession } from '@/home-assistant/shared-session';
+import { watchStates } from '@/home-assistant/states';
+import { listPlacedWidgets } from '@/platform/widgets';
+import { accounts } from '@/storage/accounts';
+import { widgetConfigs } from '@/storage/widget-configs';
+import { redraw, redrawAll } from '../draw';
+import { refreshWidget } from '../refresh';
+import { pause } from '../taps/pause';
+import { audienceOf } from './audience';
+
+const DRAW_GAP_MS = 500;
+/** Taps share this socket, so one that has gone half open must be found out. */
+const PING_MS = 30_000;
+const RETRY_MS = { first: 2000, longest: 60_000 };
+
+/** Follows one server, connecting again after a break. Returns the way to stop. */
+export function followAccount(accountId: string): () => void {
+  let isStopped = false;
+  let stop!: () => void;
+  const stopped = new Promise<void>((resolve) => (stop = resolve));
+  let retryMs = RETRY_MS.first;
+
+  async function follow(session: Session): Promise<void> {
+    while (!isStopped) {
+      let onEdit!: () => void;
+      const edited = new Promise<void>((resolve) => (onEdit = resolve));
+      const edits = { type: 'subscribe_events', event_type: 'lovelace_updated' };
+      const stopEdits = await session.subscribe(edits, z.unknown(), onEdit);
+      try {
+        await Promise.race([refreshWidgets(accountId), stopped]);
+        if (!isStopped) await followStates(session, accountId, Promise.race([edited, stopped]));
+      } finally {
+        stopEdits();
+      }
+    }
+  }
+
+  async function keepFollowing(): Promise<void> {
+    // The caller may be in the middle of a write, and may stop again at once.
+    await Promise.resolve();
+    for (let account; !isStopped && (account = accounts.get(accountId));) {
+      const startedAt = Date.now();
+      await withSession(account, follow).catch(() => undefined);
+      if (accounts.get(accountId)?.lastStatus !== account.lastStatus) await redrawAll(accountId);
+      if (Date.now() - startedAt > RETRY_MS.longest) retryMs = RETRY_MS.first;
+      await pause(retryMs, stopped);
+      retryMs = Math.min(2 * retryMs, RETRY_MS.longest);
+    }
+  }
+
+  keepFollowing().catch((error: unknown) => console.warn('Live updates have stopped.', error));
+  return () => {
+    isStopped = true;
+    stop();
+  };
+}
+
+async function refreshWidgets(accountId: string): Promise<void> {
+  const refreshes = (await listPlacedWidgets()).map((widget) => {
+    const config = widgetConfigs.get(widget.widgetId);
+    return config?.accountId === accountId && refreshWidget(config, widget, undefined, () => redraw(widget));
+  });
+  await Promise.all(refreshes);
+}
+
+/** Draws what changes, until `end` or until the socket fails. */
+async function followStates(session: Session, accountId: string, end: Promise<void>): Promise<void> {
+  const audience = await audienceOf(accountId);
+  let hasEnded = false;
+  const ending = end.then(() => (hasEnded = true));
+  let drawTimer: ReturnType<typeof setTimeout> | undefined;
+  const draw = (): void => {
+    drawTimer = undefined;
+    audience.drawMarked().catch((error: unknown) => console.warn('A live update was not drawn.', error));
+  };
+  const selection = audience.showsAll ? 'all' : audience.entityIds;
+  const stopStates =
+    selection.length > 0
+      ? await watchStates(session, selection, (states) => {
+          audience.hear(states);
+          if (!hasEnded) drawTimer ??= setTimeout(draw, DRAW_GAP_MS);
+        })
+      : undefined;
+  try {
+    for (;;) {
+      await pause(PING_MS, Promise.race([ending, session.closed]));
+      if (hasEnded) return;
+      await Promise.race([session.command({ type: 'ping' }, z.unknown()), ending]);
+    }
+  } finally {
+    hasEnded = true;
+    stopStates?.();
+    clearTimeout(drawTimer);
+    draw();
+  }
+}

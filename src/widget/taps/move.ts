@@ -1,0 +1,36 @@
+import { loadDashboard } from '@/dashboard/load-dashboard';
+import type { PlacedWidget } from '@/platform/widget-types';
+import type { Tap } from '@/scene/tap';
+import type { WidgetConfig } from '@/storage/widget-configs';
+import { redraw } from '../draw';
+import { viewAt } from '../links';
+import { placeOf, showPlace, type Place } from '../place';
+import { refreshWidget } from '../refresh';
+import { storedHome, surroundingsOf } from '../surroundings';
+
+/** The taps that change what the widget shows, and nothing on the server. */
+export async function move(tap: Tap, config: WidgetConfig, widget: PlacedWidget): Promise<void> {
+  const refresh = (): Promise<void> => refreshWidget(config, widget, undefined, () => redraw(widget));
+  const turnTo = (place: Partial<Place>): Promise<void> => {
+    showPlace(widget.widgetId, place);
+    redraw(widget);
+    return refresh();
+  };
+  const { view = config.viewPath, trail } = placeOf(widget.widgetId);
+  switch (tap.kind) {
+    case 'refresh':
+      return refresh();
+    case 'page':
+      showPlace(widget.widgetId, { page: tap.page });
+      return redraw(widget);
+    case 'view':
+      return turnTo({ view: tap.view, trail: [] });
+    case 'back':
+      return turnTo({ view: trail.at(-1) ?? config.viewPath, trail: trail.slice(0, -1) });
+    case 'navigate': {
+      const dashboard = loadDashboard(surroundingsOf(storedHome(config.accountId)), config.dashboardPath);
+      const target = typeof dashboard === 'string' ? undefined : viewAt(config, dashboard.views, tap.path);
+      return target ? turnTo({ view: target.key, trail: [...trail.slice(-9), view] }) : redraw(widget);
+    }
+  }
+}

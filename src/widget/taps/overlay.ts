@@ -1,0 +1,83 @@
+import type { Surroundings } from '@/entities/surroundings';
+import type { Rect, SceneNode, Size, TapNode } from '@/scene/nodes';
+import type { WidgetConfig } from '@/storage/widget-configs';
+import { drawToast } from '../frame/toast';
+import type { Place } from '../place';
+import { overlaps } from '../tree/areas';
+import { mapTaps, type TapPlace } from './map-taps';
+import { drawSheet } from './sheet';
+import { sheetClearOf } from './sheet-layout';
+import { ifCurrent, tapStateOf } from './tap-state';
+import { placementOf, verdictOn, type Verdict } from './verdict';
+
+export interface TapContext {
+  config: WidgetConfig;
+  s: Surroundings;
+  place?: Place;
+  canvas: Size;
+  content: Rect;
+}
+
+/** Takes the whole widget before mirroring and scaling. Judges its taps, and adds any question and toast. */
+export function applyTapRules(nodes: SceneNode[], context: TapContext): SceneNode[] {
+  const { config, s, canvas, content } = context;
+  const state = tapStateOf(config.widgetId);
+  const question = ifCurrent(state.question, s.now);
+  const toast = ifCurrent(state.toast, s.now);
+  const sheet =
+    question?.accountId === config.accountId ? drawSheet(question.id, question.ask, canvas, s) : [];
+  if (sheet.length > 0) return [...mapTaps(nodes, false, () => []), ...sheet];
+  return [...judged(nodes, context), ...(toast ? drawToast(content, toast.text, s.theme) : [])];
+}
+
+/**
+ * Android does not tell where in an area the finger was. So an area that leaves no room for Confirm is
+ * cut at the widget's middle, and so is whatever lies on it, since tap areas may overlap only by nesting.
+ */
+function judged(nodes: SceneNode[], { config, s, canvas }: TapContext): SceneNode[] {
+  const placement = placementOf(config);
+  const middle = canvas.width / 2;
+  const cut: Rect[] = [];
+  return mapTaps(nodes, s.locale.rightToLeft, (node, place) => {
+    const { area } = place;
+    const verdict = verdictOn(node.tap, s.home, placement);
+    const needsRoom = verdict.rule === 'ask' && !sheetClearOf(area, canvas);
+    const liesOnCut =
+      area.x < middle && middle < area.x + area.width && cut.some((each) => overlaps(each, area));
+    if (!needsRoom && !liesOnCut) return [ruled(node, area, verdict, s)];
+    cut.push(area);
+    return halves(node, place, middle).map(([half, from], at) => {
+      const { label, ...rest } = ruled(half, from, verdict, s);
+      return { ...rest, label: at === 0 ? label : s.locale.t('action.otherHalf', { label }) };
+    });
+  });
+}
+
+function halves(node: TapNode, { area, isReversed }: TapPlace, middle: number): [TapNode, Rect][] {
+  const first = middle - area.x;
+  return [
+    [0, first],
+    [first, area.width - first],
+  ].map(([offset = 0, width = 0]) => [
+    { ...node, x: node.x + (isReversed ? area.width - offset - width : offset), width },
+    { ...area, x: area.x + offset, width },
+  ]);
+}
+
+function ruled(node: TapNode, from: Rect, verdict: Verdict, s: Surroundings): TapNode {
+  const { t } = s.locale;
+  switch (verdict.rule) {
+    case 'act':
+      return verdict.tap === node.tap ? node : { ...node, tap: verdict.tap };
+    case 'ask': {
+      const question = verdict.tap.confirm?.text ?? t('action.question', { action: node.label });
+      return { ...node, tap: { kind: 'ask', question, tap: verdict.tap, from } };
+    }
+    case 'open':
+      return {
+        ...node,
+        label: t('action.inApp', { label: node.label }),
+        tap: { kind: 'open', entityId: verdict.entityId },
+      };
+  }
+}

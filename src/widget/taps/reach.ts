@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { targetOf } from '@/entities/call-target';
+import { domainOf, isEntityId, textListAttribute, type EntityState } from '@/home-assistant/entity';
+import type { ServiceCall } from '@/scene/tap';
+import type { Home } from '@/snapshot/home';
+import type { Resource } from '@/snapshot/resource';
+
+/** What a call can act on, with groups and scenes opened up. */
+export interface Reach {
+  /** Only entities that can matter to safety. `byScene` ones are put in a state that is not known here. */
+  entities: { entity: EntityState; byScene: boolean }[];
+  /** False if some part of the target could not be looked up. */
+  isComplete: boolean;
+}
+
+export const GUARDED_DOMAINS = ['lock', 'cover', 'valve', 'siren', 'alarm_control_panel'];
+/** Nothing tells what running one of these does. */
+export const OPAQUE_DOMAINS = ['script', 'button', 'input_button'];
+const FOLLOWED_DOMAINS = new Set([...GUARDED_DOMAINS, ...OPAQUE_DOMAINS, 'group', 'scene']);
+
+/** Their scenes list no members, and can hold nothing but lamps and plugs. */
+const LIGHTING_PLATFORMS = ['hue', 'lifx_cloud', 'deconz', 'litejet'];
+
+const extracted = z.object({ referenced_entities: z.array(z.string()) });
+
+/** The server's own reading of a target, which spares a download of every registry. */
+export function entitiesIn(places: Record<string, string[]>): Resource<string[]> {
+  return {
+    key: `target/${JSON.stringify(places)}`,
+    fetch: async ({ session }) =>
+      (
+        await session.command({ type: 'extract_from_target', target: places }, extracted)
+      ).referenced_entities.sort(),
+  };
+}
+
+export function reachOf(call: ServiceCall, home: Home): Reach {
+  const reach: Reach = { entities: [], isComplete: true };
+  const isGeneric = call.domain === 'homeassistant';
+  if (!isGeneric && !FOLLOWED_DOMAINS.has(call.domain)) return reach;
+  const seen = new Set<string>();
+
+  function visit(entityId: string, byScene: boolean): void {
+    const domain = domainOf(entityId);
+    const isPassedOver =
+      !FOLLOWED_DOMAINS.has(domain) || !(byScene || isGeneric || [call.domain, 'group'].includes(domain));
+    if (seen.has(`${entityId} ${byScene}`) || (isEntityId(entityId) && isPassedOver)) return;
+    seen.add(`${entityId} ${byScene}`);
+    const entity = home.state(entityId);
+    if (!entity) return void (reach.isComplete = false);
+    reach.entities.push({ entity, byScene });
+    const members = ['entity_id', 'group_entities'].flatMap((name) => textListAttribute(entity, name));
+    if (hidesItsMembers(entity, home)) reach.isComplete = false;
+    members.forEach((member) => visit(member, byScene || domain === 'scene'));
+  }
+
+  const { entityIds, places } = targetOf(call);
+  const inPlaces = places ? home.read(entitiesIn(places)) : [];
+  if (!inPlaces) reach.isComplete = false;
+  [...entityIds, ...(inPlaces ?? [])].forEach((entityId) => visit(entityId, false));
+  if (call.domain === 'scene' && call.service === 'apply')
+    Object.keys(call.data?.entities ?? {}).forEach((entityId) => visit(entityId.toLowerCase(), true));
+  return reach;
+}
+
+function hidesItsMembers({ entityId, attributes }: EntityState, home: Home): boolean {
+  return (
+    ['group', 'scene'].includes(domainOf(entityId)) &&
+    !Array.isArray(attributes.entity_id) &&
+    !LIGHTING_PLATFORMS.includes(home.display(entityId)?.platform ?? '')
+  );
+}

@@ -1,0 +1,62 @@
+import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
+import type { ServiceCall } from '@/scene/tap';
+import type { Home } from '@/snapshot/home';
+import { GUARDED_DOMAINS, OPAQUE_DOMAINS, reachOf } from './reach';
+
+/** `opaque`: the owner's own logic runs, and nothing here can tell what it does. */
+export type Risk = 'none' | 'opaque' | 'risky' | 'needs-code';
+
+/** Any other service of a guarded domain is risky, so that a new one is until it is listed. */
+const SAFE_SERVICE = /^(lock|close_.+|stop_.+|turn_off|alarm_arm_.+|update_entity|reload)$/;
+const ENTRANCES = ['door', 'gate', 'garage'];
+
+/** Domains whose services do just what they say, to the entities that they name. */
+const PLAIN_DOMAINS = new Set([
+  ...GUARDED_DOMAINS,
+  ...`light switch fan climate humidifier water_heater media_player vacuum lawn_mower scene todo timer counter
+  number select text date time datetime input_boolean input_number input_select input_text input_datetime`.split(
+    /\s+/,
+  ),
+]);
+const SWITCHING = ['turn_on', 'turn_off', 'toggle', 'update_entity'];
+/** Switching these sets off nothing. */
+const SWITCHED_DOMAINS = ['homeassistant', 'automation', 'camera', 'remote'];
+
+/** Judges by service and target alone. It reads the same whichever way a toggle points. */
+export function riskOf(call: ServiceCall, home: Home): Risk {
+  const { domain, service } = call;
+  const { entities, isComplete } = reachOf(call, home);
+  if (entities.some(({ entity, byScene }) => !byScene && needsCode(entity, call))) return 'needs-code';
+  if (!isSafeDirection(call)) {
+    const canOpen = domain === 'homeassistant' || domain === 'cover' || domain === 'scene';
+    if (
+      canOpen
+        ? !isComplete || entities.some(({ entity }) => isGuarded(entity))
+        : GUARDED_DOMAINS.includes(domain)
+    )
+      return 'risky';
+    if (entities.some(({ entity }) => OPAQUE_DOMAINS.includes(domainOf(entity.entityId)))) return 'opaque';
+  }
+  const isPlain =
+    PLAIN_DOMAINS.has(domain) ||
+    (SWITCHED_DOMAINS.includes(domain) && SWITCHING.includes(service)) ||
+    (domain === 'script' && service === 'turn_off');
+  return isPlain ? 'none' : 'opaque';
+}
+
+function isSafeDirection({ service, data }: ServiceCall): boolean {
+  const closesFully = /^set_(cover|valve)_position$/.test(service) && data?.position === 0;
+  return closesFully || SAFE_SERVICE.test(service);
+}
+
+function isGuarded(entity: EntityState): boolean {
+  const domain = domainOf(entity.entityId);
+  return domain === 'cover'
+    ? ENTRANCES.includes(textAttribute(entity, 'device_class') ?? '')
+    : GUARDED_DOMAINS.includes(domain);
+}
+
+function needsCode({ entityId, attributes }: EntityState, { domain, service, data }: ServiceCall): boolean {
+  if (domain !== domainOf(entityId) || !attributes.code_format || data?.code != null) return false;
+  return !service.startsWith('alarm_arm_') || attributes.code_arm_required !== false;
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import type { AskTap } from '@/scene/tap';
+import { table } from '@/storage/table';
+
+const shown = { id: z.string(), since: z.number(), until: z.number() };
+
+const tapStateSchema = z.object({
+  toast: z.object({ ...shown, text: z.string() }).optional(),
+  question: z.object({ ...shown, accountId: z.string(), ask: z.custom<AskTap>() }).optional(),
+  /** The last question that was confirmed, to tell a repeated Confirm from a late one. */
+  confirmedId: z.string().optional(),
+  /** Counts the taps that acted. Each picture carries it, so that a task's picture can be told. */
+  turn: z.number().default(0),
+  claims: z.array(z.object({ key: z.string(), process: z.string(), at: z.number() })).default([]),
+});
+
+/** What one widget's taps have left behind. It outlasts the process. */
+export type TapState = z.infer<typeof tapStateSchema>;
+
+const tapStates = table('taps', tapStateSchema);
+
+export function tapStateOf(widgetId: number): TapState {
+  return tapStates.get(widgetId) ?? tapStateSchema.parse({});
+}
+
+export function changeTapState(widgetId: number, change: Partial<TapState>): void {
+  tapStates.put(widgetId, { ...tapStateOf(widgetId), ...change });
+}
+
+export function forgetTaps(widgetId: number): void {
+  tapStates.remove(widgetId);
+}
+
+/** A toast or question lapses by the clock, even one that is set back, so any later draw leaves it out. */
+export function ifCurrent<Notice extends { since: number; until: number }>(
+  notice: Notice | undefined,
+  now: number,
+): Notice | undefined {
+  return notice && notice.since <= now && now < notice.until ? notice : undefined;
+}
