@@ -19,6 +19,8 @@ export * from '@/storage/settings';
 export * from '@/storage/widget-configs';
 export * from '@/widget/compose';
 export * from '@/widget/draw';
+export * from '@/widget/links';
+export * from '@/widget/live/follow-live';
 export * from '@/widget/place';
 export * from '@/widget/refresh';
 export * from '@/widget/save-widget';
