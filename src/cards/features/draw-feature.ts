@@ -1,24 +1,87 @@
 import { lookUp } from '@/entities/lookup';
-import type { EntityState } from '@/home-assistant/entity';
+import { domainOf, type EntityState } from '@/home-assistant/entity';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import type { CardContext, RawConfig } from '../card';
+import { drawControl } from '../controls/draw-control';
+import { lookOf, subjectOf } from '../controls/subject';
 import { isRecord } from '../fields';
+import { trendGraphFeature } from '../trend-graph/trend-graph';
+import { areaControls } from './area-controls';
+import { barGaugeFeature } from './bar-gauge';
+import { controlFeatures } from './control-features';
+import { precipitationForecastFeature, temperatureForecastFeature } from './forecasts';
+import { unknownFeature } from './unknown-feature';
 
 /** What a feature takes from the card that it sits in. */
 export interface FeatureHost {
   context: CardContext;
   entity: EntityState;
   color: Color;
+  /** What the card calls the entity, for the labels of its controls. */
+  name?: string;
+}
+
+export interface AreaHost {
+  context: CardContext;
+  areaId: string;
+  excludedEntities?: string[];
+  color: Color;
 }
 
 /** Draws within the area, and nothing if the entity does not support the feature. */
 export type FeatureKind = (config: RawConfig, host: FeatureHost, area: Rect) => SceneNode[];
 
-/** Each kind is behind a function, so that its code is evaluated only when a card uses it. */
-const featureKinds: Record<string, () => FeatureKind> = {};
+export type DrawFeature = (area: Rect) => SceneNode[];
 
-/** A feature of an unknown kind leaves its slot empty. */
-export function drawFeature(config: unknown, host: FeatureHost, area: Rect): SceneNode[] {
-  if (!isRecord(config) || typeof config.type !== 'string') return [];
-  return lookUp(featureKinds, config.type)?.()(config, host, area) ?? [];
+/** The features that only show something. Each is behind a function, to be evaluated when a card uses it. */
+const displayFeatures: Record<string, () => FeatureKind> = {
+  'bar-gauge': () => barGaugeFeature,
+  'precipitation-forecast': () => precipitationForecastFeature,
+  'temperature-forecast': () => temperatureForecastFeature,
+  'trend-graph': () => trendGraphFeature,
+};
+
+const AREA_CONTROLS = 'area-controls';
+
+export function featureTypes(): string[] {
+  return [AREA_CONTROLS, ...Object.keys(controlFeatures), ...Object.keys(displayFeatures)].sort();
+}
+
+/** Undefined for a control that the host does not support, so that it need not be given room. */
+export function resolveFeature(config: unknown, host: FeatureHost | AreaHost): DrawFeature | undefined {
+  const raw = isRecord(config) ? config : {};
+  const type = String(raw.type);
+  const control = lookUp(controlFeatures, type);
+  const display = lookUp(displayFeatures, type);
+  if (type === AREA_CONTROLS) return 'areaId' in host ? areaFeature(raw, host) : undefined;
+  if (!control && !display) {
+    return (area) =>
+      unknownFeature(
+        host.context,
+        'entity' in host ? subjectOf(host.context, host.entity, host.name) : undefined,
+        area,
+      );
+  }
+  if (!('entity' in host)) return undefined;
+  if (display) return (area) => display()(raw, host, area);
+  if (!control?.domains.includes(domainOf(host.entity.entityId))) return undefined;
+  const subject = subjectOf(host.context, host.entity, host.name);
+  const model = control.control(subject, raw);
+  return model && ((area) => drawControl(area, model, lookOf(subject, host.color)));
+}
+
+/** The supported ones, in order. */
+export function resolveFeatures(configs: unknown[], host: FeatureHost | AreaHost): DrawFeature[] {
+  return configs.flatMap((config) => resolveFeature(config, host) ?? []);
+}
+
+export function drawFeature(config: unknown, host: FeatureHost | AreaHost, area: Rect): SceneNode[] {
+  return resolveFeature(config, host)?.(area) ?? [];
+}
+
+function areaFeature(config: RawConfig, host: AreaHost): DrawFeature | undefined {
+  const { home, theme } = host.context;
+  const { model, entityIds } = areaControls(config, host);
+  const pending = entityIds.some((entityId) => home.isPending(entityId));
+  return model && ((area) => drawControl(area, model, { theme, color: host.color, pending }));
 }

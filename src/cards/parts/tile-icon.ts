@@ -34,15 +34,15 @@ export function tileIcon(area: Rect, parts: TileIcon): SceneNode[] {
   return [
     ...face,
     ...(pending ? [box(area, { border: color, radius })] : []),
-    ...(parts.badge ? [cornerBadge(area, parts.badge)] : []),
+    ...(parts.badge?.icon ? [cornerBadge(area, parts.badge.icon, parts.badge.color)] : []),
   ];
 }
 
-function cornerBadge(iconArea: Rect, badge: IconBadge): SceneNode {
+function cornerBadge(iconArea: Rect, name: string, color: Color): SceneNode {
   const left = iconArea.x + iconArea.width + BADGE_OVERHANG - BADGE_SIZE;
   const area = rect(left, iconArea.y - BADGE_OVERHANG, BADGE_SIZE, BADGE_SIZE);
   return group(area, [
-    box(whole(area), { fill: badge.color, radius: BADGE_SIZE / 2 }),
-    ...(badge.icon ? [icon(whole(area), badge.icon, '#ffffff', 12)] : []),
+    box(whole(area), { fill: color, radius: BADGE_SIZE / 2 }),
+    icon(whole(area), name, '#ffffff', 12),
   ]);
 }

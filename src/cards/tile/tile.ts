@@ -7,7 +7,7 @@ import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import { domainOf } from '@/home-assistant/entity';
 import { defineCard, type CardKind } from '../card';
-import { drawFeature } from '../features/draw-feature';
+import { resolveFeature, resolveFeatures } from '../features/draw-feature';
 import { entityField, flagField, listField, rawField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
 import { actionKind, tileControls } from '../parts/tile-controls';
@@ -57,7 +57,8 @@ export const tileCard: CardKind = defineCard(schema, (config, context) => {
   const state = stateContent(context, entity, config.state_content, { timeFormat: config.time_format });
   const color = tileColor(context, entity, config.color);
   const controls = tileControls(context, entity, config, { name, state });
-  return tileLayout(context.theme, {
+  const host = { context, entity, color, name };
+  const layout = tileLayout(context.theme, {
     ...shape,
     ...controls,
     icon: entityIcon(context, entity, config.icon),
@@ -67,8 +68,12 @@ export const tileCard: CardKind = defineCard(schema, (config, context) => {
     pending: context.home.isPending(entity.entityId),
     primary: name,
     secondary: config.hide_state ? undefined : state,
-    features: features.map((feature) => (slot) => drawFeature(feature, { context, entity, color }, slot)),
+    features: shape.inlineFeatures
+      ? features.map((feature) => resolveFeature(feature, host) ?? (() => []))
+      : resolveFeatures(features, host),
   });
+  // An unsupported feature leaves its room to the header, and the tile keeps its size on the grid.
+  return { ...layout, ...tileSizing(shape) };
 });
 
 function hasIconActionOnServer(config: TileConfig): boolean {

@@ -1,9 +1,10 @@
+import { namedColor } from '@/entities/color';
 import { faded } from '@/scene/color';
 import type { Rect, SceneNode } from '@/scene/nodes';
-import { box, centred, columns, inset, rect } from '@/scene/shapes';
+import { box, centred, columns, rect } from '@/scene/shapes';
 import type { ControlLook, SwitchModel } from '../model';
 import { buttonFace } from './buttons';
-import { buttonTap, ground, inkOn, radiusOf, valueBox } from './style';
+import { buttonTap, ground, inkOn, valueBox } from './style';
 
 function trackColor({ on }: SwitchModel, look: ControlLook): string {
   return on && !look.disabled ? faded(look.color, 0.2) : look.theme.control;
@@ -11,11 +12,11 @@ function trackColor({ on }: SwitchModel, look: ControlLook): string {
 
 /** Fills the area, with a handle half as wide. */
 export function wideSwitch(area: Rect, model: SwitchModel, look: ControlLook): SceneNode[] {
-  const handle = columns(inset(area, 4), 2)[model.on ? 1 : 0] as Rect;
-  const color = model.on ? look.color : look.theme.disabledText;
+  const handle = columns(area, 2)[model.on ? 1 : 0] as Rect;
+  const color = model.on ? look.color : (namedColor(look.theme, 'state-inactive') ?? look.theme.disabledText);
   return [
     ground(area, look, trackColor(model, look)),
-    valueBox(handle, { ...look, radius: Math.max(0, radiusOf(look, area) - 4) }, color),
+    valueBox(handle, look, color),
     ...buttonFace(handle, model, inkOn(look, color, 1.5)),
     ...buttonTap(area, look, model),
   ];

@@ -1,0 +1,16 @@
+import { icon } from '@/scene/icon';
+import type { Rect, SceneNode } from '@/scene/nodes';
+import { box } from '@/scene/shapes';
+import type { Button, ControlLook } from '../model';
+import { buttonTap, inkOf } from './style';
+
+/** An outlined circle, as stands beside a dial. */
+export function roundButton(square: Rect, button: Button, look: ControlLook): SceneNode[] {
+  const ink = inkOf(look, button);
+  const radius = square.width / 2;
+  return [
+    box(square, { border: ink === look.theme.text ? look.theme.secondaryText : ink, radius }),
+    ...(button.icon ? [icon(square, button.icon, ink)] : []),
+    ...buttonTap(square, { ...look, radius }, button),
+  ];
+}

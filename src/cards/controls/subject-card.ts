@@ -1,0 +1,26 @@
+import { readEntity } from '@/entities/read';
+import { domainOf } from '@/home-assistant/entity';
+import { entityName } from '@/entities/name';
+import type { z } from 'zod';
+import type { Card, CardContext } from '../card';
+import { entityField } from '../fields';
+import { missingEntityCard } from '../parts/notice';
+import type { Subject } from './subject';
+
+export function entityOfDomain(...domains: string[]): z.ZodType<string> {
+  return entityField.refine((entityId) => domains.includes(domainOf(entityId)));
+}
+
+/** A card of one entity, or the notice that it is missing in the same room. */
+export function subjectCard(
+  context: CardContext,
+  config: { entity: string; name?: unknown },
+  sizing: Pick<Card, 'grid' | 'masonrySize'>,
+  resolve: (subject: Subject) => Card,
+): Card {
+  const entity = readEntity(context, config.entity);
+  const card = entity
+    ? resolve({ s: context, entity, name: entityName(context, entity, config.name) })
+    : missingEntityCard(context, config.entity);
+  return { ...card, ...sizing };
+}

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { isNumeric } from '@/entities/quantity';
+import { domainOf } from '@/home-assistant/entity';
+import { faded } from '@/scene/color';
+import { box, group, rect, whole } from '@/scene/shapes';
+import { shareOf } from '../controls/slider-stops';
+import { numberField } from '../fields';
+import type { FeatureKind } from './draw-feature';
+
+const schema = z.object({ min: numberField, max: numberField });
+
+export const barGaugeFeature: FeatureKind = (config, { entity, color }, area) => {
+  const { min = 0, max = 100 } = schema.parse(config);
+  if (domainOf(entity.entityId) !== 'sensor' || !isNumeric(entity.state) || min >= max) return [];
+  const filled = rect(0, 0, area.width * shareOf({ min, max }, Number(entity.state)), area.height);
+  const bar = [
+    box(whole(area), { fill: faded(color, 0.2) }),
+    ...(filled.width > 0 ? [box(filled, { fill: color })] : []),
+  ];
+  return [group(area, bar, { clip: 12 })];
+};

@@ -1,0 +1,27 @@
+import type { Rect, SceneNode } from '@/scene/nodes';
+import { box } from '@/scene/shapes';
+import type { CardContext } from '../card';
+import { buttonFace } from '../controls/draw/buttons';
+import { buttonTap } from '../controls/draw/style';
+import type { Button } from '../controls/model';
+import type { Subject } from '../controls/subject';
+
+/** A quiet outline that opens the server, where the feature does work. */
+export function unknownFeature(
+  { theme, locale }: CardContext,
+  subject: Subject | undefined,
+  area: Rect,
+): SceneNode[] {
+  const button: Button = {
+    icon: 'open-in-new',
+    text: locale.t('control.onServer'),
+    label: locale.t('action.details', { name: subject?.name ?? locale.t('action.dashboard') }),
+    tap: { kind: 'open', entityId: subject?.entity.entityId },
+  };
+  if (area.width <= 0) return [];
+  return [
+    box(area, { border: theme.divider, radius: 12 }),
+    ...buttonFace(area, button, theme.secondaryText),
+    ...buttonTap(area, { theme, color: theme.primary }, button),
+  ];
+}

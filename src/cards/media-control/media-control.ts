@@ -1,0 +1,109 @@
+import { z } from 'zod';
+import { isActive } from '@/entities/active';
+import { entityIcon } from '@/entities/icon';
+import { stateText } from '@/entities/state-text';
+import { textAttribute } from '@/home-assistant/entity';
+import { faded } from '@/scene/color';
+import { icon } from '@/scene/icon';
+import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
+import { box, columns, group, rect, tapArea, whole } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import { defineCard, type CardKind } from '../card';
+import { commandButtons } from '../controls/commands';
+import { mediaCommands, usualMediaCommands } from '../controls/domains/media-player';
+import { buttonTap, FINGER, fingersAcross, inkOn } from '../controls/draw/style';
+import type { Button, ControlLook } from '../controls/model';
+import { lookOf } from '../controls/subject';
+import { entityOfDomain, subjectCard } from '../controls/subject-card';
+import { rawField } from '../fields';
+import { iconLabel } from '../parts/icon-label';
+import { entityPicture } from '../parts/picture';
+import { cardSurface } from '../parts/surface';
+import { mediaDescription, mediaProgress } from './now-playing';
+
+const schema = z.object({ entity: entityOfDomain('media_player'), name: rawField });
+
+const PADDING = 16;
+const PLAYING_HEIGHT = 169;
+const RESTING_HEIGHT = 112;
+const BUTTON = 48;
+/** The buttons and titles keep this much beside the artwork. */
+const LEAST_TEXT_WIDTH = 4 * FINGER + PADDING;
+
+export const mediaControlCard: CardKind = defineCard(schema, (config, context) =>
+  subjectCard(context, config, { masonrySize: 3 }, (subject) => {
+    const { entity, name } = subject;
+    const { theme, locale } = context;
+    const look = lookOf(subject, theme.primary);
+    const isOn = isActive(entity);
+    const ink = isOn ? inkOn({ theme, color: theme.primary }) : theme.text;
+    const state = stateText(context, entity);
+    const titles = isOn
+      ? [textAttribute(entity, 'media_title'), mediaDescription(locale, entity)].filter(
+          (line): line is string => !!line,
+        )
+      : [];
+    const buttons = commandButtons(subject, mediaCommands(entity), usualMediaCommands(entity))?.buttons ?? [];
+    const progress = isOn ? mediaProgress(entity, context.now) : undefined;
+    const heading = iconLabel({
+      icon: entityIcon(context, entity),
+      label: name,
+      iconSize: 24,
+      gap: 8,
+      style: { size: 14, color: ink },
+    });
+
+    function draw(size: Size): SceneNode[] {
+      const artSide = Math.min(size.height - 2 * PADDING, size.width - LEAST_TEXT_WIDTH - 2 * PADDING);
+      const artArea = rect(size.width - PADDING - artSide, (size.height - artSide) / 2, artSide, artSide);
+      const art = isOn && artSide >= 56 ? entityPicture(context, entity, artArea, 8) : undefined;
+      const width = (art ? artArea.x + 4 : size.width) - 2 * PADDING;
+      const bar = rect(6, size.height - BUTTON - 6, width + 2 * (PADDING - 6), BUTTON);
+      const lines = (titles.length > 0 ? titles : [state]).flatMap((line, at) => {
+        const area = rect(
+          PADDING,
+          (titles.length > 0 ? 54 : 40) + at * 24,
+          width,
+          titles.length > 0 ? 24 : 18,
+        );
+        const size = at === 0 && titles.length > 0 ? 17 : 14;
+        return area.y + area.height <= bar.y ? [text(area, line, { size, color: ink })] : [];
+      });
+      const spoken = locale.t('entity.spoken', { name, state: [state, ...titles].join(', ') });
+      return [
+        isOn ? box(whole(size), { fill: theme.primary, radius: theme.cardRadius }) : cardSurface(size, theme),
+        ...(art ?? []),
+        ...heading.draw(rect(PADDING, PADDING - 2, width, 24)),
+        ...lines,
+        ...(progress ? [progressLine(size, progress, ink, theme.cardRadius)] : []),
+        tapArea(whole(size), spoken, { kind: 'open', entityId: entity.entityId }, theme.cardRadius),
+        ...(bar.y >= 32 ? transport(bar, buttons, ink, look) : []),
+      ];
+    }
+    return { height: () => (titles.length > 0 ? PLAYING_HEIGHT : RESTING_HEIGHT), draw };
+  }),
+);
+
+/** Where there is no room for all, those at the start give way, as power comes first. */
+function transport(area: Rect, buttons: Button[], ink: Color, look: ControlLook): SceneNode[] {
+  const shown = buttons.slice(-fingersAcross(area.width));
+  const row = { ...area, width: Math.min(area.width, shown.length * BUTTON) };
+  const nodes = columns(whole(row), shown.length).flatMap((cell, at) => {
+    const button = shown[at] as Button;
+    const size = ['play', 'pause'].includes(button.icon ?? '') ? 38 : 28;
+    return [
+      icon(cell, button.icon ?? '', faded(ink, look.pending ? 0.55 : 1), size),
+      ...buttonTap(cell, look, button),
+    ];
+  });
+  return shown.length > 0 ? [group(row, nodes, { leftToRight: true })] : [];
+}
+
+function progressLine(size: Size, progress: number, ink: Color, radius: number): SceneNode {
+  const track = rect(0, size.height - 4, size.width, 4);
+  const lines = [
+    box(track, { fill: faded(ink, 0.25) }),
+    box({ ...track, width: size.width * progress }, { fill: faded(ink, 0.9) }),
+  ];
+  return group(whole(size), lines, { clip: radius, leftToRight: true });
+}
