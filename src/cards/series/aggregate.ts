@@ -1,5 +1,7 @@
 import { max, median, min, range, sum } from 'd3-array';
+import { startOfUnit } from '@/scene/chart/calendar';
 import type { Bar, TimeSpan } from '@/scene/chart/chart';
+import { DAY } from '@/snapshot/resources/series/range';
 import type { Sample } from './history-points';
 
 export const AGGREGATES = ['avg', 'median', 'min', 'max', 'first', 'last', 'sum', 'delta', 'diff'] as const;
@@ -15,8 +17,8 @@ export interface Grouping {
   edges: number[];
   /** Buckets that begin later are unknown, and are left out. */
   until: number;
-  /** What a bucket without a number holds. `last` does not reach across a gap, and `bridge` does. */
-  fill: 'last' | 'bridge' | 'zero' | 'null';
+  /** What a bucket without a number holds. `last` does not reach across a gap. */
+  fill: 'last' | 'zero' | 'null';
   /** Each bucket also holds the value with which the one before it ended. */
   startWithLast?: boolean;
 }
@@ -51,6 +53,12 @@ export function evenEdges({ start, end }: TimeSpan, length: number): number[] {
   return range(count + 1).map((at) => end - (count - at) * step);
 }
 
+/** Edges that are midnights on the user's clock, `days` apart, from the midnight `end` backwards. */
+export function dayEdges({ start, end }: TimeSpan, days: number, timeZone: string): number[] {
+  const count = Math.min(MOST_BUCKETS, Math.ceil(Math.round((end - start) / DAY) / days));
+  return range(count + 1).map((at) => startOfUnit(end, 'day', timeZone, (at - count) * days));
+}
+
 /** The value in force at the first edge counts as the first bucket's first. */
 export function aggregated(samples: Sample[], grouping: Grouping): Bucket[] {
   const { aggregate, edges, until, fill, startWithLast } = grouping;
@@ -59,7 +67,7 @@ export function aggregated(samples: Sample[], grouping: Grouping): Bucket[] {
   let held: number | null = null;
   const take = (): Sample => {
     const sample = samples[next++] as Sample;
-    if (sample.value !== null || fill !== 'bridge') held = sample.value;
+    held = sample.value;
     return sample;
   };
   const nextTime = (): number => samples[next]?.time ?? Infinity;

@@ -7,7 +7,8 @@ import { entityHistory, lastHours, type History } from '@/snapshot/resources/his
 import { floorTo, HOUR } from '@/snapshot/resources/series/range';
 import { aggregated, evenEdges } from './aggregate';
 import { emptyText } from './empty-text';
-import { derived, heldUntil, historyPoints, historySamples } from './history-points';
+import { derived, historyPoints, historySamples } from './history-points';
+import { bucketPoints } from './bucket-points';
 
 export interface TrendOptions {
   /** 24 by default. */
@@ -59,14 +60,7 @@ function hourlyMeans(history: History): Point[] {
   return derived(history, 'hourly', () => {
     const { from, until } = history;
     const edges = evenEdges({ start: from, end: floorTo(until, HOUR) + HOUR }, HOUR);
-    const samples = historySamples(history);
-    const begins = samples[0]?.time ?? from;
-    const means = aggregated(samples, { aggregate: 'avg', edges, until, fill: 'last' })
-      .filter(({ end }) => end > begins)
-      .map(({ start, end, value }, at) => ({
-        time: at === 0 ? begins : (start + Math.min(end, until)) / 2,
-        value,
-      }));
-    return heldUntil(means, until);
+    const means = aggregated(historySamples(history), { aggregate: 'avg', edges, until, fill: 'last' });
+    return bucketPoints(means, 0.5, until);
   });
 }

@@ -1,4 +1,4 @@
-import { faded, mixed } from '../color';
+import { contrast, faded, mixed } from '../color';
 import type { Color, Gradient } from '../nodes';
 import type { Theme } from '../theme';
 import type { Position, Thresholds } from './chart';
@@ -51,4 +51,9 @@ export function fadingGradient(color: Color, opacity: number, baseline: number, 
 
 function verticalGradient(from: number, to: number, stops: Gradient['stops']): Gradient {
   return { from: { x: 0, y: from }, to: { x: 0, y: to }, stops };
+}
+
+/** Black or white, whichever reads on the colour. */
+export function inkOn(ground: Color): Color {
+  return contrast(ground, '#ffffff') >= 4.5 ? '#ffffff' : '#000000';
 }

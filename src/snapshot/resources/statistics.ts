@@ -43,7 +43,7 @@ const sentRows = z.custom<Row[]>(
 );
 const reply = z.record(z.string(), sentRows);
 
-const FIXED_LENGTHS: Partial<Record<Period, number>> = { '5minute': 5 * MINUTE, hour: HOUR };
+export const FIXED_LENGTHS: Partial<Record<Period, number>> = { '5minute': 5 * MINUTE, hour: HOUR };
 /** Owners correct and import old statistics, and the server tells nobody. */
 const TRUSTED_FOR = DAY;
 /** A year of hours. */

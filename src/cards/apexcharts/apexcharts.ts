@@ -1,0 +1,92 @@
+import { sum } from 'd3-array';
+import { actionControl } from '@/entities/actions';
+import { isEntityId } from '@/home-assistant/entity';
+import { formatNumber } from '@/i18n/format';
+import { drawChart } from '@/scene/chart/draw-chart';
+import { drawPie, drawRings } from '@/scene/chart/round-chart';
+import type { Rect, SceneNode } from '@/scene/nodes';
+import { inset } from '@/scene/shapes';
+import type { CardContext, CardKind } from '../card';
+import { isRecord } from '../fields';
+import { placeholderCard } from '../placeholder/placeholder';
+import { graphCard } from '../series/graph-card';
+import { apexHeader } from './header';
+import { apexSchema, changesData, type ApexConfig } from './config';
+import { spanOf } from './span';
+import { expanded } from './templates';
+import { timeChart } from './time-chart';
+import { readTracks, type Track } from './tracks';
+
+const ASPECT_RATIO = 1.61;
+const TALLEST_BY_DEFAULT = 260;
+const DONUT_HOLE = 0.62;
+
+export const apexchartsCard: CardKind = (raw, context) => {
+  const whole = expanded(raw, context.dashboard);
+  const config = whole && apexSchema.parse(whole);
+  if (!config || changesData(config)) {
+    const { header } = whole ?? raw;
+    return placeholderCard({ ...raw, title: isRecord(header) ? header.title : undefined }, context);
+  }
+
+  const span = spanOf(context, config);
+  const tracks = readTracks(context, config, span);
+  const charted = tracks.filter(({ series: { show } }) => show.in_chart !== false && !show.hidden_by_default);
+  const style = {
+    theme: context.theme,
+    locale: { ...context.locale, hour12: config.hours_12 ?? context.locale.hour12 },
+  };
+  const { chart, legend } = config.apex_config;
+  const isRound =
+    config.chart_type === 'pie' || config.chart_type === 'donut' || config.chart_type === 'radialBar';
+  const hasLegend =
+    config.layout !== 'minimal' &&
+    legend?.show !== false &&
+    (charted.length > 1 || legend?.showForSingleSeries);
+  const entityId = config.series[0]?.entity;
+  return graphCard(context, {
+    masonrySize: 3,
+    header: config.header.show
+      ? (width, tight) => apexHeader(context, config, tracks, width, tight)
+      : undefined,
+    body: actionControl(context, undefined, isEntityId(entityId) ? entityId : undefined, config.header.title),
+    panels: [
+      {
+        height: (width) => chart?.height ?? Math.min(TALLEST_BY_DEFAULT, width / ASPECT_RATIO),
+        draw: (area) =>
+          isRound
+            ? roundChart(inset(area, 4), context, config, charted)
+            : drawChart(area, timeChart(context, config, span, charted), style),
+        legend: charted
+          .filter(({ series }) => hasLegend && series.show.in_legend !== false)
+          .map(({ name, color, last, series, worded }) => ({
+            name,
+            color,
+            value: series.show.legend_value === false ? undefined : worded(last).text,
+          })),
+      },
+    ],
+  });
+};
+
+function roundChart(area: Rect, context: CardContext, config: ApexConfig, tracks: Track[]): SceneNode {
+  if (config.chart_type === 'radialBar') {
+    const shares = tracks.map(({ color, last, series: { min = 0, max = 100 } }) => ({
+      color,
+      value: last === null || max === min ? 0 : (last - min) / (max - min),
+    }));
+    const only = shares.length === 1 && tracks[0]?.last !== null ? shares[0] : undefined;
+    return drawRings(
+      area,
+      shares,
+      only && formatNumber(context.locale, only.value, { style: 'percent' }),
+      context,
+    );
+  }
+  const shares = tracks.map(({ color, last }) => ({ color, value: last ?? 0 }));
+  const hasTotal =
+    new Set(tracks.map(({ worded }) => worded(0).unit)).size === 1 &&
+    tracks.some(({ last }) => last !== null);
+  const total = hasTotal ? tracks[0]?.worded(sum(shares, ({ value }) => value)).text : undefined;
+  return drawPie(area, shares, config.chart_type === 'donut' ? DONUT_HOLE : 0, total, context);
+}

@@ -1,0 +1,142 @@
+import parseDuration from 'parse-duration';
+import { z } from 'zod';
+import { PERIODS, STATISTIC_TYPES } from '@/snapshot/resources/statistics';
+import { entityField, flagField, listField, numberField, optional, rawField, textField } from '../fields';
+import { AGGREGATES } from '../series/aggregate';
+import { thresholdsField } from '../series/custom-colors';
+
+/** A group of options that may be left out. */
+function options<Shape extends z.ZodRawShape>(shape: Shape): z.ZodType<Partial<z.infer<z.ZodObject<Shape>>>> {
+  return z.preprocess((value) => value ?? {}, z.object(shape)).default({} as never);
+}
+
+/** Fields that choose the data are strict: a guess would draw a wrong chart. */
+const strict = <T>(schema: z.ZodType<T>): z.ZodType<T | undefined> =>
+  z.preprocess((value) => value ?? undefined, schema.optional()).optional();
+
+const FIFTY_YEARS = 50 * 366 * 24 * 3_600_000;
+const milliseconds = z
+  .string()
+  .transform((words) => parseDuration(words))
+  .pipe(z.number().min(-FIFTY_YEARS).max(FIFTY_YEARS));
+const shift = strict(milliseconds);
+const length = strict(milliseconds.pipe(z.number().min(1000)));
+const calendarUnit = strict(z.enum(['minute', 'hour', 'day', 'week', 'isoWeek', 'month', 'year']));
+// YAML reads a bare `null` as no value, where the card wants the word.
+const filling = z
+  .preprocess((value) => (value === null ? 'null' : value), optional(z.enum(['last', 'zero', 'null'])))
+  .optional();
+
+const series = z.object({
+  entity: entityField,
+  attribute: textField,
+  name: textField,
+  stack_group: textField,
+  color: rawField,
+  opacity: numberField,
+  stroke_width: numberField,
+  stroke_dash: listField(z.number().positive()),
+  type: textField,
+  curve: textField,
+  extend_to: rawField,
+  unit: textField,
+  float_precision: numberField,
+  fill_raw: filling,
+  group_by: options({
+    func: strict(z.enum(['raw', ...AGGREGATES])),
+    duration: length,
+    fill: filling,
+    start_with_last: flagField,
+  }),
+  invert: flagField,
+  transform: rawField,
+  data_generator: rawField,
+  statistics: strict(
+    z.object({ type: strict(z.enum(STATISTIC_TYPES)), period: strict(z.enum(PERIODS)), align: textField }),
+  ),
+  offset: shift,
+  time_delta: shift,
+  min: numberField,
+  max: numberField,
+  color_threshold: thresholdsField,
+  yaxis_id: textField,
+  show: options({
+    legend_value: flagField,
+    in_legend: flagField,
+    as_duration: textField,
+    in_header: rawField,
+    name_in_header: flagField,
+    null_in_header: flagField,
+    zero_in_header: flagField,
+    header_color_threshold: flagField,
+    in_chart: flagField,
+    hidden_by_default: flagField,
+    extremas: rawField,
+  }),
+});
+
+const axis = z.object({
+  id: textField,
+  show: flagField,
+  opposite: flagField,
+  min: rawField,
+  max: rawField,
+  decimals: numberField,
+  align_to: numberField,
+  logarithmic: flagField,
+  apex_config: options({ logarithmic: flagField }),
+});
+
+const pixels = optional(
+  z.preprocess((value) => Number(String(value).replace(/px$/, '')), z.number().positive()),
+);
+
+export const apexSchema = z.object({
+  series: z.array(series).min(1),
+  color_list: listField(z.unknown()),
+  chart_type: strict(z.enum(['line', 'scatter', 'pie', 'donut', 'radialBar'])),
+  graph_span: length,
+  span: options({ start: calendarUnit, end: calendarUnit, offset: shift }),
+  hours_12: flagField,
+  stacked: flagField,
+  layout: textField,
+  header: options({
+    show: flagField,
+    title: textField,
+    show_states: flagField,
+    colorize_states: flagField,
+    standard_format: flagField,
+  }),
+  now: options({ show: flagField, color: rawField, label: textField }),
+  yaxis: listField(axis),
+  experimental: options({ color_threshold: flagField }),
+  apex_config: options({
+    series: rawField,
+    chart: options({
+      type: textField,
+      height: pixels,
+      stacked: flagField,
+      stackType: textField,
+      sparkline: options({ enabled: flagField }),
+    }),
+    legend: options({ show: flagField, showForSingleSeries: flagField }),
+    stroke: options({ width: numberField, curve: textField }),
+    fill: options({ type: textField }),
+    xaxis: options({ min: rawField, max: rawField }),
+    yaxis: listField(axis),
+  }),
+});
+
+export type ApexConfig = z.infer<typeof apexSchema>;
+export type ApexSeries = z.infer<typeof series>;
+
+/** Whether JavaScript, or a setting of ApexCharts' own, decides what the chart's data is. */
+export function changesData({ series: all, apex_config: apex }: ApexConfig): boolean {
+  const { type = 'line', stackType } = apex.chart ?? {};
+  return (
+    all.some((each) => each.transform || each.data_generator) ||
+    Boolean(apex.series ?? apex.xaxis?.min ?? apex.xaxis?.max) ||
+    stackType === '100%' ||
+    !['line', 'area', 'bar', 'scatter', 'pie', 'donut', 'radialBar'].includes(type)
+  );
+}

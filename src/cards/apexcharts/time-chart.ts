@@ -1,0 +1,85 @@
+import type { Chart, Curve, Series, TimeSpan, ValueAxis } from '@/scene/chart/chart';
+import { faded } from '@/scene/color';
+import type { CardContext } from '../card';
+import { axisBounds } from '../series/bounds';
+import { cssColor } from '../series/custom-colors';
+import { emptyText } from '../series/empty-text';
+import type { ApexConfig } from './config';
+import type { Track } from './tracks';
+
+const CURVES: Record<string, Curve | undefined> = { straight: 'straight', stepline: 'step' };
+
+export function timeChart(
+  context: CardContext,
+  config: ApexConfig,
+  { start, end }: TimeSpan,
+  tracks: Track[],
+): Chart {
+  const bare = config.layout === 'minimal' || config.apex_config.chart?.sparkline?.enabled;
+  const declared = config.yaxis ?? config.apex_config.yaxis ?? [];
+  const axisOf = ({ series }: Track): number =>
+    Math.max(
+      0,
+      declared.findIndex(({ id }) => id === series.yaxis_id),
+    );
+  const axes = (declared.length > 0 ? declared : [undefined]).map((axis, at): ValueAxis => {
+    const units = new Set(
+      tracks.filter((track) => axisOf(track) === at).map((track) => track.worded(0).unit),
+    );
+    return {
+      ...axisBounds(axis?.min, axis?.max),
+      labels: bare || axis?.show === false ? 'none' : 'ticks',
+      side: axis?.opposite ? 'right' : 'left',
+      alignTo: axis?.align_to && Math.abs(axis.align_to),
+      decimals: axis?.decimals,
+      logarithmic: axis?.logarithmic ?? axis?.apex_config.logarithmic,
+      unit: units.size === 1 ? [...units][0] : undefined,
+    };
+  });
+  const { show, color, label } = config.now;
+  return {
+    start,
+    end,
+    bare,
+    axes,
+    series: tracks.map((track) => ({ ...seriesOf(config, track), axis: axisOf(track) })),
+    marker: show
+      ? { time: context.now, label, color: cssColor(context.theme, color) ?? context.theme.primary }
+      : undefined,
+    emptyText: emptyText(
+      context,
+      tracks.flatMap(({ resource }) => resource ?? []),
+    ),
+  };
+}
+
+function seriesOf({ apex_config: apex, ...config }: ApexConfig, track: Track): Series {
+  const { series, thresholds } = track;
+  const isStacked = config.stacked ?? apex.chart?.stacked;
+  const asked = String(series.show.extremas ?? false);
+  const shown = (['min', 'max'] as const).filter(
+    (which) => /^(true|time)$/.test(asked) || asked.startsWith(which),
+  );
+  const look = {
+    thresholds,
+    color: series.type === 'area' ? track.color : faded(track.color, series.opacity ?? 1),
+    stack: isStacked ? `${series.type}/${series.yaxis_id}/${series.stack_group}` : undefined,
+    extremes: { show: shown, text: (value: number) => track.worded(value).value },
+  };
+  if (series.type === 'column') return { ...look, kind: 'bar', bars: track.bars };
+  const isScatter = config.chart_type === 'scatter';
+  const dashes = series.stroke_dash;
+  return {
+    ...look,
+    kind: 'line',
+    points: track.points,
+    curve: CURVES[apex.stroke?.curve ?? series.curve ?? ''] ?? 'smooth',
+    width: isScatter ? 0 : Math.max(0, apex.stroke?.width ?? series.stroke_width ?? 5),
+    dash: dashes?.length ? dashes : undefined,
+    dots: isScatter ? 2.5 : undefined,
+    fill:
+      series.type === 'area'
+        ? { opacity: series.opacity ?? 0.7, fade: apex.fill?.type === 'gradient' }
+        : undefined,
+  };
+}

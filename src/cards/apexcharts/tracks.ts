@@ -1,0 +1,75 @@
+import { splitDuration } from '@/entities/duration';
+import { lookUp } from '@/entities/lookup';
+import { quantity, type Quantity } from '@/entities/quantity';
+import { textAttribute } from '@/home-assistant/entity';
+import { formatNumber } from '@/i18n/format';
+import type { Locale } from '@/i18n/locale';
+import type { Thresholds } from '@/scene/chart/chart';
+import type { Color } from '@/scene/nodes';
+import { attributeAt, recordedNumber } from '@/snapshot/resources/series/history-rows';
+import { DAY, HOUR, MINUTE } from '@/snapshot/resources/series/range';
+import type { CardContext } from '../card';
+import { cssColor, defaultColor, thresholdsOf } from '../series/custom-colors';
+import { statisticName } from '../series/statistic-name';
+import type { ApexConfig, ApexSeries } from './config';
+import { readSeriesData } from './series-data';
+import type { ApexSpan } from './span';
+
+/** One series of the card, with its data. */
+export interface Track extends ReturnType<typeof readSeriesData> {
+  series: ApexSeries;
+  name: string;
+  color: Color;
+  thresholds: Thresholds | undefined;
+  /** The value that the header shows. */
+  headline: number | null;
+  worded(value: number | null): Quantity;
+}
+
+const DURATIONS = {
+  millisecond: 1,
+  second: 1000,
+  minute: MINUTE,
+  hour: HOUR,
+  day: DAY,
+  week: 7 * DAY,
+  month: 30.4375 * DAY,
+  year: 365.25 * DAY,
+};
+
+export function readTracks(context: CardContext, config: ApexConfig, span: ApexSpan): Track[] {
+  const { theme, locale } = context;
+  return config.series.map((series, at) => {
+    const data = readSeriesData(context, series, span);
+    const entity = context.home.state(series.entity);
+    const color =
+      cssColor(theme, series.color) ?? cssColor(theme, config.color_list?.[at]) ?? defaultColor(theme, at);
+    const stops = config.experimental.color_threshold ? series.color_threshold : undefined;
+    const unit = series.unit ?? (entity && textAttribute(entity, 'unit_of_measurement'));
+    const present = series.attribute ? attributeAt(entity?.attributes, series.attribute) : entity?.state;
+    return {
+      ...data,
+      series,
+      color,
+      name: statisticName(context, series.entity, series.name),
+      thresholds: thresholdsOf(theme, stops, { blend: series.type !== 'column', fallback: color }),
+      headline: series.show.in_header === 'raw' ? recordedNumber(present) : data.last,
+      worded: (value) => worded(locale, series, value, unit),
+    };
+  });
+}
+
+function worded(
+  locale: Locale,
+  series: ApexSeries,
+  value: number | null,
+  unit: string | undefined,
+): Quantity {
+  if (value === null) return quantity(locale, '–');
+  const length = value * (lookUp(DURATIONS, series.show.as_duration) ?? NaN);
+  const [size, name] = length >= DAY ? [DAY, 'd'] : length >= HOUR ? [HOUR, 'h'] : [MINUTE, 'min'];
+  const duration = length >= 0 ? splitDuration(locale, length / size, name) : undefined;
+  if (duration) return quantity(locale, duration);
+  const maximumFractionDigits = Math.min(10, Math.max(0, Math.trunc(series.float_precision ?? 1)));
+  return quantity(locale, formatNumber(locale, value, { maximumFractionDigits }), unit);
+}

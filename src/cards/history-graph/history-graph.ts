@@ -1,0 +1,136 @@
+import { groups } from 'd3-array';
+import { actionControl } from '@/entities/actions';
+import { namedColor } from '@/entities/color';
+import { deviceClassOf } from '@/entities/domains';
+import { entityName } from '@/entities/name';
+import { readEntity } from '@/entities/read';
+import { isEntityId, type EntityState } from '@/home-assistant/entity';
+import type { Chart } from '@/scene/chart/chart';
+import { drawChart } from '@/scene/chart/draw-chart';
+import { seriesColor } from '@/scene/chart/paint';
+import { drawTimeline, timelineHeight } from '@/scene/chart/timeline';
+import type { Color } from '@/scene/nodes';
+import { entityHistory, lastHours, type History, type SeriesRange } from '@/snapshot/resources/history';
+import type { z } from 'zod';
+import { defineCard, type CardContext, type CardKind } from '../card';
+import { flagField, numberField } from '../fields';
+import { emptyText } from '../series/empty-text';
+import { graphCard, standardHeight, titleHeader, type Panel } from '../series/graph-card';
+import { graphAxis, graphOptions } from '../series/graph-options';
+import { attributesToRecord, entityLines, plottedUnit } from './lines';
+import { stateSegments } from './segments';
+
+const schema = graphOptions.extend({
+  hours_to_show: numberField,
+  show_names: flagField,
+  split_device_classes: flagField,
+});
+
+type Config = z.infer<typeof schema>;
+
+interface Shown {
+  entity: EntityState;
+  name: string;
+  color: Color | undefined;
+  unit: string | undefined;
+  history: History;
+}
+
+/** Room for the labels of most axes, so that the card's time axes line up. */
+const SHARED_MARGIN = 36;
+
+export const historyGraphCard: CardKind = defineCard(schema, (config, context) => {
+  const { hours_to_show: hours = 0 } = config;
+  const range = lastHours(context.now, hours > 0 ? hours : 24);
+  const entries = config.entities
+    .filter(({ entity }) => isEntityId(entity))
+    .map((entry) => ({
+      ...entry,
+      resource: entityHistory(entry.entity, range, attributesToRecord(entry.entity)),
+    }));
+  const shown = entries.flatMap(({ resource, ...entry }): Shown[] => {
+    const [entity, history] = [readEntity(context, entry.entity), context.home.read(resource)];
+    if (!entity) return [];
+    const [name, unit] = [entityName(context, entity, entry.name), plottedUnit(context, entity)];
+    return history ? [{ entity, history, name, unit, color: namedColor(context.theme, entry.color) }] : [];
+  });
+
+  const states = shown.filter(({ unit }) => unit === undefined);
+  const byUnit = groups(
+    shown.filter(({ unit }) => unit !== undefined),
+    ({ unit, entity }) => `${unit}/${config.split_device_classes ? deviceClassOf(entity) : ''}`,
+  ).map(([, alike]) => alike);
+  const margin = byUnit.length + Math.min(1, states.length) > 1 ? SHARED_MARGIN : 0;
+  const frame = {
+    leastLeftMargin: margin,
+    emptyText: emptyText(
+      context,
+      entries.map(({ resource }) => resource),
+    ),
+  };
+  const panels = [
+    ...(shown.length === 0 ? [[]] : byUnit).map((alike) => linePanel(context, config, range, alike, frame)),
+    ...(states.length > 0 ? [timelinePanel(context, config, range, states, margin)] : []),
+  ];
+  return graphCard(context, {
+    grid: { columns: 12, min_columns: 6, min_rows: 2 },
+    masonrySize: config.title ? 2 : 2 * config.entities.length,
+    header: titleHeader(context, config.title),
+    panels,
+    body: actionControl(
+      context,
+      undefined,
+      entries.length === 1 ? entries[0]?.entity : undefined,
+      config.title,
+    ),
+  });
+});
+
+function linePanel(
+  context: CardContext,
+  config: Config,
+  range: SeriesRange,
+  shown: Shown[],
+  frame: Partial<Chart>,
+): Panel {
+  let colorsTaken = 0;
+  const lines = shown.flatMap(({ color, ...source }) => {
+    const own = color ? [color] : [];
+    const nextColor = (): Color => own.pop() ?? seriesColor(context.theme, colorsTaken++);
+    return entityLines(context, { ...source, range, nextColor });
+  });
+  // Several fills would muddy one another.
+  const fill = lines.length === 1 ? { opacity: 0.24, fade: true } : undefined;
+  const chart: Chart = {
+    ...frame,
+    start: range.start,
+    end: context.now,
+    series: lines.map(({ line }) => ({ fill, ...line })),
+    axes: [graphAxis(config, shown[0]?.unit)],
+  };
+  return {
+    height: (width) => (shown.length > 0 ? standardHeight(width) : 56),
+    draw: (area) => drawChart(area, chart, context),
+    legend: config.show_names === false ? [] : lines.map(({ name, line }) => ({ name, color: line.color })),
+  };
+}
+
+function timelinePanel(
+  context: CardContext,
+  config: Config,
+  { start }: SeriesRange,
+  shown: Shown[],
+  leftMargin: number,
+): Panel {
+  const hasNames = config.show_names !== false;
+  return {
+    height: () => timelineHeight(shown.length, hasNames),
+    draw(area) {
+      const rows = shown.map(({ entity, name, history }) => ({
+        name: hasNames ? name : undefined,
+        segments: stateSegments(context, entity, history, start),
+      }));
+      return drawTimeline(area, { start, end: context.now, rows, leftMargin }, context);
+    },
+  };
+}

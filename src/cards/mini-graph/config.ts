@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import {
+  entityField,
+  flagField,
+  isRecord,
+  listField,
+  numberField,
+  optional,
+  rawField,
+  textField,
+} from '../fields';
+import { AGGREGATES } from '../series/aggregate';
+import { thresholdsField } from '../series/custom-colors';
+import { entityEntries } from '../series/graph-options';
+
+const aggregate = optional(z.enum(AGGREGATES));
+
+const entry = z.object({
+  entity: entityField,
+  attribute: textField,
+  name: rawField,
+  color: rawField,
+  unit: textField,
+  aggregate_func: aggregate,
+  show_state: flagField,
+  show_legend_state: flagField,
+  show_graph: flagField,
+  show_line: flagField,
+  show_fill: flagField,
+  show_points: flagField,
+  show_legend: flagField,
+  state_adaptive_color: flagField,
+  y_axis: textField,
+  fixed_value: flagField,
+  smoothing: flagField,
+});
+
+/** Parts that the card shows only under a mouse are left out. */
+const show = z.object({
+  name: flagField,
+  icon: flagField,
+  state: rawField,
+  graph: rawField,
+  fill: rawField,
+  points: flagField,
+  legend: flagField,
+  average: flagField,
+  extrema: flagField,
+  labels: flagField,
+  labels_secondary: flagField,
+  name_adaptive_color: flagField,
+  icon_adaptive_color: flagField,
+});
+
+// YAML reads a bare `on` as true.
+const stateWord = z.union([
+  z.boolean().transform((on) => (on ? 'on' : 'off')),
+  z.string(),
+  z.number().transform(String),
+]);
+const mappedState = z.union([
+  z.object({ value: stateWord, label: textField }),
+  stateWord.transform((value) => ({ value, label: value })),
+]);
+
+const positive = (fallback: number): z.ZodType<number> =>
+  numberField.optional().transform((value) => (value !== undefined && value > 0 ? value : fallback));
+
+export const miniGraphSchema = z.object({
+  entities: entityEntries(entry),
+  name: rawField,
+  icon: textField,
+  unit: textField,
+  tap_action: rawField,
+  hours_to_show: positive(24),
+  points_per_hour: positive(0.5),
+  aggregate_func: aggregate,
+  group_by: textField,
+  show: z.preprocess((value) => (isRecord(value) ? value : {}), show).prefault({}),
+  height: positive(100),
+  line_width: numberField,
+  line_color: listField(z.unknown()),
+  color_thresholds: thresholdsField,
+  color_thresholds_transition: textField,
+  decimals: numberField,
+  font_size: positive(100),
+  font_size_header: positive(14),
+  align_header: textField,
+  align_icon: textField,
+  align_state: textField,
+  lower_bound: rawField,
+  upper_bound: rawField,
+  min_bound_range: numberField,
+  lower_bound_secondary: rawField,
+  upper_bound_secondary: rawField,
+  min_bound_range_secondary: numberField,
+  smoothing: flagField,
+  state_map: listField(mappedState),
+  value_factor: numberField,
+  logarithmic: flagField,
+});
+
+export type MiniGraphConfig = z.infer<typeof miniGraphSchema>;
+export type MiniGraphEntry = z.infer<typeof entry>;

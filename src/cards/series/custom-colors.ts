@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { namedColor } from '@/entities/color';
+import type { Thresholds } from '@/scene/chart/chart';
+import { parseColor } from '@/scene/color';
+import type { Color } from '@/scene/nodes';
+import type { Theme } from '@/scene/theme';
+import { listField, numberField, rawField } from '../fields';
+
+/** What mini-graph-card and apexcharts-card give the series after the first, which has the accent. */
+const LATER_COLORS = '#3498db #e74c3c #9b59b6 #f1c40f #2ecc71 #1abc9c #34495e #e67e22 #7f8c8d'.split(' ');
+
+export function defaultColor(theme: Theme, index: number): Color {
+  return [theme.accent, ...LATER_COLORS][index % (LATER_COLORS.length + 1)] as Color;
+}
+
+/** These cards hand a colour to the browser, so `red` is CSS's and not Home Assistant's. */
+export function cssColor(theme: Theme, config: unknown): Color | undefined {
+  return (typeof config === 'string' ? parseColor(config) : undefined) ?? namedColor(theme, config);
+}
+
+const stop = z.preprocess(
+  (each) => (typeof each === 'string' ? { color: each } : each),
+  z.object({ value: numberField, color: rawField }),
+);
+
+export const thresholdsField = listField(stop);
+
+/** Stops without a value are spread evenly between their neighbours. */
+export function thresholdsOf(
+  theme: Theme,
+  config: z.infer<typeof thresholdsField> = [],
+  { blend, fallback }: { blend: boolean; fallback: Color },
+): Thresholds | undefined {
+  const valued = config.flatMap(({ value }, at) => (value === undefined ? [] : { value, at }));
+  const stops = config.flatMap(({ value, color }, at) => {
+    const [before, after] = [
+      valued.filter((each) => each.at < at).at(-1),
+      valued.find((each) => each.at > at),
+    ];
+    const between =
+      before &&
+      after &&
+      before.value + ((after.value - before.value) * (at - before.at)) / (after.at - before.at);
+    const level = value ?? between;
+    return level === undefined ? [] : { value: level, color: cssColor(theme, color) ?? fallback };
+  });
+  return stops.length > 0 ? { stops: stops.sort((one, other) => one.value - other.value), blend } : undefined;
+}

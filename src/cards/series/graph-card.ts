@@ -1,0 +1,98 @@
+import { sum } from 'd3-array';
+import type { Control } from '@/entities/actions';
+import type { Rect, SceneNode, Size } from '@/scene/nodes';
+import { group, rect, whole } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import type { Card, CardContext } from '../card';
+import { placed, type Block } from '../parts/block';
+import { cardTitle } from '../parts/card-title';
+import { controlArea } from '../parts/control';
+import { cardSurface } from '../parts/surface';
+import { legend, type LegendEntry } from './legend';
+
+/** One chart of a card, with its legend. */
+export interface Panel {
+  /** What it asks for at a width, without the legend. */
+  height(width: number): number;
+  draw(area: Rect): SceneNode;
+  legend?: LegendEntry[];
+}
+
+export interface GraphCardParts extends Pick<Card, 'grid' | 'masonrySize'> {
+  /** From the card's top edge. `tight` says that the card is low. */
+  header?(width: number, tight: boolean): Block;
+  panels: Panel[];
+  body: Control | undefined;
+  /** The panels reach the card's edges, and their legends stand above them. */
+  flush?: boolean;
+}
+
+const SIDE = 12;
+const GAP = 10;
+const LEGEND_LINES = 54;
+/** Under this height a card saves on its header. */
+const TIGHT = 190;
+
+/** The height of the frontend's charts. */
+export function standardHeight(width: number): number {
+  return Math.min(280, Math.max(width / 2, 200));
+}
+
+export function titleHeader({ theme }: CardContext, title: string | undefined): GraphCardParts['header'] {
+  if (!title) return undefined;
+  return (width, tight) => {
+    if (!tight) return cardTitle(theme, width, { title, overlap: 16 });
+    const line = text(rect(SIDE, 8, width - 2 * SIDE, 20), title, {
+      size: 14,
+      weight: 500,
+      color: theme.text,
+    });
+    return { width, height: 30, nodes: [line] };
+  };
+}
+
+/** A header above charts, which share whatever height the card is given. */
+export function graphCard(context: CardContext, parts: GraphCardParts): Card {
+  const { header, panels, body, flush, ...sizing } = parts;
+  const [side, bottom] = flush ? [0, 0] : [SIDE, GAP];
+  const topOf = (width: number, tight: boolean): Block =>
+    header?.(width, tight) ?? { width, height: SIDE, nodes: [] };
+  const legendOf = (panel: Panel, width: number, room: number = LEGEND_LINES): Block =>
+    legend(context, panel.legend ?? [], width - 2 * SIDE, Math.min(room, LEGEND_LINES));
+  const wishes = (width: number): number[] =>
+    panels.map((panel) => panel.height(width - 2 * side) + legendOf(panel, width).height);
+  const spacing = Math.max(0, panels.length - 1) * GAP + bottom;
+  const height = (width: number): number => topOf(width, false).height + sum(wishes(width)) + spacing;
+
+  function draw(size: Size): SceneNode[] {
+    const { width } = size;
+    const top = topOf(width, size.height < Math.min(TIGHT, height(width) - 1));
+    const asked = wishes(width);
+    const stretch = (size.height - top.height - spacing) / sum(asked);
+    let y = top.height;
+    const drawn = panels.flatMap((panel, at) => {
+      const room = (asked[at] as number) * stretch;
+      if (!(room > 0)) return [];
+      const key = legendOf(panel, width, stretch < 0.999 ? room * 0.3 : undefined);
+      const area = rect(side, y + (flush ? key.height : 0), width - 2 * side, room - key.height);
+      const keyNodes = key.height > 0 ? [placed(key, SIDE, flush ? y : y + area.height + 2)] : [];
+      y += room + GAP;
+      return [panel.draw(area), ...keyNodes];
+    });
+    const content = [...top.nodes, ...drawn];
+    const radius = context.theme.cardRadius;
+    return [
+      cardSurface(size, context.theme),
+      group(whole(size), content, { clip: radius }),
+      ...controlArea(whole(size), body, radius),
+    ];
+  }
+
+  function breaks(width: number): number[] {
+    let y = topOf(width, false).height - GAP / 2;
+    return wishes(width)
+      .slice(0, -1)
+      .map((wish) => (y += wish + GAP));
+  }
+  return { ...sizing, height, draw, breaks };
+}

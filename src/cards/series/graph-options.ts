@@ -1,0 +1,29 @@
+import { z } from 'zod';
+import type { ValueAxis } from '@/scene/chart/chart';
+import { flagField, listField, numberField, rawField, textField } from '../fields';
+
+const graphEntity = z.object({ entity: z.string().trim().min(1), name: rawField, color: rawField });
+
+export type GraphEntity = z.infer<typeof graphEntity>;
+
+/** An entity's id alone stands for an entry with nothing else. */
+export function entityEntries<T>(entry: z.ZodType<T>): z.ZodType<T[]> {
+  const item = z.preprocess((each) => (typeof each === 'string' ? { entity: each } : each), entry);
+  return listField(item).pipe(z.array(z.custom<T>()).min(1));
+}
+
+/** What the history graph and the statistics graph share. */
+export const graphOptions = z.object({
+  title: textField,
+  entities: entityEntries(graphEntity),
+  min_y_axis: numberField,
+  max_y_axis: numberField,
+  fit_y_data: flagField,
+  logarithmic_scale: flagField,
+});
+
+export function graphAxis(config: z.infer<typeof graphOptions>, unit: string | undefined): ValueAxis {
+  const { min_y_axis: min, max_y_axis: max } = config;
+  const limits = config.fit_y_data ? { softMin: min, softMax: max } : { min, max };
+  return { ...limits, unit, logarithmic: config.logarithmic_scale };
+}
