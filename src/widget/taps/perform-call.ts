@@ -36,20 +36,26 @@ export async function sendOnce(
   const deadline = dueAt + TIMEOUT_MS;
   const flight: Flight = { accountId: account.id, widgetId: widget.widgetId, outcome, deadline };
   const { t } = currentLocale();
+  const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, deadline - Date.now());
   let isSent = false;
   let trouble: string | undefined;
   let fault: unknown = new ConnectionError('timeout');
+  let onConnected!: () => void;
+  const connected = new Promise<void>((resolve) => (onConnected = resolve));
+  const work = withSession(account, async (session) => {
+    onConnected();
+    const decision = await inTime(decide(session));
+    if (decision === 'outdated') trouble = t('action.outdated');
+    if (typeof decision === 'string') return;
+    // The socket can open after the tap has given up, and Android can freeze a process with its timers.
+    if (trouble || Date.now() >= deadline) throw new ConnectionError('timeout');
+    isSent = true;
+    send(session, decision, flight);
+    await listen(session, flight);
+  });
   try {
-    await withSession(account, async (session) => {
-      const decision = await withTimeout(decide(session), deadline - Date.now());
-      if (decision === 'outdated') trouble = t('action.outdated');
-      if (typeof decision === 'string') return;
-      // Android can freeze a process, and its timers with it.
-      if (Date.now() >= deadline) throw new ConnectionError('timeout');
-      isSent = true;
-      send(session, decision, flight);
-      await listen(session, flight);
-    });
+    await inTime(Promise.race([connected, work]));
+    await work;
   } catch (error) {
     fault = error;
     if (isSent) await learnWhatHappened(account, flight);
@@ -59,9 +65,14 @@ export async function sendOnce(
   if (flight.refusal) trouble = causeOf(flight.refusal);
   else if (isSent && flight.answeredAt === undefined && !outcome.isProven())
     trouble = t('action.unconfirmed', { cause: causeOf(fault) });
-  const isStale =
-    outcome.withdraw().length > 0 || accounts.get(account.id)?.lastStatus !== account.lastStatus;
-  await Promise.all([trouble && showToast(widget, trouble), isStale && redrawAll(account.id)]);
+  const hasReverted = outcome.withdraw().length > 0;
+  const showStatus = (): unknown =>
+    accounts.get(account.id)?.lastStatus !== account.lastStatus && redrawAll(account.id);
+  await Promise.all([
+    trouble && showToast(widget, trouble),
+    hasReverted && redrawAll(account.id),
+    work.then(showStatus, showStatus),
+  ]);
 }
 
 function send(session: Session, { domain, service, data, target }: ServiceCall, flight: Flight): void {
@@ -75,8 +86,11 @@ function send(session: Session, { domain, service, data, target }: ServiceCall, 
 /** The socket broke with the call on it. A new one only listens: the call may have been carried out. */
 async function learnWhatHappened(account: Account, flight: Flight): Promise<void> {
   if (flight.refusal || Date.now() + RECHECK_MS > flight.deadline) return;
-  const listenAgain = (session: Session): Promise<void> =>
-    listen(session, { ...flight, deadline: Date.now() + RECHECK_MS });
+  const listenAgain = (session: Session): Promise<void> => {
+    // What is drawn while listening must not say offline.
+    accounts.update(account.id, { lastStatus: 'ok' });
+    return listen(session, { ...flight, deadline: Date.now() + RECHECK_MS });
+  };
   // The account's status tells of a second failure.
   await withSession(account, listenAgain).catch(() => undefined);
 }
