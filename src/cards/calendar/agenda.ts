@@ -1,0 +1,44 @@
+import type { Dayjs } from 'dayjs';
+import type { Surroundings } from '@/entities/surroundings';
+import { formatTime } from '@/i18n/format';
+import { textWidth } from '@/scene/measure';
+import { box, centred, rect } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import type { Block } from '../parts/block';
+import { CARD_INSET } from '../parts/block-card';
+import { dayHeader } from '../parts/day-header';
+import { eventsOn, type ShownEvent } from './events';
+
+const ROW_HEIGHT = 28;
+const DOT = 8;
+
+/** The days that have events, each with its own. */
+export function agenda(s: Surroundings, days: Dayjs[], events: ShownEvent[], width: number): Block[] {
+  return days.flatMap((day) => {
+    const rows = eventsOn(events, day).map((event) => eventRow(s, event, day, width));
+    return rows.length > 0 ? [dayHeader(s, day, width), ...rows] : [];
+  });
+}
+
+function eventRow(s: Surroundings, event: ShownEvent, day: Dayjs, width: number): Block {
+  const { theme } = s;
+  const when = timesOn(s, event, day);
+  const whenStyle = { size: 12, minSize: 10, color: theme.secondaryText, align: 'right' } as const;
+  const whenWidth = Math.min(textWidth(when, whenStyle), width * 0.4);
+  const whenLeft = width - CARD_INSET - whenWidth;
+  const left = CARD_INSET + DOT + 10;
+  const color = event.times && event.times.end < s.now ? theme.secondaryText : theme.text;
+  const nodes = [
+    box(centred(rect(CARD_INSET, 0, DOT, ROW_HEIGHT), DOT), { fill: event.color, radius: DOT / 2 }),
+    text(rect(left, 0, Math.max(1, whenLeft - left - 8), ROW_HEIGHT), event.summary, { size: 14, color }),
+    text(rect(whenLeft, 0, whenWidth, ROW_HEIGHT), when, whenStyle),
+  ];
+  return { width, height: ROW_HEIGHT, nodes };
+}
+
+function timesOn({ locale }: Surroundings, { times, firstDay, lastDay }: ShownEvent, day: Dayjs): string {
+  const start = times && day.isSame(firstDay, 'day') ? formatTime(locale, times.start) : undefined;
+  const end = times && day.isSame(lastDay, 'day') ? formatTime(locale, times.end) : undefined;
+  if (start) return locale.t(end ? 'list.calendar.between' : 'list.calendar.from', { start, end });
+  return end ? locale.t('list.calendar.until', { end }) : locale.t('list.calendar.allDay');
+}

@@ -1,0 +1,75 @@
+import { range } from 'd3-array';
+import { z } from 'zod';
+import { namedColor } from '@/entities/color';
+import { calendarDay } from '@/entities/relative-time';
+import { capitalised } from '@/entities/words';
+import { isEntityId } from '@/home-assistant/entity';
+import { seriesColor } from '@/scene/chart/paint';
+import { calendarEvents } from '@/snapshot/resources/calendar';
+import { defineCard, type CardKind } from '../card';
+import { entityOptions } from '../controls/entity-options';
+import { textField } from '../fields';
+import { padded, stacked, type Block } from '../parts/block';
+import { blockCard } from '../parts/block-card';
+import { cardTitle } from '../parts/card-title';
+import { dayText } from '../parts/day-text';
+import { entityList } from '../parts/entity-list';
+import { remark } from '../parts/remark';
+import { agenda } from './agenda';
+import { shownEvent } from './events';
+import { monthGrid } from './month';
+
+const schema = z.object({
+  entities: entityList(z.object({ entity: z.string().refine(isEntityId) })),
+  title: textField,
+  initial_view: z.enum(['dayGridMonth', 'dayGridDay', 'listWeek']).catch('dayGridMonth'),
+});
+
+/** Days to fetch around now, with one to spare for a draw after midnight, and days to list. */
+const VIEWS = {
+  dayGridMonth: { back: 38, ahead: 38, listed: 14 },
+  listWeek: { back: 1, ahead: 8, listed: 7 },
+  dayGridDay: { back: 1, ahead: 2, listed: 1 },
+};
+const USUAL_HEIGHT = 376;
+
+/** A month's cells are too small for words, so the coming events are listed below it. */
+export const calendarCard: CardKind = defineCard(schema, (config, context) => {
+  const { home, locale, theme } = context;
+  const { back, ahead, listed } = VIEWS[config.initial_view];
+  const isMonth = config.initial_view === 'dayGridMonth';
+  const calendars = (config.entities ?? []).map(({ entity }, at) => {
+    const resource = calendarEvents(entity, back, ahead);
+    const color = namedColor(theme, home.read(entityOptions(entity))?.color) ?? seriesColor(theme, at);
+    const events = home.read(resource)?.flatMap((event) => shownEvent(locale, event, color));
+    return { events, failed: home.failure(resource) !== undefined };
+  });
+  const events = calendars.flatMap((calendar) => calendar.events ?? []);
+  const lacking = calendars.filter((calendar) => !calendar.events);
+  const today = calendarDay(locale, context.now);
+  const days = range(listed).map((at) => today.add(at, 'day'));
+  const title = config.title ?? capitalised(dayText(locale, today, { month: 'long', year: 'numeric' }));
+
+  function layOut(width: number): Block {
+    const rows = agenda(context, days, events, width);
+    const trouble =
+      lacking.length > 0 && (lacking.some(({ failed }) => failed) ? 'list.failed' : 'card.loading');
+    const note =
+      trouble || (rows.length === 0 && (isMonth ? 'list.calendar.noneAhead' : 'list.calendar.empty'));
+    const body = stacked([
+      cardTitle(theme, width, { title, overlap: 16 }),
+      ...(isMonth ? [monthGrid(context, today, events, width)] : []),
+      ...(note ? [remark(theme, locale.t(note), width)] : []),
+      ...rows,
+    ]);
+    return padded(body, { bottom: 8 });
+  }
+  const label = locale.t('action.details', { name: config.title ?? locale.t('list.calendar.name') });
+  return blockCard(context, {
+    layOut,
+    grid: { columns: 12, rows: 6, min_columns: 4, min_rows: 4 },
+    masonrySize: 12,
+    mostHeight: USUAL_HEIGHT,
+    body: { label, tap: { kind: 'open' } },
+  });
+});

@@ -1,0 +1,33 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import { calendarDay } from '@/entities/relative-time';
+import { parseTime } from '@/entities/time-text';
+import type { Locale } from '@/i18n/locale';
+import type { Color } from '@/scene/nodes';
+import type { CalendarEvent } from '@/snapshot/resources/calendar';
+
+export interface ShownEvent {
+  summary: string;
+  color: Color;
+  firstDay: Dayjs;
+  lastDay: Dayjs;
+  /** Absent for an event that lasts whole days. */
+  times?: { start: number; end: number };
+}
+
+export function shownEvent(locale: Locale, event: CalendarEvent, color: Color): ShownEvent[] {
+  const [start, end] = [parseTime(event.start), parseTime(event.end)];
+  if (start === undefined || end === undefined) return [];
+  const isTimed = event.start.length > 'YYYY-MM-DD'.length;
+  const dayOf = (time: number): Dayjs => (isTimed ? calendarDay(locale, time) : dayjs(time).startOf('day'));
+  // The end is the first moment that is no longer part of the event.
+  const days = { firstDay: dayOf(start), lastDay: dayOf(Math.max(start, end - 1)) };
+  return [{ summary: event.summary, color, ...days, ...(isTimed && { times: { start, end } }) }];
+}
+
+/** Those that last all day come first. */
+export function eventsOn(events: ShownEvent[], day: Dayjs): ShownEvent[] {
+  const time = day.valueOf();
+  return events
+    .filter(({ firstDay, lastDay }) => firstDay.valueOf() <= time && time <= lastDay.valueOf())
+    .sort((one, other) => (one.times?.start ?? 0) - (other.times?.start ?? 0));
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { textListAttribute } from '@/home-assistant/entity';
+import { icon } from '@/scene/icon';
+import { rect, tapArea } from '@/scene/shapes';
+import { flagField, isRecord, listField, numberField, rawField, recordField, textField } from '../../fields';
+import { layered, padded, stacked } from '../../parts/block';
+import { withEntityKey } from '../../parts/entity-list';
+import { defineRow, ROW_GAP, ROW_HEIGHT, type RowKind } from '../row';
+
+const schema = z.object({
+  head: rawField,
+  entity: textField,
+  entities: listField(z.unknown()),
+  items: listField(z.unknown()),
+  group_config: recordField,
+  open: flagField,
+  padding: numberField,
+});
+
+const CHEVRON_ROOM = 40;
+
+/** A widget keeps no state for a fold, so it stays as the config has it, and a closed one opens the server. */
+export const foldEntityRow: RowKind = defineRow(schema, (config, context) => {
+  const { theme, locale, home } = context;
+  const configured = (row: unknown): unknown => {
+    const own = withEntityKey(row);
+    return isRecord(own) ? { ...config.group_config, ...own } : own;
+  };
+  const headConfig = withEntityKey(config.head ?? config.entity);
+  const head = headConfig ? context.row(configured(headConfig)) : null;
+  const isOpen = config.open || !head;
+  const group =
+    isRecord(headConfig) && typeof headConfig.entity === 'string' ? home.state(headConfig.entity) : undefined;
+  const members = config.entities ?? config.items ?? (group ? textListAttribute(group, 'entity_id') : []);
+  const rows = (isOpen ? members : []).flatMap((row) => context.row(configured(row)) ?? []);
+
+  return (width, isFirst) => {
+    const indent = head ? Math.min(Math.max(0, config.padding ?? 24), width / 8) : 0;
+    const inside = rows.map((row) => padded(row(width - indent), { left: indent }));
+    if (!head) return stacked(inside, ROW_GAP);
+    if (isOpen) return stacked([{ ...head(width, isFirst), keepWithNext: true }, ...inside], ROW_GAP);
+    const line = { ...head(width - CHEVRON_ROOM, isFirst), width, keepWithNext: false };
+    const height = Math.min(line.height, ROW_HEIGHT);
+    const area = rect(width - CHEVRON_ROOM + 8, line.height - height, CHEVRON_ROOM, height);
+    return layered(
+      line,
+      [],
+      [
+        icon(area, 'chevron-down', theme.secondaryText),
+        tapArea(area, locale.t('list.row.unfold'), { kind: 'open' }, 8),
+      ],
+    );
+  };
+});

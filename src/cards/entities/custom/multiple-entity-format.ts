@@ -1,0 +1,61 @@
+import { attributeText } from '@/entities/attribute-text';
+import { hasNoValue } from '@/entities/domains';
+import { clockDuration } from '@/entities/duration';
+import { lookUp } from '@/entities/lookup';
+import { isNumeric, numberText, quantity } from '@/entities/quantity';
+import { stateParts } from '@/entities/state-text';
+import type { Surroundings } from '@/entities/surroundings';
+import { parseTime, timeText } from '@/entities/time-text';
+import { textAttribute, type EntityState } from '@/home-assistant/entity';
+
+export interface ValueConfig {
+  attribute?: string;
+  /** False hides the entity's own. */
+  unit?: string | false;
+  format?: string;
+}
+
+const TIME_FORMATS = ['relative', 'total', 'date', 'time', 'datetime'];
+const SECONDS_IN: Record<string, number> = { duration: 1, 'duration-m': 0.001, 'duration-h': 3600 };
+const CONVERSIONS: Record<string, (value: number) => number> = {
+  brightness: (value) => Math.round((value / 255) * 100),
+  kilo: (value) => value / 1000,
+  invert: (value) => -value,
+  position: (value) => 100 - value,
+  celsius_to_fahrenheit: (value) => Math.round(value * 1.8 + 32),
+  fahrenheit_to_celsius: (value) => Math.round(((value - 32) * 50) / 9) / 10,
+};
+
+export function rawValue(entity: EntityState, attribute: string | undefined): unknown {
+  if (!attribute) return entity.state;
+  if (/^last[-_]changed$/.test(attribute)) return entity.lastChanged;
+  return /^last[-_]updated$/.test(attribute) ? entity.lastUpdated : lookUp(entity.attributes, attribute);
+}
+
+/** A state or an attribute by the `format` and `unit` options of multiple-entity-row. */
+export function formattedValue(s: Surroundings, entity: EntityState, config: ValueConfig): string {
+  const { attribute, format = '' } = config;
+  const raw = rawValue(entity, attribute);
+  if (raw == null) return '—';
+  const isTime = TIME_FORMATS.includes(format) || /^last[-_](changed|updated)$/.test(attribute ?? '');
+  const time = isTime ? parseTime(raw) : undefined;
+  if (time !== undefined) return timeText(s, time, format);
+
+  const ownUnit = attribute ? undefined : textAttribute(entity, 'unit_of_measurement');
+  const unit = config.unit === false ? undefined : (config.unit ?? (format === 'brightness' ? '%' : ownUnit));
+  if (format && isNumeric(String(raw))) {
+    const seconds = lookUp(SECONDS_IN, format);
+    if (seconds) return clockDuration(Number(raw) * seconds);
+    const digits = /^precision(\d)$/.exec(format)?.[1];
+    const value = lookUp(CONVERSIONS, format)?.(Number(raw)) ?? Number(raw);
+    return quantity(s.locale, numberText(s.locale, value, digits ? Number(digits) : undefined), unit).text;
+  }
+  if (attribute) {
+    const value = typeof raw === 'number' ? numberText(s.locale, raw) : attributeText(s, entity, attribute);
+    return quantity(s.locale, value, unit).text;
+  }
+  const parts = stateParts(s, entity);
+  return config.unit === undefined || hasNoValue(entity.state)
+    ? parts.text
+    : quantity(s.locale, parts.value, unit).text;
+}

@@ -1,0 +1,49 @@
+import { actionControl } from '@/entities/actions';
+import { namedColor } from '@/entities/color';
+import { entityIcon } from '@/entities/icon';
+import { entityName } from '@/entities/name';
+import { readEntity } from '@/entities/read';
+import { stateText } from '@/entities/state-text';
+import { icon, isKnownIcon } from '@/scene/icon';
+import { serverPicture } from '../../parts/picture';
+import { plainIconColor, stateBadge } from '../../parts/state-badge';
+import { renderedText, renderedValue } from '../../parts/template';
+import { textEnd } from '../ends';
+import type { RowKind } from '../row';
+import { rowLayout, type RowParts } from '../row-layout';
+import { toggleEnd } from '../rows/devices';
+
+/** Every option can be a template. */
+export const templateEntityRow: RowKind = (config, context) => {
+  const { theme, locale } = context;
+  const option = (key: string): string | undefined => renderedText(context, config[key], { config })?.trim();
+  const isSet = (key: string): boolean => option(key)?.toLowerCase() === 'true';
+  const entity = readEntity(context, option('entity') ?? '');
+  const [ownIcon, image, state, secondary] = ['icon', 'image', 'state', 'secondary'].map(option);
+  const name = option('name') ?? (entity ? entityName(context, entity) : '');
+  const color = namedColor(theme, option('color') || (isSet('active') && 'var(--state-active-color)'));
+  const action = renderedValue(context, config.tap_action, { config });
+  const toggles = isSet('toggle');
+  // Last, so that the other templates are fetched along with this one.
+  if (config.condition !== undefined && !isSet('condition') && !context.ignoreConditions) return null;
+
+  const glyph = entity ? entityIcon(context, entity, ownIcon) : ownIcon;
+  const badge: RowParts['badge'] = (area) => {
+    if (entity && !color) {
+      const choice = config.active === undefined ? context.color : 'none';
+      return stateBadge(context, entity, { icon: ownIcon, image, color: choice }, area);
+    }
+    const picture = image ? serverPicture(context, image, area, { radius: area.width / 2 }) : undefined;
+    return picture ?? (isKnownIcon(glyph) ? [icon(area, glyph, color ?? plainIconColor(theme))] : []);
+  };
+  const value = config.state === undefined && entity ? stateText(context, entity) : (state ?? '');
+  const control = actionControl(context, action, entity?.entityId, name);
+  const spoken = locale.t('entity.spoken', { name, state: value });
+  return rowLayout(theme, {
+    badge,
+    name,
+    secondary,
+    end: entity && toggles ? toggleEnd({ s: context, entity, name }) : textEnd(theme, value),
+    control: control?.tap.kind === 'open' ? { ...control, label: spoken } : control,
+  });
+};

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { defineCard, type CardKind } from '../card';
+import { flagField, listField, rawField, textField } from '../fields';
+import { padded, stacked, type Block } from '../parts/block';
+import { blockCard, CARD_INSET } from '../parts/block-card';
+import { cardTop } from '../parts/card-title';
+import { colorChoice } from '../parts/state-badge';
+import { headerFooter } from './header-footer';
+import { headerToggle } from './header-toggle';
+import { createRowContext } from './resolve-row';
+import { ROW_GAP } from './row';
+
+const schema = z.object({
+  entities: listField(z.unknown()),
+  title: textField,
+  icon: textField,
+  show_header_toggle: flagField,
+  color: rawField,
+  state_color: flagField,
+  header: rawField,
+  footer: rawField,
+});
+
+export const entitiesCard: CardKind = defineCard(schema, (config, context) => {
+  const { entities = [], title, icon } = config;
+  const rowContext = createRowContext(context, colorChoice(config) ?? 'state');
+  const rows = entities.flatMap((row) => rowContext.row(row) ?? []);
+  const toggle = headerToggle(context, config);
+  const header = headerFooter(context, config.header, 'header');
+  const footer = headerFooter(context, config.footer, 'footer');
+  const hasTitle = Boolean(title || icon || toggle);
+
+  function layOut(width: number): Block {
+    const blocks = rows.map((row, at) => row(width - 2 * CARD_INSET, at === 0 && !hasTitle && !header));
+    const list = stacked(
+      blocks.filter((block) => block.height > 0),
+      ROW_GAP,
+    );
+    return stacked([
+      ...(header ? [{ ...header(width), keepWithNext: true }] : []),
+      cardTop(context.theme, width, { title, icon, aside: toggle, overlap: 8 }),
+      padded(list, { left: CARD_INSET, right: CARD_INSET, bottom: footer ? 12 : CARD_INSET }),
+      ...(footer ? [footer(width)] : []),
+    ]);
+  }
+  return blockCard(context, {
+    layOut,
+    grid: { columns: 12, rows: 'auto', min_columns: 3 },
+    masonrySize: (hasTitle ? 2 : 0) + (entities.length || 1) + (header ? 3 : 0) + (footer ? 3 : 0),
+  });
+});
+
+/** Custom rows are also used where a card is expected, as by auto-entities. */
+export const loneRowCard: CardKind = (config, context) => {
+  const row = createRowContext(context, 'state').row(config);
+  const layOut = (width: number): Block =>
+    padded(row!(width - 2 * CARD_INSET, true), { left: CARD_INSET, right: CARD_INSET, top: 8, bottom: 8 });
+  return row && blockCard(context, { layOut, masonrySize: 1 });
+};

@@ -1,0 +1,101 @@
+import { z } from 'zod';
+import { lookUp } from '@/entities/lookup';
+import { entityName } from '@/entities/name';
+import { readEntity } from '@/entities/read';
+import { stateContent } from '@/entities/state-content';
+import { rect } from '@/scene/shapes';
+import type { Subject } from '../controls/subject';
+import { entityField, rawField, textField } from '../fields';
+import { alertBlock } from '../parts/alert';
+import { stacked, type Block } from '../parts/block';
+import { timeFormatFields } from '../parts/entity-list';
+import { badgeFields, colorChoice, stateBadge } from '../parts/state-badge';
+import { textBlock } from '../parts/text-block';
+import { tileControls } from '../parts/tile-controls';
+import { defineRow, ROW_GAP, ROW_HEIGHT, type Row, type RowContext, type RowKind } from './row';
+import { rowLayout, type RowEnd, type RowParts } from './row-layout';
+
+export const entityRowSchema = z.object({
+  entity: entityField,
+  name: rawField,
+  secondary_info: rawField,
+  tap_action: rawField,
+  action_name: textField,
+  confirmation: rawField,
+  ...badgeFields,
+  ...timeFormatFields,
+});
+
+export type EntityRowConfig = z.infer<typeof entityRowSchema>;
+
+/** What a kind of row adds to the icon and the name. `secondary` yields to the config's `secondary_info`. */
+export interface RowContent extends Pick<RowParts, 'end' | 'secondary'> {
+  /** Takes a line of its own. */
+  below?: RowEnd;
+}
+
+export type ContentOf<Config = EntityRowConfig> = (
+  subject: Subject,
+  config: Config,
+  context: RowContext,
+) => RowContent;
+
+/** The earlier names of what `secondary_info` can show. */
+const SECONDARY_NAMES: Record<string, string> = {
+  'last-triggered': 'last_triggered',
+  position: 'current_position',
+  'tilt-position': 'current_tilt_position',
+  area: 'area_name',
+};
+
+export function entityRowKind(contentOf: ContentOf): RowKind {
+  return defineRow(entityRowSchema, (config, context) => entityRow(context, config, contentOf));
+}
+
+export function entityRow<Config extends EntityRowConfig>(
+  context: RowContext,
+  config: Config,
+  contentOf: ContentOf<Config>,
+): Row {
+  const entity = readEntity(context, config.entity);
+  if (!entity) return missingRow(context, config.entity);
+  const subject = { s: context, entity, name: entityName(context, entity, config.name) };
+  const { end, secondary, below } = contentOf(subject, config, context);
+  const color = colorChoice(config) ?? context.color;
+  const row = rowLayout(context.theme, {
+    badge: (area) => stateBadge(context, entity, { ...config, color }, area),
+    name: subject.name,
+    secondary: secondaryInfo(subject, config) ?? secondary,
+    end,
+    control: tileControls(context, entity, config, { name: subject.name, state: end?.spoken }).body,
+  });
+  return below
+    ? (width) => ({ ...stacked([row(width), fullLine(below, width)], ROW_GAP / 2), breaks: [] })
+    : row;
+}
+
+/** An end that has the whole row to itself. */
+export function fullLine(end: RowEnd, width: number): Block {
+  const area = rect(0, 0, width, ROW_HEIGHT);
+  return { ...area, nodes: end.draw(area) };
+}
+
+export function secondaryInfo({ s, entity, name }: Subject, config: EntityRowConfig): string | undefined {
+  if (!config.secondary_info || config.secondary_info === 'none') return undefined;
+  const items = [config.secondary_info].flat().map((item) => lookUp(SECONDARY_NAMES, String(item)) ?? item);
+  return stateContent(s, entity, items, { name, timeFormat: config.time_format });
+}
+
+export function warningRow({ theme }: RowContext, message: string): Row {
+  return (width) =>
+    alertBlock(theme, 'warning', width, (room) =>
+      textBlock(message, { size: 13, color: theme.text }, room, 2),
+    );
+}
+
+export function missingRow(context: RowContext, entityId: string): Row {
+  const { home, locale, theme } = context;
+  return home.isFetched(entityId)
+    ? warningRow(context, locale.t('list.missing', { entity: entityId }))
+    : rowLayout(theme, { name: locale.t('card.loading'), nameColor: theme.secondaryText });
+}

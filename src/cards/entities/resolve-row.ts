@@ -1,0 +1,33 @@
+import { ZodError } from 'zod';
+import type { CardContext } from '../card';
+import { isRecord } from '../fields';
+import { withEntityKey } from '../parts/entity-list';
+import { foreignRow } from './custom/foreign-row';
+import { warningRow } from './entity-row';
+import type { Row, RowContext } from './row';
+import { rowKind, usualRowType } from './row-registry';
+
+const DEEPEST_NESTING = 12;
+
+export function createRowContext(base: CardContext, color: unknown, depth: number = 0): RowContext {
+  return {
+    ...base,
+    color,
+    row: (config) => resolveRow(config, createRowContext(base, color, depth + 1), depth),
+  };
+}
+
+function resolveRow(listed: unknown, context: RowContext, depth: number): Row | null {
+  const { t } = context.locale;
+  const config = withEntityKey(listed);
+  if (!isRecord(config)) return null;
+  if (depth > DEEPEST_NESTING) return warningRow(context, t('card.tooDeep'));
+  const { type, entity } = config;
+  const ownType = typeof type === 'string' && type !== 'default' ? type.trim() : undefined;
+  try {
+    return (rowKind(ownType || usualRowType(String(entity))) ?? foreignRow)(config, context);
+  } catch (error) {
+    if (!(error instanceof ZodError)) throw error;
+    return warningRow(context, t('card.badOption', { option: error.issues[0]?.path.join('.') }));
+  }
+}

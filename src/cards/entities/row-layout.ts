@@ -1,0 +1,83 @@
+import type { Control } from '@/entities/actions';
+import { textWidth } from '@/scene/measure';
+import type { Color, Rect, SceneNode } from '@/scene/nodes';
+import { rect } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import type { Theme } from '@/scene/theme';
+import { controlArea } from '../parts/control';
+import { BADGE_SIZE } from '../parts/state-badge';
+import { BODY_LINE } from '../parts/text-block';
+import { ROW_GAP, ROW_HEIGHT, type Row } from './row';
+
+/** What stands at the end of a row: a value, or controls. */
+export interface RowEnd {
+  width: number;
+  /** It can be drawn this narrow. With less room it takes a line of its own. */
+  leastWidth?: number;
+  height?: number;
+  /** It has tap areas, which the row's own keeps clear of. */
+  hasControls?: boolean;
+  /** What a screen reader says after the row's name. */
+  spoken?: string;
+  draw(area: Rect): SceneNode[];
+}
+
+export interface RowParts {
+  badge?: (area: Rect) => SceneNode[];
+  name: string;
+  nameColor?: Color;
+  secondary?: string;
+  end?: RowEnd;
+  /** What a tap on the rest of the row does. */
+  control?: Control;
+}
+
+const NAME_GAP = 16;
+const END_GAP = 8;
+/** The name keeps this much of the room beside the icon, or all that it needs if that is less. */
+const LEAST_NAME_WIDTH = 64;
+/** In a narrower row the name moves up to the icon. */
+const NARROW_ROW = 220;
+const TAP_OVERHANG = 8;
+
+/** An icon, a name over an optional second line, and an end. */
+export function rowLayout(theme: Theme, parts: RowParts): Row {
+  const { badge, name, secondary, end, control } = parts;
+  return (width) => {
+    const left = width < NARROW_ROW ? BADGE_SIZE : BADGE_SIZE + NAME_GAP;
+    const room = Math.max(
+      0,
+      width - left - END_GAP - Math.min(LEAST_NAME_WIDTH, textWidth(name, { size: 14 })),
+    );
+    const isBelow = end !== undefined && (end.leastWidth ?? end.width) > room;
+    const beside = end && !isBelow ? Math.min(end.width, room) : 0;
+    const textHeight = BODY_LINE * (secondary ? 2 : 1);
+    const lineHeight = Math.max(ROW_HEIGHT, textHeight, (!isBelow && end?.height) || 0);
+    const endArea = isBelow
+      ? rect(0, lineHeight, width, end.height ?? ROW_HEIGHT)
+      : rect(width - beside, 0, beside, lineHeight);
+    const height = endArea.y + endArea.height;
+
+    const line = (at: number): Rect =>
+      rect(
+        left,
+        (lineHeight - textHeight) / 2 + at * BODY_LINE,
+        width - left - (beside && beside + END_GAP),
+        BODY_LINE,
+      );
+    const lines = [
+      text(line(0), name, { size: 14, color: parts.nameColor ?? theme.text }),
+      text(line(1), secondary ?? '', { size: 14, minSize: 12, color: theme.secondaryText }),
+    ];
+    const right = end?.hasControls && !isBelow ? endArea.x - END_GAP : width + TAP_OVERHANG;
+    const bottom = end?.hasControls && isBelow ? lineHeight : height + ROW_GAP / 2;
+    const reach = rect(-TAP_OVERHANG, -ROW_GAP / 2, right + TAP_OVERHANG, bottom + ROW_GAP / 2);
+    const nodes = [
+      ...(badge?.(rect(0, (lineHeight - BADGE_SIZE) / 2, BADGE_SIZE, BADGE_SIZE)) ?? []),
+      ...lines.filter((each) => each.text && each.width > 0),
+      ...controlArea(reach, control, 8),
+      ...(end && endArea.width > 0 ? end.draw(endArea) : []),
+    ];
+    return { width, height, nodes };
+  };
+}

@@ -1,0 +1,80 @@
+import type { SceneNode, Size } from '@/scene/nodes';
+import { group, rect } from '@/scene/shapes';
+
+/** A piece of a card that has been laid out, with its nodes placed from its own top left. */
+export interface Block extends Size {
+  nodes: SceneNode[];
+  /** Heights inside it at which it may continue on the next page. */
+  breaks?: number[];
+  /** A page never ends with it. */
+  keepWithNext?: boolean;
+}
+
+export interface Padding {
+  top?: number;
+  bottom?: number;
+  left?: number;
+  right?: number;
+}
+
+export function placed(block: Block, x: number, y: number): SceneNode {
+  return group(rect(x, y, block.width, block.height), block.nodes);
+}
+
+/** Blocks one below the other. A page may end in the middle of the gap between two. */
+export function stacked(
+  blocks: Block[],
+  gap: number | ((above: number, below: number) => number) = 0,
+): Block {
+  const stack: Required<Block> = { width: 0, height: 0, nodes: [], breaks: [], keepWithNext: false };
+  blocks.forEach((block, at) => {
+    const space = at === 0 ? 0 : typeof gap === 'number' ? gap : gap(at - 1, at);
+    const top = stack.height + space;
+    if (at > 0 && !stack.keepWithNext) stack.breaks.push(top - space / 2);
+    stack.breaks.push(...(block.breaks ?? []).map((inside) => top + inside));
+    stack.nodes.push(placed(block, 0, top));
+    stack.width = Math.max(stack.width, block.width);
+    stack.height = top + block.height;
+    stack.keepWithNext = block.keepWithNext ?? false;
+  });
+  return stack;
+}
+
+export function padded(block: Block, { top = 0, bottom = 0, left = 0, right = 0 }: Padding): Block {
+  return {
+    ...block,
+    width: left + block.width + right,
+    height: top + block.height + bottom,
+    nodes: [placed(block, left, top)],
+    breaks: block.breaks?.map((at) => top + at),
+  };
+}
+
+/** The block with more nodes below and above its own. */
+export function layered(block: Block, below: SceneNode[], above: SceneNode[] = []): Block {
+  return { ...block, nodes: [...below, ...block.nodes, ...above] };
+}
+
+/** Blocks side by side, on as many lines as they take. `align` is the share of spare room before a line. */
+export function wrapped(
+  blocks: Block[],
+  width: number,
+  { gap, lineGap = gap, align = 0 }: { gap: number; lineGap?: number; align?: number },
+): Block {
+  const widthOf = (line: Block[]): number => line.reduce((total, each) => total + gap + each.width, -gap);
+  const lines: Block[][] = [];
+  for (const block of blocks) {
+    const last = lines.at(-1);
+    if (last && widthOf([...last, block]) <= width + 0.01) last.push(block);
+    else lines.push([block]);
+  }
+  const drawLine = (line: Block[]): Block => {
+    const height = Math.max(...line.map((block) => block.height));
+    const left = (width - widthOf(line)) * align;
+    const nodes = line.map((block, at) =>
+      placed(block, left + widthOf(line.slice(0, at)) + gap, (height - block.height) / 2),
+    );
+    return { width, height, nodes };
+  };
+  return stacked(lines.map(drawLine), lineGap);
+}

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { hasTimestampState } from '@/entities/domains';
+import { stateContent } from '@/entities/state-content';
+import { stateText } from '@/entities/state-text';
+import type { Surroundings } from '@/entities/surroundings';
+import type { EntityState } from '@/home-assistant/entity';
+import { listField, rawField } from '../fields';
+
+/** `format` is the earlier name of `time_format`. */
+export const timeFormatFields = { time_format: rawField, format: rawField };
+
+/** A bare id in a list of entities stands for `{ entity: id }`. */
+export function withEntityKey(item: unknown): unknown {
+  return typeof item === 'string' ? { entity: item } : item;
+}
+
+export function entityList<T>(item: z.ZodType<T>): z.ZodType<T[] | undefined> {
+  return listField(z.preprocess(withEntityKey, item));
+}
+
+/** The state as a list shows it, where a moment is "5 minutes ago" unless the config says otherwise. */
+export function listedState(
+  s: Surroundings,
+  entity: EntityState,
+  { time_format, format }: { time_format?: unknown; format?: unknown },
+): string {
+  return hasTimestampState(entity)
+    ? stateContent(s, entity, 'state', { timeFormat: time_format ?? format })
+    : stateText(s, entity);
+}

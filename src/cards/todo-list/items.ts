@@ -1,0 +1,89 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import type { Control } from '@/entities/actions';
+import { calendarDay, FIRST_WEEKDAY } from '@/entities/relative-time';
+import type { Surroundings } from '@/entities/surroundings';
+import { parseTime } from '@/entities/time-text';
+import type { EntityState } from '@/home-assistant/entity';
+import type { Locale } from '@/i18n/locale';
+import type { TodoItem } from '@/snapshot/resources/todo';
+
+export const COMPLETED = 'completed';
+export const NEEDS_ACTION = 'needs_action';
+
+/** Items are no part of the entity, so a tick that awaits the server is expected as a made-up attribute. */
+const TICK_PREFIX = 'pending_status:';
+
+export interface ShownItem extends TodoItem {
+  /** What a tap has made its status, until the server confirms it. */
+  pendingStatus?: string;
+}
+
+export interface DuePeriod {
+  period: 'day' | 'week' | 'month' | 'year';
+  offset?: number;
+}
+
+const idOf = ({ uid, summary }: TodoItem): string => uid ?? summary ?? '';
+
+export function withTicks(list: EntityState, items: TodoItem[]): ShownItem[] {
+  return items.map((item) => {
+    const status = list.attributes[TICK_PREFIX + idOf(item)];
+    return typeof status === 'string' && status !== item.status ? { ...item, pendingStatus: status } : item;
+  });
+}
+
+export function isDone({ status, pendingStatus }: ShownItem): boolean {
+  return (pendingStatus ?? status) === COMPLETED;
+}
+
+export function tickControl({ t }: Locale, list: EntityState, items: ShownItem[], item: ShownItem): Control {
+  const status = isDone(item) ? NEEDS_ACTION : COMPLETED;
+  const after = items.map((each) => (each === item ? { ...each, pendingStatus: status } : each));
+  // An expectation replaces the entity's last one, so it repeats the ticks that are still under way.
+  const ticks = after.flatMap((each) =>
+    each.pendingStatus ? [[TICK_PREFIX + idOf(each), each.pendingStatus]] : [],
+  );
+  const open = after.filter((each) => (each.pendingStatus ?? each.status) === NEEDS_ACTION).length;
+  const { entityId } = list;
+  return {
+    label: t(isDone(item) ? 'list.todo.untick' : 'list.todo.tick', { name: item.summary }),
+    tap: {
+      kind: 'call',
+      domain: 'todo',
+      service: 'update_item',
+      target: { entity_id: entityId },
+      data: { item: idOf(item), status },
+      expect: [{ entityId, state: String(open), attributes: Object.fromEntries(ticks) }],
+    },
+  };
+}
+
+export function hasDueTime({ due }: TodoItem): boolean {
+  return due?.includes('T') ?? false;
+}
+
+export function dueDay(locale: Locale, item: TodoItem): Dayjs | undefined {
+  const time = parseTime(item.due);
+  return time === undefined ? undefined : hasDueTime(item) ? calendarDay(locale, time) : dayjs(time);
+}
+
+/** Whether it is due by the end of the present day, week, month or year, or of one so many later. */
+export function isDueWithin({ locale, now }: Surroundings, item: TodoItem, limit: DuePeriod): boolean {
+  const today = calendarDay(locale, now);
+  const daysLeftInWeek = ((FIRST_WEEKDAY[locale.language] ?? 1) + 6 - today.day()) % 7;
+  const moved = today.add(limit.offset ?? 0, limit.period);
+  const last = limit.period === 'week' ? moved.add(daysLeftInWeek, 'day') : moved.endOf(limit.period);
+  return dueDay(locale, item)?.isAfter(last, 'day') === false;
+}
+
+/** By a card's `display_order`. An item without a due date counts as the latest. */
+export function ordered<Item extends TodoItem>(items: Item[], order: string = '', { tag }: Locale): Item[] {
+  const [key, direction] = order.split('_');
+  const dueOf = (item: Item): number => parseTime(item.due) ?? Number.MAX_SAFE_INTEGER;
+  const compare = (one: Item, other: Item): number =>
+    key === 'alpha'
+      ? (one.summary ?? '').localeCompare(other.summary ?? '', tag, { sensitivity: 'accent' })
+      : dueOf(one) - dueOf(other);
+  if (key !== 'alpha' && key !== 'duedate') return items;
+  return [...items].sort((one, other) => (direction === 'desc' ? -1 : 1) * compare(one, other));
+}

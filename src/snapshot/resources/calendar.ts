@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { CommandError } from '@/home-assistant/errors';
+import type { Resource } from '../resource';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+/** `start` and `end` are bare dates for an event that lasts whole days, and then `end` is the day after. */
+const event = z.object({
+  start: z.string(),
+  end: z.string(),
+  summary: z.string().catch(''),
+  location: z.string().nullish(),
+});
+
+export type CalendarEvent = z.infer<typeof event>;
+
+/** The events are null when the server could not get them from the calendar. */
+const subscribed = z.object({ events: z.array(event).nullable() });
+const serviceReply = z.object({ response: z.record(z.string(), z.object({ events: z.array(event) })) });
+
+export function calendarEvents(
+  entityId: string,
+  daysBack: number,
+  daysAhead: number,
+): Resource<CalendarEvent[]> {
+  return {
+    key: `calendar/${entityId}/${daysBack}/${daysAhead}`,
+    // A calendar is often asked over the internet, which the other cards should not wait for.
+    late: true,
+    async fetch({ session, now }) {
+      const start = new Date(now - daysBack * DAY_MS).toISOString();
+      const end = new Date(now + daysAhead * DAY_MS).toISOString();
+      try {
+        const command = { type: 'calendar/event/subscribe', entity_id: entityId, start, end };
+        const { events } = await session.firstEvent(command, subscribed);
+        if (!events) throw new CommandError('no_events', `${entityId} did not answer.`);
+        return events;
+      } catch (error) {
+        if (!(error instanceof CommandError && error.code === 'unknown_command')) throw error;
+      }
+      // Older servers lack the subscription.
+      const { response } = await session.command(
+        {
+          type: 'call_service',
+          domain: 'calendar',
+          service: 'get_events',
+          target: { entity_id: entityId },
+          service_data: { start_date_time: start, end_date_time: end },
+          return_response: true,
+        },
+        serviceReply,
+      );
+      return response[entityId]?.events ?? [];
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import type { Resource } from '../resource';
+
+const HOUR_MS = 60 * 60 * 1000;
+/** More than the tallest card shows. */
+const MOST_ENTRIES = 60;
+
+const entry = z.object({
+  /** Seconds since the epoch. */
+  when: z.number(),
+  entity_id: z.string().nullish(),
+  state: z.string().nullish(),
+  name: z.string().nullish(),
+  message: z.string().nullish(),
+});
+
+export type LogbookEntry = z.infer<typeof entry>;
+
+export interface LogbookQuery {
+  /** Not empty, which would ask for the whole home. */
+  entityIds: string[];
+  hours: number;
+  /** Only entries with one of these states, if there are any. */
+  states: string[];
+}
+
+/** The latest entries, newest first. */
+export function logbookEntries({ entityIds, hours, states }: LogbookQuery): Resource<LogbookEntry[]> {
+  return {
+    key: `logbook/${hours}/${entityIds.join()}/${states.join()}`,
+    // The recorder can be slow, which the other cards should not wait for.
+    late: true,
+    async fetch({ session, now }) {
+      const start_time = new Date(now - hours * HOUR_MS).toISOString();
+      // Without an end the server stops one day after the start.
+      const end_time = new Date(now + HOUR_MS).toISOString();
+      const command = { type: 'logbook/get_events', start_time, end_time, entity_ids: entityIds };
+      return (await session.command(command, z.array(entry)))
+        .filter(({ state }) => states.length === 0 || states.includes(state ?? ''))
+        .slice(-MOST_ENTRIES)
+        .reverse();
+    },
+  };
+}
