@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import type { Surroundings } from '@/entities/surroundings';
-import type { CardMark, SceneNode, Size } from '@/scene/nodes';
+import type { BoxNode, CardMark, Rect, SceneNode, Size } from '@/scene/nodes';
 
 export type RawConfig = Record<string, unknown>;
 
@@ -30,6 +30,23 @@ export interface Card {
   keepWithNext?: boolean;
   /** `native` unless it says otherwise. A container is counted through the cards inside it. */
   drawn?: CardMark['drawn'] | 'container';
+  /** The narrowest that it is legible at, where its `grid` does not tell. Rows of cards wrap by it. */
+  leastWidth?: number;
+  /**
+   * A container's cards at their places. A view draws these in place of the container, so that pages
+   * break between them; a wrapper that changes a card's drawing goes through `mapLeaves`.
+   */
+  arrange?(width: number, leastHeight?: number): CardArea[];
+  /** Drawn behind a container's cards, on each page that has some. */
+  backdrop?: Backdrop;
+}
+
+export interface CardArea extends Rect {
+  card: Card;
+}
+
+export interface Backdrop extends Pick<BoxNode, 'fill' | 'border' | 'radius'> {
+  padding: number;
 }
 
 export interface CardContext extends Surroundings {
@@ -37,7 +54,7 @@ export interface CardContext extends Surroundings {
   dashboard: RawConfig;
   /** The widget's size as the dashboard sees it, for `screen` conditions. */
   viewport: Size;
-  /** Section columns across the view, for `view_columns` conditions. */
+  /** Section columns across the view, for `view_columns` conditions. 0 in a view without sections. */
   viewColumns: number;
   /** Pixels per dp, for asking for pictures of the right size. */
   density: number;

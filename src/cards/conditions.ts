@@ -1,27 +1,41 @@
-import { match } from 'css-mediaquery';
 import { isEntityId } from '@/home-assistant/entity';
-import { formatDate } from '@/i18n/format';
+import { serverCondition } from '@/snapshot/resources/conditions';
 import { currentUser } from '@/snapshot/resources/server';
 import type { CardContext, RawConfig } from './card';
+import { listOf } from './conditional/list-of';
+import { userIsAt } from './conditional/location';
+import { matchesScreen } from './conditional/screen';
+import { timeInRange } from './conditional/time';
 import { isRecord } from './fields';
 
 type Check = (condition: RawConfig, context: CardContext, entityId?: string) => boolean;
 
-const listOf = (value: unknown): unknown[] => (value == null ? [] : [value].flat());
-
 /** Whether all of a `visibility` or `conditions` list hold. One that names no entity means `entityId`. */
 export function conditionsMet(conditions: unknown, context: CardContext, entityId?: string): boolean {
-  return context.ignoreConditions || listOf(conditions).every((each) => holds(each, context, entityId));
+  if (conditions == null) return true;
+  return context.ignoreConditions || !outcomes({ conditions }, context, entityId).includes(false);
 }
 
-function holds(condition: unknown, context: CardContext, entityId?: string): boolean {
-  if (!isRecord(condition)) return true;
-  return (CHECKS.get(String(condition.condition)) ?? stateMatches)(condition, context, entityId);
+function enabled(conditions: unknown): RawConfig[] {
+  return listOf(conditions)
+    .filter(isRecord)
+    .filter((each) => each.enabled !== false);
 }
 
-function testedValue({ entity, attribute }: RawConfig, { home }: CardContext, entityId?: string): unknown {
-  const id = typeof entity === 'string' && entity ? entity : entityId;
-  const state = id ? home.state(id) : undefined;
+/** What can be judged from stored states is judged here, so that it follows a tap at once. */
+function holds(condition: RawConfig, context: CardContext, entityId?: string): boolean {
+  const check = needsServer(condition) ? undefined : CHECKS.get(String(condition.condition ?? 'state'));
+  return check ? check(condition, context, entityId) : context.home.read(serverCondition(condition)) === true;
+}
+
+/** The options that only the conditions of automations have. */
+function needsServer({ entity_id, for: duration, value_template }: RawConfig): boolean {
+  return entity_id !== undefined && Boolean(!isEntityId(entity_id) || duration || value_template);
+}
+
+function testedValue(condition: RawConfig, { home }: CardContext, entityId?: string): unknown {
+  const { entity_id, entity, attribute } = condition;
+  const state = home.state(String(entity_id || entity || entityId));
   return typeof attribute === 'string' && attribute ? state?.attributes[attribute] : state?.state;
 }
 
@@ -33,9 +47,11 @@ function stateNamedBy(value: unknown, { home }: CardContext): string | undefined
 const stateMatches: Check = (condition, context, entityId) => {
   const expected = condition.state ?? condition.state_not;
   if (expected == null) return false;
-  const actual = String(testedValue(condition, context, entityId) ?? 'unknown');
-  const matches = listOf(expected).some(
-    (value) => value === actual || stateNamedBy(value, context) === actual,
+  const tested = testedValue(condition, context, entityId) ?? 'unknown';
+  const matches = listOf(expected).some((value) =>
+    [value, stateNamedBy(value, context)].some(
+      (each) => each === String(tested) || (condition.entity_id !== undefined && each === tested),
+    ),
   );
   return matches === (condition.state != null);
 };
@@ -46,63 +62,23 @@ const numberInRange: Check = (condition, context, entityId) => {
   return !Number.isNaN(actual) && !(actual <= bound(condition.above)) && !(actual >= bound(condition.below));
 };
 
-const screenMatches: Check = ({ media_query }, { viewport, theme }) => {
-  const orientation = viewport.width > viewport.height ? 'landscape' : 'portrait';
-  const screen = {
-    ...viewport,
-    type: 'screen',
-    orientation,
-    'prefers-color-scheme': theme.dark ? 'dark' : 'light',
-  };
-  try {
-    return typeof media_query === 'string' && match(media_query, screen);
-  } catch {
-    // A browser treats a query that it cannot read as not matching.
-    return false;
-  }
-};
+const columnsInRange: Check = ({ min, max }, { viewColumns }) =>
+  viewColumns === 0 || !(viewColumns < Number(min ?? 0) || viewColumns > Number(max ?? Infinity));
 
-const timeInRange: Check = ({ after, before, weekdays }, { locale, now }) => {
-  const plain = { ...locale, tag: 'en-GB', hour12: false };
-  const weekday = formatDate(plain, now, { weekday: 'short' }).toLowerCase();
-  if (listOf(weekdays).length > 0 && !listOf(weekdays).includes(weekday)) return false;
-  const time = secondsOfDay(
-    formatDate(plain, now, { hour: '2-digit', minute: '2-digit', second: '2-digit' }),
-  );
-  const from = after ? secondsOfDay(after) : 0;
-  const to = before ? secondsOfDay(before) : Infinity;
-  return to < from ? time >= from || time <= to : time >= from && time <= to;
-};
-
-function secondsOfDay(time: unknown): number {
-  const [hours = 0, minutes = 0, seconds = 0] = String(time).split(':').map(Number);
-  return hours * 3600 + minutes * 60 + seconds;
+/** Each is judged, even once the outcome is known, so that a refresh fetches for whichever a tap flips. */
+function outcomes({ conditions }: RawConfig, context: CardContext, entityId?: string): boolean[] {
+  return enabled(conditions).map((each) => holds(each, context, entityId));
 }
 
-const userIsAt: Check = ({ locations }, { home }) => {
-  const userId = home.read(currentUser)?.id;
-  const person = home
-    .allStates()
-    .find((each) => each.entityId.startsWith('person.') && each.attributes.user_id === userId);
-  return userId !== undefined && listOf(locations).includes(person?.state);
-};
-
 const CHECKS = new Map<string, Check>([
+  ['state', stateMatches],
   ['numeric_state', numberInRange],
-  ['screen', screenMatches],
+  ['screen', ({ media_query }, context) => matchesScreen(media_query, context)],
   ['time', timeInRange],
   ['location', userIsAt],
   ['user', ({ users }, { home }) => listOf(users).includes(home.read(currentUser)?.id)],
-  [
-    'view_columns',
-    ({ min, max }, { viewColumns }) =>
-      !(viewColumns < Number(min ?? 0) || viewColumns > Number(max ?? Infinity)),
-  ],
-  ['and', ({ conditions }, context, id) => conditionsMet(conditions, context, id)],
-  ['not', ({ conditions }, context, id) => !conditions || !conditionsMet(conditions, context, id)],
-  [
-    'or',
-    ({ conditions }, context, id) =>
-      !conditions || listOf(conditions).some((each) => holds(each, context, id)),
-  ],
+  ['view_columns', columnsInRange],
+  ['and', (...given) => !outcomes(...given).includes(false)],
+  ['not', (...given) => !given[0].conditions || outcomes(...given).includes(false)],
+  ['or', (...given) => !given[0].conditions || outcomes(...given).includes(true)],
 ]);

@@ -10,18 +10,25 @@ import { cardKind } from './registry';
 
 const DEEPEST_NESTING = 24;
 
-export function createCardContext(base: Omit<CardContext, 'card'>): CardContext {
+/** May put off resolving a card, by giving a stand-in that resolves it when it must. */
+export type Deferral = (config: RawConfig, resolve: () => Card | null) => Card | null;
+
+export function createCardContext(
+  base: Omit<CardContext, 'card'>,
+  defer: Deferral = (_, resolve) => resolve(),
+): CardContext {
   let depth = 0;
+  function resolve(config: RawConfig): Card | null {
+    depth += 1;
+    try {
+      return resolveCard(config, context, depth);
+    } finally {
+      depth -= 1;
+    }
+  }
   const context: CardContext = {
     ...base,
-    card(config) {
-      depth += 1;
-      try {
-        return resolveCard(isRecord(config) ? config : {}, context, depth);
-      } finally {
-        depth -= 1;
-      }
-    },
+    card: (config) => (isRecord(config) ? defer(config, () => resolve(config)) : resolve({})),
   };
   return context;
 }
@@ -59,7 +66,7 @@ function failingAlone(card: Card, type: string, context: CardContext): Card {
     // It carries its own mark from here on, so a card that returns it is not counted again.
     drawn: 'container',
     height: (width) => guarded((each) => each.height(width)),
-    breaks: (width) => guarded((each) => each.breaks?.(width) ?? []),
+    breaks: card.breaks && ((width) => guarded((each) => each.breaks?.(width) ?? [])),
     draw: (size) => guarded((each) => marked(each, size)),
   };
 }

@@ -1,18 +1,42 @@
-import type { SceneNode } from '@/scene/nodes';
+import { backdropBox, bottomOf } from '@/cards/stack/container';
+import type { Rect, SceneNode } from '@/scene/nodes';
 import { group, rect } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
 import { scaled } from '@/scene/transform';
-import type { PageItem } from './paginate';
-import { bottomOf } from './placed';
+import type { PageItem } from './pieces';
+import { paddingOf } from './placed';
 
 export function drawPage(items: PageItem[], theme: Theme): SceneNode[] {
   return [...new Set(items.map((item) => item.section))].map((section) => {
     const inside = items.filter((item) => item.section === section);
-    const left = Math.min(...inside.map((item) => item.x));
-    const top = Math.min(...inside.map((item) => item.y));
-    const right = Math.max(...inside.map((item) => item.x + item.width));
-    const cards = inside.map((item) => drawItem({ ...item, x: item.x - left, y: item.y - top }, theme));
-    return group(rect(left, top, right - left, bottomOf(inside) - top), cards, { role: 'section' });
+    const top = topOf(inside);
+    const within = <Area extends Rect>(area: Area): Area => ({
+      ...area,
+      x: area.x - section.x,
+      y: area.y - top,
+    });
+    const nodes = [
+      ...drawBackdrops(inside).map(within),
+      ...inside.map((item) => drawItem(within(item), theme)),
+    ];
+    return group(rect(section.x, top, section.width, bottomOf(inside) - top), nodes, { role: 'section' });
+  });
+}
+
+function topOf(items: Rect[]): number {
+  return items.reduce((top, item) => Math.min(top, item.y), Infinity);
+}
+
+/** Each closes around those of its cards that are on this page. */
+function drawBackdrops(items: PageItem[]): SceneNode[] {
+  return [...new Set(items.flatMap((item) => item.backdrops))].map((backdrop) => {
+    const padded = items.flatMap((item) => {
+      const depth = item.backdrops.indexOf(backdrop);
+      const padding = paddingOf(item.backdrops.slice(depth));
+      return depth < 0 ? [] : rect(item.x, item.y - padding, item.width, item.height + 2 * padding);
+    });
+    const top = topOf(padded);
+    return backdropBox(rect(backdrop.x, top, backdrop.width, bottomOf(padded) - top), backdrop);
   });
 }
 
@@ -20,8 +44,10 @@ function drawItem(item: PageItem, theme: Theme): SceneNode {
   const { card, width, height, slice, shrunkFrom } = item;
   if (slice) {
     const entire = rect(0, -slice.offset, width, slice.wholeHeight);
-    return group(item, [group(entire, card.draw(entire))], { clip: theme.cardRadius });
+    return group(item, [group(entire, card.draw({ width, height: entire.height }))], {
+      clip: theme.cardRadius,
+    });
   }
-  const factor = height / (shrunkFrom ?? height) || 1;
+  const factor = height / (shrunkFrom ?? height);
   return group(item, scaled(card.draw({ width: width / factor, height: height / factor }), factor));
 }

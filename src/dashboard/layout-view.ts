@@ -1,44 +1,56 @@
-import type { CardContext, RawConfig } from '@/cards/card';
-import { conditionsMet } from '@/cards/conditions';
+import type { Card, CardArea, CardContext, RawConfig } from '@/cards/card';
 import { isRecord } from '@/cards/fields';
-import { bottomOf, type PlacedCard } from './placed';
-import { placeOnGrid } from './section-grid';
-import { generateSection, generateView } from './strategies/generate';
+import { stacked } from '@/cards/stack/arrangements';
+import { bottomOf, CARD_GAP, shifted } from '@/cards/stack/container';
+import { leavesOf, type PlacedCard } from './placed';
+import { customView, masonryView, panelView, sidebarView } from './view-types/card-views';
+import { viewHeader } from './view-types/header';
+import type { LayoutOptions } from './view-types/options';
+import { sectionColumns, sectionsView } from './view-types/sections-view';
 
-const SECTION_GAP = 24;
+type ViewType = (view: RawConfig, context: CardContext, options: LayoutOptions) => CardArea[];
 
-export interface LayoutOptions {
-  width: number;
-  /** Every card spans the whole width. */
-  fullWidth: boolean;
+const VIEW_TYPES = new Map<unknown, ViewType>([
+  ['sections', sectionsView],
+  ['masonry', masonryView],
+  ['panel', panelView],
+  ['sidebar', sidebarView],
+]);
+
+/** On a lower page the header would be all that shows at first, so it comes after the cards. */
+const LOWEST_PAGE_FOR_HEADER = 120;
+const SECTIONS_MARGIN = 16;
+
+function typeOf(view: RawConfig): unknown {
+  return view.type || (view.panel ? 'panel' : view.sections ? 'sections' : 'masonry');
 }
 
-export function layoutView(stored: RawConfig, context: CardContext, options: LayoutOptions): PlacedCard[] {
-  const view = isRecord(stored.strategy) ? { ...stored, ...generateView(stored.strategy, context) } : stored;
-  const placed: PlacedCard[] = [];
+/** What `view_columns` conditions compare with. */
+export function viewColumnsOf(view: RawConfig, viewportWidth: number, fullWidth: boolean): number {
+  if (typeOf(view) !== 'sections') return 0;
+  return fullWidth ? 1 : sectionColumns(view, viewportWidth);
+}
+
+/** Gives every visible card of a view its place, as on a screen that is as tall as it needs to be. */
+export function layoutView(view: RawConfig, context: CardContext, options: LayoutOptions): PlacedCard[] {
+  const { width } = options;
+  const type = typeOf(view);
+  const hasSections = type === 'sections';
+  const alone = (card: Card | null): CardArea[] => (card ? stacked([card], width) : []);
+  const headerConfig = hasSections && isRecord(view.header) ? view.header : {};
+  const header = alone(type === 'panel' ? null : viewHeader(view.badges, headerConfig, context, width));
+  const body = (VIEW_TYPES.get(type) ?? customView)(view, context, options);
+  const footer = alone(
+    hasSections && isRecord(view.footer) && view.footer.card ? context.card(view.footer.card) : null,
+  );
+
+  const parts = options.pageHeight < LOWEST_PAGE_FOR_HEADER ? [body, header, footer] : [header, body, footer];
   let top = 0;
-  sectionsOf(view).forEach((config, section) => {
-    const cards = cardConfigsOf(config, context).flatMap((card) => context.card(card) ?? []);
-    const areas = placeOnGrid(cards, { ...options, columnCount: 12 });
-    for (const area of areas) placed.push({ ...area, y: top + area.y, section });
-    if (areas.length > 0) top += bottomOf(areas) + SECTION_GAP;
-  });
-  return placed;
-}
-
-function sectionsOf(view: RawConfig): RawConfig[] {
-  if (Array.isArray(view.sections)) return view.sections.filter(isRecord);
-  const cards: unknown[] = Array.isArray(view.cards) ? view.cards : [];
-  return [
-    { cards: cards.map((card) => (isRecord(card) ? { ...card, grid_options: { columns: 'full' } } : card)) },
-  ];
-}
-
-function cardConfigsOf(stored: RawConfig, context: CardContext): unknown[] {
-  const section = isRecord(stored.strategy)
-    ? { ...stored, ...generateSection(stored.strategy, context) }
-    : stored;
-  if (section.disabled === true || !conditionsMet(section.visibility, context)) return [];
-  const cards: unknown[] = Array.isArray(section.cards) ? section.cards : [];
-  return section.title ? [{ type: 'heading', heading: section.title }, ...cards] : cards;
+  return leavesOf(
+    parts.flatMap((part) => {
+      const areas = shifted(part, 0, top);
+      if (part.length > 0) top = bottomOf(areas) + (hasSections ? SECTIONS_MARGIN : CARD_GAP);
+      return areas;
+    }),
+  );
 }

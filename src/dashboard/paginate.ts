@@ -1,89 +1,138 @@
-import type { PlacedCard } from './placed';
+import { partThatFits, piecesOf, SLACK, type PageItem } from './pieces';
+import { paddingOf, type Lane, type PlacedCard } from './placed';
 
-/** A card, or a part of one, with `y` measured from the top of its page. */
-export interface PageItem extends PlacedCard {
-  /** Set for a card that goes over several pages: how much of it came before, and its whole height. */
-  slice?: { offset: number; wholeHeight: number };
-  /** Set for a card that is taller than the page and cannot be split: the height it wanted. */
-  shrunkFrom?: number;
+/** A split card starts on a page only if this much of it fits there. */
+const LEAST_START = 96;
+/** A heading gives way sooner than shrink its card below this. */
+const LEAST_SCALE_UNDER_HEADING = 0.75;
+
+/** A card once it has its pages. */
+interface Landing {
+  placed: PlacedCard;
+  /** The index of its row. */
+  row: number;
+  /** The page of its first piece, from 0. */
+  page: number;
+  pieces: PageItem[];
+  /** A heading with nothing below it yet. */
+  awaitsCard: boolean;
+  /** A later page would give it no more room. */
+  isAnchored: boolean;
 }
 
-const SLACK = 0.5;
-
-/** Cuts a column of cards into pages, between cards where it can and never right after a heading. */
+/**
+ * Cuts a view into pages. Each row of cards keeps its distance from what lies above it, or else starts
+ * the next page, so columns flow on independently. A heading follows its card to the next page, and is
+ * left out where a page is too low for both.
+ */
 export function paginate(cards: PlacedCard[], pageHeight: number): PageItem[][] {
-  const pages: PageItem[][] = [];
-  let rest: PageItem[] = [...cards].sort(byTop);
-  while (rest[0]) {
-    const top = rest[0].y;
-    const { page, later } = fillPage(rest, top + pageHeight, pageHeight);
-    pages.push(page.map((item) => ({ ...item, y: item.y - top })));
-    rest = later;
-  }
-  return pages;
-}
+  const rows = rowsOf(cards);
+  /** After each row: its landings, and all those that a later row may lie directly below. */
+  const steps: { landed: Landing[]; exposed: Landing[] }[] = [];
+  const movedTo = new Map<number, number>();
+  const leftOut = new Set<PlacedCard>();
 
-function byTop(one: PlacedCard, other: PlacedCard): number {
-  return one.y - other.y;
-}
+  while (steps.length < rows.length) {
+    const at = steps.length;
+    const row = (rows[at] ?? []).filter((placed) => !leftOut.has(placed));
+    const exposed = steps[at - 1]?.exposed ?? [];
+    const above = exposed.filter(({ placed }) => row.some((each) => sharesLane(placed, each)));
+    const heading = above.findLast(({ awaitsCard }) => awaitsCard);
+    const top = Math.max(0, ...row.map(({ backdrops }) => paddingOf(backdrops)));
+    const bottom = pageHeight - top;
+    let { page, y } = startOf(row, above, exposed, movedTo.get(at) ?? 0);
+    y = Math.max(y, top);
 
-function fillPage(
-  items: PageItem[],
-  limit: number,
-  pageHeight: number,
-): { page: PageItem[]; later: PageItem[] } {
-  const overflows = (item: PageItem): boolean => item.y + item.height > limit + SLACK;
-  const first = items.find(overflows);
-  if (!first) return { page: items, later: [] };
-
-  let count = items.findIndex((item) => item.y >= first.y);
-  while (items[count - 1]?.card.keepWithNext) count -= 1;
-  const mustSplit = first.height > pageHeight && sliceHeight(first, limit - first.y) !== undefined;
-  if (count > 0 && !mustSplit) return { page: items.slice(0, count), later: items.slice(count) };
-
-  // On a page too low for a heading and its card, the card matters more.
-  if (limit - first.y < Math.min(first.height, pageHeight) / 2 && !mustSplit) {
-    const fromCard = items.filter((item) => item.y >= first.y);
-    const lifted = first.y - (items[0]?.y ?? 0);
-    const { page, later } = fillPage(fromCard, limit + lifted, pageHeight);
-    return { page: page.map((item) => ({ ...item, y: item.y - lifted })), later };
-  }
-
-  const page: PageItem[] = [];
-  const later: PageItem[] = [];
-  for (const item of items) {
-    if (!overflows(item)) page.push(item);
-    else if (item.y > first.y) later.push(item);
-    else {
-      const [head, tail] = cut(item, limit - item.y);
-      page.push(head);
-      if (tail) later.push(tail);
+    const isTied = heading !== undefined && heading.isAnchored && heading.page === page;
+    const fits = (placed: PlacedCard): boolean =>
+      placed.height <= bottom - y + SLACK ||
+      ((isTied || placed.height > bottom - top) && partThatFits(placed, 0, bottom - y) >= LEAST_START);
+    if (y > top + SLACK && !row.every(fits)) {
+      const wanted = Math.min(bottom - top, Math.max(...row.map(({ height }) => height)));
+      if (!isTied || row.every(({ card }) => card.keepWithNext)) [page, y] = [page + 1, top];
+      else if (bottom - y < wanted * LEAST_SCALE_UNDER_HEADING) {
+        leftOut.add(heading.placed);
+        steps.length = heading.row;
+        continue;
+      }
     }
+    if (heading && page > heading.page && !heading.isAnchored) {
+      movedTo.set(heading.row, page);
+      steps.length = heading.row;
+      continue;
+    }
+
+    const isAnchored = y <= top + SLACK || movedTo.has(at) || (isTied && heading.page === page);
+    const landed = row.map((placed) => {
+      const awaitsCard = placed.card.keepWithNext === true;
+      return { placed, row: at, page, pieces: piecesOf(placed, y, top, bottom), awaitsCard, isAnchored };
+    });
+    const stillExposed = exposed
+      .filter(({ placed }) => !row.some((each) => hides(each, placed)))
+      .map((each) => (each.awaitsCard && above.includes(each) ? { ...each, awaitsCard: false } : each));
+    steps.push({ landed, exposed: [...stillExposed, ...landed] });
   }
-  return { page, later: later.sort(byTop) };
+  return pagesOf(
+    cards,
+    steps.flatMap(({ landed }) => landed),
+  );
 }
 
-/** The height of the longest start of the item that ends at one of its breaks and fits. */
-function sliceHeight(item: PageItem, room: number): number | undefined {
-  const offset = item.slice?.offset ?? 0;
-  const fitting = (item.card.breaks?.(item.width) ?? [])
-    .map((at) => at - offset)
-    .filter((at) => at > SLACK && at <= room);
-  return fitting.length > 0 ? Math.max(...fitting) : undefined;
+/** The cards of a section that start level, from the top of the view down. */
+function rowsOf(cards: PlacedCard[]): PlacedCard[][] {
+  const rows: PlacedCard[][] = [];
+  for (const placed of [...cards].sort((one, other) => Math.round(one.y) - Math.round(other.y))) {
+    const row = rows.at(-1);
+    if (row?.[0]?.section === placed.section && Math.abs(row[0].y - placed.y) < 0.01) row.push(placed);
+    else rows.push([placed]);
+  }
+  return rows;
 }
 
-function cut(item: PageItem, room: number): [PageItem, PageItem?] {
-  // A card that is already split cannot shrink any more, so it is cut at the page's edge if it must be.
-  const height = sliceHeight(item, room) ?? (item.slice || item.height > room * 2.5 ? room : undefined);
-  if (height === undefined) return [{ ...item, height: room, shrunkFrom: item.height }];
-  const slice = item.slice ?? { offset: 0, wholeHeight: item.height };
-  return [
-    { ...item, height, slice },
-    {
-      ...item,
-      y: item.y + height,
-      height: item.height - height,
-      slice: { ...slice, offset: slice.offset + height },
-    },
-  ];
+/** The earliest place for a row: below all that it lay below, and not before its section's earlier rows. */
+function startOf(
+  row: PlacedCard[],
+  above: Landing[],
+  exposed: Landing[],
+  leastPage: number,
+): { page: number; y: number } {
+  const { section, y: wanted = 0 } = row[0] ?? {};
+  const lastPage = ({ page, pieces }: Landing): number => page + pieces.length - 1;
+  const earlier = exposed.filter(({ placed }) => placed.section === section);
+  const page = Math.max(leastPage, ...above.map(lastPage), ...earlier.map((each) => each.page));
+  const below = (each: Landing): number => {
+    const { y = 0, height = 0 } = each.pieces.at(-1) ?? {};
+    return y + height + wanted - (each.placed.y + each.placed.height);
+  };
+  if (above.length > 0)
+    return { page, y: Math.max(0, ...above.filter((each) => lastPage(each) === page).map(below)) };
+  // With nothing above it, it keeps its distance from its neighbour's top.
+  const beside = exposed.find((each) => each.page === page);
+  return { page, y: beside ? (beside.pieces[0]?.y ?? 0) + wanted - beside.placed.y : 0 };
+}
+
+/** Between sections their whole width counts, since a backdrop or a later card may take it. */
+function lanesOf(one: PlacedCard, other: PlacedCard): [Lane, Lane] {
+  return one.section === other.section ? [one, other] : [one.section, other.section];
+}
+
+function sharesLane(upper: PlacedCard, lower: PlacedCard): boolean {
+  const [one, other] = lanesOf(upper, lower);
+  return one.x < other.x + other.width - SLACK && other.x < one.x + one.width - SLACK;
+}
+
+function hides(lower: PlacedCard, upper: PlacedCard): boolean {
+  const [outer, inner] = lanesOf(lower, upper);
+  return outer.x <= inner.x + SLACK && outer.x + outer.width >= inner.x + inner.width - SLACK;
+}
+
+/** Each page has its cards in the view's own order, which is the order in which they are read out. */
+function pagesOf(cards: PlacedCard[], landings: Landing[]): PageItem[][] {
+  const landingOf = new Map(landings.map((landing) => [landing.placed, landing]));
+  const pages: PageItem[][] = [];
+  for (const placed of cards) {
+    const { page = 0, pieces = [] } = landingOf.get(placed) ?? {};
+    pieces.forEach((piece, at) => (pages[page + at] ??= []).push(piece));
+  }
+  return pages.filter(Boolean);
 }

@@ -1,13 +1,36 @@
-import type { Card } from '@/cards/card';
+import type { Backdrop, CardArea } from '@/cards/card';
 import type { Rect } from '@/scene/nodes';
 
-/** A card at its place in a view, before the view is cut into pages. */
-export interface PlacedCard extends Rect {
-  card: Card;
-  /** Which section or column holds it. */
-  section: number;
+/** The stretch of a view's width that something takes. */
+export type Lane = Pick<Rect, 'x' | 'width'>;
+
+/** A card that holds no others, at its place in a view before the view is cut into pages. */
+export interface PlacedCard extends CardArea {
+  /** The section, or the view's own card, that holds it. Those that share a lane lie one below another. */
+  section: Lane;
+  /** Those of the containers around it, the outermost first. */
+  backdrops: (Backdrop & Lane)[];
 }
 
-export function bottomOf(areas: Rect[]): number {
-  return areas.reduce((bottom, area) => Math.max(bottom, area.y + area.height), 0);
+/** Opens the containers among a view's sections or cards, down to the cards that hold no others. */
+export function leavesOf(sections: CardArea[]): PlacedCard[] {
+  const leaves: PlacedCard[] = [];
+  function add(area: CardArea, section: Lane, around: PlacedCard['backdrops']): void {
+    const { card, x, y, width, height } = area;
+    if (!card.arrange) {
+      if (height > 0) leaves.push({ card, x, y, width, height, section, backdrops: around });
+      return;
+    }
+    const backdrops = card.backdrop ? [...around, { ...card.backdrop, x, width }] : around;
+    for (const inner of card.arrange(width, height)) {
+      add({ ...inner, x: x + inner.x, y: y + inner.y }, section, backdrops);
+    }
+  }
+  for (const area of sections) add(area, { x: area.x, width: area.width }, []);
+  return leaves;
+}
+
+/** The room that backdrops take above and below a card. */
+export function paddingOf(backdrops: Backdrop[]): number {
+  return backdrops.reduce((sum, { padding }) => sum + padding, 0);
 }

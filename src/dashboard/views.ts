@@ -3,7 +3,9 @@ import type { RawConfig } from '@/cards/card';
 import { flagField, isRecord, listField, rawField, textField } from '@/cards/fields';
 import type { Home } from '@/snapshot/home';
 import { currentUser } from '@/snapshot/resources/server';
+import { distinctKeys } from './distinct-keys';
 import { mentionedEntities } from './mentioned-entities';
+import { splitPopUps, type PopUp } from './pop-ups';
 
 export interface View {
   /** Finds the view again after the dashboard has been edited. */
@@ -11,6 +13,8 @@ export interface View {
   /** Its part of the page's address on the server. */
   path: string;
   index: number;
+  /** Set for a pop-up, which has the path and index of the view that holds it. */
+  hash?: string;
   title?: string;
   icon?: string;
   showIconAndTitle: boolean;
@@ -29,15 +33,19 @@ const viewSchema = z.object({
 });
 const viewers = listField(z.object({ user: z.string() }));
 
+/** The dashboard's views, and after them the pop-ups of each as subviews. */
 export function viewsOf(dashboard: RawConfig, home: Home): View[] {
-  const configs = Array.isArray(dashboard.views)
-    ? dashboard.views.map((view) => (isRecord(view) ? view : {}))
-    : [];
-  const parsed = configs.map((config) => ({ config, ...viewSchema.parse(config) }));
-  const keys = distinct(
-    parsed.map((view) => ({ ...view, key: view.path || `~${view.title ?? view.icon ?? ''}` })),
+  const configs: unknown[] = Array.isArray(dashboard.views) ? dashboard.views : [];
+  const parsed = configs
+    .map((config) => (isRecord(config) ? config : {}))
+    .map((config) => ({ ...viewSchema.parse(config), ...splitPopUps(config) }));
+  // A view without a path is known by its title and never by its index, which would name another view
+  // after a reordering.
+  const keys = distinctKeys(
+    parsed.map((view) => view.path || `~${view.title ?? view.icon ?? ''}`),
+    (at) => mentionedEntities(configs[at])[0] ?? '',
   );
-  return parsed.map((view, index) => ({
+  const views = parsed.map((view, index): View => ({
     key: keys[index] ?? '',
     path: view.path || String(index),
     index,
@@ -48,19 +56,20 @@ export function viewsOf(dashboard: RawConfig, home: Home): View[] {
     hasTab: !view.subview && isVisible(view.visible, home),
     config: view.config,
   }));
+  return [
+    ...views,
+    ...views.flatMap((view) => (parsed[view.index]?.popUps ?? []).map((each) => asSubview(each, view))),
+  ];
 }
 
-/**
- * A view without a path is known by its title and never by its index, which would name another view
- * after a reordering. Views that share a title are told apart by their first entity.
- */
-function distinct(views: { key: string; config: RawConfig }[]): string[] {
-  const isShared = (key: string): boolean =>
-    key.startsWith('~') && views.filter((view) => view.key === key).length > 1;
-  const keys = views.map(({ key, config }) =>
-    isShared(key) ? `${key}~${mentionedEntities(config)[0] ?? ''}` : key,
-  );
-  return keys.map((key, index) => (keys.indexOf(key) === index ? key : `${key}~${index}`));
+function asSubview({ hash, title, icon, cards }: PopUp, parent: View): View {
+  const config = { type: 'masonry', theme: parent.config.theme, cards };
+  return { ...parent, key: parent.key + hash, hash, title, icon, isSubview: true, hasTab: false, config };
+}
+
+/** The pop-up that a `navigate` to a hash opens from a view, or from another of that view's pop-ups. */
+export function findPopUp(views: View[], from: View, hash: string): View | undefined {
+  return views.find((view) => view.index === from.index && view.hash === hash);
 }
 
 function isVisible(visible: unknown, home: Home): boolean {
@@ -71,5 +80,8 @@ function isVisible(visible: unknown, home: Home): boolean {
 /** By key, or as an address names it. The empty key is the first view with a tab. */
 export function findView(views: View[], key: string): View | undefined {
   if (key === '') return views.find((view) => view.hasTab) ?? views[0];
-  return views.find((view) => view.key === key) ?? views.find((view) => String(view.index) === key);
+  return (
+    views.find((view) => view.key === key) ??
+    views.find((view) => view.path === key || String(view.index) === key)
+  );
 }

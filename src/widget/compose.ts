@@ -1,23 +1,24 @@
-import { drawPage } from '@/dashboard/draw-page';
 import type { View } from '@/dashboard/views';
 import type { Surroundings } from '@/entities/surroundings';
-import type { Locale } from '@/i18n/locale';
 import { faded } from '@/scene/color';
 import type { Scene, SceneNode, Size } from '@/scene/nodes';
 import { box, group, whole } from '@/scene/shapes';
-import { darkTheme, lightTheme, type Theme } from '@/scene/theme';
+import { darkTheme, lightTheme } from '@/scene/theme';
 import { mirrored, scaled } from '@/scene/transform';
 import { accounts } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { canvasFor } from './canvas';
-import { drawFooter } from './frame/footer';
+import { drawFooter, freshnessSentence, type FooterState } from './frame/footer';
 import { drawMessage, type Message } from './frame/message';
+import { platesBehind } from './frame/plates';
+import { drawRail, offlineMark } from './frame/rail';
+import { unspokenTexts } from './frame/spoken';
 import { drawTabs, viewName } from './frame/tabs';
-import { drawToast } from './frame/toast';
-import { layOut } from './lay-out';
+import { offlineReason, waitingMessage } from './frame/trouble';
 import { placeOf } from './place';
+import { shownPage } from './shown-page';
 import { currentLocale, storedHome, surroundingsOf } from './surroundings';
-import { viewUpdatedAt } from './view-updates';
+import { applyTapRules } from './taps/overlay';
 
 const CORNER_RADIUS = 20;
 
@@ -40,35 +41,54 @@ export interface Composed {
 
 /** The widget's whole picture, from storage alone. */
 export function composeWidget(config: WidgetConfig, size: Size, options: ComposeOptions): Composed {
-  const message = (name: Message): Composed => composeMessage(name, size, options.dark);
   const account = accounts.get(config.accountId);
-  if (!account) return message('notSetUp');
-  if (account.lastStatus === 'unauthorized') return message('signInNeeded');
+  if (!account) return composeMessage('notSetUp', size, options.dark);
+  if (account.lastStatus === 'unauthorized') return composeMessage('signInNeeded', size, options.dark);
 
+  const plain = surroundingsOf(storedHome(account.id), options.dark);
   const offline = account.lastStatus === 'unreachable';
-  const waiting = offline ? 'notLoaded' : 'loading';
-  const s = surroundingsOf(storedHome(account.id), options.dark);
+  const reason = offline ? offlineReason(config.lastError, plain.locale) : undefined;
+  const waiting = waitingMessage(config.lastError, offline);
   const canvas = canvasFor(size, config.appearance.scale);
   const place = placeOf(config.widgetId);
-  const layout = layOut(config, canvas, s, options.view ?? place.view);
-  if (typeof layout === 'string') return message(layout === 'missing' ? 'viewNotFound' : waiting);
+  const shown = shownPage(config, canvas, plain, {
+    view: options.view ?? place.view,
+    page: options.page ?? place.page,
+  });
+  if (typeof shown === 'string') {
+    const message = ({ missing: 'viewNotFound', empty: 'noViews', unfetched: waiting } as const)[shown];
+    return composeMessage(message, size, options.dark, reason);
+  }
 
-  const { areas, view } = layout;
-  const updatedAt = viewUpdatedAt(config, view.key);
-  const pages = updatedAt === undefined ? 1 : Math.max(1, layout.pages.length);
-  const page = Math.min(Math.max(1, options.page ?? place.page), pages);
-  const items = updatedAt === undefined ? undefined : layout.pages[page - 1];
+  const { layout, updatedAt, page, pages } = shown;
+  const { areas, view, theme } = layout;
+  const s = { ...plain, theme };
+  const state: FooterState = {
+    updatedAt,
+    offline,
+    reason,
+    page,
+    pages,
+    needsBack: layout.isAway && !areas.tabs,
+  };
   const nodes = [
     ...(areas.tabs ? drawTabs(areas.tabs, layout.tabs, view, s) : []),
-    ...(items
-      ? [group(areas.content, drawPage(items, s.theme))]
-      : drawMessage(areas.content, updatedAt === undefined ? waiting : 'emptyView', s.locale, s.theme)),
-    ...(areas.footer ? drawFooter(areas.footer, { updatedAt, offline, page, pages }, s) : []),
-    ...(place.toast && place.toast.until > s.now ? drawToast(areas.content, place.toast.text, s.theme) : []),
+    ...(shown.nodes
+      ? [group(areas.content, shown.nodes)]
+      : drawMessage(areas.content, updatedAt === undefined ? waiting : 'emptyView', s.locale, theme, reason)),
+    ...(areas.footer ? drawFooter(areas.footer, state, s) : []),
+    ...(areas.rail ? drawRail(areas.rail, state, s) : []),
+    ...(offline && !areas.footer ? offlineMark(canvas, s) : []),
   ];
-  const scene = finish(nodes, canvas, s, config.appearance.backgroundOpacity);
+  const label = [
+    viewName(view, s.locale),
+    ...unspokenTexts(nodes, whole(canvas)),
+    ...(areas.footer ? [] : [freshnessSentence(state, s)]),
+  ];
+  const ruled = applyTapRules(nodes, { config, s, place, canvas, content: areas.content });
+  const scene = finish(ruled, canvas, s, config.appearance.backgroundOpacity);
   return {
-    scene: { ...scene, label: viewName(view, s.locale) },
+    scene: { ...scene, label: label.join(', ') },
     page,
     pages,
     view: view.key,
@@ -76,18 +96,12 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
   };
 }
 
-export function composeMessage(message: Message, size: Size, dark: boolean): Composed {
-  const locale: Locale = currentLocale();
-  const theme: Theme = dark ? darkTheme : lightTheme;
+/** `reason` says why the server cannot be reached. */
+export function composeMessage(message: Message, size: Size, dark: boolean, reason?: string): Composed {
+  const s = { locale: currentLocale(), theme: dark ? darkTheme : lightTheme };
   const canvas = canvasFor(size);
-  const nodes = drawMessage(whole(canvas), message, locale, theme);
-  return {
-    scene: finish(nodes, canvas, { locale, theme }, 1),
-    page: 1,
-    pages: 1,
-    view: undefined,
-    views: [],
-  };
+  const nodes = drawMessage(whole(canvas), message, s.locale, s.theme, reason);
+  return { scene: finish(nodes, canvas, s, 1), page: 1, pages: 1, view: undefined, views: [] };
 }
 
 function finish(
@@ -96,8 +110,10 @@ function finish(
   { locale, theme }: Pick<Surroundings, 'locale' | 'theme'>,
   opacity: number,
 ): Scene {
-  const ground = box(whole(canvas), { fill: faded(theme.background, opacity) });
-  const all = [group(whole(canvas), [ground, ...nodes], { clip: CORNER_RADIUS })];
+  const area = whole(canvas);
+  const ground = faded(theme.background, opacity);
+  const plates = opacity < 1 ? platesBehind(nodes, area, ground, theme) : [];
+  const all = [group(area, [box(area, { fill: ground }), ...plates, ...nodes], { clip: CORNER_RADIUS })];
   return {
     width: canvas.width * canvas.scale,
     height: canvas.height * canvas.scale,

@@ -1,58 +1,80 @@
-import { createCardContext } from '@/cards/resolve-card';
-import { layoutView } from '@/dashboard/layout-view';
+import { createCardContext, type Deferral } from '@/cards/resolve-card';
+import { layoutView, viewColumnsOf } from '@/dashboard/layout-view';
 import { loadDashboard, type Dashboard } from '@/dashboard/load-dashboard';
-import { paginate, type PageItem } from '@/dashboard/paginate';
+import { paginate } from '@/dashboard/paginate';
+import type { PageItem } from '@/dashboard/pieces';
+import { generatedView } from '@/dashboard/sections';
+import { viewTheme } from '@/dashboard/view-theme';
 import { findView, type View } from '@/dashboard/views';
 import type { Surroundings } from '@/entities/surroundings';
 import { readDevice } from '@/platform/device';
 import type { Size } from '@/scene/nodes';
+import type { Theme } from '@/scene/theme';
 import { readSettings } from '@/storage/settings';
 import type { WidgetConfig } from '@/storage/widget-configs';
-import { frameAreas, type FrameAreas } from './frame/areas';
-
-/** Narrower than this, two tiles side by side have no room for their names. */
-const NARROWEST_GRID = 250;
+import { frameAreas, withRail, type FrameAreas } from './frame/areas';
 
 export interface ViewLayout {
   dashboard: Dashboard;
   view: View;
   tabs: View[];
+  /** The view is neither the configured one nor a tab, so it needs a way back. */
+  isAway: boolean;
+  /** With the server's colours, where the widget uses them. */
+  theme: Theme;
   areas: FrameAreas;
   pages: PageItem[][];
 }
 
-/** Finds the view and cuts it into pages. A turned-to view that is gone gives way to the configured one. */
+/**
+ * Finds the view and cuts it into pages. A turned-to view that is gone gives way to the configured one.
+ * `deferralFor` lets a view's cards be placed without resolving them all.
+ */
 export function layOut(
   config: WidgetConfig,
   canvas: Size,
   s: Surroundings,
   turnedTo: string | undefined,
-): ViewLayout | 'unfetched' | 'missing' {
+  deferralFor?: (view: View) => Deferral,
+): ViewLayout | 'unfetched' | 'missing' | 'empty' {
   const dashboard = loadDashboard(s, config.dashboardPath);
   if (typeof dashboard === 'string') return dashboard;
-  const view =
-    (turnedTo === undefined ? undefined : findView(dashboard.views, turnedTo)) ??
-    findView(dashboard.views, config.viewPath);
-  if (!view) return 'missing';
+  const configured = findView(dashboard.views, config.viewPath);
+  const view = (turnedTo === undefined ? undefined : findView(dashboard.views, turnedTo)) ?? configured;
+  if (!view) return config.viewPath === '' ? 'empty' : 'missing';
 
-  const { showTabs, iconOnly } = config.appearance;
-  const tabs = showTabs ? dashboard.views.filter((each) => each.hasTab) : [];
-  const areas = frameAreas(canvas, tabs.length > 1 || view !== findView(dashboard.views, config.viewPath));
+  const { appearance } = config;
+  const viewConfig = generatedView(view.config, s);
+  const wish = { dark: s.theme.dark, insists: appearance.theme !== 'system' };
+  const theme = appearance.serverTheme ? viewTheme(s.home, viewConfig.theme, wish) : s.theme;
+  const fullWidth = config.surface === 'cover';
   const { mapEnabled, tileTemplate } = readSettings();
-  const context = createCardContext({
-    ...s,
-    dashboard: dashboard.config,
-    viewport: canvas,
-    viewColumns: 1,
-    density: readDevice().density,
-    tileTemplate: mapEnabled ? tileTemplate : undefined,
-    iconOnly,
-    ignoreConditions: config.ignoreConditions ?? false,
-  });
-  const { width, height } = areas.content;
-  const cards = layoutView(view.config, context, {
-    width,
-    fullWidth: config.surface === 'cover' || width < NARROWEST_GRID,
-  });
-  return { dashboard, view, tabs, areas, pages: paginate(cards, height) };
+  const context = createCardContext(
+    {
+      ...s,
+      theme,
+      dashboard: dashboard.config,
+      viewport: canvas,
+      viewColumns: viewColumnsOf(viewConfig, canvas.width, fullWidth),
+      density: readDevice().density,
+      tileTemplate: mapEnabled ? tileTemplate : undefined,
+      iconOnly: appearance.iconOnly,
+      ignoreConditions: config.ignoreConditions ?? false,
+    },
+    deferralFor?.(view),
+  );
+  const hiddenSections = view === configured ? appearance.hiddenSections : [];
+  const pagesIn = ({ content: { width, height } }: FrameAreas): PageItem[][] =>
+    paginate(
+      layoutView(viewConfig, context, { width, pageHeight: height, fullWidth, hiddenSections }),
+      height,
+    );
+
+  const tabs = appearance.showTabs ? dashboard.views.filter((each) => each.hasTab) : [];
+  const hasStrip = tabs.length > 1 && tabs.includes(view);
+  const roomy = frameAreas(canvas, hasStrip || (view !== configured && !tabs.includes(view)));
+  const isAway = view !== configured && !(roomy.tabs && tabs.includes(view));
+  const pages = pagesIn(roomy);
+  const areas = !roomy.footer && (pages.length > 1 || isAway) ? withRail(roomy, canvas) : roomy;
+  return { dashboard, view, tabs, isAway, theme, areas, pages: areas === roomy ? pages : pagesIn(areas) };
 }

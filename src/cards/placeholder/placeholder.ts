@@ -3,6 +3,7 @@ import { entityName } from '@/entities/name';
 import { stateText } from '@/entities/state-text';
 import type { Card, CardContext, RawConfig } from '../card';
 import { noticeCard } from '../parts/notice';
+import { isPlainText } from '../parts/plain-text';
 
 /** Stands in the slot of a card that only the server can draw. */
 export function placeholderCard(config: RawConfig, context: CardContext): Card {
@@ -21,11 +22,6 @@ export function placeholderCard(config: RawConfig, context: CardContext): Card {
         detail: context.locale.t('card.opensOnServer'),
       };
   return { ...noticeCard(context, notice), drawn: 'placeholder' };
-}
-
-/** Jinja and JavaScript templates are never shown as text. */
-function isPlainText(value: unknown): value is string {
-  return typeof value === 'string' && value.trim() !== '' && !/\{\{|\{%|\[\[|\$\{/.test(value);
 }
 
 function kindName(config: RawConfig): string {

@@ -1,54 +1,83 @@
 import type { Surroundings } from '@/entities/surroundings';
-import { formatNumber } from '@/i18n/format';
+import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';
-import { box, group, rect, whole } from '@/scene/shapes';
+import { box, centred, group, rect, tapArea, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { BAR_HEIGHT } from './areas';
-import { barButton, chevron } from './bar-button';
-import { freshnessText } from './freshness';
+import { backButton, barButton } from './bar-button';
+import { freshnessWordings, type Freshness } from './freshness';
+import { pageButton, pageCount, type Paging } from './pager';
 
-export interface FooterState {
-  updatedAt: number | undefined;
-  offline: boolean;
-  page: number;
-  pages: number;
+const EDGE = 4;
+const LABEL_INSET = 16;
+/** Room for a dated clock time. Buttons are shed to keep it. */
+const LEAST_LABEL = 84;
+const COUNT_WIDTH = 28;
+const LINE_HEIGHT = 14;
+const LEAST_FONT = { size: 11 };
+
+export interface FooterState extends Freshness, Paging {
+  /** No bar above offers the way back. */
+  needsBack: boolean;
 }
 
 export function drawFooter(area: Rect, state: FooterState, s: Surroundings): SceneNode[] {
   const { locale, theme } = s;
-  const refresh = rect(area.width - BAR_HEIGHT - 6, area.y, BAR_HEIGHT, area.height);
-  const pager = rect(refresh.x - 108, area.y, 108, area.height);
-  const hasPager = state.pages > 1 && pager.x >= 0;
-  const label = rect(16, area.y, (hasPager ? pager.x : refresh.x) - 16, area.height);
-  const freshness = freshnessText(locale, state.updatedAt, s.now, state.offline);
+  const hasPages = state.pages > 1;
+  const start = state.needsBack ? EDGE + BAR_HEIGHT : area.width < 200 ? 12 : LABEL_INSET;
+  let spare = area.width - start - EDGE - LEAST_LABEL - (hasPages ? BAR_HEIGHT : 0);
+  const affords = (width: number): boolean => (spare -= width) >= 0;
+  const hasPrevious = hasPages && affords(BAR_HEIGHT + COUNT_WIDTH);
+  const hasRefresh = affords(BAR_HEIGHT);
+
+  // From the end of the bar towards its start.
+  let end = area.width - EDGE;
+  const slot = (width: number = BAR_HEIGHT): Rect => rect((end -= width), area.y, width, area.height);
+  const refreshLabel = locale.t('widget.refresh');
+  const refresh = hasRefresh
+    ? barButton(slot(), 'refresh', theme.secondaryText, refreshLabel, { kind: 'refresh' })
+    : [];
+  const next = hasPages ? pageButton(slot(), 'end', state, s) : [];
+  const count = hasPrevious
+    ? [pageCount(centred(slot(COUNT_WIDTH), COUNT_WIDTH + 16, area.height), state, s)]
+    : [];
+  const previous = hasPrevious ? pageButton(slot(), 'start', state, s) : [];
+  const label = rect(start, area.y, end - start, area.height);
+  const lines = drawFreshness(whole(label), state, s);
   return [
     ...(state.offline
-      ? [box(rect(0, area.y + 4, area.width, area.height - 4), { fill: theme.control })]
+      ? [box(rect(0, area.y + 3, area.width, area.height - 3), { fill: theme.control })]
       : []),
-    group(label, [text(whole(label), freshness, { size: 12, minSize: 10, color: theme.secondaryText })], {
-      role: 'footer',
-    }),
-    ...(hasPager ? drawPager(pager, state, s) : []),
-    ...barButton(refresh, 'refresh', theme.secondaryText, locale.t('widget.refresh'), { kind: 'refresh' }),
+    ...(state.needsBack ? backButton(rect(EDGE, area.y, BAR_HEIGHT, area.height), s) : []),
+    group(label, lines, { role: 'footer' }),
+    // Without a button of its own, the time is the refresh control.
+    ...(hasRefresh
+      ? []
+      : [tapArea(label, `${refreshLabel}. ${freshnessSentence(state, s)}`, { kind: 'refresh' }, 8)]),
+    ...previous,
+    ...count,
+    ...next,
+    ...refresh,
   ];
 }
 
-/** The pages form a ring, so neither button is ever dead. */
-function drawPager(area: Rect, { page, pages }: FooterState, { locale, theme }: Surroundings): SceneNode[] {
-  const button = (x: number, towards: 'start' | 'end', label: string, to: number): SceneNode[] =>
-    barButton({ ...area, x, width: BAR_HEIGHT }, chevron(towards, locale.rightToLeft), theme.text, label, {
-      kind: 'page',
-      page: to,
-    });
-  const count = `${formatNumber(locale, page)}/${formatNumber(locale, pages)}`;
-  return [
-    ...button(area.x, 'start', locale.t('widget.previousPage'), page > 1 ? page - 1 : pages),
-    text(area, count, { size: 12, weight: 500, color: theme.secondaryText, align: 'center' }),
-    ...button(
-      area.x + area.width - BAR_HEIGHT,
-      'end',
-      locale.t('widget.nextPage'),
-      page < pages ? page + 1 : 1,
-    ),
-  ];
+export function freshnessSentence(state: Freshness, { locale, now }: Surroundings): string {
+  return freshnessWordings(locale, state, now)[0].join(' · ');
+}
+
+function drawFreshness(area: Rect, state: Freshness, s: Surroundings): SceneNode[] {
+  const wordings = freshnessWordings(s.locale, state, s.now);
+  const fits = (lines: string[]): boolean => lines.every((line) => textWidth(line, LEAST_FONT) <= area.width);
+  const lines = wordings.find(fits) ?? wordings.at(-1) ?? [];
+  const size = lines.length > 1 ? LEAST_FONT.size : 12;
+  const top = (area.height - lines.length * LINE_HEIGHT) / 2 + (state.offline ? 1 : 0);
+  return lines.map((line, at) => ({
+    ...text(rect(0, top + at * LINE_HEIGHT, area.width, LINE_HEIGHT), line, {
+      size,
+      minSize: 8,
+      color: s.theme.secondaryText,
+    }),
+    // However it is broken or abridged, it is read out and reported once, in full.
+    fullText: at === 0 ? freshnessSentence(state, s) : '',
+  }));
 }

@@ -1,28 +1,56 @@
 import { formatDate, formatTime } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
 
-/** The clock time stands beside the age, because the picture can be minutes older than it says. */
-export function freshnessText(
-  locale: Locale,
-  updatedAt: number | undefined,
-  now: number,
-  offline: boolean,
-): string {
-  const parts =
-    updatedAt === undefined
-      ? [locale.t('widget.neverUpdated')]
-      : [age(locale, now - updatedAt), clock(locale, updatedAt, now)];
-  return [...(offline ? [locale.t('widget.offline')] : []), ...parts].join(' · ');
+export interface Freshness {
+  updatedAt: number | undefined;
+  offline: boolean;
+  /** Why it is offline, where that is more than that the server does not answer. */
+  reason?: string;
 }
 
-function age({ t }: Locale, ms: number): string {
-  if (ms < 60_000) return t('widget.updatedNow');
+const joined = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
+
+/**
+ * The ways to say how fresh the picture is, as one or two lines, from the fullest to the briefest.
+ * The clock time is in all of them, because the picture can be minutes older than its age says.
+ */
+export function freshnessWordings(
+  locale: Locale,
+  freshness: Freshness,
+  now: number,
+): [string[], ...string[][]] {
+  const { updatedAt, reason } = freshness;
+  const offline = freshness.offline && locale.t('widget.offline');
+  if (updatedAt === undefined) {
+    const never = locale.t('widget.neverUpdated');
+    return [[joined(offline, never)], offline ? [offline, never] : [never]];
+  }
+  const time = clock(locale, updatedAt, now);
+  const [long, short] = ages(locale, now - updatedAt);
+  const full = joined(offline, long, time);
+  const withReason = reason
+    ? [full, joined(offline, short, time), joined(offline, time)].map((line) => [line, reason])
+    : [];
+  const [first = [full], ...rest] = [
+    ...withReason,
+    [full],
+    [joined(offline, long), time],
+    [joined(offline, short), time],
+    [offline || short, time],
+    [time],
+  ];
+  return [first, ...rest];
+}
+
+/** With and without the word "updated". */
+function ages({ t }: Locale, ms: number): [string, string] {
+  if (ms < 60_000) return [t('widget.updatedNow'), t('widget.agoNow')];
   const minutes = Math.round(ms / 60_000);
-  if (minutes < 60) return t('widget.updatedMinutes', { minutes });
+  if (minutes < 60) return [t('widget.updatedMinutes', { minutes }), t('widget.agoMinutes', { minutes })];
   const hours = Math.round(minutes / 60);
-  return hours < 48
-    ? t('widget.updatedHours', { hours })
-    : t('widget.updatedDays', { count: Math.round(hours / 24) });
+  if (hours < 48) return [t('widget.updatedHours', { hours }), t('widget.agoHours', { hours })];
+  const count = Math.round(hours / 24);
+  return [t('widget.updatedDays', { count }), t('widget.agoDays', { count })];
 }
 
 function clock(locale: Locale, time: number, now: number): string {

@@ -1,10 +1,11 @@
 import type { Locale } from '@/i18n/locale';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
+import type { Font } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, rect, tapArea } from '@/scene/shapes';
 import type { Tap } from '@/scene/tap';
-import { text } from '@/scene/text';
+import { paragraph, wrap } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 
 const MESSAGES = {
@@ -14,7 +15,7 @@ const MESSAGES = {
   notLoaded: { icon: 'cloud-off-outline', tap: { kind: 'refresh' } },
   emptyView: { icon: 'view-dashboard-outline', tap: { kind: 'open' } },
   noViews: { icon: 'view-dashboard-outline', tap: { kind: 'open' } },
-  removed: { icon: 'account-remove-outline', tap: { kind: 'configure' } },
+  removed: { icon: 'view-dashboard-edit-outline', tap: { kind: 'configure' } },
   failed: { icon: 'alert-circle-outline', tap: { kind: 'refresh' } },
   newerData: { icon: 'update', tap: { kind: 'refresh' } },
   wrongNetwork: { icon: 'wifi-lock', tap: { kind: 'refresh' } },
@@ -23,34 +24,54 @@ const MESSAGES = {
 
 export type Message = keyof typeof MESSAGES;
 
+const DISC = 56;
+const TITLE_LINE = 22;
+const HINT_LINE = 17;
+
 /** What the widget shows in place of cards, with the one tap that helps. */
-export function drawMessage(area: Rect, message: Message, { t }: Locale, theme: Theme): SceneNode[] {
-  const title = t(`widget.${message}`);
+export function drawMessage(
+  area: Rect,
+  message: Message,
+  { t }: Locale,
+  theme: Theme,
+  reason?: string,
+): SceneNode[] {
+  const title = (message === 'notLoaded' && reason) || t(`widget.${message}`);
   const hint = message === 'loading' ? '' : t(`widget.${message}Hint`);
-  const hasIcon = area.height >= 120;
-  const block = centred(area, area.width - 8, hasIcon ? 108 : 40);
-  const disc = centred({ ...block, height: 56 }, 56);
-  const top = block.y + block.height - 40;
+  const width = area.width - 16;
+  const titleStyle = {
+    size: width < 180 ? 14 : 16,
+    weight: 500,
+    color: theme.text,
+    align: 'center',
+  } as const;
+  const hintStyle = { size: width < 180 ? 11 : 13, color: theme.secondaryText, align: 'center' } as const;
+
+  // The title has the first claim on a low widget, then the hint, then the icon.
+  let spare = area.height - 4;
+  const claim = (content: string, font: Font, lineHeight: number): number => {
+    const height =
+      Math.min(wrap(content, font, width, 2).length, Math.floor(spare / lineHeight)) * lineHeight;
+    spare -= height;
+    return height;
+  };
+  const titleHeight = claim(title, titleStyle, TITLE_LINE);
+  const hintHeight = claim(hint, hintStyle, HINT_LINE);
+  const iconHeight = spare >= DISC + 24 ? DISC + 12 : 0;
+  const block = centred(area, width, iconHeight + titleHeight + hintHeight);
+  const disc = centred({ ...block, height: DISC }, DISC);
+  const lines = (top: number, height: number): Rect => rect(block.x, block.y + top, width, height);
   return [
-    ...(hasIcon
+    ...(iconHeight > 0
       ? [
-          box(disc, { fill: faded(theme.primary, 0.16), radius: 28 }),
+          box(disc, { fill: faded(theme.primary, 0.16), radius: DISC / 2 }),
           icon(disc, MESSAGES[message].icon, theme.primary, 28),
         ]
       : []),
-    text(rect(block.x, top, block.width, 22), title, {
-      size: 16,
-      minSize: 12,
-      weight: 500,
-      color: theme.text,
-      align: 'center',
-    }),
-    text(rect(block.x, top + 22, block.width, 18), hint, {
-      size: 13,
-      minSize: 10,
-      color: theme.secondaryText,
-      align: 'center',
-    }),
+    ...paragraph(lines(iconHeight, titleHeight), title, titleStyle, TITLE_LINE),
+    ...(hintHeight > 0
+      ? paragraph(lines(iconHeight + titleHeight, hintHeight), hint, hintStyle, HINT_LINE)
+      : []),
     tapArea(area, hint ? `${title}. ${hint}` : title, MESSAGES[message].tap, 12),
   ];
 }

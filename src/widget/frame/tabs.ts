@@ -7,7 +7,7 @@ import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, rect, tapArea } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { BAR_HEIGHT } from './areas';
-import { barButton, chevron } from './bar-button';
+import { backButton, barButton, chevron } from './bar-button';
 
 const FONT = { size: 14, weight: 500 } as const;
 const EDGE = 8;
@@ -30,13 +30,13 @@ export function drawTabs(area: Rect, views: View[], shown: View, s: Surroundings
   return [rule, ...(views.includes(shown) ? drawStrip(area, views, shown, s) : drawBackBar(area, shown, s))];
 }
 
-function drawBackBar(area: Rect, shown: View, { locale, theme }: Surroundings): SceneNode[] {
-  const arrow = locale.rightToLeft ? 'arrow-right' : 'arrow-left';
+function drawBackBar(area: Rect, shown: View, s: Surroundings): SceneNode[] {
   return [
-    ...barButton(rect(EDGE, 0, BAR_HEIGHT, area.height), arrow, theme.text, locale.t('widget.back'), {
-      kind: 'back',
+    ...backButton(rect(EDGE, 0, BAR_HEIGHT, area.height), s),
+    text(rect(52, 0, area.width - 64, area.height), viewName(shown, s.locale), {
+      ...FONT,
+      color: s.theme.text,
     }),
-    text(rect(52, 0, area.width - 64, area.height), viewName(shown, locale), { ...FONT, color: theme.text }),
   ];
 }
 

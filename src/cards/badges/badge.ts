@@ -1,0 +1,68 @@
+import type { Control } from '@/entities/actions';
+import { icon } from '@/scene/icon';
+import { textWidth } from '@/scene/measure';
+import type { Color, Rect, SceneNode } from '@/scene/nodes';
+import { box, centred, inset, rect } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import type { Theme } from '@/scene/theme';
+import type { CardContext, RawConfig } from '../card';
+import { controlArea } from '../parts/control';
+
+export const BADGE_HEIGHT = 36;
+const ICON_SIZE = 18;
+const PICTURE_SIZE = 30;
+const GAP = 8;
+/** With the border. */
+const PADDING = 13;
+const LABEL = { size: 10, weight: 500 } as const;
+const CONTENT = { size: 12, weight: 500 } as const;
+
+/** What a badge shows. Every kind has the same shape. */
+export interface Badge {
+  icon?: string;
+  /** Of the icon. */
+  color?: Color;
+  /** Stands in place of the icon once it gives nodes. */
+  picture?: (area: Rect, radius: number) => SceneNode[] | undefined;
+  /** The small line above the content. */
+  label?: string;
+  content?: string;
+  /** Laid over the badge's ground. */
+  tint?: Color;
+  control?: Control;
+}
+
+/** A config can stand for any number of badges. Throwing makes an error badge. */
+export type BadgeKind = (config: RawConfig, context: CardContext) => Badge[];
+
+function textStart({ icon: name }: Badge): number {
+  return name ? PADDING - 4 + ICON_SIZE + GAP : PADDING;
+}
+
+export function badgeWidth(badge: Badge): number {
+  const { label = '', content } = badge;
+  if (!content) return BADGE_HEIGHT;
+  return textStart(badge) + Math.max(textWidth(label, LABEL), textWidth(content, CONTENT)) + PADDING;
+}
+
+export function drawBadge(area: Rect, badge: Badge, theme: Theme): SceneNode[] {
+  const { label, content, tint } = badge;
+  const radius = BADGE_HEIGHT / 2;
+  const symbol = { ...area, width: BADGE_HEIGHT };
+  const line = (y: number, height: number): Rect =>
+    rect(area.x + textStart(badge), area.y + y, area.width - textStart(badge) - PADDING, height);
+  return [
+    box(area, { fill: theme.card, border: theme.divider, radius }),
+    ...(tint ? [box(area, { fill: tint, radius })] : []),
+    ...(badge.icon
+      ? (badge.picture?.(centred(symbol, PICTURE_SIZE), PICTURE_SIZE / 2) ?? [
+          icon(symbol, badge.icon, badge.color ?? theme.secondaryText, ICON_SIZE),
+        ])
+      : []),
+    ...(label && content ? [text(line(4, 13), label, { ...LABEL, color: theme.secondaryText })] : []),
+    ...(content
+      ? [text(label ? line(15, 16) : line(0, BADGE_HEIGHT), content, { ...CONTENT, color: theme.text })]
+      : []),
+    ...controlArea(inset(area, -2), badge.control, radius + 2),
+  ];
+}

@@ -1,0 +1,50 @@
+import { isEntityId } from '@/home-assistant/entity';
+import type { CardContext } from '../card';
+import { listOf } from '../conditional/list-of';
+import { conditionsMet } from '../conditions';
+import { filteredEntries, filterSchema } from '../entity-filter/filter';
+import { isRecord } from '../fields';
+import type { Badge, BadgeKind } from './badge';
+import { alertBadge, entityBadge, stateLabelBadge } from './entity-badge';
+import { shortcutBadge } from './shortcut-badge';
+
+const filterBadge: BadgeKind = (config, context) =>
+  resolveBadges(filteredEntries(filterSchema.parse(config), context), context);
+
+/** Each kind is behind a function, so that its code is evaluated only when a view uses it. */
+const kinds = new Map<string, () => BadgeKind>(
+  Object.entries({
+    alert: () => alertBadge,
+    entity: () => entityBadge,
+    'entity-filter': () => filterBadge,
+    shortcut: () => shortcutBadge,
+    'state-label': () => stateLabelBadge,
+  }),
+);
+
+export function badgeTypes(): string[] {
+  return [...kinds.keys()];
+}
+
+/** The visible badges of a view's `badges`. Each fails alone. */
+export function resolveBadges(configs: unknown, context: CardContext): Badge[] {
+  return listOf(configs).flatMap((each) => {
+    const config = isRecord(each) ? each : { entity: each, show_name: true };
+    const entityId = isEntityId(config.entity) ? config.entity : undefined;
+    try {
+      if (config.disabled === true || !conditionsMet(config.visibility, context, entityId)) return [];
+      const kind = kinds.get(String(config.type ?? 'entity'))?.();
+      if (kind) return kind(config, context);
+      // Its other options mean what only its own code knows.
+      return entityId ? entityBadge({ entity: entityId }, context) : [serverBadge(context)];
+    } catch {
+      return [
+        { icon: 'alert-circle', color: context.theme.error, content: context.locale.t('card.configError') },
+      ];
+    }
+  });
+}
+
+function serverBadge({ locale }: CardContext): Badge {
+  return { icon: 'open-in-new', control: { label: locale.t('card.opensOnServer'), tap: { kind: 'open' } } };
+}

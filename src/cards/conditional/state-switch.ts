@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { currentUser } from '@/snapshot/resources/server';
+import { defineCard, type CardContext, type CardKind } from '../card';
+import { textField } from '../fields';
+import { isTemplate, renderedText } from '../parts/template';
+import { wrapped } from './conditional';
+import { matchesScreen } from './screen';
+
+const schema = z.object({
+  entity: textField,
+  template: textField,
+  default: textField,
+  states: z.record(z.string(), z.unknown()),
+});
+
+export const stateSwitchCard: CardKind = defineCard(schema, (config, context) => {
+  const names = Object.keys(config.states);
+  const choices = [
+    presentState(config, context),
+    config.default,
+    context.ignoreConditions ? names[0] : undefined,
+  ];
+  const shown = choices.find((name) => name !== undefined && names.includes(name));
+  return shown === undefined ? null : wrapped(context.card(config.states[shown]));
+});
+
+/** A widget has no `hash` and no `deviceID`, so those show their default. */
+function presentState(config: z.infer<typeof schema>, context: CardContext): string | undefined {
+  const { home } = context;
+  const { entity = 'template', template } = config;
+  if (entity === 'user') return home.read(currentUser)?.name;
+  if (entity === 'group') return home.read(currentUser)?.isAdmin ? 'admin' : 'user';
+  if (entity === 'mediaquery')
+    return Object.keys(config.states).find((query) => matchesScreen(query, context));
+  if (entity === 'template' || isTemplate(entity)) return renderedText(context, template ?? entity)?.trim();
+  return home.state(entity)?.state;
+}

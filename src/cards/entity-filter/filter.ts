@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import type { EntityState } from '@/home-assistant/entity';
+import type { CardContext, RawConfig } from '../card';
+import { listOf } from '../conditional/list-of';
+import { conditionsMet } from '../conditions';
+import { entityField, isRecord, listField, rawField } from '../fields';
+
+const entrySchema = z.preprocess(
+  (entry) => (typeof entry === 'string' ? { entity: entry } : entry),
+  z.looseObject({ entity: entityField }),
+);
+
+export const filterSchema = z.object({
+  entities: listField(entrySchema),
+  conditions: rawField,
+  state_filter: rawField,
+});
+
+/** The entries that pass their own filter, or else the shared one, without the filter's options. */
+export function filteredEntries(config: z.infer<typeof filterSchema>, context: CardContext): RawConfig[] {
+  return (config.entities ?? []).flatMap(
+    ({ conditions: ownConditions, state_filter: ownFilter, ...entry }) => {
+      const entity = context.home.state(entry.entity);
+      if (!entity) return [];
+      const conditions = ownConditions ?? (ownFilter ? undefined : config.conditions);
+      const filters = ownFilter ?? config.state_filter;
+      const passes =
+        conditions || !filters || context.ignoreConditions
+          ? conditionsMet(conditions, context, entry.entity)
+          : listOf(filters).some((filter) => passesFilter(entity, filter));
+      return passes ? [entry] : [];
+    },
+  );
+}
+
+const isNumeric = (value: unknown): boolean =>
+  typeof value === 'number' ||
+  (typeof value === 'string' && value.trim() !== '' && !Number.isNaN(Number(value)));
+
+const equals = (actual: unknown, value: unknown): boolean =>
+  isNumeric(actual) && isNumeric(value) ? Number(actual) === Number(value) : actual === value;
+
+const isAmong = (actual: unknown, value: unknown): boolean =>
+  typeof value === 'string'
+    ? value.includes(String(actual))
+    : listOf(value).map(String).includes(String(actual));
+
+/** The operands are compared as JavaScript does: as numbers if either is one, and otherwise as text. */
+const OPERATORS = new Map<unknown, (actual: number, value: number) => boolean>([
+  ['==', equals],
+  ['!=', (actual, value) => !equals(actual, value)],
+  ['<', (actual, value) => actual < value],
+  ['<=', (actual, value) => actual <= value],
+  ['>', (actual, value) => actual > value],
+  ['>=', (actual, value) => actual >= value],
+  ['in', isAmong],
+  ['not in', (actual, value) => !isAmong(actual, value)],
+  [
+    'regex',
+    (actual, value) =>
+      new RegExp(String(value)).test(typeof actual === 'object' ? JSON.stringify(actual) : String(actual)),
+  ],
+]);
+
+function passesFilter(entity: EntityState, filter: unknown): boolean {
+  if (!isRecord(filter)) return equals(entity.state, filter);
+  const actual = typeof filter.attribute === 'string' ? entity.attributes[filter.attribute] : entity.state;
+  return OPERATORS.get(filter.operator)?.(actual as number, filter.value as number) ?? false;
+}

@@ -1,0 +1,33 @@
+import { defineCard, type CardArea, type CardKind } from '../card';
+import { flagField, numberField } from '../fields';
+import { chunks, inRows, mostAcross } from '../stack/arrangements';
+import { CARD_GAP, container, resolveAll } from '../stack/container';
+import { stackSchema } from '../stack/stacks';
+import { withTitle } from '../stack/title';
+import { clamp } from './placement';
+
+const schema = stackSchema.extend({ columns: numberField, square: flagField });
+
+export const gridCard: CardKind = defineCard(schema, (config, context) => {
+  const cards = resolveAll(config.cards, context);
+  if (cards.length === 0) return null;
+  const wanted = clamp(Math.round(config.columns || 3), 1, 24);
+
+  function arrangement(width: number, leastHeight: number): CardArea[] {
+    const across = Math.min(wanted, mostAcross(cards, width));
+    const rows = chunks(cards, across);
+    const cellWidth = (width + CARD_GAP) / across - CARD_GAP;
+    // With fewer columns than its author meant, squares would be far larger than their content.
+    const side =
+      config.square !== false && across === wanted
+        ? Math.max(cellWidth, ...cards.map((card) => card.height(cellWidth)))
+        : 0;
+    const shareOfHeight = (leastHeight + CARD_GAP) / rows.length - CARD_GAP;
+    const fillsHeight = rows.length === 1 || cards.every((card) => card.height(cellWidth) <= shareOfHeight);
+    return inRows(rows, width, CARD_GAP, {
+      across,
+      leastRowHeight: Math.max(side, fillsHeight ? shareOfHeight : 0),
+    });
+  }
+  return withTitle(container(cards, arrangement), config.title, context);
+});

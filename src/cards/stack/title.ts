@@ -1,0 +1,29 @@
+import { rect } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import type { Card, CardContext } from '../card';
+import { isPlainText } from '../parts/plain-text';
+import { column } from './arrangements';
+
+const SIDE_PADDING = 8;
+
+/** A line above a container's cards. It is smaller than the frontend's, which takes a tile's room. */
+export function titleLine({ theme }: CardContext, title: string, size: number = 20): Card {
+  return {
+    drawn: 'container',
+    keepWithNext: true,
+    masonrySize: 1,
+    leastWidth: 0,
+    height: () => size + 12,
+    draw: ({ width, height }) => [
+      text(rect(SIDE_PADDING, 4, width - 2 * SIDE_PADDING, height - 4), title, {
+        size,
+        minSize: 14,
+        color: theme.text,
+      }),
+    ],
+  };
+}
+
+export function withTitle(card: Card, title: unknown, context: CardContext): Card {
+  return isPlainText(title) ? column([titleLine(context, title), card]) : card;
+}

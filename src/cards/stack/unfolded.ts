@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { defineCard, type Card, type CardContext, type CardKind } from '../card';
+import { conditionsMet } from '../conditions';
+import { listField, rawField, recordField } from '../fields';
+import { isPlainText } from '../parts/plain-text';
+import { isTemplate, renderedText } from '../parts/template';
+import { column } from './arrangements';
+import { resolveAll } from './container';
+import { titleLine } from './title';
+
+// Cards that swipe, fold or have tabs keep part of their content out of sight. A widget has pages for
+// that, so it shows all the parts, one below another.
+
+const PART_TITLE_SIZE = 16;
+
+function part(title: unknown, cards: Card[], context: CardContext): Card[] {
+  const words = isTemplate(title) ? renderedText(context, title) : title;
+  return cards.length > 0 && isPlainText(words)
+    ? [titleLine(context, words, PART_TITLE_SIZE), ...cards]
+    : cards;
+}
+
+function unfolded(cards: Card[]): Card | null {
+  return cards.length > 0 ? column(cards) : null;
+}
+
+const expanderSchema = z.object({
+  title: rawField,
+  'title-card': recordField,
+  title_card: recordField,
+  head: recordField,
+  cards: rawField,
+});
+
+export const expanderCard: CardKind = defineCard(expanderSchema, (config, context) => {
+  const head = config['title-card'] ?? config.title_card ?? config.head;
+  const cards = resolveAll(config.cards, context);
+  return unfolded(head ? [...resolveAll([head], context), ...cards] : part(config.title, cards, context));
+});
+
+const tabSchema = z.object({
+  title: rawField,
+  name: rawField,
+  label: rawField,
+  attributes: recordField,
+  conditions: rawField,
+  card: recordField,
+  cards: rawField,
+});
+
+export const tabbedCard: CardKind = defineCard(z.object({ tabs: listField(tabSchema) }), (config, context) =>
+  unfolded(
+    (config.tabs ?? [])
+      .filter((tab) => tab.attributes?.hide !== true && conditionsMet(tab.conditions, context))
+      .flatMap((tab) =>
+        part(
+          tab.attributes?.label ?? tab.title ?? tab.name ?? tab.label,
+          resolveAll(tab.card ? [tab.card] : tab.cards, context),
+          context,
+        ),
+      ),
+  ),
+);

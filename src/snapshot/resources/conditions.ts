@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { domainOf } from '@/home-assistant/entity';
+import { fetchStates } from '@/home-assistant/states';
+import type { Resource } from '../resource';
+
+/** A condition that cannot be evaluated has an `error` in place of the result. */
+const outcome = z.object({ result: z.boolean().nullish() }).transform(({ result }) => result === true);
+
+/** Whether a condition in the syntax of automations holds. */
+export function serverCondition(condition: Record<string, unknown>): Resource<boolean> {
+  return {
+    key: `condition/${JSON.stringify(condition)}`,
+    fetch: ({ session }) => session.firstEvent({ type: 'subscribe_condition', condition }, outcome),
+  };
+}
+
+/** The id of a user's person. Only the list of all entities tells it, so the answer is kept for a day. */
+export function personOfUser(userId: string): Resource<string | null> {
+  return {
+    key: `person/${userId}`,
+    keep: { ms: 86_400_000 },
+    async fetch({ session }) {
+      const states = [...(await fetchStates(session, 'all')).values()];
+      const person = states.find(
+        (each) => each && domainOf(each.entityId) === 'person' && each.attributes.user_id === userId,
+      );
+      return person?.entityId ?? null;
+    },
+  };
+}

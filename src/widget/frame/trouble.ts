@@ -1,0 +1,24 @@
+import type { Locale } from '@/i18n/locale';
+import type { Message } from './message';
+
+/** The faults that tell an owner more than "offline" does. */
+const TELLING_FAULTS = [
+  'wrong-network',
+  'banned',
+  'certificate',
+  'login-page',
+  'not-home-assistant',
+] as const;
+
+/** Why a widget is offline, from its `lastError`. */
+export function offlineReason(lastError: string | null, { t }: Locale): string | undefined {
+  const fault = TELLING_FAULTS.find((each) => each === lastError);
+  return fault && t(`widget.fault.${fault}`);
+}
+
+/** What stands in place of a view that has never been fetched. */
+export function waitingMessage(lastError: string | null, offline: boolean): Message {
+  if (lastError === 'failed') return 'failed';
+  if (!offline) return 'loading';
+  return lastError === 'wrong-network' ? 'wrongNetwork' : 'notLoaded';
+}
