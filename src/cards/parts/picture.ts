@@ -1,6 +1,6 @@
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
-import { centred, group, whole } from '@/scene/shapes';
+import { box, centred, group, whole } from '@/scene/shapes';
 import { accountOrigin, isCameraPath, picture, type StoredPicture } from '@/snapshot/resources/picture';
 import { picturePath } from '@/snapshot/resources/picture-path';
 import type { CardContext } from '../card';
@@ -25,6 +25,8 @@ export interface PictureReading {
   picture?: StoredPicture;
   /** It shows one moment of something that moves. */
   isCamera: boolean;
+  /** A camera's picture that could not be renewed, or has not been for long. */
+  isStale: boolean;
   /** Why the picture is missing or old. Undefined while it is merely on its way. */
   problem?: 'elsewhere' | 'failed';
 }
@@ -48,8 +50,9 @@ export function serverPicture(
   style: PictureStyle = {},
 ): SceneNode[] | undefined {
   const source = typeof path === 'string' ? { address: path } : path;
-  const { picture: stored } = readPicture(context, source, Math.max(area.width, area.height));
-  return stored && [pictureNode(stored, area, style)];
+  const { picture: stored, isStale } = readPicture(context, source, Math.max(area.width, area.height));
+  if (!stored) return undefined;
+  return [pictureNode(stored, area, style), ...(isStale ? [veil(area, style.radius)] : [])];
 }
 
 export function pictureSourceOf({ entityId, state, attributes }: EntityState): PictureSource | undefined {
@@ -59,20 +62,30 @@ export function pictureSourceOf({ entityId, state, attributes }: EntityState): P
   return { address, version: domainOf(entityId) === 'image' ? state : undefined };
 }
 
+/** Longer than the usual refresh interval. */
+const STALE_AFTER_MS = 20 * 60_000;
+
+/** Undefined for a picture that lies on another host. */
+export function pathOnServer({ home }: CardContext, { address }: PictureSource): string | undefined {
+  return picturePath(address, /^\s*http/i.test(address) ? home.read(accountOrigin) : undefined);
+}
+
 /** Declares the need for a picture that is shown at a width in dp. */
-export function readPicture(
-  { home, density }: CardContext,
-  { address, version }: PictureSource,
-  width: number,
-): PictureReading {
-  const path = picturePath(address, /^\s*http/i.test(address) ? home.read(accountOrigin) : undefined);
-  if (!path) return { isCamera: false, problem: 'elsewhere' };
-  const resource = picture({ path, width: width * density, version });
-  return {
-    picture: home.read(resource),
-    isCamera: isCameraPath(path),
-    problem: home.failure(resource) && 'failed',
-  };
+export function readPicture(context: CardContext, source: PictureSource, width: number): PictureReading {
+  const { home, density, now } = context;
+  const path = pathOnServer(context, source);
+  if (!path) return { isCamera: false, isStale: false, problem: 'elsewhere' };
+  const resource = picture({ path, width: width * density, version: source.version });
+  const stored = home.read(resource);
+  const problem = home.failure(resource) && 'failed';
+  const isCamera = isCameraPath(path);
+  const isStale = isCamera && !!stored && (!!problem || now - stored.fetchedAt > STALE_AFTER_MS);
+  return { picture: stored, isCamera, isStale, problem };
+}
+
+/** Greys a picture out. A widget has no filters. */
+export function veil(area: Rect, radius?: number): SceneNode {
+  return box(area, { fill: '#70707099', radius });
 }
 
 export function pictureNode(stored: StoredPicture, area: Rect, style: PictureStyle = {}): SceneNode {

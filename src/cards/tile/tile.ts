@@ -2,15 +2,19 @@ import { z } from 'zod';
 import { tileColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { iconBadge } from '@/entities/icon-badge';
+import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import { domainOf } from '@/home-assistant/entity';
+import { rect } from '@/scene/shapes';
 import { defineCard, type CardKind } from '../card';
 import { resolveFeature, resolveFeatures } from '../features/draw-feature';
 import { entityField, flagField, listField, rawField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
+import { entityPicture } from '../parts/picture';
 import { actionKind, tileControls } from '../parts/tile-controls';
+import { TILE_ICON_SIZE } from '../parts/tile-icon';
 import { tileLayout, tileSizing } from '../parts/tile-layout';
 
 const schema = z.object({
@@ -19,6 +23,7 @@ const schema = z.object({
   icon: textField,
   color: rawField,
   hide_state: flagField,
+  show_entity_picture: flagField,
   state_content: rawField,
   time_format: rawField,
   vertical: flagField,
@@ -46,6 +51,10 @@ const DOMAINS_WITH_ICON_ACTION = [
   'valve',
 ];
 
+const PICTURE_AREA = rect(0, 0, TILE_ICON_SIZE, TILE_ICON_SIZE);
+/** Logos and covers would lose too much to a circle. */
+const PICTURE_RADII: Record<string, number> = { update: 0, media_player: 4 };
+
 export const tileCard: CardKind = defineCard(schema, (config, context) => {
   const entity = readEntity(context, config.entity);
   const { vertical, features = [] } = config;
@@ -63,6 +72,8 @@ export const tileCard: CardKind = defineCard(schema, (config, context) => {
     ...controls,
     icon: entityIcon(context, entity, config.icon),
     color,
+    picture: config.show_entity_picture ? entityPicture(context, entity, PICTURE_AREA) : undefined,
+    pictureRadius: lookUp(PICTURE_RADII, domainOf(entity.entityId)),
     disc: Boolean(controls.row ?? controls.iconControl) || hasIconActionOnServer(config),
     badge: iconBadge(context, entity),
     pending: context.home.isPending(entity.entityId),

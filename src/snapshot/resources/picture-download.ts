@@ -44,8 +44,7 @@ export function downloadPicture(
   source: Source,
 ): Promise<StoredPicture> {
   const { path, width, version } = request;
-  const isCamera = isCameraPath(path) || path.startsWith('media-source://camera/');
-  const keepMs = (): number => (isCamera ? CAMERA_KEEP_MS : HOUR_MS);
+  const keepMs = (): number => (isCameraPath(path) ? CAMERA_KEEP_MS : HOUR_MS);
   return download({ key, width, version, keepMs, request: () => askServer(request, source) }, source);
 }
 

@@ -25,7 +25,7 @@ export interface PictureRequest {
 const WIDTHS = [128, 256, 512, 768, 1152];
 
 export function isCameraPath(path: string): boolean {
-  return path.startsWith('/api/camera_proxy/');
+  return path.startsWith('/api/camera_proxy/') || path.startsWith('media-source://camera/');
 }
 
 /** The account's own origin, by which a full address is told from a stranger's. */

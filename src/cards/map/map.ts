@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import type { Rect, SceneNode } from '@/scene/nodes';
+import { text } from '@/scene/text';
+import { darkTheme, lightTheme } from '@/scene/theme';
+import { serverConfig } from '@/snapshot/resources/server';
+import { defineCard, type CardContext, type CardKind } from '../card';
+import { flagField, numberField, textField } from '../fields';
+import { parseAspectRatio } from '../picture/aspect-ratio';
+import { spokenControl } from '../picture/spoken-control';
+import { titledLayout } from '../picture/titled-layout';
+import { mapBackground } from './background';
+import { markers } from './markers';
+import { overlays } from './overlays';
+import { fitViewport, type Place } from './projection';
+import { placeAt, readSubjects, subjectFields, type Subject } from './subjects';
+
+const schema = z.object({
+  ...subjectFields,
+  title: textField,
+  aspect_ratio: textField,
+  default_zoom: numberField,
+  fit_zones: flagField,
+  scale_ruler: flagField,
+  theme_mode: textField,
+  dark_mode: flagField,
+});
+
+type MapConfig = z.infer<typeof schema>;
+
+const DEFAULT_ZOOM = 14;
+/** Room for a marker and its name. */
+const MARGIN = 38;
+
+export const mapCard: CardKind = defineCard(schema, (config, outer) => {
+  const { t } = outer.locale;
+  if (!config.show_all && !config.entities?.length && !config.geo_location_sources)
+    throw new Error(t('picture.map.noEntities'));
+  const context = inMapTheme(outer, config);
+  const subjects = readSubjects(context, config);
+  const [first, ...others] = placesToFit(context, subjects, config);
+
+  function draw(area: Rect): SceneNode[] {
+    const { theme } = context;
+    if (!first)
+      return [
+        text(area, t('picture.map.nobody'), { size: 13, color: outer.theme.secondaryText, align: 'center' }),
+      ];
+    const viewport = fitViewport([first, ...others], area, config.default_zoom ?? DEFAULT_ZOOM, MARGIN);
+    const { below, above } = mapBackground(context, area, viewport, config.scale_ruler ?? false);
+    return [
+      ...below,
+      overlays(subjects, viewport, area, theme),
+      ...markers(context, subjects, viewport, area),
+      ...above,
+    ];
+  }
+
+  const ratio = parseAspectRatio(config.aspect_ratio);
+  const control = spokenControl(outer, undefined, { name: config.title ?? t('picture.map.title') });
+  return {
+    grid: { columns: 'full', rows: 4, min_columns: 6, min_rows: 2 },
+    masonrySize: ratio ? 1 + Math.floor(4 / ratio) : 7,
+    ...titledLayout(outer.theme, { title: config.title, control, ratio: () => ratio ?? 1, draw }),
+  };
+});
+
+function inMapTheme(context: CardContext, { theme_mode: mode, dark_mode: isDark }: MapConfig): CardContext {
+  const dark = isDark || mode === 'dark' || (mode !== 'light' && context.theme.dark);
+  return dark === context.theme.dark ? context : { ...context, theme: dark ? darkTheme : lightTheme };
+}
+
+/** A widget cannot be panned, so trails are kept in view too, and zones if there is nothing else. */
+function placesToFit({ home }: CardContext, subjects: Subject[], config: MapConfig): Place[] {
+  const focused = subjects.filter((subject) => subject.isFocus);
+  const zones = focused.filter((subject) => subject.isZone).map((zone) => zone.place);
+  const moving = focused.flatMap(({ isZone, place, trail }) =>
+    isZone ? [] : [{ ...place, radius: 0 }, ...trail],
+  );
+  const places = config.fit_zones || moving.length === 0 ? [...moving, ...zones] : moving;
+  if (places.length > 0 || subjects.length === 0) return places;
+  const server = home.read(serverConfig);
+  return [placeAt(server?.latitude, server?.longitude) ?? []].flat();
+}

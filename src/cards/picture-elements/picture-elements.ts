@@ -1,0 +1,41 @@
+import { z } from 'zod';
+import type { Rect, SceneNode } from '@/scene/nodes';
+import { centred, group, whole } from '@/scene/shapes';
+import { defineCard, type CardKind } from '../card';
+import { listField, textField } from '../fields';
+import { imageFields } from '../picture/image-config';
+import { pictureFace } from '../picture/picture-face';
+import { spokenControl } from '../picture/spoken-control';
+import { titledLayout } from '../picture/titled-layout';
+import { elementSchema, placeElements } from './elements';
+import { freeTaps } from './free-taps';
+
+const schema = z.object({ ...imageFields, title: textField, elements: listField(elementSchema) });
+
+export const pictureElementsCard: CardKind = defineCard(schema, (config, context) => {
+  const { t } = context.locale;
+  if (!config.image && !config.image_entity && !config.camera_image && !config.state_image)
+    throw new Error(t('picture.noImage'));
+  const face = pictureFace(context, config);
+
+  /** The elements belong to points of the picture, so a low card shrinks it and never crops it. */
+  function draw(area: Rect): SceneNode[] {
+    const ratio = face.ratio(area.width);
+    const width = Math.min(area.width, area.height * ratio);
+    const stage = centred(area, width, width / ratio);
+    const elements = placeElements(context, config.elements ?? [], stage);
+    const picture = face.draw(whole(stage), { readAt: area.width, isBare: elements.length > 0 });
+    const nodes = [
+      ...picture,
+      ...elements.flatMap((each) => each.nodes),
+      ...freeTaps(elements, whole(stage)),
+    ];
+    return [group(stage, nodes)];
+  }
+
+  const control = spokenControl(context, undefined, { name: config.title ?? t('picture.picture') });
+  return {
+    masonrySize: 4,
+    ...titledLayout(context.theme, { title: config.title, control, ratio: face.ratio, draw }),
+  };
+});

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { lookUp } from '@/entities/lookup';
+import { domainOf, isEntityId } from '@/home-assistant/entity';
+import type { CardContext } from '../card';
+import { optional, recordField, textField } from '../fields';
+import { pictureSourceOf, type PictureSource } from '../parts/picture';
+
+const address = optional(
+  z.union([
+    z.string().min(1),
+    z.object({ media_content_id: z.string() }).transform((media) => media.media_content_id),
+  ]),
+);
+
+/** The options by which every picture card and the image element choose their picture. */
+export const imageFields = {
+  entity: textField,
+  image: address,
+  image_entity: textField,
+  camera_image: textField,
+  state_image: recordField,
+  state_filter: recordField,
+  dark_mode_image: address,
+  aspect_ratio: textField,
+  fit_mode: optional(z.enum(['cover', 'contain', 'fill'])),
+};
+
+export type ImageConfig = Partial<z.infer<z.ZodObject<typeof imageFields>>>;
+
+export interface ChosenImage {
+  source?: PictureSource;
+  /** The pictures of the entity's other states, to have at hand when a tap changes it. */
+  others: PictureSource[];
+  /** The frontend would show it in grey. */
+  isDull: boolean;
+  isHidden: boolean;
+}
+
+const MOST_OTHERS = 3;
+const OFF_STATES = ['off', 'closed', 'locked'];
+
+export function cameraSource(entityId: string): PictureSource | undefined {
+  return isEntityId(entityId) ? { address: `/api/camera_proxy/${entityId}` } : undefined;
+}
+
+export function chooseImage(context: CardContext, config: ImageConfig): ChosenImage {
+  const entity = config.entity ? context.home.state(config.entity) : undefined;
+  const state = entity?.state ?? 'unavailable';
+  const stateImages = config.state_image ?? {};
+  const ofState = sourceAt(lookUp(stateImages, state));
+  const filter = String(lookUp(config.state_filter ?? {}, state) ?? '');
+  const isOff = !!config.entity && (!entity || OFF_STATES.includes(state));
+  return {
+    source: config.camera_image
+      ? cameraSource(config.camera_image)
+      : (ofState ?? plainSource(context, config)),
+    others: Object.values(stateImages)
+      .slice(0, MOST_OTHERS)
+      .flatMap((each) => sourceAt(each) ?? []),
+    isDull: filter ? /grayscale\((1|100%)\)|saturate\(0%?\)/.test(filter) : isOff && !ofState,
+    isHidden: /opacity\(0%?\)/.test(filter),
+  };
+}
+
+function sourceAt(written: unknown): PictureSource | undefined {
+  const parsed = address.parse(written);
+  return parsed ? { address: parsed } : undefined;
+}
+
+function plainSource({ home, theme }: CardContext, config: ImageConfig): PictureSource | undefined {
+  const entityId =
+    config.image_entity ?? (domainOf(config.entity ?? '') === 'image' ? config.entity : undefined);
+  const entity = entityId ? home.state(entityId) : undefined;
+  const dark = theme.dark ? sourceAt(config.dark_mode_image) : undefined;
+  return dark ?? (entity && pictureSourceOf(entity)) ?? sourceAt(config.image);
+}

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { entityName } from '@/entities/name';
+import { defineCard, type CardKind } from '../card';
+import { rawField, textField } from '../fields';
+import { missingEntityCard } from '../parts/notice';
+import { imageFields } from './image-config';
+import { pictureFace } from './picture-face';
+import { pictureLayout } from './picture-layout';
+import { spokenControl } from './spoken-control';
+
+const schema = z.object({
+  image: imageFields.image,
+  image_entity: textField,
+  alt_text: textField,
+  tap_action: rawField,
+});
+
+export const pictureCard: CardKind = defineCard(schema, (config, context) => {
+  const { t } = context.locale;
+  const { image_entity: entityId } = config;
+  if (!config.image && !entityId) throw new Error(t('picture.noImage'));
+  const entity = entityId ? context.home.state(entityId) : undefined;
+  if (entityId && !entity) return missingEntityCard(context, entityId);
+
+  const name = config.alt_text ?? (entity ? entityName(context, entity) : t('picture.picture'));
+  const face = pictureFace(context, config);
+  const control = spokenControl(context, config.tap_action, { entityId, name });
+  return {
+    ...pictureLayout(context.theme, face, control),
+    masonrySize: 5,
+    drawn: face.canShow ? 'native' : 'placeholder',
+  };
+});

@@ -1,0 +1,69 @@
+import { stateText } from '@/entities/state-text';
+import type { EntityState } from '@/home-assistant/entity';
+import { contrast } from '@/scene/color';
+import { textWidth } from '@/scene/measure';
+import type { Color, Rect, SceneNode } from '@/scene/nodes';
+import { box, group, inset, rect, whole } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import type { CardContext } from '../card';
+import { weatherIcon } from './icons';
+import { noForecast, type Block } from './layout';
+import type { Slot } from './outlook';
+
+export interface ConditionBar {
+  slots: Slot[];
+  /** Undefined leaves the bar out. */
+  colorOf?: (condition: string) => Color;
+  preferIcons?: boolean;
+  /** Lines under the bar, for every `spacing`-th slot, or fewer where they would collide. */
+  captions: { color: Color; textOf: (slot: Slot) => string }[];
+  spacing: number;
+}
+
+const BAR_HEIGHT = 32;
+const LINE = 18;
+const FONT = { size: 12 };
+
+/** The conditions ahead as one bar, in which slots with the same condition run together. */
+export function barBlock(context: CardContext, entity: EntityState, bar: ConditionBar): Block {
+  const { slots, colorOf, captions } = bar;
+  const captionTop = colorOf ? BAR_HEIGHT + 4 : 0;
+
+  function run(area: Rect, { condition = '', isNight }: Slot, fill: Color): SceneNode[] {
+    const isDark = contrast(fill, '#ffffff') > contrast(fill, '#000000');
+    const label = condition && stateText(context, entity, condition);
+    const content =
+      !bar.preferIcons && textWidth(label, FONT) + 8 <= area.width
+        ? text(area, label, { ...FONT, color: isDark ? '#ffffff' : '#000000', align: 'center' })
+        : weatherIcon(inset(area, 1, 3), condition, isNight, { ...context.theme, dark: isDark });
+    return [box({ ...area, width: area.width + 0.5 }, { fill }), ...(area.width >= 16 ? [content] : [])];
+  }
+
+  function draw(area: Rect): SceneNode[] {
+    if (slots.length === 0) return noForecast(context, area);
+    const pitch = area.width / slots.length;
+    const starts = slots.flatMap((slot, at) =>
+      at > 0 && slot.condition === slots[at - 1]?.condition ? [] : { slot, at },
+    );
+    const runs = starts.flatMap(({ slot, at }, index) => {
+      const length = (starts[index + 1]?.at ?? slots.length) - at;
+      return colorOf
+        ? run(rect(at * pitch, 0, length * pitch, BAR_HEIGHT), slot, colorOf(slot.condition ?? ''))
+        : [];
+    });
+    const widest = Math.max(
+      0,
+      ...captions.flatMap(({ textOf }) => slots.map((slot) => textWidth(textOf(slot), FONT))),
+    );
+    const step = Math.max(1, Math.round(bar.spacing), Math.ceil((widest + 10) / pitch));
+    const labels = slots.flatMap((slot, at) =>
+      at % step === 0 && at * pitch + widest <= area.width
+        ? captions.map(({ color, textOf }, row) =>
+            text(rect(at * pitch, captionTop + row * LINE, widest, LINE), textOf(slot), { ...FONT, color }),
+          )
+        : [],
+    );
+    return [group(area, [group({ ...whole(area), height: BAR_HEIGHT }, runs, { clip: 10 }), ...labels])];
+  }
+  return { height: Math.max(LINE, captionTop + LINE * captions.length), draw };
+}

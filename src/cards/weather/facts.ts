@@ -1,0 +1,153 @@
+import { attributeName, attributeText } from '@/entities/attribute-text';
+import { attributeUnit } from '@/entities/attribute-unit';
+import { lookUp } from '@/entities/lookup';
+import { isNumeric, numberText, quantity, type Quantity } from '@/entities/quantity';
+import { readEntity } from '@/entities/read';
+import { parseTime } from '@/entities/time-text';
+import { numberAttribute, textAttribute, type EntityState } from '@/home-assistant/entity';
+import { formatTime } from '@/i18n/format';
+import type { Locale } from '@/i18n/locale';
+import type { CardContext } from '../card';
+import { dayOf, temperaturesOf, type Slot } from './outlook';
+
+/** One small reading, such as the humidity. */
+export interface Fact {
+  icon?: string;
+  text: string;
+}
+
+const ICONS: Record<string, string> = {
+  apparent_temperature: 'thermometer',
+  cloud_coverage: 'weather-cloudy',
+  dew_point: 'thermometer-water',
+  humidity: 'water-percent',
+  precipitation: 'weather-rainy',
+  precipitation_probability: 'umbrella-outline',
+  pressure: 'gauge',
+  temperature: 'thermometer',
+  uv_index: 'sun-wireless',
+  visibility: 'weather-fog',
+  wind_bearing: 'weather-windy',
+  wind_speed: 'weather-windy',
+};
+
+const COMPASS = [
+  'N',
+  'NNE',
+  'NE',
+  'ENE',
+  'E',
+  'ESE',
+  'SE',
+  'SSE',
+  'S',
+  'SSW',
+  'SW',
+  'WSW',
+  'W',
+  'WNW',
+  'NW',
+  'NNW',
+] as const;
+
+/** Adding zero turns a rounded −0.3 into a zero without a sign. */
+const roundedIf = (isRounded: boolean | undefined, value: number): number =>
+  isRounded ? Math.round(value) + 0 : value;
+
+export function degrees(locale: Locale, value: number | undefined, isRounded?: boolean): string {
+  return value === undefined ? '—' : `${numberText(locale, roundedIf(isRounded, value))}°`;
+}
+
+export function currentTemperature(
+  context: CardContext,
+  entity: EntityState,
+  isRounded?: boolean,
+): Quantity | undefined {
+  const value = numberAttribute(entity, 'temperature');
+  if (value === undefined) return undefined;
+  const unit = attributeUnit(context, entity, 'temperature');
+  return quantity(context.locale, numberText(context.locale, roundedIf(isRounded, value)), unit);
+}
+
+/** The weather entity with some attributes taken from sensors, each in the sensor's own unit. */
+export function withSensors(
+  context: CardContext,
+  entity: EntityState,
+  sensors: Record<string, string | undefined>,
+): EntityState {
+  const attributes = { ...entity.attributes };
+  for (const [attribute, sensorId] of Object.entries(sensors)) {
+    const sensor = sensorId ? readEntity(context, sensorId) : undefined;
+    if (!sensor || !isNumeric(sensor.state)) continue;
+    attributes[attribute] = Number(sensor.state);
+    const unit = textAttribute(sensor, 'unit_of_measurement');
+    if (unit) attributes[`${attribute}_unit`] = unit;
+  }
+  return { ...entity, attributes };
+}
+
+/** Nothing if the entity lacks the attribute. */
+export function attributeFact(
+  context: CardContext,
+  entity: EntityState,
+  attribute: string,
+  { value = lookUp(entity.attributes, attribute), isRounded }: { value?: unknown; isRounded?: boolean } = {},
+): Fact[] {
+  if (value == null) return [];
+  const isTemperature = typeof value === 'number' && /temperature|dew_point/.test(attribute);
+  const text = attributeText(context, entity, attribute, isTemperature ? roundedIf(isRounded, value) : value);
+  const icon = lookUp(ICONS, attribute);
+  if (!icon) return [{ text: `${attributeName(context, entity, attribute)} ${text}` }];
+  const direction = compassPoint(
+    context.locale,
+    attribute === 'wind_bearing' ? value : entity.attributes.wind_bearing,
+  );
+  if (direction && attribute === 'wind_bearing') return [{ icon, text: direction }];
+  if (direction && attribute === 'wind_speed')
+    return [{ icon, text: context.locale.t('picture.weather.wind', { speed: text, direction }) }];
+  return [{ icon, text }];
+}
+
+function compassPoint({ t }: Locale, bearing: unknown): string | undefined {
+  if (bearing == null) return undefined;
+  const written = String(bearing);
+  const point = isNumeric(written)
+    ? COMPASS.at(Math.round(Number(written) / 22.5) % COMPASS.length)
+    : COMPASS.find((each) => each === written.toUpperCase());
+  return point ? t(`picture.weather.compass.${point}`) : written;
+}
+
+/** Today's high and low, as far as these slots tell. */
+export function extremesFact(
+  context: CardContext,
+  entity: EntityState,
+  slots: Slot[],
+  isRounded?: boolean,
+): Fact[] {
+  const today = dayOf(context.locale, context.now);
+  const all = temperaturesOf(slots.filter((slot) => dayOf(context.locale, slot.time) === today));
+  if (all.length === 0) return [];
+  const worded = (value: number): string =>
+    attributeText(context, entity, 'temperature', roundedIf(isRounded, value));
+  return [{ text: `${worded(Math.max(...all))} / ${worded(Math.min(...all))}` }];
+}
+
+export function sunFacts({ home, locale }: CardContext): Fact[] {
+  const sun = home.state('sun.sun');
+  return Object.entries({ next_rising: 'weather-sunset-up', next_setting: 'weather-sunset-down' }).flatMap(
+    ([attribute, icon]) => {
+      const time = parseTime(sun?.attributes[attribute]);
+      return time === undefined ? [] : { icon, text: formatTime(locale, time) };
+    },
+  );
+}
+
+/** What a forecast slot says of rain or wind. Empty where there is none. */
+export function slotNote(
+  context: CardContext,
+  entity: EntityState,
+  attribute: 'precipitation' | 'precipitation_probability' | 'wind_speed',
+): (slot: Slot) => string {
+  return ({ [attribute]: value }) =>
+    value ? attributeText(context, entity, attribute, roundedIf(attribute === 'wind_speed', value)) : '';
+}

@@ -1,0 +1,97 @@
+import { parseTime } from '@/entities/time-text';
+import { supports, type EntityState } from '@/home-assistant/entity';
+import { formatDate, formatTime } from '@/i18n/format';
+import type { Locale } from '@/i18n/locale';
+import { forecast, type ForecastSlot, type ForecastType } from '@/snapshot/resources/forecast';
+import type { CardContext } from '../card';
+
+export interface Slot extends ForecastSlot {
+  isNight: boolean;
+}
+
+export interface Outlook {
+  type: ForecastType;
+  /** Empty until the forecast has been fetched. */
+  slots: Slot[];
+}
+
+const FEATURES: Record<ForecastType, number> = { daily: 1, hourly: 2, twice_daily: 4 };
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
+
+export const BY_DAY: ForecastType[] = ['daily', 'twice_daily', 'hourly'];
+export const BY_HOUR: ForecastType[] = ['hourly', 'twice_daily', 'daily'];
+
+/** The first of these kinds of forecast that the entity offers. */
+export function readOutlook(
+  context: CardContext,
+  entity: EntityState,
+  types: ForecastType[],
+): Outlook | undefined {
+  const type = types.find((each) => supports(entity, FEATURES[each]));
+  if (!type) return undefined;
+  const { slots = [], fetchedAt = 0 } = context.home.read(forecast(entity.entityId, type)) ?? {};
+  // While the widget is offline, the slots that have passed give way to those that follow.
+  const isOld = context.now - fetchedAt > HOUR_MS;
+  const ahead = slots.filter((_, at) => !isOld || (slots[at + 1]?.time ?? Infinity) > context.now);
+  const isNight = ({ time, is_daytime }: ForecastSlot): boolean =>
+    is_daytime === undefined ? type === 'hourly' && isNightAt(context, time) : !is_daytime;
+  return { type, slots: ahead.map((slot) => ({ ...slot, isNight: isNight(slot) })) };
+}
+
+export function isNightNow({ home }: CardContext, sunId: string = 'sun.sun'): boolean {
+  return home.state(sunId)?.state === 'below_horizon';
+}
+
+/** Takes the sun to rise and set at the same times each day, which is close enough for a forecast's length. */
+function isNightAt(context: CardContext, time: number): boolean {
+  const sun = context.home.state('sun.sun');
+  const [rising, setting] = [parseTime(sun?.attributes.next_rising), parseTime(sun?.attributes.next_setting)];
+  // Near the poles the next of either can be weeks away.
+  if (!rising || !setting || Math.abs(rising - setting) > DAY_MS) return isNightNow(context);
+  const sinceRising = (moment: number): number => (((moment - rising) % DAY_MS) + DAY_MS) % DAY_MS;
+  return sinceRising(time) >= sinceRising(setting);
+}
+
+export function dayOf(locale: Locale, time: number): string {
+  return formatDate(locale, time, { year: 'numeric', month: 'numeric', day: 'numeric' });
+}
+
+export function weekday(locale: Locale, time: number): string {
+  return formatDate(locale, time, { weekday: 'short' });
+}
+
+export function slotLabel(locale: Locale, type: ForecastType, slot: Slot): string {
+  if (type === 'twice_daily') return locale.t(slot.isNight ? 'picture.weather.night' : 'picture.weather.day');
+  return type === 'hourly' ? formatTime(locale, slot.time) : weekday(locale, slot.time);
+}
+
+export function temperaturesOf(slots: ForecastSlot[]): number[] {
+  return slots.flatMap(({ temperature, templow }) => [temperature ?? [], templow ?? []].flat());
+}
+
+/** One slot for each day, with its high, its low and the condition nearest its middle. */
+export function byDay(locale: Locale, { type, slots }: Outlook): Outlook {
+  if (type === 'daily') return { type, slots };
+  const days = new Map<string, Slot[]>();
+  for (const slot of slots) {
+    const day = dayOf(locale, slot.time);
+    days.set(day, [...(days.get(day) ?? []), slot]);
+  }
+  const merged = [...days.values()].flatMap((day): Slot[] => {
+    const daylight = day.filter((slot) => !slot.isNight);
+    const typical = daylight[Math.floor(daylight.length / 2)] ?? day[0];
+    const all = temperaturesOf(day);
+    if (!typical || all.length === 0) return [];
+    return [
+      {
+        time: typical.time,
+        condition: typical.condition,
+        isNight: false,
+        temperature: Math.max(...all),
+        templow: Math.min(...all),
+      },
+    ];
+  });
+  return { type: 'daily', slots: merged };
+}

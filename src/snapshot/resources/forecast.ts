@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import type { Resource } from '../resource';
+
+export const FORECAST_TYPES = ['daily', 'hourly', 'twice_daily'] as const;
+export type ForecastType = (typeof FORECAST_TYPES)[number];
+
+/** Three days by the hour. Some providers send weeks. */
+const MOST_SLOTS = 72;
+
+// Providers leave out what they like, or send null for it.
+const figure = z.number().optional().catch(undefined);
+const slot = z
+  .object({
+    datetime: z.string().catch(''),
+    condition: z.string().optional().catch(undefined),
+    is_daytime: z.boolean().optional().catch(undefined),
+    temperature: figure,
+    templow: figure,
+    precipitation: figure,
+    precipitation_probability: figure,
+    wind_speed: figure,
+  })
+  .transform(({ datetime, ...figures }) => ({ time: Date.parse(datetime), ...figures }));
+const forecastEvent = z.object({ forecast: z.array(slot).nullable() });
+
+export type ForecastSlot = z.output<typeof slot>;
+
+export function forecast(
+  entityId: string,
+  type: ForecastType,
+): Resource<{ slots: ForecastSlot[]; fetchedAt: number }> {
+  return {
+    key: `forecast/${type}/${entityId}`,
+    keep: { ms: 10 * 60_000 },
+    // The server may have to ask its provider first.
+    late: true,
+    async fetch({ session, now }) {
+      const command = { type: 'weather/subscribe_forecast', entity_id: entityId, forecast_type: type };
+      const slots = (await session.firstEvent(command, forecastEvent)).forecast ?? [];
+      return { slots: slots.filter(({ time }) => !Number.isNaN(time)).slice(0, MOST_SLOTS), fetchedAt: now };
+    },
+  };
+}
