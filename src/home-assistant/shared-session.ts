@@ -7,6 +7,8 @@ import type { Session } from './session';
 interface Shared {
   session: Promise<Session>;
   users: number;
+  /** The account has changed since, so how this socket fares says nothing about it. */
+  isOutdated?: boolean;
 }
 
 const shared = new Map<string, Shared>();
@@ -16,9 +18,11 @@ const shared = new Map<string, Shared>();
  * The outcome is recorded as the account's status.
  */
 export async function withSession<T>(account: Account, work: (session: Session) => Promise<T>): Promise<T> {
-  const key = `${account.id} ${account.baseUrl}`;
+  const key = keyOf(account);
   const entry = shared.get(key) ?? { session: open(account), users: 0 };
   const retire = (): void => void (shared.get(key) === entry && shared.delete(key));
+  const record = (lastStatus: Account['lastStatus']): void =>
+    void (entry.isOutdated || accounts.update(account.id, { lastStatus }));
   shared.set(key, entry);
   entry.users += 1;
   let session: Session | undefined;
@@ -26,15 +30,13 @@ export async function withSession<T>(account: Account, work: (session: Session) 
     session = await entry.session;
     void session.closed.then(retire);
     const result = await work(session);
-    accounts.update(account.id, { lastStatus: 'ok' });
+    record('ok');
     return result;
   } catch (error) {
     if (error instanceof ConnectionError) {
       // A socket that has missed an answer may be half open, so later work gets a new one.
       retire();
-      accounts.update(account.id, {
-        lastStatus: error.fault === 'unauthorized' ? 'unauthorized' : 'unreachable',
-      });
+      record(statusAfter(error));
     }
     throw error;
   } finally {
@@ -46,10 +48,30 @@ export async function withSession<T>(account: Account, work: (session: Session) 
   }
 }
 
+/** Closes the account's socket, which was opened with a token or an approval that no longer holds. */
+export function endSession(account: Account): void {
+  const entry = shared.get(keyOf(account));
+  if (!entry) return;
+  entry.isOutdated = true;
+  shared.delete(keyOf(account));
+  entry.session.then((session) => session.close()).catch(() => undefined);
+}
+
+export function statusAfter(error: ConnectionError | undefined): Account['lastStatus'] {
+  if (!error) return 'ok';
+  return error.fault === 'unauthorized' ? 'unauthorized' : 'unreachable';
+}
+
+function keyOf({ id, baseUrl }: Account): string {
+  return `${id} ${baseUrl}`;
+}
+
 async function open(account: Account): Promise<Session> {
   // Each rejected token counts towards a ban, so only saving the account again lifts this.
   if (accounts.get(account.id)?.lastStatus === 'unauthorized') throw new ConnectionError('unauthorized');
   const credentials = await readCredentials(account);
   if (!credentials) throw new ConnectionError('unauthorized');
+  // Work that began before the address was changed must not take the new token to the old one.
+  if (accounts.get(account.id)?.baseUrl !== account.baseUrl) throw new ConnectionError('lost');
   return openSession({ ...credentials, baseUrl: account.baseUrl });
 }

@@ -6,6 +6,7 @@ import { onWidgetEvent } from '@/platform/widgets';
 import { handleWidgetEvent } from '@/widget/handle-event';
 
 export * from '@/demo/in-process';
+export * from '@/home-assistant/external-auth';
 export * from '@/home-assistant/find-server';
 export * from '@/home-assistant/http';
 export * from '@/home-assistant/login';
