@@ -1,6 +1,7 @@
 import 'intl-pluralrules';
 import { createInstance, type TFunction } from 'i18next';
 import type { Language } from './languages';
+import { translations } from './locales';
 import { english } from './locales/en';
 
 declare module 'i18next' {
@@ -20,7 +21,10 @@ export function translatorFor(language: Language): Translate {
     lng: language,
     fallbackLng: 'en',
     initAsync: false,
-    resources: { en: { translation: english } },
+    resources: {
+      en: { translation: english },
+      [language]: { translation: translations[language]?.() ?? {} },
+    },
     // Results are drawn as text and never parsed as markup.
     interpolation: { escapeValue: false },
   });

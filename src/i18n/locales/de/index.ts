@@ -1,0 +1,3 @@
+import widget from './widget.json';
+
+export const german = { widget };
