@@ -44,7 +44,7 @@ export function drawSheet(
   const ground = theme.card.slice(0, 7);
   return [
     box(whole(canvas), { fill: SCRIM }),
-    box(layout.panel, { fill: ground, border: theme.divider, radius: layout.cancel ? 16 : undefined }),
+    box(layout.panel, { fill: ground, ...(layout.cancel && { border: theme.divider, radius: 16 }) }),
     ...drawQuestion(layout.question, question, theme.text),
     tapArea(whole(canvas), t('action.dismiss'), { kind: 'dismiss' }),
     ...(layout.cancel ? button(layout.cancel, 'cancel', theme.control, theme.text, { kind: 'dismiss' }) : []),
