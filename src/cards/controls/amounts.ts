@@ -60,7 +60,7 @@ export function amountStepper(subject: Subject, amount: Amount): Stepper {
   const { entityId } = subject.entity;
   const { step, ...call } = amount;
   const shown = amountValue(subject, amount);
-  const { text } = amountText(subject, amount, shown);
+  const { text, value: shortText } = amountText(subject, amount, shown);
   const button = (icon: string, verb: 'raise' | 'lower', by: number): Button => {
     if (shown === undefined) return serverButton(subject, '', icon);
     const tap: Tap = { kind: 'step', entityId, domain: domainOf(entityId), shown, by, ...call };
@@ -68,7 +68,7 @@ export function amountStepper(subject: Subject, amount: Amount): Stepper {
     const atLimit = by > 0 ? shown >= amount.max : shown <= amount.min;
     return { icon, tap, atLimit, label: subject.s.locale.t(`control.${verb}`, { name, value: text }) };
   };
-  return { text, down: button('minus', 'lower', -step), up: button('plus', 'raise', step) };
+  return { text, shortText, down: button('minus', 'lower', -step), up: button('plus', 'raise', step) };
 }
 
 export function amountSteppers(subject: Subject, amounts: Amount[]): SteppersModel | undefined {

@@ -53,12 +53,15 @@ export interface SliderModel {
   /** Colours along the track, on which a cursor marks the value. */
   gradient?: Color[];
   color?: Color;
+  /** Stands in where the zones would be so few that one tap could make a harmful jump. */
+  whenCramped?: SteppersModel;
   set(value: number): Control;
 }
 
 export interface Stepper {
   text: string;
-  color?: Color;
+  /** Without its unit, for where the whole text does not fit. */
+  shortText?: string;
   down: Button;
   up: Button;
 }

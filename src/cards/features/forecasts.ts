@@ -2,20 +2,16 @@ import { extent, max } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 import { z } from 'zod';
 import { namedColor } from '@/entities/color';
-import { domainOf, supports } from '@/home-assistant/entity';
+import { domainOf } from '@/home-assistant/entity';
 import { formatDate } from '@/i18n/format';
 import { faded, parseColor } from '@/scene/color';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, columns, group, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
-import {
-  forecast,
-  FORECAST_TYPES,
-  type ForecastSlot,
-  type ForecastType,
-} from '@/snapshot/resources/forecast';
+import type { ForecastSlot, ForecastType } from '@/snapshot/resources/forecast';
 import type { RawConfig } from '../card';
 import { flagField, numberField, rawField, textField } from '../fields';
+import { BY_DAY, readOutlook } from '../weather/outlook';
 import type { FeatureHost, FeatureKind } from './draw-feature';
 
 const schema = z.object({
@@ -31,7 +27,6 @@ type Config = z.infer<typeof schema>;
 /** Draws one mark for each item, in its cell. */
 type Marks = (items: ForecastSlot[], cells: Rect[], config: Config, host: FeatureHost) => SceneNode[];
 
-const HOUR = 3_600_000;
 const LABEL_HEIGHT = 12;
 const LABEL_WIDTH = 14;
 const WIDEST_MARK = 12;
@@ -40,16 +35,13 @@ function forecastFeature(marks: Marks): FeatureKind {
   return (raw: RawConfig, host, area) => {
     const { context, entity } = host;
     const config = schema.parse(raw);
-    const offered = FORECAST_TYPES.filter((_, bit) => supports(entity, 1 << bit));
-    const type = offered.find((each) => each === config.forecast_type) ?? offered[0];
-    if (domainOf(entity.entityId) !== 'weather' || !type) return [];
+    if (domainOf(entity.entityId) !== 'weather') return [];
+    const asked = BY_DAY.filter((each) => each === config.forecast_type);
+    const outlook = readOutlook(context, entity, [...asked, ...BY_DAY]);
+    if (!outlook) return [];
 
-    const items = upcoming(
-      context.home.read(forecast(entity.entityId, type))?.slots ?? [],
-      type,
-      config,
-      context.now,
-    );
+    const { type, slots } = outlook;
+    const items = slots.slice(0, Math.max(1, slotCount(type, config)));
     const style = { size: 10, color: context.theme.secondaryText, align: 'center' } as const;
     if (items.length === 0)
       return [text(area, context.locale.t('control.noForecast'), { ...style, size: 12 })];
@@ -68,13 +60,8 @@ function forecastFeature(marks: Marks): FeatureKind {
   };
 }
 
-function upcoming(items: ForecastSlot[], type: ForecastType, config: Config, now: number): ForecastSlot[] {
-  const [span, count] = {
-    hourly: [HOUR, config.hours_to_show ?? 24],
-    twice_daily: [12 * HOUR, 2 * (config.days_to_show ?? 7)],
-    daily: [24 * HOUR, config.days_to_show ?? 7],
-  }[type] as [number, number];
-  return items.filter(({ time }) => time + span > now).slice(0, Math.max(1, count));
+function slotCount(type: ForecastType, { hours_to_show = 24, days_to_show = 7 }: Config): number {
+  return { hourly: hours_to_show, twice_daily: 2 * days_to_show, daily: days_to_show }[type];
 }
 
 function mark(cell: Rect, top: number, height: number, fill: Color): SceneNode {

@@ -2,7 +2,7 @@ import type { Rect, SceneNode } from '@/scene/nodes';
 import { box } from '@/scene/shapes';
 import type { CardContext } from '../card';
 import { buttonFace } from '../controls/draw/buttons';
-import { buttonTap } from '../controls/draw/style';
+import { buttonTap, ICON_SIZE } from '../controls/draw/style';
 import type { Button } from '../controls/model';
 import type { Subject } from '../controls/subject';
 
@@ -18,7 +18,7 @@ export function unknownFeature(
     label: locale.t('action.details', { name: subject?.name ?? locale.t('action.dashboard') }),
     tap: { kind: 'open', entityId: subject?.entity.entityId },
   };
-  if (area.width <= 0) return [];
+  if (area.width < ICON_SIZE) return [];
   return [
     box(area, { border: theme.divider, radius: 12 }),
     ...buttonFace(area, button, theme.secondaryText),

@@ -1,7 +1,7 @@
-import { tileColor } from '@/entities/color';
+import { stateColor, tileColor } from '@/entities/color';
 import { domainOf } from '@/home-assistant/entity';
 import { defineCard, type CardKind } from '../card';
-import { rangeColors, temperatureTargets } from '../controls/domains/climate';
+import { temperatureTargets } from '../controls/domains/climate';
 import type { Subject } from '../controls/subject';
 import { entityOfDomain } from '../controls/subject-card';
 import { dialCard, dialCardSchema } from './dial-card';
@@ -21,7 +21,11 @@ function thermostatDial(subject: Subject): TargetDial {
   const heats = entity.state === 'heat' || domainOf(entity.entityId) === 'water_heater';
   const targets = amounts.map((amount, at): Target =>
     amounts.length > 1
-      ? { amount, color: rangeColors(subject)[at] ?? color, works: at === 0 ? 'below' : 'above' }
+      ? {
+          amount,
+          color: stateColor(s, entity, at === 0 ? 'heat' : 'cool') ?? color,
+          works: at === 0 ? 'below' : 'above',
+        }
       : { amount, color, works: heats ? 'below' : entity.state === 'cool' ? 'above' : 'both' },
   );
   return {

@@ -63,7 +63,7 @@ test('a tile without an entity is refused', () => {
   expect(() => tileCard({}, testContext())).toThrow();
 });
 
-test('whatever its options and size, a tile stays in its box and its tap areas nest', () => {
+test('whatever its options and size, a tile stays in its box and its tap areas nest or keep apart', () => {
   const configs = fc.record({
     name: fc.string({ maxLength: 60 }),
     vertical: fc.boolean(),
@@ -76,6 +76,8 @@ test('whatever its options and size, a tile stays in its box and its tap areas n
     inner.y >= outer.y - 0.01 &&
     inner.x + inner.width <= outer.x + outer.width + 0.01 &&
     inner.y + inner.height <= outer.y + outer.height + 0.01;
+  const ends = (one, other) => one.x + one.width <= other.x + 0.01 || one.y + one.height <= other.y + 0.01;
+  const apart = (one, other) => ends(one, other) || ends(other, one);
   fc.assert(
     fc.property(
       configs,
@@ -90,7 +92,11 @@ test('whatever its options and size, a tile stays in its box and its tap areas n
         const height = onGrid ? card.grid.rows * 64 - 8 : card.height(width);
         const nodes = drawCard(card, width, height);
         for (const node of nodes) expect(holds({ x: 0, y: 0, width, height }, node)).toBe(true);
-        nodesOf(nodes, 'tap').reduce((outer, inner) => (expect(holds(outer, inner)).toBe(true), inner));
+        const areas = nodesOf(nodes, 'tap');
+        areas.forEach((later, at) => {
+          for (const earlier of areas.slice(0, at))
+            expect(holds(earlier, later) || apart(earlier, later)).toBe(true);
+        });
       },
     ),
     { seed: 1 },

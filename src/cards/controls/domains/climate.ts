@@ -1,6 +1,4 @@
-import { stateColor } from '@/entities/color';
 import { domainOf, numberAttribute, supports } from '@/home-assistant/entity';
-import type { Color } from '@/scene/nodes';
 import { serverConfig } from '@/snapshot/resources/server';
 import { stepAttribute, type Amount } from '../amounts';
 import type { Choice } from '../choices';
@@ -73,11 +71,6 @@ export function temperatureTargets(subject: Subject): Amount[] {
     ];
   }
   return hasSingle || hasRange ? [target('temperature')] : [];
-}
-
-/** The colours of a range's two ends. */
-export function rangeColors({ s, entity }: Subject): (Color | undefined)[] {
-  return ['heat', 'cool'].map((mode) => stateColor(s, entity, mode));
 }
 
 export function humidityTarget(subject: Subject): Amount | undefined {

@@ -1,7 +1,7 @@
 import { isActive } from '@/entities/active';
 import { hasNoValue } from '@/entities/domains';
 import { supports, type EntityState } from '@/home-assistant/entity';
-import { amountControl, type Amount } from '../amounts';
+import { amountSlider, amountSteppers, type Amount } from '../amounts';
 import type { Choice } from '../choices';
 import { commandButton, type Command, type Commands } from '../commands';
 import type { ControlModel } from '../model';
@@ -172,7 +172,10 @@ export function volumeControl(
   subject: Subject,
   { style, step, showMute = true }: VolumeOptions = {},
 ): ControlModel | undefined {
-  const main = amountControl(subject, volumeAmount(subject.entity, step), style);
+  const amount = volumeAmount(subject.entity, step);
+  if (!amount) return undefined;
+  const steppers = amountSteppers(subject, [amount]);
+  const main = style === 'buttons' ? steppers : { ...amountSlider(subject, amount), whenCramped: steppers };
   const mute = muteCommand(subject.entity);
   return main && showMute && mute.supported
     ? { kind: 'row', main, trailing: commandButton(subject, mute) }

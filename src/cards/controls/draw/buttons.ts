@@ -3,7 +3,7 @@ import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { centred, columns, inset } from '@/scene/shapes';
 import { iconLabel } from '../../parts/icon-label';
 import type { Button, ControlLook } from '../model';
-import { buttonTap, FINGER, fingersAcross, ground, ICON_SIZE, inkOf, valueBox } from './style';
+import { buttonTap, FINGER, fingersAcross, ground, ICON_SIZE, inkOf, inkOn, valueBox } from './style';
 
 const GAP = 12;
 const LEAST_GAP = 4;
@@ -21,13 +21,10 @@ export function buttonFace(area: Rect, button: Pick<Button, 'icon' | 'text'>, co
 }
 
 export function drawButton(area: Rect, button: Button, look: ControlLook, reach: Rect = area): SceneNode[] {
-  const color = button.color ?? look.color;
-  const tinted = button.selected && !look.disabled;
+  const ink = button.selected ? inkOn(look, button.color, button.text ? 3 : 1.5) : inkOf(look, button);
   return [
-    tinted && look.pending
-      ? valueBox(area, look, color)
-      : ground(area, look, tinted ? faded(color, 0.2) : undefined),
-    ...buttonFace(area, button, tinted && !button.text ? color : inkOf(look, button)),
+    button.selected ? valueBox(area, look, button.color) : ground(area, look),
+    ...buttonFace(area, button, ink),
     ...buttonTap(reach, look, button),
   ];
 }

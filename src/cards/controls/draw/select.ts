@@ -14,7 +14,7 @@ export function segmentedSelect(area: Rect, model: SelectModel, look: ControlLoo
   const { options } = model;
   const hasIcons = options.every((option) => option.icon);
   const widthOf = ({ text = '' }: Button): number =>
-    Math.max(NARROWEST_SEGMENT, hasIcons ? 0 : textWidth(text, { size: 14, weight: 500 }) + 8);
+    Math.max(NARROWEST_SEGMENT, hasIcons ? 0 : textWidth(text, { size: 12, weight: 500 }) + 8);
   if (Math.max(...options.map(widthOf)) * options.length > area.width) {
     return model.overflow ? drawButton(area, model.overflow, look) : optionCycler(area, model, look);
   }

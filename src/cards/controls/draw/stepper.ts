@@ -1,5 +1,6 @@
 import { faded } from '@/scene/color';
-import type { Color, Rect, SceneNode } from '@/scene/nodes';
+import { textWidth } from '@/scene/measure';
+import type { Rect, SceneNode } from '@/scene/nodes';
 import { columns, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Button, ControlLook, Stepper } from '../model';
@@ -12,15 +13,17 @@ const END_WIDTH = 36;
 export function drawStepper(area: Rect, stepper: Stepper, look: ControlLook): SceneNode[] {
   const end = Math.min(END_WIDTH, area.width / 4.5);
   const [first, second] = columns(area, 2) as [Rect, Rect];
-  const ink = look.disabled ? look.theme.disabledText : (stepper.color ?? look.theme.text);
-  const color: Color = look.pending ? look.theme.secondaryText : ink;
+  const { theme } = look;
+  const color = look.disabled ? theme.disabledText : look.pending ? theme.secondaryText : theme.text;
   const face = (x: number, button: Button): SceneNode[] =>
     buttonFace(rect(x, area.y, end, area.height), button, inkOf(look, button));
   const middle = rect(area.x + end, area.y, area.width - 2 * end, area.height);
+  const fits = textWidth(stepper.text, { size: 13, weight: 500 }) <= middle.width;
+  const content = fits ? stepper.text : (stepper.shortText ?? stepper.text);
   return [
     look.pending ? { ...ground(area, look, faded(look.color, 0.1)), border: look.color } : ground(area, look),
     ...face(area.x, stepper.down),
-    text(middle, stepper.text, { size: 14, minSize: 10, weight: 500, color, align: 'center' }),
+    text(middle, content, { size: 14, minSize: 10, weight: 500, color, align: 'center' }),
     ...face(area.x + area.width - end, stepper.up),
     ...buttonTap(first, look, stepper.down),
     ...buttonTap(second, look, stepper.up),
