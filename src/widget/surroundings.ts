@@ -6,10 +6,21 @@ import type { Home } from '@/snapshot/home';
 import { openHome } from '@/snapshot/open-home';
 import { readPending } from '@/snapshot/pending';
 import { cacheOf } from '@/storage/account-cache';
-import { readSettings } from '@/storage/settings';
+import { readSettings, type AppSettings } from '@/storage/settings';
+import { NewerStorageError } from '@/storage/store';
 
 export function currentLocale(): Locale {
-  return createLocale(readSettings().language, readDevice());
+  return createLocale(chosenLanguage(), readDevice());
+}
+
+/** A widget must still be able to say that the storage is a later release's. */
+function chosenLanguage(): AppSettings['language'] {
+  try {
+    return readSettings().language;
+  } catch (error) {
+    if (error instanceof NewerStorageError) return 'system';
+    throw error;
+  }
 }
 
 /** The account's stored snapshot, with unconfirmed taps applied. */
