@@ -8,6 +8,8 @@ export default function AccountsRoute(): ReactElement {
     <AccountsScreen
       onAdd={() => router.push('/account/new')}
       onEdit={(accountId) => router.push(`/account/${accountId}`)}
+      onWidgets={() => router.push('/widgets')}
+      onSettings={() => router.push('/settings')}
       actions={<HomeScreenAction />}
     />
   );

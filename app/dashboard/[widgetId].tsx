@@ -5,7 +5,7 @@ import { goBack } from '@/screens/navigation';
 
 export default function DashboardRoute(): ReactElement {
   const { widgetId, view, entity, link } = useLocalSearchParams<Record<string, string>>();
-  return (
-    <DashboardScreen widgetId={Number(widgetId)} view={view} entity={entity} link={link} onClose={goBack} />
-  );
+  const target = { widgetId: Number(widgetId), view, entity, link };
+  // A tap on another card can arrive while this screen is open.
+  return <DashboardScreen key={JSON.stringify(target)} {...target} onClose={goBack} />;
 }

@@ -6,3 +6,8 @@ export const hasWebView: boolean = true;
 export function clearWebData(): Promise<void> {
   return networkGuard().clearWebData();
 }
+
+/** Where a login page sends its code. A web view sees every address, so none but the server's is needed. */
+export function clientOrigin(baseUrl: string): string {
+  return baseUrl;
+}

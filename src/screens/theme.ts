@@ -1,3 +1,4 @@
+import { Platform, type TextStyle } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 const draftingPaper = {
@@ -46,18 +47,28 @@ export type AppTheme = MD3Theme & { palette: Palette };
 const regular = { fontFamily: fontFamilies.regular, fontWeight: '400', letterSpacing: 0.1 } as const;
 const medium = { ...regular, fontFamily: fontFamilies.medium };
 const allRegular = configureFonts({ config: regular });
-const mediumVariants = ['titleLarge', 'titleMedium', 'titleSmall', 'headlineSmall', 'labelLarge'] as const;
-const fonts: MD3Theme['fonts'] = {
-  ...allRegular,
-  ...Object.fromEntries(mediumVariants.map((variant) => [variant, { ...allRegular[variant], ...medium }])),
-};
+const mediumVariants = ['titleLarge', 'titleMedium', 'titleSmall', 'headlineSmall', 'labelLarge'];
 
-function themeOf(base: MD3Theme, palette: Palette): AppTheme {
+/** Android aligns text by the layout's direction. In a browser, Paper would pin it to the left. */
+function textDirection(rightToLeft: boolean): TextStyle {
+  return Platform.OS === 'web' && rightToLeft ? { textAlign: 'right', writingDirection: 'rtl' } : {};
+}
+
+function fontsOf(rightToLeft: boolean): MD3Theme['fonts'] {
+  const variants = Object.entries(allRegular).map(([variant, font]) => [
+    variant,
+    { ...font, ...(mediumVariants.includes(variant) && medium), ...textDirection(rightToLeft) },
+  ]);
+  return Object.fromEntries(variants) as MD3Theme['fonts'];
+}
+
+export function themeOf(dark: boolean, rightToLeft: boolean): AppTheme {
+  const [base, palette] = dark ? [MD3DarkTheme, blueprint] : [MD3LightTheme, draftingPaper];
   const { ground, panel, text, secondaryText, ink, onInk, rule, grid, error } = palette;
   return {
     ...base,
     palette,
-    fonts,
+    fonts: fontsOf(rightToLeft),
     roundness: sizes.corner,
     colors: {
       ...base.colors,
@@ -89,9 +100,6 @@ function themeOf(base: MD3Theme, palette: Palette): AppTheme {
     },
   };
 }
-
-export const lightTheme = themeOf(MD3LightTheme, draftingPaper);
-export const darkTheme = themeOf(MD3DarkTheme, blueprint);
 
 export function usePalette(): Palette {
   return useTheme<AppTheme>().palette;

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import type { Locale } from '@/i18n/locale';
 import type { Translate } from '@/i18n/translator';
 import { onRecordsChanged } from '@/storage/table';
 import { currentLocale } from '@/widget/surroundings';
@@ -12,6 +13,10 @@ export function useRecords<T>(read: () => T): T {
   return read();
 }
 
+export function useLocale(): Locale {
+  return useRecords(currentLocale);
+}
+
 export function useTranslate(): Translate {
-  return useRecords(currentLocale).t;
+  return useLocale().t;
 }

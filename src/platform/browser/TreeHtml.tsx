@@ -32,7 +32,7 @@ export function TreeHtml({ tree, onTap }: TreeHtmlProps): ReactElement {
     if (clickAction) onTap?.(clickAction, JSON.parse(clickData) as Record<string, unknown>);
   }
 
-  return <div ref={host} onClick={tapped} />;
+  return <div ref={host} dir="ltr" onClick={tapped} />;
 }
 
 /** Each tap redraws the widget, which must not throw a keyboard user back to the top of the page. */

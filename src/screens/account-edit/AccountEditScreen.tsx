@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { accounts, type Account } from '@/storage/accounts';
 import { readCredentials } from '@/storage/credentials';
+import { Loading } from '../parts/Loading';
 import { NotFoundScreen } from '../parts/NotFoundScreen';
 import { Screen } from '../parts/Screen';
 import { useTranslate } from '../use-records';
@@ -30,7 +31,12 @@ function SavedAccount({ account, onClose }: { account: Account; onClose: () => v
     queryKey: ['credentials', account.id],
     queryFn: async () => (await readCredentials(account)) ?? null,
   });
-  if (isPending) return <Screen title={t('app.account.editTitle')} onBack={onClose} />;
+  if (isPending)
+    return (
+      <Screen title={t('app.account.editTitle')} onBack={onClose}>
+        <Loading />
+      </Screen>
+    );
   const saved = credentials ? { ...credentials, baseUrl: account.baseUrl } : undefined;
   return <AccountForm account={account} saved={saved} onClose={onClose} />;
 }

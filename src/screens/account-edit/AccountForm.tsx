@@ -1,36 +1,51 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput } from 'react-native-paper';
+import { travelsInClear } from '@/home-assistant/address';
 import { Button } from '../parts/Button';
 import { FaultNotice } from '../parts/FaultNotice';
 import { Field } from '../parts/Field';
+import { IconAction } from '../parts/IconAction';
 import { Notice } from '../parts/Notice';
-import { HeaderAction, Screen } from '../parts/Screen';
+import { Screen } from '../parts/Screen';
 import { Fact, SecondaryText } from '../parts/text';
 import { useQuestion } from '../parts/use-question';
 import { useBackButton } from '../use-back-button';
 import { useTranslate } from '../use-records';
+import { ApprovedNetworks } from './ApprovedNetworks';
+import { HeadersField } from './HeadersField';
+import { LoginPage } from './LoginPage';
 import { useAccountEditor, type EditedAccount } from './use-account-editor';
 
 export function AccountForm(edited: EditedAccount): ReactElement {
   const { account, saved } = edited;
   const t = useTranslate();
   const [ask, dialog] = useQuestion();
-  const { control, result, failure, running, run, leave } = useAccountEditor(edited, ask);
+  const { control, tested, failure, loginVisit, running, run, leave } = useAccountEditor(edited, ask);
   const [showsToken, setShowsToken] = useState(false);
-  useBackButton(leave);
+  useBackButton(loginVisit ? undefined : leave);
+  if (loginVisit) return <LoginPage {...loginVisit} />;
+
+  const isDemo = account?.isDemo && saved;
+  const error = failure ?? tested?.result.error;
+  const success = tested && !tested.result.error && (
+    <Notice tone="good" title={t('app.status.ok')}>
+      <Fact>{t('app.account.version', { version: tested.result.version })}</Fact>
+      {!isDemo && <Fact>{tested.access.baseUrl}</Fact>}
+    </Notice>
+  );
   return (
     <Screen
       title={account ? t('app.account.editTitle') : t('app.accounts.add')}
       onBack={leave}
       actions={
         account && (
-          <HeaderAction
+          <IconAction
             icon="trash-can-outline"
             label={t('app.account.delete.action')}
             onPress={() => run('delete')}
           />
         )
       }
+      outcome={error ? <FaultNotice error={error} /> : success}
       footer={
         <>
           <Button loading={running === 'test'} onPress={() => run('test')}>
@@ -43,7 +58,7 @@ export function AccountForm(edited: EditedAccount): ReactElement {
       }
     >
       <Field control={control} name="name" label={t('app.account.name')} selectTextOnFocus />
-      {account?.isDemo && saved ? (
+      {isDemo ? (
         <SecondaryText>{t('app.account.aboutDemo')}</SecondaryText>
       ) : (
         <>
@@ -55,6 +70,9 @@ export function AccountForm(edited: EditedAccount): ReactElement {
             inputMode="url"
             isFact
           />
+          <Button loading={running === 'sign-in'} onPress={() => run('sign-in')}>
+            {t('app.account.signIn.action')}
+          </Button>
           <Field
             control={control}
             name="token"
@@ -63,23 +81,20 @@ export function AccountForm(edited: EditedAccount): ReactElement {
             secureTextEntry={!showsToken}
             onSubmitEditing={() => run('test')}
             isFact
-            right={
-              <TextInput.Icon
+            trailing={
+              <IconAction
                 icon={showsToken ? 'eye-off-outline' : 'eye-outline'}
-                accessibilityLabel={showsToken ? t('app.account.hideToken') : t('app.account.showToken')}
+                label={showsToken ? t('app.account.hideToken') : t('app.account.showToken')}
                 onPress={() => setShowsToken(!showsToken)}
               />
             }
           />
+          <HeadersField control={control} />
+          {account && travelsInClear(account.baseUrl) && (
+            <ApprovedNetworks account={account} onApprove={() => run('approve')} />
+          )}
         </>
       )}
-      {result && 'error' in result && <FaultNotice error={result.error} />}
-      {result && 'version' in result && (
-        <Notice tone="good" title={t('app.status.ok')}>
-          <Fact>{t('app.account.version', { version: result.version })}</Fact>
-        </Notice>
-      )}
-      {failure && <FaultNotice error={failure} />}
       {dialog}
     </Screen>
   );

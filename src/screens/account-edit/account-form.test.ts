@@ -1,35 +1,47 @@
 import { expect, test } from 'vitest';
 import { translatorFor } from '@/i18n/translator';
-import { accountSchema } from './account-form';
+import { accountSchema, headersText } from './account-form';
 
 const t = translatorFor('en');
-const saved = { baseUrl: 'https://home.example', token: 'old', headers: { 'X-Proxy': 'secret' } };
-const fields = { name: 'Home', address: 'home.example', token: '' };
+const saved = { baseUrl: 'https://home.example', token: 'old' };
+const fields = { name: 'Home', address: 'home.example', token: '', headers: '' };
+const parse = (change, options = { saved }) => accountSchema(t, options).safeParse({ ...fields, ...change });
 const faultsOf = (result) => result.error?.issues.map((issue) => issue.path[0]);
 
-test('an empty form names every field', () => {
-  const result = accountSchema(t).safeParse({ name: ' ', address: '', token: '\n' });
-  expect(faultsOf(result)).toEqual(['name', 'address', 'token']);
+test('an empty form names every field, save the token of one who signs in', () => {
+  const empty = { name: ' ', address: '', token: '\n' };
+  expect(faultsOf(parse(empty, {}))).toEqual(['name', 'address', 'token']);
+  expect(faultsOf(parse(empty, { signsIn: true }))).toEqual(['name', 'address']);
 });
 
 test('a name has at most 40 characters', () => {
-  expect(accountSchema(t, saved).safeParse({ ...fields, name: 'x'.repeat(40) }).success).toBe(true);
-  expect(faultsOf(accountSchema(t, saved).safeParse({ ...fields, name: 'x'.repeat(41) }))).toEqual(['name']);
+  expect(parse({ name: 'x'.repeat(40) }).success).toBe(true);
+  expect(faultsOf(parse({ name: 'x'.repeat(41) }))).toEqual(['name']);
 });
 
 test('a pasted token loses its line breaks and its "Bearer"', () => {
-  expect(accountSchema(t).parse({ ...fields, token: ' Bearer ab.\ncd\n' }).access.token).toBe('ab.cd');
+  expect(parse({ token: ' Bearer ab.\ncd\n' }).data.token).toBe('ab.cd');
 });
 
-test('an empty token keeps the saved one for the same address', () => {
-  expect(accountSchema(t, saved).parse(fields).access).toEqual(saved);
+test('an empty token keeps the saved one, and the server is not looked for elsewhere', () => {
+  expect(parse({}).data).toMatchObject({ origins: [saved.baseUrl], token: 'old' });
 });
 
 test.each(['other.example', 'http://home.example', 'home.example:8123'])(
-  'saved credentials never follow the account to %s',
+  'the saved token never follows the account to %s',
   (address) => {
-    expect(faultsOf(accountSchema(t, saved).safeParse({ ...fields, address }))).toEqual(['token']);
-    const { access } = accountSchema(t, saved).parse({ ...fields, address, token: 'new' });
-    expect(access).toEqual({ baseUrl: expect.any(String), token: 'new' });
+    expect(faultsOf(parse({ address }))).toEqual(['token']);
+    expect(parse({ address }, { saved, signsIn: true }).data.token).toBe('');
   },
+);
+
+test('headers are read a line each, and written back alike', () => {
+  const { headers } = parse({ headers: ' X-Id : a:b \r\n\nX-Secret:c d' }).data;
+  expect(headers).toEqual({ 'X-Id': 'a:b', 'X-Secret': 'c d' });
+  expect(parse({ headers: headersText(headers) }).data.headers).toEqual(headers);
+});
+
+test.each(['secret', 'X-Id:', 'X Id: a', 'X-Id: grün', 'Host: other.example', 'Sec-WebSocket-Key: a'])(
+  '"%s" is no header to send',
+  (headers) => expect(faultsOf(parse({ headers }))).toEqual(['headers']),
 );

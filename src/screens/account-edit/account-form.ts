@@ -1,46 +1,91 @@
 import { z } from 'zod';
 import { originsOf } from '@/home-assistant/address';
+import type { Access } from '@/home-assistant/open-session';
 import type { Translate } from '@/i18n/translator';
-import type { Access } from '../accounts/test-connection';
 
 export const MAX_NAME_LENGTH = 40;
+
+/** OkHttp throws, outside JavaScript's reach, at any other character in a header. */
+const HEADER_LINE = /^([\w!#$%&'*+.^`|~-]+)\s*:\s*([ -~]+)$/;
+const RESERVED_HEADER = /^(host|connection|upgrade|content-.*|transfer-encoding|sec-websocket-.*)$/i;
 
 export interface AccountFields {
   name: string;
   address: string;
   token: string;
+  headers: string;
 }
 
 export interface AccountEntry {
   name: string;
-  access: Access;
+  /** Where the server may be, the likeliest first. */
+  origins: string[];
+  /** Empty only if the owner is about to sign in. */
+  token: string;
+  headers?: Record<string, string>;
+}
+
+interface SchemaOptions {
+  saved?: Access;
+  signsIn?: boolean;
 }
 
 /** An empty token keeps the saved one, but only for the address that it was saved for. */
-export function accountSchema(t: Translate, saved?: Access): z.ZodType<AccountEntry, AccountFields> {
+export function accountSchema(
+  t: Translate,
+  { saved, signsIn }: SchemaOptions = {},
+): z.ZodType<AccountEntry, AccountFields> {
   const nameError = t('app.account.errors.name', { max: MAX_NAME_LENGTH });
   return z
     .object({
       name: z.string().trim().min(1, nameError).max(MAX_NAME_LENGTH, nameError),
       address: z
         .string()
-        .transform((typed) => originsOf(typed)[0])
-        .pipe(z.string(t('app.account.errors.address'))),
+        .transform(originsOf)
+        .refine((origins) => origins.length > 0, t('app.account.errors.address')),
       token: z
         .string()
         .transform((pasted) => pasted.replace(/^\s*Bearer\s/i, '').replace(/\s/g, ''))
-        .refine((token) => token !== '' || saved !== undefined, t('app.account.errors.token')),
+        .refine((token) => signsIn || token !== '' || saved !== undefined, t('app.account.errors.token')),
+      headers: headersSchema(t),
     })
-    .refine(({ address, token }) => token !== '' || !saved || address === saved.baseUrl, {
-      path: ['token'],
-      message: t('app.account.errors.tokenForNewAddress'),
-    })
-    .transform(({ name, address, token }) => {
-      const kept = saved?.baseUrl === address ? saved : { token };
-      return { name, access: { ...kept, baseUrl: address, token: token || kept.token } };
+    .refine(
+      ({ address: [first], token }) => signsIn || token !== '' || !saved || !first || first === saved.baseUrl,
+      {
+        path: ['token'],
+        message: t('app.account.errors.tokenForNewAddress'),
+      },
+    )
+    .transform(({ name, address, token, headers }) =>
+      saved && address[0] === saved.baseUrl
+        ? { name, origins: [saved.baseUrl], token: token || saved.token, headers }
+        : { name, origins: address, token, headers },
+    );
+}
+
+function headersSchema(t: Translate): z.ZodType<AccountEntry['headers'], string> {
+  return z.string().transform((text, context) => {
+    const lines = text.split('\n').flatMap((line) => line.trim() || []);
+    const pairs = lines.map((line): [string, string] => {
+      const [, name = '', value = ''] = HEADER_LINE.exec(line) ?? [];
+      if (!name) context.addIssue(t('app.account.errors.headers'));
+      if (RESERVED_HEADER.test(name)) context.addIssue(t('app.account.errors.reservedHeader', { name }));
+      return [name, value];
     });
+    return pairs.length > 0 ? Object.fromEntries(pairs) : undefined;
+  });
+}
+
+export function headersText(headers: Record<string, string> = {}): string {
+  return Object.entries(headers)
+    .map(([name, value]) => `${name}: ${value}`)
+    .join('\n');
 }
 
 export function isSameAccess(one: Access, other: Access | undefined): boolean {
-  return one.baseUrl === other?.baseUrl && one.token === other.token;
+  return (
+    one.baseUrl === other?.baseUrl &&
+    one.token === other.token &&
+    headersText(one.headers) === headersText(other.headers)
+  );
 }

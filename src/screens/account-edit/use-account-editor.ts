@@ -1,15 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { travelsInClear } from '@/home-assistant/address';
+import { findServer } from '@/home-assistant/find-server';
+import type { Server } from '@/home-assistant/login';
+import type { Access } from '@/home-assistant/open-session';
+import { statusAfter } from '@/home-assistant/shared-session';
 import { accounts, type Account } from '@/storage/accounts';
-import { deleteAccount, saveAccount, widgetsOf } from '../accounts/manage-accounts';
-import { statusAfter, testConnection, type Access, type TestResult } from '../accounts/test-connection';
+import { saveAccount } from '../accounts/manage-accounts';
+import { testConnection, type TestResult } from '../accounts/test-connection';
 import type { Ask } from '../parts/use-question';
 import { useTranslate } from '../use-records';
-import { accountSchema, isSameAccess, type AccountEntry, type AccountFields } from './account-form';
+import {
+  accountSchema,
+  headersText,
+  isSameAccess,
+  type AccountEntry,
+  type AccountFields,
+} from './account-form';
+import { askAndDelete } from './delete-account';
+import { useApproval } from './use-approval';
+import { useSignIn, type LoginVisit } from './use-sign-in';
 
 export interface EditedAccount {
   /** Absent for a new account. */
@@ -19,14 +31,22 @@ export interface EditedAccount {
   onClose: () => void;
 }
 
-type Step = 'test' | 'save' | 'delete';
+type Step = 'test' | 'save' | 'sign-in' | 'approve' | 'delete';
+
+interface Tested {
+  /** The fields as they were tried. */
+  typed: string;
+  access: Access;
+  result: TestResult;
+}
 
 interface AccountEditor {
   control: Control<AccountFields, unknown, AccountEntry>;
-  /** The last test's result, for as long as the address and token are the ones that it tried. */
-  result?: TestResult;
-  /** The phone could not store or remove something. */
+  /** The last test, for as long as the fields are the ones that it tried. */
+  tested?: Tested;
+  /** No server was found, or the phone could not store or remove something. */
   failure: Error | null;
+  loginVisit?: LoginVisit;
   running?: Step;
   run(step: Step): void;
   leave(): void;
@@ -34,70 +54,82 @@ interface AccountEditor {
 
 export function useAccountEditor({ account, saved, onClose }: EditedAccount, ask: Ask): AccountEditor {
   const t = useTranslate();
-  const schema = accountSchema(t, saved);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(schema),
+  const lastStep = useRef<Step>(undefined);
+  const { control, handleSubmit, formState, setValue } = useForm<AccountFields, unknown, AccountEntry>({
+    resolver: (...args) =>
+      zodResolver(accountSchema(t, { saved, signsIn: lastStep.current === 'sign-in' }))(...args),
     defaultValues: {
       name: account?.name ?? t('app.account.defaultName'),
       address: account?.baseUrl ?? '',
       token: '',
+      headers: headersText(saved?.headers),
     },
   });
   const { isDirty } = formState;
-  const [address, token] = useWatch({ control, name: ['address', 'token'] });
-  const [tested, setTested] = useState<{ address: string; token: string; result: TestResult }>();
-  const result = tested?.address === address && tested.token === token ? tested.result : undefined;
-  const [approvedUrl, setApprovedUrl] = useState(account?.baseUrl);
+  const typed = JSON.stringify(useWatch({ control, name: ['address', 'token', 'headers'] }));
+  const [lastTest, setLastTest] = useState<Tested>();
+  const tested = lastTest?.typed === typed ? lastTest : undefined;
+  const approve = useApproval(account, ask);
+  const [getToken, loginVisit] = useSignIn();
 
-  /** Undefined if the owner would rather not send the token in the clear. */
-  async function test({ access }: AccountEntry): Promise<TestResult | undefined> {
+  /** Undefined if the owner would rather not send their secrets there. */
+  async function locate({ origins, headers }: AccountEntry): Promise<Server | undefined> {
     // The result appears where the keyboard is.
     Keyboard.dismiss();
-    if (travelsInClear(access.baseUrl) && access.baseUrl !== approvedUrl) {
-      const agreed = await ask({
-        title: t('app.account.plainHttp.title'),
-        text: t('app.account.plainHttp.text', { address: access.baseUrl }),
-        yes: t('app.account.plainHttp.yes'),
-      });
-      if (!agreed) return undefined;
-      setApprovedUrl(access.baseUrl);
-    }
-    const outcome = await testConnection(access);
-    setTested({ address, token, result: outcome });
+    const savedValues = saved && origins[0] !== saved.baseUrl ? Object.values(saved.headers ?? {}) : [];
+    const question = {
+      title: t('app.account.headers.moved.title'),
+      text: t('app.account.headers.moved.text', { address: saved?.baseUrl }),
+      yes: t('app.account.headers.moved.yes'),
+    };
+    const movesHeaders = Object.values(headers ?? {}).some((value) => savedValues.includes(value));
+    if (movesHeaders && !(await ask(question))) return undefined;
+    const baseUrl = await findServer(origins, headers);
+    const approvedNetworks = await approve(baseUrl);
+    return approvedNetworks && { baseUrl, headers, approvedNetworks };
+  }
+
+  async function test(entry: AccountEntry): Promise<Tested | undefined> {
+    setLastTest(undefined);
+    const server = await locate(entry);
+    if (!server) return undefined;
+    const access = { ...server, token: entry.token };
+    const outcome = { typed, access, result: await testConnection(access) };
+    setLastTest(outcome);
     if (account && isSameAccess(access, saved))
-      accounts.update(account.id, { lastStatus: statusAfter(outcome) });
+      accounts.update(account.id, { lastStatus: statusAfter(outcome.result.error) });
     return outcome;
   }
 
   async function save(entry: AccountEntry): Promise<void> {
     // A token that was just refused is not sent again, since each refusal counts towards a ban.
-    const outcome = result ?? (await test(entry));
+    const isSettled = tested && statusAfter(tested.result.error) !== 'unreachable';
+    const outcome = isSettled ? tested : await test(entry);
     if (!outcome) return;
-    if ('error' in outcome) {
-      const agreed = await ask({
-        title: t(`app.fault.${outcome.error.fault}.title`),
-        text: t('app.account.saveAnyway.text'),
-        yes: t('app.account.saveAnyway.yes'),
-      });
-      if (!agreed) return;
-    }
-    await saveAccount({ name: entry.name, ...entry.access, lastStatus: statusAfter(outcome) }, account);
-    onClose();
+    const { error } = outcome.result;
+    const question = error && {
+      title: t(`app.fault.${error.fault}.title`),
+      text: t('app.account.saveAnyway.text'),
+      yes: t('app.account.saveAnyway.yes'),
+    };
+    if (!question || (await ask(question))) await store(entry.name, outcome.access, statusAfter(error));
   }
 
-  async function remove(): Promise<void> {
-    if (!account) return;
-    const count = widgetsOf(account).length;
-    const question =
-      count > 0
-        ? { title: t('app.account.inUse.title'), text: t('app.account.inUse.text', { count }) }
-        : {
-            title: t('app.account.delete.title', { name: account.name }),
-            text: t('app.account.delete.text'),
-            yes: t('app.account.delete.yes'),
-          };
-    if (!(await ask(question))) return;
-    await deleteAccount(account);
+  async function signIn(entry: AccountEntry): Promise<void> {
+    setLastTest(undefined);
+    const server = await locate(entry);
+    const token = server && (await getToken(server));
+    if (!server || !token) return;
+    // Should storing fail, the form still holds the new token.
+    setValue('token', token, { shouldDirty: true });
+    const access = { ...server, token };
+    await store(entry.name, access, statusAfter((await testConnection(access)).error));
+  }
+
+  async function store(name: string, access: Access, lastStatus: Account['lastStatus']): Promise<void> {
+    // An approval of the saved address may have been withdrawn since the test.
+    const { approvedNetworks } = (account?.baseUrl === access.baseUrl && accounts.get(account.id)) || access;
+    await saveAccount({ name, ...access, approvedNetworks, lastStatus }, account);
     onClose();
   }
 
@@ -110,12 +142,24 @@ export function useAccountEditor({ account, saved, onClose }: EditedAccount, ask
     if (!isDirty || (await ask(question))) onClose();
   }
 
-  const steps = { test: handleSubmit(test), save: handleSubmit(save), delete: remove };
-  const work = useMutation({ mutationFn: async (step: Step) => void (await steps[step]()) });
+  const steps: Record<Step, () => Promise<unknown>> = {
+    test: handleSubmit(test),
+    save: handleSubmit(save),
+    'sign-in': handleSubmit(signIn),
+    approve: async () => account && approve(account.baseUrl),
+    delete: async () => account && (await askAndDelete(account, ask, t)) && onClose(),
+  };
+  const work = useMutation({
+    async mutationFn(step: Step) {
+      lastStep.current = step;
+      await steps[step]();
+    },
+  });
   return {
     control,
-    result,
+    tested,
     failure: work.error,
+    loginVisit,
     running: work.isPending ? work.variables : undefined,
     run: (step) => void (work.isPending || work.mutate(step)),
     leave: () => void leave(),

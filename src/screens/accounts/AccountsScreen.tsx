@@ -1,9 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../parts/Button';
+import { IconAction } from '../parts/IconAction';
 import { Panel } from '../parts/Panel';
 import { Screen } from '../parts/Screen';
 import { Section } from '../parts/Section';
 import { useRecords, useTranslate } from '../use-records';
+import { useWidgetEntries } from '../widgets/use-widget-entries';
+import { WidgetsRow } from '../widgets/WidgetsRow';
 import { AccountRow } from './AccountRow';
 import { AddWidgetRow } from './AddWidgetRow';
 import { accountsByAge } from './manage-accounts';
@@ -12,17 +15,34 @@ import { Welcome } from './Welcome';
 interface AccountsScreenProps {
   onAdd: () => void;
   onEdit: (accountId: string) => void;
+  onWidgets: () => void;
+  onSettings: () => void;
   actions?: ReactNode;
 }
 
-export function AccountsScreen({ onAdd, onEdit, actions }: AccountsScreenProps): ReactElement {
+export function AccountsScreen({
+  onAdd,
+  onEdit,
+  onWidgets,
+  onSettings,
+  actions,
+}: AccountsScreenProps): ReactElement {
   const t = useTranslate();
   const accounts = useRecords(accountsByAge);
-  if (accounts.length === 0) return <Welcome title={t('app.name')} actions={actions} onAddServer={onAdd} />;
+  const { entries } = useWidgetEntries();
+  const header = {
+    title: t('app.name'),
+    actions: (
+      <>
+        {actions}
+        <IconAction icon="cog-outline" label={t('app.settings.title')} onPress={onSettings} />
+      </>
+    ),
+  };
+  if (accounts.length === 0) return <Welcome {...header} onAddServer={onAdd} />;
   return (
     <Screen
-      title={t('app.name')}
-      actions={actions}
+      {...header}
       footer={
         <Button mode="contained" onPress={onAdd}>
           {t('app.accounts.add')}
@@ -37,6 +57,11 @@ export function AccountsScreen({ onAdd, onEdit, actions }: AccountsScreenProps):
         </Panel>
       </Section>
       <Section label={t('app.widgets.title')}>
+        {entries?.length ? (
+          <Panel>
+            <WidgetsRow onPress={onWidgets} />
+          </Panel>
+        ) : null}
         <AddWidgetRow />
       </Section>
     </Screen>

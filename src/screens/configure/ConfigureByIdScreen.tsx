@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { listPlacedWidgets } from '@/platform/widgets';
+import { Loading } from '../parts/Loading';
 import { NotFoundScreen } from '../parts/NotFoundScreen';
 import { Screen } from '../parts/Screen';
 import { useTranslate } from '../use-records';
@@ -17,7 +18,12 @@ export function ConfigureByIdScreen({
   const t = useTranslate();
   const placed = useQuery({ queryKey: ['placed', widgetId], queryFn: listPlacedWidgets });
   const widget = placed.data?.find((each) => each.widgetId === widgetId);
-  if (placed.isPending) return <Screen title={t('app.configure.title')} onBack={onClose} />;
+  if (placed.isPending)
+    return (
+      <Screen title={t('app.configure.title')} onBack={onClose}>
+        <Loading />
+      </Screen>
+    );
   if (!widget) return <NotFoundScreen onClose={onClose} />;
   return <ConfigureScreen key={widgetId} widget={widget} onSaved={onClose} onCancel={onClose} />;
 }

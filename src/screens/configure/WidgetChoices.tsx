@@ -4,6 +4,7 @@ import { shownAddress } from '../accounts/AccountRow';
 import { Choice } from '../parts/Choice';
 import { Panel } from '../parts/Panel';
 import { useTranslate } from '../use-records';
+import { dashboardTitle } from './dashboard-title';
 import { refreshIntervals, type WidgetDraft } from './use-widget-draft';
 
 export function WidgetChoices({
@@ -25,11 +26,11 @@ export function WidgetChoices({
       />
       <Choice
         label={t('app.configure.dashboard')}
-        options={(dashboards.data ?? []).map(({ path, title }) =>
-          path === null
-            ? { value: null, label: t('app.configure.defaultDashboard') }
-            : { value: path, label: title ?? path, fact: `/${path}` },
-        )}
+        options={(dashboards.data ?? []).map((each) => ({
+          value: each.path,
+          label: dashboardTitle(each, t),
+          fact: each.path === null ? undefined : `/${each.path}`,
+        }))}
         value={config.dashboardPath}
         onChange={draft.chooseDashboard}
         loading={dashboards.isFetching}

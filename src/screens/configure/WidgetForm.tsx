@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { PlacedWidget } from '@/platform/widget-types';
 import type { Account } from '@/storage/accounts';
 import { saveWidget } from '@/widget/save-widget';
@@ -10,6 +9,7 @@ import { FaultNotice } from '../parts/FaultNotice';
 import { Screen } from '../parts/Screen';
 import { Section } from '../parts/Section';
 import { useTranslate } from '../use-records';
+import { AppearanceChoices } from './AppearanceChoices';
 import { Preview } from './Preview';
 import { useWidgetDraft } from './use-widget-draft';
 import { WidgetChoices } from './WidgetChoices';
@@ -36,6 +36,7 @@ export function WidgetForm({ widget, accounts, onSaved, onCancel }: WidgetFormPr
     setEditsAccount(false);
     void draft.dashboards.refetch();
     void draft.views.refetch();
+    void draft.sections.refetch();
   }
 
   if (editsAccount) return <AccountEditScreen accountId={draft.account.id} onClose={reload} />;
@@ -53,20 +54,15 @@ export function WidgetForm({ widget, accounts, onSaved, onCancel }: WidgetFormPr
       <WidgetChoices draft={draft} accounts={accounts} />
       {loadError ? (
         <FaultNotice error={loadError}>
-          <View style={styles.buttons}>
-            <Button onPress={() => setEditsAccount(true)}>{t('app.account.editTitle')}</Button>
-            <Button onPress={reload}>{t('app.retry')}</Button>
-          </View>
+          <Button onPress={() => setEditsAccount(true)}>{t('app.account.editTitle')}</Button>
+          <Button onPress={reload}>{t('app.retry')}</Button>
         </FaultNotice>
       ) : (
         <Section label={t('app.configure.preview')}>
           <Preview config={draft.config} size={widget} />
         </Section>
       )}
+      <AppearanceChoices draft={draft} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, paddingTop: 4 },
-});

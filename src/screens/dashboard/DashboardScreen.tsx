@@ -1,42 +1,35 @@
-import { useMutation } from '@tanstack/react-query';
-import { useEffect, type ReactElement } from 'react';
-import { Linking } from 'react-native';
-import { Button } from '../parts/Button';
-import { FaultNotice } from '../parts/FaultNotice';
+import { useState, type ReactElement } from 'react';
 import { NotFoundScreen } from '../parts/NotFoundScreen';
-import { Notice } from '../parts/Notice';
-import { Screen } from '../parts/Screen';
-import { Fact, SecondaryText } from '../parts/text';
-import { useTranslate } from '../use-records';
+import { DemoDashboard } from './DemoDashboard';
 import { destinationOf, type DashboardLink } from './destination';
+import { OutsideLink } from './OutsideLink';
+import { ServerDashboard } from './ServerDashboard';
 
-/** Hands a tapped card's page to the browser. */
+/** Where a tap on a card leads. Anyone can send its link, so it shows things and never acts. */
 export function DashboardScreen({ onClose, ...link }: DashboardLink & { onClose: () => void }): ReactElement {
-  const t = useTranslate();
-  const destination = destinationOf(link);
-  const { mutate: open, error } = useMutation({ mutationFn: (url: string) => Linking.openURL(url) });
-  const page = destination.kind === 'page' ? destination.url : undefined;
-  useEffect(() => void (page && open(page)), [page, open]);
+  const [destination, setDestination] = useState(() => destinationOf(link));
+  const [attempt, setAttempt] = useState(0);
 
-  if (destination.kind === 'none') return <NotFoundScreen onClose={onClose} />;
-  const url = 'url' in destination ? destination.url : undefined;
-  return (
-    <Screen
-      title={t('app.dashboard.title')}
-      footer={
-        <>
-          {url && <Button onPress={() => open(url)}>{t('app.dashboard.open')}</Button>}
-          <Button mode="contained" onPress={onClose}>
-            {t('app.close')}
-          </Button>
-        </>
-      }
-    >
-      <Notice tone="secondaryText" title={t(`app.dashboard.${destination.kind}.title`)}>
-        <SecondaryText>{t(`app.dashboard.${destination.kind}.text`)}</SecondaryText>
-        {url && <Fact>{url}</Fact>}
-      </Notice>
-      {error && <FaultNotice error={error} />}
-    </Screen>
-  );
+  function startAgain(): void {
+    setDestination(destinationOf(link));
+    setAttempt(attempt + 1);
+  }
+
+  switch (destination.kind) {
+    case 'none':
+      return <NotFoundScreen onClose={onClose} />;
+    case 'demo':
+      return (
+        <DemoDashboard
+          title={destination.account.name}
+          widgetId={link.widgetId}
+          view={link.view}
+          onClose={onClose}
+        />
+      );
+    case 'server':
+      return <ServerDashboard key={attempt} {...destination} onRetry={startAgain} onClose={onClose} />;
+    case 'outside':
+      return <OutsideLink url={destination.url} onClose={onClose} />;
+  }
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { HeaderAction } from '../parts/Screen';
+import { IconAction } from '../parts/IconAction';
 import { useTranslate } from '../use-records';
 
 export { HomeScreen } from './HomeScreen';
@@ -8,7 +8,7 @@ export { HomeScreen } from './HomeScreen';
 export function HomeScreenAction(): ReactElement | null {
   const t = useTranslate();
   return (
-    <HeaderAction
+    <IconAction
       icon="cellphone"
       label={t('app.home.title')}
       onPress={() => router.dismissTo('/home-screen')}

@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { ActivityIndicator, Icon, Text } from 'react-native-paper';
 import { usePalette } from '../theme';
 import { useTranslate } from '../use-records';
 import { Button } from './Button';
+import { Detail } from './Detail';
 import { Dialog } from './Dialog';
 import { Row } from './Row';
-import { Fact, SecondaryText } from './text';
+import { Fact } from './text';
 
 export interface Option<Value> {
   value: Value;
@@ -47,12 +48,9 @@ export function Choice<Value>({
           loading ? <ActivityIndicator size={20} /> : <Icon source="menu-down" size={24} color={ink} />
         }
       >
-        <View style={styles.line}>
-          <SecondaryText>{label}</SecondaryText>
-          <Text variant="bodyLarge" numberOfLines={2} style={styles.value}>
-            {shown}
-          </Text>
-        </View>
+        <Detail label={label} variant="bodyLarge">
+          {shown}
+        </Detail>
       </Row>
       {isOpen && (
         <Dialog
@@ -88,7 +86,5 @@ export function Choice<Value>({
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 16 },
-  value: { flexShrink: 1 },
   options: { paddingHorizontal: 8 },
 });

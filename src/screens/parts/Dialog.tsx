@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 import { sizes, usePalette } from '../theme';
 
@@ -17,7 +17,7 @@ export function Dialog({ title, onDismiss, buttons, children }: DialogProps): Re
       <PaperDialog visible onDismiss={onDismiss} style={[styles.dialog, { borderColor: rule }]}>
         <PaperDialog.Title style={styles.title}>{title}</PaperDialog.Title>
         {children}
-        <PaperDialog.Actions style={styles.buttons}>{buttons}</PaperDialog.Actions>
+        <View style={styles.buttons}>{buttons}</View>
       </PaperDialog>
     </Portal>
   );
@@ -34,5 +34,11 @@ const styles = StyleSheet.create({
     shadowColor: 'transparent',
   },
   title: { fontSize: 22, lineHeight: 28 },
-  buttons: { flexWrap: 'wrap', columnGap: 8, paddingBottom: 8, paddingHorizontal: 12 },
+  buttons: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    flexWrap: 'wrap',
+    paddingBottom: 8,
+    paddingHorizontal: 12,
+  },
 });

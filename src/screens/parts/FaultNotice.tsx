@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ConnectionError } from '@/home-assistant/errors';
 import { useTranslate } from '../use-records';
+import { ButtonRow } from './Button';
 import { Notice } from './Notice';
 import { Fact, SecondaryText } from './text';
 
@@ -13,7 +14,7 @@ export function FaultNotice({ error, children }: { error: Error; children?: Reac
     <Notice tone="error" title={t(`app.fault.${fault}.title`)}>
       <SecondaryText>{t(`app.fault.${fault}.advice`)}</SecondaryText>
       {detail ? <Fact>{detail}</Fact> : null}
-      {children}
+      {children && <ButtonRow>{children}</ButtonRow>}
     </Notice>
   );
 }

@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
+import { Icon, Text, TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 import { sizes, usePalette } from '../theme';
+import { SecondaryText } from './text';
 
 interface RowProps extends Pick<
   TouchableRippleProps,
   'onPress' | 'disabled' | 'aria-label' | 'aria-checked'
 > {
   icon?: string;
-  role?: 'button' | 'radio';
+  role?: 'button' | 'radio' | 'switch' | 'checkbox';
   trailing?: ReactNode;
   children: ReactNode;
 }
@@ -18,11 +19,24 @@ export function Row({ icon, role = 'button', trailing, children, ...touchable }:
   return (
     <TouchableRipple role={role} {...touchable}>
       <View style={styles.row}>
-        {icon && <Icon source={icon} size={24} color={ink} />}
+        {icon && (
+          <View aria-hidden>
+            <Icon source={icon} size={24} color={ink} />
+          </View>
+        )}
         <View style={styles.body}>{children}</View>
         {trailing}
       </View>
     </TouchableRipple>
+  );
+}
+
+export function RowText({ title, hint }: { title: string; hint?: string }): ReactElement {
+  return (
+    <>
+      <Text variant="bodyLarge">{title}</Text>
+      {hint ? <SecondaryText>{hint}</SecondaryText> : null}
+    </>
   );
 }
 

@@ -1,72 +1,117 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
-import { Appbar } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, usePalette } from '../theme';
-import { useTranslate } from '../use-records';
+import { useLocale } from '../use-records';
+import { ButtonRow } from './Button';
+import { IconAction } from './IconAction';
 
 interface ScreenProps {
   title: string;
   onBack?: () => void;
-  /** `HeaderAction`s. */
+  /** `IconAction`s. */
   actions?: ReactNode;
+  /** How the main action turned out. It follows the content, and is scrolled into view as it appears. */
+  outcome?: ReactNode;
   /** Buttons that stay in view below the content, the main one last. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
-export function Screen({ title, onBack, actions, footer, children }: ScreenProps): ReactElement {
-  const t = useTranslate();
+export function Screen({ title, onBack, actions, outcome, footer, children }: ScreenProps): ReactElement {
+  const { t, rightToLeft } = useLocale();
+  const { rule } = usePalette();
+  const scroller = useRef<ScrollView>(null);
+  const header = (
+    <View style={[styles.column, styles.header]}>
+      {onBack && (
+        <IconAction
+          icon={rightToLeft ? 'arrow-right' : 'arrow-left'}
+          label={t('app.back')}
+          onPress={onBack}
+        />
+      )}
+      <Text role="heading" variant="titleLarge" numberOfLines={2} style={styles.title}>
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+  return (
+    <Frame header={header}>
+      <ScrollView
+        ref={scroller}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.column, styles.content]}
+      >
+        {children}
+        {outcome && <Outcome onAppear={() => scroller.current?.scrollToEnd()}>{outcome}</Outcome>}
+      </ScrollView>
+      {footer && (
+        <View style={[styles.footer, { borderColor: rule }]}>
+          <View style={[styles.column, styles.buttons]}>
+            <ButtonRow>{footer}</ButtonRow>
+          </View>
+        </View>
+      )}
+    </Frame>
+  );
+}
+
+/** Android reports a layout whenever a view moves, as it does while someone types in a field above. */
+function Outcome({ onAppear, children }: { onAppear: () => void; children: ReactNode }): ReactElement {
+  const hasAppeared = useRef(false);
+  function onLayout(): void {
+    if (!hasAppeared.current) onAppear();
+    hasAppeared.current = true;
+  }
+  return <View onLayout={onLayout}>{children}</View>;
+}
+
+interface FullScreenProps {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Gives all the room below a thin bar to its content, which does not scroll. */
+export function FullScreen({ title, onClose, children }: FullScreenProps): ReactElement {
+  const { t } = useLocale();
+  const header = (
+    <View style={[styles.header, styles.thin]}>
+      <IconAction icon="close" label={t('app.close')} onPress={onClose} />
+      <Text role="heading" variant="titleMedium" numberOfLines={1} style={styles.title}>
+        {title}
+      </Text>
+    </View>
+  );
+  return <Frame header={header}>{children}</Frame>;
+}
+
+function Frame({ header, children }: { header: ReactNode; children: ReactNode }): ReactElement {
   const { ground, rule } = usePalette();
-  const { bottom, left, right } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  // The same on both sides, since a right-to-left layout may swap them.
+  const clear = { paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: ground }]}>
-      <View style={[styles.header, { borderColor: rule }]}>
-        <Appbar.Header mode="small" style={styles.column}>
-          {onBack && <HeaderAction icon="arrow-left" label={t('app.back')} onPress={onBack} />}
-          <Appbar.Content title={title} />
-          {actions}
-        </Appbar.Header>
-      </View>
-      <View style={[styles.fill, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.column, styles.content]}
-        >
-          {children}
-        </ScrollView>
-        {footer && (
-          <View style={[styles.footer, { borderColor: rule }]}>
-            <View style={[styles.column, styles.buttons]}>{footer}</View>
-          </View>
-        )}
+      <View style={[styles.fill, clear]}>
+        <View style={[styles.headerRule, { borderColor: rule }]}>{header}</View>
+        {children}
       </View>
     </KeyboardAvoidingView>
   );
 }
 
-interface HeaderActionProps {
-  icon: string;
-  label: string;
-  onPress: () => void;
-}
-
-export function HeaderAction({ icon, label, onPress }: HeaderActionProps): ReactElement {
-  return <Appbar.Action icon={icon} accessibilityLabel={label} onPress={onPress} style={styles.action} />;
-}
-
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { borderBottomWidth: 1 },
-  action: { width: sizes.touch, height: sizes.touch, margin: 2, borderRadius: sizes.corner },
+  headerRule: { borderBottomWidth: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', minHeight: 64, paddingHorizontal: 4 },
+  thin: { minHeight: sizes.touch },
+  title: { flex: 1, paddingHorizontal: 12 },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   content: { padding: sizes.margin, gap: sizes.margin },
   footer: { borderTopWidth: 1 },
-  buttons: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 12,
-    paddingHorizontal: sizes.margin,
-    paddingVertical: 12,
-  },
+  buttons: { paddingHorizontal: sizes.margin, paddingVertical: 12 },
 });

@@ -12,14 +12,18 @@ export function SecondaryText({ children }: { children: string }): ReactElement 
 }
 
 /** An address, id, version or size. */
-export function Fact({ children }: { children: string }): ReactElement {
+export function Fact({ lines = 3, children }: { lines?: number; children: string }): ReactElement {
   return (
-    <Text numberOfLines={1} style={[styles.fact, { color: usePalette().secondaryText }]}>
+    <Text
+      variant="bodyMedium"
+      numberOfLines={lines}
+      style={[styles.fact, { color: usePalette().secondaryText }]}
+    >
       {children}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  fact: { fontFamily: fontFamilies.mono, fontSize: 13, lineHeight: 20 },
+  fact: { fontFamily: fontFamilies.mono, fontSize: 13, lineHeight: 20, writingDirection: 'auto' },
 });

@@ -5,10 +5,19 @@ import { Roboto_500Medium } from '@expo-google-fonts/roboto/500Medium';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { createLocale } from '@/i18n/locale';
 import { useIsDark } from '@/platform/color-scheme';
-import { darkTheme, lightTheme } from '../theme';
+import { readDevice } from '@/platform/device';
+import { currentLocale } from '@/widget/surroundings';
+import { Direction } from '../parts/Direction';
+import { themeOf } from '../theme';
+import { useRecords } from '../use-records';
+import { NewerDataMessage } from './NewerDataMessage';
+import { isStorageNewer } from './storage-check';
+import { useInFront } from './use-in-front';
 
 // A home server can be reached with no internet. Retries are the owner's, as each refusal counts towards a ban.
 const requests = { networkMode: 'always', retry: false, gcTime: 0 } as const;
@@ -22,12 +31,20 @@ const fonts = { Roboto_400Regular, Roboto_500Medium, RobotoMono_400Regular, Robo
 export function Providers({ children }: { children: ReactNode }): ReactElement {
   const dark = useIsDark();
   const [fontsLoaded, fontError] = useFonts(fonts);
+  const isNewer = isStorageNewer();
+  const { t, rightToLeft } = useRecords(() =>
+    isNewer ? createLocale('system', readDevice()) : currentLocale(),
+  );
+  const theme = useMemo(() => themeOf(dark, rightToLeft), [dark, rightToLeft]);
+  useInFront(!isNewer);
   return (
     <QueryClientProvider client={queryClient}>
-      <PaperProvider theme={dark ? darkTheme : lightTheme}>
-        <StatusBar style={dark ? 'light' : 'dark'} />
-        {(fontsLoaded || fontError) && children}
-      </PaperProvider>
+      <Direction rightToLeft={rightToLeft} style={StyleSheet.absoluteFill}>
+        <PaperProvider theme={theme}>
+          <StatusBar style={dark ? 'light' : 'dark'} />
+          {(fontsLoaded || fontError) && (isNewer ? <NewerDataMessage t={t} /> : children)}
+        </PaperProvider>
+      </Direction>
     </QueryClientProvider>
   );
 }

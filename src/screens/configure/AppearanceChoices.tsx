@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react';
+import { formatNumber } from '@/i18n/format';
+import { Choice, type Option } from '../parts/Choice';
+import { Panel } from '../parts/Panel';
+import { Row, RowText } from '../parts/Row';
+import { Section } from '../parts/Section';
+import { Toggle } from '../parts/Toggle';
+import { useLocale } from '../use-records';
+import type { WidgetDraft } from './use-widget-draft';
+
+const THEMES = ['system', 'light', 'dark'] as const;
+const OPACITIES = [1, 0.85, 0.7, 0.5, 0.25, 0];
+const SCALES = [0.5, 0.7, 0.8, 0.9, 1, 1.1, 1.25, 1.5, 2];
+
+type Switched = 'serverTheme' | 'showTabs' | 'iconOnly' | 'coverRunsScripts';
+
+export function AppearanceChoices({ draft }: { draft: WidgetDraft }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const { config, chooseAppearance: choose } = draft;
+  const { appearance } = config;
+  const { hiddenSections } = appearance;
+  const sections = draft.sections.data ?? [];
+  const percentages = (values: number[]): Option<number>[] =>
+    values.map((value) => ({ value, label: formatNumber(locale, value, { style: 'percent' }) }));
+  const toggle = (name: Switched): ReactElement => (
+    <Toggle
+      label={t(`app.appearance.${name}`)}
+      hint={t(`app.appearance.${name}Hint`)}
+      value={appearance[name]}
+      onChange={(value) => choose({ [name]: value })}
+    />
+  );
+  return (
+    <>
+      <Section label={t('app.appearance.title')}>
+        <Panel>
+          <Choice
+            label={t('app.appearance.theme')}
+            options={THEMES.map((value) => ({ value, label: t(`app.appearance.themes.${value}`) }))}
+            value={appearance.theme}
+            onChange={(theme) => choose({ theme })}
+          />
+          <Choice
+            label={t('app.appearance.scale')}
+            options={percentages(SCALES)}
+            value={appearance.scale}
+            onChange={(scale) => choose({ scale })}
+          />
+          <Choice
+            label={t('app.appearance.opacity')}
+            options={percentages(OPACITIES)}
+            value={appearance.backgroundOpacity}
+            onChange={(backgroundOpacity) => choose({ backgroundOpacity })}
+          />
+          {toggle('serverTheme')}
+          {toggle('showTabs')}
+        </Panel>
+      </Section>
+      {(sections.length > 1 || sections.some(({ key }) => hiddenSections.includes(key))) && (
+        <Section label={t('app.appearance.sections')}>
+          <Panel>
+            {sections.map(({ key, title }) => {
+              const isShown = !hiddenSections.includes(key);
+              const others = hiddenSections.filter((each) => each !== key);
+              return (
+                <Row
+                  key={key}
+                  role="checkbox"
+                  aria-checked={isShown}
+                  icon={isShown ? 'checkbox-marked' : 'checkbox-blank-outline'}
+                  onPress={() => choose({ hiddenSections: isShown ? [...others, key] : others })}
+                >
+                  <RowText title={title} />
+                </Row>
+              );
+            })}
+          </Panel>
+        </Section>
+      )}
+      <Section label={t('app.appearance.taps')}>
+        <Panel>
+          {toggle('iconOnly')}
+          {config.surface === 'cover' && toggle('coverRunsScripts')}
+        </Panel>
+      </Section>
+    </>
+  );
+}

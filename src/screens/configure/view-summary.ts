@@ -1,0 +1,29 @@
+import type { CardMark, SceneNode, Size } from '@/scene/nodes';
+import type { WidgetConfig } from '@/storage/widget-configs';
+import { composeWidget } from '@/widget/compose';
+
+export interface ViewSummary {
+  /** The cards that only open the server. */
+  onServer: number;
+  hasMap: boolean;
+}
+
+/** Of all the view's pages. Undefined while it shows no card. */
+export function summaryOf(config: WidgetConfig, size: Size): ViewSummary | undefined {
+  const compose = (page: number): ReturnType<typeof composeWidget> =>
+    composeWidget(config, size, { dark: false, page });
+  const first = compose(1);
+  const pages = Array.from({ length: first.pages }, (_, at) => (at === 0 ? first : compose(at + 1)));
+  const cards = pages.flatMap(({ scene }) => cardsIn(scene.nodes));
+  if (cards.length === 0) return undefined;
+  return {
+    onServer: cards.filter(({ drawn }) => drawn !== 'native').length,
+    hasMap: cards.some(({ type }) => type === 'map'),
+  };
+}
+
+function cardsIn(nodes: SceneNode[]): CardMark[] {
+  return nodes.flatMap((node) =>
+    node.kind === 'group' ? [...(node.card ? [node.card] : []), ...cardsIn(node.children)] : [],
+  );
+}

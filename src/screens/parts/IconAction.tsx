@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from 'react-native-paper';
+import { sizes } from '../theme';
+
+interface IconActionProps {
+  icon: string;
+  label: string;
+  onPress: () => void;
+}
+
+export function IconAction({ icon, label, onPress }: IconActionProps): ReactElement {
+  return <IconButton icon={icon} accessibilityLabel={label} onPress={onPress} style={styles.action} />;
+}
+
+const styles = StyleSheet.create({
+  action: { width: sizes.touch, height: sizes.touch, margin: 0, borderRadius: sizes.corner },
+});

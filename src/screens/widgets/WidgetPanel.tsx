@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+import { Button } from '../parts/Button';
+import { Detail } from '../parts/Detail';
+import { Panel } from '../parts/Panel';
+import { StateMark, type Tone } from '../parts/StateMark';
+import { Fact, SecondaryText } from '../parts/text';
+import { sizes } from '../theme';
+import { useLocale } from '../use-records';
+import { widgetDetails } from './widget-details';
+import type { WidgetEntry, WidgetState } from './widget-entries';
+
+const tones: Record<WidgetState, Tone> = {
+  working: 'good',
+  failing: 'error',
+  stale: 'warning',
+  ghost: 'warning',
+  unconfigured: 'warning',
+  removed: 'secondaryText',
+};
+
+interface WidgetPanelProps {
+  entry: WidgetEntry;
+  onEdit: () => void;
+  onRemove: () => void;
+}
+
+export function WidgetPanel({ entry, onEdit, onRemove }: WidgetPanelProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const { widgetId, surface, state, config, placed } = entry;
+  return (
+    <View role="listitem" aria-label={t('app.widgets.label', { widgetId })}>
+      <Panel>
+        <View style={styles.body}>
+          <View>
+            <View style={styles.heading}>
+              <Text variant="titleMedium">{t(`app.widgets.surface.${surface}`)}</Text>
+              <StateMark tone={tones[state]}>{t(`app.widgets.state.${state}`)}</StateMark>
+            </View>
+            <Fact>{t('app.widgets.id', { widgetId })}</Fact>
+          </View>
+          {config &&
+            widgetDetails(config, locale).map(([label, value]) => (
+              <Detail key={label} label={label}>
+                {value}
+              </Detail>
+            ))}
+          {state !== 'working' && state !== 'failing' && (
+            <SecondaryText>{t(`app.widgets.about.${state}`)}</SecondaryText>
+          )}
+        </View>
+        <View style={styles.buttons}>
+          {state !== 'removed' && (
+            <Button mode="text" onPress={onRemove}>
+              {t('app.widgets.remove.action')}
+            </Button>
+          )}
+          {placed && (
+            <Button mode="text" onPress={onEdit}>
+              {config ? t('app.widgets.edit') : t('app.widgets.setUp')}
+            </Button>
+          )}
+        </View>
+      </Panel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { padding: sizes.margin, gap: 6 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+});

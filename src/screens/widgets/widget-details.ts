@@ -1,0 +1,40 @@
+import { loadDashboard } from '@/dashboard/load-dashboard';
+import { findView } from '@/dashboard/views';
+import { formatDate, formatTime } from '@/i18n/format';
+import type { Locale } from '@/i18n/locale';
+import type { Translate } from '@/i18n/translator';
+import { panels } from '@/snapshot/resources/dashboards';
+import { accounts } from '@/storage/accounts';
+import type { WidgetConfig } from '@/storage/widget-configs';
+import { viewName } from '@/widget/frame/tabs';
+import { storedHome, surroundingsOf } from '@/widget/surroundings';
+import { dashboardTitle } from '../configure/dashboard-title';
+
+/** What the Widget list says about a config, from storage alone. */
+export function widgetDetails(config: WidgetConfig, locale: Locale): [label: string, value: string][] {
+  const { t } = locale;
+  const { accountId, dashboardPath: path, viewPath, lastUpdated, lastError } = config;
+  const home = storedHome(accountId);
+  const dashboard = loadDashboard(surroundingsOf(home), path);
+  const view = typeof dashboard === 'string' ? undefined : findView(dashboard.views, viewPath);
+  const title = (path && home.read(panels)?.[path]?.title) ?? undefined;
+  const details: [string, string][] = [
+    [t('app.configure.account'), accounts.get(accountId)?.name ?? t('app.notFound.title')],
+    [t('app.configure.dashboard'), dashboardTitle({ path, title }, t)],
+    [t('app.configure.view'), view ? viewName(view, locale) : viewPath || t('app.widgets.firstView')],
+    [
+      t('app.widgets.updated'),
+      lastUpdated ? moment(locale, Date.parse(lastUpdated)) : t('app.widgets.never'),
+    ],
+  ];
+  return lastError ? [...details, [t('app.widgets.lastError'), errorName(lastError, t)]] : details;
+}
+
+function moment(locale: Locale, time: number): string {
+  return `${formatDate(locale, time, { day: 'numeric', month: 'short' })} · ${formatTime(locale, time)}`;
+}
+
+function errorName(error: string, t: Translate): string {
+  if (error === 'view-not-found') return t('widget.viewNotFound');
+  return t(`app.fault.${error}.title`, { defaultValue: t('app.fault.other.title') });
+}

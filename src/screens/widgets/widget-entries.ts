@@ -1,0 +1,50 @@
+import type { PlacedWidget, Surface } from '@/platform/widget-types';
+import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
+import { hasSize } from '@/widget/life/placements';
+import { isRemoved } from '@/widget/save-widget';
+
+export type WidgetState =
+  | 'working'
+  | 'failing'
+  /** It has a config, but the system no longer reports its id. */
+  | 'stale'
+  /** The system reports its id but no size, as after a placement that was broken off. */
+  | 'ghost'
+  | 'unconfigured'
+  /** Removed in the app, but still on the launcher. */
+  | 'removed';
+
+export interface WidgetEntry {
+  widgetId: number;
+  surface: Surface;
+  state: WidgetState;
+  config?: WidgetConfig;
+  placed?: PlacedWidget;
+}
+
+/** Every widget that the app or the system knows of. The system reports a removed ghost for ever. */
+export function widgetEntries(placedWidgets: PlacedWidget[]): WidgetEntry[] {
+  const reported = placedWidgets
+    .filter((placed) => hasSize(placed) || !isRemoved(placed.widgetId))
+    .map((placed): WidgetEntry => {
+      const { widgetId, surface } = placed;
+      const config = widgetConfigs.get(widgetId);
+      return { widgetId, surface, state: stateOf(placed, config), config, placed };
+    });
+  const stale = widgetConfigs
+    .all()
+    .filter((config) => !placedWidgets.some(({ widgetId }) => widgetId === config.widgetId))
+    .map((config): WidgetEntry => ({
+      widgetId: config.widgetId,
+      surface: config.surface,
+      state: 'stale',
+      config,
+    }));
+  return [...reported, ...stale].sort((one, other) => one.widgetId - other.widgetId);
+}
+
+function stateOf(placed: PlacedWidget, config: WidgetConfig | undefined): WidgetState {
+  if (!hasSize(placed)) return 'ghost';
+  if (config) return config.lastError === null ? 'working' : 'failing';
+  return isRemoved(placed.widgetId) ? 'removed' : 'unconfigured';
+}
