@@ -26,10 +26,10 @@ export const withWidgetLabels: ConfigPlugin = (config) =>
     return Object.fromEntries(files);
   });
 
-/** Android falls back to English for a string that a language lacks. */
+/** `format` escapes for Android, which falls back to English for a string that a language lacks. */
 function stringsXml(words: Record<string, string | undefined>): string {
   const string = Object.entries(LABELS).flatMap(([key, name]) =>
-    words[key] ? { $: { name, formatted: 'false' }, _: XML.escapeAndroidString(words[key]) } : [],
+    words[key] ? { $: { name, formatted: 'false' }, _: words[key] } : [],
   );
   return XML.format({ resources: { string } });
 }

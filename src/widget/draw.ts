@@ -4,7 +4,7 @@ import { drawWidget } from '@/platform/widgets';
 import { removedWidgets, widgetConfigs } from '@/storage/widget-configs';
 import { reportFault } from './life/faults';
 import { asLastReported, hasSize, readPlacements } from './life/placements';
-import { messagePicture, pictureOf } from './picture';
+import { faultPicture, messagePicture, pictureOf } from './picture';
 import { validateNodes } from './tree/validate-tree';
 
 // In memory only: a new process cannot know whether Android finished the last one's drawing.
@@ -32,7 +32,7 @@ export async function redrawAll(accountId?: string): Promise<void> {
 export function showFault(widget: PlacedWidget, error: unknown): void {
   const message = reportFault(error);
   try {
-    if (hasSize(widget)) send(widget, messagePicture(widget.widgetId, message, widget));
+    if (hasSize(widget)) send(widget, faultPicture(message, widget));
   } catch (further) {
     reportFault(further);
   }

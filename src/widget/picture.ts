@@ -20,6 +20,16 @@ export function messagePicture(widgetId: number, message: Message, size: Size): 
   return inThemes(widgetId, 'system', (dark) => composeMessage(message, size, dark));
 }
 
+/** Its tap is not made from storage, which may be what is at fault. */
+export function faultPicture(message: Message, size: Size): WidgetPicture {
+  const tree = (dark: boolean): WidgetTree =>
+    toWidgetTree(composeMessage(message, size, dark).scene, (tap) => ({
+      clickAction: 'TAP',
+      clickActionData: { tap },
+    }));
+  return { light: tree(false), dark: tree(true) };
+}
+
 /** With both pictures at hand, the launcher follows the system's theme without waking the app. */
 function inThemes(
   widgetId: number,

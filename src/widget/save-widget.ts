@@ -5,6 +5,7 @@ import { asLastReported, forgetPlacement, hasSize, readPlacements } from './life
 import { sweepCaches } from './life/sweep-cache';
 import { places } from './place';
 import { refreshWidget } from './refresh';
+import { forgetTaps } from './taps/tap-state';
 
 /** Stores and draws before it first waits, so that a configuration screen can close right after the call. */
 export async function saveWidget(config: WidgetConfig, widget: PlacedWidget): Promise<void> {
@@ -12,6 +13,7 @@ export async function saveWidget(config: WidgetConfig, widget: PlacedWidget): Pr
   widgetConfigs.put(widget.widgetId, saved);
   removedWidgets.remove(widget.widgetId);
   places.remove(widget.widgetId);
+  forgetTaps(widget.widgetId);
   forgetPicture(widget.widgetId);
   redraw(widget);
   // A configuration screen knows the size from when it opened, which is often 0.
@@ -46,4 +48,5 @@ export function forgetWidget(widgetId: number): Promise<void> {
 
 function forgetRows(widgetId: number): void {
   for (const rows of [widgetConfigs, removedWidgets, places]) rows.remove(widgetId);
+  forgetTaps(widgetId);
 }

@@ -1,6 +1,6 @@
 import { tapAreaAt, tapAreasOf, type TapArea } from '@/platform/tree-html';
 import { providerNames, type PlacedWidget, type WidgetTree } from '@/platform/widget-types';
-import { AppProcess } from './app-process';
+import { AppProcess, type Program } from './app-process';
 import { Clock } from './clock';
 import type { Connection, Device, Drawing, Network, SystemSettings } from './device';
 import { emptyDisk, type Disk } from './disk';
@@ -40,7 +40,7 @@ export class Launcher<App> implements Device {
   private lastWidgetId = 0;
 
   constructor(
-    private readonly bundle: string,
+    private readonly program: Program<App>,
     { settings, network, disk = emptyDisk(), now }: PhoneOptions = {},
   ) {
     this.disk = disk;
@@ -60,6 +60,10 @@ export class Launcher<App> implements Device {
   /** The product's modules inside the process, which starts if none is running. */
   get app(): App {
     return this.running().app;
+  }
+
+  get components(): string[] {
+    return [...this.running().components];
   }
 
   /** Android would stall these, since timers run only while a task lasts. */
@@ -143,6 +147,12 @@ export class Launcher<App> implements Device {
     await this.runTask(this.widget(widgetId), 'WIDGET_CLICK', click);
   }
 
+  /** Sends what the refresh control sends, also to a widget that has no room for one. */
+  refresh(widgetId: number): Promise<void> {
+    const click = { clickAction: 'TAP', clickActionData: JSON.stringify({ tap: { kind: 'refresh' } }) };
+    return this.runTask(this.widget(widgetId), 'WIDGET_CLICK', click);
+  }
+
   widget(widgetId: number): PlacedWidget {
     const widget = this.widgets.get(widgetId);
     if (!widget) throw new Error(`There is no widget ${widgetId} on the phone.`);
@@ -182,10 +192,10 @@ export class Launcher<App> implements Device {
   }
 
   private running(): AppProcess<App> {
-    return (this.process ??= new AppProcess(this, this.bundle));
+    return (this.process ??= new AppProcess(this, this.program));
   }
 
-  protected async runTask(
+  private async runTask(
     { surface, ...widget }: PlacedWidget,
     widgetAction: string,
     click?: object,

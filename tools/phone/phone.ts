@@ -78,12 +78,6 @@ export class Phone extends Launcher<App> {
     return placed;
   }
 
-  /** Sends what the refresh control sends, also to a widget that has no room for one. */
-  refresh(widgetId: number): Promise<void> {
-    const click = { clickAction: 'TAP', clickActionData: JSON.stringify({ tap: { kind: 'refresh' } }) };
-    return this.runTask(this.widget(widgetId), 'WIDGET_CLICK', click);
-  }
-
   /** What the widget shows, or would show at another view or page, from storage alone. It changes nothing. */
   report(widgetId: number, place: { view?: string; page?: number } = {}): Report {
     const { composeWidget, widgetConfigs } = this.app;

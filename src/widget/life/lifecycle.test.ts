@@ -182,7 +182,7 @@ test('a widget that was removed in the app says so, costs nothing, and can be se
   await phone.app.removeWidget(id);
   await phone.reboot();
   await phone.tick(60);
-  await phone.tap(id, /Removed/);
+  await phone.tap(id, /removed/i);
   expect([phone.openedUris, phone.connections]).toEqual([[`hawidget://configure/${id}`], []]);
 
   await phone.configureWidget(id, ONE);

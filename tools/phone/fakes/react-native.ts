@@ -8,7 +8,10 @@ export const reactNative: Fake = (process) => {
     Platform: { OS: 'android' },
     NativeModules,
     TurboModuleRegistry: { getEnforcing: (name: string) => NativeModules[name] },
-    AppRegistry: { registerHeadlessTask: process.headlessTasks.set.bind(process.headlessTasks) },
+    AppRegistry: {
+      registerHeadlessTask: process.headlessTasks.set.bind(process.headlessTasks),
+      registerComponent: (name: string) => process.components.add(name),
+    },
     Appearance: { getColorScheme: () => (settings.dark ? 'dark' : 'light') },
     PixelRatio: { get: () => settings.density, getFontScale: () => settings.fontScale },
     StyleSheet: { create: (styles: object) => styles },

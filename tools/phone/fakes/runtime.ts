@@ -1,5 +1,6 @@
 import { format } from 'node:util';
 import type { Fake } from './fake';
+import { hermesIntl } from './intl';
 
 type Callback = (...values: unknown[]) => void;
 
@@ -17,7 +18,6 @@ export const runtime: Fake = ({ device, timers }) => {
     // The app turns its own faults into a message on the widget, which a test must not overlook.
     if (values[0] === 'Widget fault:') device.faults.push(values[1] as Error);
   };
-  const { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales } = Intl;
   return {
     setTimeout: starter(false),
     setInterval: starter(true),
@@ -29,7 +29,7 @@ export const runtime: Fake = ({ device, timers }) => {
       construct: (target, values) => Reflect.construct(target, values.length > 0 ? values : [now()]),
       get: (target, key) => (key === 'now' ? now : Reflect.get(target, key)),
     }),
-    Intl: { Collator, DateTimeFormat, NumberFormat, getCanonicalLocales },
+    Intl: hermesIntl(),
     console: { debug: log, log, info: log, warn: log, error },
     process: { env: {} },
     Buffer: undefined,

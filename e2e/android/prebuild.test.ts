@@ -1,0 +1,195 @@
+import { execFileSync } from 'node:child_process';
+import * as fs from 'node:fs';
+import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { parse } from 'java-parser';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { widgetFonts } from '@/platform/widget-fonts';
+import { providerNames } from '@/platform/widget-types';
+
+const { XML } = createRequire(import.meta.url)('expo/config-plugins');
+
+const PACKAGE = 'app.hawidget.dashboard';
+const COPIED = 'app.config.ts package.json tsconfig.json assets modules patches plugins src tools'.split(' ');
+const copy = fs.mkdtempSync(path.join(tmpdir(), 'widget-prebuild-'));
+const main = path.join(copy, 'android/app/src/main');
+
+const read = (file) => fs.readFileSync(path.join(main, file), 'utf8');
+const xml = (file) => XML.parseXMLAsync(read(file));
+const filesIn = (folder) =>
+  fs.readdirSync(path.join(main, folder), { recursive: true }).filter((name) => path.extname(name));
+const nameOf = ({ $ }) => $['android:name'];
+const named = (elements, name) => elements.find((element) => nameOf(element) === name);
+const prebuild = (...more) =>
+  execFileSync('npm', ['run', 'prebuild', '--', ...more], { cwd: copy, stdio: 'pipe' });
+
+let manifest;
+let application;
+beforeAll(async () => {
+  for (const name of COPIED.filter(fs.existsSync))
+    fs.cpSync(name, path.join(copy, name), { recursive: true });
+  fs.symlinkSync(path.resolve('node_modules'), path.join(copy, 'node_modules'), 'junction');
+  const french = path.join(copy, 'src/i18n/locales/fr');
+  fs.mkdirSync(french, { recursive: true });
+  fs.writeFileSync(path.join(french, 'widget.json'), JSON.stringify({ name: "L'écran & <moi>" }));
+  prebuild();
+  ({ manifest } = await xml('AndroidManifest.xml'));
+  [application] = manifest.application;
+});
+afterAll(() => fs.rmSync(copy, { recursive: true }));
+
+async function providerOf(surface) {
+  const receiver = named(application.receiver, `.widget.${providerNames[surface]}`);
+  const resource = named(receiver['meta-data'], 'android.appwidget.provider').$['android:resource'];
+  return { receiver, info: (await xml(`res/${resource.slice(1)}.xml`))['appwidget-provider'].$ };
+}
+
+test.each(['home', 'cover'])('the %s provider is private, resizable and reconfigurable', async (surface) => {
+  const { receiver, info } = await providerOf(surface);
+  expect(receiver.$).toMatchObject({
+    'android:exported': 'false',
+    'android:label': expect.stringMatching(/^@string/),
+  });
+  expect(receiver['intent-filter'][0].action.map(nameOf)).toContain(
+    'android.appwidget.action.APPWIDGET_UPDATE',
+  );
+  expect(info).toMatchObject({
+    'android:targetCellWidth': '4',
+    'android:targetCellHeight': '4',
+    'android:resizeMode': 'horizontal|vertical',
+    'android:widgetFeatures': 'reconfigurable',
+    'android:configure': `${PACKAGE}.WidgetConfigurationActivity`,
+    'android:updatePeriodMillis': '1800000',
+    'android:widgetCategory': surface === 'home' ? 'home_screen' : 'keyguard',
+    'android:previewImage': expect.stringMatching(/^@drawable/),
+    'android:description': expect.stringMatching(/^@string/),
+    'android:initialLayout': '@layout/widget_loading',
+  });
+});
+
+test("the cover tile has what Samsung's cover screen asks for", async () => {
+  const { receiver, info } = await providerOf('cover');
+  expect(info).toMatchObject({ 'android:minWidth': '352dp', 'android:minHeight': '339dp' });
+  const { $ } = named(receiver['meta-data'], 'com.samsung.android.appwidget.provider');
+  expect(await xml(`res/${$['android:resource'].slice(1)}.xml`)).toEqual({
+    'samsung-appwidget-provider': { $: { display: 'sub_screen' } },
+  });
+});
+
+test('each provider and the set-up screen has a class that parses, where the patched library looks for it', () => {
+  const classes = [
+    ...Object.values(providerNames).map((name) => `widget/${name}`),
+    'WidgetConfigurationActivity',
+  ];
+  for (const name of classes) {
+    const file = `${PACKAGE.replaceAll('.', '/')}/${name}`;
+    const java = read(`java/${file}.java`);
+    parse(java);
+    expect(java).toContain(`package ${path.dirname(file).replaceAll('/', '.')};`);
+    expect(java).toContain(`class ${path.basename(file)} extends RNWidget`);
+  }
+});
+
+test('every resource that an XML file names exists, and every XML file parses', async () => {
+  const files = filesIn('res');
+  const texts = ['AndroidManifest.xml', ...files.map((file) => `res/${file}`)]
+    .filter((file) => file.endsWith('.xml'))
+    .map(read);
+  await Promise.all(texts.map((text) => XML.parseXMLAsync(text)));
+  const values = files
+    .filter((file) => path.dirname(file) === 'values')
+    .map((file) => read(`res/values/${path.basename(file)}`));
+  const defined = new Set([
+    ...files.map((file) => `${path.dirname(file).split('-')[0]}/${path.parse(file).name}`),
+    ...[...values.join().matchAll(/<(\w+) name="([\w.]+)"/g)].map(([, type, name]) => `${type}/${name}`),
+  ]);
+  // AppCompat's resources begin with abc_.
+  const used = [...texts.join().matchAll(/@(\w+\/(?!abc_)[\w.]+)/g)].map(([, name]) => name);
+  expect(used).toContain('xml/samsung_cover_widget');
+  expect(used.filter((name) => !defined.has(name))).toEqual([]);
+});
+
+test("a language's labels become its resources, escaped for Android", () => {
+  expect(read('res/values-fr/widget_strings.xml')).toContain(`>L\\'écran &amp; &lt;moi&gt;<`);
+  expect(read('res/values/widget_strings.xml')).toContain('>Dashboard<');
+});
+
+test("the widget's fonts lie where the library looks for them", () => {
+  const expected = Object.keys(widgetFonts).map((family) => `${family}.ttf`);
+  expect(filesIn('assets/fonts')).toEqual(expect.arrayContaining(expected));
+});
+
+test('the icon is adaptive and has a monochrome layer', async () => {
+  const icon = (await xml('res/mipmap-anydpi-v26/ic_launcher.xml'))['adaptive-icon'];
+  expect(Object.keys(icon)).toEqual(expect.arrayContaining(['background', 'foreground', 'monochrome']));
+});
+
+test("plain http and the owner's own CAs are allowed", async () => {
+  const file = `res/${application.$['android:networkSecurityConfig'].slice(1)}.xml`;
+  const [base] = (await xml(file))['network-security-config']['base-config'];
+  expect(base.$.cleartextTrafficPermitted).toBe('true');
+  expect(base['trust-anchors'][0].certificates.map(({ $ }) => $.src)).toEqual(['system', 'user']);
+});
+
+test('nothing is backed up or carried to another phone', async () => {
+  expect(application.$['android:allowBackup']).toBe('false');
+  const rules = (await xml(`res/${application.$['android:dataExtractionRules'].slice(1)}.xml`))[
+    'data-extraction-rules'
+  ];
+  for (const way of ['cloud-backup', 'device-transfer'])
+    expect(rules[way][0].exclude.map(({ $ }) => $.domain)).toEqual(
+      expect.arrayContaining(['root', 'file', 'sharedpref', 'database']),
+    );
+});
+
+test('the WebView reports to nobody', () => {
+  const value = (name) =>
+    named(application['meta-data'], `android.webkit.WebView.${name}`).$['android:value'];
+  expect([value('EnableSafeBrowsing'), value('MetricsOptOut')]).toEqual(['false', 'true']);
+});
+
+test('the set-up screen survives a rotation and makes room for the keyboard', () => {
+  expect(named(application.activity, '.WidgetConfigurationActivity').$).toMatchObject({
+    'android:configChanges': expect.stringMatching(/orientation.*screenSize/),
+    'android:windowSoftInputMode': 'adjustResize',
+  });
+});
+
+test("the main activity takes the widget's links, and no web address", () => {
+  const filters = named(application.activity, '.MainActivity')['intent-filter'];
+  expect(filters.flatMap(({ data = [] }) => data.map(({ $ }) => $))).toEqual([
+    { 'android:scheme': 'hawidget' },
+  ]);
+});
+
+test('the app and its native packages together ask only for the network', () => {
+  const { packages } = JSON.parse(fs.readFileSync('package-lock.json', 'utf8'));
+  const local = fs.existsSync('modules') ? fs.readdirSync('modules').map((name) => `modules/${name}`) : [];
+  const asked = [...Object.keys(packages), ...local]
+    .map((folder) => path.join(folder, 'android/src/main/AndroidManifest.xml'))
+    .filter(fs.existsSync)
+    .flatMap((file) => [...fs.readFileSync(file, 'utf8').matchAll(/<uses-permission[^>]*name="([^"]+)"/g)])
+    .map(([, name]) => name);
+  const own = manifest['uses-permission'];
+  const removed = own.filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
+  const kept = [...new Set([...asked, ...own.map(nameOf)])].filter((name) => !removed.includes(name));
+  expect(kept.sort()).toEqual(
+    ['ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE', 'INTERNET'].map((name) => `android.permission.${name}`),
+  );
+});
+
+test('the target is below 37, from which reaching the home network takes a runtime permission', () => {
+  const versions = fs.readFileSync('node_modules/react-native/gradle/libs.versions.toml', 'utf8');
+  expect(Number(/targetSdk = "(\d+)"/.exec(versions)[1])).toBeLessThan(37);
+});
+
+test('a second prebuild changes nothing', () => {
+  const contents = () =>
+    filesIn('.')
+      .filter((file) => /\.(xml|java|kt)$/.test(file))
+      .map((file) => [file, read(file)]);
+  const before = contents();
+  prebuild('--no-clean');
+  expect(contents()).toEqual(before);
+});
