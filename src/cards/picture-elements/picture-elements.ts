@@ -23,8 +23,9 @@ export const pictureElementsCard: CardKind = defineCard(schema, (config, context
     const ratio = face.ratio(area.width);
     const width = Math.min(area.width, area.height * ratio);
     const stage = centred(area, width, width / ratio);
-    const elements = placeElements(context, config.elements ?? [], stage);
-    const picture = face.draw(whole(stage), { readAt: area.width, isBare: elements.length > 0 });
+    const density = (context.density * face.fetchWidth(area.width)) / width;
+    const elements = placeElements({ ...context, density }, config.elements ?? [], stage);
+    const picture = face.draw(whole(stage), { isBare: elements.length > 0 });
     const nodes = [
       ...picture,
       ...elements.flatMap((each) => each.nodes),

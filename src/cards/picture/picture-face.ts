@@ -16,12 +16,12 @@ export interface PictureFace {
   canShow: boolean;
   /** Width over height: the config's, else the picture's own once it is known. */
   ratio(width: number): number;
+  /** The width at which the picture is fetched: the first that the card was measured or drawn at. */
+  fetchWidth(width: number): number;
   draw(area: Rect, options?: FaceOptions): SceneNode[];
 }
 
 interface FaceOptions {
-  /** The width that `ratio` was asked for, where the area is narrower. */
-  readAt?: number;
   /** The height at the foot that something else covers. */
   covered?: number;
   /** A missing picture leaves a bare ground, since other things lie on it. */
@@ -33,19 +33,25 @@ const STAMP_HEIGHT = 20;
 
 export function pictureFace(context: CardContext, config: ImageConfig): PictureFace {
   const { source, others, isDull } = chooseImage(context, config);
+  // A tall picture makes its card be drawn at another width, where no picture would have been fetched.
+  let firstWidth: number | undefined;
+  const fetchWidth = (width: number): number => (firstWidth ??= width);
   const read = (width: number): PictureReading =>
-    source ? readPicture(context, source, width) : { isCamera: false, isStale: false, problem: 'failed' };
+    source
+      ? readPicture(context, source, fetchWidth(width))
+      : { isCamera: false, isStale: false, problem: 'failed' };
   return {
     canShow: !!source && pathOnServer(context, source) !== undefined,
+    fetchWidth,
     ratio(width) {
       const { picture } = read(width);
       return (
         parseAspectRatio(config.aspect_ratio) ?? (picture ? picture.width / picture.height : DEFAULT_RATIO)
       );
     },
-    draw(area, { readAt = area.width, covered = 0, isBare } = {}) {
-      others.forEach((other) => readPicture(context, other, readAt));
-      const reading = read(readAt);
+    draw(area, { covered = 0, isBare } = {}) {
+      others.forEach((other) => readPicture(context, other, fetchWidth(area.width)));
+      const reading = read(area.width);
       const { picture, isCamera, isStale } = reading;
       if (!picture) {
         const open = { ...area, height: area.height - covered };
