@@ -17,6 +17,8 @@ export interface FrontendCard {
   /** CSS pixels from the corner of the section's grid, or of the view outside a section. */
   box: { x: number; y: number; width: number; height: number };
   sectionWidth: number;
+  /** Its corner on the page. */
+  corner: { x: number; y: number };
   /** In the order drawn, with white space collapsed. */
   texts: string[];
   /** Every icon drawn, a tile's badge and features included. */
@@ -124,6 +126,7 @@ async function readView(view: Element): Promise<FrontendCard[]> {
         section: section?.index ?? null,
         box: { x: x - frame.x, y: y - frame.y, width, height },
         sectionWidth: frame.width,
+        corner: { x, y },
         texts: textsOf(card),
         icons: iconsOf(card),
         ...(tile && { tile }),

@@ -1,4 +1,5 @@
 import { backdropBox, bottomOf } from '@/cards/stack/container';
+import { mapSurfaces } from '@/cards/stack/surfaces';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { group, rect } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
@@ -44,9 +45,11 @@ function drawItem(item: PageItem, theme: Theme): SceneNode {
   const { card, width, height, slice, shrunkFrom } = item;
   if (slice) {
     const entire = rect(0, -slice.offset, width, slice.wholeHeight);
-    return group(item, [group(entire, card.draw({ width, height: entire.height }))], {
-      clip: theme.cardRadius,
-    });
+    // Each part gets a closed outline of its own.
+    const nodes = mapSurfaces(card.draw({ width, height: entire.height }), entire, theme, (surface) => [
+      surface.height === entire.height ? { ...surface, y: slice.offset, height } : surface,
+    ]);
+    return group(item, [group(entire, nodes)], { clip: theme.cardRadius });
   }
   const factor = height / (shrunkFrom ?? height);
   return group(item, scaled(card.draw({ width: width / factor, height: height / factor }), factor));

@@ -17,8 +17,9 @@ const VIEW_TYPES = new Map<unknown, ViewType>([
   ['sidebar', sidebarView],
 ]);
 
-/** On a lower page the header would be all that shows at first, so it comes after the cards. */
-const LOWEST_PAGE_FOR_HEADER = 120;
+/** On a low page, a header that leaves no room for a heading and a tile comes after the cards. */
+const LOW_PAGE = 320;
+const ROOM_UNDER_HEADER = 112;
 const SECTIONS_MARGIN = 16;
 
 function typeOf(view: RawConfig): unknown {
@@ -44,7 +45,8 @@ export function layoutView(view: RawConfig, context: CardContext, options: Layou
     hasSections && isRecord(view.footer) && view.footer.card ? context.card(view.footer.card) : null,
   );
 
-  const parts = options.pageHeight < LOWEST_PAGE_FOR_HEADER ? [body, header, footer] : [header, body, footer];
+  const crowdsOut = options.pageHeight < Math.min(LOW_PAGE, bottomOf(header) + ROOM_UNDER_HEADER);
+  const parts = crowdsOut ? [body, header, footer] : [header, body, footer];
   let top = 0;
   return leavesOf(
     parts.flatMap((part) => {

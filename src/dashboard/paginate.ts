@@ -1,10 +1,11 @@
-import { partThatFits, piecesOf, SLACK, type PageItem } from './pieces';
+import { partThatFits, piecesOf, SLACK, type PageItem, type Room } from './pieces';
 import { paddingOf, type Lane, type PlacedCard } from './placed';
 
 /** A split card starts on a page only if this much of it fits there. */
 const LEAST_START = 96;
 /** A heading gives way sooner than shrink its card below this. */
 const LEAST_SCALE_UNDER_HEADING = 0.75;
+const LONGEST_HEADING_RUN = 5;
 
 /** A card once it has its pages. */
 interface Landing {
@@ -37,35 +38,30 @@ export function paginate(cards: PlacedCard[], pageHeight: number): PageItem[][] 
     const row = (rows[at] ?? []).filter((placed) => !leftOut.has(placed));
     const exposed = steps[at - 1]?.exposed ?? [];
     const above = exposed.filter(({ placed }) => row.some((each) => sharesLane(placed, each)));
-    const heading = above.findLast(({ awaitsCard }) => awaitsCard);
+    const headings = above.filter(({ awaitsCard }) => awaitsCard);
     const top = Math.max(0, ...row.map(({ backdrops }) => paddingOf(backdrops)));
-    const bottom = pageHeight - top;
-    let { page, y } = startOf(row, above, exposed, movedTo.get(at) ?? 0);
-    y = Math.max(y, top);
+    const room = { top, bottom: pageHeight - top };
+    const start = startOf(row, above, exposed, movedTo.get(at) ?? 0);
+    const isTied = headings.some((each) => each.isAnchored && each.page === start.page);
+    const stays = start.y <= top + SLACK || fitsAt(start.y, row, room, isTied);
+    const page = stays ? start.page : start.page + 1;
+    const y = stays ? Math.max(start.y, top) : top;
 
-    const isTied = heading !== undefined && heading.isAnchored && heading.page === page;
-    const fits = (placed: PlacedCard): boolean =>
-      placed.height <= bottom - y + SLACK ||
-      ((isTied || placed.height > bottom - top) && partThatFits(placed, 0, bottom - y) >= LEAST_START);
-    if (y > top + SLACK && !row.every(fits)) {
-      const wanted = Math.min(bottom - top, Math.max(...row.map(({ height }) => height)));
-      if (!isTied || row.every(({ card }) => card.keepWithNext)) [page, y] = [page + 1, top];
-      else if (bottom - y < wanted * LEAST_SCALE_UNDER_HEADING) {
-        leftOut.add(heading.placed);
-        steps.length = heading.row;
-        continue;
-      }
-    }
-    if (heading && page > heading.page && !heading.isAnchored) {
-      movedTo.set(heading.row, page);
-      steps.length = heading.row;
+    const stranded = headings.find((each) => each.page < page);
+    // A heading at the top of a page gains nothing by moving, unless another column holds its card back.
+    const isHeldBack = stays && !movedTo.has(at);
+    const canFollow = stranded && !movedTo.has(stranded.row) && (!stranded.isAnchored || isHeldBack);
+    if (stranded && (canFollow || leadsToCard(rows, at))) {
+      if (canFollow) movedTo.set(stranded.row, page);
+      else leftOut.add(stranded.placed);
+      steps.length = stranded.row;
       continue;
     }
 
-    const isAnchored = y <= top + SLACK || movedTo.has(at) || (isTied && heading.page === page);
+    const isAnchored = y <= top + SLACK || movedTo.has(at) || (isTied && stays);
     const landed = row.map((placed) => {
       const awaitsCard = placed.card.keepWithNext === true;
-      return { placed, row: at, page, pieces: piecesOf(placed, y, top, bottom), awaitsCard, isAnchored };
+      return { placed, row: at, page, pieces: piecesOf(placed, y, room), awaitsCard, isAnchored };
     });
     const stillExposed = exposed
       .filter(({ placed }) => !row.some((each) => hides(each, placed)))
@@ -76,6 +72,25 @@ export function paginate(cards: PlacedCard[], pageHeight: number): PageItem[][] 
     cards,
     steps.flatMap(({ landed }) => landed),
   );
+}
+
+/** Under a heading that cannot move, a card does its best to stay: it splits, or shrinks a little. */
+function fitsAt(y: number, row: PlacedCard[], { top, bottom }: Room, isTied: boolean): boolean {
+  return row.every((placed) => {
+    const canShrink = isTied && !placed.card.keepWithNext;
+    const least = canShrink
+      ? Math.min(bottom - top, placed.height) * LEAST_SCALE_UNDER_HEADING
+      : placed.height;
+    const maySplit = isTied || placed.height > bottom - top;
+    return least <= bottom - y + SLACK || (maySplit && partThatFits(placed, 0, bottom - y) >= LEAST_START);
+  });
+}
+
+/** A longer run of headings is a list in its own right, such as one of links, and none may be left out. */
+function leadsToCard(rows: PlacedCard[][], from: number): boolean {
+  return rows
+    .slice(from, from + LONGEST_HEADING_RUN)
+    .some((row) => row.some(({ card }) => !card.keepWithNext));
 }
 
 /** The cards of a section that start level, from the top of the view down. */

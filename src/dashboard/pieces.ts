@@ -8,6 +8,12 @@ export interface PageItem extends PlacedCard {
   shrunkFrom?: number;
 }
 
+/** The part of each page that a card may take. */
+export interface Room {
+  top: number;
+  bottom: number;
+}
+
 export const SLACK = 0.5;
 /** A card that lacks so little shrinks, though it could be split. */
 const UNNOTICED_SCALE = 0.9;
@@ -22,8 +28,8 @@ export function partThatFits({ card, width }: PlacedCard, offset: number, room: 
   return parts.reduce((longest, part) => (part > longest && part <= room + SLACK ? part : longest), 0);
 }
 
-/** A card from `y` on, as one piece for each page. Further pages have room from `top` to `bottom`. */
-export function piecesOf(placed: PlacedCard, y: number, top: number, bottom: number): PageItem[] {
+/** A card from `y` on, as one piece for each page. */
+export function piecesOf(placed: PlacedCard, y: number, { top, bottom }: Room): PageItem[] {
   const wholeHeight = placed.height;
   const room = bottom - y;
   if (wholeHeight <= room + SLACK) return [{ ...placed, y }];

@@ -1,6 +1,9 @@
 import { match } from 'css-mediaquery';
 import type { CardContext } from '../card';
 
+/** Words and plain features. The library takes much else for a match. */
+const READABLE = /^(?:[a-z\s,]|\([^()<>=]+\))+$/;
+
 /** Whether a CSS media query holds for the widget, taken as a touch screen of its size. */
 export function matchesScreen(query: unknown, { viewport, theme }: CardContext): boolean {
   const screen = {
@@ -14,9 +17,19 @@ export function matchesScreen(query: unknown, { viewport, theme }: CardContext):
     hover: 'none',
   };
   try {
-    return typeof query === 'string' && query.trim() !== '' && match(query, screen);
+    const classic = typeof query === 'string' ? withoutRanges(query.trim().toLowerCase()) : '';
+    return READABLE.test(classic) && match(classic, screen);
   } catch {
     // A browser treats a query that it cannot read as not matching.
     return false;
   }
+}
+
+/** Rewrites `(width >= 600px)` in the older syntax, which is all that the library reads. */
+function withoutRanges(query: string): string {
+  return query.replace(
+    /\(\s*(width|height)\s*([<>])=?([^()<>]+)\)/g,
+    (_, feature: string, sign: string, length: string) =>
+      `(${sign === '>' ? 'min' : 'max'}-${feature}:${length})`,
+  );
 }

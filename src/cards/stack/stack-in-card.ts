@@ -5,6 +5,7 @@ import { isPlainText } from '../parts/plain-text';
 import { column, row } from './arrangements';
 import { CARD_GAP, mapLeaves, resolveAll } from './container';
 import { stackSchema } from './stacks';
+import { mapSurfaces } from './surfaces';
 import { titleLine } from './title';
 
 const schema = stackSchema.extend({ mode: textField, horizontal: flagField, keep: recordField });
@@ -16,11 +17,7 @@ export const stackInCard: CardKind = defineCard(schema, (config, context) => {
   if (resolved.length === 0) return null;
 
   const withoutSurfaces = (nodes: SceneNode[], size: Size): SceneNode[] =>
-    nodes.flatMap((node): SceneNode[] => {
-      if (node.kind === 'group') return [{ ...node, children: withoutSurfaces(node.children, node) }];
-      const fillsCard = node.width === size.width && node.height === size.height;
-      return node.kind === 'box' && fillsCard && node.fill === theme.card ? [] : [node];
-    });
+    mapSurfaces(nodes, size, theme, () => []);
   const cards = config.keep?.background ? resolved : resolved.map((card) => mapLeaves(card, withoutSurfaces));
   const gap = config.keep?.margin ? CARD_GAP : 0;
   const body = (config.horizontal || config.mode === 'horizontal' ? row : column)(cards, { gap });

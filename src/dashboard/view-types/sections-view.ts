@@ -13,6 +13,8 @@ const SECTION_GAP = 24;
 /** The frontend's least column with its gap. Counting by it gives a widget a browser's columns. */
 const COLUMN_PITCH = 352;
 const MOST_ROW_SPAN = 20;
+/** On a lower page their padding would shrink the cards. */
+const LOWEST_WITH_BACKDROPS = 120;
 
 interface ShownSection {
   config: RawConfig;
@@ -38,7 +40,11 @@ export function sectionsView(view: RawConfig, context: CardContext, options: Lay
   const count = clamp(wanted, 1, context.viewColumns);
   const { left, pitch } = centredColumns(options.width, count, SECTION_GAP);
   const cardOf = ({ config, cards }: ShownSection, span: number = 1): Card =>
-    section(cards, { span, fullWidth: options.fullWidth, backdrop: sectionBackdrop(config, context) });
+    section(cards, {
+      span,
+      fullWidth: options.fullWidth,
+      backdrop: options.pageHeight < LOWEST_WITH_BACKDROPS ? undefined : sectionBackdrop(config, context),
+    });
 
   // The frontend has a switch between content and sidebar on a phone. Here the sidebar follows.
   const isBeside = count > 1 && side.length > 0;

@@ -1,0 +1,97 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { testHome } from '@/cards/testing';
+import { contrast } from '@/scene/color';
+import { themeFrom } from '@/scene/server-theme';
+import { darkTheme, lightTheme } from '@/scene/theme';
+import { frontendData } from '@/snapshot/resources/dashboards';
+import { serverThemes } from '@/snapshot/resources/themes';
+import { viewTheme } from './view-theme';
+
+const themes = {
+  Both: {
+    shared: { 'primary-color': '#110000' },
+    light: { 'accent-color': '#000001' },
+    dark: { 'accent-color': '#000002' },
+  },
+  Day: { shared: { 'primary-color': '#220000' } },
+  Night: { shared: { 'primary-color': '#330000' }, dark: {} },
+};
+
+function themeOf({ server = {}, user = {}, view = '', dark = false, insists = false }) {
+  const resources = [
+    [serverThemes, { themes, ...server }],
+    [frontendData('user', 'theme'), user],
+  ] as never;
+  return viewTheme(testHome({ resources }), view, { dark, insists });
+}
+
+test.each([
+  ['no theme', {}, lightTheme],
+  ['no theme in the dark', { dark: true }, darkTheme],
+  [
+    'the default',
+    { server: { default_theme: 'Both' } },
+    { primary: '#110000', accent: '#000001', dark: false },
+  ],
+  ['its dark mode', { server: { default_theme: 'Both' }, dark: true }, { accent: '#000002', dark: true }],
+  [
+    'the dark default',
+    { server: { default_theme: 'Day', default_dark_theme: 'Night' }, dark: true },
+    { primary: '#330000' },
+  ],
+  ["the user's", { server: { default_theme: 'Both' }, user: { theme: 'Day' } }, { primary: '#220000' }],
+  ["the user's colours", { user: { theme: 'default', primaryColor: '#440000' } }, { primary: '#440000' }],
+  [
+    "the view's over the user's",
+    { user: { theme: 'Both' }, view: 'Day' },
+    { primary: '#220000', accent: '#000001' },
+  ],
+  ['one without a dark mode', { user: { theme: 'Day' }, dark: true }, { dark: false }],
+  ['one with only a dark mode', { user: { theme: 'Night' } }, { dark: true }],
+  [
+    'a widget set to dark',
+    { user: { theme: 'Day' }, dark: true, insists: true },
+    { dark: true, primary: '#220000' },
+  ],
+  ['a name that is gone', { user: { theme: 'constructor' }, view: 'Gone' }, lightTheme],
+])('%s', (_, given, expected) => expect(themeOf(given)).toMatchObject(expected));
+
+test('references, fallbacks and channels are followed, and loops are not', () => {
+  const css = {
+    brand: '#102030',
+    'primary-color': 'var(--alias)',
+    alias: 'var(--brand)',
+    'accent-color': 'var(--gone, rgb(1, 2, 3))',
+    'divider-color': 'rgba(var(--rgb-brand), 0.2)',
+    'error-color': 'var(--error-color) var(--error-color)',
+    'ha-card-border-radius': '4px',
+  };
+  const expected = {
+    primary: '#102030',
+    accent: '#010203',
+    divider: '#10203033',
+    error: lightTheme.error,
+    cardRadius: 4,
+  };
+  expect(themeFrom(css, lightTheme)).toMatchObject(expected);
+});
+
+test('text is legible on cards and background in any theme', () => {
+  const color = fc.option(fc.stringMatching(/^#[0-9a-f]{6}([0-9a-f]{2})?$/), { nil: 'url(x)' });
+  const names = [
+    'primary-background-color',
+    'card-background-color',
+    'primary-text-color',
+    'secondary-text-color',
+  ];
+  const property = fc.property(fc.record(Object.fromEntries(names.map((name) => [name, color]))), (css) => {
+    const { text, secondaryText, card, background } = themeFrom(css, lightTheme);
+    const contrasts = [text, secondaryText].flatMap((ink) => [
+      contrast(ink, card),
+      contrast(ink, background),
+    ]);
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+  });
+  fc.assert(property, { seed: 2, numRuns: 300 });
+});
