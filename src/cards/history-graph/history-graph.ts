@@ -1,4 +1,5 @@
 import { groups } from 'd3-array';
+import type { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
 import { deviceClassOf } from '@/entities/domains';
@@ -11,7 +12,6 @@ import { seriesColor } from '@/scene/chart/paint';
 import { drawTimeline, timelineHeight } from '@/scene/chart/timeline';
 import type { Color } from '@/scene/nodes';
 import { entityHistory, lastHours, type History, type SeriesRange } from '@/snapshot/resources/history';
-import type { z } from 'zod';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { flagField, numberField } from '../fields';
 import { emptyText } from '../series/empty-text';
@@ -69,8 +69,8 @@ export const historyGraphCard: CardKind = defineCard(schema, (config, context) =
     ),
   };
   const panels = [
-    ...(shown.length === 0 ? [[]] : byUnit).map((alike) => linePanel(context, config, range, alike, frame)),
     ...(states.length > 0 ? [timelinePanel(context, config, range, states, margin)] : []),
+    ...(shown.length === 0 ? [[]] : byUnit).map((alike) => linePanel(context, config, range, alike, frame)),
   ];
   return graphCard(context, {
     grid: { columns: 12, min_columns: 6, min_rows: 2 },
@@ -99,8 +99,11 @@ function linePanel(
     const nextColor = (): Color => own.pop() ?? seriesColor(context.theme, colorsTaken++);
     return entityLines(context, { ...source, range, nextColor });
   });
+  const named = lines.flatMap(({ name, present, line }) =>
+    name === undefined ? [] : { name, value: present, color: line.color },
+  );
   // Several fills would muddy one another.
-  const fill = lines.length === 1 ? { opacity: 0.24, fade: true } : undefined;
+  const fill = named.length === 1 ? { opacity: 0.24, fade: true } : undefined;
   const chart: Chart = {
     ...frame,
     start: range.start,
@@ -111,7 +114,7 @@ function linePanel(
   return {
     height: (width) => (shown.length > 0 ? standardHeight(width) : 56),
     draw: (area) => drawChart(area, chart, context),
-    legend: config.show_names === false ? [] : lines.map(({ name, line }) => ({ name, color: line.color })),
+    legend: config.show_names === false ? [] : named,
   };
 }
 

@@ -1,8 +1,10 @@
+import { attributeText } from '@/entities/attribute-text';
 import { lookUp } from '@/entities/lookup';
 import { paletteColor } from '@/entities/palette';
-import { hasNumericState } from '@/entities/state-text';
+import { hasNumericState, stateText } from '@/entities/state-text';
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import type { LineSeries, Point } from '@/scene/chart/chart';
+import { faded } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
 import type { History, SeriesRange } from '@/snapshot/resources/history';
 import { HOUR } from '@/snapshot/resources/series/range';
@@ -33,8 +35,10 @@ const DEVICES: Record<string, { plotted: readonly Plotted[]; action?: string }> 
 };
 
 export interface NamedLine {
-  name: string;
   line: LineSeries;
+  /** Only what has a name is in the legend. */
+  name?: string;
+  present?: string;
 }
 
 export function attributesToRecord(entityId: string): string[] {
@@ -62,12 +66,16 @@ export interface LineSource {
 export function entityLines(context: CardContext, source: LineSource): NamedLine[] {
   const { entity, name, history, nextColor } = source;
   const device = lookUp(DEVICES, domainOf(entity.entityId));
-  if (!device) return [{ name, line: sensorLine(context, source) }];
+  if (!device) return sensorLines(context, source);
   const lines = device.plotted
     .map((attribute) => ({ attribute, points: historyPoints(history, attribute) }))
     .filter(({ points }) => points.some(({ value }) => value !== null))
     .map(({ attribute, points }) => ({
       name: context.locale.t(`chart.line.${attribute}`, { name }),
+      present:
+        typeof entity.attributes[attribute] === 'number'
+          ? attributeText(context, entity, attribute)
+          : undefined,
       line: stepLine(points, nextColor()),
     }));
   const actions = (device.action && history.attributes[device.action]) || [];
@@ -77,16 +85,11 @@ export function entityLines(context: CardContext, source: LineSource): NamedLine
     .map((action) => {
       const points = derived(history, action, () =>
         measured.map((point, at) =>
-          (actions[at] ?? (at === actions.length && actions.at(-1))) === action
-            ? point
-            : { ...point, value: null },
+          actions[Math.min(at, actions.length - 1)] === action ? point : { ...point, value: null },
         ),
       );
       const color = paletteColor(context.theme, ACTION_COLORS[action]) ?? nextColor();
-      return {
-        name: context.locale.t(`chart.line.${action}`, { name }),
-        line: { ...stepLine(points, color), width: 0, fill: { opacity: 0.25, toBottom: true } },
-      };
+      return { line: { ...stepLine(points, color), width: 0, fill: { opacity: 0.2, toBottom: true } } };
     });
   return [...lines, ...shades];
 }
@@ -95,23 +98,34 @@ function stepLine(points: Point[], color: Color): LineSeries {
   return { kind: 'line', points, color, curve: 'step', width: 1.5 };
 }
 
-/** The recorder forgets states after some days. Hourly statistics stand in for what came before. */
-function sensorLine({ home }: CardContext, { entity, history, range, nextColor }: LineSource): LineSeries {
-  const recorded = historyPoints(history);
-  const oldest = recorded[0]?.time ?? history.until;
-  const lacksStart = oldest > history.from + HOUR && entity.attributes.state_class;
+/** The recorder forgets states after some days. Hourly statistics stand in for what came before, in a paler line. */
+function sensorLines(
+  context: CardContext,
+  { entity, name, history, range, nextColor }: LineSource,
+): NamedLine[] {
+  const color = nextColor();
+  const recorded = {
+    name,
+    present: stateText(context, entity),
+    line: stepLine(historyPoints(history), color),
+  };
+  const oldest = history.times[0] ?? history.until;
+  if (oldest <= history.from + HOUR || !entity.attributes.state_class) return [recorded];
   const query = {
-    range: { ...range, start: range.start - HOUR },
+    range: { name: `before-${range.name}`, start: range.start - HOUR },
     period: 'hour',
     types: ['mean', 'state'],
   } as const;
-  const hourly = lacksStart ? home.read(statistics(entity.entityId, query)) : undefined;
-  if (!hourly) return stepLine(recorded, nextColor());
-  const points = derived(history, `with-statistics/${hourly.until}`, () => {
-    const older = statisticBuckets(hourly, hourly.values.mean ? 'mean' : 'state').filter(
-      ({ start }) => start < oldest,
+  // Only periods that are days old are shown, so most refreshes need not ask.
+  const hourly = context.home.read({ ...statistics(entity.entityId, query), keep: { ms: HOUR } });
+  if (!hourly) return [recorded];
+  const older = derived(hourly, `before/${oldest}`, () => {
+    const buckets = statisticBuckets(hourly, hourly.values.mean ? 'mean' : 'state');
+    return bucketPoints(
+      buckets.filter(({ start }) => start < oldest),
+      0,
+      oldest,
     );
-    return [...bucketPoints(older, 0, oldest), ...recorded];
   });
-  return stepLine(points, nextColor());
+  return [{ line: stepLine(older, faded(color, 0.5)) }, recorded];
 }

@@ -100,16 +100,15 @@ function seriesOf(config: MiniGraphConfig, track: Track, chartWidth: number): Se
   const width = lineWidth > 0 ? Math.max(1, (lineWidth * chartWidth) / DESIGN_WIDTH) : 0;
   const isSmooth = entry.smoothing ?? config.smoothing ?? !entry.entity.startsWith('binary_sensor.');
   const fade = show.fill === 'fade';
+  // Fills lie on one another, and several strong ones would hide the lines.
+  const opacity = fade ? 0.4 / Math.sqrt(config.entities.length) : 0.15;
   return {
     ...look,
     kind: 'line',
     points: derived(buckets, 'points', () => bucketPoints(buckets, 0.5, track.until)),
     curve: isSmooth ? 'smooth' : 'straight',
     width: entry.show_line === false ? 0 : width,
-    fill:
-      show.fill === false || entry.show_fill === false
-        ? undefined
-        : { opacity: fade ? 0.4 : 0.15, fade, toBottom: true },
+    fill: show.fill === false || entry.show_fill === false ? undefined : { opacity, fade, toBottom: true },
     dots: show.points && entry.show_points !== false ? width + 0.5 : undefined,
   };
 }

@@ -5,6 +5,7 @@ import { numberText } from '@/entities/quantity';
 import { statisticMetadata } from '@/snapshot/resources/statistics-metadata';
 import { statisticSummary, SUMMARY_TYPES, type SummaryPeriod } from '@/snapshot/resources/statistics-summary';
 import { defineCard, type CardKind } from '../card';
+import { headerFooter } from '../entities/header-footer';
 import { entityField, flagField, rawField, recordField, textField } from '../fields';
 import { noticeCard } from '../parts/notice';
 import { READING_GRID, readingCard } from '../series/reading-card';
@@ -15,6 +16,7 @@ const schema = z.object({
   name: rawField,
   icon: textField,
   unit: textField,
+  footer: rawField,
   stat_type: z.enum(SUMMARY_TYPES),
   period: z.union([
     z.literal('energy_date_selection'),
@@ -43,6 +45,7 @@ export const statisticCard: CardKind = defineCard(schema, (config, context) => {
   const metadata = home.read(statisticMetadata(config.entity));
   const entity = home.state(config.entity);
   const name = statisticName(context, config.entity, config.name);
+  const precision = home.display(config.entity)?.displayPrecision ?? undefined;
   if (failure) {
     const notice = { icon: 'alert-circle-outline', color: theme.error, title: name, detail: failure.message };
     return { ...noticeCard(context, notice), grid: READING_GRID };
@@ -50,8 +53,9 @@ export const statisticCard: CardKind = defineCard(schema, (config, context) => {
   return readingCard(context, {
     name,
     icon: entity ? entityIcon(context, entity, config.icon) : config.icon,
-    value: value === undefined ? '…' : value === null ? '?' : numberText(locale, value),
+    value: value === undefined ? '…' : value === null ? '?' : numberText(locale, value, precision),
     unit: config.unit || metadata?.unit,
+    footer: headerFooter(context, config.footer, 'footer'),
     body: actionControl(context, undefined, entity?.entityId, name),
   });
 });

@@ -2,7 +2,7 @@ import type { Chart, Reading, ValueAxis } from './chart';
 import type { LineLayer } from './line-paths';
 import { visibleRuns } from './reduce';
 import { stackBars, stackLines, type BarLayer } from './stack';
-import type { Extent } from './value-scale';
+import { FINEST, type Extent } from './value-scale';
 
 /** A chart's series, stacked, cut to its span and reduced to its width. */
 export interface Layers {
@@ -42,7 +42,7 @@ export function extentOf({ lines, bars }: Layers, axis: ValueAxis, index: number
   for (const layer of layers) {
     for (const { value } of readingsOf(layer)) {
       isEmpty = false;
-      if (axis.logarithmic && value <= 0) continue;
+      if (axis.logarithmic && value <= FINEST) continue;
       if (value < low) low = value;
       if (value > high) high = value;
     }
@@ -52,6 +52,7 @@ export function extentOf({ lines, bars }: Layers, axis: ValueAxis, index: number
   const standsOnZero = layers.some(({ series }) => series.kind === 'bar' || series.stack !== undefined);
   if (!standsOnZero) return [low, high];
   if (axis.logarithmic) return [low / 2, high];
-  // The shortest of floating bars keeps a stub.
-  return axis.floatingBars ? [low - (high - low) / 8, high] : [Math.min(0, low), Math.max(0, high)];
+  if (!axis.floatingBars || low <= 0) return [Math.min(0, low), Math.max(0, high)];
+  // The shortest bar keeps a stub.
+  return [Math.max(0, low - (high - low) / 8), high];
 }

@@ -1,11 +1,4 @@
-import {
-  curveLinear,
-  curveMonotoneX,
-  curveStepAfter,
-  curveStepBefore,
-  line,
-  type CurveFactory,
-} from 'd3-shape';
+import { curveLinear, curveMonotoneX, line } from 'd3-shape';
 import { faded } from '../color';
 import type { VectorPath } from '../nodes';
 import type { Curve, LineSeries, Position, Reading } from './chart';
@@ -23,21 +16,28 @@ export interface Projection {
   height: number;
 }
 
-// A monotone curve never swings beyond its points, so it shows no value that was not recorded.
-const CURVES: Record<Curve, CurveFactory> = {
-  step: curveStepAfter,
-  straight: curveLinear,
-  smooth: curveMonotoneX,
-};
 /** A run shorter than this is drawn as a dot, since its line would not be seen. */
 const SHORTEST_LINE = 1;
 
-function trace(run: Reading[], curve: CurveFactory, { x, y }: Projection): string {
-  const generate = line<Reading>(
-    (point) => x(point.time),
-    (point) => y(point.value),
-  );
-  return (generate.curve(curve).digits(1)(run) ?? '').replace(/Z$/, '');
+/** Narrower steps are drawn as slopes: as stairs they would only make the line ragged. */
+const NARROWEST_STEP = 4;
+
+type Corner = [x: number, y: number];
+
+function corners(run: Reading[], curve: Curve, { x, y }: Projection): Corner[] {
+  const all: Corner[] = [];
+  for (const { time, value } of run) {
+    const [across, last] = [x(time), all.at(-1)];
+    if (curve === 'step' && last && across - last[0] >= NARROWEST_STEP) all.push([across, last[1]]);
+    all.push([across, y(value)]);
+  }
+  return all;
+}
+
+function trace(through: Corner[], curve: Curve): string {
+  // A monotone curve never swings beyond its points, so it shows no value that was not recorded.
+  const generate = line().curve(curve === 'smooth' ? curveMonotoneX : curveLinear);
+  return (generate.digits(1)(through) ?? '').replace(/Z$/, '');
 }
 
 export function tenths(dp: number): number {
@@ -57,7 +57,7 @@ export function linePaths(
   const { series, runs } = layer;
   const { x, y } = projection;
   const { width, dash, thresholds, dots } = series;
-  const traces = runs.map((run) => trace(run, CURVES[series.curve], projection));
+  const traces = runs.map((run) => trace(corners(run, series.curve, projection), series.curve));
   const paint = thresholds ? thresholdGradient(thresholds, y, 1) : series.color;
   const isSpeck = (run: Reading[]): boolean =>
     x((run.at(-1) as Reading).time) - x((run[0] as Reading).time) < SHORTEST_LINE;
@@ -87,7 +87,7 @@ function fillPaths(
   const baseline = fill.toBottom ? height : tenths(Math.min(height, Math.max(0, y(0))));
   const wayBack = (run: Reading[], base: Reading[] | undefined): string =>
     base
-      ? `L${trace([...base].reverse(), curve === 'step' ? curveStepBefore : CURVES[curve], projection).slice(1)}`
+      ? `L${trace(corners(base, curve, projection).reverse(), curve).slice(1)}`
       : `V${baseline}H${tenths(x((run[0] as Reading).time))}`;
   const d = runs.map((run, at) => `${traces[at]}${wayBack(run, baseRuns?.[at])}Z`).join('');
   if (thresholds) return [{ d, fill: thresholdGradient(thresholds, y, fill.opacity / (fill.fade ? 2 : 1)) }];

@@ -1,3 +1,4 @@
+import { range } from 'd3-array';
 import { scaleLinear, scaleLog } from 'd3-scale';
 import { formatNumber } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
@@ -13,21 +14,32 @@ export interface ValueScale {
 /** The lowest and highest values to be shown. */
 export type Extent = [low: number, high: number];
 
-const DP_PER_TICK = 36;
+const DP_PER_TICK = 24;
+const MOST_STEPS = 6;
+/** Forgives the last digits of a division, by which 0.3 is not quite three tenths. */
+const SLACK = 1e-9;
+/** Smaller values and differences are the noise of arithmetic. */
+export const FINEST = 1e-7;
 
 /** Spreads values over the dp from `bottom` up to `top`. */
 export function valueScale(axis: ValueAxis, data: Extent, bottom: number, top: number): ValueScale {
-  const count = Math.max(2, Math.min(6, Math.round((bottom - top) / DP_PER_TICK)));
   const hasTicks = (axis.labels ?? 'ticks') === 'ticks';
   const [low, high] = limits(axis, data);
-  const isLogarithmic = axis.logarithmic && low > 0;
+  const isLogarithmic = axis.logarithmic && low > FINEST / 2;
   const scale = (isLogarithmic ? scaleLog() : scaleLinear()).domain([low, high]).range([bottom, top]);
+  const step = tickStep(
+    low,
+    high,
+    Math.max(2, Math.min(MOST_STEPS, Math.floor((bottom - top) / DP_PER_TICK))),
+  );
   if (hasTicks && !axis.alignTo && !isLogarithmic) {
-    const [niceLow = low, niceHigh = high] = scaleLinear().domain([low, high]).nice(count).domain();
-    scale.domain([axis.min === low ? low : niceLow, axis.max === high ? high : niceHigh]);
+    const [first, last] = stepsAround(low, high, step);
+    scale.domain([axis.min === low ? low : first * step, axis.max === high ? high : last * step]);
   }
   const [min = low, max = high] = scale.domain();
-  const ticks = !hasTicks ? [] : spaced(isLogarithmic ? logTicks(min, max) : scale.ticks(count), scale);
+  const ticks = !hasTicks
+    ? []
+    : spaced(isLogarithmic ? logTicks(min, max) : multiples(min, max, step), scale);
   return {
     // A logarithmic axis has no place for zero or less, which rest on its floor.
     y: isLogarithmic ? (value) => scale(Math.max(value, min)) : scale,
@@ -45,12 +57,33 @@ function limits(axis: ValueAxis, [least, most]: Extent): Extent {
   [low, high] = [axis.min ?? low, axis.max ?? high];
   const lacking = Math.max(0, leastRange - (high - low)) / 2;
   [low, high] = [low - lacking, high + lacking];
-  if (high - low > Math.abs(high) * 1e-9) return [low, high];
+  if (high - low > Math.max(FINEST, Math.abs(high) * SLACK)) return [low, high];
 
   // A flat line lies in the middle, or at zero on the floor; a fixed end stays where it is.
-  const room = Math.abs(axis.min ?? high) / 10 || 1;
-  if (axis.min !== undefined || (low === 0 && axis.max === undefined)) return [low, low + room];
+  const level = Math.abs(axis.min ?? high);
+  const room = level > 100 * FINEST ? level / 10 : 1;
+  if (axis.min !== undefined || (Math.abs(low) <= FINEST && axis.max === undefined)) return [low, low + room];
   return [high - room, axis.max ?? high + room];
+}
+
+function stepsAround(low: number, high: number, step: number): [first: number, last: number] {
+  return [Math.floor(low / step + SLACK), Math.ceil(high / step - SLACK)];
+}
+
+/** The finest round step that spans the values in so many steps, which wastes the least of the plot. */
+function tickStep(low: number, high: number, most: number): number {
+  const magnitude = 10 ** Math.floor(Math.log10((high - low) / most));
+  const fits = (step: number): boolean => {
+    const [first, last] = stepsAround(low, high, step);
+    return last - first <= most;
+  };
+  return [1, 2, 5, 10, 20].map((factor) => factor * magnitude).find(fits) ?? 50 * magnitude;
+}
+
+function multiples(min: number, max: number, step: number): number[] {
+  return range(Math.ceil(min / step - SLACK), Math.floor(max / step + SLACK) + 1).map(
+    (count) => count * step,
+  );
 }
 
 function logTicks(min: number, max: number): number[] {
@@ -74,9 +107,9 @@ function spaced(ticks: number[], y: Position): number[] {
 export function tickLabels(values: number[], axis: ValueAxis, locale: Locale): string[] {
   if (axis.text) return values.map(axis.text);
   const spread = Math.max(...values) - Math.min(...values);
-  const telling = Math.max(0, Math.min(8, 2 - Math.floor(Math.log10(spread || 1))));
+  const telling = Math.max(0, Math.min(9, 2 - Math.floor(Math.log10(spread || 1))));
   const decimalsOf = (value: number): number =>
-    value.toFixed(axis.logarithmic ? 4 : telling).replace(/^[^.]*\.?|0+$/g, '').length;
+    value.toFixed(Math.max(telling, axis.logarithmic ? 7 : 0)).replace(/^[^.]*\.?|0+$/g, '').length;
   const needed = Math.max(axis.decimals ?? 0, ...values.map(decimalsOf));
   const digits = { minimumFractionDigits: axis.logarithmic ? 0 : needed, maximumFractionDigits: needed };
   return values.map((value) => formatNumber(locale, value || 0, digits));

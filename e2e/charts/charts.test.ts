@@ -1,0 +1,179 @@
+import { afterEach, expect, inject, test, vi } from 'vitest';
+import { connect } from '@/home-assistant/connect';
+import { axisReader, barValues, lineOf, marksOf } from '@/scene/chart/testing';
+import type { FetchSource, Resource } from '@/snapshot/resource';
+import { entityHistory, lastHours } from '@/snapshot/resources/history';
+import { statistics } from '@/snapshot/resources/statistics';
+import { NodeWebSocket } from '../../tools/demo-server/node-web-socket';
+import { DAY, HOUR, TRACKER } from '../../tools/home-assistant/recordings';
+import { createPhone, type Phone } from '../../tools/phone';
+import { asAdmin } from '../parity/parity';
+
+// Connecting to an address touches no storage, whose native module Node cannot load.
+vi.mock('@/platform/key-value', () => ({}));
+vi.stubGlobal('WebSocket', NodeWebSocket);
+
+const [BLUE, YELLOW] = ['#4269d0', '#f4bd4a'];
+const iso = (time: number) => new Date(time).toISOString();
+let phone: Phone | undefined;
+afterEach(() => phone?.close());
+
+async function show(name: string, ...cards: object[]) {
+  const dashboardPath = `charts-${name}`;
+  await asAdmin((admin) =>
+    admin.saveDashboard(dashboardPath, {
+      views: [{ type: 'sections', sections: [{ type: 'grid', cards }] }],
+    }),
+  );
+  const { url, userToken: token } = inject('homeAssistant');
+  const shown = (phone = await createPhone({ settings: { timeZone: 'Asia/Tokyo' } }));
+  await shown.addAccount({ url, token });
+  const widgetId = await shown.addWidget({ width: 400, height: 1200, dashboardPath });
+  return { phone: shown, widgetId, cards: shown.report(widgetId).cards };
+}
+
+type Row = Record<'start' | 'change' | 'mean' | 'min' | 'max', number>;
+
+async function recorded(id: string, hours: number, period: string, units?: object): Promise<Row[]> {
+  const command = { type: 'recorder/statistics_during_period', statistic_ids: [id], period, units };
+  const reply = await asAdmin((admin) =>
+    admin.command<Record<string, Row[]>>({ ...command, start_time: iso(Date.now() - hours * HOUR) }),
+  );
+  return reply[id]!;
+}
+
+/** Paths are drawn to a tenth of a dp, which is under this share of any chart's range here. */
+function expectPlotted(plotted: number[], values: number[]) {
+  const tolerance = Math.max(...values.map(Math.abs)) / 250;
+  expect(values.length).toBeGreaterThan(1);
+  expect(
+    plotted.map((value, at) => (Math.abs(value - values[at]!) <= tolerance ? values[at] : value)),
+  ).toEqual(values);
+}
+
+test('Acceptance check 7: Chart settings', async () => {
+  const entity = 'sensor.grid_import';
+  const { cards } = await show(
+    'settings',
+    {
+      type: 'statistics-graph',
+      entities: [entity],
+      days_to_show: 1,
+      chart_type: 'bar',
+      stat_types: 'change',
+    },
+    {
+      type: 'custom:mini-graph-card',
+      entities: ['sensor.house_power'],
+      hours_to_show: 24,
+      points_per_hour: 1,
+      lower_bound: 0,
+      show: { graph: 'bar' },
+    },
+  );
+  const rows = await recorded(entity, 25, 'hour');
+  expectPlotted(barValues(cards[0]!.nodes, BLUE), rows.map((row) => row.change).filter(Boolean));
+
+  const clock = cards[0]!.texts.filter((text) => /^\d\d:00$|^\w{3} \d+$/.test(text));
+  const hours = clock.map((text) => parseInt(text) || 0);
+  const stepHours = (hours[1]! - hours[0]! + 24) % 24;
+  expect(new Set(hours).size * stepHours).toBeGreaterThanOrEqual(24 - stepHours);
+  expect((clock.length - 1) * stepHours).toBeLessThanOrEqual(24);
+  expect(marksOf(cards[1]!.nodes).flatMap(({ shapes }) => shapes)).toHaveLength(24);
+});
+
+test("daily bars are the server's changes, converted to the first statistic's unit", async () => {
+  const config = {
+    type: 'statistics-graph',
+    chart_type: 'bar-stack',
+    stat_types: ['change'],
+    period: 'day',
+    days_to_show: 7,
+  };
+  const [card] = (await show('daily', { ...config, entities: ['sensor.gas_meter', 'sensor.water_meter'] }))
+    .cards;
+  const changes = async (id: string) =>
+    (await recorded(id, 169, 'day', { volume: 'm³' })).map((row) => row.change).filter(Boolean);
+  const [gas, water] = [await changes('sensor.gas_meter'), await changes('sensor.water_meter')];
+  expect(card!.texts).toContain('m³');
+  expectPlotted([...barValues(card!.nodes, BLUE), ...barValues(card!.nodes, YELLOW)], [...gas, ...water]);
+});
+
+test("a line passes through the server's daily means", async () => {
+  const entity = 'sensor.garden_temperature';
+  const [card] = (await show('means', { type: 'statistics-graph', entities: [entity], period: 'day' })).cards;
+  const means = (await recorded(entity, 30 * 24 + 1, 'day')).map((row) => row.mean);
+  const plotted = lineOf(card!.nodes, BLUE)
+    .flat()
+    .map(({ y }) => axisReader(card!.nodes)(y));
+  expectPlotted(plotted.slice(0, means.length), means);
+});
+
+test("a history graph steps through the server's states", async () => {
+  const entity = 'sensor.house_power';
+  const [card] = (await show('states', { type: 'history-graph', entities: [entity], hours_to_show: 12 }))
+    .cards;
+  const command = {
+    type: 'history/history_during_period',
+    entity_ids: [entity],
+    start_time: iso(Date.now() - 12 * HOUR),
+  };
+  const reply = await asAdmin((admin) => admin.command<Record<string, { s: string }[]>>(command));
+  const changes = (values: number[]) => values.filter((value, at) => value !== values[at - 1]);
+  const plotted = lineOf(card!.nodes, BLUE)
+    .flat()
+    .map(({ y }) => axisReader(card!.nodes)(y));
+  expectPlotted(changes(plotted), changes(reply[entity]!.map(({ s }) => Number(s))));
+});
+
+test('a week of history refreshed 15 minutes later moves under a twentieth of the bytes', async () => {
+  const entities = ['sensor.house_power', 'sensor.garden_temperature', 'sensor.living_room_humidity'];
+  const { phone, widgetId, cards } = await show('week', {
+    type: 'history-graph',
+    entities,
+    hours_to_show: 168,
+  });
+  const received = () => phone.connections.reduce((total, { receivedBytes }) => total + receivedBytes, 0);
+  const sent = () => phone.connections.flatMap((connection) => connection.sent);
+  const [coldBytes, coldCommands] = [received(), sent().length];
+  phone.clock.advance(HOUR / 4);
+  await phone.refresh(widgetId);
+
+  const asked = sent()
+    .slice(coldCommands)
+    .map(({ type }) => type)
+    .filter((type) => /^(history|recorder)/.test(type));
+  expect(asked).toEqual(['history/history_during_period']);
+  expect(received() - coldBytes).toBeLessThan(coldBytes / 20);
+  expect(phone.report(widgetId).cards[0]?.texts.slice(-2)).toEqual(cards[0]?.texts.slice(-2));
+});
+
+const cases: Record<string, (range: { name: string; start: number; end: number }) => Resource<object>> = {
+  states: (range) => entityHistory('sensor.house_power', range),
+  attributes: (range) => entityHistory(TRACKER, range, ['latitude', 'longitude']),
+  hours: (range) => statistics('sensor.grid_import', { range, period: 'hour', types: ['change', 'sum'] }),
+  days: (range) =>
+    statistics('sensor.garden_temperature', { range, period: 'day', types: ['min', 'mean', 'max'] }),
+};
+
+test.each(Object.keys(cases))('fetching %s bit by bit equals fetching them whole', async (name) => {
+  const { url, userToken: token } = inject('homeAssistant');
+  const session = await connect(url, { token });
+  const last = Math.floor(Date.now() / HOUR) * HOUR - DAY / 2;
+  const fetchAt = async (end: number, previous?: object) => {
+    const resource = cases[name]!({ ...lastHours(end, 48), end });
+    return JSON.parse(
+      JSON.stringify(await resource.fetch({ session, previous, now: end + 1 } as FetchSource<object>)),
+    );
+  };
+  try {
+    let stored;
+    for (const hoursAgo of [20, 13.3, 13, 4.75, 0.25, 0])
+      stored = await fetchAt(last - hoursAgo * HOUR, stored);
+    const whole = await fetchAt(last);
+    expect((whole.times ?? whole.starts).length).toBeGreaterThan(1);
+    expect({ ...stored, fetchedWholeAt: 0 }).toEqual({ ...whole, fetchedWholeAt: 0 });
+  } finally {
+    session.close();
+  }
+});

@@ -1,0 +1,96 @@
+import { expect, test } from 'vitest';
+import { barValues, lineOf, marksOf } from '@/scene/chart/testing';
+import { textsOf } from '@/scene/transform';
+import { HOUR } from '@/snapshot/resources/series/range';
+import { seriesContext, testHistory } from '../series/testing';
+import { drawCard, nodesOf, testEntity, testLocale } from '../testing';
+import { apexchartsCard } from './apexcharts';
+import { apexSchema } from './config';
+import { spanOf } from './span';
+
+const entities = ['a', 'b'].map((name) =>
+  testEntity(`sensor.${name}`, '8.88', { unit_of_measurement: 'kWh' }),
+);
+const stored = {
+  'history/sensor.a': testHistory([
+    [47, 1],
+    [30, 2],
+    [20, 3],
+    [13, 5],
+    [6, 6],
+    [1, 9],
+  ]),
+  'history/sensor.b': testHistory([[48, 3]]),
+};
+const context = seriesContext({ entities }, stored);
+const resolve = (config: object, series: object = {}, dashboard = {}) =>
+  apexchartsCard(
+    { type: 'custom:apexcharts-card', series: [{ entity: 'sensor.a', ...series }], ...config },
+    { ...context, dashboard },
+  );
+const draw = (...all: Parameters<typeof resolve>) => drawCard(resolve(...all), 364);
+const ORANGE = '#ff9800ff';
+
+test.each([
+  [{}, { transform: 'return x * 2' }],
+  [{ all_series_config: { data_generator: 'return []' } }, {}],
+  [{ apex_config: { series: 'EVAL:[]' } }, {}],
+  [{ apex_config: { chart: { stackType: '100%' } } }, {}],
+  [{ config_templates: 'missing' }, {}],
+])('what would change the data makes a placeholder: %j %j', (config, series) => {
+  expect(resolve(config, series)?.drawn).toBe('placeholder');
+});
+
+test('a formatter does not, and an unknown function is an error', () => {
+  expect(resolve({ apex_config: { tooltip: { x: { formatter: 'EVAL:() => 1' } } } })?.drawn).toBeUndefined();
+  expect(() => resolve({}, { group_by: { func: 'mode' } })).toThrow();
+});
+
+test('columns group by day, and can be inverted', () => {
+  const group_by = { func: 'diff', duration: '1d', start_with_last: true };
+  const nodes = draw({ graph_span: '2d', span: { end: 'day' } }, { type: 'column', group_by, invert: true });
+  expect(barValues(nodes, ORANGE)).toEqual([expect.closeTo(-4, 1), expect.closeTo(-4, 1)]);
+});
+
+test('a line stops at the present in a span that runs on', () => {
+  const nodes = draw({ span: { start: 'day' } });
+  const plot = nodesOf(nodes, 'vector')[0]!;
+  expect((lineOf(nodes, ORANGE)[0]!.at(-1)!.x - plot.x) / plot.width).toBeCloseTo(0.5, 2);
+});
+
+test('templates inherit, and a series has the last word', () => {
+  const apexcharts_card_templates = {
+    base: { all_series_config: { stroke_width: 1, color: 'blue' } },
+    titled: { config_templates: 'base', header: { show: true, title: 'Meter', show_states: true } },
+    loop: { config_templates: 'loop' },
+  };
+  const nodes = draw({ config_templates: ['titled'] }, { stroke_width: 3 }, { apexcharts_card_templates });
+  expect(textsOf(nodes).slice(0, 4)).toEqual(['Meter', '9', 'kWh', 'a']);
+  expect(marksOf(nodes).at(-1)?.path).toMatchObject({ stroke: '#0000ffff', strokeWidth: 3 });
+  expect(resolve({ config_templates: 'loop' }, {}, { apexcharts_card_templates })?.drawn).toBe('placeholder');
+});
+
+test('the header can show the raw state, or a duration', () => {
+  const header = { show: true, show_states: true };
+  expect(textsOf(draw({ header }, { show: { in_header: 'raw' } }))[0]).toBe('8.9');
+  expect(textsOf(draw({ header }, { show: { as_duration: 'hour' } }))[0]).toBe('9h');
+});
+
+test('round charts show the last values', () => {
+  const series = [{ entity: 'sensor.a' }, { entity: 'sensor.b' }];
+  expect(textsOf(draw({ chart_type: 'donut', series })).slice(0, 3)).toEqual(['75%', '25%', '12 kWh']);
+  expect(textsOf(draw({ chart_type: 'radialBar' }, { min: 4, max: 14 }))).toEqual(['50%']);
+});
+
+test('a day is midnight to midnight when the clocks change', () => {
+  const autumn = {
+    ...context,
+    now: Date.parse('2026-10-25T12:00Z'),
+    locale: { ...testLocale(), timeZone: 'Europe/Berlin' },
+  };
+  const { start, end } = spanOf(
+    autumn,
+    apexSchema.parse({ series: [{ entity: 'sensor.a' }], span: { start: 'day' } }),
+  );
+  expect([start, (end - start) / HOUR]).toEqual([Date.parse('2026-10-24T22:00Z'), 25]);
+});

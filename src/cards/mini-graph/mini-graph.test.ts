@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+import { lineOf, marksOf } from '@/scene/chart/testing';
+import { textsOf } from '@/scene/transform';
+import { seriesContext, testHistory } from '../series/testing';
+import { drawCard, testEntity } from '../testing';
+import { miniGraphCard } from './mini-graph';
+
+const entities = [
+  testEntity('sensor.a', '1234.567', { unit_of_measurement: 'W', friendly_name: 'Power' }),
+  testEntity('sun.sun', 'up'),
+];
+const series = {
+  'history/sensor.a': testHistory([
+    [24, 100],
+    [13, 400],
+    [3, 1000],
+  ]),
+  'history/sun.sun': testHistory([
+    [24, 'down'],
+    [5, 'up'],
+  ]),
+};
+const draw = (config: object) =>
+  drawCard(miniGraphCard({ entities: ['sensor.a'], ...config }, seriesContext({ entities }, series)), 500);
+
+test('line width, colour and fill follow the config', () => {
+  const paths = (config: object) => marksOf(draw(config)).map(({ path }) => path);
+  expect(paths({})).toMatchObject([{ fill: '#ff980026' }, { stroke: '#ff9800', strokeWidth: 5 }]);
+  expect(paths({ line_width: 2, line_color: 'red', show: { fill: false } })).toMatchObject([
+    { stroke: '#ff0000', strokeWidth: 2 },
+  ]);
+});
+
+test('the state, its extremes and its mean are scaled and rounded', () => {
+  const texts = textsOf(
+    draw({ value_factor: -3, decimals: 1, unit: 'kW', show: { extrema: true, average: true } }),
+  );
+  expect(texts.join(' ')).toBe('Power 1.2 kW 0.1 kW Min 0.5 kW Average 1.0 kW Max');
+});
+
+test('bars take the colour of their threshold', () => {
+  const color_thresholds = [{ value: 0, color: '#00ff00' }, '#0000ff', { value: 600, color: '#ff0000' }];
+  const marks = marksOf(
+    draw({
+      show: { graph: 'bar' },
+      points_per_hour: 1,
+      color_thresholds,
+      color_thresholds_transition: 'hard',
+    }),
+  );
+  expect(marks.map(({ path }) => path.fill)).toEqual(['#00ff00', '#0000ff', '#ff0000']);
+  expect(marks.flatMap(({ shapes }) => shapes)).toHaveLength(24);
+});
+
+test('a state map plots words, and names them on the axis', () => {
+  const state_map = [
+    { value: 'down', label: 'Night' },
+    { value: 'up', label: 'Day' },
+  ];
+  const nodes = draw({ entities: ['sun.sun'], state_map, show: { labels: true, name: false } });
+  const [line] = lineOf(nodes, '#ff9800');
+  expect(textsOf(nodes)).toEqual(['Day', 'Day', 'Night']);
+  expect(line![0]!.y).toBeGreaterThan(line!.at(-1)!.y);
+});
