@@ -62,6 +62,34 @@ onBothServers((server) => {
       '01 Mar 2026 12:00',
     ],
     ['{{ now() > states.sun.sun.last_changed - timedelta(seconds=1) }}', true],
+    [
+      "{{ 'abc' is match('a') }} {{ 'x' is not in ['x'] }} {{ 6 is divisibleby 3 }} {{ entity is has_value }}",
+      'True False True True',
+    ],
+    [
+      "{{ '{:.1f} {} {:,} {:02d}'.format(2.26, 'a', 1234567, 7) }} {{ '%02d:%s' % (3, 'a') }}",
+      '2.3 a 1,234,567 07 03:a',
+    ],
+    [
+      "{{ ', '.join(['a', 'b']) }} {{ '7'.zfill(2) }} {{ 1 < 2 < 3 }} {{ 1 < 5 < 3 }} {{ {1: 'a'}[1] }}",
+      'a, b 07 True False a',
+    ],
+    [
+      "{{ 'a1b22' | regex_findall('\\d+') }} {{ 'v12' | regex_findall_index('v(\\d)') }} a\\b",
+      "['1', '22'] 1 a\\b",
+    ],
+    [
+      '{% raw %}{{ a }}{% endraw %} {{ 3 | ordinal }} {{ 12 | ordinal }} {{ pi | round(2) }} {{ 100 | log(10) }}',
+      '{{ a }} 3rd 12th 3.14 2.0',
+    ],
+    [
+      "{% for key, items in [{'a': 2}, {'a': 1}, {'a': 2}] | groupby('a') %}{{ key }}:{{ items | count }} {% endfor %}{{ [1, 2, 3] | batch(2) | list }}",
+      '1:1 2:2 [[1, 2], [3]]',
+    ],
+    [
+      "{{ (strptime('02.03.2026', '%d.%m.%Y').date() - strptime('2026-02-27', '%Y-%m-%d').date()).days }} {{ now().replace(hour=3, minute=4).strftime('%H:%M') }}",
+      '3 03:04',
+    ],
   ])('%j gives %j', async (template, result) => {
     expect(await render(template)).toMatchObject({ result });
   });

@@ -51,7 +51,10 @@ export const clockCard: CardKind = defineCard(schema, (config, context) => {
     });
     const caption = (content: string): Block =>
       line(content, CAPTION_HEIGHT, { size: 12, minSize: 10, color: theme.secondaryText });
-    const room = Math.max(12, size.height - around);
+    // In a card of one row the title shares the caption's line, which leaves the digits their size.
+    const isCramped = !isAnalog && size.height - around < SIZES.small.digits;
+    const title = isCramped ? undefined : config.title;
+    const room = Math.max(12, size.height - around + (isCramped ? titleHeight : 0));
     const side = Math.min(sizes.dial, room, width);
     const digits = Math.min(sizes.digits, room / 1.15);
     const dial = (): Block => {
@@ -59,11 +62,11 @@ export const clockCard: CardKind = defineCard(schema, (config, context) => {
       return { width, height: side, nodes: [clockFace(area, minutesOfDay(locale, now), config, theme)] };
     };
     const content = stacked([
-      ...(config.title ? [line(config.title, titleHeight, { size: sizes.title, color: theme.text })] : []),
+      ...(title ? [line(title, titleHeight, { size: sizes.title, color: theme.text })] : []),
       ...(isAnalog
         ? [dial(), caption(asOf)]
         : [
-            caption(locale.t('list.clock.asOf')),
+            caption([isCramped && config.title, locale.t('list.clock.asOf')].filter(Boolean).join(' · ')),
             line(time, digits * 1.15, { size: digits, minSize: 12, weight: 500, color: theme.text }),
           ]),
     ]);

@@ -58,7 +58,7 @@ export const distributionCard: CardKind = defineCard(schema, ({ title, entities 
     const legend = wrapped(
       shares.map((share) => legendItem(theme, share, width)),
       width,
-      { gap: 12, lineGap: 8 },
+      { gap: 12, lineGap: 6 },
     );
     return stacked([
       cardTop(theme, cardWidth, { title }),

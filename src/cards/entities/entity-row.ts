@@ -29,7 +29,7 @@ export const entityRowSchema = z.object({
 export type EntityRowConfig = z.infer<typeof entityRowSchema>;
 
 /** What a kind of row adds to the icon and the name. `secondary` yields to the config's `secondary_info`. */
-export interface RowContent extends Pick<RowParts, 'end' | 'secondary'> {
+export interface RowContent extends Pick<RowParts, 'badge' | 'end' | 'secondary'> {
   /** Takes a line of its own. */
   below?: RowEnd;
 }
@@ -60,10 +60,10 @@ export function entityRow<Config extends EntityRowConfig>(
   const entity = readEntity(context, config.entity);
   if (!entity) return missingRow(context, config.entity);
   const subject = { s: context, entity, name: entityName(context, entity, config.name) };
-  const { end, secondary, below } = contentOf(subject, config, context);
+  const { badge, end, secondary, below } = contentOf(subject, config, context);
   const color = colorChoice(config) ?? context.color;
   const row = rowLayout(context.theme, {
-    badge: (area) => stateBadge(context, entity, { ...config, color }, area),
+    badge: badge ?? ((area) => stateBadge(context, entity, { ...config, color }, area)),
     name: subject.name,
     secondary: secondaryInfo(subject, config) ?? secondary,
     end,

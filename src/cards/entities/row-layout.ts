@@ -36,7 +36,7 @@ const NAME_GAP = 16;
 const END_GAP = 8;
 /** The name keeps this much of the room beside the icon, or all that it needs if that is less. */
 const LEAST_NAME_WIDTH = 64;
-/** In a narrower row the name moves up to the icon. */
+/** In a narrower row the icon and the name move up to the card's edge. */
 const NARROW_ROW = 220;
 const TAP_OVERHANG = 8;
 
@@ -44,10 +44,10 @@ const TAP_OVERHANG = 8;
 export function rowLayout(theme: Theme, parts: RowParts): Row {
   const { badge, name, secondary, end, control } = parts;
   return (width) => {
-    const left = width < NARROW_ROW ? BADGE_SIZE : BADGE_SIZE + NAME_GAP;
+    const [badgeLeft, left] = width < NARROW_ROW ? [-8, BADGE_SIZE - 8] : [0, BADGE_SIZE + NAME_GAP];
     const room = Math.max(
       0,
-      width - left - END_GAP - Math.min(LEAST_NAME_WIDTH, textWidth(name, { size: 14 })),
+      width - left - END_GAP - Math.min(LEAST_NAME_WIDTH, width * 0.3, textWidth(name, { size: 14 })),
     );
     const isBelow = end !== undefined && (end.leastWidth ?? end.width) > room;
     const beside = end && !isBelow ? Math.min(end.width, room) : 0;
@@ -70,10 +70,10 @@ export function rowLayout(theme: Theme, parts: RowParts): Row {
       text(line(1), secondary ?? '', { size: 14, minSize: 12, color: theme.secondaryText }),
     ];
     const right = end?.hasControls && !isBelow ? endArea.x - END_GAP : width + TAP_OVERHANG;
-    const bottom = end?.hasControls && isBelow ? lineHeight : height + ROW_GAP / 2;
+    const bottom = end?.hasControls && isBelow ? lineHeight - ROW_GAP / 2 : height + ROW_GAP / 2;
     const reach = rect(-TAP_OVERHANG, -ROW_GAP / 2, right + TAP_OVERHANG, bottom + ROW_GAP / 2);
     const nodes = [
-      ...(badge?.(rect(0, (lineHeight - BADGE_SIZE) / 2, BADGE_SIZE, BADGE_SIZE)) ?? []),
+      ...(badge?.(rect(badgeLeft, (lineHeight - BADGE_SIZE) / 2, BADGE_SIZE, BADGE_SIZE)) ?? []),
       ...lines.filter((each) => each.text && each.width > 0),
       ...controlArea(reach, control, 8),
       ...(end && endArea.width > 0 ? end.draw(endArea) : []),

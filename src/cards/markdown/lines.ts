@@ -17,7 +17,7 @@ export interface Run {
 }
 
 const ICON_SIZE = 24;
-const CODE_PADDING = 2;
+const CODE_PADDING = 1.5;
 const ALIGNMENT = { left: 0, center: 0.5, right: 1 };
 const RIGHT_TO_LEFT_SCRIPT = /[\u0590-\u08ff]/;
 

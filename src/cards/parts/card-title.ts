@@ -27,6 +27,7 @@ export function cardTitle(theme: Theme, width: number, parts: CardTitle): Block 
   const { title, aside, overlap = 0 } = parts;
   const left = CARD_INSET + (parts.icon ? ICON_ROOM : 0);
   const right = width - CARD_INSET - (aside?.width ?? 0);
+  const room = right - left - (aside ? 8 : 0);
   const line = (x: number, lineWidth: number): Rect => rect(x, LINE_TOP, lineWidth, LINE_HEIGHT);
   const style = { size: 24, minSize: 18, color: theme.text };
   return {
@@ -35,7 +36,7 @@ export function cardTitle(theme: Theme, width: number, parts: CardTitle): Block 
     keepWithNext: true,
     nodes: [
       ...(parts.icon ? [icon(line(CARD_INSET, 40), parts.icon, theme.text)] : []),
-      ...(title && right > left ? [text(line(left, right - left), title, style)] : []),
+      ...(title && room > 0 ? [text(line(left, room), title, style)] : []),
       ...(aside?.draw(line(right, aside.width)) ?? []),
     ],
   };

@@ -39,10 +39,6 @@ export function isDone({ status, pendingStatus }: ShownItem): boolean {
 export function tickControl({ t }: Locale, list: EntityState, items: ShownItem[], item: ShownItem): Control {
   const status = isDone(item) ? NEEDS_ACTION : COMPLETED;
   const after = items.map((each) => (each === item ? { ...each, pendingStatus: status } : each));
-  // An expectation replaces the entity's last one, so it repeats the ticks that are still under way.
-  const ticks = after.flatMap((each) =>
-    each.pendingStatus ? [[TICK_PREFIX + idOf(each), each.pendingStatus]] : [],
-  );
   const open = after.filter((each) => (each.pendingStatus ?? each.status) === NEEDS_ACTION).length;
   const { entityId } = list;
   return {
@@ -53,7 +49,7 @@ export function tickControl({ t }: Locale, list: EntityState, items: ShownItem[]
       service: 'update_item',
       target: { entity_id: entityId },
       data: { item: idOf(item), status },
-      expect: [{ entityId, state: String(open), attributes: Object.fromEntries(ticks) }],
+      expect: [{ entityId, state: String(open), attributes: { [TICK_PREFIX + idOf(item)]: status } }],
     },
   };
 }

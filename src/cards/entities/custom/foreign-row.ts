@@ -1,16 +1,14 @@
 import { isEntityId } from '@/home-assistant/entity';
 import type { RawConfig } from '../../card';
+import { isPlainText } from '../../parts/plain-text';
 import type { Row, RowContext } from '../row';
-
-/** Jinja, or the JavaScript and the placeholders of custom cards. */
-const SCRIPTED = /\{\{|\{%|\[\[|\$\{/;
 
 /** A card among the rows. One that we cannot draw gives way to its entity's own row. */
 export function foreignRow(config: RawConfig, context: RowContext): Row | null {
   const card = context.card(config);
   if (!card) return null;
   const { entity, icon, name } = config;
-  const plainName = typeof name === 'string' && name && !SCRIPTED.test(name) ? name : undefined;
+  const plainName = isPlainText(name) ? name : undefined;
   return (width) => {
     const size = { width, height: card.height(width) };
     const nodes = card.draw(size);

@@ -45,6 +45,7 @@ const schema = entityRowSchema.extend({
 type Item = z.infer<typeof itemSchema>;
 
 const HEADER_HEIGHT = 14;
+const VALUE_HEIGHT = 32;
 const KEYWORD = /^(entity-id|last-(changed|updated|triggered)|(tilt-)?position|brightness)$/;
 
 export const multipleEntityRow: RowKind = defineRow(schema, (config, context) => {
@@ -121,8 +122,7 @@ function itemEnd(context: RowContext, main: Subject, item: Item): RowEnd | undef
 function headed(theme: Theme, header: string | undefined, end: RowEnd): RowEnd {
   if (!header) return end;
   const style = { size: 10, color: theme.secondaryText, align: 'center' } as const;
-  const ownHeight = end.height ?? 32;
-  const height = HEADER_HEIGHT + ownHeight;
+  const height = HEADER_HEIGHT + VALUE_HEIGHT;
   return {
     ...end,
     width: Math.max(end.width, textWidth(header, style)),
@@ -131,10 +131,10 @@ function headed(theme: Theme, header: string | undefined, end: RowEnd): RowEnd {
     spoken: end.spoken && `${header} ${end.spoken}`,
     draw(area) {
       const both = centred(area, area.width, height);
-      const below = { ...both, y: both.y + HEADER_HEIGHT, height: ownHeight };
+      const below = { ...both, y: both.y + HEADER_HEIGHT, height: VALUE_HEIGHT };
       return [
         text({ ...both, height: HEADER_HEIGHT }, header, style),
-        ...end.draw(centred(below, Math.min(end.width, area.width), ownHeight)),
+        ...end.draw(centred(below, Math.min(end.width, area.width), VALUE_HEIGHT)),
       ];
     },
   };

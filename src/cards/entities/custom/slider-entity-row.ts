@@ -42,9 +42,11 @@ export const sliderEntityRow: RowKind = defineRow(schema, (config, context) => {
   return entityRow(context, config, (subject) => {
     const slider = sliderOf(subject, config);
     if (!slider) return { end: toggleEnd(subject) };
-    const ends = [endFor(subject, slider.model), ...(config.toggle ? [toggleEnd(subject)] : [])];
+    const bar = endFor(subject, slider.model);
     return {
-      end: ends.length > 1 ? joinedEnds(ends) : ends[0],
+      end: config.toggle
+        ? joinedEnds([{ ...bar, width: bar.leastWidth ?? bar.width }, toggleEnd(subject)])
+        : bar,
       secondary:
         config.hide_state || config.toggle ? undefined : stateContent(context, subject.entity, slider.shows),
     };

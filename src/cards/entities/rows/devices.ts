@@ -55,7 +55,7 @@ export const coverRow: ContentOf = (subject) => {
   const { entity } = subject;
   const buttons =
     commandButtons(subject, motorCommands(entity)) ?? commandButtons(subject, tiltCommands(entity));
-  return { end: endFor(subject, buttons) };
+  return { end: { ...endFor(subject, buttons), height: 48 } };
 };
 
 export const numberRow: ContentOf = (subject) => {
@@ -88,7 +88,10 @@ export const mediaPlayerRow: ContentOf = (subject) => {
   );
   const volume = isActive(entity) ? volumeControl(subject, { showMute: false }) : undefined;
   const ends = [volume, playback].flatMap((model) => (model ? endFor(subject, model) : []));
-  const playing = textAttribute(entity, 'media_title') ?? textAttribute(entity, 'app_name');
+  const playing =
+    textAttribute(entity, 'media_artist') ??
+    textAttribute(entity, 'media_title') ??
+    textAttribute(entity, 'app_name');
   const state = stateText(s, entity);
   return {
     secondary: (isActive(entity) && playing) || state,

@@ -5,6 +5,8 @@ import { stateText } from '@/entities/state-text';
 import { parseTime, timeText } from '@/entities/time-text';
 import type { Subject } from '../../controls/subject';
 import { listedState } from '../../parts/entity-list';
+import { weatherIcon } from '../../weather/icons';
+import { isNightNow, readOutlook, temperaturesOf } from '../../weather/outlook';
 import { textEnd } from '../ends';
 import type { ContentOf } from '../entity-row';
 
@@ -69,9 +71,18 @@ export const climateRow: ContentOf = (subject) => {
 export const humidifierRow: ContentOf = (subject) =>
   regulatorRow(subject, 'action', attributeOf(subject, 'humidity'), ['current_humidity']);
 
-export const weatherRow: ContentOf = (subject) => {
+/** Today's high and low stand under the temperature, or the condition while there is no forecast. */
+export const weatherRow: ContentOf = (subject, config, context) => {
   const { s, entity } = subject;
   const temperature = hasNoValue(entity.state) ? undefined : attributeOf(subject, 'temperature');
+  const today = readOutlook(context, entity, ['daily'])?.slots[0];
+  const extremes = temperaturesOf(today ? [today] : []).map((value) =>
+    attributeText(s, entity, 'temperature', value),
+  );
   const condition = stateText(s, entity);
-  return { end: textEnd(s.theme, temperature ?? condition, temperature && condition) };
+  const isDrawn = temperature !== undefined && !config.icon;
+  return {
+    badge: isDrawn ? (area) => [weatherIcon(area, entity.state, isNightNow(context), s.theme)] : undefined,
+    end: textEnd(s.theme, temperature ?? condition, temperature && (extremes.join(' / ') || condition)),
+  };
 };
