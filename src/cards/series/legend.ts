@@ -8,7 +8,7 @@ import { wrapped, type Block } from '../parts/block';
 export interface LegendEntry {
   name: string;
   color: Color;
-  /** Kept whole when the name is shortened. */
+  /** Never shortened: it is left out where it would crowd out the name. */
   value?: string;
 }
 
@@ -16,6 +16,7 @@ const LINE = 18;
 const DOT = 8;
 const TEXT_START = DOT + 5;
 const GAP = 12;
+const LEAST_NAME = 48;
 
 /** Centred lines of coloured dots and names. Entries that do not fit the height are counted at the end. */
 export function legend(
@@ -25,9 +26,10 @@ export function legend(
   mostHeight: number = Infinity,
 ): Block {
   const style: TextStyle = { size: 12, color: s.theme.secondaryText };
-  function entryBlock({ name, color, value }: LegendEntry, room: number): Block {
+  function entryBlock({ name, color, value: given }: LegendEntry, room: number): Block {
     const valueStyle: TextStyle = { ...style, weight: 500, color: s.theme.text };
-    const valueWidth = value ? Math.min(room / 2, textWidth(value, valueStyle) + 1) : 0;
+    const value = given && textWidth(given, valueStyle) <= room - TEXT_START - LEAST_NAME ? given : undefined;
+    const valueWidth = value ? textWidth(value, valueStyle) + 1 : 0;
     const gap = value ? 4 : 0;
     const nameWidth = Math.max(1, Math.min(textWidth(name, style) + 1, room - TEXT_START - gap - valueWidth));
     const valueStart = TEXT_START + nameWidth + gap;
