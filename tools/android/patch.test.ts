@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { parse } from 'java-parser';
 import { expect, onTestFinished, test } from 'vitest';
 import { reactUses } from './java-calls';
 import { parseReactApi } from './react-api';
@@ -54,6 +55,19 @@ test('the patch is for the installed version, is applied, and applies again to t
   expect(sources(copy).join()).not.toContain('WIDGET_TICK');
   expect(patch()).toBe(0);
   expect(sources(copy)).toEqual(sources('.'));
+});
+
+test.each(readdirSync('patches'))('%s is applied, and the Java that it changes parses', (name) => {
+  const changes = readFileSync(path.join('patches', name), 'utf8')
+    .split(/^\+\+\+ b\//m)
+    .slice(1);
+  expect(changes.length).toBeGreaterThan(0);
+  for (const change of changes) {
+    const [file, ...lines] = change.split(/\r?\n/);
+    const source = readFileSync(file, 'utf8');
+    for (const line of lines.filter((each) => each.startsWith('+'))) expect(source).toContain(line.slice(1));
+    if (file.endsWith('.java')) parse(source);
+  }
 });
 
 test("the patched library parses, and all that it uses of React Native's exists", () => {
