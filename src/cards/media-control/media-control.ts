@@ -59,16 +59,18 @@ export const mediaControlCard: CardKind = defineCard(schema, (config, context) =
       const art = isOn && artSide >= 56 ? entityPicture(context, entity, artArea, 8) : undefined;
       const width = (art ? artArea.x + 4 : size.width) - 2 * PADDING;
       const bar = rect(6, size.height - BUTTON - 6, width + 2 * (PADDING - 6), BUTTON);
-      const lines = (titles.length > 0 ? titles : [state]).flatMap((line, at) => {
-        const area = rect(
-          PADDING,
-          (titles.length > 0 ? 54 : 40) + at * 24,
-          width,
-          titles.length > 0 ? 24 : 18,
-        );
-        const size = at === 0 && titles.length > 0 ? 17 : 14;
-        return area.y + area.height <= bar.y ? [text(area, line, { size, color: ink })] : [];
-      });
+      const lines = (
+        titles.length > 0
+          ? titles.map((title, at) =>
+              text(rect(PADDING, 54 + at * 24, width, 24), title, { size: at === 0 ? 17 : 14, color: ink }),
+            )
+          : [
+              text(rect(PADDING + 32, 36, Math.max(0, width - 32), 18), state, {
+                size: 13,
+                color: isOn ? ink : theme.secondaryText,
+              }),
+            ]
+      ).filter((line) => line.y + line.height <= bar.y);
       const spoken = locale.t('entity.spoken', { name, state: [state, ...titles].join(', ') });
       return [
         isOn ? box(whole(size), { fill: theme.primary, radius: theme.cardRadius }) : cardSurface(size, theme),

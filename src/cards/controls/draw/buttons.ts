@@ -14,7 +14,13 @@ const NARROWEST = 28;
 export function buttonFace(area: Rect, button: Pick<Button, 'icon' | 'text'>, color: Color): SceneNode[] {
   const room = inset(area, button.text ? 4 : 0, 0);
   const style = { size: 14, minSize: 11, weight: 500, color } as const;
-  const parts = { icon: button.icon, label: button.text, iconSize: ICON_SIZE, gap: 6, style };
+  const parts = {
+    icon: button.icon,
+    label: button.text,
+    iconSize: Math.min(ICON_SIZE, area.width),
+    gap: 6,
+    style,
+  };
   const both = iconLabel(parts);
   const face = button.text && both.width > room.width ? iconLabel({ ...parts, icon: undefined }) : both;
   return face.draw(centred(room, Math.min(face.width, room.width), room.height));
