@@ -3,7 +3,7 @@ import { isRecord } from '@/cards/fields';
 import type { Surroundings } from '@/entities/surroundings';
 import type { Home } from '@/snapshot/home';
 import { dashboardConfig, frontendData, panels } from '@/snapshot/resources/dashboards';
-import { generateDashboard, generatedPanels } from './strategies/generate';
+import { generateDashboard, generatedPanels, panelConfig } from './strategies/generate';
 import { viewsOf, type View } from './views';
 
 export interface Dashboard {
@@ -40,7 +40,7 @@ function defaultPath(home: Home): string | undefined {
 }
 
 function storedConfig(home: Home, path: string): RawConfig | 'unfetched' | 'missing' {
-  if (generatedPanels.includes(path)) return { strategy: { type: path } };
+  if (generatedPanels.includes(path)) return panelConfig(path, home);
   const resource = dashboardConfig(path);
   const config = home.read(resource);
   if (config) return config;

@@ -9,13 +9,18 @@ import {
 } from '@/snapshot/resources/registries';
 import type { Resource } from '@/snapshot/resource';
 
+const indexes = new WeakMap<object, Map<string, unknown>>();
+
 // Reading a registry has it downloaded, so each is read only once there is an id to look up.
-function entryOf<Entry extends { id: string }>(
+export function entryOf<Entry extends { id: string }>(
   home: Home,
   registry: Resource<Entry[]>,
   id: string | undefined,
 ): Entry | undefined {
-  return id === undefined ? undefined : home.read(registry)?.find((entry) => entry.id === id);
+  const entries = id === undefined ? undefined : home.read(registry);
+  if (id === undefined || !entries) return undefined;
+  if (!indexes.has(entries)) indexes.set(entries, new Map(entries.map((entry) => [entry.id, entry])));
+  return indexes.get(entries)?.get(id) as Entry | undefined;
 }
 
 export function deviceOf(home: Home, entityId: string): Device | undefined {

@@ -1,4 +1,5 @@
 import { loadDashboard } from '@/dashboard/load-dashboard';
+import { isPanelPath } from '@/dashboard/strategies/generate';
 import { findView, type View } from '@/dashboard/views';
 import { isEntityId } from '@/home-assistant/entity';
 import type { Tap } from '@/scene/tap';
@@ -66,6 +67,7 @@ export function clicksFor(
 export function viewAt(config: WidgetConfig, views: View[], path: string): View | undefined {
   const parts = path.split(/[?#]/)[0]?.split('/') ?? [];
   if (!path.startsWith('/')) return parts[0] ? findView(views, parts[0]) : undefined;
+  if (isPanelPath(`/${parts[1]}`)) return findView(views, `/${parts[1]}`);
   const dashboard = loadDashboard(surroundingsOf(storedHome(config.accountId)), config.dashboardPath);
   return typeof dashboard !== 'string' && parts[1] === dashboard.path
     ? findView(views, parts[2] ?? '')
@@ -110,6 +112,8 @@ export function serverPageUrl(
     typeof dashboard === 'string'
       ? [config.dashboardPath]
       : [dashboard.path, findView(dashboard.views, view ?? config.viewPath)?.path];
-  const path = parts.flatMap((part) => (part ? encodeURIComponent(part) : [])).join('/');
+  const path = isPanelPath(parts[1] ?? undefined)
+    ? parts[1]?.slice(1)
+    : parts.flatMap((part) => (part ? encodeURIComponent(part) : [])).join('/');
   return `${account.baseUrl}/${path}${isEntityId(entity) ? `?more-info-entity-id=${entity}` : ''}`;
 }

@@ -29,6 +29,7 @@ const INTEGRATIONS = {
   history: {},
   logbook: {},
   energy: {},
+  usage_prediction: {},
   sun: {},
   zone: [{ name: 'Work', latitude: HOME.latitude + 0.02, longitude: HOME.longitude, radius: 200 }],
   person: [{ id: 'resident', name: 'Resident', device_trackers: [TRACKER] }],

@@ -5,6 +5,8 @@
 import { onWidgetEvent } from '@/platform/widgets';
 import { handleWidgetEvent } from '@/widget/handle-event';
 
+export * from '@/dashboard/load-dashboard';
+export * from '@/dashboard/sections';
 export * from '@/demo/in-process';
 export * from '@/home-assistant/external-auth';
 export * from '@/home-assistant/find-server';
@@ -25,5 +27,6 @@ export * from '@/widget/live/follow-live';
 export * from '@/widget/place';
 export * from '@/widget/refresh';
 export * from '@/widget/save-widget';
+export * from '@/widget/surroundings';
 
 onWidgetEvent(handleWidgetEvent);

@@ -6,6 +6,7 @@ export interface Device {
   name?: string;
   areaId?: string;
   parentId?: string;
+  labels?: string[];
   /** The server is recent enough to build an entity's default name from its device's. */
   lendsName: boolean;
 }
@@ -18,6 +19,7 @@ export interface Area {
   floorId?: string;
   temperatureEntityId?: string;
   humidityEntityId?: string;
+  labels?: string[];
 }
 
 export interface Floor {
@@ -27,18 +29,20 @@ export interface Floor {
   level?: number;
 }
 
-const ONE_DAY = { ms: 24 * 60 * 60 * 1000 };
+/** The list of devices is long and can only be fetched whole. Areas and floors are few, and are not kept. */
+const DEVICES_KEPT = { ms: 60 * 60 * 1000 };
+
+const labels = z.array(z.string()).optional();
 
 const maybeText = z
   .string()
   .nullish()
   .transform((value) => value?.trim() || undefined);
 
-/** Registries grow with the server and can only be fetched whole, so they are kept for long. */
-function registry<Entry>(name: string, entry: z.ZodType<Entry>): Resource<Entry[]> {
+function registry<Entry>(name: string, entry: z.ZodType<Entry>, keep?: { ms: number }): Resource<Entry[]> {
   return {
     key: `registry/${name}`,
-    keep: ONE_DAY,
+    keep,
     fetch: ({ session }) => session.command({ type: `config/${name}_registry/list` }, z.array(entry)),
   };
 }
@@ -53,6 +57,7 @@ export const deviceRegistry: Resource<Device[]> = registry(
       area_id: maybeText,
       parent_device_id: maybeText,
       next_name_part: z.string().nullish(),
+      labels,
     })
     .transform((device) => ({
       id: device.id,
@@ -60,7 +65,9 @@ export const deviceRegistry: Resource<Device[]> = registry(
       areaId: device.area_id,
       parentId: device.parent_device_id,
       lendsName: device.next_name_part !== undefined,
+      labels: device.labels,
     })),
+  DEVICES_KEPT,
 );
 
 /** In the owner's order. */
@@ -75,6 +82,7 @@ export const areaRegistry: Resource<Area[]> = registry(
       floor_id: maybeText,
       temperature_entity_id: maybeText,
       humidity_entity_id: maybeText,
+      labels,
     })
     .transform((area) => ({
       id: area.area_id,
@@ -84,6 +92,7 @@ export const areaRegistry: Resource<Area[]> = registry(
       floorId: area.floor_id,
       temperatureEntityId: area.temperature_entity_id,
       humidityEntityId: area.humidity_entity_id,
+      labels: area.labels,
     })),
 );
 

@@ -11,7 +11,7 @@ export type Translations = Record<string, string>;
 const reply = z.object({ resources: z.record(z.string(), z.unknown()) });
 
 /** The server splits two of our languages, and answers in English for a code that it lacks. */
-function serverLanguage({ language, tag }: Locale): string {
+export function serverLanguage({ language, tag }: Locale): string {
   if (language === 'zh') return /-(Hant|TW|HK|MO)\b/.test(tag) && !/-Hans/.test(tag) ? 'zh-Hant' : 'zh-Hans';
   return language === 'pt' && /-BR\b/.test(tag) ? 'pt-BR' : language;
 }

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { actionControl } from '@/entities/actions';
+import { inventoryOf, select } from '@/entities/inventory';
+import { TOPICS, type TopicName } from '@/entities/topics';
+import { alertEntitiesField } from '../alert/alert-entities';
+import { defineCard, type CardKind } from '../card';
+import { flagField, rawField } from '../fields';
+import { summaryTile } from '../parts/summary-tile';
+import { SUMMARIES } from './summaries';
+
+const schema = z.object({
+  summary: z.enum(Object.keys(TOPICS) as TopicName[]),
+  alert_entities: alertEntitiesField,
+  vertical: flagField,
+  tap_action: rawField,
+});
+
+export const homeSummaryCard: CardKind = defineCard(schema, (config, context) => {
+  const { summary, alert_entities: alerts = [], tap_action: action = { action: 'none' } } = config;
+  const { icon, color, rules } = TOPICS[summary];
+  const items = rules.length > 0 ? select(inventoryOf(context.home).items, rules) : [];
+  const primary = context.locale.t(`generated.topic.${summary}`);
+  return summaryTile(context, {
+    icon,
+    color,
+    ground: summary === 'alerts' ? 'tinted' : undefined,
+    primary,
+    secondary: SUMMARIES[summary](context, items, alerts),
+    vertical: config.vertical,
+    control: actionControl(context, action, undefined, primary),
+  });
+});

@@ -1,0 +1,74 @@
+import type { RawConfig } from '@/cards/card';
+import { subjectOf } from '@/cards/controls/subject';
+import { controlFeatures } from '@/cards/features/control-features';
+import type { Item } from '@/entities/inventory';
+import type { Surroundings } from '@/entities/surroundings';
+import type { Area } from '@/snapshot/resources/registries';
+import { anyOf } from './configs';
+
+/** A tile gets the first of these that its entity supports. */
+const MAIN_FEATURES = [
+  'light-brightness',
+  'cover-open-close',
+  'target-temperature',
+  'fan-speed',
+  'alarm-modes',
+  'lock-commands',
+];
+
+export function plainCard({ id: entity, domain }: Item): RawConfig {
+  if (domain !== 'camera') return { type: 'tile', entity };
+  return {
+    type: 'picture-entity',
+    entity,
+    show_name: false,
+    show_state: false,
+    grid_options: { columns: 6, rows: 2 },
+  };
+}
+
+export function cardWithControl(s: Surroundings, item: Item): RawConfig {
+  const type = MAIN_FEATURES.find((name) => {
+    const feature = controlFeatures[name];
+    return feature?.domains.includes(item.domain) && feature.control(subjectOf(s, item.entity, item.id), {});
+  });
+  return { ...plainCard(item), ...(type && { features: [{ type }] }) };
+}
+
+export function favoriteCard(item: Item): RawConfig {
+  if (item.domain === 'camera') return plainCard(item);
+  return { ...plainCard(item), state_content: ['state', 'area_name'], show_entity_picture: true };
+}
+
+/** Two heading badges that switch an area's lights, of which the one that fits their state is visible. */
+export function lightSwitches(
+  { locale: { t } }: Surroundings,
+  area: Area,
+  lights: Item[],
+  when: RawConfig[] = [],
+): RawConfig[] {
+  const anyOn = anyOf(lights.map(({ id }) => ({ condition: 'state', entity: id, state: 'on' })));
+  const button = (service: string, condition: RawConfig): RawConfig => ({
+    type: 'button',
+    icon: 'mdi:power',
+    tap_action: { action: 'perform-action', perform_action: service, target: { area_id: area.id } },
+    visibility: [...when, condition],
+  });
+  return [
+    {
+      ...button('light.turn_on', { condition: 'not', conditions: [anyOn] }),
+      text: t('generated.lights.off'),
+      label: t('generated.lights.turnOn', { area: area.name }),
+    },
+    {
+      ...button('light.turn_off', anyOn),
+      color: 'orange',
+      text: t('generated.lights.on'),
+      label: t('generated.lights.turnOff', { area: area.name }),
+    },
+  ];
+}
+
+export function batteryBadge({ id }: Item): RawConfig {
+  return { type: 'entity', entity: id, tap_action: { action: 'more-info' } };
+}

@@ -1,0 +1,89 @@
+import { groups } from 'd3-array';
+import { partition } from 'es-toolkit';
+import type { RawConfig } from '@/cards/card';
+import { inventoryOf, isPrimary, ofKind, primary, select, type Item, type Rule } from '@/entities/inventory';
+import { entryOf } from '@/entities/place';
+import type { Surroundings } from '@/entities/surroundings';
+import { TOPICS } from '@/entities/topics';
+import { panels } from '@/snapshot/resources/dashboards';
+import { areaRegistry } from '@/snapshot/resources/registries';
+import {
+  climateBadges,
+  columnsView,
+  emptyView,
+  goTo,
+  grid,
+  headed,
+  heading,
+  missingAreaView,
+  OWN_NAME,
+  subtitle,
+} from '../configs';
+import { batteryBadge, cardWithControl, lightSwitches } from '../entity-cards';
+import type { Strategy } from '../strategy';
+
+const LISTED_TOPICS = ['light', 'climate', 'security', 'media_players'] as const;
+const isScene = primary('scene');
+const isAutomation = primary('automation');
+const isBattery = ofKind('sensor', 'battery');
+/** What these take is not listed again under its device. */
+const CLAIMS: Rule[] = [
+  ...[...LISTED_TOPICS, 'persons' as const].flatMap((topic) => TOPICS[topic].rules),
+  isScene,
+  isAutomation,
+];
+
+export const homeAreaView: Strategy = (options, s) => {
+  const { home } = s;
+  const { t } = s.locale;
+  const area = entryOf(home, areaRegistry, String(options.area));
+  const items = inventoryOf(home).inArea(String(options.area));
+  const available = home.read(panels);
+  if (!area) return missingAreaView(options.area);
+  const cardsOf = (chosen: Item[]): RawConfig[] => chosen.map((item) => cardWithControl(s, item));
+
+  const topics = LISTED_TOPICS.flatMap((topic) => {
+    const chosen = select(items, TOPICS[topic].rules);
+    const link = topic === 'media_players' ? 'media-players' : available?.[topic] && `/${topic}`;
+    const head = heading(t(`generated.topic.${topic}`), {
+      icon: TOPICS[topic].icon,
+      tap_action: link && goTo(link),
+      badges: topic === 'light' ? lightSwitches(s, area, chosen) : undefined,
+    });
+    return headed(head, cardsOf(chosen));
+  });
+  const devices = deviceSections(
+    s,
+    items.filter((item) => !CLAIMS.some((claims) => claims(item))),
+  );
+  const sections = [
+    ...topics,
+    ...headed(
+      heading(t('generated.heading.scenes'), { icon: 'mdi:palette' }),
+      cardsOf(items.filter(isScene)),
+    ),
+    // A blank line across all columns makes the devices start a row of their own.
+    ...(devices.length > 0 ? [grid([subtitle('')], { column_span: 3 }), ...devices] : []),
+    ...headed(
+      heading(t('generated.heading.automations'), { icon: 'mdi:robot' }),
+      cardsOf(items.filter(isAutomation)),
+    ),
+  ];
+  if (sections.length === 0) return emptyView(s, 'area', area.icon ?? 'mdi:shape-square-rounded-plus');
+  return { ...columnsView(sections), badges: climateBadges(area) };
+};
+
+/** One for each device, with its battery in the heading, and last one for what has no device. */
+function deviceSections(s: Surroundings, items: Item[]): RawConfig[] {
+  const { t } = s.locale;
+  const ownedFirst = partition(items, ({ device }) => device !== undefined).flat();
+  return groups(ownedFirst, ({ device }) => device).flatMap(([device, members]) => {
+    const [batteries, rest] = partition(members, isBattery);
+    const name = device
+      ? (device.name ?? t('generated.heading.unnamedDevice'))
+      : t('generated.heading.others');
+    const badges = batteries.slice(0, 1).map(batteryBadge);
+    const cards = rest.filter(isPrimary).map((item) => ({ ...cardWithControl(s, item), name: OWN_NAME }));
+    return headed(heading(name, { badges }), cards);
+  });
+}

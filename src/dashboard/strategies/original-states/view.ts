@@ -1,0 +1,102 @@
+import { group, groups } from 'd3-array';
+import { compact, partition, sortBy } from 'es-toolkit';
+import { z } from 'zod';
+import type { RawConfig } from '@/cards/card';
+import { flagField } from '@/cards/fields';
+import { inventoryOf, isPrimary, namedItems, type Item } from '@/entities/inventory';
+import { entityName } from '@/entities/name';
+import type { Surroundings } from '@/entities/surroundings';
+import { numberAttribute, textAttribute, textListAttribute } from '@/home-assistant/entity';
+import { electricityMeters } from '@/snapshot/resources/electricity-meters';
+import { arrangementField } from '../areas/options';
+import { emptyView, OWN_NAME } from '../configs';
+import { domainTitle, HELPER_DOMAINS, isBackstage } from '../domains';
+import { arranged, byName } from '../ordering';
+import { defineStrategy, type Strategy } from '../strategy';
+import { box } from './box';
+
+const schema = z.object({
+  areas: arrangementField,
+  hide_entities_without_area: flagField,
+  hide_energy: flagField,
+});
+
+const isShown = (item: Item): boolean => isPrimary(item) && !isBackstage(item);
+
+/** Every entity once: under its area, else its device, else a group, else its domain. */
+export const originalStatesView: Strategy = defineStrategy(schema, (options, s) => {
+  const { t } = s.locale;
+  const { items, areas, inArea } = inventoryOf(s.home);
+  const unplaced = options.hide_entities_without_area ? [] : inArea(undefined).filter(isShown);
+  const byDevice = group(unplaced, ({ device }) => device);
+  // A device with one entity is not worth a card.
+  const devices = [...byDevice].flatMap(([device, members]) =>
+    device && members.length > 1 ? { device, members } : [],
+  );
+  const owned = new Set(devices.flatMap(({ members }) => members));
+  const [entityGroups, loose] = partition(
+    unplaced.filter((item) => !owned.has(item)),
+    ({ domain }) => domain === 'group',
+  );
+  const grouped = new Set(entityGroups.flatMap(memberIds));
+  const [people, rest] = partition(
+    loose.filter(({ id }) => !grouped.has(id)),
+    ({ domain }) => domain === 'person',
+  );
+
+  const cards = compact([
+    ...arranged(areas, options.areas).flatMap(({ id, name }) =>
+      box(s, inArea(id).filter(isShown), { title: name }),
+    ),
+    ...sortBy(entityGroups, [({ entity }) => numberAttribute(entity, 'order') ?? 0]).flatMap((each) =>
+      groupBox(s, each),
+    ),
+    !options.hide_energy &&
+      s.home.read(electricityMeters)?.hasGrid && {
+        type: 'energy-distribution',
+        title: t('generated.heading.energyToday'),
+        link_dashboard: true,
+      },
+    people.length > 0 && peopleCard(people),
+    ...domainBoxes(s, rest),
+    ...byName(s.locale, devices, ({ device }) => device.name ?? '').flatMap(({ device, members }) =>
+      box(s, members, { title: device.name ?? t('generated.heading.unnamedDevice') }, OWN_NAME),
+    ),
+    items.some(({ domain }) => domain === 'geo_location') && { type: 'map', geo_location_sources: ['all'] },
+  ]);
+  return cards.length > 0 ? { cards } : emptyView(s, 'home', 'mdi:home-assistant');
+});
+
+function memberIds({ entity }: Item): string[] {
+  return textListAttribute(entity, 'entity_id');
+}
+
+function groupBox(s: Surroundings, item: Item): RawConfig[] {
+  return box(s, namedItems(s.home, memberIds(item)), {
+    title: entityName(s, item.entity),
+    show_header_toggle: item.entity.attributes.control !== 'hidden',
+  });
+}
+
+function peopleCard(people: Item[]): RawConfig {
+  if (people.length === 1) return { type: 'entities', entities: people.map(({ id }) => id) };
+  const cards = people.map(({ id, entity }) => {
+    const image = textAttribute(entity, 'entity_picture');
+    return image
+      ? { type: 'picture-entity', entity: id, aspect_ratio: '1', show_name: false, image }
+      : { type: 'tile', entity: id, vertical: true };
+  });
+  return { type: 'grid', square: true, columns: 3, cards };
+}
+
+function domainBoxes(s: Surroundings, items: Item[]): RawConfig[] {
+  const titled = groups(items, ({ domain }) => (HELPER_DOMAINS.has(domain) ? undefined : domain)).map(
+    ([domain, members]) => ({
+      title: domain ? domainTitle(s, domain) : s.locale.t('generated.heading.helpers'),
+      members: byName(s.locale, members, ({ entity }) => entityName(s, entity)),
+    }),
+  );
+  return byName(s.locale, titled, ({ title }) => title).flatMap(({ title, members }) =>
+    box(s, members, { title }),
+  );
+}

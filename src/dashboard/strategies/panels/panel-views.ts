@@ -1,0 +1,26 @@
+import { pick } from 'es-toolkit';
+import type { RawConfig } from '@/cards/card';
+import type { Surroundings } from '@/entities/surroundings';
+import type { Home } from '@/snapshot/home';
+import { frontendData } from '@/snapshot/resources/dashboards';
+
+/** The built-in pages that the Overview's summaries lead to. */
+export const TOPIC_PANELS = ['light', 'climate', 'security', 'maintenance'] as const;
+
+export type TopicPanel = (typeof TOPIC_PANELS)[number];
+
+/** What the owner has set in a built-in page's own editor. */
+export function panelSettings(home: Home, panel: 'home' | 'security', keys: string[]): RawConfig {
+  return pick(home.read(frontendData('system', panel)) ?? {}, keys);
+}
+
+/** Its path starts with a slash, since on the server it is a page of its own. */
+export function panelView({ home, locale }: Surroundings, panel: TopicPanel): RawConfig {
+  const settings =
+    panel === 'security' && panelSettings(home, panel, ['alert_entities', 'favorite_entities']);
+  return {
+    title: locale.t(`generated.page.${panel}`),
+    path: `/${panel}`,
+    strategy: { type: panel, ...settings },
+  };
+}

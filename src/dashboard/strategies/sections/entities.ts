@@ -1,0 +1,95 @@
+import { group } from 'd3-array';
+import { uniqBy } from 'es-toolkit';
+import { z } from 'zod';
+import { flagField, listField, optional, rawField, textField } from '@/cards/fields';
+import { inventoryOf, isPrimary, namedItems, type Item } from '@/entities/inventory';
+import { entityName } from '@/entities/name';
+import type { Surroundings } from '@/entities/surroundings';
+import { translations } from '@/snapshot/resources/translations';
+import { grid, heading, remark, subtitle } from '../configs';
+import { domainTitle } from '../domains';
+import { byName } from '../ordering';
+import { storeysOf } from '../storeys';
+import { defineStrategy, type Strategy } from '../strategy';
+
+const ids = listField(z.string());
+const targetSchema = z.object({ entity_id: ids, device_id: ids, area_id: ids, floor_id: ids, label_id: ids });
+const schema = z.object({
+  title: textField,
+  name: rawField,
+  target: optional(targetSchema),
+  /** Each a domain, or a domain and a device class as in `sensor/battery`. */
+  entity_types: ids,
+  group_by: textField,
+  include_config_and_diagnostic: flagField,
+});
+
+type Options = z.infer<typeof schema>;
+
+interface Grouping {
+  keyOf(item: Item): string | undefined;
+  groups: { id?: string; name: string }[];
+}
+
+/** The entities of some types within a target, by name. */
+export const entitiesSection: Strategy = defineStrategy(schema, (options, s) => {
+  const { title, name, entity_types: types = [] } = options;
+  const typeOf = ({ domain, deviceClass }: Item): string | undefined =>
+    [domain, `${domain}/${deviceClass}`].find((type) => types.includes(type));
+  const items = byName(s.locale, targeted(s, options).filter(typeOf), ({ entity }) =>
+    entityName(s, entity, name),
+  );
+
+  const { keyOf, groups }: Grouping =
+    options.group_by === 'type'
+      ? { keyOf: typeOf, groups: types.map((id) => ({ id, name: typeName(s, id) })) }
+      : byPlace(s, options.group_by);
+  const members = group(items, keyOf);
+  const filled = groups.filter(({ id }) => members.has(id));
+  const cards = filled.flatMap((each) => [
+    filled.length > 1 && subtitle(each.name),
+    ...(members.get(each.id) ?? []).map(({ id }) => ({ type: 'tile', entity: id, name })),
+  ]);
+  return grid([!!title && heading(title), ...cards, cards.length === 0 && remark(s, 'noEntities')]);
+});
+
+function targeted(
+  { home }: Surroundings,
+  { target = targetSchema.parse({}), include_config_and_diagnostic }: Options,
+): Item[] {
+  const names = (wanted: string[] | undefined, ...own: (string | undefined)[]): boolean =>
+    !!wanted?.some((id) => own.includes(id));
+  const found = inventoryOf(home).items.filter((item) => {
+    const { display, device, area } = item;
+    if (names(target.label_id, ...(display?.labels ?? []))) return true;
+    const isWithin =
+      names(target.device_id, device?.id, device?.parentId) ||
+      names(target.area_id, area?.id) ||
+      names(target.floor_id, area?.floorId) ||
+      names(target.label_id, ...(device?.labels ?? []), ...(area?.labels ?? []));
+    return isWithin && (include_config_and_diagnostic || isPrimary(item));
+  });
+  return uniqBy([...namedItems(home, target.entity_id), ...found], ({ id }) => id);
+}
+
+function byPlace({ home, locale }: Surroundings, kind: string | undefined): Grouping {
+  const other = { name: locale.t('generated.heading.other') };
+  if (kind === 'area') {
+    return {
+      keyOf: ({ area }) => area?.id,
+      groups: [...storeysOf(home).flatMap(({ areas }) => areas), other],
+    };
+  }
+  if (kind !== 'floor') return { keyOf: () => undefined, groups: [other] };
+  return {
+    keyOf: ({ area }) => area?.floorId,
+    groups: [...storeysOf(home).flatMap(({ floor }) => floor ?? []), other],
+  };
+}
+
+function typeName(s: Surroundings, type: string): string {
+  const [domain = '', deviceClass] = type.split('/');
+  const className =
+    deviceClass && s.home.read(translations(s.locale, 'entity_component', domain))?.[`${deviceClass}.name`];
+  return className || domainTitle(s, domain);
+}

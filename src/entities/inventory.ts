@@ -1,0 +1,87 @@
+import { group } from 'd3-array';
+import { domainOf, type EntityDisplay, type EntityState } from '@/home-assistant/entity';
+import type { Home } from '@/snapshot/home';
+import { areaRegistry, deviceRegistry, type Area, type Device } from '@/snapshot/resources/registries';
+import { deviceClassOf } from './domains';
+import { areaOf, deviceOf } from './place';
+
+/** An entity with all that generated lists sort it by. */
+export interface Item {
+  id: string;
+  domain: string;
+  /** `none` for an entity without one. */
+  deviceClass: string;
+  entity: EntityState;
+  display?: EntityDisplay;
+  device?: Device;
+  area?: Area;
+}
+
+/** Every entity that is not hidden, in the server's order. */
+export interface Inventory {
+  items: Item[];
+  areas: Area[];
+  /** Without an id, those in no area. */
+  inArea(areaId: string | undefined): Item[];
+}
+
+const inventories = new WeakMap<Home, Inventory>();
+
+/** Made once for each reading of a snapshot, however many cards ask. */
+export function inventoryOf(home: Home): Inventory {
+  const known = inventories.get(home);
+  if (known) return known;
+  // Declared before any entity is known, so that they come in the same round trip.
+  home.read(deviceRegistry);
+  const areas = home.read(areaRegistry) ?? [];
+  const items = home
+    .allStates()
+    .map((entity) => itemOf(home, entity))
+    .filter(({ display }) => !display?.hidden);
+  const byArea = group(items, ({ area }) => area?.id);
+  const inventory: Inventory = { items, areas, inArea: (areaId) => byArea.get(areaId) ?? [] };
+  inventories.set(home, inventory);
+  return inventory;
+}
+
+export function itemOf(home: Home, entity: EntityState): Item {
+  const id = entity.entityId;
+  return {
+    id,
+    domain: domainOf(id),
+    deviceClass: deviceClassOf(entity) || 'none',
+    entity,
+    display: home.display(id),
+    device: deviceOf(home, id),
+    area: areaOf(home, id),
+  };
+}
+
+/** Hidden or not, since a config names them. Those that do not exist are left out. */
+export function namedItems(home: Home, entityIds: (string | undefined)[] = []): Item[] {
+  return entityIds.flatMap((entityId) => {
+    const entity = entityId ? home.state(entityId) : undefined;
+    return entity ? itemOf(home, entity) : [];
+  });
+}
+
+export type Rule = (item: Item) => boolean;
+
+/** Domains and device classes are separated by spaces. */
+export function ofKind(domains: string, deviceClasses?: string): Rule {
+  const [inDomains, inClasses] = [new Set(domains.split(' ')), new Set(deviceClasses?.split(' '))];
+  return ({ domain, deviceClass }) => inDomains.has(domain) && (!deviceClasses || inClasses.has(deviceClass));
+}
+
+/** Neither a device's setting nor a diagnostic. */
+export const isPrimary: Rule = ({ display }) => !display?.category;
+
+export function primary(domains: string, deviceClasses?: string): Rule {
+  const isOfKind = ofKind(domains, deviceClasses);
+  return (item) => isOfKind(item) && isPrimary(item);
+}
+
+/** What the first rule takes, then what the second adds, and so on. */
+export function select(items: Item[], rules: Rule[]): Item[] {
+  return [...new Set(rules.flatMap((rule) => items.filter(rule)))];
+}

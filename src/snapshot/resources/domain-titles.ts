@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import type { Locale } from '@/i18n/locale';
+import type { Resource } from '../resource';
+import { serverLanguage } from './translations';
+
+const reply = z.object({ resources: z.record(z.string(), z.string()) });
+
+/** What each loaded integration is called, such as "Binary sensor", by its domain. */
+export function domainTitles(locale: Locale): Resource<Record<string, string>> {
+  const language = serverLanguage(locale);
+  return {
+    key: `domain-titles/${language}`,
+    keep: { ms: 24 * 60 * 60 * 1000 },
+    async fetch({ session }) {
+      const command = { type: 'frontend/get_translations', language, category: 'title' };
+      const { resources } = await session.command(command, reply);
+      return Object.fromEntries(Object.entries(resources).map(([key, title]) => [key.split('.')[1], title]));
+    },
+  };
+}
