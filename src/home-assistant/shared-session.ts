@@ -21,8 +21,10 @@ export async function withSession<T>(account: Account, work: (session: Session) 
   const key = keyOf(account);
   const entry = shared.get(key) ?? { session: open(account), users: 0 };
   const retire = (): void => void (shared.get(key) === entry && shared.delete(key));
-  const record = (lastStatus: Account['lastStatus']): void =>
-    void (entry.isOutdated || accounts.update(account.id, { lastStatus }));
+  function record(lastStatus: Account['lastStatus']): void {
+    const isCurrent = !entry.isOutdated && accounts.get(account.id)?.baseUrl === account.baseUrl;
+    if (isCurrent) accounts.update(account.id, { lastStatus });
+  }
   shared.set(key, entry);
   entry.users += 1;
   let session: Session | undefined;
@@ -71,7 +73,5 @@ async function open(account: Account): Promise<Session> {
   if (accounts.get(account.id)?.lastStatus === 'unauthorized') throw new ConnectionError('unauthorized');
   const credentials = await readCredentials(account);
   if (!credentials) throw new ConnectionError('unauthorized');
-  // Work that began before the address was changed must not take the new token to the old one.
-  if (accounts.get(account.id)?.baseUrl !== account.baseUrl) throw new ConnectionError('lost');
   return openSession({ ...credentials, baseUrl: account.baseUrl });
 }

@@ -31,6 +31,7 @@ export function HeadersField({
       hint={t('app.account.headers.hint')}
       autoFocus={isOpen}
       multiline
+      numberOfLines={4}
       isFact
     />
   );

@@ -27,6 +27,7 @@ export function Preview({ config, size }: { config: WidgetConfig; size: Size }):
   if (error) return <FaultNotice error={error} />;
   return (
     <>
+      {summary && <ViewNotes {...summary} />}
       <GridPaper>
         <Direction
           accessible
@@ -46,7 +47,6 @@ export function Preview({ config, size }: { config: WidgetConfig; size: Size }):
           )}
         </Direction>
       </GridPaper>
-      {summary && <ViewNotes {...summary} />}
     </>
   );
 }

@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   fact: { fontFamily: fontFamilies.mono, fontSize: 15 },
-  lines: { minHeight: 2 * sizes.touch, paddingVertical: 12, textAlignVertical: 'top' },
+  lines: { paddingVertical: 12, textAlignVertical: 'top' },
 });

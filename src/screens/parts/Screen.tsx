@@ -32,7 +32,13 @@ export function Screen({ title, onBack, actions, outcome, footer, children }: Sc
           onPress={onBack}
         />
       )}
-      <Text role="heading" variant="titleLarge" numberOfLines={2} style={styles.title}>
+      <Text
+        role="heading"
+        variant="titleLarge"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.3}
+        style={styles.title}
+      >
         {title}
       </Text>
       {actions}

@@ -47,6 +47,10 @@ export function MapSettings(): ReactElement {
         hint={t('app.settings.map.templateHint')}
         onSubmitEditing={submit}
         onBlur={submit}
+        multiline
+        numberOfLines={2}
+        blurOnSubmit
+        returnKeyType="done"
         isFact
       />
       {(formState.isDirty || tileTemplate !== DEFAULT_TILE_TEMPLATE) && (
