@@ -1,9 +1,12 @@
 import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
+import { writeFileSync } from 'node:fs';
 import { createServer } from 'node:https';
+import path from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createDemoHome } from '@/demo/demo-home';
 import { serveDemoHome } from '../../tools/demo-server';
+import { startHomeAssistant } from '../../tools/home-assistant/server';
 import { createPhone } from '../../tools/phone';
 
 async function newPhone(options?) {
@@ -48,6 +51,18 @@ describe('the cause of a failure', () => {
     const [phone, server] = await Promise.all([newPhone(), newServer({ httpReply })]);
     expect(await faultOf(phone.app.openSession({ baseUrl: server.url, token: 'the-token' }))).toBe(fault);
     expect(JSON.stringify([server.requests, phone.connections])).not.toContain('the-token');
+  });
+
+  test('is a ban if real Home Assistant has banned this address', { timeout: 400_000 }, async () => {
+    const [phone, server] = await Promise.all([newPhone(), startHomeAssistant()]);
+    onTestFinished(() => server.stop());
+    const bans = path.join(path.dirname(server.logFile), 'ip_bans.yaml');
+    await server.restart(async () =>
+      writeFileSync(bans, "127.0.0.1:\n  banned_at: '2026-01-01T00:00:00+00:00'\n"),
+    );
+    expect(await faultOf(phone.app.openSession({ baseUrl: server.url, token: server.userToken }))).toBe(
+      'banned',
+    );
   });
 
   test('is the certificate if nobody vouches for that', async () => {

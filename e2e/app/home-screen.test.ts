@@ -1,21 +1,14 @@
 import { expect, test } from 'vitest';
-import { choose, firstWidget } from './steps';
+import { choose, demoWidget, firstWidget } from './steps';
 import { button, setUpVisits, text } from './visitor';
 
 const visit = setUpVisits();
-
-async function demoWidget(options?) {
-  const page = await visit('/home-screen?demo', options);
-  const widget = firstWidget(page);
-  await text(widget, /^updated just now/).waitFor();
-  return { page, widget };
-}
 
 const drawnSize = (widget) =>
   widget.getByRole('group').evaluate(({ offsetWidth, offsetHeight }) => [offsetWidth, offsetHeight]);
 
 test('the demo link places one widget, whose lights switch, also in a later tab', async () => {
-  const { page, widget } = await demoWidget();
+  const { page, widget } = await demoWidget(visit);
   await page.evaluate(() => sessionStorage.clear());
   await page.reload();
   const light = button(widget, /^Turn on /).first();
@@ -30,7 +23,7 @@ test('the demo link places one widget, whose lights switch, also in a later tab'
 });
 
 test('a widget is drawn again at the size of a preset or a drag, and keeps it', async () => {
-  const { page, widget } = await demoWidget({ viewport: { width: 1280, height: 900 } });
+  const { page, widget } = await demoWidget(visit, { viewport: { width: 1280, height: 900 } });
   await widget.getByLabel('Size', { exact: true }).selectOption({ label: 'Strip, 4×2' });
   await expect.poll(() => drawnSize(widget)).toEqual([380, 196]);
 
@@ -45,7 +38,7 @@ test('a widget is drawn again at the size of a preset or a drag, and keeps it', 
 });
 
 test('a second widget is placed in view, also in a short window', async () => {
-  const { page } = await demoWidget({ viewport: { width: 1366, height: 650 } });
+  const { page } = await demoWidget(visit, { viewport: { width: 1366, height: 650 } });
   await button(page, 'Add widget').click();
   await button(page, 'Save').click();
   await button(page, 'Save').waitFor({ state: 'detached' });
@@ -55,7 +48,7 @@ test('a second widget is placed in view, also in a short window', async () => {
 });
 
 test('the switch shows the dark picture', async () => {
-  const { page, widget } = await demoWidget({ colorScheme: 'light' });
+  const { page, widget } = await demoWidget(visit, { colorScheme: 'light' });
   const textColor = () => text(widget, /^updated/).evaluate((node) => getComputedStyle(node).color);
   const light = await textColor();
   await button(page, 'Dark').click();
@@ -65,7 +58,7 @@ test('the switch shows the dark picture', async () => {
 });
 
 test('a tick every five minutes keeps the footer true', async () => {
-  const { page, widget } = await demoWidget();
+  const { page, widget } = await demoWidget(visit);
   await page.clock.install();
   await page.reload();
   await text(widget, /^updated just now/).waitFor();
@@ -74,7 +67,7 @@ test('a tick every five minutes keeps the footer true', async () => {
 });
 
 test('a widget is set up again from its tools or by its link', async () => {
-  const { page, widget } = await demoWidget();
+  const { page, widget } = await demoWidget(visit);
   await button(widget, 'Set up widget').click();
   await choose(page, 'Refresh', 'Manually');
   await button(page, 'Save').click();
@@ -100,7 +93,7 @@ test.each([
   '/account/none',
   '/elsewhere',
 ])('the link %s leads nowhere', async (link) => {
-  const { page } = await demoWidget();
+  const { page } = await demoWidget(visit);
   await page.goto(link);
   await text(page, 'Not found').waitFor();
   expect(page.context().pages()).toHaveLength(1);

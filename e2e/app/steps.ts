@@ -1,8 +1,9 @@
-import type { Locator, Page } from 'playwright-core';
+import type { BrowserContextOptions, Locator, Page } from 'playwright-core';
 import { inject } from 'vitest';
-import { button } from './visitor';
+import type { PlacedWidget } from '@/platform/widget-types';
+import { button, text, type Visit } from './visitor';
 
-export function field(page: Page, name: 'Name' | 'Address' | 'Long-lived access token'): Locator {
+export function field(page: Page, name: string): Locator {
   return page.getByLabel(name, { exact: true });
 }
 
@@ -41,4 +42,32 @@ export async function placeWidget(page: Page, dashboard: string, view: string): 
   await button(page, 'Save').click();
   await button(page, 'Save').waitFor({ state: 'detached' });
   return firstWidget(page);
+}
+
+export async function demoWidget(
+  visit: Visit,
+  options?: BrowserContextOptions,
+): Promise<{ page: Page; widget: Locator }> {
+  const page = await visit('/home-screen?demo', options);
+  const widget = firstWidget(page);
+  await text(widget, /^updated just now/).waitFor();
+  return { page, widget };
+}
+
+/** Changes what the launcher reports from the next load on, without telling the app. */
+export async function changeLauncher(
+  page: Page,
+  change: (widgets: PlacedWidget[]) => PlacedWidget[],
+): Promise<void> {
+  const launcher = JSON.parse(await page.evaluate(() => String(localStorage.getItem('launcher\\placed'))));
+  const changed = JSON.stringify({ ...launcher, widgets: change(launcher.widgets) });
+  await page.evaluate((json) => localStorage.setItem('launcher\\placed', json), changed);
+}
+
+export function storedKeys(page: Page): Promise<string[]> {
+  return page.evaluate(() => [...Object.keys(localStorage), ...Object.keys(sessionStorage)]);
+}
+
+export function storedRecord(page: Page, key: string): Promise<unknown> {
+  return page.evaluate((name) => JSON.parse(localStorage.getItem(`records\\${name}`) ?? 'null'), key);
 }

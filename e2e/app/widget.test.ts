@@ -44,7 +44,7 @@ beforeAll(async () => {
 });
 afterAll(() => admin?.close());
 
-test("4. Placement: the widget shows the view's cards in grid order with the correct spans", async () => {
+test("Acceptance check 4: Placement: the widget shows the view's cards in grid order with the correct spans", async () => {
   const widget = await placeWidget(await visit('/'), DASHBOARD, 'Spans');
   await button(widget, /^Echo/).waitFor();
   const cards = await button(widget, /^(Alpha|Bravo|Charlie|Delta|Echo)/).evaluateAll((areas) =>
@@ -76,7 +76,7 @@ test("4. Placement: the widget shows the view's cards in grid order with the cor
   ]);
 });
 
-test('5. Toggle: tapping a light that is off turns it on at the server, and the tile shows on', async () => {
+test('Acceptance check 5: Toggle: tapping a light that is off turns it on at the server, and the tile shows on', async () => {
   await admin.callService('light', 'turn_on', { entity_id: LIGHT, brightness: 255 });
   await admin.callService('light', 'turn_off', { entity_id: LIGHT });
   const widget = await placeWidget(await visit('/'), DASHBOARD, 'Porch');
@@ -88,7 +88,7 @@ test('5. Toggle: tapping a light that is off turns it on at the server, and the 
   expect(await button(widget, 'Turn off Lantern').count()).toBe(1);
 });
 
-test('8. Precision: 21.437 with precision 1 shows as 21.4', async () => {
+test('Acceptance check 8: Precision: 21.437 with precision 1 shows as 21.4', async () => {
   expect((await admin.state(SENSOR)).state).toBe('21.437');
   const widget = await placeWidget(await visit('/'), DASHBOARD, 'Porch');
   expect(await text(widget, /^21\./).innerText()).toMatch(/^21\.4\s°C$/);

@@ -1,0 +1,85 @@
+import { expect, inject, test } from 'vitest';
+import { addServer, choose, demoWidget, field, firstWidget, storedRecord } from './steps';
+import { button, setUpVisits, text } from './visitor';
+
+const visit = setUpVisits();
+
+async function chooseLanguage(page, name) {
+  await button(page, 'Open app').click();
+  await button(page, 'Settings').click();
+  await choose(page, 'Language', name);
+}
+
+test('Acceptance check 12: Language', async () => {
+  const { page, widget } = await demoWidget(visit);
+  await chooseLanguage(page, 'Deutsch');
+  // Without a reload, so that the change alone has drawn the widget again.
+  await page.goBack();
+  await page.goBack();
+  expect(await text(widget, /aktualisiert/).innerText()).toMatch(/^gerade aktualisiert · \d/);
+  expect(await text(widget, /updated/).count()).toBe(0);
+});
+
+test('Arabic mirrors the app at once', async () => {
+  const { page } = await demoWidget(visit);
+  await chooseLanguage(page, 'العربية');
+  const back = page.getByRole('button').filter({ visible: true }).first();
+  await expect.poll(async () => (await back.boundingBox()).x).toBeGreaterThan(page.viewportSize().width / 2);
+});
+
+test('only a valid tile address is stored', async () => {
+  const page = await visit('/settings');
+  const template = field(page, 'Tile address');
+  for (const wrong of [
+    'https://tiles.invalid/{z}/{x}.png',
+    'https://{s}.tiles.invalid/{z}/{x}/{y}',
+    'file:///{z}/{x}/{y}',
+  ]) {
+    await template.fill(wrong);
+    await template.press('Enter');
+    await text(page, /^Enter an http or https address/).waitFor();
+    expect(await storedRecord(page, 'settings/app')).toBeNull();
+  }
+  await template.fill(' http://127.0.0.1:1/{z}/{x}/{y}.png');
+  await template.press('Enter');
+  await expect
+    .poll(() => storedRecord(page, 'settings/app'))
+    .toMatchObject({ mapEnabled: false, tileTemplate: 'http://127.0.0.1:1/{z}/{x}/{y}.png' });
+});
+
+test('one tap adds the demo account', async () => {
+  const page = await visit('/settings');
+  await button(page, /^Add demo account/).click();
+  await text(page, 'The demo home is among your accounts').waitFor();
+  await button(page, 'Back').click();
+  expect(await button(page, /^Demo home/).innerText()).toContain('Connected');
+});
+
+test('the diagnostics hold no token, address or name', async () => {
+  const { url, userToken } = inject('homeAssistant');
+  const page = await visit('/', { permissions: ['clipboard-read', 'clipboard-write'] });
+  await addServer(page);
+  await button(page, /^Add to home screen/).click();
+  await button(page, 'Save').click();
+  await text(firstWidget(page), /^updated just now/).waitFor();
+  await page.goto('/settings/diagnostics');
+  await text(page, /"widgetId": 1/).waitFor();
+  await button(page, 'Copy').click();
+  await button(page, 'Copied').waitFor();
+  const report = await page.evaluate(() => navigator.clipboard.readText());
+  expect(JSON.parse(report)).toMatchObject({
+    accounts: [{ lastStatus: 'ok' }],
+    widgets: [{ state: 'working' }],
+  });
+  for (const secret of [userToken, new URL(url).hostname, 'Test home']) expect(report).not.toContain(secret);
+});
+
+test('data from a newer release gets a message and stays untouched', async () => {
+  const { page } = await demoWidget(visit);
+  await page.evaluate(() => localStorage.setItem('records\\format', '999'));
+  const stored = () => page.evaluate(() => JSON.stringify(Object.entries(localStorage).sort()));
+  const before = await stored();
+  await page.goto('/settings');
+  await text(page, 'Update the app').waitFor();
+  expect(await stored()).toBe(before);
+});
