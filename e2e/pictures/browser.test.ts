@@ -12,8 +12,8 @@ test('the demo’s cameras show in the browser, also after a reload', async () =
   const page = await visit('/home-screen?demo', { viewport: { width: 1280, height: 900 } });
   const widget = firstWidget(page);
   await text(widget, /^updated just now/).waitFor();
-  const outside = button(widget, /Outside$/);
-  while (!(await outside.isVisible())) await button(widget, 'Later views').click();
+  const outside = button(widget, /Outside/);
+  if (!(await outside.isVisible())) await button(widget, 'Later views').click();
   await outside.click();
   const decoded = () =>
     widget

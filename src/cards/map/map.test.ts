@@ -52,6 +52,11 @@ test('sources and conditions choose entities', () => {
   expect(textsOf(draw({ entities: ['device_tracker.lost'] }))).toEqual(['No location known']);
 });
 
+test('a dot that covers a zone takes its name only from inside it', () => {
+  const labelOf = (entity) => textsOf(draw({ entities: [entity, 'zone.home'], default_zoom: 5 }))[1];
+  expect([labelOf('device_tracker.router'), labelOf('device_tracker.car')]).toEqual(['Laptop · Home', 'Car']);
+});
+
 test('a label can show an attribute', () => {
   const entry = { entity: 'device_tracker.phone', label_mode: 'attribute', attribute: 'battery', unit: '%' };
   expect(textsOf(draw({ entities: [entry] }))).toContain('Phone · 40%');

@@ -68,10 +68,12 @@ export function markers(
   const zones = inView.flatMap(({ x, y, members: [zone] }) => {
     const spot = centred(rect(x, y, 0, 0), ZONE_MARKER);
     if (!zone?.isZone) return [];
-    // A zone that lies under a marker gives its name to that marker's.
+    // A zone that lies under a marker lends it its name, but only if the marker is really inside.
     const covering = captions.find(({ of }) => overlaps(of, spot));
     if (covering) {
-      covering.words += ` · ${zone.name}`;
+      const middle = centred(covering.of, 0);
+      const metres = Math.hypot(middle.x - x, middle.y - y) * viewport.metresPerDp;
+      if (metres <= (zone.place.radius ?? 0)) covering.words += ` · ${zone.name}`;
       return [];
     }
     taken.push(spot);

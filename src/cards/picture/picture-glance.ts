@@ -53,7 +53,7 @@ const TOGGLED = ['automation', 'fan', 'group', 'humidifier', 'input_boolean', 'l
 const CELL = 44;
 const STATE_LINE = 14;
 const TITLE_LINE = 26;
-const LEAST_TITLE_WIDTH = 72;
+const LEAST_TITLE_WIDTH = 64;
 const EDGE = 4;
 
 export const pictureGlanceCard: CardKind = defineCard(schema, (config, context) => {

@@ -13,7 +13,6 @@ import { dayOf, slotLabel, temperaturesOf, type Outlook, type Slot } from './out
 const ROW_HEIGHT = 28;
 const LOWEST_ROW = 20;
 const BAR = 8;
-const FIGURE_WIDTH = 38;
 const CELSIUS_COLORS = new Map([
   [-15, '#5a6fd8'],
   [0, '#56b4ea'],
@@ -32,6 +31,7 @@ export function rangeBlock(
 ): Block {
   const { locale, theme, now } = context;
   const isFahrenheit = attributeUnit(context, entity, 'temperature') === '°F';
+  const figureWidth = isRounded ? 28 : 38;
   const current = numberAttribute(entity, 'temperature');
   const isToday = (slot: Slot): boolean =>
     type === 'daily' && dayOf(locale, slot.time) === dayOf(locale, now);
@@ -81,15 +81,15 @@ export function rangeBlock(
     const label = isToday(slot) ? locale.t('picture.weather.today') : slotLabel(locale, type, slot);
     const style = { size: 13, minSize: 10, color: theme.text };
     const [low, high] = [Math.min, Math.max].map((pick) => degrees(locale, pick(...spanOf(slot)), isRounded));
-    const barWidth = width - 2 * FIGURE_WIDTH - 12;
+    const barWidth = width - 2 * figureWidth - 12;
     const figures = [
-      text(rect(0, 0, FIGURE_WIDTH, height), low ?? '', {
+      text(rect(0, 0, figureWidth, height), low ?? '', {
         ...style,
         color: theme.secondaryText,
         align: 'right',
       }),
-      ...(barWidth > 2 * BAR ? [bar(rect(FIGURE_WIDTH + 6, 0, barWidth, height), slot, all)] : []),
-      text(rect(width - FIGURE_WIDTH, 0, FIGURE_WIDTH, height), high ?? '', {
+      ...(barWidth > 2 * BAR ? [bar(rect(figureWidth + 6, 0, barWidth, height), slot, all)] : []),
+      text(rect(width - figureWidth, 0, figureWidth, height), high ?? '', {
         ...style,
         weight: 500,
         align: 'right',
@@ -98,7 +98,7 @@ export function rangeBlock(
     return [
       text({ ...area, width: labelWidth }, label, style),
       weatherIcon({ ...area, x: area.x + labelWidth, width: height }, slot.condition, slot.isNight, theme),
-      ...(width >= 2 * FIGURE_WIDTH
+      ...(width >= 2 * figureWidth
         ? [group({ ...area, x: area.x + start, width }, figures, { leftToRight: true })]
         : []),
     ];
