@@ -3,7 +3,7 @@ import { describeParity } from './parity';
 
 const PLANT = `plant.${MADE_UP}fern`;
 const CALENDAR = `calendar.${MADE_UP}agenda`;
-// The frontend updates a relative time once a minute, so these are seconds or years away.
+// The frontend updates a relative time once a minute, so this one is years away.
 const MOMENT = `sensor.${MADE_UP}installed`;
 const THERMOMETER = 'sensor.outside_temperature';
 const HYGROMETER = 'sensor.outside_humidity';
@@ -83,7 +83,8 @@ describeParity('list', {
   }),
   'secondary info': rows([
     ...secondary(THERMOMETER, 'entity-id', 'state', ['state', 'unit_of_measurement']),
-    ...secondary(PLANT, 'last-changed', 'last-triggered'),
+    ...secondary('automation.doorbell_lights', 'state'),
+    { entity: THERMOMETER, secondary_info: 'last-changed', time_format: 'date' },
     ...secondary('light.ceiling_lights', 'brightness'),
     ...secondary('sensor.living_room_temperature', 'area'),
   ]),
@@ -132,7 +133,7 @@ describeParity('list', {
   'glance with a title, in two columns': glance({ title: 'Outside', columns: 2 }),
   'glance flags': [glance({ show_name: false }), glance({ show_icon: false }), glance({ show_state: false })],
   'glance entries': glance({
-    entities: [{ entity: PLANT, name: 'Out', icon: 'mdi:cat', show_last_changed: true }, MOMENT],
+    entities: [{ entity: THERMOMETER, name: 'Out', icon: 'mdi:cat' }, MOMENT],
   }),
   entity: [
     { type: 'entity', entity: THERMOMETER },

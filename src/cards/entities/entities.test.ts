@@ -90,7 +90,7 @@ describe('entities', () => {
       [templateRendering(row.state), { result: 2 }],
       [templateRendering(row.condition), { result: true }],
     ];
-    expect(texts(row)).toEqual([]);
+    expect(card([row])).toBeNull();
     expect(textsOf(draw([row], {}, results))).toEqual(['Sum', '2']);
   });
 

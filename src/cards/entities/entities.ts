@@ -29,6 +29,8 @@ export const entitiesCard: CardKind = defineCard(schema, (config, context) => {
   const header = headerFooter(context, config.header, 'header');
   const footer = headerFooter(context, config.footer, 'footer');
   const hasTitle = Boolean(title || icon || toggle);
+  // The frontend would draw an empty box.
+  if (rows.length === 0 && !hasTitle && !header && !footer) return null;
 
   function layOut(width: number): Block {
     const blocks = rows.map((row, at) => row(width - 2 * CARD_INSET, at === 0 && !hasTitle && !header));

@@ -38,6 +38,8 @@ const END_GAP = 8;
 const LEAST_NAME_WIDTH = 64;
 /** In a narrower row the icon and the name move up to the card's edge. */
 const NARROW_ROW = 220;
+/** A control this wide would leave too little of a long name to tell its row from the next. */
+const WIDE_CONTROL = 110;
 const TAP_OVERHANG = 8;
 
 /** An icon, a name over an optional second line, and an end. */
@@ -45,16 +47,13 @@ export function rowLayout(theme: Theme, parts: RowParts): Row {
   const { badge, name, secondary, end, control } = parts;
   return (width) => {
     const [badgeLeft, left] = width < NARROW_ROW ? [-8, BADGE_SIZE - 8] : [0, BADGE_SIZE + NAME_GAP];
-    const room = Math.max(
-      0,
-      width - left - END_GAP - Math.min(LEAST_NAME_WIDTH, width * 0.3, textWidth(name, { size: 14 })),
-    );
-    const isBelow = end !== undefined && (end.leastWidth ?? end.width) > room;
-    const beside = end && !isBelow ? Math.min(end.width, room) : 0;
+    const beside = end ? widthBeside(end, width - left - END_GAP, textWidth(name, { size: 14 }), width) : 0;
+    const isBelow = end !== undefined && beside === 0 && end.width > 0;
+    const indent = (end?.width ?? 0) <= width - left ? left : 0;
     const textHeight = BODY_LINE * (secondary ? 2 : 1);
     const lineHeight = Math.max(ROW_HEIGHT, textHeight, (!isBelow && end?.height) || 0);
     const endArea = isBelow
-      ? rect(0, lineHeight, width, end.height ?? ROW_HEIGHT)
+      ? rect(indent, lineHeight, width - indent, end.height ?? ROW_HEIGHT)
       : rect(width - beside, 0, beside, lineHeight);
     const height = endArea.y + endArea.height;
 
@@ -80,4 +79,12 @@ export function rowLayout(theme: Theme, parts: RowParts): Row {
     ];
     return { width, height, nodes };
   };
+}
+
+/** The end's share of the room that it has with the name, or 0 if it needs a line of its own. */
+function widthBeside(end: RowEnd, room: number, nameWidth: number, rowWidth: number): number {
+  const least = end.leastWidth ?? end.width;
+  const isWide = end.hasControls && least >= WIDE_CONTROL;
+  const most = room - Math.min(nameWidth, isWide ? Infinity : Math.min(LEAST_NAME_WIDTH, rowWidth * 0.3));
+  return least > most ? 0 : Math.min(end.width, most);
 }
