@@ -66,8 +66,15 @@ describe('list cards on real Home Assistant', () => {
     await tapped;
     const { items } = await admin.command({ type: 'todo/item/list', entity_id: 'todo.groceries' });
     expect(items).toContainEqual(expect.objectContaining({ summary: 'Milk', status: 'completed' }));
-    await widget.refresh();
     expect(widget.texts()).toEqual([['Active', 'Coffee', 'Completed', 'Milk', 'Bread']]);
+  });
+
+  test("a template shows a tap's effect without a refresh", async () => {
+    const entity = 'light.bed_light';
+    const content = `{{ states('${entity}') }}`;
+    const widget = await widgetOf({ type: 'markdown', content }, { type: 'entities', entities: [entity] });
+    await widget.tap('Turn on Bed Light');
+    expect(widget.texts()[0]).toEqual(['on']);
   });
 
   test('a faulty template fails alone, and a warning is no fault', async () => {

@@ -17,5 +17,7 @@ export interface Resource<T> {
   keep?: 'server-version' | { ms: number };
   /** Fetched after the view is drawn, so that it delays nothing; a failure keeps the last value. */
   late?: boolean;
+  /** It changes along with entities, so it is fetched again while a tap's effects come in. */
+  followsStates?: boolean;
   fetch(source: FetchSource<T>): Promise<T>;
 }

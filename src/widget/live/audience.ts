@@ -1,9 +1,12 @@
+import type { Session } from '@/home-assistant/session';
 import type { States } from '@/home-assistant/states';
 import { listPlacedWidgets } from '@/platform/widgets';
-import { snapshotKeys } from '@/snapshot/keys';
+import { fetchResource } from '@/snapshot/fetch-resource';
+import { snapshotKeys, type StoredResource } from '@/snapshot/keys';
 import { openHome, type Needs } from '@/snapshot/open-home';
 import { storeStates } from '@/snapshot/store-states';
 import { cacheOf } from '@/storage/account-cache';
+import { accounts } from '@/storage/accounts';
 import { widgetConfigs } from '@/storage/widget-configs';
 import { redraw } from '../draw';
 import { placeOf } from '../place';
@@ -18,6 +21,8 @@ export interface Audience {
   hear(states: States): void;
   /** Marks the widgets that show one of the entities. */
   mark(entityIds: string[], exceptWidgetId?: number): void;
+  /** Fetches the resources that follow states, and marks the widgets that show one that has changed. */
+  fetchFollowers(session: Session): Promise<void>;
   drawMarked(): Promise<void>;
 }
 
@@ -50,6 +55,20 @@ export async function audienceOf(accountId: string): Promise<Audience> {
       storeStates(cache, states);
       // The cache keeps the identity of a value that has not changed.
       mark([...states.keys()].filter((entityId) => stored(entityId) !== before.get(entityId)));
+    },
+    async fetchFollowers(session) {
+      const account = accounts.get(accountId);
+      const all = new Map([...shown.values()].flatMap((needs) => [...needs.resources]));
+      const requests = [...all.values()].map(async (resource) => {
+        if (!account || !resource.followsStates) return;
+        const key = snapshotKeys.resource(resource.key);
+        const before = cache.get<StoredResource>(key);
+        const after = await fetchResource(resource, before, session, account);
+        if (JSON.stringify(after.value) === JSON.stringify(before?.value)) return;
+        cache.set(key, after);
+        shown.forEach((needs, widgetId) => needs.resources.has(resource.key) && marked.add(widgetId));
+      });
+      await Promise.all(requests);
     },
     async drawMarked() {
       if (marked.size === 0) return;

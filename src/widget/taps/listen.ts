@@ -33,10 +33,12 @@ export async function listen(session: Session, flight: Flight): Promise<void> {
   audience.mark(outcome.entityIds, widgetId);
   const entityIds = [...new Set([...outcome.entityIds, ...audience.entityIds])];
   let hasHeard = entityIds.length === 0;
+  let hasNews = true;
+  let fetchedAt = 0;
   const watching = hasHeard
     ? undefined
     : watchStates(session, entityIds, (states) => {
-        hasHeard = true;
+        hasHeard = hasNews = true;
         audience.hear(states);
         outcome.hear(states);
       }).catch(() => undefined);
@@ -44,6 +46,10 @@ export async function listen(session: Session, flight: Flight): Promise<void> {
   try {
     while (!flight.refusal && Date.now() < endOf(flight)) {
       await pause(BEAT_MS);
+      if (hasNews && flight.answeredAt !== undefined && Date.now() - fetchedAt >= DRAW_GAP_MS) {
+        [hasNews, fetchedAt] = [false, Date.now()];
+        await audience.fetchFollowers(session);
+      }
       const settled = outcome.settle(flight.answeredAt !== undefined);
       audience.mark(settled);
       if (!session.isOpen) throw new ConnectionError('lost');
