@@ -6,6 +6,8 @@ export interface Device {
   name?: string;
   areaId?: string;
   parentId?: string;
+  manufacturer?: string;
+  model?: string;
   labels?: string[];
   /** The server is recent enough to build an entity's default name from its device's. */
   lendsName: boolean;
@@ -56,6 +58,8 @@ export const deviceRegistry: Resource<Device[]> = registry(
       name_by_user: maybeText,
       area_id: maybeText,
       parent_device_id: maybeText,
+      manufacturer: maybeText.catch(undefined),
+      model: maybeText.catch(undefined),
       next_name_part: z.string().nullish(),
       labels,
     })
@@ -64,6 +68,8 @@ export const deviceRegistry: Resource<Device[]> = registry(
       name: device.name_by_user ?? device.name,
       areaId: device.area_id,
       parentId: device.parent_device_id,
+      manufacturer: device.manufacturer,
+      model: device.model,
       lendsName: device.next_name_part !== undefined,
       labels: device.labels,
     })),
@@ -107,4 +113,11 @@ export const floorRegistry: Resource<Floor[]> = registry(
       icon,
       level: level ?? undefined,
     })),
+);
+
+export const labelRegistry: Resource<{ id: string; name: string }[]> = registry(
+  'label',
+  z
+    .object({ label_id: z.string(), name: z.string() })
+    .transform(({ label_id, name }) => ({ id: label_id, name })),
 );
