@@ -14,6 +14,7 @@ import { text } from '@/scene/text';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { flagField, rawField, textField } from '../fields';
 import { controlArea } from '../parts/control';
+import { pixelsIn } from '../parts/css-length';
 import { missingEntityCard } from '../parts/notice';
 import { cardSurface } from '../parts/surface';
 import { actionKind } from '../parts/tile-controls';
@@ -109,10 +110,4 @@ function iconColor(context: CardContext, config: ButtonConfig, entity: EntitySta
   const wanted = config.color ?? (config.state_color === false ? 'none' : 'state');
   const color = entity ? inlineIconColor(context, entity, wanted) : namedColor(theme, wanted);
   return color ?? namedColor(theme, 'state-icon') ?? theme.primary;
-}
-
-/** A CSS length in px or em. */
-function pixelsIn(length: string | undefined): number | undefined {
-  const [, amount, unit] = /^([\d.]+)\s*(px|r?em)?$/.exec(length?.trim() ?? '') ?? [];
-  return Number(amount) * (unit?.endsWith('em') ? 16 : 1) || undefined;
 }
