@@ -49,6 +49,7 @@ export function measuring(known: Measures = {}): Measuring {
   }
 
   function standIn(key: string, first: Measure, resolve: () => Card | null): Card {
+    const { grid, masonrySize, keepWithNext, leastWidth } = first.traits;
     let card: Card | undefined;
     const measure = (): Measure => result.measures[key] ?? first;
     const real = (): Card => {
@@ -68,7 +69,11 @@ export function measuring(known: Measures = {}): Measuring {
       return value;
     }
     return {
-      ...first.traits,
+      // Named one by one, since spreading parsed JSON is slow.
+      grid,
+      masonrySize,
+      keepWithNext,
+      leastWidth,
       drawn: 'container',
       height: (width) => answer('heights', width, () => real().height(width)),
       breaks: first.breaks && ((width) => answer('breaks', width, () => real().breaks?.(width) ?? [])),

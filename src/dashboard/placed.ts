@@ -15,18 +15,24 @@ export interface PlacedCard extends CardArea {
 /** Opens the containers among a view's sections or cards, down to the cards that hold no others. */
 export function leavesOf(sections: CardArea[]): PlacedCard[] {
   const leaves: PlacedCard[] = [];
-  function add(area: CardArea, section: Lane, around: PlacedCard['backdrops']): void {
-    const { card, x, y, width, height } = area;
+  function add(
+    area: CardArea,
+    left: number,
+    top: number,
+    section: Lane,
+    around: PlacedCard['backdrops'],
+  ): void {
+    const { card, width, height } = area;
+    const x = left + area.x;
+    const y = top + area.y;
     if (!card.arrange) {
       if (height > 0) leaves.push({ card, x, y, width, height, section, backdrops: around });
       return;
     }
     const backdrops = card.backdrop ? [...around, { ...card.backdrop, x, width }] : around;
-    for (const inner of card.arrange(width, height)) {
-      add({ ...inner, x: x + inner.x, y: y + inner.y }, section, backdrops);
-    }
+    for (const inner of card.arrange(width, height)) add(inner, x, y, section, backdrops);
   }
-  for (const area of sections) add(area, { x: area.x, width: area.width }, []);
+  for (const area of sections) add(area, 0, 0, { x: area.x, width: area.width }, []);
   return leaves;
 }
 

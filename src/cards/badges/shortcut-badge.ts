@@ -50,5 +50,5 @@ function targetOf(
     (view && views.find((each) => isRecord(each) && each.path === view)) ||
     context.home.read(panels)?.[panel];
   const { title, icon } = namedSchema.parse(named ?? {});
-  return { title: title ?? action.navigation_path, icon };
+  return { title: title ?? action.navigation_path, icon: icon ?? (named ? 'view-compact' : undefined) };
 }

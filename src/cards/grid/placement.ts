@@ -13,20 +13,22 @@ export type CellWish = Pick<Cell, 'columns' | 'rows'> & Partial<Cell>;
  * `dense` fills an earlier hole. Unlike in CSS, an item whose place is taken is moved on.
  */
 export function placeCells(wishes: CellWish[], columnCount: number, dense: boolean = false): Cell[] {
-  const taken: boolean[][] = [];
+  /** Row after row. */
+  const taken: boolean[] = [];
   function isFree({ column, row, columns, rows }: Cell): boolean {
-    for (let at = row; at < row + rows; at += 1) {
-      if (taken[at]?.slice(column, column + columns).includes(true)) return false;
+    if (column + columns > columnCount) return false;
+    for (let down = row; down < row + rows; down += 1) {
+      for (let across = column; across < column + columns; across += 1) {
+        if (taken[down * columnCount + across]) return false;
+      }
     }
-    return column + columns <= columnCount;
+    return true;
   }
   function take(cell: Cell): Cell {
-    for (let at = cell.row; at < cell.row + cell.rows; at += 1) {
-      (taken[at] ??= new Array<boolean>(columnCount).fill(false)).fill(
-        true,
-        cell.column,
-        cell.column + cell.columns,
-      );
+    while (taken.length < (cell.row + cell.rows) * columnCount) taken.push(false);
+    for (let down = cell.row; down < cell.row + cell.rows; down += 1) {
+      const start = down * columnCount + cell.column;
+      taken.fill(true, start, start + cell.columns);
     }
     return cell;
   }
@@ -42,10 +44,10 @@ export function placeCells(wishes: CellWish[], columnCount: number, dense: boole
     const columns = Math.min(wish.columns, columnCount);
     const wantedColumn =
       wish.column !== undefined && wish.column + columns <= columnCount ? wish.column : undefined;
-    const cell = { ...(dense ? { row: 0, column: 0 } : cursor), columns, rows: wish.rows };
+    const cell = { row: dense ? 0 : cursor.row, column: dense ? 0 : cursor.column, columns, rows: wish.rows };
     while ((wantedColumn ?? cell.column) !== cell.column || !isFree(cell)) {
       if (cell.column + columns < columnCount) cell.column += 1;
-      else Object.assign(cell, { row: cell.row + 1, column: 0 });
+      else [cell.row, cell.column] = [cell.row + 1, 0];
     }
     cursor = { row: cell.row, column: cell.column + columns };
     return take(cell);
@@ -59,7 +61,11 @@ export function placeCells(wishes: CellWish[], columnCount: number, dense: boole
 export function rowTops(items: (Pick<Cell, 'row' | 'rows'> & { height: number })[], gap: number): number[] {
   const rowCount = items.reduce((count, { row, rows }) => Math.max(count, row + rows), 0);
   const heights = new Array<number | undefined>(rowCount).fill(undefined);
-  for (const { row, rows, height } of [...items].sort((one, other) => one.rows - other.rows)) {
+  for (const { row, rows, height } of items) {
+    if (rows === 1) heights[row] = clamp(height, heights[row]);
+  }
+  const spanning = items.filter(({ rows }) => rows > 1).sort((one, other) => one.rows - other.rows);
+  for (const { row, rows, height } of spanning) {
     const spanned = heights.slice(row, row + rows);
     const present = spanned.reduce<number>((sum, each) => sum + (each ?? 0), gap * (rows - 1));
     // Rows that no shorter item has sized take all that is lacking.
@@ -74,6 +80,8 @@ export function rowTops(items: (Pick<Cell, 'row' | 'rows'> & { height: number })
   return tops;
 }
 
-export function clamp(value: number, least: number = -Infinity, most: number = Infinity): number {
-  return Math.min(Math.max(value, least), most);
+/** A limit that is left out does not apply. Where the two conflict, `most` wins. */
+export function clamp(value: number, least?: number, most?: number): number {
+  const raised = least !== undefined && value < least ? least : value;
+  return most !== undefined && raised > most ? most : raised;
 }

@@ -1,6 +1,6 @@
 import type { Card, CardArea } from '../card';
 import { CARD_GAP } from '../stack/container';
-import { clamp, placeCells, rowTops } from './placement';
+import { clamp, placeCells, rowTops, type Cell } from './placement';
 
 const ROW_HEIGHT = 56;
 const MOST_ROWS = 100;
@@ -23,18 +23,18 @@ export function placeOnGrid(cards: Card[], { width, columnCount, fullWidth }: Se
         ? columnCount
         : clamp(Math.round(clamp(wanted, min_columns, max_columns)), 1, columnCount);
     const cardWidth = columns * pitch - CARD_GAP;
-    return { card, columns, width: cardWidth, ...heightOnGrid(card, cardWidth) };
+    const { rows, height } = heightOnGrid(card, cardWidth);
+    return { card, columns, rows, width: cardWidth, height };
   });
   const cells = placeCells(sized, columnCount);
-  const placed = sized.map((each, at) => ({ ...each, row: 0, column: 0, ...cells[at] }));
-  const tops = rowTops(placed, CARD_GAP);
-  return placed.map(({ card, column, row, width, height }) => ({
-    card,
-    x: column * pitch,
-    y: tops[row] ?? 0,
-    width,
-    height,
-  }));
+  const tops = rowTops(
+    cells.map(({ row, rows }, at) => ({ row, rows, height: sized[at]?.height ?? 0 })),
+    CARD_GAP,
+  );
+  return sized.map(({ card, width, height }, at) => {
+    const { column, row } = cells[at] as Cell;
+    return { card, x: column * pitch, y: tops[row] ?? 0, width, height };
+  });
 }
 
 function heightOnGrid(card: Card, width: number): { rows: number; height: number } {

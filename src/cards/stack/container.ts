@@ -18,7 +18,7 @@ export function bottomOf(areas: Rect[]): number {
 }
 
 export function shifted(areas: CardArea[], x: number, y: number): CardArea[] {
-  return areas.map((area) => ({ ...area, x: area.x + x, y: area.y + y }));
+  return x === 0 && y === 0 ? areas : areas.map((area) => ({ ...area, x: area.x + x, y: area.y + y }));
 }
 
 /** A card that consists of other cards. */
