@@ -110,7 +110,8 @@ test('a widget whose token is gone leads to its account, and recovers once that 
   const widget = await placeWidget(page, DASHBOARD, 'Porch');
   await button(widget, /Lantern/).waitFor();
   await page.evaluate(() => sessionStorage.clear());
-  await button(widget, 'Refresh').click();
+  // The open page would go on using its socket.
+  await page.reload();
   await button(widget, /Sign-in needed/).click();
   await field(page, 'Long-lived access token').fill(inject('homeAssistant').userToken);
   await button(page, 'Save').click();
