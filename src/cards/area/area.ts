@@ -81,6 +81,7 @@ export const areaCard: CardKind = defineCard(schema, (config, context) => {
     color,
     badge: isCompact ? { icon: alertIcons[0], color: alertColor } : undefined,
     primary: name,
+    wrapsName: true,
     secondary: readings.join(' · '),
     features: config.features?.length ? areaFeatures(config, context, members(), color) : [],
     ground: isCompact ? undefined : 'bare',

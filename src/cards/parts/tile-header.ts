@@ -1,6 +1,6 @@
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { rect } from '@/scene/shapes';
-import { text } from '@/scene/text';
+import { text, wrap } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 import { TILE_ICON_SIZE, tileIcon, type TileIcon } from './tile-icon';
 
@@ -19,6 +19,8 @@ export interface TileHeader extends TileIcon {
   secondary?: string;
   /** The icon stands above the text. */
   vertical?: boolean;
+  /** An upright tile on the grid may give its name two lines. */
+  wrapsName?: boolean;
 }
 
 interface HeaderAreas {
@@ -43,8 +45,14 @@ export function tileHeader(
   const areas = vertical ? stacked(area, !!secondary, onGrid) : sideBySide(area, !!secondary);
   const align = vertical ? 'center' : 'left';
   const secondaryColor = pending ? theme.secondaryText : theme.text;
+  const nameStyle = { size: 14, weight: 500, color: theme.text, align } as const;
+  const name =
+    header.wrapsName && vertical && onGrid ? wrap(primary, nameStyle, areas.primary.width, 2) : [primary];
+  const height = areas.primary.height / name.length;
   const lines = [
-    text(areas.primary, primary, { size: 14, weight: 500, color: theme.text, align }),
+    ...name.map((line, at) =>
+      text({ ...areas.primary, y: areas.primary.y + at * height, height }, line, nameStyle),
+    ),
     // The state is what a widget is looked at for, so it shrinks a little before it is cut.
     text(areas.secondary, secondary ?? '', { size: 12, minSize: 11, color: secondaryColor, align }),
   ];

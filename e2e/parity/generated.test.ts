@@ -1,0 +1,291 @@
+import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { launchChromium } from '../../tools/browser/chromium';
+import { connectAdmin } from '../../tools/home-assistant/admin';
+import { startHomeAssistant } from '../../tools/home-assistant/server';
+import { createPhone } from '../../tools/phone';
+import { readCards } from '../frontend/cards';
+import { openFrontend } from '../frontend/open';
+import { frontendFacts, snapped, widgetFacts } from './facts';
+import { HABIT, HIDDEN_LIGHT, moveIn } from './generated-home';
+
+let server, admin, browser, phone;
+
+const inSections = (...strategies) => ({
+  views: [{ type: 'sections', sections: strategies.map((strategy) => ({ strategy })) }],
+});
+
+beforeAll(async () => {
+  [server, browser, phone] = await Promise.all([
+    startHomeAssistant(),
+    launchChromium(),
+    createPhone({ settings: { languages: ['en'], hour12: true } }),
+  ]);
+  admin = await connectAdmin(server.url, server.adminToken);
+  await moveIn(server, admin);
+  const { device_id } = await admin.command({
+    type: 'config/entity_registry/get',
+    entity_id: 'sensor.outside_temperature',
+  });
+  const dashboards = {
+    'by-areas': {
+      strategy: {
+        type: 'areas',
+        areas_display: { hidden: ['office'], order: ['hall', 'kitchen'] },
+        floors_display: { order: ['upstairs'] },
+        areas_options: {
+          garden: { card_size: 'large' },
+          living_room: {
+            groups_options: {
+              lights: { order: ['light.living_room_rgbww_lights'] },
+              others: { hidden: [HABIT] },
+            },
+          },
+        },
+      },
+    },
+    'all-states': { strategy: { type: 'original-states' } },
+    'some-states': {
+      strategy: {
+        type: 'original-states',
+        hide_entities_without_area: true,
+        hide_energy: true,
+        areas: { hidden: ['hall'], order: ['office'] },
+      },
+    },
+    'own-home': {
+      strategy: {
+        type: 'home',
+        hide_welcome_message: true,
+        hide_suggested_entities: true,
+        favorite_entities: ['lock.front_door'],
+      },
+    },
+    'a-map': { strategy: { type: 'map' } },
+    'made-sections': inSections(
+      { type: 'common-controls', title: 'Usual', icon: 'mdi:star', include_entities: ['light.bed_light'] },
+      { type: 'common-controls', limit: 1, include_entities: ['lock.front_door'] },
+      { type: 'common-controls', include_entities: ['lock.front_door'], exclude_entities: [HABIT] },
+      { type: 'device', device_id, heading: 'area' },
+      {
+        type: 'device',
+        device_id,
+        heading: 'none',
+        display: 'list',
+        categories: ['sensor', 'diagnostic'],
+        group_by_category: true,
+      },
+      {
+        type: 'entities',
+        title: 'Lamps',
+        entity_types: ['light'],
+        target: { floor_id: ['ground_floor', 'upstairs'] },
+        group_by: 'area',
+      },
+      {
+        type: 'entities',
+        entity_types: ['sensor/temperature', 'light'],
+        target: { area_id: 'living_room', entity_id: HIDDEN_LIGHT },
+        group_by: 'type',
+      },
+      {
+        type: 'entities',
+        entity_types: ['cover'],
+        target: { area_id: ['garden', 'hall'] },
+        group_by: 'floor',
+      },
+    ),
+  };
+  for (const [path, config] of Object.entries(dashboards)) await admin.saveDashboard(path, config);
+  await phone.addAccount({ url: server.url, token: server.userToken });
+});
+
+afterAll(async () => {
+  admin?.close();
+  phone?.close();
+  await Promise.all([browser?.close(), server?.stop()]);
+});
+
+/** They steer the frontend's own editor, history and screen reader, or are its defaults. */
+const WITHOUT_MEANING = ['strategy', 'home_panel', 'content_label', 'sidebar_label', 'subview', 'path'];
+
+function comparable(config) {
+  return JSON.parse(
+    JSON.stringify(config, function (key, value) {
+      if (WITHOUT_MEANING.includes(key) || value?.action === 'none') return undefined;
+      if (key === 'badges' && value?.length === 0) return undefined;
+      if (key === 'max_columns' && this.type === 'grid') return undefined;
+      if (key === 'navigation_path') return value.replace(/\?.*/, '');
+      const isOwnWording =
+        (key === 'label' && this.type === 'button') ||
+        (['title', 'content'].includes(key) && this.type === 'empty-state');
+      return isOwnWording ? typeof value : value;
+    }),
+  );
+}
+
+/** A view's title and icon are compared with the list of views. */
+const content = ({ title, icon, ...view }) => comparable(view);
+
+/** At the first visit the frontend generates these before their words have arrived. */
+const NAMED_TOO_EARLY = ['maintenance', 'all-states'];
+
+async function comeBack(page) {
+  const goTo = (path) =>
+    page.evaluate((to) => {
+      history.pushState(null, '', to);
+      dispatchEvent(new CustomEvent('location-changed'));
+    }, path);
+  const { pathname } = new URL(page.url());
+  await goTo('/profile/general');
+  await page.locator('hui-view').waitFor({ state: 'detached' });
+  await goTo(pathname);
+  await page.locator('hui-card').first().waitFor({ state: 'attached' });
+}
+
+async function showBoth(dashboard, view, use) {
+  const page = await openFrontend(browser, {
+    url: server.url,
+    token: server.userToken,
+    dashboard,
+    view,
+    width: 400,
+  });
+  try {
+    if (NAMED_TOO_EARLY.includes(dashboard)) await comeBack(page);
+    const inSection = (await readCards(page)).find(({ section }) => section !== null);
+    const width = (inSection?.sectionWidth ?? 384) + 16;
+    const widgetId = await phone.addWidget({
+      width,
+      height: 60_000,
+      dashboardPath: dashboard,
+      viewPath: String(view),
+    });
+    const s = phone.app.surroundingsOf(phone.app.storedHome('account-1'));
+    await use({ page, widgetId, s, ours: phone.app.loadDashboard(s, dashboard) });
+  } finally {
+    await page.close();
+  }
+}
+
+function expandedView(page) {
+  return page.locator('hui-view').evaluate((view) => {
+    const made = view._sections.map((section) => section._config);
+    return { ...view._config, ...(view._config.sections && { sections: made }) };
+  });
+}
+
+async function expectSameConfig({ page, s, ours }, path) {
+  const stored = ours.views.find((view) => [view.path, view.index].includes(path));
+  const view = phone.app.generatedView(stored.config, s);
+  const sections = phone.app.sectionsOf(view, s).filter(({ inSidebar }) => !inSidebar);
+  const expanded = { ...view, ...(view.sections && { sections: sections.map(({ config }) => config) }) };
+  const theirs = await expandedView(page);
+  // The frontend notes the type that it has settled on.
+  expect(content({ type: 'masonry', ...expanded })).toEqual(content({ type: 'masonry', ...theirs }));
+}
+
+/** Those of the sections. Heights are left to each card's own parity test. */
+async function expectSameCards({ page, widgetId }, extras) {
+  const outline = (sections, like = sections) =>
+    sections.flat().map(({ type, box, texts }, at) => {
+      const { x, width } = snapped(box, like.flat()[at]?.box);
+      const hasOwnTest = !['area', 'heading', 'home-summary', 'shortcut', 'tile'].includes(type);
+      return { type, x, width, texts: hasOwnTest ? [] : texts.slice(0, type === 'tile' ? 1 : undefined) };
+    });
+  await vi.waitFor(
+    async () => {
+      await phone.tap(widgetId, /^Refresh/);
+      const cards = (await readCards(page)).filter(({ section }) => section !== null);
+      const frontend = [...new Set(cards.map(({ section }) => section))].map((at) =>
+        frontendFacts(cards.filter(({ section }) => section === at)),
+      );
+      const all = widgetFacts(phone.report(widgetId).scene);
+      const widget = all.slice(extras.header ? 1 : 0, extras.sidebar ? -extras.sidebar : undefined);
+      expect(outline(widget, frontend)).toEqual(outline(frontend));
+    },
+    { timeout: 4000, interval: 1000 },
+  );
+}
+
+describe('generates the frontend’s config and draws its cards', () => {
+  test.for([
+    ['home', 'overview', { header: true }],
+    ['home', 'areas-living_room', {}],
+    ['home', 'areas-hall', {}],
+    ['home', 'areas-garden', {}],
+    ['home', 'media-players', {}],
+    ['home', 'other-devices', {}],
+    ['light', 0, {}],
+    ['climate', 0, {}],
+    // On a phone the frontend keeps the alerts and the activity behind a switch.
+    ['security', 0, { sidebar: 2 }],
+    ['maintenance', 0, {}],
+    ['own-home', 'overview', {}],
+    ['by-areas', 'home', {}],
+    ['by-areas', 'areas-living_room', {}],
+    ['by-areas', 'areas-hall', {}],
+    ['made-sections', 0, {}],
+  ])('%s/%s', ([dashboard, view, extras]) =>
+    showBoth(dashboard, view, async (sides) => {
+      await expectSameConfig(sides, view);
+      await expectSameCards(sides, extras);
+    }),
+  );
+});
+
+test.for([
+  ['home', 'areas-attic'],
+  ['all-states', 0],
+  ['some-states', 0],
+  ['a-map', 0],
+])('generates the frontend’s config for %s/%s', ([dashboard, view]) =>
+  showBoth(dashboard, view, (sides) => expectSameConfig(sides, view)),
+);
+
+test.for([
+  ['home', 'overview', ['/light', '/climate', '/security', '/maintenance']],
+  ['by-areas', 'home', []],
+])('lists the frontend’s views of %s', ([dashboard, view, panels]) =>
+  showBoth(dashboard, view, async ({ page, ours }) => {
+    const theirs = await page.locator('hui-root').evaluate((root) => root.lovelace.config.views);
+    const tab = ({ path, title = 'Overview', icon, subview }) => ({ path, title, icon, subview });
+    expect(ours.config.views.slice(0, theirs.length).map(tab)).toEqual(theirs.map(tab));
+    expect(ours.views.slice(theirs.length).map(({ path }) => path)).toEqual(panels);
+  }),
+);
+
+test('a new user gets the Overview, and moves through it inside the widget', async () => {
+  const widgetId = await phone.addWidget({ width: 380, height: 3000 });
+  const shown = () => phone.report(widgetId);
+  expect(shown().texts).toEqual(expect.arrayContaining(['Decorative Lights', 'Living room', 'Other areas']));
+  expect(shown().texts.join()).not.toContain('Entrance');
+
+  await phone.tap(widgetId, /^Go to Lights/);
+  expect(shown().view).toBe('/light');
+  expect(phone.app.serverPageUrl(widgetId, { view: '/light' })).toBe(`${server.url}/light`);
+  await phone.tap(widgetId, /^Go to Bedroom/);
+  expect(shown().view).toBe('areas-bedroom');
+  await phone.tap(widgetId, /^Back/);
+  await phone.tap(widgetId, /^Back/);
+  expect(shown().view).toBe('overview');
+});
+
+test('an admin sees what waits to be done', async () => {
+  const cards = ['repairs', 'updates', 'discovered-devices'].map((type) => ({ type }));
+  await admin.saveDashboard('the-chores', {
+    views: [{ type: 'sections', sections: [{ type: 'grid', cards }] }],
+  });
+  const token = server.adminToken;
+  const page = await openFrontend(browser, {
+    url: server.url,
+    token,
+    dashboard: 'the-chores',
+    view: 0,
+    width: 400,
+  });
+  const accountId = await phone.addAccount({ url: server.url, token });
+  const widgetId = await phone.addWidget({ accountId, dashboardPath: 'the-chores' });
+  const words = (list) => list.map(({ texts, icons }) => ({ texts, icons }));
+  expect(words(widgetFacts(phone.report(widgetId).scene).flat())).toEqual(words(await readCards(page)));
+  expect(phone.report(await phone.addWidget({ dashboardPath: 'the-chores' })).cards).toEqual([]);
+});
