@@ -1,5 +1,6 @@
 import type { RawConfig } from '@/cards/card';
 import { isRecord, textField } from '@/cards/fields';
+import { isPlainText } from '@/cards/parts/plain-text';
 
 /** Cards that a view keeps out of sight until a `navigate` action names their hash. */
 export interface PopUp {
@@ -10,32 +11,48 @@ export interface PopUp {
   cards: unknown[];
 }
 
+function isPopUp(card: unknown): card is RawConfig {
+  return isRecord(card) && card.type === 'custom:bubble-card' && card.card_type === 'pop-up';
+}
+
+/** A pop-up's header is a button, which is worth its room where it shows more than the title. */
+function headerOf(head: RawConfig): RawConfig[] {
+  const showsMore =
+    (head.entity && head.button_type !== 'name') || Object.values(head.sub_button ?? []).flat().length > 0;
+  return showsMore && head.show_header !== false ? [{ ...head, card_type: 'button', cards: undefined }] : [];
+}
+
 /** bubble-card's pop-up holds its cards, or else heads a stack of them. */
-function popUpOf(card: unknown): PopUp | undefined {
-  if (!isRecord(card)) return undefined;
+function popUpOf(card: RawConfig): PopUp | undefined {
   const cards: unknown[] = Array.isArray(card.cards) ? card.cards : [];
-  const [head, content] = card.type === 'vertical-stack' ? [cards[0], cards.slice(1)] : [card, cards];
-  if (!isRecord(head) || head.type !== 'custom:bubble-card' || head.card_type !== 'pop-up') return undefined;
+  const [first, ...others] = cards;
+  const headsStack = String(card.type).includes('vertical-stack') && isPopUp(first) && !first.cards;
+  const [head, content] = headsStack ? [first, others] : [card, cards];
+  if (!isPopUp(head)) return undefined;
   const hash = String(head.hash ?? '').replace(/^#?/, '#');
   return {
     hash,
-    title: textField.parse(head.name) || hash.slice(1),
+    title: [textField.parse(head.name)].find(isPlainText) ?? hash.slice(1),
     icon: textField.parse(head.icon),
-    cards: content,
+    cards: [...headerOf(head), ...content],
   };
 }
 
-/** A view's pop-ups, and its config without them. */
+/** A view's pop-ups, at any depth, and its config without them. */
 export function splitPopUps(view: RawConfig): { config: RawConfig; popUps: PopUp[] } {
   const popUps: PopUp[] = [];
-  function without(holder: RawConfig): RawConfig {
-    if (!Array.isArray(holder.cards)) return holder;
-    const cards = holder.cards.filter((card) => {
+  function remaining(cards: unknown[]): unknown[] {
+    return cards.flatMap((card): unknown[] => {
+      if (!isRecord(card)) return [card];
       const popUp = popUpOf(card);
-      if (popUp) popUps.push(popUp);
-      return !popUp;
+      if (!popUp) return [without(card)];
+      popUps.push(popUp);
+      popUp.cards = remaining(popUp.cards);
+      return [];
     });
-    return { ...holder, cards };
+  }
+  function without(holder: RawConfig): RawConfig {
+    return Array.isArray(holder.cards) ? { ...holder, cards: remaining(holder.cards) } : holder;
   }
   const sections = Array.isArray(view.sections)
     ? { sections: view.sections.filter(isRecord).map(without) }

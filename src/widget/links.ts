@@ -1,6 +1,6 @@
 import { loadDashboard } from '@/dashboard/load-dashboard';
 import { isPanelPath } from '@/dashboard/strategies/generate';
-import { findView, type View } from '@/dashboard/views';
+import { findPopUp, findView, type View } from '@/dashboard/views';
 import { isEntityId } from '@/home-assistant/entity';
 import type { Tap } from '@/scene/tap';
 import { cacheOf } from '@/storage/account-cache';
@@ -52,7 +52,7 @@ export function clicksFor(
       case 'url':
         return stored(tap.url);
       case 'navigate':
-        return config && viewAt(config, views, tap.path) ? task(tap) : stored(tap.path);
+        return config && viewAt(config, views, tap.path, view) ? task(tap) : stored(tap.path);
       case 'edit-account':
         return link(`account/${encodeURIComponent(config?.accountId ?? '')}`);
       case 'configure':
@@ -63,8 +63,23 @@ export function clicksFor(
   };
 }
 
-/** The view of the widget's own dashboard that a `navigate` action names, if it names one. */
-export function viewAt(config: WidgetConfig, views: View[], path: string): View | undefined {
+/** The view or pop-up of the widget's own dashboard that a `navigate` action names, if it names one. */
+export function viewAt(
+  config: WidgetConfig,
+  views: View[],
+  path: string,
+  shownKey: string,
+): View | undefined {
+  const hash = /#.*/.exec(path)?.[0];
+  const holder = path === hash ? findView(views, shownKey) : viewAtPath(config, views, path);
+  if (!holder || !hash) return holder;
+  // A hash that names no pop-up closes the open one. From a view, only the server may know it.
+  return (
+    findPopUp(views, holder, hash) ?? (holder.hash ? views[holder.index] : path === hash ? undefined : holder)
+  );
+}
+
+function viewAtPath(config: WidgetConfig, views: View[], path: string): View | undefined {
   const parts = path.split(/[?#]/)[0]?.split('/') ?? [];
   if (!path.startsWith('/')) return parts[0] ? findView(views, parts[0]) : undefined;
   if (isPanelPath(`/${parts[1]}`)) return findView(views, `/${parts[1]}`);

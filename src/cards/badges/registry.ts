@@ -4,6 +4,7 @@ import { listOf } from '../conditional/list-of';
 import { conditionsMet } from '../conditions';
 import { filteredEntries, filterSchema } from '../entity-filter/filter';
 import { isRecord } from '../fields';
+import { templateBadge } from '../mushroom/template-badge';
 import type { Badge, BadgeKind } from './badge';
 import { alertBadge, entityBadge, stateLabelBadge } from './entity-badge';
 import { shortcutBadge } from './shortcut-badge';
@@ -19,6 +20,7 @@ const kinds = new Map<string, () => BadgeKind>(
     'entity-filter': () => filterBadge,
     shortcut: () => shortcutBadge,
     'state-label': () => stateLabelBadge,
+    'custom:mushroom-template-badge': () => templateBadge,
   }),
 );
 

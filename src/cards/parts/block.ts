@@ -55,19 +55,32 @@ export function layered(block: Block, below: SceneNode[], above: SceneNode[] = [
   return { ...block, nodes: [...below, ...block.nodes, ...above] };
 }
 
+export function lineWidth(line: Pick<Size, 'width'>[], gap: number): number {
+  return line.reduce((total, each) => total + gap + each.width, -gap);
+}
+
+/** As many on each line as fit. */
+export function linesOf<Item extends Pick<Size, 'width'>>(
+  items: Item[],
+  width: number,
+  gap: number,
+): Item[][] {
+  const lines: Item[][] = [];
+  for (const item of items) {
+    const last = lines.at(-1);
+    if (last && lineWidth([...last, item], gap) <= width + 0.01) last.push(item);
+    else lines.push([item]);
+  }
+  return lines;
+}
+
 /** Blocks side by side, on as many lines as they take. `align` is the share of spare room before a line. */
 export function wrapped(
   blocks: Block[],
   width: number,
   { gap, lineGap = gap, align = 0 }: { gap: number; lineGap?: number; align?: number },
 ): Block {
-  const widthOf = (line: Block[]): number => line.reduce((total, each) => total + gap + each.width, -gap);
-  const lines: Block[][] = [];
-  for (const block of blocks) {
-    const last = lines.at(-1);
-    if (last && widthOf([...last, block]) <= width + 0.01) last.push(block);
-    else lines.push([block]);
-  }
+  const widthOf = (line: Block[]): number => lineWidth(line, gap);
   const drawLine = (line: Block[]): Block => {
     const height = Math.max(...line.map((block) => block.height));
     const left = (width - widthOf(line)) * align;
@@ -76,5 +89,5 @@ export function wrapped(
     );
     return { width, height, nodes };
   };
-  return stacked(lines.map(drawLine), lineGap);
+  return stacked(linesOf(blocks, width, gap).map(drawLine), lineGap);
 }

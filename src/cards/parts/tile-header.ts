@@ -13,25 +13,51 @@ const SECONDARY_LINE = 14.4;
 const GRID_GAP = 2;
 const GRID_PRIMARY_LINE = 32;
 const GRID_TEXT_HEIGHT = 48;
+const SECONDARY_FONT = { size: 12 };
+const MOST_WRAPPED_LINES = 16;
 
 export interface TileHeader extends TileIcon {
+  /** Takes no room when it is empty. */
   primary: string;
   secondary?: string;
   /** The icon stands above the text. */
   vertical?: boolean;
   /** An upright tile on the grid may give its name two lines. */
   wrapsName?: boolean;
+  /** The secondary text runs over several lines. */
+  wrapsSecondary?: boolean;
+  /** The text takes the icon's room. */
+  hidesIcon?: boolean;
 }
 
 interface HeaderAreas {
   icon: Rect;
   primary: Rect;
+  /** The first line's. */
   secondary: Rect;
 }
 
-export function headerHeight({ vertical, secondary }: TileHeader): number {
-  if (!vertical) return ROW_HEIGHT;
-  return 3 * PADDING + TILE_ICON_SIZE + PRIMARY_LINE + (secondary ? SECONDARY_LINE : 0);
+function textSpan({ vertical, hidesIcon }: TileHeader, width: number): { left: number; width: number } {
+  if (vertical) return { left: VERTICAL_SIDE_PADDING, width: width - 2 * VERTICAL_SIDE_PADDING };
+  const left = hidesIcon ? PADDING + 2 : 2 * PADDING + TILE_ICON_SIZE;
+  return { left, width: width - PADDING - left };
+}
+
+function secondaryLines(header: TileHeader, width: number, most: number = MOST_WRAPPED_LINES): string[] {
+  const { secondary, wrapsSecondary } = header;
+  if (!secondary) return [];
+  return wrapsSecondary ? wrap(secondary, SECONDARY_FONT, textSpan(header, width).width, most) : [secondary];
+}
+
+function heightWith({ vertical, hidesIcon, primary }: TileHeader, lineCount: number): number {
+  const textHeight = (primary ? PRIMARY_LINE : 0) + lineCount * SECONDARY_LINE;
+  if (vertical && !hidesIcon && textHeight > 0) return 3 * PADDING + TILE_ICON_SIZE + textHeight;
+  return lineCount > 1 ? Math.max(ROW_HEIGHT, textHeight + 2 * PADDING) : ROW_HEIGHT;
+}
+
+/** The width matters only to a header whose secondary text wraps. */
+export function headerHeight(header: TileHeader, width: number = Infinity): number {
+  return heightWith(header, secondaryLines(header, width).length);
 }
 
 /** The icon, name and state, with the icon's place for whoever makes it a control. */
@@ -41,51 +67,68 @@ export function tileHeader(
   theme: Theme,
   onGrid: boolean,
 ): { nodes: SceneNode[]; iconArea: Rect } {
-  const { primary, secondary, vertical, pending } = header;
-  const areas = vertical ? stacked(area, !!secondary, onGrid) : sideBySide(area, !!secondary);
+  const { primary, vertical, hidesIcon, pending } = header;
+  const fittingLines = 2 + Math.floor((area.height + PADDING - heightWith(header, 2)) / SECONDARY_LINE);
+  const below = secondaryLines(header, area.width, Math.min(MOST_WRAPPED_LINES, Math.max(1, fittingLines)));
+  const isStacked = vertical && !hidesIcon;
+  const areas = isStacked
+    ? stacked(area, header, below.length, onGrid)
+    : sideBySide(area, header, below.length);
   const align = vertical ? 'center' : 'left';
-  const secondaryColor = pending ? theme.secondaryText : theme.text;
+  const color = pending ? theme.secondaryText : theme.text;
   const nameStyle = { size: 14, weight: 500, color: theme.text, align } as const;
   const name =
-    header.wrapsName && vertical && onGrid ? wrap(primary, nameStyle, areas.primary.width, 2) : [primary];
+    header.wrapsName && isStacked && onGrid ? wrap(primary, nameStyle, areas.primary.width, 2) : [primary];
   const height = areas.primary.height / name.length;
   const lines = [
     ...name.map((line, at) =>
       text({ ...areas.primary, y: areas.primary.y + at * height, height }, line, nameStyle),
     ),
     // The state is what a widget is looked at for, so it shrinks a little before it is cut.
-    text(areas.secondary, secondary ?? '', { size: 12, minSize: 11, color: secondaryColor, align }),
+    ...below.map((line, at) =>
+      text({ ...areas.secondary, y: areas.secondary.y + at * SECONDARY_LINE }, line, {
+        ...SECONDARY_FONT,
+        minSize: 11,
+        color,
+        align,
+      }),
+    ),
   ];
   return {
-    nodes: [...tileIcon(areas.icon, header), ...lines.filter((line) => line.text && line.width > 0)],
+    nodes: [
+      ...(hidesIcon ? [] : tileIcon(areas.icon, header)),
+      ...lines.filter((line) => line.text && line.width > 0),
+    ],
     iconArea: areas.icon,
   };
 }
 
-function sideBySide(area: Rect, hasSecondary: boolean): HeaderAreas {
+function sideBySide(area: Rect, header: TileHeader, lineCount: number): HeaderAreas {
   const middle = area.y + area.height / 2;
-  const left = area.x + 2 * PADDING + TILE_ICON_SIZE;
-  const width = area.x + area.width - PADDING - left;
-  const top = middle - (PRIMARY_LINE + (hasSecondary ? SECONDARY_LINE : 0)) / 2;
+  const { left, width } = textSpan(header, area.width);
+  const primaryLine = header.primary ? PRIMARY_LINE : 0;
+  const top = middle - (primaryLine + lineCount * SECONDARY_LINE) / 2;
   return {
     icon: rect(area.x + PADDING, middle - TILE_ICON_SIZE / 2, TILE_ICON_SIZE, TILE_ICON_SIZE),
-    primary: rect(left, top, width, PRIMARY_LINE),
-    secondary: rect(left, top + PRIMARY_LINE, width, SECONDARY_LINE),
+    primary: rect(area.x + left, top, width, primaryLine),
+    secondary: rect(area.x + left, top + primaryLine, width, SECONDARY_LINE),
   };
 }
 
-function stacked(area: Rect, hasSecondary: boolean, onGrid: boolean): HeaderAreas {
-  const [iconGap, primaryLine, lineGap, leastTextHeight] = onGrid
-    ? [GRID_GAP, GRID_PRIMARY_LINE, GRID_GAP, GRID_TEXT_HEIGHT]
-    : [PADDING, PRIMARY_LINE, 0, 0];
-  const linesHeight = primaryLine + lineGap + (hasSecondary ? SECONDARY_LINE : 0);
+function stacked(area: Rect, header: TileHeader, lineCount: number, onGrid: boolean): HeaderAreas {
+  const hasText = Boolean(header.primary) || lineCount > 0;
+  const [iconGap, primaryLine, lineGap, leastTextHeight] =
+    onGrid && header.primary && lineCount < 2
+      ? [GRID_GAP, GRID_PRIMARY_LINE, GRID_GAP, GRID_TEXT_HEIGHT]
+      : [hasText ? PADDING : 0, header.primary ? PRIMARY_LINE : 0, 0, 0];
+  const linesHeight = primaryLine + lineGap + lineCount * SECONDARY_LINE;
   const textHeight = Math.max(linesHeight, leastTextHeight);
   const top = area.y + (area.height - TILE_ICON_SIZE - iconGap - textHeight) / 2;
   const textTop = top + TILE_ICON_SIZE + iconGap + (textHeight - linesHeight) / 2;
-  const [left, width] = [area.x + VERTICAL_SIDE_PADDING, area.width - 2 * VERTICAL_SIDE_PADDING];
+  const { left, width } = textSpan(header, area.width);
   return {
     icon: rect(area.x + (area.width - TILE_ICON_SIZE) / 2, top, TILE_ICON_SIZE, TILE_ICON_SIZE),
-    primary: rect(left, textTop, width, primaryLine),
-    secondary: rect(left, textTop + primaryLine + lineGap, width, SECONDARY_LINE),
+    primary: rect(area.x + left, textTop, width, primaryLine),
+    secondary: rect(area.x + left, textTop + primaryLine + lineGap, width, SECONDARY_LINE),
   };
 }

@@ -3,10 +3,16 @@ import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { box, group, rect, whole } from '@/scene/shapes';
+import { text } from '@/scene/text';
 
 export const TILE_ICON_SIZE = 36;
 const BADGE_SIZE = 16;
 const BADGE_OVERHANG = 3;
+
+export interface CornerBadge extends IconBadge {
+  /** A few characters, shown instead of the icon. */
+  text?: string;
+}
 
 export interface TileIcon {
   icon: string;
@@ -17,7 +23,7 @@ export interface TileIcon {
   picture?: SceneNode[];
   /** The picture is round unless this says otherwise. */
   pictureRadius?: number;
-  badge?: IconBadge;
+  badge?: CornerBadge;
   /** A tap has changed the state, and the server has not confirmed it yet. */
   pending?: boolean;
 }
@@ -34,15 +40,17 @@ export function tileIcon(area: Rect, parts: TileIcon): SceneNode[] {
   return [
     ...face,
     ...(pending ? [box(area, { border: color, radius })] : []),
-    ...(parts.badge?.icon ? [cornerBadge(area, parts.badge.icon, parts.badge.color)] : []),
+    ...(parts.badge?.icon || parts.badge?.text ? [cornerBadge(area, parts.badge)] : []),
   ];
 }
 
-function cornerBadge(iconArea: Rect, name: string, color: Color): SceneNode {
+function cornerBadge(iconArea: Rect, { icon: name = '', text: label, color }: CornerBadge): SceneNode {
   const left = iconArea.x + iconArea.width + BADGE_OVERHANG - BADGE_SIZE;
   const area = rect(left, iconArea.y - BADGE_OVERHANG, BADGE_SIZE, BADGE_SIZE);
   return group(area, [
     box(whole(area), { fill: color, radius: BADGE_SIZE / 2 }),
-    icon(whole(area), name, '#ffffff', 12),
+    label
+      ? text(whole(area), label, { size: 10, minSize: 7, weight: 700, color: '#ffffff', align: 'center' })
+      : icon(whole(area), name, '#ffffff', 12),
   ]);
 }

@@ -42,11 +42,12 @@ export function tileSizing(shape: TileShape): Pick<Card, 'grid' | 'masonrySize'>
 
 /** Any card that looks like a tile, with the frontend's sizes. */
 export function tileLayout(theme: Theme, parts: TileParts): Card {
-  const ownHeight = headerHeight(parts) + featuresHeight(arrangement(parts));
+  const ownHeight = (width: number): number =>
+    headerHeight(parts, width) + featuresHeight(arrangement(parts));
   return {
     ...tileSizing(parts),
-    height: () => ownHeight,
-    draw: (size) => drawTile(size, theme, parts, Math.abs(size.height - ownHeight) > 0.5),
+    height: ownHeight,
+    draw: (size) => drawTile(size, theme, parts, Math.abs(size.height - ownHeight(size.width)) > 0.5),
   };
 }
 

@@ -1,3 +1,4 @@
+import { bubbleCard } from '../bubble/bubble-card';
 import type { CardFamily } from '../card';
 
-export const bubbleCards: CardFamily = {};
+export const bubbleCards: CardFamily = { 'custom:bubble-card': () => bubbleCard };

@@ -29,7 +29,8 @@ export async function move(tap: Tap, config: WidgetConfig, widget: PlacedWidget)
       return turnTo({ view: trail.at(-1) ?? config.viewPath, trail: trail.slice(0, -1) });
     case 'navigate': {
       const dashboard = loadDashboard(surroundingsOf(storedHome(config.accountId)), config.dashboardPath);
-      const target = typeof dashboard === 'string' ? undefined : viewAt(config, dashboard.views, tap.path);
+      const target =
+        typeof dashboard === 'string' ? undefined : viewAt(config, dashboard.views, tap.path, view);
       return target ? turnTo({ view: target.key, trail: [...trail.slice(-9), view] }) : redraw(widget);
     }
   }

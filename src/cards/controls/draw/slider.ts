@@ -9,7 +9,7 @@ import { buttonTap, FINGER, fingersAcross, ground, radiusOf, valueBox } from './
 /** The zones may run this far into the card's padding, which gives a half-width tile a fourth one. */
 const OVERHANG = 8;
 const HANDLE_ROOM = 14;
-const FINE_ENOUGH = 6;
+export const FINE_ENOUGH = 6;
 
 /** A bar of tap zones, each of which sets the value that its dot marks. */
 export function drawSlider(area: Rect, model: SliderModel, look: ControlLook): SceneNode[] {

@@ -1,0 +1,44 @@
+import { toggleControl } from '@/entities/actions';
+import { domainOf } from '@/home-assistant/entity';
+import type { Subject } from '../controls/subject';
+import { flagField } from '../fields';
+import { spokenAction } from '../parts/spoken-action';
+import { actionKind } from '../parts/tile-controls';
+import { isLit, litColor, washed } from './colors';
+import { defineBubble } from './define-bubble';
+import { levelOf, sliderOf, sliderSchema } from './sliders';
+
+const UNSWITCHABLE =
+  /^((binary_)?sensor|person|device_tracker|weather|sun|zone|calendar|(input_)?(number|select|text|datetime))$/;
+
+/** A switch of something that cannot be switched opens its dialog. */
+function usualAction({ s, entity }: Subject): 'toggle' | 'more-info' {
+  return !UNSWITCHABLE.test(domainOf(entity.entityId)) && toggleControl(s, entity) ? 'toggle' : 'more-info';
+}
+
+export const buttonBubble = defineBubble(
+  { ...sliderSchema.shape, use_accent_color: flagField },
+  ({ context, config, subject, spoken }, options) => {
+    const type = config.button_type || 'switch';
+    if (!subject || type === 'name' || type === 'state') return {};
+    const { entity } = subject;
+    const color = washed(context.theme, litColor(context.theme, entity, options.use_accent_color));
+    const chosen = config.button_action?.tap_action;
+    const body = spokenAction(context, chosen, usualAction(subject), spoken);
+    if (type !== 'slider') return { body, ...(isLit(entity) && { ground: color }) };
+
+    // A widget cannot tell a slide from a tap. So the bar sets the value and the icon switches,
+    // unless the config has given the bar another action.
+    const iconSwitches = !actionKind(config.tap_action) && config.show_icon !== false;
+    const slider = sliderOf(subject, { ...options, ...(!iconSwitches && { allow_light_slider_to_0: true }) });
+    const isTaken = !['toggle', 'none', undefined].includes(actionKind(chosen));
+    const slides = slider && !isTaken && !options.read_only_slider && entity.state !== 'unavailable';
+    const level = { share: levelOf(subject, slider, options), color, slider: slides ? slider : undefined };
+    if (!slides) return { level, body };
+    return {
+      level,
+      body: spokenAction(context, undefined, 'more-info', spoken),
+      ...(iconSwitches && body && { iconControl: body }),
+    };
+  },
+);

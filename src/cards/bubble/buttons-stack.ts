@@ -1,0 +1,41 @@
+import { sortBy } from 'es-toolkit';
+import type { CardKind } from '../card';
+import { textField } from '../fields';
+import { blockCard } from '../parts/block-card';
+import { flow } from '../parts/flow';
+import { linkControl } from '../parts/link';
+import { ITEM_GAP } from './arrangement';
+import { groundColor, isLit, litColor, washed } from './colors';
+import { capsuleItem } from './items';
+
+/** The frontend fixes these to the foot of the screen. Here they wrap, where the view has them. */
+export const buttonsStack: CardKind = (config, context) => {
+  const { home, theme } = context;
+  const numbers = Object.keys(config).flatMap((key) => /^(\d+)_link$/.exec(key)?.[1] ?? []);
+  const buttons = numbers.map((number) => {
+    const option = (name: string): string | undefined =>
+      textField.parse(config[`${number}_${name}`]) || undefined;
+    const stateOf = (entityId?: string): ReturnType<typeof home.state> =>
+      entityId ? home.state(entityId) : undefined;
+    const [light, sensor] = [
+      stateOf(option('entity')),
+      config.auto_order ? stateOf(option('pir_sensor')) : undefined,
+    ];
+    const [link = '', icon] = [option('link'), option('icon')];
+    const label = option('name') ?? (icon ? undefined : link);
+    const fill = light && isLit(light) ? washed(theme, litColor(theme, light)) : groundColor(theme);
+    return {
+      number: Number(number),
+      isOccupied: sensor?.state === 'on',
+      changedAt: sensor ? Date.parse(sensor.lastChanged) : 0,
+      item: capsuleItem(theme, { icon, label, fill, control: linkControl(context, link, label ?? link) }),
+    };
+  });
+  if (buttons.length === 0) return null;
+  const ordered = sortBy(buttons, [(each) => Number(!each.isOccupied), (each) => -each.changedAt, 'number']);
+  const items = ordered.map(({ item }) => item);
+  return blockCard(context, {
+    bare: true,
+    layOut: (width) => flow(items, width, { gap: ITEM_GAP, alignment: 'center' }),
+  });
+};

@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { stateText } from '@/entities/state-text';
+import { rect } from '@/scene/shapes';
+import type { CardContext, CardKind } from '../card';
+import { subjectOf, type Subject } from '../controls/subject';
+import { numberField, rawField, recordField, textField } from '../fields';
+import { missingEntityCard } from '../parts/notice';
+import { entityPicture } from '../parts/picture';
+import { spokenAction, type ActionSubject } from '../parts/spoken-action';
+import { TILE_ICON_SIZE } from '../parts/tile-icon';
+import type { FlowItem } from '../parts/flow';
+import { groundColor, isLit, litColor } from './colors';
+import { faceOf, faceSchema } from './face';
+import { bubbleLayout, type Bubble } from './layout';
+import { subButtonsOf } from './sub-buttons';
+
+const commonSchema = faceSchema.extend({
+  button_type: textField,
+  button_action: recordField,
+  sub_button: rawField,
+  rows: numberField,
+  main_buttons_position: textField,
+});
+
+export interface BubbleSubject {
+  context: CardContext;
+  config: z.infer<typeof commonSchema>;
+  /** Absent for a card without an entity. */
+  subject?: Subject;
+  spoken: ActionSubject;
+}
+
+export interface Traits extends Partial<Omit<Bubble, 'main' | 'bottom' | 'icon'>> {
+  /** Shown in place of the entity's, unless the icon is hidden. */
+  iconName?: string;
+  /** Controls that stand with the sub-buttons. */
+  extras?: FlowItem[];
+}
+
+/** `tap_action` belongs to the icon, and `button_action` to the rest of the card. */
+export function defineBubble<Shape extends z.ZodRawShape>(
+  shape: Shape,
+  traitsOf: (bubble: BubbleSubject, options: z.infer<z.ZodObject<Shape>>) => Traits,
+): CardKind {
+  return (raw, context) => {
+    const { theme, home } = context;
+    const config = commonSchema.parse(raw);
+    const showsState = config.show_state ?? config.button_type === 'state';
+    const { entity, name, icon, details } = faceOf(context, { ...config, show_state: showsState });
+    const needsEntity =
+      config.button_type !== 'name' && !['separator', 'sub-buttons'].includes(String(raw.card_type));
+    if (config.entity && !entity && needsEntity) return missingEntityCard(context, config.entity);
+
+    const spoken = {
+      entityId: entity?.entityId,
+      name,
+      state: details || (entity && stateText(context, entity)),
+    };
+    const subject = entity && subjectOf(context, entity, name);
+    const {
+      iconName,
+      extras = [],
+      own = [],
+      ...traits
+    } = traitsOf({ context, config, subject, spoken }, z.object(shape).parse(raw));
+    const isBare = 'ground' in traits && !traits.ground;
+    const fill = isBare ? groundColor(theme) : theme.card;
+    const { main, bottom } = subButtonsOf(config.sub_button, { context, entityId: entity?.entityId, fill });
+    const usual = entity && needsEntity ? 'more-info' : 'none';
+    const showsPicture = entity && !config.force_icon && !config.icon;
+    const ownAtBottom = config.main_buttons_position === 'bottom';
+    return bubbleLayout(theme, {
+      ground: groundColor(theme),
+      icon: icon
+        ? {
+            icon: iconName || icon,
+            color:
+              entity && isLit(entity) ? litColor(theme, entity) : entity ? theme.secondaryText : theme.text,
+            disc: false,
+            picture: showsPicture
+              ? entityPicture(context, entity, rect(0, 0, TILE_ICON_SIZE, TILE_ICON_SIZE))
+              : undefined,
+            pending: entity && home.isPending(entity.entityId),
+          }
+        : undefined,
+      name: config.show_name === false ? undefined : name,
+      details: entity?.state === 'unavailable' ? stateText(context, entity) : details,
+      rows: config.rows,
+      body: spokenAction(context, config.button_action?.tap_action, usual, spoken),
+      iconControl: spokenAction(context, config.tap_action, usual, spoken),
+      ...traits,
+      own: ownAtBottom ? [] : own,
+      main: [...main, ...extras],
+      bottom: ownAtBottom ? [...bottom, { items: own.map((item) => ({ ...item, grows: true })) }] : bottom,
+    });
+  };
+}

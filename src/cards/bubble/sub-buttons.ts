@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { stateText } from '@/entities/state-text';
+import type { Color } from '@/scene/nodes';
+import type { CardContext, RawConfig } from '../card';
+import { conditionsMet } from '../conditions';
+import type { ControlModel } from '../controls/model';
+import { subjectOf, type Subject } from '../controls/subject';
+import { flagField, isRecord, listField, rawField, recordField, textField } from '../fields';
+import type { FlowItem } from '../parts/flow';
+import { spokenAction } from '../parts/spoken-action';
+import { actionKind } from '../parts/tile-controls';
+import { isLit, litColor, washed } from './colors';
+import { faceOf, faceSchema } from './face';
+import { capsuleItem, controlItem } from './items';
+import { selectOf } from './selects';
+import { sliderOf, sliderSchema } from './sliders';
+
+const schema = faceSchema.extend({
+  ...sliderSchema.shape,
+  sub_button_type: textField,
+  select_attribute: textField,
+  show_background: flagField,
+  state_background: flagField,
+  light_background: flagField,
+  fill_width: flagField,
+  visibility: rawField,
+  hide_when_parent_unavailable: flagField,
+});
+
+type Config = z.infer<typeof schema>;
+
+export interface ItemRow {
+  items: FlowItem[];
+  alignment?: string;
+}
+
+export interface SubButtons {
+  /** Beside the name. */
+  main: FlowItem[];
+  bottom: ItemRow[];
+}
+
+interface Host {
+  context: CardContext;
+  entityId: string | undefined;
+  /** The ground of a sub-button that is not lit. */
+  fill: Color;
+}
+
+const records = (value: unknown): RawConfig[] => (listField(recordField).parse(value) ?? []).filter(isRecord);
+
+/** A plain list is the main section. An entry of either section is a sub-button or a `group` of them. */
+export function subButtonsOf(config: unknown, host: Host): SubButtons {
+  const sections = isRecord(config) ? config : { main: config };
+  const itemsOf = (entry: RawConfig, fills: boolean): FlowItem[] =>
+    records(entry.group ?? entry).flatMap((each) => subButton(schema.parse(each), host, fills));
+  const groups = records(sections.bottom).map((entry): ItemRow => {
+    const alignment = textField.parse(entry.justify_content) ?? 'fill';
+    return { items: itemsOf(entry, alignment === 'fill'), alignment };
+  });
+  const inline = {
+    items: groups.flatMap((group) => group.items),
+    alignment: groups.length > 1 ? 'justify' : groups[0]?.alignment,
+  };
+  return {
+    main: records(sections.main).flatMap((entry) => itemsOf(entry, false)),
+    bottom: sections.bottom_layout === 'rows' ? groups : [inline],
+  };
+}
+
+function controlOf(subject: Subject, config: Config): ControlModel | undefined {
+  if (config.sub_button_type === 'slider')
+    return config.read_only_slider ? undefined : sliderOf(subject, config);
+  const type =
+    config.sub_button_type ??
+    (actionKind(config.tap_action) && !config.select_attribute ? 'default' : 'select');
+  return type === 'select' ? selectOf(subject, config.select_attribute) : undefined;
+}
+
+function subButton(config: Config, { context, entityId: parentId, fill }: Host, fills: boolean): FlowItem[] {
+  const { theme, home } = context;
+  const entityId = config.entity || parentId;
+  if (!conditionsMet(config.visibility, context, entityId)) return [];
+  if (config.hide_when_parent_unavailable && home.state(parentId ?? '')?.state === 'unavailable') return [];
+  const { entity, name, icon, details } = faceOf(context, { ...config, entity: entityId });
+  const color = entity && litColor(theme, entity, config.light_background === false);
+  const subject = entity && subjectOf(context, entity, name);
+  const model = subject && controlOf(subject, config);
+  if (subject && model) return [controlItem(subject, model, color)];
+
+  const label = [config.show_name && name, details].filter(Boolean).join(' · ');
+  if (!icon && !label) return [];
+  const showsLit = entity && color && config.state_background !== false && isLit(entity);
+  const spoken = { entityId, name, state: details || (entity && stateText(context, entity)) };
+  return [
+    capsuleItem(theme, {
+      icon,
+      label,
+      fill: config.show_background === false ? undefined : showsLit ? washed(theme, color) : fill,
+      // The outline tells a lit sub-button from a card that is lit in the same colour.
+      border: entity && home.isPending(entity.entityId) ? theme.secondaryText : showsLit ? color : undefined,
+      grows: config.fill_width ?? fills,
+      control: spokenAction(context, config.tap_action, entity ? 'more-info' : 'none', spoken),
+    }),
+  ];
+}

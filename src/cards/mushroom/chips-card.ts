@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { inset } from '@/scene/shapes';
+import type { Theme } from '@/scene/theme';
+import { BADGE_HEIGHT, badgeWidth, drawBadge } from '../badges/badge';
+import { defineCard, type CardKind } from '../card';
+import { FINGER } from '../controls/draw/style';
+import { listField, textField } from '../fields';
+import { blockCard } from '../parts/block-card';
+import { controlArea } from '../parts/control';
+import { flow, type FlowItem } from '../parts/flow';
+import { resolveChip, type Chip } from './chips';
+
+const schema = z.object({ chips: listField(z.unknown()), alignment: textField });
+
+export const chipsCard: CardKind = defineCard(schema, ({ chips: configs = [], alignment }, context) => {
+  const chips = configs.flatMap((config) => resolveChip(config, context));
+  if (chips.every((chip) => chip === 'spacer')) return null;
+  const items = chips.map((chip) => chipItem(chip, context.theme));
+  return {
+    ...blockCard(context, {
+      bare: true,
+      masonrySize: 1,
+      layOut: (width) => flow(items, width, { gap: 8, alignment }),
+    }),
+    leastWidth: Math.min(160, Math.max(...items.map((item) => item.width))),
+  };
+});
+
+function chipItem(chip: Chip, theme: Theme): FlowItem {
+  if (chip === 'spacer') return { width: 0, height: 0, grows: true, draw: () => [] };
+  return {
+    width: badgeWidth(chip),
+    height: FINGER,
+    // A badge's own tap area reaches past it, which would be past the card.
+    draw: (area) => [
+      ...drawBadge(inset(area, 0, (FINGER - BADGE_HEIGHT) / 2), { ...chip, control: undefined }, theme),
+      ...controlArea(area, chip.control, FINGER / 2),
+    ],
+  };
+}

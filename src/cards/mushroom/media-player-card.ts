@@ -1,0 +1,65 @@
+import { z } from 'zod';
+import { isActive } from '@/entities/active';
+import { attributeText } from '@/entities/attribute-text';
+import { stateText } from '@/entities/state-text';
+import { numberAttribute, textAttribute } from '@/home-assistant/entity';
+import { commandButtons } from '../controls/commands';
+import { mediaCommands, volumeControl } from '../controls/domains/media-player';
+import { flagField, listField } from '../fields';
+import { mediaDescription } from '../media-control/now-playing';
+import { defineEntityCard } from './entity-card';
+
+/** Mushroom's names for the commands, in the order in which it shows them. */
+const PLAYBACK = {
+  on_off: ['power'],
+  shuffle: ['shuffle'],
+  previous: ['media_previous_track'],
+  play_pause_stop: ['media_play_pause'],
+  next: ['media_next_track'],
+  repeat: ['repeat'],
+};
+const VOLUME = { volume_mute: ['volume_mute'], volume_buttons: ['volume_down', 'volume_up'] };
+
+function chosen(table: Record<string, string[]>, wanted: string[]): string[] {
+  return Object.entries(table).flatMap(([name, commands]) => (wanted.includes(name) ? commands : []));
+}
+
+export const mediaPlayerCard = defineEntityCard(
+  {
+    use_media_info: flagField,
+    show_volume_level: flagField,
+    media_controls: listField(z.string()),
+    volume_controls: listField(z.string()),
+  },
+  (subject, options) => {
+    const { s, entity } = subject;
+    const { media_controls: playback = [], volume_controls: volume = [] } = options;
+    const isOn = isActive(entity);
+    const showsMedia = isOn && options.use_media_info;
+    const showsLevel = options.show_volume_level && numberAttribute(entity, 'volume_level') !== undefined;
+    const commands = mediaCommands(entity);
+    const hasTrack = ['playing', 'paused'].includes(entity.state) || entity.attributes.assumed_state === true;
+    const possible = playback.filter(
+      (name) => name === 'on_off' || hasTrack || (isOn && name === 'play_pause_stop'),
+    );
+    const slider = isOn && volume.includes('volume_set') && volumeControl(subject, { showMute: false });
+    // The slider turns into the same two buttons where it is cramped.
+    const volumeButtons = chosen(
+      VOLUME,
+      slider ? volume.filter((name) => name !== 'volume_buttons') : volume,
+    );
+    return {
+      color: 'indigo',
+      title: showsMedia ? textAttribute(entity, 'media_title') : undefined,
+      state: [
+        (showsMedia && mediaDescription(s.locale, entity)) || stateText(s, entity),
+        ...(showsLevel ? [attributeText(s, entity, 'volume_level')] : []),
+      ].join(' · '),
+      controls: [
+        commandButtons(subject, commands, chosen(PLAYBACK, possible)),
+        slider,
+        isOn && commandButtons(subject, commands, volumeButtons),
+      ],
+    };
+  },
+);

@@ -1,0 +1,109 @@
+import { z } from 'zod';
+import { entityName } from '@/entities/name';
+import type { EntityState } from '@/home-assistant/entity';
+import { inset, whole } from '@/scene/shapes';
+import type { Card, CardContext, CardKind, RawConfig } from '../card';
+import { resolveFeatures, type DrawFeature } from '../features/draw-feature';
+import { flagField, listField, rawField, textField } from '../fields';
+import { padded, stacked, type Block } from '../parts/block';
+import { blockCard } from '../parts/block-card';
+import { blankCard } from '../parts/blank-card';
+import { spokenAction, type ActionSubject } from '../parts/spoken-action';
+import { tileControls } from '../parts/tile-controls';
+import type { TileControls } from '../parts/tile-layout';
+import { placeholderCard } from '../placeholder/placeholder';
+import { inactiveColor, mushroomColor } from './colors';
+import { PICTURE_AREA } from './entity-card';
+import { mushroomLayout } from './layout';
+import { symbolOf, templated } from './templates';
+
+const schema = z.object({
+  area: textField,
+  layout: textField,
+  vertical: flagField,
+  multiline_secondary: flagField,
+  tap_action: rawField,
+  icon_tap_action: rawField,
+  features: listField(z.unknown()),
+  features_position: textField,
+});
+
+type Config = z.infer<typeof schema>;
+
+/** Since Mushroom 5 the card is a tile. The legacy one has a single action, and always a disc. */
+export const templateCard: CardKind = (raw, context) => resolve(raw, context, false);
+export const legacyTemplateCard: CardKind = (raw, context) => resolve(raw, context, true);
+
+function resolve(raw: RawConfig, context: CardContext, isLegacy: boolean): Card {
+  const { theme } = context;
+  const config = schema.parse(raw);
+  const options = templated(raw, context);
+  const { entity, read, lacks } = options;
+  const [primary, secondary] = [read('primary'), read('secondary')];
+  const symbol = symbolOf(context, options);
+  const chosenColor = mushroomColor(theme, read('color') || read('icon_color'));
+  const color = chosenColor ?? (isLegacy ? theme.text : inactiveColor(theme));
+  const badge = {
+    icon: read('badge_icon'),
+    text: read('badge_text'),
+    color: mushroomColor(theme, read('badge_color')) ?? inactiveColor(theme),
+  };
+  const name = primary || (entity ? entityName(context, entity) : secondary);
+  const host = entity ? { entity, name } : config.area ? { areaId: config.area } : undefined;
+  const features = host
+    ? resolveFeatures(config.features ?? [], { ...host, context, color: chosenColor ?? theme.primary })
+    : [];
+
+  if (lacks('primary') || (!primary && lacks('secondary')))
+    return { ...placeholderCard(raw, context), grid: { columns: 6 } };
+  if (!primary && !secondary && !symbol.icon) {
+    return features.length > 0 ? featuresOnly(context, features) : blankCard({ columns: 6 });
+  }
+
+  const subject = { entityId: entity?.entityId, name, state: secondary === name ? undefined : secondary };
+  const controls = controlsOf(context, config, subject, isLegacy ? undefined : entity, isLegacy);
+  const vertical = config.vertical ?? config.layout === 'vertical';
+  const card = mushroomLayout(theme, {
+    ...controls,
+    icon: symbol.icon ?? '',
+    hidesIcon: !symbol.icon,
+    picture: symbol.picture(PICTURE_AREA),
+    color,
+    disc: isLegacy || 'icon_color' in raw || Boolean(controls.row ?? controls.iconControl),
+    badge,
+    pending: entity && context.home.isPending(entity.entityId),
+    primary,
+    secondary,
+    wrapsSecondary: config.multiline_secondary,
+    vertical,
+    features,
+    inlineFeatures: isLegacy
+      ? config.layout === 'horizontal'
+      : !vertical && features.length > 0 && config.features_position === 'inline',
+    ...(!symbol.icon && { iconControl: undefined }),
+  });
+  return { ...card, grid: { ...card.grid, min_columns: 2, columns: card.grid?.columns === 12 ? 12 : 6 } };
+}
+
+function controlsOf(
+  context: CardContext,
+  config: Config,
+  subject: ActionSubject,
+  tileEntity: EntityState | undefined,
+  isLegacy: boolean,
+): TileControls {
+  if (tileEntity) return tileControls(context, tileEntity, config, subject);
+  return {
+    body: spokenAction(context, config.tap_action, isLegacy ? 'toggle' : 'none', subject),
+    iconControl: spokenAction(context, config.icon_tap_action, 'none', subject),
+  };
+}
+
+function featuresOnly(context: CardContext, features: DrawFeature[]): Card {
+  function layOut(width: number): Block {
+    const size = { width, height: 42 };
+    const rows = features.map((feature) => ({ ...size, nodes: feature(inset(whole(size), 12, 0)) }));
+    return padded(stacked(rows, 12), { top: 7, bottom: 7 });
+  }
+  return blockCard(context, { layOut, grid: { columns: 6 } });
+}

@@ -1,0 +1,49 @@
+import { icon } from '@/scene/icon';
+import { textWidth } from '@/scene/measure';
+import { rect, whole } from '@/scene/shapes';
+import { text, wrap, type TextStyle } from '@/scene/text';
+import type { CardKind } from '../card';
+import { blankCard } from '../parts/blank-card';
+import { layered, padded, stacked, type Block } from '../parts/block';
+import { blockCard } from '../parts/block-card';
+import { controlArea } from '../parts/control';
+import { spokenAction } from '../parts/spoken-action';
+import { placeholderCard } from '../placeholder/placeholder';
+import { templated } from './templates';
+
+const SIDE = 12;
+const CHEVRON = 20;
+const MOST_LINES = 8;
+
+export const titleCard: CardKind = (config, context) => {
+  const { theme, locale } = context;
+  const { read, lacks } = templated(config, context);
+  const align = config.alignment === 'center' ? 'center' : config.alignment === 'end' ? 'right' : 'left';
+  const [title, subtitle] = [read('title'), read('subtitle')];
+  if (!title && !subtitle)
+    return lacks('title') || lacks('subtitle') ? placeholderCard(config, context) : blankCard();
+
+  function heading(content: string, action: unknown, style: TextStyle, width: number): Block {
+    const control = content ? spokenAction(context, action, 'none', { name: content }) : undefined;
+    const area = rect(0, 0, width - (control ? CHEVRON : 0), style.size + 8);
+    const lines = wrap(content, style, area.width, MOST_LINES).map((line) => line.trim());
+    const block = stacked(lines.map((line) => ({ ...area, width, nodes: [text(area, line, style)] })));
+    if (!control) return block;
+    const spare = Math.max(0, area.width - textWidth(lines.at(-1) ?? '', style));
+    const end = area.width - spare * { left: 1, center: 0.5, right: 0 }[align];
+    const chevron = rect(end, block.height - area.height, CHEVRON, area.height);
+    return layered(block, controlArea(whole(block), control, 8), [
+      icon(chevron, locale.rightToLeft ? 'chevron-left' : 'chevron-right', style.color, CHEVRON),
+    ]);
+  }
+
+  function layOut(width: number): Block {
+    const inner = Math.max(2 * CHEVRON, width - 2 * SIDE);
+    const lines = stacked([
+      heading(title, config.title_tap_action, { size: 24, color: theme.text, align }, inner),
+      heading(subtitle, config.subtitle_tap_action, { size: 16, color: theme.secondaryText, align }, inner),
+    ]);
+    return { ...padded(lines, { top: 12, bottom: 4, left: SIDE, right: SIDE }), breaks: [] };
+  }
+  return { ...blockCard(context, { layOut, bare: true, masonrySize: 1 }), keepWithNext: true };
+};

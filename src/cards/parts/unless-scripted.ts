@@ -1,0 +1,16 @@
+import type { CardKind } from '../card';
+import { placeholderCard } from '../placeholder/placeholder';
+
+const STYLE_KEYS = ['style', 'styles', 'card_mod', 'uix'];
+/** A dollar before Jinja's braces is a price. */
+const SCRIPT = /\[\[\[|\$\{(?![{%])/;
+
+/** Leaves the card to the server where JavaScript stands in any option but its styling. */
+export function unlessScripted(kind: CardKind): CardKind {
+  return (config, context) => {
+    const options = JSON.stringify(config, (key, value: unknown) =>
+      STYLE_KEYS.includes(key) ? undefined : value,
+    );
+    return (SCRIPT.test(options) ? placeholderCard : kind)(config, context);
+  };
+}
