@@ -6,7 +6,7 @@ import { capitalised } from '@/entities/words';
 import { isEntityId } from '@/home-assistant/entity';
 import { seriesColor } from '@/scene/chart/paint';
 import { calendarEvents } from '@/snapshot/resources/calendar';
-import { defineCard, type CardKind } from '../card';
+import { defineCard, type Card, type CardContext, type CardKind } from '../card';
 import { entityOptions } from '../controls/entity-options';
 import { textField } from '../fields';
 import { padded, stacked, type Block } from '../parts/block';
@@ -34,9 +34,22 @@ const VIEWS = {
 const USUAL_HEIGHT = 376;
 
 /** A month's cells are too small for words, so the coming events are listed below it. */
-export const calendarCard: CardKind = defineCard(schema, (config, context) => {
+export const calendarCard: CardKind = defineCard(schema, (config, context) =>
+  calendarOf(config, context, VIEWS[config.initial_view]),
+);
+
+/** Only the list, of any number of days. */
+export const agendaCard = (days: number): CardKind =>
+  defineCard(schema, (config, context) =>
+    calendarOf({ ...config, initial_view: 'listWeek' }, context, { back: 1, ahead: days + 1, listed: days }),
+  );
+
+function calendarOf(
+  config: z.infer<typeof schema>,
+  context: CardContext,
+  { back, ahead, listed }: (typeof VIEWS)['listWeek'],
+): Card {
   const { home, locale, theme } = context;
-  const { back, ahead, listed } = VIEWS[config.initial_view];
   const isMonth = config.initial_view === 'dayGridMonth';
   const calendars = (config.entities ?? []).map(({ entity }, at) => {
     const resource = calendarEvents(entity, back, ahead);
@@ -72,4 +85,4 @@ export const calendarCard: CardKind = defineCard(schema, (config, context) => {
     mostHeight: USUAL_HEIGHT,
     body: { label, tap: { kind: 'open' } },
   });
-});
+}

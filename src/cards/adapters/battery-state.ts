@@ -1,0 +1,102 @@
+import { uniqBy } from 'es-toolkit';
+import { z } from 'zod';
+import { lookUp } from '@/entities/lookup';
+import { friendlyName } from '@/entities/name';
+import type { EntityState } from '@/home-assistant/entity';
+import { emptyCard } from '../auto-entities/auto-entities';
+import { attributeAt } from '../auto-entities/rules';
+import { sorted, type Sort } from '../auto-entities/sort';
+import type { CardContext, CardKind, RawConfig } from '../card';
+import { entitiesCard } from '../entities/entities';
+import { flagField, isRecord, listField, optional, rawField, textField } from '../fields';
+import { compares } from '../parts/comparison';
+import { entityList } from '../parts/entity-list';
+import { patternTest } from '../parts/pattern';
+import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+
+const filters = listField(z.record(z.string(), z.unknown()));
+const sortLevel = z.union([
+  z.string().transform((by) => ({ by, desc: false })),
+  z.object({ by: z.string(), desc: flagField }),
+]);
+const schema = z.object({
+  title: textField,
+  entities: entityList(z.looseObject({ entity: z.string() })),
+  filter: optional(z.object({ include: filters, exclude: filters })),
+  sort: listField(sortLevel),
+  collapse: rawField,
+  group: rawField,
+  bulk_rename: rawField,
+});
+
+const ALL_BATTERIES = { name: 'attributes.device_class', value: 'battery' };
+/** These work the level out in the card's own language. */
+const OWN_LEVEL = ['multiplier', 'state_map', 'value_override'];
+
+function passes(filter: RawConfig, entity: EntityState): boolean {
+  const each = (key: string): boolean[] =>
+    [filter[key]]
+      .flat()
+      .filter(isRecord)
+      .map((one) => passes(one, entity));
+  if (filter.and) return each('and').every(Boolean);
+  if (filter.or) return each('or').some(Boolean);
+  if (filter.not) return !each('not').every(Boolean);
+  const [head, ...path] = String(filter.name).split('.');
+  const own = { entity_id: entity.entityId, state: entity.state, 'computed.state': entity.state };
+  if (head !== 'attributes' && !lookUp(own, String(filter.name))) throw new LeftToServer();
+  const value = lookUp(own, String(filter.name)) ?? attributeAt(entity, path.join(':'));
+  const wanted = String(filter.value);
+  const operator = textField.parse(filter.operator) ?? (filter.value === undefined ? 'exists' : 'matches');
+  if (operator.endsWith('exists')) return (value !== undefined) === (operator === 'exists');
+  if (value === undefined) return false;
+  if (operator === 'contains') return String(value).includes(wanted);
+  if (operator !== 'matches') return compares(value, operator, wanted);
+  return patternTest(wanted)?.(String(value)) ?? String(value) === wanted;
+}
+
+function renamed(name: string, rules: unknown): string {
+  const listed = [isRecord(rules) && rules.rules ? rules.rules : rules].flat().filter(isRecord);
+  const plain = listed.filter(({ from }) => typeof from === 'string' && !from.startsWith('/'));
+  return plain
+    .reduce((words, { from, to }) => words.replace(String(from), textField.parse(to) ?? ''), name)
+    .trim();
+}
+
+function rowOf({ home }: CardContext, entry: RawConfig, rules: unknown): RawConfig {
+  const entity = home.state(String(entry.entity));
+  const name = entry.name ?? (entity && rules ? renamed(friendlyName(entity), rules) : undefined);
+  const inAttribute = ['battery_level', 'battery'].find((key) => entity?.attributes[key] !== undefined);
+  const attribute = entry.attribute ?? inAttribute;
+  const level = attribute ? { type: 'attribute', attribute, icon: 'mdi:battery' } : {};
+  return { entity: entry.entity, name, color: 'state', ...level };
+}
+
+export const batteryStateCard: CardKind = orPlaceholder((raw, context) => {
+  const { home } = context;
+  const config = schema.parse(raw);
+  const named = config.entities ?? [];
+  if ([raw, ...named].some((each) => OWN_LEVEL.some((key) => key in each))) throw new LeftToServer();
+  const { include = config.entities ? [] : [ALL_BATTERIES], exclude = [] } = config.filter ?? {};
+  const found = (include.length > 0 ? home.allStates() : [])
+    .filter(
+      (entity) => include.some((filter) => passes(filter, entity)) && !home.display(entity.entityId)?.hidden,
+    )
+    .map(({ entityId }) => ({ entity: entityId }));
+  const entries = uniqBy([...named, ...found], ({ entity }) => entity).filter(({ entity: id }) => {
+    const entity = home.state(id);
+    return !entity || !exclude.some((filter) => passes(filter, entity));
+  });
+  if (entries.length === 0) return emptyCard(context, config.title);
+
+  const levels = config.sort ?? (config.entities ? [] : [{ by: 'state', desc: false }]);
+  const sorts = levels.map(
+    ({ by, desc }) => ({ method: by, numeric: by === 'state', reverse: desc }) as Sort,
+  );
+  const most = [config.group, config.collapse].find((limit) => typeof limit === 'number');
+  const rows = sorted(entries, sorts, context).slice(0, most || undefined);
+  return entitiesCard(
+    { title: config.title, entities: rows.map((row) => rowOf(context, row, config.bulk_rename)) },
+    context,
+  );
+});

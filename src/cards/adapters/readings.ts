@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { attributeName, attributeParts } from '@/entities/attribute-text';
+import { entityName } from '@/entities/name';
+import { numberText, quantity } from '@/entities/quantity';
+import { readEntity } from '@/entities/read';
+import { stateParts } from '@/entities/state-text';
+import type { EntityState } from '@/home-assistant/entity';
+import { rect } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import type { Card, CardContext } from '../card';
+import { numberField, textField } from '../fields';
+import { padded, wrapped, type Block } from '../parts/block';
+import { blockCard } from '../parts/block-card';
+import { listedState } from '../parts/entity-list';
+
+export interface Reading {
+  name: string;
+  value: string;
+}
+
+export const readingSchema = z.object({
+  entity: textField,
+  attribute: textField,
+  name: textField,
+  unit: textField,
+  decimals: numberField,
+});
+
+/** A state or an attribute, of the card's own entity unless it names another. */
+export function readingOf(
+  context: CardContext,
+  own: EntityState,
+  config: z.infer<typeof readingSchema>,
+): Reading[] {
+  const { attribute, decimals, unit } = config;
+  const entity = config.entity ? readEntity(context, config.entity) : attribute ? own : undefined;
+  if (!entity) return [];
+  const name =
+    config.name ?? (attribute ? attributeName(context, entity, attribute) : entityName(context, entity));
+  const parts = attribute ? attributeParts(context, entity, attribute) : stateParts(context, entity);
+  const amount = numberField.parse(attribute ? entity.attributes[attribute] : entity.state);
+  if (amount === undefined)
+    return [{ name, value: attribute ? parts.text : listedState(context, entity, {}) }];
+  const digits = decimals === undefined ? parts.value : numberText(context.locale, amount, decimals);
+  return [{ name, value: quantity(context.locale, digits, unit ?? parts.unit).text }];
+}
+
+const SIDE = 12;
+const NARROWEST = 60;
+
+/** Values above their names, side by side. Nothing where there are none. */
+export function readingsPart(context: CardContext, readings: Reading[]): Card[] {
+  const { theme } = context;
+  function layOut(width: number): Block {
+    const room = Math.max(1, width - 2 * SIDE);
+    const each = room / Math.max(1, Math.min(readings.length, Math.floor(room / NARROWEST)));
+    const line = { align: 'center', minSize: 11 } as const;
+    const cells = readings.map(({ name, value }) => ({
+      width: each,
+      height: 36,
+      nodes: [
+        text(rect(2, 0, each - 4, 20), value, { ...line, size: 15, weight: 500, color: theme.text }),
+        text(rect(2, 20, each - 4, 16), name, { ...line, size: 12, color: theme.secondaryText }),
+      ],
+    }));
+    return padded(wrapped(cells, room, { gap: 0, lineGap: 6, align: 0.5 }), {
+      left: SIDE,
+      right: SIDE,
+      bottom: SIDE,
+    });
+  }
+  return readings.length > 0 ? [blockCard(context, { layOut })] : [];
+}

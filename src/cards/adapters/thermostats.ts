@@ -1,0 +1,118 @@
+import { z } from 'zod';
+import { attributeText } from '@/entities/attribute-text';
+import { lookUp } from '@/entities/lookup';
+import { textListAttribute } from '@/home-assistant/entity';
+import { defineCard, type CardKind, type RawConfig } from '../card';
+import { amountSteppers } from '../controls/amounts';
+import { choiceSelect, type Choice } from '../controls/choices';
+import * as climate from '../controls/domains/climate';
+import type { ControlModel } from '../controls/model';
+import type { Subject } from '../controls/subject';
+import { subjectCard } from '../controls/subject-card';
+import { entityField, isRecord, listField, numberField, rawField, recordField, textField } from '../fields';
+import { isPlainText } from '../parts/plain-text';
+import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { statusOf } from '../thermostat/status';
+import { thermostatCard } from '../thermostat/thermostat';
+import { controlTile } from './control-tile';
+import { joined } from './joined';
+import { readingOf, readingSchema, readingsPart } from './readings';
+
+const MODES: Record<string, Choice> = {
+  hvac: climate.HVAC_MODE,
+  preset: climate.CLIMATE_PRESET,
+  fan: climate.CLIMATE_FAN_MODE,
+  swing: climate.CLIMATE_SWING,
+};
+
+const simpleSchema = z.object({
+  entity: entityField,
+  name: rawField,
+  icon: textField,
+  header: recordField,
+  hide: recordField,
+  setpoints: rawField,
+  step_size: numberField,
+  service: recordField,
+  control: rawField,
+  tap_action: rawField,
+  sensors: listField(readingSchema),
+});
+
+export const simpleThermostatCard: CardKind = orPlaceholder(
+  defineCard(simpleSchema, (config, context) => {
+    // A stepper can only call the entity's own service.
+    if (config.service) throw new LeftToServer();
+    const name = [config.header?.name, config.name].find(isPlainText);
+    return subjectCard(context, { ...config, name }, {}, (subject) => {
+      const { entity } = subject;
+      const step = config.step_size && config.step_size > 0 ? { step: config.step_size } : {};
+      const targets = climate.temperatureTargets(subject).map((amount) => ({ ...amount, ...step }));
+      const isMeasured = !config.hide?.temperature && entity.attributes.current_temperature != null;
+      const about = [
+        !config.hide?.state && statusOf(subject, 'hvac_action').text,
+        isMeasured && attributeText(context, entity, 'current_temperature'),
+      ];
+      const tile = controlTile(context, subject, {
+        icon: textField.parse(config.header?.icon) ?? config.icon,
+        secondary: about.filter(Boolean).join(' · '),
+        actions: config,
+        controls: [
+          config.setpoints !== false && amountSteppers(subject, targets),
+          ...modeRows(subject, config.control),
+        ],
+      });
+      const readings = (config.sensors ?? []).flatMap((sensor) => readingOf(context, entity, sensor));
+      return readings.length > 0 ? joined(context, [tile, ...readingsPart(context, readings)]) : tile;
+    });
+  }),
+);
+
+/** `control` lists kinds of mode, or maps each kind to the names and icons of its values. */
+function modeRows(subject: Subject, control: unknown): (ControlModel | undefined)[] {
+  if (control === false) return [];
+  const mapped = isRecord(control) ? Object.entries(control).filter(([kind]) => !kind.startsWith('_')) : [];
+  const listed: unknown[] = Array.isArray(control) ? control : ['hvac', 'preset'];
+  const kinds = mapped.length > 0 ? mapped : listed.map((kind) => [String(kind), true] as const);
+  return kinds.map(([kind, options]) => {
+    const choice = lookUp(MODES, kind);
+    return choice && options !== false
+      ? modeRow(subject, choice, recordField.parse(options) ?? {})
+      : undefined;
+  });
+}
+
+function modeRow(subject: Subject, choice: Choice, options: RawConfig): ControlModel | undefined {
+  if (options._hide_when_off && subject.entity.state === 'off') return undefined;
+  const own = (value: string | undefined): RawConfig => recordField.parse(lookUp(options, value)) ?? {};
+  const only = textListAttribute(subject.entity, String(choice.list)).filter(
+    (value) => options[value] !== false && own(value).include !== false,
+  );
+  const select = only.length > 0 ? choiceSelect(subject, choice, { only }) : undefined;
+  return (
+    select && {
+      ...select,
+      options: select.options.map((option, at) => ({
+        ...option,
+        text: textField.parse(own(only[at]).name) ?? option.text,
+        icon: textField.parse(own(only[at]).icon) ?? option.icon,
+      })),
+    }
+  );
+}
+
+/** mini-climate-card, whose `buttons` and `indicators` are mostly JavaScript and stay on the server. */
+export const miniClimateCard: CardKind = orPlaceholder((config, context) => {
+  const target = recordField.parse(config.target_temperature);
+  const overridden = [target, config.hvac_mode, config.fan_mode].filter(isRecord);
+  if (overridden.some((part) => part.change_action || part.source)) throw new LeftToServer();
+  const control = { hvac: true, fan: !recordField.parse(config.fan_mode)?.hide };
+  return simpleThermostatCard({ ...config, step_size: target?.step, control }, context);
+});
+
+export const betterMiniClimateCard: CardKind = (config, context) =>
+  simpleThermostatCard({ ...config, setpoints: config.disable_buttons !== true, control: ['hvac'] }, context);
+
+/** For cards that are a dial above the modes. */
+export const dialThermostatCard: CardKind = (config, context) =>
+  thermostatCard({ name: config.title, features: [{ type: 'climate-hvac-modes' }], ...config }, context);

@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import { readEntity } from '@/entities/read';
+import { stateText } from '@/entities/state-text';
+import { defineCard, type Card, type CardContext, type CardKind, type RawConfig } from '../card';
+import { choiceSelect } from '../controls/choices';
+import { commandButton } from '../controls/commands';
+import { VACUUM_FAN_SPEED, vacuumCommands } from '../controls/domains/robots';
+import type { Button } from '../controls/model';
+import type { Subject } from '../controls/subject';
+import { subjectCard } from '../controls/subject-card';
+import { entityField, flagField, isRecord, listField, rawField, recordField, textField } from '../fields';
+import { renderedText } from '../parts/template';
+import { pictureEntityCard } from '../picture/picture-entity';
+import { actionButton, buttonRows, controlTile } from './control-tile';
+import { joined } from './joined';
+import { readingOf, readingSchema, readingsPart, type Reading } from './readings';
+
+const schema = z.object({
+  entity: entityField,
+  name: rawField,
+  map: textField,
+  battery_entity: textField,
+  compact_view: flagField,
+  show_toolbar: flagField,
+  stats: recordField,
+  actions: recordField,
+  shortcuts: listField(z.looseObject({ name: textField, icon: textField, service: z.string() })),
+});
+
+const statsField = listField(
+  z.looseObject({
+    entity_id: textField,
+    subtitle: textField,
+    attribute: textField,
+    value_template: textField,
+  }),
+);
+
+export const vacuumCard: CardKind = defineCard(schema, (config, context) =>
+  subjectCard(context, config, {}, (subject) => {
+    const { entity } = subject;
+    const battery = config.battery_entity ? readEntity(context, config.battery_entity) : undefined;
+    const shortcuts = (config.shortcuts ?? []).map(({ name, icon, ...call }) =>
+      actionButton(
+        subject,
+        { ...call, action: 'perform-action' },
+        icon ? { icon } : { text: name },
+        name ?? call.service,
+      ),
+    );
+    const toolbar = [...buttonRows(commandsOf(subject, config.actions), 4), ...buttonRows(shortcuts, 4)];
+    const tile = controlTile(context, subject, {
+      secondary: [entity, battery ?? []]
+        .flat()
+        .map((each) => stateText(context, each))
+        .join(' · '),
+      controls: [...(config.show_toolbar === false ? [] : toolbar), choiceSelect(subject, VACUUM_FAN_SPEED)],
+    });
+    const stats = statsOf(context, subject, config.stats?.[entity.state] ?? config.stats?.default);
+    const map = config.compact_view ? [] : mapPart(context, config.map);
+    return joined(context, [tile, ...readingsPart(context, stats), ...map]);
+  }),
+);
+
+/** Picking rooms and zones takes the card on the server, which a tap on the map opens. */
+export const vacuumMapCard: CardKind = (config, context) =>
+  vacuumCard(
+    { entity: config.entity, name: config.title, map: recordField.parse(config.map_source)?.camera },
+    context,
+  );
+
+/** A config's `actions` replace the calls of the buttons, by the name of the service. */
+function commandsOf(subject: Subject, actions: RawConfig = {}): Button[] {
+  const commands = vacuumCommands(subject.entity);
+  return ['start_pause', 'stop', 'locate', 'return_home'].flatMap((key) => {
+    const command = commands[key];
+    if (!command || command.supported === false) return [];
+    const button = commandButton(subject, command);
+    const resumes = command.service === 'start' && subject.entity.state === 'paused';
+    const own = actions[resumes ? 'resume' : command.service];
+    if (!isRecord(own) || !button.tap) return button;
+    return {
+      ...actionButton(subject, { ...own, action: 'perform-action' }, button, subject.name),
+      label: button.label,
+    };
+  });
+}
+
+function statsOf(context: CardContext, { entity }: Subject, listed: unknown): Reading[] {
+  return (statsField.parse(listed) ?? []).flatMap((stat) => {
+    const config = readingSchema.parse({ ...stat, entity: stat.entity_id, name: stat.subtitle });
+    const readings = readingOf(context, entity, config);
+    if (!stat.value_template) return readings;
+    const source = stat.entity_id ? context.home.state(stat.entity_id) : entity;
+    const value = stat.attribute ? source?.attributes[stat.attribute] : source?.state;
+    const shown = renderedText(context, stat.value_template, { value });
+    return shown ? readings.map(({ name }) => ({ name, value: [shown, config.unit].join(' ').trim() })) : [];
+  });
+}
+
+function mapPart(context: CardContext, entity: string | undefined): Card[] {
+  if (!entity || !/^(camera|image)\./.test(entity)) return [];
+  const bare = { show_name: false, show_state: false, tap_action: { action: 'fire-dom-event' } };
+  const map = pictureEntityCard({ entity, aspect_ratio: '3:2', fit_mode: 'contain', ...bare }, context);
+  return map ? [map] : [];
+}

@@ -1,0 +1,36 @@
+import { lookUp } from '@/entities/lookup';
+import { isRecord } from '../fields';
+import { compares } from '../parts/comparison';
+import { patternTest } from '../parts/pattern';
+
+export type Matcher = (value: unknown) => boolean;
+
+export const AGO = /([mhd]) +ago *$/i;
+const UNIT_MS: Record<string, number> = { m: 60_000, h: 3_600_000, d: 86_400_000 };
+const COMPARISON = /^(<=|>=|==|!=|<|>|=|!) *(-?\d.*)$/;
+
+/** The card's editor stores a value beside the name of the selector that it was chosen with. */
+export function chosenValue(value: unknown): unknown {
+  return isRecord(value) && typeof value.active_choice === 'string' ? value[value.active_choice] : value;
+}
+
+/** One value of a filter: itself, a glob, a regular expression, a comparison, an age, or `$$` and any of those for JSON. */
+export function matcher(pattern: unknown, now: number): Matcher {
+  if (typeof pattern !== 'string') return (value) => value === pattern || value === String(pattern);
+  if (pattern.startsWith('$$')) {
+    const matches = matcher(pattern.replace(/^\$+/, ''), now);
+    return (value) => matches(JSON.stringify(value));
+  }
+  const test = patternTest(pattern);
+  if (test) return (value) => typeof value === 'string' && test(value);
+  const age = AGO.exec(pattern);
+  if (age) {
+    const matches = matcher(pattern.slice(0, age.index), now);
+    const unit = lookUp(UNIT_MS, age[1]?.toLowerCase()) ?? 1;
+    return (value) => matches((now - Date.parse(String(value))) / unit);
+  }
+  const [, operator, limit = ''] = COMPARISON.exec(pattern) ?? [];
+  if (!operator) return (value) => value === pattern;
+  return (value) =>
+    compares(parseFloat(String(value)), operator === '!' ? '!=' : operator, parseFloat(limit));
+}

@@ -1,0 +1,113 @@
+import { lookUp } from '@/entities/lookup';
+import { areaOf, deviceOf, entryOf, floorOf } from '@/entities/place';
+import { stateText } from '@/entities/state-text';
+import type { Surroundings } from '@/entities/surroundings';
+import { domainOf, isEntityId, textListAttribute, type EntityState } from '@/home-assistant/entity';
+import { labelRegistry } from '@/snapshot/resources/registries';
+import type { RawConfig } from '../card';
+import { isRecord } from '../fields';
+import { LeftToServer } from '../placeholder/left-to-server';
+import { AGO, chosenValue, matcher } from './matcher';
+
+export type EntityTest = (entity: EntityState) => boolean;
+type Rule = (value: unknown, s: Surroundings) => EntityTest;
+
+/** An entity passes if any of the values read from it matches. */
+const reading =
+  (read: (entity: EntityState, s: Surroundings) => unknown[]): Rule =>
+  (value, s) => {
+    const matches = matcher(value, s.now);
+    return (entity) => read(entity, s).some((each) => each !== undefined && matches(each));
+  };
+
+const age =
+  (read: (entity: EntityState) => unknown): Rule =>
+  (value, s) =>
+    reading((entity) => [read(entity)])(AGO.test(String(value)) ? value : `${String(value)}m ago`, s);
+
+const idAndName = (entry: { id: string; name?: string } | undefined): unknown[] => [entry?.id, entry?.name];
+const testsOf = (filters: unknown, s: Surroundings): EntityTest[] =>
+  [filters].flat().flatMap((filter) => (isRecord(filter) ? filterTest(filter, s) : []));
+
+/** `a:b` is the attribute `b` inside `a`. */
+export function attributeAt({ attributes }: EntityState, path: string): unknown {
+  const step = (value: unknown, key: string): unknown =>
+    typeof value === 'object' ? lookUp(value as RawConfig, key) : undefined;
+  return path.split(':').reduce(step, attributes);
+}
+
+/** A number after a key lets a mapping hold that key twice. */
+const bareKey = (key: string): string => key.trim().split(' ')[0] ?? '';
+
+/** Those that need only the state come first, so that the registries are asked about few entities. */
+const RULES: Record<string, Rule> = {
+  domain: reading(({ entityId }) => [domainOf(entityId)]),
+  entity_id: reading(({ entityId }) => [entityId]),
+  state: reading(({ state }) => [state]),
+  name: reading(({ attributes }) => [attributes.friendly_name]),
+  attributes(value, s) {
+    const tests = Object.entries(isRecord(value) ? value : {}).map(([key, pattern]) =>
+      reading((entity) => [attributeAt(entity, bareKey(key))])(pattern, s),
+    );
+    return (entity) => tests.every((test) => test(entity));
+  },
+  last_changed: age((entity) => entity.lastChanged),
+  last_updated: age((entity) => entity.lastUpdated),
+  last_triggered: age((entity) => entity.attributes.last_triggered),
+  group(value, s) {
+    const members = new Set(membersOf(String(value), s));
+    return ({ entityId }) => members.has(entityId);
+  },
+  not(value, s) {
+    const tests = testsOf(value, s);
+    return (entity) => !tests.some((test) => test(entity));
+  },
+  and(value, s) {
+    const tests = testsOf(value, s);
+    return (entity) => tests.every((test) => test(entity));
+  },
+  or(value, s) {
+    const tests = testsOf(value, s);
+    return (entity) => tests.some((test) => test(entity));
+  },
+  integration: reading(({ entityId }, { home }) => [home.display(entityId)?.platform]),
+  entity_category: reading(({ entityId }, { home }) => [home.display(entityId)?.category]),
+  // The registry's short form tells that an entity is hidden, and not by whom.
+  hidden_by: reading(({ entityId }, { home }) =>
+    home.display(entityId)?.hidden ? ['user', 'integration'] : [null],
+  ),
+  device: reading(({ entityId }, { home }) => idAndName(deviceOf(home, entityId))),
+  device_manufacturer: reading(({ entityId }, { home }) => [deviceOf(home, entityId)?.manufacturer]),
+  device_model: reading(({ entityId }, { home }) => [deviceOf(home, entityId)?.model]),
+  area: reading(({ entityId }, { home }) => idAndName(areaOf(home, entityId))),
+  floor: reading(({ entityId }, { home }) => idAndName(floorOf(home, entityId))),
+  level: reading(({ entityId }, { home }) => [floorOf(home, entityId)?.level]),
+  label: reading(({ entityId }, { home }) =>
+    [...(home.display(entityId)?.labels ?? []), ...(deviceOf(home, entityId)?.labels ?? [])].flatMap((id) => [
+      id,
+      entryOf(home, labelRegistry, id)?.name,
+    ]),
+  ),
+  state_translated: reading((entity, s) => [stateText(s, entity)]),
+};
+const RULE_ORDER = Object.keys(RULES);
+const NOT_RULES = ['options', 'sort', 'type'];
+
+export function membersOf(groupId: string, { home }: Surroundings): string[] {
+  const group = isEntityId(groupId) ? home.state(groupId) : undefined;
+  return group ? textListAttribute(group, 'entity_id') : [];
+}
+
+/** An entity passes a filter if it passes all of its rules. A filter without any passes nothing. */
+export function filterTest(filter: RawConfig, s: Surroundings): EntityTest {
+  const tests = Object.entries(filter)
+    .map(([key, value]) => ({ name: bareKey(key), value: chosenValue(value) }))
+    .filter(({ name }) => !NOT_RULES.includes(name))
+    .sort((one, other) => RULE_ORDER.indexOf(one.name) - RULE_ORDER.indexOf(other.name))
+    .map(({ name, value }) => {
+      const rule = lookUp(RULES, name);
+      if (!rule) throw new LeftToServer();
+      return rule(value, s);
+    });
+  return (entity) => tests.length > 0 && tests.every((test) => test(entity));
+}

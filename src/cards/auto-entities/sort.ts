@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { lookUp } from '@/entities/lookup';
+import { friendlyName } from '@/entities/name';
+import { areaOf, deviceOf } from '@/entities/place';
+import type { Surroundings } from '@/entities/surroundings';
+import { domainOf, isEntityId, type EntityState } from '@/home-assistant/entity';
+import type { RawConfig } from '../card';
+import { flagField, listField, numberField, textField } from '../fields';
+import { attributeAt } from './rules';
+
+const level = z.object({
+  method: textField,
+  attribute: textField,
+  reverse: flagField,
+  ignore_case: flagField,
+  numeric: flagField,
+  ip: flagField,
+  first: numberField,
+  count: numberField,
+});
+
+/** Later levels order what the earlier ones leave equal. */
+export const sortField = listField(level);
+
+export type Sort = z.infer<typeof level>;
+type Key = string | number | undefined;
+
+const moment = (time: unknown): Key => Date.parse(String(time)) || undefined;
+
+const METHODS: Record<string, (entity: EntityState, s: Surroundings, sort: Sort) => unknown> = {
+  domain: ({ entityId }) => domainOf(entityId),
+  entity_id: ({ entityId }) => entityId,
+  name: friendlyName,
+  friendly_name: friendlyName,
+  state: ({ state }) => state,
+  device: ({ entityId }, { home }) => deviceOf(home, entityId)?.name,
+  area: ({ entityId }, { home }) => areaOf(home, entityId)?.name,
+  attribute: (entity, _, { attribute = '' }) => attributeAt(entity, attribute),
+  last_changed: ({ lastChanged }) => moment(lastChanged),
+  last_updated: ({ lastUpdated }) => moment(lastUpdated),
+  last_triggered: ({ attributes }) => moment(attributes.last_triggered),
+};
+
+function keyOf({ entity: id }: RawConfig, sort: Sort, s: Surroundings): Key {
+  const method = lookUp(METHODS, sort.method);
+  const entity = method && isEntityId(id) ? s.home.state(id) : undefined;
+  const value = entity && method?.(entity, s, sort);
+  if (value == null || (typeof value === 'number' && sort.method !== 'attribute')) return value ?? undefined;
+  const words = String(value);
+  if (sort.numeric) return Number.isNaN(parseFloat(words)) ? undefined : parseFloat(words);
+  if (sort.ip) return words.replace(/\d+/g, (part) => part.padStart(3, '0'));
+  return sort.ignore_case ? words.toLowerCase() : words;
+}
+
+/** Entries without a value come last, or first in reverse. */
+export function sorted(entries: RawConfig[], sorts: Sort[], s: Surroundings): RawConfig[] {
+  if (sorts.length === 0) return entries;
+  const collator = new Intl.Collator(s.locale.tag);
+  function compare(one: Key, other: Key): number {
+    if (one === undefined || other === undefined)
+      return Number(one === undefined) - Number(other === undefined);
+    return typeof one === 'number' ? one - Number(other) : collator.compare(one, String(other));
+  }
+  return entries
+    .map((entry) => ({ entry, keys: sorts.map((sort) => keyOf(entry, sort, s)) }))
+    .sort((one, other) =>
+      sorts.reduce(
+        (order, { reverse }, at) => order || (reverse ? -1 : 1) * compare(one.keys[at], other.keys[at]),
+        0,
+      ),
+    )
+    .map(({ entry }) => entry);
+}
+
+export function paged(entries: RawConfig[], [sort]: Sort[]): RawConfig[] {
+  const first = sort?.first ?? 0;
+  return entries.slice(first, first + (sort?.count || Infinity));
+}

@@ -1,0 +1,56 @@
+import { clamp } from 'es-toolkit';
+import { z } from 'zod';
+import type { CardKind } from '../card';
+import { flagField, isRecord, listField, numberField, textField } from '../fields';
+import { padded, stacked, wrapped, type Block } from '../parts/block';
+import { blockCard, CARD_INSET } from '../parts/block-card';
+import { cardTop } from '../parts/card-title';
+import { withEntityKey } from '../parts/entity-list';
+import { barOf, barSchema } from './bar';
+import { barBlock } from './bar-block';
+
+const schema = z.object({
+  title: textField,
+  columns: numberField,
+  stack: textField,
+  entity_row: flagField,
+  entities: listField(z.unknown()),
+});
+
+const GAP = 8;
+const NARROWEST_BAR = 56;
+
+export const barCard: CardKind = (raw, context) => {
+  const config = schema.parse(raw);
+  const { theme } = context;
+  const bars = (config.entities ?? [{}])
+    .map(withEntityKey)
+    .filter(isRecord)
+    .map((own) => barSchema.parse({ ...raw, ...own }))
+    .flatMap((each) => {
+      const bar = barOf(context, each);
+      return bar ? { bar, config: each } : [];
+    });
+  if (bars.length === 0) return null;
+  const wanted = config.columns ?? (config.stack === 'horizontal' ? bars.length : 1);
+
+  function grid(width: number): Block {
+    const across = clamp(Math.floor(Math.min(wanted, (width + GAP) / (NARROWEST_BAR + GAP))), 1, bars.length);
+    const each = (width + GAP) / across - GAP;
+    return wrapped(
+      bars.map((item) => barBlock(theme, item.bar, item.config, each)),
+      width,
+      { gap: GAP },
+    );
+  }
+  function layOut(width: number): Block {
+    if (config.entity_row) return grid(width);
+    const body = padded(grid(width - 2 * CARD_INSET), {
+      left: CARD_INSET,
+      right: CARD_INSET,
+      bottom: CARD_INSET,
+    });
+    return stacked([cardTop(theme, width, { title: config.title, overlap: 8 }), body]);
+  }
+  return blockCard(context, { layOut, bare: config.entity_row, masonrySize: 1 + bars.length });
+};

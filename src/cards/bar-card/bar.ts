@@ -1,0 +1,102 @@
+import { clamp } from 'es-toolkit';
+import { z } from 'zod';
+import type { Control } from '@/entities/actions';
+import { attributeParts } from '@/entities/attribute-text';
+import { namedColor } from '@/entities/color';
+import { entityIcon } from '@/entities/icon';
+import { entityName } from '@/entities/name';
+import { isNumeric, numberText, quantity } from '@/entities/quantity';
+import { readEntity } from '@/entities/read';
+import { stateParts } from '@/entities/state-text';
+import { isEntityId } from '@/home-assistant/entity';
+import type { CardContext } from '../card';
+import { entityField, flagField, listField, numberField, rawField, recordField, textField } from '../fields';
+import { gaugeShare } from '../parts/gauge';
+import { spokenControl } from '../picture/spoken-control';
+import type { Meter } from './meter';
+
+export const barSchema = z.object({
+  entity: entityField,
+  attribute: textField,
+  name: rawField,
+  icon: textField,
+  color: rawField,
+  complementary: flagField,
+  decimal: numberField,
+  direction: textField,
+  height: textField,
+  limit_value: flagField,
+  min: rawField,
+  max: rawField,
+  target: rawField,
+  unit_of_measurement: textField,
+  positions: recordField,
+  tap_action: rawField,
+  severity: listField(
+    z.object({
+      from: numberField,
+      to: numberField,
+      text: textField,
+      color: rawField,
+      icon: textField,
+      hide: flagField,
+    }),
+  ),
+});
+
+export type BarConfig = z.infer<typeof barSchema>;
+
+export interface Bar extends Omit<Meter, 'radius'> {
+  name: string;
+  icon: string;
+  value: string;
+  control?: Control;
+}
+
+/** A number, or the id of an entity whose state is one. */
+function limitOf({ home }: CardContext, limit: unknown): number | undefined {
+  return numberField.parse(isEntityId(limit) && !isNumeric(limit) ? home.state(limit)?.state : limit);
+}
+
+/** Undefined where a severity hides it. */
+export function barOf(context: CardContext, config: BarConfig): Bar | undefined {
+  const { theme, locale, home } = context;
+  const entity = readEntity(context, config.entity);
+  if (!entity) {
+    const value = locale.t(home.isFetched(config.entity) ? 'card.entityNotFound' : 'card.loading');
+    return { name: config.entity, value, icon: 'alert-outline', share: 0, color: theme.disabledText };
+  }
+  const attribute = entity.state === 'unavailable' ? undefined : config.attribute;
+  const raw = attribute ? entity.attributes[attribute] : entity.state;
+  const range = { min: limitOf(context, config.min) ?? 0, max: limitOf(context, config.max) ?? 100 };
+  const read = numberField.parse(raw);
+  const amount = read !== undefined && config.limit_value ? clamp(read, range.min, range.max) : read;
+  const level = config.severity
+    ?.filter(({ from = NaN, to = NaN, text }) =>
+      amount === undefined ? text === raw : amount >= from && amount <= to,
+    )
+    .at(-1);
+  if (level?.hide) return undefined;
+
+  const parts = attribute ? attributeParts(context, entity, attribute) : stateParts(context, entity);
+  const shown = amount !== undefined && config.complementary ? range.max - amount : amount;
+  const isAsRead = shown === read && config.decimal === undefined;
+  const digits = shown === undefined || isAsRead ? parts.value : numberText(locale, shown, config.decimal);
+  const value =
+    shown === undefined
+      ? parts.text
+      : quantity(locale, digits, config.unit_of_measurement ?? parts.unit).text;
+  const name = entityName(context, entity, config.name);
+  const target = limitOf(context, config.target);
+  const color = namedColor(theme, level?.color ?? config.color) ?? theme.primary;
+  return {
+    name,
+    value,
+    icon: entityIcon(context, entity, level?.icon ?? config.icon),
+    color: entity.state === 'unavailable' ? theme.disabledText : color,
+    share: amount === undefined ? 0 : gaugeShare(range, amount),
+    mark: target === undefined ? undefined : gaugeShare(range, target),
+    upright: config.direction === 'up',
+    control: spokenControl(context, config.tap_action, { entityId: entity.entityId, name, state: value }),
+  };
+}

@@ -1,0 +1,111 @@
+import { clamp } from 'es-toolkit';
+import { DomUtils, parseDocument } from 'htmlparser2';
+import { entityIcon } from '@/entities/icon';
+import { friendlyName } from '@/entities/name';
+import { isNumeric, numberText, quantity } from '@/entities/quantity';
+import { relativeTime } from '@/entities/relative-time';
+import { stateParts } from '@/entities/state-text';
+import type { EntityState } from '@/home-assistant/entity';
+import { faded } from '@/scene/color';
+import { icon, isKnownIcon } from '@/scene/icon';
+import type { CardContext, RawConfig } from '../card';
+import { isRecord, numberField, textField } from '../fields';
+import { pixelsIn } from '../parts/css-length';
+import { pictureSourceOf, serverPicture } from '../parts/picture';
+import type { Face, Line } from './face';
+import { stylesOf, type Look } from './look';
+
+export interface Words {
+  name?: string;
+  state?: string;
+  label?: string;
+}
+
+const SIZES: Record<string, number> = { name: 15, state: 13, label: 13 };
+const ICON_SIZES = { least: 24, most: 64 };
+
+/** Texts may hold HTML, of which the words are kept. */
+function wordsIn(value: unknown): string | undefined {
+  const html = textField.parse(value)?.replace(/<br/gi, ' <br');
+  return (html && /[<&]/.test(html) ? DomUtils.textContent(parseDocument(html)) : html)?.trim() || undefined;
+}
+
+export function wordsOf(context: CardContext, config: RawConfig, entity: EntityState | undefined): Words {
+  return {
+    name: wordsIn(config.name) ?? (entity && friendlyName(entity)),
+    state: wordsIn(config.state_display) ?? (entity && stateOf(context, config, entity)),
+    label:
+      config.show_last_changed && entity
+        ? relativeTime(context, Date.parse(entity.lastChanged))
+        : config.show_label
+          ? wordsIn(config.label)
+          : undefined,
+  };
+}
+
+function stateOf(context: CardContext, config: RawConfig, entity: EntityState): string {
+  const { locale } = context;
+  const parts = stateParts(context, entity);
+  if (!isNumeric(entity.state)) return parts.text;
+  const digits = numberField.parse(config.numeric_precision);
+  const value = digits === undefined ? parts.value : numberText(locale, Number(entity.state), digits);
+  const unit = config.show_units === false ? undefined : (textField.parse(config.units) ?? parts.unit);
+  return quantity(locale, value, unit).text;
+}
+
+function linesOf(config: RawConfig, words: Words, look: Look): Line[] {
+  const name = config.show_name === false ? undefined : words.name;
+  const state = config.show_state ? words.state : undefined;
+  const layout = String(config.layout);
+  const fields = Object.entries(isRecord(config.custom_fields) ? config.custom_fields : {});
+  const heads = layout.endsWith('name_state')
+    ? { name: [name, state].filter(Boolean).join(': ') }
+    : layout.startsWith('icon_state')
+      ? { state, name }
+      : { name, state };
+  return [
+    ...Object.entries({ ...heads, label: words.label }),
+    ...fields.map(([, field]) => ['label', wordsIn(field)] as const),
+  ].flatMap(([part, content]) => {
+    const css = { ...stylesOf(config, 'card'), ...stylesOf(config, part) };
+    if (!content || css.display === 'none') return [];
+    const size = clamp(pixelsIn(css['font-size']) ?? SIZES[part] ?? 13, 11, 22);
+    const isBold = css['font-weight'] === 'bold' || Number(css['font-weight']) >= 600;
+    return { content, style: { size, weight: isBold ? 700 : 400, color: look.inkOf(part) } };
+  });
+}
+
+function iconPainter(
+  context: CardContext,
+  config: RawConfig,
+  entity: EntityState | undefined,
+  look: Look,
+): Face['drawIcon'] {
+  const own = textField.parse(config.icon);
+  const glyph = entity ? entityIcon(context, entity, isKnownIcon(own) ? own : undefined) : own;
+  const source = textField.parse(config.entity_picture) || (entity && pictureSourceOf(entity));
+  const picture = config.show_entity_picture ? source : undefined;
+  if (!picture && (!glyph || config.show_icon === false)) return undefined;
+  const color = faded(look.iconColor, entity && context.home.isPending(entity.entityId) ? 0.6 : 1);
+  return (area) =>
+    (picture && serverPicture(context, picture, area, { fit: 'contain', radius: 4 })) || [
+      icon(area, glyph ?? 'image-outline', color, area.width),
+    ];
+}
+
+export function faceOf(
+  context: CardContext,
+  config: RawConfig,
+  entity: EntityState | undefined,
+  { words, look }: { words: Words; look: Look },
+): Face {
+  const size = String(stylesOf(config, 'icon').width ?? config.size);
+  const share = size.endsWith('%') ? parseFloat(size) / 100 || 0.4 : 0.4;
+  const areas = textField.parse(stylesOf(config, 'grid')['grid-template-areas']);
+  return {
+    lines: linesOf(config, words, look),
+    drawIcon: iconPainter(context, config, entity, look),
+    iconSize: (width) => clamp(pixelsIn(size) ?? width * share, ICON_SIZES.least, ICON_SIZES.most),
+    beside: areas ? /\bi [nsl]\b|\b[nsl] i\b/.test(areas) : String(config.layout).startsWith('icon_'),
+  };
+}

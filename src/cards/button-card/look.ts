@@ -1,0 +1,57 @@
+import { lightColor, namedColor } from '@/entities/color';
+import { isActive } from '@/entities/active';
+import type { EntityState } from '@/home-assistant/entity';
+import { contrast, mixed } from '@/scene/color';
+import type { Color } from '@/scene/nodes';
+import type { CardContext, RawConfig } from '../card';
+import { isRecord } from '../fields';
+import { badgeColor, plainIconColor } from '../parts/state-badge';
+import { hasScript } from './scripts';
+
+export interface Look {
+  fill?: Color;
+  border?: Color;
+  iconColor: Color;
+  /** Of the name, the state or the label. */
+  inkOf(part: string): Color;
+}
+
+/** A part's CSS properties, which a config lists one by one. */
+export function stylesOf({ styles }: RawConfig, part: string): RawConfig {
+  const listed = [isRecord(styles) ? styles[part] : []].flat().filter(isRecord);
+  return Object.fromEntries(listed.flatMap(Object.entries).filter(([, value]) => !hasScript(value)));
+}
+
+/** Plain colours are followed as far as they stay legible, since the CSS around them is not. */
+export function lookOfButton(context: CardContext, config: RawConfig, entity: EntityState | undefined): Look {
+  const { theme } = context;
+  const ofState = entity ? badgeColor(context, entity, 'state') : plainIconColor(theme);
+  function colorOf(css: unknown): Color | undefined {
+    if (String(css).includes('--button-card-light-color')) return (entity && lightColor(entity)) ?? ofState;
+    return namedColor(theme, typeof css === 'string' ? css.replace('!important', '') : css);
+  }
+  const color = colorOf(config.color) ?? ofState;
+  const card = stylesOf(config, 'card');
+  const isTinted = ['card', 'label-card'].includes(String(config.color_type));
+  const tint = isTinted && (colorOf(config.color) || (entity && isActive(entity))) ? color : undefined;
+  const wanted = colorOf(card['background-color'] ?? card.background) ?? tint;
+  const opacity = wanted?.length === 9 ? parseInt(wanted.slice(7), 16) / 255 : 1;
+  const fill = wanted && opacity > 0 ? mixed(theme.card, wanted.slice(0, 7), opacity) : undefined;
+
+  const ground = fill ?? theme.card;
+  const strongest = contrast('#ffffff', ground) >= contrast('#000000', ground) ? '#ffffff' : '#000000';
+  const legible = (least: number, ...colors: (Color | undefined)[]): Color =>
+    colors.find((each) => each?.length === 7 && contrast(each, ground) >= least) ?? strongest;
+  const borderColor = /#\w+|\w+\(.*\)|\w+$/.exec(String(card.border).slice(0, 200))?.[0];
+  return {
+    fill,
+    border: colorOf(card['border-color'] ?? borderColor),
+    iconColor: legible(1.3, colorOf(stylesOf(config, 'icon').color), tint ? undefined : color),
+    inkOf: (part) =>
+      legible(
+        4.5,
+        colorOf(stylesOf(config, part).color ?? card.color),
+        part === 'name' ? theme.text : theme.secondaryText,
+      ),
+  };
+}

@@ -1,0 +1,42 @@
+import { omit } from 'es-toolkit';
+import type { EntityState } from '@/home-assistant/entity';
+import type { RawConfig } from '../card';
+import { compares } from '../parts/comparison';
+import { regexTest } from '../parts/pattern';
+import { LeftToServer } from '../placeholder/left-to-server';
+import { hasScript } from './scripts';
+import { merged, statesOf } from './templates';
+
+/** Each option of a state that changes what is shown, with the flag that shows it and that flag's default. */
+const CONTENT: [option: string, flag: string, byDefault: boolean][] = [
+  ['name', 'show_name', true],
+  ['icon', 'show_icon', true],
+  ['label', 'show_label', false],
+  ['state_display', 'show_state', false],
+  ['entity_picture', 'show_entity_picture', false],
+  ['custom_fields', '', true],
+];
+
+/** The options among these that the button shows. */
+export function shownOptions(config: RawConfig): string[] {
+  return CONTENT.filter(([, flag, byDefault]) => config[flag] ?? byDefault).map(([option]) => option);
+}
+
+/** The config with its first matching state laid over it. A script that only picks a style is passed over. */
+export function inState(config: RawConfig, entity: EntityState | undefined): RawConfig {
+  const states = statesOf(config);
+  const fallback = states.filter(({ operator }) => operator === 'default').slice(-1);
+  const tested = states.filter(({ operator }) => operator !== 'default');
+  const isScripted = ({ operator, value }: RawConfig): boolean => operator === 'template' || hasScript(value);
+  const at = tested.findIndex((state) => !isScripted(state) && entity && matches(state, entity.state));
+  const chosen = tested[at] ?? (entity && fallback[0]) ?? {};
+  const rivals = (at < 0 ? tested : tested.slice(0, at)).filter(isScripted);
+  const changesContent = (state: RawConfig): boolean => shownOptions(config).some((option) => state[option]);
+  if (rivals.length > 0 && [...rivals, chosen].some(changesContent)) throw new LeftToServer();
+  // Which style holds is the script's to say, so none does.
+  return rivals.length > 0 ? config : merged(config, omit(chosen, ['id', 'operator', 'value']));
+}
+
+function matches({ operator = '==', value }: RawConfig, state: string): boolean {
+  return operator === 'regex' ? regexTest(String(value))(state) : compares(state, String(operator), value);
+}

@@ -1,0 +1,50 @@
+import { lookUp } from '@/entities/lookup';
+import type { CardContext, RawConfig } from '../card';
+import { isRecord, recordField } from '../fields';
+
+/** Far more than any real chain of templates, and the end of one that names itself. */
+const MOST_TEMPLATES = 100;
+const LONGEST_LIST = 2000;
+
+/** The config laid over the templates that it names, each of which may name others. */
+export function withTemplates(config: RawConfig, { dashboard, locale }: CardContext): RawConfig {
+  const shelf = recordField.parse(dashboard.button_card_templates);
+  let used = 0;
+  function expand({ template, ...own }: RawConfig): RawConfig {
+    const bases = [template ?? []].flat().map((name) => {
+      const base = lookUp(shelf, String(name));
+      if (!isRecord(base)) throw new Error(locale.t('custom.noTemplate', { name: String(name) }));
+      if ((used += 1) > MOST_TEMPLATES) throw new Error(locale.t('custom.tooLarge'));
+      return expand(base);
+    });
+    return [...bases, own].reduce((under, over) => ({
+      ...merged(under, over),
+      state: mergedStates(statesOf(under), statesOf(over)),
+    }));
+  }
+  return expand(config);
+}
+
+export function statesOf({ state }: RawConfig): RawConfig[] {
+  return Array.isArray(state) ? state.filter(isRecord) : [];
+}
+
+/** Mappings are merged and lists are joined. */
+export function merged(under: RawConfig, over: RawConfig): RawConfig {
+  const changes = Object.entries(over).map(([key, value]) => {
+    const earlier = lookUp(under, key);
+    if (Array.isArray(earlier) && Array.isArray(value))
+      return [key, earlier.concat(value).slice(-LONGEST_LIST)];
+    return [key, isRecord(earlier) && isRecord(value) ? merged(earlier, value) : value];
+  });
+  return { ...under, ...Object.fromEntries(changes) };
+}
+
+/** A state with the `id` of an earlier one amends it in its place. */
+function mergedStates(under: RawConfig[], over: RawConfig[]): RawConfig[] {
+  const amends = (state: RawConfig, earlier: RawConfig): boolean => !!state.id && state.id === earlier.id;
+  return [
+    ...under.map((earlier) => over.filter((state) => amends(state, earlier)).reduce(merged, earlier)),
+    ...over.filter((state) => !under.some((earlier) => amends(state, earlier))),
+  ].slice(0, LONGEST_LIST);
+}
