@@ -44,9 +44,7 @@ function storedConfig(home: Home, path: string): RawConfig | 'unfetched' | 'miss
   const resource = dashboardConfig(path);
   const config = home.read(resource);
   if (config) return config;
-  const failure = home.failure(resource);
-  if (!failure) return 'unfetched';
-  if (failure.code !== 'config_not_found') return 'missing';
+  if (!home.failure(resource)) return 'unfetched';
   // The server answers alike for a dashboard that does not exist and for one that was never edited.
   const available = home.read(panels);
   if (!available) return 'unfetched';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { EntityDisplay } from './entity';
+import { CommandError } from './errors';
 import type { Session } from './session';
 import type { EntitySelection } from './states';
 
@@ -30,35 +31,48 @@ const entries = z.record(
         })
         .nullish(),
     })
-    .nullable(),
+    .nullable()
+    .catch(null),
 );
 
 const displayList = z.object({
   entity_categories: z.record(z.string(), z.string()),
   entities: z.array(
-    z.object({
-      ei: z.string(),
-      pl: z.string(),
-      en: maybeText,
-      ic: maybeText,
-      tk: maybeText,
-      hn: z.boolean().optional(),
-      np: maybeText,
-      di: maybeText,
-      ai: maybeText,
-      ec: z.number().optional(),
-      hb: z.boolean().optional(),
-      lb: z.array(z.string()).optional(),
-      dp: precision,
-    }),
+    z
+      .object({
+        ei: z.string(),
+        pl: z.string(),
+        en: maybeText,
+        ic: maybeText,
+        tk: maybeText,
+        hn: z.boolean().optional(),
+        np: maybeText,
+        di: maybeText,
+        ai: maybeText,
+        ec: z.number().optional(),
+        hb: z.boolean().optional(),
+        lb: z.array(z.string()).optional(),
+        dp: precision,
+      })
+      .nullable()
+      .catch(null),
   ),
 });
 
 /** Registry entries by entity id; null for an entity that is not registered. */
 export type Displays = Map<string, EntityDisplay | null>;
 
-export function fetchDisplays(session: Session, selection: EntitySelection): Promise<Displays> {
-  return selection === 'all' ? fetchAll(session) : fetchNamed(session, selection);
+/** Undefined if the server refuses, since states can be shown without their entries. */
+export async function fetchDisplays(
+  session: Session,
+  selection: EntitySelection,
+): Promise<Displays | undefined> {
+  try {
+    return await (selection === 'all' ? fetchAll(session) : fetchNamed(session, selection));
+  } catch (error) {
+    if (error instanceof CommandError) return undefined;
+    throw error;
+  }
 }
 
 async function fetchNamed(session: Session, entityIds: string[]): Promise<Displays> {
@@ -96,23 +110,25 @@ async function fetchNamed(session: Session, entityIds: string[]): Promise<Displa
 async function fetchAll(session: Session): Promise<Displays> {
   const reply = await session.command({ type: 'config/entity_registry/list_for_display' }, displayList);
   return new Map(
-    reply.entities.map((entry): [string, EntityDisplay] => [
-      entry.ei,
-      {
-        entityId: entry.ei,
-        platform: entry.pl,
-        displayPrecision: entry.dp ?? null,
-        name: entry.en ?? null,
-        icon: entry.ic ?? null,
-        translationKey: entry.tk ?? undefined,
-        hasEntityName: entry.hn,
-        nextNamePart: entry.np ?? undefined,
-        deviceId: entry.di ?? undefined,
-        areaId: entry.ai ?? undefined,
-        category: entry.ec === undefined ? undefined : reply.entity_categories[entry.ec],
-        hidden: entry.hb,
-        labels: entry.lb,
-      },
-    ]),
+    reply.entities
+      .filter((entry) => entry !== null)
+      .map((entry): [string, EntityDisplay] => [
+        entry.ei,
+        {
+          entityId: entry.ei,
+          platform: entry.pl,
+          displayPrecision: entry.dp ?? null,
+          name: entry.en ?? null,
+          icon: entry.ic ?? null,
+          translationKey: entry.tk ?? undefined,
+          hasEntityName: entry.hn,
+          nextNamePart: entry.np ?? undefined,
+          deviceId: entry.di ?? undefined,
+          areaId: entry.ai ?? undefined,
+          category: entry.ec === undefined ? undefined : reply.entity_categories[entry.ec],
+          hidden: entry.hb,
+          labels: entry.lb,
+        },
+      ]),
   );
 }

@@ -4,6 +4,12 @@ export type ConnectionFault =
   | 'unreachable'
   | 'timeout'
   | 'lost'
+  /** The server sent a frame that is malformed or too large. */
+  | 'garbled'
+  /** The server answers, but is starting or stopping. */
+  | 'starting'
+  /** The phone's secure storage failed, so the token is there but out of reach. */
+  | 'secure-storage'
   | 'not-home-assistant'
   /** The server refuses this device's address after too many failed logins. */
   | 'banned'

@@ -1,6 +1,7 @@
 import { Connection, type ConnectionOptions, type HaWebSocket } from 'home-assistant-js-websocket';
 import { z } from 'zod';
 import { CommandError, ConnectionError } from './errors';
+import { guardedSocket } from './guarded-socket';
 import type { Socket } from './socket';
 import { withTimeout } from './timeout';
 
@@ -29,12 +30,14 @@ export function startSession(socket: Socket, version: string): Session {
   };
   const waiting = new Set<(error: ConnectionError) => void>();
   let isOpen = true;
+  let closedBy: ConnectionError | undefined;
   let announceClosed: () => void;
   const closed = new Promise<void>((resolve) => (announceClosed = resolve));
 
   function close(cause: ConnectionError = new ConnectionError('lost')): void {
     if (!isOpen) return;
     isOpen = false;
+    closedBy = cause;
     waiting.forEach((reject) => reject(cause));
     connection.close();
     announceClosed();
@@ -42,11 +45,13 @@ export function startSession(socket: Socket, version: string): Session {
 
   // Added before the library's own listener, so that it finds the close requested and does not retry.
   socket.addEventListener('close', () => close());
-  const connection = new Connection(socket as unknown as HaWebSocket, neverReconnect);
-  connection.addEventListener('disconnected', () => close());
+  const garbled = (detail: string): void => close(new ConnectionError('garbled', detail));
+  const connection = new Connection(guardedSocket(socket, garbled) as unknown as HaWebSocket, neverReconnect);
+  // The library leaves a socket of its own accord only over a frame that it cannot parse.
+  connection.addEventListener('disconnected', () => garbled('A frame is not JSON.'));
 
   async function answered<T>(send: () => Promise<T>): Promise<T> {
-    if (!isOpen) throw new ConnectionError('lost');
+    if (closedBy) throw closedBy;
     let abandon!: (error: ConnectionError) => void;
     const answer = new Promise<T>((resolve, reject) => {
       waiting.add((abandon = reject));

@@ -71,7 +71,10 @@ function keyOf({ id, baseUrl }: Account): string {
 async function open(account: Account): Promise<Session> {
   // Each rejected token counts towards a ban, so only saving the account again lifts this.
   if (accounts.get(account.id)?.lastStatus === 'unauthorized') throw new ConnectionError('unauthorized');
-  const credentials = await readCredentials(account);
+  // Android's keystore fails now and then. Only a token that is absent twice is taken to be gone.
+  const credentials =
+    (await readCredentials(account).catch(() => undefined)) ??
+    (await readCredentials(account).catch(() => Promise.reject(new ConnectionError('secure-storage'))));
   if (!credentials) throw new ConnectionError('unauthorized');
   return openSession({ ...credentials, baseUrl: account.baseUrl });
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { EntityState } from './entity';
+import { requireRunning } from './readiness';
 import type { Command, Session } from './session';
 
 // Checked without being copied key by key: a large server sends a hundred thousand attributes.
@@ -11,9 +12,16 @@ const difference = z.object({
   '+': compressed.partial().optional(),
   '-': z.object({ a: z.array(z.string()).optional() }).optional(),
 });
+/** A malformed entity fails alone. Its last state would be a guess, and its absence untrue. */
+const unreadable = (): z.infer<typeof compressed> => ({ s: 'unavailable', a: {}, lc: Date.now() / 1000 });
 const statesEvent = z.object({
-  a: z.record(z.string(), compressed).optional(),
-  c: z.record(z.string(), difference).optional(),
+  a: z.record(z.string(), compressed.catch(unreadable)).optional(),
+  c: z
+    .record(
+      z.string(),
+      difference.catch(() => ({ '+': unreadable() })),
+    )
+    .optional(),
   r: z.array(z.string()).optional(),
 });
 
@@ -30,24 +38,42 @@ function subscription(selection: EntitySelection): Command {
 }
 
 export async function fetchStates(session: Session, selection: EntitySelection): Promise<States> {
-  const event = await session.firstEvent(subscription(selection), statesEvent);
+  const [, event] = await Promise.all([
+    requireRunning(session),
+    session.firstEvent(subscription(selection), statesEvent),
+  ]);
   return new Map([...absent(selection), ...changesIn(event, new Map())]);
 }
 
 /** Reports the present states first, and then each change. Resolves with the way to stop. */
-export function watchStates(
+export async function watchStates(
   session: Session,
   selection: EntitySelection,
   listener: (changes: States) => void,
 ): Promise<() => void> {
   const known: States = new Map();
   let unreported = absent(selection);
-  return session.subscribe(subscription(selection), statesEvent, (event) => {
+  const running = requireRunning(session);
+  const watching = session.subscribe(subscription(selection), statesEvent, (event) => {
     const changes = new Map([...unreported, ...changesIn(event, known)]);
     unreported = [];
     changes.forEach((state, entityId) => known.set(entityId, state));
-    listener(changes);
+    running
+      .then(
+        () => listener(changes),
+        () => undefined,
+      )
+      .catch((error: unknown) => console.warn('A change of state was not kept:', error));
   });
+  try {
+    return (await Promise.all([watching, running]))[0];
+  } catch (error) {
+    watching.then(
+      (stop) => stop(),
+      () => undefined,
+    );
+    throw error;
+  }
 }
 
 function absent(selection: EntitySelection): [string, null][] {

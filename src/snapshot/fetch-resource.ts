@@ -29,7 +29,9 @@ export async function fetchResource(
       value: await resource.fetch({ session, account, previous: stored?.value, now: stamp.fetchedAt }),
     };
   } catch (error) {
-    if (!(error instanceof CommandError) && !resource.late) throw error;
+    const isExpected =
+      error instanceof CommandError && (resource.expectedRefusals?.includes(error.code) ?? true);
+    if (!isExpected && !resource.late) throw error;
     const failure = {
       code: error instanceof CommandError ? error.code : 'failed',
       message: error instanceof Error ? error.message : String(error),

@@ -1,4 +1,5 @@
 import { fetchDisplays } from '@/home-assistant/displays';
+import { requireRunning } from '@/home-assistant/readiness';
 import type { Session } from '@/home-assistant/session';
 import { fetchStates, type EntitySelection, type States } from '@/home-assistant/states';
 import { cacheOf } from '@/storage/account-cache';
@@ -37,7 +38,9 @@ export async function fetchSnapshot<T>(
       fetchDisplays(session, selection),
     ]);
     if (selection === 'all') fetched.set(snapshotKeys.entityIds, [...heard.keys()]);
-    for (const [entityId, state] of heard) keepEntity(entityId, state, displays.get(entityId) ?? null);
+    const displayOf = (entityId: string): unknown =>
+      displays ? displays.get(entityId) : cache.get(snapshotKeys.display(entityId));
+    for (const [entityId, state] of heard) keepEntity(entityId, state, displayOf(entityId));
   }
 
   function keepEntity(
@@ -71,14 +74,13 @@ export async function fetchSnapshot<T>(
   for (let flight = 0; ; flight += 1) {
     const { home, needs } = openHome(source);
     const result = use(home);
+    const running = requireRunning(session);
     const requests =
       flight < MOST_FLIGHTS
         ? [...entityRequests(needs), ...[...needs.resources.values()].flatMap(resourceRequests)]
         : [];
-    if (requests.length > 0) {
-      await Promise.all(requests);
-      continue;
-    }
+    await Promise.all([running, ...requests]);
+    if (requests.length > 0) continue;
     storeStates(cache, states, askedAt);
     for (const entityId of states.keys()) fetched.delete(snapshotKeys.state(entityId));
     fetched.forEach((value, key) => cache.set(key, value));

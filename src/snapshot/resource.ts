@@ -17,6 +17,8 @@ export interface Resource<T> {
   keep?: 'server-version' | { ms: number };
   /** Fetched after the view is drawn, so that it delays nothing; a failure keeps the last value. */
   late?: boolean;
+  /** No view can do without it, so a refusal with any other code fails the refresh and keeps the last value. */
+  expectedRefusals?: string[];
   /** It changes along with entities, so it is fetched again while a tap's effects come in. */
   followsStates?: boolean;
   fetch(source: FetchSource<T>): Promise<T>;

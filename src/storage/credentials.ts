@@ -1,5 +1,7 @@
+import { z } from 'zod';
 import { deleteSecret, readSecret, writeSecret } from '@/platform/secrets';
 import type { Account } from './accounts';
+import { parseJson } from './store';
 
 export interface Credentials {
   token: string;
@@ -7,9 +9,14 @@ export interface Credentials {
   headers?: Record<string, string>;
 }
 
+const credentialsSchema = z.object({
+  token: z.string(),
+  headers: z.record(z.string(), z.string()).optional(),
+});
+
+/** Damaged credentials read as absent: a parser's error would quote them into the log. */
 export async function readCredentials({ tokenRef }: Account): Promise<Credentials | undefined> {
-  const stored = await readSecret(tokenRef);
-  return stored === null ? undefined : (JSON.parse(stored) as Credentials);
+  return credentialsSchema.safeParse(parseJson((await readSecret(tokenRef)) ?? undefined)).data;
 }
 
 export function writeCredentials({ tokenRef }: Account, credentials: Credentials): Promise<void> {

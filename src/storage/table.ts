@@ -18,10 +18,20 @@ export function onRecordsChanged(listener: () => void): () => void {
   return () => listeners.delete(listener);
 }
 
+/** A damaged field takes its default, so the row is lost only with a field that has none. */
+function salvaged<Row>(schema: z.ZodType<Row>, stored: unknown): Row | undefined {
+  if (typeof stored !== 'object' || stored === null) return undefined;
+  const { data, error } = schema.safeParse(stored);
+  if (!error) return data;
+  const damaged = error.issues.map(({ path }) => path[0]);
+  const sound = Object.entries(stored).filter(([field]) => !damaged.includes(field));
+  return schema.safeParse(Object.fromEntries(sound)).data;
+}
+
 /** Rows are stored one to a key, so that a damaged one takes no other with it. */
 export function table<Row extends object>(name: string, schema: z.ZodType<Row>): Table<Row> {
   const prefix = `${name}/`;
-  const read = (key: string): Row | undefined => schema.safeParse(readJson(recordStore(), key)).data;
+  const read = (key: string): Row | undefined => salvaged(schema, readJson(recordStore(), key));
   const changed = (): void => listeners.forEach((listener) => listener());
   const put = (id: string | number, row: Row): void => {
     const json = JSON.stringify(schema.parse(row));

@@ -14,7 +14,7 @@ import { platesBehind } from './frame/plates';
 import { drawRail, offlineMark } from './frame/rail';
 import { unspokenTexts } from './frame/spoken';
 import { drawTabs, viewName } from './frame/tabs';
-import { offlineReason, waitingMessage } from './frame/trouble';
+import { offlineReason, waitingMessage, wasRefused } from './frame/trouble';
 import { placeOf } from './place';
 import { shownPage } from './shown-page';
 import { currentLocale, storedHome, surroundingsOf } from './surroundings';
@@ -46,7 +46,7 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
   if (account.lastStatus === 'unauthorized') return composeMessage('signInNeeded', size, options.dark);
 
   const plain = surroundingsOf(storedHome(account.id), options.dark);
-  const offline = account.lastStatus === 'unreachable';
+  const offline = account.lastStatus === 'unreachable' || wasRefused(config.lastError);
   const reason = offline ? offlineReason(config.lastError, plain.locale) : undefined;
   const waiting = waitingMessage(config.lastError, offline);
   const canvas = canvasFor(size, config.appearance.scale);

@@ -1,12 +1,13 @@
 import { drawPage } from '@/dashboard/draw-page';
 import { mentionedEntities } from '@/dashboard/mentioned-entities';
-import { ConnectionError } from '@/home-assistant/errors';
+import { CommandError, ConnectionError } from '@/home-assistant/errors';
 import { withSession } from '@/home-assistant/shared-session';
 import { withTimeout } from '@/home-assistant/timeout';
 import type { Size } from '@/scene/nodes';
 import { fetchLateResources, fetchSnapshot } from '@/snapshot/fetch-snapshot';
 import type { Home } from '@/snapshot/home';
 import { accounts } from '@/storage/accounts';
+import { StorageFullError } from '@/storage/store';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { canvasFor } from './canvas';
 import { layOut } from './lay-out';
@@ -21,7 +22,8 @@ const REFRESH_LIMIT_MS = 22_000;
 const underWay = new Set<Promise<void>>();
 
 /**
- * Fetches what the shown view needs. It never throws: a failure is stored, and the picture tells of it.
+ * Fetches what the shown view needs. A failure is stored, and the picture tells of it. So it throws only
+ * if the storage is full.
  * `onChange` is called whenever there is something new to draw.
  */
 export function refreshWidget(
@@ -69,17 +71,25 @@ async function fetchView(
     });
     onChange();
     // Pictures that come too late do not make the view offline, and those that have come are drawn.
-    if (await inTime(fetchLateResources(session, account, needs)).catch(() => true)) onChange();
+    if (await inTime(fetchLateResources(session, account, needs, onChange)).catch(() => true)) onChange();
   });
 }
 
 function recordFailure(config: WidgetConfig, error: unknown): void {
-  if (!(error instanceof ConnectionError)) console.warn('A refresh failed:', error);
+  if (error instanceof StorageFullError) throw error;
+  const lastError = causeOf(error);
+  if (lastError === 'failed') console.warn('A refresh failed:', error);
   const count = (widgetConfigs.get(config.widgetId)?.failures?.count ?? 0) + 1;
   record(config, {
-    lastError: error instanceof ConnectionError ? error.fault : 'failed',
+    lastError,
     failures: { count, lastAt: Date.now() },
   });
+}
+
+function causeOf(error: unknown): string {
+  if (error instanceof ConnectionError) return error.fault;
+  if (!(error instanceof CommandError)) return 'failed';
+  return error.code === 'unauthorized' ? 'forbidden' : 'refused';
 }
 
 /** Draws every page for nothing but what that reads. Returns the view's key. */

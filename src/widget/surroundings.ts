@@ -7,18 +7,18 @@ import { openHome } from '@/snapshot/open-home';
 import { readPending } from '@/snapshot/pending';
 import { cacheOf } from '@/storage/account-cache';
 import { readSettings, type AppSettings } from '@/storage/settings';
-import { NewerStorageError } from '@/storage/store';
+import { NewerStorageError, StorageFullError } from '@/storage/store';
 
 export function currentLocale(): Locale {
   return createLocale(chosenLanguage(), readDevice());
 }
 
-/** A widget must still be able to say that the storage is a later release's. */
+/** A widget must still be able to say that the storage is a later release's, or full. */
 function chosenLanguage(): AppSettings['language'] {
   try {
     return readSettings().language;
   } catch (error) {
-    if (error instanceof NewerStorageError) return 'system';
+    if (error instanceof NewerStorageError || error instanceof StorageFullError) return 'system';
     throw error;
   }
 }

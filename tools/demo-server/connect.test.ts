@@ -195,7 +195,7 @@ test.each(['not JSON', '[7]', '{"type":"event","id":999}'])(
     const session = await open();
     server.setFaults({ badFrames: { at: 'get_config', frames: [frame] } });
     const outcome = await session.command({ type: 'get_config' }, z.object({})).catch((error) => error.fault);
-    expect([{}, 'lost']).toContainEqual(outcome);
+    expect([{}, 'garbled']).toContainEqual(outcome);
     await pause();
     expect(server.connections.total).toBe(1);
   },

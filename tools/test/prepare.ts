@@ -1,6 +1,7 @@
 /** Installs the programs that the end-to-end tests need, or says which is missing and fails. */
 import { ensureChromium } from '../browser/chromium';
 import { installHomeAssistant } from '../home-assistant/install';
+import { OLDEST_VERSION } from '../home-assistant/version';
 
 async function need(name: string, install: () => Promise<unknown>): Promise<void> {
   try {
@@ -14,3 +15,4 @@ async function need(name: string, install: () => Promise<unknown>): Promise<void
 const { HA_URL, HA_ADMIN_TOKEN, HA_TOKEN } = process.env;
 void need('Chromium', ensureChromium);
 if (!(HA_URL && HA_ADMIN_TOKEN && HA_TOKEN)) void need('Home Assistant', installHomeAssistant);
+void need(`Home Assistant ${OLDEST_VERSION}`, () => installHomeAssistant(OLDEST_VERSION));

@@ -36,5 +36,7 @@ function moment(locale: Locale, time: number): string {
 
 function errorName(error: string, t: Translate): string {
   if (error === 'view-not-found') return t('widget.viewNotFound');
-  return t(`app.fault.${error}.title`, { defaultValue: t('app.fault.other.title') });
+  return t(`app.fault.${error}.title`, {
+    defaultValue: t(`widget.fault.${error}`, { defaultValue: t('app.fault.other.title') }),
+  });
 }

@@ -7,7 +7,11 @@ const anyRecord = z.record(z.string(), z.unknown());
 export function dashboardConfig(urlPath: string): Resource<Record<string, unknown>> {
   // The dashboard at `lovelace` is older than paths, and is asked for without one.
   const command = { type: 'lovelace/config', url_path: urlPath === 'lovelace' ? null : urlPath };
-  return { key: `dashboard/${urlPath}`, fetch: ({ session }) => session.command(command, anyRecord) };
+  return {
+    key: `dashboard/${urlPath}`,
+    expectedRefusals: ['config_not_found'],
+    fetch: ({ session }) => session.command(command, anyRecord),
+  };
 }
 
 const panelsReply = z.record(
@@ -25,6 +29,7 @@ export type Panels = z.infer<typeof panelsReply>;
 /** The pages that this user may see, by path. */
 export const panels: Resource<Panels> = {
   key: 'panels',
+  expectedRefusals: [],
   fetch: ({ session }) => session.command({ type: 'get_panels' }, panelsReply),
 };
 
@@ -34,6 +39,7 @@ const dataReply = z.object({ value: anyRecord.nullable() }).transform(({ value }
 export function frontendData(scope: 'user' | 'system', key: string): Resource<Record<string, unknown>> {
   return {
     key: `frontend-data/${scope}/${key}`,
+    expectedRefusals: ['unknown_command', 'bad_reply'],
     fetch: ({ session }) => session.command({ type: `frontend/get_${scope}_data`, key }, dataReply),
   };
 }

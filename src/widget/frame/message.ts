@@ -18,6 +18,7 @@ const MESSAGES = {
   removed: { icon: 'view-dashboard-edit-outline', tap: { kind: 'configure' } },
   failed: { icon: 'alert-circle-outline', tap: { kind: 'refresh' } },
   newerData: { icon: 'update', tap: { kind: 'refresh' } },
+  storageFull: { icon: 'harddisk-remove', tap: { kind: 'refresh' } },
   wrongNetwork: { icon: 'wifi-lock', tap: { kind: 'refresh' } },
   loading: { icon: 'view-dashboard-outline', tap: { kind: 'refresh' } },
 } satisfies Record<string, { icon: string; tap: Tap }>;

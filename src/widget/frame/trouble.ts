@@ -8,7 +8,17 @@ const TELLING_FAULTS = [
   'certificate',
   'login-page',
   'not-home-assistant',
+  'garbled',
+  'starting',
+  'secure-storage',
+  'refused',
+  'forbidden',
 ] as const;
+
+/** The server is there, but will not give this widget its dashboard. The account's others are unaffected. */
+export function wasRefused(lastError: string | null): boolean {
+  return lastError === 'refused' || lastError === 'forbidden';
+}
 
 /** Why a widget is offline, from its `lastError`. */
 export function offlineReason(lastError: string | null, { t }: Locale): string | undefined {

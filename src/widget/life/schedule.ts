@@ -1,6 +1,7 @@
 import type { Size } from '@/scene/nodes';
 import { accounts, type Account } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
+import { wasRefused } from '../frame/trouble';
 import { lacksData } from './stored-needs';
 
 /** Ticks are inexact, and one that comes a little early must not cost a whole interval. */
@@ -26,7 +27,7 @@ export function isDue(config: WidgetConfig, size: Size): boolean {
 
 function isBackingOff({ failures, lastError }: WidgetConfig, account: Account): boolean {
   if (!failures) return false;
-  const serverIsBack = lastError !== 'failed' && account.lastStatus === 'ok';
+  const serverIsBack = lastError !== 'failed' && !wasRefused(lastError) && account.lastStatus === 'ok';
   const wait = Math.min(FIRST_RETRY_MINUTES * 2 ** (failures.count - 1), LONGEST_RETRY_MINUTES);
   return !serverIsBack && !havePassed(wait, failures.lastAt);
 }
