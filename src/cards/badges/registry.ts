@@ -2,6 +2,7 @@ import { isEntityId } from '@/home-assistant/entity';
 import type { CardContext } from '../card';
 import { listOf } from '../conditional/list-of';
 import { conditionsMet } from '../conditions';
+import { rateBadge } from '../energy/badges';
 import { filteredEntries, filterSchema } from '../entity-filter/filter';
 import { isRecord } from '../fields';
 import { templateBadge } from '../mushroom/template-badge';
@@ -18,8 +19,11 @@ const kinds = new Map<string, () => BadgeKind>(
     alert: () => alertBadge,
     entity: () => entityBadge,
     'entity-filter': () => filterBadge,
+    'gas-total': () => rateBadge('gas'),
+    'power-total': () => rateBadge('home'),
     shortcut: () => shortcutBadge,
     'state-label': () => stateLabelBadge,
+    'water-total': () => rateBadge('water'),
     'custom:mushroom-template-badge': () => templateBadge,
   }),
 );

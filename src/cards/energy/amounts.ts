@@ -1,0 +1,44 @@
+import { money, numberText, quantity } from '@/entities/quantity';
+import type { Surroundings } from '@/entities/surroundings';
+import { formatNumber } from '@/i18n/format';
+import type { Locale } from '@/i18n/locale';
+import { serverConfig } from '@/snapshot/resources/server';
+
+const PREFIXES = ['', 'k', 'M', 'G', 'T'];
+
+/** How many times a thousand goes into the amount, as far as there are prefixes. */
+function thousands(amount: number): number {
+  return Math.min(PREFIXES.length - 1, Math.max(0, Math.floor(Math.log10(Math.abs(amount)) / 3)));
+}
+
+export function roundedText(
+  locale: Locale,
+  amount: number,
+  unit: string,
+  maximumFractionDigits: number,
+): string {
+  return quantity(locale, formatNumber(locale, amount, { maximumFractionDigits }), unit).text;
+}
+
+export function amountText(locale: Locale, amount: number, unit: string): string {
+  // Adding zero turns the negative zero of an idle export meter into a plain one.
+  return quantity(locale, numberText(locale, amount + 0), unit).text;
+}
+
+/** About three digits. Energy takes the prefix that suits `largest`, so that a card has one unit. */
+export function shortText(locale: Locale, amount: number, unit: string, largest: number = amount): string {
+  const step = thousands(largest * 1000);
+  const [shown, shownUnit] =
+    unit === 'kWh' ? [amount * 1000 ** (1 - step), `${PREFIXES[step]}Wh`] : [amount, unit];
+  return roundedText(locale, shown, shownUnit, Math.abs(shown) < 10 ? 2 : Math.abs(shown) < 100 ? 1 : 0);
+}
+
+export function powerText(locale: Locale, watts: number, digits: number = 3): string {
+  const step = thousands(watts);
+  return roundedText(locale, watts / 1000 ** step, `${PREFIXES[step]}W`, step === 0 ? 0 : digits);
+}
+
+export function costText({ home, locale }: Surroundings, cost: number): string {
+  const currency = home.read(serverConfig)?.currency ?? '';
+  return money(locale, cost + 0, currency)?.text ?? amountText(locale, cost, currency);
+}

@@ -1,0 +1,55 @@
+import { mean } from 'd3-array';
+import { serverConfig } from '@/snapshot/resources/server';
+import type { CardKind } from '../../card';
+import { flagField } from '../../fields';
+import { shortText } from '../amounts';
+import { energyColor } from '../colors';
+import { defineEnergyCard, titled } from '../define-energy-card';
+import { fossilImport, hourlyFlows } from '../model/electricity';
+import { metersOf, meterTotal } from '../model/energy-day';
+import { SUPPLIERS, totalFlows } from '../model/flows';
+import { numberOf } from '../model/rates';
+import { circuitDiagram, flowCard } from './flow-card';
+
+const schema = titled.extend({ link_dashboard: flagField });
+const PIPE_ICONS = { gas: 'fire', water: 'water' };
+
+export const energyDistributionCard: CardKind = defineEnergyCard(schema, (config, context, day) => {
+  const { home, theme, locale } = context;
+  const { setup } = day;
+  const flows = totalFlows(hourlyFlows(day));
+  const largest = Math.max(flows.used, ...Object.values(flows.given), ...Object.values(flows.taken));
+  const amountText = (kWh: number): string => shortText(locale, kWh, 'kWh', largest);
+  const { stations, links } = circuitDiagram(context, {
+    flows,
+    amountText,
+    present: SUPPLIERS.filter((type) => metersOf(setup, type).length > 0),
+    exports: metersOf(setup, 'grid', true).length > 0,
+    batteryLevel: mean(setup.batteryLevels, (entityId) => numberOf(context, entityId)),
+  });
+  if (stations.home) stations.home.name = home.read(serverConfig)?.locationName ?? stations.home.name;
+
+  for (const type of ['gas', 'water'] as const) {
+    if (metersOf(setup, type).length === 0) continue;
+    const amount = meterTotal(day, metersOf(setup, type));
+    const place = stations.aboveHome ? 'belowHome' : 'aboveHome';
+    const color = energyColor(theme, type);
+    const lines = [{ text: shortText(locale, amount, day.unit(type)) }];
+    stations[place] = { name: locale.t(`energy.name.${type}`), icon: PIPE_ICONS[type], color, lines };
+    links.push({ from: place, to: 'home', color, amount });
+  }
+
+  const fossil = fossilImport(context, day);
+  if (fossil !== undefined) {
+    const amount = flows.given.grid - fossil;
+    const color = energyColor(theme, 'non-fossil');
+    stations.aboveGrid = {
+      name: locale.t('energy.name.lowCarbon'),
+      icon: 'leaf',
+      color,
+      lines: [{ text: amountText(amount) }],
+    };
+    links.push({ from: 'aboveGrid', to: 'grid', color, amount });
+  }
+  return flowCard(context, { stations, links }, config.title, config.link_dashboard ? '/energy' : undefined);
+});

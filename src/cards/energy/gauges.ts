@@ -1,0 +1,70 @@
+import { namedColor } from '@/entities/color';
+import type { Color } from '@/scene/nodes';
+import type { Card, CardContext, CardKind } from '../card';
+import { gaugeLayout, type Gauge } from '../parts/gauge';
+import { amountText, roundedText } from './amounts';
+import { sourceColor } from './colors';
+import { defineEnergyCard, openControl, titled } from './define-energy-card';
+import { fossilImport, hourlyFlows } from './model/electricity';
+import { metersOf, meterTotal } from './model/energy-day';
+import { solarShareUsed, totalFlows } from './model/flows';
+
+function gaugeCard(context: CardContext, name: string, gauge: Gauge): Card {
+  const control = openControl(context, `${name}, ${gauge.valueText}`);
+  return gaugeLayout(context.theme, { ...gauge, name, control });
+}
+
+/** Red under `bad` per cent, yellow under `poor`, and green over 75. */
+function shareGauge(
+  context: CardContext,
+  name: string,
+  share: number | undefined,
+  { bad, poor } = { bad: -Infinity, poor: 50 },
+): Card {
+  const { theme, locale } = context;
+  function colorOf(percent: number): Color {
+    if (percent < poor) return percent < bad ? theme.error : theme.warning;
+    return percent > 75 ? theme.success : (namedColor(theme, 'var(--info-color)') ?? theme.primary);
+  }
+  const value = share === undefined ? undefined : share * 100;
+  const valueText = value === undefined ? '—' : roundedText(locale, value, '%', 0);
+  return gaugeCard(context, name, { min: 0, max: 100, value, valueText, color: colorOf(value ?? 0) });
+}
+
+export const gridNeutralityCard: CardKind = defineEnergyCard(titled, (_, context, day) => {
+  const { theme, locale } = context;
+  const imports = metersOf(day.setup, 'grid', false);
+  if (imports.length === 0) return null;
+  const [bought, sold] = [meterTotal(day, imports), meterTotal(day, metersOf(day.setup, 'grid', true))];
+  return gaugeCard(context, locale.t(bought > sold ? 'energy.netImport' : 'energy.netExport'), {
+    min: -1,
+    max: 1,
+    value: (bought - sold) / Math.max(bought, sold) || 0,
+    valueText: amountText(locale, Math.abs(bought - sold), 'kWh'),
+    color: sourceColor(theme, 'grid', true),
+    needle: [{ from: 0, color: sourceColor(theme, 'grid') }],
+  });
+});
+
+export const solarConsumedCard: CardKind = defineEnergyCard(titled, (_, context, day) => {
+  if (metersOf(day.setup, 'solar').length === 0) return null;
+  const knowsExport = metersOf(day.setup, 'grid', true).length > 0;
+  const hasBattery = metersOf(day.setup, 'battery').length > 0;
+  const share = knowsExport ? solarShareUsed(hourlyFlows(day), hasBattery) : undefined;
+  return shareGauge(context, context.locale.t('energy.solarConsumed'), share);
+});
+
+export const selfSufficiencyCard: CardKind = defineEnergyCard(titled, (_, context, day) => {
+  const { given, used } = totalFlows(hourlyFlows(day));
+  const share = used > 0 ? Math.max(0, 1 - given.grid / used) : undefined;
+  return shareGauge(context, context.locale.t('energy.selfSufficiency'), share);
+});
+
+export const carbonConsumedCard: CardKind = defineEnergyCard(titled, (_, context, day) => {
+  const { given, taken } = totalFlows(hourlyFlows(day));
+  const fossil = fossilImport(context, day);
+  if (fossil === undefined) return null;
+  const consumed = given.grid + Math.max(0, given.solar - taken.grid);
+  const share = consumed > 0 ? 1 - fossil / consumed : undefined;
+  return shareGauge(context, context.locale.t('energy.lowCarbonConsumed'), share, { bad: 10, poor: 30 });
+});

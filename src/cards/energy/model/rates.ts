@@ -1,0 +1,63 @@
+import { sum } from 'd3-array';
+import { lookUp } from '@/entities/lookup';
+import { isNumeric } from '@/entities/quantity';
+import type { Surroundings } from '@/entities/surroundings';
+import type { EnergySetup, RateSensor, SourceType } from '@/snapshot/resources/energy';
+import { flowsOf, type Flows } from './flows';
+
+const WATTS: Record<string, number> = { mW: 1e-3, W: 1, kW: 1e3, MW: 1e6, GW: 1e9, TW: 1e12 };
+const GALLON = 3.785411784;
+const LITRES: Record<string, number> = { mL: 1e-3, L: 1, gal: GALLON, 'ft³': 28.316846592, 'm³': 1e3 };
+const MINUTES: Record<string, number> = { s: 1 / 60, min: 1, h: 60, d: 1440 };
+
+export function numberOf({ home }: Surroundings, entityId: string): number | undefined {
+  const state = home.state(entityId)?.state ?? '';
+  return isNumeric(state) ? Number(state) : undefined;
+}
+
+export function unitOf({ home }: Surroundings, entityId: string): string {
+  return String(home.state(entityId)?.attributes.unit_of_measurement ?? '');
+}
+
+export function wattsOf(s: Surroundings, entityId: string): number | undefined {
+  const value = numberOf(s, entityId);
+  return value && value * (lookUp(WATTS, unitOf(s, entityId)) ?? 1);
+}
+
+export function ratesOf({ rates }: EnergySetup, type: SourceType): RateSensor[] {
+  return rates.filter((rate) => rate.type === type);
+}
+
+/** Where power comes from and goes at present, in watts. */
+export function presentFlows(s: Surroundings, setup: EnergySetup): Flows {
+  const readings = (type: SourceType): (number | undefined)[] =>
+    ratesOf(setup, type).map(({ id }) => wattsOf(s, id));
+  const watts = (type: SourceType, sign: number): number =>
+    sum(readings(type), (reading = 0) => Math.max(0, sign * reading));
+  return flowsOf({
+    given: { grid: watts('grid', 1), solar: watts('solar', 1), battery: watts('battery', 1) },
+    taken: { grid: watts('grid', -1), battery: watts('battery', -1) },
+    used: readings('home')[0],
+  });
+}
+
+function litresPerMinute(unit: string): number {
+  const [volume = '', time = ''] = unit.split('/');
+  return (lookUp(LITRES, volume) ?? NaN) / (lookUp(MINUTES, time) ?? NaN);
+}
+
+/** The present flow through a utility's sensors, all in the unit of the first. */
+export function flowRates(
+  s: Surroundings,
+  setup: EnergySetup,
+  utility: 'gas' | 'water',
+): { unit: string; of(entityId: string): number } {
+  const sensors = [
+    ...ratesOf(setup, utility).map(({ id }) => id),
+    ...setup.devices[utility].flatMap(({ rate }) => rate ?? []),
+  ];
+  const unit = sensors.map((id) => unitOf(s, id)).find(Boolean) ?? '';
+  const factor = (entityId: string): number =>
+    litresPerMinute(unitOf(s, entityId)) / litresPerMinute(unit) || 1;
+  return { unit, of: (entityId) => Math.max(0, numberOf(s, entityId) ?? 0) * factor(entityId) };
+}

@@ -1,0 +1,124 @@
+import { sum } from 'd3-array';
+import { centred } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import type { EnergyDevice } from '@/snapshot/resources/energy';
+import type { Card, CardContext, CardKind } from '../../card';
+import { graphCard, titleHeader } from '../../series/graph-card';
+import { statisticName } from '../../series/statistic-name';
+import { amountText, powerText, roundedText } from '../amounts';
+import { sourceColor } from '../colors';
+import { defineEnergyCard, openControl, titled } from '../define-energy-card';
+import { meterLook } from '../meter-look';
+import { namedDevices } from '../model/devices';
+import { hourlyFlows } from '../model/electricity';
+import { metersOf, meterTotal, total, type EnergyDay } from '../model/energy-day';
+import { totalFlows, type Flows } from '../model/flows';
+import { flowRates, presentFlows, ratesOf, wattsOf } from '../model/rates';
+import { drawSankey, type Stage, type Stream } from './draw-sankey';
+import { deviceStreams, homeStage, supplyStreams, type DeviceStage } from './streams';
+
+type Piped = 'gas' | 'water';
+
+const LEAST_SIDE = 48;
+
+function sankeyCard(
+  context: CardContext,
+  title: string | undefined,
+  all: Stream[],
+  words: (value: number) => string,
+): Card {
+  const { theme, locale } = context;
+  const streams = all.filter(({ value }) => value > 0);
+  const emptyStyle = { size: 14, color: theme.secondaryText, align: 'center' } as const;
+  return graphCard(context, {
+    grid: { columns: 12, rows: 6, min_columns: 6, min_rows: 2 },
+    masonrySize: 5,
+    header: titleHeader(context, title),
+    body: openControl(context, title),
+    panels: [
+      {
+        height: () => 300,
+        draw: (area) =>
+          streams.length > 0 && Math.min(area.width / 2, area.height) >= LEAST_SIDE
+            ? drawSankey(area, streams, words, theme)
+            : text(
+                centred(area, area.width, 20),
+                streams.length > 0 ? '…' : locale.t('energy.nothingFlows'),
+                emptyStyle,
+              ),
+      },
+    ],
+  });
+}
+
+function dayDevices(context: CardContext, day: EnergyDay, utility: Piped | 'electricity'): DeviceStage[] {
+  return namedDevices(context, day.setup.devices[utility]).map((device) => ({
+    ...device,
+    value: total(day.hours(device.id, utility)),
+  }));
+}
+
+function presentDevices(
+  context: CardContext,
+  devices: EnergyDevice[],
+  read: (id: string) => number | undefined,
+): DeviceStage[] {
+  return namedDevices(context, devices, ({ id, rate }) => rate ?? id).map((device) => ({
+    ...device,
+    value: (device.rate && read(device.rate)) || 0,
+  }));
+}
+
+function electricStreams(context: CardContext, flows: Flows, devices: DeviceStage[]): Stream[] {
+  const home = homeStage(context, Math.max(0, flows.used));
+  return [...supplyStreams(context, flows, home), ...deviceStreams(context, home, devices)];
+}
+
+function pipedStreams(context: CardContext, sources: Stage[], devices: DeviceStage[]): Stream[] {
+  const supplied = sum(sources, ({ value }) => value);
+  const home = homeStage(context, supplied || sum(devices, ({ value, parent }) => (parent ? 0 : value)));
+  return [
+    ...sources.map((from) => ({ from, to: home, value: from.value })),
+    ...deviceStreams(context, home, devices),
+  ];
+}
+
+export const energySankeyCard: CardKind = defineEnergyCard(titled, ({ title }, context, day) => {
+  const streams = electricStreams(
+    context,
+    totalFlows(hourlyFlows(day)),
+    dayDevices(context, day, 'electricity'),
+  );
+  return sankeyCard(context, title, streams, (kWh) => amountText(context.locale, kWh, 'kWh'));
+});
+
+export const powerSankeyCard: CardKind = defineEnergyCard(titled, ({ title }, context, { setup }) => {
+  const devices = presentDevices(context, setup.devices.electricity, (id) => wattsOf(context, id));
+  const streams = electricStreams(context, presentFlows(context, setup), devices);
+  return sankeyCard(context, title, streams, (watts) => powerText(context.locale, watts));
+});
+
+export function volumeSankeyCard(type: Piped): CardKind {
+  return defineEnergyCard(titled, ({ title }, context, day) => {
+    const unit = day.unit(type);
+    const sources = metersOf(day.setup, type).map((meter) => ({
+      ...meterLook(context, day.setup, meter),
+      value: meterTotal(day, [meter]),
+    }));
+    const streams = pipedStreams(context, sources, dayDevices(context, day, type));
+    return sankeyCard(context, title, streams, (amount) => amountText(context.locale, amount, unit));
+  });
+}
+
+export function flowSankeyCard(type: Piped): CardKind {
+  return defineEnergyCard(titled, ({ title }, context, { setup }) => {
+    const { unit, of } = flowRates(context, setup, type);
+    const sources = ratesOf(setup, type).map(({ id, name }, at) => ({
+      name: statisticName(context, id, name),
+      color: sourceColor(context.theme, type, false, at),
+      value: of(id),
+    }));
+    const streams = pipedStreams(context, sources, presentDevices(context, setup.devices[type], of));
+    return sankeyCard(context, title, streams, (rate) => roundedText(context.locale, rate, unit, 2));
+  });
+}

@@ -1,0 +1,123 @@
+import { max } from 'd3-array';
+import { z } from 'zod';
+import { textWidth } from '@/scene/measure';
+import type { Color } from '@/scene/nodes';
+import { box, rect } from '@/scene/shapes';
+import { text, type TextStyle } from '@/scene/text';
+import type { Theme } from '@/scene/theme';
+import type { Meter } from '@/snapshot/resources/energy';
+import type { CardContext, CardKind } from '../card';
+import { flagField, listField } from '../fields';
+import { stacked, type Block } from '../parts/block';
+import { blockCard, CARD_INSET } from '../parts/block-card';
+import { cardTitle } from '../parts/card-title';
+import { amountText, costText } from './amounts';
+import { sourceColor } from './colors';
+import { defineEnergyCard, openControl, titled } from './define-energy-card';
+import { meterLook } from './meter-look';
+import { metersOf, meterTotal, netCost, utilityOf, type EnergyDay } from './model/energy-day';
+
+const TYPES = ['solar', 'battery', 'grid', 'gas', 'water'] as const;
+const schema = titled.extend({ types: listField(z.enum(TYPES)), show_only_totals: flagField });
+
+interface Row {
+  name: string;
+  color?: Color;
+  amount?: string;
+  cost?: string;
+  strong?: boolean;
+}
+
+const ROW_HEIGHT = 36;
+const DOT = 10;
+const GAP = 12;
+
+function rowsOf(config: z.infer<typeof schema>, context: CardContext, day: EnergyDay): Row[] {
+  const { locale, theme } = context;
+  const priceOf = (meters: Meter[]): string | undefined => {
+    const cost = netCost(day, meters);
+    return cost === undefined ? undefined : costText(context, cost);
+  };
+  const groups = TYPES.filter((type) => config.types?.includes(type) ?? true)
+    .map((type) => ({ type, meters: metersOf(day.setup, type) }))
+    .filter(({ meters }) => meters.length > 0);
+  const rows = groups.flatMap(({ type, meters }): Row[] => {
+    const figures = (counted: Meter[]): Partial<Row> => {
+      const amountOf = (takes: boolean): number =>
+        meterTotal(
+          day,
+          counted.filter((meter) => meter.takes === takes),
+        );
+      const amount = amountText(locale, amountOf(false) - amountOf(true), day.unit(utilityOf(type)));
+      return { amount, cost: priceOf(counted) };
+    };
+    const sum = { name: locale.t(`energy.total.${type}`), ...figures(meters), strong: true };
+    if (config.show_only_totals) return [{ ...sum, color: sourceColor(theme, type) }];
+    const recorded = meters.filter(({ id }) => day.hours(id, utilityOf(type)).length > 0);
+    return [
+      ...recorded.map((meter) => ({ ...meterLook(context, day.setup, meter), ...figures([meter]) })),
+      sum,
+    ];
+  });
+  const priced = groups.map(({ meters }) => meters).filter(priceOf);
+  const cost = priced.length > 0 ? locale.t('energy.cost') : undefined;
+  return [
+    { name: locale.t('energy.source'), amount: locale.t('energy.energy'), cost, strong: true },
+    ...rows,
+    ...(priced.length > 1
+      ? [{ name: locale.t('energy.total.cost'), cost: priceOf(priced.flat()), strong: true }]
+      : []),
+  ];
+}
+
+function table(theme: Theme, rows: Row[], width: number): Block {
+  const size = width < 300 ? 12 : 14;
+  const styleOf = ({ strong }: Row): TextStyle => ({
+    size,
+    minSize: 9,
+    weight: strong ? 500 : 400,
+    color: theme.text,
+  });
+  const columnWidth = (key: 'amount' | 'cost'): number =>
+    Math.min(width / 3, max(rows, (row) => (row[key] ? textWidth(row[key], styleOf(row)) + GAP : 0)) ?? 0);
+  const costStart = width - CARD_INSET - columnWidth('cost');
+  const amountStart = costStart - columnWidth('amount');
+  const nameStart = CARD_INSET + DOT + 8;
+  return stacked(
+    rows.map((row, at): Block => {
+      const cell = (
+        content: string | undefined,
+        from: number,
+        to: number,
+        more: Partial<TextStyle>,
+      ): Block['nodes'] =>
+        content && to > from
+          ? [text(rect(from, 0, to - from, ROW_HEIGHT), content, { ...styleOf(row), ...more })]
+          : [];
+      const dot = rect(CARD_INSET, (ROW_HEIGHT - DOT) / 2, DOT, DOT);
+      const nodes = [
+        ...(rows[at - 1]?.strong ? [box(rect(0, 0, width, 1), { fill: theme.divider })] : []),
+        ...(row.color ? [box(dot, { fill: row.color, radius: DOT / 2 })] : []),
+        ...cell(row.name, nameStart, amountStart, { minSize: 12 }),
+        ...cell(row.amount, amountStart, costStart, { align: 'right' }),
+        ...cell(row.cost, costStart, width - CARD_INSET, { align: 'right' }),
+      ];
+      return { width, height: ROW_HEIGHT, nodes, keepWithNext: at === 0 || !row.strong };
+    }),
+  );
+}
+
+export const sourcesTableCard: CardKind = defineEnergyCard(schema, (config, context, day) => {
+  const { theme } = context;
+  const { title } = config;
+  const rows = rowsOf(config, context, day);
+  return blockCard(context, {
+    masonrySize: 3,
+    body: openControl(context, title),
+    layOut: (width) =>
+      stacked([
+        ...(title ? [cardTitle(theme, width, { title, overlap: 16 })] : []),
+        table(theme, rows, width),
+      ]),
+  });
+});
