@@ -1,7 +1,7 @@
 import 'intl-pluralrules';
 import { createInstance, type TFunction } from 'i18next';
 import type { Language } from './languages';
-import { translations } from './locales';
+import { wordsOf } from './locales';
 import { english } from './locales/en';
 
 declare module 'i18next' {
@@ -23,7 +23,7 @@ export function translatorFor(language: Language): Translate {
     initAsync: false,
     resources: {
       en: { translation: english },
-      [language]: { translation: translations[language]?.() ?? {} },
+      [language]: { translation: wordsOf(language) },
     },
     // Results are drawn as text and never parsed as markup.
     interpolation: { escapeValue: false },

@@ -1,9 +1,12 @@
 import type { Language } from '../languages';
-import { german } from './de';
 import { english } from './en';
+import { readWords } from './files';
 
-/** Metro puts off an import until it is used, so behind a function a language costs nothing unless chosen. */
-export const translations: Partial<Record<Language, () => object>> = {
-  en: () => english,
-  de: () => german,
-};
+/** A language's words by namespace. A file is read at first use, so a widget task skips the screens' words. */
+export function wordsOf(language: Language): object {
+  const namespaces = Object.keys(english).map((namespace) => {
+    let words: object | undefined;
+    return [namespace, { enumerable: true, get: () => (words ??= readWords(language, namespace) ?? {}) }];
+  });
+  return Object.defineProperties({}, Object.fromEntries(namespaces) as PropertyDescriptorMap);
+}

@@ -1,3 +1,0 @@
-import widget from './widget.json';
-
-export const german = { widget };
