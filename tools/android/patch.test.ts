@@ -8,7 +8,8 @@ import { reactUses } from './java-calls';
 import { parseReactApi } from './react-api';
 
 const LIBRARY = 'node_modules/react-native-android-widget';
-const JAVA = `${LIBRARY}/android/src/main/java/com/reactnativeandroidwidget`;
+const MAIN = `${LIBRARY}/android/src/main`;
+const JAVA = `${MAIN}/java/com/reactnativeandroidwidget`;
 const PATCH = readdirSync('patches').find((name) => name.startsWith('react-native-android-widget'));
 
 const REACT_ANDROID = 'node_modules/react-native/ReactAndroid';
@@ -44,7 +45,7 @@ test('the patch is for the installed version, is applied, and applies again to t
 
   const copy = mkdtempSync(path.join(tmpdir(), 'widget-patch-'));
   onTestFinished(() => rmSync(copy, { recursive: true }));
-  for (const file of [JAVA, `${LIBRARY}/package.json`, `patches/${PATCH}`])
+  for (const file of [MAIN, `${LIBRARY}/package.json`, `patches/${PATCH}`])
     cpSync(file, path.join(copy, file), { recursive: true });
   writeFileSync(path.join(copy, 'package.json'), '{}');
   const program = [path.resolve('node_modules/patch-package/index.js'), '--error-on-fail'];
@@ -54,7 +55,19 @@ test('the patch is for the installed version, is applied, and applies again to t
   expect(patch('--reverse')).toBe(0);
   expect(sources(copy).join()).not.toContain('WIDGET_TICK');
   expect(patch()).toBe(0);
+  // Each prebuild applies it once more.
+  expect(patch()).toBe(0);
   expect(sources(copy)).toEqual(sources('.'));
+});
+
+test('the picture is scaled from the Android version on which its tap areas are, by day and by night', () => {
+  const read = (file) => readFileSync(`${MAIN}/res/${file}/rn_widget.xml`, 'utf8');
+  for (const layout of ['layout', 'layout-night'].map(read)) {
+    expect(layout.match(/scaleType="@integer\/rn_widget_scale_type"/g)).toHaveLength(2);
+    expect(layout).toContain('android:layoutDirection="ltr"');
+  }
+  const scaleType = (folder) => /name="rn_widget_scale_type">(\d)</.exec(read(folder))[1];
+  expect(['values', 'values-v31'].map(scaleType)).toEqual(['0', '1']);
 });
 
 test.each(readdirSync('patches'))('%s is applied, and the Java that it changes parses', (name) => {
