@@ -85,6 +85,23 @@ test.each([false, true])('it takes a widget through its life (killed between eve
   expect(phone.log).toEqual([]);
 });
 
+test("a task's timeouts fire once where the phone withholds frames, and not once cleared", async () => {
+  const { phone, server, id } = await installed(dashboard);
+  await phone.placeWidget({ widgetId: id });
+  phone.settings.withholdsFrames = true;
+  server.setFaults({ hangAt: 'subscribe_entities' });
+  const refresh = phone.refresh(id);
+  const fired = [];
+  const { setTimeout, clearTimeout } = phone.app.global;
+  setTimeout((name) => fired.push(name), 5, 'kept');
+  clearTimeout(setTimeout(() => fired.push('cleared'), 5));
+  await expect.poll(() => phone.connections.some(({ isOpen }) => isOpen)).toBe(true);
+  phone.clock.advance(23_000);
+  await refresh;
+  expect(fired).toEqual(['kept']);
+  expect(phone.pendingTimers).toBe(0);
+}, 20_000);
+
 test('it draws every view of the demo dashboard as the other tests see it', async () => {
   const { phone, setUp, id } = await installed();
   await setUp.refresh(id);

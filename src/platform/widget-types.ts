@@ -14,8 +14,8 @@ export interface PlacedWidget {
 export type WidgetEvent =
   /** `tick` is the app's own alarm. `update` is Android asking for a picture, which it may have lost. */
   | { type: 'added' | 'tick' | 'update' | 'resized' | 'deleted'; widget: PlacedWidget }
-  /** `data` is the `clickActionData` of the tap area. */
-  | { type: 'click'; widget: PlacedWidget; data: Record<string, unknown> };
+  /** `data` is the `clickActionData` of the tap area. `tappedAt` is left out where no queue lies between. */
+  | { type: 'click'; widget: PlacedWidget; data: Record<string, unknown>; tappedAt?: number };
 
 /** The JSON that react-native-android-widget hands to its Java. */
 export interface WidgetTree {

@@ -5,6 +5,7 @@ import {
   requestPinWidget as requestPin,
   type WidgetInfo,
 } from 'react-native-android-widget';
+import { steadyTimeouts } from './steady-timers';
 import { providerNames, type PlacedWidget, type WidgetEvent, type WidgetPicture } from './widget-types';
 
 interface NativeWidgets extends TurboModule {
@@ -39,10 +40,19 @@ export function requestPinWidget(): Promise<boolean> {
 
 /** Call it once, from the entry file. Android keeps the process's timers running until the handler ends. */
 export function onWidgetEvent(handler: (event: WidgetEvent) => Promise<void>): void {
-  registerWidgetTaskHandler(({ widgetAction, widgetInfo, clickActionData = {} }) => {
+  let runningTasks = 0;
+  steadyTimeouts(() => runningTasks > 0);
+  registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, clickActionData: data = {} }) => {
     const type = EVENT_TYPES[widgetAction];
     const widget = placedWidget(widgetInfo);
-    return handler(type === 'click' ? { type, widget, data: clickActionData } : { type, widget });
+    // From the library's patch.
+    const { tappedAt } = widgetInfo as { tappedAt?: number };
+    runningTasks++;
+    try {
+      await handler(type === 'click' ? { type, widget, data, tappedAt } : { type, widget });
+    } finally {
+      runningTasks--;
+    }
   });
 }
 

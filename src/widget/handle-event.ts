@@ -27,7 +27,7 @@ export async function handleWidgetEvent(event: WidgetEvent): Promise<void> {
 async function respond(event: WidgetEvent): Promise<void> {
   const { widget } = event;
   if (event.type === 'deleted') return forgetWidget(widget.widgetId);
-  if (event.type === 'click') return respondToTap(event.data.tap as Tap, widget);
+  if (event.type === 'click') return respondToTap(event.data.tap as Tap, widget, event.tappedAt);
 
   const placed = await readPlacements();
   // A task can outlive its widget in Android's queue.
@@ -39,8 +39,8 @@ async function respond(event: WidgetEvent): Promise<void> {
   if (!(await refreshIfDue(widget, placed)) && event.type === 'tick') redraw(widget);
 }
 
-async function respondToTap(tap: Tap, widget: PlacedWidget): Promise<void> {
+async function respondToTap(tap: Tap, widget: PlacedWidget, tappedAt: number = Date.now()): Promise<void> {
   notePlacement(widget);
   const config = widgetConfigs.get(widget.widgetId);
-  return config ? handleTap(tap, config, widget) : redraw(widget);
+  return config ? handleTap(tap, config, widget, tappedAt) : redraw(widget);
 }

@@ -11,6 +11,8 @@ export interface SystemSettings {
   fontScale: number;
   density: number;
   dark: boolean;
+  /** As on Samsung's phones in the background: React Native's own timers never fire. */
+  withholdsFrames: boolean;
 }
 
 export type SentMessage = { type: string } & Record<string, unknown>;

@@ -51,6 +51,7 @@ export class Launcher<App> implements Device {
       fontScale: 1,
       density: 2,
       dark: false,
+      withholdsFrames: false,
       ...settings,
     };
     this.network = { type: 'WIFI', ipAddress: '192.168.1.20', loopbackOnly: true, ...network };
@@ -134,7 +135,11 @@ export class Launcher<App> implements Device {
   }
 
   /** A point with no tap area does nothing. A label is pressed where no other area covers it. */
-  async tap(widgetId: number, target: TapTarget): Promise<void> {
+  async tap(
+    widgetId: number,
+    target: TapTarget,
+    { heldBackMs = 0 }: { heldBackMs?: number } = {},
+  ): Promise<void> {
     const tree = this.lastDrawing(widgetId).light;
     const area =
       typeof target === 'string' || target instanceof RegExp
@@ -143,7 +148,12 @@ export class Launcher<App> implements Device {
     if (!area) return;
     const { clickAction, clickActionData } = area;
     if (clickAction === 'OPEN_URI') return void this.openedUris.push(String(clickActionData.uri));
-    const click = { clickAction, clickActionData: JSON.stringify(clickActionData) };
+    const click = {
+      clickAction,
+      clickActionData: JSON.stringify(clickActionData),
+      tappedAt: this.clock.now(),
+    };
+    if (heldBackMs > 0) this.clock.advance(heldBackMs);
     await this.runTask(this.widget(widgetId), 'WIDGET_CLICK', click);
   }
 

@@ -13,7 +13,15 @@ import { afterPress, performStep } from './step';
 import { changeTapState, ifCurrent, tapStateOf } from './tap-state';
 import { placementOf, verdictOn } from './verdict';
 
-export async function handleTap(tap: StampedTap, config: WidgetConfig, widget: PlacedWidget): Promise<void> {
+/** Android may hold a tap's task back for any length of time, and a door must not open an hour later. */
+const OLDEST_TAP_MS = 10_000;
+
+export async function handleTap(
+  tap: StampedTap,
+  config: WidgetConfig,
+  widget: PlacedWidget,
+  tappedAt: number,
+): Promise<void> {
   const account = accounts.get(config.accountId);
   const { t } = currentLocale();
   // Any tap ends an open question, so that it can be confirmed only once.
@@ -24,7 +32,7 @@ export async function handleTap(tap: StampedTap, config: WidgetConfig, widget: P
     case 'call':
     case 'step':
     case 'ask':
-      return act(tap, config, account, widget);
+      return act(tap, config, account, widget, tappedAt);
     case 'confirm': {
       const isOpen = question?.id === tap.questionId && question.accountId === account.id;
       if (isOpen && question.ask.tap.kind === 'call') {
@@ -46,10 +54,13 @@ async function act(
   config: WidgetConfig,
   account: Account,
   widget: PlacedWidget,
+  tappedAt: number,
 ): Promise<void> {
   const settings = tap.kind === 'step' ? afterPress(account.id, tap) : [];
   if (!settings) return;
   if (!claim(widget.widgetId, tap)) return showTruth(config, widget);
+  if (Math.abs(Date.now() - tappedAt) > OLDEST_TAP_MS)
+    return showToast(widget, currentLocale().t('action.late'));
   if (tap.kind === 'ask') return showQuestion(widget, account.id, tap);
   // Another widget's refresh may have found out, since this picture was drawn, that the tap is risky.
   if (verdictOn(tap, storedHome(account.id), placementOf(config)).rule !== 'act')

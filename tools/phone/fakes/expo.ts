@@ -1,9 +1,12 @@
+import { Timers } from '../timers';
 import type { Fake } from './fake';
 
-/** The app's own native module. */
+/** The app's own native modules. */
 export const expo: Fake = ({ device, lifetime, components }) => {
+  const handler = new Timers(device.clock, lifetime);
   const modules: Record<string, object> = {
     NetworkGuard: { isVpnActive: () => lifetime.call(() => device.network.type === 'VPN') },
+    SteadyTimer: { wait: (ms: number) => new Promise<void>((resolve) => handler.start(resolve, ms)) },
   };
   return {
     requireNativeModule: (name: string) => modules[name],

@@ -9,7 +9,7 @@ export const runtime: Fake = ({ device, timers }) => {
   const starter =
     (repeats: boolean) =>
     (callback: Callback, ms: number = 0, ...values: unknown[]): number =>
-      timers.start(() => callback(...values), ms, repeats);
+      timers.start(() => device.settings.withholdsFrames || callback(...values), ms, repeats);
   const clear = (id: number): void => timers.clear(id);
   const now = (): number => device.clock.now();
   const log: Callback = (...values) => void device.log.push(format(...values));
