@@ -1,6 +1,5 @@
 import type { Session } from '@/home-assistant/session';
 import type { States } from '@/home-assistant/states';
-import { listPlacedWidgets } from '@/platform/widgets';
 import { fetchResource } from '@/snapshot/fetch-resource';
 import { snapshotKeys, type StoredResource } from '@/snapshot/keys';
 import { openHome, type Needs } from '@/snapshot/open-home';
@@ -9,6 +8,7 @@ import { cacheOf } from '@/storage/account-cache';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs } from '@/storage/widget-configs';
 import { redraw } from '../draw';
+import { readPlacements } from '../life/placements';
 import { placeOf } from '../place';
 import { rehearse } from '../refresh';
 
@@ -30,7 +30,7 @@ export async function audienceOf(accountId: string): Promise<Audience> {
   const cache = cacheOf(accountId);
   const shown = new Map<number, Needs>();
   const marked = new Set<number>();
-  for (const widget of await listPlacedWidgets()) {
+  for (const widget of await readPlacements()) {
     const config = widgetConfigs.get(widget.widgetId);
     if (config?.accountId !== accountId) continue;
     const { home, needs } = openHome(cache);
@@ -72,7 +72,7 @@ export async function audienceOf(accountId: string): Promise<Audience> {
     },
     async drawMarked() {
       if (marked.size === 0) return;
-      for (const widget of await listPlacedWidgets()) if (marked.delete(widget.widgetId)) redraw(widget);
+      for (const widget of await readPlacements()) if (marked.delete(widget.widgetId)) redraw(widget);
     },
   };
 }

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import type { Session } from '@/home-assistant/session';
 import { withSession } from '@/home-assistant/shared-session';
 import { watchStates } from '@/home-assistant/states';
-import { listPlacedWidgets } from '@/platform/widgets';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs } from '@/storage/widget-configs';
 import { redraw, redrawAll } from '../draw';
+import { readPlacements } from '../life/placements';
 import { refreshWidget } from '../refresh';
 import { pause } from '../taps/pause';
 import { audienceOf } from './audience';
@@ -58,7 +58,7 @@ export function followAccount(accountId: string): () => void {
 }
 
 async function refreshWidgets(accountId: string): Promise<void> {
-  const refreshes = (await listPlacedWidgets()).map((widget) => {
+  const refreshes = (await readPlacements()).map((widget) => {
     const config = widgetConfigs.get(widget.widgetId);
     return config?.accountId === accountId && refreshWidget(config, widget, undefined, () => redraw(widget));
   });

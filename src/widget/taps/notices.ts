@@ -1,8 +1,8 @@
 import type { PlacedWidget } from '@/platform/widget-types';
-import { listPlacedWidgets } from '@/platform/widgets';
 import type { AskTap } from '@/scene/tap';
 import { onRecordsChanged } from '@/storage/table';
 import { redraw } from '../draw';
+import { readPlacements } from '../life/placements';
 import { pause } from './pause';
 import { randomId } from './random-id';
 import { changeTapState, tapStateOf } from './tap-state';
@@ -47,5 +47,5 @@ async function showUntilLapsed(
   if (!isShown()) return;
   changeTapState(widgetId, { [kind]: undefined });
   // It may have been resized or deleted meanwhile.
-  (await listPlacedWidgets()).filter((each) => each.widgetId === widgetId).forEach((each) => redraw(each));
+  (await readPlacements()).filter((each) => each.widgetId === widgetId).forEach((each) => redraw(each));
 }
