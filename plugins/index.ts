@@ -1,6 +1,7 @@
 // Expo compiles this file alone, so the files that it imports need a loader.
 import 'tsx/cjs';
 import { withPlugins, type ConfigPlugin } from 'expo/config-plugins';
+import { withBuildMemory } from './with-build-memory';
 import { withConfigurationActivity } from './with-configuration-activity';
 import { withCoverScreen } from './with-cover-screen';
 import { withHomeNetwork } from './with-home-network';
@@ -24,6 +25,7 @@ const withAndroidApp: ConfigPlugin = (config) =>
     withNoBackup,
     withQuietWebView,
     withPlainStart,
+    withBuildMemory,
     withPatchedLibraries,
   ]);
 

@@ -179,6 +179,27 @@ test('the app and its native packages together ask only for the network', () => 
   );
 });
 
+test('Gradle has room for a release build', () => {
+  expect(read('../../../gradle.properties').match(/^org\.gradle\.jvmargs=.*/gm)).toEqual([
+    expect.stringContaining('MaxMetaspaceSize=1024m'),
+  ]);
+});
+
+test("autolinking finds the app's own modules, under the names that JavaScript asks for", () => {
+  const autolinking = path.resolve('node_modules/expo-modules-autolinking/bin/expo-modules-autolinking.js');
+  const linked = String(execFileSync(process.execPath, [autolinking, 'resolve', '-p', 'android', '--json']));
+  for (const [folder, name, caller] of [
+    ['network-guard', 'NetworkGuard', 'network-guard'],
+    ['steady-timer', 'SteadyTimer', 'steady-timers'],
+  ]) {
+    const qualified = `app.hawidget.${name.toLowerCase()}.${name}Module`;
+    const kotlin = `modules/${folder}/android/src/main/java/${qualified.replaceAll('.', '/')}.kt`;
+    expect(linked).toContain(qualified);
+    expect(fs.readFileSync(kotlin, 'utf8')).toContain(`Name("${name}")`);
+    expect(fs.readFileSync(`src/platform/${caller}.ts`, 'utf8')).toContain(`>('${name}')`);
+  }
+});
+
 test('the target is below 37, from which reaching the home network takes a runtime permission', () => {
   const versions = fs.readFileSync('node_modules/react-native/gradle/libs.versions.toml', 'utf8');
   expect(Number(/targetSdk = "(\d+)"/.exec(versions)[1])).toBeLessThan(37);
