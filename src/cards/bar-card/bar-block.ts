@@ -32,7 +32,7 @@ export function barBlock(theme: Theme, bar: Bar, config: BarConfig, width: numbe
   const lines = !isOutside ? [] : isNarrow ? [name, value].filter(Boolean) : name || value ? [name] : [];
   const track = rect(
     left,
-    lines.length * LINE,
+    lines.length > 0 ? lines.length * LINE + 3 : 0,
     room,
     isOutside && !bar.upright ? Math.min(thickness, 16) : thickness,
   );

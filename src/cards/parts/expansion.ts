@@ -1,14 +1,16 @@
 import type { Card, CardContext } from '../card';
 import { isRecord } from '../fields';
 
-/** In characters of config. A whole view from one template takes a twentieth of it. */
+/** In characters of config. */
 const ALLOWANCE = 600_000;
 const COST_OF_VALUE = 16;
+/** Only a template that names itself goes deeper. */
+const DEEPEST = 8;
 
 /** Throws once too much config has been generated. */
 export type Spend = (characters?: number) => void;
 
-const accounts = new WeakMap<CardContext['card'], { left: number }>();
+const accounts = new WeakMap<CardContext['card'], { left: number; depth: number }>();
 
 /**
  * For cards that generate other cards' configs. All that is generated inside the outermost of them
@@ -16,17 +18,20 @@ const accounts = new WeakMap<CardContext['card'], { left: number }>();
  */
 export function expanding(context: CardContext, build: (spend: Spend) => Card | null): Card | null {
   const outer = accounts.get(context.card);
-  const account = outer ?? { left: ALLOWANCE };
+  const account = outer ?? { left: ALLOWANCE, depth: 0 };
   function spend(characters: number = 0): void {
     account.left -= COST_OF_VALUE + characters;
     if (account.left < 0) throw new Error(context.locale.t('custom.tooLarge'));
   }
   accounts.set(context.card, account);
+  account.depth += 1;
   try {
+    spend(account.depth > DEEPEST ? Infinity : 0);
     const card = build(spend);
     spend();
     return card;
   } finally {
+    account.depth -= 1;
     if (!outer) accounts.delete(context.card);
   }
 }

@@ -51,6 +51,7 @@ export const customCards: CardFamily = {
   'custom:sun-card': () => sunCard,
   'custom:text-divider-row': () => alike.textDividerCard,
   'custom:thermostat-dark-card': () => thermostats.dialThermostatCard,
+  'custom:timer-bar-card': () => alike.timerBarCard,
   'custom:uv-index-card': () => alike.uvIndexCard,
   'custom:vacuum-card': () => vacuumCard,
   'custom:xiaomi-vacuum-map-card': () => vacuumMapCard,
