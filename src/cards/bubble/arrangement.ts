@@ -35,7 +35,10 @@ export function arrange(
   const all = [...main, ...own];
   const staying = [all, own].find(fits) ?? [];
   const moved = all.filter((item) => !staying.includes(item));
-  const lines = linesFor([{ items: moved, alignment: staying.length > 0 ? 'end' : 'center' }, ...bottom]);
+  const alignment = staying.length > 0 ? 'end' : 'center';
+  // The card's own buttons are not parted by a line break.
+  const groups = staying.length > 0 || lineWidth(moved, ITEM_GAP) <= width - 2 * EDGE ? [moved] : [own, main];
+  const lines = linesFor([...groups.map((items) => ({ items, alignment })), ...bottom]);
   const [fitting = []] = linesOf([...own, ...main], room, ITEM_GAP);
   const isCramped = lines.length > mostLines;
   const beside = isCramped ? all.filter((item) => fitting.includes(item) && fits([item])) : staying;

@@ -1,20 +1,9 @@
-import { toggleControl } from '@/entities/actions';
-import { domainOf } from '@/home-assistant/entity';
-import type { Subject } from '../controls/subject';
 import { flagField } from '../fields';
 import { spokenAction } from '../parts/spoken-action';
 import { actionKind } from '../parts/tile-controls';
 import { isLit, litColor, washed } from './colors';
 import { defineBubble } from './define-bubble';
 import { levelOf, sliderOf, sliderSchema } from './sliders';
-
-const UNSWITCHABLE =
-  /^((binary_)?sensor|person|device_tracker|weather|sun|zone|calendar|(input_)?(number|select|text|datetime))$/;
-
-/** A switch of something that cannot be switched opens its dialog. */
-function usualAction({ s, entity }: Subject): 'toggle' | 'more-info' {
-  return !UNSWITCHABLE.test(domainOf(entity.entityId)) && toggleControl(s, entity) ? 'toggle' : 'more-info';
-}
 
 export const buttonBubble = defineBubble(
   { ...sliderSchema.shape, use_accent_color: flagField },
@@ -24,7 +13,7 @@ export const buttonBubble = defineBubble(
     const { entity } = subject;
     const color = washed(context.theme, litColor(context.theme, entity, options.use_accent_color));
     const chosen = config.button_action?.tap_action;
-    const body = spokenAction(context, chosen, usualAction(subject), spoken);
+    const body = spokenAction(context, chosen, 'toggle', spoken);
     if (type !== 'slider') return { body, ...(isLit(entity) && { ground: color }) };
 
     // A widget cannot tell a slide from a tap. So the bar sets the value and the icon switches,

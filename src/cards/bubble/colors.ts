@@ -38,6 +38,9 @@ export function isLit(entity: EntityState): boolean {
 
 export function litColor(theme: Theme, entity: EntityState, usesAccent?: boolean): Color {
   if (['unlocked', 'error'].includes(entity.state)) return namedColor(theme, 'red') ?? theme.error;
+  const ofMode =
+    domainOf(entity.entityId) === 'climate' && namedColor(theme, `state-climate-${entity.state}`);
+  if (ofMode) return ofMode;
   if (usesAccent || domainOf(entity.entityId) !== 'light') return accentColor(theme);
   const own = lightColor(entity);
   const isGrey = own && /^#(..)\1\1$/.test(own);

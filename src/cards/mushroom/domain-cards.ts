@@ -122,6 +122,7 @@ export const humidifierCard = defineEntityCard(
 
 export const lockCard = defineEntityCard({}, (subject) => {
   const commands = lockCommands(subject);
+  if (commands.open) commands.open = { ...commands.open, icon: 'door-open', text: undefined };
   const possible = Object.keys(commands).filter((key) => commands[key]?.enabled);
   return {
     color: lockColor(subject.entity),

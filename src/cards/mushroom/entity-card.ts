@@ -102,7 +102,7 @@ export function defineEntityCard<Shape extends z.ZodRawShape>(
       picture: iconType === 'entity-picture' ? entityPicture(context, entity, PICTURE_AREA) : undefined,
       badge: traits.badge ?? (entity.state === 'unavailable' ? iconBadge(context, entity) : undefined),
       pending: context.home.isPending(entity.entityId),
-      primary: infoText(context, entity, primaryInfo, texts) ?? '',
+      primary: infoText(context, entity, primaryInfo, texts)?.trim() ?? '',
       secondary: infoText(context, entity, secondaryInfo, texts),
       vertical: layout === 'vertical',
       inlineFeatures: layout === 'horizontal',

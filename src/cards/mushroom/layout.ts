@@ -13,7 +13,7 @@ function gridOf(parts: TileParts, isHorizontal: boolean): GridOptions {
   if (!hasText && features.length === 0) return { columns: 3, rows: 1, min_columns: 2 };
   return {
     columns: isHorizontal ? 12 : 6,
-    rows: parts.wrapsSecondary ? 'auto' : rows,
+    rows: parts.wrapsSecondary || isHorizontal ? 'auto' : rows,
     min_rows: rows,
     min_columns: vertical ? 2 : 4,
   };
@@ -28,10 +28,12 @@ function leastWidthOf({ vertical, hidesIcon, primary, secondary, features = [] }
 /** A tile with Mushroom's sizes. `inlineFeatures` is its horizontal layout. */
 export function mushroomLayout(theme: Theme, parts: TileParts): Card {
   const isBareIcon = !parts.primary && !parts.secondary && !parts.features?.length;
-  const own = tileLayout(theme, { ...parts, wrapsName: true });
+  // A single word is better shortened than broken.
+  const wrapsName = parts.primary.includes(' ');
+  const own = tileLayout(theme, { ...parts, wrapsName });
   const upright = tileLayout(theme, {
     ...parts,
-    wrapsName: true,
+    wrapsName,
     inlineFeatures: false,
     vertical: parts.vertical || isBareIcon,
   });

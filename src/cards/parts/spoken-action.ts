@@ -8,6 +8,16 @@ export interface ActionSubject {
   state?: string;
 }
 
+const UNSWITCHABLE =
+  /^((binary_)?sensor|person|device_tracker|weather|sun|zone|calendar|(input_)?(number|select|text|datetime))\./;
+
+/** A card that usually toggles opens the dialog of an entity that cannot be switched. */
+function possibleKind({ home }: Surroundings, usual: string, entityId?: string): string {
+  if (usual !== 'toggle' || !entityId) return usual;
+  const cannotSwitch = UNSWITCHABLE.test(entityId) || home.state(entityId)?.state === 'unavailable';
+  return cannotSwitch ? 'more-info' : usual;
+}
+
 /** A config's action, or else the card's usual kind of action, with a label that tells the state too. */
 export function spokenAction(
   s: Surroundings,
@@ -15,11 +25,11 @@ export function spokenAction(
   usual: 'toggle' | 'more-info' | 'none',
   { entityId, name, state }: ActionSubject,
 ): Control | undefined {
-  const kind = actionKind(configured);
+  const kind = actionKind(configured) ?? possibleKind(s, usual, entityId);
   const action = typeof configured === 'object' ? configured : undefined;
-  const control = actionControl(s, { ...action, action: kind ?? usual }, entityId, name || undefined);
+  const control = actionControl(s, { ...action, action: kind }, entityId, name || undefined);
   // A toggle's label, "Turn off Kitchen", already tells the state.
-  if (!control || !state || (kind ?? usual) === 'toggle') return control;
+  if (!control || !state || kind === 'toggle') return control;
   const subject = (control.tap.kind === 'open' && name) || control.label;
   return { ...control, label: s.locale.t('entity.spoken', { name: subject, state }) };
 }
