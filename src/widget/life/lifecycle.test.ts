@@ -230,3 +230,13 @@ test('a task whose work never ends is over after 25 seconds', async () => {
   phone.clock.advance(1000);
   await task;
 });
+
+test('what has arrived is drawn while a picture is still awaited', async () => {
+  const forecast = { type: 'weather-forecast', entity: 'weather.home', forecast_type: 'daily' };
+  const { phone, server } = await servedPhone({ views: [view('one', forecast, camera)] });
+  const weekdays = (id) => phone.texts(id).filter((text) => /^(Mon|Tue|Wed|Thu|Fri|Sat|Sun)$/.test(text));
+  server.setFaults({ hangPictures: true });
+  const id = await phone.placeWidget();
+  void phone.configureWidget(id, ONE);
+  await vi.waitFor(() => expect(weekdays(id)).not.toEqual([]), 4000);
+});
