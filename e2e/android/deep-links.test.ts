@@ -12,6 +12,8 @@ const FORGED = [
   'light.a&external_auth=1',
   'javascript:alert(1)',
   '__proto__',
+  // The router makes a list of a parameter that is given twice.
+  ['sensor.level', '//stranger.example'],
 ];
 
 test("a forged link leads to the widget's own dashboard or nowhere, and sends nothing", async () => {
