@@ -41,7 +41,7 @@ export const gridBalanceCard: CardKind = defineEnergyCard(titled, (config, conte
   function balance(area: Rect): SceneNode[] {
     const middle = area.width / 2;
     const bar = (signed: number, opacity: number): SceneNode[] => {
-      const width = (middle * Math.abs(signed)) / Math.max(bought, sold);
+      const width = (middle * Math.abs(signed)) / Math.max(...[bought, sold, net].map(Math.abs));
       const place = rect(signed < 0 ? middle - width : middle, 0, width, area.height);
       return width > 0 ? [box(place, { fill: faded(colorOf(signed), opacity) })] : [];
     };

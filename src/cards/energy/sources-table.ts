@@ -12,12 +12,12 @@ import { stacked, type Block } from '../parts/block';
 import { blockCard, CARD_INSET } from '../parts/block-card';
 import { cardTitle } from '../parts/card-title';
 import { amountText, costText } from './amounts';
+import { channelsOf } from './channels';
 import { sourceColor } from './colors';
 import { defineEnergyCard, openControl, titled } from './define-energy-card';
-import { meterLook } from './meter-look';
-import { metersOf, meterTotal, netCost, utilityOf, type EnergyDay } from './model/energy-day';
+import { metersOf, meterTotal, netCost, total, utilityOf, type EnergyDay } from './model/energy-day';
 
-const TYPES = ['solar', 'battery', 'grid', 'gas', 'water'] as const;
+const TYPES = ['home', 'solar', 'battery', 'grid', 'gas', 'water'] as const;
 const schema = titled.extend({ types: listField(z.enum(TYPES)), show_only_totals: flagField });
 
 interface Row {
@@ -51,13 +51,17 @@ function rowsOf(config: z.infer<typeof schema>, context: CardContext, day: Energ
       const amount = amountText(locale, amountOf(false) - amountOf(true), day.unit(utilityOf(type)));
       return { amount, cost: priceOf(counted) };
     };
+    const channels = channelsOf(context, day, type).filter(({ bars }) => bars.length > 0);
+    if (type === 'home') {
+      return channels.map(({ name, color, bars }) => ({
+        name,
+        color,
+        amount: amountText(locale, total(bars), 'kWh'),
+      }));
+    }
     const sum = { name: locale.t(`energy.total.${type}`), ...figures(meters), strong: true };
     if (config.show_only_totals) return [{ ...sum, color: sourceColor(theme, type) }];
-    const recorded = meters.filter(({ id }) => day.hours(id, utilityOf(type)).length > 0);
-    return [
-      ...recorded.map((meter) => ({ ...meterLook(context, day.setup, meter), ...figures([meter]) })),
-      sum,
-    ];
+    return [...channels.map(({ name, color, meters: own }) => ({ name, color, ...figures(own) })), sum];
   });
   const priced = groups.map(({ meters }) => meters).filter(priceOf);
   const cost = priced.length > 0 ? locale.t('energy.cost') : undefined;

@@ -12,6 +12,8 @@ export interface Meter {
   id: string;
   type: SourceType;
   takes: boolean;
+  /** The same for all meters of one source. */
+  source: number;
   /** The owner's name for the source. */
   name?: string;
   /** The statistic of what it costs, or earns if it takes. */
@@ -104,11 +106,21 @@ const BATTERY_ROUTES = [
   ['stat_energy_from_solar', 'solar', 'battery'],
 ] as const;
 
-function metersOf(each: Source, costSensors: Record<string, string>): Meter[] {
+function metersOf(each: Source, place: number, costSensors: Record<string, string>): Meter[] {
   const { type, name, config_entry_solar_forecast: forecasts } = each;
   const meter = (statistic: string | undefined, takes: boolean, more: Partial<Meter>): Meter[] =>
     statistic
-      ? [{ id: statistic, type, name, takes, ...more, cost: more.cost ?? costSensors[statistic] }]
+      ? [
+          {
+            id: statistic,
+            type,
+            name,
+            takes,
+            source: place,
+            ...more,
+            cost: more.cost ?? costSensors[statistic],
+          },
+        ]
       : [];
   const directed = BATTERY_ROUTES.flatMap(([key, from, to]) =>
     meter(each[key], to === 'battery', { route: [from, to] }),
@@ -130,7 +142,7 @@ export const energySetup: Resource<EnergySetup> = {
     ]);
     const sources = prefs.energy_sources.filter((each): each is Source => SOURCE_TYPES.includes(each.type));
     return {
-      meters: sources.flatMap((each) => metersOf(each, cost_sensors)),
+      meters: sources.flatMap((each, at) => metersOf(each, at, cost_sensors)),
       rates: sources.flatMap(({ type, name, ...each }) =>
         [each, ...each.power].flatMap(({ stat_rate }) => (stat_rate ? { id: stat_rate, type, name } : [])),
       ),
@@ -143,6 +155,10 @@ export const energySetup: Resource<EnergySetup> = {
     };
   },
 };
+
+export function importsFromGrid(setup: EnergySetup | undefined): boolean {
+  return setup?.meters.some(({ type, takes }) => type === 'grid' && !takes) ?? false;
+}
 
 const displayList = z.object({ entities: z.array(z.object({ ei: z.string(), pl: z.string() })) });
 

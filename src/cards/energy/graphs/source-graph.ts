@@ -3,8 +3,8 @@ import { solarForecasts, type Meter } from '@/snapshot/resources/energy';
 import { floorTo, HOUR } from '@/snapshot/resources/series/range';
 import type { CardContext, CardKind } from '../../card';
 import { amountText } from '../amounts';
+import { channelsOf } from '../channels';
 import { defineEnergyCard, titled } from '../define-energy-card';
-import { meterLook } from '../meter-look';
 import { metersOf, meterTotal, utilityOf, type EnergyDay } from '../model/energy-day';
 import { sumBars } from '../model/sum-bars';
 import { dayGraph, midpoints, stackedBars } from './day-graph';
@@ -26,10 +26,7 @@ export function sourceGraphCard(type: 'solar' | 'gas' | 'water'): CardKind {
   return defineEnergyCard(titled, ({ title }, context, day) => {
     const meters = metersOf(day.setup, type);
     const unit = day.unit(utilityOf(type));
-    const layers = meters.map((meter) => ({
-      ...meterLook(context, day.setup, meter),
-      bars: day.hours(meter.id, utilityOf(type)),
-    }));
+    const layers = channelsOf(context, day, type);
     const total = meterTotal(day, meters);
     return dayGraph(context, day, {
       title,

@@ -1,52 +1,56 @@
-import type { Bar } from '@/scene/chart/chart';
-import type { Color } from '@/scene/nodes';
-import type { Meter, Supplier } from '@/snapshot/resources/energy';
+import type { Series } from '@/scene/chart/chart';
+import type { Supplier } from '@/snapshot/resources/energy';
 import type { CardKind } from '../../card';
 import { amountText, costText } from '../amounts';
-import { sourceColor } from '../colors';
+import { channelsOf, type Channel } from '../channels';
 import { defineEnergyCard, titled } from '../define-energy-card';
-import { meterLook } from '../meter-look';
 import { flowBars, hourlyFlows } from '../model/electricity';
 import { metersOf, netCost } from '../model/energy-day';
-import { SUPPLIERS, totalFlows } from '../model/flows';
+import { SUPPLIERS, totalFlows, type Flows } from '../model/flows';
 import { negated } from '../model/sum-bars';
-import { dayGraph, stackedBars } from './day-graph';
+import { dayGraph, midpoints, stackedBars } from './day-graph';
 
-interface Layer {
-  name: string;
-  color: Color;
-  bars: Bar[];
+/** The import is shown whole, even where the meters disagree, unless some of it charged the battery. */
+function layerOf(hour: Flows, type: Supplier): number {
+  return type === 'grid' && hour.sent('grid', 'battery') === 0 ? hour.given.grid : hour.sent(type, 'home');
 }
 
 /** What the home used from each source above the axis, and what was stored or sold below it. */
 export const usageGraphCard: CardKind = defineEnergyCard(titled, ({ title }, context, day) => {
-  const { theme, locale } = context;
-  const { setup } = day;
+  const { locale } = context;
   const hours = hourlyFlows(day);
-  const metered = (meter: Meter): Layer => ({
-    ...meterLook(context, setup, meter),
-    bars: meter.takes ? negated(day.hours(meter.id)) : day.hours(meter.id),
-  });
 
-  function usedFrom(type: Supplier): Layer[] {
-    const [first, second] = metersOf(setup, type, false);
-    if (!first) return [];
+  function usedFrom(type: Supplier): Channel[] {
+    const giving = channelsOf(context, day, type).filter(({ takes }) => !takes);
+    const [first, second] = giving;
     // With no battery to charge, each of several tariffs is used as it was metered.
-    if (type === 'grid' && metersOf(setup, 'battery').length === 0)
-      return metersOf(setup, type, false).map(metered);
-    const name = second || type === 'solar' ? locale.t(`energy.name.${type}`) : metered(first).name;
-    return [
-      { name, color: sourceColor(theme, type), bars: flowBars(hours, (hour) => hour.sent(type, 'home')) },
-    ];
+    if (!first || (type === 'grid' && metersOf(day.setup, 'battery').length === 0)) return giving;
+    const name = second || type === 'solar' ? locale.t(`energy.name.${type}`) : first.name;
+    return [{ ...first, name, bars: flowBars(hours, (hour) => layerOf(hour, type)) }];
   }
 
-  const taking = [...metersOf(setup, 'battery', true), ...metersOf(setup, 'grid', true)];
-  const layers = [...taking.map(metered), ...SUPPLIERS.flatMap(usedFrom)];
+  const taking = [...channelsOf(context, day, 'battery'), ...channelsOf(context, day, 'grid')]
+    .filter(({ takes }) => takes)
+    .map((channel) => ({ ...channel, bars: negated(channel.bars) }));
+  const layers = [...taking, ...SUPPLIERS.flatMap(usedFrom)];
+  const homeMeters = channelsOf(context, day, 'home');
+  const homeLines = homeMeters.map(({ bars, color }): Series => ({
+    kind: 'line',
+    points: midpoints(bars),
+    curve: 'smooth',
+    width: 1.5,
+    color,
+  }));
   const { used } = totalFlows(hours);
-  const cost = title ? netCost(day, metersOf(setup, 'grid')) : undefined;
-  const totals = [
-    ...(used > 0 ? [amountText(locale, used, 'kWh')] : []),
-    ...(cost === undefined ? [] : [costText(context, cost)]),
-  ];
-  return dayGraph(context, day, { title, totals, unit: 'kWh', series: stackedBars(layers), legend: layers });
+  const cost = title ? netCost(day, metersOf(day.setup, 'grid')) : undefined;
+  return dayGraph(context, day, {
+    title,
+    totals: [
+      ...(used > 0 ? [amountText(locale, used, 'kWh')] : []),
+      ...(cost === undefined ? [] : [costText(context, cost)]),
+    ],
+    unit: 'kWh',
+    series: [...stackedBars(layers), ...homeLines],
+    legend: [...layers, ...homeMeters],
+  });
 });

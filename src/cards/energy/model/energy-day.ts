@@ -54,8 +54,11 @@ export function netCost(day: EnergyDay, meters: Meter[]): number | undefined {
   return costs.length > 0 ? sum(costs) : undefined;
 }
 
-export function energyDay(s: Surroundings, setup: EnergySetup): EnergyDay {
-  const range = shownDay(s);
+export function energyDay(
+  s: Surroundings,
+  setup: EnergySetup,
+  range: Required<SeriesRange> = shownDay(s),
+): EnergyDay {
   const lacking: Resource<unknown>[] = [];
 
   function need<T>(resource: Resource<T>): T | undefined {

@@ -2,6 +2,7 @@ import { sum } from 'd3-array';
 import { lookUp } from '@/entities/lookup';
 import { isNumeric } from '@/entities/quantity';
 import type { Surroundings } from '@/entities/surroundings';
+import { textAttribute } from '@/home-assistant/entity';
 import type { EnergySetup, RateSensor, SourceType } from '@/snapshot/resources/energy';
 import { flowsOf, type Flows } from './flows';
 
@@ -16,7 +17,8 @@ export function numberOf({ home }: Surroundings, entityId: string): number | und
 }
 
 export function unitOf({ home }: Surroundings, entityId: string): string {
-  return String(home.state(entityId)?.attributes.unit_of_measurement ?? '');
+  const entity = home.state(entityId);
+  return (entity && textAttribute(entity, 'unit_of_measurement')) ?? '';
 }
 
 export function wattsOf(s: Surroundings, entityId: string): number | undefined {

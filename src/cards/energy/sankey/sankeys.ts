@@ -6,12 +6,12 @@ import type { Card, CardContext, CardKind } from '../../card';
 import { graphCard, titleHeader } from '../../series/graph-card';
 import { statisticName } from '../../series/statistic-name';
 import { amountText, powerText, roundedText } from '../amounts';
+import { channelsOf } from '../channels';
 import { sourceColor } from '../colors';
 import { defineEnergyCard, openControl, titled } from '../define-energy-card';
-import { meterLook } from '../meter-look';
 import { namedDevices } from '../model/devices';
 import { hourlyFlows } from '../model/electricity';
-import { metersOf, meterTotal, total, type EnergyDay } from '../model/energy-day';
+import { total, type EnergyDay } from '../model/energy-day';
 import { totalFlows, type Flows } from '../model/flows';
 import { flowRates, presentFlows, ratesOf, wattsOf } from '../model/rates';
 import { drawSankey, type Stage, type Stream } from './draw-sankey';
@@ -101,9 +101,9 @@ export const powerSankeyCard: CardKind = defineEnergyCard(titled, ({ title }, co
 export function volumeSankeyCard(type: Piped): CardKind {
   return defineEnergyCard(titled, ({ title }, context, day) => {
     const unit = day.unit(type);
-    const sources = metersOf(day.setup, type).map((meter) => ({
-      ...meterLook(context, day.setup, meter),
-      value: meterTotal(day, [meter]),
+    const sources = channelsOf(context, day, type).map((channel) => ({
+      ...channel,
+      value: total(channel.bars),
     }));
     const streams = pipedStreams(context, sources, dayDevices(context, day, type));
     return sankeyCard(context, title, streams, (amount) => amountText(context.locale, amount, unit));

@@ -8,7 +8,7 @@ import { inventoryOf, namedItems, primary } from '@/entities/inventory';
 import type { Surroundings } from '@/entities/surroundings';
 import { TOPICS, type TopicName } from '@/entities/topics';
 import { panels } from '@/snapshot/resources/dashboards';
-import { electricityMeters } from '@/snapshot/resources/electricity-meters';
+import { energySetup, importsFromGrid } from '@/snapshot/resources/energy';
 import { goTo, type Maybe } from '../configs';
 
 export const shortcutsField = listField(
@@ -80,6 +80,6 @@ function builtInCards(
       name: locale.t('generated.heading.weather'),
       state_content: ['temperature', 'state'],
     },
-    energy: available.energy && panelCard('energy', home.read(electricityMeters)?.hasGrid ?? false),
+    energy: available.energy && panelCard('energy', importsFromGrid(home.read(energySetup))),
   };
 }

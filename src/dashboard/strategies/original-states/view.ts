@@ -7,7 +7,7 @@ import { inventoryOf, isPrimary, namedItems, type Item } from '@/entities/invent
 import { entityName } from '@/entities/name';
 import type { Surroundings } from '@/entities/surroundings';
 import { numberAttribute, textAttribute, textListAttribute } from '@/home-assistant/entity';
-import { electricityMeters } from '@/snapshot/resources/electricity-meters';
+import { energySetup, importsFromGrid } from '@/snapshot/resources/energy';
 import { arrangementField } from '../areas/options';
 import { emptyView, OWN_NAME } from '../configs';
 import { domainTitle, HELPER_DOMAINS, isBackstage } from '../domains';
@@ -52,7 +52,7 @@ export const originalStatesView: Strategy = defineStrategy(schema, (options, s) 
       groupBox(s, each),
     ),
     !options.hide_energy &&
-      s.home.read(electricityMeters)?.hasGrid && {
+      importsFromGrid(s.home.read(energySetup)) && {
         type: 'energy-distribution',
         title: t('generated.heading.energyToday'),
         link_dashboard: true,
