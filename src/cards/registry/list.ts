@@ -1,6 +1,7 @@
 import { calendarCard } from '../calendar/calendar';
 import type { CardFamily } from '../card';
 import { clockCard } from '../clock/clock';
+import { dateCard } from '../date/date';
 import { distributionCard } from '../distribution/distribution';
 import { emptyStateCard } from '../empty-state/empty-state';
 import { entitiesCard, loneRowCard } from '../entities/entities';
@@ -14,6 +15,7 @@ import { shoppingListCard, todoListCard } from '../todo-list/todo-list';
 export const listCards: CardFamily = {
   calendar: () => calendarCard,
   clock: () => clockCard,
+  date: () => dateCard,
   distribution: () => distributionCard,
   'empty-state': () => emptyStateCard,
   entities: () => entitiesCard,
