@@ -43,14 +43,14 @@ const VIEW_LIMITS = [
 export type ViewLimit = (typeof VIEW_LIMITS)[number];
 
 /** How a widget's `lastError` and its message name a limit. */
-export type Refusal = `limit/${ViewLimit}`;
+export type Excess = `limit/${ViewLimit}`;
 
 export class LimitError extends Error {
-  readonly refusal: Refusal;
+  readonly excess: Excess;
 
   constructor(limit: ViewLimit) {
     super(`Over the limit of ${LIMITS[limit]} for ${limit}.`);
-    this.refusal = `limit/${limit}`;
+    this.excess = `limit/${limit}`;
   }
 }
 
@@ -58,10 +58,10 @@ export function enforce(limit: ViewLimit, amount: number): void {
   if (amount > LIMITS[limit]) throw new LimitError(limit);
 }
 
-export function limitNamedBy(cause: string | null): ViewLimit | undefined {
-  return VIEW_LIMITS.find((limit) => cause === `limit/${limit}`);
+export function limitOf(excess: Excess): ViewLimit {
+  return excess.slice('limit/'.length) as ViewLimit;
 }
 
-export function isRefusal(cause: string | null): cause is Refusal {
-  return limitNamedBy(cause) !== undefined;
+export function isExcess(cause: string | null): cause is Excess {
+  return VIEW_LIMITS.some((limit) => cause === `limit/${limit}`);
 }

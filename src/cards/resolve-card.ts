@@ -1,3 +1,5 @@
+import { formatNumber } from '@/i18n/format';
+import { enforce, LIMITS } from '@/limits';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { group, whole } from '@/scene/shapes';
 import type { Card, CardContext, RawConfig } from './card';
@@ -8,8 +10,6 @@ import { gridOptionsOf } from './grid-options';
 import { placeholderCard } from './placeholder/placeholder';
 import { cardKind } from './registry';
 
-const DEEPEST_NESTING = 24;
-
 /** May put off resolving a card, by giving a stand-in that resolves it when it must. */
 export type Deferral = (config: RawConfig, resolve: () => Card | null) => Card | null;
 
@@ -18,6 +18,7 @@ export function createCardContext(
   defer: Deferral = (_, resolve) => resolve(),
 ): CardContext {
   let depth = 0;
+  let count = 0;
   function resolve(config: RawConfig): Card | null {
     depth += 1;
     try {
@@ -28,7 +29,10 @@ export function createCardContext(
   }
   const context: CardContext = {
     ...base,
-    card: (config) => (isRecord(config) ? defer(config, () => resolve(config)) : resolve({})),
+    card(config) {
+      enforce('cards', (count += 1));
+      return isRecord(config) ? defer(config, () => resolve(config)) : resolve({});
+    },
   };
   return context;
 }
@@ -38,7 +42,7 @@ function resolveCard(config: RawConfig, context: CardContext, depth: number): Ca
   let card: Card | null;
   try {
     if (!type) throw new Error(context.locale.t('card.noType'));
-    if (depth > DEEPEST_NESTING) throw new Error(context.locale.t('card.tooDeep'));
+    if (depth > LIMITS.cardDepth) throw new Error(context.locale.t('card.tooDeep'));
     const entityId = typeof config.entity === 'string' ? config.entity : undefined;
     if (config.disabled === true || !conditionsMet(config.visibility, context, entityId)) return null;
     card = (cardKind(type) ?? placeholderCard)(config, context);
@@ -58,6 +62,13 @@ function failingAlone(card: Card, type: string, context: CardContext): Card {
       return use((shown = errorCard(context, error)));
     }
   }
+  function boundedHeight(each: Card, width: number): number {
+    const height = each.height(width);
+    // A container is as tall as its cards, each of which has been checked.
+    if (height <= LIMITS.cardHeight || each.arrange) return Math.max(0, height);
+    const { locale } = context;
+    throw new Error(locale.t('card.tooTall', { most: formatNumber(locale, LIMITS.cardHeight) }));
+  }
   function marked({ draw, drawn = 'native' }: Card, size: Size): SceneNode[] {
     return [group(whole(size), draw(size), drawn === 'container' ? undefined : { card: { type, drawn } })];
   }
@@ -65,7 +76,7 @@ function failingAlone(card: Card, type: string, context: CardContext): Card {
     ...card,
     // It carries its own mark from here on, so a card that returns it is not counted again.
     drawn: 'container',
-    height: (width) => guarded((each) => each.height(width)),
+    height: (width) => guarded((each) => boundedHeight(each, width)),
     breaks: card.breaks && ((width) => guarded((each) => each.breaks?.(width) ?? [])),
     draw: (size) => guarded((each) => marked(each, size)),
   };

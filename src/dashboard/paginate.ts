@@ -1,3 +1,4 @@
+import { enforce } from '@/limits';
 import { partThatFits, piecesOf, SLACK, type PageItem, type Room } from './pieces';
 import { paddingOf, type Lane, type PlacedCard } from './placed';
 
@@ -46,6 +47,7 @@ export function paginate(cards: PlacedCard[], pageHeight: number): PageItem[][] 
     const stays = start.y <= top + SLACK || fitsAt(start.y, row, room, isTied);
     const page = stays ? start.page : start.page + 1;
     const y = stays ? Math.max(start.y, top) : top;
+    enforce('pages', page + 1);
 
     const stranded = headings.find((each) => each.page < page);
     // A heading at the top of a page gains nothing by moving, unless another column holds its card back.
@@ -149,5 +151,6 @@ function pagesOf(cards: PlacedCard[], landings: Landing[]): PageItem[][] {
     const { page = 0, pieces = [] } = landingOf.get(placed) ?? {};
     pieces.forEach((piece, at) => (pages[page + at] ??= []).push(piece));
   }
+  enforce('pages', pages.length);
   return pages.filter(Boolean);
 }

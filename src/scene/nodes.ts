@@ -98,7 +98,7 @@ export interface GroupNode extends Rect {
   leftToRight?: boolean;
   card?: CardMark;
   /** Names a part of the frame or the view for reports. */
-  role?: 'footer' | 'section' | 'badge';
+  role?: 'content' | 'footer' | 'section' | 'badge';
 }
 
 export type SceneNode = BoxNode | TextNode | IconNode | VectorNode | ImageNode | TapNode | GroupNode;

@@ -1,6 +1,9 @@
 import type { BoxNode, GroupNode, Rect, SceneNode, Size, TapNode, VectorNode, VectorPath } from './nodes';
 import type { Tap } from './tap';
 
+/** A label is repeated in a tap's question, which must fit in the little data that a tap may carry. */
+const LONGEST_LABEL = 400;
+
 export function rect(x: number, y: number, width: number, height: number): Rect {
   return { x, y, width, height };
 }
@@ -43,7 +46,7 @@ export function vector({ x, y, width, height }: Rect, paths: VectorPath[]): Vect
 }
 
 export function tapArea({ x, y, width, height }: Rect, label: string, tap: Tap, radius?: number): TapNode {
-  return { kind: 'tap', x, y, width, height, label, tap, radius };
+  return { kind: 'tap', x, y, width, height, label: label.slice(0, LONGEST_LABEL), tap, radius };
 }
 
 export function group(

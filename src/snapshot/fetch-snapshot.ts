@@ -4,6 +4,7 @@ import type { Session } from '@/home-assistant/session';
 import { fetchStates, type EntitySelection, type States } from '@/home-assistant/states';
 import { cacheOf } from '@/storage/account-cache';
 import type { Account } from '@/storage/accounts';
+import { checkNeeds } from './check-needs';
 import { fetchResource, isFresh } from './fetch-resource';
 import type { Home } from './home';
 import { snapshotKeys, type SnapshotSource, type StoredResource } from './keys';
@@ -24,12 +25,28 @@ export async function fetchSnapshot<T>(
   account: Account,
   use: (home: Home) => T,
 ): Promise<{ result: T; needs: Needs }> {
+  try {
+    return await fetchOnto(cacheOf(account.id), session, account, use);
+  } catch (error) {
+    // A stored value of the wrong shape would otherwise fail every refresh that could replace it.
+    if (!(error instanceof TypeError || error instanceof RangeError)) throw error;
+    return fetchOnto({ get: () => undefined }, session, account, use);
+  }
+}
+
+/** `known` is what is taken to be stored. */
+async function fetchOnto<T>(
+  known: SnapshotSource,
+  session: Session,
+  account: Account,
+  use: (home: Home) => T,
+): Promise<{ result: T; needs: Needs }> {
   const cache = cacheOf(account.id);
   const askedAt = presentMoment();
   const fetched = new Map<string, unknown>();
   const states: States = new Map();
   const source: SnapshotSource = {
-    get: <V>(key: string) => (fetched.has(key) ? fetched.get(key) : cache.get(key)) as V,
+    get: <V>(key: string) => (fetched.has(key) ? fetched.get(key) : known.get(key)) as V,
   };
 
   async function fetchEntities(selection: EntitySelection): Promise<void> {
@@ -39,7 +56,7 @@ export async function fetchSnapshot<T>(
     ]);
     if (selection === 'all') fetched.set(snapshotKeys.entityIds, [...heard.keys()]);
     const displayOf = (entityId: string): unknown =>
-      displays ? displays.get(entityId) : cache.get(snapshotKeys.display(entityId));
+      displays ? displays.get(entityId) : known.get(snapshotKeys.display(entityId));
     for (const [entityId, state] of heard) keepEntity(entityId, state, displayOf(entityId));
   }
 
@@ -66,7 +83,7 @@ export async function fetchSnapshot<T>(
 
   function resourceRequests(resource: Resource<unknown>): Promise<unknown>[] {
     const key = snapshotKeys.resource(resource.key);
-    const stored = cache.get<StoredResource>(key);
+    const stored = known.get<StoredResource>(key);
     if (resource.late || fetched.has(key) || isFresh(resource, stored, session)) return [];
     return [fetchResource(resource, stored, session, account).then((value) => fetched.set(key, value))];
   }
@@ -74,6 +91,7 @@ export async function fetchSnapshot<T>(
   for (let flight = 0; ; flight += 1) {
     const { home, needs } = openHome(source);
     const result = use(home);
+    checkNeeds(needs);
     const running = requireRunning(session);
     const requests =
       flight < MOST_FLIGHTS

@@ -1,5 +1,6 @@
 import type { View } from '@/dashboard/views';
 import type { Surroundings } from '@/entities/surroundings';
+import { isExcess } from '@/limits';
 import { faded } from '@/scene/color';
 import type { Scene, SceneNode, Size } from '@/scene/nodes';
 import { box, group, whole } from '@/scene/shapes';
@@ -60,7 +61,10 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
     return composeMessage(message, size, options.dark, reason);
   }
 
-  const { layout, updatedAt, page, pages } = shown;
+  const { layout, updatedAt } = shown;
+  const trouble = layout.trouble ?? (isExcess(config.lastError) ? config.lastError : undefined);
+  const { page, pages } = trouble ? { page: 1, pages: 1 } : shown;
+  const standIn = trouble ?? (updatedAt === undefined ? waiting : 'emptyView');
   const { areas, view, theme } = layout;
   const s = { ...plain, theme };
   const state: FooterState = {
@@ -73,9 +77,9 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
   };
   const nodes = [
     ...(areas.tabs ? drawTabs(areas.tabs, layout.tabs, view, s) : []),
-    ...(shown.nodes
-      ? [group(areas.content, shown.nodes)]
-      : drawMessage(areas.content, updatedAt === undefined ? waiting : 'emptyView', s.locale, theme, reason)),
+    ...(shown.nodes && !trouble
+      ? [group(areas.content, shown.nodes, { role: 'content' })]
+      : drawMessage(areas.content, standIn, s.locale, theme, reason)),
     ...(areas.footer ? drawFooter(areas.footer, state, s) : []),
     ...(areas.rail ? drawRail(areas.rail, state, s) : []),
     ...(offline && !areas.footer ? offlineMark(canvas, s) : []),
@@ -88,7 +92,7 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
   const ruled = applyTapRules(nodes, { config, s, place, canvas, content: areas.content });
   const scene = finish(ruled, canvas, s, config.appearance.backgroundOpacity);
   return {
-    scene: { ...scene, label: label.join(', ') },
+    scene: { ...scene, label: label.join(', ').trim() || scene.label },
     page,
     pages,
     view: view.key,

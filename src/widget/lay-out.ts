@@ -7,12 +7,14 @@ import { generatedView } from '@/dashboard/sections';
 import { viewTheme } from '@/dashboard/view-theme';
 import { findView, type View } from '@/dashboard/views';
 import type { Surroundings } from '@/entities/surroundings';
+import { LimitError } from '@/limits';
 import { readDevice } from '@/platform/device';
 import type { Size } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 import { readSettings } from '@/storage/settings';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { frameAreas, withRail, type FrameAreas } from './frame/areas';
+import type { Message } from './frame/message';
 
 export interface ViewLayout {
   dashboard: Dashboard;
@@ -24,6 +26,8 @@ export interface ViewLayout {
   theme: Theme;
   areas: FrameAreas;
   pages: PageItem[][];
+  /** Why it has no pages, if it is past a limit or its own config is at fault. */
+  trouble?: Message;
 }
 
 /**
@@ -44,13 +48,21 @@ export function layOut(
   if (!view) return config.viewPath === '' ? 'empty' : 'missing';
 
   const { appearance } = config;
-  const viewConfig = generatedView(view.config, s);
-  const wish = { dark: s.theme.dark, insists: appearance.theme !== 'system' };
-  const theme = appearance.serverTheme ? viewTheme(s.home, viewConfig.theme, wish) : s.theme;
-  const fullWidth = config.surface === 'cover';
-  const { mapEnabled, tileTemplate } = readSettings();
-  const context = createCardContext(
-    {
+  const tabs = appearance.showTabs ? dashboard.views.filter((each) => each.hasTab) : [];
+  const hasStrip = tabs.length > 1 && tabs.includes(view);
+  const roomy = frameAreas(canvas, hasStrip || (view !== configured && !tabs.includes(view)));
+  const isAway = view !== configured && !(roomy.tabs && tabs.includes(view));
+  const areasFor = (pageCount: number): FrameAreas =>
+    !roomy.footer && (pageCount > 1 || isAway) ? withRail(roomy, canvas) : roomy;
+  const frame = { dashboard, view, tabs, isAway };
+
+  try {
+    const viewConfig = generatedView(view.config, s);
+    const wish = { dark: s.theme.dark, insists: appearance.theme !== 'system' };
+    const theme = appearance.serverTheme ? viewTheme(s.home, viewConfig.theme, wish) : s.theme;
+    const fullWidth = config.surface === 'cover';
+    const { mapEnabled, tileTemplate } = readSettings();
+    const base = {
       ...s,
       theme,
       dashboard: dashboard.config,
@@ -60,21 +72,24 @@ export function layOut(
       tileTemplate: mapEnabled ? tileTemplate : undefined,
       iconOnly: appearance.iconOnly,
       ignoreConditions: config.ignoreConditions ?? false,
-    },
-    deferralFor?.(view),
-  );
-  const hiddenSections = view === configured ? appearance.hiddenSections : [];
-  const pagesIn = ({ content: { width, height } }: FrameAreas): PageItem[][] =>
-    paginate(
-      layoutView(viewConfig, context, { width, pageHeight: height, fullWidth, hiddenSections }),
-      height,
-    );
+    };
+    const defer = deferralFor?.(view);
+    const hiddenSections = view === configured ? appearance.hiddenSections : [];
+    const pagesIn = ({ content: { width, height } }: FrameAreas): PageItem[][] => {
+      const options = { width, pageHeight: height, fullWidth, hiddenSections };
+      return paginate(layoutView(viewConfig, createCardContext(base, defer), options), height);
+    };
+    const pages = pagesIn(roomy);
+    const areas = areasFor(pages.length);
+    return { ...frame, theme, areas, pages: areas === roomy ? pages : pagesIn(areas) };
+  } catch (error) {
+    // The frame stays, so that the other views can still be reached.
+    return { ...frame, theme: s.theme, areas: areasFor(1), pages: [], trouble: troubleOf(error) };
+  }
+}
 
-  const tabs = appearance.showTabs ? dashboard.views.filter((each) => each.hasTab) : [];
-  const hasStrip = tabs.length > 1 && tabs.includes(view);
-  const roomy = frameAreas(canvas, hasStrip || (view !== configured && !tabs.includes(view)));
-  const isAway = view !== configured && !(roomy.tabs && tabs.includes(view));
-  const pages = pagesIn(roomy);
-  const areas = !roomy.footer && (pages.length > 1 || isAway) ? withRail(roomy, canvas) : roomy;
-  return { dashboard, view, tabs, isAway, theme, areas, pages: areas === roomy ? pages : pagesIn(areas) };
+function troubleOf(error: unknown): Message {
+  if (error instanceof LimitError) return error.excess;
+  console.warn('A view failed:', error);
+  return 'badView';
 }

@@ -1,3 +1,4 @@
+import { LimitError } from '@/limits';
 import type { WidgetPicture, WidgetTree } from '@/platform/widget-types';
 import type { Size } from '@/scene/nodes';
 import type { Appearance, WidgetConfig } from '@/storage/widget-configs';
@@ -8,12 +9,20 @@ import { toWidgetTree } from './tree/to-widget-tree';
 
 /** What Android is given for a widget, from storage alone. */
 export function pictureOf(config: WidgetConfig, size: Size): WidgetPicture {
-  return inThemes(
-    config.widgetId,
-    config.appearance.theme,
-    (dark) => composeWidget(config, size, { dark }),
-    config,
-  );
+  const picture = (shown: WidgetConfig): WidgetPicture =>
+    inThemes(
+      config.widgetId,
+      config.appearance.theme,
+      (dark) => composeWidget(shown, size, { dark }),
+      config,
+    );
+  try {
+    return picture(config);
+  } catch (error) {
+    if (!(error instanceof LimitError)) throw error;
+    // Drawn as if a refresh had met the limit, which keeps the tabs.
+    return picture({ ...config, lastError: error.excess });
+  }
 }
 
 export function messagePicture(widgetId: number, message: Message, size: Size): WidgetPicture {

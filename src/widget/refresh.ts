@@ -3,6 +3,8 @@ import { mentionedEntities } from '@/dashboard/mentioned-entities';
 import { CommandError, ConnectionError } from '@/home-assistant/errors';
 import { withSession } from '@/home-assistant/shared-session';
 import { withTimeout } from '@/home-assistant/timeout';
+import { LimitError } from '@/limits';
+import { steadyNow } from '@/platform/steady-now';
 import type { Size } from '@/scene/nodes';
 import { fetchLateResources, fetchSnapshot } from '@/snapshot/fetch-snapshot';
 import type { Home } from '@/snapshot/home';
@@ -55,8 +57,8 @@ async function fetchView(
 ): Promise<void> {
   const account = accounts.get(config.accountId);
   if (!account) return;
-  const deadline = Date.now() + REFRESH_LIMIT_MS;
-  const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, deadline - Date.now());
+  const deadline = steadyNow() + REFRESH_LIMIT_MS;
+  const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, deadline - steadyNow());
   await withSession(account, async (session) => {
     const { result: shown, needs } = await inTime(
       fetchSnapshot(session, account, (home) => rehearse(config, size, home, view)),
@@ -88,6 +90,7 @@ function recordFailure(config: WidgetConfig, error: unknown): void {
 
 function causeOf(error: unknown): string {
   if (error instanceof ConnectionError) return error.fault;
+  if (error instanceof LimitError) return error.excess;
   if (!(error instanceof CommandError)) return 'failed';
   return error.code === 'unauthorized' ? 'forbidden' : 'refused';
 }

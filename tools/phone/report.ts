@@ -39,7 +39,8 @@ interface ShownNode {
 
 export function reportPage(scene: Scene): PageReport {
   const tree = toWidgetTree(scene, (tap) => ({ clickAction: 'TAP', clickActionData: { tap } }));
-  validateTree(tree);
+  // A tap that is too long for Android is replaced on its way there, so its length is no fault here.
+  validateTree(toWidgetTree(scene, () => ({ clickAction: 'TAP', clickActionData: {} })));
   const taps = tapAreasOf(tree).map((area) => ({
     label: area.label,
     ...roundedArea(area),

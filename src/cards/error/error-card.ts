@@ -1,20 +1,26 @@
 import { ZodError } from 'zod';
+import type { Translate } from '@/i18n/translator';
+import { LimitError } from '@/limits';
 import type { Card, CardContext } from '../card';
 import { noticeCard } from '../parts/notice';
 
+/** A limit of the whole view is no fault of the card that met it, so it is thrown on. */
 export function errorCard(context: CardContext, error: unknown): Card {
+  if (error instanceof LimitError) throw error;
   const { t } = context.locale;
-  const detail =
-    error instanceof ZodError
-      ? t('card.badOption', { option: error.issues[0]?.path.join('.') })
-      : error instanceof Error
-        ? error.message
-        : String(error);
   const notice = {
     icon: 'alert-circle-outline',
     color: context.theme.error,
     title: t('card.configError'),
-    detail,
+    detail: detailOf(error, t),
   };
   return { ...noticeCard(context, notice), drawn: 'error' };
+}
+
+/** Cards throw plain errors with words for the owner. The engine's own would mean nothing to them. */
+function detailOf(error: unknown, t: Translate): string {
+  if (error instanceof ZodError) return t('card.badOption', { option: error.issues[0]?.path.join('.') });
+  if (error instanceof Error && error.name === 'Error') return error.message;
+  console.warn('A card failed:', error);
+  return t('card.cannotDraw');
 }

@@ -3,6 +3,7 @@ import { findView } from '@/dashboard/views';
 import { formatDate, formatTime } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
 import type { Translate } from '@/i18n/translator';
+import { isExcess } from '@/limits';
 import { panels } from '@/snapshot/resources/dashboards';
 import { accounts } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
@@ -36,6 +37,7 @@ function moment(locale: Locale, time: number): string {
 
 function errorName(error: string, t: Translate): string {
   if (error === 'view-not-found') return t('widget.viewNotFound');
+  if (isExcess(error)) return t('widget.tooLarge');
   return t(`app.fault.${error}.title`, {
     defaultValue: t(`widget.fault.${error}`, { defaultValue: t('app.fault.other.title') }),
   });

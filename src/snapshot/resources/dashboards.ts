@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Resource } from '../resource';
+import { checkConfigSize } from './config-size';
 
 const anyRecord = z.record(z.string(), z.unknown());
 
@@ -10,7 +11,11 @@ export function dashboardConfig(urlPath: string): Resource<Record<string, unknow
   return {
     key: `dashboard/${urlPath}`,
     expectedRefusals: ['config_not_found'],
-    fetch: ({ session }) => session.command(command, anyRecord),
+    async fetch({ session }) {
+      const config = await session.command(command, anyRecord);
+      checkConfigSize(config);
+      return config;
+    },
   };
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { requestServer, requestTile, type HttpReply } from '@/home-assistant/http';
 import { withTimeout } from '@/home-assistant/timeout';
+import { LIMITS } from '@/limits';
 import { accounts } from '@/storage/accounts';
 import { readCredentials } from '@/storage/credentials';
 import type { FetchSource } from '../resource';
@@ -25,7 +26,7 @@ interface Download {
   keepMs(reply: HttpReply): number;
 }
 
-const LIMITS = { timeoutMs: 8_000, maxBytes: 12 * 1024 * 1024 };
+const DOWNLOAD = { timeoutMs: 8_000, maxBytes: LIMITS.pictureBytes };
 const SHRINK_TIMEOUT_MS = 5_000;
 const HOUR_MS = 3_600_000;
 /** A burst of taps refreshes the view each time, and should not wake the camera each time. */
@@ -54,7 +55,7 @@ export function downloadTile(key: string, url: string, source: Source): Promise<
       TILE_KEEP_MS,
       1000 * Number(/max-age=(\d+)/.exec(reply.header('cache-control') ?? '')?.[1] ?? 0),
     );
-  const request = (): Promise<HttpReply> => requestTile(url, { timeoutMs: LIMITS.timeoutMs });
+  const request = (): Promise<HttpReply> => requestTile(url, { timeoutMs: DOWNLOAD.timeoutMs });
   return download({ key, width: TILE_PIXELS, keepMs, request }, source);
 }
 
@@ -83,7 +84,7 @@ async function askServer({ path: named, width }: PictureRequest, source: Source)
   const credentials = await readCredentials(account);
   if (!credentials) throw new Error('The account has no token.');
   const reply = await requestServer(account.baseUrl, sized(path, width), {
-    ...LIMITS,
+    ...DOWNLOAD,
     headers: credentials.headers,
     token: NEEDS_TOKEN.test(path) ? credentials.token : undefined,
   });

@@ -1,4 +1,5 @@
 import { imageMeta } from 'image-meta';
+import { LIMITS } from '@/limits';
 import { shrinkPicture } from '@/platform/shrink-picture';
 
 export interface FittedPicture {
@@ -11,8 +12,6 @@ export interface FittedPicture {
 const DECODABLE = ['jpg', 'png', 'gif', 'webp', 'bmp'];
 /** Every draw of a widget decodes each of its pictures whole, at four bytes a pixel. */
 export const MOST_STORED_PIXELS = 2_000_000;
-/** Shrinking decodes the picture whole too, but only once. This allows a 5K camera or a 16 MP photo. */
-const MOST_DECODED_PIXELS = 17_000_000;
 /** Small pictures are cropped to squares, which a wide one must still fill. */
 const LARGEST_THUMBNAIL = 256;
 /** Slightly too large is cheaper to keep than to shrink. */
@@ -26,7 +25,7 @@ export async function fitPicture(bytes: Uint8Array, shownWidth: number): Promise
   if (!DECODABLE.includes(type)) throw new Error(`A widget cannot show a picture in ${type} format.`);
   const [width, height] = orientation > 4 ? [stored.height, stored.width] : [stored.width, stored.height];
   const pixels = width * height;
-  if (!(pixels > 0 && pixels <= MOST_DECODED_PIXELS))
+  if (!(pixels > 0 && pixels <= LIMITS.picturePixels))
     throw new Error(`A widget cannot show a picture of ${width} × ${height} pixels.`);
 
   const wanted = Math.max(shownWidth / width, Math.min(shownWidth, LARGEST_THUMBNAIL) / height);

@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
+import { LIMITS } from '@/limits';
 import { deleteFile, fileExists, fileUri, writeFile } from '@/platform/files';
-import { cacheOf } from '@/storage/account-cache';
+import { cacheOf, soundItems } from '@/storage/account-cache';
 import { cacheStore, readJson } from '@/storage/store';
-import { snapshotKeys } from '../keys';
+import { snapshotKeys, type StoredResource } from '../keys';
 
 interface PictureFile {
   accountId: string;
@@ -13,15 +14,14 @@ interface PictureFile {
 }
 
 /** For the pictures and map tiles of all accounts together. */
-export const PICTURE_BOUNDS = { files: 300, bytes: 40 * 1024 * 1024 };
+export const PICTURE_BOUNDS = { files: LIMITS.pictures, bytes: 40 * 1024 * 1024 };
 
 const INDEX_KEY = 'picture-files';
 const REJECTED_KEY = 'rejected-pictures';
 
 /** The one that was wanted longest ago comes first. */
 function readIndex(): PictureFile[] {
-  const index = readJson(cacheStore(), INDEX_KEY);
-  return Array.isArray(index) ? (index as PictureFile[]) : [];
+  return soundItems<PictureFile>(readJson(cacheStore(), INDEX_KEY), ({ uri }) => typeof uri === 'string');
 }
 
 function writeIndex(index: PictureFile[]): void {
@@ -33,7 +33,10 @@ function discard(isUnwanted: (file: PictureFile) => boolean): void {
   const unwanted = index.filter(isUnwanted);
   if (unwanted.length === 0) return;
   for (const { accountId, key, uri } of unwanted) {
-    cacheOf(accountId).remove(snapshotKeys.resource(key));
+    const stored = cacheOf(accountId).get<StoredResource>(snapshotKeys.resource(key));
+    // A file that could not be written is listed too, while its resource still has the one before.
+    if ((stored?.value as { uri?: string } | undefined)?.uri === uri)
+      cacheOf(accountId).remove(snapshotKeys.resource(key));
     deleteFile(uri);
   }
   writeIndex(index.filter((file) => !unwanted.includes(file)));
@@ -81,7 +84,7 @@ export function clearPictures(accountId: string): void {
 
 /** The paths for which the server has rejected the account's token. */
 export function rejectedPaths(accountId: string): string[] {
-  return cacheOf(accountId).get<string[]>(REJECTED_KEY) ?? [];
+  return soundItems<string>(cacheOf(accountId).get(REJECTED_KEY), (path) => typeof path === 'string');
 }
 
 export function noteRejectedPath(accountId: string, path: string): void {

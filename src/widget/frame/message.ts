@@ -1,4 +1,6 @@
+import { formatNumber } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
+import { isExcess, limitOf, LIMITS, type Excess } from '@/limits';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import type { Font } from '@/scene/measure';
@@ -15,6 +17,7 @@ const MESSAGES = {
   notLoaded: { icon: 'cloud-off-outline', tap: { kind: 'refresh' } },
   emptyView: { icon: 'view-dashboard-outline', tap: { kind: 'open' } },
   noViews: { icon: 'view-dashboard-outline', tap: { kind: 'open' } },
+  badView: { icon: 'alert-circle-outline', tap: { kind: 'open' } },
   removed: { icon: 'view-dashboard-edit-outline', tap: { kind: 'configure' } },
   failed: { icon: 'alert-circle-outline', tap: { kind: 'refresh' } },
   newerData: { icon: 'update', tap: { kind: 'refresh' } },
@@ -23,22 +26,42 @@ const MESSAGES = {
   loading: { icon: 'view-dashboard-outline', tap: { kind: 'refresh' } },
 } satisfies Record<string, { icon: string; tap: Tap }>;
 
-export type Message = keyof typeof MESSAGES;
+export type Message = keyof typeof MESSAGES | Excess;
+
+interface Content {
+  title: string;
+  hint: string;
+  icon: string;
+  tap: Tap;
+}
 
 const DISC = 56;
 const TITLE_LINE = 22;
 const HINT_LINE = 17;
 
+function contentOf(message: Message, locale: Locale, reason?: string): Content {
+  const { t } = locale;
+  if (isExcess(message)) {
+    const limit = limitOf(message);
+    const hint = t(`widget.limit.${limit}`, { most: formatNumber(locale, LIMITS[limit]) });
+    return { title: t('widget.tooLarge'), hint, icon: 'arrow-expand-all', tap: { kind: 'open' } };
+  }
+  return {
+    ...MESSAGES[message],
+    title: (message === 'notLoaded' && reason) || t(`widget.${message}`),
+    hint: message === 'loading' ? '' : t(`widget.${message}Hint`),
+  };
+}
+
 /** What the widget shows in place of cards, with the one tap that helps. */
 export function drawMessage(
   area: Rect,
   message: Message,
-  { t }: Locale,
+  locale: Locale,
   theme: Theme,
   reason?: string,
 ): SceneNode[] {
-  const title = (message === 'notLoaded' && reason) || t(`widget.${message}`);
-  const hint = message === 'loading' ? '' : t(`widget.${message}Hint`);
+  const { title, hint, icon: symbol, tap } = contentOf(message, locale, reason);
   const width = area.width - 16;
   const titleStyle = {
     size: width < 180 ? 14 : 16,
@@ -66,13 +89,13 @@ export function drawMessage(
     ...(iconHeight > 0
       ? [
           box(disc, { fill: faded(theme.primary, 0.16), radius: DISC / 2 }),
-          icon(disc, MESSAGES[message].icon, theme.primary, 28),
+          icon(disc, symbol, theme.primary, 28),
         ]
       : []),
     ...paragraph(lines(iconHeight, titleHeight), title, titleStyle, TITLE_LINE),
     ...(hintHeight > 0
       ? paragraph(lines(iconHeight + titleHeight, hintHeight), hint, hintStyle, HINT_LINE)
       : []),
-    tapArea(area, hint ? `${title}. ${hint}` : title, MESSAGES[message].tap, 12),
+    tapArea(area, hint ? `${title}. ${hint}` : title, tap, 12),
   ];
 }

@@ -1,4 +1,5 @@
 import type { Locale } from '@/i18n/locale';
+import { isExcess } from '@/limits';
 import type { Message } from './message';
 
 /** The faults that tell an owner more than "offline" does. */
@@ -28,7 +29,7 @@ export function offlineReason(lastError: string | null, { t }: Locale): string |
 
 /** What stands in place of a view that has never been fetched. */
 export function waitingMessage(lastError: string | null, offline: boolean): Message {
-  if (lastError === 'failed') return 'failed';
+  if (lastError === 'failed' || isExcess(lastError)) return lastError;
   if (!offline) return 'loading';
   return lastError === 'wrong-network' ? 'wrongNetwork' : 'notLoaded';
 }

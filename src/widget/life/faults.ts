@@ -1,3 +1,4 @@
+import { LimitError } from '@/limits';
 import { NewerStorageError, StorageFullError } from '@/storage/store';
 import type { Message } from '../frame/message';
 
@@ -5,6 +6,7 @@ import type { Message } from '../frame/message';
 export function reportFault(error: unknown): Message {
   if (error instanceof NewerStorageError) return 'newerData';
   if (error instanceof StorageFullError) return 'storageFull';
+  if (error instanceof LimitError) return error.excess;
   console.error('Widget fault:', error);
   return 'failed';
 }

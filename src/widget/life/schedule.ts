@@ -1,3 +1,4 @@
+import { isExcess } from '@/limits';
 import type { Size } from '@/scene/nodes';
 import { accounts, type Account } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
@@ -27,13 +28,14 @@ export function isDue(config: WidgetConfig, size: Size): boolean {
 
 function isBackingOff({ failures, lastError }: WidgetConfig, account: Account): boolean {
   if (!failures) return false;
-  const serverIsBack = lastError !== 'failed' && !wasRefused(lastError) && account.lastStatus === 'ok';
+  const isOwnFault = lastError === 'failed' || wasRefused(lastError) || isExcess(lastError);
+  const serverIsBack = !isOwnFault && account.lastStatus === 'ok';
   const wait = Math.min(FIRST_RETRY_MINUTES * 2 ** (failures.count - 1), LONGEST_RETRY_MINUTES);
   return !serverIsBack && !havePassed(wait, failures.lastAt);
 }
 
-/** True too if the clock has been set back to before `since`. */
+/** True too if the clock has been set back to before `since`, or that is no time at all. */
 function havePassed(minutes: number, since: number): boolean {
   const age = Date.now() - since;
-  return age < 0 || age >= minutes * 60_000 - SLACK_MS;
+  return !(age >= 0 && age < minutes * 60_000 - SLACK_MS);
 }

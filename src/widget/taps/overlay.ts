@@ -38,8 +38,10 @@ function judged(nodes: SceneNode[], { config, s, canvas }: TapContext): SceneNod
   const placement = placementOf(config);
   const middle = canvas.width / 2;
   const cut: Rect[] = [];
-  return mapTaps(nodes, s.locale.rightToLeft, (node, place) => {
+  return mapTaps(nodes, s.locale.rightToLeft, (drawn, place) => {
     const { area } = place;
+    // A name can be blank, and Android is given no picture with a tap area that says nothing.
+    const node = /\S/.test(drawn.label) ? drawn : { ...drawn, label: s.locale.t('widget.name') };
     const verdict = verdictOn(node.tap, s.home, placement);
     const needsRoom = verdict.rule === 'ask' && !sheetClearOf(area, canvas);
     const liesOnCut =

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { LIMITS } from '@/limits';
 import type { Command, Session } from '@/home-assistant/session';
 import type { FetchSource, Resource } from '../../resource';
 import { entityHistory, lastHours, type History } from '../history';
 import { DAY, HOUR, MINUTE } from './range';
-import { MOST_ROWS } from './thin';
 import { statistics, type Statistics } from '../statistics';
 
 const NOON = Date.UTC(2026, 5, 17, 12);
@@ -82,7 +82,7 @@ describe('history', () => {
       rows.filter(([time]) => time >= stored.from && time <= clock.now).map(([, state]) => state),
     );
 
-    expect(stored.times.length).toBeLessThanOrEqual(MOST_ROWS);
+    expect(stored.times.length).toBeLessThanOrEqual(LIMITS.historyPoints);
     expect(stored.states).toEqual(expect.arrayContaining(['9000', 'unavailable']));
     expect(numbers(stored.states).length + total(stored.thinned!.counts)).toBe(recorded.length);
     expect(total(numbers(stored.states)) + total(stored.thinned!.sums)).toBe(total(recorded));

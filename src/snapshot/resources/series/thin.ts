@@ -1,7 +1,7 @@
+import { LIMITS } from '@/limits';
 import { recordedNumber, type HistoryRow } from './history-rows';
 import { DAY, HOUR, MINUTE } from './range';
 
-export const MOST_ROWS = 2400;
 /** About one for each dp of a wide chart. */
 const MOST_SLOTS = 400;
 const MOST_WORDS_IN_SLOT = 2;
@@ -10,7 +10,7 @@ const SLOTS = [1000, 5000, 15_000, MINUTE, 5 * MINUTE, 15 * MINUTE, 30 * MINUTE,
 
 /** Too long a series keeps, of each slot of time, its first and last rows, its extremes and its gaps. */
 export function thinned(rows: HistoryRow[], earlierSlot?: number): { rows: HistoryRow[]; slot?: number } {
-  if (rows.length <= MOST_ROWS) return { rows, slot: earlierSlot };
+  if (rows.length <= LIMITS.historyPoints) return { rows, slot: earlierSlot };
   const extent = (rows.at(-1)?.time ?? 0) - (rows[0]?.time ?? 0);
   const fitting = SLOTS.find((width) => extent / width <= MOST_SLOTS) ?? DAY;
   const slot = Math.max(fitting, earlierSlot ?? 0);
