@@ -16,6 +16,7 @@ export const flagField = optional(z.boolean());
 export const recordField = optional(z.record(z.string(), z.unknown()));
 /** For values that a shared reader takes as they are: names, actions, conditions and nested cards. */
 export const rawField = z.unknown().optional();
+export const timeZoneField = optional(z.string().refine(isTimeZone));
 export const entityField = z.string().trim().min(1);
 
 /** A list in which a lone item counts as a list of one and items that do not fit are left out. */
@@ -29,6 +30,14 @@ export function listField<T>(item: z.ZodType<T>): z.ZodType<T[] | undefined> {
 function fitting<T>(schema: z.ZodType<T>, value: unknown): T[] {
   const parsed = schema.safeParse(value);
   return parsed.success ? [parsed.data] : [];
+}
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
 }
 
 export function isRecord(value: unknown): value is Record<string, unknown> {

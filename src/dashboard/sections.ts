@@ -1,5 +1,5 @@
 import type { RawConfig } from '@/cards/card';
-import { isRecord } from '@/cards/fields';
+import { isRecord, textField } from '@/cards/fields';
 import type { Surroundings } from '@/entities/surroundings';
 import { distinctKeys } from './distinct-keys';
 import { mentionedEntities } from './mentioned-entities';
@@ -49,6 +49,5 @@ export function sectionsOf(view: RawConfig, s: Surroundings): Section[] {
 
 function titleOf(section: RawConfig): string | undefined {
   const heading = recordsIn(section.cards).find((card) => card.type === 'heading' && card.heading);
-  const title = section.title || heading?.heading;
-  return title ? String(title) : undefined;
+  return textField.parse(section.title || heading?.heading) || undefined;
 }

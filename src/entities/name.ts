@@ -18,9 +18,11 @@ export function entityName({ home }: Surroundings, entity: EntityState, nameConf
 }
 
 export function friendlyName({ entityId, attributes }: EntityState): string {
-  return attributes.friendly_name === undefined
+  const name = attributes.friendly_name;
+  if (name === null) return '';
+  return name === undefined || typeof name === 'object'
     ? entityId.slice(entityId.indexOf('.') + 1).replace(/_/g, ' ')
-    : String(attributes.friendly_name ?? '');
+    : String(name);
 }
 
 function joined(names: (string | null | undefined)[]): string {

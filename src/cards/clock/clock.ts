@@ -5,7 +5,7 @@ import type { SceneNode, Size } from '@/scene/nodes';
 import { centred, rect, tapArea, whole } from '@/scene/shapes';
 import { text, type TextStyle } from '@/scene/text';
 import { defineCard, type CardKind, type GridOptions } from '../card';
-import { flagField, textField } from '../fields';
+import { flagField, textField, timeZoneField } from '../fields';
 import { placed, stacked, type Block } from '../parts/block';
 import { cardSurface } from '../parts/surface';
 import { clockFace } from './face';
@@ -15,7 +15,7 @@ const schema = z.object({
   clock_style: textField,
   clock_size: z.enum(['small', 'medium', 'large']).catch('small'),
   time_format: textField,
-  time_zone: textField,
+  time_zone: timeZoneField,
   no_background: flagField,
   border: flagField,
   ticks: textField,

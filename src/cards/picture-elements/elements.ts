@@ -15,6 +15,7 @@ import { conditionsMet } from '../conditions';
 import { flagField, listField, rawField, recordField, textField } from '../fields';
 import { pictureNode, readPicture, veil } from '../parts/picture';
 import { stateBadge } from '../parts/state-badge';
+import { asText } from '../parts/template';
 import { parseAspectRatio } from '../picture/aspect-ratio';
 import { chooseImage, imageFields } from '../picture/image-config';
 import { spokenControl } from '../picture/spoken-control';
@@ -138,7 +139,7 @@ const KINDS: Record<string, ElementKind> = {
   'state-icon': stateIcon,
   'state-label': ofEntity(({ context, config: { attribute, prefix = '', suffix = '' }, style }, entity) => {
     const value = attribute
-      ? String(lookUp(entity.attributes, attribute) ?? '—')
+      ? (asText(lookUp(entity.attributes, attribute)) ?? '—')
       : stateText(context, entity);
     return label(prefix + value + suffix, style, style.color ?? context.theme.text);
   }),

@@ -15,6 +15,7 @@ import { text } from '@/scene/text';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { entityField, flagField, listField, rawField, textField } from '../fields';
 import { controlArea } from '../parts/control';
+import { asText } from '../parts/template';
 import { imageFields } from './image-config';
 import { pictureFace } from './picture-face';
 import { ON_PICTURE, pictureLayout, type Footer } from './picture-layout';
@@ -84,7 +85,7 @@ function entryOf(
   if (!entity) return { icon: 'alert', color: context.theme.warning, toggles };
   const { attribute, prefix = '', suffix = '' } = entry;
   const state = attribute
-    ? `${prefix}${String(lookUp(entity.attributes, attribute) ?? '')}${suffix}`
+    ? `${prefix}${asText(lookUp(entity.attributes, attribute)) ?? ''}${suffix}`
     : stateText(context, entity);
   const color = isActive(entity) ? ON_PICTURE : '#c4c4c4';
   const action = entry.tap_action ?? { action: toggles ? 'toggle' : 'more-info' };

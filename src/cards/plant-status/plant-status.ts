@@ -16,6 +16,7 @@ import { blockCard, CARD_INSET } from '../parts/block-card';
 import { missingEntityCard } from '../parts/notice';
 import { entityPicture } from '../parts/picture';
 import { plainIconColor } from '../parts/state-badge';
+import { asText } from '../parts/template';
 import { BODY_LINE } from '../parts/text-block';
 
 const schema = z.object({ entity: entityField, name: rawField });
@@ -74,8 +75,8 @@ function reading(context: CardContext, plant: EntityState, kind: string, area: R
   const entryOf = (table: unknown): unknown => (isRecord(table) ? lookUp(table, kind) : undefined);
   const sensorId = entryOf(plant.attributes.sensors);
   const sensor = isEntityId(sensorId) ? readEntity(context, sensorId) : undefined;
-  const value = sensor ? stateParts(context, sensor).value : String(plant.attributes[kind] ?? '');
-  const unit = String(entryOf(plant.attributes.unit_of_measurement_dict) ?? '');
+  const value = sensor ? stateParts(context, sensor).value : (asText(plant.attributes[kind]) ?? '');
+  const unit = asText(entryOf(plant.attributes.unit_of_measurement_dict)) ?? '';
   const isProblem = textAttribute(plant, 'problem')?.includes(kind);
   const line = (at: number): Rect => ({ ...area, y: area.y + 32 + at * BODY_LINE, height: BODY_LINE });
   const style = { size: 14, minSize: 10, align: 'center' } as const;

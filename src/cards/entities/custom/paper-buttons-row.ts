@@ -7,7 +7,7 @@ import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { isKnownIcon } from '@/scene/icon';
 import type { RawConfig } from '../../card';
-import { isRecord, recordField } from '../../fields';
+import { isRecord, recordField, textField } from '../../fields';
 import { stacked, wrapped } from '../../parts/block';
 import { withEntityKey } from '../../parts/entity-list';
 import { pill, type Pill } from '../../parts/pill';
@@ -45,10 +45,10 @@ function pillOf(context: RowContext, button: RawConfig): Pill {
     if (value === false) return '';
     if (value !== true && !isRecord(value)) return renderedText(context, value, { config: button });
     if (!entity) return undefined;
-    const { attribute, prefix = '', postfix = '' } = value === true ? ({} as RawConfig) : value;
+    const { attribute, prefix, postfix } = value === true ? ({} as RawConfig) : value;
     const shown =
       typeof attribute === 'string' ? attributeText(context, entity, attribute) : stateText(context, entity);
-    return `${String(prefix)}${shown}${String(postfix)}`;
+    return [textField.parse(prefix), shown, textField.parse(postfix)].join('');
   }
   const name = part(button.name) ?? (entity && entityName(context, entity));
   const state = button.state ? part(byState(button.state_text) ?? button.state) : undefined;
