@@ -35,7 +35,7 @@ const MEASURES: Record<string, [attribute: string, max: number] | undefined> = {
   fan: ['percentage', 100],
   light: ['brightness', 255],
 };
-const BAR = { left: 56, right: 12, height: 6, room: 10 };
+const BAR = { left: 56, right: 12, height: 6, room: 16 };
 
 /** entity-progress-card: a tile with a thin bar under its text. */
 export const progressCard: CardKind = orPlaceholder(
@@ -67,7 +67,7 @@ export const progressCard: CardKind = orPlaceholder(
       return {
         height: (width) => tile.height(width) + BAR.room,
         draw(size) {
-          const top = Math.min(size.height / 2 + 20, size.height - BAR.height - 2);
+          const top = Math.min(size.height / 2 + 22, size.height - BAR.height - 2);
           const track = rect(BAR.left, top, size.width - BAR.left - BAR.right, BAR.height);
           return [...tile.draw(size), ...(track.width > 0 ? [meter(track, fill)] : [])];
         },

@@ -74,6 +74,13 @@ describe('button-card', () => {
     expect(button(config)).toMatchObject({ drawn: ['native'], texts: ['Desk'] });
   });
 
+  it('is a gap where it shows and does nothing', () => {
+    expect(button({ entity: undefined, icon: 'mdi:none', name: '&nbsp;' })).toMatchObject({
+      drawn: [],
+      taps: [],
+    });
+  });
+
   it('asks before a locked button acts', () => {
     expect(button({ lock: { enabled: true } }).taps[0]).toHaveProperty('confirm', { text: undefined });
   });

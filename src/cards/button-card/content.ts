@@ -83,9 +83,11 @@ function iconPainter(
 ): Face['drawIcon'] {
   const own = textField.parse(config.icon);
   const glyph = entity ? entityIcon(context, entity, isKnownIcon(own) ? own : undefined) : own;
+  // A name that the server's own icon set lacks, such as `mdi:none`, is the usual way to show no icon.
+  const isBlank = /^mdi:(none|blank|empty|null)$/.test(own ?? '');
   const source = textField.parse(config.entity_picture) || (entity && pictureSourceOf(entity));
   const picture = config.show_entity_picture ? source : undefined;
-  if (!picture && (!glyph || config.show_icon === false)) return undefined;
+  if (!picture && (!glyph || config.show_icon === false || isBlank)) return undefined;
   const color = faded(look.iconColor, entity && context.home.isPending(entity.entityId) ? 0.6 : 1);
   return (area) =>
     (picture && serverPicture(context, picture, area, { fit: 'contain', radius: 4 })) || [

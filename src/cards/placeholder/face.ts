@@ -23,7 +23,7 @@ const MARK_ROOM = MARK_SIZE + 6;
 export function drawFace(size: Size, face: Face, theme: Theme): SceneNode[] {
   const isRow = size.width >= LEAST_ROW.width && size.height >= LEAST_ROW.height && size.height < TALLEST_ROW;
   const corner = rect(size.width - MARK_ROOM, MARK_ROOM - MARK_SIZE, MARK_SIZE, MARK_SIZE);
-  const hasMark = size.width >= 72 && size.height >= LEAST_ROW.height;
+  const hasMark = size.width >= 64 && size.height >= LEAST_ROW.height;
   return [
     ...(isRow ? asRow(size, face, theme) : asColumn(size, face, theme)),
     ...(hasMark ? [icon(corner, 'open-in-new', theme.secondaryText, MARK_SIZE)] : []),

@@ -1,3 +1,4 @@
+import { bannerCard } from '../adapters/banner';
 import { batteryStateCard } from '../adapters/battery-state';
 import * as alike from '../adapters/look-alikes';
 import { shutterCard, sliderCard } from '../adapters/sliders';
@@ -15,6 +16,7 @@ import { miniMediaPlayerCard } from '../mini-media-player/mini-media-player';
 export const customCards: CardFamily = {
   'custom:atomic-calendar-revive': () => alike.eventListCard,
   'custom:auto-entities': () => autoEntitiesCard,
+  'custom:banner-card': () => bannerCard,
   'custom:bar-card': () => barCard,
   'custom:battery-state-card': () => batteryStateCard,
   'custom:better-thermostat-mini-climate-card': () => thermostats.betterMiniClimateCard,
