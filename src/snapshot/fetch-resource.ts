@@ -1,6 +1,7 @@
 import { CommandError } from '@/home-assistant/errors';
 import type { Session } from '@/home-assistant/session';
 import type { Account } from '@/storage/accounts';
+import { version as release } from '../../package.json';
 import type { StoredResource } from './keys';
 import type { Resource } from './resource';
 
@@ -9,7 +10,7 @@ export function isFresh(
   stored: StoredResource | undefined,
   session: Session,
 ): boolean {
-  if (!keep || !stored || stored.failure) return false;
+  if (!keep || stored?.release !== release || stored.failure) return false;
   if (keep === 'server-version') return stored.serverVersion === session.version;
   const age = Date.now() - stored.fetchedAt;
   return age >= 0 && age < keep.ms;
@@ -22,11 +23,12 @@ export async function fetchResource(
   session: Session,
   account: Account,
 ): Promise<StoredResource> {
-  const stamp = { fetchedAt: Date.now(), serverVersion: session.version };
+  const stamp = { fetchedAt: Date.now(), serverVersion: session.version, release };
+  const previous = stored?.release === release ? stored.value : undefined;
   try {
     return {
       ...stamp,
-      value: await resource.fetch({ session, account, previous: stored?.value, now: stamp.fetchedAt }),
+      value: await resource.fetch({ session, account, previous, now: stamp.fetchedAt }),
     };
   } catch (error) {
     const isExpected =

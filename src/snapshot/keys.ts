@@ -13,6 +13,8 @@ export interface StoredResource {
   failure?: ResourceFailure;
   fetchedAt: number;
   serverVersion: string;
+  /** Of the app. Another release's value may have another shape, so it is drawn but never built on. */
+  release?: string;
 }
 
 export interface SnapshotSource {

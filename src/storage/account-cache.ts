@@ -17,6 +17,11 @@ export function cacheOf(accountId: string): AccountCache {
   return cache;
 }
 
+/** The items of a stored list that have the right shape. */
+export function soundItems<T>(stored: unknown, isItem: (item: T) => boolean): T[] {
+  return Array.isArray(stored) ? stored.filter((item) => item !== null && isItem(item)) : [];
+}
+
 function openCache(prefix: string): AccountCache {
   const store = cacheStore();
   const parsed = new Map<string, unknown>();

@@ -3,7 +3,7 @@ import { isPanelPath } from '@/dashboard/strategies/generate';
 import { findPopUp, findView, type View } from '@/dashboard/views';
 import { isEntityId } from '@/home-assistant/entity';
 import type { Tap } from '@/scene/tap';
-import { cacheOf } from '@/storage/account-cache';
+import { cacheOf, soundItems } from '@/storage/account-cache';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { storedHome, surroundingsOf } from './surroundings';
@@ -89,8 +89,12 @@ function viewAtPath(config: WidgetConfig, views: View[], path: string): View | u
     : undefined;
 }
 
+function storedLinks(accountId: string): [id: string, target: string][] {
+  return soundItems<[string, string]>(cacheOf(accountId).get(LINKS_KEY), Array.isArray);
+}
+
 function storeLink(accountId: string, target: string): string {
-  const links = cacheOf(accountId).get<[string, string][]>(LINKS_KEY) ?? [];
+  const links = storedLinks(accountId);
   const known = links.find(([, each]) => each === target);
   if (known) return known[0];
   const id = randomId();
@@ -101,11 +105,7 @@ function storeLink(accountId: string, target: string): string {
 /** The address that a card's `url` or `navigate` action leads to, if it is safe to open. */
 export function linkTarget(widgetId: number, linkId: string): string | undefined {
   const account = accounts.get(widgetConfigs.get(widgetId)?.accountId ?? '');
-  const target =
-    account &&
-    cacheOf(account.id)
-      .get<[string, string][]>(LINKS_KEY)
-      ?.find(([id]) => id === linkId)?.[1];
+  const target = account && storedLinks(account.id).find(([id]) => id === linkId)?.[1];
   if (!account || !target) return undefined;
   // A browser passes over control characters, so they could hide a scheme.
   const address = target.replace(/\p{Cc}/gu, '').trim();

@@ -8,7 +8,8 @@ export const viewUpdateKey = (config: WidgetConfig, view: string): string =>
   `${VIEW_UPDATES}${config.dashboardPath ?? ''}/${view}`;
 
 export function viewUpdatedAt(config: WidgetConfig, view: string): number | undefined {
-  return cacheOf(config.accountId).get<number>(viewUpdateKey(config, view));
+  const time = cacheOf(config.accountId).get(viewUpdateKey(config, view));
+  return typeof time === 'number' ? time : undefined;
 }
 
 export function markViewUpdated(config: WidgetConfig, view: string, time: number): void {

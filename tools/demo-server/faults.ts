@@ -15,6 +15,10 @@ export interface Faults {
   dropAt?: Step;
   /** Sends these frames, just as they are, before this step. */
   badFrames?: { at: Step; frames: (string | Uint8Array)[] };
+  /** Gives the frames that are sent in place of each one: altered, none, or some that were held back. */
+  rewrite?: (frame: string) => string[];
+  /** Sends half of the first frame that holds this text, and then stays silent or cuts the connection. */
+  breakOff?: { within: string; then: 'hang' | 'drop' };
   /** Holds back each frame and each picture. */
   delayMs?: number;
   /** Carries out each call, and then either never answers it or cuts the connection. */

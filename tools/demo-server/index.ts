@@ -13,6 +13,8 @@ export interface DemoServerOptions {
   /** Any free port by default. */
   port?: number;
   faults?: Faults;
+  /** Measures `delayMs`, in real time by default. */
+  after?: (ms: number, work: () => void) => void;
 }
 
 export interface DemoServer {
@@ -43,6 +45,7 @@ export async function serveDemoHome(home: DemoHome, options: DemoServerOptions =
 
   function delayed(work: () => void): void {
     if (!faults.delayMs) return work();
+    if (options.after) return options.after(faults.delayMs, work);
     const timer = setTimeout(() => timers.delete(timer) && work(), faults.delayMs);
     timers.add(timer);
   }
@@ -77,7 +80,7 @@ export async function serveDemoHome(home: DemoHome, options: DemoServerOptions =
     else if (faults.hangAt === 'upgrade') socket.resume().on('end', () => socket.destroy());
     else
       webSockets.handleUpgrade(request, socket, head, (webSocket) =>
-        serveSocket(webSocket, home, { faults: () => faults, delayed }),
+        serveSocket(webSocket, home, { faults: () => faults, delayed, wire: socket }),
       );
   });
 

@@ -1,3 +1,4 @@
+import type { Duplex } from 'node:stream';
 import type { WebSocket } from 'ws';
 import type { DemoHome } from '@/demo/demo-home';
 import type { Message } from '@/demo/model/server-state';
@@ -7,12 +8,35 @@ export interface Circumstances {
   faults(): Faults;
   /** Runs work once the injected delay has passed. */
   delayed(work: () => void): void;
+  /** The connection beneath the WebSocket. */
+  wire: Duplex;
+}
+
+/** The head of a text frame with a 16-bit length, and less than it promises. */
+function halfFrame(text: string): Buffer {
+  const half = Buffer.from(text).subarray(0, Math.min(text.length / 2, 200));
+  return Buffer.concat([Buffer.from([0x81, 126, 0x01, 0x00]), half]);
 }
 
 /** Joins one WebSocket to the home, with the faults in between. */
-export function serveSocket(socket: WebSocket, home: DemoHome, { faults, delayed }: Circumstances): void {
+export function serveSocket(
+  socket: WebSocket,
+  home: DemoHome,
+  { faults, delayed, wire }: Circumstances,
+): void {
   const lostReplies = new Set<number>();
   let hasSentToken = false;
+  let hasBrokenOff = false;
+
+  function transmit(frame: string): void {
+    const { rewrite, breakOff } = faults();
+    if (hasBrokenOff) return;
+    if (!breakOff || !frame.includes(breakOff.within))
+      return (rewrite?.(frame) ?? [frame]).forEach((each) => socket.send(each));
+    hasBrokenOff = true;
+    wire.write(halfFrame(frame));
+    if (breakOff.then === 'drop') wire.end();
+  }
 
   function survives(step: Step): boolean {
     const { badFrames, dropAt, hangAt } = faults();
@@ -33,9 +57,9 @@ export function serveSocket(socket: WebSocket, home: DemoHome, { faults, delayed
   function send(frame: string): void {
     const messages: Message[] = lostReplies.size > 0 ? [JSON.parse(frame)].flat() : [];
     const kept = messages.filter(({ id }) => !lostReplies.delete(id));
-    if (kept.length === messages.length) delayed(() => socket.send(frame));
+    if (kept.length === messages.length) delayed(() => transmit(frame));
     else if (faults().loseCallReply === 'by-dropping') socket.terminate();
-    else if (kept.length > 0) delayed(() => socket.send(JSON.stringify(kept)));
+    else if (kept.length > 0) delayed(() => transmit(JSON.stringify(kept)));
   }
 
   socket.on('error', () => socket.terminate());

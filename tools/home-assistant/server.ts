@@ -18,6 +18,8 @@ export interface HomeAssistantOptions {
   version?: string;
   /** Adds the registered sensors `sensor.extra_1` to `sensor.extra_N`. */
   extraEntities?: number;
+  /** Records a week of readings, one a minute, for the first of them. */
+  withBusySensor?: boolean;
   /** A loopback server for Home Assistant's tile proxy. By default tiles are not found. */
   mapTilesUrl?: string;
 }
@@ -33,6 +35,8 @@ export interface HomeAssistant {
   stop(): Promise<void>;
   /** Keeps the address, tokens and stored data. `whileDown` runs during the outage. */
   restart(whileDown?: () => Promise<void>): Promise<void>;
+  /** The next start answers, but does not finish until the returned function is called. */
+  holdStart(): () => void;
 }
 
 /** Rejects when the port is taken. Port 0 asks the system for a free one. */
@@ -46,7 +50,7 @@ async function checkFreePort(port: number): Promise<number> {
 
 /** Starts a real, seeded Home Assistant of its own on loopback, installing it if need be. */
 export async function startHomeAssistant(options: HomeAssistantOptions = {}): Promise<HomeAssistant> {
-  const { version = PINNED_VERSION, extraEntities = 0 } = options;
+  const { version = PINNED_VERSION, extraEntities = 0, withBusySensor = false } = options;
   const python = await installHomeAssistant(version);
   const port = await checkFreePort(options.port ?? 0);
   const url = `http://127.0.0.1:${port}`;
@@ -70,10 +74,15 @@ export async function startHomeAssistant(options: HomeAssistantOptions = {}): Pr
     }
   }
 
+  function holdStart(): () => void {
+    writeFileSync(path.join(configDir, 'hold'), '');
+    return () => rmSync(path.join(configDir, 'hold'), { force: true });
+  }
+
   try {
     const seededAt = Date.now();
     writeConfiguration(configDir, port);
-    const seed = buildSeed(seededAt, extraEntities);
+    const seed = buildSeed(seededAt, extraEntities, withBusySensor);
     writeFileSync(path.join(configDir, 'seed.json'), JSON.stringify(seed));
     server = await start();
     const tokensJson = readFileSync(path.join(configDir, 'tokens.json'), 'utf8');
@@ -85,7 +94,7 @@ export async function startHomeAssistant(options: HomeAssistantOptions = {}): Pr
       })
       .finally(() => admin.close());
     const { admin: adminToken, user: userToken } = tokens;
-    return { url, adminToken, userToken, seededAt, logFile, stop, restart };
+    return { url, adminToken, userToken, seededAt, logFile, stop, restart, holdStart };
   } catch (error) {
     await stop();
     throw error;

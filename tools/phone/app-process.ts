@@ -7,6 +7,9 @@ import { Timers } from './timers';
 /** CommonJS text, or a function that starts the app in its own way. */
 export type Program<App> = string | ((process: AppProcess<unknown>) => App);
 
+/** Compiling is most of the cost of a start, and running the result again gives new module state. */
+const compiled = new Map<string, ReturnType<typeof compileFunction>>();
+
 /** One run of the app's JavaScript, with module state of its own. */
 export class AppProcess<App> {
   readonly lifetime = new Lifetime();
@@ -40,7 +43,10 @@ export class AppProcess<App> {
     const global: unknown = Object.create(globalThis, Object.getOwnPropertyDescriptors(globals));
     const module = { exports: {} };
     const scope = { ...globals, global, globalThis: global, window: global, self: global, require, module };
-    compileFunction(bundle, Object.keys(scope), { filename: 'phone-bundle.js' })(...Object.values(scope));
+    const run =
+      compiled.get(bundle) ?? compileFunction(bundle, Object.keys(scope), { filename: 'phone-bundle.js' });
+    compiled.set(bundle, run);
+    run(...Object.values(scope));
     return module.exports as App;
   }
 }

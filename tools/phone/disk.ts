@@ -5,6 +5,8 @@ export interface Disk {
   /** By `file://` address. */
   files: Map<string, Uint8Array>;
   secrets: Map<string, string>;
+  /** Hears of each write to a store or a file before it happens. Throwing fails it, as a full disk does. */
+  beforeWrite?: (place: string, content: string | Uint8Array) => void;
 }
 
 export function emptyDisk(): Disk {

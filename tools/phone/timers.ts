@@ -31,7 +31,7 @@ export class Timers {
   start(callback: () => void, ms: number, repeats: boolean = false): number {
     const id = ++this.lastId;
     const schedule = (): void => {
-      const timer = { due: this.clock.now() + ms, fire };
+      const timer = { due: this.clock.steady() + ms, fire };
       this.pending.set(id, timer);
       this.arm(timer);
     };
@@ -51,6 +51,7 @@ export class Timers {
 
   private arm(timer: Timer): void {
     clearTimeout(timer.handle);
-    timer.handle = setTimeout(timer.fire, Math.max(0, timer.due - this.clock.now()));
+    const wait = Math.max(0, timer.due - this.clock.steady());
+    if (wait === 0 || !this.clock.isStopped) timer.handle = setTimeout(timer.fire, wait);
   }
 }

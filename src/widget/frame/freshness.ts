@@ -26,7 +26,8 @@ export function freshnessWordings(
     return [[joined(offline, never)], offline ? [offline, never] : [never]];
   }
   const time = clock(locale, updatedAt, now);
-  const [long, short] = ages(locale, now - updatedAt);
+  // After the clock has been set back, the age cannot be told.
+  const [long, short] = now - updatedAt < -60_000 ? ['', ''] : ages(locale, now - updatedAt);
   const full = joined(offline, long, time);
   const withReason = reason
     ? [full, joined(offline, short, time), joined(offline, time)].map((line) => [line, reason])

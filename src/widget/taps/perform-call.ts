@@ -3,6 +3,7 @@ import { CommandError, ConnectionError } from '@/home-assistant/errors';
 import type { Session } from '@/home-assistant/session';
 import { withSession } from '@/home-assistant/shared-session';
 import { TIMEOUT_MS, withTimeout } from '@/home-assistant/timeout';
+import { steadyNow } from '@/platform/steady-now';
 import type { PlacedWidget } from '@/platform/widget-types';
 import type { CallTap, ServiceCall } from '@/scene/tap';
 import { accounts, type Account } from '@/storage/accounts';
@@ -34,10 +35,16 @@ export async function sendOnce(
   dueAt: number,
 ): Promise<void> {
   const deadline = dueAt + TIMEOUT_MS;
-  const flight: Flight = { accountId: account.id, widgetId: widget.widgetId, outcome, deadline };
+  const flight: Flight = {
+    accountId: account.id,
+    widgetId: widget.widgetId,
+    outcome,
+    deadline: steadyNow() + deadline - Date.now(),
+  };
   const { t } = currentLocale();
-  const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, deadline - Date.now());
+  const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, flight.deadline - steadyNow());
   let isSent = false;
+  let hasListened = true;
   let trouble: string | undefined;
   let fault: unknown = new ConnectionError('timeout');
   let onConnected!: () => void;
@@ -58,12 +65,12 @@ export async function sendOnce(
     await work;
   } catch (error) {
     fault = error;
-    if (isSent) await learnWhatHappened(account, flight);
+    if (isSent) hasListened = await learnWhatHappened(account, flight);
     else trouble = causeOf(error);
   }
 
   if (flight.refusal) trouble = causeOf(flight.refusal);
-  else if (isSent && flight.answeredAt === undefined && !outcome.isProven())
+  else if (isSent && (flight.answeredAt === undefined || !hasListened) && !outcome.isProven())
     trouble = t('action.unconfirmed', { cause: causeOf(fault) });
   const hasReverted = outcome.withdraw().length > 0;
   const showStatus = (): unknown =>
@@ -77,22 +84,28 @@ export async function sendOnce(
 
 function send(session: Session, { domain, service, data, target }: ServiceCall, flight: Flight): void {
   session.command({ type: 'call_service', domain, service, service_data: data, target }, z.unknown()).then(
-    () => (flight.answeredAt = Date.now()),
+    () => (flight.answeredAt = steadyNow()),
     // A broken socket is for the listener to notice.
     (error: unknown) => error instanceof CommandError && (flight.refusal = error),
   );
 }
 
-/** The socket broke with the call on it. A new one only listens: the call may have been carried out. */
-async function learnWhatHappened(account: Account, flight: Flight): Promise<void> {
-  if (flight.refusal || Date.now() + RECHECK_MS > flight.deadline) return;
+/**
+ * The socket broke with the call on it. A new one only listens: the call may have been carried out.
+ * Says whether it could.
+ */
+async function learnWhatHappened(account: Account, flight: Flight): Promise<boolean> {
+  if (flight.refusal || steadyNow() + RECHECK_MS > flight.deadline) return false;
   const listenAgain = (session: Session): Promise<void> => {
     // What is drawn while listening must not say offline.
     accounts.update(account.id, { lastStatus: 'ok' });
-    return listen(session, { ...flight, deadline: Date.now() + RECHECK_MS });
+    return listen(session, { ...flight, deadline: steadyNow() + RECHECK_MS });
   };
   // The account's status tells of a second failure.
-  await withSession(account, listenAgain).catch(() => undefined);
+  return withSession(account, listenAgain).then(
+    () => true,
+    () => false,
+  );
 }
 
 function causeOf(error: unknown): string {

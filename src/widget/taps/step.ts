@@ -31,7 +31,8 @@ const keyOf = ({ entityId, service }: StepTap): string => `steps/${entityId}/${s
 /** The run's settings after one more press. Undefined at the limit. */
 export function afterPress(accountId: string, tap: StepTap): Pressed[] | undefined {
   const { field, attribute, shown } = tap;
-  const run = cacheOf(accountId).get<Run>(keyOf(tap));
+  const stored = cacheOf(accountId).get<Run>(keyOf(tap));
+  const run = Array.isArray(stored?.settings) ? stored : undefined;
   const own = run?.settings.find((setting) => setting.field === field);
   const isAlive = run && pendingTaps(accountId, tap.entityId).includes(run.tapId);
   // A run whose process has died goes on only from the picture that it left behind.

@@ -26,7 +26,9 @@ export const fileSystem: Fake = ({ device: { disk }, lifetime }) => {
     }
     write(content: string | Uint8Array, options?: { encoding?: 'utf8' | 'base64' }): void {
       const bytes = typeof content === 'string' ? Buffer.from(content, options?.encoding) : content;
-      if (lifetime.isAlive) disk.files.set(this.uri, Uint8Array.from(bytes));
+      if (!lifetime.isAlive) return;
+      disk.beforeWrite?.(this.uri, bytes);
+      disk.files.set(this.uri, Uint8Array.from(bytes));
     }
     bytesSync(): Uint8Array {
       const bytes = disk.files.get(this.uri);

@@ -10,7 +10,9 @@ export const mmkv: Fake = ({ device: { disk }, lifetime }) => ({
       remove: (key: string) => lifetime.isAlive && values.delete(key),
       set(key: string, value: string): void {
         if (typeof value !== 'string' || !key) throw new Error(`MMKV cannot store ${value} under "${key}".`);
-        if (lifetime.isAlive) values.set(key, value);
+        if (!lifetime.isAlive) return;
+        disk.beforeWrite?.(`${id}/${key}`, value);
+        values.set(key, value);
       },
     };
   },

@@ -29,6 +29,7 @@ export const runtime: Fake = ({ device, timers }) => {
       construct: (target, values) => Reflect.construct(target, values.length > 0 ? values : [now()]),
       get: (target, key) => (key === 'now' ? now : Reflect.get(target, key)),
     }),
+    performance: { now: () => device.clock.steady() },
     Intl: hermesIntl(),
     console: { debug: log, log, info: log, warn: log, error },
     process: { env: {} },

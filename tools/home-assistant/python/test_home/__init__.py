@@ -1,5 +1,6 @@
 """Adds what Home Assistant's API cannot: the first users, registered sensors and a past."""
 
+import asyncio
 import os
 import traceback
 from pathlib import Path
@@ -20,6 +21,9 @@ CONFIG_SCHEMA = cv.empty_config_schema(DOMAIN)
 
 
 async def async_setup(hass: HomeAssistant, config: ConfigType) -> bool:
+    # A test can keep the server in the while in which it answers but lacks these entities.
+    while await hass.async_add_executor_job(os.path.exists, hass.config.path("hold")):
+        await asyncio.sleep(0.1)
     seed = await hass.async_add_executor_job(load_json, hass.config.path("seed.json"))
     await async_load_platform(hass, "sensor", DOMAIN, {"entities": seed["sensors"]}, config)
     for state in seed["states"]:
