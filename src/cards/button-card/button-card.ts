@@ -27,8 +27,10 @@ import { withTemplates } from './templates';
 const TALLEST = 120;
 const LEAST_WIDTH = 48;
 
-export const customButtonCard: CardKind = (config, context) =>
-  orPlaceholder(resolveButton)(withTemplates(config, context), context);
+// The inner placeholder has the name, icon and entity that the templates give.
+export const customButtonCard: CardKind = orPlaceholder((config, context) =>
+  orPlaceholder(resolveButton)(withTemplates(config, context), context),
+);
 
 function resolveButton(base: RawConfig, context: CardContext): Card | null {
   const flags = Object.keys(base).filter((key) => /^show_(name|icon|state|label|entity_picture)$/.test(key));

@@ -1,6 +1,7 @@
 import { lookUp } from '@/entities/lookup';
 import type { CardContext, RawConfig } from '../card';
 import { isRecord, recordField } from '../fields';
+import { LeftToServer } from '../placeholder/left-to-server';
 
 /** Far more than any real chain of templates, and the end of one that names itself. */
 const MOST_TEMPLATES = 100;
@@ -13,7 +14,8 @@ export function withTemplates(config: RawConfig, { dashboard, locale }: CardCont
   function expand({ template, ...own }: RawConfig): RawConfig {
     const bases = [template ?? []].flat().map((name) => {
       const base = lookUp(shelf, String(name));
-      if (!isRecord(base)) throw new Error(locale.t('custom.noTemplate', { name: String(name) }));
+      // It may come from a file that only the card in a browser loads.
+      if (!isRecord(base)) throw new LeftToServer();
       if ((used += 1) > MOST_TEMPLATES) throw new Error(locale.t('custom.tooLarge'));
       return expand(base);
     });
