@@ -10,6 +10,8 @@ export interface MetroApp {
   /** The modules that have run in this process, in order. React Native's own start-up is not among them. */
   evaluated: MetroModule[];
   evaluatedBytes(): number;
+  /** The source of the module on a line of `metro-modules.js`, counted from 0 as a profiler does. */
+  sourceAt(line: number): string | undefined;
   /** The exports of the module with this source, which runs now if it has not yet. */
   load<T>(source: string): T;
 }
@@ -41,6 +43,7 @@ function programOf({ prelude, modules, start }: MetroBundle): Program<MetroApp> 
     start: new Script(start),
   };
   const fakeNames = modules.map(({ source }) => fakeNameOf(source));
+  const lines = modules.flatMap(({ source, code }) => code.split('\n').map(() => source));
 
   return (process: AppProcess<unknown>) => {
     const { Buffer: _buffer, crypto: _crypto, ...globals } = fakeGlobals(process);
@@ -74,7 +77,7 @@ function programOf({ prelude, modules, start }: MetroBundle): Program<MetroApp> 
     scripts.start.runInContext(global);
     const evaluatedBytes = (): number =>
       evaluated.reduce((sum, { code }) => sum + Buffer.byteLength(code), 0);
-    return { global, evaluated, evaluatedBytes, load };
+    return { global, evaluated, evaluatedBytes, load, sourceAt: (line) => lines[line] };
   };
 }
 

@@ -6,6 +6,7 @@ from homeassistant.components.recorder import Recorder, get_instance
 from homeassistant.components.recorder.db_schema import Statistics, StatisticsMeta, StatisticsShortTerm
 from homeassistant.components.recorder.models import StatisticMeanType
 from homeassistant.components.recorder.statistics import STATISTIC_UNIT_TO_UNIT_CONVERTER
+from homeassistant.components.recorder.tasks import CommitTask
 from homeassistant.components.recorder.util import session_scope
 from homeassistant.const import EVENT_STATE_CHANGED
 from homeassistant.core import Event, HomeAssistant, State
@@ -32,7 +33,7 @@ async def record_past(hass: HomeAssistant, history: dict[str, list[Json]], stati
 def _queue_states(recorder: Recorder, live: State, points: list[Json]) -> None:
     """Bypass the state machine, so that no automation or subscriber sees the past."""
     previous = None
-    for point in points:
+    for index, point in enumerate(points, 1):
         seconds = point["time"] / 1000
         updated = utc_from_timestamp(seconds)
         state = State(
@@ -46,6 +47,9 @@ def _queue_states(recorder: Recorder, live: State, points: list[Json]) -> None:
         data = {"entity_id": live.entity_id, "old_state": previous, "new_state": state}
         recorder.queue_task(Event(EVENT_STATE_CHANGED, data, time_fired_timestamp=seconds))
         previous = state
+        # Each state refers to the last, and the time to commit such a chain grows with its square.
+        if index % 100 == 0:
+            recorder.queue_task(CommitTask())
 
 
 def _metadata(statistic: Json) -> Json:
