@@ -6,11 +6,11 @@ import type { StoredResource } from './keys';
 import type { Resource } from './resource';
 
 export function isFresh(
-  { keep }: Resource<unknown>,
+  { keep, language }: Resource<unknown>,
   stored: StoredResource | undefined,
   session: Session,
 ): boolean {
-  if (!keep || stored?.release !== release || stored.failure) return false;
+  if (!keep || stored?.release !== release || stored.failure || stored.language !== language) return false;
   if (keep === 'server-version') return stored.serverVersion === session.version;
   const age = Date.now() - stored.fetchedAt;
   return age >= 0 && age < keep.ms;
@@ -23,7 +23,12 @@ export async function fetchResource(
   session: Session,
   account: Account,
 ): Promise<StoredResource> {
-  const stamp = { fetchedAt: Date.now(), serverVersion: session.version, release };
+  const stamp = {
+    fetchedAt: Date.now(),
+    serverVersion: session.version,
+    release,
+    language: resource.language,
+  };
   const previous = stored?.release === release ? stored.value : undefined;
   try {
     return {

@@ -13,6 +13,7 @@ export interface StoredResource {
   failure?: ResourceFailure;
   fetchedAt: number;
   serverVersion: string;
+  language?: string;
   /** Of the app. Another release's value may have another shape, so it is drawn but never built on. */
   release?: string;
 }

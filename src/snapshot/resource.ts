@@ -13,6 +13,8 @@ export interface FetchSource<T> {
 export interface Resource<T> {
   /** Resources of one account with the same key are the same resource. */
   key: string;
+  /** Of the value's words. A value stored in another language is drawn until it can be replaced. */
+  language?: string;
   /** How long a stored value is good. Without it, every refresh fetches again. */
   keep?: 'server-version' | { ms: number };
   /** Fetched after the view is drawn, so that it delays nothing; a failure keeps the last value. */

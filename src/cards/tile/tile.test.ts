@@ -54,7 +54,7 @@ test('a tile asks for its words and icons before its entity is known, and for no
   const context = testContext();
   tileCard({ entity: 'light.kitchen' }, context);
   expect([...context.home.readKeys]).toEqual([
-    'translations/en/entity_component/light',
+    'translations/entity_component/light',
     'icons/entity_component/light',
   ]);
 });

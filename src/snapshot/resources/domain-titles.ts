@@ -9,7 +9,8 @@ const reply = z.object({ resources: z.record(z.string(), z.string()) });
 export function domainTitles(locale: Locale): Resource<Record<string, string>> {
   const language = serverLanguage(locale);
   return {
-    key: `domain-titles/${language}`,
+    key: 'domain-titles',
+    language,
     keep: { ms: 24 * 60 * 60 * 1000 },
     async fetch({ session }) {
       const command = { type: 'frontend/get_translations', language, category: 'title' };

@@ -23,7 +23,8 @@ export function translations(
 ): Resource<Translations> {
   const language = serverLanguage(locale);
   return {
-    key: `translations/${language}/${category}/${integration}`,
+    key: `translations/${category}/${integration}`,
+    language,
     keep: 'server-version',
     async fetch({ session }) {
       const { resources } = await session.command(
