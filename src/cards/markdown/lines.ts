@@ -1,3 +1,4 @@
+import { hasRightToLeftScript } from '@/i18n/bidi';
 import type { Surroundings } from '@/entities/surroundings';
 import { icon } from '@/scene/icon';
 import { fittingStart, textWidth } from '@/scene/measure';
@@ -19,7 +20,6 @@ export interface Run {
 const ICON_SIZE = 24;
 const CODE_PADDING = 1.5;
 const ALIGNMENT = { left: 0, center: 0.5, right: 1 };
-const RIGHT_TO_LEFT_SCRIPT = /[\u0590-\u08ff]/;
 
 const widthOf = (run: Run): number => (run.icon ? ICON_SIZE : textWidth(run.text, run.style));
 const totalWidth = (runs: Run[]): number => runs.reduce((total, run) => total + widthOf(run), 0);
@@ -100,7 +100,7 @@ function drawLine(s: Surroundings, runs: Run[], style: Style, width: number): Bl
     drawRun(s, run, rect(totalWidth(runs.slice(0, at)), 0, widthOf(run), height)),
   );
   // Mirroring would reverse the order of the runs in a sentence that is written from the left.
-  const leftToRight = !runs.some((run) => RIGHT_TO_LEFT_SCRIPT.test(run.text));
+  const leftToRight = !runs.some((run) => hasRightToLeftScript(run.text));
   const area = rect((width - used) * ALIGNMENT[style.align ?? 'left'], 0, used, height);
   return { width, height, nodes: used > 0 ? [group(area, nodes, { leftToRight })] : [] };
 }

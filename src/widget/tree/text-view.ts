@@ -1,3 +1,4 @@
+import { withWholeQuantities } from '@/i18n/bidi';
 import { widgetFonts, type FontFamily } from '@/platform/widget-fonts';
 import type { WidgetTree } from '@/platform/widget-types';
 import { glyphOf } from '@/scene/icon';
@@ -22,7 +23,8 @@ interface Line {
 const SHARE_BEFORE = { left: 0, center: 0.5, right: 1 };
 
 export function textView(node: TextNode, area: Rect): WidgetTree {
-  return lineView({ ...node, family: textFamilies[node.weight] }, area, {
+  const line = { ...node, text: withWholeQuantities(node.text), family: textFamilies[node.weight] };
+  return lineView(line, area, {
     // The weight is in the family. Naming it emboldens other scripts too, but before Android 9 turns 500 to bold.
     ...(node.weight === 700 && { fontWeight: '700' }),
     ...(node.italic && { fontStyle: 'italic' }),
