@@ -1,4 +1,4 @@
-import type {} from 'expo/types/metro-require';
+/// <reference types="expo/types/metro-require" />
 
 // All the files are in the bundle, but each is evaluated only when asked for.
 const files = require.context('.', true, /\.json$/);
