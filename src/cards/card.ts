@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import type { Surroundings } from '@/entities/surroundings';
+import { remembered } from '@/remembered';
 import type { BoxNode, CardMark, Rect, SceneNode, Size } from '@/scene/nodes';
 
 export type RawConfig = Record<string, unknown>;
@@ -78,5 +79,11 @@ export function defineCard<Config>(
   schema: z.ZodType<Config>,
   resolve: (config: Config, context: CardContext) => Card | null,
 ): CardKind {
-  return (config, context) => resolve(schema.parse(config), context);
+  // A card is resolved several times for one picture.
+  const parsed = new WeakMap<RawConfig, Config>();
+  return (config, context) =>
+    resolve(
+      remembered(parsed, config, () => schema.parse(config)),
+      context,
+    );
 }

@@ -1,5 +1,6 @@
-import type { Card } from '@/cards/card';
+import type { Card, RawConfig } from '@/cards/card';
 import type { Deferral } from '@/cards/resolve-card';
+import { remembered } from '@/remembered';
 
 /** All that laying a card out asks of it, with its answers by width. */
 interface Measure {
@@ -18,27 +19,36 @@ export interface Measuring {
   hasGrown: boolean;
   /** A card that was drawn is no longer as it was measured, so the layout must be made afresh. */
   isOutdated: boolean;
+  /** Makes the cards that stand in for measured ones draw what this resolves, so that a layout can be kept. */
+  resolveAnew(resolve: (config: RawConfig) => Card | null): void;
 }
 
 const NOTHING: Card = { height: () => 0, draw: () => [] };
 /** A tap may hide or show these, on any page. */
 const CONDITIONAL = /"(visibility|conditions|state_filter|states)":/;
 
+const keys = new WeakMap<RawConfig, string>();
+
 /**
  * Lays cards out by what they measured before, and resolves only those that are drawn. So drawing one
  * page costs little more in a long view than in a short one.
  */
 export function measuring(known: Measures = {}): Measuring {
-  const result: Measuring = { measures: known, hasGrown: false, isOutdated: false, defer };
+  const result: Measuring = { measures: known, hasGrown: false, isOutdated: false, defer, resolveAnew };
+  let renewal: ((config: RawConfig) => Card | null) | undefined;
+
+  function resolveAnew(resolve: typeof renewal): void {
+    renewal = resolve;
+  }
 
   function defer(...[config, resolve]: Parameters<Deferral>): Card | null {
-    const key = config.cards ? undefined : JSON.stringify(config);
+    const key = config.cards ? undefined : remembered(keys, config, () => JSON.stringify(config));
     const measure = key === undefined ? undefined : result.measures[key];
-    if (key !== undefined && measure) return standIn(key, measure, resolve);
+    if (key !== undefined && measure) return standIn(config, key, measure, resolve);
     const card = resolve();
     if (key === undefined || !card || card.arrange || CONDITIONAL.test(key)) return card;
     const blank = { traits: traitsOf(card), heights: {}, breaks: card.breaks && {} };
-    return standIn(key, keep(key, blank), () => card);
+    return standIn(config, key, keep(key, blank), () => card);
   }
 
   /** Stored values are shared, so the first change copies them. */
@@ -48,13 +58,15 @@ export function measuring(known: Measures = {}): Measuring {
     return (result.measures[key] = measure);
   }
 
-  function standIn(key: string, first: Measure, resolve: () => Card | null): Card {
+  function standIn(config: RawConfig, key: string, first: Measure, resolve: () => Card | null): Card {
     const { grid, masonrySize, keepWithNext, leastWidth } = first.traits;
     let card: Card | undefined;
+    let resolvedBy: typeof renewal;
     const measure = (): Measure => result.measures[key] ?? first;
     const real = (): Card => {
-      if (card) return card;
-      card = resolve() ?? NOTHING;
+      if (card && resolvedBy === renewal) return card;
+      resolvedBy = renewal;
+      card = (renewal ? renewal(config) : resolve()) ?? NOTHING;
       if (card === NOTHING || !stillHolds(first, card)) result.isOutdated = true;
       return card;
     };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { RawConfig } from '@/cards/card';
 import { flagField, isRecord, listField, rawField, textField } from '@/cards/fields';
+import { remembered } from '@/remembered';
 import type { Home } from '@/snapshot/home';
 import { currentUser } from '@/snapshot/resources/server';
 import { distinctKeys } from './distinct-keys';
@@ -33,12 +34,18 @@ const viewSchema = z.object({
 });
 const viewers = listField(z.object({ user: z.string() }));
 
+/** Finding pop-ups walks every card of every view. */
+const split = new WeakMap<RawConfig, ReturnType<typeof splitPopUps>>();
+
 /** The dashboard's views, and after them the pop-ups of each as subviews. */
 export function viewsOf(dashboard: RawConfig, home: Home): View[] {
   const configs: unknown[] = Array.isArray(dashboard.views) ? dashboard.views : [];
   const parsed = configs
     .map((config) => (isRecord(config) ? config : {}))
-    .map((config) => ({ ...viewSchema.parse(config), ...splitPopUps(config) }));
+    .map((config) => ({
+      ...viewSchema.parse(config),
+      ...remembered(split, config, () => splitPopUps(config)),
+    }));
   // A view without a path is known by its title and never by its index, which would name another view
   // after a reordering.
   const keys = distinctKeys(

@@ -1,14 +1,9 @@
+import { remembered } from '@/remembered';
 import type { Locale } from './locale';
 
 // Making an Intl formatter costs far more than using one, above all on Hermes.
 const numberFormats = new Map<string, Intl.NumberFormat>();
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
-
-function remembered<T>(formats: Map<string, T>, key: string, make: () => T): T {
-  const format = formats.get(key) ?? make();
-  formats.set(key, format);
-  return format;
-}
 
 export function formatNumber(locale: Locale, value: number, options: Intl.NumberFormatOptions = {}): string {
   const key = locale.tag + JSON.stringify(options);

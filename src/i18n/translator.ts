@@ -1,5 +1,6 @@
-import 'intl-pluralrules';
 import { createInstance, type TFunction } from 'i18next';
+import PluralRules from 'intl-pluralrules/plural-rules';
+import { remembered } from '@/remembered';
 import type { Language } from './languages';
 import { wordsOf } from './locales';
 import { english } from './locales/en';
@@ -14,9 +15,20 @@ export type Translate = TFunction;
 
 const translators = new Map<Language, Translate>();
 
+type Values = Record<string, unknown> & { count?: number; defaultValue?: string };
+type LookUp = (key: string, options: Values & { skipInterpolation: true }) => string;
+
+const PLACEHOLDER = /\{\{(\w+)\}\}/g;
+
 export function translatorFor(language: Language): Translate {
-  const known = translators.get(language);
-  if (known) return known;
+  return remembered(translators, language, () => createTranslator(language));
+}
+
+/**
+ * i18next finds each sentence once. It is not asked to fill one in, since its `t` is slow without a JIT
+ * and every card has several sentences.
+ */
+function createTranslator(language: Language): Translate {
   const instance = createInstance({
     lng: language,
     fallbackLng: 'en',
@@ -25,10 +37,19 @@ export function translatorFor(language: Language): Translate {
       en: { translation: english },
       [language]: { translation: wordsOf(language) },
     },
-    // Results are drawn as text and never parsed as markup.
-    interpolation: { escapeValue: false },
   });
   void instance.init();
-  translators.set(language, instance.t);
-  return instance.t;
+  const sentences = new Map<string, string>();
+
+  function lookUp(key: string, { count, defaultValue }: Values): string {
+    // Hermes has none. Its rules are evaluated here, at the first sentence that needs them.
+    if (count !== undefined && !Intl.PluralRules) Object.assign(Intl, { PluralRules });
+    return (instance.t as LookUp)(key, { count, defaultValue, skipInterpolation: true });
+  }
+  function translate(key: string, values?: Values): string {
+    const id = values ? `${key} ${values.count} ${values.defaultValue}` : key;
+    const sentence = remembered(sentences, id, () => lookUp(key, values ?? {}));
+    return values ? sentence.replace(PLACEHOLDER, (_, name: string) => String(values[name] ?? '')) : sentence;
+  }
+  return translate as unknown as Translate;
 }

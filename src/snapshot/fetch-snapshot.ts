@@ -18,15 +18,17 @@ const MOST_FLIGHTS = 10;
 /**
  * Fetches what `use` reads from the home, until it reads nothing new. The first flight holds all that
  * the stored snapshot calls for, so an unchanged dashboard takes one. Nothing is stored before the last
- * flight, so a refresh that breaks off leaves the old snapshot whole.
+ * flight, so a refresh that breaks off leaves the old snapshot whole. `foreseen` is that first flight's
+ * needs, if they have been worked out beforehand.
  */
 export async function fetchSnapshot<T>(
   session: Session,
   account: Account,
   use: (home: Home) => T,
+  foreseen?: Needs,
 ): Promise<{ result: T; needs: Needs }> {
   try {
-    return await fetchOnto(cacheOf(account.id), session, account, use);
+    return await fetchOnto(cacheOf(account.id), session, account, use, foreseen);
   } catch (error) {
     // A stored value of the wrong shape would otherwise fail every refresh that could replace it.
     if (!(error instanceof TypeError || error instanceof RangeError)) throw error;
@@ -40,6 +42,7 @@ async function fetchOnto<T>(
   session: Session,
   account: Account,
   use: (home: Home) => T,
+  foreseen?: Needs,
 ): Promise<{ result: T; needs: Needs }> {
   const cache = cacheOf(account.id);
   const askedAt = presentMoment();
@@ -85,25 +88,38 @@ async function fetchOnto<T>(
     const key = snapshotKeys.resource(resource.key);
     const stored = known.get<StoredResource>(key);
     if (resource.late || fetched.has(key) || isFresh(resource, stored, session)) return [];
-    return [fetchResource(resource, stored, session, account).then((value) => fetched.set(key, value))];
+    return [
+      fetchResource(resource, stored, session, account).then((value) =>
+        fetched.set(key, reusing(stored, value)),
+      ),
+    ];
   }
 
+  /** Says whether there was anything to ask for. */
+  async function fly(needs: Needs): Promise<boolean> {
+    checkNeeds(needs);
+    const running = requireRunning(session);
+    const requests = [...entityRequests(needs), ...[...needs.resources.values()].flatMap(resourceRequests)];
+    await Promise.all([running, ...requests]);
+    return requests.length > 0;
+  }
+
+  if (foreseen) await fly(foreseen);
   for (let flight = 0; ; flight += 1) {
     const { home, needs } = openHome(source);
     const result = use(home);
-    checkNeeds(needs);
-    const running = requireRunning(session);
-    const requests =
-      flight < MOST_FLIGHTS
-        ? [...entityRequests(needs), ...[...needs.resources.values()].flatMap(resourceRequests)]
-        : [];
-    await Promise.all([running, ...requests]);
-    if (requests.length > 0) continue;
+    if (flight < MOST_FLIGHTS && (await fly(needs))) continue;
     storeStates(cache, states, askedAt);
     for (const entityId of states.keys()) fetched.delete(snapshotKeys.state(entityId));
     fetched.forEach((value, key) => cache.set(key, value));
     return { result, needs };
   }
+}
+
+/** An unchanged value keeps its identity, which lets work that was derived from it be reused. */
+function reusing(stored: StoredResource | undefined, fetched: StoredResource): StoredResource {
+  const isSame = stored && JSON.stringify(stored.value) === JSON.stringify(fetched.value);
+  return isSame ? { ...fetched, value: stored.value } : fetched;
 }
 
 /** How long one slow resource may keep the others from being drawn. */

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { readJson, recordStore } from './store';
 
+/** Rows are shared, so never change one in place. */
 export interface Table<Row> {
   get(id: string | number): Row | undefined;
   all(): Row[];
@@ -31,7 +32,14 @@ function salvaged<Row>(schema: z.ZodType<Row>, stored: unknown): Row | undefined
 /** Rows are stored one to a key, so that a damaged one takes no other with it. */
 export function table<Row extends object>(name: string, schema: z.ZodType<Row>): Table<Row> {
   const prefix = `${name}/`;
-  const read = (key: string): Row | undefined => salvaged(schema, readJson(recordStore(), key));
+  // One draw reads the same few rows many times, and checking a row costs far more than comparing its text.
+  const lastRead = new Map<string, { json: string | undefined; row: Row | undefined }>();
+  const read = (key: string): Row | undefined => {
+    const json = recordStore().getString(key);
+    if (lastRead.get(key)?.json !== json)
+      lastRead.set(key, { json, row: salvaged(schema, readJson(recordStore(), key)) });
+    return lastRead.get(key)?.row;
+  };
   const changed = (): void => listeners.forEach((listener) => listener());
   const put = (id: string | number, row: Row): void => {
     const json = JSON.stringify(schema.parse(row));

@@ -1,3 +1,4 @@
+import type { CardContext } from '@/cards/card';
 import { createCardContext, type Deferral } from '@/cards/resolve-card';
 import { layoutView, viewColumnsOf } from '@/dashboard/layout-view';
 import { loadDashboard, type Dashboard } from '@/dashboard/load-dashboard';
@@ -26,9 +27,13 @@ export interface ViewLayout {
   theme: Theme;
   areas: FrameAreas;
   pages: PageItem[][];
+  /** What its cards were resolved in. */
+  cardSetting?: Omit<CardContext, 'card'>;
   /** Why it has no pages, if it is past a limit or its own config is at fault. */
   trouble?: Message;
 }
+
+export type NoLayout = 'unfetched' | 'missing' | 'empty';
 
 /**
  * Finds the view and cuts it into pages. A turned-to view that is gone gives way to the configured one.
@@ -40,7 +45,7 @@ export function layOut(
   s: Surroundings,
   turnedTo: string | undefined,
   deferralFor?: (view: View) => Deferral,
-): ViewLayout | 'unfetched' | 'missing' | 'empty' {
+): ViewLayout | NoLayout {
   const dashboard = loadDashboard(s, config.dashboardPath);
   if (typeof dashboard === 'string') return dashboard;
   const configured = findView(dashboard.views, config.viewPath);
@@ -62,7 +67,7 @@ export function layOut(
     const theme = appearance.serverTheme ? viewTheme(s.home, viewConfig.theme, wish) : s.theme;
     const fullWidth = config.surface === 'cover';
     const { mapEnabled, tileTemplate } = readSettings();
-    const base = {
+    const cardSetting = {
       ...s,
       theme,
       dashboard: dashboard.config,
@@ -77,11 +82,11 @@ export function layOut(
     const hiddenSections = view === configured ? appearance.hiddenSections : [];
     const pagesIn = ({ content: { width, height } }: FrameAreas): PageItem[][] => {
       const options = { width, pageHeight: height, fullWidth, hiddenSections };
-      return paginate(layoutView(viewConfig, createCardContext(base, defer), options), height);
+      return paginate(layoutView(viewConfig, createCardContext(cardSetting, defer), options), height);
     };
     const pages = pagesIn(roomy);
     const areas = areasFor(pages.length);
-    return { ...frame, theme, areas, pages: areas === roomy ? pages : pagesIn(areas) };
+    return { ...frame, theme, areas, cardSetting, pages: areas === roomy ? pages : pagesIn(areas) };
   } catch (error) {
     // The frame stays, so that the other views can still be reached.
     return { ...frame, theme: s.theme, areas: areasFor(1), pages: [], trouble: troubleOf(error) };

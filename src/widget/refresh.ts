@@ -1,5 +1,3 @@
-import { drawPage } from '@/dashboard/draw-page';
-import { mentionedEntities } from '@/dashboard/mentioned-entities';
 import { CommandError, ConnectionError } from '@/home-assistant/errors';
 import { withSession } from '@/home-assistant/shared-session';
 import { withTimeout } from '@/home-assistant/timeout';
@@ -7,19 +5,20 @@ import { LimitError } from '@/limits';
 import { steadyNow } from '@/platform/steady-now';
 import type { Size } from '@/scene/nodes';
 import { fetchLateResources, fetchSnapshot } from '@/snapshot/fetch-snapshot';
-import type { Home } from '@/snapshot/home';
+import type { Needs } from '@/snapshot/open-home';
 import { accounts } from '@/storage/accounts';
 import { StorageFullError } from '@/storage/store';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
-import { canvasFor } from './canvas';
-import { layOut } from './lay-out';
 import { placeOf } from './place';
-import { surroundingsOf } from './surroundings';
-import { rehearseTaps } from './taps/rehearse';
+import { rehearse, rehearseStored } from './rehearse';
+import { storeMeasures } from './stored-measures';
+import { pause } from './taps/pause';
 import { markViewUpdated } from './view-updates';
 
 /** Connecting included. It leaves a task the time to draw the outcome. */
 const REFRESH_LIMIT_MS = 22_000;
+/** Lets the token be read and the socket be asked for, before this thread is busy. */
+const HEAD_START_MS = 2;
 
 const underWay = new Set<Promise<void>>();
 
@@ -59,12 +58,16 @@ async function fetchView(
   if (!account) return;
   const deadline = steadyNow() + REFRESH_LIMIT_MS;
   const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, deadline - steadyNow());
+  const foreseen = foresee(config, size, view);
   await withSession(account, async (session) => {
     const { result: shown, needs } = await inTime(
-      fetchSnapshot(session, account, (home) => rehearse(config, size, home, view)),
+      fetchSnapshot(session, account, (home) => rehearse(config, size, home, view), await foreseen),
     );
     const now = Date.now();
-    if (shown !== undefined) markViewUpdated(config, shown, now);
+    if (shown) {
+      markViewUpdated(config, shown.view, now);
+      storeMeasures(shown.showing, shown.view, shown.measures);
+    }
     accounts.update(account.id, { lastStatus: 'ok' });
     record(config, {
       lastUpdated: new Date(now).toISOString(),
@@ -74,7 +77,22 @@ async function fetchView(
     onChange();
     // Pictures that come too late do not make the view offline, and those that have come are drawn.
     if (await inTime(fetchLateResources(session, account, needs, onChange)).catch(() => true)) onChange();
-  });
+  }).finally(() => foreseen);
+}
+
+/** Works out the first flight while the socket is connecting, which also evaluates the code that draws. */
+async function foresee(
+  config: WidgetConfig,
+  size: Size,
+  view: string | undefined,
+): Promise<Needs | undefined> {
+  await pause(HEAD_START_MS);
+  try {
+    return rehearseStored(config, size, view).needs;
+  } catch {
+    // The refresh meets the same fault, and knows how to mend or report it.
+    return undefined;
+  }
 }
 
 function recordFailure(config: WidgetConfig, error: unknown): void {
@@ -93,22 +111,6 @@ function causeOf(error: unknown): string {
   if (error instanceof LimitError) return error.excess;
   if (!(error instanceof CommandError)) return 'failed';
   return error.code === 'unauthorized' ? 'forbidden' : 'refused';
-}
-
-/** Draws every page for nothing but what that reads. Returns the view's key. */
-export function rehearse(
-  config: WidgetConfig,
-  size: Size,
-  home: Home,
-  view: string | undefined,
-): string | undefined {
-  const s = surroundingsOf(home);
-  const layout = layOut(config, canvasFor(size, config.appearance.scale), s, view);
-  if (typeof layout === 'string') return undefined;
-  // Hidden cards too, since a tap can reveal one before any refresh.
-  mentionedEntities(layout.view.config).forEach((entityId) => home.state(entityId));
-  layout.pages.forEach((items) => rehearseTaps(drawPage(items, s.theme), s));
-  return layout.view.key;
 }
 
 /** A preview refreshes a config that is not the stored one, and must not write its outcome there. */

@@ -1,10 +1,9 @@
 import type { Size } from '@/scene/nodes';
 import { snapshotKeys } from '@/snapshot/keys';
-import { openHome } from '@/snapshot/open-home';
 import { cacheOf } from '@/storage/account-cache';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { placeOf } from '../place';
-import { rehearse } from '../refresh';
+import { rehearseStored } from '../rehearse';
 import { viewUpdatedAt } from '../view-updates';
 
 /** The cache keys that a refresh of the view would fill, as far as what is stored reveals them. */
@@ -13,8 +12,7 @@ export function storedNeeds(
   size: Size,
   view: string | undefined,
 ): { shown: string | undefined; keys: string[] } {
-  const { home, needs } = openHome(cacheOf(config.accountId));
-  const shown = rehearse(config, size, home, view);
+  const { shown, needs } = rehearseStored(config, size, view);
   const keys = [
     ...[...needs.entityIds].flatMap((id) => [snapshotKeys.state(id), snapshotKeys.display(id)]),
     ...[...needs.resources.keys()].map(snapshotKeys.resource),

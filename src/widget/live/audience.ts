@@ -2,7 +2,7 @@ import type { Session } from '@/home-assistant/session';
 import type { States } from '@/home-assistant/states';
 import { fetchResource } from '@/snapshot/fetch-resource';
 import { snapshotKeys, type StoredResource } from '@/snapshot/keys';
-import { openHome, type Needs } from '@/snapshot/open-home';
+import type { Needs } from '@/snapshot/open-home';
 import { storeStates } from '@/snapshot/store-states';
 import { cacheOf } from '@/storage/account-cache';
 import { accounts } from '@/storage/accounts';
@@ -10,7 +10,7 @@ import { widgetConfigs } from '@/storage/widget-configs';
 import { redraw } from '../draw';
 import { readPlacements } from '../life/placements';
 import { placeOf } from '../place';
-import { rehearse } from '../refresh';
+import { rehearseStored } from '../rehearse';
 
 /** One account's widgets, with what each shows. */
 export interface Audience {
@@ -33,9 +33,7 @@ export async function audienceOf(accountId: string): Promise<Audience> {
   for (const widget of await readPlacements()) {
     const config = widgetConfigs.get(widget.widgetId);
     if (config?.accountId !== accountId) continue;
-    const { home, needs } = openHome(cache);
-    rehearse(config, widget, home, placeOf(widget.widgetId).view);
-    shown.set(widget.widgetId, needs);
+    shown.set(widget.widgetId, rehearseStored(config, widget, placeOf(widget.widgetId).view).needs);
   }
 
   function mark(entityIds: string[], exceptWidgetId?: number): void {

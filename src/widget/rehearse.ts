@@ -1,0 +1,52 @@
+import { drawPage } from '@/dashboard/draw-page';
+import { measuring, type Measures } from '@/dashboard/measures';
+import { mentionedEntities } from '@/dashboard/mentioned-entities';
+import type { Size } from '@/scene/nodes';
+import type { Home } from '@/snapshot/home';
+import { openHome, type Needs } from '@/snapshot/open-home';
+import { cacheOf } from '@/storage/account-cache';
+import type { WidgetConfig } from '@/storage/widget-configs';
+import { canvasFor } from './canvas';
+import { layOut } from './lay-out';
+import type { Showing } from './stored-measures';
+import { surroundingsOf } from './surroundings';
+import { rehearseTaps } from './taps/rehearse';
+
+export interface Rehearsal {
+  /** The key of the view that was drawn. */
+  view: string;
+  showing: Showing;
+  measures: Measures;
+}
+
+/** Draws every page for what that reads and measures. Undefined if there is no such view. */
+export function rehearse(
+  config: WidgetConfig,
+  size: Size,
+  home: Home,
+  view: string | undefined,
+): Rehearsal | undefined {
+  const s = surroundingsOf(home);
+  const canvas = canvasFor(size, config.appearance.scale);
+  const measured = measuring();
+  const layout = layOut(config, canvas, s, view, () => measured.defer);
+  if (typeof layout === 'string') return undefined;
+  // Hidden cards too, since a tap can reveal one before any refresh.
+  mentionedEntities(layout.view.config).forEach((entityId) => home.state(entityId));
+  layout.pages.forEach((items) => rehearseTaps(drawPage(items, s.theme), s));
+  return {
+    view: layout.view.key,
+    showing: { config, canvas, locale: s.locale },
+    measures: measured.measures,
+  };
+}
+
+/** What a refresh of the view would ask for, as far as what is stored reveals it. */
+export function rehearseStored(
+  config: WidgetConfig,
+  size: Size,
+  view: string | undefined,
+): { shown: string | undefined; needs: Needs } {
+  const { home, needs } = openHome(cacheOf(config.accountId));
+  return { shown: rehearse(config, size, home, view)?.view, needs };
+}
