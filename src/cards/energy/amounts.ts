@@ -1,7 +1,9 @@
+import { max } from 'd3-array';
 import { money, numberText, quantity } from '@/entities/quantity';
 import type { Surroundings } from '@/entities/surroundings';
 import { formatNumber } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
+import type { Meter } from '@/snapshot/resources/energy';
 import { serverConfig } from '@/snapshot/resources/server';
 
 const PREFIXES = ['', 'k', 'M', 'G', 'T'];
@@ -20,9 +22,14 @@ export function roundedText(
   return quantity(locale, formatNumber(locale, amount, { maximumFractionDigits }), unit).text;
 }
 
-export function amountText(locale: Locale, amount: number, unit: string): string {
+export function amountText(locale: Locale, amount: number, unit: string, precision?: number): string {
   // Adding zero turns the negative zero of an idle export meter into a plain one.
-  return quantity(locale, numberText(locale, amount + 0), unit).text;
+  return quantity(locale, numberText(locale, amount + 0, precision), unit).text;
+}
+
+/** Of all meters, only those of gas are shown with their entity's display precision. */
+export function precisionOf({ home }: Surroundings, meters: Meter[]): number | undefined {
+  return max(meters, ({ id, type }) => (type === 'gas' ? home.display(id)?.displayPrecision : undefined));
 }
 
 /** About three digits. Energy takes the prefix that suits `largest`, so that a card has one unit. */

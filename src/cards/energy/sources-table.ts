@@ -11,7 +11,7 @@ import { flagField, listField } from '../fields';
 import { stacked, type Block } from '../parts/block';
 import { blockCard, CARD_INSET } from '../parts/block-card';
 import { cardTitle } from '../parts/card-title';
-import { amountText, costText } from './amounts';
+import { amountText, costText, precisionOf } from './amounts';
 import { channelsOf } from './channels';
 import { sourceColor } from './colors';
 import { defineEnergyCard, openControl, titled } from './define-energy-card';
@@ -48,7 +48,12 @@ function rowsOf(config: z.infer<typeof schema>, context: CardContext, day: Energ
           day,
           counted.filter((meter) => meter.takes === takes),
         );
-      const amount = amountText(locale, amountOf(false) - amountOf(true), day.unit(utilityOf(type)));
+      const amount = amountText(
+        locale,
+        amountOf(false) - amountOf(true),
+        day.unit(utilityOf(type)),
+        precisionOf(context, counted),
+      );
       return { amount, cost: priceOf(counted) };
     };
     const channels = channelsOf(context, day, type).filter(({ bars }) => bars.length > 0);

@@ -2,7 +2,7 @@ import { mean } from 'd3-array';
 import { serverConfig } from '@/snapshot/resources/server';
 import type { CardKind } from '../../card';
 import { flagField } from '../../fields';
-import { shortText } from '../amounts';
+import { amountText, precisionOf, shortText } from '../amounts';
 import { energyColor } from '../colors';
 import { defineEnergyCard, titled } from '../define-energy-card';
 import { fossilImport, hourlyFlows } from '../model/electricity';
@@ -19,13 +19,16 @@ export const energyDistributionCard: CardKind = defineEnergyCard(schema, (config
   const { setup } = day;
   const flows = totalFlows(hourlyFlows(day));
   const largest = Math.max(flows.used, ...Object.values(flows.given), ...Object.values(flows.taken));
-  const amountText = (kWh: number): string => shortText(locale, kWh, 'kWh', largest);
+  const energyText = (kWh: number): string => shortText(locale, kWh, 'kWh', largest);
   const { stations, links } = circuitDiagram(context, {
     flows,
-    amountText,
+    amountText: energyText,
     present: SUPPLIERS.filter((type) => metersOf(setup, type).length > 0),
     exports: metersOf(setup, 'grid', true).length > 0,
-    batteryLevel: mean(setup.batteryLevels, (entityId) => numberOf(context, entityId)),
+    batteryLevel:
+      context.now < day.range.end
+        ? mean(setup.batteryLevels, (entityId) => numberOf(context, entityId))
+        : undefined,
   });
   if (stations.home) stations.home.name = home.read(serverConfig)?.locationName ?? stations.home.name;
 
@@ -34,7 +37,15 @@ export const energyDistributionCard: CardKind = defineEnergyCard(schema, (config
     const amount = meterTotal(day, metersOf(setup, type));
     const place = stations.aboveHome ? 'belowHome' : 'aboveHome';
     const color = energyColor(theme, type);
-    const lines = [{ text: shortText(locale, amount, day.unit(type)) }];
+    const [unit, precision] = [day.unit(type), precisionOf(context, metersOf(setup, type))];
+    const lines = [
+      {
+        text:
+          precision === undefined
+            ? shortText(locale, amount, unit)
+            : amountText(locale, amount, unit, precision),
+      },
+    ];
     stations[place] = { name: locale.t(`energy.name.${type}`), icon: PIPE_ICONS[type], color, lines };
     links.push({ from: place, to: 'home', color, amount });
   }
@@ -47,7 +58,7 @@ export const energyDistributionCard: CardKind = defineEnergyCard(schema, (config
       name: locale.t('energy.name.lowCarbon'),
       icon: 'leaf',
       color,
-      lines: [{ text: amountText(amount) }],
+      lines: [{ text: energyText(amount) }],
     };
     links.push({ from: 'aboveGrid', to: 'grid', color, amount });
   }

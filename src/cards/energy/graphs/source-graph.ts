@@ -2,7 +2,7 @@ import type { Series } from '@/scene/chart/chart';
 import { solarForecasts, type Meter } from '@/snapshot/resources/energy';
 import { floorTo, HOUR } from '@/snapshot/resources/series/range';
 import type { CardContext, CardKind } from '../../card';
-import { amountText } from '../amounts';
+import { amountText, precisionOf } from '../amounts';
 import { channelsOf } from '../channels';
 import { defineEnergyCard, titled } from '../define-energy-card';
 import { metersOf, meterTotal, utilityOf, type EnergyDay } from '../model/energy-day';
@@ -30,7 +30,7 @@ export function sourceGraphCard(type: 'solar' | 'gas' | 'water'): CardKind {
     const total = meterTotal(day, meters);
     return dayGraph(context, day, {
       title,
-      totals: total ? [amountText(context.locale, total, unit)] : [],
+      totals: total ? [amountText(context.locale, total, unit, precisionOf(context, meters))] : [],
       unit,
       series: [...stackedBars(layers), ...forecastLine(context, day, meters)],
       legend: layers.length > 1 ? layers : [],

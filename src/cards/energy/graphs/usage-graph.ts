@@ -1,4 +1,4 @@
-import type { Series } from '@/scene/chart/chart';
+import { sum } from 'd3-array';
 import type { Supplier } from '@/snapshot/resources/energy';
 import type { CardKind } from '../../card';
 import { amountText, costText } from '../amounts';
@@ -8,17 +8,21 @@ import { flowBars, hourlyFlows } from '../model/electricity';
 import { metersOf, netCost } from '../model/energy-day';
 import { SUPPLIERS, totalFlows, type Flows } from '../model/flows';
 import { negated } from '../model/sum-bars';
-import { dayGraph, midpoints, stackedBars } from './day-graph';
-
-/** The import is shown whole, even where the meters disagree, unless some of it charged the battery. */
-function layerOf(hour: Flows, type: Supplier): number {
-  return type === 'grid' && hour.sent('grid', 'battery') === 0 ? hour.given.grid : hour.sent(type, 'home');
-}
+import { dayGraph, stackedBars } from './day-graph';
 
 /** What the home used from each source above the axis, and what was stored or sold below it. */
 export const usageGraphCard: CardKind = defineEnergyCard(titled, ({ title }, context, day) => {
   const { locale } = context;
   const hours = hourlyFlows(day);
+
+  const isRouted = day.setup.meters.some(({ route }) => route);
+  // Unless a battery is known to have had some of it, the import is shown whole even where the meters disagree.
+  const layerOf = (hour: Flows, type: Supplier): number =>
+    type === 'grid' && !isRouted && hour.sent('grid', 'battery') === 0
+      ? hour.given.grid
+      : hour.sent(type, 'home');
+  const unexplained = (hour: Flows): number =>
+    Math.max(0, hour.used - sum(SUPPLIERS, (type) => hour.sent(type, 'home')));
 
   function usedFrom(type: Supplier): Channel[] {
     const giving = channelsOf(context, day, type).filter(({ takes }) => !takes);
@@ -32,15 +36,11 @@ export const usageGraphCard: CardKind = defineEnergyCard(titled, ({ title }, con
   const taking = [...channelsOf(context, day, 'battery'), ...channelsOf(context, day, 'grid')]
     .filter(({ takes }) => takes)
     .map((channel) => ({ ...channel, bars: negated(channel.bars) }));
-  const layers = [...taking, ...SUPPLIERS.flatMap(usedFrom)];
-  const homeMeters = channelsOf(context, day, 'home');
-  const homeLines = homeMeters.map(({ bars, color }): Series => ({
-    kind: 'line',
-    points: midpoints(bars),
-    curve: 'smooth',
-    width: 1.5,
-    color,
+  const homeMeter = channelsOf(context, day, 'home').map((channel) => ({
+    ...channel,
+    bars: flowBars(hours, unexplained),
   }));
+  const layers = [...taking, ...SUPPLIERS.flatMap(usedFrom), ...homeMeter];
   const { used } = totalFlows(hours);
   const cost = title ? netCost(day, metersOf(day.setup, 'grid')) : undefined;
   return dayGraph(context, day, {
@@ -50,7 +50,7 @@ export const usageGraphCard: CardKind = defineEnergyCard(titled, ({ title }, con
       ...(cost === undefined ? [] : [costText(context, cost)]),
     ],
     unit: 'kWh',
-    series: [...stackedBars(layers), ...homeLines],
-    legend: [...layers, ...homeMeters],
+    series: stackedBars(layers),
+    legend: layers,
   });
 });
