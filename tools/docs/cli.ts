@@ -1,0 +1,21 @@
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { CARDS_PAGE, withCardTable } from './card-table';
+import { drawExhibit, EXHIBITS, GALLERY_PAGE, galleryPage } from './gallery';
+import { drawReadmePicture } from './readme-picture';
+
+/** Writes the generated docs. `--text` leaves the pictures as they are. */
+async function main(): Promise<void> {
+  const { values } = parseArgs({ options: { text: { type: 'boolean' } } });
+  writeFileSync(CARDS_PAGE, await withCardTable(readFileSync(CARDS_PAGE, 'utf8')));
+  writeFileSync(GALLERY_PAGE, galleryPage());
+  if (values.text) return;
+  mkdirSync('docs/gallery', { recursive: true });
+  await drawReadmePicture('docs/widget.png');
+  for (const exhibit of EXHIBITS) await drawExhibit(exhibit);
+}
+
+main().catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});
