@@ -11,7 +11,13 @@ export const LIMITS = {
   /** Cards inside one another. */
   cardDepth: 24,
   /** In dp. */
-  cardHeight: 200_000,
+  cardHeight: 100_000,
+  /** Characters of config that card templates and generated lists make. */
+  generatedByCard: 600_000,
+  generatedInView: 20_000_000,
+  markdownCharacters: 20_000,
+  /** Quotes, lists, tables and HTML inside one another. */
+  markdownDepth: 32,
   pages: 5_000,
   templates: 2_000,
   /** With map tiles. */

@@ -45,12 +45,29 @@ function drawItem(item: PageItem, theme: Theme): SceneNode {
   const { card, width, height, slice, shrunkFrom } = item;
   if (slice) {
     const entire = rect(0, -slice.offset, width, slice.wholeHeight);
+    const drawn = card.draw({ width, height: entire.height });
+    // The first part keeps everything, since it stands for the card in reports.
+    const near = slice.offset === 0 ? drawn : between(drawn, slice.offset, slice.offset + height);
     // Each part gets a closed outline of its own.
-    const nodes = mapSurfaces(card.draw({ width, height: entire.height }), entire, theme, (surface) => [
+    const nodes = mapSurfaces(near, entire, theme, (surface) => [
       surface.height === entire.height ? { ...surface, y: slice.offset, height } : surface,
     ]);
     return group(item, [group(entire, nodes)], { clip: theme.cardRadius });
   }
   const factor = height / (shrunkFrom ?? height);
   return group(item, scaled(card.draw({ width: width / factor, height: height / factor }), factor));
+}
+
+/** How far what a group holds may reach beyond it. */
+const OVERHANG = 32;
+
+/** Without what lies well above or below, so that each page of a long card costs only its own share. */
+function between(nodes: SceneNode[], top: number, bottom: number): SceneNode[] {
+  return nodes
+    .filter(({ y, height }) => y < bottom + OVERHANG && y + height > top - OVERHANG)
+    .map((node) =>
+      node.kind === 'group'
+        ? { ...node, children: between(node.children, top - node.y, bottom - node.y) }
+        : node,
+    );
 }

@@ -7,7 +7,7 @@ import type { SceneNode, Size } from '@/scene/nodes';
 import { rect, whole } from '@/scene/shapes';
 import { text, wrap, type TextStyle } from '@/scene/text';
 import { defineCard, type CardKind } from '../card';
-import { flagField, listField, textField } from '../fields';
+import { flagField, listField, textField, timeZoneField } from '../fields';
 import { controlArea } from '../parts/control';
 import { cardSurface } from '../parts/surface';
 
@@ -15,7 +15,7 @@ const schema = z.object({
   title: textField,
   date_size: z.enum(['small', 'medium', 'large']).catch('small'),
   date_format: listField(z.string()),
-  time_zone: textField,
+  time_zone: timeZoneField,
   no_background: flagField,
 });
 

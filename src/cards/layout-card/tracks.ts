@@ -1,6 +1,9 @@
 import { clamp } from '../grid/placement';
 
 const MOST_TRACKS = 24;
+/** Room for that many, and short enough to be read quickly whatever it holds. */
+const LONGEST_TEMPLATE = 1000;
+const WIDEST = 100_000;
 
 interface Track {
   least: number;
@@ -35,7 +38,10 @@ function lengthOf(css: string, width: number): number | undefined {
   }
   const [, amount, unit] = /^(\d*\.?\d+)(px|%|vw|r?em)?$/.exec(css) ?? [];
   if (amount === undefined) return undefined;
-  return Number(amount) * (unit === '%' || unit === 'vw' ? width / 100 : unit?.endsWith('em') ? 14 : 1);
+  return (
+    Math.min(Number(amount), WIDEST) *
+    (unit === '%' || unit === 'vw' ? width / 100 : unit?.endsWith('em') ? 14 : 1)
+  );
 }
 
 function trackOf(css: string, width: number): Track {
@@ -44,7 +50,7 @@ function trackOf(css: string, width: number): Track {
   const fixed = lengthOf(most, width);
   return {
     least: lengthOf(least, width) ?? 0,
-    share: fixed === undefined ? (/^\d*\.?\d+fr$/.test(most) ? parseFloat(most) : 1) : 0,
+    share: fixed === undefined ? (/^\d*\.?\d+fr$/.test(most) ? Math.min(parseFloat(most), WIDEST) : 1) : 0,
     most: fixed,
   };
 }
@@ -62,16 +68,18 @@ export function columnWidths(
     leastCount,
   }: { width: number; gap: number; cardCount: number; leastCount: number },
 ): number[] {
-  const tracks = split(template.replace(/\[[^\]]*\]/g, ' '), /\s/).flatMap((css) => {
-    const { name, parts: [count = '', pattern = ''] = [] } = call(css) ?? {};
-    if (name !== 'repeat') return [trackOf(css, width)];
-    const repeated = split(pattern, /\s/).map((each) => trackOf(each, width));
-    const pitch = repeated.reduce((sum, { least, most }) => sum + (most ?? least) + gap, 0);
-    const fitting = Math.floor((width + gap) / pitch);
-    const times =
-      count === 'auto-fill' ? fitting : count === 'auto-fit' ? Math.min(fitting, cardCount) : Number(count);
-    return Array.from({ length: clamp(times || 1, 1, MOST_TRACKS) }, () => repeated).flat();
-  });
+  const tracks = split(template.slice(0, LONGEST_TEMPLATE).replace(/\[[^\]]*\]/g, ' '), /\s/).flatMap(
+    (css) => {
+      const { name, parts: [count = '', pattern = ''] = [] } = call(css) ?? {};
+      if (name !== 'repeat') return [trackOf(css, width)];
+      const repeated = split(pattern, /\s/).map((each) => trackOf(each, width));
+      const pitch = repeated.reduce((sum, { least, most }) => sum + (most ?? least) + gap, 0);
+      const fitting = Math.floor((width + gap) / pitch);
+      const times =
+        count === 'auto-fill' ? fitting : count === 'auto-fit' ? Math.min(fitting, cardCount) : Number(count);
+      return Array.from({ length: clamp(times || 1, 1, MOST_TRACKS) }, () => repeated).flat();
+    },
+  );
   while (tracks.length < Math.max(1, leastCount)) tracks.push({ least: 0, share: 1 });
   tracks.length = Math.min(tracks.length, Math.max(MOST_TRACKS, leastCount));
 

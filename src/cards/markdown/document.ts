@@ -1,6 +1,4 @@
 import { isTag, isText, type ChildNode, type Element } from 'domhandler';
-import { parseDocument } from 'htmlparser2';
-import { Marked } from 'marked';
 import { lookUp } from '@/entities/lookup';
 import type { Surroundings } from '@/entities/surroundings';
 import { mixed } from '@/scene/color';
@@ -13,6 +11,7 @@ import { alertBlock, isAlertType } from '../parts/alert';
 import { layered, padded, stacked, type Block } from '../parts/block';
 import { BODY_LINE, textBlock } from '../parts/text-block';
 import { lineBlock, type Run } from './lines';
+import { readMarkdown } from './read';
 import { bodyStyle, styleInside, type Style } from './style';
 import { tableBlock } from './table';
 
@@ -30,17 +29,12 @@ const MARGINS: Record<string, number> = {
 
 /** What these hold is not meant to be read. */
 const UNREADABLE = new Set(['script', 'style', 'svg', 'iframe', 'template', 'head']);
-/** Enough for many pages, and a limit to the work that one template can cause. */
-const MOST_CHARACTERS = 20_000;
 const LIST_INDENT = 32;
 const UNBOUNDED = 100_000;
 
-const markdown = new Marked({ gfm: true, breaks: true });
-
 /** Markdown and the HTML in it, read once and laid out for any width. */
 export function markdownDocument(s: Surroundings, source: string): (width: number) => Block {
-  const html = markdown.parse(source.slice(0, MOST_CHARACTERS), { async: false });
-  const { children } = parseDocument(html, { recognizeSelfClosing: true });
+  const children = readMarkdown(source);
   const { theme } = s;
   const naturalWidths = new Map<Element, number>();
 

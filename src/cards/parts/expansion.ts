@@ -1,8 +1,7 @@
+import { LIMITS } from '@/limits';
 import type { Card, CardContext } from '../card';
 import { isRecord } from '../fields';
 
-/** In characters of config. */
-const ALLOWANCE = 600_000;
 const COST_OF_VALUE = 16;
 /** Only a template that names itself goes deeper. */
 const DEEPEST = 8;
@@ -11,6 +10,8 @@ const DEEPEST = 8;
 export type Spend = (characters?: number) => void;
 
 const accounts = new WeakMap<CardContext['card'], { left: number; depth: number }>();
+/** Without it, a view could hold thousands of cards that each use up their allowance. */
+const viewAccounts = new WeakMap<CardContext['card'], { left: number }>();
 
 /**
  * For cards that generate other cards' configs. All that is generated inside the outermost of them
@@ -18,10 +19,13 @@ const accounts = new WeakMap<CardContext['card'], { left: number; depth: number 
  */
 export function expanding(context: CardContext, build: (spend: Spend) => Card | null): Card | null {
   const outer = accounts.get(context.card);
-  const account = outer ?? { left: ALLOWANCE, depth: 0 };
+  const account = outer ?? { left: LIMITS.generatedByCard, depth: 0 };
+  const view = viewAccounts.get(context.card) ?? { left: LIMITS.generatedInView };
+  viewAccounts.set(context.card, view);
   function spend(characters: number = 0): void {
     account.left -= COST_OF_VALUE + characters;
-    if (account.left < 0) throw new Error(context.locale.t('custom.tooLarge'));
+    if (Number.isFinite(characters)) view.left -= COST_OF_VALUE + characters;
+    if (account.left < 0 || view.left < 0) throw new Error(context.locale.t('custom.tooLarge'));
   }
   accounts.set(context.card, account);
   account.depth += 1;

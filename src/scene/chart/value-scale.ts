@@ -55,7 +55,7 @@ function limits(axis: ValueAxis, [least, most]: Extent): Extent {
   let high = Math.max(most + (axis.marginAbove ?? 0), axis.softMax ?? -Infinity);
   if (alignTo) [low, high] = [Math.floor(low / alignTo) * alignTo, Math.ceil(high / alignTo) * alignTo];
   [low, high] = [axis.min ?? low, axis.max ?? high];
-  const lacking = Math.max(0, leastRange - (high - low)) / 2;
+  const lacking = Math.max(0, leastRange - Math.max(0, high - low)) / 2;
   [low, high] = [low - lacking, high + lacking];
   if (high - low > Math.max(FINEST, Math.abs(high) * SLACK)) return [low, high];
 
@@ -63,7 +63,7 @@ function limits(axis: ValueAxis, [least, most]: Extent): Extent {
   const level = Math.abs(axis.min ?? high);
   const room = level > 100 * FINEST ? level / 10 : 1;
   if (axis.min !== undefined || (Math.abs(low) <= FINEST && axis.max === undefined)) return [low, low + room];
-  return [high - room, axis.max ?? high + room];
+  return [(axis.max ?? high) - room, axis.max ?? high + room];
 }
 
 function stepsAround(low: number, high: number, step: number): [first: number, last: number] {

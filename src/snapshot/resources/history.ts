@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { FetchSource, Resource } from '../resource';
-import { batched } from './series/batch';
+import { batched, rowsFor } from './series/batch';
 import { attributeAt, columnsOf, rowsOf, type History, type HistoryRow } from './series/history-rows';
 import { floorTo, isoTime, MINUTE, type SeriesRange } from './series/range';
 import { thinned } from './series/thin';
@@ -64,7 +64,7 @@ async function fetchHistory(
   const sent = await batched(session, command, 'entity_ids', entityId, reply);
 
   const known = earlier ? rowsOf(earlier, attributes).filter((row) => row.time < since) : [];
-  const joined = withNewRows(known, sent[entityId] ?? [], since, attributes);
+  const joined = withNewRows(known, rowsFor(entityId, sent), since, attributes);
   const { rows, slot } = thinned(startingAt(joined, from), earlier?.thinned?.slot);
   const newest = Math.max(since, ...Object.values(sent).map((each) => (each.at(-1)?.lu ?? 0) * 1000));
   return {

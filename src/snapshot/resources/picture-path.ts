@@ -18,7 +18,7 @@ export function picturePath(address: string, baseUrl?: string): string | undefin
   if (origin && origin.toLowerCase() !== baseUrl) return undefined;
   const relative = written.slice(origin?.length ?? 0).replace(/#.*/s, '');
   // A browser reads a backslash as a slash, and two slashes as the start of another host.
-  if (!relative || /^([a-z][\w+.-]*:|[/\\]{2})|\{[{%]|\[\[\[|\p{Cc}/iu.test(relative)) return undefined;
+  if (!relative || /^([a-z][\w+.-]*:|\\|\/[/\\])|\{[{%]|\[\[\[|\p{Cc}/iu.test(relative)) return undefined;
   const [, path = '', query = ''] = /^\/?([^?]*)\??(.*)$/s.exec(relative) ?? [];
   const kept = query.split('&').filter((pair) => pair && !SIGNATURE.test(pair));
   return `/${path}${kept.length > 0 ? `?${kept.join('&')}` : ''}`;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Session } from '@/home-assistant/session';
 import type { FetchSource, Resource } from '../resource';
-import { batched } from './series/batch';
+import { batched, rowsFor } from './series/batch';
 import { recordedNumber } from './series/history-rows';
 import { DAY, HOUR, isoTime, MINUTE, type SeriesRange } from './series/range';
 import { fetchMetadata } from './statistics-metadata';
@@ -108,7 +108,7 @@ async function fetchRows(
     types,
     units,
   };
-  return (await batched(session, command, 'statistic_ids', statisticId, reply))[statisticId] ?? [];
+  return rowsFor(statisticId, await batched(session, command, 'statistic_ids', statisticId, reply));
 }
 
 function rowsOf({ starts, minutes, values }: Statistics): Row[] {

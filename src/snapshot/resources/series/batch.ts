@@ -33,3 +33,8 @@ export function batched<T>(
   batch.ids.add(id);
   return batch.reply as Promise<T>;
 }
+
+/** An id comes from a config, so "constructor" must not find what every object inherits. */
+export function rowsFor<Row>(id: string, reply: Record<string, Row[]>): Row[] {
+  return (Object.hasOwn(reply, id) && reply[id]) || [];
+}

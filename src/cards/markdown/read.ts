@@ -1,0 +1,32 @@
+import { DomHandler, type ChildNode } from 'domhandler';
+import { Parser } from 'htmlparser2';
+import { Marked } from 'marked';
+import { LIMITS } from '@/limits';
+
+const markdown = new Marked({ gfm: true, breaks: true });
+/** The Markdown parser recurses for each of these marks at the start of a line. */
+const DEEP_MARKS = new RegExp(
+  `^((?:[ \\t]{0,3}(?:>|[*+-] |\\d{1,9}[.)] )){${LIMITS.markdownDepth}})[ \\t>*+\\d.)-]+`,
+  'gm',
+);
+
+/** Keeps only the text of elements that lie too deep, since layout works through each level many times. */
+class ShallowHandler extends DomHandler {
+  private depth = 0;
+
+  override onopentag(name: string, attributes: Record<string, string>): void {
+    if ((this.depth += 1) <= LIMITS.markdownDepth) super.onopentag(name, attributes);
+  }
+
+  override onclosetag(): void {
+    if ((this.depth -= 1) < LIMITS.markdownDepth) super.onclosetag();
+  }
+}
+
+/** Markdown and the HTML in it, within limits to the work that one template can cause. */
+export function readMarkdown(source: string): ChildNode[] {
+  const bounded = source.slice(0, LIMITS.markdownCharacters).replace(DEEP_MARKS, '$1');
+  const handler = new ShallowHandler();
+  new Parser(handler, { recognizeSelfClosing: true }).end(markdown.parse(bounded, { async: false }));
+  return handler.root.children;
+}
