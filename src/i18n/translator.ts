@@ -1,9 +1,9 @@
 import { createInstance, type TFunction } from 'i18next';
-import PluralRules from 'intl-pluralrules/plural-rules';
 import { remembered } from '@/remembered';
 import type { Language } from './languages';
 import { wordsOf } from './locales';
 import { english } from './locales/en';
+import { providePluralRules } from './plural-rules';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -42,8 +42,7 @@ function createTranslator(language: Language): Translate {
   const sentences = new Map<string, string>();
 
   function lookUp(key: string, { count, defaultValue }: Values): string {
-    // Hermes has none. Its rules are evaluated here, at the first sentence that needs them.
-    if (count !== undefined && !Intl.PluralRules) Object.assign(Intl, { PluralRules });
+    if (count !== undefined) providePluralRules();
     return (instance.t as LookUp)(key, { count, defaultValue, skipInterpolation: true });
   }
   function translate(key: string, values?: Values): string {

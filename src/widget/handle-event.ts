@@ -4,6 +4,7 @@ import { widgetConfigs } from '@/storage/widget-configs';
 import { forgetPicture, redraw, showFault } from './draw';
 import { asLastReported, notePlacement, readPlacements } from './life/placements';
 import { refreshIfDue } from './life/refresh-due';
+import { sweepIfDue } from './life/sweep-cache';
 import { forgetWidget } from './save-widget';
 import { handleTap } from './taps/handle-tap';
 
@@ -37,6 +38,7 @@ async function respond(event: WidgetEvent): Promise<void> {
     redraw(widget);
   }
   if (!(await refreshIfDue(widget, placed)) && event.type === 'tick') redraw(widget);
+  if (event.type === 'tick') await sweepIfDue(widget.widgetId);
 }
 
 async function respondToTap(tap: Tap, widget: PlacedWidget, tappedAt: number = Date.now()): Promise<void> {

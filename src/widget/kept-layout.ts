@@ -37,11 +37,7 @@ export function keptLayout(
   const key = JSON.stringify([choices, showing.canvas, view, s.theme.dark, readSettings(), readDevice()]);
 
   const known = kept.layouts.get(key);
-  if (known && stillHolds(known, showing, s) && known.layout.cardSetting) {
-    const setting = { ...known.layout.cardSetting, home: s.home, now: s.now };
-    known.measured.resolveAnew(createCardContext(setting).card);
-    return known;
-  }
+  if (known && stillHolds(known, showing, s)) return drawingFrom(s, known);
   const watched = watchHome(s.home);
   let measures: Measures | undefined;
   let measured = measuring();
@@ -50,8 +46,16 @@ export function keptLayout(
     return (measured = measuring(measures)).defer;
   });
   if (typeof layout === 'string') return layout;
+  // Measuring has read all that the cards show, so such a layout would not outlast a tap.
+  if (measured.hasGrown) return { layout, measured };
   kept.layouts.set(key, { layout, measured, watched, measures });
-  return { layout, measured };
+  return drawingFrom(s, { layout, measured });
+}
+
+function drawingFrom({ home, now }: Surroundings, laidOut: MeasuredLayout): MeasuredLayout {
+  const { cardSetting } = laidOut.layout;
+  if (cardSetting) laidOut.measured.resolveAnew(createCardContext({ ...cardSetting, home, now }).card);
+  return laidOut;
 }
 
 function stillHolds(

@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import type { Resource } from '../resource';
+import { CommandError } from '@/home-assistant/errors';
+import type { FetchSource, Resource } from '../resource';
+import { templateRendering } from './template';
 
 export interface Device {
   id: string;
@@ -11,6 +13,8 @@ export interface Device {
   labels?: string[];
   /** The server is recent enough to build an entity's default name from its device's. */
   lendsName: boolean;
+  /** Seconds, by the server's clock. */
+  modifiedAt?: number;
 }
 
 export interface Area {
@@ -31,9 +35,6 @@ export interface Floor {
   level?: number;
 }
 
-/** The list of devices is long and can only be fetched whole. Areas and floors are few, and are not kept. */
-const DEVICES_KEPT = { ms: 60 * 60 * 1000 };
-
 const labels = z.array(z.string()).optional();
 
 const maybeText = z
@@ -41,15 +42,14 @@ const maybeText = z
   .nullish()
   .transform((value) => value?.trim() || undefined);
 
-function registry<Entry>(name: string, entry: z.ZodType<Entry>, keep?: { ms: number }): Resource<Entry[]> {
+function registry<Entry>(name: string, entry: z.ZodType<Entry>): Resource<Entry[]> {
   return {
     key: `registry/${name}`,
-    keep,
     fetch: ({ session }) => session.command({ type: `config/${name}_registry/list` }, z.array(entry)),
   };
 }
 
-export const deviceRegistry: Resource<Device[]> = registry(
+const deviceList: Resource<Device[]> = registry(
   'device',
   z
     .object({
@@ -61,6 +61,7 @@ export const deviceRegistry: Resource<Device[]> = registry(
       manufacturer: maybeText.catch(undefined),
       model: maybeText.catch(undefined),
       next_name_part: z.string().nullish(),
+      modified_at: z.number().optional().catch(undefined),
       labels,
     })
     .transform((device) => ({
@@ -72,9 +73,34 @@ export const deviceRegistry: Resource<Device[]> = registry(
       model: device.model,
       lendsName: device.next_name_part !== undefined,
       labels: device.labels,
+      modifiedAt: device.modified_at,
     })),
-  DEVICES_KEPT,
 );
+
+/** When a device that has an entity, or the parent of one, was last changed. */
+const LAST_DEVICE_CHANGE =
+  "{% set own = states | map(attribute='entity_id') | map('device_id') | select | unique | list %}" +
+  "{% set parents = own | map('device_attr', 'parent_device_id') | select | list %}" +
+  "{{ (own + parents) | map('device_attr', 'modified_at') | select | map('as_timestamp') | max }}";
+
+/** The list is long and can only be fetched whole, so the server is first asked whether it has changed. */
+export const deviceRegistry: Resource<Device[]> = {
+  key: deviceList.key,
+  fetch: async (source) =>
+    source.previous && (await holdsLastChange(source)) ? source.previous : deviceList.fetch(source),
+};
+
+async function holdsLastChange(source: FetchSource<Device[]>): Promise<boolean> {
+  const times = source.previous?.flatMap(({ modifiedAt }) => modifiedAt ?? []) ?? [];
+  if (times.length === 0) return false;
+  try {
+    const { result } = await templateRendering(LAST_DEVICE_CHANGE).fetch({ ...source, previous: undefined });
+    return times.some((time) => Math.abs(time - Number(result)) < 1e-5);
+  } catch (error) {
+    if (error instanceof CommandError) return false;
+    throw error;
+  }
+}
 
 /** In the owner's order. */
 export const areaRegistry: Resource<Area[]> = registry(

@@ -7,11 +7,14 @@ import { forgetLostPictures, reusePicture } from '@/snapshot/resources/picture-s
 import { cacheOf } from '@/storage/account-cache';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
+import { placeOf } from '../place';
 import { refreshesEnded } from '../refresh';
+import { rehearseStored } from '../rehearse';
+import { MEASURES, measuresKey } from '../stored-measures';
 import { storedHome, surroundingsOf } from '../surroundings';
 import { VIEW_UPDATES, viewUpdatedAt, viewUpdateKey } from '../view-updates';
 import { hasSize, readPlacements } from './placements';
-import { storedNeeds } from './stored-needs';
+import { keysOf } from './stored-needs';
 
 const FETCHED_PREFIXES = [
   snapshotKeys.state(''),
@@ -19,7 +22,24 @@ const FETCHED_PREFIXES = [
   snapshotKeys.resource(''),
   snapshotKeys.entityIds,
   VIEW_UPDATES,
+  MEASURES,
 ];
+
+const SWEPT_AT = 'swept-at';
+const DAY_MS = 24 * 60 * 60_000;
+/** Counted back from the widget's last refresh, so that a long outage costs no tab. */
+const UNVISITED_VIEW_KEPT_MS = 14 * DAY_MS;
+
+/** Edits to a dashboard leave data behind. A sweep draws every stored view, so it is done once a day. */
+export async function sweepIfDue(widgetId: number): Promise<void> {
+  const config = widgetConfigs.get(widgetId);
+  if (!config || !accounts.get(config.accountId)) return;
+  const cache = cacheOf(config.accountId);
+  const sweptAt = cache.get<number>(SWEPT_AT);
+  if (sweptAt !== undefined && Math.abs(Date.now() - sweptAt) < DAY_MS) return;
+  cache.set(SWEPT_AT, Date.now());
+  if (sweptAt !== undefined) await sweepCaches();
+}
 
 /** Drops what no placed widget shows any more. All accounts, since a cancelled set-up names none. */
 export async function sweepCaches(): Promise<void> {
@@ -40,15 +60,17 @@ export async function sweepCaches(): Promise<void> {
   forgetLostPictures();
 }
 
-/** For every view that has been fetched, since a tab shows its view from storage at once. */
+/** For every view that has been fetched of late, since a tab shows its view from storage at once. */
 function keysInUse(config: WidgetConfig, widget: PlacedWidget): string[] {
   const dashboard = loadDashboard(surroundingsOf(storedHome(config.accountId)), config.dashboardPath);
   const views = typeof dashboard === 'string' ? [] : dashboard.views.map(({ key }) => key);
-  const fetched = views.filter((view) => viewUpdatedAt(config, view) !== undefined);
-  return [
-    ...fetched.map((view) => viewUpdateKey(config, view)),
-    ...[undefined, ...fetched].flatMap((view) => storedNeeds(config, widget, view).keys),
-  ];
+  const since = (Date.parse(config.lastUpdated ?? '') || 0) - UNVISITED_VIEW_KEPT_MS;
+  const recent = views.filter((view) => (viewUpdatedAt(config, view) ?? -Infinity) > since);
+  return [...new Set([undefined, placeOf(config.widgetId).view, ...recent])].flatMap((view) => {
+    const { shown, needs } = rehearseStored(config, widget, view);
+    const own = shown === undefined ? [] : [viewUpdateKey(config, shown), measuresKey(config, shown)];
+    return [...own, ...keysOf(needs, config.accountId)];
+  });
 }
 
 function drop(accountId: string, keys: string[]): void {
