@@ -33,9 +33,12 @@ export const mediaPlayerBubble = defineBubble(
     const volume =
       isOn && !hide.volume_button && volumeSlider(subject, { min_value: min_volume, max_value: max_volume });
     const title = isOn && textAttribute(entity, 'media_title');
-    const playback = [
+    const skips = [
       ...button('previous_button', 'media_previous_track'),
       ...button('next_button', 'media_next_track'),
+    ];
+    const playback = [
+      ...(locale.rightToLeft ? skips.reverse() : skips),
       ...button('play_pause_button', 'media_play_pause', washed(theme, accentColor(theme))),
     ];
     return {

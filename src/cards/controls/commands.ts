@@ -31,15 +31,25 @@ export function commandButton({ s, entity, name }: Subject, command: Command): B
     : { icon, text, selected, label, tap: callOn(entity, service, data, becomes) };
 }
 
+/** Previous lies left of Next in every language, so a row that will be mirrored lists them the other way. */
+function withTracksSwapped(commands: Command[]): Command[] {
+  const previous = commands.find(({ phrase }) => phrase === 'control.do.previous');
+  const next = commands.find(({ phrase }) => phrase === 'control.do.next');
+  if (!previous || !next) return commands;
+  return commands.map((command) => (command === previous ? next : command === next ? previous : command));
+}
+
 /** The wanted commands that the entity supports, in the order asked for. */
 export function commandButtons(
   subject: Subject,
   commands: Commands,
   wanted: string[] = Object.keys(commands),
 ): ButtonsModel | undefined {
-  const buttons = wanted.flatMap((key) => {
+  const offered = wanted.flatMap((key) => {
     const command = lookUp(commands, key);
-    return command && command.supported !== false ? [commandButton(subject, command)] : [];
+    return command && command.supported !== false ? [command] : [];
   });
+  const ordered = subject.s.locale.rightToLeft ? withTracksSwapped(offered) : offered;
+  const buttons = ordered.map((command) => commandButton(subject, command));
   return buttons.length > 0 ? { kind: 'buttons', buttons } : undefined;
 }

@@ -26,7 +26,7 @@ function equation(area: Rect, terms: [string, Color][]): SceneNode {
     x += place.width;
     return text(place, words, { size: 12 * factor, color });
   });
-  return group(area, nodes, { leftToRight: true });
+  return group({ ...area, width: x }, nodes, { leftToRight: true });
 }
 
 export const gridBalanceCard: CardKind = defineEnergyCard(titled, (config, context, day) => {

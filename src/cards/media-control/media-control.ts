@@ -98,7 +98,7 @@ function transport(area: Rect, buttons: Button[], ink: Color, look: ControlLook)
       ...buttonTap(cell, look, button),
     ];
   });
-  return shown.length > 0 ? [group(row, nodes, { leftToRight: true })] : [];
+  return shown.length > 0 ? [group(row, nodes)] : [];
 }
 
 function progressLine(size: Size, progress: number, ink: Color, radius: number): SceneNode {

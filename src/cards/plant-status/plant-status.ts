@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { attributeName } from '@/entities/attribute-text';
 import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
+import { isNumeric, numberText } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
 import { isEntityId, textAttribute, type EntityState } from '@/home-assistant/entity';
@@ -75,7 +76,9 @@ function reading(context: CardContext, plant: EntityState, kind: string, area: R
   const entryOf = (table: unknown): unknown => (isRecord(table) ? lookUp(table, kind) : undefined);
   const sensorId = entryOf(plant.attributes.sensors);
   const sensor = isEntityId(sensorId) ? readEntity(context, sensorId) : undefined;
-  const value = sensor ? stateParts(context, sensor).value : (asText(plant.attributes[kind]) ?? '');
+  const own = asText(plant.attributes[kind]) ?? '';
+  const ownText = isNumeric(own) ? numberText(context.locale, Number(own)) : own;
+  const value = sensor ? stateParts(context, sensor).value : ownText;
   const unit = asText(entryOf(plant.attributes.unit_of_measurement_dict)) ?? '';
   const isProblem = textAttribute(plant, 'problem')?.includes(kind);
   const line = (at: number): Rect => ({ ...area, y: area.y + 32 + at * BODY_LINE, height: BODY_LINE });

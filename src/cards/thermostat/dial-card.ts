@@ -90,10 +90,12 @@ function drawBody(area: Rect, subject: Subject, dial: TargetDial): SceneNode[] {
     const square = centred(area, side);
     const size = side >= 230 ? 48 : 40;
     const at = (x: number): Rect => rect(square.x + side / 2 + x, square.y + side - size, size, size);
+    // The dial is never mirrored, and Minus belongs at its low end.
+    const [left, right] = subject.s.locale.rightToLeft ? [only.up, only.down] : [only.down, only.up];
     return [
       ...drawTargetDial(square, subject, dial, look),
-      ...roundButton(at(-size - 8), only.down, look),
-      ...roundButton(at(8), only.up, look),
+      ...roundButton(at(-size - 8), left, look),
+      ...roundButton(at(8), right, look),
     ];
   }
 

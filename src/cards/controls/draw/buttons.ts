@@ -1,6 +1,7 @@
 import { faded } from '@/scene/color';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { centred, columns, inset } from '@/scene/shapes';
+import { text } from '@/scene/text';
 import { iconLabel } from '../../parts/icon-label';
 import type { Button, ControlLook } from '../model';
 import { buttonTap, FINGER, fingersAcross, ground, ICON_SIZE, inkOf, inkOn, valueBox } from './style';
@@ -22,8 +23,10 @@ export function buttonFace(area: Rect, button: Pick<Button, 'icon' | 'text'>, co
     style,
   };
   const both = iconLabel(parts);
-  const face = button.text && both.width > room.width ? iconLabel({ ...parts, icon: undefined }) : both;
-  return face.draw(centred(room, Math.min(face.width, room.width), room.height));
+  // The width of other scripts is only estimated, so a lone text is left to centre itself.
+  if (button.text && (!button.icon || both.width > room.width))
+    return [text(room, button.text, { ...style, align: 'center' })];
+  return both.draw(centred(room, Math.min(both.width, room.width), room.height));
 }
 
 export function drawButton(area: Rect, button: Button, look: ControlLook, reach: Rect = area): SceneNode[] {
