@@ -21,12 +21,13 @@ export interface SystemLocale {
 export function createLocale(choice: Language | 'system', { tags, hour12, timeZone }: SystemLocale): Locale {
   const languageOf = (tag: string): string => tag.split('-')[0] ?? tag;
   const language = choice === 'system' ? (tags.map(languageOf).find(isLanguage) ?? 'en') : choice;
+  const tag = tags.find((each) => languageOf(each) === language) ?? language;
   return {
     language,
-    tag: tags.find((tag) => languageOf(tag) === language) ?? language,
+    tag,
     rightToLeft: language === 'ar',
     hour12,
     timeZone,
-    t: translatorFor(language),
+    t: translatorFor(language, tag),
   };
 }

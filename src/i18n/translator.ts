@@ -13,22 +13,29 @@ declare module 'i18next' {
 
 export type Translate = TFunction;
 
-const translators = new Map<Language, Translate>();
+const translators = new Map<string, Translate>();
 
 type Values = Record<string, unknown> & { count?: number; defaultValue?: string };
 type LookUp = (key: string, options: Values & { skipInterpolation: true }) => string;
 
 const PLACEHOLDER = /\{\{(\w+)\}\}/g;
 
-export function translatorFor(language: Language): Translate {
-  return remembered(translators, language, () => createTranslator(language));
+/** Of our languages only Arabic has regions with digits of their own, so only it pays for a formatter. */
+function digitsOf(language: Language, tag: string): (value: unknown) => string {
+  if (language !== 'ar') return String;
+  const digits = new Intl.NumberFormat(tag, { useGrouping: false });
+  return (value) => (typeof value === 'number' ? digits.format(value) : String(value));
+}
+
+export function translatorFor(language: Language, tag: string = language): Translate {
+  return remembered(translators, tag, () => createTranslator(language, digitsOf(language, tag)));
 }
 
 /**
  * i18next finds each sentence once. It is not asked to fill one in, since its `t` is slow without a JIT
  * and every card has several sentences.
  */
-function createTranslator(language: Language): Translate {
+function createTranslator(language: Language, written: (value: unknown) => string): Translate {
   const instance = createInstance({
     lng: language,
     fallbackLng: 'en',
@@ -48,7 +55,9 @@ function createTranslator(language: Language): Translate {
   function translate(key: string, values?: Values): string {
     const id = values ? `${key} ${values.count} ${values.defaultValue}` : key;
     const sentence = remembered(sentences, id, () => lookUp(key, values ?? {}));
-    return values ? sentence.replace(PLACEHOLDER, (_, name: string) => String(values[name] ?? '')) : sentence;
+    return values
+      ? sentence.replace(PLACEHOLDER, (_, name: string) => written(values[name] ?? ''))
+      : sentence;
   }
   return translate as unknown as Translate;
 }
