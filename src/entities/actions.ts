@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
+import { remembered } from '@/remembered';
 import type { CallTap, Confirmation, Tap } from '@/scene/tap';
 import { currentUser } from '@/snapshot/resources/server';
 import { namedEntities } from './call-target';
@@ -32,10 +33,18 @@ const actionSchema = z.object({
   target: data,
   confirmation: z.unknown().optional(),
 });
+type Action = z.infer<typeof actionSchema>;
 const confirmationSchema = z.object({
   text: z.string().optional().catch(undefined),
   exemptions: z.array(z.object({ user: z.string() })).catch([]),
 });
+
+const parsedActions = new WeakMap<object, { data?: Action }>();
+
+function actionOf(config: unknown): Action | undefined {
+  if (typeof config !== 'object' || config === null) return undefined;
+  return remembered(parsedActions, config, () => actionSchema.safeParse(config)).data;
+}
 
 export function toggleControl(s: Surroundings, entity: EntityState, name?: string): Control | undefined {
   if (entity.state === 'unavailable') return undefined;
@@ -56,7 +65,7 @@ export function actionControl(
   name?: string,
 ): Control | undefined {
   const { t } = s.locale;
-  const action = actionSchema.safeParse(config).data;
+  const action = actionOf(config);
   const entity = entityId ? s.home.state(entityId) : undefined;
   const subject = name ?? (entity ? entityName(s, entity) : t('action.dashboard'));
   const confirm = confirmationOf(s, action?.confirmation);

@@ -1,3 +1,4 @@
+import type { Deferral } from '@/cards/resolve-card';
 import { drawPage } from '@/dashboard/draw-page';
 import { measuring, type Measures } from '@/dashboard/measures';
 import { mentionedEntities } from '@/dashboard/mentioned-entities';
@@ -19,26 +20,34 @@ export interface Rehearsal {
   measures: Measures;
 }
 
-/** Draws every page for what that reads and measures. Undefined if there is no such view. */
+/** Draws every page for nothing but what that reads. Undefined if there is no such view. */
+function drawAll(
+  config: WidgetConfig,
+  size: Size,
+  home: Home,
+  view: string | undefined,
+  defer?: Deferral,
+): Omit<Rehearsal, 'measures'> | undefined {
+  const s = surroundingsOf(home);
+  const canvas = canvasFor(size, config.appearance.scale);
+  const layout = layOut(config, canvas, s, view, defer && (() => defer));
+  if (typeof layout === 'string') return undefined;
+  // Hidden cards too, since a tap can reveal one before any refresh.
+  mentionedEntities(layout.view.config).forEach((entityId) => home.state(entityId));
+  layout.pages.forEach((items) => rehearseTaps(drawPage(items, s.theme), s));
+  return { view: layout.view.key, showing: { config, canvas, locale: s.locale } };
+}
+
+/** Reads all that the view needs from the home, and measures its cards for the draws that follow. */
 export function rehearse(
   config: WidgetConfig,
   size: Size,
   home: Home,
   view: string | undefined,
 ): Rehearsal | undefined {
-  const s = surroundingsOf(home);
-  const canvas = canvasFor(size, config.appearance.scale);
   const measured = measuring();
-  const layout = layOut(config, canvas, s, view, () => measured.defer);
-  if (typeof layout === 'string') return undefined;
-  // Hidden cards too, since a tap can reveal one before any refresh.
-  mentionedEntities(layout.view.config).forEach((entityId) => home.state(entityId));
-  layout.pages.forEach((items) => rehearseTaps(drawPage(items, s.theme), s));
-  return {
-    view: layout.view.key,
-    showing: { config, canvas, locale: s.locale },
-    measures: measured.measures,
-  };
+  const drawn = drawAll(config, size, home, view, measured.defer);
+  return drawn && { ...drawn, measures: measured.measures };
 }
 
 /** What a refresh of the view would ask for, as far as what is stored reveals it. */
@@ -48,5 +57,5 @@ export function rehearseStored(
   view: string | undefined,
 ): { shown: string | undefined; needs: Needs } {
   const { home, needs } = openHome(cacheOf(config.accountId));
-  return { shown: rehearse(config, size, home, view)?.view, needs };
+  return { shown: drawAll(config, size, home, view)?.view, needs };
 }

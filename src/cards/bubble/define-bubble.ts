@@ -42,6 +42,7 @@ export function defineBubble<Shape extends z.ZodRawShape>(
   shape: Shape,
   traitsOf: (bubble: BubbleSubject, options: z.infer<z.ZodObject<Shape>>) => Traits,
 ): CardKind {
+  const ownSchema = z.object(shape);
   return (raw, context) => {
     const { theme, home } = context;
     const config = commonSchema.parse(raw);
@@ -62,7 +63,7 @@ export function defineBubble<Shape extends z.ZodRawShape>(
       extras = [],
       own = [],
       ...traits
-    } = traitsOf({ context, config, subject, spoken }, z.object(shape).parse(raw));
+    } = traitsOf({ context, config, subject, spoken }, ownSchema.parse(raw));
     const isBare = 'ground' in traits && !traits.ground;
     const fill = isBare ? groundColor(theme) : theme.card;
     const { main, bottom } = subButtonsOf(config.sub_button, { context, entityId: entity?.entityId, fill });

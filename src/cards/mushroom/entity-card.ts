@@ -59,6 +59,7 @@ export function defineEntityCard<Shape extends z.ZodRawShape>(
   shape: Shape,
   traitsOf: (subject: Subject, options: z.infer<z.ZodObject<Shape>>) => Traits,
 ): CardKind {
+  const ownSchema = z.object(shape);
   return (raw, context) => {
     const { theme } = context;
     const config = commonSchema.parse(raw);
@@ -80,7 +81,7 @@ export function defineEntityCard<Shape extends z.ZodRawShape>(
       };
 
     const subject = subjectOf(context, entity, templatedName(context, entity, config.name));
-    const traits = traitsOf(subject, z.object(shape).parse(raw));
+    const traits = traitsOf(subject, ownSchema.parse(raw));
     const isOn = isActive(entity);
     const ownColor = mushroomColor(theme, traits.color) ?? inactiveColor(theme);
     const color =

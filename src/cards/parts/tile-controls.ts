@@ -9,6 +9,8 @@ export interface TileActions {
   icon_tap_action?: unknown;
 }
 
+const MORE_INFO = { action: 'more-info' };
+
 /** The kind of a configured action, or undefined where the config leaves it to the card. */
 export function actionKind(action: unknown): string | undefined {
   const kind = isRecord(action) ? action.action : action;
@@ -33,7 +35,7 @@ export function tileControls(
   const iconKind = actionKind(actions.icon_tap_action);
   const iconControl = iconKind ? configured(actions.icon_tap_action) : oneTapControl(context, entity, name);
   const bodyKind = actionKind(actions.tap_action);
-  const chosen = configured(bodyKind ? actions.tap_action : { action: 'more-info' });
+  const chosen = configured(bodyKind ? actions.tap_action : MORE_INFO);
   // A toggle's label, "Turn off Kitchen", already tells the state.
   const body =
     chosen && bodyKind !== 'toggle'

@@ -9,8 +9,10 @@ const iconChoice = z.object({
   /** Each icon by the lowest value that it stands for. */
   range: z.record(z.string(), z.string()).optional(),
 });
-const iconSet = iconChoice.extend({ state_attributes: z.record(z.string(), iconChoice).optional() });
-const iconSets = z.record(z.string(), iconSet.catch({}));
+const iconSet = iconChoice
+  .extend({ state_attributes: z.record(z.string(), iconChoice).optional() })
+  .catch({});
+const iconSets = z.record(z.string(), iconSet);
 
 export type IconChoice = z.infer<typeof iconChoice>;
 export type IconSet = z.infer<typeof iconSet>;
@@ -43,7 +45,7 @@ function icons<T>(
 
 /** By device class, with `_` for the domain's default. */
 export function domainIcons(domain: string): Resource<IconSets> {
-  return icons('entity_component', domain, iconSet.catch({}));
+  return icons('entity_component', domain, iconSet);
 }
 
 /** By domain, then by translation key. */

@@ -1,10 +1,13 @@
 import NodeWebSocket from 'ws';
+import { logConnection } from '../connection-log';
 import { unreachable, type Connection, type SentMessage } from '../device';
 import type { Fake } from './fake';
 
 type Listener = (event: object) => void;
 
 const STATES = { CONNECTING: 0, OPEN: 1, CLOSING: 2, CLOSED: 3 };
+/** OkHttp negotiates compression as `ws` does, but sends shorter messages as they are. */
+export const LEAST_COMPRESSED = 1024;
 
 /** React Native's WebSocket on Android, with its quirks. */
 export const webSocket: Fake = ({ device, lifetime, timers }) => {
@@ -18,6 +21,7 @@ export const webSocket: Fake = ({ device, lifetime, timers }) => {
       this.connection = { url, headers: options?.headers ?? {}, sent: [], receivedBytes: 0, isOpen: false };
       if (!lifetime.isAlive) return;
       device.connections.push(this.connection);
+      logConnection(device, url);
       const obstacle = unreachable(device.network, url);
       if (obstacle) timers.start(() => this.fail(obstacle), 0);
       else this.connect();
@@ -37,7 +41,7 @@ export const webSocket: Fake = ({ device, lifetime, timers }) => {
       const message = JSON.parse(data) as SentMessage;
       this.connection.sent.push(message);
       const result = device.network.answer?.(message);
-      if (result === undefined) return this.socket?.send(data);
+      if (result === undefined) return this.socket?.send(data, { compress: data.length >= LEAST_COMPRESSED });
       const reply = JSON.stringify({ id: message.id, type: 'result', success: true, result });
       timers.start(() => this.dispatch('message', { data: reply }), 0);
     }
