@@ -31,6 +31,8 @@ export interface Card {
   keepWithNext?: boolean;
   /** `native` unless it says otherwise. A container is counted through the cards inside it. */
   drawn?: CardMark['drawn'] | 'container';
+  /** An error card. The same config may work in another place, such as less deeply nested. */
+  hasFailed?: boolean;
   /** The narrowest that it is legible at, where its `grid` does not tell. Rows of cards wrap by it. */
   leastWidth?: number;
   /**

@@ -1,7 +1,8 @@
 import { formatNumber } from '@/i18n/format';
 import { enforce, LIMITS } from '@/limits';
 import type { SceneNode, Size } from '@/scene/nodes';
-import { group, whole } from '@/scene/shapes';
+import { group, inset, whole } from '@/scene/shapes';
+import { reachesBeyond } from '@/scene/transform';
 import type { Card, CardContext, RawConfig } from './card';
 import { conditionsMet } from './conditions';
 import { errorCard } from './error/error-card';
@@ -9,6 +10,9 @@ import { isRecord } from './fields';
 import { gridOptionsOf } from './grid-options';
 import { placeholderCard } from './placeholder/placeholder';
 import { cardKind } from './registry';
+
+/** Tap areas and the padding of lines may reach this far past a card's edge. */
+const MOST_OVERHANG = 8;
 
 /** May put off resolving a card, by giving a stand-in that resolves it when it must. */
 export type Deferral = (config: RawConfig, resolve: () => Card | null) => Card | null;
@@ -70,7 +74,13 @@ function failingAlone(card: Card, type: string, context: CardContext): Card {
     throw new Error(locale.t('card.tooTall', { most: formatNumber(locale, LIMITS.cardHeight) }));
   }
   function marked({ draw, drawn = 'native' }: Card, size: Size): SceneNode[] {
-    return [group(whole(size), draw(size), drawn === 'container' ? undefined : { card: { type, drawn } })];
+    const nodes = draw(size);
+    if (drawn === 'container') return [group(whole(size), nodes)];
+    // A config can give a card fewer rows than it needs. Clipping costs a view, so only then is it done.
+    const spills =
+      typeof card.grid?.rows === 'number' && reachesBeyond(nodes, inset(whole(size), -MOST_OVERHANG));
+    const clip = spills ? context.theme.cardRadius : undefined;
+    return [group(whole(size), nodes, { card: { type, drawn }, clip })];
   }
   return {
     ...card,

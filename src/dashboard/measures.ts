@@ -46,7 +46,7 @@ export function measuring(known: Measures = {}): Measuring {
     const measure = key === undefined ? undefined : result.measures[key];
     if (key !== undefined && measure) return standIn(config, key, measure, resolve);
     const card = resolve();
-    if (key === undefined || !card || card.arrange || CONDITIONAL.test(key)) return card;
+    if (key === undefined || !card || card.arrange || card.hasFailed || CONDITIONAL.test(key)) return card;
     const blank = { traits: traitsOf(card), heights: {}, breaks: card.breaks && {} };
     return standIn(config, key, keep(key, blank), () => card);
   }

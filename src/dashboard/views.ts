@@ -4,7 +4,7 @@ import { flagField, isRecord, listField, rawField, textField } from '@/cards/fie
 import { remembered } from '@/remembered';
 import type { Home } from '@/snapshot/home';
 import { currentUser } from '@/snapshot/resources/server';
-import { distinctKeys } from './distinct-keys';
+import { distinctKeys, keyPart } from './distinct-keys';
 import { mentionedEntities } from './mentioned-entities';
 import { splitPopUps, type PopUp } from './pop-ups';
 
@@ -71,7 +71,16 @@ export function viewsOf(dashboard: RawConfig, home: Home): View[] {
 
 function asSubview({ hash, title, icon, cards }: PopUp, parent: View): View {
   const config = { type: 'masonry', theme: parent.config.theme, cards };
-  return { ...parent, key: parent.key + hash, hash, title, icon, isSubview: true, hasTab: false, config };
+  return {
+    ...parent,
+    key: parent.key + keyPart(hash),
+    hash,
+    title,
+    icon,
+    isSubview: true,
+    hasTab: false,
+    config,
+  };
 }
 
 /** The pop-up that a `navigate` to a hash opens from a view, or from another of that view's pop-ups. */

@@ -1,3 +1,4 @@
+import { contains } from './areas';
 import type { Rect, SceneNode, TextNode, VectorNode } from './nodes';
 
 const OPPOSITE: Record<TextNode['align'], TextNode['align']> = {
@@ -57,6 +58,15 @@ export function walk(
     visit(node, { x: left + node.x, y: top + node.y, width: node.width, height: node.height });
     if (node.kind === 'group') walk(node.children, visit, left + node.x, top + node.y);
   }
+}
+
+/** Whether anything that is not clipped lies outside an area, which is measured as the nodes are. */
+export function reachesBeyond(nodes: SceneNode[], area: Rect): boolean {
+  return nodes.some((node) =>
+    node.kind === 'group' && node.clip === undefined
+      ? reachesBeyond(node.children, { ...area, x: area.x - node.x, y: area.y - node.y })
+      : !contains(area, node),
+  );
 }
 
 /** Every text among the nodes, unshortened, in drawing order. */

@@ -14,7 +14,7 @@ export function errorCard(context: CardContext, error: unknown): Card {
     title: t('card.configError'),
     detail: detailOf(error, t),
   };
-  return { ...noticeCard(context, notice), drawn: 'error' };
+  return { ...noticeCard(context, notice), drawn: 'error', hasFailed: true };
 }
 
 /** Cards throw plain errors with words for the owner. The engine's own would mean nothing to them. */
