@@ -44,7 +44,7 @@ export function testHome(contents: TestHomeContents = {}): TestHome {
       return display && { platform: 'test', displayPrecision: null, name: null, icon: null, ...display };
     },
     isFetched: () => true,
-    allStates: () => entities,
+    allStates: () => [...entities],
     isPending: (entityId) => pending.includes(entityId),
     read<T>({ key }: Resource<T>) {
       readKeys.add(key);

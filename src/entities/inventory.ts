@@ -3,7 +3,7 @@ import { domainOf, type EntityDisplay, type EntityState } from '@/home-assistant
 import type { Home } from '@/snapshot/home';
 import { areaRegistry, deviceRegistry, type Area, type Device } from '@/snapshot/resources/registries';
 import { deviceClassOf } from './domains';
-import { areaOf, deviceOf } from './place';
+import { areaWith, deviceWith } from './place';
 
 /** An entity with all that generated lists sort it by. */
 export interface Item {
@@ -25,35 +25,35 @@ export interface Inventory {
   inArea(areaId: string | undefined): Item[];
 }
 
-const inventories = new WeakMap<Home, Inventory>();
+const inventories = new WeakMap<EntityState[], Inventory>();
 
 /** Made once for each reading of a snapshot, however many cards ask. */
 export function inventoryOf(home: Home): Inventory {
-  const known = inventories.get(home);
+  const states = home.allStates();
+  const known = inventories.get(states);
   if (known) return known;
   // Declared before any entity is known, so that they come in the same round trip.
   home.read(deviceRegistry);
   const areas = home.read(areaRegistry) ?? [];
-  const items = home
-    .allStates()
-    .map((entity) => itemOf(home, entity))
-    .filter(({ display }) => !display?.hidden);
+  const items = states.map((entity) => itemOf(home, entity)).filter(({ display }) => !display?.hidden);
   const byArea = group(items, ({ area }) => area?.id);
   const inventory: Inventory = { items, areas, inArea: (areaId) => byArea.get(areaId) ?? [] };
-  inventories.set(home, inventory);
+  inventories.set(states, inventory);
   return inventory;
 }
 
 export function itemOf(home: Home, entity: EntityState): Item {
   const id = entity.entityId;
+  const display = home.display(id);
+  const device = deviceWith(home, display);
   return {
     id,
     domain: domainOf(id),
     deviceClass: deviceClassOf(entity) || 'none',
     entity,
-    display: home.display(id),
-    device: deviceOf(home, id),
-    area: areaOf(home, id),
+    display,
+    device,
+    area: areaWith(home, display, device),
   };
 }
 

@@ -1,3 +1,4 @@
+import type { EntityDisplay } from '@/home-assistant/entity';
 import type { Home } from '@/snapshot/home';
 import {
   areaRegistry,
@@ -24,7 +25,7 @@ export function entryOf<Entry extends { id: string }>(
 }
 
 export function deviceOf(home: Home, entityId: string): Device | undefined {
-  return entryOf(home, deviceRegistry, home.display(entityId)?.deviceId);
+  return deviceWith(home, home.display(entityId));
 }
 
 export function parentDeviceOf(home: Home, entityId: string): Device | undefined {
@@ -32,10 +33,17 @@ export function parentDeviceOf(home: Home, entityId: string): Device | undefined
 }
 
 export function areaOf(home: Home, entityId: string): Area | undefined {
-  const areaId =
-    home.display(entityId)?.areaId ??
-    deviceOf(home, entityId)?.areaId ??
-    parentDeviceOf(home, entityId)?.areaId;
+  const display = home.display(entityId);
+  return areaWith(home, display, display?.areaId ? undefined : deviceWith(home, display));
+}
+
+/** For a caller that has looked the entity up already, as one that lists thousands does. */
+export function deviceWith(home: Home, display: EntityDisplay | undefined): Device | undefined {
+  return entryOf(home, deviceRegistry, display?.deviceId);
+}
+
+export function areaWith(home: Home, display?: EntityDisplay, device?: Device): Area | undefined {
+  const areaId = display?.areaId ?? device?.areaId ?? entryOf(home, deviceRegistry, device?.parentId)?.areaId;
   return entryOf(home, areaRegistry, areaId);
 }
 

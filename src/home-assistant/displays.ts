@@ -5,7 +5,7 @@ import type { Session } from './session';
 import type { EntitySelection } from './states';
 
 const maybeText = z.string().nullish();
-const precision = z.number().int().min(0).max(20).nullish().catch(null);
+const precision = z.custom<number>(isPrecision).nullish().catch(null);
 
 const entries = z.record(
   z.string(),
@@ -35,28 +35,10 @@ const entries = z.record(
     .catch(null),
 );
 
+// Its thousands of entries are checked as they are read, which is several times quicker than a schema for each.
 const displayList = z.object({
   entity_categories: z.record(z.string(), z.string()),
-  entities: z.array(
-    z
-      .object({
-        ei: z.string(),
-        pl: z.string(),
-        en: maybeText,
-        ic: maybeText,
-        tk: maybeText,
-        hn: z.boolean().optional(),
-        np: maybeText,
-        di: maybeText,
-        ai: maybeText,
-        ec: z.number().optional(),
-        hb: z.boolean().optional(),
-        lb: z.array(z.string()).optional(),
-        dp: precision,
-      })
-      .nullable()
-      .catch(null),
-  ),
+  entities: z.custom<(Record<string, unknown> | null)[]>(Array.isArray),
 });
 
 /** Registry entries by entity id; null for an entity that is not registered. */
@@ -109,26 +91,33 @@ async function fetchNamed(session: Session, entityIds: string[]): Promise<Displa
 
 async function fetchAll(session: Session): Promise<Displays> {
   const reply = await session.command({ type: 'config/entity_registry/list_for_display' }, displayList);
-  return new Map(
-    reply.entities
-      .filter((entry) => entry !== null)
-      .map((entry): [string, EntityDisplay] => [
-        entry.ei,
-        {
-          entityId: entry.ei,
-          platform: entry.pl,
-          displayPrecision: entry.dp ?? null,
-          name: entry.en ?? null,
-          icon: entry.ic ?? null,
-          translationKey: entry.tk ?? undefined,
-          hasEntityName: entry.hn,
-          nextNamePart: entry.np ?? undefined,
-          deviceId: entry.di ?? undefined,
-          areaId: entry.ai ?? undefined,
-          category: entry.ec === undefined ? undefined : reply.entity_categories[entry.ec],
-          hidden: entry.hb,
-          labels: entry.lb,
-        },
-      ]),
-  );
+  const displays: Displays = new Map();
+  for (const entry of reply.entities) {
+    if (typeof entry?.ei !== 'string' || typeof entry.pl !== 'string') continue;
+    const { dp, ec, lb } = entry;
+    displays.set(entry.ei, {
+      entityId: entry.ei,
+      platform: entry.pl,
+      displayPrecision: isPrecision(dp) ? dp : null,
+      name: textOf(entry.en) ?? null,
+      icon: textOf(entry.ic) ?? null,
+      translationKey: textOf(entry.tk),
+      hasEntityName: entry.hn === true || undefined,
+      nextNamePart: textOf(entry.np),
+      deviceId: textOf(entry.di),
+      areaId: textOf(entry.ai),
+      category: typeof ec === 'number' ? reply.entity_categories[ec] : undefined,
+      hidden: entry.hb === true || undefined,
+      labels: Array.isArray(lb) ? lb.filter((label) => typeof label === 'string') : undefined,
+    });
+  }
+  return displays;
+}
+
+function textOf(value: unknown): string | undefined {
+  return typeof value === 'string' ? value : undefined;
+}
+
+function isPrecision(value: unknown): value is number {
+  return typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= 20;
 }

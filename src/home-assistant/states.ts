@@ -4,9 +4,12 @@ import { requireRunning } from './readiness';
 import type { Command, Session } from './session';
 
 // Checked without being copied key by key: a large server sends a hundred thousand attributes.
-const attributes = z.custom<Record<string, unknown>>((value) => typeof value === 'object' && value !== null);
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
+const attributes = z.custom<Record<string, unknown>>(isObject);
 /** Seconds, within what a Date can hold. */
-const seconds = z.number().min(0).max(1e11);
+const isSeconds = (value: unknown): boolean => typeof value === 'number' && value >= 0 && value <= 1e11;
+const seconds = z.custom<number>(isSeconds);
 const compressed = z.object({ s: z.string(), a: attributes, lc: seconds, lu: seconds.optional() });
 const difference = z.object({
   '+': compressed.partial().optional(),
@@ -14,8 +17,13 @@ const difference = z.object({
 });
 /** A malformed entity fails alone. Its last state would be a guess, and its absence untrue. */
 const unreadable = (): z.infer<typeof compressed> => ({ s: 'unavailable', a: {}, lc: Date.now() / 1000 });
+/** What `compressed` checks, several times quicker, for the thousands of states of a first event. */
+function isCompressed(value: unknown): value is z.infer<typeof compressed> {
+  if (!isObject(value) || typeof value.s !== 'string' || !isObject(value.a)) return false;
+  return isSeconds(value.lc) && (value.lu === undefined || isSeconds(value.lu));
+}
 const statesEvent = z.object({
-  a: z.record(z.string(), compressed.catch(unreadable)).optional(),
+  a: z.custom<Record<string, unknown>>((value) => isObject(value) && !Array.isArray(value)).optional(),
   c: z
     .record(
       z.string(),
@@ -82,7 +90,8 @@ function absent(selection: EntitySelection): [string, null][] {
 
 function changesIn(event: z.infer<typeof statesEvent>, known: States): States {
   const changes: States = new Map(absent(event.r ?? []));
-  for (const [entityId, { s, a, lc, lu }] of Object.entries(event.a ?? {})) {
+  for (const [entityId, sent] of Object.entries(event.a ?? {})) {
+    const { s, a, lc, lu } = isCompressed(sent) ? sent : unreadable();
     const lastChanged = iso(lc);
     changes.set(entityId, {
       entityId,

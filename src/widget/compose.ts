@@ -6,6 +6,7 @@ import type { Scene, SceneNode, Size } from '@/scene/nodes';
 import { box, group, whole } from '@/scene/shapes';
 import { darkTheme, lightTheme } from '@/scene/theme';
 import { mirrored, scaled } from '@/scene/transform';
+import type { Home } from '@/snapshot/home';
 import { accounts } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { canvasFor } from './canvas';
@@ -28,6 +29,8 @@ export interface ComposeOptions {
   /** In place of the view and page that the widget has been turned to. */
   view?: string;
   page?: number;
+  /** The stored home, from a caller that draws both themes and would have lists generated once. */
+  home?: Home;
 }
 
 export interface Composed {
@@ -46,7 +49,7 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
   if (!account) return composeMessage('notSetUp', size, options.dark);
   if (account.lastStatus === 'unauthorized') return composeMessage('signInNeeded', size, options.dark);
 
-  const plain = surroundingsOf(storedHome(account.id), options.dark);
+  const plain = surroundingsOf(options.home ?? storedHome(account.id), options.dark);
   const offline = account.lastStatus === 'unreachable' || wasRefused(config.lastError);
   const reason = offline ? offlineReason(config.lastError, plain.locale) : undefined;
   const waiting = waitingMessage(config.lastError, offline);

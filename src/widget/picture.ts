@@ -5,15 +5,17 @@ import type { Appearance, WidgetConfig } from '@/storage/widget-configs';
 import { composeMessage, composeWidget, type Composed } from './compose';
 import type { Message } from './frame/message';
 import { clicksFor } from './links';
+import { storedHome } from './surroundings';
 import { toWidgetTree } from './tree/to-widget-tree';
 
 /** What Android is given for a widget, from storage alone. */
 export function pictureOf(config: WidgetConfig, size: Size): WidgetPicture {
+  const home = storedHome(config.accountId);
   const picture = (shown: WidgetConfig): WidgetPicture =>
     inThemes(
       config.widgetId,
       config.appearance.theme,
-      (dark) => composeWidget(shown, size, { dark }),
+      (dark) => composeWidget(shown, size, { dark, home }),
       config,
     );
   try {
