@@ -115,7 +115,8 @@ const styles = StyleSheet.create({
   headerRule: { borderBottomWidth: 1 },
   header: { flexDirection: 'row', alignItems: 'center', minHeight: 64, paddingHorizontal: 4 },
   thin: { minHeight: sizes.touch },
-  title: { flex: 1, paddingHorizontal: 12 },
+  // Arabic marks rise above the line's box, which clips them.
+  title: { flex: 1, paddingHorizontal: 12, paddingVertical: 4 },
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   content: { padding: sizes.margin, gap: sizes.margin },
   footer: { borderTopWidth: 1 },
