@@ -1,6 +1,9 @@
 import type { Clock } from './clock';
 import type { Lifetime } from './lifetime';
 
+/** A timer this short only lets other work go first, so it fires on a stopped clock too. */
+const YIELD_MS = 5;
+
 interface Timer {
   due: number;
   fire: () => void;
@@ -52,6 +55,7 @@ export class Timers {
   private arm(timer: Timer): void {
     clearTimeout(timer.handle);
     const wait = Math.max(0, timer.due - this.clock.steady());
-    if (wait === 0 || !this.clock.isStopped) timer.handle = setTimeout(timer.fire, wait);
+    if (!this.clock.isStopped) timer.handle = setTimeout(timer.fire, wait);
+    else if (wait <= YIELD_MS) timer.handle = setTimeout(timer.fire, 0);
   }
 }
