@@ -53,7 +53,7 @@ test.each(['en', 'de', 'ar', 'ja', 'hi'])(
     await press(t('app.save'));
     await text(page, t('app.appearance.title')).waitFor({ state: 'detached' });
     await page.goto('/home-screen');
-    await look('home-screen', t('app.home.addWidget'));
+    await look('home-screen', 'Living room');
 
     await page.goto('/');
     await look('accounts', t('app.accounts.builtIn'));
