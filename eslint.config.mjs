@@ -58,6 +58,42 @@ const missingFromHermes = [
   }).flatMap(([object, properties]) => properties.map((property) => ({ object, property, message }))),
 ];
 
+const gateMessage = 'The network is reached only through src/home-assistant/http.ts and network.ts.';
+const NETWORK_GLOBALS = [
+  'fetch',
+  'WebSocket',
+  'XMLHttpRequest',
+  'EventSource',
+  'WebTransport',
+  'RTCPeerConnection',
+];
+const NETWORK_MODULES = String.raw`^(expo\u002Ffetch|axios|ky|react-native-webview|expo-(image|web-browser|video|audio|asset)|expo-file-system\u002Flegacy)$`;
+const NETWORK_SEAMS = String.raw`platform\u002F(http|socket)(\.web)?$`;
+
+/** @param {string} pattern */
+const importsOf = (pattern) =>
+  `:matches(ImportDeclaration[importKind!=type], ExportNamedDeclaration, ExportAllDeclaration, ImportExpression) > Literal[value=/${pattern}/], CallExpression[callee.name=require] > Literal[value=/${pattern}/]`;
+
+/** The ways to the network. Each file of the gate may use the one that it is there for. */
+const networkWays = {
+  global: `Identifier[name=/^(${NETWORK_GLOBALS.join('|')})$/]:not(:matches(Property, TSMethodSignature, TSPropertySignature) > .key, MemberExpression > .property, TSTypeReference > .typeName)`,
+  property: `MemberExpression[object.name=/^(globalThis|global|window|self)$/][property.name=/^(${NETWORK_GLOBALS.join('|')})$/]`,
+  transfer:
+    'MemberExpression[property.name=/^(sendBeacon|prefetch|downloadFileAsync|downloadAsync|uploadAsync|createDownloadTask|createUploadTask)$/]',
+  module: importsOf(NETWORK_MODULES),
+  seam: importsOf(NETWORK_SEAMS),
+  ownSocket:
+    'ImportDeclaration[source.value=home-assistant-js-websocket][importKind!=type] > ImportSpecifier[importKind!=type][imported.name!=Connection]',
+};
+
+/** @param {(keyof typeof networkWays)[]} allowed */
+function networkRules(...allowed) {
+  const refused = Object.entries(networkWays).filter(([way]) => !allowed.includes(way));
+  return {
+    'no-restricted-syntax': ['error', ...refused.map(([, selector]) => ({ selector, message: gateMessage }))],
+  };
+}
+
 export default defineConfig(
   globalIgnores(['.cache', '.expo', 'android', 'ios', '**/dist', 'expo-env.d.ts']),
   js.configs.recommended,
@@ -93,6 +129,10 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['index*.ts', '{app,src}/**/*.{ts,tsx}'], ignores: TESTS, rules: networkRules() },
+  { files: ['src/platform/{http,socket}{,.web}.ts'], rules: networkRules('global', 'property', 'module') },
+  { files: ['src/platform/WebPage.tsx'], rules: networkRules('module') },
+  { files: ['src/home-assistant/{http,network}.ts'], rules: networkRules('seam', 'global') },
   { files: ['app/**/*.{ts,tsx}'], rules: importRules('app') },
   LAYERS.map((layer) => ({
     files: [`src/${layer}/**/*.{ts,tsx}`],

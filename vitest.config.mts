@@ -20,6 +20,7 @@ export default defineConfig({
           name: 'e2e',
           include: ['e2e/**/*.test.ts'],
           globalSetup: ['e2e/setup/home-assistant.ts'],
+          setupFiles: ['e2e/privacy/watch-connections.ts'],
           testTimeout: 90_000,
           hookTimeout: 180_000,
         },

@@ -1,5 +1,6 @@
 import { expect, inject, test } from 'vitest';
 import { USERS } from '../../tools/home-assistant/seed';
+import { expectConnectionsTo } from '../privacy/strangers';
 import { addServer, enterServer, field, firstWidget, storedKeys, storedRecord } from './steps';
 import { button, setUpVisits, text } from './visitor';
 
@@ -95,6 +96,7 @@ test('leaving a changed form asks first', async () => {
 });
 
 test('an address without a scheme is found, and saved as it was found', async () => {
+  expectConnectionsTo(inject('homeAssistant').url.replace('http', 'https'));
   const { url } = inject('homeAssistant');
   const page = await visit('/');
   await enterServer(page);

@@ -8,6 +8,7 @@ import { createDemoHome } from '@/demo/demo-home';
 import { serveDemoHome } from '../../tools/demo-server';
 import { startHomeAssistant } from '../../tools/home-assistant/server';
 import { createPhone } from '../../tools/phone';
+import { expectConnectionsTo } from '../privacy/strangers';
 
 async function newPhone(options?) {
   const phone = await createPhone(options);
@@ -19,6 +20,7 @@ async function newServer(faults = {}) {
   const home = createDemoHome();
   const server = await serveDemoHome(home, { faults });
   onTestFinished(() => server.close());
+  expectConnectionsTo(server.url);
   return Object.assign(server, { home });
 }
 
@@ -28,7 +30,9 @@ async function selfSignedOrigin() {
   const server = createServer({ key: pem, cert: pem }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => void server.close());
-  return `https://127.0.0.1:${server.address().port}`;
+  const origin = `https://127.0.0.1:${server.address().port}`;
+  expectConnectionsTo(origin);
+  return origin;
 }
 
 const faultOf = (work) =>
@@ -56,6 +60,7 @@ describe('the cause of a failure', () => {
   test('is a ban if real Home Assistant has banned this address', { timeout: 400_000 }, async () => {
     const [phone, server] = await Promise.all([newPhone(), startHomeAssistant()]);
     onTestFinished(() => server.stop());
+    expectConnectionsTo(server.url);
     const bans = path.join(path.dirname(server.logFile), 'ip_bans.yaml');
     await server.restart(async () =>
       writeFileSync(bans, "127.0.0.1:\n  banned_at: '2026-01-01T00:00:00+00:00'\n"),
@@ -88,6 +93,7 @@ describe('finding a server', () => {
   test('goes on to http where https is not spoken, and signs in nowhere', async () => {
     const [phone, server] = await Promise.all([newPhone(), newServer()]);
     const secure = server.url.replace('http', 'https');
+    expectConnectionsTo(secure);
     expect(await phone.app.findServer([secure, server.url])).toBe(server.url);
     expect(phone.connections.map(({ url }) => url.split(':')[0])).toEqual(['wss', 'ws']);
     expect(phone.connections.flatMap(({ sent }) => sent)).toEqual([]);
@@ -111,7 +117,9 @@ describe('finding a server', () => {
   test('keeps a proxy’s headers out of the clear', async () => {
     const phone = await newPhone();
     const headers = { 'X-Proxy': 'secret' };
-    await faultOf(phone.app.findServer(['https://home.invalid', 'http://home.invalid'], headers));
+    const origins = ['https://home.invalid', 'http://home.invalid'];
+    expectConnectionsTo(...origins);
+    await faultOf(phone.app.findServer(origins, headers));
     expect(phone.connections.map((connection) => connection.headers)).toEqual([headers, {}]);
   });
 });

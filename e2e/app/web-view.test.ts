@@ -6,6 +6,7 @@ import { launchChromium } from '../../tools/browser/chromium';
 import { connectAdmin } from '../../tools/home-assistant/admin';
 import { USERS } from '../../tools/home-assistant/seed';
 import { createPhone } from '../../tools/phone';
+import { expectConnectionsTo } from '../privacy/strangers';
 
 // Chromium stands in for Android's WebView, without the patch's request filter: the scripts must do alone.
 
@@ -83,6 +84,7 @@ async function reachOut(page) {
 }
 
 test('without the guard, this dashboard would contact the third party in every way', async () => {
+  expectConnectionsTo(stranger.url);
   const { page, guarded } = await webView();
   await page.addInitScript(`window.dashboardWidgetGuard = true; ${guarded.script}`);
   await page.goto(guarded.url);
@@ -149,6 +151,7 @@ test.each([
 ])(
   'with the map background on: %s, the tile host gets %j and may run no script',
   async (mapEnabled, requests) => {
+    if (mapEnabled) expectConnectionsTo(stranger.url);
     const settings = { mapEnabled, tileTemplate: `${stranger.url}/{z}/{x}/{y}.png` };
     const { page, guarded } = await webView({ settings, path: '/manifest.json' });
     await page.addInitScript(guarded.script);

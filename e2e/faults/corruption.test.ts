@@ -1,6 +1,9 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { tile } from '../taps/bench';
 import { CARDS, LAMP, rigWith, TOKEN, type Rig } from './rig';
+
+// Each piece of damage starts the app anew.
+vi.setConfig({ testTimeout: 300_000 });
 
 const RICH_VIEW = [
   ...CARDS,
@@ -20,9 +23,11 @@ function hollowed(json: string, filling: unknown): string {
   return JSON.stringify(isWrapper ? { ...value, value: filling, release: 'another' } : filling);
 }
 
+const WRONG_SHAPES = process.env.FAULTS_LONG ? [null, 7, 'text', {}, [null]] : [7, [null]];
+
 const DAMAGES: [string, (json: string) => string][] = [
   ['cut short', (json) => json.slice(0, -1) + '"'],
-  ...[null, 7, 'text', {}, [null]].flatMap((value): [string, (json: string) => string][] => [
+  ...WRONG_SHAPES.flatMap((value): [string, (json: string) => string][] => [
     [`replaced by ${JSON.stringify(value)}`, () => JSON.stringify(value)],
     [`filled with ${JSON.stringify(value)}`, (json) => hollowed(json, value)],
   ]),

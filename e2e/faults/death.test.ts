@@ -28,6 +28,9 @@ async function dieAfter(effects: number, phone: Phone, start: () => Promise<unkn
   return hasDied;
 }
 
+// Each death starts the app two or three times.
+vi.setConfig({ testTimeout: 600_000 });
+
 interface Scenario {
   prepare(rig: Rig): unknown;
   start(rig: Rig): Promise<unknown>;

@@ -1,5 +1,6 @@
 import type { Browser, Page } from 'playwright-core';
 
+import { markAsReference } from '../../tools/browser/connection-log';
 import { readCards } from './cards';
 
 const SETTLE_TIMEOUT_MS = 30_000;
@@ -52,6 +53,7 @@ export async function openFrontend(browser: Browser, options: FrontendOptions): 
     reducedMotion: 'reduce',
   });
 
+  markAsReference(page);
   try {
     // tsx wraps named functions in this helper, including those that are sent to the page.
     await page.addInitScript('globalThis.__name = (fn) => fn');

@@ -1,6 +1,8 @@
 import { BUILT_IN_DEMO_URL } from '@/demo/address';
 import { builtInHome } from '@/demo/in-process';
 import { fetch, serverHeaders, tileHeaders } from '@/platform/http';
+import { readSettings } from '@/storage/settings';
+import { originOf } from './address';
 import { ConnectionError } from './errors';
 import { requireApprovedNetwork } from './plain-http';
 import { TIMEOUT_MS, withTimeout } from './timeout';
@@ -67,7 +69,10 @@ export async function requestServer(
 
 /** A request to the tile host. It has no way to take a token or a header. */
 export async function requestTile(url: string, { timeoutMs, maxBytes }: Limits = {}): Promise<HttpReply> {
-  if (!/^https?:\/\//i.test(url)) throw new Error(`${url} is not a web address.`);
+  const { mapEnabled, tileTemplate } = readSettings();
+  const origin = originOf(url);
+  if (!mapEnabled || !origin || origin !== originOf(tileTemplate))
+    throw new Error(`${url} is not on the tile host.`);
   return exchange(url, { timeoutMs, maxBytes, headers: tileHeaders });
 }
 

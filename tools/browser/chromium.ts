@@ -5,6 +5,7 @@ import { chromium, type Browser } from 'playwright-core';
 
 import { withLock } from '../home-assistant/lock';
 import { findOnPath, run } from '../home-assistant/run';
+import { withConnectionLog } from './connection-log';
 
 const ROOT = path.join(__dirname, '../..');
 
@@ -61,5 +62,7 @@ export async function ensureChromium(): Promise<string> {
 
 /** A headless Chromium that can reach nothing but loopback. */
 export async function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: await ensureChromium(), args: LOOPBACK_ONLY });
+  return withConnectionLog(
+    await chromium.launch({ executablePath: await ensureChromium(), args: LOOPBACK_ONLY }),
+  );
 }

@@ -2,6 +2,7 @@ import { request as httpRequest, type IncomingMessage } from 'node:http';
 import { request as httpsRequest } from 'node:https';
 import { Readable } from 'node:stream';
 import { buffer, text } from 'node:stream/consumers';
+import { logConnection } from '../connection-log';
 import { unreachable } from '../device';
 import type { Fake } from './fake';
 
@@ -35,6 +36,7 @@ export const fetch: Fake = ({ device, lifetime }) => {
       Object.entries(init.headers ?? {}).map(([name, value]) => [name.toLowerCase(), value]),
     );
     device.requests.push({ url, headers });
+    logConnection(device, url);
     const obstacle = unreachable(device.network, url);
     if (obstacle) throw new Error(`fetch failed: ${obstacle}`);
     const reply = await send(url, { ...init, headers });

@@ -1,0 +1,100 @@
+import { expect, test } from 'vitest';
+import type { Phone } from '../../tools/phone';
+import { entriesOf } from '../faults/rig';
+import { finish, quiet } from '../faults/still-time';
+import { seeded } from './chance';
+import { happen } from './events';
+import { HOUSES, settleIn, type Household } from './household';
+
+const DAYS = 30;
+const SEED = Number(process.env.SOAK_SEED ?? 1);
+/** The phone sleeps in between. 288 is the five-minute alarm around the clock. */
+const WAKES_PER_DAY = Number(process.env.SOAK_WAKES_PER_DAY ?? 2);
+
+function footprintOf({ disk }: Phone): Record<string, number> {
+  const values = [...disk.stores.values()].flatMap((store) => [...store]);
+  return {
+    keys: values.length,
+    characters: values.reduce((sum, [key, value]) => sum + key.length + value.length, 0),
+    files: disk.files.size,
+    secrets: disk.secrets.size,
+  };
+}
+
+/** Checks every picture since the last call, and forgets it. */
+function checkPictures({ phone, widgets }: Household): void {
+  for (const { widgetId, light } of phone.drawings) {
+    const own = widgets.get(widgetId)?.name;
+    const tree = JSON.stringify(light);
+    expect(
+      HOUSES.filter((name) => name !== own && tree.includes(name)),
+      `widget ${widgetId}`,
+    ).toEqual([]);
+  }
+  const latest = new Map(phone.drawings.map((drawing) => [drawing.widgetId, drawing]));
+  phone.drawings.splice(0, Infinity, ...latest.values());
+}
+
+function checkConnections({ phone, houses }: Household): void {
+  expect(phone.pendingTimers).toBe(0);
+  for (const { url, sent, isOpen } of phone.connections.splice(0)) {
+    const house = houses.find(({ server }) => url.replace('ws', 'http').startsWith(`${server.url}/`));
+    expect(isOpen).toBe(false);
+    for (const { type, access_token } of sent) if (type === 'auth') expect(access_token).toBe(house.token);
+  }
+  for (const { url, headers } of phone.requests.splice(0)) {
+    const house = houses.find(({ server }) => url.startsWith(`${server.url}/`));
+    expect([undefined, `Bearer ${house.token}`]).toContain(headers.authorization);
+  }
+}
+
+test(
+  `${DAYS} days of 10 widgets on 3 accounts, with seed ${SEED}`,
+  { timeout: WAKES_PER_DAY * 300_000 },
+  async () => {
+    const chance = seeded(SEED);
+    const household = await settleIn(chance);
+    const { phone, houses, widgets } = household;
+    const entered = entriesOf(phone);
+    const happened = new Set<string>();
+    const days = [];
+
+    for (let day = 0; day < DAYS; day += 1) {
+      for (let wake = 0; wake < WAKES_PER_DAY; wake += 1) {
+        await finish(phone, phone.tick((24 * 60) / WAKES_PER_DAY));
+        // Deleting a widget sweeps the caches, which would hide their growth.
+        const except = day < 10 ? undefined : 'replace';
+        for (let event = 0; event < 4; event += 1) happened.add(await happen(household, chance, except));
+        await quiet(phone);
+        checkPictures(household);
+        checkConnections(household);
+      }
+      days.push(footprintOf(phone));
+    }
+
+    // Each edit names entities, templates and pictures that no earlier one did, so what is not swept grows.
+    const most = (some, measure) => Math.max(...some.map((day) => day[measure]));
+    for (const measure of Object.keys(days[0]))
+      expect(most(days.slice(20), measure), measure).toBeLessThanOrEqual(
+        1.25 * most(days.slice(0, 10), measure),
+      );
+    expect([...happened].sort()).toEqual(['death', 'edit', 'fault', 'mend', 'replace', 'resize', 'tap']);
+    expect(phone.log.filter((line) => line.startsWith('A refresh failed'))).toEqual([]);
+
+    houses.forEach(({ server }) => server.setFaults({}));
+    for (const [widgetId, { name, server }] of widgets) {
+      await finish(phone, phone.refresh(widgetId));
+      const { footer, cards } = phone.report(widgetId);
+      expect(footer).toMatch(/^updated just now/);
+      expect(JSON.stringify(cards)).toContain(`${name} lamp`);
+      await expect.poll(() => server.connections.open, { timeout: 30_000 }).toBe(0);
+    }
+    expect(entriesOf(phone)[0]).toEqual(entered[0]);
+    expect(
+      phone.app.widgetConfigs
+        .all()
+        .map(({ widgetId }) => widgetId)
+        .sort(),
+    ).toEqual([...widgets.keys()].sort());
+  },
+);
