@@ -94,3 +94,12 @@ test('a day is midnight to midnight when the clocks change', () => {
   );
   expect([start, (end - start) / HOUR]).toEqual([Date.parse('2026-10-24T22:00Z'), 25]);
 });
+
+test('a script decides nothing in a series that neither the chart nor the header shows', () => {
+  const series = [
+    { entity: 'sensor.a' },
+    { entity: 'sensor.b', transform: 'return 1', show: { in_chart: false } },
+  ];
+  expect(resolve({ series })?.drawn).toBeUndefined();
+  expect(resolve({ series, header: { show: true, show_states: true } })?.drawn).toBe('placeholder');
+});

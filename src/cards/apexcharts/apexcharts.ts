@@ -7,7 +7,6 @@ import { drawPie, drawRings } from '@/scene/chart/round-chart';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { inset } from '@/scene/shapes';
 import type { CardContext, CardKind } from '../card';
-import { isRecord } from '../fields';
 import { placeholderCard } from '../placeholder/placeholder';
 import { graphCard } from '../series/graph-card';
 import { apexHeader } from './header';
@@ -24,10 +23,7 @@ const DONUT_HOLE = 0.62;
 export const apexchartsCard: CardKind = (raw, context) => {
   const whole = expanded(raw, context.dashboard);
   const config = whole && apexSchema.parse(whole);
-  if (!config || changesData(config)) {
-    const { header } = whole ?? raw;
-    return placeholderCard({ ...raw, title: isRecord(header) ? header.title : undefined }, context);
-  }
+  if (!config || changesData(config)) return placeholderCard(whole ?? raw, context);
 
   const span = spanOf(context, config);
   const tracks = readTracks(context, config, span);

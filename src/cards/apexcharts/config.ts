@@ -131,10 +131,13 @@ export type ApexConfig = z.infer<typeof apexSchema>;
 export type ApexSeries = z.infer<typeof series>;
 
 /** Whether JavaScript, or a setting of ApexCharts' own, decides what the chart's data is. */
-export function changesData({ series: all, apex_config: apex }: ApexConfig): boolean {
+export function changesData({ series: all, header, apex_config: apex }: ApexConfig): boolean {
   const { type = 'line', stackType } = apex.chart ?? {};
+  const isShown = ({ show }: ApexSeries): boolean =>
+    (show.in_chart !== false && !show.hidden_by_default) ||
+    Boolean(header.show && header.show_states && show.in_header !== false);
   return (
-    all.some((each) => each.transform || each.data_generator) ||
+    all.some((each) => (each.transform || each.data_generator) && isShown(each)) ||
     Boolean(apex.series ?? apex.xaxis?.min ?? apex.xaxis?.max) ||
     stackType === '100%' ||
     !['line', 'area', 'bar', 'scatter', 'pie', 'donut', 'radialBar'].includes(type)

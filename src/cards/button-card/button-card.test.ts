@@ -74,6 +74,15 @@ describe('button-card', () => {
     expect(button(config)).toMatchObject({ drawn: ['native'], texts: ['Desk'] });
   });
 
+  it('labels its placeholder with the name and icon that it passes to a scripted template', () => {
+    const templates = { link: { name: SCRIPT, icon: SCRIPT, variables: { name: 'Sample' } } };
+    const variables = { room_name: 'Attic', icon: 'mdi:stairs' };
+    const { drawn, texts, nodes } = button({ template: 'link', variables }, templates);
+    expect([drawn, texts[0]]).toEqual([['placeholder'], 'Attic']);
+    expect(nodesOf(nodes, 'icon')[0].name).toMatch(/stairs$/);
+    expect(button({ template: 'link' }, templates).texts[0]).toBe('Desk');
+  });
+
   it('is a gap where it shows and does nothing', () => {
     expect(button({ entity: undefined, icon: 'mdi:none', name: '&nbsp;' })).toMatchObject({
       drawn: [],

@@ -27,9 +27,10 @@ import { withTemplates } from './templates';
 const TALLEST = 120;
 const LEAST_WIDTH = 48;
 
-// The inner placeholder has the name, icon and entity that the templates give.
+// The inner placeholder has the name, icon and entity that the templates give. Their variables are only
+// defaults, often samples such as "Name of button", so it gets the card's own.
 export const customButtonCard: CardKind = orPlaceholder((config, context) =>
-  orPlaceholder(resolveButton)(withTemplates(config, context), context),
+  orPlaceholder(resolveButton)({ ...withTemplates(config, context), variables: config.variables }, context),
 );
 
 function resolveButton(base: RawConfig, context: CardContext): Card | null {

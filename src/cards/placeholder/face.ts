@@ -1,9 +1,15 @@
 import { icon } from '@/scene/icon';
-import type { Color, SceneNode, Size } from '@/scene/nodes';
+import { textWidth } from '@/scene/measure';
+import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
 import { rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 import { tileHeader } from '../parts/tile-header';
+
+interface Reading {
+  name: string;
+  state: string;
+}
 
 export interface Face {
   icon: string;
@@ -12,20 +18,29 @@ export interface Face {
   state?: string;
   /** Says where a tap leads. */
   hint: string;
+  /** Of a card that is about several entities. */
+  readings: Reading[];
 }
 
 const LEAST_ROW = { width: 130, height: 44 };
 const TALLEST_ROW = 96;
 const MARK_SIZE = 14;
 const MARK_ROOM = MARK_SIZE + 6;
+const LIST = { top: 52, line: 22, bottom: 10, side: 16, leastWidth: 160 };
+const LEAST_NAME_WIDTH = 48;
 
-/** A row where the slot is wide and low, and otherwise as much as fits down its middle. */
+export function listHeight(readingCount: number): number {
+  return LIST.top + readingCount * LIST.line + LIST.bottom;
+}
+
+/** A list where readings fit, a row where the slot is wide and low, and otherwise a column down its middle. */
 export function drawFace(size: Size, face: Face, theme: Theme): SceneNode[] {
   const isRow = size.width >= LEAST_ROW.width && size.height >= LEAST_ROW.height && size.height < TALLEST_ROW;
+  const isList = face.readings.length > 0 && size.width >= LIST.leastWidth && size.height >= listHeight(1);
   const corner = rect(size.width - MARK_ROOM, MARK_ROOM - MARK_SIZE, MARK_SIZE, MARK_SIZE);
   const hasMark = size.width >= 64 && size.height >= LEAST_ROW.height;
   return [
-    ...(isRow ? asRow(size, face, theme) : asColumn(size, face, theme)),
+    ...(isList ? asList : isRow ? asRow : asColumn)(size, face, theme),
     ...(hasMark ? [icon(corner, 'open-in-new', theme.secondaryText, MARK_SIZE)] : []),
   ];
 }
@@ -33,6 +48,25 @@ export function drawFace(size: Size, face: Face, theme: Theme): SceneNode[] {
 function asRow({ width, height }: Size, face: Face, theme: Theme): SceneNode[] {
   const header = { ...face, disc: false, primary: face.title, secondary: face.state ?? face.hint };
   return tileHeader(rect(0, 0, width - MARK_SIZE + 2, height), header, theme, false).nodes;
+}
+
+function asList({ width, height }: Size, face: Face, theme: Theme): SceneNode[] {
+  const fitting = face.readings.filter((_, at) => listHeight(at + 1) <= height);
+  const lineAt = (at: number): Rect =>
+    rect(LIST.side, LIST.top + at * LIST.line, width - 2 * LIST.side, LIST.line);
+  return [
+    ...asRow({ width, height: LIST.top + 2 }, face, theme),
+    ...fitting.flatMap((reading, at) => readingLine(lineAt(at), reading, theme)),
+  ];
+}
+
+function readingLine(line: Rect, { name, state }: Reading, theme: Theme): SceneNode[] {
+  const style = { size: 13, minSize: 11, weight: 500, color: theme.text, align: 'right' } as const;
+  const width = Math.min(textWidth(state, style) + 1, line.width - LEAST_NAME_WIDTH);
+  return [
+    text({ ...line, width: line.width - width - 8 }, name, { size: 13, color: theme.secondaryText }),
+    text({ ...line, x: line.x + line.width - width, width }, state, style),
+  ];
 }
 
 function asColumn({ width, height }: Size, face: Face, theme: Theme): SceneNode[] {

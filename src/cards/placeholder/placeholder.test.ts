@@ -4,7 +4,10 @@ import { shown } from '../adapters/testing';
 import { drawCard, nodesOf, testContext, testEntity } from '../testing';
 import { placeholderCard } from './placeholder';
 
-const entities = [testEntity('sensor.pool', '24', { friendly_name: 'Pool', unit_of_measurement: '°C' })];
+const entities = [
+  testEntity('sensor.pool', '24', { friendly_name: 'Pool', unit_of_measurement: '°C' }),
+  testEntity('sensor.ph', '7.2', { friendly_name: 'pH' }),
+];
 
 describe('placeholder', () => {
   it('shows the one entity of a card, and opens it on the server', () => {
@@ -20,14 +23,31 @@ describe('placeholder', () => {
     expect(shown({ type: 'custom:pool-card', title: '{{ x }}' }).texts[0]).toBe('Pool');
   });
 
+  it('lists the states of several entities under their own names', () => {
+    const series = [
+      { entity: 'sensor.pool', name: 'Doubled' },
+      { entity: 'sensor.ph' },
+      { entity: 'sensor.ph' },
+    ];
+    const { texts } = shown({ type: 'custom:pool-chart', series }, { entities });
+    expect(texts).toEqual(['Pool chart', 'Opens on the server', 'Pool', '24 °C', 'pH', '7.2']);
+  });
+
+  it('names a web page by its host alone', () => {
+    expect(shown({ type: 'iframe', url: 'https://me:secret@www.example.org:8443/a?key=1' }).texts[0]).toBe(
+      'example.org',
+    );
+  });
+
   it('keeps more room for a picture, within a limit', () => {
     const heightOf = (config) => placeholderCard(config, testContext()).height(300);
     const configs = [{ type: 'custom:x' }, { type: 'custom:radar' }, { type: 'custom:x', height: '900px' }];
     expect(configs.map(heightOf)).toEqual([56, 120, 184]);
   });
 
-  it('stays inside a slot of any size', () => {
-    const card = placeholderCard({ type: 'custom:x', entity: 'sensor.pool' }, testContext({ entities }));
+  it.each([1, 2])('stays inside a slot of any size, with %i entities', (count) => {
+    const ids = entities.slice(0, count).map(({ entityId }) => entityId);
+    const card = placeholderCard({ type: 'custom:x', entities: ids }, testContext({ entities }));
     const side = fc.integer({ min: 26, max: 400 });
     function fits(width, height) {
       const nodes = drawCard(card, width, height);
