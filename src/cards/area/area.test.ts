@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { textsOf } from '@/scene/transform';
 import { areaRegistry } from '@/snapshot/resources/registries';
-import { drawCard, testContext } from '../testing';
+import { drawCard, nodesOf, testContext } from '../testing';
 import { areaCard } from './area';
 
 const config = { area: 'bedroom', display_type: 'compact', vertical: true };
@@ -23,4 +23,9 @@ test('does not list the entities unless it shows some', () => {
 test('calls an area missing only once the areas are known', () => {
   expect(textsOf(drawCard(areaCard(config, withAreas())))).toContain('Area not found');
   expect(textsOf(drawCard(areaCard(config, testContext())))).not.toContain('Area not found');
+});
+
+test('shows an icon in place of a picture, also for an area that has neither', () => {
+  const card = areaCard({ area: 'bedroom' }, withAreas({ id: 'bedroom', name: 'Bedroom' }));
+  expect(nodesOf(drawCard(card, 364), 'icon').map(({ width }) => width)).toEqual([48, 24]);
 });

@@ -75,9 +75,10 @@ export const areaCard: CardKind = defineCard(schema, (config, context) => {
   const { navigation_path } = config;
   const action = config.tap_action ?? { action: navigation_path ? 'navigate' : 'none', navigation_path };
   const control = actionControl(context, action, undefined, name);
+  const icon = area.icon ?? 'texture-box';
   const tile = summaryTile(context, {
     ...shape,
-    icon: area.icon ?? 'texture-box',
+    icon,
     color,
     badge: isCompact ? { icon: alertIcons[0], color: alertColor } : undefined,
     primary: name,
@@ -95,7 +96,7 @@ export const areaCard: CardKind = defineCard(schema, (config, context) => {
   const pictureControl =
     (pictureAction ? actionControl(context, pictureAction, camera, camera ? undefined : name) : undefined) ??
     control;
-  const banner = { camera, picture, icon: area.icon, color, alertIcons, alertColor };
+  const banner = { camera, picture, icon, color, alertIcons, alertColor };
   const ratio = parseAspectRatio(config.aspect_ratio) ?? 16 / 9;
   return {
     ...sizing,

@@ -13,7 +13,7 @@ export interface Banner {
   camera?: string;
   picture?: string;
   /** Stands in for a picture. */
-  icon?: string;
+  icon: string;
   color: Color;
   alertIcons: string[];
   alertColor: Color;
@@ -27,9 +27,7 @@ export function drawBanner(context: CardContext, area: Rect, banner: Banner): Sc
     : banner.picture && serverPicture(context, banner.picture, area);
   const face = photo || [
     box(area, { fill: faded(banner.color, 0.12) }),
-    ...(banner.icon && area.height >= 32
-      ? [icon(area, banner.icon, banner.color, Math.min(48, area.height - 8))]
-      : []),
+    ...(area.height >= 32 ? [icon(area, banner.icon, banner.color, Math.min(48, area.height - 8))] : []),
   ];
   const alerts = banner.alertIcons
     .map((name, at) => ({

@@ -18,6 +18,7 @@ import { pixelsIn } from '../parts/css-length';
 import { missingEntityCard } from '../parts/notice';
 import { cardSurface } from '../parts/surface';
 import { actionKind } from '../parts/tile-controls';
+import { visibleColor } from '../parts/visible-color';
 
 const schema = z.object({
   entity: textField,
@@ -54,7 +55,7 @@ export const buttonCard: CardKind = defineCard(schema, (config, context) => {
   const name = entity ? entityName(context, entity, config.name) : textField.parse(config.name);
   const state = entity && stateText(context, entity);
   const glyph = show_icon ? (entity ? entityIcon(context, entity, config.icon) : config.icon) : undefined;
-  const color = iconColor(context, config, entity);
+  const color = visibleColor(theme, iconColor(context, config, entity));
   const pending = !!entity && home.isPending(entity.entityId);
   const lines = [
     { content: show_name && name, height: NAME_LINE, size: 16, color: theme.text },

@@ -3,6 +3,7 @@ import { rect } from '@/scene/shapes';
 import { text, wrap } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 import { TILE_ICON_SIZE, tileIcon, type TileIcon } from './tile-icon';
+import { visibleColor } from './visible-color';
 
 const ROW_HEIGHT = 56;
 const PADDING = 10;
@@ -17,7 +18,7 @@ const SECONDARY_FONT = { size: 12 };
 const MOST_WRAPPED_LINES = 16;
 
 export interface TileHeader extends TileIcon {
-  /** Takes no room when it is empty. */
+  /** Takes no room when it is empty, nor beside the icon when it is blank. */
   primary: string;
   secondary?: string;
   /** The icon stands above the text. */
@@ -96,8 +97,8 @@ export function tileHeader(
   ];
   return {
     nodes: [
-      ...(hidesIcon ? [] : tileIcon(areas.icon, header)),
-      ...lines.filter((line) => line.text && line.width > 0),
+      ...(hidesIcon ? [] : tileIcon(areas.icon, { ...header, color: visibleColor(theme, header.color) })),
+      ...lines.filter((line) => line.text.trim() && line.width > 0),
     ],
     iconArea: areas.icon,
   };
@@ -106,7 +107,7 @@ export function tileHeader(
 function sideBySide(area: Rect, header: TileHeader, lineCount: number): HeaderAreas {
   const middle = area.y + area.height / 2;
   const { left, width } = textSpan(header, area.width);
-  const primaryLine = header.primary ? PRIMARY_LINE : 0;
+  const primaryLine = header.primary.trim() ? PRIMARY_LINE : 0;
   const top = middle - (primaryLine + lineCount * SECONDARY_LINE) / 2;
   return {
     icon: rect(area.x + PADDING, middle - TILE_ICON_SIZE / 2, TILE_ICON_SIZE, TILE_ICON_SIZE),

@@ -5,6 +5,7 @@ import { drawChart } from '@/scene/chart/draw-chart';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { entityHistory, lastHours, type History } from '@/snapshot/resources/history';
 import { floorTo, HOUR } from '@/snapshot/resources/series/range';
+import { visibleColor } from '../parts/visible-color';
 import { aggregated, evenEdges } from './aggregate';
 import { emptyText } from './empty-text';
 import { derived, historyPoints, historySamples } from './history-points';
@@ -39,7 +40,7 @@ export function trend(
       kind: 'line',
       points: !history ? [] : detailed ? historyPoints(history) : hourlyMeans(history),
       curve: 'smooth',
-      color,
+      color: visibleColor(s.theme, color),
       width: 2,
       fill: { opacity: 0.3, fade: true },
       grain: 5,

@@ -16,6 +16,7 @@ import { flagField, numberField, textField } from '../../fields';
 import { joinedEnds } from '../ends';
 import { entityRow, entityRowSchema, fullLine } from '../entity-row';
 import { defineRow, type RowKind } from '../row';
+import type { RowEnd } from '../row-layout';
 import { endFor, toggleEnd } from '../rows/devices';
 
 const schema = entityRowSchema.extend({
@@ -44,14 +45,23 @@ export const sliderEntityRow: RowKind = defineRow(schema, (config, context) => {
     if (!slider) return { end: toggleEnd(subject) };
     const bar = endFor(subject, slider.model);
     return {
-      end: config.toggle
-        ? joinedEnds([{ ...bar, width: bar.leastWidth ?? bar.width }, toggleEnd(subject)])
-        : bar,
+      end: config.toggle ? withToggle(bar, toggleEnd(subject)) : bar,
       secondary:
         config.hide_state || config.toggle ? undefined : stateContent(context, subject.entity, slider.shows),
     };
   });
 });
+
+/** The bar leaves the name all the room that it can, and fills a line that it has to itself. */
+function withToggle(bar: RowEnd, toggle: RowEnd): RowEnd {
+  const joinedAt = (width: number): RowEnd => joinedEnds([{ ...bar, width }, toggle]);
+  const least = bar.leastWidth ?? bar.width;
+  const narrowest = joinedAt(least);
+  return {
+    ...narrowest,
+    draw: (area) => joinedAt(least + Math.max(0, area.width - narrowest.width)).draw(area),
+  };
+}
 
 /** `shows` is the attribute that it sets, where that is not what the entity's tile shows. */
 interface Slider {

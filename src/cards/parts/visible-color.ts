@@ -1,0 +1,13 @@
+import { contrast, mixed } from '@/scene/color';
+import type { Color } from '@/scene/nodes';
+import type { Theme } from '@/scene/theme';
+
+/** Amber, the frontend's colour for what is on, has little more than this on white. */
+const LEAST_CONTRAST = 1.45;
+const SHARES = [0.1, 0.2, 0.3];
+
+/** A colour picked for one look, such as white for the dark one, is shaded until it shows on this one's cards. */
+export function visibleColor({ card, text }: Theme, color: Color): Color {
+  const shows = (each: Color): boolean => contrast(each, card) >= LEAST_CONTRAST;
+  return shows(color) ? color : (SHARES.map((share) => mixed(color, text, share)).find(shows) ?? text);
+}
