@@ -4,7 +4,7 @@ import { entityIcon } from '@/entities/icon';
 import { stateText } from '@/entities/state-text';
 import { faded } from '@/scene/color';
 import type { SceneNode, Size } from '@/scene/nodes';
-import { centred, rect, tapArea, whole } from '@/scene/shapes';
+import { centred, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { defineCard, type CardKind } from '../card';
 import { commandButtons } from '../controls/commands';
@@ -16,6 +16,7 @@ import { lookOf, type Subject } from '../controls/subject';
 import { entityOfDomain, subjectCard } from '../controls/subject-card';
 import { listField, rawField } from '../fields';
 import { iconLabel } from '../parts/icon-label';
+import { dialogArea } from '../parts/dialog-area';
 import { cardSurface } from '../parts/surface';
 
 const schema = z.object({
@@ -67,12 +68,7 @@ export const alarmPanelCard: CardKind = defineCard(schema, (config, context) =>
         }),
         look.pending ? valueBox(pill, round) : ground(pill, round, faded(color, 0.2)),
         ...chip.draw(centred(pill, chipWidth - 24, pill.height)),
-        tapArea(
-          whole(size),
-          locale.t('entity.spoken', { name, state }),
-          { kind: 'open', entityId: entity.entityId },
-          theme.cardRadius,
-        ),
+        dialogArea(subject, state, size),
         ...rowsAt(size.width).flatMap((row, at) => {
           const area = rect(
             PADDING,

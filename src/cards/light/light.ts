@@ -6,7 +6,7 @@ import { stateContent } from '@/entities/state-content';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
-import { centred, rect, tapArea, whole } from '@/scene/shapes';
+import { centred, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { defineCard, type CardKind } from '../card';
 import { brightnessSlider } from '../controls/domains/light';
@@ -18,6 +18,7 @@ import { entityOfDomain, subjectCard } from '../controls/subject-card';
 import { rawField, textField } from '../fields';
 import { controlArea } from '../parts/control';
 import { featureSlots } from '../parts/feature-slots';
+import { dialogArea } from '../parts/dialog-area';
 import { cardSurface } from '../parts/surface';
 import { actionKind } from '../parts/tile-controls';
 
@@ -62,12 +63,7 @@ export const lightCard: CardKind = defineCard(schema, (config, context) =>
       );
       return [
         cardSurface(size, theme),
-        tapArea(
-          whole(size),
-          locale.t('entity.spoken', { name, state }),
-          { kind: 'open', entityId: entity.entityId },
-          theme.cardRadius,
-        ),
+        dialogArea(subject, state, size),
         ...(slider && side >= 48 ? [brightnessDial(square, slider.value, look)] : []),
         ...(side >= 16
           ? [

@@ -70,6 +70,7 @@ function pageAt({ home, locale, dashboard }: CardContext, path: string): Destina
   const builtIn = BUILT_IN_PAGES.find((page) => !view && page === panelPath);
   return {
     title: builtIn ? locale.t(`generated.page.${builtIn}`) : (title ?? path),
-    icon: icon ?? (panel?.component_name === 'lovelace' ? 'view-dashboard' : undefined),
+    icon:
+      icon ?? (view ? 'view-compact' : panel?.component_name === 'lovelace' ? 'view-dashboard' : undefined),
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { tileColor } from '@/entities/color';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
-import { centred, inset, rect, tapArea, whole } from '@/scene/shapes';
+import { centred, inset, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Card, CardContext } from '../card';
 import { amountStepper } from '../controls/amounts';
@@ -13,6 +13,7 @@ import { subjectCard } from '../controls/subject-card';
 import { resolveFeatures } from '../features/draw-feature';
 import { flagField, listField, rawField } from '../fields';
 import { featureSlots, featuresHeight } from '../parts/feature-slots';
+import { dialogArea } from '../parts/dialog-area';
 import { cardSurface } from '../parts/surface';
 import { drawTargetDial, measuredText, type TargetDial } from './target-dial';
 
@@ -61,12 +62,7 @@ export function dialCard(
       const state = [dial.status.text, measuredText(subject, dial)].filter(Boolean).join(', ');
       return [
         cardSurface(size, theme),
-        tapArea(
-          whole(size),
-          locale.t('entity.spoken', { name, state }),
-          { kind: 'open', entityId: entity.entityId },
-          theme.cardRadius,
-        ),
+        dialogArea(subject, state, size),
         text(title, name, { size: 16, color: theme.text, align: 'center' }),
         ...drawBody(body, subject, dial),
         ...slots.flatMap((slot, at) => (slot.y >= titleHeight ? (features[at]?.(slot) ?? []) : [])),
