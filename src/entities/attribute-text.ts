@@ -6,7 +6,7 @@ import { lookUp } from './lookup';
 import { numberText, quantity, type Quantity } from './quantity';
 import type { Surroundings } from './surroundings';
 import { dateTimeText, parseTime, wallClockText } from './time-text';
-import { capitalised, serverWords, valueWords } from './words';
+import { capitalised, deviceClassName, serverWords, valueWords } from './words';
 
 /** An attribute's value, or another that it could have, as the frontend words it. */
 export function attributeText(
@@ -58,6 +58,7 @@ function wordedValue(s: Surroundings, entity: EntityState, attribute: string, va
   }
   if (typeof value === 'object') return JSON.stringify(value);
   const raw = String(value);
+  if (attribute === 'device_class') return deviceClassName(s, entity, raw) ?? raw;
   return dateValue(s.locale, raw) ?? valueWords(s, entity, `state_attributes.${attribute}.state`, raw);
 }
 

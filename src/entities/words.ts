@@ -34,3 +34,13 @@ export function valueWords(s: Surroundings, entity: EntityState, path: string, v
   const isFetched = s.home.read(translations(s.locale, 'entity_component', domainOf(entity.entityId)));
   return !isFetched && /^[a-z_]+$/.test(value) ? capitalised(value.replace(/_/g, ' ')) : value;
 }
+
+export function deviceClassName(
+  s: Surroundings,
+  entity: EntityState,
+  deviceClass: string,
+): string | undefined {
+  return s.home.read(translations(s.locale, 'entity_component', domainOf(entity.entityId)))?.[
+    `${deviceClass}.name`
+  ];
+}
