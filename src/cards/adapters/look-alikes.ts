@@ -1,11 +1,10 @@
-import { clamp, pick } from 'es-toolkit';
+import { clamp } from 'es-toolkit';
 import { isEntityId } from '@/home-assistant/entity';
 import { formatDate } from '@/i18n/format';
 import { agendaCard, calendarCard } from '../calendar/calendar';
 import type { CardKind } from '../card';
 import { clockCard } from '../clock/clock';
 import { holdsScript } from '../decluttering/scripted';
-import { entitiesCard } from '../entities/entities';
 import { entityCard } from '../entity/entity';
 import { isRecord, numberField, recordField, textField } from '../fields';
 import { gaugeCard } from '../gauge/gauge';
@@ -33,19 +32,6 @@ export const bigNumberCard: CardKind = (config, context) =>
 export const entityLogbookCard: CardKind = ({ entity, title, history, hours_to_show }, context) => {
   const hours = numberField.parse(hours_to_show) ?? 24 * (numberField.parse(history) ?? 5);
   return logbookCard({ title, entities: [entity], hours_to_show: hours }, context);
-};
-
-/** A widget cannot count down, so the bar gives way to the row of a timer. Other kinds are worked out by the card. */
-export const timerBarCard: CardKind = (config, context) => {
-  const entities = [config.entities ?? config.entity].flat().map(withEntityKey).filter(isRecord);
-  if (entities.length === 0 || !entities.every(({ entity }) => String(entity).startsWith('timer.')))
-    return placeholderCard(config, context);
-  return entitiesCard(
-    config.entities
-      ? { title: config.name, entities }
-      : { entities: [pick(config, ['entity', 'name', 'icon'])] },
-    context,
-  );
 };
 
 /** calendar-card-pro and atomic-calendar-revive. Their filters could hide private events, so those stay there. */

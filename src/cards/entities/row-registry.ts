@@ -1,5 +1,6 @@
 import { lookUp } from '@/entities/lookup';
 import { domainOf } from '@/home-assistant/entity';
+import { timerBarRow } from '../timer-bar/timer-bar-row';
 import { foldEntityRow } from './custom/fold-entity-row';
 import { multipleEntityRow } from './custom/multiple-entity-row';
 import { paperButtonsRow } from './custom/paper-buttons-row';
@@ -66,6 +67,7 @@ const KINDS: Record<string, RowKind> = {
   'custom:paper-buttons-row': paperButtonsRow,
   'custom:slider-entity-row': sliderEntityRow,
   'custom:template-entity-row': templateEntityRow,
+  'custom:timer-bar-card': timerBarRow,
 };
 
 export function rowKind(type: string): RowKind | undefined {

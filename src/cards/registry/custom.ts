@@ -1,6 +1,7 @@
 import { bannerCard } from '../adapters/banner';
 import { batteryStateCard } from '../adapters/battery-state';
 import * as alike from '../adapters/look-alikes';
+import { rokuCard } from '../adapters/roku';
 import { shutterCard, sliderCard } from '../adapters/sliders';
 import { sunCard } from '../adapters/sun';
 import * as thermostats from '../adapters/thermostats';
@@ -12,6 +13,7 @@ import { customButtonCard } from '../button-card/button-card';
 import type { CardFamily } from '../card';
 import { configTemplateCard, declutteringCard, streamlineCard } from '../decluttering/decluttering';
 import { miniMediaPlayerCard } from '../mini-media-player/mini-media-player';
+import { timerBarCard } from '../timer-bar/timer-bar';
 
 export const customCards: CardFamily = {
   'custom:atomic-calendar-revive': () => alike.eventListCard,
@@ -46,6 +48,7 @@ export const customCards: CardFamily = {
   'custom:my-slider-v2': () => sliderCard,
   'custom:plotly-graph': () => alike.plotlyCard,
   'custom:rain-gauge-card': () => alike.rainGaugeCard,
+  'custom:roku-card': () => rokuCard,
   'custom:shutter-card': () => shutterCard,
   'custom:simple-thermostat': () => thermostats.simpleThermostatCard,
   'custom:slider-button-card': () => sliderCard,
@@ -53,7 +56,7 @@ export const customCards: CardFamily = {
   'custom:sun-card': () => sunCard,
   'custom:text-divider-row': () => alike.textDividerCard,
   'custom:thermostat-dark-card': () => thermostats.dialThermostatCard,
-  'custom:timer-bar-card': () => alike.timerBarCard,
+  'custom:timer-bar-card': () => timerBarCard,
   'custom:uv-index-card': () => alike.uvIndexCard,
   'custom:vacuum-card': () => vacuumCard,
   'custom:xiaomi-vacuum-map-card': () => vacuumMapCard,

@@ -10,6 +10,7 @@ import { glanceCard } from '../glance/glance';
 import { logbookCard } from '../logbook/logbook';
 import { markdownCard } from '../markdown/markdown';
 import { plantStatusCard } from '../plant-status/plant-status';
+import { timerListCard } from '../timer-list/timer-list';
 import { shoppingListCard, todoListCard } from '../todo-list/todo-list';
 
 export const listCards: CardFamily = {
@@ -25,6 +26,7 @@ export const listCards: CardFamily = {
   markdown: () => markdownCard,
   'plant-status': () => plantStatusCard,
   'shopping-list': () => shoppingListCard,
+  'timer-list': () => timerListCard,
   'todo-list': () => todoListCard,
   'custom:fold-entity-row': () => loneRowCard,
   'custom:multiple-entity-row': () => loneRowCard,

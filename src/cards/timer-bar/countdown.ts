@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { secondsIn } from '@/entities/duration';
+import { lookUp } from '@/entities/lookup';
+import { parseTime } from '@/entities/time-text';
+import { domainOf } from '@/home-assistant/entity';
+import type { Subject } from '../controls/subject';
+import { flagField, listField, optional, rawField, textField } from '../fields';
+
+const sourceField = optional(
+  z.object({ fixed: rawField, entity: textField, attribute: textField, state: rawField, units: textField }),
+);
+
+export const countdownSchema = z.object({
+  active_state: listField(z.string()),
+  state_attribute: textField,
+  guess_mode: flagField,
+  duration: sourceField,
+  remain_time: sourceField,
+  start_time: sourceField,
+  end_time: sourceField,
+});
+
+type Config = z.infer<typeof countdownSchema>;
+type TimeOption = 'duration' | 'remain_time' | 'start_time' | 'end_time';
+
+/** In seconds. */
+export interface Countdown {
+  remaining: number;
+  duration?: number;
+}
+
+const ACTIVE_STATES = ['active', 'on', 'manual', 'program', 'once_program'];
+const UNIT_SECONDS = { seconds: 1, minutes: 60, hours: 3600 };
+
+/** Undefined unless the entity is running and tells when it will end. */
+export function countdownOf(subject: Subject, config: Config): Countdown | undefined {
+  const { s, entity } = subject;
+  const moment = (option: TimeOption): number | undefined => parseTime(valueOf(subject, config, option));
+  const length = (option: TimeOption): number | undefined =>
+    secondsOf(valueOf(subject, config, option), config[option]?.units);
+  const [duration, reported, givenStart] = [length('duration'), length('remain_time'), moment('start_time')];
+  const finish = domainOf(entity.entityId) === 'timer' ? parseTime(entity.attributes.finishes_at) : undefined;
+  const givenEnd = finish ?? moment('end_time');
+  const start = givenStart ?? Date.parse(entity.lastChanged);
+  const end = givenEnd ?? (duration === undefined ? undefined : start + 1000 * duration);
+  const remaining = reported ?? (end === undefined ? 0 : (end - s.now) / 1000);
+
+  const state = config.state_attribute ? lookUp(entity.attributes, config.state_attribute) : entity.state;
+  const isGuessed = config.guess_mode && (givenEnd ?? givenStart) !== undefined && start <= s.now;
+  const isActive = isGuessed || (config.active_state ?? ACTIVE_STATES).includes(String(state));
+  if (!isActive || !(remaining > 0)) return undefined;
+  return { remaining, duration: duration ?? (end === undefined ? undefined : (end - start) / 1000) };
+}
+
+/** Without a source in the config, it is the attribute of the option's name. */
+function valueOf({ s, entity }: Subject, config: Config, option: TimeOption): unknown {
+  const source = config[option];
+  if (source?.fixed !== undefined) return source.fixed;
+  const owner = source?.entity ? s.home.state(source.entity) : entity;
+  if (!owner || (source && !source.attribute)) return owner?.state;
+  return lookUp(owner.attributes, source?.attribute ?? option);
+}
+
+function secondsOf(value: unknown, units: string | undefined): number | undefined {
+  const [words, factor] = [String(value), lookUp(UNIT_SECONDS, units)];
+  if (factor) return /^\d+(\.\d+)?$/.test(words) ? Number(words) * factor : undefined;
+  return /^\d+:\d\d:\d\d(\.\d+)?$/.test(words) ? secondsIn(words) : undefined;
+}

@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { actionControl } from '@/entities/actions';
+import { clockDuration } from '@/entities/duration';
+import { listedTimers, type ListedTimer } from '@/snapshot/resources/timer-list';
+import { parseTime } from '@/entities/time-text';
+import { formatNumber, formatTime } from '@/i18n/format';
+import { defineCard, type CardKind } from '../card';
+import { commandButton, type Command } from '../controls/commands';
+import { lookOf, type Subject } from '../controls/subject';
+import { entityOfDomain, subjectCard } from '../controls/subject-card';
+import { controlEnd, textEnd } from '../entities/ends';
+import { ROW_GAP, type Row } from '../entities/row';
+import { rowLayout } from '../entities/row-layout';
+import { textField } from '../fields';
+import { padded, stacked } from '../parts/block';
+import { blockCard, CARD_INSET } from '../parts/block-card';
+import { stateBadge } from '../parts/state-badge';
+
+const schema = z.object({ entity: entityOfDomain('timer_list'), title: textField });
+
+/** A widget cannot count down, so the times stand under the time of the drawing. */
+export const timerListCard: CardKind = defineCard(schema, ({ entity: entityId, title }, context) =>
+  subjectCard(context, { entity: entityId, name: title }, { masonrySize: title ? 4 : 3 }, (subject) => {
+    const { theme, locale, home, now } = context;
+    const { entity, name } = subject;
+    const resource = listedTimers(entityId);
+    const timers = home.read(resource)?.filter(({ status }) => status === 'active' || status === 'paused');
+    const head = rowLayout(theme, {
+      badge: (area) => stateBadge(context, entity, { icon: 'mdi:timer-outline', color: 'state' }, area),
+      name,
+      secondary: timers
+        ? locale.t('list.clock.asOfTime', { time: formatTime(locale, now) })
+        : (home.failure(resource)?.message ?? locale.t('card.loading')),
+      end: timers && textEnd(theme, formatNumber(locale, timers.length)),
+    });
+    const rows = [head, ...(timers ?? []).map((timer) => timerRow(subject, timer))];
+    return blockCard(context, {
+      body: actionControl(context, undefined, entityId, name),
+      layOut: (width) =>
+        padded(
+          stacked(
+            rows.map((row) => row(width - 2 * CARD_INSET)),
+            ROW_GAP,
+          ),
+          { left: CARD_INSET, right: CARD_INSET, top: 12, bottom: 12 },
+        ),
+    });
+  }),
+);
+
+function timerRow(list: Subject, timer: ListedTimer): Row {
+  const { s } = list;
+  const finish = timer.status === 'active' ? parseTime(timer.finishes_at) : undefined;
+  const remaining = finish === undefined ? (timer.paused_remaining ?? 0) : (finish - s.now) / 1000;
+  const name = timer.name || clockDuration(timer.total_duration, 2);
+  const commands: Command[] = [
+    timer.status === 'active'
+      ? { icon: 'pause', phrase: 'control.do.pause', service: 'pause_timer' }
+      : { icon: 'play', phrase: 'control.do.start', service: 'unpause_timer' },
+    { icon: 'close', phrase: 'control.do.cancel', service: 'cancel_timer' },
+  ];
+  const buttons = commands.map((command) =>
+    commandButton({ ...list, name }, { ...command, data: { timer_id: timer.timer_id } }),
+  );
+  return rowLayout(s.theme, {
+    name: clockDuration(remaining, 2),
+    secondary: name,
+    end: controlEnd({ kind: 'buttons', buttons }, lookOf(list, s.theme.primary)),
+  });
+}
