@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { shoot, type Look } from './shoot';
 
-const WIDGET = { width: 380, height: 620 };
+const WIDGET = { width: 380, height: 500 };
 const MARGIN = 36;
 const GAP = 28;
 /** That of the render command's pictures. */
