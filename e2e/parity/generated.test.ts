@@ -243,7 +243,7 @@ test.for([
 );
 
 test.for([
-  ['home', 'overview', ['/light', '/climate', '/security', '/maintenance']],
+  ['home', 'overview', ['/light', '/climate', '/security', '/maintenance', '/energy']],
   ['by-areas', 'home', []],
 ])('lists the frontend’s views of %s', ([dashboard, view, panels]) =>
   showBoth(dashboard, view, async ({ page, ours }) => {

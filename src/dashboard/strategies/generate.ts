@@ -11,7 +11,8 @@ import { otherDevicesView } from './home/other-devices';
 import { overviewView } from './home/overview';
 import { iframeView, mapView, oneView } from './one-view';
 import { originalStatesView } from './original-states/view';
-import { panelView, TOPIC_PANELS } from './panels/panel-views';
+import { energyView } from './panels/energy-view';
+import { panelView, SUMMARY_PANELS, TOPIC_PANELS } from './panels/panel-views';
 import { securityView } from './panels/security-view';
 import { climateView, lightView, maintenanceView, mediaPlayersView } from './panels/topic-views';
 import { commonControlsSection } from './sections/common-controls';
@@ -40,6 +41,7 @@ const viewStrategies = new Map<string, () => Strategy>([
   ['area', () => areaView],
   ['areas-overview', () => areasOverview],
   ['climate', () => climateView],
+  ['energy', () => energyView],
   ['home-area', () => homeAreaView],
   ['home-media-players', () => mediaPlayersView],
   ['home-other-devices', () => otherDevicesView],
@@ -60,7 +62,7 @@ const sectionStrategies = new Map<string, () => Strategy>([
 
 /** A built-in page that is shown as a view has its address on the server as its path. */
 export function isPanelPath(viewPath: string | undefined): boolean {
-  return TOPIC_PANELS.some((panel) => viewPath === `/${panel}`);
+  return SUMMARY_PANELS.some((panel) => viewPath === `/${panel}`);
 }
 
 /** What stands in for the stored config of one of the `generatedPanels`. */

@@ -4,7 +4,7 @@ import type { Home } from '@/snapshot/home';
 import { panels } from '@/snapshot/resources/dashboards';
 import { areaRegistry } from '@/snapshot/resources/registries';
 import { areaPath } from '../configs';
-import { panelSettings, panelView, TOPIC_PANELS } from '../panels/panel-views';
+import { panelSettings, panelView, SUMMARY_PANELS } from '../panels/panel-views';
 import type { Strategy } from '../strategy';
 
 const SETTINGS = ['favorite_entities', 'hide_welcome_message', 'hide_suggested_entities', 'shortcuts'];
@@ -31,7 +31,7 @@ export const homeDashboard: Strategy = (options, s) => {
       path: 'other-devices',
       strategy: { type: 'home-other-devices' },
     },
-    ...TOPIC_PANELS.filter((panel) => available?.[panel]).map((panel) => panelView(s, panel)),
+    ...SUMMARY_PANELS.filter((panel) => available?.[panel]).map((panel) => panelView(s, panel)),
   ];
   const strategy = { ...options, type: 'home-overview' };
   return {

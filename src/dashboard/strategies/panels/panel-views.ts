@@ -4,10 +4,13 @@ import type { Surroundings } from '@/entities/surroundings';
 import type { Home } from '@/snapshot/home';
 import { frontendData } from '@/snapshot/resources/dashboards';
 
-/** The built-in pages that the Overview's summaries lead to. */
+/** The built-in pages that list one topic's entities. */
 export const TOPIC_PANELS = ['light', 'climate', 'security', 'maintenance'] as const;
 
-export type TopicPanel = (typeof TOPIC_PANELS)[number];
+/** The built-in pages that the Overview's summaries lead to. */
+export const SUMMARY_PANELS = [...TOPIC_PANELS, 'energy'] as const;
+
+type SummaryPanel = (typeof SUMMARY_PANELS)[number];
 
 /** What the owner has set in a built-in page's own editor. */
 export function panelSettings(home: Home, panel: 'home' | 'security', keys: string[]): RawConfig {
@@ -15,7 +18,7 @@ export function panelSettings(home: Home, panel: 'home' | 'security', keys: stri
 }
 
 /** Its path starts with a slash, since on the server it is a page of its own. */
-export function panelView({ home, locale }: Surroundings, panel: TopicPanel): RawConfig {
+export function panelView({ home, locale }: Surroundings, panel: SummaryPanel): RawConfig {
   const settings =
     panel === 'security' && panelSettings(home, panel, ['alert_entities', 'favorite_entities']);
   return {
