@@ -1,5 +1,9 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { writeNotices } = require('./tools/licences/notices.cjs');
+
+// Every way to build the app loads this file, so the licences shown are always those installed.
+writeNotices();
 
 const config = getDefaultConfig(__dirname);
 

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { Linter } from 'eslint';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { shippedPackages } from '../../tools/licences/notices.cjs';
 import { createMetroPhone } from '../../tools/phone';
 import { readMetroBundle } from '../../tools/phone/metro-bundle';
 import { servedPhone } from '../../tools/phone/served-phone';
@@ -39,6 +40,13 @@ test("it has the app's screens and nothing of the browser's home screen", () => 
   expect(sources.filter((source) => browserOnly.test(source))).toEqual([
     '/src/screens/home-screen/index.tsx',
   ]);
+});
+
+test('the licences screen covers each package in it (list a missing one in tools/licences/indirect.json)', () => {
+  const folder = /^\/node_modules\/((.*\/node_modules\/)?(@[^/]+\/)?[^/]+)/;
+  const bundled = new Set(bundle.modules.flatMap(({ source }) => folder.exec(source)?.[1] ?? []));
+  expect(bundled).toContain('zod');
+  expect(shippedPackages()).toEqual(expect.arrayContaining([...bundled]));
 });
 
 test("it leaves out zod's translations", () => {

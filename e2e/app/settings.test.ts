@@ -55,6 +55,12 @@ test('one tap adds the demo account', async () => {
   expect(await button(page, /^Demo home/).innerText()).toContain('Connected');
 });
 
+test('a package in the licences opens its text', async () => {
+  const page = await visit('/settings/licences');
+  await button(page, /home-assistant-js-websocket/).click();
+  await text(page, /^1\. Definitions/).waitFor();
+});
+
 test('the diagnostics hold no token, address or name', async () => {
   const { url, userToken } = inject('homeAssistant');
   const page = await visit('/', { permissions: ['clipboard-read', 'clipboard-write'] });

@@ -8,6 +8,7 @@ const SOURCES = [
   'patches',
   'public',
   'src',
+  'tools/licences',
   'app.config.ts',
   'index.ts',
   'index.web.ts',
@@ -16,6 +17,9 @@ const SOURCES = [
   'package-lock.json',
   'tsconfig.json',
 ];
+
+/** Tests, and the licence texts that a build itself writes. */
+const NOT_A_SOURCE = /(\.test\.tsx?|[\\/]notices\.js)$/;
 
 function filesIn(source: string): string[] {
   if (!existsSync(source)) return [];
@@ -29,7 +33,7 @@ function filesIn(source: string): string[] {
 export function sourceHash(root: string): string {
   const hash = createHash('sha256');
   for (const file of SOURCES.flatMap((source) => filesIn(path.join(root, source)))) {
-    if (!/\.test\.tsx?$/.test(file)) hash.update(path.relative(root, file)).update(readFileSync(file));
+    if (!NOT_A_SOURCE.test(file)) hash.update(path.relative(root, file)).update(readFileSync(file));
   }
   return hash.digest('hex').slice(0, 16);
 }

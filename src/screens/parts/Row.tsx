@@ -6,7 +6,7 @@ import { SecondaryText } from './text';
 
 interface RowProps extends Pick<
   TouchableRippleProps,
-  'onPress' | 'disabled' | 'aria-label' | 'aria-checked'
+  'onPress' | 'disabled' | 'aria-label' | 'aria-checked' | 'aria-expanded'
 > {
   icon?: string;
   role?: 'button' | 'radio' | 'switch' | 'checkbox';
