@@ -1,8 +1,9 @@
-import { execFileSync } from 'node:child_process';
+import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
 import { createServer } from 'node:https';
 import path from 'node:path';
+import forge from 'node-forge';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createDemoHome } from '@/demo/demo-home';
 import { serveDemoHome } from '../../tools/demo-server';
@@ -24,10 +25,26 @@ async function newServer(faults = {}) {
   return Object.assign(server, { home });
 }
 
+function selfSignedCertificate() {
+  const pem = { type: 'pkcs1', format: 'pem' };
+  const pair = generateKeyPairSync('rsa', {
+    modulusLength: 2048,
+    publicKeyEncoding: pem,
+    privateKeyEncoding: pem,
+  });
+  const certificate = forge.pki.createCertificate();
+  const name = [{ name: 'commonName', value: 'localhost' }];
+  certificate.publicKey = forge.pki.publicKeyFromPem(pair.publicKey);
+  certificate.serialNumber = '01';
+  certificate.validity.notAfter = new Date(Date.now() + 86_400_000);
+  certificate.setSubject(name);
+  certificate.setIssuer(name);
+  certificate.sign(forge.pki.privateKeyFromPem(pair.privateKey), forge.md.sha256.create());
+  return { key: pair.privateKey, cert: forge.pki.certificateToPem(certificate) };
+}
+
 async function selfSignedOrigin() {
-  const request = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost -keyout - -out -';
-  const pem = execFileSync('openssl', request.split(' '), { stdio: 'pipe' });
-  const server = createServer({ key: pem, cert: pem }).listen(0, '127.0.0.1');
+  const server = createServer(selfSignedCertificate()).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => void server.close());
   const origin = `https://127.0.0.1:${server.address().port}`;
