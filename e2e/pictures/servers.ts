@@ -10,7 +10,7 @@ import { serveSocket } from '../../tools/demo-server/socket';
 import { createPhone, type Phone } from '../../tools/phone';
 
 export const TOKEN = 'secret-token';
-export const PROXY_HEADERS = { 'X-Access': 'secret-header' };
+const PROXY_HEADERS = { 'X-Access': 'secret-header' };
 
 export interface LoggingServer {
   url: string;

@@ -19,7 +19,7 @@ export const tiles = (names: string, options?: RawConfig): RawConfig[] =>
   [...names].map((name) => tile(name, options));
 
 /** A context that resolves nested cards, in a home with a lamp that is on. */
-export function viewContext(
+function viewContext(
   contents: TestHomeContents = {},
   overrides: Partial<CardContext> = {},
   defer?: Deferral,

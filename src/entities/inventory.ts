@@ -42,7 +42,7 @@ export function inventoryOf(home: Home): Inventory {
   return inventory;
 }
 
-export function itemOf(home: Home, entity: EntityState): Item {
+function itemOf(home: Home, entity: EntityState): Item {
   const id = entity.entityId;
   const display = home.display(id);
   const device = deviceWith(home, display);

@@ -23,7 +23,7 @@ export function isNumeric(state: string): boolean {
   return state.trim() !== '' && Number.isFinite(Number(state));
 }
 
-export function fractionDigits(count: number): Intl.NumberFormatOptions {
+function fractionDigits(count: number): Intl.NumberFormatOptions {
   const digits = Math.min(MOST_DIGITS, Math.max(0, Math.trunc(count)));
   return { minimumFractionDigits: digits, maximumFractionDigits: digits };
 }

@@ -44,7 +44,7 @@ export function tenths(dp: number): number {
   return Math.round(dp * 10) / 10;
 }
 
-export function dotPath(x: number, y: number, radius: number): string {
+function dotPath(x: number, y: number, radius: number): string {
   const half = (direction: number): string => `a${radius},${radius} 0 1 0 ${2 * radius * direction},0`;
   return `M${tenths(x - radius)},${tenths(y)}${half(1)}${half(-1)}`;
 }

@@ -4,7 +4,7 @@ import type { Curve, Point, Reading, TimeSpan } from './chart';
 const byTime = bisector((point: Point) => point.time);
 
 /** Unbroken stretches of readings. A step holds its value up to the moment at which a gap begins. */
-export function runsOf(points: Point[], curve: Curve): Reading[][] {
+function runsOf(points: Point[], curve: Curve): Reading[][] {
   const runs: Reading[][] = [];
   let run: Reading[] | undefined;
   for (const point of points) {
@@ -41,7 +41,7 @@ export function reduced(run: Reading[], column: number, curve: Curve): Reading[]
 }
 
 /** The part of a run within a span, cut exactly at its ends. */
-export function clipped(run: Reading[], { start, end }: TimeSpan, curve: Curve): Reading[] {
+function clipped(run: Reading[], { start, end }: TimeSpan, curve: Curve): Reading[] {
   const [from, to] = [byTime.left(run, start), byTime.right(run, end)];
   const crossing = (at: number, time: number): Reading[] => {
     const [before, after] = [run[at - 1], run[at]];

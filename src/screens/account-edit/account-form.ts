@@ -3,7 +3,7 @@ import { originsOf } from '@/home-assistant/address';
 import type { Access } from '@/home-assistant/open-session';
 import type { Translate } from '@/i18n/translator';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 /** OkHttp throws, outside JavaScript's reach, at any other character in a header. */
 const HEADER_LINE = /^([\w!#$%&'*+.^`|~-]+)\s*:\s*([ -~]+)$/;

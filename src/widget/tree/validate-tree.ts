@@ -5,7 +5,7 @@ import { contains, overlaps } from './areas';
 import { nodeRules } from './node-rules';
 import { textFamilies } from './text-view';
 
-export class InvalidTreeError extends Error {
+class InvalidTreeError extends Error {
   constructor(readonly problems: string[]) {
     super(`Android would not draw this widget as meant:\n${problems.join('\n')}`);
   }
