@@ -11,7 +11,6 @@ import { gaugeCard } from '../gauge/gauge';
 import { headingCard } from '../heading/heading';
 import { historyGraphCard } from '../history-graph/history-graph';
 import { logbookCard } from '../logbook/logbook';
-import { withEntityKey } from '../parts/entity-list';
 import { isPlainText } from '../parts/plain-text';
 import { renderedValue } from '../parts/template';
 import { placeholderCard } from '../placeholder/placeholder';

@@ -34,7 +34,7 @@ const NARROWEST_BUTTON = 100;
 export const alarmPanelCard: CardKind = defineCard(schema, (config, context) =>
   subjectCard(context, config, { masonrySize: 3 }, (subject) => {
     const { entity, name } = subject;
-    const { theme, locale } = context;
+    const { theme } = context;
     const color = tileColor(context, entity);
     const look = lookOf(subject, color);
     const state = stateText(context, entity);

@@ -39,7 +39,7 @@ const HEIGHT_WITH_BAR = 150;
 export const lightCard: CardKind = defineCard(schema, (config, context) =>
   subjectCard(context, config, { masonrySize: 5 }, (subject) => {
     const { entity, name } = subject;
-    const { theme, locale } = context;
+    const { theme } = context;
     const look = lookOf(subject);
     const slider = brightnessSlider(subject);
     const state = stateContent(context, entity, undefined);

@@ -44,7 +44,7 @@ export function dialCard(
   const grid = { columns: 12, rows: 5 + extraRows, min_columns: 6, min_rows: 2 + extraRows };
   return subjectCard(context, config, { grid, masonrySize: 7 }, (subject) => {
     const { entity, name } = subject;
-    const { theme, locale } = context;
+    const { theme } = context;
     const dial = { ...describe(subject), measuredFirst: config.show_current_as_primary };
     const features = resolveFeatures(configs, { context, entity, name, color: tileColor(context, entity) });
     const arrangement = { count: features.length, inline: false };
