@@ -1,4 +1,5 @@
 import { faded } from '@/scene/color';
+import { textWidth } from '@/scene/measure';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { centred, columns, inset } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -11,20 +12,29 @@ const LEAST_GAP = 4;
 /** A button that was asked for is worth having narrower than a finger, down to this. */
 const NARROWEST = 28;
 
+const FONT = { size: 14, minSize: 11, weight: 500 } as const;
+const TEXT_INSET = 4;
+const ICON_GAP = 6;
+
+function fitsIcon(area: Rect, button: Pick<Button, 'icon' | 'text'>): boolean {
+  if (!button.icon || !button.text) return true;
+  return ICON_SIZE + ICON_GAP + textWidth(button.text, FONT) <= area.width - 2 * TEXT_INSET;
+}
+
 /** A button's icon and text, centred. The icon goes first where both do not fit. */
 export function buttonFace(area: Rect, button: Pick<Button, 'icon' | 'text'>, color: Color): SceneNode[] {
-  const room = inset(area, button.text ? 4 : 0, 0);
-  const style = { size: 14, minSize: 11, weight: 500, color } as const;
+  const room = inset(area, button.text ? TEXT_INSET : 0, 0);
+  const style = { ...FONT, color };
   const parts = {
     icon: button.icon,
     label: button.text,
     iconSize: Math.min(ICON_SIZE, area.width),
-    gap: 6,
+    gap: ICON_GAP,
     style,
   };
   const both = iconLabel(parts);
   // The width of other scripts is only estimated, so a lone text is left to centre itself.
-  if (button.text && (!button.icon || both.width > room.width))
+  if (button.text && (!button.icon || !fitsIcon(area, button)))
     return [text(room, button.text, { ...style, align: 'center' })];
   return both.draw(centred(room, Math.min(both.width, room.width), room.height));
 }
@@ -50,9 +60,13 @@ function cellsOf(area: Rect, count: number): { cell: Rect; reach: Rect }[] {
 
 export function buttonRow(area: Rect, buttons: Button[], look: ControlLook): SceneNode[] {
   const shown = buttons.slice(0, Math.max(1, Math.floor(area.width / NARROWEST)));
-  return cellsOf(area, shown.length).flatMap(({ cell, reach }, at) =>
-    drawButton(cell, shown[at] as Button, look, reach),
-  );
+  const cells = cellsOf(area, shown.length);
+  // Where one text needs its icon's room, all lose theirs, so that the row stays even.
+  const hasIcons = cells.every(({ cell }, at) => fitsIcon(cell, shown[at] as Button));
+  return cells.flatMap(({ cell, reach }, at) => {
+    const button = shown[at] as Button;
+    return drawButton(cell, hasIcons || !button.text ? button : { ...button, icon: undefined }, look, reach);
+  });
 }
 
 export function swatchRow(area: Rect, swatches: Button[], look: ControlLook): SceneNode[] {
