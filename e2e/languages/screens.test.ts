@@ -82,4 +82,11 @@ test.each(['en', 'de', 'ar', 'ja', 'hi'])(
     await look('about', t('app.settings.about.privacy'));
     expect(clipped).toEqual([]);
   },
+  240_000,
 );
+
+test('the check notices a word that its box cuts off', async () => {
+  const page = await visit('/');
+  await page.setContent('<div style="width: 20px; overflow: hidden">Zugangsproxy</div>');
+  expect(await page.evaluate(clippedWords)).toEqual(['Zugangsproxy']);
+});
