@@ -1,15 +1,11 @@
 import type { Browser, Page, Request } from 'playwright-core';
-import { appendConnection } from '../test/connection-log';
+import { appendConnection, webOrigin } from '../test/connection-log';
 
 const references = new WeakSet<Page>();
 
 /** The page shows Home Assistant's frontend as any browser does, and no part of the product. */
 export function markAsReference(page: Page): void {
   references.add(page);
-}
-
-function wasStopped(request: Request | null): boolean {
-  return /csp/i.test(request?.failure()?.errorText ?? '');
 }
 
 function watch(page: Page): void {
@@ -19,10 +15,15 @@ function watch(page: Page): void {
     request.isNavigationRequest() && !request.redirectedFrom() && request.frame() === page.mainFrame();
   const logRequest = (request: Request): void =>
     log(request.url(), opensThePage(request) ? request.url() : undefined);
-  // A request that the page's policy stops is announced too, but never leaves the browser.
+  let stoppedRedirects = 0;
   page.on('response', (response) => logRequest(response.request()));
+  // A request that the page's policy stops is announced too, but never leaves the browser. For a redirect,
+  // the page's own request is reported as stopped, and then its target as aborted.
   page.on('requestfailed', (request) => {
-    if (!wasStopped(request) && !wasStopped(request.redirectedFrom())) logRequest(request);
+    const cause = request.failure()?.errorText;
+    if (cause === 'csp') stoppedRedirects += Number(webOrigin(request.url()) === webOrigin(page.url()));
+    else if (cause === 'net::ERR_ABORTED' && stoppedRedirects > 0) stoppedRedirects -= 1;
+    else logRequest(request);
   });
   page.on('websocket', (socket) => log(socket.url()));
 }
