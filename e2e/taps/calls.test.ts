@@ -22,6 +22,20 @@ test('the new state is drawn before any network, and the call is the first comma
   expect(phone.picture(widget)).not.toEqual(pending);
 });
 
+test.each([
+  ['light.porch', { brightness: 181 }],
+  ['fan.porch', { percentage: 71 }],
+])('%s reads Off at once, and not its last level', async (entityId, level) => {
+  const { phone, home, widget, shown, finish } = await benchWith([[tile(entityId)]]);
+  home.setState(entityId, 'on', { friendly_name: 'Porch', ...level });
+  await finish(phone.refresh(widget));
+  expect(shown()).toContain('Porch 71%');
+  const task = phone.tap(widget, 'Turn off Porch');
+  const atOnce = shown();
+  await finish(task);
+  expect(atOnce).toContain('Porch Off');
+});
+
 test('a slow bulb does not flicker back, and a refresh meanwhile does not undo the tap', async () => {
   const { phone, server, widget, finish, until, calls, home } = await benchWith(hall);
   server.setFaults({ slowDeviceMs: 4000 });

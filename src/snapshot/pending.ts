@@ -1,4 +1,4 @@
-import type { EntityState } from '@/home-assistant/entity';
+import { domainOf, type EntityState } from '@/home-assistant/entity';
 
 export interface PendingState {
   state?: string;
@@ -51,6 +51,14 @@ export function clearPending(tapId: string, entityId?: string): void {
   layers = layers.filter((layer) => layer.tapId !== tapId || (entityId ?? layer.entityId) !== layer.entityId);
 }
 
+/** What the server reports of a lamp or fan that is off. A tile would otherwise go on showing its level. */
+const WHEN_OFF: Record<string, object | undefined> = { light: { brightness: null }, fan: { percentage: 0 } };
+
 export function withExpectation(entity: EntityState, { state, attributes }: PendingState): EntityState {
-  return { ...entity, state: state ?? entity.state, attributes: { ...entity.attributes, ...attributes } };
+  const level = state === 'off' ? WHEN_OFF[domainOf(entity.entityId)] : undefined;
+  return {
+    ...entity,
+    state: state ?? entity.state,
+    attributes: { ...entity.attributes, ...level, ...attributes },
+  };
 }
