@@ -31,6 +31,7 @@ beforeAll(async () => {
   await admin.saveDashboard(DASHBOARD, {
     views: [
       view('Porch', [tile('Lantern', LIGHT), tile('Air', SENSOR)]),
+      view('Notes', [{ type: 'markdown', content: 'Reading:\n\n{{ states("' + SENSOR + '") }} degrees' }]),
       view('Spans', [
         tile('Alpha', SENSOR),
         tile('Bravo', SENSOR),
@@ -92,6 +93,11 @@ test('Acceptance check 8: Precision: 21.437 with precision 1 shows as 21.4', asy
   expect((await admin.state(SENSOR)).state).toBe('21.437');
   const widget = await placeWidget(await visit('/'), DASHBOARD, 'Porch');
   expect(await text(widget, /^21\./).innerText()).toMatch(/^21\.4\s°C$/);
+});
+
+test('a template with quotes and line breaks is drawn', async () => {
+  const widget = await placeWidget(await visit('/'), DASHBOARD, 'Notes');
+  await expect.poll(() => widget.innerText(), { timeout: 20_000 }).toContain('21.437');
 });
 
 test("a card's body opens its view on the server, with the entity's dialog", async () => {

@@ -7,7 +7,6 @@ export interface KeyValueStore {
   getAllKeys(): string[];
 }
 
-/** MMKV on Android; in a browser the same library uses local storage. */
 export function openStore(id: string): KeyValueStore {
   // By default MMKV answers a failed checksum by discarding the whole file, and every account in it.
   return createMMKV({ id, recoveryStrategy: 'recover-on-error' });
