@@ -35,6 +35,14 @@ async function configure(page, view) {
   await choose(page, 'View', view);
 }
 
+test("a new widget starts with the owner's server, though the demo came first", async () => {
+  const { page } = await demoWidget(visit);
+  await button(page, 'Open app').click();
+  await addServer(page);
+  await button(page, /^Add to home screen/).click();
+  expect(await button(page, /^Account: /).getAttribute('aria-label')).toBe('Account: Test home');
+});
+
 test('the preview counts the cards of all pages that open on the server, and follows the appearance', async () => {
   const page = await visit('/');
   await configure(page, 'Rooms');

@@ -36,13 +36,14 @@ export function useWidgetDraft(
   { widgetId, surface }: PlacedWidget,
   accounts: [Account, ...Account[]],
 ): WidgetDraft {
+  const usual = accounts.find(({ isDemo }) => !isDemo) ?? accounts[0];
   const [draft, setDraft] = useState(
     () =>
       widgetConfigs.get(widgetId) ??
-      newWidgetConfig({ widgetId, surface, accountId: accounts[0].id, ...DEFAULT_SOURCE }),
+      newWidgetConfig({ widgetId, surface, accountId: usual.id, ...DEFAULT_SOURCE }),
   );
   const known = accounts.find(({ id }) => id === draft.accountId);
-  const account = known ?? accounts[0];
+  const account = known ?? usual;
   const config = known ? draft : { ...draft, ...DEFAULT_SOURCE, accountId: account.id };
   const change = (choices: Partial<WidgetConfig>): void => setDraft({ ...config, ...choices });
   const changeSource = (choices: Partial<WidgetConfig>): void =>
