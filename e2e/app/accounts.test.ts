@@ -38,6 +38,21 @@ test('Acceptance check 3: Bad token: Test says Unauthorized, and nothing is save
   expect(sockets, 'a refused token is not sent twice').toBe(1);
 });
 
+test('an account whose token was refused says so, until a test passes', async () => {
+  const page = await visit('/');
+  await enterServer(page, 'not-a-token');
+  await button(page, 'Save').click();
+  await button(page, 'Save anyway').click();
+  await button(page, /Test home/).click();
+  await text(page, /^The server did not accept the token/).waitFor();
+  expect(await text(page, /^Leave this empty/).count()).toBe(0);
+
+  await field(page, 'Long-lived access token').fill(inject('homeAssistant').userToken);
+  await button(page, 'Test').click();
+  await text(page, 'Connected').waitFor();
+  expect(await text(page, 'Unauthorized').count()).toBe(0);
+});
+
 test('a good token shows the version, and is kept for the tab only', async () => {
   const { url, userToken } = inject('homeAssistant');
   const config = await fetch(`${url}/api/config`, { headers: { Authorization: `Bearer ${userToken}` } });

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { travelsInClear } from '@/home-assistant/address';
+import { ConnectionError } from '@/home-assistant/errors';
 import { Button } from '../parts/Button';
 import { FaultNotice } from '../parts/FaultNotice';
 import { Field } from '../parts/Field';
@@ -19,12 +20,13 @@ export function AccountForm(edited: EditedAccount): ReactElement {
   const { account, saved } = edited;
   const t = useTranslate();
   const [ask, dialog] = useQuestion();
-  const { control, tested, failure, loginVisit, running, run, leave } = useAccountEditor(edited, ask);
+  const { control, tested, failure, loginVisit, running, hasRun, run, leave } = useAccountEditor(edited, ask);
   const [showsToken, setShowsToken] = useState(false);
   useBackButton(loginVisit ? undefined : leave);
   if (loginVisit) return <LoginPage {...loginVisit} />;
 
   const isDemo = account?.isDemo && saved;
+  const wasRefused = saved && account?.lastStatus === 'unauthorized';
   const error = failure ?? tested?.result.error;
   const success = tested && !tested.result.error && (
     <Notice tone="good" title={t('app.status.ok')}>
@@ -57,6 +59,7 @@ export function AccountForm(edited: EditedAccount): ReactElement {
         </>
       }
     >
+      {wasRefused && !hasRun && <FaultNotice error={new ConnectionError('unauthorized')} />}
       <Field control={control} name="name" label={t('app.account.name')} selectTextOnFocus />
       {isDemo ? (
         <SecondaryText>{t('app.account.aboutDemo')}</SecondaryText>
@@ -77,7 +80,7 @@ export function AccountForm(edited: EditedAccount): ReactElement {
             control={control}
             name="token"
             label={t('app.account.token')}
-            hint={saved ? t('app.account.tokenKept') : t('app.account.tokenHint')}
+            hint={saved && !wasRefused ? t('app.account.tokenKept') : t('app.account.tokenHint')}
             secureTextEntry={!showsToken}
             onSubmitEditing={() => run('test')}
             isFact

@@ -48,6 +48,8 @@ interface AccountEditor {
   failure: Error | null;
   loginVisit?: LoginVisit;
   running?: Step;
+  /** Whether any step has been started, after which the stored status may be out of date. */
+  hasRun: boolean;
   run(step: Step): void;
   leave(): void;
 }
@@ -161,6 +163,7 @@ export function useAccountEditor({ account, saved, onClose }: EditedAccount, ask
     failure: work.error,
     loginVisit,
     running: work.isPending ? work.variables : undefined,
+    hasRun: !work.isIdle,
     run: (step) => void (work.isPending || work.mutate(step)),
     leave: () => void leave(),
   };
