@@ -37,10 +37,24 @@ test('a widget is drawn again at the size of a preset or a drag, and keeps it', 
   expect(await drawnSize(widget)).toEqual([300, 300]);
 });
 
-test('a second widget is placed in view, also in a short window', async () => {
-  const { page } = await demoWidget(visit, { viewport: { width: 1366, height: 650 } });
-  await button(page, 'Add widget').click();
+test('the cover tile has a fixed size, and gives each card its whole width', async () => {
+  const { page } = await demoWidget(visit);
+  await button(page, 'Cover screen').click();
   await button(page, 'Save').click();
+  const tile = page.getByRole('region', { name: 'Widget 2' });
+  expect((await button(tile, /^Ceiling, /).boundingBox()).width).toBeGreaterThan(320);
+  expect(await drawnSize(tile)).toEqual([352, 339]);
+  expect(await button(tile, /^Drag to resize/).count()).toBe(0);
+});
+
+test.each([
+  ['the dock', ['Add widget']],
+  ['the app', ['Open app', /^Add to home screen/]],
+])('a second widget from %s is placed in view, also in a short window', async (_, way) => {
+  const { page } = await demoWidget(visit, { viewport: { width: 1366, height: 650 } });
+  for (const step of way) await button(page, step).click();
+  await button(page, 'Save').click();
+  await text(page.getByRole('region', { name: 'Widget 2' }), /^updated/).waitFor();
   await button(page, 'Save').waitFor({ state: 'detached' });
   const second = await page.getByRole('region', { name: 'Widget 2' }).boundingBox();
   expect(second.y).toBeGreaterThan(0);

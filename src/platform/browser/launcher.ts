@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { openStore } from '../key-value';
-import type { PlacedWidget, WidgetEvent, WidgetPicture } from '../widget-types';
+import type { PlacedWidget, Surface, WidgetEvent, WidgetPicture } from '../widget-types';
 
 export type Size = Pick<PlacedWidget, 'width' | 'height'>;
 
@@ -62,8 +62,8 @@ export function sendEvent(event: WidgetEvent): void {
   void handler?.(event);
 }
 
-export function placeWidget(size: Size): PlacedWidget {
-  const widget: PlacedWidget = { widgetId: launcher.lastId + 1, surface: 'home', ...size };
+export function placeWidget(size: Size, surface: Surface = 'home'): PlacedWidget {
+  const widget: PlacedWidget = { widgetId: launcher.lastId + 1, surface, ...size };
   changeLauncher({ widgets: [...launcher.widgets, widget], lastId: widget.widgetId });
   sendEvent({ type: 'added', widget });
   return widget;

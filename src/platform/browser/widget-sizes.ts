@@ -15,6 +15,9 @@ export const sizePresets = {
   tablet: { width: 720, height: 500 },
 } satisfies Record<string, Size>;
 
+/** A flip phone's cover screen, which its one tile fills. */
+export const COVER_SIZE: Size = { width: 352, height: 339 };
+
 /** The nearest size that a launcher would allow in this window. */
 export function fitted({ width, height }: Size): Size {
   const within = (value: number, min: number, max: number): number =>

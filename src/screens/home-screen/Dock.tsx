@@ -1,10 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { placeWidget, startConfiguring } from '@/platform/browser/launcher';
+import { COVER_SIZE, fitted } from '@/platform/browser/widget-sizes';
 import { useIsDark } from '@/platform/color-scheme';
 import { setDark } from '@/platform/color-scheme.web';
 import { requestPinWidget } from '@/platform/widgets';
 import { useTranslate } from '../use-records';
 import { Glyph, type GlyphName } from './Glyph';
+
+function addCoverTile(): void {
+  startConfiguring(placeWidget(fitted(COVER_SIZE), 'cover'), true);
+}
 
 export function Dock({ inert }: { inert: boolean }): ReactElement {
   const t = useTranslate();
@@ -12,6 +18,7 @@ export function Dock({ inert }: { inert: boolean }): ReactElement {
   const items: [icon: GlyphName, label: string, act: () => unknown][] = [
     ['home-variant-outline', t('app.home.openApp'), () => router.push('/')],
     ['view-grid-plus-outline', t('app.home.addWidget'), requestPinWidget],
+    ['cellphone-screenshot', t('app.widgets.surface.cover'), addCoverTile],
     dark
       ? ['white-balance-sunny', t('app.home.light'), () => setDark(false)]
       : ['weather-night', t('app.home.dark'), () => setDark(true)],

@@ -32,7 +32,12 @@ export function HomeScreen(): ReactElement {
         <div className="phone-widgets" inert={configuring !== undefined}>
           <Clock />
           {widgets.map((widget) => (
-            <WidgetFrame key={widget.widgetId} widget={widget} picture={pictures[widget.widgetId]} />
+            <WidgetFrame
+              key={widget.widgetId}
+              widget={widget}
+              picture={pictures[widget.widgetId]}
+              isBeingPlaced={configuring?.widget.widgetId === widget.widgetId}
+            />
           ))}
           {widgets.length === 0 && <p className="phone-hint">{t('app.home.empty')}</p>}
         </div>

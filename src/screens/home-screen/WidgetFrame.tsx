@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { readLauncher, removeWidget, sendEvent, startConfiguring } from '@/platform/browser/launcher';
+import { removeWidget, sendEvent, startConfiguring } from '@/platform/browser/launcher';
 import { TreeHtml } from '@/platform/browser/TreeHtml';
 import { useIsDark } from '@/platform/color-scheme';
 import type { PlacedWidget, WidgetPicture } from '@/platform/widget-types';
@@ -13,18 +13,22 @@ import { SizePicker } from './SizePicker';
 export function WidgetFrame({
   widget,
   picture,
+  isBeingPlaced,
 }: {
   widget: PlacedWidget;
   picture?: WidgetPicture;
+  isBeingPlaced: boolean;
 }): ReactElement {
   const t = useTranslate();
   const tree = (useIsDark() && picture?.dark) || picture?.light;
   const { widgetId, width, height } = widget;
   const frame = useRef<HTMLElement>(null);
+  const isResizable = widget.surface === 'home';
+  // Once its set-up closes: before that, the home screen may lie hidden under the app, and cannot scroll.
   useEffect(() => {
-    const isBeingPlaced = readLauncher().configuring?.widget.widgetId === widgetId;
-    if (isBeingPlaced) frame.current?.scrollIntoView({ block: 'nearest' });
-  }, [widgetId]);
+    const element = frame.current;
+    return isBeingPlaced ? () => element?.scrollIntoView({ block: 'nearest' }) : undefined;
+  }, [isBeingPlaced]);
   const tools = [
     { icon: 'pencil-outline', label: t('app.home.configure'), act: startConfiguring },
     { icon: 'trash-can-outline', label: t('app.home.remove'), act: removeWidget },
@@ -41,14 +45,14 @@ export function WidgetFrame({
         {tree && <TreeHtml tree={tree} onTap={tapped} />}
       </div>
       <div className="widget-tools">
-        <SizePicker widget={widget} />
+        {isResizable && <SizePicker widget={widget} />}
         {tools.map(({ icon, label, act }) => (
           <button key={icon} type="button" aria-label={label} title={label} onClick={() => act(widget)}>
             <Glyph name={icon} />
           </button>
         ))}
       </div>
-      <ResizeHandle widget={widget} />
+      {isResizable && <ResizeHandle widget={widget} />}
     </section>
   );
 }

@@ -279,15 +279,18 @@
 .dock {
   display: flex;
   justify-content: center;
-  gap: 20px;
-  padding: 8px 0 18px;
+  align-items: start;
+  gap: 4px;
+  padding: 8px 8px 18px;
 }
 
 .dock button {
   display: grid;
   justify-items: center;
   gap: 6px;
-  min-width: 80px;
+  flex: 0 1 88px;
+  min-width: 0;
+  overflow-wrap: anywhere;
   font:
     12px Roboto_500Medium,
     sans-serif;
