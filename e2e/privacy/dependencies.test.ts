@@ -23,6 +23,9 @@ const KNOWN_HOSTS = [
   'classic-assets.eascdn.net',
 ];
 
+/** Shown as plain text, with whatever addresses their authors wrote. */
+const LICENCE_TEXTS = '/src/screens/settings/notices.js';
+
 const ABLE_TO_CONNECT = {
   'react-native': 'provides the sockets',
   'whatwg-fetch': 'is React Native’s fetch',
@@ -59,7 +62,9 @@ test('the Android bundle names no host but the known ones', () => {
   expect(named.map(({ host }) => host)).toContain('tile.openstreetmap.org');
   // A package that reads its own version gets its whole manifest bundled, links included.
   const isKnown = ({ host, source }) =>
-    KNOWN_HOSTS.includes(host) || (source.endsWith('/package.json') && source.includes('/node_modules/'));
+    KNOWN_HOSTS.includes(host) ||
+    source === LICENCE_TEXTS ||
+    (source.endsWith('/package.json') && source.includes('/node_modules/'));
   expect(named.filter((each) => !isKnown(each))).toEqual([]);
 });
 
