@@ -11,6 +11,8 @@ const goTo = (navigation_path: string) => ({
   type: 'shortcut',
   tap_action: { action: 'navigate', navigation_path },
 });
+const withStandIn = ({ icons }) => ({ icons: ['mdi:texture-box', ...icons] });
+const BLANK_PICTURE = 'the frontend leaves the picture blank for an area without an icon';
 const lights = ['light.bed_light', 'light.kitchen_lights', 'light.ceiling_lights'];
 
 describeParity('summary', {
@@ -23,7 +25,11 @@ describeParity('summary', {
   }),
   'summed readings': area({ area: 'kitchen', sensor_classes: ['energy'] }),
   'area alert': area({ area: 'hall', alert_classes: ['motion'] }),
-  'area with a picture’s room': area({ area: 'hall', display_type: 'picture', alert_classes: ['motion'] }),
+  'area with a picture’s room': {
+    card: area({ area: 'hall', display_type: 'picture', alert_classes: ['motion'] }),
+    because: BLANK_PICTURE,
+    widget: withStandIn,
+  },
   'area of its own height': {
     card: area({
       display_type: 'icon',
@@ -31,14 +37,21 @@ describeParity('summary', {
       grid_options: { rows: 'auto' },
     }),
     because: 'in a section the frontend leaves the picture no height',
-    widget: ({ box }) => ({ box: { ...box, height: box.height + box.width / 2 } }),
+    widget: ({ box, icons }) => ({
+      ...withStandIn({ icons }),
+      box: { ...box, height: box.height + box.width / 2 },
+    }),
   },
   'area controls': area({ features: [{ type: 'area-controls' }] }),
-  'inline area controls': area({
-    display_type: 'picture',
-    features: [{ type: 'area-controls', controls: ['light'] }],
-    features_position: 'inline',
-  }),
+  'inline area controls': {
+    card: area({
+      display_type: 'picture',
+      features: [{ type: 'area-controls', controls: ['light'] }],
+      features_position: 'inline',
+    }),
+    because: BLANK_PICTURE,
+    widget: withStandIn,
+  },
   summaries: ['light', 'climate', 'security', 'media_players', 'maintenance', 'persons'].map((name) =>
     summary(name),
   ),
