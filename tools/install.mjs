@@ -5,11 +5,13 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+/** React Native and Metro need it. */
+const OLDEST_NODE = '20.19.4';
 
 /** Runs `npm ci` unless the locked packages are installed. Ends the process if that fails. */
 export function installIfMissing() {
-  if (parseInt(process.versions.node) < 20)
-    stop(`Node 20 or later is needed, and this is ${process.version}.`);
+  if (process.versions.node.localeCompare(OLDEST_NODE, 'en', { numeric: true }) < 0)
+    stop(`Node ${OLDEST_NODE} or later is needed, and this is ${process.version}.`);
   if (isInstalled()) return;
   console.error('Installing the npm packages');
   const shell = process.platform === 'win32';
