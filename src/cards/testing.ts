@@ -36,6 +36,8 @@ export function testEntity(
 export function testHome(contents: TestHomeContents = {}): TestHome {
   const { entities = [], displays = [], resources = [], pending = [] } = contents;
   const readKeys = new Set<string>();
+  // An inventory is kept by this list, so each home has one of its own.
+  const states = [...entities];
   return {
     readKeys,
     state: (entityId) => entities.find((entity) => entity.entityId === entityId),
@@ -44,7 +46,7 @@ export function testHome(contents: TestHomeContents = {}): TestHome {
       return display && { platform: 'test', displayPrecision: null, name: null, icon: null, ...display };
     },
     isFetched: () => true,
-    allStates: () => [...entities],
+    allStates: () => states,
     isPending: (entityId) => pending.includes(entityId),
     read<T>({ key }: Resource<T>) {
       readKeys.add(key);
