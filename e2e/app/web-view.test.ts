@@ -17,6 +17,7 @@ const SENSOR = 'sensor.precise_temperature';
 let browser;
 let stranger;
 const strangerRequests = [];
+let strangerConnections = 0;
 
 beforeAll(async () => {
   browser = await launchChromium();
@@ -24,6 +25,7 @@ beforeAll(async () => {
     strangerRequests.push(request.url);
     response.writeHead(200, { 'Content-Type': 'text/html' }).end();
   }).listen(0, '127.0.0.1');
+  server.on('connection', () => (strangerConnections += 1));
   await once(server, 'listening');
   stranger = Object.assign(server, { url: `http://127.0.0.1:${server.address().port}` });
   const admin = await connectAdmin(url, adminToken);
@@ -59,7 +61,7 @@ async function webView({ settings = {}, path = `/${DASHBOARD}/second`, baseUrl =
     if (answer.kind === 'run') await page.evaluate(answer.script);
   });
   await page.addInitScript('window.ReactNativeWebView = { postMessage: (data) => void tellApp(data) }');
-  strangerRequests.length = 0;
+  strangerRequests.length = strangerConnections = 0;
   return { phone, account, page, answers, guarded: phone.app.signedInPage(account, baseUrl + path) };
 }
 
@@ -101,6 +103,8 @@ test('without the guard, this dashboard would contact the third party in every w
     '/socket',
   ];
   await expect.poll(() => [...new Set(strangerRequests)].sort()).toEqual(all);
+  // What it still had under way would be logged in the next test.
+  await page.close();
 });
 
 test('the frontend is signed in on the tapped view and entity, stores no token, and contacts nobody else', async () => {
@@ -113,6 +117,7 @@ test('the frontend is signed in on the tapped view and entity, stores no token, 
   await page.locator('ha-more-info-dialog').getByText('Precise temperature').first().waitFor();
   await reachOut(page);
   expect(strangerRequests).toEqual([]);
+  expect(strangerConnections).toBe(0);
   expect(await page.evaluate('JSON.stringify([localStorage, sessionStorage])')).not.toContain(userToken);
   const peer = "new RTCPeerConnection({ iceServers: [{ urls: 'stun:stun.invalid' }] })";
   expect(

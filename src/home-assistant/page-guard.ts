@@ -20,6 +20,17 @@ export function guardScript(otherOrigins: string[]): string {
     meta.httpEquiv = 'Content-Security-Policy';
     meta.content = ${JSON.stringify(policy)};
     (document.documentElement || document).appendChild(head).remove();
+    // Chromium connects to a frame's host before it asks the policy, so such an address is never set.
+    const ownOnly = (address) => {
+      const link = Object.assign(document.createElement('a'), { href: address });
+      return /^https?:$/.test(link.protocol) && link.origin !== location.origin ? 'about:blank' : address;
+    };
+    const frame = HTMLIFrameElement.prototype;
+    const source = Object.getOwnPropertyDescriptor(frame, 'src');
+    Object.defineProperty(frame, 'src', { ...source, set(address) { source.set.call(this, ownOnly(address)); } });
+    frame.setAttribute = function (name, value) {
+      Element.prototype.setAttribute.call(this, name, /^src$/i.test(name) ? ownOnly(value) : value);
+    };
     // A service worker's requests pass neither this policy nor the web view's filter.
     delete Navigator.prototype.serviceWorker;
     // Nor does WebRTC, for which the server names public STUN servers.
