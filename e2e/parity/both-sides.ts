@@ -63,7 +63,7 @@ export async function onBothSides<T>(
     const widgetId = await phone.addWidget({ ...size, dashboardPath: dashboard });
 
     const read = async (): Promise<Reading> => {
-      await phone.tap(widgetId, /^Refresh/);
+      await phone.refresh(widgetId);
       const cards = await readCards(page);
       const { scene, pages } = phone.report(widgetId);
       if (pages > 1) throw new Error(`${dashboard} is too long to be compared on one page.`);

@@ -2,8 +2,8 @@ import { contrast, mixed } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 
-/** Amber, the frontend's colour for what is on, has little more than this on white. */
-const LEAST_CONTRAST = 1.45;
+/** The frontend's palest colour, that of a white light, has little more than this on white, and is kept. */
+const LEAST_CONTRAST = 1.28;
 const SHARES = [0.1, 0.2, 0.3];
 
 /** A colour picked for one look, such as white for the dark one, is shaded until it shows on this one's cards. */
