@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { darkTheme, lightTheme } from '@/scene/theme';
 import { personOfUser, serverCondition } from '@/snapshot/resources/conditions';
 import { currentUser } from '@/snapshot/resources/server';
 import { conditionsMet } from './conditions';
@@ -66,4 +67,13 @@ test('a condition behind one that fails is fetched all the same', () => {
   const given = context();
   conditionsMet([off, byTheServer], given, 'light.lamp');
   expect(given.home.readKeys).toContain(serverCondition(byTheServer).key);
+});
+
+test.each([
+  ['light', true],
+  ['dark', false],
+])('both themes show the same cards for the colour scheme %s, since they share tap areas', (scheme, met) => {
+  const condition = { condition: 'screen', media_query: `(prefers-color-scheme: ${scheme})` };
+  const inThemes = [lightTheme, darkTheme].map((theme) => conditionsMet(condition, { ...context(), theme }));
+  expect(inThemes).toEqual([met, met]);
 });

@@ -5,14 +5,15 @@ import type { CardContext } from '../card';
 const READABLE = /^(?:[a-z\s,]|\([^()<>=]+\))+$/;
 
 /** Whether a CSS media query holds for the widget, taken as a touch screen of its size. */
-export function matchesScreen(query: unknown, { viewport, theme }: CardContext): boolean {
+export function matchesScreen(query: unknown, { viewport }: CardContext): boolean {
   const screen = {
     width: viewport.width,
     height: viewport.height,
     type: 'screen',
     orientation: viewport.width > viewport.height ? 'landscape' : 'portrait',
     'aspect-ratio': viewport.width / viewport.height,
-    'prefers-color-scheme': theme.dark ? 'dark' : 'light',
+    // The dark picture has the light one's tap areas, so both must hold the same cards.
+    'prefers-color-scheme': 'light',
     pointer: 'coarse',
     hover: 'none',
   };

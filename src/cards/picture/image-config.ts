@@ -29,7 +29,7 @@ export type ImageConfig = Partial<z.infer<z.ZodObject<typeof imageFields>>>;
 
 export interface ChosenImage {
   source?: PictureSource;
-  /** The pictures of the entity's other states, to have at hand when a tap changes it. */
+  /** The pictures of the entity's other states, and of the dark theme, to have at hand when those change. */
   others: PictureSource[];
   /** The frontend would show it in grey. */
   isDull: boolean;
@@ -54,9 +54,9 @@ export function chooseImage(context: CardContext, config: ImageConfig): ChosenIm
     source: config.camera_image
       ? cameraSource(config.camera_image)
       : (ofState ?? plainSource(context, config)),
-    others: Object.values(stateImages)
-      .slice(0, MOST_OTHERS)
-      .flatMap((each) => sourceAt(each) ?? []),
+    others: [...Object.values(stateImages).slice(0, MOST_OTHERS), config.dark_mode_image].flatMap(
+      (each) => sourceAt(each) ?? [],
+    ),
     isDull: filter ? /grayscale\((1|100%)\)|saturate\(0%?\)/.test(filter) : isOff && !ofState,
     isHidden: /opacity\(0%?\)/.test(filter),
   };

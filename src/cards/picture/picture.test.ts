@@ -87,3 +87,9 @@ test.each([
 test('a bare stream is a placeholder', () => {
   expect(resolve('custom:webrtc-camera', { url: 'rtsp://camera.invalid/1' }).card.drawn).toBe('placeholder');
 });
+
+test('the dark theme’s picture is asked for in the light theme, which is what a refresh draws', () => {
+  const { readKeys, images } = lamp({ dark_mode_image: '/local/off.png' });
+  expect(images.map(({ uri }) => uri)).toEqual(['/local/a.png']);
+  expect(readKeys).toContain(picture({ path: '/local/off.png', width: 202 }).key);
+});
