@@ -91,6 +91,27 @@ test('--page shows the texts of that page and the cards of all', async () => {
   expect(view.texts.filter((text) => text.startsWith('Switch'))).toEqual(onPage);
 });
 
+test('--tap on a risky control shows its question, and a second tap confirms it', async () => {
+  const card = {
+    type: 'tile',
+    entity: 'lock.front_door',
+    name: 'Door',
+    tap_action: {
+      action: 'perform-action',
+      perform_action: 'lock.unlock',
+      target: { entity_id: 'lock.front_door' },
+    },
+  };
+  const door = ['--config', file('door.json', JSON.stringify({ views: [{ cards: [card] }] }))];
+  const [before] = await views(door);
+  const first = ['--tap', centreOf(before.cards[0])];
+  const [asked] = await views([...door, ...first]);
+  expect(asked.cards[0].texts).toEqual(['Door', 'Locked']);
+  const confirm = asked.taps.find(({ label }) => /^Confirm/.test(label));
+  const [after] = await views([...door, ...first, '--tap', centreOf(confirm)]);
+  expect(after.cards[0].texts).toEqual(['Door', 'Unlocked']);
+});
+
 test('--tap switches a light', async () => {
   const light = ({ taps }) => taps.find(({ label }) => /^Turn (on|off) Ceiling/.test(label));
   const before = light((await views(LIGHTS))[0]);

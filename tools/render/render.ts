@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { WidgetTree } from '@/platform/widget-types';
+import type { Tap } from '@/scene/tap';
 import { createPhone, type Phone, type Report } from '../phone';
 import type { Disk } from '../phone/disk';
 import type { RenderOptions } from './options';
@@ -66,11 +67,21 @@ async function showWidget(phone: Phone, accountId: string, options: RenderOption
   redraw(phone.widget(WIDGET_ID));
 }
 
-/** A finger does not wait for the tap before it to be dealt with. */
+/**
+ * A finger does not wait for the tap before it to be dealt with. A question that the last one raises is
+ * the outcome, so its task, which stays until the question lapses, is not waited for.
+ */
 async function pressInTurn(phone: Phone, points: { x: number; y: number }[]): Promise<void> {
-  await Promise.all(
-    points.map((point, at) => sleep(at * TAP_INTERVAL_MS).then(() => phone.tap(WIDGET_ID, point))),
-  );
+  const taps = points.map((point, at) => sleep(at * TAP_INTERVAL_MS).then(() => phone.tap(WIDGET_ID, point)));
+  const all = Promise.all(taps);
+  await Promise.race([all, sleep(points.length * TAP_INTERVAL_MS)]);
+  await (isAsking(phone) ? Promise.all(taps.slice(0, -1)) : all);
+}
+
+function isAsking(phone: Phone): boolean {
+  return phone
+    .tapAreas(WIDGET_ID)
+    .some(({ clickActionData }) => (clickActionData.tap as Tap | undefined)?.kind === 'dismiss');
 }
 
 /** Empty if the dashboard could not be loaded. */
