@@ -10,13 +10,20 @@ export interface Device {
   density: number;
 }
 
+let taskFontScale: number | undefined;
+
+/** React Native's own value changes only when the app comes to the front, so a widget task brings one. */
+export function setTaskFontScale(fontScale: number | undefined): void {
+  taskFontScale = fontScale;
+}
+
 export function readDevice(): Device {
   const [calendar] = getCalendars();
   return {
     tags: getLocales().map((locale) => locale.languageTag),
     hour12: calendar.uses24hourClock === false,
     timeZone: calendar.timeZone ?? 'UTC',
-    fontScale: PixelRatio.getFontScale(),
+    fontScale: taskFontScale ?? PixelRatio.getFontScale(),
     density: PixelRatio.get(),
   };
 }

@@ -5,6 +5,7 @@ import {
   requestPinWidget as requestPin,
   type WidgetInfo,
 } from 'react-native-android-widget';
+import { setTaskFontScale } from './device';
 import { steadyTimeouts } from './steady-timers';
 import { providerNames, type PlacedWidget, type WidgetEvent, type WidgetPicture } from './widget-types';
 
@@ -46,7 +47,8 @@ export function onWidgetEvent(handler: (event: WidgetEvent) => Promise<void>): v
     const type = EVENT_TYPES[widgetAction];
     const widget = placedWidget(widgetInfo);
     // From the library's patch.
-    const { tappedAt } = widgetInfo as { tappedAt?: number };
+    const { tappedAt, screenInfo } = widgetInfo as { tappedAt?: number; screenInfo: { fontScale?: number } };
+    setTaskFontScale(screenInfo.fontScale);
     runningTasks++;
     try {
       await handler(type === 'click' ? { type, widget, data, tappedAt } : { type, widget });

@@ -222,7 +222,13 @@ export class Launcher<App> implements Device {
         clearTimeout(limit);
         resolve();
       });
-      task({ ...widget, widgetName: providerNames[surface], widgetAction, ...click })
+      task({
+        ...widget,
+        widgetName: providerNames[surface],
+        widgetAction,
+        screenInfo: { fontScale: this.settings.fontScale },
+        ...click,
+      })
         .finally(() => {
           clearTimeout(limit);
           withdraw();
