@@ -1,4 +1,4 @@
-import { afterEach, expect, inject, test, vi } from 'vitest';
+import { expect, inject, onTestFinished, test, vi } from 'vitest';
 import { connect } from '@/home-assistant/connect';
 import { axisReader, barValues, lineOf, marksOf } from '@/scene/chart/testing';
 import type { FetchSource, Resource } from '@/snapshot/resource';
@@ -6,7 +6,7 @@ import { entityHistory, lastHours } from '@/snapshot/resources/history';
 import { statistics } from '@/snapshot/resources/statistics';
 import { NodeWebSocket } from '../../tools/demo-server/node-web-socket';
 import { DAY, HOUR, TRACKER } from '../../tools/home-assistant/recordings';
-import { createPhone, type Phone } from '../../tools/phone';
+import { createPhone } from '../../tools/phone';
 import { asAdmin } from '../parity/parity';
 
 // Connecting to an address touches no storage, whose native module Node cannot load.
@@ -15,9 +15,6 @@ vi.stubGlobal('WebSocket', NodeWebSocket);
 
 const [BLUE, YELLOW] = ['#4269d0', '#f4bd4a'];
 const iso = (time: number) => new Date(time).toISOString();
-let phone: Phone | undefined;
-afterEach(() => phone?.close());
-
 async function show(name: string, ...cards: object[]) {
   const dashboardPath = `charts-${name}`;
   await asAdmin((admin) =>
@@ -26,10 +23,11 @@ async function show(name: string, ...cards: object[]) {
     }),
   );
   const { url, userToken: token } = inject('homeAssistant');
-  const shown = (phone = await createPhone({ settings: { timeZone: 'Asia/Tokyo' } }));
-  await shown.addAccount({ url, token });
-  const widgetId = await shown.addWidget({ width: 400, height: 1200, dashboardPath });
-  return { phone: shown, widgetId, cards: shown.report(widgetId).cards };
+  const phone = await createPhone({ settings: { timeZone: 'Asia/Tokyo' } });
+  onTestFinished(() => phone.close());
+  await phone.addAccount({ url, token });
+  const widgetId = await phone.addWidget({ width: 400, height: 1200, dashboardPath });
+  return { phone, widgetId, cards: phone.report(widgetId).cards };
 }
 
 type Row = Record<'start' | 'change' | 'mean' | 'min' | 'max', number>;
