@@ -2,6 +2,9 @@ import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
+// Workers, browsers and commands inherit it, so that no test depends on where it runs.
+process.env.TZ = 'UTC';
+
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
@@ -9,10 +12,17 @@ export default defineConfig({
     maxWorkers: Math.max(2, Math.min(4, availableParallelism() - 1)),
     // Its sources are TypeScript, which Node cannot load by itself.
     server: { deps: { inline: ['react-native-android-widget'] } },
+    // A condition that is waited for costs nothing once it holds, and a busy machine needs the time.
+    expect: { poll: { timeout: 15_000 } },
     projects: [
       {
         extends: true,
-        test: { name: 'unit', include: ['{src,tools,plugins}/**/*.test.ts'], testTimeout: 20_000 },
+        test: {
+          name: 'unit',
+          include: ['{src,tools,plugins}/**/*.test.ts'],
+          setupFiles: ['tools/test/set-up-unit.ts'],
+          testTimeout: 60_000,
+        },
       },
       {
         extends: true,

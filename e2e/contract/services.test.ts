@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
 import { onBothServers } from './servers';
 
@@ -32,7 +32,7 @@ onBothServers((server) => {
     await call('light.turn_on', light, { brightness: 180 });
 
     expect(Object.keys(reply)).toEqual(['context']);
-    await vi.waitFor(() => expect(events).toHaveLength(3));
+    await expect.poll(() => events).toHaveLength(3);
     const [switched, dimmed] = events.slice(1).map(({ c }) => c[light]['+']);
     expect(switched).toMatchObject({ s: 'on', lc: expect.any(Number), a: { brightness: 102 } });
     expect(dimmed).toEqual({ lu: expect.any(Number), c: expect.anything(), a: { brightness: 180 } });

@@ -91,12 +91,10 @@ test('a time axis runs from the left in Arabic', async () => {
   const { phone, id } = await widgetIn('ar', graph);
   const hours = [];
   walk(phone.report(id).scene.nodes, (node, { x }) => {
-    if (/^\d\d:00$/.test(node.text ?? '')) hours.push({ x, hour: parseInt(node.text) });
+    if (/^\d\d:00$/.test(node.text ?? '')) hours.push({ x, text: node.text });
   });
-  hours.sort((a, b) => a.x - b.x);
-  // Midnight is labelled with its date, so two neighbouring hours may lie two steps apart.
-  const steps = hours.slice(1).map(({ hour }, at) => (hour - hours[at].hour + 24) % 24);
-  expect(Math.min(...steps)).toBeLessThan(12);
+  // The day that ends at the fixed time. Midnight is labelled with its date.
+  expect(hours.sort((a, b) => a.x - b.x).map(({ text }) => text)).toEqual(['12:00', '18:00', '06:00']);
 });
 
 test.each(Object.keys(languageNames))('plurals are right where Intl has no rules: %s', async (language) => {

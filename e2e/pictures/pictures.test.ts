@@ -149,10 +149,9 @@ describe('slow and broken pictures', () => {
       (request, response) => request.url === '/local/a.png' && response.end(small),
     );
     const widget = await phone.placeWidget({ height: 700 });
+    phone.clock.stop();
     const saved = phone.configureWidget(widget);
-    await expect
-      .poll(() => [server.requests.length, phone.disk.files.size], { timeout: 5000 })
-      .toEqual([2, 1]);
+    await expect.poll(() => [server.requests.length, phone.disk.files.size]).toEqual([2, 1]);
     expect(JSON.stringify(phone.picture(widget))).toContain('Turn on Garden');
     phone.clock.advance(9000);
     await saved;

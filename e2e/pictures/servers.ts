@@ -8,6 +8,7 @@ import { createDemoHome, type DemoHome } from '@/demo/demo-home';
 import type { WidgetTree } from '@/platform/widget-types';
 import { serveSocket } from '../../tools/demo-server/socket';
 import { createPhone, type Phone } from '../../tools/phone';
+import { fixClock } from '../../tools/test/fixed-clock';
 
 export const TOKEN = 'secret-token';
 const PROXY_HEADERS = { 'X-Access': 'secret-header' };
@@ -50,6 +51,7 @@ export async function homeWith(
   cards: object[] | ((url: string) => object[]),
   answer: RequestListener,
 ): Promise<{ home: DemoHome; server: LoggingServer; phone: Phone; accountId: string }> {
+  onTestFinished(fixClock());
   const server = await startServer(answer);
   const section = { type: 'grid', cards: typeof cards === 'function' ? cards(server.url) : cards };
   const home = createDemoHome({

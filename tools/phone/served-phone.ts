@@ -2,14 +2,16 @@ import { onTestFinished } from 'vitest';
 import { DEMO_ACCOUNT } from '@/demo/address';
 import { createDemoHome, type DemoHome } from '@/demo/demo-home';
 import { serveDemoHome, type DemoServer } from '../demo-server';
+import { fixClock } from '../test/fixed-clock';
 import type { PhoneOptions } from './launcher';
 import { createPhone, type Phone } from './phone';
 
-/** A phone with one account, whose demo home listens on loopback. Both end with the test. */
+/** A phone with one account, whose demo home listens on loopback, at the fixed time. Both end with the test. */
 export async function servedPhone(
   dashboard?: object,
   options?: PhoneOptions,
 ): Promise<{ phone: Phone; home: DemoHome; server: DemoServer; accountId: string }> {
+  onTestFinished(fixClock());
   const phone = await createPhone(options);
   const home = createDemoHome({ dashboard, now: () => phone.clock.now() });
   const server = await serveDemoHome(home);

@@ -172,7 +172,7 @@ test('a widget that is deleted in the middle of a refresh leaves nothing either'
   const { phone, server, id, accountId } = await withWidget(TWO);
   server.setFaults({ delayMs: 20 });
   const tick = phone.tick(15);
-  await vi.waitFor(() => expect(phone.connections).toHaveLength(1), { interval: 1 });
+  await expect.poll(() => phone.connections, { interval: 1 }).toHaveLength(1);
   await Promise.all([phone.deleteWidget(id), tick]);
   expectNothingLeft(phone, accountId);
 });
@@ -223,6 +223,7 @@ test('a task whose work never ends is over after 25 seconds', async () => {
   // Storage that never answers has no time limit of its own.
   vi.spyOn(phone.disk.secrets, 'get').mockReturnValue(new Promise(() => {}));
   const ended = vi.fn();
+  phone.clock.stop();
   const task = phone.refresh(id).then(ended);
   phone.clock.advance(24_000);
   await new Promise((resolve) => setTimeout(resolve, 50));
@@ -237,6 +238,13 @@ test('what has arrived is drawn while a picture is still awaited', async () => {
   const weekdays = (id) => phone.texts(id).filter((text) => /^(Mon|Tue|Wed|Thu|Fri|Sat|Sun)$/.test(text));
   server.setFaults({ hangPictures: true });
   const id = await phone.placeWidget();
+  phone.clock.stop();
+  // Well before the picture's own time limit.
+  const latest = phone.clock.now() + 4000;
   void phone.configureWidget(id, ONE);
-  await vi.waitFor(() => expect(weekdays(id)).not.toEqual([]), 4000);
+  const soon = () => {
+    phone.clock.advance(Math.min(100, latest - phone.clock.now()));
+    return weekdays(id);
+  };
+  await expect.poll(soon).not.toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { servedPhone } from '../../../tools/phone/served-phone';
 
 const tile = (entity, more) => ({ type: 'tile', entity, ...more });
@@ -126,10 +126,10 @@ test('a server that stops answering ends as offline, with its socket closed', as
   server.setFaults({ hangAt: 'subscribe_entities' });
   let ended = false;
   const task = phone.tick(15).then(() => (ended = true));
-  await vi.waitFor(() => expect(phone.connections[0]?.sent.length).toBeGreaterThan(2));
+  await expect.poll(() => phone.connections[0]?.sent.length).toBeGreaterThan(2);
   expect(ended).toBe(false);
   phone.clock.advance(25_000);
   await task;
-  await vi.waitFor(() => expect(phone.connections[0].isOpen).toBe(false));
+  await expect.poll(() => phone.connections[0].isOpen).toBe(false);
   expect(phone.texts(id).join(' ')).toContain('offline');
 });

@@ -1,4 +1,5 @@
 import { format } from 'node:util';
+import { dateFollowing } from '../../test/date-following';
 import type { Fake } from './fake';
 import { hermesIntl } from './intl';
 
@@ -11,7 +12,6 @@ export const runtime: Fake = ({ device, timers }) => {
     (callback: Callback, ms: number = 0, ...values: unknown[]): number =>
       timers.start(() => device.settings.withholdsFrames || callback(...values), ms, repeats);
   const clear = (id: number): void => timers.clear(id);
-  const now = (): number => device.clock.now();
   const log: Callback = (...values) => void device.log.push(format(...values));
   const error: Callback = (...values) => {
     log(...values);
@@ -25,10 +25,7 @@ export const runtime: Fake = ({ device, timers }) => {
     clearTimeout: clear,
     clearInterval: clear,
     clearImmediate: clear,
-    Date: new Proxy(Date, {
-      construct: (target, values) => Reflect.construct(target, values.length > 0 ? values : [now()]),
-      get: (target, key) => (key === 'now' ? now : Reflect.get(target, key)),
-    }),
+    Date: dateFollowing(() => device.clock.now()),
     performance: { now: () => device.clock.steady() },
     Intl: hermesIntl(),
     console: { debug: log, log, info: log, warn: log, error },
