@@ -20,7 +20,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{src,tools,plugins}/**/*.test.ts'],
-          setupFiles: ['tools/test/set-up-unit.ts'],
+          setupFiles: ['tools/test/start-at-fixed-time.ts'],
           testTimeout: 60_000,
         },
       },

@@ -73,7 +73,7 @@ test('the switch shows the dark picture', async () => {
 
 test('a tick every five minutes keeps the footer true', async () => {
   const { page, widget } = await demoWidget(visit);
-  await page.clock.install();
+  await page.clock.install({ time: await page.evaluate(() => Date.now()) });
   await page.reload();
   await text(widget, /^updated just now/).waitFor();
   await page.clock.fastForward('05:01');

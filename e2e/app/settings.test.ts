@@ -1,5 +1,5 @@
 import { expect, inject, test } from 'vitest';
-import { addServer, choose, demoWidget, field, firstWidget, storedRecord } from './steps';
+import { addServer, choose, copyDiagnostics, demoWidget, field, firstWidget, storedRecord } from './steps';
 import { button, setUpVisits, text } from './visitor';
 
 const visit = setUpVisits();
@@ -68,11 +68,7 @@ test('the diagnostics hold no token, address or name', async () => {
   await button(page, /^Add to home screen/).click();
   await button(page, 'Save').click();
   await text(firstWidget(page), /^updated just now/).waitFor();
-  await page.goto('/settings/diagnostics');
-  await text(page, /"widgetId": 1/).waitFor();
-  await button(page, 'Copy').click();
-  await button(page, 'Copied').waitFor();
-  const report = await page.evaluate(() => navigator.clipboard.readText());
+  const report = await copyDiagnostics(page);
   expect(JSON.parse(report)).toMatchObject({
     accounts: [{ lastStatus: 'ok' }],
     widgets: [{ state: 'working' }],

@@ -71,3 +71,12 @@ export function storedKeys(page: Page): Promise<string[]> {
 export function storedRecord(page: Page, key: string): Promise<unknown> {
   return page.evaluate((name) => JSON.parse(localStorage.getItem(`records\\${name}`) ?? 'null'), key);
 }
+
+/** What Copy puts on the clipboard, once the report names the first widget. */
+export async function copyDiagnostics(page: Page): Promise<string> {
+  await page.goto('/settings/diagnostics');
+  await text(page, /"widgetId": 1/).waitFor();
+  await button(page, 'Copy').click();
+  await button(page, 'Copied').waitFor();
+  return page.evaluate(() => navigator.clipboard.readText());
+}

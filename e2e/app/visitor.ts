@@ -2,12 +2,13 @@ import type { Browser, BrowserContextOptions, Locator, Page } from 'playwright-c
 import { afterAll, beforeAll, expect, inject, onTestFinished } from 'vitest';
 import { launchChromium } from '../../tools/browser/chromium';
 import { serveWebApp, type WebApp } from '../../tools/expo/serve';
+import { fixedClockScript } from '../../tools/test/fixed-clock';
 
 export type Visit = (path: string, options?: BrowserContextOptions) => Promise<Page>;
 
 /**
- * Serves the exported app to one test file. Each visit has empty storage, and fails its test if
- * the page throws or asks anything of a host other than the app's and Home Assistant's.
+ * Serves the exported app to one test file. Each visit has empty storage, begins at the fixed time, and
+ * fails its test if the page throws or asks anything of a host other than the app's and Home Assistant's.
  */
 export function setUpVisits(): Visit {
   let app: WebApp;
@@ -29,6 +30,7 @@ export function setUpVisits(): Visit {
       ...options,
     });
     context.setDefaultTimeout(20_000);
+    await context.addInitScript(fixedClockScript());
     const page = await context.newPage();
     const ownHosts = [app.url, inject('homeAssistant').url].map((url) => new URL(url).host);
     const problems: string[] = [];

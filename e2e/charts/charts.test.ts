@@ -1,4 +1,5 @@
-import { expect, inject, onTestFinished, test, vi } from 'vitest';
+import { isDeepStrictEqual } from 'node:util';
+import { expect, inject, test, vi } from 'vitest';
 import { connect } from '@/home-assistant/connect';
 import { axisReader, barValues, lineOf, marksOf } from '@/scene/chart/testing';
 import type { FetchSource, Resource } from '@/snapshot/resource';
@@ -6,8 +7,8 @@ import { entityHistory, lastHours } from '@/snapshot/resources/history';
 import { statistics } from '@/snapshot/resources/statistics';
 import { NodeWebSocket } from '../../tools/demo-server/node-web-socket';
 import { DAY, HOUR, TRACKER } from '../../tools/home-assistant/recordings';
-import { createPhone } from '../../tools/phone';
 import { asAdmin } from '../parity/parity';
+import { signedInPhone } from '../setup/signed-in-phone';
 
 // Connecting to an address touches no storage, whose native module Node cannot load.
 vi.mock('@/platform/key-value', () => ({}));
@@ -15,29 +16,36 @@ vi.stubGlobal('WebSocket', NodeWebSocket);
 
 const [BLUE, YELLOW] = ['#4269d0', '#f4bd4a'];
 const iso = (time: number) => new Date(time).toISOString();
-async function show(name: string, ...cards: object[]) {
+const ask = <Reply>(command) => asAdmin((admin) => admin.command<Reply>(command));
+
+/** On a phone whose clock stands at `now`, so that its charts begin at a known moment. */
+async function show(name: string, cards: object[], now: number = Date.now()) {
   const dashboardPath = `charts-${name}`;
   await asAdmin((admin) =>
     admin.saveDashboard(dashboardPath, {
       views: [{ type: 'sections', sections: [{ type: 'grid', cards }] }],
     }),
   );
-  const { url, userToken: token } = inject('homeAssistant');
-  const phone = await createPhone({ settings: { timeZone: 'Asia/Tokyo' } });
-  onTestFinished(() => phone.close());
-  await phone.addAccount({ url, token });
+  const phone = await signedInPhone(inject('homeAssistant'), { settings: { timeZone: 'Asia/Tokyo' } });
+  phone.clock.stop();
+  phone.clock.set(now);
   const widgetId = await phone.addWidget({ width: 400, height: 1200, dashboardPath });
   return { phone, widgetId, cards: phone.report(widgetId).cards };
 }
 
+/** With what the server had recorded as they were fetched. Just after the hour it adds a row. */
+async function showBeside<Recorded>(name: string, cards: object[], read: (now: number) => Promise<Recorded>) {
+  const now = Date.now();
+  const given = await read(now);
+  const shown = await show(name, cards, now);
+  return isDeepStrictEqual(given, await read(now)) ? { ...shown, given } : showBeside(name, cards, read);
+}
+
 type Row = Record<'start' | 'change' | 'mean' | 'min' | 'max', number>;
 
-async function recorded(id: string, hours: number, period: string, units?: object): Promise<Row[]> {
+async function recorded(id: string, since: number, period: string, units?: object): Promise<Row[]> {
   const command = { type: 'recorder/statistics_during_period', statistic_ids: [id], period, units };
-  const reply = await asAdmin((admin) =>
-    admin.command<Record<string, Row[]>>({ ...command, start_time: iso(Date.now() - hours * HOUR) }),
-  );
-  return reply[id]!;
+  return (await ask<Record<string, Row[]>>({ ...command, start_time: iso(since) }))[id]!;
 }
 
 /** Paths are drawn to a tenth of a dp, which is under this share of any chart's range here. */
@@ -51,8 +59,7 @@ function expectPlotted(plotted: number[], values: number[]) {
 
 test('Acceptance check 7: Chart settings', async () => {
   const entity = 'sensor.grid_import';
-  const { cards } = await show(
-    'settings',
+  const configs = [
     {
       type: 'statistics-graph',
       entities: [entity],
@@ -68,8 +75,10 @@ test('Acceptance check 7: Chart settings', async () => {
       lower_bound: 0,
       show: { graph: 'bar' },
     },
+  ];
+  const { cards, given: rows } = await showBeside('settings', configs, (now) =>
+    recorded(entity, now - 25 * HOUR, 'hour'),
   );
-  const rows = await recorded(entity, 25, 'hour');
   expectPlotted(barValues(cards[0]!.nodes, BLUE), rows.map((row) => row.change).filter(Boolean));
 
   const clock = cards[0]!.texts.filter((text) => /^\d\d:00$|^\w{3} \d+$/.test(text));
@@ -88,19 +97,29 @@ test("daily bars are the server's changes, converted to the first statistic's un
     period: 'day',
     days_to_show: 7,
   };
-  const [card] = (await show('daily', { ...config, entities: ['sensor.gas_meter', 'sensor.water_meter'] }))
-    .cards;
-  const changes = async (id: string) =>
-    (await recorded(id, 169, 'day', { volume: 'm³' })).map((row) => row.change).filter(Boolean);
-  const [gas, water] = [await changes('sensor.gas_meter'), await changes('sensor.water_meter')];
+  const entities = ['sensor.gas_meter', 'sensor.water_meter'];
+  const {
+    cards: [card],
+    given,
+  } = await showBeside('daily', [{ ...config, entities }], (now) =>
+    Promise.all(entities.map((id) => recorded(id, now - 169 * HOUR, 'day', { volume: 'm³' }))),
+  );
+  const changes = given
+    .flat()
+    .map((row) => row.change)
+    .filter(Boolean);
   expect(card!.texts).toContain('m³');
-  expectPlotted([...barValues(card!.nodes, BLUE), ...barValues(card!.nodes, YELLOW)], [...gas, ...water]);
+  expectPlotted([...barValues(card!.nodes, BLUE), ...barValues(card!.nodes, YELLOW)], changes);
 });
 
 test("a line passes through the server's daily means", async () => {
   const entity = 'sensor.garden_temperature';
-  const [card] = (await show('means', { type: 'statistics-graph', entities: [entity], period: 'day' })).cards;
-  const means = (await recorded(entity, 30 * 24 + 1, 'day')).map((row) => row.mean);
+  const config = { type: 'statistics-graph', entities: [entity], period: 'day' };
+  const {
+    cards: [card],
+    given,
+  } = await showBeside('means', [config], (now) => recorded(entity, now - 30 * DAY - HOUR, 'day'));
+  const means = given.map((row) => row.mean);
   const plotted = lineOf(card!.nodes, BLUE)
     .flat()
     .map(({ y }) => axisReader(card!.nodes)(y));
@@ -109,14 +128,14 @@ test("a line passes through the server's daily means", async () => {
 
 test("a history graph steps through the server's states", async () => {
   const entity = 'sensor.house_power';
-  const [card] = (await show('states', { type: 'history-graph', entities: [entity], hours_to_show: 12 }))
-    .cards;
-  const command = {
-    type: 'history/history_during_period',
-    entity_ids: [entity],
-    start_time: iso(Date.now() - 12 * HOUR),
-  };
-  const reply = await asAdmin((admin) => admin.command<Record<string, { s: string }[]>>(command));
+  const config = { type: 'history-graph', entities: [entity], hours_to_show: 12 };
+  const command = { type: 'history/history_during_period', entity_ids: [entity] };
+  const {
+    cards: [card],
+    given: reply,
+  } = await showBeside('states', [config], (now) =>
+    ask<Record<string, { s: string }[]>>({ ...command, start_time: iso(now - 12 * HOUR) }),
+  );
   const changes = (values: number[]) => values.filter((value, at) => value !== values[at - 1]);
   const plotted = lineOf(card!.nodes, BLUE)
     .flat()
@@ -127,7 +146,7 @@ test("a history graph steps through the server's states", async () => {
 test('a week of history refreshed 15 minutes later moves under a twentieth of its bytes', async () => {
   const entities = ['sensor.house_power', 'sensor.garden_temperature', 'sensor.living_room_humidity'];
   async function fetchTwice(name, card) {
-    const { phone, widgetId, cards } = await show(name, card);
+    const { phone, widgetId, cards } = await show(name, [card]);
     const received = () => phone.connections.reduce((total, { receivedBytes }) => total + receivedBytes, 0);
     const sent = () => phone.connections.flatMap((connection) => connection.sent);
     const [cold, coldCommands] = [received(), sent().length];

@@ -6,6 +6,7 @@ import { connect } from '@/home-assistant/connect';
 import type { Command, Session } from '@/home-assistant/session';
 import { serveDemoHome } from '../../tools/demo-server';
 import { NodeWebSocket } from '../../tools/demo-server/node-web-socket';
+import { fixClock } from '../../tools/test/fixed-clock';
 
 // Connecting to an address touches no storage, whose native module Node cannot load.
 vi.mock('@/platform/key-value', () => ({}));
@@ -73,6 +74,7 @@ export function signedInTo(kind: 'demo' | 'real'): Server {
   } as Server;
   let stop: (() => Promise<void>) | undefined;
 
+  if (kind === 'demo') beforeAll(fixClock);
   beforeAll(async () => {
     if (kind === 'demo') {
       const { url, close } = await serveDemoHome(createDemoHome());

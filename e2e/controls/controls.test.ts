@@ -6,6 +6,7 @@ import { serveDemoHome, type DemoServer } from '../../tools/demo-server';
 import { connectAdmin, type Admin } from '../../tools/home-assistant/admin';
 import { startHomeAssistant, type HomeAssistant } from '../../tools/home-assistant/server';
 import { createPhone, type Phone } from '../../tools/phone';
+import { fixClock } from '../../tools/test/fixed-clock';
 import { ALARM, CASES, IN_DEMO, type ControlCase } from './cases';
 
 const DASHBOARD = 'every-control';
@@ -137,6 +138,7 @@ describe('in the demo home', () => {
   let server: DemoServer;
   let phone: Phone;
 
+  beforeAll(fixClock);
   beforeAll(async () => {
     phone = await createPhone();
     home = createDemoHome({ now: () => phone.clock.now() });

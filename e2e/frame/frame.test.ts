@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, test } from 'vitest';
 import { nodesOf } from '@/cards/testing';
 import { createPhone, type Phone } from '../../tools/phone';
+import '../../tools/test/start-at-fixed-time';
 
 const light = (number: number, options: object = {}) => ({
   type: 'tile',

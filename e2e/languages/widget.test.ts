@@ -6,9 +6,15 @@ import { walk } from '@/scene/transform';
 import { connectAdmin } from '../../tools/home-assistant/admin';
 import { createMetroPhone, createPhone } from '../../tools/phone';
 import { servedPhone } from '../../tools/phone/served-phone';
+import { MADE_UP, useMadeUpEntities } from '../parity/made-up-entities';
+import { signedInPhone } from '../setup/signed-in-phone';
 
 const dashboardOf = (...cards) => ({ views: [{ sections: [{ type: 'grid', cards }] }] });
 const tile = (entity, ...features) => ({ type: 'tile', entity, features, grid_options: { columns: 12 } });
+
+// The real sun could set while a test runs.
+const SUN = `sun.${MADE_UP}words`;
+useMadeUpEntities({ [SUN]: ['above_horizon'] });
 
 async function widgetIn(language, ...cards) {
   const served = await servedPhone(dashboardOf(...cards), { settings: { languages: [language] } });
@@ -16,13 +22,11 @@ async function widgetIn(language, ...cards) {
 }
 
 test("states are in the real server's words for each language", async () => {
-  const { url, adminToken, userToken } = inject('homeAssistant');
-  const admin = await connectAdmin(url, adminToken);
+  const server = inject('homeAssistant');
+  const admin = await connectAdmin(server.url, server.adminToken);
   onTestFinished(() => admin.close());
-  await admin.saveDashboard('state-words', dashboardOf(tile('sun.sun')));
-  const phone = await createPhone();
-  onTestFinished(() => phone.close());
-  await phone.addAccount({ url, token: userToken });
+  await admin.saveDashboard('state-words', dashboardOf(tile(SUN)));
+  const phone = await signedInPhone(server);
   const id = await phone.addWidget({ dashboardPath: 'state-words' });
   const codes = { zh: 'zh-Hans', 'zh-TW': 'zh-Hant', 'pt-BR': 'pt-BR' };
   const seen = new Set();
@@ -35,7 +39,7 @@ test("states are in the real server's words for each language", async () => {
       category: 'entity_component',
       integration: ['sun'],
     });
-    const words = resources[`component.sun.entity_component._.state.${(await admin.state('sun.sun')).state}`];
+    const words = resources['component.sun.entity_component._.state.above_horizon'];
     expect(phone.texts(id), tag).toContain(words);
     seen.add(words);
   }

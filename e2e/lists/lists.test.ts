@@ -1,31 +1,18 @@
-import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { connectAdmin, type Admin } from '../../tools/home-assistant/admin';
-import { startHomeAssistant, type HomeAssistant } from '../../tools/home-assistant/server';
-import { createPhone } from '../../tools/phone';
+import { describe, expect, test } from 'vitest';
+import { setUpOwnServer } from '../setup/own-server';
+import { signedInPhone } from '../setup/signed-in-phone';
 
 const DASHBOARD = 'list-cards';
 
 describe('list cards on real Home Assistant', () => {
-  let server: HomeAssistant;
-  let admin: Admin;
-
   // Its own server, since these tests switch devices and change the to-do list.
-  beforeAll(async () => {
-    server = await startHomeAssistant();
-    admin = await connectAdmin(server.url, server.adminToken);
-  });
-  afterAll(async () => {
-    admin?.close();
-    await server?.stop();
-  });
+  const server = setUpOwnServer();
 
   async function widgetOf(...cards: object[]) {
-    await admin.saveDashboard(DASHBOARD, {
+    await server.admin.saveDashboard(DASHBOARD, {
       views: [{ type: 'sections', sections: [{ type: 'grid', cards }] }],
     });
-    const phone = await createPhone();
-    onTestFinished(() => phone.close());
-    await phone.addAccount({ url: server.url, token: server.userToken });
+    const phone = await signedInPhone(server);
     const id = await phone.addWidget({ width: 400, height: 1200, dashboardPath: DASHBOARD });
     return {
       tap: (label: string | RegExp) => phone.tap(id, label),
@@ -34,7 +21,7 @@ describe('list cards on real Home Assistant', () => {
       texts: () => phone.report(id).cards.map(({ texts }) => texts),
     };
   }
-  const stateOf = async (entityId: string) => (await admin.state(entityId)).state;
+  const stateOf = async (entityId: string) => (await server.admin.state(entityId)).state;
 
   test.each([
     ['switch.ac', /^Turn on AC/, /^on$/],
@@ -62,9 +49,9 @@ describe('list cards on real Home Assistant', () => {
   test('a tick shows at once, and reaches the server', async () => {
     const widget = await widgetOf({ type: 'todo-list', entity: 'todo.groceries', hide_create: true });
     const tapped = widget.tap('Tick off Milk');
-    await expect.poll(widget.labels, { timeout: 1000 }).toContain('Put back Milk');
+    expect(widget.labels()).toContain('Put back Milk');
     await tapped;
-    const { items } = await admin.command({ type: 'todo/item/list', entity_id: 'todo.groceries' });
+    const { items } = await server.admin.command({ type: 'todo/item/list', entity_id: 'todo.groceries' });
     expect(items).toContainEqual(expect.objectContaining({ summary: 'Milk', status: 'completed' }));
     expect(widget.texts()).toEqual([['Active', 'Coffee', 'Completed', 'Milk', 'Bread']]);
   });
@@ -95,15 +82,13 @@ describe('list cards on real Home Assistant', () => {
 
   test('a logbook finds the entities of an area, and keeps to its states', async () => {
     const entity_id = 'input_boolean.guest_mode';
-    const { area_id } = await admin.command({ type: 'config/area_registry/create', name: 'Porch' });
-    await admin.command({ type: 'config/entity_registry/update', entity_id, area_id });
+    const { area_id } = await server.admin.command({ type: 'config/area_registry/create', name: 'Porch' });
+    await server.admin.command({ type: 'config/entity_registry/update', entity_id, area_id });
     for (const service of ['turn_on', 'turn_off', 'turn_on'])
-      await admin.callService('input_boolean', service, { entity_id });
+      await server.admin.callService('input_boolean', service, { entity_id });
     const widget = await widgetOf({ type: 'logbook', target: { area_id }, state_filter: ['off'] });
     // The recorder writes a moment later.
-    await expect
-      .poll(() => widget.refresh().then(() => widget.texts()[0]), { timeout: 15_000 })
-      .toContain('Off');
+    await expect.poll(() => widget.refresh().then(() => widget.texts()[0])).toContain('Off');
     expect(widget.texts()[0]).not.toContain('On');
   });
 });

@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { nodesOf } from '@/cards/testing';
 import { barValues } from '@/scene/chart/testing';
@@ -8,6 +7,7 @@ import { HOUR } from '../../tools/home-assistant/recordings';
 import { startHomeAssistant } from '../../tools/home-assistant/server';
 import { zoneAtHour } from '../../tools/test/zone-at-hour';
 import { readBadges } from '../frontend/badges';
+import { awaitCalm } from '../setup/calm-time';
 import { onBothSides } from './both-sides';
 import { addCarbonSensor, extendEnergy, WITH_BATTERY, WITH_DIRECTIONS } from './energy-home';
 
@@ -67,20 +67,15 @@ const VIEW = {
 let server;
 let admin;
 
-/** Both sides must be read in the hour of the seeding, since each hour adds to the day. */
-async function awaitCalmHour(lengthMs) {
-  const left = HOUR - (Date.now() % HOUR);
-  if (left < lengthMs) await sleep(left + 15_000);
-}
-
 beforeAll(async () => {
-  await awaitCalmHour(180_000);
+  // Both sides must be read in the hour of the seeding, since each hour adds to the day.
+  await awaitCalm(HOUR, 300_000);
   server = await startHomeAssistant();
   await addCarbonSensor(server);
   admin = await connectAdmin(server.url, server.adminToken);
   await extendEnergy(admin);
   await admin.saveDashboard('parity-energy', { views: [VIEW] });
-}, 400_000);
+}, 600_000);
 
 afterAll(async () => {
   admin?.close();

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { expect, vi } from 'vitest';
 import { connectAdmin, type Admin } from '../../tools/home-assistant/admin';
 import type { HomeAssistant } from '../../tools/home-assistant/server';
 
@@ -64,5 +64,9 @@ export async function moveIn({ url, userToken }: HomeAssistant, admin: Admin): P
     await user.callService(entity_id.split('.')[0] ?? '', 'turn_on', { entity_id });
   user.close();
   // The server learns habits from its recorder, which commits once a second, and then keeps them for a day.
-  await sleep(3000);
+  const start_time = new Date().toISOString();
+  await admin.callService('logbook', 'log', { name: 'Habits', message: 'are recorded' });
+  const logged = (): Promise<unknown> => admin.command({ type: 'logbook/get_events', start_time });
+  const mark = expect.objectContaining({ name: 'Habits' });
+  await vi.waitFor(async () => expect(await logged()).toContainEqual(mark), 60_000);
 }

@@ -1,10 +1,12 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { launchChromium } from '../../tools/browser/chromium';
 import { connectAdmin } from '../../tools/home-assistant/admin';
+import { HOUR } from '../../tools/home-assistant/recordings';
 import { startHomeAssistant } from '../../tools/home-assistant/server';
 import { createPhone } from '../../tools/phone';
 import { readCards } from '../frontend/cards';
 import { openFrontend } from '../frontend/open';
+import { awaitCalm } from '../setup/calm-time';
 import { frontendFacts, snapped, widgetFacts } from './facts';
 import { HABIT, HIDDEN_LIGHT, moveIn } from './generated-home';
 
@@ -13,6 +15,9 @@ let server, admin, browser, phone;
 const inSections = (...strategies) => ({
   views: [{ type: 'sections', sections: strategies.map((strategy) => ({ strategy })) }],
 });
+
+// The server keeps habits by the part of the day, and each part begins at an even hour.
+beforeAll(() => awaitCalm(2 * HOUR, 300_000), 400_000);
 
 beforeAll(async () => {
   [server, browser, phone] = await Promise.all([
@@ -203,7 +208,7 @@ async function expectSameCards({ page, widgetId }, extras) {
       const widget = all.slice(extras.header ? 1 : 0, extras.sidebar ? -extras.sidebar : undefined);
       expect(outline(widget, frontend)).toEqual(outline(frontend));
     },
-    { timeout: 4000, interval: 1000 },
+    { timeout: 20_000, interval: 1000 },
   );
 }
 

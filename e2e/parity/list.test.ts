@@ -1,3 +1,6 @@
+import { beforeAll } from 'vitest';
+import { HISTORY_STEP } from '../../tools/home-assistant/recordings';
+import { awaitCalm } from '../setup/calm-time';
 import { MADE_UP, useMadeUpEntities } from './made-up-entities';
 import { describeParity } from './parity';
 
@@ -43,6 +46,9 @@ const markdown = (content: string, options: object = {}) => ({ type: 'markdown',
 const when = (state: string) => [{ condition: 'state', entity: 'sun.sun', state_not: state }];
 const secondary = (entity: string, ...infos: unknown[]) =>
   infos.map((secondary_info) => ({ entity, secondary_info }));
+
+// The two sides begin the logbook a few seconds apart, and no entry may lie in between.
+beforeAll(() => awaitCalm(2 * HISTORY_STEP, 60_000));
 
 describeParity('list', {
   // First, since the frontend draws a logbook's entries only on the screen.

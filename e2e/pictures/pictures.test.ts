@@ -1,6 +1,6 @@
 import sharp from 'sharp';
-import { describe, expect, inject, onTestFinished, test } from 'vitest';
-import { createPhone } from '../../tools/phone';
+import { describe, expect, inject, test } from 'vitest';
+import { signedInPhone } from '../setup/signed-in-phone';
 import { flatPicture, homeWith, imagesIn, sending, startServer, TOKEN } from './servers';
 
 const camera = { type: 'picture-entity', entity: 'camera.garden' };
@@ -216,7 +216,6 @@ describe('the store', () => {
 });
 
 test('real Home Assistant serves its cameras and media sources to a user who is no administrator', async () => {
-  const { url, userToken: token } = inject('homeAssistant');
   const cards = [
     { type: 'picture-entity', entity: 'camera.demo_camera' },
     { type: 'tile', entity: 'camera.demo_camera_png', show_entity_picture: true },
@@ -224,11 +223,9 @@ test('real Home Assistant serves its cameras and media sources to a user who is 
     file('/static/icons/favicon-192x192.png'),
   ];
   const dashboard = { views: [{ type: 'sections', sections: [{ type: 'grid', cards }] }] };
-  const phone = await createPhone({
+  const phone = await signedInPhone(inject('homeAssistant'), {
     network: { answer: ({ type }) => (type === 'lovelace/config' ? dashboard : undefined) },
   });
-  onTestFinished(() => phone.close());
-  await phone.addAccount({ url, token });
   const widget = await phone.addWidget({ height: 1200, dashboardPath: 'lovelace' });
   expect(await sizesShown(phone, widget)).toHaveLength(cards.length);
   expect(phone.requests.filter((request) => /token=|authSig=/.test(request.url))).toEqual([]);

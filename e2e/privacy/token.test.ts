@@ -1,6 +1,6 @@
 import { expect, inject, test } from 'vitest';
 import type { Phone } from '../../tools/phone';
-import { addServer, firstWidget } from '../app/steps';
+import { addServer, copyDiagnostics, firstWidget } from '../app/steps';
 import { button, setUpVisits, text } from '../app/visitor';
 import { OUTAGES } from '../faults/catalogue';
 import { CARDS, rigWith, TOKEN } from '../faults/rig';
@@ -92,11 +92,7 @@ test('the app’s screens put the token in no lasting storage, address, log or d
   await button(page, 'Save').click();
   await text(widget, /^updated just now/).waitFor();
   const homeScreen = await page.content();
-  await page.goto('/settings/diagnostics');
-  await text(page, /"widgetId": 1/).waitFor();
-  await button(page, 'Copy').click();
-  await button(page, 'Copied').waitFor();
-  const diagnostics = await page.evaluate(() => navigator.clipboard.readText());
+  const diagnostics = await copyDiagnostics(page);
   expect(diagnostics).toContain('"widgets"');
   const lasting = await page.context().storageState({ indexedDB: true });
   const tab = await page.evaluate(() => ({ ...sessionStorage }));

@@ -3,8 +3,11 @@ import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, describe, expect, inject, test } from 'vitest';
+import { fixedClockScript } from '../../tools/test/fixed-clock';
 
 const LIGHTS = ['--config', path.join(__dirname, 'lights.yaml')];
+/** The demo home's devices follow the time of day. */
+const NODE_OPTIONS = `--import=data:text/javascript,${encodeURIComponent(fixedClockScript())}`;
 const scratch = mkdtempSync(path.join(tmpdir(), 'render-'));
 afterAll(() => rmSync(scratch, { recursive: true }));
 
@@ -13,7 +16,7 @@ function run(args, HA_TOKEN = '') {
     execFile(
       'npm',
       ['run', '-s', 'render', '--', ...args],
-      { env: { ...process.env, HA_TOKEN } },
+      { env: { ...process.env, HA_TOKEN, NODE_OPTIONS } },
       (error, stdout, stderr) => resolve({ status: error?.code ?? 0, stdout, stderr }),
     ),
   );

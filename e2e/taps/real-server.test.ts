@@ -1,27 +1,14 @@
-import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { connectAdmin, type Admin } from '../../tools/home-assistant/admin';
-import { startHomeAssistant, type HomeAssistant } from '../../tools/home-assistant/server';
-import { createPhone } from '../../tools/phone';
+import { expect, test } from 'vitest';
+import { setUpOwnServer } from '../setup/own-server';
+import { signedInPhone } from '../setup/signed-in-phone';
 import { dashboardOf, tile } from './bench';
 
 const DASHBOARD = 'tap-rules';
-let server: HomeAssistant;
-let admin: Admin;
-
-beforeAll(async () => {
-  server = await startHomeAssistant();
-  admin = await connectAdmin(server.url, server.adminToken);
-});
-afterAll(async () => {
-  admin?.close();
-  await server?.stop();
-});
+const server = setUpOwnServer();
 
 async function widgetOf(...cards: object[]) {
-  await admin.saveDashboard(DASHBOARD, dashboardOf(cards));
-  const phone = await createPhone();
-  onTestFinished(() => phone.close());
-  await phone.addAccount({ url: server.url, token: server.userToken });
+  await server.admin.saveDashboard(DASHBOARD, dashboardOf(cards));
+  const phone = await signedInPhone(server);
   const widget = await phone.addWidget({ dashboardPath: DASHBOARD });
   return { phone, widget, shown: () => phone.texts(widget).join(' ') };
 }
@@ -34,8 +21,8 @@ test('a label is judged by what it holds, and Confirm opens the garage door', as
     ['gates', 'cover.garage_door'],
     ['panes', 'cover.kitchen_window'],
   ]) {
-    await admin.command({ type: 'config/label_registry/create', name });
-    await admin.command({ type: 'config/entity_registry/update', entity_id, labels: [name] });
+    await server.admin.command({ type: 'config/label_registry/create', name });
+    await server.admin.command({ type: 'config/entity_registry/update', entity_id, labels: [name] });
   }
   const { phone, widget } = await widgetOf(
     ...['gates', 'panes'].map((label_id) =>
@@ -45,9 +32,9 @@ test('a label is judged by what it holds, and Confirm opens the garage door', as
   const runs = phone.report(widget).taps.filter(({ label }) => label.startsWith('Run'));
   expect(runs.map(({ tap }) => tap.kind)).toEqual(['ask', 'call']);
   const asking = phone.tap(widget, /^Run gates/);
-  expect((await admin.state('cover.garage_door')).state).toBe('closed');
+  expect((await server.admin.state('cover.garage_door')).state).toBe('closed');
   await Promise.all([asking, phone.tap(widget, /^Confirm/)]);
-  expect((await admin.state('cover.garage_door')).state).toBe('open');
+  expect((await server.admin.state('cover.garage_door')).state).toBe('open');
 });
 
 test('a script called by name runs, and its effect appears', async () => {
@@ -64,7 +51,7 @@ test('three presses move the thermostat with one call', async () => {
   const { phone, widget } = await widgetOf(
     tile('climate.hvac', { features: [{ type: 'target-temperature' }] }),
   );
-  const target = async () => Number((await admin.state('climate.hvac')).attributes.temperature);
+  const target = async () => Number((await server.admin.state('climate.hvac')).attributes.temperature);
   const before = await target();
   await Promise.all([1, 2, 3].map(() => phone.tap(widget, /^Raise/)));
   expect(await target()).toBe(before + 1.5);
@@ -76,10 +63,10 @@ test('three presses move the thermostat with one call', async () => {
 test('an ordinary user follows states and edits live', async () => {
   const { phone, shown } = await widgetOf(tile('switch.ac', { name: 'Before' }));
   const stop = phone.app.followLive();
-  await admin.saveDashboard(DASHBOARD, dashboardOf([tile('switch.ac', { name: 'After' })]));
-  await vi.waitFor(() => expect(shown()).toContain('After Off'), 15_000);
-  await admin.callService('switch', 'turn_on', { entity_id: 'switch.ac' });
-  await vi.waitFor(() => expect(shown()).toContain('After On'), 15_000);
+  await server.admin.saveDashboard(DASHBOARD, dashboardOf([tile('switch.ac', { name: 'After' })]));
+  await expect.poll(shown).toContain('After Off');
+  await server.admin.callService('switch', 'turn_on', { entity_id: 'switch.ac' });
+  await expect.poll(shown).toContain('After On');
   stop();
-  await vi.waitFor(() => expect(phone.connections.some(({ isOpen }) => isOpen)).toBe(false));
+  await expect.poll(() => phone.connections.some(({ isOpen }) => isOpen)).toBe(false);
 });
