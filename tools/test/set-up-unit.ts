@@ -1,3 +1,0 @@
-import { fixClock } from './fixed-clock';
-
-fixClock();
