@@ -15,7 +15,7 @@ const TALL = 3000;
 const BELOW_CARDS = 56;
 
 async function render(args: string[]): Promise<string> {
-  const command = ['--import', 'tsx', 'tools/render/cli.ts', ...args];
+  const command = ['tools/render/start.cjs', ...args];
   const env = { ...process.env, TZ: zoneAtHour(EVENING_HOUR) };
   return (await promisify(execFile)(process.execPath, command, { env })).stdout;
 }

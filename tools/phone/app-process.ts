@@ -1,4 +1,4 @@
-import { compileFunction } from 'node:vm';
+import { keptFunction } from '../bundle/kept-function.cjs';
 import type { Device } from './device';
 import { fakeGlobals, fakeModules } from './fakes';
 import { Lifetime } from './lifetime';
@@ -8,7 +8,7 @@ import { Timers } from './timers';
 export type Program<App> = string | ((process: AppProcess<unknown>) => App);
 
 /** Compiling is most of the cost of a start, and running the result again gives new module state. */
-const compiled = new Map<string, ReturnType<typeof compileFunction>>();
+const compiled = new Map<string, ReturnType<typeof keptFunction>>();
 
 /** One run of the app's JavaScript, with module state of its own. */
 export class AppProcess<App> {
@@ -43,8 +43,7 @@ export class AppProcess<App> {
     const global: unknown = Object.create(globalThis, Object.getOwnPropertyDescriptors(globals));
     const module = { exports: {} };
     const scope = { ...globals, global, globalThis: global, window: global, self: global, require, module };
-    const run =
-      compiled.get(bundle) ?? compileFunction(bundle, Object.keys(scope), { filename: 'phone-bundle.js' });
+    const run = compiled.get(bundle) ?? keptFunction('phone-bundle.js', Object.keys(scope), bundle);
     compiled.set(bundle, run);
     run(...Object.values(scope));
     return module.exports as App;

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { build } from 'esbuild';
+import { keptBundle } from '../bundle/kept-bundle.cjs';
 import { fakeModules } from './fakes';
 
 const bundles = new Map<string, Promise<string>>();
@@ -11,22 +11,21 @@ export function bundleOf(entry: string): Promise<string> {
   return bundle;
 }
 
-async function buildBundle(entry: string): Promise<string> {
-  const { outputFiles } = await build({
-    entryPoints: [entry],
-    absWorkingDir: path.join(__dirname, '../..'),
-    bundle: true,
-    write: false,
-    format: 'cjs',
-    platform: 'neutral',
-    jsx: 'automatic',
-    mainFields: ['react-native', 'browser', 'module', 'main'],
-    conditions: ['react-native', 'browser'],
-    resolveExtensions: ['.android.ts', '.native.ts', '.ts', '.tsx', '.js', '.json'],
-    // An Expo module without a fake is left out too, so that loading it can say what is missing.
-    external: [...Object.keys(fakeModules), 'expo', 'expo-*'],
-    define: { __DEV__: 'false', 'process.env.NODE_ENV': '"production"' },
-    logLevel: 'silent',
-  });
-  return outputFiles.map((file) => file.text).join('');
+function buildBundle(entry: string): Promise<string> {
+  return keptBundle(
+    {
+      entryPoints: [entry],
+      absWorkingDir: path.join(__dirname, '../..'),
+      format: 'cjs',
+      platform: 'neutral',
+      jsx: 'automatic',
+      mainFields: ['react-native', 'browser', 'module', 'main'],
+      conditions: ['react-native', 'browser'],
+      resolveExtensions: ['.android.ts', '.native.ts', '.ts', '.tsx', '.js', '.json'],
+      // An Expo module without a fake is left out too, so that loading it can say what is missing.
+      external: [...Object.keys(fakeModules), 'expo', 'expo-*'],
+      define: { __DEV__: 'false', 'process.env.NODE_ENV': '"production"' },
+    },
+    __filename,
+  );
 }

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { WidgetTree } from '@/platform/widget-types';
 import type { Tap } from '@/scene/tap';
-import { createPhone, type Phone, type Report } from '../phone';
 import type { Disk } from '../phone/disk';
+import { createPhone, type Phone, type Report } from '../phone/phone';
 import type { RenderOptions } from './options';
 import { addSource } from './source';
 import { loadState, saveState } from './state-folder';
