@@ -17,10 +17,33 @@ test.each([
   ['a merged anchor', 'views:\n  - <<: &common { title: on }\n'],
   ['a repeated key', 'views:\n  - title: off\n    title: on\n'],
   ["the wrapping of the server's storage", '{\n\t"data": {"config": {"views": [{"title": "on"}]}}\n}'],
+  ['a Markdown fence', '\n```yaml\r\nviews:\r\n  - title: on\r\n```\r\n'],
+  ['no-break spaces for all spaces', 'views:\n  - title: on\n'.replaceAll(' ', '\u00a0')],
+  ['no-break spaces that are still valid YAML', 'views:\n  - title:\u00a0on\n'],
+  ['a no-break space before a value', 'views:\n  - title: \u00a0on\n'],
+  ['JSON indented by no-break spaces', '{\n\u00a0\u00a0"views": [{"title": "on"}]\n}'],
+  ['comment lines in JSON', '// exported\n{\n  // one view\n  "views": [{"title": "on"}]\n}'],
 ])('a file with %s is read', (_, content) => {
   expect(read(content)).toEqual({ views: [{ title: 'on' }] });
 });
 
 test('a file that is not UTF-8 is refused rather than misread', () => {
   expect(() => read(Buffer.from('views: [{ title: Küche }]', 'latin1'))).toThrow('utf-8');
+});
+
+test("a card's own fences, slashes and no-break spaces are kept", () => {
+  const content = ['```', '// code', '```', '\u00a0Air:\u00a021'];
+  const lines = [
+    'views:',
+    '  - title: 21\u00a0°C',
+    '    content: |-',
+    ...content.map((line) => `      ${line}`),
+  ];
+  const dashboard = { views: [{ title: '21\u00a0°C', content: content.join('\n') }] };
+  expect(read(lines.join('\n'))).toEqual(dashboard);
+  expect(read(['```yaml', ...lines, '```'].join('\n'))).toEqual(dashboard);
+});
+
+test('an error inside a fence names the line of the file', () => {
+  expect(() => read('```yaml\nviews:\n\t- title: on\n```')).toThrow(/Tabs .* at line 3/);
 });

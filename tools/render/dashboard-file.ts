@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
-import { parseDocument } from 'yaml';
 import { z } from 'zod';
+import { parsePasted } from './pasted-text';
 import { UsageError } from './usage-error';
 
 const dashboardSchema = z.union([
@@ -22,11 +22,11 @@ export function readDashboardFile(file: string): Dashboard {
   return dashboard;
 }
 
-/** JSON is YAML too. As in Home Assistant, keys may be merged with `<<`, and the last of two equal keys wins. */
+/** JSON is YAML too. */
 function readData(file: string): unknown {
   try {
     const source = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file));
-    const document = parseDocument(source.replace(/\r\n?/g, '\n'), { merge: true, uniqueKeys: false });
+    const document = parsePasted(source);
     // What an `!include` or `!secret` stands for is known only to the server.
     const problem = document.errors[0] ?? document.warnings.find(({ code }) => code === 'TAG_RESOLVE_FAILED');
     if (problem) throw problem;
