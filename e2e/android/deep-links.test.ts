@@ -1,20 +1,8 @@
 import { expect, test } from 'vitest';
 import { servedPhone } from '../../tools/phone/served-phone';
+import { FORGED } from './forged-values';
 
 const dashboard = { views: [{ path: 'one', cards: [{ type: 'tile', entity: 'sensor.level' }] }] };
-
-// Any app or web page can send a link, and so choose each of its parameters.
-const FORGED = [
-  'https://stranger.example/',
-  '//stranger.example',
-  '@stranger.example',
-  '../../api/services/lock/unlock',
-  'light.a&external_auth=1',
-  'javascript:alert(1)',
-  '__proto__',
-  // The router makes a list of a parameter that is given twice.
-  ['sensor.level', '//stranger.example'],
-];
 
 test("a forged link leads to the widget's own dashboard or nowhere, and sends nothing", async () => {
   const { phone, server } = await servedPhone(dashboard);
