@@ -12,7 +12,9 @@ import { progressCard } from '../bar-card/progress-card';
 import { customButtonCard } from '../button-card/button-card';
 import type { CardFamily } from '../card';
 import { configTemplateCard, declutteringCard, streamlineCard } from '../decluttering/decluttering';
+import { irrigationCard } from '../irrigation/irrigation';
 import { miniMediaPlayerCard } from '../mini-media-player/mini-media-player';
+import { neerslagCard } from '../neerslag/neerslag';
 import { timerBarCard } from '../timer-bar/timer-bar';
 
 export const customCards: CardFamily = {
@@ -40,12 +42,14 @@ export const customCards: CardFamily = {
   'custom:hui-horizontal-stack-card': () => alike.builtInByElement,
   'custom:hui-markdown-card': () => alike.builtInByElement,
   'custom:hui-vertical-stack-card': () => alike.builtInByElement,
+  'custom:irrigation-unlimited-card': () => irrigationCard,
   'custom:logbook-card': () => alike.entityLogbookCard,
   'custom:mini-climate': () => thermostats.miniClimateCard,
   'custom:mini-media-player': () => miniMediaPlayerCard,
   'custom:modern-circular-gauge': () => alike.templatedGaugeCard,
   'custom:my-slider': () => sliderCard,
   'custom:my-slider-v2': () => sliderCard,
+  'custom:neerslag-card': () => neerslagCard,
   'custom:plotly-graph': () => alike.plotlyCard,
   'custom:rain-gauge-card': () => alike.rainGaugeCard,
   'custom:roku-card': () => rokuCard,

@@ -1,0 +1,71 @@
+import { extent } from 'd3-array';
+import { z } from 'zod';
+import { actionControl } from '@/entities/actions';
+import { entityName } from '@/entities/name';
+import { readEntity } from '@/entities/read';
+import type { Chart } from '@/scene/chart/chart';
+import { drawChart } from '@/scene/chart/draw-chart';
+import { HOUR } from '@/snapshot/resources/series/range';
+import { defineCard, type CardKind } from '../card';
+import { flagField, listField, textField } from '../fields';
+import { missingEntityCard } from '../parts/notice';
+import { graphCard, titleHeader } from '../series/graph-card';
+import { nowcastOf } from './nowcast';
+
+const schema = z.object({
+  title: textField,
+  entity: textField,
+  entities: listField(z.string()),
+  autozoom: flagField,
+});
+
+const SERVICES = ['Buienalarm', 'Buienradar'];
+/** In mm/h. The axis reaches heavy rain, so that a drizzle does not look like a downpour. */
+const AXIS_TOP = { usual: 5, zoomed: 0.5 };
+
+/** neerslag-card: the rain of the next two hours. */
+export const neerslagCard: CardKind = defineCard(schema, (config, context) => {
+  const { theme, locale, now } = context;
+  const entityIds = config.entity ? [config.entity] : (config.entities ?? []);
+  const sources = entityIds
+    .flatMap((id) => readEntity(context, id) ?? [])
+    .map((entity, at) => ({
+      name:
+        SERVICES.find((name) => entity.entityId.includes(name.toLowerCase())) ?? entityName(context, entity),
+      color: at === 0 ? theme.primary : theme.accent,
+      points: nowcastOf(entity),
+    }));
+  if (sources.length === 0) return missingEntityCard(context, entityIds[0] ?? '');
+
+  const [start = now, end = now] = extent(
+    sources.flatMap(({ points }) => points),
+    ({ time }) => time,
+  );
+  const chart: Chart = {
+    start,
+    end: end > start ? end : start + 2 * HOUR,
+    axes: [{ min: 0, softMax: config.autozoom ? AXIS_TOP.zoomed : AXIS_TOP.usual, unit: 'mm/h' }],
+    series: sources.map(({ points, color }) => ({
+      kind: 'line',
+      points,
+      color,
+      curve: 'smooth',
+      width: 2,
+      fill: { opacity: 0.25 },
+    })),
+    marker: now > start && now < end ? { time: now, color: theme.secondaryText } : undefined,
+    emptyText: locale.t('control.noForecast'),
+  };
+  return graphCard(context, {
+    masonrySize: 3,
+    header: titleHeader(context, config.title),
+    body: actionControl(context, undefined, undefined, config.title),
+    panels: [
+      {
+        height: () => 150,
+        draw: (area) => drawChart(area, chart, context),
+        legend: sources.length > 1 ? sources : [],
+      },
+    ],
+  });
+});
