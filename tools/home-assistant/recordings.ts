@@ -46,6 +46,11 @@ function measurement(
 }
 
 const METERS_INSTALLED = Date.UTC(2024, 0, 1);
+/**
+ * No sum of these ends in exactly a half at two decimals or fewer. The noise of floating point would round
+ * such a sum one way in the frontend and the other in the widget.
+ */
+const METER_STEP = 0.008;
 
 /** Reads the integral of a rate that averages `perHour` and peaks daily at `peakHour` UTC. */
 function meter(
@@ -58,7 +63,8 @@ function meter(
   const valueAt = (time: number): number => {
     const daily = ((0.7 * 24) / (2 * Math.PI)) * wave(time, DAY, (peakHour + 6) * HOUR);
     const weekly = ((0.25 * 168) / (2 * Math.PI)) * wave(time, 7 * DAY);
-    return round(perHour * ((time - METERS_INSTALLED) / HOUR + daily + weekly), 3);
+    const reading = perHour * ((time - METERS_INSTALLED) / HOUR + daily + weekly);
+    return round(Math.round(reading / METER_STEP) * METER_STEP, 3);
   };
   return { name, deviceClass, unit, stateClass: 'total_increasing', valueAt };
 }
