@@ -103,3 +103,22 @@ test('a script decides nothing in a series that neither the chart nor the header
   expect(resolve({ series })?.drawn).toBeUndefined();
   expect(resolve({ series, header: { show: true, show_states: true } })?.drawn).toBe('placeholder');
 });
+
+test("ApexCharts' own colours, strokes and titles are followed, also from lists", () => {
+  const apex_config = {
+    colors: ['#123456'],
+    stroke: { width: [3], dashArray: [6] },
+    title: { text: 'Meter' },
+  };
+  const nodes = draw({ apex_config, yaxis: [{ apex_config: { title: { text: 'Used' } } }] });
+  expect(marksOf(nodes).at(-1).path).toMatchObject({ stroke: '#123456ff', strokeWidth: 3, dash: [6] });
+  expect(textsOf(nodes)).toEqual(expect.arrayContaining(['Meter', 'Used']));
+});
+
+test('an annotation is a line at its level, unless that lies beyond the axis', () => {
+  const lines = (y: number) =>
+    marksOf(draw({ apex_config: { annotations: { yaxis: [{ y, borderColor: '#00ff00' }] } } })).filter(
+      ({ path }) => path.stroke === '#00ff00',
+    );
+  expect([lines(6).length, lines(600).length]).toEqual([1, 0]);
+});

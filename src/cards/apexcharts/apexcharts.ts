@@ -8,7 +8,7 @@ import type { Rect, SceneNode } from '@/scene/nodes';
 import { inset } from '@/scene/shapes';
 import type { CardContext, CardKind } from '../card';
 import { placeholderCard } from '../placeholder/placeholder';
-import { graphCard } from '../series/graph-card';
+import { graphCard, titleHeader } from '../series/graph-card';
 import { apexHeader } from './header';
 import { apexSchema, changesData, type ApexConfig } from './config';
 import { spanOf } from './span';
@@ -44,7 +44,7 @@ export const apexchartsCard: CardKind = (raw, context) => {
     masonrySize: 3,
     header: config.header.show
       ? (width, tight) => apexHeader(context, config, tracks, width, tight)
-      : undefined,
+      : titleHeader(context, config.apex_config.title?.text),
     body: actionControl(context, undefined, isEntityId(entityId) ? entityId : undefined, config.header.title),
     panels: [
       {

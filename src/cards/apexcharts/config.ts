@@ -75,7 +75,20 @@ const series = z.object({
   }),
 });
 
+/** Decoration that is written wrongly is left out, where a wrong choice of data is an error. */
+const decoration = <Shape extends z.ZodRawShape>(
+  shape: Shape,
+): z.ZodType<z.infer<z.ZodObject<Shape>> | undefined> => optional(z.object(shape));
+
+/** One value for all series, or a list with one for each. */
+const bySeries = <T>(item: z.ZodType<T>): z.ZodType<T | T[] | undefined> =>
+  optional(z.union([z.array(item), item]));
+
+const title = decoration({ text: textField });
+const axisLook = { title, labels: decoration({ show: flagField }) };
+
 const axis = z.object({
+  ...axisLook,
   id: textField,
   show: flagField,
   opposite: flagField,
@@ -84,7 +97,7 @@ const axis = z.object({
   decimals: numberField,
   align_to: numberField,
   logarithmic: flagField,
-  apex_config: options({ logarithmic: flagField }),
+  apex_config: options({ ...axisLook, logarithmic: flagField }),
 });
 
 const pixels = optional(
@@ -120,8 +133,20 @@ export const apexSchema = z.object({
       sparkline: options({ enabled: flagField }),
     }),
     legend: options({ show: flagField, showForSingleSeries: flagField }),
-    stroke: options({ width: numberField, curve: textField }),
-    fill: options({ type: textField }),
+    stroke: options({
+      width: bySeries(numberField),
+      curve: bySeries(z.string()),
+      dashArray: bySeries(z.number().min(0)),
+    }),
+    fill: options({ type: bySeries(z.string()), opacity: bySeries(z.number().min(0).max(1)) }),
+    markers: decoration({ size: bySeries(z.number()) }),
+    colors: listField(z.unknown()),
+    title,
+    annotations: decoration({
+      yaxis: listField(
+        z.object({ y: z.number(), y2: rawField, yAxisIndex: numberField, borderColor: rawField }),
+      ),
+    }),
     xaxis: options({ min: rawField, max: rawField }),
     yaxis: listField(axis),
   }),

@@ -43,7 +43,9 @@ export function readTracks(context: CardContext, config: ApexConfig, span: ApexS
     const data = readSeriesData(context, series, span);
     const entity = context.home.state(series.entity);
     const color =
-      cssColor(theme, series.color) ?? cssColor(theme, config.color_list?.[at]) ?? defaultColor(theme, at);
+      [config.apex_config.colors?.[at], series.color, config.color_list?.[at]]
+        .map((each) => cssColor(theme, each))
+        .find(Boolean) ?? defaultColor(theme, at);
     const stops = config.experimental.color_threshold ? series.color_threshold : undefined;
     const unit = series.unit ?? (entity && textAttribute(entity, 'unit_of_measurement'));
     const present = series.attribute ? attributeAt(entity?.attributes, series.attribute) : entity?.state;

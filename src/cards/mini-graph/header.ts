@@ -1,12 +1,15 @@
 import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
 import { paletteColor } from '@/entities/palette';
+import { formatDate, formatTime } from '@/i18n/format';
 import { icon } from '@/scene/icon';
-import { rect } from '@/scene/shapes';
+import type { Color, Rect, SceneNode } from '@/scene/nodes';
+import { box, centred, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { HOUR } from '@/snapshot/resources/series/range';
 import type { CardContext } from '../card';
-import { padded, placed, stacked, wrapped, type Block } from '../parts/block';
+import { layered, padded, placed, stacked, wrapped, type Block } from '../parts/block';
+import { serverPicture } from '../parts/picture';
 import { aggregated } from '../series/aggregate';
 import { figure } from '../series/figure';
 import type { MiniGraphConfig } from './config';
@@ -14,6 +17,9 @@ import { valueText, type Track } from './tracks';
 
 const PADDING = 16;
 const ICON = 22;
+const DOT = 10;
+const INDICATOR_ROOM = DOT + 6;
+const ROOM_FOR_TIME = 84;
 const ALIGNMENTS: Record<string, number | undefined> = { center: 0.5, right: 1 };
 
 /** The name and icon, the states, and the lowest, mean and highest values. */
@@ -41,13 +47,14 @@ export function miniGraphHeader(
 function titleRow(
   context: CardContext,
   config: MiniGraphConfig,
-  { entity, name, color }: Track,
+  track: Track,
   width: number,
 ): Block | undefined {
   const { theme } = context;
   const { show } = config;
-  if (show.name === false && show.icon === false) return undefined;
-  const iconRoom = show.icon === false ? 0 : ICON + 8;
+  const { entity, name, color } = track;
+  const iconRoom = show.icon === false || hasIconAtState(config) ? 0 : ICON + 8;
+  if (show.name === false && !iconRoom) return undefined;
   const iconFirst = config.align_icon === 'left';
   const height = Math.max(ICON + 2, config.font_size_header * 1.5);
   const title = text(
@@ -61,17 +68,48 @@ function titleRow(
         config.align_header === 'center' || config.align_header === 'right' ? config.align_header : 'left',
     },
   );
-  const iconColor = show.icon_adaptive_color ? color : (paletteColor(theme, 'state-icon') ?? color);
-  const mark = icon(
-    rect(iconFirst ? 0 : width - ICON, 0, ICON, height),
-    entityIcon(context, entity, config.icon),
-    iconColor,
-    ICON,
-  );
-  return { width, height, nodes: [...(show.name === false ? [] : [title]), ...(iconRoom ? [mark] : [])] };
+  const mark = iconRoom
+    ? symbol(context, config, track, rect(iconFirst ? 0 : width - ICON, 0, ICON, height))
+    : [];
+  return { width, height, nodes: [...(show.name === false ? [] : [title]), ...mark] };
 }
 
+function symbol(
+  context: CardContext,
+  config: MiniGraphConfig,
+  { entity, color }: Track,
+  area: Rect,
+): SceneNode[] {
+  const picture =
+    config.icon_image && serverPicture(context, config.icon_image, centred(area, ICON), { fit: 'contain' });
+  const ink = config.show.icon_adaptive_color ? color : (paletteColor(context.theme, 'state-icon') ?? color);
+  return picture || [icon(area, entityIcon(context, entity, config.icon), ink, ICON)];
+}
+
+const hasIconAtState = ({ align_icon, show }: MiniGraphConfig): boolean =>
+  align_icon === 'state' && show.icon !== false && show.state !== false;
+
+/** The states, with the icon at the end of their row where the config puts it there. */
 function stateRow(
+  context: CardContext,
+  config: MiniGraphConfig,
+  tracks: [Track, ...Track[]],
+  width: number,
+  tight: boolean,
+): Block | undefined {
+  if (!hasIconAtState(config)) return states(context, config, tracks, width, tight);
+  const row = states(context, config, tracks, Math.max(1, width - ICON - 8), tight);
+  const height = Math.max(ICON, row?.height ?? 0);
+  const mark = symbol(context, config, tracks[0], rect(width - ICON, 0, ICON, height));
+  return { width, height, nodes: [...(row?.nodes ?? []), ...mark] };
+}
+
+function withIndicator(block: Block, color: Color): Block {
+  const dot = box(centred(rect(0, 0, DOT, block.height), DOT), { fill: color, radius: DOT / 2 });
+  return layered(padded(block, { left: INDICATOR_ROOM }), [dot]);
+}
+
+function states(
   { theme }: CardContext,
   config: MiniGraphConfig,
   tracks: Track[],
@@ -81,8 +119,8 @@ function stateRow(
   if (config.show.state === false) return undefined;
   const shown = tracks.filter(({ entry }, at) => entry.show_state ?? at === 0);
   const size = Math.min(tight ? 24 : 64, Math.max(14, (32 * config.font_size) / 100));
-  const [first, ...others] = shown.map(({ state, unit, color, entry }, at) =>
-    figure(
+  const [first, ...others] = shown.map(({ state, unit, color, entry }, at) => {
+    const block = figure(
       theme,
       {
         value: state.text,
@@ -90,9 +128,10 @@ function stateRow(
         color: entry.state_adaptive_color ? color : undefined,
         size: at === 0 ? size : Math.max(13, size / 2),
       },
-      width,
-    ),
-  );
+      entry.show_indicator ? Math.max(1, width - INDICATOR_ROOM) : width,
+    );
+    return entry.show_indicator ? withIndicator(block, color) : block;
+  });
   if (!first) return undefined;
   const rest = stacked(others);
   if (others.length === 0 || first.width + rest.width + 8 > width) {
@@ -119,16 +158,33 @@ function extremesRow(
   const { extrema, average } = config.show;
   const kinds = (['min', 'avg', 'max'] as const).filter((kind) => (kind === 'avg' ? average : extrema));
   if (kinds.length === 0) return undefined;
-  const edges = [until - config.hours_to_show * HOUR, until + 1];
+  const start = until - config.hours_to_show * HOUR;
+  const edges = [start, until + 1];
   const figures = kinds.map((aggregate) => {
     const value = aggregated(samples, { aggregate, edges, until, fill: 'null' })[0]?.value ?? null;
     const words = value === null ? { value: '–' } : { value: valueText(context, config, value), unit };
-    return figure(
-      context.theme,
-      { ...words, size: 14, caption: context.locale.t(`chart.${aggregate}`) },
-      width / kinds.length - 2,
+    const reached = samples.find(
+      (each, at) => each.value === value && (samples[at + 1]?.time ?? until) >= start,
     );
+    const room = width / kinds.length - 2;
+    const label = context.locale.t(`chart.${aggregate}`);
+    const hasTime = aggregate !== 'avg' && value !== null && reached && room >= ROOM_FOR_TIME;
+    const caption = hasTime
+      ? `${label} · ${momentText(context, config, Math.max(start, reached.time))}`
+      : label;
+    return figure(context.theme, { ...words, size: 14, caption }, room);
   });
   const spare = width - figures.reduce((total, each) => total + each.width, 0);
   return wrapped(figures, width, { gap: spare / Math.max(1, kinds.length - 1) });
+}
+
+/** The day tells more than the hour once a graph spans several. */
+function momentText(
+  { locale }: CardContext,
+  { hours_to_show, hour24 }: MiniGraphConfig,
+  time: number,
+): string {
+  return hours_to_show > 24
+    ? formatDate(locale, time, { day: 'numeric', month: 'short' })
+    : formatTime(hour24 ? { ...locale, hour12: false } : locale, time);
 }

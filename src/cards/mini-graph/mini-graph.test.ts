@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { lineOf, marksOf } from '@/scene/chart/testing';
 import { textsOf } from '@/scene/transform';
 import { seriesContext, testHistory } from '../series/testing';
-import { drawCard, testEntity } from '../testing';
+import { drawCard, nodesOf, testEntity } from '../testing';
 import { miniGraphCard } from './mini-graph';
 
 const entities = [
@@ -35,7 +35,7 @@ test('the state, its extremes and its mean are scaled and rounded', () => {
   const texts = textsOf(
     draw({ value_factor: -3, decimals: 1, unit: 'kW', show: { extrema: true, average: true } }),
   );
-  expect(texts.join(' ')).toBe('Power 1.2 kW 0.1 kW Min 0.5 kW Average 1.0 kW Max');
+  expect(texts.join(' ')).toBe('Power 1.2 kW 0.1 kW Min · 12:00 0.5 kW Average 1.0 kW Max · 09:00');
 });
 
 test('bars take the colour of their threshold', () => {
@@ -61,4 +61,13 @@ test('a state map plots words, and names them on the axis', () => {
   const [line] = lineOf(nodes, '#ff9800');
   expect(textsOf(nodes)).toEqual(['Day', 'Day', 'Night']);
   expect(line![0]!.y).toBeGreaterThan(line!.at(-1)!.y);
+});
+
+test('the icon can stand beside the state, and a dot before it', () => {
+  const top = (config: object) => nodesOf(draw(config), 'icon')[0].y;
+  expect(top({ align_icon: 'state' })).toBeGreaterThan(top({}) + 20);
+  const fills = (config: object) => nodesOf(draw(config), 'box').map(({ fill }) => fill);
+  const marked = { entities: [{ entity: 'sensor.a', color: '#123456', show_indicator: true }] };
+  expect(fills({ ...marked, group: true })).toEqual(['#123456']);
+  expect(fills(marked)).toHaveLength(2);
 });

@@ -11,6 +11,7 @@ import { bucketPoints } from '../series/bucket-points';
 import { emptyText } from '../series/empty-text';
 import { graphCard, type Panel } from '../series/graph-card';
 import { derived } from '../series/history-points';
+import { mapSurfaces } from '../stack/surfaces';
 import { miniGraphSchema, type MiniGraphConfig } from './config';
 import { miniGraphHeader } from './header';
 import { edgesAt, readTrack, valueText, type Track } from './tracks';
@@ -41,7 +42,7 @@ export const miniGraphCard: CardKind = defineCard(miniGraphSchema, (config, cont
     ? { url_path: config.tap_action.url, ...config.tap_action }
     : undefined;
   const hasGraph = config.show.graph !== false && graphed.length > 0;
-  return graphCard(context, {
+  const card = graphCard(context, {
     masonrySize: 3,
     header: (width, tight) => miniGraphHeader(context, config, [first, ...others], width, tight),
     panels: hasGraph ? [graph] : [],
@@ -53,6 +54,8 @@ export const miniGraphCard: CardKind = defineCard(miniGraphSchema, (config, cont
       typeof config.name === 'string' ? config.name : first.name,
     ),
   });
+  if (!config.group) return card;
+  return { ...card, draw: (size) => mapSurfaces(card.draw(size), size, context.theme, () => []) };
 });
 
 function chartOf(context: CardContext, config: MiniGraphConfig, tracks: Track[], width: number): Chart {
