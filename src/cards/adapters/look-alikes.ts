@@ -33,13 +33,16 @@ export const entityLogbookCard: CardKind = ({ entity, title, history, hours_to_s
   return logbookCard({ title, entities: [entity], hours_to_show: hours }, context);
 };
 
-/** calendar-card-pro and atomic-calendar-revive. Their filters could hide private events, so those stay there. */
+/** The cards that list events. Their filters could hide private events, so those stay there. */
 export const eventListCard: CardKind = (config, context) => {
-  if (holdsScript(config.entities, (value, key) => !!value && /(block|allow|black|white)list/i.test(key)))
+  if (
+    holdsScript(config, (value, key) => !!value && /(block|allow|black|white)list|^ignoreEvents/i.test(key))
+  )
     return placeholderCard(config, context);
   const shared = { entities: config.entities, title: [config.title, config.name].find(isPlainText) };
   if (config.defaultMode === 'Calendar') return calendarCard(shared, context);
-  const days = numberField.parse(config.days_to_show ?? config.maxDaysToShow ?? config.days) ?? 7;
+  const days =
+    numberField.parse(config.days_to_show ?? config.maxDaysToShow ?? config.numberOfDays ?? config.days) ?? 7;
   return agendaCard(clamp(Math.round(days), 1, 62))(shared, context);
 };
 

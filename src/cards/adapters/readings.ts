@@ -8,10 +8,11 @@ import type { EntityState } from '@/home-assistant/entity';
 import { rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Card, CardContext } from '../card';
-import { numberField, textField } from '../fields';
+import { listField, numberField, textField } from '../fields';
 import { padded, wrapped, type Block } from '../parts/block';
 import { blockCard } from '../parts/block-card';
 import { listedState } from '../parts/entity-list';
+import { renderedText } from '../parts/template';
 
 export interface Reading {
   name: string;
@@ -43,6 +44,28 @@ export function readingOf(
     return [{ name, value: attribute ? parts.text : listedState(context, entity, {}) }];
   const digits = decimals === undefined ? parts.value : numberText(context.locale, amount, decimals);
   return [{ name, value: quantity(context.locale, digits, unit ?? parts.unit).text }];
+}
+
+const statsField = listField(
+  z.looseObject({
+    entity_id: textField,
+    subtitle: textField,
+    attribute: textField,
+    value_template: textField,
+  }),
+);
+
+/** The `stats` of vacuum-card and purifier-card. */
+export function statsOf(context: CardContext, entity: EntityState, listed: unknown): Reading[] {
+  return (statsField.parse(listed) ?? []).flatMap((stat) => {
+    const config = readingSchema.parse({ ...stat, entity: stat.entity_id, name: stat.subtitle });
+    const readings = readingOf(context, entity, config);
+    if (!stat.value_template) return readings;
+    const source = stat.entity_id ? context.home.state(stat.entity_id) : entity;
+    const value = stat.attribute ? source?.attributes[stat.attribute] : source?.state;
+    const shown = renderedText(context, stat.value_template, { value });
+    return shown ? readings.map(({ name }) => ({ name, value: [shown, config.unit].join(' ').trim() })) : [];
+  });
 }
 
 const SIDE = 12;

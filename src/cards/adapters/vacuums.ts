@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { lookUp } from '@/entities/lookup';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { defineCard, type Card, type CardContext, type CardKind, type RawConfig } from '../card';
@@ -9,11 +10,10 @@ import type { Button } from '../controls/model';
 import type { Subject } from '../controls/subject';
 import { subjectCard } from '../controls/subject-card';
 import { entityField, flagField, isRecord, listField, rawField, recordField, textField } from '../fields';
-import { renderedText } from '../parts/template';
 import { pictureEntityCard } from '../picture/picture-entity';
 import { actionButton, buttonRows, controlTile } from './control-tile';
 import { joined } from './joined';
-import { readingOf, readingSchema, readingsPart, type Reading } from './readings';
+import { readingsPart, statsOf } from './readings';
 
 const schema = z.object({
   entity: entityField,
@@ -26,15 +26,6 @@ const schema = z.object({
   actions: recordField,
   shortcuts: listField(z.looseObject({ name: textField, icon: textField, service: z.string() })),
 });
-
-const statsField = listField(
-  z.looseObject({
-    entity_id: textField,
-    subtitle: textField,
-    attribute: textField,
-    value_template: textField,
-  }),
-);
 
 export const vacuumCard: CardKind = defineCard(schema, (config, context) =>
   subjectCard(context, config, {}, (subject) => {
@@ -56,7 +47,7 @@ export const vacuumCard: CardKind = defineCard(schema, (config, context) =>
         .join(' · '),
       controls: [...(config.show_toolbar === false ? [] : toolbar), choiceSelect(subject, VACUUM_FAN_SPEED)],
     });
-    const stats = statsOf(context, subject, config.stats?.[entity.state] ?? config.stats?.default);
+    const stats = statsOf(context, entity, config.stats?.[entity.state] ?? config.stats?.default);
     const map = config.compact_view ? [] : mapPart(context, config.map);
     return joined(context, [tile, ...readingsPart(context, stats), ...map]);
   }),
@@ -68,6 +59,44 @@ export const vacuumMapCard: CardKind = (config, context) =>
     { entity: config.entity, name: config.title, map: recordField.parse(config.map_source)?.camera },
     context,
   );
+
+const XIAOMI_SERVICES = {
+  start: 'start',
+  pause: 'pause',
+  stop: 'stop',
+  locate: 'locate',
+  return: 'return_to_base',
+};
+
+/** xiaomi-vacuum-card. Its own calls all go to its entity. */
+export const xiaomiVacuumCard: CardKind = ({ entity, name, buttons, state, attributes }, context) => {
+  const entriesOf = (group: unknown): [string, RawConfig][] =>
+    Object.entries(recordField.parse(group) ?? {}).flatMap(([key, each]) =>
+      isRecord(each) ? [[key, each]] : [],
+    );
+  const calls = entriesOf(buttons)
+    .filter(([, { service, show }]) => service && show !== false)
+    .map(([key, { label, service_data, ...call }]) => ({
+      ...call,
+      replaces: lookUp(XIAOMI_SERVICES, key),
+      name: label,
+      service_data: { entity_id: entity, ...recordField.parse(service_data) },
+    }));
+  const stats = [...entriesOf(state), ...entriesOf(attributes)]
+    .filter(([, { key }]) => key)
+    .map(([, { key, label, unit }]) => ({ attribute: key, subtitle: label, unit }));
+  return vacuumCard(
+    {
+      entity,
+      name,
+      show_toolbar: buttons !== false,
+      actions: Object.fromEntries(calls.flatMap((call) => (call.replaces ? [[call.replaces, call]] : []))),
+      shortcuts: calls.filter(({ replaces }) => !replaces),
+      stats: { default: stats },
+    },
+    context,
+  );
+};
 
 /** A config's `actions` replace the calls of the buttons, by the name of the service. */
 function commandsOf(subject: Subject, actions: RawConfig = {}): Button[] {
@@ -83,18 +112,6 @@ function commandsOf(subject: Subject, actions: RawConfig = {}): Button[] {
       ...actionButton(subject, { ...own, action: 'perform-action' }, button, subject.name),
       label: button.label,
     };
-  });
-}
-
-function statsOf(context: CardContext, { entity }: Subject, listed: unknown): Reading[] {
-  return (statsField.parse(listed) ?? []).flatMap((stat) => {
-    const config = readingSchema.parse({ ...stat, entity: stat.entity_id, name: stat.subtitle });
-    const readings = readingOf(context, entity, config);
-    if (!stat.value_template) return readings;
-    const source = stat.entity_id ? context.home.state(stat.entity_id) : entity;
-    const value = stat.attribute ? source?.attributes[stat.attribute] : source?.state;
-    const shown = renderedText(context, stat.value_template, { value });
-    return shown ? readings.map(({ name }) => ({ name, value: [shown, config.unit].join(' ').trim() })) : [];
   });
 }
 

@@ -1,21 +1,39 @@
-import { bannerCard } from '../adapters/banner';
 import { batteryStateCard } from '../adapters/battery-state';
+import { compassCard } from '../adapters/compass';
+import { forecastCard } from '../adapters/forecast';
+import { htmlTemplateCard } from '../adapters/html-template';
+import { lightEntityCard, rgbLightCard } from '../adapters/lights';
 import * as alike from '../adapters/look-alikes';
+import { navbarCard } from '../adapters/navbar';
+import { powerWheelCard } from '../adapters/power-wheel';
+import { purifierCard } from '../adapters/purifier';
 import { rokuCard } from '../adapters/roku';
+import { schedulerCard } from '../adapters/scheduler';
 import { shutterCard, sliderCard } from '../adapters/sliders';
 import { sunCard } from '../adapters/sun';
+import { surveillanceCard } from '../adapters/surveillance';
 import * as thermostats from '../adapters/thermostats';
-import { vacuumCard, vacuumMapCard } from '../adapters/vacuums';
+import { flipdownTimerCard, timePickerCard } from '../adapters/time-cards';
+import { upcomingMediaCard } from '../adapters/upcoming-media';
+import { vacuumCard, vacuumMapCard, xiaomiVacuumCard } from '../adapters/vacuums';
 import { autoEntitiesCard } from '../auto-entities/auto-entities';
 import { barCard } from '../bar-card/bar-card';
 import { progressCard } from '../bar-card/progress-card';
 import { customButtonCard } from '../button-card/button-card';
 import type { CardFamily } from '../card';
+import { cardTemplater } from '../decluttering/card-templater';
 import { configTemplateCard, declutteringCard, streamlineCard } from '../decluttering/decluttering';
 import { irrigationCard } from '../irrigation/irrigation';
 import { miniMediaPlayerCard } from '../mini-media-player/mini-media-player';
 import { neerslagCard } from '../neerslag/neerslag';
+import { bannerCard } from '../rooms/banner-card';
+import { minimalisticAreaCard } from '../rooms/minimalistic-area-card';
+import { roomCard } from '../rooms/room-card';
+import { sankeyChartCard } from '../sankey-chart/sankey-chart';
+import { entityAttributesCard } from '../table/entity-attributes';
+import { flexTableCard } from '../table/flex-table';
 import { timerBarCard } from '../timer-bar/timer-bar';
+import { uptimeCard } from '../uptime/uptime';
 
 export const customCards: CardFamily = {
   'custom:atomic-calendar-revive': () => alike.eventListCard,
@@ -28,40 +46,63 @@ export const customCards: CardFamily = {
   'custom:better-thermostat-ui-card': () => thermostats.dialThermostatCard,
   'custom:bignumber-card': () => alike.bigNumberCard,
   'custom:button-card': () => customButtonCard,
+  'custom:calendar-card': () => alike.eventListCard,
   'custom:calendar-card-pro': () => alike.eventListCard,
   'custom:canvas-gauge-card': () => alike.canvasGaugeCard,
+  'custom:card-templater': () => cardTemplater,
+  'custom:compass-card': () => compassCard,
   'custom:config-template-card': () => configTemplateCard,
   'custom:decluttering-card': () => declutteringCard,
   'custom:digital-clock': () => alike.digitalClockCard,
   'custom:enhanced-shutter-card': () => shutterCard,
+  'custom:entity-attributes-card': () => entityAttributesCard,
   'custom:entity-progress-card': () => progressCard,
+  'custom:flex-table-card': () => flexTableCard,
+  'custom:flipdown-timer-card': () => flipdownTimerCard,
   'custom:gauge-card-pro': () => alike.templatedGaugeCard,
   'custom:horizon-card': () => sunCard,
+  'custom:html-template-card': () => htmlTemplateCard,
   'custom:hui-entities-card': () => alike.builtInByElement,
   'custom:hui-glance-card': () => alike.builtInByElement,
   'custom:hui-horizontal-stack-card': () => alike.builtInByElement,
   'custom:hui-markdown-card': () => alike.builtInByElement,
   'custom:hui-vertical-stack-card': () => alike.builtInByElement,
   'custom:irrigation-unlimited-card': () => irrigationCard,
+  'custom:light-entity-card': () => lightEntityCard,
   'custom:logbook-card': () => alike.entityLogbookCard,
   'custom:mini-climate': () => thermostats.miniClimateCard,
   'custom:mini-media-player': () => miniMediaPlayerCard,
+  'custom:minimalistic-area-card': () => minimalisticAreaCard,
   'custom:modern-circular-gauge': () => alike.templatedGaugeCard,
   'custom:my-slider': () => sliderCard,
   'custom:my-slider-v2': () => sliderCard,
+  'custom:navbar-card': () => navbarCard,
   'custom:neerslag-card': () => neerslagCard,
   'custom:plotly-graph': () => alike.plotlyCard,
+  'custom:power-wheel-card': () => powerWheelCard,
+  'custom:purifier-card': () => purifierCard,
   'custom:rain-gauge-card': () => alike.rainGaugeCard,
+  'custom:rgb-light-card': () => rgbLightCard,
   'custom:roku-card': () => rokuCard,
+  'custom:room-card': () => roomCard,
+  'custom:sankey-chart': () => sankeyChartCard,
+  'custom:scheduler-card': () => schedulerCard,
   'custom:shutter-card': () => shutterCard,
   'custom:simple-thermostat': () => thermostats.simpleThermostatCard,
   'custom:slider-button-card': () => sliderCard,
   'custom:streamline-card': () => streamlineCard,
   'custom:sun-card': () => sunCard,
+  'custom:surveillance-card': () => surveillanceCard,
   'custom:text-divider-row': () => alike.textDividerCard,
+  'custom:thermostat-card': () => thermostats.dialThermostatCard,
   'custom:thermostat-dark-card': () => thermostats.dialThermostatCard,
+  'custom:time-picker-card': () => timePickerCard,
   'custom:timer-bar-card': () => timerBarCard,
+  'custom:upcoming-media-card': () => upcomingMediaCard,
+  'custom:uptime-card': () => uptimeCard,
   'custom:uv-index-card': () => alike.uvIndexCard,
   'custom:vacuum-card': () => vacuumCard,
+  'custom:weather-forecast-card': () => forecastCard,
+  'custom:xiaomi-vacuum-card': () => xiaomiVacuumCard,
   'custom:xiaomi-vacuum-map-card': () => vacuumMapCard,
 };

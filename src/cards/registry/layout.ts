@@ -4,6 +4,7 @@ import { stateSwitchCard } from '../conditional/state-switch';
 import { entityFilterCard } from '../entity-filter/entity-filter';
 import { gridCard } from '../grid/grid-card';
 import { sectionCard } from '../grid/section';
+import { bootstrapGridCard } from '../layout-card/bootstrap-grid';
 import { gapCard, layoutCard } from '../layout-card/layout-card';
 import { stackInCard } from '../stack/stack-in-card';
 import { horizontalStack, verticalStack } from '../stack/stacks';
@@ -17,6 +18,8 @@ export const layoutCards: CardFamily = {
   'horizontal-stack': () => horizontalStack,
   section: () => sectionCard,
   'vertical-stack': () => verticalStack,
+  'custom:bootstrap-grid-card': () => bootstrapGridCard,
+  'custom:card-modder': () => styleWrapper,
   'custom:collapsable-cards': () => expanderCard,
   'custom:css-swipe-card': () => verticalStack,
   'custom:expander-card': () => expanderCard,

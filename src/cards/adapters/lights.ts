@@ -1,0 +1,123 @@
+import { chunk, omit } from 'es-toolkit';
+import { z } from 'zod';
+import { actionControl } from '@/entities/actions';
+import { readEntity } from '@/entities/read';
+import { textListAttribute } from '@/home-assistant/entity';
+import { parseColor } from '@/scene/color';
+import { rect } from '@/scene/shapes';
+import { defineCard, type CardContext, type CardKind, type RawConfig } from '../card';
+import { choiceSelect } from '../controls/choices';
+import {
+  brightnessSlider,
+  colorSlider,
+  colorTemperatureSlider,
+  LIGHT_EFFECT,
+} from '../controls/domains/light';
+import { favoriteSchema, shownColor } from '../controls/domains/light-colors';
+import { drawControl } from '../controls/draw-control';
+import type { Button, ControlModel } from '../controls/model';
+import type { Subject } from '../controls/subject';
+import { subjectCard } from '../controls/subject-card';
+import { entityField, flagField, listField, numberField, rawField, textField } from '../fields';
+import { stacked } from '../parts/block';
+import { blockCard } from '../parts/block-card';
+import { cssColor } from '../series/custom-colors';
+import { controlTile } from './control-tile';
+import { joined } from './joined';
+
+const lightSchema = z.object({
+  entity: entityField,
+  header: textField,
+  consolidate_entities: flagField,
+  persist_features: flagField,
+  brightness: flagField,
+  color_temp: flagField,
+  color_picker: flagField,
+  effects_list: rawField,
+});
+
+type LightConfig = z.infer<typeof lightSchema>;
+
+const effectsField = listField(z.string());
+
+/** light-entity-card: a light with its sliders while it is on, or each light of a group. */
+export const lightEntityCard: CardKind = defineCard(lightSchema, (config, context) => {
+  const group = config.consolidate_entities ? undefined : readEntity(context, config.entity);
+  const members = group ? textListAttribute(group, 'entity_id') : [];
+  const tiles = (members.length > 0 ? members : [config.entity]).map((entity, _, all) =>
+    subjectCard(context, { entity, name: all.length === 1 ? config.header : undefined }, {}, (subject) =>
+      controlTile(context, subject, { controls: lightControls(subject, config) }),
+    ),
+  );
+  return joined(context, tiles);
+});
+
+function lightControls(subject: Subject, config: LightConfig): (ControlModel | undefined | false)[] {
+  if (subject.entity.state !== 'on' && !config.persist_features) return [];
+  const { effects_list: effects } = config;
+  const helper = typeof effects === 'string' ? subject.s.home.state(effects) : undefined;
+  const own = helper
+    ? textListAttribute(helper, 'options')
+    : Array.isArray(effects) && effectsField.parse(effects);
+  return [
+    config.brightness !== false && brightnessSlider(subject),
+    config.color_temp !== false && colorTemperatureSlider(subject),
+    config.color_picker !== false && colorSlider(subject, 'hue'),
+    effects !== false && choiceSelect(subject, own ? { ...LIGHT_EFFECT, list: own } : LIGHT_EFFECT),
+  ];
+}
+
+const colorsSchema = z.object({
+  entity: textField,
+  hide_when_off: flagField,
+  colors: listField(z.record(z.string(), z.unknown())),
+});
+
+const SWATCH = 44;
+
+/** rgb-light-card: a row of colours without a card around it, since it usually stands among rows. */
+export const rgbLightCard: CardKind = defineCard(colorsSchema, (config, context) => {
+  const { theme, home, ignoreConditions } = context;
+  const isDark = ['off', 'unavailable'].includes(home.state(config.entity ?? '')?.state ?? '');
+  const buttons = (config.colors ?? []).map((color, at) => swatchOf(context, config.entity, color, at));
+  if (buttons.length === 0 || (config.hide_when_off && isDark && !ignoreConditions)) return null;
+  return blockCard(context, {
+    bare: true,
+    layOut: (width) =>
+      stacked(
+        chunk(buttons, Math.max(1, Math.floor(width / SWATCH))).map((row) => {
+          const area = rect(0, 0, Math.min(width, row.length * SWATCH), 36);
+          const nodes = drawControl(
+            area,
+            { kind: 'swatches', buttons: row },
+            { theme, color: theme.primary },
+          );
+          return { ...area, nodes };
+        }),
+        8,
+      ),
+  });
+});
+
+function swatchOf(context: CardContext, entityId: string | undefined, color: RawConfig, at: number): Button {
+  const { theme, locale } = context;
+  const name = textField.parse(color.label) ?? locale.t('control.favoriteColor', { number: at + 1 });
+  const data = { entity_id: entityId, ...omit(color, ['type', 'label', 'icon_color']) };
+  const call =
+    color.type === 'action' || color.type === 'call-service'
+      ? { service: color.action ?? color.service, data: color.data ?? color.service_data }
+      : { service: 'light.turn_on', data };
+  const mireds = numberField.parse(color.color_temp);
+  const asked = favoriteSchema.safeParse({
+    color_temp_kelvin: mireds ? 1e6 / mireds : color.kelvin,
+    ...color,
+  }).data;
+  const ofLight = Object.values(asked ?? {}).some(Boolean) && shownColor(asked ?? {});
+  return {
+    label: name,
+    ...actionControl(context, { action: 'perform-action', ...call }, undefined, name),
+    color:
+      cssColor(theme, color.icon_color) ??
+      (ofLight || parseColor(String(color.color_name)) || theme.disabledText),
+  };
+}

@@ -1,0 +1,62 @@
+import { pick } from 'es-toolkit';
+import { z } from 'zod';
+import { actionControl } from '@/entities/actions';
+import { lookUp } from '@/entities/lookup';
+import { hasScript } from '../button-card/scripts';
+import type { CardContext, CardKind, RawConfig } from '../card';
+import { listField, recordField, textField } from '../fields';
+import { padded } from '../parts/block';
+import { blockCard } from '../parts/block-card';
+import { linkControl } from '../parts/link';
+import { actionKind } from '../parts/tile-controls';
+import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { cellGrid, type Cell } from './cells';
+
+const routesField = listField(z.record(z.string(), z.unknown()));
+const SIDE = 4;
+const MOST_ACROSS = 6;
+
+/** navbar-card. It stands in its place in the view, and the routes of a pop-up stand beside the others. */
+export const navbarCard: CardKind = orPlaceholder((own, context) => {
+  const shelf = recordField.parse(context.dashboard['navbar-templates']);
+  const config = { ...recordField.parse(lookUp(shelf, textField.parse(own.template))), ...own };
+  const { hidden, show_labels } = recordField.parse(config.mobile) ?? {};
+  if (hidden === true) return null;
+  const routes = (routesField.parse(config.routes) ?? []).flatMap(unfolded);
+  if (hasScript(hidden) || routes.length === 0 || config.media_player) throw new LeftToServer();
+  const cells = routes.map((route) => cellOf(context, route, Boolean(show_labels)));
+  const across = Math.ceil(cells.length / Math.ceil(cells.length / MOST_ACROSS));
+  return blockCard(context, {
+    masonrySize: 1,
+    layOut: (width) =>
+      padded(cellGrid(context.theme, cells, Math.max(1, width - 2 * SIDE), across), {
+        left: SIDE,
+        top: SIDE,
+        bottom: SIDE,
+      }),
+  });
+});
+
+function unfolded(route: RawConfig): RawConfig[] {
+  if (route.hidden === true) return [];
+  const popup = route.popup ?? route.submenu;
+  if (hasScript([pick(route, ['hidden', 'icon', 'image', 'label', 'url', 'tap_action', 'badge'])]))
+    throw new LeftToServer();
+  if (typeof popup === 'string') throw new LeftToServer();
+  const opensPopup = (actionKind(route.tap_action) ?? (popup && 'open-popup')) === 'open-popup';
+  return opensPopup ? (routesField.parse(popup) ?? []).flatMap(unfolded) : [route];
+}
+
+function cellOf(context: CardContext, route: RawConfig, showsLabel: boolean): Cell {
+  const [label, url, icon] = [route.label, route.url, route.icon].map((value) => textField.parse(value));
+  const name = label ?? url ?? context.locale.t('custom.button');
+  return {
+    icon: icon ?? 'image-outline',
+    color: context.theme.primary,
+    name: showsLabel || !icon ? label : undefined,
+    control:
+      url && !route.tap_action
+        ? linkControl(context, url, name)
+        : actionControl(context, route.tap_action, undefined, name),
+  };
+}

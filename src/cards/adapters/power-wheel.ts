@@ -1,0 +1,25 @@
+import type { CardKind } from '../card';
+import { powerFlowCard } from '../energy/flow/power-flow-card';
+import { placeholderCard } from '../placeholder/placeholder';
+
+/** power-wheel-card as a flow diagram. Its energy and money views are left to the server. */
+export const powerWheelCard: CardKind = (config, context) => {
+  if ((config.initial_view ?? 'power') !== 'power') return placeholderCard(config, context);
+  const { grid_power_consumption_entity: consumption, grid_power_production_entity: production } = config;
+  const entities = {
+    solar: { entity: config.solar_power_entity, icon: config.solar_icon },
+    grid: {
+      entity: consumption ? { consumption, production } : config.grid_power_entity,
+      invert_state: config.production_is_positive !== false,
+      icon: config.grid_icon,
+    },
+    battery: {
+      entity: config.battery_power_entity,
+      invert_state: config.charging_is_positive !== false,
+      state_of_charge: config.battery_soc_entity,
+    },
+    home: { icon: config.home_icon },
+  };
+  const options = { title: config.title_power ?? config.title, w_decimals: config.power_decimals };
+  return powerFlowCard({ ...options, watt_threshold: 10_000, entities }, context);
+};

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { defineCard, type CardKind } from '../card';
+import { choiceSelect } from '../controls/choices';
+import { FAN_PRESET, fanSpeed } from '../controls/domains/fan';
+import type { Button } from '../controls/model';
+import type { Subject } from '../controls/subject';
+import { subjectCard } from '../controls/subject-card';
+import { entityField, flagField, listField, numberField, rawField, recordField, textField } from '../fields';
+import { actionButton, buttonRows, controlTile } from './control-tile';
+import { joined } from './joined';
+import { readingsPart, statsOf } from './readings';
+
+const shortcut = z.looseObject({
+  name: textField,
+  icon: textField,
+  service: textField,
+  percentage: numberField,
+  preset_mode: textField,
+});
+
+const schema = z.object({
+  entity: entityField,
+  aqi: recordField,
+  stats: rawField,
+  show_toolbar: flagField,
+  show_preset_mode: flagField,
+  shortcuts: listField(shortcut),
+});
+
+/** purifier-card: a fan with its speed, presets and shortcuts, above the air quality and other readings. */
+export const purifierCard: CardKind = defineCard(schema, (config, context) =>
+  subjectCard(context, config, {}, (subject) => {
+    const shortcuts = config.show_toolbar === false ? [] : (config.shortcuts ?? []);
+    const buttons = shortcuts.map((each) => shortcutButton(subject, each));
+    const tile = controlTile(context, subject, {
+      controls: [
+        fanSpeed(subject),
+        config.show_preset_mode !== false && choiceSelect(subject, FAN_PRESET),
+        ...buttonRows(buttons, 4),
+      ],
+    });
+    const quality = {
+      subtitle: 'AQI',
+      ...(config.aqi?.entity_id ? {} : { attribute: 'aqi' }),
+      ...config.aqi,
+    };
+    const hasQuality = config.aqi ?? subject.entity.attributes.aqi;
+    const stats = statsOf(context, subject.entity, [hasQuality ? quality : [], config.stats].flat());
+    return joined(context, [tile, ...readingsPart(context, stats)]);
+  }),
+);
+
+function shortcutButton(subject: Subject, each: z.infer<typeof shortcut>): Button {
+  const { icon, percentage, preset_mode, name = preset_mode ?? subject.name } = each;
+  const target = { entity_id: subject.entity.entityId };
+  const call = each.service
+    ? each
+    : preset_mode
+      ? { service: 'fan.set_preset_mode', target, data: { preset_mode } }
+      : percentage !== undefined && { service: 'fan.set_percentage', target, data: { percentage } };
+  return actionButton(subject, { ...call, action: 'perform-action' }, icon ? { icon } : { text: name }, name);
+}

@@ -1,0 +1,112 @@
+import { attempt, sortBy } from 'es-toolkit';
+import { z } from 'zod';
+import { splitDuration } from '@/entities/duration';
+import { lookUp } from '@/entities/lookup';
+import { formatDate, formatTime } from '@/i18n/format';
+import { icon } from '@/scene/icon';
+import { box, rect } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import { defineCard, type CardContext, type CardKind, type RawConfig } from '../card';
+import type { Row } from '../entities/row';
+import { entityField, flagField, listField, numberField, textField } from '../fields';
+import { controlArea } from '../parts/control';
+import { missingEntityCard } from '../parts/notice';
+import { serverPicture } from '../parts/picture';
+import { asText } from '../parts/template';
+import { spokenControl } from '../picture/spoken-control';
+import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { rowListCard } from './row-list';
+
+const schema = z.looseObject({
+  entity: entityField,
+  title: textField,
+  max: numberField,
+  hide_empty: flagField,
+  hide_flagged: flagField,
+  hide_unflagged: flagField,
+  sort_by: textField,
+  sort_ascending: flagField,
+});
+
+const itemsField = listField(z.record(z.string(), z.unknown()));
+
+const LINES = ['title', 'line1', 'line2', 'line3'];
+const POSTER = rect(0, 0, 52, 78);
+const LINE_HEIGHT = 19;
+const MOST_ITEMS = 20;
+
+/** upcoming-media-card. The first item of the sensor's `data` says what the lines of the others are. */
+export const upcomingMediaCard: CardKind = orPlaceholder(
+  defineCard(schema, (config, context) => {
+    if (config.filter) throw new LeftToServer();
+    const entity = context.home.state(config.entity);
+    if (!entity) return missingEntityCard(context, config.entity);
+    const { data } = entity.attributes;
+    const listed = typeof data === 'string' ? attempt<unknown, Error>(() => JSON.parse(data))[1] : data;
+    const [defaults = {}, ...all] = itemsField.parse(listed) ?? [];
+    const kept = all.filter(({ flag }) => !(flag ? config.hide_flagged : config.hide_unflagged));
+    const sorted = config.sort_by ? sortBy(kept, [config.sort_by]) : kept;
+    const items = config.sort_by && config.sort_ascending === false ? sorted.reverse() : sorted;
+    if (items.length === 0 && config.hide_empty) return null;
+    const patterns = LINES.map((line) => asText(config[`${line}_text`] ?? defaults[`${line}_default`]) ?? '');
+    const rows = items
+      .slice(0, Math.min(MOST_ITEMS, config.max ?? 5))
+      .map((item) =>
+        itemRow(context, item, patterns.map((each) => filled(context, item, each)).filter(Boolean)),
+      );
+    return rowListCard(context, config.title, rows);
+  }),
+);
+
+/** A part between dashes is left out where one of its keywords has no value. */
+function filled(context: CardContext, item: RawConfig, pattern: string): string {
+  // The release is itself a pattern.
+  const parts = pattern.replace('$release', () => asText(item.release) ?? '$release').split(/\s+-\s+/);
+  const wordFor = (keyword: string): string => keywordText(context, item, keyword.slice(1)) ?? '';
+  return parts
+    .filter((part) => (part.match(/\$[a-z_]+/g) ?? []).every(wordFor))
+    .map((part) => part.replace(/\$[a-z_]+/g, wordFor))
+    .join(' · ');
+}
+
+function keywordText({ locale }: CardContext, item: RawConfig, keyword: string): string | undefined {
+  const written = String(keyword === 'aired' ? item.aired : item.airdate);
+  const time = Date.parse(written);
+  const timeZone = written.includes('T') ? locale.timeZone : 'UTC';
+  const formats: Record<string, Intl.DateTimeFormatOptions> = {
+    day: { weekday: 'long' },
+    date: { day: 'numeric', month: 'short' },
+    aired: { day: 'numeric', month: 'short', year: 'numeric' },
+    year: { year: 'numeric' },
+  };
+  const format = lookUp(formats, keyword);
+  if (format) return time ? formatDate(locale, time, { ...format, timeZone }) : undefined;
+  if (keyword === 'time') return time ? formatTime(locale, time) : undefined;
+  if (keyword === 'runtime')
+    return Number(item.runtime) ? splitDuration(locale, Number(item.runtime), 'min') : undefined;
+  return [lookUp(item, keyword) ?? []].flat().join(', ');
+}
+
+function itemRow(context: CardContext, { poster }: RawConfig, lines: string[]): Row {
+  const { theme } = context;
+  const left = POSTER.width + 12;
+  const top = (POSTER.height - lines.length * LINE_HEIGHT) / 2;
+  const control = spokenControl(context, undefined, { name: lines.join(', ') });
+  return (width) => {
+    const picture =
+      typeof poster === 'string' ? serverPicture(context, poster, POSTER, { radius: 6 }) : undefined;
+    const words = lines.map((line, at) =>
+      text(
+        rect(left, top + at * LINE_HEIGHT, Math.max(1, width - left), LINE_HEIGHT),
+        line,
+        at === 0 ? { size: 15, weight: 500, color: theme.text } : { size: 13, color: theme.secondaryText },
+      ),
+    );
+    const blank = [
+      box(POSTER, { fill: theme.control, radius: 6 }),
+      icon(POSTER, 'movie-open-outline', theme.secondaryText, 24),
+    ];
+    const area = { ...POSTER, width };
+    return { ...area, nodes: [...(picture ?? blank), ...words, ...controlArea(area, control, 6)] };
+  };
+}

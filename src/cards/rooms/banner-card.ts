@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import { toggleControl } from '@/entities/actions';
+import { lookUp } from '@/entities/lookup';
+import { friendlyName } from '@/entities/name';
+import { readEntity } from '@/entities/read';
+import { domainOf, type EntityState } from '@/home-assistant/entity';
+import { entitySymbol, type Cell } from '../adapters/cells';
+import { defineCard, type CardContext, type CardKind, type RawConfig } from '../card';
+import { formattedValue } from '../entities/custom/multiple-entity-format';
+import { isRecord, listField, numberField, rawField, recordField, textField } from '../fields';
+import { compares } from '../parts/comparison';
+import { entityList } from '../parts/entity-list';
+import { linkControl } from '../parts/link';
+import { spokenControl } from '../picture/spoken-control';
+import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { cssColor } from '../series/custom-colors';
+import { roomLayout } from './room-layout';
+
+const schema = z.object({
+  heading: listField(z.string()),
+  background: rawField,
+  link: textField,
+  row_size: rawField,
+  entities: entityList(z.looseObject({ entity: z.string() })),
+});
+
+const entrySchema = z.object({
+  attribute: textField,
+  value: textField,
+  unit: rawField,
+  name: rawField,
+  icon: textField,
+  color: rawField,
+  size: rawField,
+  domain: textField,
+  action: recordField,
+});
+
+const SWITCHED = ['light', 'switch', 'input_boolean'];
+const isIcon = (value: string | undefined): boolean => /^(mdi|hass|fa[sbr]):/.test(value ?? '');
+
+/** banner-card: a coloured heading that may link to a view, above a grid of entities. */
+export const bannerCard: CardKind = orPlaceholder(
+  defineCard(schema, ({ heading = [], entities = [], link, ...config }, context) => {
+    if (entities.some(({ type, image }) => type || image)) throw new LeftToServer();
+    const cells = entities.flatMap((entry) => {
+      const entity = readEntity(context, entry.entity);
+      return entity && isShown(context, entity, entry.when) ? cellOf(context, entity, entry) : [];
+    });
+    const title = heading.filter((part) => !isIcon(part)).join(' ');
+    if (heading.length === 0 && cells.length === 0) return null;
+    return roomLayout(context, {
+      title,
+      icon: heading.find(isIcon),
+      ground: (cssColor(context.theme, config.background) ?? context.theme.primary).slice(0, 7),
+      control: link ? linkControl(context, link, title) : undefined,
+      groups: [cells],
+      across: config.row_size === 'auto' ? cells.length : (numberField.parse(config.row_size) ?? 3),
+    });
+  }),
+);
+
+function cellOf(context: CardContext, entity: EntityState, listed: RawConfig): Cell {
+  const { entityId } = entity;
+  const mapped = lookUp(recordField.parse(listed.map_state), entity.state);
+  const entry = entrySchema.parse({
+    ...listed,
+    ...(isRecord(mapped) ? mapped : mapped ? { value: mapped } : {}),
+  });
+  const name = entry.name === undefined ? friendlyName(entity) : textField.parse(entry.name);
+  const spoken = name || friendlyName(entity);
+  const unit = entry.unit === false ? false : textField.parse(entry.unit);
+  const state = formattedValue(context, entity, { attribute: entry.attribute, unit });
+  const span = entry.size === 'full' ? Infinity : numberField.parse(entry.size);
+  if (!entry.action && !entry.attribute && SWITCHED.includes(entry.domain ?? domainOf(entityId))) {
+    const control = toggleControl(context, entity, spoken);
+    return { name, span, control, ...entitySymbol(context, entity, entry.icon) };
+  }
+  const { service, ...data } = entry.action ?? {};
+  const action = service && { action: 'perform-action', service, data: { entity_id: entityId, ...data } };
+  const icon = entry.icon ?? (isIcon(entry.value) ? entry.value : undefined);
+  return {
+    name,
+    span,
+    icon,
+    color: cssColor(context.theme, entry.color),
+    value: icon ? undefined : (entry.value ?? state),
+    control: spokenControl(context, action, { entityId, name: spoken, state }),
+  };
+}
+
+function isShown({ home, ignoreConditions }: CardContext, own: EntityState, when: unknown): boolean {
+  if (!when || ignoreConditions) return true;
+  const { state, entity: otherId, attributes } = isRecord(when) ? when : ({ state: when } as RawConfig);
+  const entity = typeof otherId === 'string' ? home.state(otherId) : own;
+  return (
+    !!entity &&
+    (state === undefined || meets(entity.state, state)) &&
+    Object.entries(recordField.parse(attributes) ?? {}).every(([key, wanted]) =>
+      meets(lookUp(entity.attributes, key), wanted),
+    )
+  );
+}
+
+/** A value, or a list of values that may start with an operator. */
+function meets(actual: unknown, wanted: unknown): boolean {
+  const [first, ...others] = [wanted].flat();
+  const operator = Array.isArray(wanted) && /^([<>]|!?=)$/.test(String(first)) ? String(first) : undefined;
+  const holds = (value: unknown): boolean => compares(actual, operator ?? '=', value);
+  return operator === '!=' ? others.every(holds) : (operator ? others : [wanted].flat()).some(holds);
+}

@@ -1,0 +1,78 @@
+import { partition } from 'es-toolkit';
+import { z } from 'zod';
+import { inventoryOf, isPrimary } from '@/entities/inventory';
+import { entityName } from '@/entities/name';
+import { readEntity } from '@/entities/read';
+import { domainOf } from '@/home-assistant/entity';
+import { entitySymbol, type Cell } from '../adapters/cells';
+import { defineCard, type CardContext, type CardKind } from '../card';
+import { formattedValue } from '../entities/custom/multiple-entity-format';
+import { TOGGLE_DOMAINS } from '../entities/rows/devices';
+import { flagField, rawField, textField } from '../fields';
+import { entityList } from '../parts/entity-list';
+import { unlessScripted } from '../parts/unless-scripted';
+import { spokenControl } from '../picture/spoken-control';
+import { cssColor } from '../series/custom-colors';
+import { roomLayout } from './room-layout';
+
+const entry = z.object({
+  entity: z.string(),
+  icon: textField,
+  attribute: textField,
+  show_state: flagField,
+  tap_action: rawField,
+});
+
+const schema = z.object({
+  title: textField,
+  icon: textField,
+  area: textField,
+  background_color: rawField,
+  hide_unavailable: flagField,
+  force_dialog: flagField,
+  tap_action: rawField,
+  entities: entityList(entry),
+});
+
+type AreaConfig = z.infer<typeof schema>;
+type Entry = Partial<z.infer<typeof entry>> & { entity: string };
+
+const isSensor = ({ entity }: Entry): boolean => domainOf(entity).endsWith('sensor');
+
+/** minimalistic-area-card: an area's readings above the icons of its devices. */
+export const minimalisticAreaCard: CardKind = unlessScripted(
+  defineCard(schema, (config, context) => {
+    const inventory =
+      config.area && !(config.entities && config.title) ? inventoryOf(context.home) : undefined;
+    const inArea = inventory?.inArea(config.area).filter(isPrimary) ?? [];
+    const entries = config.entities ?? inArea.map(({ id }) => ({ entity: id }));
+    const title = config.title ?? inventory?.areas.find(({ id }) => id === config.area)?.name;
+    const name = title ?? context.locale.t('action.dashboard');
+    return roomLayout(context, {
+      title,
+      icon: config.icon,
+      ground: cssColor(context.theme, config.background_color)?.slice(0, 7),
+      control: spokenControl(context, config.tap_action, { name }),
+      groups: partition(entries, isSensor).map((some) =>
+        some.flatMap((each) => cellOf(context, config, each)),
+      ),
+      across: 5,
+    });
+  }),
+);
+
+function cellOf(context: CardContext, config: AreaConfig, each: Entry): Cell[] {
+  const entity = readEntity(context, each.entity);
+  if (!entity || (config.hide_unavailable && entity.state === 'unavailable')) return [];
+  const state = formattedValue(context, entity, { attribute: each.attribute });
+  const toggles = !config.force_dialog && TOGGLE_DOMAINS.includes(domainOf(each.entity));
+  const action = each.tap_action ?? (toggles ? { action: 'toggle' } : undefined);
+  const name = entityName(context, entity);
+  return [
+    {
+      ...entitySymbol(context, entity, each.icon),
+      value: (each.show_state ?? domainOf(each.entity) === 'sensor') ? state : undefined,
+      control: spokenControl(context, action, { entityId: each.entity, name, state }),
+    },
+  ];
+}

@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import { lookUp } from '@/entities/lookup';
+import { friendlyName } from '@/entities/name';
+import { readEntity } from '@/entities/read';
+import type { EntityState } from '@/home-assistant/entity';
+import { entitySymbol, type Cell } from '../adapters/cells';
+import type { CardContext, CardKind, RawConfig } from '../card';
+import { formattedValue, rawValue } from '../entities/custom/multiple-entity-format';
+import { isRecord, listField, recordField, textField } from '../fields';
+import { compares } from '../parts/comparison';
+import { entityList } from '../parts/entity-list';
+import { spokenControl } from '../picture/spoken-control';
+import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { column } from '../stack/arrangements';
+import { resolveAll } from '../stack/container';
+import { roomLayout } from './room-layout';
+
+const record = z.record(z.string(), z.unknown());
+const records = listField(record);
+const entries = entityList(record);
+const valueSchema = z.object({ attribute: textField, unit: textField, format: textField });
+
+const OPERATORS = { equals: '=', not_equals: '!=', above: '>', below: '<' };
+
+/** room-card: a room's title, its readings and rows of its devices, with any cards of its own below. */
+export const roomCard: CardKind = orPlaceholder((config, context) => {
+  const own = readEntity(context, textField.parse(config.entity) ?? '');
+  const cards = (records.parse(config.cards) ?? []).filter(
+    (card) => !isHidden(context, card, context.home.state(String(card.entity))),
+  );
+  if (cards.length > 0) return column(resolveAll([{ ...config, cards: [] }, ...cards], context));
+
+  const cellsOf = (listed: unknown, isReading: boolean): Cell[] =>
+    (entries.parse(listed) ?? []).flatMap((entry) => cellOf(context, withTemplate(entry, config), isReading));
+  const rows = records.parse(config.rows)?.filter((row) => !isHidden(context, row)) ?? [config];
+  const title = config.hide_title ? undefined : words(config.title);
+  const name = title ?? (own ? friendlyName(own) : context.locale.t('action.dashboard'));
+  const icon = iconOf(context, config, own);
+  const symbol = own && config.show_icon !== false ? entitySymbol(context, own, icon) : undefined;
+  const groups = [cellsOf(config.info_entities, true), ...rows.map((row) => cellsOf(row.entities, false))];
+  return roomLayout(context, {
+    title: config.hide_title ? undefined : (title ?? (own && name)),
+    icon: config.hide_title ? undefined : (symbol?.icon ?? icon),
+    iconColor: symbol?.color,
+    control: spokenControl(context, config.tap_action, { entityId: own?.entityId, name }),
+    groups,
+    across: Math.min(5, Math.max(3, ...groups.map((cells) => cells.length))),
+  });
+});
+
+/** A title or a name that is a mapping holds JavaScript. */
+function words(value: unknown): string | undefined {
+  if (isRecord(value)) throw new LeftToServer();
+  return textField.parse(value);
+}
+
+function withTemplate(entry: RawConfig, { templates }: RawConfig): RawConfig {
+  const shared = entry.template && records.parse(templates)?.find(({ name }) => name === entry.template);
+  return { ...(isRecord(shared) && recordField.parse(shared.template)), ...entry };
+}
+
+function cellOf(context: CardContext, entry: RawConfig, isReading: boolean): Cell[] {
+  const entity = readEntity(context, textField.parse(entry.entity) ?? '');
+  const isGone = entry.hide_unavailable && ['unavailable', 'unknown'].includes(entity?.state ?? '');
+  if (!entity || isGone || isHidden(context, entry, entity)) return [];
+  const name = words(entry.name) ?? friendlyName(entity);
+  const state = formattedValue(context, entity, valueSchema.parse(entry));
+  const hasIcon = !isReading || entry.show_icon === true || entry.toggle === true;
+  const action = entry.toggle === true ? { action: 'toggle' } : entry.tap_action;
+  return [
+    {
+      ...(hasIcon && entitySymbol(context, entity, iconOf(context, entry, entity))),
+      value: !hasIcon || entry.show_state ? state : undefined,
+      name: entry.show_name === false ? undefined : name,
+      control: spokenControl(context, action, { entityId: entity.entityId, name, state }),
+    },
+  ];
+}
+
+function iconOf(context: CardContext, { icon }: RawConfig, entity?: EntityState): string | undefined {
+  if (!isRecord(icon)) return textField.parse(icon);
+  if (icon.state_on) return textField.parse(entity?.state === 'on' ? icon.state_on : icon.state_off);
+  if (icon.conditions) return textField.parse(conditionsMet(context, icon, entity).at(-1)?.icon);
+  if (recordField.parse(icon.template)?.icon) throw new LeftToServer();
+  return undefined;
+}
+
+function isHidden(context: CardContext, { hide_if }: RawConfig, entity?: EntityState): boolean {
+  return !context.ignoreConditions && isRecord(hide_if) && conditionsMet(context, hide_if, entity).length > 0;
+}
+
+function conditionsMet({ home }: CardContext, { conditions }: RawConfig, own?: EntityState): RawConfig[] {
+  return (records.parse(conditions) ?? []).filter(({ entity: id, attribute, condition, value }) => {
+    const entity = typeof id === 'string' ? home.state(id) : own;
+    const operator = lookUp(OPERATORS, String(condition)) ?? '';
+    return entity && compares(rawValue(entity, textField.parse(attribute)), operator, value);
+  });
+}

@@ -1,0 +1,37 @@
+import { expect, test } from 'vitest';
+import { shown } from '../adapters/testing';
+import { testEntity } from '../testing';
+
+const entities = [
+  testEntity('sensor.mains', '1.5', { friendly_name: 'Mains', unit_of_measurement: 'kW' }),
+  testEntity('sensor.oven', '900', { friendly_name: 'Oven', unit_of_measurement: 'W' }),
+];
+const sankey = (config) => shown({ type: 'custom:sankey-chart', ...config }, { entities });
+const rest = { type: 'remaining_parent_state', name: 'Other' };
+const FLOWS = ['Mains', '1,500 W', 'Oven', '900 W', 'Other', '600 W'];
+
+test('sections: a remainder takes what the measured children leave, in one unit', () => {
+  const sections = [
+    { entities: [{ entity_id: 'sensor.mains', children: ['rest', 'sensor.oven'] }] },
+    { entities: [{ entity_id: 'rest', ...rest }, 'sensor.oven'] },
+  ];
+  expect(sankey({ sections }).texts).toEqual(FLOWS);
+  expect(sankey({ sections, unit_prefix: 'k', round: 1 }).texts).toContain('1.5 kW');
+});
+
+test('nodes and links: a passthrough is passed, and a link that leads back is dropped', () => {
+  const nodes = [
+    { id: 'sensor.mains', section: 0 },
+    { id: 'bend', section: 1, type: 'passthrough' },
+    { id: 'sensor.oven', section: 2 },
+    { id: 'rest', section: 2, ...rest },
+  ];
+  const links = ['sensor.mains>bend', 'bend>sensor.oven', 'sensor.mains>rest', 'sensor.oven>sensor.mains']
+    .map((link) => link.split('>'))
+    .map(([source, target]) => ({ source, target }));
+  expect(sankey({ nodes, links }).texts).toEqual(FLOWS);
+});
+
+test('amounts over a period are left to the server', () => {
+  expect(sankey({ sections: [], time_period_from: 'now/d' }).drawn).toEqual(['placeholder']);
+});

@@ -1,0 +1,84 @@
+import { clamp } from 'es-toolkit';
+import { z } from 'zod';
+import { actionControl } from '@/entities/actions';
+import { lookUp } from '@/entities/lookup';
+import { quantity } from '@/entities/quantity';
+import { formatNumber } from '@/i18n/format';
+import { centred } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import { defineCard, type CardKind } from '../card';
+import { drawSankey } from '../energy/sankey/draw-sankey';
+import {
+  energySankeyCard,
+  flowSankeyCard,
+  powerSankeyCard,
+  volumeSankeyCard,
+} from '../energy/sankey/sankeys';
+import { numberField, recordField, textField } from '../fields';
+import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { graphCard, titleHeader } from '../series/graph-card';
+import { graphFields, graphOf } from './graph';
+import { PREFIXES, streamsOf } from './streams';
+
+const schema = z.object({
+  ...graphFields,
+  title: textField,
+  unit_prefix: textField,
+  round: numberField,
+  height: numberField,
+  min_state: numberField,
+});
+
+/** With these the amounts are not the entities' present states. */
+const OTHER_AMOUNTS = ['energy_date_selection', 'time_period_from', 'convert_units_to'];
+const LEAST_SIDE = 48;
+
+/** sankey-chart. Its `autoconfig` draws the energy settings, as the built-in sankeys do. */
+export const sankeyChartCard: CardKind = orPlaceholder((config, context) => {
+  const others = OTHER_AMOUNTS.slice(config.autoconfig ? 1 : 0);
+  if (others.some((key) => config[key])) throw new LeftToServer();
+  if (!config.autoconfig) return presentSankey(config, context);
+  const mode = textField.parse(recordField.parse(config.autoconfig)?.mode);
+  const kinds = {
+    power: powerSankeyCard,
+    water: volumeSankeyCard('water'),
+    water_flow: flowSankeyCard('water'),
+  };
+  return (lookUp(kinds, mode) ?? energySankeyCard)({ title: config.title }, context);
+});
+
+const presentSankey: CardKind = defineCard(schema, (config, context) => {
+  const { theme, locale } = context;
+  const { streams: all, unit } = streamsOf(context, graphOf(config));
+  const streams = all.filter(({ from, to }) => Math.min(from.value, to.value) >= (config.min_state ?? 0));
+  function amountText(value: number): string {
+    const byAmount = value >= 1e6 ? 'M' : value >= 1e3 ? 'k' : '';
+    const prefix = config.unit_prefix === 'auto' ? byAmount : (config.unit_prefix ?? '');
+    const scaled = value / (lookUp(PREFIXES, prefix) ?? 1);
+    // A small amount keeps a digit, as on the server.
+    const digits =
+      scaled < 1
+        ? { maximumSignificantDigits: 2 }
+        : { maximumFractionDigits: clamp(config.round ?? 0, 0, 6) };
+    return quantity(locale, formatNumber(locale, scaled, digits), `${prefix}${unit}`).text;
+  }
+  const emptyStyle = { size: 14, color: theme.secondaryText, align: 'center' } as const;
+  return graphCard(context, {
+    masonrySize: 4,
+    header: titleHeader(context, config.title),
+    body: actionControl(context, undefined, undefined, config.title),
+    panels: [
+      {
+        height: () => clamp(config.height ?? 200, 120, 360),
+        draw: (area) =>
+          streams.length > 0 && Math.min(area.width / 2, area.height) >= LEAST_SIDE
+            ? drawSankey(area, streams, amountText, theme)
+            : text(
+                centred(area, area.width, 20),
+                streams.length > 0 ? '…' : locale.t('energy.nothingFlows'),
+                emptyStyle,
+              ),
+      },
+    ],
+  });
+});

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { attributeText } from '@/entities/attribute-text';
+import { quantity } from '@/entities/quantity';
+import { readEntity } from '@/entities/read';
+import { isEntityId, type EntityState } from '@/home-assistant/entity';
+import { defineCard, type CardContext, type CardKind } from '../card';
+import { listField, textField } from '../fields';
+import { patternTest } from '../parts/pattern';
+import { asText } from '../parts/template';
+import { orPlaceholder } from '../placeholder/left-to-server';
+import { tableCard } from './table-card';
+
+const pattern = z.preprocess(
+  (each) => (typeof each === 'string' ? { key: each } : each),
+  z.object({ key: z.string(), name: textField, unit: textField }),
+);
+
+const schema = z.object({
+  title: textField,
+  heading_name: textField,
+  heading_state: textField,
+  filter: z.object({ include: listField(pattern), exclude: listField(pattern) }),
+});
+
+type Pattern = z.infer<typeof pattern>;
+
+const keyTest = ({ key }: Pattern): ((path: string) => boolean) =>
+  patternTest(key) ?? ((path) => path === key);
+
+/** A key that names its entity spares the download of all. */
+function candidates(context: CardContext, { key }: Pattern): EntityState[] {
+  const entityId = key.split('.').slice(0, 2).join('.');
+  return isEntityId(entityId) ? [readEntity(context, entityId) ?? []].flat() : context.home.allStates();
+}
+
+/** entity-attributes-card: the attributes that match keys such as `climate.hall.*`. */
+export const entityAttributesCard: CardKind = orPlaceholder(
+  defineCard(schema, ({ filter: { include = [], exclude = [] }, ...config }, context) => {
+    const excluded = exclude.map(keyTest);
+    const rows = new Map<string, string[]>();
+    for (const each of include) {
+      const matches = keyTest(each);
+      for (const entity of candidates(context, each))
+        for (const attribute of Object.keys(entity.attributes).sort()) {
+          const path = `${entity.entityId}.${attribute}`;
+          if (!matches(path) || excluded.some((test) => test(path))) continue;
+          const value = each.unit
+            ? quantity(context.locale, asText(entity.attributes[attribute]) ?? '', each.unit).text
+            : attributeText(context, entity, attribute);
+          rows.set(path, [each.name ?? attribute.replace(/_/g, ' '), value]);
+        }
+    }
+    return tableCard(context, {
+      title: config.title,
+      columns: [{ name: config.heading_name ?? '' }, { name: config.heading_state ?? '', align: 'right' }],
+      rows: [...rows.values()].map((cells) => ({ cells })),
+    });
+  }),
+);

@@ -1,0 +1,114 @@
+import { range } from 'es-toolkit';
+import { z } from 'zod';
+import { isNumeric } from '@/entities/quantity';
+import { readEntity } from '@/entities/read';
+import { isEntityId, type EntityState } from '@/home-assistant/entity';
+import { defineCard, type CardContext, type CardKind } from '../card';
+import { flagField, isRecord, listField, numberField, rawField, textField } from '../fields';
+import { entityList } from '../parts/entity-list';
+import { regexTest } from '../parts/pattern';
+import { spokenControl } from '../picture/spoken-control';
+import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { cellText, columnData, columnSchema, selectorOf, type Column } from './flex-columns';
+import { tableCard } from './table-card';
+
+const texts = listField(z.string());
+const listed = entityList(z.object({ entity: z.string() }));
+
+const schema = z.looseObject({
+  title: textField,
+  entities: rawField,
+  columns: z.array(columnSchema).min(1),
+  sort_by: texts,
+  max_rows: numberField,
+  strict: flagField,
+  clickable: flagField,
+  auto_format: flagField,
+});
+
+type FlexConfig = z.infer<typeof schema>;
+
+interface FlexRow {
+  entityId: string;
+  cells: (string | undefined)[];
+}
+
+const OTHER_SOURCES = ['action', 'service', 'static_data'];
+
+/** flex-table-card. A column's `modify` is JavaScript, which matters where it shows, sorts or filters. */
+export const flexTableCard: CardKind = orPlaceholder(
+  defineCard(schema, (config, context) => {
+    const { columns, max_rows: most = -1 } = config;
+    const order = sortOrder(config);
+    const matters = ({ hidden }: Column, at: number): boolean =>
+      !hidden || !!config.strict || order.some(({ index }) => index === at);
+    const isBeyondUs = columns.some((each, at) => (each.modify || each.tap_action) && matters(each, at));
+    if (isBeyondUs || OTHER_SOURCES.some((key) => config[key])) throw new LeftToServer();
+
+    const rows = entitiesOf(context, config.entities)
+      .flatMap((entity) => rowsOf(context, config, entity))
+      .filter(({ cells }) => !config.strict || !cells.includes(undefined))
+      .sort((one, other) =>
+        order.reduce(
+          (found, { index, sign }) => found || sign * compare(one.cells[index], other.cells[index]),
+          0,
+        ),
+      );
+    return tableCard(context, {
+      title: config.title,
+      columns: columns.flatMap(({ hidden, name = '', align }) => (hidden ? [] : { name, align })),
+      rows: (most < 0 ? rows : rows.slice(0, most)).map(({ entityId, cells: all }) => {
+        const cells = columns.flatMap(({ hidden, prefix = '', suffix = '' }, at) =>
+          hidden ? [] : all[at] === undefined ? '—' : `${prefix}${all[at]}${suffix}`,
+        );
+        const name = cells.filter((cell) => !cell.startsWith('mdi:')).join(', ');
+        return {
+          cells,
+          control: config.clickable ? spokenControl(context, undefined, { entityId, name }) : undefined,
+        };
+      }),
+    });
+  }),
+);
+
+function entitiesOf(context: CardContext, entities: unknown): EntityState[] {
+  const named = (id: string): EntityState[] => [readEntity(context, id) ?? []].flat();
+  if (!isRecord(entities)) return (listed.parse(entities) ?? []).flatMap(({ entity }) => named(entity));
+  const testOf = (pattern: string): ((id: string) => boolean) =>
+    regexTest(`^${pattern.replace(/\*/g, '.*')}$`);
+  const excluded = (texts.parse(entities.exclude) ?? []).map(testOf);
+  return (texts.parse(entities.include) ?? [])
+    .flatMap((pattern) => {
+      if (isEntityId(pattern)) return named(pattern);
+      const test = testOf(pattern);
+      return context.home.allStates().filter(({ entityId }) => test(entityId));
+    })
+    .filter(({ entityId }) => !excluded.some((test) => test(entityId)));
+}
+
+function rowsOf(context: CardContext, config: FlexConfig, entity: EntityState): FlexRow[] {
+  const data = config.columns.map((column) => columnData(context, entity, column, !!config.auto_format));
+  const lists = data.filter((each) => Array.isArray(each));
+  return range(lists.length > 0 ? Math.max(...lists.map(({ length }) => length)) : 1).map((item) => ({
+    entityId: entity.entityId,
+    cells: config.columns.map((column, at) => {
+      const value = data[at];
+      return cellText(context, column, Array.isArray(value) ? value[item] : value);
+    }),
+  }));
+}
+
+/** Each of `sort_by` names a column, and may end in a sign. */
+function sortOrder({ sort_by = [], columns }: FlexConfig): { index: number; sign: number }[] {
+  return sort_by.flatMap((each) => {
+    const key = each.replace(/[+-]$/, '');
+    const index = columns.findIndex((column) => [column.id, column.name, selectorOf(column)].includes(key));
+    return index < 0 ? [] : { index, sign: each.endsWith('-') ? -1 : 1 };
+  });
+}
+
+function compare(one: string = '', other: string = ''): number {
+  return isNumeric(one) && isNumeric(other)
+    ? Number(one) - Number(other)
+    : one.localeCompare(other, undefined, { numeric: true });
+}
