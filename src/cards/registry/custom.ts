@@ -26,6 +26,7 @@ import { configTemplateCard, declutteringCard, streamlineCard } from '../declutt
 import { irrigationCard } from '../irrigation/irrigation';
 import { miniMediaPlayerCard } from '../mini-media-player/mini-media-player';
 import { neerslagCard } from '../neerslag/neerslag';
+import { ifRecognised } from '../placeholder/if-recognised';
 import { bannerCard } from '../rooms/banner-card';
 import { minimalisticAreaCard } from '../rooms/minimalistic-area-card';
 import { roomCard } from '../rooms/room-card';
@@ -46,11 +47,11 @@ export const customCards: CardFamily = {
   'custom:better-thermostat-ui-card': () => thermostats.dialThermostatCard,
   'custom:bignumber-card': () => alike.bigNumberCard,
   'custom:button-card': () => customButtonCard,
-  'custom:calendar-card': () => alike.eventListCard,
+  'custom:calendar-card': () => ifRecognised(alike.eventListCard),
   'custom:calendar-card-pro': () => alike.eventListCard,
   'custom:canvas-gauge-card': () => alike.canvasGaugeCard,
   'custom:card-templater': () => cardTemplater,
-  'custom:compass-card': () => compassCard,
+  'custom:compass-card': () => ifRecognised(compassCard),
   'custom:config-template-card': () => configTemplateCard,
   'custom:decluttering-card': () => declutteringCard,
   'custom:digital-clock': () => alike.digitalClockCard,
@@ -80,7 +81,7 @@ export const customCards: CardFamily = {
   'custom:neerslag-card': () => neerslagCard,
   'custom:plotly-graph': () => alike.plotlyCard,
   'custom:power-wheel-card': () => powerWheelCard,
-  'custom:purifier-card': () => purifierCard,
+  'custom:purifier-card': () => ifRecognised(purifierCard),
   'custom:rain-gauge-card': () => alike.rainGaugeCard,
   'custom:rgb-light-card': () => rgbLightCard,
   'custom:roku-card': () => rokuCard,
@@ -94,15 +95,15 @@ export const customCards: CardFamily = {
   'custom:sun-card': () => sunCard,
   'custom:surveillance-card': () => surveillanceCard,
   'custom:text-divider-row': () => alike.textDividerCard,
-  'custom:thermostat-card': () => thermostats.dialThermostatCard,
+  'custom:thermostat-card': () => ifRecognised(thermostats.dialThermostatCard),
   'custom:thermostat-dark-card': () => thermostats.dialThermostatCard,
-  'custom:time-picker-card': () => timePickerCard,
+  'custom:time-picker-card': () => ifRecognised(timePickerCard),
   'custom:timer-bar-card': () => timerBarCard,
   'custom:upcoming-media-card': () => upcomingMediaCard,
   'custom:uptime-card': () => uptimeCard,
   'custom:uv-index-card': () => alike.uvIndexCard,
   'custom:vacuum-card': () => vacuumCard,
-  'custom:weather-forecast-card': () => forecastCard,
+  'custom:weather-forecast-card': () => ifRecognised(forecastCard),
   'custom:xiaomi-vacuum-card': () => xiaomiVacuumCard,
   'custom:xiaomi-vacuum-map-card': () => vacuumMapCard,
 };
