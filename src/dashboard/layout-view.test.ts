@@ -255,7 +255,7 @@ describe('badges', () => {
     const taps = placed.flatMap((each) => nodesOf(each.card.draw(each), 'tap'));
     expect(placed).toHaveLength(2);
     expect(taps.map(({ height, tap }) => [height, tap])).toEqual(
-      Array(9).fill([40, { kind: 'open', entityId: 'light.lamp' }]),
+      Array(9).fill([44, { kind: 'open', entityId: 'light.lamp' }]),
     );
   });
 

@@ -14,6 +14,8 @@ const PICTURE_SIZE = 30;
 const GAP = 8;
 /** With the border. */
 const PADDING = 13;
+/** Half the gap between badges, so that one at the view's edge is still a finger wide and high. */
+const TAP_MARGIN = 4;
 const LABEL = { size: 10, weight: 500 } as const;
 const CONTENT = { size: 12, weight: 500 } as const;
 
@@ -63,6 +65,6 @@ export function drawBadge(area: Rect, badge: Badge, theme: Theme): SceneNode[] {
     ...(content
       ? [text(label ? line(15, 16) : line(0, BADGE_HEIGHT), content, { ...CONTENT, color: theme.text })]
       : []),
-    ...controlArea(inset(area, -2), badge.control, radius + 2),
+    ...controlArea(inset(area, -TAP_MARGIN), badge.control, radius + TAP_MARGIN),
   ];
 }

@@ -23,12 +23,15 @@ export interface Command {
 /** By the names that a config uses for them. */
 export type Commands = Record<string, Command>;
 
+const MAIN: Phrase[] = ['control.do.play', 'control.do.pause', 'control.do.start', 'control.do.dock'];
+
 export function commandButton({ s, entity, name }: Subject, command: Command): Button {
   const { icon, text, selected, service, data, becomes } = command;
   const label = s.locale.t(command.phrase, { name });
+  const isMain = MAIN.includes(command.phrase);
   return command.enabled === false
-    ? { icon, text, selected, label: s.locale.t('control.notNow', { action: label }) }
-    : { icon, text, selected, label, tap: callOn(entity, service, data, becomes) };
+    ? { icon, text, selected, isMain, label: s.locale.t('control.notNow', { action: label }) }
+    : { icon, text, selected, isMain, label, tap: callOn(entity, service, data, becomes) };
 }
 
 /** Previous lies left of Next in every language, so a row that will be mirrored lists them the other way. */

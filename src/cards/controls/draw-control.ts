@@ -2,6 +2,7 @@ import type { Rect, SceneNode } from '@/scene/nodes';
 import { buttonRow, drawButton, swatchRow } from './draw/buttons';
 import { optionCycler, segmentedSelect } from './draw/select';
 import { drawSlider } from './draw/slider';
+import { sliderPair } from './draw/slider-pair';
 import { stepperRow } from './draw/stepper';
 import { FINGER } from './draw/style';
 import { wideSwitch } from './draw/switch';
@@ -11,7 +12,7 @@ const GAP = 12;
 
 /**
  * Fills the area with a control, or with nothing where there is none. Tap areas are 40 dp high
- * around a lower area, and a slider's reach up to 8 dp past its end: leave that room free.
+ * around a lower area, and reach up to 8 dp past its end: leave that room free.
  */
 export function drawControl(area: Rect, model: ControlModel | undefined, look: ControlLook): SceneNode[] {
   if (!model || area.width < FINGER / 2) return [];
@@ -30,6 +31,8 @@ export function drawControl(area: Rect, model: ControlModel | undefined, look: C
       return drawSlider(area, model, { ...look, color: model.color ?? look.color });
     case 'steppers':
       return stepperRow(area, model.steppers, look);
+    case 'pair':
+      return sliderPair(area, model, look);
     case 'row':
       return drawRow(area, model, look);
   }

@@ -14,6 +14,8 @@ export interface Button {
   /** Drawn dim like a disabled one, but it keeps its tap, which knows the limit. */
   atLimit?: boolean;
   selected?: boolean;
+  /** The last to be left out of a row that is too narrow. */
+  isMain?: boolean;
   /** Replaces the control's colour while the button is selected. */
   color?: Color;
 }
@@ -72,6 +74,12 @@ export interface SteppersModel {
   steppers: Stepper[];
 }
 
+export interface PairModel {
+  kind: 'pair';
+  /** Side by side, the first with more of the room. */
+  sliders: [SliderModel, SliderModel];
+}
+
 export interface RowModel {
   kind: 'row';
   main: ControlModel;
@@ -80,7 +88,8 @@ export interface RowModel {
 }
 
 /** What a control offers, apart from how it looks. */
-export type ControlModel = SwitchModel | ButtonsModel | SelectModel | SliderModel | SteppersModel | RowModel;
+export type ControlModel =
+  SwitchModel | ButtonsModel | SelectModel | SliderModel | SteppersModel | PairModel | RowModel;
 
 export interface ControlLook {
   theme: Theme;
@@ -90,4 +99,6 @@ export interface ControlLook {
   /** The entity is unavailable: the control is drawn dim, and has no tap areas. */
   disabled?: boolean;
   radius?: number;
+  /** Makes the button that stands for those which a row has no room for. */
+  more?(): Button;
 }

@@ -21,12 +21,14 @@ export function subjectOf(s: Surroundings, entity: EntityState, name?: string): 
   return { s, entity, name: name || entityName(s, entity) };
 }
 
-export function lookOf({ s, entity }: Subject, color: Color = tileColor(s, entity)): ControlLook {
+export function lookOf(subject: Subject, color: Color = tileColor(subject.s, subject.entity)): ControlLook {
+  const { s, entity } = subject;
   return {
     theme: s.theme,
     color,
     pending: s.home.isPending(entity.entityId),
     disabled: entity.state === 'unavailable',
+    more: () => serverButton(subject, '', 'dots-horizontal'),
   };
 }
 

@@ -107,9 +107,12 @@ export const controlFeatures: Record<string, ControlFeature> = {
     ),
   ),
   'light-brightness': feature('light', light.brightnessSlider),
-  'light-color': feature('light', (subject, { controls }) =>
-    light.colorSlider(subject, controls === 'saturation' ? 'saturation' : 'hue'),
-  ),
+  'light-color': feature('light', (subject, { controls }) => {
+    const axis = String(controls ?? 'hue');
+    return axis === 'hue' || axis === 'saturation'
+      ? light.colorSlider(subject, axis)
+      : light.colorSliders(subject);
+  }),
   'light-color-favorites': feature('light', light.favoriteColors),
   'light-color-temp': feature('light', light.colorTemperatureSlider),
   'light-effect': choosing('light', light.LIGHT_EFFECT, 'effects'),

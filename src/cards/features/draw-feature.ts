@@ -3,6 +3,7 @@ import { domainOf, type EntityState } from '@/home-assistant/entity';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import type { CardContext, RawConfig } from '../card';
 import { drawControl } from '../controls/draw-control';
+import type { Button } from '../controls/model';
 import { lookOf, subjectOf } from '../controls/subject';
 import { isRecord } from '../fields';
 import { trendGraphFeature } from '../trend-graph/trend-graph';
@@ -80,8 +81,13 @@ export function drawFeature(config: unknown, host: FeatureHost | AreaHost, area:
 }
 
 function areaFeature(config: RawConfig, host: AreaHost): DrawFeature | undefined {
-  const { home, theme } = host.context;
+  const { home, locale, theme } = host.context;
   const { model, entityIds } = areaControls(config, host);
   const pending = entityIds.some((entityId) => home.isPending(entityId));
-  return model && ((area) => drawControl(area, model, { theme, color: host.color, pending }));
+  const more = (): Button => ({
+    icon: 'dots-horizontal',
+    label: locale.t('list.showRest'),
+    tap: { kind: 'open' },
+  });
+  return model && ((area) => drawControl(area, model, { theme, color: host.color, pending, more }));
 }

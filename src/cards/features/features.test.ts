@@ -199,3 +199,55 @@ test.each([
     { seed: 1 },
   );
 });
+
+test("a feature's tap areas are a finger wide wherever there is room for three fingers", () => {
+  fc.assert(
+    fc.property(fc.constantFrom(...types), fc.integer({ min: 112, max: 600 }), ([type, domain], width) => {
+      const areas = nodesOf(draw({ type }, capable(domain), presets, width), 'tap');
+      expect(areas.filter((area) => area.width < 39.5)).toEqual([]);
+    }),
+    { seed: 1, numRuns: 600 },
+  );
+});
+
+test.each([
+  [['off', 'heat', 'cool', 'auto'], 4],
+  [['off', 'heat', 'cool', 'auto', 'dry'], 2],
+])('a half-width tile offers the modes %j in %i tap areas of a finger each', (hvac_modes, count) => {
+  const climate = testEntity('climate.thing', 'heat', { hvac_modes });
+  const areas = nodesOf(draw({ type: 'climate-hvac-modes' }, climate, {}, 154), 'tap');
+  expect(areas.map(({ width }) => width >= 40)).toEqual(Array(count).fill(true));
+});
+
+test('a row without room for all its buttons keeps the main ones, and leads to the server for the rest', () => {
+  const commands = ['start_pause', 'stop', 'locate', 'clean_spot', 'return_home'];
+  const nodes = draw({ type: 'vacuum-commands', commands }, capable('vacuum', 'cleaning'), {}, 154);
+  expect(services(nodes)).toEqual(['pause', 'stop', 'return_to_base', 'open']);
+});
+
+test('segments share one size of text', () => {
+  const texts = nodesOf(draw({ type: 'cover-position-favorite' }, capable('cover', 'open'), {}, 154), 'text');
+  expect(texts.map(({ text }) => text)).toEqual(['0%', '25%', '75%', '100%']);
+  expect(new Set(texts.map(({ size }) => size)).size).toBe(1);
+});
+
+test.each([
+  [340, 20, 100],
+  [154, 20, 25],
+  [154, 75, 100],
+  [154, 100, 25],
+])(
+  'at %i dp, a colour feature with both axes offers hues, and after saturation %i offers %i',
+  (width, saturation, offered) => {
+    const light = capable('light');
+    Object.assign(light.attributes, { color_mode: 'hs', hs_color: [10, saturation] });
+    const nodes = draw({ type: 'light-color', controls: 'hue_saturation' }, light, {}, width);
+    expectSound(nodes);
+    expect(taps(nodes).map((tap) => tap.data.hs_color)).toEqual(
+      expect.arrayContaining([
+        [300, saturation],
+        [10, offered],
+      ]),
+    );
+  },
+);

@@ -6,7 +6,7 @@ import { numberAttribute, textListAttribute, type EntityState } from '@/home-ass
 import type { CallTap } from '@/scene/tap';
 import type { Choice } from '../choices';
 import { entityOption } from '../entity-options';
-import type { ButtonsModel, SliderModel } from '../model';
+import type { ButtonsModel, PairModel, SliderModel } from '../model';
 import { callOn, settingControl, type Subject } from '../subject';
 import { defaultFavorites, favoriteSchema, hueColor, kelvinColor, shownColor } from './light-colors';
 
@@ -102,6 +102,12 @@ export function colorSlider(
   const kept = (COLOR_MODES.includes(String(entity.attributes.color_mode)) && saturation) || 100;
   const gradient = spread(6, 0, LAST_HUE).map((each) => hueColor(each));
   return { ...scale, max: LAST_HUE, value: hue, gradient, set: (to) => control(to, '°', [to, kept]) };
+}
+
+/** The frontend opens one axis at a time. A widget keeps no such state, so it shows both. */
+export function colorSliders(subject: Subject): PairModel | undefined {
+  const [hue, saturation] = [colorSlider(subject, 'hue'), colorSlider(subject, 'saturation')];
+  return hue && saturation && { kind: 'pair', sliders: [hue, saturation] };
 }
 
 export function favoriteColors(subject: Subject): ButtonsModel | undefined {

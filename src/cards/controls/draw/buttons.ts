@@ -5,12 +5,23 @@ import { centred, columns, inset } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { iconLabel } from '../../parts/icon-label';
 import type { Button, ControlLook } from '../model';
-import { buttonTap, FINGER, fingersAcross, ground, ICON_SIZE, inkOf, inkOn, valueBox } from './style';
+import {
+  buttonTap,
+  FINGER,
+  fingersAcross,
+  ground,
+  ICON_SIZE,
+  inkOf,
+  inkOn,
+  placesAcross,
+  tapZones,
+  valueBox,
+} from './style';
 
 const GAP = 12;
 const LEAST_GAP = 4;
-/** A button that was asked for is worth having narrower than a finger, down to this. */
-const NARROWEST = 28;
+/** With fewer places, one that leads to the rest would crowd out too much. */
+const LEAST_PLACES_WITH_MORE = 3;
 
 const FONT = { size: 14, minSize: 11, weight: 500 } as const;
 const TEXT_INSET = 4;
@@ -21,10 +32,22 @@ function fitsIcon(area: Rect, button: Pick<Button, 'icon' | 'text'>): boolean {
   return ICON_SIZE + ICON_GAP + textWidth(button.text, FONT) <= area.width - 2 * TEXT_INSET;
 }
 
+/** The one size at which all the texts fit buttons of a width, so that a row of them looks even. */
+export function sharedTextSize(buttons: Button[], width: number): number {
+  const widest = Math.max(...buttons.map(({ text: content = '' }) => textWidth(content, FONT)));
+  const fitting = Math.floor((FONT.size * (width - 2 * TEXT_INSET) * 10) / Math.max(1, widest)) / 10;
+  return Math.max(FONT.minSize, Math.min(FONT.size, fitting));
+}
+
 /** A button's icon and text, centred. The icon goes first where both do not fit. */
-export function buttonFace(area: Rect, button: Pick<Button, 'icon' | 'text'>, color: Color): SceneNode[] {
+export function buttonFace(
+  area: Rect,
+  button: Pick<Button, 'icon' | 'text'>,
+  color: Color,
+  size: number = FONT.size,
+): SceneNode[] {
   const room = inset(area, button.text ? TEXT_INSET : 0, 0);
-  const style = { ...FONT, color };
+  const style = { ...FONT, size, color };
   const parts = {
     icon: button.icon,
     label: button.text,
@@ -51,15 +74,24 @@ export function drawButton(area: Rect, button: Button, look: ControlLook, reach:
 /** Equal cells, whose gaps shrink before they do. Narrow ones reach into the gaps for their taps. */
 function cellsOf(area: Rect, count: number): { cell: Rect; reach: Rect }[] {
   const spare = (area.width - count * FINGER) / Math.max(1, count - 1);
-  const reaches = columns(area, count);
+  const reaches = tapZones(area, count);
   return columns(area, count, Math.min(GAP, Math.max(LEAST_GAP, spare))).map((cell, at) => ({
     cell,
     reach: cell.width < FINGER ? (reaches[at] as Rect) : cell,
   }));
 }
 
+/** So many of the buttons, in their order. */
+function keptOf(buttons: Button[], count: number): Button[] {
+  if (buttons.length <= count) return buttons;
+  const ranked = [...buttons.filter(({ isMain }) => isMain), ...buttons.filter(({ isMain }) => !isMain)];
+  return buttons.filter((button) => ranked.indexOf(button) < count);
+}
+
 export function buttonRow(area: Rect, buttons: Button[], look: ControlLook): SceneNode[] {
-  const shown = buttons.slice(0, Math.max(1, Math.floor(area.width / NARROWEST)));
+  const places = placesAcross(area.width);
+  const more = buttons.length > places && places >= LEAST_PLACES_WITH_MORE ? look.more?.() : undefined;
+  const shown = more ? [...keptOf(buttons, places - 1), more] : keptOf(buttons, places);
   const cells = cellsOf(area, shown.length);
   // Where one text needs its icon's room, all lose theirs, so that the row stays even.
   const hasIcons = cells.every(({ cell }, at) => fitsIcon(cell, shown[at] as Button));

@@ -2,30 +2,30 @@ import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { columns, group, whole } from '@/scene/shapes';
 import type { Button, ControlLook, SelectModel } from '../model';
-import { buttonFace, drawButton } from './buttons';
+import { buttonFace, drawButton, sharedTextSize } from './buttons';
 import { drawStepper } from './stepper';
-import { buttonTap, ground, inkOf, inkOn, valueBox } from './style';
-
-/** Under a finger, so that a half-width tile has room for five. */
-const NARROWEST_SEGMENT = 30;
+import { buttonTap, ground, inkOf, inkOn, placesAcross, tapZones, valueBox } from './style';
 
 /** Options show their icon if all have one, and else their text. */
 export function segmentedSelect(area: Rect, model: SelectModel, look: ControlLook): SceneNode[] {
   const { options } = model;
   const hasIcons = options.every((option) => option.icon);
-  const widthOf = ({ text = '' }: Button): number =>
-    Math.max(NARROWEST_SEGMENT, hasIcons ? 0 : textWidth(text, { size: 12, weight: 500 }) + 8);
-  if (Math.max(...options.map(widthOf)) * options.length > area.width) {
+  const width = area.width / options.length;
+  const isTooLong = ({ text = '' }: Button): boolean =>
+    textWidth(text, { size: 12, weight: 500 }) + 8 > width;
+  if (options.length > placesAcross(area.width) || (!hasIcons && options.some(isTooLong))) {
     return model.overflow ? drawButton(area, model.overflow, look) : optionCycler(area, model, look);
   }
 
+  const zones = tapZones(area, options.length);
+  const size = hasIcons ? undefined : sharedTextSize(options, width);
   const segments = columns(area, options.length).flatMap((cell, at) => {
     const option = options[at] as Button;
     const ink = option.selected ? inkOn(look, option.color, hasIcons ? 1.5 : 3) : inkOf(look, option);
     return [
       ...(option.selected ? [valueBox(cell, look, option.color)] : []),
-      ...buttonFace(cell, hasIcons ? { icon: option.icon } : { text: option.text }, ink),
-      ...buttonTap(cell, look, option),
+      ...buttonFace(cell, hasIcons ? { icon: option.icon } : { text: option.text }, ink, size),
+      ...buttonTap(zones[at] as Rect, look, option),
     ];
   });
   return [ground(area, look), ...segments];

@@ -1,13 +1,11 @@
 import { faded } from '@/scene/color';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
-import { box, centred, columns, group, rect, vector, whole } from '@/scene/shapes';
+import { box, centred, group, rect, vector, whole } from '@/scene/shapes';
 import type { ControlLook, SliderModel } from '../model';
 import { shareOf, sliderStops } from '../slider-stops';
 import { stepperRow } from './stepper';
-import { buttonTap, FINGER, fingersAcross, ground, radiusOf, valueBox } from './style';
+import { buttonTap, fingersAcross, ground, OVERHANG, radiusOf, tapZones, valueBox } from './style';
 
-/** The zones may run this far into the card's padding, which gives a half-width tile a fourth one. */
-const OVERHANG = 8;
 const HANDLE_ROOM = 14;
 export const FINE_ENOUGH = 6;
 
@@ -17,10 +15,7 @@ export function drawSlider(area: Rect, model: SliderModel, look: ControlLook): S
   if (model.whenCramped && stops.length < FINE_ENOUGH)
     return stepperRow(area, model.whenCramped.steppers, look);
   const bar = whole(area);
-  const zones = columns(
-    { ...bar, width: Math.max(bar.width, Math.min(bar.width + OVERHANG, stops.length * FINGER)) },
-    stops.length,
-  );
+  const zones = tapZones(bar, stops.length);
   const nodes = [
     ...(model.gradient ? gradientBar(bar, model, model.gradient, look) : filledBar(bar, model, stops, look)),
     ...zones.flatMap((zone, at) => buttonTap(zone, look, model.set(stops[at] as number))),

@@ -11,7 +11,8 @@ const END_WIDTH = 36;
 
 /** A text between two buttons. Each button takes the taps on its half of the whole. */
 export function drawStepper(area: Rect, stepper: Stepper, look: ControlLook): SceneNode[] {
-  const end = Math.min(END_WIDTH, area.width / 4.5);
+  const besideText = (area.width - textWidth(stepper.text, { size: 14, weight: 500 })) / 2;
+  const end = Math.min(END_WIDTH, Math.max(area.width / 4.5, Math.min(area.width / 3, besideText)));
   const [first, second] = columns(area, 2) as [Rect, Rect];
   const { theme } = look;
   const color = look.disabled ? theme.disabledText : look.pending ? theme.secondaryText : theme.text;

@@ -1,10 +1,15 @@
 import { contrast, faded } from '@/scene/color';
 import type { BoxNode, Color, Rect, TapNode } from '@/scene/nodes';
-import { box, centred, tapArea } from '@/scene/shapes';
+import { box, centred, columns, tapArea } from '@/scene/shapes';
 import type { Button, ControlLook } from '../model';
 
 export const FINGER = 40;
 export const ICON_SIZE = 20;
+/** Tap zones may run this far into the card's padding, which gives a half-width tile a fourth one. */
+export const OVERHANG = 8;
+/** Open, stop and close are worth having narrower than a finger, down to this. */
+const NARROWEST_OF_FEW = 28;
+const FEW = 3;
 
 export function radiusOf(look: ControlLook, area: Rect): number {
   return Math.min(look.radius ?? 12, area.height / 2, area.width / 2);
@@ -44,4 +49,15 @@ export function buttonTap(area: Rect, look: ControlLook, { label, tap }: Button)
 
 export function fingersAcross(width: number): number {
   return Math.max(1, Math.floor(width / FINGER + 0.01));
+}
+
+/** How many buttons or options a control has room for. */
+export function placesAcross(width: number): number {
+  return Math.max(fingersAcross(width + OVERHANG), Math.min(FEW, Math.floor(width / NARROWEST_OF_FEW)));
+}
+
+/** Equal tap zones, which overhang the area's end as far as they must to be a finger wide. */
+export function tapZones(area: Rect, count: number): Rect[] {
+  const width = Math.max(area.width, Math.min(area.width + OVERHANG, count * FINGER));
+  return columns({ ...area, width }, count);
 }
