@@ -48,11 +48,10 @@ export function layoutView(view: RawConfig, context: CardContext, options: Layou
   const crowdsOut = options.pageHeight < Math.min(LOW_PAGE, bottomOf(header) + ROOM_UNDER_HEADER);
   const parts = crowdsOut ? [body, header, footer] : [header, body, footer];
   let top = 0;
-  return leavesOf(
-    parts.flatMap((part) => {
-      const areas = shifted(part, 0, top);
-      if (part.length > 0) top = bottomOf(areas) + (hasSections ? SECTIONS_MARGIN : CARD_GAP);
-      return areas;
-    }),
-  );
+  return parts.flatMap((part) => {
+    const areas = shifted(part, 0, top);
+    if (part.length > 0) top = bottomOf(areas) + (hasSections ? SECTIONS_MARGIN : CARD_GAP);
+    const leaves = leavesOf(areas);
+    return part === header ? leaves.map((leaf) => ({ ...leaf, isHeader: true })) : leaves;
+  });
 }

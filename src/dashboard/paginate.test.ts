@@ -81,6 +81,37 @@ describe('page breaks', () => {
     ]);
   });
 
+  test('let a card that adapts to its height give up a fifth of it, and no more', () => {
+    const charts = [...'AB'].map((name) => block(name, 200, { grid: { min_rows: 2 } }));
+    const [page] = pagesOf({ cards: charts }, 370);
+    expect(page?.map(({ height, shrunkFrom }) => [height, shrunkFrom])).toEqual([
+      [200, undefined],
+      [162, undefined],
+    ]);
+    expect(namesOn({ cards: charts }, 360)).toEqual(['A', 'B']);
+    expect(namesOn({ cards: [block('A', 200), block('B', 200)] }, 370)).toEqual(['A', 'B']);
+  });
+
+  test('keep the text of such a card at its size on a page that is lower than the card', () => {
+    const [[chart] = []] = pagesOf({ cards: [block('A', 400, { grid: { min_rows: 2 } })] }, 150);
+    expect([chart?.height, chart?.shrunkFrom, chart?.slice]).toEqual([150, undefined, undefined]);
+  });
+
+  test('shrink it from its least height on a page that is lower still, and never cut it', () => {
+    const chart = block('A', 400, { grid: { min_rows: 2 } });
+    expect(pagesOf({ cards: [chart] }, 90)).toMatchObject([[{ height: 90, shrunkFrom: 120 }]]);
+    expect(pagesOf({ cards: [chart] }, 55)).toMatchObject([
+      [{ height: 55, shrunkFrom: expect.closeTo(100) }],
+    ]);
+  });
+
+  test.each([
+    ['a list', [heading('h'), block('L', 360, { every: 40 })], ['HhL', 'L']],
+    ['a picture', [block('P', 400)], ['HP']],
+  ])('do not leave the header alone on the first page before %s', (_, cards, expected) => {
+    expect(namesOn({ header: { card: block('H') }, sections: [{ cards }] }, 400)).toEqual(expected);
+  });
+
   test("close a section's background around its cards on each page", () => {
     const pages = pagesOf(
       { sections: [{ background: true, cards: [...'ABC'].map((name) => block(name)) }] },

@@ -1,5 +1,5 @@
 import { enforce } from '@/limits';
-import { partThatFits, piecesOf, SLACK, type PageItem, type Room } from './pieces';
+import { leastHeightOf, partThatFits, piecesOf, SLACK, type PageItem, type Room } from './pieces';
 import { paddingOf, type Lane, type PlacedCard } from './placed';
 
 /** A split card starts on a page only if this much of it fits there. */
@@ -7,6 +7,9 @@ const LEAST_START = 96;
 /** A heading gives way sooner than shrink its card below this. */
 const LEAST_SCALE_UNDER_HEADING = 0.75;
 const LONGEST_HEADING_RUN = 5;
+/** A chart, dial or picture gives up this much of its height sooner than leave so much of a page blank. */
+const MOST_GIVEN_UP = 0.2;
+const LEAST_ROOM_TO_FILL = 128;
 
 /** A card once it has its pages. */
 interface Landing {
@@ -33,6 +36,10 @@ export function paginate(cards: PlacedCard[], pageHeight: number): PageItem[][] 
   const steps: { landed: Landing[]; exposed: Landing[] }[] = [];
   const movedTo = new Map<number, number>();
   const leftOut = new Set<PlacedCard>();
+  // The first page is the one that is seen, so it must not end with the header.
+  const opening = cards[0]?.isHeader
+    ? rows.findIndex((row) => row.some(({ isHeader, card }) => !isHeader && !card.keepWithNext))
+    : undefined;
 
   while (steps.length < rows.length) {
     const at = steps.length;
@@ -43,7 +50,7 @@ export function paginate(cards: PlacedCard[], pageHeight: number): PageItem[][] 
     const top = Math.max(0, ...row.map(({ backdrops }) => paddingOf(backdrops)));
     const room = { top, bottom: pageHeight - top };
     const start = startOf(row, above, exposed, movedTo.get(at) ?? 0);
-    const isTied = headings.some((each) => each.isAnchored && each.page === start.page);
+    const isTied = at === opening || headings.some((each) => each.isAnchored && each.page === start.page);
     const stays = start.y <= top + SLACK || fitsAt(start.y, row, room, isTied);
     const page = stays ? start.page : start.page + 1;
     const y = stays ? Math.max(start.y, top) : top;
@@ -76,9 +83,12 @@ export function paginate(cards: PlacedCard[], pageHeight: number): PageItem[][] 
   );
 }
 
-/** Under a heading that cannot move, a card does its best to stay: it splits, or shrinks a little. */
+/** Under the header, or a heading that cannot move, a card does its best to stay: it splits, or shrinks a little. */
 function fitsAt(y: number, row: PlacedCard[], { top, bottom }: Room, isTied: boolean): boolean {
   return row.every((placed) => {
+    if (placed.height <= bottom - y + SLACK) return true;
+    const isNearMiss = bottom - y >= Math.max(LEAST_ROOM_TO_FILL, placed.height * (1 - MOST_GIVEN_UP));
+    if (isNearMiss && (leastHeightOf(placed) ?? Infinity) <= bottom - y) return true;
     const canShrink = isTied && !placed.card.keepWithNext;
     const least = canShrink
       ? Math.min(bottom - top, placed.height) * LEAST_SCALE_UNDER_HEADING

@@ -1,3 +1,4 @@
+import { heightOfRows } from '@/cards/grid/section-grid';
 import type { PlacedCard } from './placed';
 
 /** A card, or a part of one, with `y` measured from the top of its page. */
@@ -28,11 +29,22 @@ export function partThatFits({ card, width }: PlacedCard, offset: number, room: 
   return parts.reduce((longest, part) => (part > longest && part <= room + SLACK ? part : longest), 0);
 }
 
+/** Set for a card that arranges itself in the height that it is given, as a chart, dial or picture does. */
+export function leastHeightOf({ card, width }: PlacedCard): number | undefined {
+  const rows = card.grid?.min_rows;
+  return rows === undefined || card.breaks?.(width).length ? undefined : heightOfRows(rows);
+}
+
 /** A card from `y` on, as one piece for each page. */
 export function piecesOf(placed: PlacedCard, y: number, { top, bottom }: Room): PageItem[] {
   const wholeHeight = placed.height;
   const room = bottom - y;
   if (wholeHeight <= room + SLACK) return [{ ...placed, y }];
+  const least = leastHeightOf(placed);
+  if (least !== undefined) {
+    const drawnAt = Math.min(least, wholeHeight, room / LEAST_SCALE);
+    return [{ ...placed, y, height: room, shrunkFrom: drawnAt > room ? drawnAt : undefined }];
+  }
   const canSplit = partThatFits(placed, 0, room) > SLACK;
   if (room / wholeHeight >= (canSplit ? UNNOTICED_SCALE : LEAST_SCALE)) {
     return [{ ...placed, y, height: room, shrunkFrom: wholeHeight }];

@@ -10,6 +10,8 @@ export interface PlacedCard extends CardArea {
   section: Lane;
   /** Those of the containers around it, the outermost first. */
   backdrops: (Backdrop & Lane)[];
+  /** One of the view's badges, or its header card. */
+  isHeader?: boolean;
 }
 
 /** Opens the containers among a view's sections or cards, down to the cards that hold no others. */

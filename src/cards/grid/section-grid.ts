@@ -37,11 +37,15 @@ export function placeOnGrid(cards: Card[], { width, columnCount, fullWidth }: Se
   });
 }
 
+export function heightOfRows(rows: number): number {
+  return rows * (ROW_HEIGHT + CARD_GAP) - CARD_GAP;
+}
+
 function heightOnGrid(card: Card, width: number): { rows: number; height: number } {
   const { rows: wanted = 'auto', min_rows, max_rows } = card.grid ?? {};
   if (wanted === 'auto') return { rows: 1, height: card.height(width) };
   const rows = clamp(clamp(wanted, min_rows, max_rows), 0.5, MOST_ROWS);
-  const height = rows * (ROW_HEIGHT + CARD_GAP) - CARD_GAP;
+  const height = heightOfRows(rows);
   return {
     rows: Number.isInteger(rows) ? rows : 1,
     // In the frontend, a stack with too few rows runs over the cards below it.
