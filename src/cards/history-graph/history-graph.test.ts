@@ -69,3 +69,8 @@ test('it tells loading from an empty past, and needs an entity', () => {
   );
   expect(() => draw({ entities: [] }, {})).toThrow();
 });
+
+test('a line that is named after an area which it lacks goes by its own name', () => {
+  const entries = [{ entity: 'sensor.a', name: { type: 'area' } }];
+  expect(textsOf(draw({ entities: entries }, { 'history/sensor.a': day }))).toContain('a');
+});

@@ -3,7 +3,6 @@ import type { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
 import { deviceClassOf } from '@/entities/domains';
-import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
 import type { Chart } from '@/scene/chart/chart';
@@ -17,6 +16,7 @@ import { flagField, numberField } from '../fields';
 import { emptyText } from '../series/empty-text';
 import { graphCard, standardHeight, titleHeader, type Panel } from '../series/graph-card';
 import { graphAxis, graphOptions } from '../series/graph-options';
+import { seriesName } from '../series/statistic-name';
 import { attributesToRecord, entityLines, plottedUnit } from './lines';
 import { stateSegments } from './segments';
 
@@ -51,7 +51,7 @@ export const historyGraphCard: CardKind = defineCard(schema, (config, context) =
   const shown = entries.flatMap(({ resource, ...entry }): Shown[] => {
     const [entity, history] = [readEntity(context, entry.entity), context.home.read(resource)];
     if (!entity) return [];
-    const [name, unit] = [entityName(context, entity, entry.name), plottedUnit(context, entity)];
+    const [name, unit] = [seriesName(context, entity, entry.name), plottedUnit(context, entity)];
     return history ? [{ entity, history, name, unit, color: namedColor(context.theme, entry.color) }] : [];
   });
 

@@ -95,6 +95,13 @@ export function pictureNode(stored: StoredPicture, area: Rect, style: PictureSty
   return group(area, [image], { clip: radius, leftToRight: true });
 }
 
+/** The part of the area that the picture covers. */
+export function pictureArea(stored: StoredPicture, area: Rect, fit?: PictureFit): Rect {
+  if (fit !== 'contain') return area;
+  const { width, height } = fitted(stored, area, fit);
+  return centred(area, width, height);
+}
+
 /** Android makes a bitmap of the whole stretched picture, so a sliver is squeezed sooner than blown up. */
 const MOST_OVERHANG = 4;
 

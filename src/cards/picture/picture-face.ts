@@ -5,7 +5,14 @@ import { box, centred, inset, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { CardContext } from '../card';
 import { iconLabel } from '../parts/icon-label';
-import { pathOnServer, pictureNode, readPicture, veil, type PictureReading } from '../parts/picture';
+import {
+  pathOnServer,
+  pictureArea,
+  pictureNode,
+  readPicture,
+  veil,
+  type PictureReading,
+} from '../parts/picture';
 import { dayOf } from '../weather/outlook';
 import { parseAspectRatio } from './aspect-ratio';
 import { chooseImage, type ImageConfig } from './image-config';
@@ -60,10 +67,12 @@ export function pictureFace(context: CardContext, config: ImageConfig): PictureF
           ...(isBare ? [] : absence(context, open, reading)),
         ];
       }
+      // The time stays on a picture that is lower than the card, and keeps the card's whole width.
+      const stampRoom = { ...area, y: pictureArea(picture, area, config.fit_mode).y };
       return [
         pictureNode(picture, area, { fit: config.fit_mode }),
         ...(isDull || isStale ? [veil(area)] : []),
-        ...(isCamera ? timeStamp(context, area, picture.fetchedAt, isStale) : []),
+        ...(isCamera ? timeStamp(context, stampRoom, picture.fetchedAt, isStale) : []),
       ];
     },
   };

@@ -93,3 +93,14 @@ test('the dark theme’s picture is asked for in the light theme, which is what 
   expect(images.map(({ uri }) => uri)).toEqual(['/local/a.png']);
   expect(readKeys).toContain(picture({ path: '/local/off.png', width: 202 }).key);
 });
+
+test("a camera's time lies on a picture that is lower than its card", () => {
+  const config = { entity: 'camera.door', aspect_ratio: '1:1', fit_mode: 'contain' };
+  const {
+    nodes,
+    images: [image],
+  } = resolve('picture-entity', config);
+  const time = nodesOf(nodes, 'text').find(({ text }) => text === '12:00');
+  expect(time.y).toBeGreaterThan(image.y);
+  expect(time.y + time.height).toBeLessThan(image.y + image.height);
+});

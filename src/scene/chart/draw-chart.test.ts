@@ -168,3 +168,9 @@ test('any data at any size gives finite paths, and labels that are whole, distin
     { seed: 5, numRuns: 400 },
   );
 });
+
+test('of two labelled extremes in one place only the first is drawn', () => {
+  const peak = (label: string) => line([1, 9, 1], { extremes: { show: ['max'], text: () => label } });
+  const texts = textsOf(draw([peak('first'), peak('second')]));
+  expect([texts.includes('first'), texts.includes('second')]).toEqual([true, false]);
+});

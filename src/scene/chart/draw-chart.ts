@@ -1,5 +1,6 @@
 import { greatest, least } from 'd3-array';
 import { HOUR } from '@/snapshot/resources/series/range';
+import { overlaps } from '../areas';
 import { faded } from '../color';
 import type { GroupNode, Rect, SceneNode, Size, VectorPath } from '../nodes';
 import { group, inset, vector, whole } from '../shapes';
@@ -126,6 +127,7 @@ function extremeLabels(
   x: Position,
   { theme }: ChartStyle,
 ): SceneNode[] {
+  const taken: Rect[] = [];
   return [...layers.lines, ...layers.bars].flatMap((layer) => {
     const { extremes, axis = 0, color } = layer.series;
     const y = axes[axis]?.scale.y;
@@ -134,7 +136,10 @@ function extremeLabels(
       const point = (which === 'min' ? least : greatest)(readingsOf(layer), ({ value }) => value);
       if (!point) return [];
       const beside = plot.y + y(point.value) + (which === 'min' ? 0.75 : -0.75) * PILL_HEIGHT;
-      return pill(extremes.text(point.value), plot.x + x(point.time), beside, plot, theme, color);
+      const nodes = pill(extremes.text(point.value), plot.x + x(point.time), beside, plot, theme, color);
+      if (nodes.some((node) => taken.some((other) => overlaps(node, other)))) return [];
+      taken.push(...nodes);
+      return nodes;
     });
   });
 }
