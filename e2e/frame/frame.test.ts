@@ -73,6 +73,59 @@ describe('turning', () => {
     await phone.tap(id, 'Next page');
     expect(phone.report(id).texts[0]).toBe('Lamp 2');
   });
+
+  test.each([48, 64, 90, 110])(
+    'a widget %i high gives each feature of a tile a page, under its name',
+    async (height) => {
+      const features = [{ type: 'light-brightness' }, { type: 'toggle' }];
+      const tile = light(1, { features, vertical: true, grid_options: { rows: 4 } });
+      const { id } = await start({ width: 180, height }, { views: [{ sections: [{ cards: [tile] }] }] });
+      const pages = [1, 2, 3].map((page) => phone.report(id, { page }));
+      const isOnPage = ({ y, height: own }) => y >= 0 && y + own <= height;
+      const names = pages.map(({ scene }) =>
+        nodesOf(scene.nodes, 'text').filter((each) => each.text === 'Lamp 1' && isOnPage(each)),
+      );
+      const calls = pages.map(({ taps }) => taps.filter(({ tap }) => tap.kind === 'call'));
+      expect(pages[0].pages).toBe(3);
+      expect(names.map((lines) => lines[0]?.size)).toEqual([14, 11, 11]);
+      expect(calls.map((areas) => areas.length)).toEqual([1, 3, 1]);
+      expect(calls.flat().filter((area) => area.height < 38)).toEqual([]);
+    },
+  );
+
+  test.each([
+    ['thermostat', 'climate.hall', /^Raise|^Increase/],
+    ['light', 'light.desk', /^Set Brightness/i],
+    ['media-control', 'media_player.radio', /^Pause|^Play/],
+    ['button', 'switch.pump', /^Turn o/],
+    ['gauge', 'sensor.battery', /%$/],
+    ['sensor', 'sensor.temperature', /°C$/],
+    ['weather-forecast', 'weather.home', /°C/],
+    ['history-graph', 'sensor.temperature', /./],
+    ['glance', 'sensor.temperature', /°C$/],
+  ])('a widget of two cells cuts no text of a %s card, and keeps its tap', async (type, entity, label) => {
+    const cards = [{ type, entity, entities: [entity] }];
+    const { id } = await start({ width: 180, height: 72 }, { views: [{ sections: [{ cards }] }] });
+    const pages = Array.from({ length: phone.report(id).pages }, (_, at) =>
+      phone.report(id, { page: at + 1 }),
+    );
+    const crosses = (edge: number) => (text: { y: number; height: number }) =>
+      text.y < edge - 1 && text.y + text.height > edge + 1;
+    const texts = pages.flatMap(({ scene }) => nodesOf(scene.nodes, 'text'));
+    expect(pages.length).toBeLessThanOrEqual(2);
+    expect([...texts.filter(crosses(8)), ...texts.filter(crosses(64))]).toEqual([]);
+    expect(pages.flatMap(({ taps }) => taps.map((tap) => tap.label))).toContainEqual(
+      expect.stringMatching(label),
+    );
+  });
+
+  test('a narrow widget puts an inline feature below its tile, where all its buttons fit', async () => {
+    const features = [{ type: 'cover-open-close' }];
+    const cards = [{ type: 'tile', entity: 'cover.blind', features, features_position: 'inline' }];
+    const { id } = await start({ width: 180, height: 180 }, { views: [{ sections: [{ cards }] }] });
+    const [{ nodes }] = phone.report(id).cards;
+    expect(nodesOf(nodes, 'tap').filter(({ y }) => y >= 56)).toHaveLength(3);
+  });
 });
 
 describe('appearance', () => {
@@ -85,6 +138,23 @@ describe('appearance', () => {
     expect(ground(id)).toBe('#0f1713ff');
     await phone.configureWidget(id, { appearance: { serverTheme: false } });
     expect(ground(id)).toBe('#111111ff');
+  });
+
+  test("a section's or card's own theme colours the cards inside it, also after a restart", async () => {
+    const stack = { type: 'vertical-stack', cards: [light(1)] };
+    const sections = [
+      { theme: 'Forest', cards: [stack] },
+      { cards: [light(1), { type: 'button', entity: 'light.lamp_1', theme: 'Forest' }] },
+    ];
+    const { id } = await start({}, { views: [{ sections }] });
+    const surfaces = () => phone.report(id).cards.map(({ nodes }) => nodesOf(nodes, 'box')[0]?.fill);
+    expect(surfaces()).toEqual(['#fbfdfa', '#ffffff', '#fbfdfa']);
+    phone.kill();
+    phone.settings.dark = true;
+    expect(surfaces()).toEqual(['#1a2620', '#1c1c1c', '#1a2620']);
+    phone.app.startBuiltInHome({ dashboard: { views: [{ sections }] } });
+    await phone.configureWidget(id, { appearance: { serverTheme: false } });
+    expect(surfaces()).toEqual(Array(3).fill('#1c1c1c'));
   });
 
   test('on a clear ground every text has something solid behind it', async () => {

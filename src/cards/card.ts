@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import type { Surroundings } from '@/entities/surroundings';
 import { remembered } from '@/remembered';
 import type { BoxNode, CardMark, Rect, SceneNode, Size } from '@/scene/nodes';
+import type { Theme } from '@/scene/theme';
 
 export type RawConfig = Record<string, unknown>;
 
@@ -27,6 +28,8 @@ export interface Card {
   draw(size: Size): SceneNode[];
   /** Heights at which it may continue on the next page. A card without any is drawn shorter. */
   breaks?(width: number): number[];
+  /** Another shape of it, if pages of this size are too small for its own. */
+  forPage?(page: Size): Card | undefined;
   /** A page never ends with it. */
   keepWithNext?: boolean;
   /** `native` unless it says otherwise. A container is counted through the cards inside it. */
@@ -57,6 +60,10 @@ export interface CardContext extends Surroundings {
   dashboard: RawConfig;
   /** The widget's size as the dashboard sees it, for `screen` conditions. */
   viewport: Size;
+  /** The room for cards on a page. Without it, no card changes its shape. */
+  page?: Size;
+  /** The view's theme under those of the server that are named. Absent if the widget keeps its own colours. */
+  themeWith?(names: string[]): Theme;
   /** Section columns across the view, for `view_columns` conditions. 0 in a view without sections. */
   viewColumns: number;
   /** Pixels per dp, for asking for pictures of the right size. */

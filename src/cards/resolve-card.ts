@@ -8,8 +8,10 @@ import { conditionsMet } from './conditions';
 import { errorCard } from './error/error-card';
 import { isRecord } from './fields';
 import { gridOptionsOf } from './grid-options';
+import { themedContext } from './own-theme';
 import { placeholderCard } from './placeholder/placeholder';
 import { cardKind } from './registry';
+import { fittedToPage } from './small-page';
 
 /** Tap areas and the padding of lines may reach this far past a card's edge. */
 const MOST_OVERHANG = 8;
@@ -49,11 +51,14 @@ function resolveCard(config: RawConfig, context: CardContext, depth: number): Ca
     if (depth > LIMITS.cardDepth) throw new Error(context.locale.t('card.tooDeep'));
     const entityId = typeof config.entity === 'string' ? config.entity : undefined;
     if (config.disabled === true || !conditionsMet(config.visibility, context, entityId)) return null;
-    card = (cardKind(type) ?? placeholderCard)(config, context);
+    const inside = themedContext(config, context);
+    card = (cardKind(type) ?? placeholderCard)(config, inside);
+    card &&= fittedToPage(card, config, inside);
   } catch (error) {
     card = errorCard(context, error);
+    card = { ...card, grid: { ...card.grid, ...gridOptionsOf(config) } };
   }
-  return card && failingAlone({ ...card, grid: { ...card.grid, ...gridOptionsOf(config) } }, type, context);
+  return card && failingAlone(card, type, context);
 }
 
 /** Marks the card in the scene, and turns a fault in measuring or drawing it into an error card. */

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { testHome } from '@/cards/testing';
+import { sectionBackdrop } from '@/cards/grid/section';
+import { testContext, testHome } from '@/cards/testing';
 import { contrast } from '@/scene/color';
 import { themeFrom } from '@/scene/server-theme';
 import { darkTheme, lightTheme } from '@/scene/theme';
@@ -18,7 +19,7 @@ const themes = {
   Night: { shared: { 'primary-color': '#330000' }, dark: {} },
 };
 
-function themeOf({ server = {}, user = {}, view = '', dark = false, insists = false }) {
+function themeOf({ server = {}, user = {}, view = '' as unknown, dark = false, insists = false }) {
   const resources = [
     [serverThemes, { themes, ...server }],
     [frontendData('user', 'theme'), user],
@@ -47,6 +48,7 @@ test.each([
     { user: { theme: 'Both' }, view: 'Day' },
     { primary: '#220000', accent: '#000001' },
   ],
+  ["a card's over the view's", { view: ['Both', 'Day', 'Gone'] }, { primary: '#220000', accent: '#000001' }],
   ['one without a dark mode', { user: { theme: 'Day' }, dark: true }, { dark: false }],
   ['one with only a dark mode', { user: { theme: 'Night' } }, { dark: true }],
   [
@@ -94,4 +96,13 @@ test('text is legible on cards and background in any theme', () => {
     expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
   });
   fc.assert(property, { seed: 2, numRuns: 300 });
+});
+
+test('a section whose theme is dark on a light view brings its own ground, and any other none', () => {
+  const context = testContext(
+    {},
+    { themeWith: ([name]) => (name === 'Night' ? darkTheme : { ...lightTheme }) },
+  );
+  expect(sectionBackdrop({ theme: 'Night' }, context)?.fill).toBe(darkTheme.background);
+  expect(sectionBackdrop({ theme: 'Day' }, context)).toBeUndefined();
 });

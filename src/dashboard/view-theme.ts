@@ -14,22 +14,25 @@ export interface ThemeWish {
   insists: boolean;
 }
 
-/** The view's theme over the user's own, or over the server's default. */
-export function viewTheme(home: Home, viewThemeName: unknown, { dark, insists }: ThemeWish): Theme {
+/** The view's theme, or a list of those of the view, section and card, over the user's own or the server's default. */
+export function viewTheme(home: Home, themeNames: unknown, { dark, insists }: ThemeWish): Theme {
   const base = dark ? darkTheme : lightTheme;
   const all = home.read(serverThemes);
   const settings = home.read(frontendData('user', 'theme')) ?? {};
   if (!all) return base;
 
   const name = textField.parse(settings.theme) || (dark && all.default_dark_theme) || all.default_theme;
-  const themes = [name, textField.parse(viewThemeName)].map((each) => all.themes[each ?? '']);
+  const names = [themeNames]
+    .flat()
+    .filter((each): each is string => typeof each === 'string' && Object.hasOwn(all.themes, each));
+  const themes = [name, ...names].map((each) => all.themes[each ?? '']);
   const [own] = themes;
   // A theme without a dark mode is light whatever the phone is, and one with no other is dark.
   const isDark = own ? Boolean(own.dark) && (dark || !own.light) : dark;
   const picked = own ? {} : { 'primary-color': settings.primaryColor, 'accent-color': settings.accentColor };
 
   const known = made.get(all) ?? new Map<string, Theme>();
-  const key = JSON.stringify([name, viewThemeName, isDark, picked]);
+  const key = JSON.stringify([name, names, isDark, picked]);
   const layers = [picked, ...themes.flatMap((theme) => [theme?.shared, isDark ? theme?.dark : theme?.light])];
   const theme = known.get(key) ?? themeFrom(merged(layers), isDark ? darkTheme : lightTheme);
   made.set(all, known.set(key, theme));

@@ -71,7 +71,11 @@ export function layOut(
       ...s,
       theme,
       dashboard: dashboard.config,
+      themeWith: appearance.serverTheme
+        ? (names: string[]) => viewTheme(s.home, [viewConfig.theme, ...names], wish)
+        : undefined,
       viewport: canvas,
+      page: roomy.content,
       viewColumns: viewColumnsOf(viewConfig, canvas.width, fullWidth),
       density: readDevice().density,
       tileTemplate: mapEnabled ? tileTemplate : undefined,

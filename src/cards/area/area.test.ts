@@ -9,7 +9,10 @@ const withAreas = (...areas) => testContext({ resources: [[areaRegistry, areas]]
 
 test('gives a long name two lines when it stands upright', () => {
   const card = areaCard(config, withAreas({ id: 'bedroom', name: 'Upstairs guest room' }));
-  expect(textsOf(drawCard(card, 116, 120))).toEqual(['Upstairs guest', 'room']);
+  expect(nodesOf(drawCard(card, 116, 120), 'text').map(({ text }) => text)).toEqual([
+    'Upstairs guest',
+    'room',
+  ]);
 });
 
 test('does not list the entities unless it shows some', () => {

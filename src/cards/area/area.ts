@@ -14,7 +14,7 @@ import { resolveFeatures, type DrawFeature } from '../features/draw-feature';
 import { flagField, listField, rawField, textField } from '../fields';
 import { controlArea } from '../parts/control';
 import { noticeCard } from '../parts/notice';
-import { summaryTile } from '../parts/summary-tile';
+import { summaryTile, type SummaryTile } from '../parts/summary-tile';
 import { cardSurface } from '../parts/surface';
 import { tileSizing, type TileShape } from '../parts/tile-layout';
 import { parseAspectRatio } from '../picture/aspect-ratio';
@@ -40,6 +40,9 @@ const schema = z.object({
 });
 
 type AreaConfig = z.infer<typeof schema>;
+
+/** A page with less room than this above the tile shows no picture. */
+const LEAST_BANNER = 48;
 
 export const areaCard: CardKind = defineCard(schema, (config, context) => {
   const { home, theme, locale } = context;
@@ -76,18 +79,18 @@ export const areaCard: CardKind = defineCard(schema, (config, context) => {
   const action = config.tap_action ?? { action: navigation_path ? 'navigate' : 'none', navigation_path };
   const control = actionControl(context, action, undefined, name);
   const icon = area.icon ?? 'texture-box';
-  const tile = summaryTile(context, {
+  const parts: SummaryTile = {
     ...shape,
     icon,
     color,
     badge: isCompact ? { icon: alertIcons[0], color: alertColor } : undefined,
     primary: name,
-    wrapsName: true,
     secondary: readings.join(' · '),
     features: config.features?.length ? areaFeatures(config, context, members(), color) : [],
     ground: isCompact ? undefined : 'bare',
     control,
-  });
+  };
+  const tile = summaryTile(context, parts);
   if (isCompact) return { ...tile, ...sizing };
 
   const camera = display === 'camera' ? members().find(({ domain }) => domain === 'camera')?.id : undefined;
@@ -102,6 +105,11 @@ export const areaCard: CardKind = defineCard(schema, (config, context) => {
     ...sizing,
     height: (width) => width / ratio + tile.height(width),
     draw: (size) => drawWithBanner(context, size, tile, banner, pictureControl),
+    forPage(page) {
+      if (page.height >= tile.height(page.width) + LEAST_BANNER) return undefined;
+      const compact = summaryTile(context, { ...parts, ground: undefined });
+      return compact.forPage?.(page) ?? compact;
+    },
   };
 });
 

@@ -10,11 +10,12 @@ import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import type { Color, SceneNode, Size } from '@/scene/nodes';
 import { box, rect, whole } from '@/scene/shapes';
-import { text } from '@/scene/text';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { flagField, rawField, textField } from '../fields';
+import { heightOfRows } from '../grid/section-grid';
 import { controlArea } from '../parts/control';
 import { pixelsIn } from '../parts/css-length';
+import { nameLines } from '../parts/name-lines';
 import { missingEntityCard } from '../parts/notice';
 import { cardSurface } from '../parts/surface';
 import { actionKind } from '../parts/tile-controls';
@@ -38,6 +39,7 @@ type ButtonConfig = z.infer<typeof schema>;
 const TOGGLED = ['automation', 'fan', 'group', 'humidifier', 'input_boolean', 'light', 'switch', 'valve'];
 const PADDING = 8;
 const NAME_LINE = 24;
+const TALLEST_NAME = 29;
 const STATE_LINE = 18;
 const LARGEST_ICON = 96;
 
@@ -58,8 +60,14 @@ export const buttonCard: CardKind = defineCard(schema, (config, context) => {
   const color = visibleColor(theme, iconColor(context, config, entity));
   const pending = !!entity && home.isPending(entity.entityId);
   const lines = [
-    { content: show_name && name, height: NAME_LINE, size: 16, color: theme.text },
-    { content: show_state && state, height: STATE_LINE, size: 13, color: theme.secondaryText },
+    { content: show_name && name, height: NAME_LINE, mostHeight: TALLEST_NAME, size: 16, color: theme.text },
+    {
+      content: show_state && state,
+      height: STATE_LINE,
+      mostHeight: STATE_LINE,
+      size: 13,
+      color: theme.secondaryText,
+    },
   ].filter((line) => line.content);
   const textHeight = lines.reduce((sum, line) => sum + line.height, 0);
   const iconSizeAt = (width: number): number =>
@@ -93,17 +101,27 @@ export const buttonCard: CardKind = defineCard(schema, (config, context) => {
       ...(glyph && iconSize >= 8
         ? [icon(rect(0, top, size.width, iconSize), glyph, faded(color, pending ? 0.6 : 1), iconSize)]
         : []),
-      ...lines.map(({ content, height, ...style }, at) =>
-        text(rect(4, top + iconSize + at * NAME_LINE, size.width - 8, height), content || '', {
-          ...style,
-          minSize: 12,
-          align: 'center',
-        }),
+      ...lines.flatMap(({ content, height, mostHeight, ...style }, at) =>
+        nameLines(
+          rect(4, top + iconSize + at * NAME_LINE, size.width - 8, height),
+          content || '',
+          {
+            ...style,
+            minSize: 12,
+            align: 'center',
+          },
+          mostHeight,
+        ),
       ),
       ...controlArea(whole(size), control, theme.cardRadius),
     ];
   }
-  return { ...sizing, height: (width) => Math.max(48, iconSizeAt(width) + textHeight + 3 * PADDING), draw };
+  return {
+    ...sizing,
+    height: (width) => Math.max(48, iconSizeAt(width) + textHeight + 3 * PADDING),
+    draw,
+    forPage: (page) => (page.height < heightOfRows(rows) ? { height: () => page.height, draw } : undefined),
+  };
 });
 
 function iconColor(context: CardContext, config: ButtonConfig, entity: EntityState | undefined): Color {

@@ -41,6 +41,32 @@ describe('entities', () => {
     ).toBeUndefined();
   });
 
+  test('selectors line up beside names that fit in two lines', () => {
+    const names = ['Heated seat left', 'Heated seat rear centre'];
+    const nodes = draw(names.map((name) => ({ entity: 'select.mode', name })));
+    const firsts = nodesOf(nodes, 'tap').filter(({ label }) => / to a$/i.test(label));
+    expect(firsts.map(({ x, y }) => [x, y - firsts[0].y])).toEqual([
+      [firsts[0].x, 0],
+      [firsts[0].x, 48],
+    ]);
+  });
+
+  test('a value without room beside its name is the second line of a row that fits a widget of two cells', () => {
+    const narrow = card([{ entity: 'sensor.power', name: 'Heat pump' }]);
+    const [name, value] = nodesOf(drawCard(narrow, 144), 'text');
+    expect(value.y).toBeCloseTo(name.y + name.height);
+    expect(value.y + value.height - name.y).toBeLessThan(48);
+  });
+
+  test.each(['section', 'divider'])(
+    'a page that ends at a %s keeps its line, so the next starts with content',
+    (type) => {
+      const rows = ['sensor.power', { type, label: 'More' }, 'sensor.power'];
+      const line = nodesOf(draw(rows), 'box').find(({ height }) => height === 1);
+      expect(card(rows).breaks(364)).toEqual([line.y + 1]);
+    },
+  );
+
   test("a row's confirmation guards its button", () => {
     const nodes = draw([{ entity: 'script.water', confirmation: { text: 'Sure?' } }]);
     expect(tapOf(nodes, 'Run water')).toMatchObject({ service: 'turn_on', confirm: { text: 'Sure?' } });

@@ -2,9 +2,10 @@ import type { Control } from '@/entities/actions';
 import { textWidth } from '@/scene/measure';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { rect } from '@/scene/shapes';
-import { text } from '@/scene/text';
+import { text, type TextStyle } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 import { controlArea } from '../parts/control';
+import { fitsTwoLines, nameLines } from '../parts/name-lines';
 import { BADGE_SIZE } from '../parts/state-badge';
 import { BODY_LINE } from '../parts/text-block';
 import { ROW_GAP, ROW_HEIGHT, type Row } from './row';
@@ -45,15 +46,24 @@ const TAP_OVERHANG = 8;
 /** An icon, a name over an optional second line, and an end. */
 export function rowLayout(theme: Theme, parts: RowParts): Row {
   const { badge, name, secondary, end, control } = parts;
+  const nameStyle: TextStyle = { size: 14, color: parts.nameColor ?? theme.text };
+  const nameWidth = textWidth(name, nameStyle);
+  const nameFits = (room: number): boolean =>
+    nameWidth <= room || (!secondary && fitsTwoLines(name, nameStyle, room));
   return (width) => {
     const [badgeLeft, left] = width < NARROW_ROW ? [-8, BADGE_SIZE - 8] : [0, BADGE_SIZE + NAME_GAP];
-    const beside = end ? widthBeside(end, width - left - END_GAP, textWidth(name, { size: 14 }), width) : 0;
+    const beside = end
+      ? widthBeside(end, width - left - END_GAP, Math.min(nameWidth, LEAST_NAME_WIDTH, width * 0.3), nameFits)
+      : 0;
     const isBelow = end !== undefined && beside === 0 && end.width > 0;
     const indent = (end?.width ?? 0) <= width - left ? left : 0;
-    const textHeight = BODY_LINE * (secondary ? 2 : 1);
+    // A value that has no room beside the name takes the place of the second line.
+    const isSecondLine =
+      isBelow && !secondary && !end.hasControls && end.height === BODY_LINE && indent === left;
+    const textHeight = BODY_LINE * (secondary || isSecondLine ? 2 : 1);
     const lineHeight = Math.max(ROW_HEIGHT, textHeight, (!isBelow && end?.height) || 0);
     const endArea = isBelow
-      ? rect(indent, lineHeight, width - indent, end.height ?? ROW_HEIGHT)
+      ? rect(indent, isSecondLine ? BODY_LINE : lineHeight, width - indent, end.height ?? ROW_HEIGHT)
       : rect(width - beside, 0, beside, lineHeight);
     const height = endArea.y + endArea.height;
 
@@ -65,7 +75,7 @@ export function rowLayout(theme: Theme, parts: RowParts): Row {
         BODY_LINE,
       );
     const lines = [
-      text(line(0), name, { size: 14, color: parts.nameColor ?? theme.text }),
+      ...nameLines(line(0), name, nameStyle, secondary || isSecondLine ? BODY_LINE : ROW_HEIGHT),
       text(line(1), secondary ?? '', { size: 14, minSize: 12, color: theme.secondaryText }),
     ];
     const right = end?.hasControls && !isBelow ? endArea.x - END_GAP : width + TAP_OVERHANG;
@@ -82,9 +92,16 @@ export function rowLayout(theme: Theme, parts: RowParts): Row {
 }
 
 /** The end's share of the room that it has with the name, or 0 if it needs a line of its own. */
-function widthBeside(end: RowEnd, room: number, nameWidth: number, rowWidth: number): number {
+function widthBeside(
+  end: RowEnd,
+  room: number,
+  leastName: number,
+  nameFits: (width: number) => boolean,
+): number {
   const least = end.leastWidth ?? end.width;
-  const isWide = end.hasControls && least >= WIDE_CONTROL;
-  const most = room - Math.min(nameWidth, isWide ? Infinity : Math.min(LEAST_NAME_WIDTH, rowWidth * 0.3));
+  // A wide control has one of two widths, so that those of a list line up.
+  if (end.hasControls && least >= WIDE_CONTROL)
+    return [end.width, least].find((each) => nameFits(room - each)) ?? 0;
+  const most = room - leastName;
   return least > most ? 0 : Math.min(end.width, most);
 }

@@ -26,3 +26,12 @@ test('columns give way before they are narrower than a finger', () => {
   const areas = nodesOf(draw(Array(6).fill('switch.pump'), { columns: 6 }, 178), 'tap');
   expect(areas.map(({ width }) => width)).toEqual(Array(6).fill(48));
 });
+
+test('names share one size', () => {
+  const entries = ['Pump', 'Water pump'].map((name) => ({ entity: 'switch.pump', name }));
+  const names = nodesOf(draw(entries, { show_state: false }, 178), 'text');
+  expect(names.map(({ text, size }) => [text, size])).toEqual([
+    ['Pump', 12],
+    ['Water pump', 12],
+  ]);
+});

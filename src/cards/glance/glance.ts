@@ -3,10 +3,12 @@ import { hasTimestampState } from '@/entities/domains';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
+import type { EntityState } from '@/home-assistant/entity';
 import { icon } from '@/scene/icon';
+import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { centred, rect } from '@/scene/shapes';
-import { text } from '@/scene/text';
+import { text, type TextStyle } from '@/scene/text';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { entityField, flagField, numberField, rawField, textField } from '../fields';
 import { padded, stacked, wrapped, type Block } from '../parts/block';
@@ -14,6 +16,7 @@ import { blockCard, CARD_INSET } from '../parts/block-card';
 import { cardTop } from '../parts/card-title';
 import { controlArea } from '../parts/control';
 import { entityList, listedState, timeFormatFields } from '../parts/entity-list';
+import { nameLines } from '../parts/name-lines';
 import { BADGE_SIZE, badgeFields, colorChoice, stateBadge } from '../parts/state-badge';
 import { BODY_LINE } from '../parts/text-block';
 import { tileControls } from '../parts/tile-controls';
@@ -41,19 +44,40 @@ const schema = z.object({
 
 type GlanceConfig = z.infer<typeof schema>;
 
+interface Item {
+  entry: z.infer<typeof entrySchema>;
+  entity: EntityState | undefined;
+  name: string;
+  state: string;
+}
+
 const USUAL_COLUMNS = 5;
 const NARROWEST_COLUMN = 40;
 const ICON_HEIGHT = BADGE_SIZE + 16;
 const ROW_GAP = 12;
+const TEXT_INSET = 2;
+/** The card's top padding and one row of icons with names and states. */
+const LOWEST_PAGE = 124;
+const LOW_INSET = 4;
+/** A name's second line borrows from the empty room above it and around the icon. */
+const TALLEST_NAME = 30;
 
 export const glanceCard: CardKind = defineCard(schema, (config, context) => {
   const { entities = [], title } = config;
   const wanted = Math.max(1, Math.floor(config.columns || Math.min(entities.length, USUAL_COLUMNS)));
-  function layOut(width: number): Block {
-    const room = width - 2 * CARD_INSET;
+  const items = entities.map((entry) => itemOf(context, entry));
+  function cellsOf(room: number, card: GlanceConfig): Block {
     const columns = Math.max(1, Math.min(wanted, Math.floor(room / NARROWEST_COLUMN)));
-    const cells = entities.map((entry) => cell(context, config, entry, room / columns));
-    const grid = wrapped(cells, room, { gap: 0, lineGap: ROW_GAP });
+    const cellWidth = room / columns;
+    // All names have one size, and so have all states, unless one is longer still.
+    const sizeOf = (key: 'name' | 'state'): number =>
+      items.every((item) => textWidth(item[key], { size: 14 }) <= cellWidth - 2 * TEXT_INSET) ? 14 : 12;
+    const sizes = { name: sizeOf('name'), state: sizeOf('state') };
+    const cells = items.map((item) => cell(context, card, item, cellWidth, sizes));
+    return wrapped(cells, room, { gap: 0, lineGap: ROW_GAP });
+  }
+  function layOut(width: number): Block {
+    const grid = cellsOf(width - 2 * CARD_INSET, config);
     return stacked([
       cardTop(context.theme, width, { title }),
       padded(grid, { left: CARD_INSET, bottom: CARD_INSET }),
@@ -61,16 +85,20 @@ export const glanceCard: CardKind = defineCard(schema, (config, context) => {
   }
   const lines = [config.show_name, config.show_icon, config.show_state].filter((flag) => flag !== false);
   const masonrySize = (title ? 2 : 0) + lines.length * Math.ceil(entities.length / wanted);
-  return blockCard(context, { layOut, masonrySize });
+  /** Without the title, and without icons if there are words to show. */
+  function layOutLow(width: number): Block {
+    const hasWords = config.show_name !== false || config.show_state !== false;
+    const grid = cellsOf(width - 2 * LOW_INSET, { ...config, show_icon: !hasWords });
+    return padded(grid, { left: LOW_INSET, top: LOW_INSET, bottom: LOW_INSET });
+  }
+  return {
+    ...blockCard(context, { layOut, masonrySize }),
+    forPage: (page) => (page.height < LOWEST_PAGE ? blockCard(context, { layOut: layOutLow }) : undefined),
+  };
 });
 
-function cell(
-  context: CardContext,
-  card: GlanceConfig,
-  entry: z.infer<typeof entrySchema>,
-  width: number,
-): Block {
-  const { theme, locale, home } = context;
+function itemOf(context: CardContext, entry: Item['entry']): Item {
+  const { locale, home } = context;
   const entity = readEntity(context, entry.entity);
   const name = entity ? entityName(context, entity, entry.name) : entry.entity;
   const state = !entity
@@ -78,22 +106,35 @@ function cell(
     : entry.show_last_changed && !hasTimestampState(entity)
       ? stateContent(context, entity, 'last_changed')
       : listedState(context, entity, entry);
+  return { entry, entity, name, state };
+}
 
-  const line = (content: string, minSize: number): Block => {
-    const style = { size: 14, minSize, color: theme.text, align: 'center' } as const;
-    return { width, height: BODY_LINE, nodes: [text(rect(4, 0, width - 8, BODY_LINE), content, style)] };
-  };
+function cell(
+  context: CardContext,
+  card: GlanceConfig,
+  { entry, entity, name, state }: Item,
+  width: number,
+  sizes: { name: number; state: number },
+): Block {
+  const { theme } = context;
+  const lineArea = rect(TEXT_INSET, 0, width - 2 * TEXT_INSET, BODY_LINE);
+  const style = (size: number): TextStyle => ({ size, color: theme.text, align: 'center' });
+  const line = (nodes: SceneNode[]): Block => ({ width, height: BODY_LINE, nodes });
   const color = colorChoice(entry) ?? colorChoice(card) ?? 'state';
   const face = (area: Rect): SceneNode[] =>
     entity
       ? stateBadge(context, entity, { ...entry, color }, area)
       : [icon(area, 'alert-outline', theme.warning)];
   const { height, nodes } = stacked([
-    ...(card.show_name !== false && name ? [line(name, 12)] : []),
+    ...(card.show_name !== false && name
+      ? [line(nameLines(lineArea, name, style(sizes.name), TALLEST_NAME))]
+      : []),
     ...(card.show_icon !== false
       ? [{ width, height: ICON_HEIGHT, nodes: face(centred(rect(0, 0, width, ICON_HEIGHT), BADGE_SIZE)) }]
       : []),
-    ...(card.show_state !== false && entry.show_state !== false ? [line(state, 10)] : []),
+    ...(card.show_state !== false && entry.show_state !== false
+      ? [line([text(lineArea, state, { ...style(sizes.state), minSize: 10 })])]
+      : []),
   ]);
   const control = entity && tileControls(context, entity, entry, { name, state }).body;
   const reach = rect(0, -ROW_GAP / 2, width, height + ROW_GAP);

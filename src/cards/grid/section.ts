@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { namedColor } from '@/entities/color';
-import { faded } from '@/scene/color';
+import { contrast, faded } from '@/scene/color';
+import { laidOver, LEAST_CONTRAST } from '@/scene/server-theme';
 import type { Backdrop, Card, CardContext, CardKind, RawConfig } from '../card';
 import { conditionsMet } from '../conditions';
 import { isRecord, numberField, rawField } from '../fields';
+import { themedContext } from '../own-theme';
 import { CARD_GAP, container, resolveAll } from '../stack/container';
 import { placeOnGrid } from './section-grid';
 
@@ -17,7 +19,8 @@ const backgroundSchema = z.object({ color: rawField, opacity: numberField });
 export function sectionCards(config: RawConfig, context: CardContext): Card[] {
   if (config.disabled === true || !conditionsMet(config.visibility, context)) return [];
   const heading = config.title ? [{ type: 'heading', heading: config.title }] : [];
-  return [...resolveAll(heading, context), ...resolveAll(config.cards, context)];
+  const inside = themedContext(config, context);
+  return [...resolveAll(heading, inside), ...resolveAll(config.cards, inside)];
 }
 
 export function section(
@@ -32,15 +35,22 @@ export function section(
   );
 }
 
-export function sectionBackdrop({ background }: RawConfig, { theme }: CardContext): Backdrop | undefined {
-  if (!background) return undefined;
+/** A section whose own theme would make its headings illegible on the view brings that theme's ground along. */
+export function sectionBackdrop(config: RawConfig, context: CardContext): Backdrop | undefined {
+  const { background } = config;
+  const { theme } = themedContext(config, context);
+  const needsGround =
+    theme !== context.theme && contrast(theme.secondaryText, context.theme.background) < LEAST_CONTRAST;
+  const shape = { radius: 16, padding: CARD_GAP };
+  if (!background) return needsGround ? { ...shape, fill: theme.background } : undefined;
   const { color, opacity = 50 } = backgroundSchema.parse(isRecord(background) ? background : {});
   const fill =
     namedColor(theme, color) ??
     theme.variables['ha-section-background-color'] ??
     theme.variables['secondary-background-color'] ??
     (theme.dark ? '#282828' : '#e5e5e5');
-  return { fill: faded(fill, opacity / 100), radius: 16, padding: CARD_GAP };
+  const wash = faded(fill, opacity / 100);
+  return { ...shape, fill: needsGround ? laidOver(wash, theme.background) : wash };
 }
 
 /** A section used as a card. */

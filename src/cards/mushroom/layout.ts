@@ -28,12 +28,9 @@ function leastWidthOf({ vertical, hidesIcon, primary, secondary, features = [] }
 /** A tile with Mushroom's sizes. `inlineFeatures` is its horizontal layout. */
 export function mushroomLayout(theme: Theme, parts: TileParts): Card {
   const isBareIcon = !parts.primary && !parts.secondary && !parts.features?.length;
-  // A single word is better shortened than broken.
-  const wrapsName = parts.primary.includes(' ');
-  const own = tileLayout(theme, { ...parts, wrapsName });
+  const own = tileLayout(theme, parts);
   const upright = tileLayout(theme, {
     ...parts,
-    wrapsName,
     inlineFeatures: false,
     vertical: parts.vertical || isBareIcon,
   });
@@ -42,6 +39,7 @@ export function mushroomLayout(theme: Theme, parts: TileParts): Card {
   return {
     grid: gridOf(parts, Boolean(parts.inlineFeatures)),
     masonrySize: own.masonrySize,
+    forPage: own.forPage,
     leastWidth: leastWidthOf(parts),
     height: (width) => (isWide(width) ? own : upright).height(width),
     draw(size) {

@@ -6,6 +6,8 @@ export interface Block extends Size {
   nodes: SceneNode[];
   /** Heights inside it at which it may continue on the next page. */
   breaks?: number[];
+  /** So much of its top stays with what is above it when a page ends there, as a dividing line should. */
+  lead?: number;
   /** A page never ends with it. */
   keepWithNext?: boolean;
 }
@@ -26,11 +28,17 @@ export function stacked(
   blocks: Block[],
   gap: number | ((above: number, below: number) => number) = 0,
 ): Block {
-  const stack: Required<Block> = { width: 0, height: 0, nodes: [], breaks: [], keepWithNext: false };
+  const stack: Required<Omit<Block, 'lead'>> = {
+    width: 0,
+    height: 0,
+    nodes: [],
+    breaks: [],
+    keepWithNext: false,
+  };
   blocks.forEach((block, at) => {
     const space = at === 0 ? 0 : typeof gap === 'number' ? gap : gap(at - 1, at);
     const top = stack.height + space;
-    if (at > 0 && !stack.keepWithNext) stack.breaks.push(top - space / 2);
+    if (at > 0 && !stack.keepWithNext) stack.breaks.push(top + (block.lead ?? -space / 2));
     stack.breaks.push(...(block.breaks ?? []).map((inside) => top + inside));
     stack.nodes.push(placed(block, 0, top));
     stack.width = Math.max(stack.width, block.width);

@@ -5,6 +5,7 @@ import { text } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 import type { Card } from '../card';
 import { controlArea } from './control';
+import { nameLines } from './name-lines';
 import { cardSurface } from './surface';
 
 export interface GaugeLevel {
@@ -42,11 +43,16 @@ export function gaugeLayout(theme: Theme, parts: Gauge & { name: string; control
     const height = Math.max(0, Math.min(dialHeight(size.width), size.height - NAME_LINE - 8));
     const gap = Math.min(6, (size.height - height - NAME_LINE) / 6);
     const top = (size.height - height - gap - NAME_LINE) / 2 - gap / 2;
-    const nameArea = rect(8, top + height + gap, size.width - 16, NAME_LINE);
+    const nameArea = rect(4, top + height + gap, size.width - 8, NAME_LINE);
     return [
       cardSurface(size, theme),
       ...gaugeDial(rect(0, top, size.width, height), parts, theme),
-      text(nameArea, parts.name, { size: 14, minSize: 12, color: theme.text, align: 'center' }),
+      ...nameLines(
+        nameArea,
+        parts.name,
+        { size: 14, minSize: 12, color: theme.text, align: 'center' },
+        NAME_LINE + 2 * gap,
+      ),
       ...controlArea(whole(size), parts.control, theme.cardRadius),
     ];
   }

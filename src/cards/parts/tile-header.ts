@@ -1,14 +1,16 @@
-import type { Rect, SceneNode } from '@/scene/nodes';
+import type { Rect, SceneNode, TextNode } from '@/scene/nodes';
 import { rect } from '@/scene/shapes';
 import { text, wrap } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
+import { nameLines } from './name-lines';
 import { TILE_ICON_SIZE, tileIcon, type TileIcon } from './tile-icon';
 import { visibleColor } from './visible-color';
 
 const ROW_HEIGHT = 56;
 const PADDING = 10;
-const VERTICAL_SIDE_PADDING = 8;
+const VERTICAL_SIDE_PADDING = 4;
 const PRIMARY_LINE = 22.4;
+const TWO_NAME_LINES = 34;
 const SECONDARY_LINE = 14.4;
 /** On the grid, upright tiles keep room for both lines, so that their icons line up in a row. */
 const GRID_GAP = 2;
@@ -23,8 +25,6 @@ export interface TileHeader extends TileIcon {
   secondary?: string;
   /** The icon stands above the text. */
   vertical?: boolean;
-  /** An upright tile on the grid may give its name two lines. */
-  wrapsName?: boolean;
   /** The secondary text runs over several lines. */
   wrapsSecondary?: boolean;
   /** The text takes the icon's room. */
@@ -72,19 +72,28 @@ export function tileHeader(
   const fittingLines = 2 + Math.floor((area.height + PADDING - heightWith(header, 2)) / SECONDARY_LINE);
   const below = secondaryLines(header, area.width, Math.min(MOST_WRAPPED_LINES, Math.max(1, fittingLines)));
   const isStacked = vertical && !hidesIcon;
-  const areas = isStacked
-    ? stacked(area, header, below.length, onGrid)
-    : sideBySide(area, header, below.length);
   const align = vertical ? 'center' : 'left';
   const color = pending ? theme.secondaryText : theme.text;
-  const nameStyle = { size: 14, weight: 500, color: theme.text, align } as const;
-  const name =
-    header.wrapsName && isStacked && onGrid ? wrap(primary, nameStyle, areas.primary.width, 2) : [primary];
-  const height = areas.primary.height / name.length;
+  const nameStyle = {
+    size: 14,
+    minSize: vertical ? 12 : undefined,
+    weight: 500,
+    color: theme.text,
+    align,
+  } as const;
+  const nameIn = ({ primary: line }: HeaderAreas): TextNode[] =>
+    nameLines(line, primary, nameStyle, line.height);
+  let areas = isStacked
+    ? stacked(area, header, below.length, onGrid)
+    : sideBySide(area, header, below.length, PRIMARY_LINE);
+  let name = nameIn(areas);
+  const isCut = name[0]?.fullText !== undefined;
+  if (isCut && !isStacked && area.height >= TWO_NAME_LINES + below.length * SECONDARY_LINE + 2 * PADDING) {
+    areas = sideBySide(area, header, below.length, TWO_NAME_LINES);
+    name = nameIn(areas);
+  }
   const lines = [
-    ...name.map((line, at) =>
-      text({ ...areas.primary, y: areas.primary.y + at * height, height }, line, nameStyle),
-    ),
+    ...name,
     // The state is what a widget is looked at for, so it shrinks a little before it is cut.
     ...below.map((line, at) =>
       text({ ...areas.secondary, y: areas.secondary.y + at * SECONDARY_LINE }, line, {
@@ -104,10 +113,10 @@ export function tileHeader(
   };
 }
 
-function sideBySide(area: Rect, header: TileHeader, lineCount: number): HeaderAreas {
+function sideBySide(area: Rect, header: TileHeader, lineCount: number, nameHeight: number): HeaderAreas {
   const middle = area.y + area.height / 2;
   const { left, width } = textSpan(header, area.width);
-  const primaryLine = header.primary.trim() ? PRIMARY_LINE : 0;
+  const primaryLine = header.primary.trim() ? nameHeight : 0;
   const top = middle - (primaryLine + lineCount * SECONDARY_LINE) / 2;
   return {
     icon: rect(area.x + PADDING, middle - TILE_ICON_SIZE / 2, TILE_ICON_SIZE, TILE_ICON_SIZE),

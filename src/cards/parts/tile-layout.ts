@@ -3,12 +3,18 @@ import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { box, centred, whole } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
 import type { Card } from '../card';
+import { heightOfRows } from '../grid/section-grid';
 import { controlArea } from './control';
 import { featureRows, featureSlots, featuresHeight, type FeatureArrangement } from './feature-slots';
 import { cardSurface } from './surface';
+import { tileBands } from './tile-bands';
 import { headerHeight, tileHeader, type TileHeader } from './tile-header';
 
 const ICON_TAP_SIZE = 48;
+/** A tile is drawn this much smaller before it takes another shape. */
+const LEAST_SCALE = 0.8;
+/** In a narrower widget a name and a feature side by side are both too narrow. */
+const NARROWEST_INLINE = 250;
 
 /** From the widest tap area to the narrowest. Each lies above the one before. */
 export interface TileControls {
@@ -32,10 +38,14 @@ function arrangement({ features = [], inlineFeatures, vertical }: TileShape): Fe
   return { count: features.length, inline: features.length > 0 && !!inlineFeatures && !vertical };
 }
 
+function rowsOf(shape: TileShape): number {
+  return (shape.vertical ? 2 : 1) + featureRows(arrangement(shape));
+}
+
 /** The room that a tile asks for, which depends on nothing but its config. */
 export function tileSizing(shape: TileShape): Pick<Card, 'grid' | 'masonrySize'> {
   const features = arrangement(shape);
-  const rows = (shape.vertical ? 2 : 1) + featureRows(features);
+  const rows = rowsOf(shape);
   const leastColumns = shape.vertical ? 3 : features.inline ? 12 : 6;
   return { grid: { columns: 6, rows, min_columns: leastColumns, min_rows: rows }, masonrySize: rows };
 }
@@ -47,8 +57,23 @@ export function tileLayout(theme: Theme, parts: TileParts): Card {
   return {
     ...tileSizing(parts),
     height: ownHeight,
-    draw: (size) => drawTile(size, theme, parts, Math.abs(size.height - ownHeight(size.width)) > 0.5),
+    draw: (size) => [
+      cardSurface(size, theme),
+      ...drawTile(size, theme, parts, Math.abs(size.height - ownHeight(size.width)) > 0.5),
+    ],
+    forPage: (page) => tileForPage(theme, parts, page),
   };
+}
+
+function tileForPage(theme: Theme, parts: TileParts, page: Size): Card | undefined {
+  if (arrangement(parts).inline && page.width < NARROWEST_INLINE) {
+    const stacked = tileLayout(theme, { ...parts, inlineFeatures: false });
+    return stacked.forPage?.(page) ?? stacked;
+  }
+  const rows = rowsOf(parts);
+  if (rows === 1 || page.height >= heightOfRows(rows) * LEAST_SCALE) return undefined;
+  const header = { ...parts, vertical: false, features: [], body: undefined };
+  return tileBands(theme, parts, (size) => drawTile(size, theme, header, false), page.height);
 }
 
 function drawTile(size: Size, theme: Theme, parts: TileParts, onGrid: boolean): SceneNode[] {
@@ -61,7 +86,6 @@ function drawTile(size: Size, theme: Theme, parts: TileParts, onGrid: boolean): 
     iconArea.width + 2 * Math.min(iconArea.x, iconArea.y, header.width - iconArea.x - iconArea.width),
   );
   return [
-    cardSurface(size, theme),
     ...nodes,
     ...dividers.map((divider) => box(divider, { fill: theme.divider })),
     ...controlArea(whole(size), rowHidesBody ? undefined : parts.body, theme.cardRadius),

@@ -4,7 +4,7 @@ import { nodesOf, testEntity } from '../../testing';
 
 test('a slider with a toggle starts under a name that it does not fit beside', () => {
   const attributes = {
-    friendly_name: 'Ceiling above the stairs',
+    friendly_name: 'Ceiling above the stairs to the attic',
     brightness: 90,
     supported_color_modes: ['brightness'],
   };

@@ -107,6 +107,7 @@ export const dividerRow: RowKind =
     height: 1,
     nodes: [box(rect(0, 0, width, 1), { fill: theme.divider })],
     keepWithNext: true,
+    lead: 1,
   });
 
 export const sectionRow: RowKind = defineRow(
@@ -120,6 +121,7 @@ export const sectionRow: RowKind = defineRow(
         width,
         height: label ? top + BODY_LINE + 8 : isFirst ? 0 : 9,
         keepWithNext: true,
+        lead: isFirst ? undefined : rule.y + rule.height,
         nodes: [
           ...(isFirst ? [] : [box(rule, { fill: theme.divider })]),
           ...(label ? [text(rect(8, top, width - 8, BODY_LINE), label, style)] : []),
