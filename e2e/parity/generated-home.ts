@@ -1,5 +1,5 @@
 import { expect, vi } from 'vitest';
-import { connectAdmin, type Admin } from '../../tools/home-assistant/admin';
+import { connectAdmin, type Admin, type EntityState } from '../../tools/home-assistant/admin';
 import type { HomeAssistant } from '../../tools/home-assistant/server';
 
 export const HIDDEN_LIGHT = 'light.entrance_color_white_lights';
@@ -69,4 +69,18 @@ export async function moveIn({ url, userToken }: HomeAssistant, admin: Admin): P
   const logged = (): Promise<unknown> => admin.command({ type: 'logbook/get_events', start_time });
   const mark = expect.objectContaining({ name: 'Habits' });
   await vi.waitFor(async () => expect(await logged()).toContainEqual(mark), 60_000);
+}
+
+/** Moves trackers and people so far from each other and from home that no map joins their markers. */
+export async function scatter(admin: Admin): Promise<void> {
+  const states = await admin.command<EntityState[]>({ type: 'get_states' });
+  // A person follows their tracker, and so is moved after it.
+  const located = ['device_tracker.', 'person.'].flatMap((domain) =>
+    states.filter(({ entity_id, attributes }) => entity_id.startsWith(domain) && 'latitude' in attributes),
+  );
+  const home = (await admin.state('zone.home')).attributes;
+  for (const [at, { entity_id, attributes }] of located.entries()) {
+    const place = { latitude: Number(home.latitude) - at - 1, longitude: Number(home.longitude) + at + 1 };
+    await admin.setState(entity_id, 'not_home', { ...attributes, ...place });
+  }
 }

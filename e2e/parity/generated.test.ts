@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { nodesOf } from '@/cards/testing';
 import { launchChromium } from '../../tools/browser/chromium';
 import { connectAdmin } from '../../tools/home-assistant/admin';
 import { HOUR } from '../../tools/home-assistant/recordings';
@@ -8,7 +9,7 @@ import { readCards } from '../frontend/cards';
 import { openFrontend } from '../frontend/open';
 import { awaitCalm } from '../setup/calm-time';
 import { frontendFacts, snapped, widgetFacts } from './facts';
-import { HABIT, HIDDEN_LIGHT, moveIn } from './generated-home';
+import { HABIT, HIDDEN_LIGHT, moveIn, scatter } from './generated-home';
 
 let server, admin, browser, phone;
 
@@ -147,13 +148,15 @@ async function comeBack(page) {
   await page.locator('hui-card').first().waitFor({ state: 'attached' });
 }
 
-async function showBoth(dashboard, view, use) {
+async function showBoth(dashboard, view, use, dark = false) {
+  phone.settings.dark = dark;
   const page = await openFrontend(browser, {
     url: server.url,
     token: server.userToken,
     dashboard,
     view,
     width: 400,
+    dark,
   });
   try {
     if (NAMED_TOO_EARLY.includes(dashboard)) await comeBack(page);
@@ -168,6 +171,7 @@ async function showBoth(dashboard, view, use) {
     const s = phone.app.surroundingsOf(phone.app.storedHome('account-1'));
     await use({ page, widgetId, s, ours: phone.app.loadDashboard(s, dashboard) });
   } finally {
+    phone.settings.dark = false;
     await page.close();
   }
 }
@@ -192,10 +196,16 @@ async function expectSameConfig({ page, s, ours }, path) {
 /** Those of the sections. Heights are left to each card's own parity test. */
 async function expectSameCards({ page, widgetId }, extras) {
   const outline = (sections, like = sections) =>
-    sections.flat().map(({ type, box, texts }, at) => {
+    sections.flat().map(({ type, box, texts, color }, at) => {
       const { x, width } = snapped(box, like.flat()[at]?.box);
       const hasOwnTest = !['area', 'heading', 'home-summary', 'shortcut', 'tile'].includes(type);
-      return { type, x, width, texts: hasOwnTest ? [] : texts.slice(0, type === 'tile' ? 1 : undefined) };
+      return {
+        type,
+        x,
+        width,
+        color,
+        texts: hasOwnTest ? [] : texts.slice(0, type === 'tile' ? 1 : undefined),
+      };
     });
   await vi.waitFor(
     async () => {
@@ -210,6 +220,40 @@ async function expectSameCards({ page, widgetId }, extras) {
     },
     { timeout: 20_000, interval: 1000 },
   );
+}
+
+/** Each card of a view without sections, by its place, its title and the entities that it names. */
+async function expectSameColumn({ page, widgetId }) {
+  const states = await admin.command({ type: 'get_states' });
+  const names = new Set(states.map(({ attributes }) => attributes.friendly_name));
+  const frontend = await readCards(page);
+  const widget = phone.report(widgetId).cards;
+  const outline = (type, { x, width }, texts) => ({
+    type,
+    x,
+    width,
+    title: ['entities', 'energy-distribution'].includes(type) ? texts[0] : undefined,
+    // The frontend's markers have initials alone.
+    names: type === 'map' ? [] : texts.filter((text) => names.has(text)),
+  });
+  const expected = frontend.map(({ type, box, texts }) => outline(type, box, texts));
+  expect(expected.flatMap((card) => card.names).length).toBeGreaterThan(10);
+  expect(widget.map((card) => outline(card.type, card, card.texts))).toEqual(expected);
+  expect(widget.filter(({ drawn }) => drawn !== 'native')).toEqual([]);
+}
+
+async function expectSameColors({ page, widgetId }) {
+  const theirs = await page.locator('hui-view').evaluate((view) => {
+    const canvas = new OffscreenCanvas(1, 1).getContext('2d');
+    return ['primary-background', 'card-background', 'primary-text'].map((name) => {
+      canvas.fillStyle = getComputedStyle(view).getPropertyValue(`--${name}-color`);
+      return canvas.fillStyle;
+    });
+  });
+  const { scene, cards } = phone.report(widgetId);
+  const { nodes } = cards.find(({ type }) => ['tile', 'area', 'entities'].includes(type));
+  const ground = nodesOf(scene.nodes, 'box')[0].fill.slice(0, 7);
+  expect([ground, nodesOf(nodes, 'box')[0].fill, nodesOf(nodes, 'text')[0].color]).toEqual(theirs);
 }
 
 describe('generates the frontend’s config and draws its cards', () => {
@@ -236,16 +280,57 @@ describe('generates the frontend’s config and draws its cards', () => {
       await expectSameCards(sides, extras);
     }),
   );
+
+  test.for(['all-states', 'some-states'])('%s', (dashboard) =>
+    showBoth(dashboard, 0, async (sides) => {
+      await expectSameConfig(sides, 0);
+      await expectSameColumn(sides);
+    }),
+  );
+
+  test('a-map, with the markers of both of the frontend’s tabs', async () => {
+    await scatter(admin);
+    await showBoth('a-map', 0, async (sides) => {
+      const { page, widgetId } = sides;
+      await expectSameConfig(sides, 0);
+      const markers = (domain) => page.locator(`ha-entity-marker[entity-id^="${domain}."]`);
+      const idsOf = async (domain) => {
+        await markers(domain).first().waitFor({ state: 'attached' });
+        return markers(domain).evaluateAll((all) => all.map((marker) => marker.getAttribute('entity-id')));
+      };
+      const people = await idsOf('person');
+      await page.getByText('Devices', { exact: true }).click();
+      const devices = await idsOf('device_tracker');
+
+      const { cards, taps } = phone.report(widgetId);
+      // The demo integration's events come and go at random.
+      const shown = taps.map(({ tap }) => tap.entityId).filter((id) => /^(person|device_tracker)\./.test(id));
+      expect(cards).toMatchObject([{ type: 'map', drawn: 'native', width: 384 }]);
+      expect(shown.sort()).toEqual([...people, ...devices].sort());
+    });
+  });
 });
 
 test.for([
-  ['home', 'areas-attic'],
-  ['all-states', 0],
-  ['some-states', 0],
-  ['a-map', 0],
-])('generates the frontend’s config for %s/%s', ([dashboard, view]) =>
-  showBoth(dashboard, view, (sides) => expectSameConfig(sides, view)),
+  ['home', 'overview', { header: true }],
+  ['home', 'areas-living_room', {}],
+  ['security', 0, { sidebar: 2 }],
+  ['by-areas', 'home', {}],
+  ['some-states', 0, undefined],
+])('%s/%s has the frontend’s cards and colours in the dark', ([dashboard, view, extras]) =>
+  showBoth(
+    dashboard,
+    view,
+    async (sides) => {
+      await (extras ? expectSameCards(sides, extras) : expectSameColumn(sides));
+      await expectSameColors(sides);
+    },
+    true,
+  ),
 );
+
+test('generates the frontend’s config for an empty area', () =>
+  showBoth('home', 'areas-attic', (sides) => expectSameConfig(sides, 'areas-attic')));
 
 test.for([
   ['home', 'overview', ['/light', '/climate', '/security', '/maintenance', '/energy']],
