@@ -67,6 +67,9 @@ export const CASES: ControlCase[] = [
   feature('light-color', 'light.ceiling_lights', [/to 40%$/, 'hs_color', [120, 40]], {
     options: { controls: 'saturation' },
   }),
+  feature('light-color', 'light.ceiling_lights', [/to 50%$/, 'hs_color', [120, 50]], {
+    options: { controls: 'hue_saturation' },
+  }),
   feature('light-color-favorites', 'light.ceiling_lights', [/colour 5$/, 'rgb_color', [127, 172, 255]]),
   feature('light-effect', 'light.bed_light', [/to Off$/i, 'effect', 'off'], {
     demo: [/to rainbow$/i, 'effect', 'rainbow'],

@@ -126,6 +126,26 @@ describe('on real Home Assistant', () => {
     const accountId = each.adminOnly ? 'admin' : undefined;
     await expectEffect(phone, each, at, () => admin.state(each.card.entity), accountId);
   });
+
+  test('area-controls switches the lights of its area both ways, and no others', async () => {
+    const [inside, outside] = [['light.kitchen_lights', 'light.office_rgbw_lights'], 'light.bed_light'];
+    const statesOf = (ids: string[]) => Promise.all(ids.map(async (id) => (await admin.state(id)).state));
+    const { device_id } = await admin.command<{ device_id: string }>({
+      type: 'config/entity_registry/get',
+      entity_id: inside[1],
+    });
+    await admin.command({ type: 'config/device_registry/update', device_id, area_id: 'kitchen' });
+    await admin.callService('light', 'turn_on', { entity_id: [...inside, outside] });
+    const card = { type: 'area', area: 'kitchen', features: [{ type: 'area-controls' }] };
+    await admin.saveDashboard('an-area', dashboardOf([card]));
+    const widgetId = await phone.addWidget({ width: 340, height: 500, dashboardPath: 'an-area' });
+
+    await phone.tap(widgetId, 'Turn off the lights in Kitchen');
+    expect(await statesOf([...inside, outside])).toEqual(['off', 'off', 'on']);
+    await admin.callService('light', 'turn_off', { entity_id: outside });
+    await phone.tap(widgetId, 'Turn on the lights in Kitchen');
+    expect(await statesOf([...inside, outside])).toEqual(['on', 'on', 'off']);
+  });
 });
 
 describe('in the demo home', () => {
