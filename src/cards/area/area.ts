@@ -141,7 +141,13 @@ function areaFeatures(
   // The controls search the home for what to switch, so they get a home that is only this area.
   const states = members.map(({ entity }) => entity);
   const narrowed = { ...context, home: { ...context.home, allStates: () => states } };
-  const host = { context: narrowed, areaId: config.area, excludedEntities: config.exclude_entities, color };
+  const host = {
+    context: narrowed,
+    areaId: config.area,
+    excludedEntities: config.exclude_entities,
+    color,
+    inline: config.features_position === 'inline',
+  };
   return resolveFeatures(config.features ?? [], host);
 }
 

@@ -99,6 +99,8 @@ export interface ControlLook {
   /** The entity is unavailable: the control is drawn dim, and has no tap areas. */
   disabled?: boolean;
   radius?: number;
+  /** A selected button is only tinted, and its face has the colour. */
+  isQuiet?: boolean;
   /** Makes the button that stands for those which a row has no room for. */
   more?(): Button;
 }

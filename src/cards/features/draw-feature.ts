@@ -26,6 +26,8 @@ export interface AreaHost {
   context: CardContext;
   areaId: string;
   excludedEntities?: string[];
+  /** Beside the area's name, where buttons keep their own width. */
+  inline?: boolean;
   color: Color;
 }
 
@@ -43,6 +45,8 @@ const displayFeatures: Record<string, () => FeatureKind> = {
 };
 
 const AREA_CONTROLS = 'area-controls';
+const INLINE_BUTTON = 48;
+const BUTTON_GAP = 12;
 
 export function featureTypes(): string[] {
   return [AREA_CONTROLS, ...Object.keys(controlFeatures), ...Object.keys(displayFeatures)].sort();
@@ -89,5 +93,11 @@ function areaFeature(config: RawConfig, host: AreaHost): DrawFeature | undefined
     label: locale.t('list.showRest'),
     tap: { kind: 'open' },
   });
-  return model && ((area) => drawControl(area, model, { theme, color: host.color, pending, more }));
+  if (!model) return undefined;
+  const look = { theme, color: host.color, pending, more, isQuiet: true };
+  return (area) => {
+    const own = model.buttons.length * (INLINE_BUTTON + BUTTON_GAP) - BUTTON_GAP;
+    const width = host.inline ? Math.min(area.width, own) : area.width;
+    return drawControl({ ...area, x: area.x + area.width - width, width }, model, look);
+  };
 }

@@ -125,6 +125,9 @@ test("an area's button switches its shown, reachable lights", () => {
       tap: { service: 'turn_off', target: { entity_id: ['light.on', 'light.off'] } },
     },
   ]);
+  expect(
+    nodesOf(drawFeature({ type: 'area-controls' }, { ...host, inline: true }, rect(0, 0, 154, 36)), 'box'),
+  ).toMatchObject([{ x: 106, width: 48, fill: expect.stringMatching(/^#.{6}33$/) }]);
 });
 
 test("a slider's stops rise on its steps, fit its zones and end at its maximum", () => {

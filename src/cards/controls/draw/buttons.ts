@@ -4,6 +4,7 @@ import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { centred, columns, inset } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { iconLabel } from '../../parts/icon-label';
+import { visibleColor } from '../../parts/visible-color';
 import type { Button, ControlLook } from '../model';
 import {
   buttonTap,
@@ -63,6 +64,14 @@ export function buttonFace(
 }
 
 export function drawButton(area: Rect, button: Button, look: ControlLook, reach: Rect = area): SceneNode[] {
+  if (button.selected && look.isQuiet && !look.pending) {
+    const color = button.color ?? look.color;
+    return [
+      ground(area, look, faded(color, 0.2)),
+      ...buttonFace(area, button, visibleColor(look.theme, color)),
+      ...buttonTap(reach, look, button),
+    ];
+  }
   const ink = button.selected ? inkOn(look, button.color, button.text ? 3 : 1.5) : inkOf(look, button);
   return [
     button.selected ? valueBox(area, look, button.color) : ground(area, look),
