@@ -68,6 +68,15 @@ describe('stacks', () => {
     ]);
   });
 
+  test('leave spacers out of a row that wraps, and keep them in one that does not', () => {
+    const cards = [{ type: 'horizontal-stack', cards: [...tiles('AB'), { type: 'custom:gap-card' }] }];
+    const [phone, wide] = [364, 616].map((width) =>
+      laidOut({ cards: [...cards, tile('C')] }, { width, fullWidth: true }),
+    );
+    expect(phone?.map(({ y }) => y)).toEqual([0, 0, 64]);
+    expect(wide?.[0]?.width).toBeLessThan((wide?.[2]?.width ?? 0) / 3);
+  });
+
   test('give a grid fewer columns where its cards would be illegible', () => {
     const grid = { type: 'grid', columns: 4, cards: tiles('ABCDE') };
     expect([alone(grid), alone(grid, WIDE)]).toEqual(['AB CD E', 'ABCD E']);

@@ -8,8 +8,10 @@ import { stateText } from '@/entities/state-text';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
-import type { Color, SceneNode, Size } from '@/scene/nodes';
+import { textWidth } from '@/scene/measure';
+import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
 import { box, rect, whole } from '@/scene/shapes';
+import { text, type TextStyle } from '@/scene/text';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { flagField, rawField, textField } from '../fields';
 import { heightOfRows } from '../grid/section-grid';
@@ -39,7 +41,7 @@ type ButtonConfig = z.infer<typeof schema>;
 const TOGGLED = ['automation', 'fan', 'group', 'humidifier', 'input_boolean', 'light', 'switch', 'valve'];
 const PADDING = 8;
 const NAME_LINE = 24;
-const TALLEST_NAME = 29;
+const TWO_NAME_LINES = 36;
 const STATE_LINE = 18;
 const LARGEST_ICON = 96;
 
@@ -59,17 +61,10 @@ export const buttonCard: CardKind = defineCard(schema, (config, context) => {
   const glyph = show_icon ? (entity ? entityIcon(context, entity, config.icon) : config.icon) : undefined;
   const color = visibleColor(theme, iconColor(context, config, entity));
   const pending = !!entity && home.isPending(entity.entityId);
-  const lines = [
-    { content: show_name && name, height: NAME_LINE, mostHeight: TALLEST_NAME, size: 16, color: theme.text },
-    {
-      content: show_state && state,
-      height: STATE_LINE,
-      mostHeight: STATE_LINE,
-      size: 13,
-      color: theme.secondaryText,
-    },
-  ].filter((line) => line.content);
-  const textHeight = lines.reduce((sum, line) => sum + line.height, 0);
+  const [shownName, shownState] = [show_name ? name : undefined, show_state ? state : undefined];
+  const stateLine = shownState ? STATE_LINE : 0;
+  const textHeight = (shownName ? NAME_LINE : 0) + stateLine;
+  const nameStyle: TextStyle = { size: 16, minSize: 12, color: theme.text, align: 'center' };
   const iconSizeAt = (width: number): number =>
     glyph
       ? Math.min(
@@ -93,26 +88,31 @@ export const buttonCard: CardKind = defineCard(schema, (config, context) => {
       : acting;
 
   function draw(size: Size): SceneNode[] {
-    const iconSize = Math.max(0, Math.min(iconSizeAt(size.width), size.height - textHeight - 2 * PADDING));
-    const top = (size.height - iconSize - textHeight) / 2;
+    const width = size.width - PADDING;
+    const isLong = textWidth(shownName ?? '', { size: 12 }) > width;
+    const nameLine = isLong ? TWO_NAME_LINES : textHeight - stateLine;
+    const iconSize = Math.max(
+      0,
+      Math.min(iconSizeAt(size.width), size.height - nameLine - stateLine - 2 * PADDING),
+    );
+    const top = (size.height - iconSize - nameLine - stateLine) / 2;
+    const line = (y: number, height: number): Rect => rect(PADDING / 2, top + iconSize + y, width, height);
     return [
       cardSurface(size, theme),
       ...(pending ? [box(whole(size), { border: color, radius: theme.cardRadius })] : []),
       ...(glyph && iconSize >= 8
         ? [icon(rect(0, top, size.width, iconSize), glyph, faded(color, pending ? 0.6 : 1), iconSize)]
         : []),
-      ...lines.flatMap(({ content, height, mostHeight, ...style }, at) =>
-        nameLines(
-          rect(4, top + iconSize + at * NAME_LINE, size.width - 8, height),
-          content || '',
-          {
-            ...style,
-            minSize: 12,
-            align: 'center',
-          },
-          mostHeight,
-        ),
-      ),
+      ...(shownName ? nameLines(line(0, nameLine), shownName, nameStyle, nameLine) : []),
+      ...(shownState
+        ? [
+            text(line(nameLine, stateLine), shownState, {
+              ...nameStyle,
+              size: 13,
+              color: theme.secondaryText,
+            }),
+          ]
+        : []),
       ...controlArea(whole(size), control, theme.cardRadius),
     ];
   }

@@ -1,10 +1,20 @@
 import { expect, test } from 'vitest';
 import { shown } from '../adapters/testing';
-import { nodesOf, testEntity } from '../testing';
+import { drawCard, nodesOf, testContext, testEntity } from '../testing';
+import { tileCard } from '../tile/tile';
 
 test('the state of a tile with a blank name is level with its icon', () => {
   const entities = [testEntity('sensor.tank', '9')];
   const { nodes } = shown({ type: 'tile', entity: 'sensor.tank', name: ' ' }, { entities });
   const [state, icon] = [nodesOf(nodes, 'text').at(-1), nodesOf(nodes, 'icon')[0]];
   expect(state.y + state.height / 2).toBeCloseTo(icon.y + icon.height / 2);
+});
+
+test('a narrow tile of two rows stands upright sooner than cut its name to a few letters', () => {
+  const entities = [testEntity('sensor.tank', '9')];
+  const card = tileCard({ entity: 'sensor.tank', name: 'Rainwater' }, testContext({ entities }));
+  const nodes = drawCard(card, 116, 120);
+  const [[name], [icon]] = [nodesOf(nodes, 'text'), nodesOf(nodes, 'icon')];
+  expect(name.text).toBe('Rainwater');
+  expect(name.y).toBeGreaterThan(icon.y + icon.height);
 });

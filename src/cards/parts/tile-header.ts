@@ -11,6 +11,7 @@ const PADDING = 10;
 const VERTICAL_SIDE_PADDING = 4;
 const PRIMARY_LINE = 22.4;
 const TWO_NAME_LINES = 34;
+const NARROW_TEXT = 64;
 const SECONDARY_LINE = 14.4;
 /** On the grid, upright tiles keep room for both lines, so that their icons line up in a row. */
 const GRID_GAP = 2;
@@ -87,10 +88,18 @@ export function tileHeader(
     ? stacked(area, header, below.length, onGrid)
     : sideBySide(area, header, below.length, PRIMARY_LINE);
   let name = nameIn(areas);
-  const isCut = name[0]?.fullText !== undefined;
-  if (isCut && !isStacked && area.height >= TWO_NAME_LINES + below.length * SECONDARY_LINE + 2 * PADDING) {
-    areas = sideBySide(area, header, below.length, TWO_NAME_LINES);
-    name = nameIn(areas);
+  if (!isStacked && name[0]?.fullText !== undefined) {
+    // Beside the icon of a narrow, tall tile there would be room for a few letters only.
+    if (
+      !hidesIcon &&
+      areas.primary.width < NARROW_TEXT &&
+      area.height >= heightWith({ ...header, vertical: true }, below.length)
+    )
+      return tileHeader(area, { ...header, vertical: true }, theme, onGrid);
+    const taller = sideBySide(area, header, below.length, TWO_NAME_LINES);
+    const wrapped = nameIn(taller);
+    if (wrapped.length > 1 && area.height >= TWO_NAME_LINES + below.length * SECONDARY_LINE + 2 * PADDING)
+      [areas, name] = [taller, wrapped];
   }
   const lines = [
     ...name,

@@ -94,5 +94,7 @@ export function graphCard(context: CardContext, parts: GraphCardParts): Card {
       .slice(0, -1)
       .map((wish) => (y += wish + GAP));
   }
-  return { ...sizing, height, draw, breaks };
+  // Least rows let a chart with axes give up some height to stay on a page.
+  const grid = flush ? sizing.grid : { min_rows: 2, ...sizing.grid };
+  return { ...sizing, grid, height, draw, breaks };
 }

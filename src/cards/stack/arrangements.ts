@@ -29,11 +29,19 @@ export function column(cards: Card[], { gap, backdrop }: StackStyle = {}): Card 
 /** Side by side while each stays legible, and otherwise in rows of nearly equal length. */
 export function row(cards: Card[], { gap = CARD_GAP, backdrop }: StackStyle = {}): Card {
   function arrangement(width: number, leastHeight: number): CardArea[] {
-    const rows = chunks(cards, evenLength(cards.length, mostAcross(cards, width, gap)));
+    const most = mostAcross(cards, width, gap);
+    // Spacers hold places on one line. In wrapped rows they would only make holes.
+    const solid = cards.length > most ? cards.filter((card) => !isSpacer(card, width)) : cards;
+    if (solid.length === 0) return [];
+    const rows = chunks(solid, evenLength(solid.length, most));
     return inRows(rows, width, gap, { leastRowHeight: rows.length === 1 ? leastHeight : 0 });
   }
   const sizes = cards.map((card) => card.masonrySize ?? NaN);
   return { ...container(cards, arrangement, backdrop), masonrySize: Math.max(...sizes) || undefined };
+}
+
+function isSpacer(card: Card, width: number): boolean {
+  return leastWidthOf(card) <= 1 && !card.arrange?.(width).length;
 }
 
 export function mostAcross(cards: Card[], width: number, gap: number = CARD_GAP): number {
