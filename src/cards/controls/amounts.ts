@@ -20,7 +20,7 @@ export interface Amount {
   alongside?: string[];
 }
 
-export const NO_VALUE = '—';
+const NO_VALUE = '—';
 
 export function amountValue({ entity }: Subject, { attribute }: Amount): number | undefined {
   if (attribute) return numberAttribute(entity, attribute);

@@ -80,7 +80,7 @@ export function fullLine(end: RowEnd, width: number): Block {
   return { ...area, nodes: end.draw(area) };
 }
 
-export function secondaryInfo({ s, entity, name }: Subject, config: EntityRowConfig): string | undefined {
+function secondaryInfo({ s, entity, name }: Subject, config: EntityRowConfig): string | undefined {
   if (!config.secondary_info || config.secondary_info === 'none') return undefined;
   const items = [config.secondary_info].flat().map((item) => lookUp(SECONDARY_NAMES, String(item)) ?? item);
   return stateContent(s, entity, items, { name, timeFormat: config.time_format });
@@ -93,7 +93,7 @@ export function warningRow({ theme }: RowContext, message: string): Row {
     );
 }
 
-export function missingRow(context: RowContext, entityId: string): Row {
+function missingRow(context: RowContext, entityId: string): Row {
   const { home, locale, theme } = context;
   return home.isFetched(entityId)
     ? warningRow(context, locale.t('list.missing', { entity: entityId }))

@@ -60,7 +60,7 @@ export function gaugeLayout(theme: Theme, parts: Gauge & { name: string; control
 }
 
 /** The half circle and its value, as large as fits and centred in the area. */
-export function gaugeDial(area: Rect, gauge: Gauge, theme: Theme): SceneNode[] {
+function gaugeDial(area: Rect, gauge: Gauge, theme: Theme): SceneNode[] {
   const zoom = Math.min(area.width / GRID.width, area.height / GRID.height);
   if (!(zoom > 0)) return [];
   const left = area.x + (area.width - GRID.width * zoom) / 2;

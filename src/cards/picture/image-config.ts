@@ -39,7 +39,7 @@ export interface ChosenImage {
 const MOST_OTHERS = 3;
 const OFF_STATES = ['off', 'closed', 'locked'];
 
-export function cameraSource(entityId: string): PictureSource | undefined {
+function cameraSource(entityId: string): PictureSource | undefined {
   return isEntityId(entityId) ? { address: `/api/camera_proxy/${entityId}` } : undefined;
 }
 

@@ -4,8 +4,6 @@ import { flagField, listField, numberField, rawField, textField } from '../field
 
 const graphEntity = z.object({ entity: z.string().trim().min(1), name: rawField, color: rawField });
 
-export type GraphEntity = z.infer<typeof graphEntity>;
-
 /** An entity's id alone stands for an entry with nothing else. */
 export function entityEntries<T>(entry: z.ZodType<T>): z.ZodType<T[]> {
   const item = z.preprocess((each) => (typeof each === 'string' ? { entity: each } : each), entry);

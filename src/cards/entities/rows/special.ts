@@ -25,7 +25,7 @@ import { TOGGLE_DOMAINS } from './devices';
 
 const named = z.object({ name: textField, icon: textField });
 
-export function plainBadge(theme: Theme, name: string | undefined): RowParts['badge'] {
+function plainBadge(theme: Theme, name: string | undefined): RowParts['badge'] {
   return (area) => (name ? [icon(area, name, plainIconColor(theme))] : []);
 }
 
