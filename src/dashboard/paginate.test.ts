@@ -106,10 +106,13 @@ describe('page breaks', () => {
   });
 
   test.each([
-    ['a list', [heading('h'), block('L', 360, { every: 40 })], ['HhL', 'L']],
-    ['a picture', [block('P', 400)], ['HP']],
-  ])('do not leave the header alone on the first page before %s', (_, cards, expected) => {
-    expect(namesOn({ header: { card: block('H') }, sections: [{ cards }] }, 400)).toEqual(expected);
+    ['a list', 56, [heading('h'), block('L', 360, { every: 40 })], ['HhL', 'L']],
+    ['a picture', 56, [block('P', 400)], ['HP']],
+    ['a chart', 150, [block('C', 400, { grid: { min_rows: 2 } })], ['HC']],
+  ])('do not leave the header alone on the first page before %s', (_, headerHeight, cards, expected) => {
+    expect(namesOn({ header: { card: block('H', headerHeight) }, sections: [{ cards }] }, 400)).toEqual(
+      expected,
+    );
   });
 
   test("close a section's background around its cards on each page", () => {

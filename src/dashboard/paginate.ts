@@ -9,6 +9,7 @@ const LEAST_SCALE_UNDER_HEADING = 0.75;
 const LONGEST_HEADING_RUN = 5;
 /** A chart, dial or picture gives up this much of its height sooner than leave so much of a page blank. */
 const MOST_GIVEN_UP = 0.2;
+const MOST_GIVEN_UP_WHEN_TIED = 0.45;
 const LEAST_ROOM_TO_FILL = 128;
 
 /** A card once it has its pages. */
@@ -85,9 +86,10 @@ export function paginate(cards: PlacedCard[], pageHeight: number): PageItem[][] 
 
 /** Under the header, or a heading that cannot move, a card does its best to stay: it splits, or shrinks a little. */
 function fitsAt(y: number, row: PlacedCard[], { top, bottom }: Room, isTied: boolean): boolean {
+  const spared = isTied ? MOST_GIVEN_UP_WHEN_TIED : MOST_GIVEN_UP;
   return row.every((placed) => {
     if (placed.height <= bottom - y + SLACK) return true;
-    const isNearMiss = bottom - y >= Math.max(LEAST_ROOM_TO_FILL, placed.height * (1 - MOST_GIVEN_UP));
+    const isNearMiss = bottom - y >= Math.max(LEAST_ROOM_TO_FILL, placed.height * (1 - spared));
     if (isNearMiss && (leastHeightOf(placed) ?? Infinity) <= bottom - y) return true;
     const canShrink = isTied && !placed.card.keepWithNext;
     const least = canShrink
