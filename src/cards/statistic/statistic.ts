@@ -22,7 +22,7 @@ const schema = z.object({
     z.literal('energy_date_selection'),
     z.object({
       calendar: recordField,
-      rolling_window: recordField,
+      rolling_window: z.looseObject({ duration: z.looseObject({}) }).optional(),
       fixed_period: z.object({ start: textField, end: textField }).optional(),
     }),
   ]),
