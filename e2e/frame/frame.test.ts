@@ -103,6 +103,7 @@ describe('turning', () => {
     ['weather-forecast', 'weather.home', /°C/],
     ['history-graph', 'sensor.temperature', /./],
     ['glance', 'sensor.temperature', /°C$/],
+    ['entities', 'sensor.temperature', /°C$/],
   ])('a widget of two cells cuts no text of a %s card, and keeps its tap', async (type, entity, label) => {
     const cards = [{ type, entity, entities: [entity] }];
     const { id } = await start({ width: 180, height: 72 }, { views: [{ sections: [{ cards }] }] });

@@ -21,6 +21,9 @@ const schema = z.object({
   footer: rawField,
 });
 
+/** On a lower page the card's top padding would push its first row over the edge. */
+const LOWEST_PADDED_PAGE = 68;
+
 export const entitiesCard: CardKind = defineCard(schema, (config, context) => {
   const { entities = [], title, icon } = config;
   const rowContext = createRowContext(context, colorChoice(config) ?? 'state');
@@ -32,6 +35,8 @@ export const entitiesCard: CardKind = defineCard(schema, (config, context) => {
   // The frontend would draw an empty box.
   if (rows.length === 0 && !hasTitle && !header && !footer) return null;
 
+  const isLow = (context.page?.height ?? Infinity) < LOWEST_PADDED_PAGE;
+
   function layOut(width: number): Block {
     const blocks = rows.map((row, at) => row(width - 2 * CARD_INSET, at === 0 && !hasTitle && !header));
     const list = stacked(
@@ -40,7 +45,9 @@ export const entitiesCard: CardKind = defineCard(schema, (config, context) => {
     );
     return stacked([
       ...(header ? [{ ...header(width), keepWithNext: true }] : []),
-      cardTop(context.theme, width, { title, icon, aside: toggle, overlap: 8 }),
+      isLow && !hasTitle
+        ? { width, height: ROW_GAP / 2, nodes: [], keepWithNext: true }
+        : cardTop(context.theme, width, { title, icon, aside: toggle, overlap: 8 }),
       padded(list, { left: CARD_INSET, right: CARD_INSET, bottom: footer ? 12 : CARD_INSET }),
       ...(footer ? [footer(width)] : []),
     ]);
