@@ -14,6 +14,8 @@ export interface GridOptions {
   max_columns?: number;
   min_rows?: number;
   max_rows?: number;
+  /** The widget's own: a picture is cropped to any height that a page leaves it. */
+  crops?: boolean;
 }
 
 /** A card with its config and data settled, ready to be placed. */

@@ -97,7 +97,20 @@ describe('page breaks', () => {
     expect([chart?.height, chart?.shrunkFrom, chart?.slice]).toEqual([150, undefined, undefined]);
   });
 
-  test('shrink it from its least height on a page that is lower still, and never cut it', () => {
+  test('let a card that would shed lines give up only the room that the grid added', () => {
+    const lines = (rows: unknown) => ({
+      sections: [{ cards: [block('A', 104, { grid: { rows, min_rows: 1 } })] }],
+    });
+    expect(pagesOf(lines('auto'), 100)).toMatchObject([[{ height: 100, shrunkFrom: 104 }]]);
+    expect(pagesOf(lines(4), 110)).toMatchObject([[{ height: 110, shrunkFrom: undefined }]]);
+  });
+
+  test('let a picture be cropped to a page of any height', () => {
+    const cards = [block('P', 400, { grid: { crops: true } })];
+    expect(pagesOf({ cards }, 60)).toMatchObject([[{ height: 60, shrunkFrom: undefined }]]);
+  });
+
+  test('shrink a chart from its least height on a page that is lower than that, and never cut it', () => {
     const chart = block('A', 400, { grid: { min_rows: 2 } });
     expect(pagesOf({ cards: [chart] }, 90)).toMatchObject([[{ height: 90, shrunkFrom: 120 }]]);
     expect(pagesOf({ cards: [chart] }, 55)).toMatchObject([

@@ -30,9 +30,14 @@ export function partThatFits({ card, width }: PlacedCard, offset: number, room: 
 }
 
 /** Set for a card that arranges itself in the height that it is given, as a chart, dial or picture does. */
-export function leastHeightOf({ card, width }: PlacedCard): number | undefined {
-  const rows = card.grid?.min_rows;
-  return rows === undefined || card.breaks?.(width).length ? undefined : heightOfRows(rows);
+export function leastHeightOf({ card, width, height }: PlacedCard): number | undefined {
+  const { min_rows: rows, crops } = card.grid ?? {};
+  if (crops) return heightOfRows(1);
+  if (rows === undefined || card.breaks?.(width).length) return undefined;
+  if (rows >= 2) return heightOfRows(rows);
+  // A card that can do with one row does so by shedding lines, so it gives up only its spare room.
+  const own = card.height(width);
+  return own < height ? own : undefined;
 }
 
 /** A card from `y` on, as one piece for each page. */

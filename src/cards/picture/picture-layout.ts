@@ -40,7 +40,7 @@ export function pictureLayout(theme: Theme, face: PictureFace, control?: Control
     const inner = width - 2 * CARD_BORDER;
     return Math.max(inner / face.ratio(inner), footer?.height(inner) ?? 0) + 2 * CARD_BORDER;
   };
-  return { grid: { min_rows: 1 }, masonrySize: 3, height, draw };
+  return { grid: { crops: true }, masonrySize: 3, height, draw };
 }
 
 /** A name and a state at the two ends of the band, or either alone in its middle. */
