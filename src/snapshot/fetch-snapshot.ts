@@ -9,24 +9,45 @@ import { fetchResource, isFresh } from './fetch-resource';
 import type { Home } from './home';
 import { snapshotKeys, type SnapshotSource, type StoredResource } from './keys';
 import { openHome, type Needs } from './open-home';
+import { readPending } from './pending';
 import type { Resource } from './resource';
 import { presentMoment, storeStates } from './store-states';
 
 /** Each flight can reveal further needs. Real dashboards settle in five or fewer when nothing is stored. */
 const MOST_FLIGHTS = 10;
 
+/** What the first flight has brought, before any of it is stored. */
+export interface FirstAnswers {
+  home: Home;
+  /** Whether this refresh has fetched all that has been read from that home. */
+  suffice(): boolean;
+}
+
+export interface Foresight {
+  /** Those of the first flight. */
+  needs: Needs;
+  /** Not called if other states have been stored meanwhile, since those may be newer than the answers. */
+  onAnswers(answers: FirstAnswers): void;
+}
+
+export interface Fetched<T> {
+  result: T;
+  needs: Needs;
+  /** Nothing was fetched beyond what was foreseen. */
+  wasForeseen: boolean;
+}
+
 /**
  * Fetches what `use` reads from the home, until it reads nothing new. The first flight holds all that
  * the stored snapshot calls for, so an unchanged dashboard takes one. Nothing is stored before the last
- * flight, so a refresh that breaks off leaves the old snapshot whole. `foreseen` is that first flight's
- * needs, if they have been worked out beforehand.
+ * flight, so a refresh that breaks off leaves the old snapshot whole.
  */
 export async function fetchSnapshot<T>(
   session: Session,
   account: Account,
-  use: (home: Home) => T,
-  foreseen?: Needs,
-): Promise<{ result: T; needs: Needs }> {
+  use: (home: Home, needs: Needs) => T,
+  foreseen?: Foresight,
+): Promise<Fetched<T>> {
   try {
     return await fetchOnto(cacheOf(account.id), session, account, use, foreseen);
   } catch (error) {
@@ -41,9 +62,9 @@ async function fetchOnto<T>(
   known: SnapshotSource,
   session: Session,
   account: Account,
-  use: (home: Home) => T,
-  foreseen?: Needs,
-): Promise<{ result: T; needs: Needs }> {
+  use: (home: Home, needs: Needs) => T,
+  foreseen?: Foresight,
+): Promise<Fetched<T>> {
   const cache = cacheOf(account.id);
   const askedAt = presentMoment();
   const fetched = new Map<string, unknown>();
@@ -72,8 +93,12 @@ async function fetchOnto<T>(
     fetched.set(snapshotKeys.state(entityId), state).set(snapshotKeys.display(entityId), display);
   }
 
+  function unheardOf(needs: Needs): string[] {
+    return [...needs.entityIds].filter((entityId) => !states.has(entityId));
+  }
+
   function entityRequests(needs: Needs): Promise<void>[] {
-    const unheard = [...needs.entityIds].filter((entityId) => !states.has(entityId));
+    const unheard = unheardOf(needs);
     if (!fetched.has(snapshotKeys.entityIds)) {
       if (needs.allEntities) return [fetchEntities('all')];
       return unheard.length > 0 ? [fetchEntities(unheard)] : [];
@@ -84,35 +109,46 @@ async function fetchOnto<T>(
     return wasShown ? [Promise.resolve()] : [];
   }
 
-  function resourceRequests(resource: Resource<unknown>): Promise<unknown>[] {
+  function lackingResources({ resources }: Needs): Resource<unknown>[] {
+    return [...resources.values()].filter((resource) => {
+      const key = snapshotKeys.resource(resource.key);
+      return !resource.late && !fetched.has(key) && !isFresh(resource, known.get(key), session);
+    });
+  }
+
+  async function request(resource: Resource<unknown>): Promise<void> {
     const key = snapshotKeys.resource(resource.key);
     const stored = known.get<StoredResource>(key);
-    if (resource.late || fetched.has(key) || isFresh(resource, stored, session)) return [];
-    return [
-      fetchResource(resource, stored, session, account).then((value) =>
-        fetched.set(key, reusing(stored, value)),
-      ),
-    ];
+    fetched.set(key, reusing(stored, await fetchResource(resource, stored, session, account)));
+  }
+
+  function isFetched(needs: Needs): boolean {
+    if (needs.allEntities && !fetched.has(snapshotKeys.entityIds)) return false;
+    return unheardOf(needs).length === 0 && lackingResources(needs).length === 0;
   }
 
   /** Says whether there was anything to ask for. */
   async function fly(needs: Needs): Promise<boolean> {
     checkNeeds(needs);
     const running = requireRunning(session);
-    const requests = [...entityRequests(needs), ...[...needs.resources.values()].flatMap(resourceRequests)];
+    const requests = [...entityRequests(needs), ...lackingResources(needs).map(request)];
     await Promise.all([running, ...requests]);
     return requests.length > 0;
   }
 
-  if (foreseen) await fly(foreseen);
+  if (foreseen) {
+    await fly(foreseen.needs);
+    const { home, needs } = openHome(source, readPending(account.id, Date.now()));
+    if (presentMoment() === askedAt) foreseen.onAnswers({ home, suffice: () => isFetched(needs) });
+  }
   for (let flight = 0; ; flight += 1) {
     const { home, needs } = openHome(source);
-    const result = use(home);
+    const result = use(home, needs);
     if (flight < MOST_FLIGHTS && (await fly(needs))) continue;
     storeStates(cache, states, askedAt);
     for (const entityId of states.keys()) fetched.delete(snapshotKeys.state(entityId));
     fetched.forEach((value, key) => cache.set(key, value));
-    return { result, needs };
+    return { result, needs, wasForeseen: flight === 0 };
   }
 }
 
@@ -120,39 +156,4 @@ async function fetchOnto<T>(
 function reusing(stored: StoredResource | undefined, fetched: StoredResource): StoredResource {
   const isSame = stored && JSON.stringify(stored.value) === JSON.stringify(fetched.value);
   return isSame ? { ...fetched, value: stored.value } : fetched;
-}
-
-/** How long one slow resource may keep the others from being drawn. */
-const PATIENCE_MS = 1_000;
-
-/**
- * Fetches the resources that must not delay a view. While some are slow, `onProgress` is called for
- * those that have come. Says whether anything has changed since that was last called.
- */
-export async function fetchLateResources(
-  session: Session,
-  account: Account,
-  needs: Needs,
-  onProgress?: () => void,
-): Promise<boolean> {
-  const cache = cacheOf(account.id);
-  let hasNews = false;
-  const requests = [...needs.resources.values()].map(async (resource) => {
-    const key = snapshotKeys.resource(resource.key);
-    const stored = cache.get<StoredResource>(key);
-    if (!resource.late || isFresh(resource, stored, session)) return;
-    const fetched = await fetchResource(resource, stored, session, account);
-    // Another refresh may have replaced or evicted the value that a failure would keep.
-    const present = cache.get<StoredResource>(key);
-    const value = fetched.failure ? present?.value : fetched.value;
-    hasNews ||= value !== stored?.value || !fetched.failure !== !stored?.failure;
-    cache.set(key, { ...fetched, value });
-  });
-  const reporter = setInterval(() => {
-    if (!hasNews || !onProgress) return;
-    hasNews = false;
-    onProgress();
-  }, PATIENCE_MS);
-  await Promise.all(requests).finally(() => clearInterval(reporter));
-  return hasNews;
 }

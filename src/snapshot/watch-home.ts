@@ -2,12 +2,13 @@ import type { Home } from './home';
 
 export interface WatchedHome {
   home: Home;
-  /** Whether another home gives the very same answers to all that has been read from this one. */
-  agreesWith(other: Home): boolean;
+  /** Goes on with another home, if that gives the very same answers to all that has been read so far. */
+  movesTo(other: Home): boolean;
 }
 
 /** Notes what is read, so that work which was derived from it can be kept for as long as it is true. */
-export function watchHome(source: Home): WatchedHome {
+export function watchHome(first: Home): WatchedHome {
+  let source = first;
   const checks = new Map<string, (other: Home) => boolean>();
   // Checking what a generated list read would cost as much as generating it again.
   let hasListedAll = false;
@@ -29,6 +30,10 @@ export function watchHome(source: Home): WatchedHome {
       read: (resource) => noted(`read ${resource.key}`, (home) => home.read(resource)),
       failure: (resource) => noted(`failure ${resource.key}`, (home) => home.failure(resource)),
     },
-    agreesWith: (other) => !hasListedAll && [...checks.values()].every((check) => check(other)),
+    movesTo(other) {
+      const agrees = !hasListedAll && [...checks.values()].every((check) => check(other));
+      if (agrees) source = other;
+      return agrees;
+    },
   };
 }

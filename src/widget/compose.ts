@@ -29,8 +29,10 @@ export interface ComposeOptions {
   /** In place of the view and page that the widget has been turned to. */
   view?: string;
   page?: number;
-  /** The stored home, from a caller that draws both themes and would have lists generated once. */
+  /** In place of the stored one. A caller that draws both themes passes one, so that lists are made once. */
   home?: Home;
+  /** When that home was fetched, if that is not stored yet. */
+  updatedAt?: number;
 }
 
 export interface Composed {
@@ -58,6 +60,7 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
   const shown = shownPage(config, canvas, plain, {
     view: options.view ?? place.view,
     page: options.page ?? place.page,
+    updatedAt: options.updatedAt,
   });
   if (typeof shown === 'string') {
     const message = ({ missing: 'viewNotFound', empty: 'noViews', unfetched: waiting } as const)[shown];

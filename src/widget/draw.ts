@@ -1,7 +1,9 @@
 import { readDevice } from '@/platform/device';
 import type { PlacedWidget, WidgetPicture } from '@/platform/widget-types';
 import { drawWidget } from '@/platform/widgets';
-import { removedWidgets, widgetConfigs } from '@/storage/widget-configs';
+import type { FirstAnswers } from '@/snapshot/fetch-snapshot';
+import { accounts } from '@/storage/accounts';
+import { removedWidgets, widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { reportFault } from './life/faults';
 import { asLastReported, hasSize, readPlacements } from './life/placements';
 import { faultPicture, messagePicture, pictureOf } from './picture';
@@ -18,6 +20,37 @@ export function redraw(placed: PlacedWidget): void {
   } catch (error) {
     showFault(widget, error);
   }
+}
+
+/**
+ * Draws the shown page from a refresh's first answers, so that a long view's other pages do not delay it.
+ * Says whether it did, which it does only if the page needs nothing more. It never throws.
+ */
+export function drawAhead(config: WidgetConfig, placed: PlacedWidget, answers: FirstAnswers): boolean {
+  const widget = asLastReported(placed);
+  const isWell = config.lastError === null && accounts.get(config.accountId)?.lastStatus === 'ok';
+  if (!isWell || widgetConfigs.get(widget.widgetId) !== config) return false;
+  try {
+    const picture = pictureOf(config, widget, { home: answers.home, updatedAt: Date.now() });
+    if (!answers.suffice()) return false;
+    send(widget, picture);
+    return true;
+  } catch {
+    // The draw that ends the refresh meets the same fault, and tells of it.
+    return false;
+  }
+}
+
+let isWarm = false;
+
+/** Evaluates the code that draws, which is most of the cost of a process's first picture. */
+export function warmUp(config: WidgetConfig, placed: PlacedWidget): void {
+  try {
+    if (!isWarm && sentPictures.size === 0) pictureOf(config, asLastReported(placed));
+  } catch {
+    // As above.
+  }
+  isWarm = true;
 }
 
 /** Every placed widget, or those of one account. */

@@ -64,5 +64,5 @@ function stillHolds(
   s: Surroundings,
 ): boolean {
   if (measured.isOutdated || measured.hasGrown) return false;
-  return measures === readMeasures(showing, layout.view.key) && watched.agreesWith(s.home);
+  return measures === readMeasures(showing, layout.view.key) && watched.movesTo(s.home);
 }

@@ -2,20 +2,23 @@ import { LimitError } from '@/limits';
 import type { WidgetPicture, WidgetTree } from '@/platform/widget-types';
 import type { Size } from '@/scene/nodes';
 import type { Appearance, WidgetConfig } from '@/storage/widget-configs';
-import { composeMessage, composeWidget, type Composed } from './compose';
+import { composeMessage, composeWidget, type Composed, type ComposeOptions } from './compose';
 import type { Message } from './frame/message';
 import { clicksFor } from './links';
 import { storedHome } from './surroundings';
 import { toWidgetTree } from './tree/to-widget-tree';
 
-/** What Android is given for a widget, from storage alone. */
-export function pictureOf(config: WidgetConfig, size: Size): WidgetPicture {
-  const home = storedHome(config.accountId);
+/** What Android is given for a widget. Without a `source`, it is drawn from storage alone. */
+export function pictureOf(
+  config: WidgetConfig,
+  size: Size,
+  source: Pick<ComposeOptions, 'home' | 'updatedAt'> = { home: storedHome(config.accountId) },
+): WidgetPicture {
   const picture = (shown: WidgetConfig): WidgetPicture =>
     inThemes(
       config.widgetId,
       config.appearance.theme,
-      (dark) => composeWidget(shown, size, { dark, home }),
+      (dark) => composeWidget(shown, size, { ...source, dark }),
       config,
     );
   try {

@@ -4,14 +4,16 @@ import { withTimeout } from '@/home-assistant/timeout';
 import { LimitError } from '@/limits';
 import { steadyNow } from '@/platform/steady-now';
 import type { Size } from '@/scene/nodes';
-import { fetchLateResources, fetchSnapshot } from '@/snapshot/fetch-snapshot';
-import type { Needs } from '@/snapshot/open-home';
+import { fetchLateResources } from '@/snapshot/fetch-late';
+import { fetchSnapshot, type FirstAnswers } from '@/snapshot/fetch-snapshot';
 import { accounts } from '@/storage/accounts';
 import { StorageFullError } from '@/storage/store';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
+import { storePlan } from './flight-plan';
+import { foresee } from './foresee';
 import { placeOf } from './place';
-import { rehearse, rehearseStored } from './rehearse';
-import { storeMeasures } from './stored-measures';
+import { rehearse, type Rehearsal } from './rehearse';
+import { readMeasures, storeMeasures } from './stored-measures';
 import { pause } from './taps/pause';
 import { markViewUpdated } from './view-updates';
 
@@ -19,6 +21,16 @@ import { markViewUpdated } from './view-updates';
 const REFRESH_LIMIT_MS = 22_000;
 /** Lets the token be read and the socket be asked for, before this thread is busy. */
 const HEAD_START_MS = 2;
+/** A server that has not answered by then is far enough away for other work to cost nothing. */
+const IDLE_MS = 20;
+
+/** Ways to an earlier picture. */
+export interface Shortcuts {
+  /** The server is taking its time. */
+  onWaiting(): void;
+  /** May draw before the rest of the view has been checked and stored. Says whether it did. */
+  drawAhead(answers: FirstAnswers): boolean;
+}
 
 const underWay = new Set<Promise<void>>();
 
@@ -32,8 +44,9 @@ export function refreshWidget(
   size: Size,
   view: string | undefined = placeOf(config.widgetId).view,
   onChange: () => void = () => undefined,
+  shortcuts?: Shortcuts,
 ): Promise<void> {
-  const refresh = fetchView(config, size, view, onChange)
+  const refresh = fetchView(config, size, view, onChange, shortcuts)
     .catch((error: unknown) => {
       recordFailure(config, error);
       onChange();
@@ -53,46 +66,61 @@ async function fetchView(
   size: Size,
   view: string | undefined,
   onChange: () => void,
+  shortcuts: Shortcuts | undefined,
 ): Promise<void> {
   const account = accounts.get(config.accountId);
   if (!account) return;
   const deadline = steadyNow() + REFRESH_LIMIT_MS;
   const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, deadline - steadyNow());
-  const foreseen = foresee(config, size, view);
+  let waiting: ReturnType<typeof setTimeout> | undefined;
+  const foreseen = pause(HEAD_START_MS).then(() => {
+    const needs = foresee(config, size, view);
+    if (shortcuts) waiting = setTimeout(shortcuts.onWaiting, IDLE_MS);
+    return needs;
+  });
+
+  let isDrawn = false;
+  function onAnswers(answers: FirstAnswers): void {
+    clearTimeout(waiting);
+    isDrawn = shortcuts?.drawAhead(answers) ?? false;
+  }
+
   await withSession(account, async (session) => {
-    const { result: shown, needs } = await inTime(
-      fetchSnapshot(session, account, (home) => rehearse(config, size, home, view), await foreseen),
+    const first = await foreseen;
+    const { result, needs, wasForeseen } = await inTime(
+      fetchSnapshot(
+        session,
+        account,
+        (...read) => rehearse(config, size, view, ...read),
+        first && { needs: first, onAnswers },
+      ),
     );
-    const now = Date.now();
-    if (shown) {
-      markViewUpdated(config, shown.view, now);
-      storeMeasures(shown.showing, shown.view, shown.measures);
-    }
-    accounts.update(account.id, { lastStatus: 'ok' });
-    record(config, {
-      lastUpdated: new Date(now).toISOString(),
-      lastError: shown === undefined ? 'view-not-found' : null,
-      failures: undefined,
-    });
-    onChange();
+    clearTimeout(waiting);
+    const hasMoved = storeOutcome(config, result);
+    if (!isDrawn || !wasForeseen || hasMoved) onChange();
     // Pictures that come too late do not make the view offline, and those that have come are drawn.
     if (await inTime(fetchLateResources(session, account, needs, onChange)).catch(() => true)) onChange();
-  }).finally(() => foreseen);
+  }).finally(() => foreseen.then(() => clearTimeout(waiting)));
 }
 
-/** Works out the first flight while the socket is connecting, which also evaluates the code that draws. */
-async function foresee(
-  config: WidgetConfig,
-  size: Size,
-  view: string | undefined,
-): Promise<Needs | undefined> {
-  await pause(HEAD_START_MS);
-  try {
-    return rehearseStored(config, size, view).needs;
-  } catch {
-    // The refresh meets the same fault, and knows how to mend or report it.
-    return undefined;
+/** Says whether the view's cards may lie elsewhere than they did. */
+function storeOutcome(config: WidgetConfig, shown: Rehearsal | undefined): boolean {
+  const now = Date.now();
+  let hasMoved = true;
+  if (shown) {
+    const before = readMeasures(shown.showing, shown.view);
+    markViewUpdated(config, shown.view, now);
+    storeMeasures(shown.showing, shown.view, shown.measures);
+    storePlan(config, shown.view, shown.plan);
+    hasMoved = before !== readMeasures(shown.showing, shown.view);
   }
+  accounts.update(config.accountId, { lastStatus: 'ok' });
+  record(config, {
+    lastUpdated: new Date(now).toISOString(),
+    lastError: shown === undefined ? 'view-not-found' : null,
+    failures: undefined,
+  });
+  return hasMoved;
 }
 
 function recordFailure(config: WidgetConfig, error: unknown): void {

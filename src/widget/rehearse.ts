@@ -8,6 +8,7 @@ import { openHome, type Needs } from '@/snapshot/open-home';
 import { cacheOf } from '@/storage/account-cache';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { canvasFor } from './canvas';
+import { startPlan, type FlightPlan } from './flight-plan';
 import { layOut } from './lay-out';
 import type { Showing } from './stored-measures';
 import { surroundingsOf } from './surroundings';
@@ -18,6 +19,7 @@ export interface Rehearsal {
   view: string;
   showing: Showing;
   measures: Measures;
+  plan: FlightPlan | undefined;
 }
 
 /** Draws every page for nothing but what that reads. Undefined if there is no such view. */
@@ -27,27 +29,31 @@ function drawAll(
   home: Home,
   view: string | undefined,
   defer?: Deferral,
-): Omit<Rehearsal, 'measures'> | undefined {
+  onLaidOut?: () => void,
+): Pick<Rehearsal, 'view' | 'showing'> | undefined {
   const s = surroundingsOf(home);
   const canvas = canvasFor(size, config.appearance.scale);
   const layout = layOut(config, canvas, s, view, defer && (() => defer));
   if (typeof layout === 'string') return undefined;
+  onLaidOut?.();
   // Hidden cards too, since a tap can reveal one before any refresh.
   mentionedEntities(layout.view.config).forEach((entityId) => home.state(entityId));
   layout.pages.forEach((items) => rehearseTaps(drawPage(items, s.theme), s));
   return { view: layout.view.key, showing: { config, canvas, locale: s.locale } };
 }
 
-/** Reads all that the view needs from the home, and measures its cards for the draws that follow. */
+/** Reads all that the view needs from the home, and notes what the next draws and the next refresh go by. */
 export function rehearse(
   config: WidgetConfig,
   size: Size,
-  home: Home,
   view: string | undefined,
+  home: Home,
+  needs: Needs,
 ): Rehearsal | undefined {
   const measured = measuring();
-  const drawn = drawAll(config, size, home, view, measured.defer);
-  return drawn && { ...drawn, measures: measured.measures };
+  const planner = startPlan(home, needs);
+  const drawn = drawAll(config, size, home, view, planner.watching(measured.defer), planner.endLayout);
+  return drawn && { ...drawn, measures: measured.measures, plan: planner.plan() };
 }
 
 /** What a refresh of the view would ask for, as far as what is stored reveals it. */

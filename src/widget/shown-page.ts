@@ -22,7 +22,7 @@ export function shownPage(
   config: WidgetConfig,
   canvas: Size,
   s: Surroundings,
-  wanted: { view: string | undefined; page: number },
+  wanted: { view: string | undefined; page: number; updatedAt?: number },
   mayRetry: boolean = true,
 ): ShownPage | NoLayout {
   const showing = { config, canvas, locale: s.locale };
@@ -30,7 +30,7 @@ export function shownPage(
   if (typeof laidOut === 'string') return laidOut;
 
   const { layout, measured } = laidOut;
-  const updatedAt = viewUpdatedAt(config, layout.view.key);
+  const updatedAt = wanted.updatedAt ?? viewUpdatedAt(config, layout.view.key);
   const pages = updatedAt === undefined ? 1 : Math.max(1, layout.pages.length);
   const page = Math.min(Math.max(1, wanted.page), pages);
   const items = updatedAt === undefined ? undefined : layout.pages[page - 1];

@@ -5,6 +5,7 @@ import { exportedBuild } from '../expo/export';
 export interface MetroModule {
   /** From the project's root, such as `/src/widget/draw.ts`. */
   source: string;
+  id: number;
   /** Its `__d(…)` call, minified. */
   code: string;
 }
@@ -28,6 +29,11 @@ export async function readMetroBundle(): Promise<MetroBundle> {
   const [prelude = '', ...codes] = text.slice(0, startAt).split(/\n(?=__d\()/);
   // The map lists the polyfills, and then the modules in the bundle's order.
   const sources: string[] = JSON.parse(readFileSync(`${file}.map`, 'utf8')).sources.slice(-codes.length);
-  const modules = codes.map((code, at) => ({ source: sources[at] ?? '', code }));
+  const modules = codes.map((code, at) => ({ source: sources[at] ?? '', id: idOf(code), code }));
   return { text, prelude, modules, start: text.slice(startAt) };
+}
+
+/** It follows the factory, which is the call's first argument. */
+function idOf(code: string): number {
+  return Number([...code.matchAll(/\},(\d+),[[{]/g)].at(-1)?.[1]);
 }

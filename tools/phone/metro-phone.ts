@@ -7,6 +7,8 @@ import { readMetroBundle, type MetroBundle, type MetroModule } from './metro-bun
 
 export interface MetroApp {
   global: Context;
+  /** When the bundle's evaluation began, by the machine's precise clock. */
+  startedAt: number;
   /** The modules that have run in this process, in order. React Native's own start-up is not among them. */
   evaluated: MetroModule[];
   evaluatedBytes(): number;
@@ -17,8 +19,6 @@ export interface MetroApp {
 }
 
 export type MetroPhone = Launcher<MetroApp>;
-
-type Factory = (...values: [Context, unknown, unknown, unknown, { exports: unknown }]) => void;
 
 const INITIALIZE_CORE = '/node_modules/react-native/Libraries/Core/InitializeCore.js';
 /** It prepares relative addresses for server routes, which this app has not, through native modules. */
@@ -35,21 +35,28 @@ export async function createMetroPhone(options?: PhoneOptions): Promise<MetroPho
   return new Launcher(await (program ??= readMetroBundle().then(programOf)), options);
 }
 
+/** Each module first asks the phone whether to run. Wrapping thousands as they are defined would be timed. */
+function asking({ code }: MetroModule, at: number): string {
+  const opening = /^__d\(function\((?:[\w$]+,){4}([\w$]+)[^)]*\)\{(?:(["'])use strict\2;?)?/;
+  if (!opening.test(code)) throw new Error(`A module is not in Metro's usual form: ${code.slice(0, 80)}`);
+  return code.replace(opening, (start, module: string) => `${start};if(!__runs(${at},${module}))return;`);
+}
+
 function programOf({ prelude, modules, start }: MetroBundle): Program<MetroApp> {
   // Compiled once for all processes, as Hermes's bytecode is.
-  const scripts = {
-    prelude: new Script(prelude, { filename: 'metro-prelude.js' }),
-    modules: new Script(modules.map(({ code }) => code).join('\n'), { filename: 'metro-modules.js' }),
-    start: new Script(start),
-  };
+  const scripts = [
+    new Script(prelude, { filename: 'metro-prelude.js' }),
+    new Script(modules.map(asking).join('\n'), { filename: 'metro-modules.js' }),
+    new Script(start),
+  ];
   const fakeNames = modules.map(({ source }) => fakeNameOf(source));
+  const ids = new Map(modules.map(({ source, id }) => [source, id]));
   const lines = modules.flatMap(({ source, code }) => code.split('\n').map(() => source));
 
   return (process: AppProcess<unknown>) => {
     const { Buffer: _buffer, crypto: _crypto, ...globals } = fakeGlobals(process);
-    const global = createHermesRealm(globals);
+    const global = createHermesRealm({ ...globals, __runs: runs });
     const evaluated: MetroModule[] = [];
-    const ids = new Map<string, number>();
     const load = <T>(source: string): T => global.__r(ids.get(source) ?? source);
 
     /** The globals of React Native's start-up that Expo's own builds on. */
@@ -58,26 +65,19 @@ function programOf({ prelude, modules, start }: MetroBundle): Program<MetroApp> 
       Object.assign(global, { AbortController, AbortSignal, FormData: class {}, Headers: class {} });
     }
 
-    scripts.prelude.runInContext(global);
-    const define = global.__d;
-    let count = 0;
-    global.__d = (factory: Factory, id: number, dependencies: unknown): void => {
-      const [module, fakeName] = [modules[count] as MetroModule, fakeNames[count++]];
-      const run: Factory = (...values) => {
-        if (module.source === INITIALIZE_CORE) return initializeCore();
-        if (module.source === METRO_RUNTIME) return;
-        if (fakeName) return void (values[4].exports = process.require(fakeName));
-        evaluated.push(module);
-        factory(...values);
-      };
-      ids.set(module.source, id);
-      define(run, id, dependencies);
-    };
-    scripts.modules.runInContext(global);
-    scripts.start.runInContext(global);
+    function runs(at: number, defined: { exports: unknown }): boolean {
+      const [module, fakeName] = [modules[at] as MetroModule, fakeNames[at]];
+      if (module.source === INITIALIZE_CORE) initializeCore();
+      else if (fakeName) defined.exports = process.require(fakeName);
+      else if (module.source !== METRO_RUNTIME) return evaluated.push(module) > 0;
+      return false;
+    }
+
+    const startedAt = performance.timeOrigin + performance.now();
+    for (const script of scripts) script.runInContext(global);
     const evaluatedBytes = (): number =>
       evaluated.reduce((sum, { code }) => sum + Buffer.byteLength(code), 0);
-    return { global, evaluated, evaluatedBytes, load, sourceAt: (line) => lines[line] };
+    return { global, startedAt, evaluated, evaluatedBytes, load, sourceAt: (line) => lines[line] };
   };
 }
 

@@ -1,7 +1,6 @@
 import type { PlacedWidget } from '@/platform/widget-types';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
-import { redraw } from '../draw';
-import { refreshWidget } from '../refresh';
+import { refreshPlaced } from '../refresh-placed';
 import { asLastReported, hasSize } from './placements';
 import { isDue } from './schedule';
 
@@ -33,9 +32,7 @@ function dueConfig(widget: PlacedWidget, accountId?: string): WidgetConfig | und
 }
 
 function start(config: WidgetConfig, widget: PlacedWidget): Promise<void> {
-  const refresh = refreshWidget(config, asLastReported(widget), undefined, () => redraw(widget)).finally(() =>
-    running.delete(widget.widgetId),
-  );
+  const refresh = refreshPlaced(config, widget).finally(() => running.delete(widget.widgetId));
   running.set(widget.widgetId, refresh);
   return refresh;
 }

@@ -7,6 +7,7 @@ import { forgetLostPictures, reusePicture } from '@/snapshot/resources/picture-s
 import { cacheOf } from '@/storage/account-cache';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
+import { planKey, PLANS } from '../flight-plan';
 import { placeOf } from '../place';
 import { refreshesEnded } from '../refresh';
 import { rehearseStored } from '../rehearse';
@@ -23,6 +24,7 @@ const FETCHED_PREFIXES = [
   snapshotKeys.entityIds,
   VIEW_UPDATES,
   MEASURES,
+  PLANS,
 ];
 
 const SWEPT_AT = 'swept-at';
@@ -68,7 +70,8 @@ function keysInUse(config: WidgetConfig, widget: PlacedWidget): string[] {
   const recent = views.filter((view) => (viewUpdatedAt(config, view) ?? -Infinity) > since);
   return [...new Set([undefined, placeOf(config.widgetId).view, ...recent])].flatMap((view) => {
     const { shown, needs } = rehearseStored(config, widget, view);
-    const own = shown === undefined ? [] : [viewUpdateKey(config, shown), measuresKey(config, shown)];
+    const own =
+      shown === undefined ? [] : [viewUpdateKey, measuresKey, planKey].map((keyOf) => keyOf(config, shown));
     return [...own, ...keysOf(needs, config.accountId)];
   });
 }

@@ -4,9 +4,9 @@ import { withSession } from '@/home-assistant/shared-session';
 import { watchStates } from '@/home-assistant/states';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs } from '@/storage/widget-configs';
-import { redraw, redrawAll } from '../draw';
+import { redrawAll } from '../draw';
 import { readPlacements } from '../life/placements';
-import { refreshWidget } from '../refresh';
+import { refreshPlaced } from '../refresh-placed';
 import { pause } from '../taps/pause';
 import { audienceOf } from './audience';
 
@@ -60,7 +60,7 @@ export function followAccount(accountId: string): () => void {
 async function refreshWidgets(accountId: string): Promise<void> {
   const refreshes = (await readPlacements()).map((widget) => {
     const config = widgetConfigs.get(widget.widgetId);
-    return config?.accountId === accountId && refreshWidget(config, widget, undefined, () => redraw(widget));
+    return config?.accountId === accountId && refreshPlaced(config, widget);
   });
   await Promise.all(refreshes);
 }

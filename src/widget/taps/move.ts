@@ -5,21 +5,20 @@ import type { WidgetConfig } from '@/storage/widget-configs';
 import { redraw } from '../draw';
 import { viewAt } from '../links';
 import { placeOf, showPlace, type Place } from '../place';
-import { refreshWidget } from '../refresh';
+import { refreshPlaced } from '../refresh-placed';
 import { storedHome, surroundingsOf } from '../surroundings';
 
 /** The taps that change what the widget shows, and nothing on the server. */
 export async function move(tap: Tap, config: WidgetConfig, widget: PlacedWidget): Promise<void> {
-  const refresh = (): Promise<void> => refreshWidget(config, widget, undefined, () => redraw(widget));
   const turnTo = (place: Partial<Place>): Promise<void> => {
     showPlace(widget.widgetId, place);
     redraw(widget);
-    return refresh();
+    return refreshPlaced(config, widget);
   };
   const { view = config.viewPath, trail } = placeOf(widget.widgetId);
   switch (tap.kind) {
     case 'refresh':
-      return refresh();
+      return refreshPlaced(config, widget);
     case 'page':
       showPlace(widget.widgetId, { page: tap.page });
       return redraw(widget);
