@@ -20,6 +20,9 @@ const LAYERS = [
   'platform',
 ];
 
+/** Each is imported through its file in `src/libraries`, which the bundle holds without what is unused. */
+const SHAKEN = 'zod|d3-array|d3-scale|d3-shape|es-toolkit|domhandler|htmlparser2|home-assistant-js-websocket';
+
 const TESTS = ['**/*.test.{ts,tsx}'];
 
 /** @param {string} layer */
@@ -28,6 +31,7 @@ function importRules(layer) {
   // The demo home offers the client's kind of socket.
   const exception = layer === 'demo' ? '(?!home-assistant/socket$)' : '';
   const patterns = [
+    { regex: `^(${SHAKEN})$|^zod/`, message: 'Import it from @/libraries.' },
     { regex: '^node:|^(\\.\\./)+(tools|e2e)/', message: 'A phone has neither Node nor the tools.' },
     { regex: `^(\\.\\./)+(${[...above, 'app'].join('|')})/`, message: 'Import another layer as @/….' },
     ...above.map((upper) => ({
@@ -83,7 +87,7 @@ const networkWays = {
   module: importsOf(NETWORK_MODULES),
   seam: importsOf(NETWORK_SEAMS),
   ownSocket:
-    'ImportDeclaration[source.value=home-assistant-js-websocket][importKind!=type] > ImportSpecifier[importKind!=type][imported.name!=Connection]',
+    'ImportDeclaration[source.value=home-assistant-js-websocket][importKind!=type] > ImportSpecifier[importKind!=type][imported.name!=Connection], ExportNamedDeclaration[source.value=home-assistant-js-websocket][exportKind!=type] > ExportSpecifier[exportKind!=type][local.name!=Connection]',
 };
 
 /** @param {(keyof typeof networkWays)[]} allowed */
@@ -95,7 +99,7 @@ function networkRules(...allowed) {
 }
 
 export default defineConfig(
-  globalIgnores(['.cache', '.expo', 'android', 'ios', '**/dist', 'expo-env.d.ts']),
+  globalIgnores(['.cache', '.expo', 'src/scene/glyph-parts', 'android', 'ios', '**/dist', 'expo-env.d.ts']),
   js.configs.recommended,
   typescript.configs.recommended,
   {

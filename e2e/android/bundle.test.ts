@@ -4,8 +4,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { Linter } from 'eslint';
+import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 import { shippedPackages } from '../../tools/licences/notices.cjs';
+import { shake } from '../../tools/metro/shake.cjs';
 import { createMetroPhone } from '../../tools/phone';
 import { readMetroBundle } from '../../tools/phone/metro-bundle';
 import { servedPhone } from '../../tools/phone/served-phone';
@@ -44,14 +46,29 @@ test("it has the app's screens and nothing of the browser's home screen", () => 
 
 test('the licences screen covers each package in it (list a missing one in tools/licences/indirect.json)', () => {
   const folder = /^\/node_modules\/((.*\/node_modules\/)?(@[^/]+\/)?[^/]+)/;
-  const bundled = new Set(bundle.modules.flatMap(({ source }) => folder.exec(source)?.[1] ?? []));
+  const sources = bundle.modules.flatMap(({ source }) =>
+    source.startsWith('/src/libraries/') ? shake(`.${source}`).sources.map((each) => `/${each}`) : source,
+  );
+  const bundled = new Set(sources.flatMap((source) => folder.exec(source)?.[1] ?? []));
   expect(bundled).toContain('zod');
   expect(shippedPackages()).toEqual(expect.arrayContaining([...bundled]));
 });
 
-test("it leaves out zod's translations", () => {
-  const locales = bundle.modules.filter(({ source }) => source.includes('/zod/v4/locales/'));
-  expect(locales.map(({ source }) => path.basename(source))).toEqual(['en.js']);
+test('it holds its shaken libraries once, and only as shaken', () => {
+  const whole = /^\/node_modules\/(zod|d3-scale|htmlparser2|home-assistant-js-websocket)\//;
+  const sources = bundle.modules.map(({ source }) => source);
+  expect(sources).toContain('/src/libraries/zod.ts');
+  expect(sources.filter((source) => whole.test(source))).toEqual([]);
+});
+
+test("its parts of the icon font's map hold every name, and nothing else", async () => {
+  const phone = await createMetroPhone();
+  const { glyphsNear } = phone.app.load('/src/scene/glyphs.metro.ts');
+  const found = Object.keys(glyphs).map((name) => [name, glyphsNear(name)?.[name]]);
+  expect(Object.fromEntries(found)).toEqual(glyphs);
+  expect(
+    ['', 'zz-top', '__proto__', 'home-nowhere'].flatMap((name) => glyphsNear(name)?.[name] ?? []),
+  ).toEqual([]);
 });
 
 test('it registers the app and the set-up screen without evaluating either', async () => {
@@ -151,7 +168,9 @@ test('the app names no global that a phone lacks, on any path', async () => {
   const unknown = ({ source, code }) =>
     linter.verify(code, config).map(({ message }) => `${source}: ${message}`);
   expect(unknown({ source: 'probe', code: 'localStorage.clear()' })).toHaveLength(1);
-  expect(bundle.modules.filter(({ source }) => /^\/(app|src)\//.test(source)).flatMap(unknown)).toEqual([]);
+  expect(
+    bundle.modules.filter(({ source }) => /^\/(app|src)\/(?!libraries\/)/.test(source)).flatMap(unknown),
+  ).toEqual([]);
 });
 
 test('it compiles to Hermes bytecode, regular expressions included', () => {

@@ -34,7 +34,6 @@ const ABLE_TO_CONNECT = {
   'expo-font': 'loads them through expo-asset',
   'expo-file-system': 'downloads only when called, which the linter refuses',
   'expo-router': 'fetches only for a route with a server loader, and no route has one',
-  'home-assistant-js-websocket': 'is given a socket, and the linter refuses its own',
   '@tanstack/query-core': 'has a method of that name',
   'react-hook-form': 'fetches only for a <Form> with an action, which no screen uses',
   'react-native-svg': 'fetches only for SvgUri, which no screen uses',
@@ -50,7 +49,8 @@ const NETWORK_CALL =
 let modules: MetroModule[];
 beforeAll(async () => void ({ modules } = await readMetroBundle()), 600_000);
 
-const packageOf = ({ source }: MetroModule) => /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1];
+const packageOf = ({ source }: MetroModule) =>
+  /.*(?:node_modules|src\/libraries)\/((?:@[^/]+\/)?[^/]+)/.exec(source)?.[1];
 
 test('the Android bundle names no host but the known ones', () => {
   const named = modules.flatMap((module) =>

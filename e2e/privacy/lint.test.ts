@@ -21,6 +21,7 @@ test.each([
   'void import("../platform/socket");',
   'require("react-native-webview");',
   'import { createConnection } from "home-assistant-js-websocket";',
+  'export { createConnection } from "home-assistant-js-websocket";',
 ])('the linter refuses `%s` outside the gate', async (code) => {
   for (const file of ['src/cards/any.ts', 'src/screens/Any.tsx', 'src/platform/any.web.ts', 'app/any.tsx'])
     expect(await isRefused(code, file), file).toBe(true);

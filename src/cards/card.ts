@@ -1,5 +1,5 @@
-import type { z } from 'zod';
 import type { Surroundings } from '@/entities/surroundings';
+import type * as z from '@/libraries/zod';
 import { remembered } from '@/remembered';
 import type { BoxNode, CardMark, Rect, SceneNode, Size } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
@@ -87,7 +87,7 @@ export type CardKind = (config: RawConfig, context: CardContext) => Card | null;
 export type CardFamily = Record<string, () => CardKind>;
 
 export function defineCard<Config>(
-  schema: z.ZodType<Config>,
+  schema: z.ZodMiniType<Config>,
   resolve: (config: Config, context: CardContext) => Card | null,
 ): CardKind {
   // A card is resolved several times for one picture.

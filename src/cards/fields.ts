@@ -1,33 +1,37 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 
 // Configs are typed into YAML, and the frontend shrugs at most slips. So an optional field that is
 // null or of the wrong kind reads as absent, and a number in quotes reads as the number.
 
-export function optional<T>(schema: z.ZodType<T>): z.ZodType<T | undefined> {
-  return schema.optional().catch(undefined);
+export function optional<T>(schema: z.ZodMiniType<T>): z.ZodMiniType<T | undefined> {
+  return z.catch(z.optional(schema), undefined);
 }
 
-const scalarText = z.union([z.string(), z.number().transform(String)]);
-const numeric = z.union([z.number(), z.string().trim().min(1).transform(Number).pipe(z.number())]);
+const scalarText = z.union([z.string(), z.mapped(z.number(), String)]);
+const numeric = z.union([
+  z.number(),
+  z.pipe(z.mapped(z.string().check(z.trim(), z.minLength(1)), Number), z.number()),
+]);
 
 export const textField = optional(scalarText);
 export const numberField = optional(numeric);
 export const flagField = optional(z.boolean());
 export const recordField = optional(z.record(z.string(), z.unknown()));
 /** For values that a shared reader takes as they are: names, actions, conditions and nested cards. */
-export const rawField = z.unknown().optional();
-export const timeZoneField = optional(z.string().refine(isTimeZone));
-export const entityField = z.string().trim().min(1);
+export const rawField = z.optional(z.unknown());
+export const timeZoneField = optional(z.string().check(z.refine(isTimeZone)));
+export const entityField = z.string().check(z.trim(), z.minLength(1));
 
 /** A list in which a lone item counts as a list of one and items that do not fit are left out. */
-export function listField<T>(item: z.ZodType<T>): z.ZodType<T[] | undefined> {
-  return z
-    .unknown()
-    .transform((value) => (value == null ? undefined : [value].flat().flatMap((each) => fitting(item, each))))
-    .optional();
+export function listField<T>(item: z.ZodMiniType<T>): z.ZodMiniType<T[] | undefined> {
+  return z.optional(
+    z.mapped(z.unknown(), (value) =>
+      value == null ? undefined : [value].flat().flatMap((each) => fitting(item, each)),
+    ),
+  );
 }
 
-function fitting<T>(schema: z.ZodType<T>, value: unknown): T[] {
+function fitting<T>(schema: z.ZodMiniType<T>, value: unknown): T[] {
   const parsed = schema.safeParse(value);
   return parsed.success ? [parsed.data] : [];
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { GridOptions, RawConfig } from './card';
 import { isRecord, numberField, optional } from './fields';
 
@@ -15,23 +15,24 @@ const gridSchema = z.object({
 });
 
 /** The older `layout_options` count four columns across a section. */
-const legacySchema = z
-  .object({
+const legacySchema = z.mapped(
+  z.object({
     grid_columns: columns,
     grid_rows: rows,
     grid_min_columns: numberField,
     grid_max_columns: numberField,
     grid_min_rows: numberField,
     grid_max_rows: numberField,
-  })
-  .transform((legacy) => ({
+  }),
+  (legacy) => ({
     columns: legacy.grid_columns === 'full' ? 'full' : tripled(legacy.grid_columns),
     rows: legacy.grid_rows,
     min_columns: tripled(legacy.grid_min_columns),
     max_columns: tripled(legacy.grid_max_columns),
     min_rows: legacy.grid_min_rows,
     max_rows: legacy.grid_max_rows,
-  }));
+  }),
+);
 
 function tripled(count: number | undefined): number | undefined {
   return count === undefined ? undefined : count * 3;

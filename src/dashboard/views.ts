@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import type { RawConfig } from '@/cards/card';
 import { flagField, isRecord, listField, rawField, textField } from '@/cards/fields';
+import * as z from '@/libraries/zod';
 import { remembered } from '@/remembered';
 import type { Home } from '@/snapshot/home';
 import { currentUser } from '@/snapshot/resources/server';

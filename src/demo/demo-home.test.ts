@@ -1,7 +1,7 @@
 import { inflateSync } from 'node:zlib';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
-import { z } from 'zod';
 import { connect } from '@/home-assistant/connect';
+import * as z from '@/libraries/zod';
 import { isKnownIcon } from '@/scene/icon';
 import { BUILT_IN_DEMO_URL } from './address';
 import { DEMO_DASHBOARD } from './dashboard';

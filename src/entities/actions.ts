@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { remembered } from '@/remembered';
 import type { CallTap, Confirmation, Tap } from '@/scene/tap';
 import { currentUser } from '@/snapshot/resources/server';
@@ -20,23 +20,23 @@ const ONE_TAP_DOMAINS = new Set(
   ),
 );
 
-const data = z.record(z.string(), z.unknown()).nullish();
+const data = z.nullish(z.record(z.string(), z.unknown()));
 const actionSchema = z.object({
   action: z.string(),
-  entity: z.string().nullish(),
-  navigation_path: z.string().nullish(),
-  url_path: z.string().nullish(),
-  perform_action: z.string().nullish(),
-  service: z.string().nullish(),
+  entity: z.nullish(z.string()),
+  navigation_path: z.nullish(z.string()),
+  url_path: z.nullish(z.string()),
+  perform_action: z.nullish(z.string()),
+  service: z.nullish(z.string()),
   data,
   service_data: data,
   target: data,
-  confirmation: z.unknown().optional(),
+  confirmation: z.optional(z.unknown()),
 });
-type Action = z.infer<typeof actionSchema>;
+type Action = z.output<typeof actionSchema>;
 const confirmationSchema = z.object({
-  text: z.string().optional().catch(undefined),
-  exemptions: z.array(z.object({ user: z.string() })).catch([]),
+  text: z.catch(z.optional(z.string()), undefined),
+  exemptions: z.catch(z.array(z.object({ user: z.string() })), []),
 });
 
 const parsedActions = new WeakMap<object, { data?: Action }>();

@@ -1,5 +1,5 @@
-import { group } from 'd3-array';
 import { domainOf, type EntityDisplay, type EntityState } from '@/home-assistant/entity';
+import { group } from '@/libraries/d3-array';
 import type { Home } from '@/snapshot/home';
 import { areaRegistry, deviceRegistry, type Area, type Device } from '@/snapshot/resources/registries';
 import { deviceClassOf } from './domains';

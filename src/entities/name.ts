@@ -1,11 +1,11 @@
-import { z } from 'zod';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { Home } from '@/snapshot/home';
 import { areaOf, deviceOf, floorOf, parentDeviceOf } from './place';
 import type { Surroundings } from './surroundings';
 
-const namePart = z.object({ type: z.string(), text: z.coerce.string().optional() });
-type NamePart = z.infer<typeof namePart>;
+const namePart = z.object({ type: z.string(), text: z.optional(z.coerce.string()) });
+type NamePart = z.output<typeof namePart>;
 
 /** A card's `name` is a text, or parts such as `{ type: 'area' }` that are joined by spaces. */
 export function entityName({ home }: Surroundings, entity: EntityState, nameConfig?: unknown): string {

@@ -1,18 +1,18 @@
 import dayjs from 'dayjs';
-import { z } from 'zod';
 import { formatDate } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
+import * as z from '@/libraries/zod';
 import { relativeTime, timeSpan } from './relative-time';
 import type { Surroundings } from './surroundings';
 import { capitalised } from './words';
 
 const formatType = z.enum(['relative', 'total', 'date', 'time', 'datetime']);
 const timeFormat = z.union([
-  formatType.transform((type) => ({ type, style: undefined })),
-  z.object({ type: formatType, style: z.string().optional() }),
+  z.mapped(formatType, (type) => ({ type, style: undefined })),
+  z.object({ type: formatType, style: z.optional(z.string()) }),
 ]);
 
-export type TimeFormat = z.infer<typeof formatType>;
+export type TimeFormat = z.output<typeof formatType>;
 
 const LONG_DATE = { year: 'numeric', month: 'long', day: 'numeric' } as const;
 const NUMERIC_DATE = { year: 'numeric', month: 'numeric', day: 'numeric' } as const;

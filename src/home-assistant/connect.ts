@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Credentials } from '@/storage/credentials';
 import { ConnectionError } from './errors';
 import { openSocket } from './network';
@@ -8,7 +8,7 @@ import { withTimeout } from './timeout';
 
 const greeting = z.object({
   type: z.enum(['auth_required', 'auth_ok', 'auth_invalid']),
-  ha_version: z.string().default(''),
+  ha_version: z._default(z.string(), ''),
 });
 
 /** The token is sent only after the other end has greeted as Home Assistant does. See also `openSession`. */
@@ -66,7 +66,7 @@ function closedEarly({ message, reason }: SocketEvent): ConnectionError {
   return new ConnectionError('unreachable', message || reason);
 }
 
-function readGreeting(data: unknown): z.infer<typeof greeting> | undefined {
+function readGreeting(data: unknown): z.output<typeof greeting> | undefined {
   try {
     return greeting.parse(JSON.parse(String(data)));
   } catch {

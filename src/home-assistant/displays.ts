@@ -1,38 +1,40 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { EntityDisplay } from './entity';
 import { CommandError } from './errors';
 import type { Session } from './session';
 import type { EntitySelection } from './states';
 
-const maybeText = z.string().nullish();
-const precision = z.custom<number>(isPrecision).nullish().catch(null);
+const maybeText = z.nullish(z.string());
+const precision = z.catch(z.nullish(z.custom<number>(isPrecision)), null);
 
 const entries = z.record(
   z.string(),
-  z
-    .object({
-      platform: z.string(),
-      name: maybeText,
-      original_name: maybeText,
-      icon: maybeText,
-      translation_key: maybeText,
-      has_entity_name: z.boolean().optional(),
-      next_name_part: maybeText,
-      device_id: maybeText,
-      area_id: maybeText,
-      entity_category: maybeText,
-      hidden_by: maybeText,
-      labels: z.array(z.string()).optional(),
-      options: z
-        .object({
-          sensor: z
-            .object({ display_precision: precision, suggested_display_precision: precision })
-            .optional(),
-        })
-        .nullish(),
-    })
-    .nullable()
-    .catch(null),
+  z.catch(
+    z.nullable(
+      z.object({
+        platform: z.string(),
+        name: maybeText,
+        original_name: maybeText,
+        icon: maybeText,
+        translation_key: maybeText,
+        has_entity_name: z.optional(z.boolean()),
+        next_name_part: maybeText,
+        device_id: maybeText,
+        area_id: maybeText,
+        entity_category: maybeText,
+        hidden_by: maybeText,
+        labels: z.optional(z.array(z.string())),
+        options: z.nullish(
+          z.object({
+            sensor: z.optional(
+              z.object({ display_precision: precision, suggested_display_precision: precision }),
+            ),
+          }),
+        ),
+      }),
+    ),
+    null,
+  ),
 );
 
 // Its thousands of entries are checked as they are read, which is several times quicker than a schema for each.

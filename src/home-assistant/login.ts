@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { ConnectionError } from './errors';
 import { requestServer, textOf } from './http';
 import { openSession, type Access } from './open-session';

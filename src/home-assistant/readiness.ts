@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { CommandError, ConnectionError } from './errors';
 import type { Session } from './session';
 
-const configReply = z.object({ state: z.string().optional() });
+const configReply = z.object({ state: z.optional(z.string()) });
 
 const checks = new WeakMap<Session, Promise<void>>();
 

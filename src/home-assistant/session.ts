@@ -1,5 +1,5 @@
-import { Connection, type ConnectionOptions, type HaWebSocket } from 'home-assistant-js-websocket';
-import { z } from 'zod';
+import { Connection, type ConnectionOptions, type HaWebSocket } from '@/libraries/home-assistant';
+import * as z from '@/libraries/zod';
 import { CommandError, ConnectionError } from './errors';
 import { guardedSocket } from './guarded-socket';
 import type { Socket } from './socket';
@@ -11,11 +11,11 @@ export type Command = { type: string } & Record<string, unknown>;
 export interface Session {
   readonly version: string;
   readonly isOpen: boolean;
-  command<T>(command: Command, reply: z.ZodType<T>): Promise<T>;
+  command<T>(command: Command, reply: z.ZodMiniType<T>): Promise<T>;
   /** For data that the server offers only as a subscription. */
-  firstEvent<T>(command: Command, event: z.ZodType<T>): Promise<T>;
+  firstEvent<T>(command: Command, event: z.ZodMiniType<T>): Promise<T>;
   /** Resolves, with the way to stop, once the server has agreed. Malformed events are dropped. */
-  subscribe<T>(command: Command, event: z.ZodType<T>, listener: (event: T) => void): Promise<() => void>;
+  subscribe<T>(command: Command, event: z.ZodMiniType<T>, listener: (event: T) => void): Promise<() => void>;
   /** Resolves when the socket has closed, for whatever reason. */
   readonly closed: Promise<void>;
   close(): void;
@@ -105,7 +105,7 @@ export function startSession(socket: Socket, version: string): Session {
   };
 }
 
-function checked<T>(command: Command, schema: z.ZodType<T>, reply: unknown): T {
+function checked<T>(command: Command, schema: z.ZodMiniType<T>, reply: unknown): T {
   const parsed = schema.safeParse(reply);
   if (parsed.success) return parsed.data;
   throw new CommandError('bad_reply', `${command.type}: ${z.prettifyError(parsed.error)}`);

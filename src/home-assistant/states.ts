@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { EntityState } from './entity';
 import { requireRunning } from './readiness';
 import type { Command, Session } from './session';
@@ -10,27 +10,27 @@ const attributes = z.custom<Record<string, unknown>>(isObject);
 /** Seconds, within what a Date can hold. */
 const isSeconds = (value: unknown): boolean => typeof value === 'number' && value >= 0 && value <= 1e11;
 const seconds = z.custom<number>(isSeconds);
-const compressed = z.object({ s: z.string(), a: attributes, lc: seconds, lu: seconds.optional() });
+const compressed = z.object({ s: z.string(), a: attributes, lc: seconds, lu: z.optional(seconds) });
 const difference = z.object({
-  '+': compressed.partial().optional(),
-  '-': z.object({ a: z.array(z.string()).optional() }).optional(),
+  '+': z.optional(z.partial(compressed)),
+  '-': z.optional(z.object({ a: z.optional(z.array(z.string())) })),
 });
 /** A malformed entity fails alone. Its last state would be a guess, and its absence untrue. */
-const unreadable = (): z.infer<typeof compressed> => ({ s: 'unavailable', a: {}, lc: Date.now() / 1000 });
+const unreadable = (): z.output<typeof compressed> => ({ s: 'unavailable', a: {}, lc: Date.now() / 1000 });
 /** What `compressed` checks, several times quicker, for the thousands of states of a first event. */
-function isCompressed(value: unknown): value is z.infer<typeof compressed> {
+function isCompressed(value: unknown): value is z.output<typeof compressed> {
   if (!isObject(value) || typeof value.s !== 'string' || !isObject(value.a)) return false;
   return isSeconds(value.lc) && (value.lu === undefined || isSeconds(value.lu));
 }
 const statesEvent = z.object({
-  a: z.custom<Record<string, unknown>>((value) => isObject(value) && !Array.isArray(value)).optional(),
-  c: z
-    .record(
+  a: z.optional(z.custom<Record<string, unknown>>((value) => isObject(value) && !Array.isArray(value))),
+  c: z.optional(
+    z.record(
       z.string(),
-      difference.catch(() => ({ '+': unreadable() })),
-    )
-    .optional(),
-  r: z.array(z.string()).optional(),
+      z.catch(difference, () => ({ '+': unreadable() })),
+    ),
+  ),
+  r: z.optional(z.array(z.string())),
 });
 
 /** States by entity id; null for one that the server does not have. */
@@ -88,7 +88,7 @@ function absent(selection: EntitySelection): [string, null][] {
   return selection === 'all' ? [] : selection.map((entityId) => [entityId, null]);
 }
 
-function changesIn(event: z.infer<typeof statesEvent>, known: States): States {
+function changesIn(event: z.output<typeof statesEvent>, known: States): States {
   const changes: States = new Map(absent(event.r ?? []));
   for (const [entityId, sent] of Object.entries(event.a ?? {})) {
     const { s, a, lc, lu } = isCompressed(sent) ? sent : unreadable();

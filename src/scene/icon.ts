@@ -1,17 +1,21 @@
-import glyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json';
+import { glyphsNear } from './glyphs';
 import type { Color, IconNode, Rect } from './nodes';
 import { centred } from './shapes';
 
-const codePoints: Record<string, number | undefined> = glyphs;
 const FALLBACK = 'bookmark';
 
 function bareName(name: string): string {
   return name.trim().replace(/^(mdi|hass):/, '');
 }
 
+function codePointOf(name: string): number | undefined {
+  const found = glyphsNear(name)?.[name];
+  return typeof found === 'number' ? found : undefined;
+}
+
 /** False for custom icon sets and for names that the bundled font lacks. */
 export function isKnownIcon(name: string | undefined): name is string {
-  return name !== undefined && typeof codePoints[bareName(name)] === 'number';
+  return name !== undefined && codePointOf(bareName(name)) !== undefined;
 }
 
 /** An icon such as `mdi:lightbulb`, centred in the area. */
@@ -20,5 +24,5 @@ export function icon(area: Rect, name: string, color: Color, size: number = 24):
 }
 
 export function glyphOf(node: IconNode): string {
-  return String.fromCodePoint(codePoints[node.name] ?? 0);
+  return String.fromCodePoint(codePointOf(node.name) ?? 0);
 }

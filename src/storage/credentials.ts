@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { deleteSecret, readSecret, writeSecret } from '@/platform/secrets';
 import type { Account } from './accounts';
 import { parseJson } from './store';
@@ -11,7 +11,7 @@ export interface Credentials {
 
 const credentialsSchema = z.object({
   token: z.string(),
-  headers: z.record(z.string(), z.string()).optional(),
+  headers: z.optional(z.record(z.string(), z.string())),
 });
 
 /** Damaged credentials read as absent: a parser's error would quote them into the log. */

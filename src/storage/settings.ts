@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { isLanguage, type Language } from '@/i18n/languages';
+import * as z from '@/libraries/zod';
 import { table } from './table';
 
 export const DEFAULT_TILE_TEMPLATE = 'https://tile.openstreetmap.org/{z}/{x}/{y}.png';
@@ -13,14 +13,15 @@ export function isTileTemplate(text: string): boolean {
 }
 
 const settingsSchema = z.object({
-  language: z
-    .custom<Language | 'system'>((code) => typeof code === 'string' && isLanguage(code))
-    .catch('system'),
-  mapEnabled: z.boolean().catch(false),
-  tileTemplate: z.string().catch(DEFAULT_TILE_TEMPLATE),
+  language: z.catch(
+    z.custom<Language | 'system'>((code) => typeof code === 'string' && isLanguage(code)),
+    'system',
+  ),
+  mapEnabled: z.catch(z.boolean(), false),
+  tileTemplate: z.catch(z.string(), DEFAULT_TILE_TEMPLATE),
 });
 
-export type AppSettings = z.infer<typeof settingsSchema>;
+export type AppSettings = z.output<typeof settingsSchema>;
 
 const settings = table('settings', settingsSchema);
 

@@ -1,8 +1,4 @@
-import { z } from 'zod';
 import { openStore, type KeyValueStore } from '@/platform/key-value';
-
-// Compiling a parser costs a short-lived process more than it saves.
-z.config({ jitless: true });
 
 export const STORAGE_FORMAT = 1;
 

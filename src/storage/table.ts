@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from '@/libraries/zod';
 import { readJson, recordStore } from './store';
 
 /** Rows are shared, so never change one in place. */
@@ -20,7 +20,7 @@ export function onRecordsChanged(listener: () => void): () => void {
 }
 
 /** A damaged field takes its default, so the row is lost only with a field that has none. */
-function salvaged<Row>(schema: z.ZodType<Row>, stored: unknown): Row | undefined {
+function salvaged<Row>(schema: z.ZodMiniType<Row>, stored: unknown): Row | undefined {
   if (typeof stored !== 'object' || stored === null) return undefined;
   const { data, error } = schema.safeParse(stored);
   if (!error) return data;
@@ -30,7 +30,7 @@ function salvaged<Row>(schema: z.ZodType<Row>, stored: unknown): Row | undefined
 }
 
 /** Rows are stored one to a key, so that a damaged one takes no other with it. */
-export function table<Row extends object>(name: string, schema: z.ZodType<Row>): Table<Row> {
+export function table<Row extends object>(name: string, schema: z.ZodMiniType<Row>): Table<Row> {
   const prefix = `${name}/`;
   // One draw reads the same few rows many times, and checking a row costs far more than comparing its text.
   const lastRead = new Map<string, { json: string | undefined; row: Row | undefined }>();

@@ -1,17 +1,17 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { table } from '@/storage/table';
 
 const placeSchema = z.object({
   /** The key of the shown view, when it is not the configured one. */
-  view: z.string().optional(),
-  page: z.number().int().default(1),
+  view: z.optional(z.string()),
+  page: z._default(z.int(), 1),
   /** The views that Back returns to, the latest last. */
-  trail: z.array(z.string()).default([]),
-  toast: z.object({ text: z.string(), until: z.number() }).optional(),
+  trail: z._default(z.array(z.string()), []),
+  toast: z.optional(z.object({ text: z.string(), until: z.number() })),
 });
 
 /** Where a widget's owner has turned to. It stays put across taps and refreshes. */
-export type Place = z.infer<typeof placeSchema>;
+export type Place = z.output<typeof placeSchema>;
 
 export const places = table('place', placeSchema);
 

@@ -9,6 +9,7 @@ const SOURCES = [
   'public',
   'src',
   'tools/licences',
+  'tools/metro',
   'app.config.ts',
   'index.ts',
   'index.web.ts',
@@ -18,8 +19,8 @@ const SOURCES = [
   'tsconfig.json',
 ];
 
-/** Tests, and the licence texts that a build itself writes. */
-const NOT_A_SOURCE = /(\.test\.tsx?|[\\/]notices\.js)$/;
+/** Tests, and the files that a build itself writes. */
+const NOT_A_SOURCE = /(\.test\.tsx?|[\\/]notices\.js|[\\/]glyph-parts[\\/].*)$/;
 
 function filesIn(source: string): string[] {
   if (!existsSync(source)) return [];

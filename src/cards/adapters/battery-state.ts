@@ -1,8 +1,8 @@
-import { uniqBy } from 'es-toolkit';
-import { z } from 'zod';
 import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
 import type { EntityState } from '@/home-assistant/entity';
+import { uniqBy } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { emptyCard } from '../auto-entities/auto-entities';
 import { attributeAt } from '../auto-entities/rules';
 import { sorted, type Sort } from '../auto-entities/sort';
@@ -16,7 +16,7 @@ import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 
 const filters = listField(z.record(z.string(), z.unknown()));
 const sortLevel = z.union([
-  z.string().transform((by) => ({ by, desc: false })),
+  z.mapped(z.string(), (by) => ({ by, desc: false })),
   z.object({ by: z.string(), desc: flagField }),
 ]);
 const schema = z.object({

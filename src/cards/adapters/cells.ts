@@ -1,7 +1,7 @@
-import { clamp, sumBy } from 'es-toolkit';
 import type { Control } from '@/entities/actions';
 import { entityIcon } from '@/entities/icon';
 import type { EntityState } from '@/home-assistant/entity';
+import { clamp, sumBy } from '@/libraries/es-toolkit';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';

@@ -1,6 +1,6 @@
-import { range } from 'es-toolkit';
-import { z } from 'zod';
 import { readEntity } from '@/entities/read';
+import { range } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import type { Color, Rect, SceneNode, VectorPath } from '@/scene/nodes';
 import { centred, group, rect, vector, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';

@@ -1,9 +1,9 @@
-import { chunk } from 'es-toolkit';
 import { actionControl } from '@/entities/actions';
 import { tileColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { iconBadge } from '@/entities/icon-badge';
 import { stateContent } from '@/entities/state-content';
+import { chunk } from '@/libraries/es-toolkit';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import type { Card, CardContext } from '../card';
 import { drawControl } from '../controls/draw-control';

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { sum } from '@/libraries/es-toolkit';
 import { group, rect } from '@/scene/shapes';
 import type { Card, CardContext } from '../card';
 import { cardSurface } from '../parts/surface';

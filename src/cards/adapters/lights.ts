@@ -1,8 +1,8 @@
-import { chunk, omit } from 'es-toolkit';
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { readEntity } from '@/entities/read';
 import { textListAttribute } from '@/home-assistant/entity';
+import { chunk, omit } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { parseColor } from '@/scene/color';
 import { rect } from '@/scene/shapes';
 import { defineCard, type CardContext, type CardKind, type RawConfig } from '../card';
@@ -36,7 +36,7 @@ const lightSchema = z.object({
   effects_list: rawField,
 });
 
-type LightConfig = z.infer<typeof lightSchema>;
+type LightConfig = z.output<typeof lightSchema>;
 
 const effectsField = listField(z.string());
 

@@ -1,6 +1,6 @@
-import { clamp } from 'es-toolkit';
 import { isEntityId } from '@/home-assistant/entity';
 import { formatDate } from '@/i18n/format';
+import { clamp } from '@/libraries/es-toolkit';
 import { agendaCard, calendarCard } from '../calendar/calendar';
 import type { CardKind } from '../card';
 import { clockCard } from '../clock/clock';

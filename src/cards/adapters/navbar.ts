@@ -1,7 +1,7 @@
-import { pick } from 'es-toolkit';
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { lookUp } from '@/entities/lookup';
+import { pick } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { hasScript } from '../button-card/scripts';
 import type { CardContext, CardKind, RawConfig } from '../card';
 import { listField, recordField, textField } from '../fields';

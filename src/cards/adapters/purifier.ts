@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardKind } from '../card';
 import { choiceSelect } from '../controls/choices';
 import { FAN_PRESET, fanSpeed } from '../controls/domains/fan';
@@ -50,7 +50,7 @@ export const purifierCard: CardKind = defineCard(schema, (config, context) =>
   }),
 );
 
-function shortcutButton(subject: Subject, each: z.infer<typeof shortcut>): Button {
+function shortcutButton(subject: Subject, each: z.output<typeof shortcut>): Button {
   const { icon, percentage, preset_mode, name = preset_mode ?? subject.name } = each;
   const target = { entity_id: subject.entity.entityId };
   const call = each.service

@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { attributeName, attributeParts } from '@/entities/attribute-text';
 import { entityName } from '@/entities/name';
 import { numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Card, CardContext } from '../card';
@@ -31,7 +31,7 @@ export const readingSchema = z.object({
 export function readingOf(
   context: CardContext,
   own: EntityState,
-  config: z.infer<typeof readingSchema>,
+  config: z.output<typeof readingSchema>,
 ): Reading[] {
   const { attribute, decimals, unit } = config;
   const entity = config.entity ? readEntity(context, config.entity) : attribute ? own : undefined;

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { capitalised } from '@/entities/words';
 import { textAttribute } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { isKnownIcon } from '@/scene/icon';
 import { columns, rect } from '@/scene/shapes';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
@@ -24,7 +24,7 @@ const schema = z.looseObject({
   apps: listField(appSchema),
 });
 
-type Config = z.infer<typeof schema>;
+type Config = z.output<typeof schema>;
 type KeyRow = (Button | undefined)[];
 
 /** By the command that each sends. */
@@ -64,7 +64,7 @@ export const rokuCard: CardKind = defineCard(schema, (config, context) =>
 
 function keyRows(subject: Subject, config: Config): KeyRow[] {
   const remote = config.remote ?? subject.entity.entityId.replace(/^\w+/, 'remote');
-  const optionsOf = (command: string): Partial<z.infer<typeof keySchema>> =>
+  const optionsOf = (command: string): Partial<z.output<typeof keySchema>> =>
     keySchema.safeParse(config[command]).data ?? {};
   function key(command: keyof typeof KEY_ICONS): Button | undefined {
     const { show, tap_action: own } = optionsOf(command);
@@ -85,7 +85,7 @@ function keyRows(subject: Subject, config: Config): KeyRow[] {
   ].filter((row) => row.some(Boolean));
 }
 
-function appKey(subject: Subject, config: z.infer<typeof appSchema> | undefined): Button | undefined {
+function appKey(subject: Subject, config: z.output<typeof appSchema> | undefined): Button | undefined {
   if (!config || !(config.app ?? config.tap_action)) return undefined;
   const { app, icon, tap_action: own } = config;
   const name =

@@ -1,9 +1,9 @@
-import { sortBy } from 'es-toolkit';
-import { z } from 'zod';
 import { friendlyName } from '@/entities/name';
 import { relativeTime } from '@/entities/relative-time';
 import { stateText } from '@/entities/state-text';
 import { domainOf, textAttribute, textListAttribute, type EntityState } from '@/home-assistant/entity';
+import { sortBy } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { toggleSwitch } from '../controls/domains/toggle';
 import type { Row } from '../entities/row';
@@ -28,7 +28,7 @@ const schema = z.object({
   exclude_tags: texts,
 });
 
-type SchedulerConfig = z.infer<typeof schema>;
+type SchedulerConfig = z.output<typeof schema>;
 
 const nextTrigger = (schedule: EntityState): number =>
   (schedule.state !== 'off' && Date.parse(textAttribute(schedule, 'next_trigger') ?? '')) || Infinity;

@@ -1,5 +1,6 @@
 import { lookUp } from '@/entities/lookup';
 import { domainOf } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { entityField, isRecord, recordField, textField } from '../fields';
 import { withEntityKey } from '../parts/entity-list';
@@ -35,7 +36,7 @@ function freeTile(config: RawConfig, context: CardContext): Card | null {
 /** slider-button-card and my-slider. The slider is the whole card there, and a row of the tile here. */
 export const sliderCard: CardKind = (config, context) => {
   const { icon, slider, action_button: button } = config;
-  const domain = domainOf(entityField.catch('').parse(config.entity));
+  const domain = domainOf(z.catch(entityField, '').parse(config.entity));
   const attribute = textField.parse(isRecord(slider) ? slider.attribute : config.mode);
   const isSwitch = isRecord(slider) && slider.toggle_on_click === true;
   const type = isSwitch

@@ -1,7 +1,7 @@
-import { range } from 'es-toolkit';
 import { namedColor } from '@/entities/color';
 import { formatTime } from '@/i18n/format';
 import { textAttribute } from '@/home-assistant/entity';
+import { range } from '@/libraries/es-toolkit';
 import { faded } from '@/scene/color';
 import type { SceneNode } from '@/scene/nodes';
 import { box, centred, group, rect, vector, whole } from '@/scene/shapes';

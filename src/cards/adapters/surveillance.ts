@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { CardKind } from '../card';
 import { entityList } from '../parts/entity-list';
 import { pictureEntityCard } from '../picture/picture-entity';

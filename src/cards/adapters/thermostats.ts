@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { attributeText } from '@/entities/attribute-text';
 import { lookUp } from '@/entities/lookup';
 import { textListAttribute } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardKind, type RawConfig } from '../card';
 import { amountSteppers } from '../controls/amounts';
 import { choiceSelect, type Choice } from '../controls/choices';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { formatDate } from '@/i18n/format';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardKind } from '../card';
 import { commandButtons } from '../controls/commands';
 import { timerCommands, USUAL_TIMER_COMMANDS } from '../controls/domains/helpers';

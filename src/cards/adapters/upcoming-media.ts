@@ -1,8 +1,8 @@
-import { attempt, sortBy } from 'es-toolkit';
-import { z } from 'zod';
 import { splitDuration } from '@/entities/duration';
 import { lookUp } from '@/entities/lookup';
 import { formatDate, formatTime } from '@/i18n/format';
+import { attempt, sortBy } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { icon } from '@/scene/icon';
 import { box, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { lookUp } from '@/entities/lookup';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
+import * as z from '@/libraries/zod';
 import { defineCard, type Card, type CardContext, type CardKind, type RawConfig } from '../card';
 import { choiceSelect } from '../controls/choices';
 import { commandButton } from '../controls/commands';

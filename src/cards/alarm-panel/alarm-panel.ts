@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { tileColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { stateText } from '@/entities/state-text';
+import * as z from '@/libraries/zod';
 import { faded } from '@/scene/color';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { centred, rect } from '@/scene/shapes';

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { namedItems } from '@/entities/inventory';
 import { lookUp } from '@/entities/lookup';
 import { isHazardSensor } from '@/entities/topics';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { Home } from '@/snapshot/home';
 import { listField, textField } from '../fields';
 
@@ -16,7 +16,7 @@ const ALERT_STATES: Record<string, string[]> = {
 /** The entities that the owner has chosen to be told about, in the security page's settings. */
 export const alertEntitiesField = listField(z.object({ entity: z.string(), severity: textField }));
 
-export type AlertEntity = NonNullable<z.infer<typeof alertEntitiesField>>[number];
+export type AlertEntity = NonNullable<z.output<typeof alertEntitiesField>>[number];
 
 /** None for an entity that cannot raise an alert. */
 export function alertStates(entityId: string): string[] {

@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { stateColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardKind } from '../card';
 import { entityField, flagField, rawField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';

@@ -1,7 +1,7 @@
-import { sum } from 'd3-array';
 import { actionControl } from '@/entities/actions';
 import { isEntityId } from '@/home-assistant/entity';
 import { formatNumber } from '@/i18n/format';
+import { sum } from '@/libraries/d3-array';
 import { drawChart } from '@/scene/chart/draw-chart';
 import { drawPie, drawRings } from '@/scene/chart/round-chart';
 import type { Rect, SceneNode } from '@/scene/nodes';

@@ -1,31 +1,36 @@
 import parseDuration from 'parse-duration';
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { PERIODS, STATISTIC_TYPES } from '@/snapshot/resources/statistics';
 import { entityField, flagField, listField, numberField, optional, rawField, textField } from '../fields';
 import { AGGREGATES } from '../series/aggregate';
 import { thresholdsField } from '../series/custom-colors';
 
 /** A group of options that may be left out. */
-function options<Shape extends z.ZodRawShape>(shape: Shape): z.ZodType<Partial<z.infer<z.ZodObject<Shape>>>> {
-  return z.preprocess((value) => value ?? {}, z.object(shape)).default({} as never);
+function options<Shape extends z.ZodMiniShape>(
+  shape: Shape,
+): z.ZodMiniType<Partial<z.output<z.ZodMiniObject<Shape>>>> {
+  return z._default(
+    z.preprocess((value) => value ?? {}, z.object(shape)),
+    {} as never,
+  );
 }
 
 /** Fields that choose the data are strict: a guess would draw a wrong chart. */
-const strict = <T>(schema: z.ZodType<T>): z.ZodType<T | undefined> =>
-  z.preprocess((value) => value ?? undefined, schema.optional()).optional();
+const strict = <T>(schema: z.ZodMiniType<T>): z.ZodMiniType<T | undefined> =>
+  z.optional(z.preprocess((value) => value ?? undefined, z.optional(schema)));
 
 const FIFTY_YEARS = 50 * 366 * 24 * 3_600_000;
-const milliseconds = z
-  .string()
-  .transform((words) => parseDuration(words))
-  .pipe(z.number().min(-FIFTY_YEARS).max(FIFTY_YEARS));
+const milliseconds = z.pipe(
+  z.mapped(z.string(), (words) => parseDuration(words)),
+  z.number().check(z.gte(-FIFTY_YEARS), z.lte(FIFTY_YEARS)),
+);
 const shift = strict(milliseconds);
-const length = strict(milliseconds.pipe(z.number().min(1000)));
+const length = strict(z.pipe(milliseconds, z.number().check(z.gte(1000))));
 const calendarUnit = strict(z.enum(['minute', 'hour', 'day', 'week', 'isoWeek', 'month', 'year']));
 // YAML reads a bare `null` as no value, where the card wants the word.
-const filling = z
-  .preprocess((value) => (value === null ? 'null' : value), optional(z.enum(['last', 'zero', 'null'])))
-  .optional();
+const filling = z.optional(
+  z.preprocess((value) => (value === null ? 'null' : value), optional(z.enum(['last', 'zero', 'null']))),
+);
 
 const series = z.object({
   entity: entityField,
@@ -35,7 +40,7 @@ const series = z.object({
   color: rawField,
   opacity: numberField,
   stroke_width: numberField,
-  stroke_dash: listField(z.number().positive()),
+  stroke_dash: listField(z.number().check(z.positive())),
   type: textField,
   curve: textField,
   extend_to: rawField,
@@ -76,12 +81,12 @@ const series = z.object({
 });
 
 /** Decoration that is written wrongly is left out, where a wrong choice of data is an error. */
-const decoration = <Shape extends z.ZodRawShape>(
+const decoration = <Shape extends z.ZodMiniShape>(
   shape: Shape,
-): z.ZodType<z.infer<z.ZodObject<Shape>> | undefined> => optional(z.object(shape));
+): z.ZodMiniType<z.output<z.ZodMiniObject<Shape>> | undefined> => optional(z.object(shape));
 
 /** One value for all series, or a list with one for each. */
-const bySeries = <T>(item: z.ZodType<T>): z.ZodType<T | T[] | undefined> =>
+const bySeries = <T>(item: z.ZodMiniType<T>): z.ZodMiniType<T | T[] | undefined> =>
   optional(z.union([z.array(item), item]));
 
 const title = decoration({ text: textField });
@@ -101,11 +106,11 @@ const axis = z.object({
 });
 
 const pixels = optional(
-  z.preprocess((value) => Number(String(value).replace(/px$/, '')), z.number().positive()),
+  z.preprocess((value) => Number(String(value).replace(/px$/, '')), z.number().check(z.positive())),
 );
 
 export const apexSchema = z.object({
-  series: z.array(series).min(1),
+  series: z.array(series).check(z.minLength(1)),
   color_list: listField(z.unknown()),
   chart_type: strict(z.enum(['line', 'scatter', 'pie', 'donut', 'radialBar'])),
   graph_span: length,
@@ -136,9 +141,9 @@ export const apexSchema = z.object({
     stroke: options({
       width: bySeries(numberField),
       curve: bySeries(z.string()),
-      dashArray: bySeries(z.number().min(0)),
+      dashArray: bySeries(z.number().check(z.gte(0))),
     }),
-    fill: options({ type: bySeries(z.string()), opacity: bySeries(z.number().min(0).max(1)) }),
+    fill: options({ type: bySeries(z.string()), opacity: bySeries(z.number().check(z.gte(0), z.lte(1))) }),
     markers: decoration({ size: bySeries(z.number()) }),
     colors: listField(z.unknown()),
     title,
@@ -152,8 +157,8 @@ export const apexSchema = z.object({
   }),
 });
 
-export type ApexConfig = z.infer<typeof apexSchema>;
-export type ApexSeries = z.infer<typeof series>;
+export type ApexConfig = z.output<typeof apexSchema>;
+export type ApexSeries = z.output<typeof series>;
 
 /** Whether JavaScript, or a setting of ApexCharts' own, decides what the chart's data is. */
 export function changesData({ series: all, header, apex_config: apex }: ApexConfig): boolean {

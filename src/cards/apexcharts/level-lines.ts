@@ -1,4 +1,4 @@
-import { extent } from 'd3-array';
+import { extent } from '@/libraries/d3-array';
 import type { Chart, LineSeries } from '@/scene/chart/chart';
 import type { CardContext } from '../card';
 import { cssColor } from '../series/custom-colors';

@@ -1,5 +1,5 @@
-import { median, pairs } from 'd3-array';
 import { isEntityId } from '@/home-assistant/entity';
+import { median, pairs } from '@/libraries/d3-array';
 import { startOfUnit } from '@/scene/chart/calendar';
 import type { Bar, Point } from '@/scene/chart/chart';
 import type { Resource } from '@/snapshot/resource';

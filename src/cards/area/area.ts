@@ -1,11 +1,11 @@
-import { once } from 'es-toolkit';
-import { z } from 'zod';
 import { actionControl, type Control } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { inventoryOf, isPrimary, type Item } from '@/entities/inventory';
 import { entryOf } from '@/entities/place';
 import { readEntity } from '@/entities/read';
+import { once } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { group, rect } from '@/scene/shapes';
 import { areaRegistry } from '@/snapshot/resources/registries';
@@ -22,7 +22,7 @@ import { drawBanner, type Banner } from './banner';
 import { areaReading } from './readings';
 
 const schema = z.object({
-  area: z.string().min(1),
+  area: z.string().check(z.minLength(1)),
   name: textField,
   color: rawField,
   display_type: textField,
@@ -39,7 +39,7 @@ const schema = z.object({
   image_tap_action: rawField,
 });
 
-type AreaConfig = z.infer<typeof schema>;
+type AreaConfig = z.output<typeof schema>;
 
 /** A page with less room than this above the tile shows no picture. */
 const LEAST_BANNER = 48;

@@ -1,4 +1,3 @@
-import { median, sum } from 'd3-array';
 import { hasNoValue } from '@/entities/domains';
 import type { Item } from '@/entities/inventory';
 import { lookUp } from '@/entities/lookup';
@@ -8,6 +7,7 @@ import { hasNumericState, stateText } from '@/entities/state-text';
 import type { Surroundings } from '@/entities/surroundings';
 import { numberAttribute, textAttribute } from '@/home-assistant/entity';
 import { formatNumber } from '@/i18n/format';
+import { median, sum } from '@/libraries/d3-array';
 import type { Area } from '@/snapshot/resources/registries';
 import { serverConfig } from '@/snapshot/resources/server';
 

@@ -1,6 +1,6 @@
-import { uniqBy } from 'es-toolkit';
-import { z } from 'zod';
 import { isEntityId } from '@/home-assistant/entity';
+import { uniqBy } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { wrapped } from '../conditional/conditional';
 import { flagField, isRecord, listField, optional, rawField, recordField, textField } from '../fields';
@@ -25,7 +25,7 @@ const schema = z.object({
   else: recordField,
 });
 
-type AutoConfig = z.infer<typeof schema>;
+type AutoConfig = z.output<typeof schema>;
 
 export const autoEntitiesCard: CardKind = (raw, context) => {
   const config = schema.parse(raw);

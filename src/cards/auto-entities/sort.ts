@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
 import { areaOf, deviceOf } from '@/entities/place';
 import type { Surroundings } from '@/entities/surroundings';
 import { domainOf, isEntityId, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { RawConfig } from '../card';
 import { flagField, listField, numberField, textField } from '../fields';
 import { attributeAt } from './rules';
@@ -22,7 +22,7 @@ const level = z.object({
 /** Later levels order what the earlier ones leave equal. */
 export const sortField = listField(level);
 
-export type Sort = z.infer<typeof level>;
+export type Sort = z.output<typeof level>;
 type Key = string | number | undefined;
 
 const moment = (time: unknown): Key => Date.parse(String(time)) || undefined;

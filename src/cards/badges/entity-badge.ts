@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { isActive } from '@/entities/active';
 import { lightColor, namedColor, stateColor } from '@/entities/color';
@@ -8,6 +7,7 @@ import { paletteColor } from '@/entities/palette';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { faded } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
 import type { CardContext } from '../card';

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
+import * as z from '@/libraries/zod';
 import { rawField, recordField, textField } from '../fields';
 import { destinationOf } from '../shortcut/destination';
 import type { BadgeKind } from './badge';

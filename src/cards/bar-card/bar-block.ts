@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp } from '@/libraries/es-toolkit';
 import { icon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';

@@ -1,5 +1,5 @@
-import { clamp } from 'es-toolkit';
-import { z } from 'zod';
+import { clamp } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import type { CardKind } from '../card';
 import { flagField, isRecord, listField, numberField, textField } from '../fields';
 import { padded, stacked, wrapped, type Block } from '../parts/block';

@@ -1,5 +1,3 @@
-import { clamp } from 'es-toolkit';
-import { z } from 'zod';
 import type { Control } from '@/entities/actions';
 import { attributeParts } from '@/entities/attribute-text';
 import { namedColor } from '@/entities/color';
@@ -9,6 +7,8 @@ import { isNumeric, numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
 import { isEntityId } from '@/home-assistant/entity';
+import { clamp } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import type { CardContext } from '../card';
 import { entityField, flagField, listField, numberField, rawField, recordField, textField } from '../fields';
 import { gaugeShare } from '../parts/gauge';
@@ -44,7 +44,7 @@ export const barSchema = z.object({
   ),
 });
 
-export type BarConfig = z.infer<typeof barSchema>;
+export type BarConfig = z.output<typeof barSchema>;
 
 export interface Bar extends Omit<Meter, 'radius'> {
   name: string;

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { namedColor, tileColor } from '@/entities/color';
 import { stateContent } from '@/entities/state-content';
 import { domainOf } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { rect } from '@/scene/shapes';
 import { controlTile } from '../adapters/control-tile';
 import { defineCard, type CardKind } from '../card';

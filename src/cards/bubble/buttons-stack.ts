@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy } from '@/libraries/es-toolkit';
 import type { CardKind } from '../card';
 import { textField } from '../fields';
 import { blockCard } from '../parts/block-card';

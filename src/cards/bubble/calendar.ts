@@ -1,9 +1,9 @@
-import { range } from 'd3-array';
-import { clamp } from 'es-toolkit';
-import { z } from 'zod';
 import { namedColor } from '@/entities/color';
 import { calendarDay } from '@/entities/relative-time';
 import { isEntityId } from '@/home-assistant/entity';
+import { range } from '@/libraries/d3-array';
+import { clamp } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { seriesColor } from '@/scene/chart/paint';
 import { calendarEvents } from '@/snapshot/resources/calendar';
 import { agenda } from '../calendar/agenda';
@@ -17,7 +17,7 @@ import { remark } from '../parts/remark';
 import { spokenAction } from '../parts/spoken-action';
 
 const schema = z.object({
-  entities: entityList(z.object({ entity: z.string().refine(isEntityId), color: rawField })),
+  entities: entityList(z.object({ entity: z.string().check(z.refine(isEntityId)), color: rawField })),
   days: numberField,
   limit: numberField,
   show_started_events: flagField,

@@ -1,8 +1,8 @@
-import { scaleLinear } from 'd3-scale';
 import { isActive } from '@/entities/active';
 import { lightColor, namedColor } from '@/entities/color';
 import { isNumeric } from '@/entities/quantity';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
+import { scaleLinear } from '@/libraries/d3';
 import { parseColor } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { stateText } from '@/entities/state-text';
+import * as z from '@/libraries/zod';
 import { rect } from '@/scene/shapes';
 import type { CardContext, CardKind } from '../card';
 import { subjectOf, type Subject } from '../controls/subject';
@@ -14,7 +14,7 @@ import { faceOf, faceSchema } from './face';
 import { bubbleLayout, type Bubble } from './layout';
 import { subButtonsOf } from './sub-buttons';
 
-const commonSchema = faceSchema.extend({
+const commonSchema = z.extend(faceSchema, {
   button_type: textField,
   button_action: recordField,
   sub_button: rawField,
@@ -24,7 +24,7 @@ const commonSchema = faceSchema.extend({
 
 export interface BubbleSubject {
   context: CardContext;
-  config: z.infer<typeof commonSchema>;
+  config: z.output<typeof commonSchema>;
   /** Absent for a card without an entity. */
   subject?: Subject;
   spoken: ActionSubject;
@@ -38,9 +38,9 @@ export interface Traits extends Partial<Omit<Bubble, 'main' | 'bottom' | 'icon'>
 }
 
 /** `tap_action` belongs to the icon, and `button_action` to the rest of the card. */
-export function defineBubble<Shape extends z.ZodRawShape>(
+export function defineBubble<Shape extends z.ZodMiniShape>(
   shape: Shape,
-  traitsOf: (bubble: BubbleSubject, options: z.infer<z.ZodObject<Shape>>) => Traits,
+  traitsOf: (bubble: BubbleSubject, options: z.output<z.ZodMiniObject<Shape>>) => Traits,
 ): CardKind {
   const ownSchema = z.object(shape);
   return (raw, context) => {

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { entityIcon } from '@/entities/icon';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { CardContext } from '../card';
 import { flagField, rawField, textField } from '../fields';
 import { renderedText } from '../parts/template';
@@ -24,7 +24,7 @@ export const faceSchema = z.object({
   tap_action: rawField,
 });
 
-export type FaceConfig = z.infer<typeof faceSchema>;
+export type FaceConfig = z.output<typeof faceSchema>;
 
 export interface Face {
   entity?: EntityState;

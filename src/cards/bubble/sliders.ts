@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { isNumeric } from '@/entities/quantity';
 import { domainOf } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { amountSlider, amountSteppers, type Amount } from '../controls/amounts';
 import { humidityTarget, temperatureTargets } from '../controls/domains/climate';
 import { positionAmount, tiltAmount } from '../controls/domains/cover';
@@ -23,7 +23,7 @@ export const sliderSchema = z.object({
   allow_light_slider_to_0: flagField,
 });
 
-type SliderConfig = Partial<z.infer<typeof sliderSchema>>;
+type SliderConfig = Partial<z.output<typeof sliderSchema>>;
 
 export function bounded<Scale extends Pick<Amount, 'min' | 'max' | 'step'>>(
   scale: Scale,

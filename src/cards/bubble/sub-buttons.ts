@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { stateText } from '@/entities/state-text';
+import * as z from '@/libraries/zod';
 import type { Color } from '@/scene/nodes';
 import type { CardContext, RawConfig } from '../card';
 import { conditionsMet } from '../conditions';
@@ -15,7 +15,7 @@ import { capsuleItem, controlItem } from './items';
 import { selectOf } from './selects';
 import { sliderOf, sliderSchema } from './sliders';
 
-const schema = faceSchema.extend({
+const schema = z.extend(faceSchema, {
   ...sliderSchema.shape,
   sub_button_type: textField,
   select_attribute: textField,
@@ -27,7 +27,7 @@ const schema = faceSchema.extend({
   hide_when_parent_unavailable: flagField,
 });
 
-type Config = z.infer<typeof schema>;
+type Config = z.output<typeof schema>;
 
 export interface ItemRow {
   items: FlowItem[];

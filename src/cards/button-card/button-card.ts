@@ -1,7 +1,7 @@
-import { clamp, partition } from 'es-toolkit';
 import { readEntity } from '@/entities/read';
 import { actionControl } from '@/entities/actions';
 import type { EntityState } from '@/home-assistant/entity';
+import { clamp, partition } from '@/libraries/es-toolkit';
 import { box, whole } from '@/scene/shapes';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { isRecord, numberField, recordField, textField } from '../fields';

@@ -1,11 +1,11 @@
-import { clamp } from 'es-toolkit';
-import { DomUtils, parseDocument } from 'htmlparser2';
 import { entityIcon } from '@/entities/icon';
 import { friendlyName } from '@/entities/name';
 import { isNumeric, numberText, quantity } from '@/entities/quantity';
 import { relativeTime } from '@/entities/relative-time';
 import { stateParts } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
+import { clamp } from '@/libraries/es-toolkit';
+import { DomUtils, parseDocument } from '@/libraries/html';
 import { faded } from '@/scene/color';
 import { icon, isKnownIcon } from '@/scene/icon';
 import type { CardContext, RawConfig } from '../card';

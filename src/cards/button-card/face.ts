@@ -1,4 +1,4 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp, sumBy } from '@/libraries/es-toolkit';
 import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { rect } from '@/scene/shapes';

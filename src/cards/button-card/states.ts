@@ -1,5 +1,5 @@
-import { omit } from 'es-toolkit';
 import type { EntityState } from '@/home-assistant/entity';
+import { omit } from '@/libraries/es-toolkit';
 import type { RawConfig } from '../card';
 import { compares } from '../parts/comparison';
 import { regexTest } from '../parts/pattern';

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { inlineIconColor, namedColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
@@ -6,6 +5,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
@@ -36,7 +36,7 @@ const schema = z.object({
   tap_action: rawField,
 });
 
-type ButtonConfig = z.infer<typeof schema>;
+type ButtonConfig = z.output<typeof schema>;
 
 const TOGGLED = ['automation', 'fan', 'group', 'humidifier', 'input_boolean', 'light', 'switch', 'valve'];
 const PADDING = 8;

@@ -1,9 +1,9 @@
-import { range } from 'd3-array';
-import { z } from 'zod';
 import { namedColor } from '@/entities/color';
 import { calendarDay } from '@/entities/relative-time';
 import { capitalised } from '@/entities/words';
 import { isEntityId } from '@/home-assistant/entity';
+import { range } from '@/libraries/d3-array';
+import * as z from '@/libraries/zod';
 import { seriesColor } from '@/scene/chart/paint';
 import { calendarEvents } from '@/snapshot/resources/calendar';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
@@ -20,9 +20,9 @@ import { shownEvent } from './events';
 import { monthGrid } from './month';
 
 const schema = z.object({
-  entities: entityList(z.object({ entity: z.string().refine(isEntityId) })),
+  entities: entityList(z.object({ entity: z.string().check(z.refine(isEntityId)) })),
   title: textField,
-  initial_view: z.enum(['dayGridMonth', 'dayGridDay', 'listWeek']).catch('dayGridMonth'),
+  initial_view: z.catch(z.enum(['dayGridMonth', 'dayGridDay', 'listWeek']), 'dayGridMonth'),
 });
 
 /** Days to fetch around now, with one to spare for a draw after midnight, and days to list. */
@@ -45,7 +45,7 @@ export const agendaCard = (days: number): CardKind =>
   );
 
 function calendarOf(
-  config: z.infer<typeof schema>,
+  config: z.output<typeof schema>,
   context: CardContext,
   { back, ahead, listed }: (typeof VIEWS)['listWeek'],
 ): Card {

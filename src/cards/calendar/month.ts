@@ -1,8 +1,8 @@
-import { range } from 'd3-array';
 import type { Dayjs } from 'dayjs';
 import { FIRST_WEEKDAY } from '@/entities/relative-time';
 import type { Surroundings } from '@/entities/surroundings';
 import { formatNumber } from '@/i18n/format';
+import { range } from '@/libraries/d3-array';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, columns, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';

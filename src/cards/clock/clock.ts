@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { formatDate, formatTime } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
+import * as z from '@/libraries/zod';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { centred, rect, tapArea, whole } from '@/scene/shapes';
 import { text, type TextStyle } from '@/scene/text';
@@ -13,7 +13,7 @@ import { clockFace } from './face';
 const schema = z.object({
   title: textField,
   clock_style: textField,
-  clock_size: z.enum(['small', 'medium', 'large']).catch('small'),
+  clock_size: z.catch(z.enum(['small', 'medium', 'large']), 'small'),
   time_format: textField,
   time_zone: timeZoneField,
   no_background: flagField,
@@ -22,7 +22,7 @@ const schema = z.object({
   face_style: textField,
 });
 
-type ClockConfig = z.infer<typeof schema>;
+type ClockConfig = z.output<typeof schema>;
 
 const SIZES = {
   small: { digits: 24, dial: 100, title: 14, padding: 5 },

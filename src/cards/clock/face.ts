@@ -1,5 +1,5 @@
-import { range } from 'd3-array';
 import { lookUp } from '@/entities/lookup';
+import { range } from '@/libraries/d3-array';
 import type { Color, Rect, SceneNode, VectorPath } from '@/scene/nodes';
 import { box, centred, group, rect, vector, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { currentUser } from '@/snapshot/resources/server';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { textField } from '../fields';
@@ -25,7 +25,7 @@ export const stateSwitchCard: CardKind = defineCard(schema, (config, context) =>
 });
 
 /** A widget has no `hash` and no `deviceID`, so those show their default. */
-function presentState(config: z.infer<typeof schema>, context: CardContext): string | undefined {
+function presentState(config: z.output<typeof schema>, context: CardContext): string | undefined {
   const { home } = context;
   const { entity = 'template', template } = config;
   if (entity === 'user') return home.read(currentUser)?.name;

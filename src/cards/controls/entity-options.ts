@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { domainOf } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { Resource } from '@/snapshot/resource';
 import type { Subject } from './subject';
 
@@ -7,7 +7,7 @@ type Options = Record<string, unknown>;
 
 const entries = z.record(
   z.string(),
-  z.object({ options: z.record(z.string(), z.record(z.string(), z.unknown())).nullish() }).nullable(),
+  z.nullable(z.object({ options: z.nullish(z.record(z.string(), z.record(z.string(), z.unknown()))) })),
 );
 
 /** What the owner has set for an entity in its own dialog, such as favourites and presets. */
@@ -21,6 +21,10 @@ export function entityOptions(entityId: string): Resource<Options> {
   };
 }
 
-export function entityOption<T>({ s, entity }: Subject, name: string, schema: z.ZodType<T>): T | undefined {
+export function entityOption<T>(
+  { s, entity }: Subject,
+  name: string,
+  schema: z.ZodMiniType<T>,
+): T | undefined {
   return schema.safeParse(s.home.read(entityOptions(entity.entityId))?.[name]).data;
 }

@@ -1,14 +1,14 @@
 import { readEntity } from '@/entities/read';
 import { domainOf } from '@/home-assistant/entity';
 import { entityName } from '@/entities/name';
-import type { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Card, CardContext } from '../card';
 import { entityField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
 import type { Subject } from './subject';
 
-export function entityOfDomain(...domains: string[]): z.ZodType<string> {
-  return entityField.refine((entityId) => domains.includes(domainOf(entityId)));
+export function entityOfDomain(...domains: string[]): z.ZodMiniType<string> {
+  return entityField.check(z.refine((entityId) => domains.includes(domainOf(entityId))));
 }
 
 /** A card of one entity, or the notice that it is missing in the same room. */

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { lookUp } from '@/entities/lookup';
 import { formatDate } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
+import * as z from '@/libraries/zod';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { rect, whole } from '@/scene/shapes';
 import { text, wrap, type TextStyle } from '@/scene/text';
@@ -13,7 +13,7 @@ import { cardSurface } from '../parts/surface';
 
 const schema = z.object({
   title: textField,
-  date_size: z.enum(['small', 'medium', 'large']).catch('small'),
+  date_size: z.catch(z.enum(['small', 'medium', 'large']), 'small'),
   date_format: listField(z.string()),
   time_zone: timeZoneField,
   no_background: flagField,

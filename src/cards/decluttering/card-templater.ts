@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { CardKind } from '../card';
 import { wrapped } from '../conditional/conditional';
 import { isRecord, listField } from '../fields';

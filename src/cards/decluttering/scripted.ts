@@ -1,4 +1,4 @@
-import { omitBy } from 'es-toolkit';
+import { omitBy } from '@/libraries/es-toolkit';
 import type { Card, CardContext, RawConfig } from '../card';
 import { isRecord } from '../fields';
 import { placeholderCard } from '../placeholder/placeholder';

@@ -1,11 +1,11 @@
-import { sum } from 'd3-array';
-import { z } from 'zod';
 import { namedColor } from '@/entities/color';
 import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { textAttribute, type EntityState } from '@/home-assistant/entity';
+import { sum } from '@/libraries/d3-array';
+import * as z from '@/libraries/zod';
 import { seriesColor } from '@/scene/chart/paint';
 import { faded } from '@/scene/color';
 import { textWidth } from '@/scene/measure';

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
 import { lookUp } from '@/entities/lookup';
+import * as z from '@/libraries/zod';
 import { icon } from '@/scene/icon';
 import { rect } from '@/scene/shapes';
 import { defineCard, type CardContext, type CardKind } from '../card';
@@ -51,7 +51,7 @@ export const emptyStateCard: CardKind = defineCard(schema, (config, context) => 
   return blockCard(context, { layOut, bare: config.content_only, masonrySize: 2 });
 });
 
-function pillOf(context: CardContext, button: z.infer<typeof buttonSchema>): Pill {
+function pillOf(context: CardContext, button: z.output<typeof buttonSchema>): Pill {
   const { error, warning, success, secondaryText } = context.theme;
   return {
     label: button.text,

@@ -1,8 +1,8 @@
-import { max } from 'd3-array';
 import { money, numberText, quantity } from '@/entities/quantity';
 import type { Surroundings } from '@/entities/surroundings';
 import { formatNumber } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
+import { max } from '@/libraries/d3-array';
 import type { Meter } from '@/snapshot/resources/energy';
 import { serverConfig } from '@/snapshot/resources/server';
 

@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { sum } from '@/libraries/d3-array';
 import { energySetup, type EnergySetup } from '@/snapshot/resources/energy';
 import type { BadgeKind } from '../badges/badge';
 import type { CardContext } from '../card';

@@ -1,5 +1,5 @@
-import { groups } from 'd3-array';
 import type { Surroundings } from '@/entities/surroundings';
+import { groups } from '@/libraries/d3-array';
 import type { Bar } from '@/scene/chart/chart';
 import type { Color } from '@/scene/nodes';
 import type { Meter, SourceType } from '@/snapshot/resources/energy';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { actionControl, type Control } from '@/entities/actions';
+import * as z from '@/libraries/zod';
 import { energySetup } from '@/snapshot/resources/energy';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
 import { textField } from '../fields';
@@ -11,7 +11,7 @@ export const titled = z.object({ title: textField });
 
 /** A card of the day's energy. A notice stands in until all that it read is there, so no total is partial. */
 export function defineEnergyCard<Config extends { title?: string }>(
-  schema: z.ZodType<Config>,
+  schema: z.ZodMiniType<Config>,
   resolve: (config: Config, context: CardContext, day: EnergyDay) => Card | null,
 ): CardKind {
   return defineCard(schema, (config, context) => {

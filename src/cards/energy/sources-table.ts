@@ -1,5 +1,5 @@
-import { max } from 'd3-array';
-import { z } from 'zod';
+import { max } from '@/libraries/d3-array';
+import * as z from '@/libraries/zod';
 import { textWidth } from '@/scene/measure';
 import type { Color } from '@/scene/nodes';
 import { box, rect } from '@/scene/shapes';
@@ -18,7 +18,7 @@ import { defineEnergyCard, openControl, titled } from './define-energy-card';
 import { metersOf, meterTotal, netCost, total, utilityOf, type EnergyDay } from './model/energy-day';
 
 const TYPES = ['home', 'solar', 'battery', 'grid', 'gas', 'water'] as const;
-const schema = titled.extend({ types: listField(z.enum(TYPES)), show_only_totals: flagField });
+const schema = z.extend(titled, { types: listField(z.enum(TYPES)), show_only_totals: flagField });
 
 interface Row {
   name: string;
@@ -32,7 +32,7 @@ const ROW_HEIGHT = 36;
 const DOT = 10;
 const GAP = 12;
 
-function rowsOf(config: z.infer<typeof schema>, context: CardContext, day: EnergyDay): Row[] {
+function rowsOf(config: z.output<typeof schema>, context: CardContext, day: EnergyDay): Row[] {
   const { locale, theme } = context;
   const priceOf = (meters: Meter[]): string | undefined => {
     const cost = netCost(day, meters);

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { actionControl, type Control } from '@/entities/actions';
 import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
+import * as z from '@/libraries/zod';
 import type { CardContext } from '../card';
 import { entityField, flagField, rawField } from '../fields';
 import { wrapped, type Block } from '../parts/block';
@@ -24,7 +24,7 @@ export const stripSchema = z.object({ entities: entityList(buttonSchema) });
 /** The chips of a `buttons` row, header or footer. */
 export function buttonStrip(
   context: CardContext,
-  { entities = [] }: z.infer<typeof stripSchema>,
+  { entities = [] }: z.output<typeof stripSchema>,
 ): (width: number) => Block {
   const chips = entities.map((button): Pill => {
     const entity = readEntity(context, button.entity);

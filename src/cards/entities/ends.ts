@@ -1,4 +1,4 @@
-import { max, sum } from 'd3-array';
+import { max, sum } from '@/libraries/d3-array';
 import { textWidth } from '@/scene/measure';
 import type { Rect } from '@/scene/nodes';
 import { centred, rect } from '@/scene/shapes';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardKind } from '../card';
 import { flagField, listField, rawField, textField } from '../fields';
 import { padded, stacked, type Block } from '../parts/block';

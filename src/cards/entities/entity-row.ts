@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
+import * as z from '@/libraries/zod';
 import { rect } from '@/scene/shapes';
 import type { Subject } from '../controls/subject';
 import { entityField, rawField, textField } from '../fields';
@@ -26,7 +26,7 @@ export const entityRowSchema = z.object({
   ...timeFormatFields,
 });
 
-export type EntityRowConfig = z.infer<typeof entityRowSchema>;
+export type EntityRowConfig = z.output<typeof entityRowSchema>;
 
 /** What a kind of row adds to the icon and the name. `secondary` yields to the config's `secondary_info`. */
 export interface RowContent extends Pick<RowParts, 'badge' | 'end' | 'secondary'> {

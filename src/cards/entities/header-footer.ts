@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
+import * as z from '@/libraries/zod';
 import { box, group, rect } from '@/scene/shapes';
 import type { CardContext } from '../card';
 import { isRecord, numberField, optional, rawField, textField } from '../fields';
@@ -40,7 +40,7 @@ export function headerFooter(context: CardContext, config: unknown, edge: Edge):
   }
 }
 
-function buttons(context: CardContext, config: z.infer<typeof stripSchema>, edge: Edge): Trim {
+function buttons(context: CardContext, config: z.output<typeof stripSchema>, edge: Edge): Trim {
   const strip = buttonStrip(context, config);
   return (width) => {
     const block = padded(strip(width - 2 * CARD_INSET), {
@@ -54,7 +54,7 @@ function buttons(context: CardContext, config: z.infer<typeof stripSchema>, edge
   };
 }
 
-function graph(context: CardContext, config: z.infer<typeof graphSchema>, edge: Edge): Trim {
+function graph(context: CardContext, config: z.output<typeof graphSchema>, edge: Edge): Trim {
   const { entity = '', hours_to_show: hours, detail, limits } = config;
   const draw = trend(context, entity, { hours, limits, detailed: detail === 2 });
   return (width) => {
@@ -63,7 +63,7 @@ function graph(context: CardContext, config: z.infer<typeof graphSchema>, edge: 
   };
 }
 
-function picture(context: CardContext, config: z.infer<typeof pictureSchema>, edge: Edge): Trim {
+function picture(context: CardContext, config: z.output<typeof pictureSchema>, edge: Edge): Trim {
   const { image = '', tap_action } = config;
   const control = actionKind(tap_action)
     ? actionControl(context, tap_action, undefined, config.alt_text)

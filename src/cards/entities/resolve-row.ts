@@ -1,4 +1,4 @@
-import { ZodError } from 'zod';
+import { ZodError } from '@/libraries/zod';
 import type { CardContext } from '../card';
 import { isRecord } from '../fields';
 import { withEntityKey } from '../parts/entity-list';

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from '@/libraries/zod';
 import type { CardContext, RawConfig } from '../card';
 import type { Block } from '../parts/block';
 
@@ -18,7 +18,7 @@ export const ROW_HEIGHT = 40;
 export const ROW_GAP = 8;
 
 export function defineRow<Config>(
-  schema: z.ZodType<Config>,
+  schema: z.ZodMiniType<Config>,
   resolve: (config: Config, context: RowContext) => Row | null,
 ): RowKind {
   return (config, context) => resolve(schema.parse(config), context);

@@ -1,9 +1,10 @@
+import * as z from '@/libraries/zod';
 import { defineCard, type CardKind } from '../card';
 import { wrapped } from '../conditional/conditional';
 import { flagField, recordField } from '../fields';
 import { filteredEntries, filterSchema } from './filter';
 
-const schema = filterSchema.extend({ card: recordField, show_empty: flagField });
+const schema = z.extend(filterSchema, { card: recordField, show_empty: flagField });
 
 export const entityFilterCard: CardKind = defineCard(schema, (config, context) => {
   const entities = filteredEntries(config, context);

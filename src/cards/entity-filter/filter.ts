@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { CardContext, RawConfig } from '../card';
 import { listOf } from '../conditional/list-of';
 import { conditionsMet } from '../conditions';
@@ -17,7 +17,7 @@ export const filterSchema = z.object({
 });
 
 /** The entries that pass their own filter, or else the shared one, without the filter's options. */
-export function filteredEntries(config: z.infer<typeof filterSchema>, context: CardContext): RawConfig[] {
+export function filteredEntries(config: z.output<typeof filterSchema>, context: CardContext): RawConfig[] {
   return (config.entities ?? []).flatMap(
     ({ conditions: ownConditions, state_filter: ownFilter, ...entry }) => {
       const entity = context.home.state(entry.entity);

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { attributeParts } from '@/entities/attribute-text';
 import { hasNoValue } from '@/entities/domains';
 import { entityIcon } from '@/entities/icon';
@@ -7,6 +6,7 @@ import { quantity, type Quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { headerFooter } from '../entities/header-footer';
 import { entityField, rawField, textField } from '../fields';
@@ -40,7 +40,7 @@ export const entityCard: CardKind = defineCard(schema, (config, context) => {
   });
 });
 
-function readingOf(context: CardContext, entity: EntityState, config: z.infer<typeof schema>): Quantity {
+function readingOf(context: CardContext, entity: EntityState, config: z.output<typeof schema>): Quantity {
   const { attribute, unit } = config;
   const parts = attribute ? attributeParts(context, entity, attribute) : stateParts(context, entity);
   const isKnown = attribute ? entity.attributes[attribute] != null : !hasNoValue(entity.state);

@@ -1,5 +1,5 @@
-import { ZodError } from 'zod';
 import type { Translate } from '@/i18n/translator';
+import { ZodError } from '@/libraries/zod';
 import { LimitError } from '@/limits';
 import type { Card, CardContext } from '../card';
 import { noticeCard } from '../parts/notice';

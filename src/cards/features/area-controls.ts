@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { isActive } from '@/entities/active';
 import { stateColor } from '@/entities/color';
 import { deviceClassOf, hasNoValue } from '@/entities/domains';
@@ -7,6 +6,7 @@ import { areaOf } from '@/entities/place';
 import { readEntity } from '@/entities/read';
 import { toggleOf } from '@/entities/toggle';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { areaRegistry } from '@/snapshot/resources/registries';
 import type { CardContext, RawConfig } from '../card';
 import type { Button, ButtonsModel } from '../controls/model';
@@ -36,7 +36,7 @@ const KINDS = [
 const MOST_BY_DEFAULT = 4;
 
 const controlList = listField(
-  z.union([z.string(), z.object({ entity_id: z.string() }).transform((each) => each.entity_id)]),
+  z.union([z.string(), z.mapped(z.object({ entity_id: z.string() }), (each) => each.entity_id)]),
 );
 
 /** The buttons, with the ids of the entities that they switch. */

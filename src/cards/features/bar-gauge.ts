@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { isNumeric } from '@/entities/quantity';
 import { domainOf } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { faded } from '@/scene/color';
 import { box, group, rect, whole } from '@/scene/shapes';
 import { shareOf } from '../controls/slider-stops';

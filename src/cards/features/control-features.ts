@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { amountControl, amountSteppers } from '../controls/amounts';
 import { choiceSelect, type Choice } from '../controls/choices';
 import { commandButtons } from '../controls/commands';
@@ -24,7 +24,7 @@ export interface ControlFeature {
   control(subject: Subject, config: RawConfig): ControlModel | undefined;
 }
 
-const textList = listField(z.union([z.string(), z.number().transform(String)]));
+const textList = listField(z.union([z.string(), z.mapped(z.number(), String)]));
 const textOf = (value: unknown): string | undefined => textField.parse(value);
 
 /** An empty list leaves the choice to the feature, as a missing one does. */

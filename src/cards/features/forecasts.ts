@@ -1,9 +1,9 @@
-import { extent, max } from 'd3-array';
-import { scaleLinear } from 'd3-scale';
-import { z } from 'zod';
 import { namedColor } from '@/entities/color';
 import { domainOf } from '@/home-assistant/entity';
 import { formatDate } from '@/i18n/format';
+import { scaleLinear } from '@/libraries/d3';
+import { extent, max } from '@/libraries/d3-array';
+import * as z from '@/libraries/zod';
 import { faded, parseColor } from '@/scene/color';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, columns, group, rect, whole } from '@/scene/shapes';
@@ -23,7 +23,7 @@ const schema = z.object({
   color: rawField,
 });
 
-type Config = z.infer<typeof schema>;
+type Config = z.output<typeof schema>;
 /** Draws one mark for each item, in its cell. */
 type Marks = (items: ForecastSlot[], cells: Rect[], config: Config, host: FeatureHost) => SceneNode[];
 

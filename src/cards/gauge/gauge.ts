@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { attributeParts } from '@/entities/attribute-text';
 import { namedColor } from '@/entities/color';
 import { entityName } from '@/entities/name';
 import { isNumeric, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
+import * as z from '@/libraries/zod';
 import type { Theme } from '@/scene/theme';
 import { defineCard, type CardKind } from '../card';
 import { entityField, flagField, listField, numberField, optional, rawField, textField } from '../fields';
@@ -25,7 +25,7 @@ const schema = z.object({
   tap_action: rawField,
 });
 
-type GaugeConfig = z.infer<typeof schema>;
+type GaugeConfig = z.output<typeof schema>;
 type Level = GaugeLevel & { label?: string };
 
 export const gaugeCard: CardKind = defineCard(schema, (config, context) => {

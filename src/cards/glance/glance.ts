@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { hasTimestampState } from '@/entities/domains';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { icon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';
@@ -42,10 +42,10 @@ const schema = z.object({
   state_color: flagField,
 });
 
-type GlanceConfig = z.infer<typeof schema>;
+type GlanceConfig = z.output<typeof schema>;
 
 interface Item {
-  entry: z.infer<typeof entrySchema>;
+  entry: z.output<typeof entrySchema>;
   entity: EntityState | undefined;
   name: string;
   state: string;

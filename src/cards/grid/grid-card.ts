@@ -1,3 +1,4 @@
+import * as z from '@/libraries/zod';
 import { defineCard, type CardArea, type CardKind } from '../card';
 import { flagField, numberField } from '../fields';
 import { chunks, inRows, mostAcross } from '../stack/arrangements';
@@ -6,7 +7,7 @@ import { stackSchema } from '../stack/stacks';
 import { withTitle } from '../stack/title';
 import { clamp } from './placement';
 
-const schema = stackSchema.extend({ columns: numberField, square: flagField });
+const schema = z.extend(stackSchema, { columns: numberField, square: flagField });
 
 export const gridCard: CardKind = defineCard(schema, (config, context) => {
   const cards = resolveAll(config.cards, context);

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { namedColor } from '@/entities/color';
+import * as z from '@/libraries/zod';
 import { contrast, faded } from '@/scene/color';
 import { laidOver, LEAST_CONTRAST } from '@/scene/server-theme';
 import type { Backdrop, Card, CardContext, CardKind, RawConfig } from '../card';

@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { actionControl, type Control } from '@/entities/actions';
 import { inlineIconColor, namedColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
+import * as z from '@/libraries/zod';
 import { faded } from '@/scene/color';
 import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
 import { box, inset } from '@/scene/shapes';
@@ -32,7 +32,7 @@ export const badgeSchema = z.preprocess(
   }),
 );
 
-type BadgeConfig = z.infer<typeof badgeSchema>;
+type BadgeConfig = z.output<typeof badgeSchema>;
 
 /** The title or a badge, with the size that it asks for. */
 export interface HeadingPart extends Size {

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
+import * as z from '@/libraries/zod';
 import { icon } from '@/scene/icon';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { centred, inset, rect } from '@/scene/shapes';
@@ -68,7 +68,7 @@ function fitting(badges: HeadingPart[], room: number): HeadingPart[] {
   return badges.filter((_, at) => widthOf(badges.slice(0, at + 1)) <= room);
 }
 
-function headingTitle(config: z.infer<typeof schema>, context: CardContext): HeadingPart {
+function headingTitle(config: z.output<typeof schema>, context: CardContext): HeadingPart {
   const { theme, locale } = context;
   const isSubtitle = config.heading_style === 'subtitle';
   const style: TextStyle = isSubtitle

@@ -1,10 +1,10 @@
-import { groups } from 'd3-array';
-import type { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
 import { deviceClassOf } from '@/entities/domains';
 import { readEntity } from '@/entities/read';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
+import { groups } from '@/libraries/d3-array';
+import * as z from '@/libraries/zod';
 import type { Chart } from '@/scene/chart/chart';
 import { drawChart } from '@/scene/chart/draw-chart';
 import { seriesColor } from '@/scene/chart/paint';
@@ -20,13 +20,13 @@ import { seriesName } from '../series/statistic-name';
 import { attributesToRecord, entityLines, plottedUnit } from './lines';
 import { stateSegments } from './segments';
 
-const schema = graphOptions.extend({
+const schema = z.extend(graphOptions, {
   hours_to_show: numberField,
   show_names: flagField,
   split_device_classes: flagField,
 });
 
-type Config = z.infer<typeof schema>;
+type Config = z.output<typeof schema>;
 
 interface Shown {
   entity: EntityState;

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { inventoryOf, select } from '@/entities/inventory';
 import { TOPICS, type TopicName } from '@/entities/topics';
+import * as z from '@/libraries/zod';
 import { alertEntitiesField } from '../alert/alert-entities';
 import { defineCard, type CardKind } from '../card';
 import { flagField, rawField } from '../fields';

@@ -1,10 +1,10 @@
-import { extent } from 'd3-array';
 import { deviceClassOf } from '@/entities/domains';
 import { inventoryOf, type Item } from '@/entities/inventory';
 import { numberText } from '@/entities/quantity';
 import type { Surroundings } from '@/entities/surroundings';
 import type { TopicName } from '@/entities/topics';
 import { textListAttribute } from '@/home-assistant/entity';
+import { extent } from '@/libraries/d3-array';
 import type { Home } from '@/snapshot/home';
 import { isAlerting, isUrgent, type AlertEntity } from '../alert/alert-entities';
 import { energyUsedToday } from './energy-today';

@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit';
 import { numberAttribute, type EntityState } from '@/home-assistant/entity';
+import { sortBy } from '@/libraries/es-toolkit';
 import type { Home } from '@/snapshot/home';
 
 export interface Controller {

@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { secondsIn, splitDuration } from '@/entities/duration';
 import { relativeTime } from '@/entities/relative-time';
 import { stateText } from '@/entities/state-text';
 import { textAttribute, type EntityState } from '@/home-assistant/entity';
 import { formatTime } from '@/i18n/format';
+import * as z from '@/libraries/zod';
 import type { CallTap } from '@/scene/tap';
 import { rowListCard } from '../adapters/row-list';
 import { defineCard, type CardContext, type CardKind } from '../card';

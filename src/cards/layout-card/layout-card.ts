@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { defineCard, type Card, type CardContext, type CardKind, type RawConfig } from '../card';
 import { listOf } from '../conditional/list-of';
 import { matchesScreen } from '../conditional/screen';

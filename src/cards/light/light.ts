@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { inlineIconColor, namedColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { stateContent } from '@/entities/state-content';
+import * as z from '@/libraries/zod';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';

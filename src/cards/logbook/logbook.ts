@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { stateColor } from '@/entities/color';
 import { isTimestampDomain } from '@/entities/domains';
 import { entityName } from '@/entities/name';
@@ -8,6 +7,7 @@ import { stateText } from '@/entities/state-text';
 import { timeText } from '@/entities/time-text';
 import { capitalised } from '@/entities/words';
 import { domainOf } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { textWidth } from '@/scene/measure';
 import { box, centred, rect, tapArea } from '@/scene/shapes';
 import { text } from '@/scene/text';

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { areaOf } from '@/entities/place';
 import { isEntityId } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { Home } from '@/snapshot/home';
 import { listField } from '../fields';
 
@@ -15,7 +15,7 @@ export const targetSchema = z.object({
 });
 
 /** Those that it names, and the unhidden ones of its devices, areas, floors and labels. */
-export function targetedEntities(home: Home, target: Partial<z.infer<typeof targetSchema>>): string[] {
+export function targetedEntities(home: Home, target: Partial<z.output<typeof targetSchema>>): string[] {
   const { entity_id = [], device_id = [], area_id = [], floor_id = [], label_id = [] } = target;
   const byPlace = area_id.length + floor_id.length > 0;
   function isReached(entityId: string): boolean {

@@ -1,5 +1,5 @@
-import { range } from 'd3-array';
 import { numberText, quantity } from '@/entities/quantity';
+import { range } from '@/libraries/d3-array';
 import { faded, mixed } from '@/scene/color';
 import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';

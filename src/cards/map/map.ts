@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { text } from '@/scene/text';
 import { darkTheme, lightTheme } from '@/scene/theme';
@@ -25,7 +25,7 @@ const schema = z.object({
   dark_mode: flagField,
 });
 
-type MapConfig = z.infer<typeof schema>;
+type MapConfig = z.output<typeof schema>;
 
 const DEFAULT_ZOOM = 14;
 /** Room for a marker and its name. */

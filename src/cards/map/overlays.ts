@@ -1,4 +1,4 @@
-import { line } from 'd3-shape';
+import { line } from '@/libraries/d3';
 import { faded } from '@/scene/color';
 import type { Color, Rect, SceneNode, VectorPath } from '@/scene/nodes';
 import { vector } from '@/scene/shapes';

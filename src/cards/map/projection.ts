@@ -1,4 +1,4 @@
-import { extent } from 'd3-array';
+import { extent } from '@/libraries/d3-array';
 import type { Rect, Size } from '@/scene/nodes';
 import { rect } from '@/scene/shapes';
 import type { TileAddress } from '@/snapshot/resources/tile';

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { attributeText } from '@/entities/attribute-text';
 import { namedColor } from '@/entities/color';
 import { entityName } from '@/entities/name';
@@ -6,6 +5,7 @@ import { quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { domainOf, textAttribute, textListAttribute, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { seriesColor } from '@/scene/chart/paint';
 import type { Color } from '@/scene/nodes';
 import { entityHistory, lastHours } from '@/snapshot/resources/history';
@@ -32,8 +32,8 @@ export const subjectFields = {
   hours_to_show: numberField,
 };
 
-type SubjectsConfig = z.infer<z.ZodObject<typeof subjectFields>>;
-type Entry = z.infer<typeof entrySchema>;
+type SubjectsConfig = z.output<z.ZodMiniObject<typeof subjectFields>>;
+type Entry = z.output<typeof entrySchema>;
 
 /** Someone or something on the map. */
 export interface Subject {
@@ -103,7 +103,7 @@ function everyLocated({ home }: CardContext): Entry[] {
 
 function fromSources({ home }: CardContext, { geo_location_sources: sources = [] }: SubjectsConfig): Entry[] {
   if (sources.length === 0) return [];
-  const named = (name: unknown): z.infer<typeof sourceSchema> | undefined =>
+  const named = (name: unknown): z.output<typeof sourceSchema> | undefined =>
     sources.find(({ source }) => source === name);
   return home.allStates().flatMap(({ entityId, attributes }) => {
     const source =

@@ -1,6 +1,6 @@
-import { isTag, isText, type ChildNode, type Element } from 'domhandler';
 import { lookUp } from '@/entities/lookup';
 import type { Surroundings } from '@/entities/surroundings';
+import { isTag, isText, type ChildNode, type Element } from '@/libraries/html';
 import { mixed } from '@/scene/color';
 import { isKnownIcon } from '@/scene/icon';
 import type { SceneNode } from '@/scene/nodes';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
+import * as z from '@/libraries/zod';
 import { whole } from '@/scene/shapes';
 import { textsOf } from '@/scene/transform';
 import { defineCard, type CardContext, type CardKind } from '../card';
@@ -16,7 +16,7 @@ import { markdownDocument } from './document';
 
 // Loose, since templates can read any key of the config.
 const schema = z.looseObject({
-  content: z.union([z.string(), z.number()]).transform(String),
+  content: z.mapped(z.union([z.string(), z.number()]), String),
   title: textField,
   text_only: flagField,
   show_empty: flagField,

@@ -1,6 +1,5 @@
-import { DomHandler, type ChildNode } from 'domhandler';
-import { Parser } from 'htmlparser2';
 import { Marked } from 'marked';
+import { DomHandler, Parser, type ChildNode } from '@/libraries/html';
 import { LIMITS } from '@/limits';
 
 const markdown = new Marked({ gfm: true, breaks: true });

@@ -1,6 +1,6 @@
-import type { Element } from 'domhandler';
 import { namedColor } from '@/entities/color';
 import { lookUp } from '@/entities/lookup';
+import type { Element } from '@/libraries/html';
 import type { TextStyle } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 import { LINE_SPACING } from '../parts/text-block';

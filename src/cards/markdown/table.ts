@@ -1,5 +1,5 @@
-import { sum } from 'd3-array';
-import { isTag, type Element } from 'domhandler';
+import { sum } from '@/libraries/d3-array';
+import { isTag, type Element } from '@/libraries/html';
 import type { Color } from '@/scene/nodes';
 import { box, rect } from '@/scene/shapes';
 import { placed, stacked, type Block } from '../parts/block';

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { isActive } from '@/entities/active';
 import { entityIcon } from '@/entities/icon';
 import { stateText } from '@/entities/state-text';
 import { textAttribute } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';

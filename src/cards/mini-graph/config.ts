@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import {
   entityField,
   flagField,
@@ -55,17 +55,17 @@ const show = z.object({
 
 // YAML reads a bare `on` as true.
 const stateWord = z.union([
-  z.boolean().transform((on) => (on ? 'on' : 'off')),
+  z.mapped(z.boolean(), (on) => (on ? 'on' : 'off')),
   z.string(),
-  z.number().transform(String),
+  z.mapped(z.number(), String),
 ]);
 const mappedState = z.union([
   z.object({ value: stateWord, label: textField }),
-  stateWord.transform((value) => ({ value, label: value })),
+  z.mapped(stateWord, (value) => ({ value, label: value })),
 ]);
 
-const positive = (fallback: number): z.ZodType<number> =>
-  numberField.optional().transform((value) => (value !== undefined && value > 0 ? value : fallback));
+const positive = (fallback: number): z.ZodMiniType<number> =>
+  z.mapped(z.optional(numberField), (value) => (value !== undefined && value > 0 ? value : fallback));
 
 export const miniGraphSchema = z.object({
   entities: entityEntries(entry),
@@ -80,7 +80,10 @@ export const miniGraphSchema = z.object({
   points_per_hour: positive(0.5),
   aggregate_func: aggregate,
   group_by: textField,
-  show: z.preprocess((value) => (isRecord(value) ? value : {}), show).prefault({}),
+  show: z.prefault(
+    z.preprocess((value) => (isRecord(value) ? value : {}), show),
+    {},
+  ),
   height: positive(100),
   line_width: numberField,
   line_color: listField(z.unknown()),
@@ -104,5 +107,5 @@ export const miniGraphSchema = z.object({
   logarithmic: flagField,
 });
 
-export type MiniGraphConfig = z.infer<typeof miniGraphSchema>;
-export type MiniGraphEntry = z.infer<typeof entry>;
+export type MiniGraphConfig = z.output<typeof miniGraphSchema>;
+export type MiniGraphEntry = z.output<typeof entry>;

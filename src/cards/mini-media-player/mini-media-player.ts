@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { isActive } from '@/entities/active';
 import { lookUp } from '@/entities/lookup';
 import { stateText } from '@/entities/state-text';
 import { textAttribute } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { rect } from '@/scene/shapes';
 import { controlTile } from '../adapters/control-tile';
 import { defineCard, type CardKind } from '../card';
@@ -40,7 +40,7 @@ const schema = z.object({
   shortcuts: shortcutsField,
 });
 
-type PlayerConfig = z.infer<typeof schema>;
+type PlayerConfig = z.output<typeof schema>;
 type Shows = (part: string) => boolean;
 
 const HIDDEN_AT_FIRST = ['sound_mode', 'play_stop', 'shuffle', 'repeat'];

@@ -1,6 +1,6 @@
-import { clamp } from 'es-toolkit';
-import { z } from 'zod';
 import { isActive } from '@/entities/active';
+import { clamp } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { actionButton, buttonRows } from '../adapters/control-tile';
 import type { RawConfig } from '../card';
 import type { ControlModel } from '../controls/model';
@@ -25,7 +25,7 @@ export const shortcutsField = optional(
   }),
 );
 
-function actionOf({ type, id = '', data }: z.infer<typeof shortcut>, entityId: string): RawConfig {
+function actionOf({ type, id = '', data }: z.output<typeof shortcut>, entityId: string): RawConfig {
   const call = (service: string, given?: RawConfig): RawConfig => ({
     action: 'perform-action',
     service,
@@ -47,7 +47,7 @@ function actionOf({ type, id = '', data }: z.infer<typeof shortcut>, entityId: s
 }
 
 /** A widget has no drop-down, so the list's entries are buttons too. */
-export function shortcutRows(subject: Subject, config: z.infer<typeof shortcutsField>): ControlModel[] {
+export function shortcutRows(subject: Subject, config: z.output<typeof shortcutsField>): ControlModel[] {
   const { entity } = subject;
   if (!config || (config.hide_when_off && !isActive(entity))) return [];
   const buttons = [...(config.buttons ?? []), ...(config.list ?? [])].map((each) => {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { inset } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
 import { BADGE_HEIGHT, badgeWidth, drawBadge } from '../badges/badge';

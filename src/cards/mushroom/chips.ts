@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { isActive } from '@/entities/active';
 import { entityIcon } from '@/entities/icon';
 import { lookUp } from '@/entities/lookup';
@@ -6,6 +5,7 @@ import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import { stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { faded } from '@/scene/color';
 import { centred } from '@/scene/shapes';
 import type { Badge } from '../badges/badge';
@@ -40,7 +40,7 @@ const schema = z.object({
   tap_action: rawField,
 });
 
-type Config = z.infer<typeof schema>;
+type Config = z.output<typeof schema>;
 
 interface ChipTraits extends Pick<Badge, 'picture'> {
   color?: string;

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { iconBadge } from '@/entities/icon-badge';
 import { stateContent } from '@/entities/state-content';
+import * as z from '@/libraries/zod';
 import { amountControl, amountSteppers } from '../controls/amounts';
 import { choiceSelect } from '../controls/choices';
 import { commandButtons } from '../controls/commands';

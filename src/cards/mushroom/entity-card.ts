@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { isActive } from '@/entities/active';
 import { entityIcon } from '@/entities/icon';
 import { iconBadge } from '@/entities/icon-badge';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
+import * as z from '@/libraries/zod';
 import { rect } from '@/scene/shapes';
 import type { CardKind } from '../card';
 import type { ControlModel } from '../controls/model';
@@ -55,9 +55,9 @@ export interface Traits {
 
 export const PICTURE_AREA = rect(0, 0, TILE_ICON_SIZE, TILE_ICON_SIZE);
 
-export function defineEntityCard<Shape extends z.ZodRawShape>(
+export function defineEntityCard<Shape extends z.ZodMiniShape>(
   shape: Shape,
-  traitsOf: (subject: Subject, options: z.infer<z.ZodObject<Shape>>) => Traits,
+  traitsOf: (subject: Subject, options: z.output<z.ZodMiniObject<Shape>>) => Traits,
 ): CardKind {
   const ownSchema = z.object(shape);
   return (raw, context) => {

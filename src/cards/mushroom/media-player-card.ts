@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { isActive } from '@/entities/active';
 import { attributeText } from '@/entities/attribute-text';
 import { stateText } from '@/entities/state-text';
 import { numberAttribute, textAttribute } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { commandButtons } from '../controls/commands';
 import { mediaCommands, volumeControl } from '../controls/domains/media-player';
 import { flagField, listField } from '../fields';

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { entityName } from '@/entities/name';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { inset, whole } from '@/scene/shapes';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { resolveFeatures, type DrawFeature } from '../features/draw-feature';
@@ -28,7 +28,7 @@ const schema = z.object({
   features_position: textField,
 });
 
-type Config = z.infer<typeof schema>;
+type Config = z.output<typeof schema>;
 
 /** Since Mushroom 5 the card is a tile. The legacy one has a single action, and always a disc. */
 export const templateCard: CardKind = (raw, context) => resolve(raw, context, false);

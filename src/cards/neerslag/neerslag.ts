@@ -1,8 +1,8 @@
-import { extent } from 'd3-array';
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
+import { extent } from '@/libraries/d3-array';
+import * as z from '@/libraries/zod';
 import type { Chart } from '@/scene/chart/chart';
 import { drawChart } from '@/scene/chart/draw-chart';
 import { HOUR } from '@/snapshot/resources/series/range';

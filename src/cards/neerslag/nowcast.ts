@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { Reading } from '@/scene/chart/chart';
 import { DAY, MINUTE } from '@/snapshot/resources/series/range';
 

@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { hasTimestampState } from '@/entities/domains';
 import { stateContent } from '@/entities/state-content';
 import { stateText } from '@/entities/state-text';
 import type { Surroundings } from '@/entities/surroundings';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { listField, rawField } from '../fields';
 
 /** `format` is the earlier name of `time_format`. */
@@ -14,7 +14,7 @@ export function withEntityKey(item: unknown): unknown {
   return typeof item === 'string' ? { entity: item } : item;
 }
 
-export function entityList<T>(item: z.ZodType<T>): z.ZodType<T[] | undefined> {
+export function entityList<T>(item: z.ZodMiniType<T>): z.ZodMiniType<T[] | undefined> {
   return listField(z.preprocess(withEntityKey, item));
 }
 

@@ -1,5 +1,5 @@
-import { memoize } from 'es-toolkit';
 import { RE2JS } from 're2js';
+import { memoize } from '@/libraries/es-toolkit';
 import { LeftToServer } from '../placeholder/left-to-server';
 
 /** Matching takes time in proportion to the text and to the compiled pattern, so both are bounded. */

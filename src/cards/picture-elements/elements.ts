@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { actionControl, type Control } from '@/entities/actions';
 import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { hasNumericState, stateParts, stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { icon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
 import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
@@ -43,7 +43,7 @@ export const elementSchema = z.object({
   elements: rawField,
 });
 
-export type ElementConfig = z.infer<typeof elementSchema>;
+export type ElementConfig = z.output<typeof elementSchema>;
 
 export interface Element extends Size {
   draw(area: Rect): SceneNode[];

@@ -1,5 +1,5 @@
-import { greatest } from 'd3-array';
 import type { Control } from '@/entities/actions';
+import { greatest } from '@/libraries/d3-array';
 import { contains, intersection, overlaps } from '@/scene/areas';
 import type { Rect, TapNode } from '@/scene/nodes';
 import { centred, rect, tapArea } from '@/scene/shapes';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { centred, group, whole } from '@/scene/shapes';
 import { defineCard, type CardKind } from '../card';

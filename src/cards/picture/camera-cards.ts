@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { entityName } from '@/entities/name';
 import { domainOf, isEntityId } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { flagField, listField, optional, rawField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';

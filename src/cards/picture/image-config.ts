@@ -1,14 +1,14 @@
-import { z } from 'zod';
 import { lookUp } from '@/entities/lookup';
 import { domainOf, isEntityId } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { CardContext } from '../card';
 import { optional, recordField, textField } from '../fields';
 import { pictureSourceOf, type PictureSource } from '../parts/picture';
 
 const address = optional(
   z.union([
-    z.string().min(1),
-    z.object({ media_content_id: z.string() }).transform((media) => media.media_content_id),
+    z.string().check(z.minLength(1)),
+    z.mapped(z.object({ media_content_id: z.string() }), (media) => media.media_content_id),
   ]),
 );
 
@@ -25,7 +25,7 @@ export const imageFields = {
   fit_mode: optional(z.enum(['cover', 'contain', 'fill'])),
 };
 
-export type ImageConfig = Partial<z.infer<z.ZodObject<typeof imageFields>>>;
+export type ImageConfig = Partial<z.output<z.ZodMiniObject<typeof imageFields>>>;
 
 export interface ChosenImage {
   source?: PictureSource;

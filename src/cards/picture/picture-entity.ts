@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { domainOf } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardKind } from '../card';
 import { entityField, flagField, rawField } from '../fields';
 import { missingEntityCard } from '../parts/notice';

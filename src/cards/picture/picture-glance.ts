@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import type { Control } from '@/entities/actions';
 import { isActive } from '@/entities/active';
 import { entityIcon } from '@/entities/icon';
@@ -7,6 +6,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { domainOf } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
@@ -77,8 +77,8 @@ export const pictureGlanceCard: CardKind = defineCard(schema, (config, context) 
 
 function entryOf(
   context: CardContext,
-  entry: z.infer<typeof entrySchema>,
-  card: z.infer<typeof schema>,
+  entry: z.output<typeof entrySchema>,
+  card: z.output<typeof schema>,
 ): Entry {
   const toggles = !card.force_dialog && TOGGLED.includes(domainOf(entry.entity));
   const entity = readEntity(context, entry.entity);

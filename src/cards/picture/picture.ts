@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { entityName } from '@/entities/name';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardKind } from '../card';
 import { rawField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';

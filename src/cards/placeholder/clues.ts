@@ -1,5 +1,5 @@
-import { uniq } from 'es-toolkit';
 import { isEntityId } from '@/home-assistant/entity';
+import { uniq } from '@/libraries/es-toolkit';
 import { isKnownIcon } from '@/scene/icon';
 import type { RawConfig } from '../card';
 import { isRecord } from '../fields';

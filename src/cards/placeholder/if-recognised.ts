@@ -1,4 +1,4 @@
-import { ZodError } from 'zod';
+import { ZodError } from '@/libraries/zod';
 import type { CardKind } from '../card';
 import { placeholderCard } from './placeholder';
 

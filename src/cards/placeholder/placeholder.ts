@@ -1,8 +1,8 @@
-import { clamp } from 'es-toolkit';
 import { tileColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
+import { clamp } from '@/libraries/es-toolkit';
 import { tapArea, whole } from '@/scene/shapes';
 import type { Card, CardContext, RawConfig } from '../card';
 import { pixelsIn } from '../parts/css-length';

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { attributeName } from '@/entities/attribute-text';
 import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
@@ -6,6 +5,7 @@ import { isNumeric, numberText } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
 import { isEntityId, textAttribute, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { icon } from '@/scene/icon';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, columns, group, rect, tapArea, whole } from '@/scene/shapes';

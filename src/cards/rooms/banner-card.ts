@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { toggleControl } from '@/entities/actions';
 import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { entitySymbol, type Cell } from '../adapters/cells';
 import { defineCard, type CardContext, type CardKind, type RawConfig } from '../card';
 import { formattedValue } from '../entities/custom/multiple-entity-format';

@@ -1,9 +1,9 @@
-import { partition } from 'es-toolkit';
-import { z } from 'zod';
 import { inventoryOf, isPrimary } from '@/entities/inventory';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { domainOf } from '@/home-assistant/entity';
+import { partition } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { entitySymbol, type Cell } from '../adapters/cells';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { formattedValue } from '../entities/custom/multiple-entity-format';
@@ -34,8 +34,8 @@ const schema = z.object({
   entities: entityList(entry),
 });
 
-type AreaConfig = z.infer<typeof schema>;
-type Entry = Partial<z.infer<typeof entry>> & { entity: string };
+type AreaConfig = z.output<typeof schema>;
+type Entry = Partial<z.output<typeof entry>> & { entity: string };
 
 const isSensor = ({ entity }: Entry): boolean => domainOf(entity).endsWith('sensor');
 

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { entitySymbol, type Cell } from '../adapters/cells';
 import type { CardContext, CardKind, RawConfig } from '../card';
 import { formattedValue, rawValue } from '../entities/custom/multiple-entity-format';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { listField, numberField, rawField, textField } from '../fields';
 import { LeftToServer } from '../placeholder/left-to-server';
 
@@ -27,8 +27,8 @@ export const graphFields = {
   sections: listField(z.object({ entities: listField(sectionEntry) })),
 };
 
-export type SankeyNode = z.infer<typeof node>;
-export type SankeyLink = z.infer<typeof link>;
+export type SankeyNode = z.output<typeof node>;
+export type SankeyLink = z.output<typeof link>;
 
 export interface Graph {
   nodes: SankeyNode[];
@@ -38,7 +38,7 @@ export interface Graph {
 const MOST_LINKS = 200;
 
 /** Before its version 4 the card lists entities in sections, each with its children. */
-function fromSections({ sections = [] }: z.infer<z.ZodObject<typeof graphFields>>): Graph {
+function fromSections({ sections = [] }: z.output<z.ZodMiniObject<typeof graphFields>>): Graph {
   const entries = sections.flatMap(({ entities = [] }, section) =>
     entities.flatMap((entry) =>
       entry.type === 'passthrough' ? [] : { ...entry, id: entry.entity_id, section },
@@ -51,7 +51,7 @@ function fromSections({ sections = [] }: z.infer<z.ZodObject<typeof graphFields>
 }
 
 /** The nodes and the links that lead forward between them. A passthrough is only a bend in a link. */
-export function graphOf(config: z.infer<z.ZodObject<typeof graphFields>>): Graph {
+export function graphOf(config: z.output<z.ZodMiniObject<typeof graphFields>>): Graph {
   const given = config.nodes ? { nodes: config.nodes, links: config.links ?? [] } : fromSections(config);
   let { links } = given;
   for (const { id } of given.nodes.filter(({ type }) => type === 'passthrough')) {

@@ -1,9 +1,9 @@
-import { clamp } from 'es-toolkit';
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { lookUp } from '@/entities/lookup';
 import { quantity } from '@/entities/quantity';
 import { formatNumber } from '@/i18n/format';
+import { clamp } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { centred } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { defineCard, type CardKind } from '../card';

@@ -1,8 +1,8 @@
-import { partition, sumBy } from 'es-toolkit';
 import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { textAttribute } from '@/home-assistant/entity';
+import { partition, sumBy } from '@/libraries/es-toolkit';
 import { seriesColor } from '@/scene/chart/paint';
 import type { CardContext } from '../card';
 import type { Stage, Stream } from '../energy/sankey/draw-sankey';

@@ -1,10 +1,10 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { CardKind } from '../card';
 import { entityCard } from '../entity/entity';
 import { entityField, textField } from '../fields';
 
 const schema = z.object({
-  entity: entityField.regex(/^(counter|input_number|number|sensor)\./),
+  entity: entityField.check(z.regex(/^(counter|input_number|number|sensor)\./)),
   graph: textField,
 });
 

@@ -1,4 +1,4 @@
-import { max, median, min, range, sum } from 'd3-array';
+import { max, median, min, range, sum } from '@/libraries/d3-array';
 import { startOfUnit } from '@/scene/chart/calendar';
 import type { Bar, TimeSpan } from '@/scene/chart/chart';
 import { DAY } from '@/snapshot/resources/series/range';

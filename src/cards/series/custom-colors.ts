@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { namedColor } from '@/entities/color';
+import * as z from '@/libraries/zod';
 import type { Thresholds } from '@/scene/chart/chart';
 import { parseColor } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
@@ -28,7 +28,7 @@ export const thresholdsField = listField(stop);
 /** Stops without a value are spread evenly between their neighbours. */
 export function thresholdsOf(
   theme: Theme,
-  config: z.infer<typeof thresholdsField> = [],
+  config: z.output<typeof thresholdsField> = [],
   { blend, fallback }: { blend: boolean; fallback: Color },
 ): Thresholds | undefined {
   const valued = config.flatMap(({ value }, at) => (value === undefined ? [] : { value, at }));

@@ -1,5 +1,5 @@
-import { sum } from 'd3-array';
 import type { Control } from '@/entities/actions';
+import { sum } from '@/libraries/d3-array';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { group, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { entryOf } from '@/entities/place';
+import * as z from '@/libraries/zod';
 import { panels } from '@/snapshot/resources/dashboards';
 import { areaRegistry, deviceRegistry } from '@/snapshot/resources/registries';
 import type { CardContext } from '../card';

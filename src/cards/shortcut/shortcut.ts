@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardKind } from '../card';
 import { flagField, rawField, textField } from '../fields';
 import { summaryTile } from '../parts/summary-tile';

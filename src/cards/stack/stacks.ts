@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardKind } from '../card';
 import { textField } from '../fields';
 import { column, row } from './arrangements';

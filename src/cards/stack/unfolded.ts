@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
 import { conditionsMet } from '../conditions';
 import { listField, rawField, recordField } from '../fields';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { SceneNode } from '@/scene/nodes';
 import { defineCard, type CardKind } from '../card';
 import { recordField, textField } from '../fields';

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { entityIcon } from '@/entities/icon';
 import { numberText } from '@/entities/quantity';
+import * as z from '@/libraries/zod';
 import { statisticMetadata } from '@/snapshot/resources/statistics-metadata';
 import { statisticSummary, SUMMARY_TYPES, type SummaryPeriod } from '@/snapshot/resources/statistics-summary';
 import { defineCard, type CardKind } from '../card';
@@ -22,8 +22,8 @@ const schema = z.object({
     z.literal('energy_date_selection'),
     z.object({
       calendar: recordField,
-      rolling_window: z.looseObject({ duration: z.looseObject({}) }).optional(),
-      fixed_period: z.object({ start: textField, end: textField }).optional(),
+      rolling_window: z.optional(z.looseObject({ duration: z.looseObject({}) })),
+      fixed_period: z.optional(z.object({ start: textField, end: textField })),
     }),
   ]),
   energy_date_selection: flagField,
@@ -32,7 +32,7 @@ const schema = z.object({
 /** A widget has no date picker, which on the server opens at today. */
 const TODAY: SummaryPeriod = { calendar: { period: 'day' } };
 
-function periodOf({ period, energy_date_selection: followsPicker }: z.infer<typeof schema>): SummaryPeriod {
+function periodOf({ period, energy_date_selection: followsPicker }: z.output<typeof schema>): SummaryPeriod {
   if (followsPicker || typeof period === 'string') return TODAY;
   const { fixed_period: fixed, ...others } = period;
   return { ...others, fixed_period: fixed && { start_time: fixed.start, end_time: fixed.end } };

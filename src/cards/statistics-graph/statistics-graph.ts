@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
 import { isEntityId } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { TimeSpan } from '@/scene/chart/chart';
 import { drawChart } from '@/scene/chart/draw-chart';
 import { seriesColor } from '@/scene/chart/paint';
@@ -24,7 +24,7 @@ import { graphAxis, graphOptions } from '../series/graph-options';
 import { statisticName } from '../series/statistic-name';
 import { CHART_TYPES, statisticSeries } from './statistic-series';
 
-const schema = graphOptions.extend({
+const schema = z.extend(graphOptions, {
   days_to_show: numberField,
   period: optional(z.enum(PERIODS)),
   chart_type: optional(z.enum(CHART_TYPES)),

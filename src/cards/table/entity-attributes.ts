@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { attributeText } from '@/entities/attribute-text';
 import { quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { listField, textField } from '../fields';
 import { patternTest } from '../parts/pattern';
@@ -22,7 +22,7 @@ const schema = z.object({
   filter: z.object({ include: listField(pattern), exclude: listField(pattern) }),
 });
 
-type Pattern = z.infer<typeof pattern>;
+type Pattern = z.output<typeof pattern>;
 
 const keyTest = ({ key }: Pattern): ((path: string) => boolean) =>
   patternTest(key) ?? ((path) => path === key);

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { attributeText } from '@/entities/attribute-text';
 import { clockDuration } from '@/entities/duration';
 import { entityIcon } from '@/entities/icon';
@@ -7,6 +6,7 @@ import { friendlyName } from '@/entities/name';
 import { timeSpan } from '@/entities/relative-time';
 import { stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { HOUR } from '@/snapshot/resources/series/range';
 import type { CardContext } from '../card';
 import { flagField, isRecord, optional, rawField, textField } from '../fields';
@@ -32,7 +32,7 @@ export const columnSchema = z.object({
   no_auto_format: flagField,
 });
 
-export type Column = z.infer<typeof columnSchema>;
+export type Column = z.output<typeof columnSchema>;
 
 const FROM_REGISTRIES = /^(area|floor|platform|device(_(?!class$).+)?)$/;
 

@@ -1,8 +1,8 @@
-import { range } from 'es-toolkit';
-import { z } from 'zod';
 import { isNumeric } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
+import { range } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { flagField, isRecord, listField, numberField, rawField, textField } from '../fields';
 import { entityList } from '../parts/entity-list';
@@ -18,7 +18,7 @@ const listed = entityList(z.object({ entity: z.string() }));
 const schema = z.looseObject({
   title: textField,
   entities: rawField,
-  columns: z.array(columnSchema).min(1),
+  columns: z.array(columnSchema).check(z.minLength(1)),
   sort_by: texts,
   max_rows: numberField,
   strict: flagField,
@@ -26,7 +26,7 @@ const schema = z.looseObject({
   auto_format: flagField,
 });
 
-type FlexConfig = z.infer<typeof schema>;
+type FlexConfig = z.output<typeof schema>;
 
 interface FlexRow {
   entityId: string;

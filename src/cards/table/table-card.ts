@@ -1,5 +1,5 @@
-import { max, sum } from 'd3-array';
 import type { Control } from '@/entities/actions';
+import { max, sum } from '@/libraries/d3-array';
 import { icon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
 import { box, rect } from '@/scene/shapes';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { tileColor } from '@/entities/color';
+import * as z from '@/libraries/zod';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { centred, inset, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -23,7 +23,7 @@ export const dialCardSchema = z.object({
   features: listField(z.unknown()),
 });
 
-type DialCardConfig = z.infer<typeof dialCardSchema> & { entity: string };
+type DialCardConfig = z.output<typeof dialCardSchema> & { entity: string };
 
 const TITLE_HEIGHT = 44;
 const PADDING = 12;

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { tileColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { iconBadge } from '@/entities/icon-badge';
@@ -7,6 +6,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import { domainOf } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { rect } from '@/scene/shapes';
 import { defineCard, type CardKind } from '../card';
 import { resolveFeature, resolveFeatures } from '../features/draw-feature';
@@ -35,7 +35,7 @@ const schema = z.object({
   features_position: textField,
 });
 
-type TileConfig = z.infer<typeof schema>;
+type TileConfig = z.output<typeof schema>;
 
 const DOMAINS_WITH_ICON_ACTION = [
   'automation',

@@ -1,5 +1,5 @@
-import { clamp } from 'es-toolkit';
 import { clockDuration } from '@/entities/duration';
+import { clamp } from '@/libraries/es-toolkit';
 import { centred } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
 import { meter } from '../bar-card/meter';

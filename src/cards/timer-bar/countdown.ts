@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { secondsIn } from '@/entities/duration';
 import { lookUp } from '@/entities/lookup';
 import { parseTime } from '@/entities/time-text';
 import { domainOf } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { Subject } from '../controls/subject';
 import { flagField, listField, optional, rawField, textField } from '../fields';
 
@@ -20,7 +20,7 @@ export const countdownSchema = z.object({
   end_time: sourceField,
 });
 
-type Config = z.infer<typeof countdownSchema>;
+type Config = z.output<typeof countdownSchema>;
 type TimeOption = 'duration' | 'remain_time' | 'start_time' | 'end_time';
 
 /** In seconds. */

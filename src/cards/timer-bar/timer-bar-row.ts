@@ -1,11 +1,12 @@
 import { stateContent } from '@/entities/state-content';
+import * as z from '@/libraries/zod';
 import { textEnd } from '../entities/ends';
 import { entityRow, entityRowSchema } from '../entities/entity-row';
 import { defineRow, type RowKind } from '../entities/row';
 import { countdownOf, countdownSchema } from './countdown';
 import { countdownEnd } from './countdown-end';
 
-const schema = entityRowSchema.extend(countdownSchema.shape);
+const schema = z.extend(entityRowSchema, countdownSchema.shape);
 
 export const timerBarRow: RowKind = defineRow(schema, (config, context) =>
   entityRow(context, config, (subject) => {

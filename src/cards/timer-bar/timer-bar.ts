@@ -1,4 +1,4 @@
-import { omit } from 'es-toolkit';
+import { omit } from '@/libraries/es-toolkit';
 import type { CardKind } from '../card';
 import { entitiesCard, loneRowCard } from '../entities/entities';
 import { isRecord } from '../fields';

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { clockDuration } from '@/entities/duration';
+import * as z from '@/libraries/zod';
 import { listedTimers, type ListedTimer } from '@/snapshot/resources/timer-list';
 import { parseTime } from '@/entities/time-text';
 import { formatNumber, formatTime } from '@/i18n/format';

@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { hasNoValue } from '@/entities/domains';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { domainOf, supports } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { icon } from '@/scene/icon';
 import { box, rect, tapArea } from '@/scene/shapes';
 import { text } from '@/scene/text';

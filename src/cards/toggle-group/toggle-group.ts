@@ -1,15 +1,15 @@
-import { z } from 'zod';
 import type { Control } from '@/entities/actions';
 import { isActive } from '@/entities/active';
 import { stateColor } from '@/entities/color';
 import { toggleOf } from '@/entities/toggle';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { entityField, flagField, rawField, textField } from '../fields';
 import { summaryTile } from '../parts/summary-tile';
 
 const schema = z.object({
-  entities: z.array(entityField).min(1),
+  entities: z.array(entityField).check(z.minLength(1)),
   title: textField,
   color: rawField,
   vertical: flagField,

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { hasNumericState } from '@/entities/state-text';
 import { domainOf } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { group, whole } from '@/scene/shapes';
 import type { FeatureKind } from '../features/draw-feature';
 import { flagField, numberField } from '../fields';

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { domainOf, supports } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { Home } from '@/snapshot/home';
 import { currentUser } from '@/snapshot/resources/server';
 import { discoveryCount, repairCount } from '@/snapshot/resources/upkeep';

@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { entityField, flagField, listField, numberField, optional, rawField, textField } from '../fields';
 
 // YAML reads a bare `on` as true.
-const states = listField(z.union([z.boolean().transform((on) => (on ? 'on' : 'off')), z.coerce.string()]));
+const states = listField(z.union([z.mapped(z.boolean(), (on) => (on ? 'on' : 'off')), z.coerce.string()]));
 
 export const uptimeSchema = z.object({
   entity: entityField,
@@ -24,8 +24,10 @@ export const uptimeSchema = z.object({
   alias: optional(z.object({ ok: textField, ko: textField })),
   color: optional(z.object({ ok: rawField, ko: rawField, half: rawField, none: rawField })),
   color_thresholds: listField(z.object({ value: z.number(), color: rawField })),
-  bar: optional(z.object({ height: numberField, amount: numberField, round: optional(z.number().min(0)) })),
+  bar: optional(
+    z.object({ height: numberField, amount: numberField, round: optional(z.number().check(z.gte(0))) }),
+  ),
   show: optional(z.record(z.string(), z.unknown())),
 });
 
-export type UptimeConfig = z.infer<typeof uptimeSchema>;
+export type UptimeConfig = z.output<typeof uptimeSchema>;

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from '@/libraries/es-toolkit';
 import type { TimeSpan } from '@/scene/chart/chart';
 import type { History } from '@/snapshot/resources/history';
 import type { UptimeConfig } from './config';

@@ -1,9 +1,9 @@
-import { clamp, meanBy, sortBy } from 'es-toolkit';
 import { entityIcon } from '@/entities/icon';
 import { lookUp } from '@/entities/lookup';
 import { relativeTime } from '@/entities/relative-time';
 import { stateText } from '@/entities/state-text';
 import { formatNumber } from '@/i18n/format';
+import { clamp, meanBy, sortBy } from '@/libraries/es-toolkit';
 import { icon } from '@/scene/icon';
 import type { Color, SceneNode } from '@/scene/nodes';
 import { box, columns, group, rect } from '@/scene/shapes';

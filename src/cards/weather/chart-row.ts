@@ -1,6 +1,5 @@
-import { max } from 'd3-array';
-import { scaleLinear } from 'd3-scale';
-import { curveMonotoneX, line } from 'd3-shape';
+import { curveMonotoneX, line, scaleLinear } from '@/libraries/d3';
+import { max } from '@/libraries/d3-array';
 import { faded } from '@/scene/color';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, rect, vector } from '@/scene/shapes';

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { attributeText } from '@/entities/attribute-text';
 import { stateText } from '@/entities/state-text';
 import { numberAttribute } from '@/home-assistant/entity';
 import { formatDate } from '@/i18n/format';
+import * as z from '@/libraries/zod';
 import type { CardKind } from '../card';
 import { entityField, flagField, numberField, rawField, textField } from '../fields';
 import { currentBlock } from './current-block';

@@ -1,4 +1,4 @@
-import { max, sum } from 'd3-array';
+import { max, sum } from '@/libraries/d3-array';
 import { textWidth } from '@/scene/measure';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { columns, group, inset, whole } from '@/scene/shapes';

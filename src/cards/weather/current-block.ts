@@ -1,5 +1,5 @@
-import { sum } from 'd3-array';
 import type { Quantity } from '@/entities/quantity';
+import { sum } from '@/libraries/d3-array';
 import { textWidth } from '@/scene/measure';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { columns, group, rect } from '@/scene/shapes';

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { namedColor } from '@/entities/color';
 import { lookUp } from '@/entities/lookup';
 import { formatDate } from '@/i18n/format';
+import * as z from '@/libraries/zod';
 import type { Color } from '@/scene/nodes';
 import { FORECAST_TYPES } from '@/snapshot/resources/forecast';
 import type { CardKind } from '../card';

@@ -1,7 +1,7 @@
-import { sum } from 'd3-array';
 import { entityName } from '@/entities/name';
 import { stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
+import { sum } from '@/libraries/d3-array';
 import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
 import { rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';

@@ -1,6 +1,6 @@
-import { scaleLinear } from 'd3-scale';
 import { attributeUnit } from '@/entities/attribute-unit';
 import { numberAttribute, type EntityState } from '@/home-assistant/entity';
+import { scaleLinear } from '@/libraries/d3';
 import type { Gradient, Rect, SceneNode, VectorPath } from '@/scene/nodes';
 import { group, rect, vector } from '@/scene/shapes';
 import { text } from '@/scene/text';

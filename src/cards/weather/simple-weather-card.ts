@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { namedColor } from '@/entities/color';
 import { entityName } from '@/entities/name';
 import { stateText } from '@/entities/state-text';
 import { numberAttribute } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { contrast } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
@@ -19,7 +19,7 @@ const schema = z.object({
   name: textField,
   primary_info: listField(z.string()),
   secondary_info: listField(z.string()),
-  backdrop: optional(z.union([z.literal(true).transform(() => ({})), backdropSchema])),
+  backdrop: optional(z.union([z.mapped(z.literal(true), () => ({})), backdropSchema])),
   custom: listField(z.record(z.string(), z.string())),
   tap_action: rawField,
 });
@@ -57,7 +57,7 @@ export const simpleWeatherCard: CardKind = defineWeatherCard(schema, (config, co
 
 function backdropLook(
   theme: Theme,
-  backdrop: z.infer<typeof backdropSchema>,
+  backdrop: z.output<typeof backdropSchema>,
   isNight: boolean,
 ): { fill: Color; theme: Theme } {
   const fill =

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { stateText } from '@/entities/state-text';
+import * as z from '@/libraries/zod';
 import { FORECAST_TYPES } from '@/snapshot/resources/forecast';
 import type { CardKind } from '../card';
 import { entityField, flagField, numberField, optional, textField } from '../fields';

@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { namedColor } from '@/entities/color';
 import { stateText } from '@/entities/state-text';
+import * as z from '@/libraries/zod';
 import type { CardKind } from '../card';
 import { entityField, flagField, numberField, optional, rawField, textField } from '../fields';
 import { chartRow } from './chart-row';

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { FORECAST_TYPES } from '@/snapshot/resources/forecast';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
 import { entityField, flagField, numberField, optional, rawField, textField } from '../fields';
@@ -25,7 +25,7 @@ const schema = z.object({
   tap_action: rawField,
 });
 
-type WeatherConfig = z.infer<typeof schema>;
+type WeatherConfig = z.output<typeof schema>;
 
 export const weatherForecastCard: CardKind = defineCard(schema, (config, context) => {
   const entity = readEntity(context, config.entity);

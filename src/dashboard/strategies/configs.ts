@@ -1,6 +1,6 @@
-import { clamp, compact } from 'es-toolkit';
 import type { RawConfig } from '@/cards/card';
 import type { Surroundings } from '@/entities/surroundings';
+import { clamp, compact } from '@/libraries/es-toolkit';
 import type { Area, Floor } from '@/snapshot/resources/registries';
 
 // The pieces of config that the strategies share.

@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit';
 import type { Locale } from '@/i18n/locale';
+import { sortBy } from '@/libraries/es-toolkit';
 
 /** What an owner has hidden and reordered in a strategy's editor, by id. */
 export interface Arrangement {

@@ -1,4 +1,4 @@
-import { group } from 'd3-array';
+import { group } from '@/libraries/d3-array';
 import type { Home } from '@/snapshot/home';
 import { areaRegistry, floorRegistry, type Area, type Floor } from '@/snapshot/resources/registries';
 

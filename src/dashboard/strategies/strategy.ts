@@ -1,13 +1,13 @@
-import type { z } from 'zod';
 import type { RawConfig } from '@/cards/card';
 import type { Surroundings } from '@/entities/surroundings';
+import type * as z from '@/libraries/zod';
 
 /** Makes a dashboard's, view's or section's config from the server's registries, as the frontend does. */
 export type Strategy = (options: RawConfig, s: Surroundings) => RawConfig;
 
 /** No field of the schema may be required, since nothing catches a strategy's fault. */
 export function defineStrategy<Options>(
-  schema: z.ZodType<Options>,
+  schema: z.ZodMiniType<Options>,
   generate: (options: Options, s: Surroundings) => RawConfig,
 ): Strategy {
   return (options, s) => generate(schema.parse(options), s);

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { openStore } from '../key-value';
 import type { PlacedWidget, Surface, WidgetEvent, WidgetPicture } from '../widget-types';
 
@@ -31,7 +31,7 @@ const listeners = new Set<() => void>();
 let launcher: Launcher = { ...readStored(), pictures: {} };
 let handler: ((event: WidgetEvent) => Promise<void>) | undefined;
 
-function readStored(): z.infer<typeof storedSchema> {
+function readStored(): z.output<typeof storedSchema> {
   try {
     return storedSchema.parse(JSON.parse(store.getString('placed') ?? ''));
   } catch {

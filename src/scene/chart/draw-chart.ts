@@ -1,4 +1,4 @@
-import { greatest, least } from 'd3-array';
+import { greatest, least } from '@/libraries/d3-array';
 import { HOUR } from '@/snapshot/resources/series/range';
 import { overlaps } from '../areas';
 import { faded } from '../color';

@@ -1,4 +1,4 @@
-import { curveLinear, curveMonotoneX, line } from 'd3-shape';
+import { curveLinear, curveMonotoneX, line } from '@/libraries/d3';
 import { faded } from '../color';
 import type { VectorPath } from '../nodes';
 import type { Curve, LineSeries, Position, Reading } from './chart';

@@ -1,4 +1,4 @@
-import { bisector } from 'd3-array';
+import { bisector } from '@/libraries/d3-array';
 import type { Curve, Point, Reading, TimeSpan } from './chart';
 
 const byTime = bisector((point: Point) => point.time);

@@ -1,5 +1,5 @@
-import { pie } from 'd3-shape';
 import { formatNumber } from '@/i18n/format';
+import { pie } from '@/libraries/d3';
 import { faded } from '../color';
 import type { Color, GroupNode, Rect, SceneNode, VectorPath } from '../nodes';
 import { centred, group, rect, vector, whole } from '../shapes';

@@ -1,6 +1,6 @@
-import { range } from 'd3-array';
 import { formatDate, formatTime } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
+import { range } from '@/libraries/d3-array';
 import { DAY, floorTo, HOUR, MINUTE } from '@/snapshot/resources/series/range';
 import { textWidth, type Font } from '../measure';
 import { fromWallClock, toWallClock, zoneOffset } from './calendar';

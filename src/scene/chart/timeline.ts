@@ -1,4 +1,4 @@
-import { rollup, sum } from 'd3-array';
+import { rollup, sum } from '@/libraries/d3-array';
 import { faded } from '../color';
 import { textWidth } from '../measure';
 import type { Color, GroupNode, Rect, SceneNode, VectorPath } from '../nodes';

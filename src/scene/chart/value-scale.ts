@@ -1,7 +1,7 @@
-import { range } from 'd3-array';
-import { scaleLinear, scaleLog } from 'd3-scale';
 import { formatNumber } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
+import { scaleLinear, scaleLog } from '@/libraries/d3';
+import { range } from '@/libraries/d3-array';
 import type { Position, ValueAxis } from './chart';
 
 export interface ValueScale {

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { originsOf } from '@/home-assistant/address';
 import type { Access } from '@/home-assistant/open-session';
 import type { Translate } from '@/i18n/translator';
+import * as z from '@/libraries/zod';
 
 const MAX_NAME_LENGTH = 40;
 
@@ -34,42 +34,50 @@ interface SchemaOptions {
 export function accountSchema(
   t: Translate,
   { saved, signsIn }: SchemaOptions = {},
-): z.ZodType<AccountEntry, AccountFields> {
+): z.ZodMiniType<AccountEntry, AccountFields> {
   const nameError = t('app.account.errors.name', { max: MAX_NAME_LENGTH });
-  return z
-    .object({
-      name: z.string().trim().min(1, nameError).max(MAX_NAME_LENGTH, nameError),
-      address: z
-        .string()
-        .transform(originsOf)
-        .refine((origins) => origins.length > 0, t('app.account.errors.address')),
-      token: z
-        .string()
-        .transform((pasted) => pasted.replace(/^\s*Bearer\s/i, '').replace(/\s/g, ''))
-        .refine((token) => signsIn || token !== '' || saved !== undefined, t('app.account.errors.token')),
-      headers: headersSchema(t),
-    })
-    .refine(
-      ({ address: [first], token }) => signsIn || token !== '' || !saved || !first || first === saved.baseUrl,
-      {
-        path: ['token'],
-        message: t('app.account.errors.tokenForNewAddress'),
-      },
-    )
-    .transform(({ name, address, token, headers }) =>
+  return z.mapped(
+    z
+      .object({
+        name: z.string().check(z.trim(), z.minLength(1, nameError), z.maxLength(MAX_NAME_LENGTH, nameError)),
+        address: z
+          .mapped(z.string(), originsOf)
+          .check(z.refine((origins) => origins.length > 0, t('app.account.errors.address'))),
+        token: z
+          .mapped(z.string(), (pasted) => pasted.replace(/^\s*Bearer\s/i, '').replace(/\s/g, ''))
+          .check(
+            z.refine(
+              (token) => signsIn || token !== '' || saved !== undefined,
+              t('app.account.errors.token'),
+            ),
+          ),
+        headers: headersSchema(t),
+      })
+      .check(
+        z.refine(
+          ({ address: [first], token }) =>
+            signsIn || token !== '' || !saved || !first || first === saved.baseUrl,
+          {
+            path: ['token'],
+            message: t('app.account.errors.tokenForNewAddress'),
+          },
+        ),
+      ),
+    ({ name, address, token, headers }) =>
       saved && address[0] === saved.baseUrl
         ? { name, origins: [saved.baseUrl], token: token || saved.token, headers }
         : { name, origins: address, token, headers },
-    );
+  );
 }
 
-function headersSchema(t: Translate): z.ZodType<AccountEntry['headers'], string> {
-  return z.string().transform((text, context) => {
+function headersSchema(t: Translate): z.ZodMiniType<AccountEntry['headers'], string> {
+  return z.mapped(z.string(), (text, context) => {
+    const refuse = (message: string): void => void context.issues.push({ code: 'custom', message, input: text });
     const lines = text.split('\n').flatMap((line) => line.trim() || []);
     const pairs = lines.map((line): [string, string] => {
       const [, name = '', value = ''] = HEADER_LINE.exec(line) ?? [];
-      if (!name) context.addIssue(t('app.account.errors.headers'));
-      if (RESERVED_HEADER.test(name)) context.addIssue(t('app.account.errors.reservedHeader', { name }));
+      if (!name) refuse(t('app.account.errors.headers'));
+      if (RESERVED_HEADER.test(name)) refuse(t('app.account.errors.reservedHeader', { name }));
       return [name, value];
     });
     return pairs.length > 0 ? Object.fromEntries(pairs) : undefined;

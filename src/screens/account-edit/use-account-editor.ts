@@ -1,4 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
@@ -59,7 +59,7 @@ export function useAccountEditor({ account, saved, onClose }: EditedAccount, ask
   const lastStep = useRef<Step>(undefined);
   const { control, handleSubmit, formState, setValue } = useForm<AccountFields, unknown, AccountEntry>({
     resolver: (...args) =>
-      zodResolver(accountSchema(t, { saved, signsIn: lastStep.current === 'sign-in' }))(...args),
+      standardSchemaResolver(accountSchema(t, { saved, signsIn: lastStep.current === 'sign-in' }))(...args),
     defaultValues: {
       name: account?.name ?? t('app.account.defaultName'),
       address: account?.baseUrl ?? '',

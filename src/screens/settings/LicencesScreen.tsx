@@ -1,6 +1,6 @@
-import { groupBy } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { groupBy } from '@/libraries/es-toolkit';
 import { Panel } from '../parts/Panel';
 import { Row } from '../parts/Row';
 import { Screen } from '../parts/Screen';

@@ -1,7 +1,7 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import { DEFAULT_TILE_TEMPLATE, isTileTemplate, readSettings } from '@/storage/settings';
 import { Button, ButtonRow } from '../parts/Button';
 import { Field } from '../parts/Field';
@@ -15,15 +15,15 @@ export function MapSettings(): ReactElement {
   const t = useTranslate();
   const { mapEnabled, tileTemplate } = useRecords(readSettings);
   const schema = z.object({
-    tileTemplate: z.string().trim().refine(isTileTemplate, t('app.settings.map.templateError')),
+    tileTemplate: z.string().check(z.trim(), z.refine(isTileTemplate, t('app.settings.map.templateError'))),
   });
   const { control, handleSubmit, formState, reset } = useForm({
-    resolver: zodResolver(schema),
+    resolver: standardSchemaResolver(schema),
     defaultValues: { tileTemplate },
     shouldFocusError: false,
   });
 
-  function apply(fields: z.infer<typeof schema>): void {
+  function apply(fields: z.output<typeof schema>): void {
     reset(fields);
     if (fields.tileTemplate !== tileTemplate) changeSettings(fields);
   }

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { CommandError } from '@/home-assistant/errors';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -8,14 +8,14 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 const event = z.object({
   start: z.string(),
   end: z.string(),
-  summary: z.string().catch(''),
-  location: z.string().nullish(),
+  summary: z.catch(z.string(), ''),
+  location: z.nullish(z.string()),
 });
 
-export type CalendarEvent = z.infer<typeof event>;
+export type CalendarEvent = z.output<typeof event>;
 
 /** The events are null when the server could not get them from the calendar. */
-const subscribed = z.object({ events: z.array(event).nullable() });
+const subscribed = z.object({ events: z.nullable(z.array(event)) });
 const serviceReply = z.object({ response: z.record(z.string(), z.object({ events: z.array(event) })) });
 
 export function calendarEvents(

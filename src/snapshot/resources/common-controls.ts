@@ -1,7 +1,7 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 
-const reply = z.object({ entities: z.array(z.string()) }).transform(({ entities }) => entities);
+const reply = z.mapped(z.object({ entities: z.array(z.string()) }), ({ entities }) => entities);
 
 /** What this user tends to control at this time of day, the likeliest first. */
 export const commonControls: Resource<string[]> = {

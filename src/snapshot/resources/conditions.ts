@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { domainOf } from '@/home-assistant/entity';
 import { fetchStates } from '@/home-assistant/states';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 
 /** A condition that cannot be evaluated has an `error` in place of the result. */
-const outcome = z.object({ result: z.boolean().nullish() }).transform(({ result }) => result === true);
+const outcome = z.mapped(z.object({ result: z.nullish(z.boolean()) }), ({ result }) => result === true);
 
 /** Whether a condition in the syntax of automations holds. */
 export function serverCondition(condition: Record<string, unknown>): Resource<boolean> {

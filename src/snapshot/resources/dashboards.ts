@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 import { checkConfigSize } from './config-size';
 
@@ -23,13 +23,13 @@ const panelsReply = z.record(
   z.string(),
   z.object({
     component_name: z.string(),
-    title: z.string().nullish(),
-    icon: z.string().nullish(),
-    config: anyRecord.nullish(),
+    title: z.nullish(z.string()),
+    icon: z.nullish(z.string()),
+    config: z.nullish(anyRecord),
   }),
 );
 
-export type Panels = z.infer<typeof panelsReply>;
+export type Panels = z.output<typeof panelsReply>;
 
 /** The pages that this user may see, by path. */
 export const panels: Resource<Panels> = {
@@ -38,7 +38,7 @@ export const panels: Resource<Panels> = {
   fetch: ({ session }) => session.command({ type: 'get_panels' }, panelsReply),
 };
 
-const dataReply = z.object({ value: anyRecord.nullable() }).transform(({ value }) => value ?? {});
+const dataReply = z.mapped(z.object({ value: z.nullable(anyRecord) }), ({ value }) => value ?? {});
 
 /** The frontend's own settings, for this user or for everyone. */
 export function frontendData(scope: 'user' | 'system', key: string): Resource<Record<string, unknown>> {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 import { DAY, isoTime, type SeriesRange } from './series/range';
 
@@ -47,15 +47,9 @@ export interface EnergySetup {
   devices: Record<Utility, EnergyDevice[]>;
 }
 
-const id = z
-  .string()
-  .nullish()
-  .transform((value) => value || undefined);
-const listOf = <T>(item: z.ZodType<T>): z.ZodType<T[]> =>
-  z
-    .array(item)
-    .nullish()
-    .transform((list) => list ?? []);
+const id = z.mapped(z.nullish(z.string()), (value) => value || undefined);
+const listOf = <T>(item: z.ZodMiniType<T>): z.ZodMiniType<T[]> =>
+  z.mapped(z.nullish(z.array(item)), (list) => list ?? []);
 
 const connection = z.object({
   stat_energy_from: id,
@@ -64,7 +58,7 @@ const connection = z.object({
   stat_compensation: id,
   stat_rate: id,
 });
-const source = connection.extend({
+const source = z.extend(connection, {
   type: z.string(),
   name: id,
   stat_soc: id,
@@ -79,14 +73,15 @@ const source = connection.extend({
   power: listOf(connection),
 });
 const devices = listOf(
-  z
-    .object({ stat_consumption: z.string(), stat_rate: id, name: id, included_in_stat: id })
-    .transform(({ stat_consumption, stat_rate, name, included_in_stat }) => ({
+  z.mapped(
+    z.object({ stat_consumption: z.string(), stat_rate: id, name: id, included_in_stat: id }),
+    ({ stat_consumption, stat_rate, name, included_in_stat }) => ({
       id: stat_consumption,
       rate: stat_rate,
       name,
       parent: included_in_stat,
-    })),
+    }),
+  ),
 );
 const preferences = z.object({
   energy_sources: listOf(source),

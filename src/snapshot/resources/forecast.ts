@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 
 export const FORECAST_TYPES = ['daily', 'hourly', 'twice_daily'] as const;
@@ -8,20 +8,21 @@ export type ForecastType = (typeof FORECAST_TYPES)[number];
 const MOST_SLOTS = 72;
 
 // Providers leave out what they like, or send null for it.
-const figure = z.number().optional().catch(undefined);
-const slot = z
-  .object({
-    datetime: z.string().catch(''),
-    condition: z.string().optional().catch(undefined),
-    is_daytime: z.boolean().optional().catch(undefined),
+const figure = z.catch(z.optional(z.number()), undefined);
+const slot = z.mapped(
+  z.object({
+    datetime: z.catch(z.string(), ''),
+    condition: z.catch(z.optional(z.string()), undefined),
+    is_daytime: z.catch(z.optional(z.boolean()), undefined),
     temperature: figure,
     templow: figure,
     precipitation: figure,
     precipitation_probability: figure,
     wind_speed: figure,
-  })
-  .transform(({ datetime, ...figures }) => ({ time: Date.parse(datetime), ...figures }));
-const forecastEvent = z.object({ forecast: z.array(slot).nullable() });
+  }),
+  ({ datetime, ...figures }) => ({ time: Date.parse(datetime), ...figures }),
+);
+const forecastEvent = z.object({ forecast: z.nullable(z.array(slot)) });
 
 export type ForecastSlot = z.output<typeof slot>;
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { FetchSource, Resource } from '../resource';
 import { batched, rowsFor } from './series/batch';
 import { attributeAt, columnsOf, rowsOf, type History, type HistoryRow } from './series/history-rows';

@@ -1,27 +1,28 @@
-import { z } from 'zod';
 import { CommandError } from '@/home-assistant/errors';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 import type { PresentationCategory } from './translations';
 
 const iconChoice = z.object({
-  default: z.string().optional(),
-  state: z.record(z.string(), z.string()).optional(),
+  default: z.optional(z.string()),
+  state: z.optional(z.record(z.string(), z.string())),
   /** Each icon by the lowest value that it stands for. */
-  range: z.record(z.string(), z.string()).optional(),
+  range: z.optional(z.record(z.string(), z.string())),
 });
-const iconSet = iconChoice
-  .extend({ state_attributes: z.record(z.string(), iconChoice).optional() })
-  .catch({});
+const iconSet = z.catch(
+  z.extend(iconChoice, { state_attributes: z.optional(z.record(z.string(), iconChoice)) }),
+  {},
+);
 const iconSets = z.record(z.string(), iconSet);
 
-export type IconChoice = z.infer<typeof iconChoice>;
-export type IconSet = z.infer<typeof iconSet>;
+export type IconChoice = z.output<typeof iconChoice>;
+export type IconSet = z.output<typeof iconSet>;
 type IconSets = Record<string, IconSet>;
 
 function icons<T>(
   category: PresentationCategory,
   integration: string,
-  entry: z.ZodType<T>,
+  entry: z.ZodMiniType<T>,
 ): Resource<Record<string, T>> {
   return {
     key: `icons/${category}/${integration}`,
@@ -30,7 +31,7 @@ function icons<T>(
       try {
         const { resources } = await session.command(
           { type: 'frontend/get_icons', category, integration: [integration] },
-          z.object({ resources: z.object({ [integration]: z.record(z.string(), entry).optional() }) }),
+          z.object({ resources: z.object({ [integration]: z.optional(z.record(z.string(), entry)) }) }),
         );
         return resources[integration] ?? {};
       } catch (error) {

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 
 const HOUR_MS = 60 * 60 * 1000;
@@ -8,13 +8,13 @@ const MOST_ENTRIES = 60;
 const entry = z.object({
   /** Seconds since the epoch. */
   when: z.number(),
-  entity_id: z.string().nullish(),
-  state: z.string().nullish(),
-  name: z.string().nullish(),
-  message: z.string().nullish(),
+  entity_id: z.nullish(z.string()),
+  state: z.nullish(z.string()),
+  name: z.nullish(z.string()),
+  message: z.nullish(z.string()),
 });
 
-export type LogbookEntry = z.infer<typeof entry>;
+export type LogbookEntry = z.output<typeof entry>;
 
 export interface LogbookQuery {
   /** Not empty, which would ask for the whole home. */

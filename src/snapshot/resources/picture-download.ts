@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { requestServer, requestTile, type HttpReply } from '@/home-assistant/http';
 import { withTimeout } from '@/home-assistant/timeout';
+import * as z from '@/libraries/zod';
 import { LIMITS } from '@/limits';
 import { accounts } from '@/storage/accounts';
 import { readCredentials } from '@/storage/credentials';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { CommandError } from '@/home-assistant/errors';
+import * as z from '@/libraries/zod';
 import type { FetchSource, Resource } from '../resource';
 import { templateRendering } from './template';
 
@@ -35,14 +35,11 @@ export interface Floor {
   level?: number;
 }
 
-const labels = z.array(z.string()).optional();
+const labels = z.optional(z.array(z.string()));
 
-const maybeText = z
-  .string()
-  .nullish()
-  .transform((value) => value?.trim() || undefined);
+const maybeText = z.mapped(z.nullish(z.string()), (value) => value?.trim() || undefined);
 
-function registry<Entry>(name: string, entry: z.ZodType<Entry>): Resource<Entry[]> {
+function registry<Entry>(name: string, entry: z.ZodMiniType<Entry>): Resource<Entry[]> {
   return {
     key: `registry/${name}`,
     fetch: ({ session }) => session.command({ type: `config/${name}_registry/list` }, z.array(entry)),
@@ -51,20 +48,20 @@ function registry<Entry>(name: string, entry: z.ZodType<Entry>): Resource<Entry[
 
 const deviceList: Resource<Device[]> = registry(
   'device',
-  z
-    .object({
+  z.mapped(
+    z.object({
       id: z.string(),
       name: maybeText,
       name_by_user: maybeText,
       area_id: maybeText,
       parent_device_id: maybeText,
-      manufacturer: maybeText.catch(undefined),
-      model: maybeText.catch(undefined),
-      next_name_part: z.string().nullish(),
-      modified_at: z.number().optional().catch(undefined),
+      manufacturer: z.catch(maybeText, undefined),
+      model: z.catch(maybeText, undefined),
+      next_name_part: z.nullish(z.string()),
+      modified_at: z.catch(z.optional(z.number()), undefined),
       labels,
-    })
-    .transform((device) => ({
+    }),
+    (device) => ({
       id: device.id,
       name: device.name_by_user ?? device.name,
       areaId: device.area_id,
@@ -74,7 +71,8 @@ const deviceList: Resource<Device[]> = registry(
       lendsName: device.next_name_part !== undefined,
       labels: device.labels,
       modifiedAt: device.modified_at,
-    })),
+    }),
+  ),
 );
 
 /** When a device that has an entity, or the parent of one, was last changed. */
@@ -105,18 +103,18 @@ async function holdsLastChange(source: FetchSource<Device[]>): Promise<boolean> 
 /** In the owner's order. */
 export const areaRegistry: Resource<Area[]> = registry(
   'area',
-  z
-    .object({
+  z.mapped(
+    z.object({
       area_id: z.string(),
-      name: z.string().trim(),
+      name: z.string().check(z.trim()),
       icon: maybeText,
       picture: maybeText,
       floor_id: maybeText,
       temperature_entity_id: maybeText,
       humidity_entity_id: maybeText,
       labels,
-    })
-    .transform((area) => ({
+    }),
+    (area) => ({
       id: area.area_id,
       name: area.name,
       icon: area.icon,
@@ -125,25 +123,33 @@ export const areaRegistry: Resource<Area[]> = registry(
       temperatureEntityId: area.temperature_entity_id,
       humidityEntityId: area.humidity_entity_id,
       labels: area.labels,
-    })),
+    }),
+  ),
 );
 
 /** In the owner's order. */
 export const floorRegistry: Resource<Floor[]> = registry(
   'floor',
-  z
-    .object({ floor_id: z.string(), name: z.string().trim(), icon: maybeText, level: z.number().nullish() })
-    .transform(({ floor_id, name, icon, level }) => ({
+  z.mapped(
+    z.object({
+      floor_id: z.string(),
+      name: z.string().check(z.trim()),
+      icon: maybeText,
+      level: z.nullish(z.number()),
+    }),
+    ({ floor_id, name, icon, level }) => ({
       id: floor_id,
       name,
       icon,
       level: level ?? undefined,
-    })),
+    }),
+  ),
 );
 
 export const labelRegistry: Resource<{ id: string; name: string }[]> = registry(
   'label',
-  z
-    .object({ label_id: z.string(), name: z.string() })
-    .transform(({ label_id, name }) => ({ id: label_id, name })),
+  z.mapped(z.object({ label_id: z.string(), name: z.string() }), ({ label_id, name }) => ({
+    id: label_id,
+    name,
+  })),
 );

@@ -1,18 +1,18 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 
-const configReply = z
-  .object({
+const configReply = z.mapped(
+  z.object({
     unit_system: z.record(z.string(), z.string()),
     time_zone: z.string(),
-    currency: z.string().optional(),
-    location_name: z.string().optional(),
-    latitude: z.number().optional(),
-    longitude: z.number().optional(),
+    currency: z.optional(z.string()),
+    location_name: z.optional(z.string()),
+    latitude: z.optional(z.number()),
+    longitude: z.optional(z.number()),
     components: z.array(z.string()),
-    state: z.string().optional(),
-  })
-  .transform((config) => ({
+    state: z.optional(z.string()),
+  }),
+  (config) => ({
     temperatureUnit: config.unit_system.temperature ?? '°C',
     unitSystem: config.unit_system,
     timeZone: config.time_zone,
@@ -22,7 +22,8 @@ const configReply = z
     longitude: config.longitude,
     components: config.components,
     state: config.state,
-  }));
+  }),
+);
 
 export type ServerConfig = z.output<typeof configReply>;
 
@@ -31,9 +32,10 @@ export const serverConfig: Resource<ServerConfig> = {
   fetch: ({ session }) => session.command({ type: 'get_config' }, configReply),
 };
 
-const userReply = z
-  .object({ id: z.string(), name: z.string().nullable(), is_admin: z.boolean() })
-  .transform((user) => ({ id: user.id, name: user.name ?? '', isAdmin: user.is_admin }));
+const userReply = z.mapped(
+  z.object({ id: z.string(), name: z.nullable(z.string()), is_admin: z.boolean() }),
+  (user) => ({ id: user.id, name: user.name ?? '', isAdmin: user.is_admin }),
+);
 
 export const currentUser: Resource<z.output<typeof userReply>> = {
   key: 'user',

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import type { Session } from '@/home-assistant/session';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 import { batched } from './series/batch';
 
@@ -12,10 +12,7 @@ export interface StatisticMetadata {
   unitClass?: string;
 }
 
-const maybeText = z
-  .string()
-  .nullish()
-  .transform((value) => value ?? undefined);
+const maybeText = z.mapped(z.nullish(z.string()), (value) => value ?? undefined);
 
 const reply = z.array(
   z.object({

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import type { Session } from '@/home-assistant/session';
+import * as z from '@/libraries/zod';
 import type { FetchSource, Resource } from '../resource';
 import { batched, rowsFor } from './series/batch';
 import { recordedNumber } from './series/history-rows';

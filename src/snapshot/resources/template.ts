@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { CommandError, ConnectionError } from '@/home-assistant/errors';
 import type { Session } from '@/home-assistant/session';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 
 export type TemplateVariables = Record<string, unknown>;
@@ -28,8 +28,8 @@ export function templateRendering(template: string, variables: TemplateVariables
 }
 
 async function render(session: Session, template: string, variables: TemplateVariables): Promise<Rendering> {
-  let hear!: (event: z.infer<typeof outcome>) => void;
-  const heard = new Promise<z.infer<typeof outcome>>((resolve) => (hear = resolve));
+  let hear!: (event: z.output<typeof outcome>) => void;
+  const heard = new Promise<z.output<typeof outcome>>((resolve) => (hear = resolve));
   // Without `report_errors` the server says nothing at all about a faulty template.
   const command = { type: 'render_template', template, variables, report_errors: true };
   const stop = await session.subscribe(command, outcome, hear);

@@ -1,30 +1,29 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 
 /** Longer values are pictures and style sheets, which make up most of a theme's size. */
 const LONGEST_VALUE = 120;
 
-const variables = z
-  .record(z.string(), z.unknown())
-  .transform((all): Record<string, string> =>
-    Object.fromEntries(
-      Object.entries(all).flatMap(([name, value]) =>
-        typeof value === 'string' && value.length <= LONGEST_VALUE ? [[name, value]] : [],
-      ),
+const variables = z.mapped(z.record(z.string(), z.unknown()), (all): Record<string, string> =>
+  Object.fromEntries(
+    Object.entries(all).flatMap(([name, value]) =>
+      typeof value === 'string' && value.length <= LONGEST_VALUE ? [[name, value]] : [],
     ),
-  );
+  ),
+);
 
-const modes = z.object({ light: variables.optional(), dark: variables.optional() }).catch({});
+const modes = z.catch(z.object({ light: z.optional(variables), dark: z.optional(variables) }), {});
 
 const themesReply = z.object({
   themes: z.record(
     z.string(),
-    z
-      .record(z.string(), z.unknown())
-      .transform((theme) => ({ shared: variables.parse(theme), ...modes.parse(theme.modes) })),
+    z.mapped(z.record(z.string(), z.unknown()), (theme) => ({
+      shared: variables.parse(theme),
+      ...modes.parse(theme.modes),
+    })),
   ),
-  default_theme: z.string().nullish(),
-  default_dark_theme: z.string().nullish(),
+  default_theme: z.nullish(z.string()),
+  default_dark_theme: z.nullish(z.string()),
 });
 
 export type ServerThemes = z.output<typeof themesReply>;

@@ -1,18 +1,18 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 
 /** Lengths are in seconds. */
 const timer = z.object({
   timer_id: z.string(),
-  name: z.string().nullish(),
+  name: z.nullish(z.string()),
   status: z.string(),
   total_duration: z.number(),
-  finishes_at: z.string().nullish(),
-  paused_remaining: z.number().nullish(),
+  finishes_at: z.nullish(z.string()),
+  paused_remaining: z.nullish(z.number()),
 });
-const reply = z.object({ timers: z.array(timer) }).transform(({ timers }) => timers);
+const reply = z.mapped(z.object({ timers: z.array(timer) }), ({ timers }) => timers);
 
-export type ListedTimer = z.infer<typeof timer>;
+export type ListedTimer = z.output<typeof timer>;
 
 export function listedTimers(entityId: string): Resource<ListedTimer[]> {
   return {

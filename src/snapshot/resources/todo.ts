@@ -1,17 +1,17 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 
 const item = z.object({
-  uid: z.string().nullish(),
-  summary: z.string().nullish(),
-  status: z.string().nullish(),
+  uid: z.nullish(z.string()),
+  summary: z.nullish(z.string()),
+  status: z.nullish(z.string()),
   /** A date, or a date and time. */
-  due: z.string().nullish(),
-  description: z.string().nullish(),
+  due: z.nullish(z.string()),
+  description: z.nullish(z.string()),
 });
-const reply = z.object({ items: z.array(item) }).transform(({ items }) => items);
+const reply = z.mapped(z.object({ items: z.array(item) }), ({ items }) => items);
 
-export type TodoItem = z.infer<typeof item>;
+export type TodoItem = z.output<typeof item>;
 
 export function todoItems(entityId: string): Resource<TodoItem[]> {
   return {

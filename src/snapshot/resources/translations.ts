@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import type { Locale } from '@/i18n/locale';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 
 /** `entity_component` holds what a domain shares, `entity` what an integration adds to it. */

@@ -1,8 +1,8 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 
 const issues = z.object({ issues: z.array(z.object({ ignored: z.boolean() })) });
-const flows = z.array(z.object({ context: z.object({ source: z.string().optional() }) }));
+const flows = z.array(z.object({ context: z.object({ source: z.optional(z.string()) }) }));
 
 /** How a flow starts when the server has found something by itself. */
 const DISCOVERY_SOURCES =

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import type { Session } from '@/home-assistant/session';
 import { withSession } from '@/home-assistant/shared-session';
 import { watchStates } from '@/home-assistant/states';
+import * as z from '@/libraries/zod';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs } from '@/storage/widget-configs';
 import { redrawAll } from '../draw';

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { CommandError, ConnectionError } from '@/home-assistant/errors';
 import type { Session } from '@/home-assistant/session';
 import { withSession } from '@/home-assistant/shared-session';
 import { TIMEOUT_MS, withTimeout } from '@/home-assistant/timeout';
+import * as z from '@/libraries/zod';
 import { steadyNow } from '@/platform/steady-now';
 import type { PlacedWidget } from '@/platform/widget-types';
 import type { CallTap, ServiceCall } from '@/scene/tap';

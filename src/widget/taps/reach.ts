@@ -1,6 +1,6 @@
-import { z } from 'zod';
 import { targetOf } from '@/entities/call-target';
 import { domainOf, isEntityId, textListAttribute, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { ServiceCall } from '@/scene/tap';
 import type { Home } from '@/snapshot/home';
 import type { Resource } from '@/snapshot/resource';

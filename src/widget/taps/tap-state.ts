@@ -1,21 +1,21 @@
-import { z } from 'zod';
+import * as z from '@/libraries/zod';
 import type { AskTap } from '@/scene/tap';
 import { table } from '@/storage/table';
 
 const shown = { id: z.string(), since: z.number(), until: z.number() };
 
 const tapStateSchema = z.object({
-  toast: z.object({ ...shown, text: z.string() }).optional(),
-  question: z.object({ ...shown, accountId: z.string(), ask: z.custom<AskTap>() }).optional(),
+  toast: z.optional(z.object({ ...shown, text: z.string() })),
+  question: z.optional(z.object({ ...shown, accountId: z.string(), ask: z.custom<AskTap>() })),
   /** The last question that was confirmed, to tell a repeated Confirm from a late one. */
-  confirmedId: z.string().optional(),
+  confirmedId: z.optional(z.string()),
   /** Counts the taps that acted. Each picture carries it, so that a task's picture can be told. */
-  turn: z.number().default(0),
-  claims: z.array(z.object({ key: z.string(), process: z.string(), at: z.number() })).default([]),
+  turn: z._default(z.number(), 0),
+  claims: z._default(z.array(z.object({ key: z.string(), process: z.string(), at: z.number() })), []),
 });
 
 /** What one widget's taps have left behind. It outlasts the process. */
-export type TapState = z.infer<typeof tapStateSchema>;
+export type TapState = z.output<typeof tapStateSchema>;
 
 const tapStates = table('taps', tapStateSchema);
 

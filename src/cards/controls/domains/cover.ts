@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { stateColor } from '@/entities/color';
 import { deviceClassOf } from '@/entities/domains';
 import { domainOf, numberAttribute, supports, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { amountSlider, amountText, type Amount } from '../amounts';
 import { commandButtons, type Commands } from '../commands';
 import { entityOption } from '../entity-options';
@@ -124,7 +124,11 @@ export function positionSlider(subject: Subject): SliderModel | undefined {
 export function favoritePositions(subject: Subject, amount: Amount | undefined): SelectModel | undefined {
   if (!amount) return undefined;
   const slider = amountSlider(subject, amount);
-  const stored = entityOption(subject, `favorite_${amount.field}s`, z.array(z.number().min(0).max(100)));
+  const stored = entityOption(
+    subject,
+    `favorite_${amount.field}s`,
+    z.array(z.number().check(z.gte(0), z.lte(100))),
+  );
   const options = [...new Set(stored ?? USUAL_FAVORITES)].map((position) => ({
     ...slider.set(position),
     text: amountText(subject, amount, position).text,

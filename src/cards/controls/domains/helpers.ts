@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { splitDuration } from '@/entities/duration';
 import { toggleOf } from '@/entities/toggle';
 import { domainOf, numberAttribute, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { stepAttribute, type Amount } from '../amounts';
 import type { Choice } from '../choices';
 import type { Command, Commands } from '../commands';
@@ -69,13 +69,15 @@ export function timerCommands({ state }: EntityState): Commands {
 
 export function timerPresets(subject: Subject): ButtonsModel | undefined {
   const { s, entity, name } = subject;
-  const buttons = entityOption(subject, 'presets', z.array(z.number().positive()))?.map((seconds) => {
-    // Half a second keeps a whole remainder from being floored away.
-    const [unit, size] = seconds >= 3600 ? (['h', 3600] as const) : (['min', 60] as const);
-    const text = splitDuration(s.locale, (seconds + 0.5) / size, unit);
-    const label = s.locale.t('control.startFor', { name, value: text });
-    return { text, label, tap: callOn(entity, 'start', { duration: seconds }) };
-  });
+  const buttons = entityOption(subject, 'presets', z.array(z.number().check(z.positive())))?.map(
+    (seconds) => {
+      // Half a second keeps a whole remainder from being floored away.
+      const [unit, size] = seconds >= 3600 ? (['h', 3600] as const) : (['min', 60] as const);
+      const text = splitDuration(s.locale, (seconds + 0.5) / size, unit);
+      const label = s.locale.t('control.startFor', { name, value: text });
+      return { text, label, tap: callOn(entity, 'start', { duration: seconds }) };
+    },
+  );
   return buttons?.length ? { kind: 'buttons', buttons } : undefined;
 }
 

@@ -1,20 +1,20 @@
 import { colord } from 'colord';
-import { scaleLinear } from 'd3-scale';
-import { z } from 'zod';
+import { scaleLinear } from '@/libraries/d3';
+import * as z from '@/libraries/zod';
 import type { Color } from '@/scene/nodes';
 
-const channels = z.array(z.number()).optional();
+const channels = z.optional(z.array(z.number()));
 
 /** The data of a `light.turn_on` call, of which a favourite has one field. */
 export const favoriteSchema = z.object({
-  color_temp_kelvin: z.number().optional(),
+  color_temp_kelvin: z.optional(z.number()),
   hs_color: channels,
   rgb_color: channels,
   rgbw_color: channels,
   rgbww_color: channels,
 });
 
-type Favorite = z.infer<typeof favoriteSchema>;
+type Favorite = z.output<typeof favoriteSchema>;
 
 const whites = scaleLinear(
   [1500, 2000, 2700, 4000, 6500, 10_000],

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import type { Control } from '@/entities/actions';
 import { attributeText } from '@/entities/attribute-text';
 import { numberText, quantity } from '@/entities/quantity';
 import { numberAttribute, textListAttribute, type EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import type { CallTap } from '@/scene/tap';
 import type { Choice } from '../choices';
 import { entityOption } from '../entity-options';

@@ -1,4 +1,5 @@
-import { mean } from 'd3-array';
+import { mean } from '@/libraries/d3-array';
+import * as z from '@/libraries/zod';
 import { serverConfig } from '@/snapshot/resources/server';
 import type { CardKind } from '../../card';
 import { flagField } from '../../fields';
@@ -11,7 +12,7 @@ import { SUPPLIERS, totalFlows } from '../model/flows';
 import { numberOf } from '../model/rates';
 import { circuitDiagram, flowCard } from './flow-card';
 
-const schema = titled.extend({ link_dashboard: flagField });
+const schema = z.extend(titled, { link_dashboard: flagField });
 const PIPE_ICONS = { gas: 'fire', water: 'water' };
 
 export const energyDistributionCard: CardKind = defineEnergyCard(schema, (config, context, day) => {

@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { namedColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
 import { numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
+import * as z from '@/libraries/zod';
 import { seriesColor } from '@/scene/chart/paint';
 import { defineCard, type CardContext, type CardKind } from '../../card';
 import { entityField, flagField, listField, numberField, optional, rawField, textField } from '../../fields';
@@ -27,13 +27,14 @@ const described = z.object({
   display_zero_tolerance: numberField,
   override_state: flagField,
 });
-type Part = Partial<z.infer<typeof described>>;
+type Part = Partial<z.output<typeof described>>;
 
 /** The original power-flow-card names a part's sensors where the plus card describes it. */
-const part: z.ZodType<Part> = z.union([
-  z
-    .union([entityField, split.refine((each) => each.consumption ?? each.production)])
-    .transform((entity) => ({ entity })),
+const part: z.ZodMiniType<Part> = z.union([
+  z.mapped(
+    z.union([entityField, split.check(z.refine((each) => each.consumption ?? each.production))]),
+    (entity) => ({ entity }),
+  ),
   described,
 ]);
 

@@ -1,4 +1,4 @@
-import { pie } from 'd3-shape';
+import { pie } from '@/libraries/d3';
 import type { Color, Rect, SceneNode, VectorPath } from '@/scene/nodes';
 import { box, centred, rect, vector } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';

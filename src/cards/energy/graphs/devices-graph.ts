@@ -1,5 +1,5 @@
-import { max, sum } from 'd3-array';
-import { z } from 'zod';
+import { max, sum } from '@/libraries/d3-array';
+import * as z from '@/libraries/zod';
 import { drawPie } from '@/scene/chart/round-chart';
 import { textWidth } from '@/scene/measure';
 import type { Color } from '@/scene/nodes';
@@ -19,7 +19,7 @@ import { hourlyFlows } from '../model/electricity';
 import { totalFlows } from '../model/flows';
 import { devicesSchema } from './devices-detail-graph';
 
-const schema = devicesSchema.extend({
+const schema = z.extend(devicesSchema, {
   hide_compound_stats: flagField,
   modes: listField(z.enum(['bar', 'pie'])),
 });

@@ -1,3 +1,4 @@
+import * as z from '@/libraries/zod';
 import type { Bar, LineSeries } from '@/scene/chart/chart';
 import type { Color } from '@/scene/nodes';
 import type { SourceType } from '@/snapshot/resources/energy';
@@ -10,7 +11,7 @@ import { presentFlows, ratesOf } from '../model/rates';
 import { mapBars, sumBars } from '../model/sum-bars';
 import { dayGraph, midpoints } from './day-graph';
 
-const schema = titled.extend({ show_legend: flagField });
+const schema = z.extend(titled, { show_legend: flagField });
 
 function line(bars: Bar[], color: Color, limit: (zero: 0, value: number) => number): LineSeries {
   const points = midpoints(mapBars(bars, (value) => limit(0, value)));

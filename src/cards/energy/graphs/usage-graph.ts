@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { sum } from '@/libraries/d3-array';
 import type { Supplier } from '@/snapshot/resources/energy';
 import type { CardKind } from '../../card';
 import { amountText, costText } from '../amounts';

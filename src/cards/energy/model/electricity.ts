@@ -1,5 +1,5 @@
-import { sum } from 'd3-array';
 import type { Surroundings } from '@/entities/surroundings';
+import { sum } from '@/libraries/d3-array';
 import type { Bar, TimeSpan } from '@/scene/chart/chart';
 import { carbonSensors, fossilEnergy, type SourceType } from '@/snapshot/resources/energy';
 import { metersOf, utilityOf, type EnergyDay } from './energy-day';

@@ -1,5 +1,5 @@
-import { sum } from 'd3-array';
 import type { Surroundings } from '@/entities/surroundings';
+import { sum } from '@/libraries/d3-array';
 import type { Bar } from '@/scene/chart/chart';
 import type { Resource } from '@/snapshot/resource';
 import type { EnergySetup, Meter, SourceType, Utility } from '@/snapshot/resources/energy';

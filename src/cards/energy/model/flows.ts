@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { sum } from '@/libraries/d3-array';
 import type { Consumer, Supplier } from '@/snapshot/resources/energy';
 
 export const SUPPLIERS: Supplier[] = ['solar', 'battery', 'grid'];

@@ -1,8 +1,8 @@
-import { sum } from 'd3-array';
 import { lookUp } from '@/entities/lookup';
 import { isNumeric } from '@/entities/quantity';
 import type { Surroundings } from '@/entities/surroundings';
 import { textAttribute } from '@/home-assistant/entity';
+import { sum } from '@/libraries/d3-array';
 import type { EnergySetup, RateSensor, SourceType } from '@/snapshot/resources/energy';
 import { flowsOf, type Flows } from './flows';
 

@@ -1,4 +1,4 @@
-import { rollup, sum } from 'd3-array';
+import { rollup, sum } from '@/libraries/d3-array';
 import type { Bar } from '@/scene/chart/chart';
 
 /** One bar for each period that any of them has, oldest first. */

@@ -1,5 +1,5 @@
-import { max, rollup } from 'd3-array';
 import { sankey, sankeyLeft } from 'd3-sankey';
+import { max, rollup } from '@/libraries/d3-array';
 import { faded } from '@/scene/color';
 import type { Color, Rect, SceneNode, VectorPath } from '@/scene/nodes';
 import { box, group, rect, vector, whole } from '@/scene/shapes';

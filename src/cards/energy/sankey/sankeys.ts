@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { sum } from '@/libraries/d3-array';
 import { centred } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { EnergyDevice } from '@/snapshot/resources/energy';

@@ -1,4 +1,4 @@
-import { sum } from 'd3-array';
+import { sum } from '@/libraries/d3-array';
 import type { Consumer } from '@/snapshot/resources/energy';
 import { serverConfig } from '@/snapshot/resources/server';
 import type { CardContext } from '../../card';

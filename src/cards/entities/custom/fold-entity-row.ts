@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { textListAttribute } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { icon } from '@/scene/icon';
 import { rect, tapArea } from '@/scene/shapes';
 import { flagField, isRecord, listField, numberField, rawField, recordField, textField } from '../../fields';

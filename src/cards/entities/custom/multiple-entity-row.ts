@@ -1,9 +1,9 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { hasNoValue } from '@/entities/domains';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import type { EntityState } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { textWidth } from '@/scene/measure';
 import { centred } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -35,14 +35,14 @@ const itemSchema = z.object({
   tap_action: rawField,
 });
 
-const schema = entityRowSchema.extend({
+const schema = z.extend(entityRowSchema, {
   ...valueFields,
   show_state: flagField,
   state_header: textField,
   entities: entityList(itemSchema),
 });
 
-type Item = z.infer<typeof itemSchema>;
+type Item = z.output<typeof itemSchema>;
 
 const HEADER_HEIGHT = 14;
 const VALUE_HEIGHT = 32;

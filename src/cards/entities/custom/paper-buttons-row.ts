@@ -1,10 +1,10 @@
-import { z } from 'zod';
 import { actionControl, oneTapControl } from '@/entities/actions';
 import { attributeText } from '@/entities/attribute-text';
 import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
+import * as z from '@/libraries/zod';
 import { isKnownIcon } from '@/scene/icon';
 import type { RawConfig } from '../../card';
 import { isRecord, recordField, textField } from '../../fields';

@@ -2,6 +2,7 @@ import { isActive } from '@/entities/active';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import { domainOf } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { amountSlider, type Amount } from '../../controls/amounts';
 import { choiceSelect } from '../../controls/choices';
 import { humidityTarget, temperatureTargets } from '../../controls/domains/climate';
@@ -19,7 +20,7 @@ import { defineRow, type RowKind } from '../row';
 import type { RowEnd } from '../row-layout';
 import { endFor, toggleEnd } from '../rows/devices';
 
-const schema = entityRowSchema.extend({
+const schema = z.extend(entityRowSchema, {
   attribute: textField,
   min: numberField,
   max: numberField,

@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { actionControl } from '@/entities/actions';
 import { attributeParts } from '@/entities/attribute-text';
 import { entityIcon } from '@/entities/icon';
@@ -6,6 +5,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { parseTime, timeText } from '@/entities/time-text';
 import { domainOf } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
 import { icon } from '@/scene/icon';
 import { box, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -30,7 +30,7 @@ function plainBadge(theme: Theme, name: string | undefined): RowParts['badge'] {
 }
 
 export const attributeRow: RowKind = defineRow(
-  entityRowSchema.extend({ attribute: z.string(), prefix: textField, suffix: textField }),
+  z.extend(entityRowSchema, { attribute: z.string(), prefix: textField, suffix: textField }),
   (config, context) =>
     entityRow(context, config, ({ entity }, { attribute, prefix, suffix }) => {
       const format = config.time_format ?? config.format;
@@ -81,7 +81,7 @@ export const buttonsRow: RowKind = defineRow(stripSchema, (config, context) => b
 
 /** Casting needs a browser, so the row leads there. */
 export const castRow: RowKind = defineRow(
-  named.extend({ hide_if_unavailable: rawField }),
+  z.extend(named, { hide_if_unavailable: rawField }),
   (config, context) => {
     if (config.hide_if_unavailable) return null;
     const { theme, locale } = context;
@@ -130,7 +130,7 @@ export const sectionRow: RowKind = defineRow(
     },
 );
 
-export const textRow: RowKind = defineRow(named.extend({ text: textField }), (config, context) => {
+export const textRow: RowKind = defineRow(z.extend(named, { text: textField }), (config, context) => {
   const { theme, locale } = context;
   const { name = '', text: value = '' } = config;
   return rowLayout(theme, {
@@ -141,7 +141,7 @@ export const textRow: RowKind = defineRow(named.extend({ text: textField }), (co
   });
 });
 
-export const weblinkRow: RowKind = defineRow(named.extend({ url: z.string() }), (config, context) => {
+export const weblinkRow: RowKind = defineRow(z.extend(named, { url: z.string() }), (config, context) => {
   const { theme } = context;
   const { url, name = url } = config;
   return rowLayout(theme, {

@@ -1,7 +1,7 @@
-import { z } from 'zod';
 import { textField } from '@/cards/fields';
 import { inventoryOf, primary, select, type Rule } from '@/entities/inventory';
 import { entryOf } from '@/entities/place';
+import * as z from '@/libraries/zod';
 import { areaRegistry } from '@/snapshot/resources/registries';
 import { climateBadges, columnsView, headed, heading, missingAreaView } from '../configs';
 import { cardWithControl } from '../entity-cards';

@@ -1,5 +1,5 @@
-import { z } from 'zod';
 import { listField, optional, textField } from '@/cards/fields';
+import * as z from '@/libraries/zod';
 
 export const arrangementField = optional(
   z.object({ hidden: listField(z.string()), order: listField(z.string()) }),

@@ -1,6 +1,6 @@
-import { compact } from 'es-toolkit';
 import type { RawConfig } from '@/cards/card';
 import { inventoryOf, isPrimary } from '@/entities/inventory';
+import { compact } from '@/libraries/es-toolkit';
 import { floorRegistry, type Area } from '@/snapshot/resources/registries';
 import { areaPath, floorIcon, grid, title } from '../configs';
 import { arranged } from '../ordering';

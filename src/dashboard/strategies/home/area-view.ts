@@ -1,10 +1,10 @@
-import { groups } from 'd3-array';
-import { partition } from 'es-toolkit';
 import type { RawConfig } from '@/cards/card';
 import { inventoryOf, isPrimary, ofKind, primary, select, type Item, type Rule } from '@/entities/inventory';
 import { entryOf } from '@/entities/place';
 import type { Surroundings } from '@/entities/surroundings';
 import { TOPICS } from '@/entities/topics';
+import { groups } from '@/libraries/d3-array';
+import { partition } from '@/libraries/es-toolkit';
 import { panels } from '@/snapshot/resources/dashboards';
 import { areaRegistry } from '@/snapshot/resources/registries';
 import {

@@ -1,5 +1,5 @@
-import { groups } from 'd3-array';
 import { inventoryOf, isPrimary, type Item } from '@/entities/inventory';
+import { groups } from '@/libraries/d3-array';
 import type { Home } from '@/snapshot/home';
 import { columnsView, emptyView, grid, heading, OWN_NAME } from '../configs';
 import { isBackstage } from '../domains';

@@ -1,10 +1,10 @@
-import { compact } from 'es-toolkit';
-import { z } from 'zod';
 import { alertEntitiesField, isUrgent } from '@/cards/alert/alert-entities';
 import type { RawConfig } from '@/cards/card';
 import { flagField, listField } from '@/cards/fields';
 import { namedItems } from '@/entities/inventory';
 import type { Surroundings } from '@/entities/surroundings';
+import { compact } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import type { Area } from '@/snapshot/resources/registries';
 import {
   areaPath,

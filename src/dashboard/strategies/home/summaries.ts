@@ -1,12 +1,12 @@
-import { min } from 'd3-array';
-import { compact } from 'es-toolkit';
-import { z } from 'zod';
 import type { AlertEntity } from '@/cards/alert/alert-entities';
 import type { RawConfig } from '@/cards/card';
 import { flagField, listField, textField } from '@/cards/fields';
 import { inventoryOf, namedItems, primary } from '@/entities/inventory';
 import type { Surroundings } from '@/entities/surroundings';
 import { TOPICS, type TopicName } from '@/entities/topics';
+import { min } from '@/libraries/d3-array';
+import { compact } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { panels } from '@/snapshot/resources/dashboards';
 import { energySetup, importsFromGrid } from '@/snapshot/resources/energy';
 import { goTo, type Maybe } from '../configs';
@@ -23,7 +23,7 @@ export const shortcutsField = listField(
   }),
 );
 
-type Shortcut = NonNullable<z.infer<typeof shortcutsField>>[number];
+type Shortcut = NonNullable<z.output<typeof shortcutsField>>[number];
 
 /** Each hides itself while it has nothing to count, and from all but admins. */
 export const CHORE_CARDS: RawConfig[] = [

@@ -1,10 +1,10 @@
-import { compact, partition } from 'es-toolkit';
 import type { RawConfig } from '@/cards/card';
 import type { Item } from '@/entities/inventory';
 import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import type { Surroundings } from '@/entities/surroundings';
 import { textListAttribute } from '@/home-assistant/entity';
+import { compact, partition } from '@/libraries/es-toolkit';
 import { READ_ONLY_DOMAINS } from '../domains';
 import { byName } from '../ordering';
 

@@ -1,12 +1,12 @@
-import { group, groups } from 'd3-array';
-import { compact, partition, sortBy } from 'es-toolkit';
-import { z } from 'zod';
 import type { RawConfig } from '@/cards/card';
 import { flagField } from '@/cards/fields';
 import { inventoryOf, isPrimary, namedItems, type Item } from '@/entities/inventory';
 import { entityName } from '@/entities/name';
 import type { Surroundings } from '@/entities/surroundings';
 import { numberAttribute, textAttribute, textListAttribute } from '@/home-assistant/entity';
+import { group, groups } from '@/libraries/d3-array';
+import { compact, partition, sortBy } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { energySetup, importsFromGrid } from '@/snapshot/resources/energy';
 import { arrangementField } from '../areas/options';
 import { emptyView, OWN_NAME } from '../configs';

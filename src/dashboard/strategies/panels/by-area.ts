@@ -1,8 +1,8 @@
-import { group } from 'd3-array';
 import type { RawConfig } from '@/cards/card';
 import { inventoryOf, select, type Item } from '@/entities/inventory';
 import type { Surroundings } from '@/entities/surroundings';
 import { TOPICS, type TopicName } from '@/entities/topics';
+import { group } from '@/libraries/d3-array';
 import type { Area } from '@/snapshot/resources/registries';
 import { areaPath, floorIcon, goTo, headed, heading, subtitle } from '../configs';
 import { storeysOf } from '../storeys';

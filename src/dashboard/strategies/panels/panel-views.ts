@@ -1,6 +1,6 @@
-import { pick } from 'es-toolkit';
 import type { RawConfig } from '@/cards/card';
 import type { Surroundings } from '@/entities/surroundings';
+import { pick } from '@/libraries/es-toolkit';
 import type { Home } from '@/snapshot/home';
 import { frontendData } from '@/snapshot/resources/dashboards';
 

@@ -1,8 +1,8 @@
-import { z } from 'zod';
 import { alertEntitiesField, alertStates, isUrgent } from '@/cards/alert/alert-entities';
 import { listField } from '@/cards/fields';
 import { inventoryOf, namedItems, select } from '@/entities/inventory';
 import { TOPICS } from '@/entities/topics';
+import * as z from '@/libraries/zod';
 import { serverConfig } from '@/snapshot/resources/server';
 import { headed, title } from '../configs';
 import { favoriteCard, plainCard } from '../entity-cards';

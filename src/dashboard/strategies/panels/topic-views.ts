@@ -1,7 +1,7 @@
-import { chunk } from 'es-toolkit';
 import type { RawConfig } from '@/cards/card';
 import { namedItems, type Item } from '@/entities/inventory';
 import type { Surroundings } from '@/entities/surroundings';
+import { chunk } from '@/libraries/es-toolkit';
 import type { Area } from '@/snapshot/resources/registries';
 import { OWN_NAME, WHEN_NARROW, WHEN_WIDE } from '../configs';
 import { cardWithControl, lightSwitches, plainCard } from '../entity-cards';

@@ -1,7 +1,7 @@
-import { sumBy } from 'es-toolkit';
-import { z } from 'zod';
 import { flagField, listField, numberField, rawField, recordField, textField } from '@/cards/fields';
 import { namedItems, type Item } from '@/entities/inventory';
+import { sumBy } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import type { Home } from '@/snapshot/home';
 import { commonControls } from '@/snapshot/resources/common-controls';
 import { grid, heading, remark } from '../configs';

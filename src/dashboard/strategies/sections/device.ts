@@ -1,9 +1,9 @@
-import { compact } from 'es-toolkit';
-import { z } from 'zod';
 import { flagField, listField, textField } from '@/cards/fields';
 import { inventoryOf, ofKind, select, type Item } from '@/entities/inventory';
 import { entryOf } from '@/entities/place';
 import type { Surroundings } from '@/entities/surroundings';
+import { compact } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { areaRegistry, deviceRegistry, type Device } from '@/snapshot/resources/registries';
 import { grid, heading, OWN_NAME, remark, subtitle } from '../configs';
 import { ASSIST_DOMAINS, READ_ONLY_DOMAINS } from '../domains';

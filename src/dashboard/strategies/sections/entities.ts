@@ -1,10 +1,10 @@
-import { group } from 'd3-array';
-import { uniqBy } from 'es-toolkit';
-import { z } from 'zod';
 import { flagField, listField, optional, rawField, textField } from '@/cards/fields';
 import { inventoryOf, isPrimary, namedItems, type Item } from '@/entities/inventory';
 import { entityName } from '@/entities/name';
 import type { Surroundings } from '@/entities/surroundings';
+import { group } from '@/libraries/d3-array';
+import { uniqBy } from '@/libraries/es-toolkit';
+import * as z from '@/libraries/zod';
 import { translations } from '@/snapshot/resources/translations';
 import { grid, heading, remark, subtitle } from '../configs';
 import { domainTitle } from '../domains';
@@ -24,7 +24,7 @@ const schema = z.object({
   include_config_and_diagnostic: flagField,
 });
 
-type Options = z.infer<typeof schema>;
+type Options = z.output<typeof schema>;
 
 interface Grouping {
   keyOf(item: Item): string | undefined;

@@ -1,5 +1,5 @@
-import type { z } from 'zod';
 import type { Command, Session } from '@/home-assistant/session';
+import type * as z from '@/libraries/zod';
 
 interface Batch {
   ids: Set<string>;
@@ -17,7 +17,7 @@ export function batched<T>(
   command: Command,
   idsField: string,
   id: string,
-  reply: z.ZodType<T>,
+  reply: z.ZodMiniType<T>,
 ): Promise<T> {
   const batches = gathering.get(session) ?? new Map<string, Batch>();
   gathering.set(session, batches);

@@ -1,0 +1,1 @@
+export { Connection, type ConnectionOptions, type HaWebSocket } from 'home-assistant-js-websocket';
