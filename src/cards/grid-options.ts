@@ -5,45 +5,51 @@ import { isRecord, numberField, optional } from './fields';
 const columns = optional(z.union([z.literal('full'), numberField]));
 const rows = optional(z.union([z.literal('auto'), numberField]));
 
-const gridSchema = z.object({
-  columns,
-  rows,
-  min_columns: numberField,
-  max_columns: numberField,
-  min_rows: numberField,
-  max_rows: numberField,
-});
+const gridSchema = z.lazy(() =>
+  z.object({
+    columns,
+    rows,
+    min_columns: numberField,
+    max_columns: numberField,
+    min_rows: numberField,
+    max_rows: numberField,
+  }),
+);
 
 /** The older `layout_options` count four columns across a section. */
-const legacySchema = z.mapped(
-  z.object({
-    grid_columns: columns,
-    grid_rows: rows,
-    grid_min_columns: numberField,
-    grid_max_columns: numberField,
-    grid_min_rows: numberField,
-    grid_max_rows: numberField,
-  }),
-  (legacy) => ({
-    columns: legacy.grid_columns === 'full' ? 'full' : tripled(legacy.grid_columns),
-    rows: legacy.grid_rows,
-    min_columns: tripled(legacy.grid_min_columns),
-    max_columns: tripled(legacy.grid_max_columns),
-    min_rows: legacy.grid_min_rows,
-    max_rows: legacy.grid_max_rows,
-  }),
+const legacySchema = z.lazy(() =>
+  z.mapped(
+    z.object({
+      grid_columns: columns,
+      grid_rows: rows,
+      grid_min_columns: numberField,
+      grid_max_columns: numberField,
+      grid_min_rows: numberField,
+      grid_max_rows: numberField,
+    }),
+    (legacy) => ({
+      columns: legacy.grid_columns === 'full' ? 'full' : tripled(legacy.grid_columns),
+      rows: legacy.grid_rows,
+      min_columns: tripled(legacy.grid_min_columns),
+      max_columns: tripled(legacy.grid_max_columns),
+      min_rows: legacy.grid_min_rows,
+      max_rows: legacy.grid_max_rows,
+    }),
+  ),
 );
 
 function tripled(count: number | undefined): number | undefined {
   return count === undefined ? undefined : count * 3;
 }
 
-/** Only the options that the config sets, so that they can be laid over a card's own. */
+/** Only the options that the config sets, none of which can be negative, so that they can be laid over a card's own. */
 export function gridOptionsOf({ grid_options, layout_options }: RawConfig): GridOptions {
   const options = isRecord(grid_options)
     ? gridSchema.parse(grid_options)
     : isRecord(layout_options)
       ? legacySchema.parse(layout_options)
       : {};
-  return Object.fromEntries(Object.entries(options).filter(([, value]) => value !== undefined));
+  return Object.fromEntries(
+    Object.entries(options).filter(([, value]) => value !== undefined && !(Number(value) < 0)),
+  );
 }

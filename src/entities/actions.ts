@@ -21,23 +21,27 @@ const ONE_TAP_DOMAINS = new Set(
 );
 
 const data = z.nullish(z.record(z.string(), z.unknown()));
-const actionSchema = z.object({
-  action: z.string(),
-  entity: z.nullish(z.string()),
-  navigation_path: z.nullish(z.string()),
-  url_path: z.nullish(z.string()),
-  perform_action: z.nullish(z.string()),
-  service: z.nullish(z.string()),
-  data,
-  service_data: data,
-  target: data,
-  confirmation: z.optional(z.unknown()),
-});
+const actionSchema = z.lazy(() =>
+  z.object({
+    action: z.string(),
+    entity: z.nullish(z.string()),
+    navigation_path: z.nullish(z.string()),
+    url_path: z.nullish(z.string()),
+    perform_action: z.nullish(z.string()),
+    service: z.nullish(z.string()),
+    data,
+    service_data: data,
+    target: data,
+    confirmation: z.optional(z.unknown()),
+  }),
+);
 type Action = z.output<typeof actionSchema>;
-const confirmationSchema = z.object({
-  text: z.catch(z.optional(z.string()), undefined),
-  exemptions: z.catch(z.array(z.object({ user: z.string() })), []),
-});
+const confirmationSchema = z.lazy(() =>
+  z.object({
+    text: z.catch(z.optional(z.string()), undefined),
+    exemptions: z.catch(z.array(z.object({ user: z.string() })), []),
+  }),
+);
 
 const parsedActions = new WeakMap<object, { data?: Action }>();
 

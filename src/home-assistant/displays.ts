@@ -4,44 +4,16 @@ import { CommandError } from './errors';
 import type { Session } from './session';
 import type { EntitySelection } from './states';
 
-const maybeText = z.nullish(z.string());
-const precision = z.catch(z.nullish(z.custom<number>(isPrecision)), null);
+type Entry = Record<string, unknown> | null;
 
-const entries = z.record(
-  z.string(),
-  z.catch(
-    z.nullable(
-      z.object({
-        platform: z.string(),
-        name: maybeText,
-        original_name: maybeText,
-        icon: maybeText,
-        translation_key: maybeText,
-        has_entity_name: z.optional(z.boolean()),
-        next_name_part: maybeText,
-        device_id: maybeText,
-        area_id: maybeText,
-        entity_category: maybeText,
-        hidden_by: maybeText,
-        labels: z.optional(z.array(z.string())),
-        options: z.nullish(
-          z.object({
-            sensor: z.optional(
-              z.object({ display_precision: precision, suggested_display_precision: precision }),
-            ),
-          }),
-        ),
-      }),
-    ),
-    null,
-  ),
+// Entries are checked as they are read, which is several times quicker than a schema for each.
+const entries = z.record(z.string(), z.custom<Entry>());
+const displayList = z.lazy(() =>
+  z.object({
+    entity_categories: z.record(z.string(), z.string()),
+    entities: z.custom<Entry[]>(Array.isArray),
+  }),
 );
-
-// Its thousands of entries are checked as they are read, which is several times quicker than a schema for each.
-const displayList = z.object({
-  entity_categories: z.record(z.string(), z.string()),
-  entities: z.custom<(Record<string, unknown> | null)[]>(Array.isArray),
-});
 
 /** Registry entries by entity id; null for an entity that is not registered. */
 export type Displays = Map<string, EntityDisplay | null>;
@@ -67,24 +39,25 @@ async function fetchNamed(session: Session, entityIds: string[]): Promise<Displa
   return new Map(
     entityIds.map((entityId): [string, EntityDisplay | null] => {
       const entry = reply[entityId];
-      if (!entry) return [entityId, null];
-      const sensor = entry.options?.sensor;
+      if (typeof entry?.platform !== 'string') return [entityId, null];
+      const sensor = (entry.options as { sensor?: Entry } | null | undefined)?.sensor;
       return [
         entityId,
         {
           entityId,
           platform: entry.platform,
-          displayPrecision: sensor?.display_precision ?? sensor?.suggested_display_precision ?? null,
-          name: (entry.name ?? entry.original_name) || null,
-          icon: entry.icon ?? null,
-          translationKey: entry.translation_key ?? undefined,
-          hasEntityName: entry.has_entity_name || undefined,
-          nextNamePart: entry.next_name_part ?? undefined,
-          deviceId: entry.device_id ?? undefined,
-          areaId: entry.area_id ?? undefined,
-          category: entry.entity_category ?? undefined,
+          displayPrecision:
+            precisionOf(sensor?.display_precision) ?? precisionOf(sensor?.suggested_display_precision),
+          name: (textOf(entry.name) ?? textOf(entry.original_name)) || null,
+          icon: textOf(entry.icon) ?? null,
+          translationKey: textOf(entry.translation_key),
+          hasEntityName: entry.has_entity_name === true || undefined,
+          nextNamePart: textOf(entry.next_name_part),
+          deviceId: textOf(entry.device_id),
+          areaId: textOf(entry.area_id),
+          category: textOf(entry.entity_category),
           hidden: Boolean(entry.hidden_by) || undefined,
-          labels: entry.labels,
+          labels: textsOf(entry.labels),
         },
       ];
     }),
@@ -96,11 +69,11 @@ async function fetchAll(session: Session): Promise<Displays> {
   const displays: Displays = new Map();
   for (const entry of reply.entities) {
     if (typeof entry?.ei !== 'string' || typeof entry.pl !== 'string') continue;
-    const { dp, ec, lb } = entry;
+    const { ec } = entry;
     displays.set(entry.ei, {
       entityId: entry.ei,
       platform: entry.pl,
-      displayPrecision: isPrecision(dp) ? dp : null,
+      displayPrecision: precisionOf(entry.dp),
       name: textOf(entry.en) ?? null,
       icon: textOf(entry.ic) ?? null,
       translationKey: textOf(entry.tk),
@@ -110,7 +83,7 @@ async function fetchAll(session: Session): Promise<Displays> {
       areaId: textOf(entry.ai),
       category: typeof ec === 'number' ? reply.entity_categories[ec] : undefined,
       hidden: entry.hb === true || undefined,
-      labels: Array.isArray(lb) ? lb.filter((label) => typeof label === 'string') : undefined,
+      labels: textsOf(entry.lb),
     });
   }
   return displays;
@@ -120,6 +93,10 @@ function textOf(value: unknown): string | undefined {
   return typeof value === 'string' ? value : undefined;
 }
 
-function isPrecision(value: unknown): value is number {
-  return typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= 20;
+function textsOf(value: unknown): string[] | undefined {
+  return Array.isArray(value) ? value.filter((each) => typeof each === 'string') : undefined;
+}
+
+function precisionOf(value: unknown): number | null {
+  return typeof value === 'number' && Number.isInteger(value) && value >= 0 && value <= 20 ? value : null;
 }

@@ -6,30 +6,38 @@ import type { Command, Session } from './session';
 // Checked without being copied key by key: a large server sends a hundred thousand attributes.
 const isObject = (value: unknown): value is Record<string, unknown> =>
   typeof value === 'object' && value !== null;
-const attributes = z.custom<Record<string, unknown>>(isObject);
 /** Seconds, within what a Date can hold. */
 const isSeconds = (value: unknown): boolean => typeof value === 'number' && value >= 0 && value <= 1e11;
-const seconds = z.custom<number>(isSeconds);
-const compressed = z.object({ s: z.string(), a: attributes, lc: seconds, lu: z.optional(seconds) });
-const difference = z.object({
-  '+': z.optional(z.partial(compressed)),
-  '-': z.optional(z.object({ a: z.optional(z.array(z.string())) })),
-});
+
+interface Compressed {
+  s: string;
+  a: Record<string, unknown>;
+  lc: number;
+  lu?: number;
+}
+
 /** A malformed entity fails alone. Its last state would be a guess, and its absence untrue. */
-const unreadable = (): z.output<typeof compressed> => ({ s: 'unavailable', a: {}, lc: Date.now() / 1000 });
-/** What `compressed` checks, several times quicker, for the thousands of states of a first event. */
-function isCompressed(value: unknown): value is z.output<typeof compressed> {
+const unreadable = (): Compressed => ({ s: 'unavailable', a: {}, lc: Date.now() / 1000 });
+/** Several times quicker than a schema, for the thousands of states of a first event. */
+function isCompressed(value: unknown): value is Compressed {
   if (!isObject(value) || typeof value.s !== 'string' || !isObject(value.a)) return false;
   return isSeconds(value.lc) && (value.lu === undefined || isSeconds(value.lu));
 }
+const differences = z.lazy(() => {
+  const seconds = z.custom<number>(isSeconds);
+  const added = z.object({ s: z.string(), a: z.custom<Compressed['a']>(isObject), lc: seconds, lu: seconds });
+  const difference = z.object({
+    '+': z.optional(z.partial(added)),
+    '-': z.optional(z.object({ a: z.optional(z.array(z.string())) })),
+  });
+  return z.record(
+    z.string(),
+    z.catch(difference, () => ({ '+': unreadable() })),
+  );
+});
 const statesEvent = z.object({
   a: z.optional(z.custom<Record<string, unknown>>((value) => isObject(value) && !Array.isArray(value))),
-  c: z.optional(
-    z.record(
-      z.string(),
-      z.catch(difference, () => ({ '+': unreadable() })),
-    ),
-  ),
+  c: z.optional(differences),
   r: z.optional(z.array(z.string())),
 });
 

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { languageNames } from './languages';
+import { NAMESPACES } from './locales';
 import { english } from './locales/en';
 import { translatorFor } from './translator';
 
@@ -73,6 +74,7 @@ test('each folder is a language on offer, and each English file is in use', () =
   const folders = readdirSync(LOCALES).filter((name) => !path.extname(name));
   expect(Object.keys(languageNames)).toEqual(expect.arrayContaining(folders));
   const files = readdirSync(path.join(LOCALES, 'en')).filter((name) => name.endsWith('.json'));
+  expect(NAMESPACES).toEqual(Object.keys(english));
   expect(Object.keys(english).sort()).toEqual(files.map((name) => path.basename(name, '.json')).sort());
 });
 

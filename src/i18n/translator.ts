@@ -2,7 +2,7 @@ import { createInstance, type TFunction } from 'i18next';
 import { remembered } from '@/remembered';
 import type { Language } from './languages';
 import { wordsOf } from './locales';
-import { english } from './locales/en';
+import type { english } from './locales/en';
 import { providePluralRules } from './plural-rules';
 
 declare module 'i18next' {
@@ -41,7 +41,7 @@ function createTranslator(language: Language, written: (value: unknown) => strin
     fallbackLng: 'en',
     initAsync: false,
     resources: {
-      en: { translation: english },
+      en: { translation: wordsOf('en') },
       [language]: { translation: wordsOf(language) },
     },
   });

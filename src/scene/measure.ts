@@ -1,3 +1,4 @@
+import { remembered } from '@/remembered';
 import type { FontWeight } from './nodes';
 import advances from './roboto-advances.json';
 
@@ -6,10 +7,23 @@ export interface Font {
   weight?: FontWeight;
 }
 
+const SPACE = 32;
+const asciiRuns = new Map<FontWeight, number[]>();
+
 /** Width in dp. Kerning, which nearly always narrows a line, is left out. */
 export function textWidth(content: string, { size, weight = 400 }: Font): number {
+  const ascii = remembered(
+    asciiRuns,
+    weight,
+    () => advances[weight].find(([first]) => first === SPACE) ?? [],
+  );
   let total = 0;
-  for (const character of content) total += advance(character.codePointAt(0) ?? 0, weight);
+  // Every line is measured, and without a JIT an iterator or a call for each letter is most of the cost.
+  for (let at = 0; at < content.length; at += 1) {
+    const code = content.codePointAt(at) as number;
+    if (code > 0xffff) at += 1;
+    total += (code >= SPACE && ascii[code - SPACE + 1]) || advance(code, weight);
+  }
   return (total * size) / 1000;
 }
 

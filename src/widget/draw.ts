@@ -4,6 +4,7 @@ import { drawWidget } from '@/platform/widgets';
 import type { FirstAnswers } from '@/snapshot/fetch-snapshot';
 import { accounts } from '@/storage/accounts';
 import { removedWidgets, widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
+import { composeWidget } from './compose';
 import { reportFault } from './life/faults';
 import { asLastReported, hasSize, readPlacements } from './life/placements';
 import { faultPicture, messagePicture, pictureOf } from './picture';
@@ -45,8 +46,9 @@ let isWarm = false;
 
 /** Evaluates the code that draws, which is most of the cost of a process's first picture. */
 export function warmUp(config: WidgetConfig, placed: PlacedWidget): void {
+  const dark = config.appearance.theme === 'dark';
   try {
-    if (!isWarm && sentPictures.size === 0) pictureOf(config, asLastReported(placed));
+    if (!isWarm && sentPictures.size === 0) composeWidget(config, asLastReported(placed), { dark });
   } catch {
     // As above.
   }

@@ -19,14 +19,16 @@ export function dashboardConfig(urlPath: string): Resource<Record<string, unknow
   };
 }
 
-const panelsReply = z.record(
-  z.string(),
-  z.object({
-    component_name: z.string(),
-    title: z.nullish(z.string()),
-    icon: z.nullish(z.string()),
-    config: z.nullish(anyRecord),
-  }),
+const panelsReply = z.lazy(() =>
+  z.record(
+    z.string(),
+    z.object({
+      component_name: z.string(),
+      title: z.nullish(z.string()),
+      icon: z.nullish(z.string()),
+      config: z.nullish(anyRecord),
+    }),
+  ),
 );
 
 export type Panels = z.output<typeof panelsReply>;
@@ -38,7 +40,9 @@ export const panels: Resource<Panels> = {
   fetch: ({ session }) => session.command({ type: 'get_panels' }, panelsReply),
 };
 
-const dataReply = z.mapped(z.object({ value: z.nullable(anyRecord) }), ({ value }) => value ?? {});
+const dataReply = z.lazy(() =>
+  z.mapped(z.object({ value: z.nullable(anyRecord) }), ({ value }) => value ?? {}),
+);
 
 /** The frontend's own settings, for this user or for everyone. */
 export function frontendData(scope: 'user' | 'system', key: string): Resource<Record<string, unknown>> {

@@ -59,7 +59,8 @@ async function fetchHistory(
     end_time: end && isoTime(end),
     minimal_response: isPlain,
     no_attributes: isPlain,
-    significant_changes_only: isPlain,
+    // True by default, and a short command is sent uncompressed.
+    significant_changes_only: isPlain ? undefined : false,
   };
   const sent = await batched(session, command, 'entity_ids', entityId, reply);
 

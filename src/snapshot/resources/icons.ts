@@ -3,21 +3,25 @@ import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 import type { PresentationCategory } from './translations';
 
-const iconChoice = z.object({
-  default: z.optional(z.string()),
-  state: z.optional(z.record(z.string(), z.string())),
+export interface IconChoice {
+  default?: string;
+  state?: Record<string, string>;
   /** Each icon by the lowest value that it stands for. */
-  range: z.optional(z.record(z.string(), z.string())),
-});
-const iconSet = z.catch(
-  z.extend(iconChoice, { state_attributes: z.optional(z.record(z.string(), iconChoice)) }),
-  {},
-);
-const iconSets = z.record(z.string(), iconSet);
+  range?: Record<string, string>;
+}
 
-export type IconChoice = z.output<typeof iconChoice>;
-export type IconSet = z.output<typeof iconSet>;
+export interface IconSet extends IconChoice {
+  state_attributes?: Record<string, IconChoice>;
+}
+
 type IconSets = Record<string, IconSet>;
+
+const iconSet: z.ZodMiniType<IconSet> = z.lazy(() => {
+  const names = z.optional(z.record(z.string(), z.string()));
+  const choice = z.object({ default: z.optional(z.string()), state: names, range: names });
+  return z.catch(z.extend(choice, { state_attributes: z.optional(z.record(z.string(), choice)) }), {});
+});
+const iconSets = z.lazy(() => z.record(z.string(), iconSet));
 
 function icons<T>(
   category: PresentationCategory,

@@ -12,19 +12,23 @@ const variables = z.mapped(z.record(z.string(), z.unknown()), (all): Record<stri
   ),
 );
 
-const modes = z.catch(z.object({ light: z.optional(variables), dark: z.optional(variables) }), {});
+const modes = z.lazy(() =>
+  z.catch(z.object({ light: z.optional(variables), dark: z.optional(variables) }), {}),
+);
 
-const themesReply = z.object({
-  themes: z.record(
-    z.string(),
-    z.mapped(z.record(z.string(), z.unknown()), (theme) => ({
-      shared: variables.parse(theme),
-      ...modes.parse(theme.modes),
-    })),
-  ),
-  default_theme: z.nullish(z.string()),
-  default_dark_theme: z.nullish(z.string()),
-});
+const themesReply = z.lazy(() =>
+  z.object({
+    themes: z.record(
+      z.string(),
+      z.mapped(z.record(z.string(), z.unknown()), (theme) => ({
+        shared: variables.parse(theme),
+        ...modes.parse(theme.modes),
+      })),
+    ),
+    default_theme: z.nullish(z.string()),
+    default_dark_theme: z.nullish(z.string()),
+  }),
+);
 
 export type ServerThemes = z.output<typeof themesReply>;
 

@@ -4,7 +4,7 @@ import type { WidgetTree } from '@/platform/widget-types';
 import { glyphOf } from '@/scene/icon';
 import type { Color, FontWeight, IconNode, Rect, TextNode } from '@/scene/nodes';
 import { rounded } from './areas';
-import { androidColor, placeProps, type Props } from './props';
+import { androidColor, placeProps } from './props';
 
 export const textFamilies: Record<FontWeight, FontFamily> = {
   400: 'Roboto_400Regular',
@@ -23,12 +23,13 @@ interface Line {
 const SHARE_BEFORE = { left: 0, center: 0.5, right: 1 };
 
 export function textView(node: TextNode, area: Rect): WidgetTree {
-  const line = { ...node, text: withWholeQuantities(node.text), family: textFamilies[node.weight] };
-  return lineView(line, area, {
-    // The weight is in the family. Naming it emboldens other scripts too, but before Android 9 turns 500 to bold.
-    ...(node.weight === 700 && { fontWeight: '700' }),
-    ...(node.italic && { fontStyle: 'italic' }),
-  });
+  const { size, color, align, weight } = node;
+  const line = { text: withWholeQuantities(node.text), family: textFamilies[weight], size, color, align };
+  const view = lineView(line, area);
+  // The weight is in the family. Naming it emboldens other scripts too, but before Android 9 turns 500 to bold.
+  if (weight === 700) view.props.fontWeight = '700';
+  if (node.italic) view.props.fontStyle = 'italic';
+  return view;
 }
 
 /** `IconWidget` would follow the system's font scale, so an icon is a glyph of text. */
@@ -48,22 +49,24 @@ export function iconView(node: IconNode, area: Rect): WidgetTree {
  * The view is larger than the line's area, away from the edge that the line is aligned to. A `TextView` hides
  * a whole word that overruns by one pixel, and cuts off what a taller fallback font pushes below its bottom.
  */
-function lineView({ text, family, size, color, align }: Line, area: Rect, style?: Props): WidgetTree {
+function lineView({ text, family, size, color, align }: Line, area: Rect): WidgetTree {
   const { ascent, descent, top, bottom } = widgetFonts[family];
   const spareWidth = size + area.width / 4;
   const spareHeight = size / 2;
   const baseline = area.y + area.height / 2 + ((ascent - descent) / 2) * size;
-  const view = {
+  const { width, height, margin } = placeProps({
     x: area.x - spareWidth * SHARE_BEFORE[align],
     // The library's centring is vertical too; other lines hang from the top.
     y: baseline - top * size - (align === 'center' ? spareHeight / 2 : 0),
     width: area.width + spareWidth,
     height: (top + bottom) * size + spareHeight,
-  };
+  });
   return {
     type: 'TextWidget',
     props: {
-      ...placeProps(view),
+      width,
+      height,
+      margin,
       text,
       fontFamily: family,
       fontSize: rounded(size),
@@ -71,7 +74,6 @@ function lineView({ text, family, size, color, align }: Line, area: Rect, style?
       color: androidColor(color),
       textAlign: align,
       maxLines: 1,
-      ...style,
     },
     children: [],
   };
