@@ -42,7 +42,7 @@ function tripled(count: number | undefined): number | undefined {
   return count === undefined ? undefined : count * 3;
 }
 
-/** Only the options that the config sets, none of which can be negative, so that they can be laid over a card's own. */
+/** Only the options that the config sets to a possible size, so that they can be laid over a card's own. */
 export function gridOptionsOf({ grid_options, layout_options }: RawConfig): GridOptions {
   const options = isRecord(grid_options)
     ? gridSchema.parse(grid_options)

@@ -122,3 +122,7 @@ test('an annotation is a line at its level, unless that lies beyond the axis', (
     );
   expect([lines(6).length, lines(600).length]).toEqual([1, 0]);
 });
+
+test.each(['legend', 'stroke', 'fill'])('a `%s` that is no mapping is left out', (option) => {
+  expect(draw({ apex_config: { [option]: false } })).toEqual(draw({}));
+});
