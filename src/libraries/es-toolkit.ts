@@ -1,1 +1,20 @@
-export { chunk, clamp, compact, groupBy, memoize, omit, omitBy, once, partition, pick, range, sortBy, sum, sumBy, uniq, uniqBy } from 'es-toolkit';
+export {
+  attempt,
+  chunk,
+  clamp,
+  compact,
+  groupBy,
+  meanBy,
+  memoize,
+  omit,
+  omitBy,
+  once,
+  partition,
+  pick,
+  range,
+  sortBy,
+  sum,
+  sumBy,
+  uniq,
+  uniqBy,
+} from 'es-toolkit';

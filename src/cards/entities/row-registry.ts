@@ -62,20 +62,24 @@ const KINDS: Record<string, RowKind> = {
   section: special.sectionRow,
   text: special.textRow,
   weblink: special.weblinkRow,
-  'custom:fold-entity-row': foldEntityRow,
-  'custom:multiple-entity-row': multipleEntityRow,
-  'custom:paper-buttons-row': paperButtonsRow,
-  'custom:slider-entity-row': sliderEntityRow,
-  'custom:template-entity-row': templateEntityRow,
-  'custom:timer-bar-card': timerBarRow,
+};
+
+/** Each is behind a function, so that its code is evaluated only when a card uses it. */
+const CUSTOM_KINDS: Record<string, () => RowKind> = {
+  'custom:fold-entity-row': () => foldEntityRow,
+  'custom:multiple-entity-row': () => multipleEntityRow,
+  'custom:paper-buttons-row': () => paperButtonsRow,
+  'custom:slider-entity-row': () => sliderEntityRow,
+  'custom:template-entity-row': () => templateEntityRow,
+  'custom:timer-bar-card': () => timerBarRow,
 };
 
 export function rowKind(type: string): RowKind | undefined {
-  return lookUp(KINDS, type);
+  return lookUp(KINDS, type) ?? lookUp(CUSTOM_KINDS, type)?.();
 }
 
 export function rowTypes(): string[] {
-  return Object.keys(KINDS);
+  return Object.keys({ ...KINDS, ...CUSTOM_KINDS });
 }
 
 /** The type of row that an entity gets where the config names none. */

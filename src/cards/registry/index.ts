@@ -1,4 +1,5 @@
-import type { CardKind } from '../card';
+import { lookUp } from '@/entities/lookup';
+import type { CardFamily, CardKind } from '../card';
 import { basicCards } from './basic';
 import { bubbleCards } from './bubble';
 import { chartCards } from './chart';
@@ -11,26 +12,29 @@ import { mushroomCards } from './mushroom';
 import { summaryCards } from './summary';
 import { visualCards } from './visual';
 
-const kinds = new Map(
-  Object.entries({
-    ...basicCards,
-    ...bubbleCards,
-    ...chartCards,
-    ...controlCards,
-    ...customCards,
-    ...energyCards,
-    ...layoutCards,
-    ...listCards,
-    ...mushroomCards,
-    ...summaryCards,
-    ...visualCards,
-  }),
-);
+/** The commonest first, since a search evaluates each family that it passes. */
+const FAMILIES: (() => CardFamily)[] = [
+  () => basicCards,
+  () => controlCards,
+  () => listCards,
+  () => chartCards,
+  () => visualCards,
+  () => layoutCards,
+  () => summaryCards,
+  () => energyCards,
+  () => mushroomCards,
+  () => bubbleCards,
+  () => customCards,
+];
 
 export function cardKind(type: string): CardKind | undefined {
-  return kinds.get(type)?.();
+  for (const family of FAMILIES) {
+    const kind = lookUp(family(), type);
+    if (kind) return kind();
+  }
+  return undefined;
 }
 
 export function cardTypes(): string[] {
-  return [...kinds.keys()];
+  return FAMILIES.flatMap((family) => Object.keys(family()));
 }
