@@ -1,1 +1,16 @@
-export { bisector, extent, greatest, group, groups, least, max, mean, median, min, pairs, range, rollup, sum } from 'd3-array';
+export {
+  bisector,
+  extent,
+  greatest,
+  group,
+  groups,
+  least,
+  max,
+  mean,
+  median,
+  min,
+  pairs,
+  range,
+  rollup,
+  sum,
+} from 'd3-array';
