@@ -126,3 +126,13 @@ test('an annotation is a line at its level, unless that lies beyond the axis', (
 test.each(['legend', 'stroke', 'fill'])('a `%s` that is no mapping is left out', (option) => {
   expect(draw({ apex_config: { [option]: false } })).toEqual(draw({}));
 });
+
+test('a long name in the header is whole where its neighbours leave room', () => {
+  const series = ['Wind speed over five minutes', 'A', 'B'].map((name) => ({ entity: 'sensor.a', name }));
+  const nodes = draw({
+    header: { show: true, show_states: true },
+    series,
+    apex_config: { legend: { show: false } },
+  });
+  expect(nodesOf(nodes, 'text').map(({ text }) => text)).toContain('Wind speed over five minutes');
+});

@@ -1,3 +1,4 @@
+import { least } from '@/libraries/d3-array';
 import { thresholdColor } from '@/scene/chart/paint';
 import { rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -27,17 +28,23 @@ export function apexHeader(
   const title = header.title ? [{ ...line, nodes: [text(line, header.title, style)] }] : [];
   const shown = header.show_states ? tracks.filter(isInHeader) : [];
   const size = tight || shown.length > 3 ? 18 : 24;
-  const figures = shown.map(({ series: { show }, headline, thresholds, ...track }) => {
+  const faces = shown.map(({ series: { show }, headline, thresholds, ...track }) => {
     const byValue =
       show.header_color_threshold && thresholds && headline !== null
         ? thresholdColor(thresholds, headline)
         : undefined;
     const color = byValue ?? (header.colorize_states ? track.color : undefined);
     const caption = show.name_in_header === false ? undefined : track.name;
-    const room = Math.max(72, (inner + GAP) / Math.min(shown.length, 4) - GAP);
-    return figure(theme, { ...track.worded(headline), color, size, caption }, Math.min(inner, room));
+    return { ...track.worded(headline), color, size, caption };
   });
-  const states = figures.length > 0 ? [wrapped(figures, inner, { gap: GAP, lineGap: 4 })] : [];
+  function figures(room: number): Block {
+    const each = faces.map((face) => figure(theme, face, Math.min(inner, room)));
+    return wrapped(each, inner, { gap: GAP, lineGap: 4 });
+  }
+  // Names are cut only where that saves the chart a line.
+  const share = Math.max(72, (inner + GAP) / Math.min(shown.length, 4) - GAP);
+  const states =
+    faces.length > 0 ? [least([inner, share].map(figures), ({ height }) => height) as Block] : [];
   return padded(stacked([...title, ...states], 2), {
     top: 10,
     bottom: tight ? 2 : 8,
