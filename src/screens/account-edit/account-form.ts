@@ -72,7 +72,8 @@ export function accountSchema(
 
 function headersSchema(t: Translate): z.ZodMiniType<AccountEntry['headers'], string> {
   return z.mapped(z.string(), (text, context) => {
-    const refuse = (message: string): void => void context.issues.push({ code: 'custom', message, input: text });
+    const refuse = (message: string): void =>
+      void context.issues.push({ code: 'custom', message, input: text });
     const lines = text.split('\n').flatMap((line) => line.trim() || []);
     const pairs = lines.map((line): [string, string] => {
       const [, name = '', value = ''] = HEADER_LINE.exec(line) ?? [];
