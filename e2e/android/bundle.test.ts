@@ -44,6 +44,12 @@ test("it has the app's screens and nothing of the browser's home screen", () => 
   ]);
 });
 
+test('it holds no Material Symbols font, which only native tabs would use', () => {
+  expect(
+    bundle.modules.map(({ source }) => source).filter((source) => /(expo|material)-symbols/.test(source)),
+  ).toEqual([]);
+});
+
 test('the licences screen covers each package in it (list a missing one in tools/licences/indirect.json)', () => {
   const folder = /^\/node_modules\/((.*\/node_modules\/)?(@[^/]+\/)?[^/]+)/;
   const sources = bundle.modules.flatMap(({ source }) =>
