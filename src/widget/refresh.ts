@@ -22,7 +22,7 @@ const REFRESH_LIMIT_MS = 22_000;
 /** Lets the token be read and the socket be asked for, before this thread is busy. */
 const HEAD_START_MS = 2;
 /** A server that has not answered by then is far enough away for other work to cost nothing. */
-const IDLE_MS = 20;
+const IDLE_MS = 50;
 
 /** Ways to an earlier picture. */
 export interface Shortcuts {
