@@ -4,7 +4,8 @@ import * as z from '@/libraries/zod';
 // null or of the wrong kind reads as absent, and a number in quotes reads as the number.
 
 export function optional<T>(schema: z.ZodMiniType<T>): z.ZodMiniType<T | undefined> {
-  return z.catch(z.optional(schema), undefined);
+  // Most options are absent, and in this order those cost one step.
+  return z.optional(z.catch(schema as z.ZodMiniType<T | undefined>, undefined));
 }
 
 const scalarText = z.union([z.string(), z.mapped(z.number(), String)]);

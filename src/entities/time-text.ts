@@ -7,10 +7,12 @@ import type { Surroundings } from './surroundings';
 import { capitalised } from './words';
 
 const formatType = z.enum(['relative', 'total', 'date', 'time', 'datetime']);
-const timeFormat = z.union([
-  z.mapped(formatType, (type) => ({ type, style: undefined })),
-  z.object({ type: formatType, style: z.optional(z.string()) }),
-]);
+const timeFormat = z.lazy(() =>
+  z.union([
+    z.mapped(formatType, (type) => ({ type, style: undefined })),
+    z.object({ type: formatType, style: z.optional(z.string()) }),
+  ]),
+);
 
 export type TimeFormat = z.output<typeof formatType>;
 

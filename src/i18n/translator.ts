@@ -32,8 +32,8 @@ export function translatorFor(language: Language, tag: string = language): Trans
 }
 
 /**
- * i18next finds each sentence once. It is not asked to fill one in, since its `t` is slow without a JIT
- * and every card has several sentences.
+ * i18next's `t` is slow without a JIT, and every card has several sentences. So it is asked only to choose
+ * a plural form or a fallback, once for each, and never to fill a sentence in.
  */
 function createTranslator(language: Language, written: (value: unknown) => string): Translate {
   const instance = createInstance({
@@ -49,6 +49,8 @@ function createTranslator(language: Language, written: (value: unknown) => strin
   const sentences = new Map<string, string>();
 
   function lookUp(key: string, { count, defaultValue }: Values): string {
+    const plain: unknown = count === undefined && instance.getResource(language, 'translation', key);
+    if (typeof plain === 'string') return plain;
     if (count !== undefined) providePluralRules();
     return (instance.t as LookUp)(key, { count, defaultValue, skipInterpolation: true });
   }

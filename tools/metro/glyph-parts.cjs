@@ -20,7 +20,7 @@ function writeGlyphParts() {
   mkdirSync(FOLDER, { recursive: true });
   for (const [start, part] of parts) write(`${start}.json`, JSON.stringify(part));
   const cases = [...parts.keys()].map((start) => `case '${start}': return require('./${start}.json');`);
-  write('index.js', `exports.partFor = (name) => { switch (name.slice(0, 2)) {\n${cases.join('\n')}\n} };\n`);
+  write('index.js', `exports.partFor = (start) => { switch (start) {\n${cases.join('\n')}\n} };\n`);
 }
 
 module.exports = { writeGlyphParts };

@@ -1,5 +1,5 @@
 import type { Rect, SceneNode } from '@/scene/nodes';
-import { intersection, moved, overlaps } from '../tree/areas';
+import { intersection, isDrawable, moved } from '../tree/areas';
 
 export interface Shown {
   node: SceneNode;
@@ -8,17 +8,18 @@ export interface Shown {
 }
 
 /** The nodes other than groups that can be seen, in drawing order. */
-export function shownNodes(nodes: SceneNode[], clip: Rect, left: number = 0, top: number = 0): Shown[] {
-  return nodes.flatMap((node) => {
-    const area = moved(node, left, top);
-    if (node.kind !== 'group') return overlaps(area, clip) ? [{ node, area: intersection(area, clip) }] : [];
-    return shownNodes(
-      node.children,
-      node.clip === undefined ? clip : intersection(area, clip),
-      area.x,
-      area.y,
-    );
-  });
+export function shownNodes(all: SceneNode[], canvas: Rect): Shown[] {
+  const shown: Shown[] = [];
+  function add(nodes: SceneNode[], clip: Rect, left: number, top: number): void {
+    for (const node of nodes) {
+      const area = moved(node, left, top);
+      const visible = node.kind === 'group' && node.clip === undefined ? clip : intersection(area, clip);
+      if (node.kind === 'group') add(node.children, visible, area.x, area.y);
+      else if (isDrawable(visible)) shown.push({ node, area: visible });
+    }
+  }
+  add(all, canvas, 0, 0);
+  return shown;
 }
 
 export function holdsMiddleOf(outer: Rect, { x, y, width, height }: Rect): boolean {

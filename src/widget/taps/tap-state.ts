@@ -5,8 +5,8 @@ import { table } from '@/storage/table';
 const shown = { id: z.string(), since: z.number(), until: z.number() };
 
 const tapStateSchema = z.object({
-  toast: z.optional(z.object({ ...shown, text: z.string() })),
-  question: z.optional(z.object({ ...shown, accountId: z.string(), ask: z.custom<AskTap>() })),
+  toast: z.optional(z.lazy(() => z.object({ ...shown, text: z.string() }))),
+  question: z.optional(z.lazy(() => z.object({ ...shown, accountId: z.string(), ask: z.custom<AskTap>() }))),
   /** The last question that was confirmed, to tell a repeated Confirm from a late one. */
   confirmedId: z.optional(z.string()),
   /** Counts the taps that acted. Each picture carries it, so that a task's picture can be told. */
