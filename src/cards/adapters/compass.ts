@@ -11,6 +11,7 @@ import { listField, numberField, optional, rawField, recordField, textField } fr
 import { spokenControl } from '../picture/spoken-control';
 import { cssColor } from '../series/custom-colors';
 import { graphCard, titleHeader } from '../series/graph-card';
+import { COMPASS_POINTS, nearestPoint, POINT_DEGREES } from '../weather/compass-points';
 import { readingOf } from './readings';
 
 const sensor = z.object({
@@ -29,26 +30,6 @@ const schema = z.object({
   tap_action: recordField,
 });
 
-const POINTS = [
-  'N',
-  'NNE',
-  'NE',
-  'ENE',
-  'E',
-  'ESE',
-  'SE',
-  'SSE',
-  'S',
-  'SSW',
-  'SW',
-  'WSW',
-  'W',
-  'WNW',
-  'NW',
-  'NNW',
-] as const;
-const POINT_DEGREES = 360 / POINTS.length;
-
 interface Dial {
   north: number;
   arrows: { degrees: number; color: Color }[];
@@ -57,7 +38,7 @@ interface Dial {
 
 /** From a number of degrees or the letters of a point. */
 function degreesIn(value: unknown): number | undefined {
-  const point = POINTS.findIndex((each) => each === String(value).toUpperCase());
+  const point = COMPASS_POINTS.findIndex((each) => each === String(value).toUpperCase());
   const degrees = point >= 0 ? point * POINT_DEGREES : parseFloat(String(value));
   return Number.isFinite(degrees) ? ((degrees % 360) + 360) % 360 : undefined;
 }
@@ -72,7 +53,7 @@ export const compassCard: CardKind = defineCard(schema, (config, context) =>
       const color = cssColor(theme, each.indicator?.color) ?? (at === 0 ? theme.accent : theme.primary);
       return degrees === undefined ? [] : { degrees, color };
     });
-    const point = arrows[0] && POINTS[Math.round(arrows[0].degrees / POINT_DEGREES) % POINTS.length];
+    const point = arrows[0] && nearestPoint(arrows[0].degrees);
     const direction = point ? locale.t(`picture.weather.compass.${point}`) : '—';
     const [value] = (config.value_sensors ?? []).flatMap((each) =>
       readingOf(context, entity, { ...each, entity: each.sensor, unit: each.units, name }),

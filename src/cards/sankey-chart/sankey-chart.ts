@@ -4,10 +4,8 @@ import { quantity } from '@/entities/quantity';
 import { formatNumber } from '@/i18n/format';
 import { clamp } from '@/libraries/es-toolkit';
 import * as z from '@/libraries/zod';
-import { centred } from '@/scene/shapes';
-import { text } from '@/scene/text';
 import { defineCard, type CardKind } from '../card';
-import { drawSankey } from '../energy/sankey/draw-sankey';
+import { sankeyPanel } from '../energy/sankey/sankey-panel';
 import {
   energySankeyCard,
   flowSankeyCard,
@@ -31,7 +29,6 @@ const schema = z.object({
 
 /** With these the amounts are not the entities' present states. */
 const OTHER_AMOUNTS = ['energy_date_selection', 'time_period_from', 'convert_units_to'];
-const LEAST_SIDE = 48;
 
 /** sankey-chart. Its `autoconfig` draws the energy settings, as the built-in sankeys do. */
 export const sankeyChartCard: CardKind = orPlaceholder((config, context) => {
@@ -48,7 +45,7 @@ export const sankeyChartCard: CardKind = orPlaceholder((config, context) => {
 });
 
 const presentSankey: CardKind = defineCard(schema, (config, context) => {
-  const { theme, locale } = context;
+  const { locale } = context;
   const { streams: all, unit } = streamsOf(context, graphOf(config));
   const streams = all.filter(({ from, to }) => Math.min(from.value, to.value) >= (config.min_state ?? 0));
   function amountText(value: number): string {
@@ -62,23 +59,10 @@ const presentSankey: CardKind = defineCard(schema, (config, context) => {
         : { maximumFractionDigits: clamp(config.round ?? 0, 0, 6) };
     return quantity(locale, formatNumber(locale, scaled, digits), `${prefix}${unit}`).text;
   }
-  const emptyStyle = { size: 14, color: theme.secondaryText, align: 'center' } as const;
   return graphCard(context, {
     masonrySize: 4,
     header: titleHeader(context, config.title),
     body: actionControl(context, undefined, undefined, config.title),
-    panels: [
-      {
-        height: () => clamp(config.height ?? 200, 120, 360),
-        draw: (area) =>
-          streams.length > 0 && Math.min(area.width / 2, area.height) >= LEAST_SIDE
-            ? drawSankey(area, streams, amountText, theme)
-            : text(
-                centred(area, area.width, 20),
-                streams.length > 0 ? '…' : locale.t('energy.nothingFlows'),
-                emptyStyle,
-              ),
-      },
-    ],
+    panels: [sankeyPanel(context, streams, amountText, clamp(config.height ?? 200, 120, 360))],
   });
 });

@@ -9,6 +9,7 @@ import { formatTime } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
 import type { CardContext } from '../card';
 import { dayOf, temperaturesOf, type Slot } from './outlook';
+import { COMPASS_POINTS, nearestPoint } from './compass-points';
 
 /** One small reading, such as the humidity. */
 export interface Fact {
@@ -30,25 +31,6 @@ const ICONS: Record<string, string> = {
   wind_bearing: 'weather-windy',
   wind_speed: 'weather-windy',
 };
-
-const COMPASS = [
-  'N',
-  'NNE',
-  'NE',
-  'ENE',
-  'E',
-  'ESE',
-  'SE',
-  'SSE',
-  'S',
-  'SSW',
-  'SW',
-  'WSW',
-  'W',
-  'WNW',
-  'NW',
-  'NNW',
-] as const;
 
 /** Adding zero turns a rounded −0.3 into a zero without a sign. */
 const roundedIf = (isRounded: boolean | undefined, value: number): number =>
@@ -112,8 +94,8 @@ function compassPoint({ t }: Locale, bearing: unknown): string | undefined {
   if (bearing == null) return undefined;
   const written = String(bearing);
   const point = isNumeric(written)
-    ? COMPASS.at(Math.round(Number(written) / 22.5) % COMPASS.length)
-    : COMPASS.find((each) => each === written.toUpperCase());
+    ? nearestPoint(Number(written))
+    : COMPASS_POINTS.find((each) => each === written.toUpperCase());
   return point ? t(`picture.weather.compass.${point}`) : written;
 }
 

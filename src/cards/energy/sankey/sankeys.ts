@@ -1,6 +1,4 @@
 import { sum } from '@/libraries/d3-array';
-import { centred } from '@/scene/shapes';
-import { text } from '@/scene/text';
 import type { EnergyDevice } from '@/snapshot/resources/energy';
 import type { Card, CardContext, CardKind } from '../../card';
 import { graphCard, titleHeader } from '../../series/graph-card';
@@ -14,12 +12,11 @@ import { hourlyFlows } from '../model/electricity';
 import { total, type EnergyDay } from '../model/energy-day';
 import { totalFlows, type Flows } from '../model/flows';
 import { flowRates, presentFlows, ratesOf, wattsOf } from '../model/rates';
-import { drawSankey, type Stage, type Stream } from './draw-sankey';
+import type { Stage, Stream } from './draw-sankey';
+import { sankeyPanel } from './sankey-panel';
 import { deviceStreams, homeStage, supplyStreams, type DeviceStage } from './streams';
 
 type Piped = 'gas' | 'water';
-
-const LEAST_SIDE = 48;
 
 function sankeyCard(
   context: CardContext,
@@ -27,27 +24,13 @@ function sankeyCard(
   all: Stream[],
   words: (value: number) => string,
 ): Card {
-  const { theme, locale } = context;
   const streams = all.filter(({ value }) => value > 0);
-  const emptyStyle = { size: 14, color: theme.secondaryText, align: 'center' } as const;
   return graphCard(context, {
     grid: { columns: 12, rows: 6, min_columns: 6, min_rows: 2 },
     masonrySize: 5,
     header: titleHeader(context, title),
     body: openControl(context, title),
-    panels: [
-      {
-        height: () => 300,
-        draw: (area) =>
-          streams.length > 0 && Math.min(area.width / 2, area.height) >= LEAST_SIDE
-            ? drawSankey(area, streams, words, theme)
-            : text(
-                centred(area, area.width, 20),
-                streams.length > 0 ? '…' : locale.t('energy.nothingFlows'),
-                emptyStyle,
-              ),
-      },
-    ],
+    panels: [sankeyPanel(context, streams, words, 300)],
   });
 }
 
