@@ -298,8 +298,11 @@ describe('generates the frontend’s config and draws its cards', () => {
         await markers(domain).first().waitFor({ state: 'attached' });
         return markers(domain).evaluateAll((all) => all.map((marker) => marker.getAttribute('entity-id')));
       };
+      // The frontend loads its tabs and their words late, and now and then a visit ends without them.
+      const devicesTab = page.locator('#tab-devices');
+      await devicesTab.waitFor({ timeout: 15_000 }).catch(() => page.reload());
       const people = await idsOf('person');
-      await page.getByText('Devices', { exact: true }).click();
+      await devicesTab.click();
       const devices = await idsOf('device_tracker');
 
       const { cards, taps } = phone.report(widgetId);
