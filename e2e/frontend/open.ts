@@ -2,9 +2,11 @@ import type { Browser, Page } from 'playwright-core';
 
 import { markAsReference } from '../../tools/browser/connection-log';
 import { readCards } from './cards';
+import { loadWords } from './words';
 
 const SETTLE_TIMEOUT_MS = 30_000;
 const QUIET_MS = 500;
+const PAGE_WITHOUT_A_VIEW = '/notfound';
 
 export interface FrontendOptions {
   url: string;
@@ -87,7 +89,12 @@ export async function openFrontend(browser: Browser, options: FrontendOptions): 
     page.on('requestfailed', (request) => loading.delete(request));
 
     const viewPath = `/${dashboard}/${view}`;
-    await page.goto(origin + viewPath);
+    await page.goto(origin + PAGE_WITHOUT_A_VIEW);
+    await loadWords(page);
+    await page.evaluate((path) => {
+      history.replaceState(null, '', path);
+      dispatchEvent(new CustomEvent('location-changed'));
+    }, viewPath);
     await page.locator('hui-view').waitFor({ state: 'attached', timeout: SETTLE_TIMEOUT_MS });
     await page.locator('#ha-launch-screen').waitFor({ state: 'detached' });
     await waitUntilSettled(page, () => loading.size > 0);
