@@ -2,7 +2,7 @@
 // it is used, so the screens are named only inside components and load only when one is shown.
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
-import { registerWidgetConfigurationScreen } from 'react-native-android-widget';
+import { registerWidgetConfigurationScreen } from 'react-native-android-widget/src/api/register-widget-configuration-screen';
 import { onWidgetEvent } from '@/platform/widgets';
 import { ConfigurationRoot } from '@/screens/roots/ConfigurationRoot';
 import { RouterRoot } from '@/screens/roots/RouterRoot';

@@ -27,32 +27,35 @@ function digitsOf(language: Language, tag: string): (value: unknown) => string {
   return (value) => (typeof value === 'number' ? digits.format(value) : String(value));
 }
 
+function branchOf(words: unknown, name: string): unknown {
+  return (words as Record<string, unknown> | undefined)?.[name];
+}
+
 export function translatorFor(language: Language, tag: string = language): Translate {
   return remembered(translators, tag, () => createTranslator(language, digitsOf(language, tag)));
 }
 
+function startI18next(language: Language): LookUp {
+  const resources = { en: { translation: wordsOf('en') }, [language]: { translation: wordsOf(language) } };
+  const instance = createInstance({ lng: language, fallbackLng: 'en', initAsync: false, resources });
+  void instance.init();
+  return instance.t as LookUp;
+}
+
 /**
- * i18next's `t` is slow without a JIT, and every card has several sentences. So it is asked only to choose
- * a plural form or a fallback, once for each, and never to fill a sentence in.
+ * i18next is slow to start and to ask without a JIT, and every card has several sentences. So it is asked
+ * only to choose a plural form or a fallback, once for each, and never to fill a sentence in.
  */
 function createTranslator(language: Language, written: (value: unknown) => string): Translate {
-  const instance = createInstance({
-    lng: language,
-    fallbackLng: 'en',
-    initAsync: false,
-    resources: {
-      en: { translation: wordsOf('en') },
-      [language]: { translation: wordsOf(language) },
-    },
-  });
-  void instance.init();
+  const words = wordsOf(language);
   const sentences = new Map<string, string>();
+  let choose: LookUp | undefined;
 
   function lookUp(key: string, { count, defaultValue }: Values): string {
-    const plain: unknown = count === undefined && instance.getResource(language, 'translation', key);
+    const plain = count === undefined && key.split('.').reduce<unknown>(branchOf, words);
     if (typeof plain === 'string') return plain;
     if (count !== undefined) providePluralRules();
-    return (instance.t as LookUp)(key, { count, defaultValue, skipInterpolation: true });
+    return (choose ??= startI18next(language))(key, { count, defaultValue, skipInterpolation: true });
   }
   function translate(key: string, values?: Values): string {
     const id = values ? `${key} ${values.count} ${values.defaultValue}` : key;

@@ -1,10 +1,9 @@
 import { TurboModuleRegistry, type TurboModule } from 'react-native';
-import {
-  getWidgetInfo,
-  registerWidgetTaskHandler,
-  requestPinWidget as requestPin,
-  type WidgetInfo,
-} from 'react-native-android-widget';
+import type { WidgetInfo } from 'react-native-android-widget';
+// The library's index would evaluate all its components for every task.
+import { getWidgetInfo } from 'react-native-android-widget/src/api/get-widget-info';
+import { registerWidgetTaskHandler } from 'react-native-android-widget/src/api/register-widget-task-handler';
+import { requestPinWidget as requestPin } from 'react-native-android-widget/src/api/request-pin-widget';
 import { setTaskFontScale } from './device';
 import { steadyTimeouts } from './steady-timers';
 import { providerNames, type PlacedWidget, type WidgetEvent, type WidgetPicture } from './widget-types';

@@ -56,6 +56,8 @@ function ages({ t }: Locale, ms: number): [string, string] {
 
 function clock(locale: Locale, time: number, now: number): string {
   const day = (moment: number): string => formatDate(locale, moment, { day: 'numeric', month: 'short' });
-  const isToday = Math.abs(now - time) < 86_400_000 && day(time) === day(now);
+  // The first test spares a fresh picture the making of a second formatter.
+  const isSameMinute = Math.floor(time / 60_000) === Math.floor(now / 60_000);
+  const isToday = isSameMinute || (Math.abs(now - time) < 86_400_000 && day(time) === day(now));
   return isToday ? formatTime(locale, time) : `${day(time)} ${formatTime(locale, time)}`;
 }
