@@ -9,18 +9,17 @@ export function optional<T>(schema: z.ZodMiniType<T>): z.ZodMiniType<T | undefin
 }
 
 const scalarText = z.union([z.string(), z.mapped(z.number(), String)]);
-const numeric = z.union([
-  z.number(),
-  z.pipe(z.mapped(z.string().check(z.trim(), z.minLength(1)), Number), z.number()),
-]);
+const numeric = z.lazy(() =>
+  z.union([z.number(), z.pipe(z.mapped(z.string().check(z.trim(), z.minLength(1)), Number), z.number())]),
+);
 
 export const textField = optional(scalarText);
 export const numberField = optional(numeric);
 export const flagField = optional(z.boolean());
-export const recordField = optional(z.record(z.string(), z.unknown()));
+export const recordField = optional(z.lazy(() => z.record(z.string(), z.unknown())));
 /** For values that a shared reader takes as they are: names, actions, conditions and nested cards. */
 export const rawField = z.optional(z.unknown());
-export const timeZoneField = optional(z.string().check(z.refine(isTimeZone)));
+export const timeZoneField = optional(z.custom<string>(isTimeZone));
 export const entityField = z.string().check(z.trim(), z.minLength(1));
 
 /** A list in which a lone item counts as a list of one and items that do not fit are left out. */
@@ -37,9 +36,9 @@ function fitting<T>(schema: z.ZodMiniType<T>, value: unknown): T[] {
   return parsed.success ? [parsed.data] : [];
 }
 
-function isTimeZone(timeZone: string): boolean {
+function isTimeZone(timeZone: unknown): boolean {
   try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+    return typeof timeZone === 'string' && Boolean(new Intl.DateTimeFormat('en', { timeZone }));
   } catch {
     return false;
   }

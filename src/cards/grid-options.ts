@@ -2,13 +2,14 @@ import * as z from '@/libraries/zod';
 import type { GridOptions, RawConfig } from './card';
 import { isRecord, numberField, optional } from './fields';
 
-const columns = optional(z.union([z.literal('full'), numberField]));
-const rows = optional(z.union([z.literal('auto'), numberField]));
+function countOr<Word extends string>(word: Word): z.ZodMiniType<Word | number | undefined> {
+  return optional(z.union([z.literal(word), numberField]));
+}
 
 const gridSchema = z.lazy(() =>
   z.object({
-    columns,
-    rows,
+    columns: countOr('full'),
+    rows: countOr('auto'),
     min_columns: numberField,
     max_columns: numberField,
     min_rows: numberField,
@@ -20,8 +21,8 @@ const gridSchema = z.lazy(() =>
 const legacySchema = z.lazy(() =>
   z.mapped(
     z.object({
-      grid_columns: columns,
-      grid_rows: rows,
+      grid_columns: countOr('full'),
+      grid_rows: countOr('auto'),
       grid_min_columns: numberField,
       grid_max_columns: numberField,
       grid_min_rows: numberField,

@@ -7,7 +7,7 @@ import type { EntitySelection } from './states';
 type Entry = Record<string, unknown> | null;
 
 // Entries are checked as they are read, which is several times quicker than a schema for each.
-const entries = z.record(z.string(), z.custom<Entry>());
+const entries = z.custom<Record<string, Entry>>((reply) => typeof reply === 'object' && reply !== null);
 const displayList = z.lazy(() =>
   z.object({
     entity_categories: z.record(z.string(), z.string()),

@@ -16,6 +16,7 @@ export type Variables = Record<string, string>;
  * picture, which is not drawn, so colours are made solid and text is kept legible on both grounds.
  */
 export function themeFrom(css: Variables, base: Theme): Theme {
+  if (Object.keys(css).length === 0) return base;
   const values = { ...variablesOf(base), ...css };
   const variables: Record<string, Color> = {};
   for (const name of Object.keys(css)) {

@@ -12,21 +12,29 @@ export function isTileTemplate(text: string): boolean {
   return hasAll && !/[{}]/.test(rest.replace(/\{[zxy]\}/g, '')) && z.url().safeParse(origin).success;
 }
 
-const settingsSchema = z.object({
-  language: z.catch(
-    z.custom<Language | 'system'>((code) => typeof code === 'string' && isLanguage(code)),
-    'system',
-  ),
-  mapEnabled: z.catch(z.boolean(), false),
-  tileTemplate: z.catch(z.string(), DEFAULT_TILE_TEMPLATE),
-});
+export interface AppSettings {
+  language: Language | 'system';
+  mapEnabled: boolean;
+  tileTemplate: string;
+}
 
-export type AppSettings = z.output<typeof settingsSchema>;
+const DEFAULTS: AppSettings = { language: 'system', mapEnabled: false, tileTemplate: DEFAULT_TILE_TEMPLATE };
+
+const settingsSchema = z.lazy(() =>
+  z.object({
+    language: z.catch(
+      z.custom<AppSettings['language']>((code) => typeof code === 'string' && isLanguage(code)),
+      DEFAULTS.language,
+    ),
+    mapEnabled: z.catch(z.boolean(), DEFAULTS.mapEnabled),
+    tileTemplate: z.catch(z.string(), DEFAULTS.tileTemplate),
+  }),
+);
 
 const settings = table('settings', settingsSchema);
 
 export function readSettings(): AppSettings {
-  return settings.get('app') ?? settingsSchema.parse({});
+  return settings.get('app') ?? DEFAULTS;
 }
 
 export function updateSettings(change: Partial<AppSettings>): void {

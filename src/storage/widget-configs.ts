@@ -30,7 +30,7 @@ const widgetConfigSchema = z.object({
   /** The name of the cause of the last refresh's failure. */
   lastError: z._default(z.nullable(z.string()), null),
   /** The refreshes that have failed in a row, and when the last one did. */
-  failures: z.optional(z.object({ count: z.int(), lastAt: z.number() })),
+  failures: z.optional(z.lazy(() => z.object({ count: z.int(), lastAt: z.number() }))),
   appearance: z.prefault(appearanceSchema, {}),
   /** Every visibility condition counts as met. Only the render command sets it. */
   ignoreConditions: z.optional(z.boolean()),
@@ -42,7 +42,10 @@ export type WidgetConfig = z.output<typeof widgetConfigSchema>;
 export const widgetConfigs = table('widget', widgetConfigSchema);
 
 /** Widgets whose config the owner has removed in the app. An app cannot take one off the launcher. */
-export const removedWidgets = table('removed', z.object({ widgetId: z.int() }));
+export const removedWidgets = table(
+  'removed',
+  z.lazy(() => z.object({ widgetId: z.int() })),
+);
 
 /** A config with the defaults filled in. */
 export function newWidgetConfig(choices: z.input<typeof widgetConfigSchema>): WidgetConfig {

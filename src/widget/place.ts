@@ -1,14 +1,17 @@
 import * as z from '@/libraries/zod';
 import { table } from '@/storage/table';
 
-const placeSchema = z.object({
-  /** The key of the shown view, when it is not the configured one. */
-  view: z.optional(z.string()),
-  page: z._default(z.int(), 1),
-  /** The views that Back returns to, the latest last. */
-  trail: z._default(z.array(z.string()), []),
-  toast: z.optional(z.object({ text: z.string(), until: z.number() })),
-});
+const START: Place = { page: 1, trail: [] };
+
+const placeSchema = z.lazy(() =>
+  z.object({
+    /** The key of the shown view, when it is not the configured one. */
+    view: z.optional(z.string()),
+    page: z._default(z.int(), 1),
+    /** The views that Back returns to, the latest last. */
+    trail: z._default(z.array(z.string()), []),
+  }),
+);
 
 /** Where a widget's owner has turned to. It stays put across taps and refreshes. */
 export type Place = z.output<typeof placeSchema>;
@@ -16,7 +19,7 @@ export type Place = z.output<typeof placeSchema>;
 export const places = table('place', placeSchema);
 
 export function placeOf(widgetId: number): Place {
-  return places.get(widgetId) ?? placeSchema.parse({});
+  return places.get(widgetId) ?? START;
 }
 
 export function showPlace(widgetId: number, change: Partial<Place>): void {

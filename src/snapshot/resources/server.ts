@@ -9,8 +9,7 @@ const configReply = z.mapped(
     location_name: z.optional(z.string()),
     latitude: z.optional(z.number()),
     longitude: z.optional(z.number()),
-    components: z.array(z.string()),
-    state: z.optional(z.string()),
+    components: z.custom<unknown[]>(Array.isArray),
   }),
   (config) => ({
     temperatureUnit: config.unit_system.temperature ?? '°C',
@@ -21,7 +20,6 @@ const configReply = z.mapped(
     latitude: config.latitude,
     longitude: config.longitude,
     components: config.components,
-    state: config.state,
   }),
 );
 
