@@ -57,7 +57,8 @@ function itemText(s: Surroundings, entity: EntityState, item: string, options: C
   const qualified = `${domainOf(entity.entityId)}.${item}`;
   if (qualified === 'timer.remaining_time') return timerText(s, entity);
   if (qualified === 'update.install_status') return installStatus(s, entity);
-  const time = parseTime(timeNamed(entity, item, qualified));
+  const named = timeNamed(entity, item, qualified);
+  const time = named === undefined ? undefined : parseTime(named);
   if (time !== undefined) {
     return timeText(s, time, options.timeFormat, qualified === 'timer.finishes_at' ? 'datetime' : 'relative');
   }
