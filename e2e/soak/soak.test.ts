@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import type { Phone } from '../../tools/phone';
 import { entriesOf } from '../faults/rig';
@@ -21,7 +22,6 @@ function footprintOf({ disk }: Phone): Record<string, number> {
     characters: values
       .filter((entry) => !isTaps(entry))
       .reduce((sum, [key, value]) => sum + key.length + value.length, 0),
-    files: disk.files.size,
     secrets: disk.secrets.size,
   };
 }
@@ -63,6 +63,7 @@ test(
     const entered = entriesOf(phone);
     const happened = new Set<string>();
     const days = [];
+    const editsByDay = [];
 
     for (let day = 0; day < DAYS; day += 1) {
       for (let wake = 0; wake < WAKES_PER_DAY; wake += 1) {
@@ -75,6 +76,13 @@ test(
         checkConnections(household);
       }
       days.push(footprintOf(phone));
+      // Too few for a trend. Each edit names one picture, and the last sweep was less than two days ago. It
+      // kept a house's stored picture, and the house may have had one more that was not yet fetched.
+      editsByDay.push(sumBy(houses, ({ edits }) => edits));
+      const recentEdits = editsByDay[day] - (editsByDay[day - 2] ?? 0);
+      expect(phone.disk.files.size, `files on day ${day}`).toBeLessThanOrEqual(
+        recentEdits + 2 * houses.length,
+      );
     }
 
     // Each edit names entities, templates and pictures that no earlier one did, so what is not swept grows.
