@@ -5,8 +5,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parse } from 'java-parser';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { TIMEOUT_MS } from '@/home-assistant/timeout';
 import { widgetFonts } from '@/platform/widget-fonts';
 import { providerNames } from '@/platform/widget-types';
+import { UPGRADE_TIMEOUT_MS } from '../../tools/phone/fakes/web-socket';
 
 const { XML } = createRequire(import.meta.url)('expo/config-plugins');
 
@@ -198,6 +200,15 @@ test("autolinking finds the app's own modules, under the names that JavaScript a
     expect(fs.readFileSync(kotlin, 'utf8')).toContain(`Name("${name}")`);
     expect(fs.readFileSync(`src/platform/${caller}.ts`, 'utf8')).toContain(`>('${name}')`);
   }
+});
+
+test('a socket follows no redirect, and its upgrade has the time that the virtual phone gives it', () => {
+  const kotlin =
+    'modules/network-guard/android/src/main/java/app/hawidget/networkguard/NetworkGuardModule.kt';
+  expect(fs.readFileSync(kotlin, 'utf8')).toContain(
+    `it.followRedirects(false).callTimeout(${UPGRADE_TIMEOUT_MS / 1000}, TimeUnit.SECONDS)`,
+  );
+  expect(UPGRADE_TIMEOUT_MS).toBeGreaterThan(TIMEOUT_MS);
 });
 
 test('the target is below 37, from which reaching the home network takes a runtime permission', () => {

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { LARGEST_FRAME } from '@/home-assistant/guarded-socket';
+import { UPGRADE_TIMEOUT_MS } from '../../tools/phone/fakes/web-socket';
 import { NUISANCES, OUTAGES } from './catalogue';
 import { LAMP, rigWith } from './rig';
 
@@ -75,4 +76,12 @@ test('flights that are each in time, but too slow together, end within the task'
   await run(update);
   slower();
   expect(shown()).toContain('Can’t reach the server');
+});
+
+test('a socket whose upgrade is never answered is hung up, though JavaScript cannot close it', async () => {
+  const { phone, server, refresh } = await rigWith();
+  server.setFaults({ hangAt: 'upgrade' });
+  await refresh();
+  phone.clock.advance(UPGRADE_TIMEOUT_MS);
+  await expect.poll(() => server.connections.open).toBe(0);
 });

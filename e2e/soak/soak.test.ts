@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import type { Phone } from '../../tools/phone';
+import { UPGRADE_TIMEOUT_MS } from '../../tools/phone/fakes/web-socket';
 import { entriesOf } from '../faults/rig';
 import { finish, quiet } from '../faults/still-time';
 import { seeded } from './chance';
@@ -100,6 +101,7 @@ test(
       const { footer, cards } = phone.report(widgetId);
       expect(footer).toMatch(/^updated just now/);
       expect(JSON.stringify(cards)).toContain(`${name} lamp`);
+      phone.clock.advance(UPGRADE_TIMEOUT_MS);
       await expect.poll(() => server.connections.open, { timeout: 30_000 }).toBe(0);
     }
     expect(entriesOf(phone)[0]).toEqual(entered[0]);

@@ -1,6 +1,7 @@
 import NodeWebSocket from 'ws';
 import { logConnection } from '../connection-log';
 import { unreachable, type Connection, type SentMessage } from '../device';
+import { Timers } from '../timers';
 import type { Fake } from './fake';
 
 type Listener = (event: object) => void;
@@ -8,9 +9,13 @@ type Listener = (event: object) => void;
 const STATES = { CONNECTING: 0, OPEN: 1, CLOSING: 2, CLOSED: 3 };
 /** OkHttp negotiates compression as `ws` does, but sends shorter messages as they are. */
 export const LEAST_COMPRESSED = 1024;
+/** As `modules/network-guard` sets it. */
+export const UPGRADE_TIMEOUT_MS = 12_000;
 
 /** React Native's WebSocket on Android, with its quirks. */
 export const webSocket: Fake = ({ device, lifetime, timers }) => {
+  const nativeTimers = new Timers(device.clock, lifetime);
+
   class WebSocket {
     readyState = STATES.CONNECTING;
     private readonly listeners = new Map<string, Set<Listener>>();
@@ -65,6 +70,11 @@ export const webSocket: Fake = ({ device, lifetime, timers }) => {
         connection.isOpen = false;
         socket.terminate();
       });
+      const upgradeTimeout = nativeTimers.start(() => {
+        this.fail('timeout');
+        socket.terminate();
+      }, UPGRADE_TIMEOUT_MS);
+      for (const end of ['open', 'close']) socket.on(end, () => nativeTimers.clear(upgradeTimeout));
       // A redirect ends here too, since the app's native module tells OkHttp not to follow one.
       socket.on('unexpected-response', (_request, { statusCode, statusMessage }) => {
         this.fail(`Expected HTTP 101 response but was '${statusCode} ${statusMessage}'`);
