@@ -1,5 +1,5 @@
 import type { SceneNode } from '@/scene/nodes';
-import type { Tap } from '@/scene/tap';
+import type { CallTap, Tap } from '@/scene/tap';
 import { textsOf } from '@/scene/transform';
 import type { RawConfig } from '../card';
 import { createCardContext } from '../resolve-card';
@@ -23,4 +23,13 @@ export function shown(config: RawConfig, contents: TestHomeContents = {}, dashbo
     taps: nodesOf(nodes, 'tap').map(({ tap }) => tap),
     drawn: nodesOf(nodes, 'group').flatMap((each) => each.card?.drawn ?? []),
   };
+}
+
+/** The service calls among the taps, or those of one service. */
+export function callsOf({ taps }: Shown, service?: string): CallTap[] {
+  return taps.filter((tap): tap is CallTap => tap.kind === 'call' && (!service || tap.service === service));
+}
+
+export function servicesOf(card: Shown): string[] {
+  return [...new Set(callsOf(card).map(({ service }) => service))];
 }

@@ -1,37 +1,67 @@
+import type { Surroundings } from '@/entities/surroundings';
 import { domainOf } from '@/home-assistant/entity';
+import { currentUser } from '@/snapshot/resources/server';
 import type { RawConfig } from '../card';
-import { isRecord } from '../fields';
+import { isRecord, recordField, textField } from '../fields';
 import { actionKind } from '../parts/tile-controls';
 import { LeftToServer } from '../placeholder/left-to-server';
 import { hasScript } from './scripts';
 
-const ACTING_DOMAINS = 'automation button fan group humidifier input_boolean input_button light switch valve';
+const ACTING_DOMAINS = 'automation fan group humidifier input_boolean input_button light switch'.split(' ');
 
-/** The button's tap, in the words of Home Assistant's own `tap_action`. */
-export function tapActionOf(config: RawConfig, entityId: string | undefined, option: string): RawConfig {
-  const given = config[option];
-  const acts = entityId && ACTING_DOMAINS.split(' ').includes(domainOf(entityId));
+export interface ButtonAction {
+  /** In the words of Home Assistant's own `tap_action`. */
+  action: RawConfig;
+  /** What it toggles or opens, which the action may name in place of the button's entity. */
+  entityId: string | undefined;
+}
+
+export function tapActionOf(
+  s: Surroundings,
+  config: RawConfig,
+  entityId: string | undefined,
+  part: '' | 'icon_',
+): ButtonAction {
+  // A widget hears of no press and no release, and a tap is not what such a button waits for.
+  const isMomentary = ['press', 'release'].some(
+    (gesture) => (actionKind(config[`${part}${gesture}_action`]) ?? 'none') !== 'none',
+  );
+  if (isMomentary) throw new LeftToServer();
+  const given = config[`${part}tap_action`];
+  const acts = entityId && ACTING_DOMAINS.includes(domainOf(entityId));
   const action = actionKind(given) ?? (acts ? 'toggle' : entityId ? 'more-info' : 'none');
   // A browser event's payload is for the browser, whatever is in it.
-  if (action === 'fire-dom-event') return { action };
-  const {
-    confirmation = config.confirmation,
-    protect = config.protect,
-    ...own
-  } = isRecord(given) ? given : {};
+  if (action === 'fire-dom-event') return { action: { action }, entityId };
+  const { confirmation: ownQuestion, protect, ...own } = isRecord(given) ? given : {};
   if (hasScript(isRecord(given) ? own : given)) throw new LeftToServer();
-  if (action === 'none') return { action };
+  const lock = recordField.parse(config.lock) ?? {};
+  if (action === 'none' || (lock.enabled && !mayUnlock(s, lock)))
+    return { action: { action: 'none' }, entityId };
   // A PIN or a password is asked for by the card on the server, which the entity's dialog would get round.
-  if (isRecord(protect) && (protect.pin || protect.password)) throw new LeftToServer();
+  const { pin, password } = { ...recordField.parse(config.protect), ...recordField.parse(protect) };
+  if (pin || password) throw new LeftToServer();
 
-  const isLocked = isRecord(config.lock) && !!config.lock.enabled;
+  const question = ownQuestion || config.confirmation;
   const withOwnEntity = (data: unknown): unknown =>
     isRecord(data) && data.entity_id === 'entity' ? { ...data, entity_id: entityId } : data;
   return {
-    ...own,
-    action,
-    data: withOwnEntity(own.data ?? own.service_data),
-    target: withOwnEntity(own.target),
-    confirmation: hasScript(confirmation) || confirmation || isLocked,
+    entityId: (action === 'toggle' && textField.parse(own.entity)) || entityId,
+    action: {
+      ...own,
+      action,
+      data: withOwnEntity(own.data ?? own.service_data),
+      target: withOwnEntity(own.target),
+      // The question stands in for the lock, so nobody is exempt from it.
+      confirmation:
+        hasScript(question) || (lock.enabled ? { text: recordField.parse(question)?.text } : question),
+    },
   };
+}
+
+/** A lock's `exemptions` are the only users who can open it. */
+function mayUnlock({ home }: Surroundings, { exemptions }: RawConfig): boolean {
+  if (!exemptions) return true;
+  const user = home.read(currentUser);
+  const listed = [exemptions].flat().filter(isRecord);
+  return !!user && listed.some((each) => each.user === user.id || each.username === user.name);
 }

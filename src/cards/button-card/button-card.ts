@@ -71,16 +71,17 @@ function button(config: RawConfig, context: CardContext, entity: EntityState | u
   const words = wordsOf(context, config, entity);
   const face = faceOf(context, config, entity, { words, look });
   const name = words.name ?? words.label ?? iconName(config.icon) ?? context.locale.t('custom.button');
-  const action = tapActionOf(config, entityId, 'tap_action');
+  const tap = tapActionOf(context, config, entityId, '');
   if (!face.drawIcon && face.lines.length === 0 && !look.fill) {
-    if (action.action === 'none' || config.headsCards) return gap(config, context);
+    if (tap.action.action === 'none' || config.headsCards) return gap(config, context);
     // Its looks are all in CSS, and an empty box would not tell what it does.
     throw new LeftToServer();
   }
-  const control = spokenControl(context, action, { entityId, name, state: words.state });
-  const iconControl = actionKind(config.icon_tap_action)
-    ? actionControl(context, tapActionOf(config, entityId, 'icon_tap_action'), entityId, name)
+  const control = spokenControl(context, tap.action, { entityId: tap.entityId, name, state: words.state });
+  const iconTap = actionKind(config.icon_tap_action)
+    ? tapActionOf(context, config, entityId, 'icon_')
     : undefined;
+  const iconControl = iconTap && actionControl(context, iconTap.action, iconTap.entityId, name);
   const isPending = !!entityId && context.home.isPending(entityId);
   const border = isPending ? look.iconColor : look.border;
   return {

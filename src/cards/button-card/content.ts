@@ -1,9 +1,11 @@
+import { deviceClassOf } from '@/entities/domains';
 import { entityIcon } from '@/entities/icon';
 import { friendlyName } from '@/entities/name';
 import { isNumeric, numberText, quantity } from '@/entities/quantity';
 import { relativeTime } from '@/entities/relative-time';
 import { stateParts } from '@/entities/state-text';
-import type { EntityState } from '@/home-assistant/entity';
+import { timerText } from '@/entities/timer';
+import { domainOf, type EntityState } from '@/home-assistant/entity';
 import { clamp } from '@/libraries/es-toolkit';
 import { DomUtils, parseDocument } from '@/libraries/html';
 import { faded } from '@/scene/color';
@@ -46,7 +48,9 @@ export function wordsOf(context: CardContext, config: RawConfig, entity: EntityS
 function stateOf(context: CardContext, config: RawConfig, entity: EntityState): string {
   const { locale } = context;
   const parts = stateParts(context, entity);
-  if (!isNumeric(entity.state)) return parts.text;
+  if (domainOf(entity.entityId) === 'timer') return timerText(context, entity);
+  // A duration is worded with units of its own.
+  if (!isNumeric(entity.state) || (deviceClassOf(entity) === 'duration' && !parts.unit)) return parts.text;
   const digits = numberField.parse(config.numeric_precision);
   const value = digits === undefined ? parts.value : numberText(locale, Number(entity.state), digits);
   const unit = config.show_units === false ? undefined : (textField.parse(config.units) ?? parts.unit);

@@ -30,10 +30,12 @@ export function lookOfButton(context: CardContext, config: RawConfig, entity: En
     if (String(css).includes('--button-card-light-color')) return (entity && lightColor(entity)) ?? ofState;
     return namedColor(theme, typeof css === 'string' ? css.replace('!important', '') : css);
   }
-  const color = colorOf(config.color) ?? ofState;
+  // The button's own colour tells that its entity is on. A state's colour holds in any state.
+  const chosen = colorOf(config.colorOfState ?? (!entity || isActive(entity) ? config.color : undefined));
+  const color = chosen ?? ofState;
   const card = stylesOf(config, 'card');
   const isTinted = ['card', 'label-card'].includes(String(config.color_type));
-  const tint = isTinted && (colorOf(config.color) || (entity && isActive(entity))) ? color : undefined;
+  const tint = isTinted && (chosen || (entity && isActive(entity))) ? color : undefined;
   const wanted = colorOf(card['background-color'] ?? card.background) ?? tint;
   const opacity = wanted?.length === 9 ? parseInt(wanted.slice(7), 16) / 255 : 1;
   const fill = wanted && opacity > 0 ? mixed(theme.card, wanted.slice(0, 7), opacity) : undefined;

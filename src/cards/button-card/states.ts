@@ -1,5 +1,5 @@
 import type { EntityState } from '@/home-assistant/entity';
-import { omit } from '@/libraries/es-toolkit';
+import { omitBy } from '@/libraries/es-toolkit';
 import type { RawConfig } from '../card';
 import { compares } from '../parts/comparison';
 import { regexTest } from '../parts/pattern';
@@ -17,6 +17,9 @@ const CONTENT: [option: string, flag: string, byDefault: boolean][] = [
   ['custom_fields', '', true],
 ];
 
+/** A state has no say in any other option, such as the tap. */
+const STATE_OPTIONS = [...CONTENT.map(([option]) => option), 'styles'];
+
 /** The options among these that the button shows. */
 export function shownOptions(config: RawConfig): string[] {
   return CONTENT.filter(([, flag, byDefault]) => config[flag] ?? byDefault).map(([option]) => option);
@@ -29,12 +32,14 @@ export function inState(config: RawConfig, entity: EntityState | undefined): Raw
   const tested = states.filter(({ operator }) => operator !== 'default');
   const isScripted = ({ operator, value }: RawConfig): boolean => operator === 'template' || hasScript(value);
   const at = tested.findIndex((state) => !isScripted(state) && entity && matches(state, entity.state));
-  const chosen = tested[at] ?? (entity && fallback[0]) ?? {};
   const rivals = (at < 0 ? tested : tested.slice(0, at)).filter(isScripted);
+  const chosen = tested[at] ?? (entity || rivals.length > 0 ? fallback[0] : undefined) ?? {};
   const changesContent = (state: RawConfig): boolean => shownOptions(config).some((option) => state[option]);
   if (rivals.length > 0 && [...rivals, chosen].some(changesContent)) throw new LeftToServer();
   // Which style holds is the script's to say, so none does.
-  return rivals.length > 0 ? config : merged(config, omit(chosen, ['id', 'operator', 'value']));
+  if (rivals.length > 0) return config;
+  const changes = omitBy(chosen, (value, option) => !value || !STATE_OPTIONS.includes(option));
+  return merged(config, chosen.color ? { ...changes, colorOfState: chosen.color } : changes);
 }
 
 function matches({ operator = '==', value }: RawConfig, state: string): boolean {
