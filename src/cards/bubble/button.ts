@@ -1,6 +1,6 @@
 import { flagField } from '../fields';
-import { spokenAction } from '../parts/spoken-action';
 import { actionKind } from '../parts/tile-controls';
+import { bubbleAction } from './action';
 import { isLit, litColor, washed } from './colors';
 import { defineBubble } from './define-bubble';
 import { levelOf, sliderOf, sliderSchema } from './sliders';
@@ -13,7 +13,7 @@ export const buttonBubble = defineBubble(
     const { entity } = subject;
     const color = washed(context.theme, litColor(context.theme, entity, options.use_accent_color));
     const chosen = config.button_action?.tap_action;
-    const body = spokenAction(context, chosen, 'toggle', spoken);
+    const body = bubbleAction(context, config.button_action, 'toggle', spoken);
     if (type !== 'slider') return { body, ...(isLit(entity) && { ground: color }) };
 
     // A widget cannot tell a slide from a tap. So the bar sets the value and the icon switches,
@@ -26,7 +26,7 @@ export const buttonBubble = defineBubble(
     if (!slides) return { level, body };
     return {
       level,
-      body: spokenAction(context, undefined, 'more-info', spoken),
+      body: bubbleAction(context, undefined, 'more-info', spoken),
       ...(iconSwitches && body && { iconControl: body }),
     };
   },

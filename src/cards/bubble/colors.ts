@@ -1,7 +1,6 @@
-import { isActive } from '@/entities/active';
 import { lightColor, namedColor } from '@/entities/color';
 import { isNumeric } from '@/entities/quantity';
-import { domainOf, type EntityState } from '@/home-assistant/entity';
+import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import { scaleLinear } from '@/libraries/d3';
 import { parseColor } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
@@ -28,12 +27,15 @@ export function washed(theme: Theme, color: Color): Color {
   return parseColor(scaleLinear([groundColor(theme), color])(theme.dark ? 0.4 : 0.45)) ?? color;
 }
 
-/** A sensor that holds words is neither on nor off, and a locked lock is lit as an unlocked one is. */
+const LIT_STATES = new Set(
+  `active alarm auto available cleaning closing connected cool dry edgecut error fan_only heat heat_cool home
+  locked mowing occupied on online open opening playing running starting true unlocked`.split(/\s+/),
+);
+
+/** Bubble goes by the state's word, whatever the domain, and lights any number but zero and any temperature. */
 export function isLit(entity: EntityState): boolean {
-  if (isNumeric(entity.state)) return Number(entity.state) !== 0;
-  if (/^(sensor|weather|scene|(input_)?(button|select|text|datetime))$/.test(domainOf(entity.entityId)))
-    return false;
-  return entity.state === 'locked' || (isActive(entity) && !['idle', 'paused'].includes(entity.state));
+  if (!isNumeric(entity.state)) return LIT_STATES.has(entity.state.toLowerCase());
+  return Number(entity.state) !== 0 || !!textAttribute(entity, 'unit_of_measurement')?.includes('°');
 }
 
 export function litColor(theme: Theme, entity: EntityState, usesAccent?: boolean): Color {

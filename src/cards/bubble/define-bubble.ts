@@ -6,9 +6,10 @@ import { subjectOf, type Subject } from '../controls/subject';
 import { numberField, rawField, recordField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
 import { entityPicture } from '../parts/picture';
-import { spokenAction, type ActionSubject } from '../parts/spoken-action';
+import type { ActionSubject } from '../parts/spoken-action';
 import { TILE_ICON_SIZE } from '../parts/tile-icon';
 import type { FlowItem } from '../parts/flow';
+import { bubbleAction } from './action';
 import { groundColor, isLit, litColor } from './colors';
 import { faceOf, faceSchema } from './face';
 import { bubbleLayout, type Bubble } from './layout';
@@ -46,8 +47,9 @@ export function defineBubble<Shape extends z.ZodMiniShape>(
   return (raw, context) => {
     const { theme, home } = context;
     const config = commonSchema.parse(raw);
-    const showsState = config.show_state ?? config.button_type === 'state';
-    const { entity, name, icon, details } = faceOf(context, { ...config, show_state: showsState });
+    const isState = config.button_type === 'state';
+    const { show_state = isState, show_attribute = isState } = config;
+    const { entity, name, icon, details } = faceOf(context, { ...config, show_state, show_attribute });
     const needsEntity =
       config.button_type !== 'name' && !['separator', 'sub-buttons'].includes(String(raw.card_type));
     if (config.entity && !entity && needsEntity) return missingEntityCard(context, config.entity);
@@ -87,8 +89,8 @@ export function defineBubble<Shape extends z.ZodMiniShape>(
       name: config.show_name === false ? undefined : name,
       details: entity?.state === 'unavailable' ? stateText(context, entity) : details,
       rows: config.rows,
-      body: spokenAction(context, config.button_action?.tap_action, usual, spoken),
-      iconControl: spokenAction(context, config.tap_action, usual, spoken),
+      body: bubbleAction(context, config.button_action, usual, spoken),
+      iconControl: bubbleAction(context, config, usual, spoken),
       ...traits,
       own: ownAtBottom ? [] : own,
       main: [...main, ...extras],

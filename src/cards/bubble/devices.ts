@@ -1,11 +1,11 @@
 import { isActive } from '@/entities/active';
 import { stateColor } from '@/entities/color';
 import { textAttribute } from '@/home-assistant/entity';
+import { playerCommands } from '../adapters/player-commands';
 import { amountStepper } from '../controls/amounts';
 import { commandButton, commandButtons, type Commands } from '../controls/commands';
 import { temperatureTargets } from '../controls/domains/climate';
 import { motorCommands, tiltCommands } from '../controls/domains/cover';
-import { mediaCommands } from '../controls/domains/media-player';
 import type { Button } from '../controls/model';
 import type { Subject } from '../controls/subject';
 import { flagField, numberField, recordField, textField } from '../fields';
@@ -23,15 +23,14 @@ export const mediaPlayerBubble = defineBubble(
     if (!subject) return {};
     const { entity } = subject;
     const isOn = isActive(entity);
-    const commands = mediaCommands(entity);
+    const commands = playerCommands(entity);
     const button = (option: string, command: string, fill?: string): FlowItem[] =>
       hide[option]
         ? []
         : (commandButtons(subject, commands, [command])?.buttons ?? []).map((each) =>
             buttonItem(subject, each, fill),
           );
-    const volume =
-      isOn && !hide.volume_button && volumeSlider(subject, { min_value: min_volume, max_value: max_volume });
+    const volume = isOn && !hide.volume_button && volumeSlider(subject, { min_volume, max_volume });
     const title = isOn && textAttribute(entity, 'media_title');
     const skips = [
       ...button('previous_button', 'media_previous_track'),

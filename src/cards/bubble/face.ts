@@ -1,8 +1,11 @@
+import { attributeText } from '@/entities/attribute-text';
 import { entityIcon } from '@/entities/icon';
+import { lookUp } from '@/entities/lookup';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
-import type { EntityState } from '@/home-assistant/entity';
+import { domainOf, type EntityState } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
+import { attributeAt } from '@/snapshot/resources/series/history-rows';
 import type { CardContext } from '../card';
 import { flagField, rawField, textField } from '../fields';
 import { renderedText } from '../parts/template';
@@ -40,13 +43,22 @@ export function faceOf(context: CardContext, config: FaceConfig): Face {
   const icon =
     config.show_icon === false ? undefined : entity ? entityIcon(context, entity, chosenIcon) : chosenIcon;
   if (!entity) return { icon, name: renderedText(context, textField.parse(config.name)) ?? '', details: '' };
-  const { attribute = '' } = config;
-  const items = [
-    config.show_state && 'state',
-    config.show_attribute && entity.attributes[attribute] != null && attribute,
-    config.show_last_changed && 'last_changed',
-    config.show_last_updated && 'last_updated',
-  ].filter(Boolean);
-  const details = items.length > 0 ? stateContent(context, entity, items) : '';
+  const item = (name: string): string => stateContent(context, entity, name);
+  const details = [
+    config.show_state && item(domainOf(entity.entityId) === 'timer' ? 'remaining_time' : 'state'),
+    config.show_attribute && attributeOf(context, entity, config.attribute),
+    config.show_last_changed && item('last_changed'),
+    config.show_last_updated && item('last_updated'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   return { entity, icon, details, name: templatedName(context, entity, config.name) };
+}
+
+/** The path may lead into an attribute, as `forecast[0].temperature` does. */
+function attributeOf(context: CardContext, entity: EntityState, path: string = ''): string | undefined {
+  if (lookUp(entity.attributes, path) != null) return stateContent(context, entity, path);
+  const keys = path.match(/[^.[\]'"]+/g) ?? [];
+  const value = attributeAt(entity.attributes, keys.join('.'));
+  return value === null ? undefined : attributeText(context, entity, keys.at(-1) ?? '', value);
 }

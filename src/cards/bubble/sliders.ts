@@ -1,8 +1,9 @@
 import { isNumeric } from '@/entities/quantity';
 import { domainOf } from '@/home-assistant/entity';
+import { clamp } from '@/libraries/es-toolkit';
 import * as z from '@/libraries/zod';
 import { amountSlider, amountSteppers, type Amount } from '../controls/amounts';
-import { humidityTarget, temperatureTargets } from '../controls/domains/climate';
+import { temperatureTargets } from '../controls/domains/climate';
 import { positionAmount, tiltAmount } from '../controls/domains/cover';
 import { fanSpeed } from '../controls/domains/fan';
 import { numberAmount } from '../controls/domains/helpers';
@@ -21,6 +22,13 @@ export const sliderSchema = z.object({
   light_slider_type: textField,
   cover_slider_type: textField,
   allow_light_slider_to_0: flagField,
+  min_volume: numberField,
+  max_volume: numberField,
+  invert_slider_value: flagField,
+  light_transition: flagField,
+  light_transition_time: numberField,
+  hue_force_saturation: flagField,
+  hue_force_saturation_value: numberField,
 });
 
 type SliderConfig = Partial<z.output<typeof sliderSchema>>;
@@ -35,36 +43,76 @@ export function bounded<Scale extends Pick<Amount, 'min' | 'max' | 'step'>>(
 /** The config gives a volume in percent. */
 export function volumeSlider(
   subject: Subject,
-  { min_value: min = 0, max_value: max = 100, step }: SliderConfig,
+  {
+    min_volume = 0,
+    max_volume = 100,
+    min_value: min = min_volume,
+    max_value: max = max_volume,
+    step,
+  }: SliderConfig,
 ): SliderModel | undefined {
   const whole = volumeAmount(subject.entity, step);
   const amount = whole && bounded(whole, { min_value: min / 100, max_value: Math.min(1, max / 100) });
   return amount && { ...amountSlider(subject, amount), whenCramped: amountSteppers(subject, [amount]) };
 }
 
+/** The slider with more data in each of its calls. */
+function sending(slider: SliderModel, dataFor: (value: number) => Record<string, unknown>): SliderModel {
+  return {
+    ...slider,
+    set(value) {
+      const { tap, label } = slider.set(value);
+      return { label, tap: tap.kind === 'call' ? { ...tap, data: { ...tap.data, ...dataFor(value) } } : tap };
+    },
+  };
+}
+
+/** The highest value at the start of the track. */
+export function inverted(slider: SliderModel): SliderModel {
+  const mirrored = (value: number): number => Number((slider.min + slider.max - value).toFixed(8));
+  const least = slider.skipsMin ? slider.min + slider.step : slider.min;
+  return {
+    ...slider,
+    skipsMin: false,
+    value: mirrored(slider.value ?? slider.min),
+    set: (value) => slider.set(Math.max(least, mirrored(value))),
+  };
+}
+
+function colorSliderOf(subject: Subject, config: SliderConfig): SliderModel | undefined {
+  if (config.light_slider_type === 'white_temp') return colorTemperatureSlider(subject);
+  if (config.light_slider_type === 'saturation') return colorSlider(subject, 'saturation');
+  const slider = colorSlider(subject, 'hue');
+  const saturation = clamp(config.hue_force_saturation_value ?? 100, 0, 100);
+  return slider && config.hue_force_saturation
+    ? sending(slider, (hue) => ({ hs_color: [hue, saturation] }))
+    : slider;
+}
+
 function lightSlider(subject: Subject, config: SliderConfig): SliderModel | undefined {
-  const type = config.light_slider_type;
-  if (type === 'hue' || type === 'saturation') return colorSlider(subject, type);
-  if (type === 'white_temp') return colorTemperatureSlider(subject);
-  const slider = brightnessSlider(subject);
-  return (
-    slider && { ...bounded(slider, config), skipsMin: !config.allow_light_slider_to_0 && !config.min_value }
-  );
+  const whole = brightnessSlider(subject);
+  if (!whole) return undefined;
+  const slider = {
+    ...bounded(whole, config),
+    skipsMin: !config.allow_light_slider_to_0 && !config.min_value,
+  };
+  const transition = (config.light_transition_time ?? 500) / 1000;
+  return config.light_transition ? sending(slider, () => ({ transition })) : slider;
 }
 
 function amountOf(subject: Subject, config: SliderConfig): Amount | undefined {
   const { entity } = subject;
   switch (domainOf(entity.entityId)) {
     case 'cover':
-    case 'valve':
       return config.cover_slider_type === 'tilt_position' ? tiltAmount(entity) : positionAmount(entity);
     case 'number':
     case 'input_number':
       return numberAmount(subject);
-    case 'humidifier':
-      return humidityTarget(subject);
     case 'climate':
-      return temperatureTargets(subject).find((target) => !target.alongside);
+      // The card switches the device on before it sets the target, which takes two calls.
+      return entity.state === 'off'
+        ? undefined
+        : temperatureTargets(subject).find((target) => !target.alongside);
     default:
       return undefined;
   }
@@ -72,6 +120,14 @@ function amountOf(subject: Subject, config: SliderConfig): Amount | undefined {
 
 /** Undefined for an entity that has nothing to slide. */
 export function sliderOf(subject: Subject, config: SliderConfig): SliderModel | undefined {
+  const isLight = domainOf(subject.entity.entityId) === 'light';
+  if (isLight && ['hue', 'saturation', 'white_temp'].includes(config.light_slider_type ?? ''))
+    return colorSliderOf(subject, config);
+  const slider = levelSlider(subject, config);
+  return slider && config.invert_slider_value ? inverted(slider) : slider;
+}
+
+function levelSlider(subject: Subject, config: SliderConfig): SliderModel | undefined {
   const domain = domainOf(subject.entity.entityId);
   if (domain === 'light') return lightSlider(subject, config);
   if (domain === 'media_player') return volumeSlider(subject, config);

@@ -7,8 +7,7 @@ import type { ControlModel } from '../controls/model';
 import { subjectOf, type Subject } from '../controls/subject';
 import { flagField, isRecord, listField, rawField, recordField, textField } from '../fields';
 import type { FlowItem } from '../parts/flow';
-import { spokenAction } from '../parts/spoken-action';
-import { actionKind } from '../parts/tile-controls';
+import { bubbleAction } from './action';
 import { isLit, litColor, washed } from './colors';
 import { faceOf, faceSchema } from './face';
 import { capsuleItem, controlItem } from './items';
@@ -68,12 +67,13 @@ export function subButtonsOf(config: unknown, host: Host): SubButtons {
   };
 }
 
-function controlOf(subject: Subject, config: Config): ControlModel | undefined {
-  if (config.sub_button_type === 'slider')
-    return config.read_only_slider ? undefined : sliderOf(subject, config);
-  const type =
-    config.sub_button_type ??
-    (actionKind(config.tap_action) && !config.select_attribute ? 'default' : 'select');
+function typeOf(config: Config, entityId: string = ''): string {
+  const selects = config.select_attribute || /^(input_)?select\./.test(entityId);
+  return config.sub_button_type ?? (selects ? 'select' : 'default');
+}
+
+function controlOf(subject: Subject, type: string, config: Config): ControlModel | undefined {
+  if (type === 'slider') return config.read_only_slider ? undefined : sliderOf(subject, config);
   return type === 'select' ? selectOf(subject, config.select_attribute) : undefined;
 }
 
@@ -85,13 +85,16 @@ function subButton(config: Config, { context, entityId: parentId, fill }: Host, 
   const { entity, name, icon, details } = faceOf(context, { ...config, entity: entityId });
   const color = entity && litColor(theme, entity, config.light_background === false);
   const subject = entity && subjectOf(context, entity, name);
-  const model = subject && controlOf(subject, config);
+  const type = typeOf(config, entityId);
+  const model = subject && controlOf(subject, type, config);
   if (subject && model) return [controlItem(subject, model, color)];
 
   const label = [config.show_name && name, details].filter(Boolean).join(' · ');
   if (!icon && !label) return [];
   const showsLit = entity && color && config.state_background !== false && isLit(entity);
   const spoken = { entityId, name, state: details || (entity && stateText(context, entity)) };
+  // A tap on a select or a slider opens it, whatever its `tap_action` says.
+  const actions = type === 'select' || type === 'slider' ? undefined : config;
   return [
     capsuleItem(theme, {
       icon,
@@ -100,7 +103,7 @@ function subButton(config: Config, { context, entityId: parentId, fill }: Host, 
       // The outline tells a lit sub-button from a card that is lit in the same colour.
       border: entity && home.isPending(entity.entityId) ? theme.secondaryText : showsLit ? color : undefined,
       grows: config.fill_width ?? fills,
-      control: spokenAction(context, config.tap_action, entity ? 'more-info' : 'none', spoken),
+      control: bubbleAction(context, actions, entity ? 'more-info' : 'none', spoken),
     }),
   ];
 }

@@ -13,7 +13,7 @@ import { serverPicture } from '../parts/picture';
 import { aggregated } from '../series/aggregate';
 import { figure } from '../series/figure';
 import type { MiniGraphConfig } from './config';
-import { valueText, type Track } from './tracks';
+import { edgesAt, valueText, type Track } from './tracks';
 
 const PADDING = 16;
 const ICON = 22;
@@ -117,7 +117,7 @@ function states(
   tight: boolean,
 ): Block | undefined {
   if (config.show.state === false) return undefined;
-  const shown = tracks.filter(({ entry }, at) => entry.show_state ?? at === 0);
+  const shown = tracks.filter(({ entry }, at) => at === 0 || entry.show_state);
   const size = Math.min(tight ? 24 : 64, Math.max(14, (32 * config.font_size) / 100));
   const [first, ...others] = shown.map(({ state, unit, color, entry }, at) => {
     const block = figure(
@@ -158,7 +158,10 @@ function extremesRow(
   const { extrema, average } = config.show;
   const kinds = (['min', 'avg', 'max'] as const).filter((kind) => (kind === 'avg' ? average : extrema));
   if (kinds.length === 0) return undefined;
-  const start = until - config.hours_to_show * HOUR;
+  // A graph by date or hour ends with the present one, and reaches back from there.
+  const isGrouped = config.group_by === 'date' || config.group_by === 'hour';
+  const end = (isGrouped && edgesAt(config, until, context.locale.timeZone).at(-1)) || until;
+  const start = Math.min(until, end - config.hours_to_show * HOUR);
   const edges = [start, until + 1];
   const figures = kinds.map((aggregate) => {
     const value = aggregated(samples, { aggregate, edges, until, fill: 'null' })[0]?.value ?? null;

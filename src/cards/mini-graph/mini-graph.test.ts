@@ -71,3 +71,14 @@ test('the icon can stand beside the state, and a dot before it', () => {
   expect(fills({ ...marked, group: true })).toEqual(['#123456']);
   expect(fills(marked)).toHaveLength(2);
 });
+
+test('the first entity has the headline, and no other takes its place', () => {
+  const sun = { entity: 'sun.sun', show_state: true };
+  expect(textsOf(draw({ entities: [{ entity: 'sensor.a', show_state: false }, sun] }))).toContain('1,234.57');
+  expect(textsOf(draw({ entities: ['sensor.gone', 'sensor.a'] }))).not.toContain('1,234.57');
+});
+
+test('the extremes of a graph by date are those of its days', () => {
+  const texts = textsOf(draw({ group_by: 'date', show: { extrema: true } }));
+  expect([texts.includes('400'), texts.includes('100')]).toEqual([true, false]);
+});

@@ -2,8 +2,8 @@ import { actionControl } from '@/entities/actions';
 import { quantity } from '@/entities/quantity';
 import type { Chart, Series, ValueAxis } from '@/scene/chart/chart';
 import { drawChart } from '@/scene/chart/draw-chart';
+import { earlyAction } from '../adapters/early-action';
 import { defineCard, type CardContext, type CardKind } from '../card';
-import { isRecord } from '../fields';
 import { missingEntityCard } from '../parts/notice';
 import { barsOf } from '../series/aggregate';
 import { axisBounds } from '../series/bounds';
@@ -21,8 +21,10 @@ const DESIGN_WIDTH = 500;
 const LEAST_GRAPH_HEIGHT = 44;
 
 export const miniGraphCard: CardKind = defineCard(miniGraphSchema, (config, context) => {
-  const [first, ...others] = config.entities.flatMap((_, at) => readTrack(context, config, at) ?? []);
+  const [first, ...rest] = config.entities.map((_, at) => readTrack(context, config, at));
+  // Another entity's value would stand under the name that was meant for the first.
   if (!first) return missingEntityCard(context, config.entities[0]?.entity ?? '');
+  const others = rest.filter((track) => !!track);
   const graphed = [first, ...others].filter(({ entry }) => entry.show_graph !== false);
   const hasLegend = graphed.length > 1 && config.show.legend !== false;
   const graph: Panel = {
@@ -38,9 +40,6 @@ export const miniGraphCard: CardKind = defineCard(miniGraphSchema, (config, cont
           : undefined,
       })),
   };
-  const action = isRecord(config.tap_action)
-    ? { url_path: config.tap_action.url, ...config.tap_action }
-    : undefined;
   const hasGraph = config.show.graph !== false && graphed.length > 0;
   const card = graphCard(context, {
     masonrySize: 3,
@@ -49,7 +48,7 @@ export const miniGraphCard: CardKind = defineCard(miniGraphSchema, (config, cont
     flush: hasGraph,
     body: actionControl(
       context,
-      action,
+      earlyAction(config.tap_action),
       first.entity.entityId,
       typeof config.name === 'string' ? config.name : first.name,
     ),

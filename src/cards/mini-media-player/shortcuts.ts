@@ -37,12 +37,12 @@ function actionOf({ type, id = '', data }: z.output<typeof shortcut>, entityId: 
     case 'service':
       return call(id, data);
     case 'script':
-      return call(id.includes('.') ? id : `script.${id}`, data);
+      return call(id.includes('.') ? id : `script.${id}`, { entity_id: entityId, ...data });
     case 'source':
     case 'sound_mode':
       return onPlayer(`select_${type}`, { [type]: id });
     default:
-      return onPlayer('play_media', { media_content_type: type, media_content_id: id, ...data });
+      return onPlayer('play_media', { media_content_type: type, media_content_id: id });
   }
 }
 

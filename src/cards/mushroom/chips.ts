@@ -1,4 +1,3 @@
-import { isActive } from '@/entities/active';
 import { entityIcon } from '@/entities/icon';
 import { lookUp } from '@/entities/lookup';
 import { readEntity } from '@/entities/read';
@@ -17,6 +16,7 @@ import { spokenAction } from '../parts/spoken-action';
 import { templatedName } from '../parts/templated-name';
 import { weatherIcon } from '../weather/icons';
 import { isNightNow } from '../weather/outlook';
+import { isColored } from './active';
 import { mushroomColor } from './colors';
 import { infoText } from './info';
 import { alarmColor, bulbColor } from './state-colors';
@@ -113,9 +113,9 @@ const kinds: Record<string, ChipKind> = {
   back: frameChip('arrow-left', 'back'),
   conditional: ({ conditions, chip }, context) =>
     conditionsMet(conditions, context) ? resolveChip(chip, context) : [],
-  entity: entityChip((entity, { icon_color }) => ({ color: isActive(entity) ? icon_color : undefined })),
+  entity: entityChip((entity, { icon_color }) => ({ color: isColored(entity) ? icon_color : undefined })),
   light: entityChip((entity, config) => ({
-    color: isActive(entity) ? bulbColor(entity, config) : undefined,
+    color: isColored(entity) ? bulbColor(entity, config) : undefined,
     toggles: true,
   })),
   menu: frameChip('menu', 'open'),

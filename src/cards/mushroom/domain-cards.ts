@@ -1,4 +1,5 @@
 import { iconBadge } from '@/entities/icon-badge';
+import { lookUp } from '@/entities/lookup';
 import { stateContent } from '@/entities/state-content';
 import * as z from '@/libraries/zod';
 import { amountControl, amountSteppers } from '../controls/amounts';
@@ -120,14 +121,18 @@ export const humidifierCard = defineEntityCard(
   }),
 );
 
+/** A locked door cannot be unlatched in one step. In any other state the buttons are dim. */
+const LOCK_COMMANDS = { locked: ['unlock'], unlocked: ['lock', 'open'] };
+
 export const lockCard = defineEntityCard({}, (subject) => {
   const commands = lockCommands(subject);
   if (commands.open) commands.open = { ...commands.open, icon: 'door-open', text: undefined };
-  const possible = Object.keys(commands).filter((key) => commands[key]?.enabled);
+  const possible = lookUp(LOCK_COMMANDS, subject.entity.state);
+  for (const command of Object.values(commands)) command.enabled = !!possible;
   return {
     color: lockColor(subject.entity),
     keepsColor: true,
-    controls: [commandButtons(subject, commands, possible) ?? commandButtons(subject, commands)],
+    controls: [commandButtons(subject, commands, possible)],
   };
 });
 

@@ -1,4 +1,3 @@
-import { isActive } from '@/entities/active';
 import { entityIcon } from '@/entities/icon';
 import { iconBadge } from '@/entities/icon-badge';
 import { readEntity } from '@/entities/read';
@@ -14,6 +13,7 @@ import { entityPicture } from '../parts/picture';
 import { spokenAction } from '../parts/spoken-action';
 import { templatedName } from '../parts/templated-name';
 import { TILE_ICON_SIZE, type CornerBadge } from '../parts/tile-icon';
+import { isColored } from './active';
 import { inactiveColor, mushroomColor } from './colors';
 import { controlStrip } from './control-strip';
 import { infoText } from './info';
@@ -82,7 +82,7 @@ export function defineEntityCard<Shape extends z.ZodMiniShape>(
 
     const subject = subjectOf(context, entity, templatedName(context, entity, config.name));
     const traits = traitsOf(subject, ownSchema.parse(raw));
-    const isOn = isActive(entity);
+    const isOn = isColored(entity);
     const ownColor = mushroomColor(theme, traits.color) ?? inactiveColor(theme);
     const color =
       isOn || (traits.keepsColor && entity.state !== 'unavailable') ? ownColor : inactiveColor(theme);

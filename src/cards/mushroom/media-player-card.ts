@@ -1,23 +1,25 @@
 import { isActive } from '@/entities/active';
 import { attributeText } from '@/entities/attribute-text';
 import { stateText } from '@/entities/state-text';
-import { numberAttribute, textAttribute } from '@/home-assistant/entity';
+import { numberAttribute, textAttribute, type EntityState } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
+import { playerCommands, playPause } from '../adapters/player-commands';
 import { commandButtons } from '../controls/commands';
-import { mediaCommands, volumeControl } from '../controls/domains/media-player';
+import { volumeControl } from '../controls/domains/media-player';
+import { isAssumed } from '../controls/subject';
 import { flagField, listField } from '../fields';
 import { mediaDescription } from '../media-control/now-playing';
 import { defineEntityCard } from './entity-card';
 
 /** Mushroom's names for the commands, in the order in which it shows them. */
-const PLAYBACK = {
+const playbackOf = (player: EntityState): Record<string, string[]> => ({
   on_off: ['power'],
   shuffle: ['shuffle'],
   previous: ['media_previous_track'],
-  play_pause_stop: ['media_play_pause'],
+  play_pause_stop: [...playPause(player), ...(isAssumed(player) ? ['media_stop'] : [])],
   next: ['media_next_track'],
   repeat: ['repeat'],
-};
+});
 const VOLUME = { volume_mute: ['volume_mute'], volume_buttons: ['volume_down', 'volume_up'] };
 
 function chosen(table: Record<string, string[]>, wanted: string[]): string[] {
@@ -37,10 +39,10 @@ export const mediaPlayerCard = defineEntityCard(
     const isOn = isActive(entity);
     const showsMedia = isOn && options.use_media_info;
     const showsLevel = options.show_volume_level && numberAttribute(entity, 'volume_level') !== undefined;
-    const commands = mediaCommands(entity);
-    const hasTrack = ['playing', 'paused'].includes(entity.state) || entity.attributes.assumed_state === true;
+    const commands = playerCommands(entity);
+    const hasTrack = ['playing', 'paused'].includes(entity.state) || isAssumed(entity);
     const possible = playback.filter(
-      (name) => name === 'on_off' || hasTrack || (isOn && name === 'play_pause_stop'),
+      (name) => name === 'on_off' || (isOn && (hasTrack || name === 'play_pause_stop')),
     );
     const slider = isOn && volume.includes('volume_set') && volumeControl(subject, { showMute: false });
     // The slider turns into the same two buttons where it is cramped.
@@ -56,7 +58,7 @@ export const mediaPlayerCard = defineEntityCard(
         ...(showsLevel ? [attributeText(s, entity, 'volume_level')] : []),
       ].join(' · '),
       controls: [
-        commandButtons(subject, commands, chosen(PLAYBACK, possible)),
+        commandButtons(subject, commands, chosen(playbackOf(entity), possible)),
         slider,
         isOn && commandButtons(subject, commands, volumeButtons),
       ],

@@ -30,6 +30,11 @@ const schema = z.object({
 
 type Config = z.output<typeof schema>;
 
+const NO_ACTION = { action: 'none' };
+/** Unlike a tile's icon, it does not run a script. */
+const ICON_ACTS =
+  /^(automation|(input_)?button|fan|group|humidifier|input_boolean|light|scene|switch|valve)\./;
+
 /** Since Mushroom 5 the card is a tile. The legacy one has a single action, and always a disc. */
 export const templateCard: CardKind = (raw, context) => resolve(raw, context, false);
 export const legacyTemplateCard: CardKind = (raw, context) => resolve(raw, context, true);
@@ -61,7 +66,8 @@ function resolve(raw: RawConfig, context: CardContext, isLegacy: boolean): Card 
   }
 
   const subject = { entityId: entity?.entityId, name, state: secondary === name ? undefined : secondary };
-  const controls = controlsOf(context, config, subject, isLegacy ? undefined : entity, isLegacy);
+  const actions = symbol.icon ? config : { ...config, icon_tap_action: NO_ACTION };
+  const controls = controlsOf(context, actions, subject, isLegacy ? undefined : entity, isLegacy);
   const vertical = config.vertical ?? config.layout === 'vertical';
   const card = mushroomLayout(theme, {
     ...controls,
@@ -80,7 +86,6 @@ function resolve(raw: RawConfig, context: CardContext, isLegacy: boolean): Card 
     inlineFeatures: isLegacy
       ? config.layout === 'horizontal'
       : !vertical && features.length > 0 && config.features_position === 'inline',
-    ...(!symbol.icon && { iconControl: undefined }),
   });
   return { ...card, grid: { ...card.grid, min_columns: 2, columns: card.grid?.columns === 12 ? 12 : 6 } };
 }
@@ -92,7 +97,15 @@ function controlsOf(
   tileEntity: EntityState | undefined,
   isLegacy: boolean,
 ): TileControls {
-  if (tileEntity) return tileControls(context, tileEntity, config, subject);
+  if (tileEntity) {
+    const usual = ICON_ACTS.test(tileEntity.entityId) ? undefined : NO_ACTION;
+    return tileControls(
+      context,
+      tileEntity,
+      { ...config, icon_tap_action: config.icon_tap_action ?? usual },
+      subject,
+    );
+  }
   return {
     body: spokenAction(context, config.tap_action, isLegacy ? 'toggle' : 'none', subject),
     iconControl: spokenAction(context, config.icon_tap_action, 'none', subject),

@@ -1,0 +1,17 @@
+import type { RawConfig } from '../card';
+import { isRecord } from '../fields';
+
+/**
+ * The `tap_action` of mini-graph-card and mini-media-player, which carry it out themselves and know
+ * neither `toggle`, `perform-action`, `data` nor `target`. What would not act there opens the server.
+ */
+export function earlyAction(config: unknown): RawConfig | undefined {
+  if (!isRecord(config)) return undefined;
+  const { data, target, ...known } = config;
+  const lacksItsData = !known.service_data && Boolean(data ?? target);
+  const isUnknown =
+    known.action === 'call-service'
+      ? lacksItsData
+      : ['toggle', 'perform-action'].includes(String(known.action));
+  return isUnknown ? { action: 'more-info' } : { url_path: known.url, ...known };
+}

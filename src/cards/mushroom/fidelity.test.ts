@@ -1,0 +1,48 @@
+import { expect, test } from 'vitest';
+import { servicesOf, shown } from '../adapters/testing';
+import { nodesOf, testEntity } from '../testing';
+
+const card = (kind, entity, config = {}) =>
+  shown({ type: `custom:mushroom-${kind}-card`, entity: entity.entityId, ...config }, { entities: [entity] });
+
+test.each([
+  ['lock.door', 'locked', true],
+  ['timer.egg', 'idle', true],
+  ['alarm_control_panel.house', 'disarmed', true],
+  ['cover.blind', 'closing', false],
+  ['vacuum.robot', 'docked', false],
+  ['scene.night', 'unknown', true],
+])('%s, while %s, has its colour: %s', (entityId, state, isColored) => {
+  const entity = testEntity(entityId, state);
+  const options = { entity: entityId, icon_color: '255, 0, 0' };
+  const drawings = [
+    card('entity', entity, options),
+    card('chips', entity, { chips: [{ type: 'entity', ...options }] }),
+  ];
+  expect(drawings.map(({ nodes }) => nodesOf(nodes, 'icon')[0].color === '#ff0000')).toEqual([
+    isColored,
+    isColored,
+  ]);
+});
+
+test.each([
+  ['locked', ['unlock']],
+  ['unlocked', ['lock', 'open']],
+  ['jammed', []],
+  ['locking', []],
+])('a lock that is %s offers %j', (state, services) => {
+  expect(servicesOf(card('lock', testEntity('lock.door', state, { supported_features: 1 })))).toEqual(
+    services,
+  );
+});
+
+test.each([
+  ['script.water', { icon: 'mdi:water' }, []],
+  ['script.water', { icon: 'mdi:water', icon_tap_action: { action: 'toggle' } }, ['turn_on']],
+  ['switch.pump', { icon: 'mdi:water' }, ['turn_on']],
+  ['switch.pump', {}, []],
+])('a template card of %s with %j calls %j', (entityId, config, services) => {
+  expect(servicesOf(card('template', testEntity(entityId, 'off'), { primary: 'A', ...config }))).toEqual(
+    services,
+  );
+});
