@@ -76,10 +76,11 @@ test('the header can show the raw state, or a duration', () => {
   expect(textsOf(draw({ header }, { show: { as_duration: 'hour' } }))[0]).toBe('9h');
 });
 
-test('round charts show the last values', () => {
-  const series = [{ entity: 'sensor.a' }, { entity: 'sensor.b' }];
+test('round charts of groups show the last values', () => {
+  const group_by = { func: 'last' };
+  const series = ['sensor.a', 'sensor.b'].map((entity) => ({ entity, group_by }));
   expect(textsOf(draw({ chart_type: 'donut', series })).slice(0, 3)).toEqual(['75%', '25%', '12 kWh']);
-  expect(textsOf(draw({ chart_type: 'radialBar' }, { min: 4, max: 14 }))).toEqual(['50%']);
+  expect(textsOf(draw({ chart_type: 'radialBar' }, { min: 4, max: 14, group_by }))).toEqual(['50%']);
 });
 
 test('a day is midnight to midnight when the clocks change', () => {

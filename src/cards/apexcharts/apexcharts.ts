@@ -10,7 +10,7 @@ import type { CardContext, CardKind } from '../card';
 import { placeholderCard } from '../placeholder/placeholder';
 import { graphCard, titleHeader } from '../series/graph-card';
 import { apexHeader } from './header';
-import { apexSchema, changesData, type ApexConfig } from './config';
+import { apexSchema, changesData, isRound, type ApexConfig } from './config';
 import { spanOf } from './span';
 import { expanded } from './templates';
 import { timeChart } from './time-chart';
@@ -33,8 +33,6 @@ export const apexchartsCard: CardKind = (raw, context) => {
     locale: { ...context.locale, hour12: config.hours_12 ?? context.locale.hour12 },
   };
   const { chart, legend } = config.apex_config;
-  const isRound =
-    config.chart_type === 'pie' || config.chart_type === 'donut' || config.chart_type === 'radialBar';
   const hasLegend =
     config.layout !== 'minimal' &&
     legend?.show !== false &&
@@ -50,7 +48,7 @@ export const apexchartsCard: CardKind = (raw, context) => {
       {
         height: (width) => chart?.height ?? Math.min(TALLEST_BY_DEFAULT, width / ASPECT_RATIO),
         draw: (area) =>
-          isRound
+          isRound(config)
             ? roundChart(inset(area, 4), context, config, charted)
             : drawChart(area, timeChart(context, config, span, charted), style),
         legend: charted

@@ -1,7 +1,16 @@
 import parseDuration from 'parse-duration';
 import * as z from '@/libraries/zod';
 import { PERIODS, STATISTIC_TYPES } from '@/snapshot/resources/statistics';
-import { entityField, flagField, listField, numberField, optional, rawField, textField } from '../fields';
+import {
+  entityField,
+  flagField,
+  isRecord,
+  listField,
+  numberField,
+  optional,
+  rawField,
+  textField,
+} from '../fields';
 import { AGGREGATES } from '../series/aggregate';
 import { thresholdsField } from '../series/custom-colors';
 
@@ -32,7 +41,7 @@ const filling = z.optional(
   z.preprocess((value) => (value === null ? 'null' : value), optional(z.enum(['last', 'zero', 'null']))),
 );
 
-const series = z.object({
+const seriesOptions = z.object({
   entity: entityField,
   attribute: textField,
   name: textField,
@@ -77,8 +86,16 @@ const series = z.object({
     in_chart: flagField,
     hidden_by_default: flagField,
     extremas: rawField,
+    offset_in_name: flagField,
   }),
+  /** The widget's own: the offset as it is written. */
+  offset_words: textField,
 });
+
+const series = z.preprocess(
+  (value) => (isRecord(value) ? { ...value, offset_words: value.offset } : value),
+  seriesOptions,
+);
 
 /** Decoration that is written wrongly is left out, where a wrong choice of data is an error. */
 const decoration = <Shape extends z.ZodMiniShape>(
@@ -158,7 +175,10 @@ export const apexSchema = z.object({
 });
 
 export type ApexConfig = z.output<typeof apexSchema>;
-export type ApexSeries = z.output<typeof series>;
+export type ApexSeries = z.output<typeof seriesOptions>;
+
+export const isRound = ({ chart_type: type }: ApexConfig): boolean =>
+  type === 'pie' || type === 'donut' || type === 'radialBar';
 
 /** Whether JavaScript, or a setting of ApexCharts' own, decides what the chart's data is. */
 export function changesData({ series: all, header, apex_config: apex }: ApexConfig): boolean {

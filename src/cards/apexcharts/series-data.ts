@@ -93,7 +93,14 @@ function dataOf(
   }
   const byDays = duration % DAY === 0 && startOfUnit(span.end, 'day', timeZone) === span.end;
   const edges = byDays ? dayEdges(span, duration / DAY, timeZone) : evenEdges(span, duration);
-  return ofBuckets(aggregated(samples, { aggregate: func, edges, until, fill, startWithLast }), 0);
+  // The state in force at the start, such as a meter's total of the day before, belongs to no group of the
+  // chart. So it gets one of its own, from which it only fills an empty group.
+  const [first = span.start] = edges;
+  const earlier = samples.map((sample) =>
+    sample.time === first && !('starts' in stored) ? { ...sample, time: first - 1 } : sample,
+  );
+  const grouping = { aggregate: func, edges: [first - 1, ...edges], until, fill, startWithLast };
+  return ofBuckets(aggregated(earlier, grouping).slice(1), 0);
 }
 
 function filled<T extends { value: number | null }>(items: T[], filling: ApexSeries['fill_raw']): T[] {

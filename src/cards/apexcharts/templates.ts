@@ -6,7 +6,7 @@ import { isRecord } from '../fields';
 /** The config with its `config_templates` and `all_series_config` worked in. Undefined if a template is missing or circular. */
 export function expanded(config: RawConfig, dashboard: RawConfig): RawConfig | undefined {
   const templates = isRecord(dashboard.apexcharts_card_templates) ? dashboard.apexcharts_card_templates : {};
-  const whole = inherited(config, templates, []);
+  const whole = inherited(config.entities ? { ...config, series: config.entities } : config, templates, []);
   if (!whole || !Array.isArray(whole.series)) return whole;
   return { ...whole, series: whole.series.map((series) => merge({}, whole.all_series_config, series)) };
 }

@@ -11,8 +11,8 @@ import { DAY, HOUR, MINUTE } from '@/snapshot/resources/series/range';
 import type { CardContext } from '../card';
 import { cssColor, defaultColor, thresholdsOf } from '../series/custom-colors';
 import { statisticName } from '../series/statistic-name';
-import type { ApexConfig, ApexSeries } from './config';
-import { readSeriesData } from './series-data';
+import { isRound, type ApexConfig, type ApexSeries } from './config';
+import { readSeriesData, type SeriesData } from './series-data';
 import type { ApexSpan } from './span';
 
 /** One series of the card, with its data. */
@@ -40,25 +40,51 @@ const DURATIONS = {
 export function readTracks(context: CardContext, config: ApexConfig, span: ApexSpan): Track[] {
   const { theme, locale } = context;
   return config.series.map((series, at) => {
-    const data = readSeriesData(context, series, span);
     const entity = context.home.state(series.entity);
+    const present = recordedNumber(
+      series.attribute ? attributeAt(entity?.attributes, series.attribute) : entity?.state,
+    );
+    const isPresentOnly =
+      isRound(config) && (series.group_by.func ?? 'raw') === 'raw' && !series.statistics && !series.offset;
+    const data = isPresentOnly
+      ? { points: [], bars: [], last: present }
+      : readSeriesData(context, series, span);
     const color =
       [config.apex_config.colors?.[at], series.color, config.color_list?.[at]]
         .map((each) => cssColor(theme, each))
         .find(Boolean) ?? defaultColor(theme, at);
     const stops = config.experimental.color_threshold ? series.color_threshold : undefined;
-    const unit = series.unit ?? (entity && textAttribute(entity, 'unit_of_measurement'));
-    const present = series.attribute ? attributeAt(entity?.attributes, series.attribute) : entity?.state;
+    const unit = series.unit || (entity && textAttribute(entity, 'unit_of_measurement'));
+    const name = statisticName(context, series.entity, series.name);
+    const namesOffset = series.offset_words && series.show.offset_in_name !== false;
     return {
       ...data,
       series,
       color,
-      name: statisticName(context, series.entity, series.name),
+      name: namesOffset ? `${name} (${series.offset_words})` : name,
       thresholds: thresholdsOf(theme, stops, { blend: series.type !== 'column', fallback: color }),
-      headline: series.show.in_header === 'raw' ? recordedNumber(present) : data.last,
+      headline:
+        series.show.in_header === 'raw'
+          ? present
+          : isRound(config)
+            ? data.last
+            : headlineOf(series, data, context.now),
       worded: (value) => worded(locale, series, value, unit),
     };
   });
+}
+
+/** A series from another day goes on past this time of day, so its last value is not the one to compare. */
+function headlineOf(series: ApexSeries, { points, last }: SeriesData, now: number): number | null {
+  const { in_header: wanted } = series.show;
+  if (wanted !== 'before_now' && wanted !== 'after_now') return last;
+  const moment = now + (series.time_delta ?? 0);
+  const point =
+    wanted === 'after_now'
+      ? points.find(({ time }) => time > moment)
+      : points.filter(({ time }) => time <= moment).at(-1);
+  const value = point?.value ?? null;
+  return value && series.invert ? -value : value;
 }
 
 function worded(

@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { textsOf } from '@/scene/transform';
+import { seriesContext, testHistory } from '../series/testing';
+import { drawCard, testEntity } from '../testing';
+import { apexchartsCard } from './apexcharts';
+
+const entities = [testEntity('sensor.a', '42', { friendly_name: 'A', unit_of_measurement: 'kWh' })];
+const header = { show: true, show_states: true };
+const today = { span: { start: 'day' } };
+
+/** The header's value, unit and name. The test's present is noon. */
+function headline(config, series, rows = [[48, 1]]) {
+  const context = seriesContext({ entities }, { 'history/sensor.a': testHistory(rows) });
+  const card = apexchartsCard({ header, series: [{ entity: 'sensor.a', ...series }], ...config }, context);
+  return textsOf(drawCard(card, 364)).slice(0, 3);
+}
+
+test.each(['pie', 'donut', 'radialBar'])(
+  'a %s shows the present state, whatever was recorded',
+  (chart_type) => {
+    expect(headline({ chart_type }, {})[0]).toBe('42');
+    expect(headline({ chart_type }, { group_by: { func: 'max' } })[0]).toBe('1');
+  },
+);
+
+test('a series from another time says so in its name', () => {
+  expect(headline({}, { offset: '-1d' })[2]).toBe('A (-1d)');
+  expect(headline({}, { offset: '-1d', show: { offset_in_name: false } })[2]).toBe('A');
+});
+
+test.each([
+  [true, '9'],
+  ['before_now', '3'],
+  ['after_now', '5'],
+])("with in_header %s, yesterday's series reads %s", (in_header, value) => {
+  const rows = [
+    [36, 0],
+    [25, 3],
+    [23, 5],
+    [13, 9],
+  ];
+  expect(headline(today, { offset: '-1d', invert: true, show: { in_header } }, rows)[0]).toBe(value);
+});
+
+test("the day before the chart is no part of its first day's group", () => {
+  const rows = [
+    [12, 20],
+    [11.99, 0],
+    [1, 7],
+  ];
+  const daily = (group_by) => headline(today, { group_by: { duration: '1d', ...group_by } }, rows)[0];
+  expect([daily({ func: 'max' }), daily({ func: 'diff' })]).toEqual(['7', '7']);
+  expect(daily({ func: 'max', start_with_last: true })).toBe('20');
+});
+
+test('`entities` is another name for `series`', () => {
+  expect(headline({ series: undefined, entities: [{ entity: 'sensor.a' }] }, {})).toEqual(['1', 'kWh', 'A']);
+});
