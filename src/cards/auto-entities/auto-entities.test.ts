@@ -38,7 +38,7 @@ describe('auto-entities', () => {
     [{ attributes: { info: '$$*coin*' } }, ['Door']],
     [{ domain: 'light', last_changed: '< 1h ago' }, ['Desk']],
     [{ domain: 'light', last_changed: '> 10' }, []],
-    [{ or: [{ domain: 'group' }, { state: 80 }], not: { name: 'Work' } }, ['Lock']],
+    [{ or: [{ domain: 'group' }, { state: '80' }], not: { name: 'Work' } }, ['Lock']],
     [{ group: 'group.work' }, ['Desk']],
     [{ area: 'Study', label: 'Evening', integration: 'hue' }, ['Desk']],
     [{ hidden_by: 'user' }, ['Old']],

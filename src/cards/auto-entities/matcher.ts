@@ -16,7 +16,7 @@ export function chosenValue(value: unknown): unknown {
 
 /** One value of a filter: itself, a glob, a regular expression, a comparison, an age, or `$$` and any of those for JSON. */
 export function matcher(pattern: unknown, now: number): Matcher {
-  if (typeof pattern !== 'string') return (value) => value === pattern || value === String(pattern);
+  if (typeof pattern !== 'string') return (value) => value === pattern;
   if (pattern.startsWith('$$')) {
     const matches = matcher(pattern.replace(/^\$+/, ''), now);
     return (value) => matches(JSON.stringify(value));

@@ -39,6 +39,8 @@ export function attributeAt({ attributes }: EntityState, path: string): unknown 
 /** A number after a key lets a mapping hold that key twice. */
 const bareKey = (key: string): string => key.trim().split(' ')[0] ?? '';
 
+const CONFIG_ENTRY_ID = /^([\dA-Z]{26}|[\da-f]{32})$/;
+
 /** Those that need only the state come first, so that the registries are asked about few entities. */
 const RULES: Record<string, Rule> = {
   domain: reading(({ entityId }) => [domainOf(entityId)]),
@@ -70,7 +72,11 @@ const RULES: Record<string, Rule> = {
     const tests = testsOf(value, s);
     return (entity) => tests.some((test) => test(entity));
   },
-  integration: reading(({ entityId }, { home }) => [home.display(entityId)?.platform]),
+  integration(value, s) {
+    // The registry's short form does not tell an entity's config entry.
+    if (CONFIG_ENTRY_ID.test(String(value))) throw new LeftToServer();
+    return reading(({ entityId }, { home }) => [home.display(entityId)?.platform])(value, s);
+  },
   entity_category: reading(({ entityId }, { home }) => [home.display(entityId)?.category]),
   // The registry's short form tells that an entity is hidden, and not by whom.
   hidden_by: reading(({ entityId }, { home }) =>
