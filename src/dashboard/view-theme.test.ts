@@ -1,7 +1,9 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { sectionBackdrop } from '@/cards/grid/section';
+import { themedContext } from '@/cards/own-theme';
 import { testContext, testHome } from '@/cards/testing';
+import { paletteColor } from '@/entities/palette';
 import { contrast } from '@/scene/color';
 import { themeFrom } from '@/scene/server-theme';
 import { darkTheme, lightTheme } from '@/scene/theme';
@@ -17,6 +19,26 @@ const themes = {
   },
   Day: { shared: { 'primary-color': '#220000' } },
   Night: { shared: { 'primary-color': '#330000' }, dark: {} },
+  Paper: {
+    shared: {
+      brand: '#fff8e7',
+      'card-background-color': 'var(--brand)',
+      'primary-text-color': '#3b2f1e',
+      'state-switch-active-color': '#00aa55',
+      'state-switch-on-color': '#22ddff',
+      'state-icon-color': '#008800',
+    },
+  },
+  Green: { shared: { brand: '#e0ffe0', 'amber-color': '#ff00ff' } },
+  Unlit: { shared: {}, dark: { 'accent-color': '#000003' } },
+  Defaults: {
+    shared: {
+      'ha-card-background': 'var(--secondary-background-color)',
+      'state-icon-color': 'var(--red-color)',
+      'accent-color': 'var(--success-color)',
+    },
+  },
+  Tokens: { shared: { 'ha-color-primary-40': '#7a00cc', 'ha-color-text-primary': '#402000' } },
 };
 
 function themeOf({ server = {}, user = {}, view = '' as unknown, dark = false, insists = false }) {
@@ -58,6 +80,64 @@ test.each([
   ],
   ['a name that is gone', { user: { theme: 'constructor' }, view: 'Gone' }, lightTheme],
 ])('%s', (_, given, expected) => expect(themeOf(given)).toMatchObject(expected));
+
+describe('as in the frontend', () => {
+  const colorsOf = (given: Parameters<typeof themeOf>[0]) => {
+    const theme = themeOf(given);
+    const [active, on, icon] = ['switch-active', 'switch-on', 'icon'].map((name) =>
+      paletteColor(theme, `state-${name}`),
+    );
+    return { ...theme, active, on, icon };
+  };
+
+  test.each([
+    [
+      'an inner theme sets text and default state colours back, and keeps the rest',
+      { view: ['Paper', 'Green'] },
+      { text: lightTheme.text, active: '#ff00ff', on: '#22ddff', icon: '#008800' },
+    ],
+    ['a reference is resolved where it is set', { view: ['Paper', 'Green'] }, { card: '#fff8e7' }],
+    [
+      'in the dark it sets the grounds back too',
+      { view: ['Paper', 'Green'], dark: true },
+      { card: darkTheme.card },
+    ],
+    ['and so does a name that is gone', { view: ['Paper', 'Gone'], dark: true }, { card: darkTheme.card }],
+    ['which does nothing in the light', { view: ['Paper', 'Gone'] }, { text: '#3b2f1e' }],
+    ['nor does a theme with nothing for the light', { view: ['Paper', 'Unlit'] }, { text: '#3b2f1e' }],
+    [
+      'a theme can refer to defaults',
+      { view: 'Defaults' },
+      { card: '#e5e5e5', icon: '#f44336', accent: lightTheme.success },
+    ],
+    ['and to dark ones', { view: 'Defaults', dark: true }, { card: '#282828' }],
+    ['design tokens colour text and accents', { view: 'Tokens' }, { primary: '#7a00cc', text: '#402000' }],
+    ['but no text in the dark', { view: 'Tokens', dark: true }, { primary: '#7a00cc', text: darkTheme.text }],
+    ['a picked colour tints icons', { user: { primaryColor: '#cc0066' } }, { icon: '#95003c' }],
+    [
+      'it holds in a theme that has none',
+      { user: { theme: 'Green', primaryColor: '#cc0066' } },
+      { primary: '#cc0066' },
+    ],
+    [
+      'and gives way in one that has',
+      { user: { theme: 'Tokens', primaryColor: '#cc0066' } },
+      { primary: '#7a00cc', icon: '#44739e' },
+    ],
+  ])('%s', (_, given, expected) => expect(colorsOf(given)).toMatchObject(expected));
+
+  test.each([
+    ['entities', true],
+    ['sensor', true],
+    [undefined, true],
+    ['tile', false],
+    ['history-graph', false],
+    ['vertical-stack', false],
+  ])('whether the type %s takes a theme: %s', (type, takes) => {
+    const context = testContext({}, { themeWith: (names) => (names.length > 0 ? darkTheme : lightTheme) });
+    expect(themedContext({ type, theme: 'Night' }, context).theme.dark).toBe(takes);
+  });
+});
 
 test('references, fallbacks and channels are followed, and loops are not', () => {
   const css = {

@@ -1,9 +1,12 @@
 import { textField } from '@/cards/fields';
+import { parseColor } from '@/scene/color';
+import { lightened } from '@/scene/lightness';
 import { themeFrom, type Variables } from '@/scene/server-theme';
 import { darkTheme, lightTheme, type Theme } from '@/scene/theme';
 import type { Home } from '@/snapshot/home';
 import { frontendData } from '@/snapshot/resources/dashboards';
 import { serverThemes, type ServerThemes } from '@/snapshot/resources/themes';
+import { cascaded } from './theme-cascade';
 
 /** Making a theme takes hundreds of colour conversions, and each draw needs two. */
 const made = new WeakMap<ServerThemes, Map<string, Theme>>();
@@ -22,26 +25,42 @@ export function viewTheme(home: Home, themeNames: unknown, { dark, insists }: Th
   if (!all) return base;
 
   const name = textField.parse(settings.theme) || (dark && all.default_dark_theme) || all.default_theme;
-  const names = [themeNames]
-    .flat()
-    .filter((each): each is string => typeof each === 'string' && Object.hasOwn(all.themes, each));
-  const themes = [name, ...names].map((each) => all.themes[each ?? '']);
-  const [own] = themes;
+  const named = (each: string): ServerThemes['themes'][string] | undefined =>
+    Object.hasOwn(all.themes, each) ? all.themes[each] : undefined;
+  const own = named(name ?? '');
   // A theme without a dark mode is light whatever the phone is, and one with no other is dark.
   const isDark = own ? Boolean(own.dark) && (dark || !own.light) : dark;
-  const picked = own ? {} : { 'primary-color': settings.primaryColor, 'accent-color': settings.accentColor };
+  const names = [themeNames].flat().filter((each): each is string => typeof each === 'string' && each !== '');
+  const { primaryColor, accentColor } = settings;
+
+  function make(): Theme {
+    const plain = isDark ? darkTheme : lightTheme;
+    const [outermost = {}, ...inner] = [own, ...names.map(named)].map((each) => ({
+      ...each?.shared,
+      ...(isDark ? each?.dark : each?.light),
+    }));
+    const layers = [{ ...pickedColors(primaryColor, accentColor, outermost), ...outermost }, ...inner];
+    const filled = layers.filter((layer) => Object.keys(layer).length > 0);
+    // In the dark any name brings the frontend's dark palette along, even one that is no theme's.
+    return filled.length > 0 ? themeFrom(cascaded(isDark ? layers : filled, plain), plain) : plain;
+  }
 
   const known = made.get(all) ?? new Map<string, Theme>();
-  const key = JSON.stringify([name, names, isDark, picked]);
-  const layers = [picked, ...themes.flatMap((theme) => [theme?.shared, isDark ? theme?.dark : theme?.light])];
-  const theme = known.get(key) ?? themeFrom(merged(layers), isDark ? darkTheme : lightTheme);
+  const key = JSON.stringify([name, names, isDark, primaryColor, accentColor]);
+  const theme = known.get(key) ?? make();
   made.set(all, known.set(key, theme));
   return insists && theme.dark !== dark ? { ...base, primary: theme.primary, accent: theme.accent } : theme;
 }
 
-function merged(layers: (Record<string, unknown> | undefined)[]): Variables {
-  const entries = layers.flatMap((layer) => Object.entries(layer ?? {}));
-  return Object.fromEntries(
-    entries.filter((entry): entry is [string, string] => typeof entry[1] === 'string'),
+/** The colours from the user's profile, which give way to a theme's own. */
+function pickedColors(primaryColor: unknown, accentColor: unknown, theme: Variables): Variables {
+  const [primary, accent] = [primaryColor, accentColor].map(
+    (each) => typeof each === 'string' && parseColor(each),
   );
+  const hasPrimary = (): boolean =>
+    Object.keys(theme).some((name) => /^(primary-color$|ha-color-primary-)/.test(name));
+  return {
+    ...(primary && !hasPrimary() && { 'primary-color': primary, 'state-icon-color': lightened(primary, -1) }),
+    ...(accent && { 'accent-color': accent }),
+  };
 }

@@ -18,9 +18,10 @@ export type Variables = Record<string, string>;
 export function themeFrom(css: Variables, base: Theme): Theme {
   if (Object.keys(css).length === 0) return base;
   const values = { ...variablesOf(base), ...css };
+  const lookUp = (name: string): unknown => values[name];
   const variables: Record<string, Color> = {};
   for (const name of Object.keys(css)) {
-    const color = parseColor(substituted(css[name] ?? '', values));
+    const color = parseColor(substituted(css[name] ?? '', lookUp));
     if (color) variables[name] = color;
   }
   const first = (...names: string[]): Color | undefined => names.map((name) => variables[name]).find(Boolean);
@@ -39,7 +40,7 @@ export function themeFrom(css: Variables, base: Theme): Theme {
     [card, background],
     plain,
   );
-  const radius = /^(\d+(\.\d+)?)(px)?$/.exec(substituted(css['ha-card-border-radius'] ?? '', values));
+  const radius = /^(\d+(\.\d+)?)(px)?$/.exec(substituted(css['ha-card-border-radius'] ?? '', lookUp));
   return {
     ...plain,
     background,
@@ -79,7 +80,7 @@ function legible(color: Color, grounds: [Color, ...Color[]], plain: Theme): Colo
 }
 
 /** Replaces each `var()`, the innermost first. A loop of references ends as text that is no colour. */
-function substituted(value: string, values: Variables): string {
+export function substituted(value: string, lookUp: (name: string) => unknown): string {
   let result = value.trim();
   for (
     let depth = 0;
@@ -88,17 +89,17 @@ function substituted(value: string, values: Variables): string {
   ) {
     result = result.replace(
       /var\(\s*--([\w-]+)\s*(?:,((?:[^()]|\([^()]*\))*))?\)/g,
-      (_, name: string, fallback: string = 'unset') => (valueOf(name, values) ?? fallback).trim(),
+      (_, name: string, fallback: string = 'unset') => (valueOf(name, lookUp) ?? fallback).trim(),
     );
   }
   return result;
 }
 
 /** The frontend gives each colour a twin, `rgb-` and its name, that holds the three channels. */
-function valueOf(name: string, values: Variables): string | undefined {
-  const own = values[name];
+function valueOf(name: string, lookUp: (name: string) => unknown): string | undefined {
+  const own = lookUp(name);
   if (typeof own === 'string' || !name.startsWith('rgb-')) return typeof own === 'string' ? own : undefined;
-  const color = parseColor(String(values[name.slice('rgb-'.length)]));
+  const color = parseColor(String(lookUp(name.slice('rgb-'.length))));
   const { r, g, b } = colord(color ?? '').toRgb();
   return color && `${r}, ${g}, ${b}`;
 }
