@@ -1,7 +1,7 @@
 import { formatDate } from '@/i18n/format';
 import type { CardKind } from '../card';
 import { noticeCard } from '../parts/notice';
-import { shownDay } from './model/energy-day';
+import { shownDay } from '../series/calendar-range';
 
 export const dateSelectionCard: CardKind = (_, context) => {
   const { locale, now } = context;

@@ -1,6 +1,6 @@
 import type { Surroundings } from '@/entities/surroundings';
 import { startOfUnit, type CalendarUnit } from '@/scene/chart/calendar';
-import type { SeriesRange } from '@/snapshot/resources/series/range';
+import { HOUR, type SeriesRange } from '@/snapshot/resources/series/range';
 
 /** The present day, week, month or year on the user's clock, or one `shift` of them later. */
 export function calendarRange(
@@ -13,4 +13,10 @@ export function calendarRange(
     start: startOfUnit(now, unit, locale.timeZone, shift),
     end: startOfUnit(now, unit, locale.timeZone, shift + 1),
   };
+}
+
+/** The day at which the frontend's energy date picker opens: today, but yesterday until today's first hour is over. */
+export function shownDay(s: Surroundings): Required<SeriesRange> {
+  const today = calendarRange(s, 'day');
+  return { ...(s.now < today.start + HOUR ? calendarRange(s, 'day', -1) : today), name: 'energy-day' };
 }

@@ -2,14 +2,17 @@ import { actionControl } from '@/entities/actions';
 import { entityIcon } from '@/entities/icon';
 import { numberText } from '@/entities/quantity';
 import * as z from '@/libraries/zod';
+import { isoTime } from '@/snapshot/resources/series/range';
 import { statisticMetadata } from '@/snapshot/resources/statistics-metadata';
 import { statisticSummary, SUMMARY_TYPES, type SummaryPeriod } from '@/snapshot/resources/statistics-summary';
-import { defineCard, type CardKind } from '../card';
+import { defineCard, type CardContext, type CardKind } from '../card';
 import { headerFooter } from '../entities/header-footer';
 import { entityField, flagField, rawField, recordField, textField } from '../fields';
 import { noticeCard } from '../parts/notice';
+import { shownDay } from '../series/calendar-range';
 import { READING_GRID, readingCard } from '../series/reading-card';
 import { statisticName } from '../series/statistic-name';
+import { firstWeekday } from './first-weekday';
 
 const schema = z.object({
   entity: entityField,
@@ -29,19 +32,28 @@ const schema = z.object({
   energy_date_selection: flagField,
 });
 
-/** A widget has no date picker, which on the server opens at today. */
-const TODAY: SummaryPeriod = { calendar: { period: 'day' } };
-
-function periodOf({ period, energy_date_selection: followsPicker }: z.output<typeof schema>): SummaryPeriod {
-  if (followsPicker || typeof period === 'string') return TODAY;
-  const { fixed_period: fixed, ...others } = period;
-  return { ...others, fixed_period: fixed && { start_time: fixed.start, end_time: fixed.end } };
+/** Undefined while it is not known when the user's week begins. */
+function periodOf(
+  { period, energy_date_selection: followsPicker }: z.output<typeof schema>,
+  context: CardContext,
+): SummaryPeriod | undefined {
+  if (followsPicker || typeof period === 'string') {
+    const { start, end } = shownDay(context);
+    return { fixed_period: { start_time: isoTime(start), end_time: isoTime(end - 1) } };
+  }
+  const { fixed_period: fixed, calendar } = period;
+  if (calendar?.period === 'week' && !calendar.first_weekday) {
+    const day = firstWeekday(context);
+    return day ? { calendar: { ...calendar, first_weekday: day } } : undefined;
+  }
+  return { ...period, fixed_period: fixed && { start_time: fixed.start, end_time: fixed.end } };
 }
 
 export const statisticCard: CardKind = defineCard(schema, (config, context) => {
   const { home, locale, theme } = context;
-  const summary = statisticSummary(config.entity, config.stat_type, periodOf(config));
-  const [value, failure] = [home.read(summary), home.failure(summary)];
+  const period = periodOf(config, context);
+  const summary = period && statisticSummary(config.entity, config.stat_type, period);
+  const [value, failure] = summary ? [home.read(summary), home.failure(summary)] : [];
   const metadata = home.read(statisticMetadata(config.entity));
   const entity = home.state(config.entity);
   const name = statisticName(context, config.entity, config.name);

@@ -17,7 +17,7 @@ import {
 import { statisticMetadata } from '@/snapshot/resources/statistics-metadata';
 import { defineCard, type CardKind } from '../card';
 import { flagField, listField, numberField, optional, textField } from '../fields';
-import { calendarRange } from '../series/calendar-range';
+import { shownDay } from '../series/calendar-range';
 import { emptyText } from '../series/empty-text';
 import { graphCard, standardHeight, titleHeader } from '../series/graph-card';
 import { graphAxis, graphOptions } from '../series/graph-options';
@@ -38,9 +38,8 @@ export const statisticsGraphCard: CardKind = defineCard(schema, (config, context
   const { home, theme, now } = context;
   const { days_to_show: days = 0, chart_type: chartType = 'line', period = 'hour', entities } = config;
   const types = config.stat_types?.length ? config.stat_types : STATISTIC_TYPES;
-  // A widget has no date picker, which on the server opens at today.
   const range = config.energy_date_selection
-    ? calendarRange(context, 'day')
+    ? shownDay(context)
     : lastHours(now, 24 * (days > 0 ? days : 30) + 1);
   const query: StatisticsQuery = { range, period, types };
 

@@ -15,7 +15,9 @@ export function statisticSummary(
   type: SummaryType,
   period: SummaryPeriod,
 ): Resource<number | null> {
-  const command = { type: 'recorder/statistic_during_period', statistic_id: statisticId, types: [type] };
+  // The server fails when it is asked for nothing but the mean of a statistic that has none.
+  const types = type === 'mean' ? [type, 'max'] : [type];
+  const command = { type: 'recorder/statistic_during_period', statistic_id: statisticId, types };
   return {
     key: `statistics-summary/${statisticId}/${type}/${JSON.stringify(period)}`,
     fetch: async ({ session }) => (await session.command({ ...command, ...period }, reply))[type] ?? null,

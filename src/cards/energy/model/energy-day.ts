@@ -3,11 +3,11 @@ import { sum } from '@/libraries/d3-array';
 import type { Bar } from '@/scene/chart/chart';
 import type { Resource } from '@/snapshot/resource';
 import type { EnergySetup, Meter, SourceType, Utility } from '@/snapshot/resources/energy';
-import { HOUR, type SeriesRange } from '@/snapshot/resources/series/range';
+import type { SeriesRange } from '@/snapshot/resources/series/range';
 import { serverConfig } from '@/snapshot/resources/server';
 import { statistics, type StatisticsQuery } from '@/snapshot/resources/statistics';
 import { statisticMetadata } from '@/snapshot/resources/statistics-metadata';
-import { calendarRange } from '../../series/calendar-range';
+import { shownDay } from '../../series/calendar-range';
 import { statisticBars } from '../../series/statistic-buckets';
 
 /** One day of a server's energy statistics. Whatever is not fetched yet reads as empty, and is noted. */
@@ -25,12 +25,6 @@ export interface EnergyDay {
 
 const VOLUMES = ['L', 'gal', 'ft³', 'm³', 'CCF', 'MCF'];
 const USUAL_VOLUMES = { gas: ['m³', 'ft³'], water: ['L', 'gal'] } as const;
-
-/** Today, but yesterday until today's first hour is over, as on the server. */
-export function shownDay(s: Surroundings): Required<SeriesRange> {
-  const today = calendarRange(s, 'day');
-  return { ...(s.now < today.start + HOUR ? calendarRange(s, 'day', -1) : today), name: 'energy-day' };
-}
 
 export function utilityOf(type: SourceType): Utility {
   return type === 'gas' || type === 'water' ? type : 'electricity';
