@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
-import { lineOf, marksOf } from '@/scene/chart/testing';
+import { axisReader, lineOf, marksOf } from '@/scene/chart/testing';
 import { textsOf } from '@/scene/transform';
 import { HOUR } from '@/snapshot/resources/series/range';
+import { serverConfig } from '@/snapshot/resources/server';
 import { seriesContext, testHistory } from '../series/testing';
 import { drawCard, nodesOf, TEST_NOW, testEntity } from '../testing';
 import { historyGraphCard } from './history-graph';
@@ -64,7 +65,7 @@ test('statistics are asked for only where the recorder has forgotten', () => {
 
 test('it tells loading from an empty past, and needs an entity', () => {
   expect(textsOf(draw({ entities: ['sensor.b'] }, {}))).toEqual(['Loading…']);
-  expect(textsOf(draw({ entities: ['sensor.b'] }, { 'history/sensor.b': testHistory([]) }))).toContain(
+  expect(textsOf(draw({ entities: ['sensor.gone'] }, { 'history/sensor.gone': testHistory([]) }))).toContain(
     'No data for this period',
   );
   expect(() => draw({ entities: [] }, {})).toThrow();
@@ -73,4 +74,68 @@ test('it tells loading from an empty past, and needs an entity', () => {
 test('a line that is named after an area which it lacks goes by its own name', () => {
   const entries = [{ entity: 'sensor.a', name: { type: 'area' } }];
   expect(textsOf(draw({ entities: entries }, { 'history/sensor.a': day }))).toContain('a');
+});
+
+const drawOne = (entity: ReturnType<typeof testEntity>, history: unknown, more: object = {}) => {
+  const context = seriesContext({ entities: [entity] }, { [`history/${entity.entityId}`]: history, ...more });
+  return drawCard(historyGraphCard({ entities: [entity.entityId] }, context), 364);
+};
+const hoursAgoAt = (nodes: ReturnType<typeof draw>, x: number) => {
+  const plot = nodesOf(nodes, 'vector')[0]!;
+  return Math.round(24 * (1 - (x - plot.x) / plot.width));
+};
+
+test('a statistic that stands in for forgotten states counts from the end of its hour', () => {
+  const starts = [20, 19].map((hours) => TEST_NOW - hours * HOUR);
+  const nodes = drawOne(
+    testEntity('sensor.meter', '30', { unit_of_measurement: 'kWh' }),
+    { ...testHistory([[10, 30]]), from: TEST_NOW - 24 * HOUR },
+    { 'statistics/sensor.meter': { starts, minutes: [60, 60], values: { state: [10, 20] } } },
+  );
+  const corners = lineOf(nodes, '#4269d080')[0]!;
+  const reaches = (value: number) => corners.find(({ y }) => Math.round(axisReader(nodes)(y)) === value)!;
+  expect([10, 20].map((value) => hoursAgoAt(nodes, reaches(value).x))).toEqual([19, 18]);
+});
+
+test('an entity that is not recorded has its present state since it was set', () => {
+  const lastUpdated = new Date(TEST_NOW - 6 * HOUR).toISOString();
+  const entity = { ...testEntity('sensor.new', '42', { unit_of_measurement: 'W' }), lastUpdated };
+  const nodes = drawOne(entity, { ...testHistory([]), from: TEST_NOW - 24 * HOUR });
+  const [first] = lineOf(nodes, '#4269d0')[0]!;
+  expect([hoursAgoAt(nodes, first!.x), Math.round(axisReader(nodes)(first!.y))]).toEqual([6, 42]);
+});
+
+test('an entity that is gone keeps its recorded line, unit and name', () => {
+  const attributes = { unit_of_measurement: ['W', 'W'], friendly_name: ['Kettle', null] };
+  const nodes = draw({ entities: ['sensor.gone'] }, { 'history/sensor.gone': { ...day, attributes } });
+  expect(lineOf(nodes, '#4269d0')).toHaveLength(1);
+  expect(textsOf(nodes)).toEqual(expect.arrayContaining(['W', 'Kettle']));
+});
+
+test.each([
+  ['device_tracker.a', ['home', 'Gym', 'Work'], ['#4caf50', '#4269d0', '#f4bd4a']],
+  ['media_player.a', ['playing', 'paused', 'idle'], ['#03a9f4', '#44c1ff', '#67daff']],
+])('the states of %s can be told apart', (entityId, states, colors) => {
+  const history = testHistory(states.map((state, at) => [24 - 8 * at, state]));
+  const fills = marksOf(drawOne(testEntity(entityId, 'unknown'), history)).map(({ path }) => path.fill);
+  expect(fills).toEqual(expect.arrayContaining(colors));
+});
+
+test.each([
+  ['preheating', 'climate.a', ['heat', 'heat', 'heat'], { hvac_action: ['idle', 'preheating', 'idle'] }],
+  ['a fan', 'climate.a', ['auto', 'auto', 'auto'], { hvac_action: ['idle', 'fan', 'idle'] }],
+  ['a thermostat without actions', 'climate.a', ['off', 'cool', 'off'], {}],
+  ['a humidifier without actions', 'humidifier.a', ['off', 'on', 'off'], {}],
+])('the time at work is shaded for %s', (_, entityId, states, actions) => {
+  const attributes = { current_temperature: [18, 19, 20], humidity: [40, 50, 60], ...actions };
+  const history = { ...testHistory(states.map((state, at) => [24 - 8 * at, state])), attributes };
+  const context = seriesContext(
+    { entities: [testEntity(entityId, 'off')], resources: [[serverConfig, { temperatureUnit: '°C' }]] },
+    { [`history/${entityId}`]: history },
+  );
+  const nodes = drawCard(historyGraphCard({ entities: [entityId] }, context), 364);
+  const shaded = marksOf(nodes)
+    .filter(({ path }) => typeof path.fill === 'string')
+    .flatMap(({ shapes }) => shapes.flat().map(({ x }) => hoursAgoAt(nodes, x)));
+  expect(new Set(shaded)).toEqual(new Set([16, 8]));
 });

@@ -1,7 +1,6 @@
 import { actionControl } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
 import { deviceClassOf } from '@/entities/domains';
-import { readEntity } from '@/entities/read';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
 import { groups } from '@/libraries/d3-array';
 import * as z from '@/libraries/zod';
@@ -16,8 +15,10 @@ import { flagField, numberField } from '../fields';
 import { emptyText } from '../series/empty-text';
 import { graphCard, standardHeight, titleHeader, type Panel } from '../series/graph-card';
 import { graphAxis, graphOptions } from '../series/graph-options';
+import { orPresentState } from '../series/history-points';
 import { seriesName } from '../series/statistic-name';
 import { attributesToRecord, entityLines, plottedUnit } from './lines';
+import { recordedEntity } from './recorded';
 import { stateSegments } from './segments';
 
 const schema = z.extend(graphOptions, {
@@ -49,9 +50,10 @@ export const historyGraphCard: CardKind = defineCard(schema, (config, context) =
       resource: entityHistory(entry.entity, range, attributesToRecord(entry.entity)),
     }));
   const shown = entries.flatMap(({ resource, ...entry }): Shown[] => {
-    const [entity, history] = [readEntity(context, entry.entity), context.home.read(resource)];
+    const [entity, stored] = [recordedEntity(context, entry.entity, range), context.home.read(resource)];
     if (!entity) return [];
     const [name, unit] = [seriesName(context, entity, entry.name), plottedUnit(context, entity)];
+    const history = stored && orPresentState(stored, entity);
     return history ? [{ entity, history, name, unit, color: namedColor(context.theme, entry.color) }] : [];
   });
 

@@ -17,20 +17,34 @@ import { statisticBuckets } from '../series/statistic-buckets';
 
 const TEMPERATURES = ['current_temperature', 'temperature', 'target_temp_high', 'target_temp_low'] as const;
 const HUMIDITIES = ['current_humidity', 'humidity'] as const;
-const ACTION_COLORS = {
-  heating: 'state-climate-heat',
-  cooling: 'state-climate-cool',
-  humidifying: 'state-humidifier-on',
-  drying: 'state-climate-dry',
-} as const;
-
-type Action = keyof typeof ACTION_COLORS;
 type Plotted = (typeof TEMPERATURES | typeof HUMIDITIES)[number];
 
-/** Devices whose attributes are plotted. The first is shaded while the device is at work. */
-const DEVICES: Record<string, { plotted: readonly Plotted[]; action?: string }> = {
-  climate: { plotted: TEMPERATURES, action: 'hvac_action' },
-  humidifier: { plotted: HUMIDITIES, action: 'action' },
+interface Device {
+  /** The first that has values is shaded while the device is at work. */
+  plotted: readonly Plotted[];
+  /** The attribute that says what it is doing. For a device that never says, its state stands in. */
+  action?: string;
+  /** By the name of a colour, the actions and states that are shaded in it. */
+  shades?: Record<string, string[]>;
+}
+
+/** Devices whose attributes are plotted. */
+const DEVICES: Record<string, Device> = {
+  climate: {
+    plotted: TEMPERATURES,
+    action: 'hvac_action',
+    shades: {
+      'state-climate-heat': ['heating', 'preheating', 'defrosting', 'heat'],
+      'state-climate-cool': ['cooling', 'cool'],
+      'state-climate-dry': ['drying', 'dry'],
+      'state-climate-fan_only': ['fan', 'fan_only'],
+    },
+  },
+  humidifier: {
+    plotted: HUMIDITIES,
+    action: 'action',
+    shades: { 'state-humidifier-on': ['humidifying', 'drying', 'on'] },
+  },
   water_heater: { plotted: TEMPERATURES },
 };
 
@@ -78,17 +92,20 @@ export function entityLines(context: CardContext, source: LineSource): NamedLine
           : undefined,
       line: stepLine(points, nextColor()),
     }));
-  const actions = (device.action && history.attributes[device.action]) || [];
-  const measured = historyPoints(history, device.plotted[0]);
-  const shades = (Object.keys(ACTION_COLORS) as Action[])
-    .filter((action) => actions.includes(action))
-    .map((action) => {
-      const points = derived(history, action, () =>
-        measured.map((point, at) =>
-          actions[Math.min(at, actions.length - 1)] === action ? point : { ...point, value: null },
+  const reported = (device.action && history.attributes[device.action]) || [];
+  const actions = reported.some(Boolean) ? reported : history.states;
+  const shaded = lines[0]?.line.points ?? [];
+  const shades = Object.entries(device.shades ?? {})
+    .filter(([, working]) => working.some((action) => actions.includes(action)))
+    .map(([colorName, working]) => {
+      const points = derived(history, colorName, () =>
+        shaded.map((point, at) =>
+          working.includes(String(actions[Math.min(at, actions.length - 1)]))
+            ? point
+            : { ...point, value: null },
         ),
       );
-      const color = paletteColor(context.theme, ACTION_COLORS[action]) ?? nextColor();
+      const color = paletteColor(context.theme, colorName) ?? nextColor();
       return { line: { ...stepLine(points, color), width: 0, fill: { opacity: 0.2, toBottom: true } } };
     });
   return [...lines, ...shades];
@@ -110,9 +127,9 @@ function sensorLines(
     line: stepLine(historyPoints(history), color),
   };
   const oldest = history.times[0] ?? history.until;
-  if (oldest <= history.from + HOUR || !entity.attributes.state_class) return [recorded];
+  if (oldest <= history.from + HOUR || domainOf(entity.entityId) !== 'sensor') return [recorded];
   const query = {
-    range: { name: `before-${range.name}`, start: range.start - HOUR },
+    range: { name: `before-${range.name}`, start: range.start - 2 * HOUR },
     period: 'hour',
     types: ['mean', 'state'],
   } as const;
@@ -120,7 +137,12 @@ function sensorLines(
   const hourly = context.home.read({ ...statistics(entity.entityId, query), keep: { ms: HOUR } });
   if (!hourly) return [recorded];
   const older = derived(hourly, `before/${oldest}`, () => {
-    const buckets = statisticBuckets(hourly, hourly.values.mean ? 'mean' : 'state');
+    // A row holds what was known when its hour ended, so a meter's reading must not be shown sooner.
+    const buckets = statisticBuckets(hourly, hourly.values.mean ? 'mean' : 'state').map((bucket) => ({
+      ...bucket,
+      start: bucket.end,
+      end: bucket.end + HOUR,
+    }));
     return bucketPoints(
       buckets.filter(({ start }) => start < oldest),
       0,

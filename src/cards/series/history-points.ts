@@ -1,3 +1,4 @@
+import type { EntityState } from '@/home-assistant/entity';
 import type { Point } from '@/scene/chart/chart';
 import type { History } from '@/snapshot/resources/history';
 import { recordedNumber } from '@/snapshot/resources/series/history-rows';
@@ -44,4 +45,13 @@ export function historyPoints(history: History, attribute?: string): Point[] {
   return derived(history, `points/${attribute}`, () =>
     heldUntil(historySamples(history, attribute), history.until),
   );
+}
+
+/** An entity that the recorder leaves out has its present state since that was set. */
+export function orPresentState(history: History, entity: EntityState | undefined): History {
+  if (history.times.length > 0 || !entity) return history;
+  const since = Math.max(history.from, Date.parse(entity.lastUpdated));
+  if (!(since <= history.until)) return history;
+  const columns = Object.keys(history.attributes).map((name) => [name, [entity.attributes[name] ?? null]]);
+  return { ...history, times: [since], states: [entity.state], attributes: Object.fromEntries(columns) };
 }

@@ -4,17 +4,17 @@ import type { LineSeries, Point } from '@/scene/chart/chart';
 import { drawChart } from '@/scene/chart/draw-chart';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { entityHistory, lastHours, type History } from '@/snapshot/resources/history';
-import { floorTo, HOUR } from '@/snapshot/resources/series/range';
+import { floorTo, HOUR, MINUTE } from '@/snapshot/resources/series/range';
 import { visibleColor } from '../parts/visible-color';
 import { aggregated, evenEdges } from './aggregate';
 import { emptyText } from './empty-text';
-import { derived, historyPoints, historySamples } from './history-points';
+import { derived, historyPoints, historySamples, orPresentState } from './history-points';
 import { bucketPoints } from './bucket-points';
 
 export interface TrendOptions {
   /** 24 by default. */
   hours?: number;
-  /** Shows the highs and lows rather than hourly means. */
+  /** Shows the highs and lows rather than means. */
   detailed?: boolean;
   /** The theme's accent by default. */
   color?: Color;
@@ -23,6 +23,9 @@ export interface TrendOptions {
 }
 
 const DEFAULT_HOURS = 24;
+/** A mean spans the longest of these minutes that cuts the range into `LEAST_STEPS`. */
+const STEP_MINUTES = [60, 30, 20, 15, 10, 5, 3, 2, 1];
+const LEAST_STEPS = 10;
 
 /** An entity's recent past as a line without axes. Calling it declares the need; the result draws. */
 export function trend(
@@ -34,11 +37,13 @@ export function trend(
   const { hours = 0, detailed, color = s.theme.accent, limits } = options;
   const range = lastHours(s.now, hours > 0 ? hours : DEFAULT_HOURS);
   const resource = entityHistory(entityId, range);
-  const history = s.home.read(resource);
+  const stored = s.home.read(resource);
+  // Only an entity without a past needs its state.
+  const history = stored?.times.length === 0 ? orPresentState(stored, s.home.state(entityId)) : stored;
   return (area) => {
     const line: LineSeries = {
       kind: 'line',
-      points: !history ? [] : detailed ? historyPoints(history) : hourlyMeans(history),
+      points: history ? trendPoints(history, s.now - range.start, detailed) : [],
       curve: 'smooth',
       color: visibleColor(s.theme, color),
       width: 2,
@@ -57,11 +62,30 @@ export function trend(
   };
 }
 
-function hourlyMeans(history: History): Point[] {
-  return derived(history, 'hourly', () => {
-    const { from, until } = history;
-    const edges = evenEdges({ start: from, end: floorTo(until, HOUR) + HOUR }, HOUR);
+function trendPoints(history: History, span: number, detailed: boolean | undefined): Point[] {
+  const { from, until, times } = history;
+  // Means of fewer readings than steps would only flatten them.
+  if (detailed || times.length <= Math.max(LEAST_STEPS, span / HOUR)) {
+    return derived(history, 'held', () => withLongHolds(historyPoints(history), span));
+  }
+  return derived(history, 'means', () => {
+    const step = MINUTE * (STEP_MINUTES.find((minutes) => minutes * MINUTE * LEAST_STEPS <= span) ?? 1);
+    const edges = evenEdges({ start: from, end: floorTo(until, step) + step }, step);
     const means = aggregated(historySamples(history), { aggregate: 'avg', edges, until, fill: 'last' });
     return bucketPoints(means, 0.5, until);
+  });
+}
+
+/**
+ * Only changes are recorded, so a curve through them would turn a day of rest into a slow rise. A value
+ * holds until just before the next if that is far off, and until a gap in any case.
+ */
+function withLongHolds(points: Point[], span: number): Point[] {
+  return points.flatMap((point, at) => {
+    const next = points[at + 1];
+    if (!next || point.value === null) return point;
+    if (next.value === null) return [point, { ...point, time: next.time }];
+    const isLong = next.time - point.time > span / LEAST_STEPS;
+    return isLong ? [point, { ...point, time: next.time - span / 50 }] : point;
   });
 }
