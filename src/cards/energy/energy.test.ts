@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { lineOf } from '@/scene/chart/testing';
+import { axisReader, barValues, lineOf } from '@/scene/chart/testing';
 import { textsOf } from '@/scene/transform';
 import { energySetup, solarForecasts } from '@/snapshot/resources/energy';
 import { HOUR } from '@/snapshot/resources/series/range';
@@ -9,6 +9,7 @@ import { cardKind } from '../registry';
 import { energyCards } from '../registry/energy';
 import { seriesContext } from '../series/testing';
 import { drawCard, nodesOf, TEST_NOW, testContext, testEntity } from '../testing';
+import { sourceColor } from './colors';
 import { flowsOf, solarShareUsed, SUPPLIERS } from './model/flows';
 
 const MIDNIGHT = TEST_NOW - 12 * HOUR;
@@ -34,7 +35,10 @@ async function homeWith(prefs, series, more = {}) {
     ...(more.resources ?? []),
   ];
   const stored = Object.entries(series).map(([id, each]) => [`statistics/${id}`, each]);
-  return { ...seriesContext({ resources }, Object.fromEntries(stored)), now: more.now ?? TEST_NOW };
+  return {
+    ...seriesContext({ resources, entities: more.entities }, Object.fromEntries(stored)),
+    now: more.now ?? TEST_NOW,
+  };
 }
 
 const draw = (type, context, config = {}) => drawCard(cardKind(type)(config, context), 364);
@@ -116,6 +120,80 @@ describe('the day', () => {
     const [[first, second, ...rest]] = lineOf(draw('energy-solar-graph', context), context.theme.text);
     expect(second.y).toBeLessThan(first.y);
     expect(rest).toEqual([]);
+  });
+});
+
+describe('graphs', () => {
+  const rounded = (values) => values.map((value) => Math.round(value * 10) / 10 + 0);
+  const means = (mean) => ({
+    starts: mean.flatMap((value, at) => (value === null ? [] : MIDNIGHT + at * HOUR)),
+    minutes: mean.flatMap((value) => (value === null ? [] : 60)),
+    values: { mean: mean.filter((value) => value !== null) },
+  });
+  const RATES = ['grid', 'solar', 'battery'].map((type) => ({
+    type,
+    stat_energy_from: type,
+    stat_rate: `sensor.${type}`,
+  }));
+  const POWER = {
+    'sensor.grid': means([2, 2, 2]),
+    'sensor.solar': means([-1, 1, 1]),
+    'sensor.battery': means([-1, null, -1]),
+  };
+  const levels = (nodes, color) => rounded(lineOf(nodes, color)[0].map(({ y }) => axisReader(nodes)(y)));
+
+  test('a source is idle where it has no statistic, and solar power is never negative', async () => {
+    const context = await homeWith({ energy_sources: RATES }, POWER);
+    const nodes = draw('power-sources-graph', context);
+    expect(levels(nodes, sourceColor(context.theme, 'battery'))).toEqual([-1, 0, -1]);
+    expect(levels(nodes, context.theme.text)).toEqual([1, 3, 2]);
+  });
+
+  test('the sources stand in where the home’s own sensor has no statistic', async () => {
+    const energy_sources = [...RATES, { type: 'home', stat_rate: 'sensor.home' }];
+    const context = await homeWith({ energy_sources }, { ...POWER, 'sensor.home': means([4, null, 4]) });
+    expect(levels(draw('power-sources-graph', context), context.theme.text)).toEqual([4, 3, 4]);
+  });
+
+  test('the power legend keeps a sign, and has no figure for an unavailable sensor', async () => {
+    const entities = Object.entries({ grid: '300', solar: '-5', battery: 'unavailable' }).map(([id, state]) =>
+      testEntity(`sensor.${id}`, state, { unit_of_measurement: 'W' }),
+    );
+    const context = await homeWith({ energy_sources: RATES }, POWER, { entities });
+    expect(textsOf(draw('power-sources-graph', context)).slice(-7).join()).toBe(
+      'Solar,-5 W,Grid,300 W,Battery,Consumption,295 W',
+    );
+  });
+
+  test('tariffs stay apart beside a battery, except in an hour in which both may have charged it', async () => {
+    const energy_sources = [
+      { type: 'grid', stat_energy_from: 'peak' },
+      { type: 'grid', stat_energy_from: 'night' },
+      { type: 'battery', stat_energy_from: 'drawn', stat_energy_to: 'stored' },
+    ];
+    const series = {
+      peak: hours([1, 0, 3]),
+      night: hours([2, 5, 3]),
+      drawn: hours([]),
+      stored: hours([0, 1, 1]),
+    };
+    const context = await homeWith({ energy_sources }, series);
+    const nodes = draw('energy-usage-graph', context);
+    const layer = (at) => rounded(barValues(nodes, sourceColor(context.theme, 'grid', false, at)));
+    expect([0, 1, 2].map(layer)).toEqual([[1], [2, 4], [5]]);
+    expect(textsOf(nodes)).toContain('peak');
+    expect(textsOf(draw('energy-usage-graph', context, { show_legend: false }))).not.toContain('peak');
+  });
+
+  test('the ring’s total and shares count the devices that `max_devices` leaves out', async () => {
+    const prefs = {
+      energy_sources: [GRID],
+      device_consumption: [{ stat_consumption: 'a' }, { stat_consumption: 'b' }],
+    };
+    const context = await homeWith(prefs, { in: hours([10]), out: hours([]), a: hours([6]), b: hours([3]) });
+    expect(textsOf(draw('energy-devices-graph', context, { modes: ['pie'], max_devices: 1 })).join()).toBe(
+      '60%,40%,10 kWh,a,6 kWh',
+    );
   });
 });
 

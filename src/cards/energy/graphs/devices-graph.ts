@@ -3,6 +3,7 @@ import * as z from '@/libraries/zod';
 import { drawPie } from '@/scene/chart/round-chart';
 import { textWidth } from '@/scene/measure';
 import type { Color } from '@/scene/nodes';
+import { laidOver } from '@/scene/server-theme';
 import { box, rect } from '@/scene/shapes';
 import { text, type TextStyle } from '@/scene/text';
 import type { CardContext, CardKind } from '../../card';
@@ -55,20 +56,28 @@ export const devicesGraphCard: CardKind = defineEnergyCard(schema, (config, cont
   const uses = deviceUses(context, day).filter((use) => !(config.hide_compound_stats && use.hasChildren));
   const devices = uses.map((use) => ({ ...use, value: use.amount }));
   const rest = isDonut ? totalFlows(hourlyFlows(day)).used - sum(devices, ({ value }) => value) : 0;
-  const shares: Share[] = [
-    ...devices.slice(0, config.max_devices || undefined),
+  const all: Share[] = [
+    ...devices,
     ...(rest > 0 ? [{ name: locale.t('energy.untracked'), color: untrackedColor(theme), value: rest }] : []),
-  ];
+  ].sort((one, other) => other.value - one.value);
+  const shares = all.slice(0, config.max_devices || undefined);
+  // What `max_devices` leaves out stays in the ring, so that its total and percentages are the home's.
+  const unlisted = {
+    color: laidOver(theme.control, theme.card),
+    value: sum(all.slice(shares.length), ({ value }) => value),
+  };
   const largest = max(shares, ({ value }) => value) ?? 0;
 
   function chart(width: number): Block {
     const whole = amountText(
       locale,
-      sum(shares, ({ value }) => value),
+      sum(all, ({ value }) => value),
       'kWh',
     );
     const area = rect(0, 0, width, Math.min(width, DONUT));
-    const donut = isDonut ? [{ ...area, nodes: [drawPie(area, shares, 0.62, whole, context)] }] : [];
+    const donut = isDonut
+      ? [{ ...area, nodes: [drawPie(area, [...shares, unlisted], 0.62, whole, context)] }]
+      : [];
     return stacked([...donut, ...shares.map((share) => shareRow(context, share, largest, width))], 10);
   }
 

@@ -1,3 +1,4 @@
+import { sum } from '@/libraries/d3-array';
 import * as z from '@/libraries/zod';
 import type { Bar, LineSeries } from '@/scene/chart/chart';
 import type { Color } from '@/scene/nodes';
@@ -7,7 +8,7 @@ import { flagField } from '../../fields';
 import { powerText } from '../amounts';
 import { sourceColor } from '../colors';
 import { defineEnergyCard, titled } from '../define-energy-card';
-import { presentFlows, ratesOf } from '../model/rates';
+import { ratesOf, wattsOf } from '../model/rates';
 import { mapBars, sumBars } from '../model/sum-bars';
 import { dayGraph, midpoints } from './day-graph';
 
@@ -18,30 +19,46 @@ function line(bars: Bar[], color: Color, limit: (zero: 0, value: number) => numb
   return { kind: 'line', points, curve: 'smooth', width: 1, color };
 }
 
+/** Sensors that are all unavailable do not add up to zero. */
+function sumOfKnown(readings: (number | undefined)[]): number | undefined {
+  return readings.some((reading) => reading !== undefined) ? sum(readings) : undefined;
+}
+
 export const powerGraphCard: CardKind = defineEnergyCard(schema, (config, context, day) => {
   const { theme, locale } = context;
-  const now = presentFlows(context, day.setup);
   const powerOf = (type: SourceType): Bar[] =>
     sumBars(ratesOf(day.setup, type).flatMap(({ id }) => day.power(id)));
-  const sources = (['solar', 'grid', 'battery'] as const)
-    .filter((type) => ratesOf(day.setup, type).length > 0)
-    .map((type) => ({
-      name: locale.t(`energy.name.${type}`),
-      color: sourceColor(theme, type),
-      value: powerText(locale, now.given[type] - (type === 'solar' ? 0 : now.taken[type])),
-      bars: powerOf(type),
-    }));
+  const wattsNow = (type: SourceType): number | undefined =>
+    sumOfKnown(ratesOf(day.setup, type).map(({ id }) => wattsOf(context, id)));
+  const presentText = (watts: number | undefined): string | undefined =>
+    watts === undefined ? undefined : powerText(locale, watts);
+
+  const types = (['solar', 'grid', 'battery'] as const).filter((type) => ratesOf(day.setup, type).length > 0);
+  // A source counts as idle in the periods that it missed. Otherwise its line would bridge them.
+  const idle = mapBars(sumBars(types.flatMap(powerOf)), () => 0);
+  const sources = types.map((type) => ({
+    name: locale.t(`energy.name.${type}`),
+    color: sourceColor(theme, type),
+    value: presentText(wattsNow(type)),
+    // What an inverter draws at night is not plotted.
+    bars: mapBars(sumBars([...idle, ...powerOf(type)]), (value) =>
+      type === 'solar' ? Math.max(0, value) : value,
+    ),
+  }));
   const areas = (['max', 'min'] as const).flatMap((side) =>
     sources
       .map(({ bars, color }) => ({ ...line(bars, color, Math[side]), stack: side, fill: { opacity: 0.45 } }))
       .filter(({ points }) => points.some(({ value }) => value !== 0)),
   );
   const measured = powerOf('home');
-  const used = measured.length > 0 ? measured : sumBars(sources.flatMap(({ bars }) => bars));
+  const measuredStarts = new Set(measured.map(({ start }) => start));
+  const unmeasured = sources.flatMap(({ bars }) => bars).filter(({ start }) => !measuredStarts.has(start));
+  const used = sumBars([...measured, ...unmeasured]);
+  const usedNow = wattsNow('home') ?? sumOfKnown(types.map(wattsNow));
   const consumption = {
     name: locale.t('energy.consumption'),
     color: theme.text,
-    value: powerText(locale, Math.max(0, now.used)),
+    value: presentText(usedNow && Math.max(0, usedNow)),
   };
   return dayGraph(context, day, {
     title: config.title,

@@ -1,17 +1,24 @@
 import { sum } from '@/libraries/d3-array';
+import * as z from '@/libraries/zod';
 import type { Supplier } from '@/snapshot/resources/energy';
 import type { CardKind } from '../../card';
+import { flagField } from '../../fields';
 import { amountText, costText } from '../amounts';
 import { channelsOf, type Channel } from '../channels';
+import { sourceColor } from '../colors';
 import { defineEnergyCard, titled } from '../define-energy-card';
 import { flowBars, hourlyFlows } from '../model/electricity';
 import { metersOf, netCost } from '../model/energy-day';
 import { SUPPLIERS, totalFlows, type Flows } from '../model/flows';
 import { negated } from '../model/sum-bars';
 import { dayGraph, stackedBars } from './day-graph';
+import { sharedOut } from './shared-out';
+
+const schema = z.extend(titled, { show_legend: flagField });
 
 /** What the home used from each source above the axis, and what was stored or sold below it. */
-export const usageGraphCard: CardKind = defineEnergyCard(titled, ({ title }, context, day) => {
+export const usageGraphCard: CardKind = defineEnergyCard(schema, (config, context, day) => {
+  const { title } = config;
   const { locale } = context;
   const hours = hourlyFlows(day);
 
@@ -29,8 +36,11 @@ export const usageGraphCard: CardKind = defineEnergyCard(titled, ({ title }, con
     const [first, second] = giving;
     // With no battery to charge, each of several tariffs is used as it was metered.
     if (!first || (type === 'grid' && metersOf(day.setup, 'battery').length === 0)) return giving;
-    const name = second || type === 'solar' ? locale.t(`energy.name.${type}`) : first.name;
-    return [{ ...first, name, bars: flowBars(hours, (hour) => layerOf(hour, type)) }];
+    const bars = flowBars(hours, (hour) => layerOf(hour, type));
+    const together = { ...first, name: locale.t(`energy.name.${type}`), bars };
+    if (type === 'solar') return [together];
+    if (!second) return [{ ...first, bars }];
+    return sharedOut(giving, { ...together, color: sourceColor(context.theme, type, false, giving.length) });
   }
 
   const taking = [...channelsOf(context, day, 'battery'), ...channelsOf(context, day, 'grid')]
@@ -51,6 +61,6 @@ export const usageGraphCard: CardKind = defineEnergyCard(titled, ({ title }, con
     ],
     unit: 'kWh',
     series: stackedBars(layers),
-    legend: layers,
+    legend: config.show_legend === false ? [] : layers,
   });
 });
