@@ -1,5 +1,6 @@
 import { clamp } from '@/libraries/es-toolkit';
 import * as z from '@/libraries/zod';
+import { merged } from '../button-card/templates';
 import type { CardKind } from '../card';
 import { flagField, isRecord, listField, numberField, textField } from '../fields';
 import { padded, stacked, wrapped, type Block } from '../parts/block';
@@ -26,7 +27,7 @@ export const barCard: CardKind = (raw, context) => {
   const bars = (config.entities ?? [{}])
     .map(withEntityKey)
     .filter(isRecord)
-    .map((own) => barSchema.parse({ ...raw, ...own }))
+    .map((own) => barSchema.parse(merged(raw, own)))
     .flatMap((each) => {
       const bar = barOf(context, each);
       return bar ? { bar, config: each } : [];

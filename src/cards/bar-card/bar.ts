@@ -1,14 +1,15 @@
 import type { Control } from '@/entities/actions';
-import { attributeParts } from '@/entities/attribute-text';
+import { attributeText } from '@/entities/attribute-text';
 import { namedColor } from '@/entities/color';
+import { hasNoValue } from '@/entities/domains';
 import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
 import { isNumeric, numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
-import { stateParts } from '@/entities/state-text';
-import { isEntityId } from '@/home-assistant/entity';
+import { isEntityId, textAttribute } from '@/home-assistant/entity';
 import { clamp } from '@/libraries/es-toolkit';
 import * as z from '@/libraries/zod';
+import { stateWith } from '../adapters/own-number';
 import type { CardContext } from '../card';
 import { entityField, flagField, listField, numberField, rawField, recordField, textField } from '../fields';
 import { gaugeShare } from '../parts/gauge';
@@ -70,7 +71,12 @@ export function barOf(context: CardContext, config: BarConfig): Bar | undefined 
   const raw = attribute ? entity.attributes[attribute] : entity.state;
   const range = { min: limitOf(context, config.min) ?? 0, max: limitOf(context, config.max) ?? 100 };
   const read = numberField.parse(raw);
-  const amount = read !== undefined && config.limit_value ? clamp(read, range.min, range.max) : read;
+  const limited = read !== undefined && config.limit_value ? clamp(read, range.min, range.max) : read;
+  const { decimal: decimals, unit_of_measurement: unit } = config;
+  const amount =
+    limited !== undefined && decimals !== undefined
+      ? Number(limited.toFixed(clamp(decimals, 0, 20)))
+      : limited;
   const level = config.severity
     ?.filter(({ from = NaN, to = NaN, text }) =>
       amount === undefined ? text === raw : amount >= from && amount <= to,
@@ -78,14 +84,18 @@ export function barOf(context: CardContext, config: BarConfig): Bar | undefined 
     .at(-1);
   if (level?.hide) return undefined;
 
-  const parts = attribute ? attributeParts(context, entity, attribute) : stateParts(context, entity);
   const shown = amount !== undefined && config.complementary ? range.max - amount : amount;
-  const isAsRead = shown === read && config.decimal === undefined;
-  const digits = shown === undefined || isAsRead ? parts.value : numberText(locale, shown, config.decimal);
+  // An attribute is the number that the bar is measured by, even where the frontend words it as a share.
   const value =
-    shown === undefined
-      ? parts.text
-      : quantity(locale, digits, config.unit_of_measurement ?? parts.unit).text;
+    shown === undefined || (!attribute && shown === read)
+      ? attribute
+        ? attributeText(context, entity, attribute)
+        : stateWith(context, entity, { unit, decimals })
+      : quantity(
+          locale,
+          numberText(locale, shown, decimals),
+          unit ?? textAttribute(entity, 'unit_of_measurement'),
+        ).text;
   const name = entityName(context, entity, config.name);
   const target = limitOf(context, config.target);
   const color = namedColor(theme, level?.color ?? config.color) ?? theme.primary;
@@ -94,7 +104,7 @@ export function barOf(context: CardContext, config: BarConfig): Bar | undefined 
     value,
     icon: entityIcon(context, entity, level?.icon ?? config.icon),
     color: entity.state === 'unavailable' ? theme.disabledText : color,
-    share: amount === undefined ? 0 : gaugeShare(range, amount),
+    share: amount === undefined ? Number(raw != null && !hasNoValue(String(raw))) : gaugeShare(range, amount),
     mark: target === undefined ? undefined : gaugeShare(range, target),
     upright: config.direction === 'up',
     control: spokenControl(context, config.tap_action, { entityId: entity.entityId, name, state: value }),
