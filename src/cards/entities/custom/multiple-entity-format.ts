@@ -1,12 +1,11 @@
 import { attributeText } from '@/entities/attribute-text';
-import { hasNoValue } from '@/entities/domains';
 import { clockDuration } from '@/entities/duration';
 import { lookUp } from '@/entities/lookup';
 import { isNumeric, numberText, quantity } from '@/entities/quantity';
-import { stateParts } from '@/entities/state-text';
 import type { Surroundings } from '@/entities/surroundings';
 import { parseTime, timeText } from '@/entities/time-text';
 import { textAttribute, type EntityState } from '@/home-assistant/entity';
+import { stateWith } from '../../adapters/own-number';
 
 export interface ValueConfig {
   attribute?: string;
@@ -19,12 +18,24 @@ const TIME_FORMATS = ['relative', 'total', 'date', 'time', 'datetime'];
 const SECONDS_IN: Record<string, number> = { duration: 1, 'duration-m': 0.001, 'duration-h': 3600 };
 const CONVERSIONS: Record<string, (value: number) => number> = {
   brightness: (value) => Math.round((value / 255) * 100),
+  percent: (value) => value * 100,
   kilo: (value) => value / 1000,
+  mega: (value) => value / 1_000_000,
+  milli: (value) => value * 1000,
   invert: (value) => -value,
   position: (value) => 100 - value,
   celsius_to_fahrenheit: (value) => Math.round(value * 1.8 + 32),
   fahrenheit_to_celsius: (value) => Math.round(((value - 32) * 50) / 9) / 10,
 };
+
+/** A format is a list of conversions, such as `invert, kilo1`, in which a digit sets the decimals. */
+function converted(s: Surroundings, raw: number, format: string, unit: string | undefined): string {
+  const steps = format.split(',').map((step) => /^(\D*)(\d*)$/.exec(step.trim()) ?? []);
+  const value = steps.reduce((before, [, name]) => lookUp(CONVERSIONS, name)?.(before) ?? before, raw);
+  const decimals = steps.flatMap(([, , digits]) => (digits ? Number(digits) : [])).at(-1);
+  const isShare = /\b(brightness|percent)\b/.test(format);
+  return quantity(s.locale, numberText(s.locale, value, decimals), isShare ? '%' : unit).text;
+}
 
 export function rawValue(entity: EntityState, attribute: string | undefined): unknown {
   if (!attribute) return entity.state;
@@ -42,20 +53,12 @@ export function formattedValue(s: Surroundings, entity: EntityState, config: Val
   if (time !== undefined) return timeText(s, time, format);
 
   const ownUnit = attribute ? undefined : textAttribute(entity, 'unit_of_measurement');
-  const unit = config.unit === false ? undefined : (config.unit ?? (format === 'brightness' ? '%' : ownUnit));
+  const unit = config.unit === false ? '' : (config.unit ?? ownUnit);
   if (format && isNumeric(String(raw))) {
     const seconds = lookUp(SECONDS_IN, format);
-    if (seconds) return clockDuration(Number(raw) * seconds);
-    const digits = /^precision(\d)$/.exec(format)?.[1];
-    const value = lookUp(CONVERSIONS, format)?.(Number(raw)) ?? Number(raw);
-    return quantity(s.locale, numberText(s.locale, value, digits ? Number(digits) : undefined), unit).text;
+    return seconds ? clockDuration(Number(raw) * seconds) : converted(s, Number(raw), format, unit);
   }
-  if (attribute) {
-    const value = typeof raw === 'number' ? numberText(s.locale, raw) : attributeText(s, entity, attribute);
-    return quantity(s.locale, value, unit).text;
-  }
-  const parts = stateParts(s, entity);
-  return config.unit === undefined || hasNoValue(entity.state)
-    ? parts.text
-    : quantity(s.locale, parts.value, unit).text;
+  if (!attribute) return stateWith(s, entity, { unit: config.unit === undefined ? undefined : unit });
+  const value = typeof raw === 'number' ? numberText(s.locale, raw) : attributeText(s, entity, attribute);
+  return quantity(s.locale, value, unit).text;
 }

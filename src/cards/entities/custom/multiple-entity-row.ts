@@ -1,27 +1,43 @@
 import { actionControl } from '@/entities/actions';
+import { attributeText } from '@/entities/attribute-text';
 import { hasNoValue } from '@/entities/domains';
+import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
-import type { EntityState } from '@/home-assistant/entity';
+import { stateText } from '@/entities/state-text';
+import { timerText } from '@/entities/timer';
+import { domainOf, isEntityId, type EntityState } from '@/home-assistant/entity';
+import { omit } from '@/libraries/es-toolkit';
 import * as z from '@/libraries/zod';
 import { textWidth } from '@/scene/measure';
 import { centred } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 import type { Subject } from '../../controls/subject';
+import { holdsScript } from '../../decluttering/scripted';
 import { flagField, isRecord, optional, rawField, textField } from '../../fields';
 import { controlArea } from '../../parts/control';
 import { entityList } from '../../parts/entity-list';
+import { isPlainText } from '../../parts/plain-text';
 import { BADGE_SIZE, stateBadge } from '../../parts/state-badge';
+import { isTemplate } from '../../parts/template';
 import { joinedEnds, textEnd } from '../ends';
 import { entityRow, entityRowSchema } from '../entity-row';
 import { defineRow, type RowContext, type RowKind } from '../row';
 import type { RowEnd } from '../row-layout';
-import { toggleEnd } from '../rows/devices';
-import { formattedValue, rawValue } from './multiple-entity-format';
+import { aimed, switchEnd } from './multiple-entity-taps';
+import { formattedValue, rawValue, type ValueConfig } from './multiple-entity-format';
 
 const textOrOff = optional(z.union([z.literal(false), textField]));
-const valueFields = { attribute: textField, unit: textOrOff, format: textField, toggle: flagField };
+const valueFields = {
+  attribute: textField,
+  unit: textOrOff,
+  format: textField,
+  toggle: flagField,
+  hide_unavailable: flagField,
+  hide_if: rawField,
+  default: textField,
+};
 
 const itemSchema = z.object({
   ...valueFields,
@@ -29,9 +45,6 @@ const itemSchema = z.object({
   name: textOrOff,
   icon: optional(z.union([z.boolean(), z.string()])),
   state_color: flagField,
-  hide_unavailable: flagField,
-  hide_if: rawField,
-  default: textField,
   tap_action: rawField,
 });
 
@@ -48,13 +61,28 @@ const HEADER_HEIGHT = 14;
 const VALUE_HEIGHT = 32;
 const KEYWORD = /^(entity-id|last-(changed|updated|triggered)|(tilt-)?position|brightness)$/;
 
-export const multipleEntityRow: RowKind = defineRow(schema, (config, context) => {
+/** Jinja may stand in any of its options, with variables of the row's own. Such a row is its entity's. */
+export const multipleEntityRow: RowKind = (config, context) => {
+  const options = omit(config, ['style', 'card_mod', 'uix']);
+  if (!holdsScript(options, (value, key) => key === 'template' || isTemplate(value)))
+    return plainRow(config, context);
+  return context.row({ entity: config.entity, name: [config.name].find(isPlainText) });
+};
+
+const plainRow: RowKind = defineRow(schema, (config, context) => {
   const info = config.secondary_info;
   const isKeyword = typeof info === 'string' && KEYWORD.test(info);
-  return entityRow(context, { ...config, secondary_info: isKeyword ? info : undefined }, (subject) => {
-    const main = config.toggle
-      ? toggleEnd(subject)
-      : textEnd(context.theme, formattedValue(context, subject.entity, config));
+  const row = {
+    ...config,
+    secondary_info: isKeyword ? info : undefined,
+    tap_action: aimed(context, config.tap_action),
+  };
+  return entityRow(context, row, (subject) => {
+    const main = isHidden(context, subject.entity, config)
+      ? textEnd(context.theme, config.default ?? '')
+      : config.toggle
+        ? switchEnd(subject, config.tap_action)
+        : textEnd(context.theme, valueOf(context, subject.entity, config));
     const ends = [
       ...(config.entities ?? []).flatMap((item) => itemEnd(context, subject, item) ?? []),
       ...(config.show_state === false ? [] : [headed(context.theme, config.state_header, main)]),
@@ -68,11 +96,28 @@ export const multipleEntityRow: RowKind = defineRow(schema, (config, context) =>
   });
 });
 
-function isHidden(entity: EntityState, { attribute, hide_unavailable, hide_if }: Item): boolean {
-  const value = rawValue(entity, attribute);
-  if (hide_unavailable && (value == null || hasNoValue(entity.state) || hasNoValue(String(value))))
-    return true;
+/** Without a format or a unit, a value is worded as the frontend words it. */
+function valueOf(context: RowContext, entity: EntityState, config: ValueConfig): string {
+  const { attribute, format, unit } = config;
+  if (hasNoValue(entity.state) && !attribute?.startsWith('last')) return stateText(context, entity);
+  if (!attribute && domainOf(entity.entityId) === 'timer') return timerText(context, entity);
+  const isPlain = attribute && !format && unit === undefined && lookUp(entity.attributes, attribute) != null;
+  return isPlain ? attributeText(context, entity, attribute) : formattedValue(context, entity, config);
+}
+
+function isHidden(
+  { home }: RowContext,
+  entity: EntityState,
+  item: Pick<Item, 'attribute' | 'hide_unavailable' | 'hide_if'>,
+): boolean {
+  const { attribute, hide_unavailable, hide_if } = item;
+  const own = rawValue(entity, attribute);
+  if (hide_unavailable && (own == null || hasNoValue(entity.state) || hasNoValue(String(own)))) return true;
+  if (typeof hide_if === 'boolean') return hide_if;
   const rule = isRecord(hide_if) ? hide_if : { value: hide_if };
+  const source = isEntityId(rule.entity) ? home.state(rule.entity) : entity;
+  const value =
+    rule.entity || rule.attribute ? source && rawValue(source, textField.parse(rule.attribute)) : own;
   return (
     Number(value) > Number(rule.above) ||
     Number(value) < Number(rule.below) ||
@@ -85,14 +130,14 @@ function resolved(context: RowContext, main: Subject, item: Item): { entity?: En
   const entity = item.entity ? readEntity(context, item.entity) : main.entity;
   const usual = entity && item.entity ? entityName(context, entity) : undefined;
   return {
-    entity: entity && !isHidden(entity, item) ? entity : undefined,
+    entity: entity && !isHidden(context, entity, item) ? entity : undefined,
     header: (item.name ?? usual) || undefined,
   };
 }
 
 function secondaryOf(context: RowContext, main: Subject, item: Item): string | undefined {
   const { entity, header } = resolved(context, main, item);
-  return entity && [header, formattedValue(context, entity, item)].filter(Boolean).join(' ');
+  return entity && [header, valueOf(context, entity, item)].filter(Boolean).join(' ');
 }
 
 function itemEnd(context: RowContext, main: Subject, item: Item): RowEnd | undefined {
@@ -101,7 +146,7 @@ function itemEnd(context: RowContext, main: Subject, item: Item): RowEnd | undef
   if (!entity)
     return item.default === undefined ? undefined : headed(theme, header, textEnd(theme, item.default));
   const name = header ?? entityName(context, entity);
-  if (item.toggle) return headed(theme, header, toggleEnd({ s: context, entity, name }));
+  if (item.toggle) return headed(theme, header, switchEnd({ s: context, entity, name }, item.tap_action));
 
   const badge = {
     icon: item.icon === true ? undefined : item.icon || undefined,
@@ -109,10 +154,10 @@ function itemEnd(context: RowContext, main: Subject, item: Item): RowEnd | undef
   };
   const face: RowEnd = item.icon
     ? { width: BADGE_SIZE, height: 28, draw: (area) => stateBadge(context, entity, badge, centred(area, 28)) }
-    : textEnd(theme, formattedValue(context, entity, item));
+    : textEnd(theme, valueOf(context, entity, item));
   const end = headed(theme, header, face);
   const control = item.tap_action
-    ? actionControl(context, item.tap_action, entity.entityId, name)
+    ? actionControl(context, aimed(context, item.tap_action), entity.entityId, name)
     : undefined;
   if (!control) return end;
   return { ...end, hasControls: true, draw: (area) => [...end.draw(area), ...controlArea(area, control, 8)] };

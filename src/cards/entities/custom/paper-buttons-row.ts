@@ -1,4 +1,4 @@
-import { actionControl, oneTapControl } from '@/entities/actions';
+import { actionControl } from '@/entities/actions';
 import { attributeText } from '@/entities/attribute-text';
 import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
@@ -6,6 +6,7 @@ import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import * as z from '@/libraries/zod';
 import { isKnownIcon } from '@/scene/icon';
+import { merged } from '../../button-card/templates';
 import type { RawConfig } from '../../card';
 import { isRecord, recordField, textField } from '../../fields';
 import { stacked, wrapped } from '../../parts/block';
@@ -17,13 +18,16 @@ import { defineRow, type RowContext, type RowKind } from '../row';
 
 const schema = z.object({ buttons: z.array(z.unknown()), base_config: recordField });
 
+/** The card toggles a vacuum too, with services that vacuums no longer have. */
+const ACTING = /^(automation|cover|fan|group|input_boolean|light|lock|scene|script|switch)\./;
+
 /** `buttons` is one line of buttons, or a list of lines. */
 export const paperButtonsRow: RowKind = defineRow(schema, ({ buttons, base_config }, context) => {
   const lines = (buttons.every(Array.isArray) ? buttons : [buttons]).map((line: unknown[]) =>
     line
       .map(withEntityKey)
       .filter(isRecord)
-      .map((button) => pillOf(context, { ...base_config, ...button })),
+      .map((button) => pillOf(context, merged(base_config ?? {}, button))),
   );
   return (width) =>
     stacked(
@@ -55,12 +59,13 @@ function pillOf(context: RowContext, button: RawConfig): Pill {
   const ownIcon = part(byState(button.state_icons) ?? button.icon);
   const icon = entity && ownIcon !== '' ? entityIcon(context, entity, ownIcon) : ownIcon;
   const spokenName = name || (entity && entityName(context, entity)) || ownIcon?.replace(/^\w+:/, '');
-  const usual = entity && !button.tap_action ? oneTapControl(context, entity, spokenName) : undefined;
+  const acts = entity && entity.state !== 'unavailable' && ACTING.test(entity.entityId);
+  const action = button.tap_action ?? (acts ? { action: 'toggle' } : undefined);
   return {
     look: 'chip',
     label: [name, state].filter(Boolean).join(' · '),
     icon: isKnownIcon(icon) ? icon : undefined,
     iconColor: entity && badgeColor(context, entity, 'state'),
-    control: usual ?? actionControl(context, button.tap_action, entity?.entityId, spokenName),
+    control: actionControl(context, action, entity?.entityId, spokenName),
   };
 }

@@ -74,8 +74,8 @@ function sliderOf(subject: Subject, config: SliderConfig): Slider | undefined {
   if (config.hide_when_off && !isActive(subject.entity)) return undefined;
   const { model, shows } = usualSlider(subject, config.attribute);
   if (model?.kind !== 'slider') return model && { model, shows };
-  // The card counts volume in percent.
-  const scale = shows === 'volume_level' ? 0.01 : 1;
+  // The card counts volume in percent, and `brightness` up to 255.
+  const scale = shows === 'volume_level' ? 0.01 : config.attribute === 'brightness' ? 100 / 255 : 1;
   const limit = (own: number | undefined, usual: number): number => (own === undefined ? usual : own * scale);
   const [min, max] = [
     Math.max(model.min, limit(config.min, model.min)),
