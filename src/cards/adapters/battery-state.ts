@@ -1,5 +1,6 @@
 import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
+import { isNumeric } from '@/entities/quantity';
 import type { EntityState } from '@/home-assistant/entity';
 import { uniqBy } from '@/libraries/es-toolkit';
 import * as z from '@/libraries/zod';
@@ -8,7 +9,7 @@ import { attributeAt } from '../auto-entities/rules';
 import { sorted, type Sort } from '../auto-entities/sort';
 import type { CardContext, CardKind, RawConfig } from '../card';
 import { entitiesCard } from '../entities/entities';
-import { flagField, isRecord, listField, optional, rawField, textField } from '../fields';
+import { flagField, isRecord, listField, numberField, optional, rawField, textField } from '../fields';
 import { compares } from '../parts/comparison';
 import { entityList } from '../parts/entity-list';
 import { patternTest } from '../parts/pattern';
@@ -30,6 +31,7 @@ const schema = z.object({
 });
 
 const ALL_BATTERIES = { name: 'attributes.device_class', value: 'battery' };
+const WITHOUT_LEVEL = { name: 'entity_id', value: 'binary_sensor.*' };
 /** These work the level out in the card's own language. */
 const OWN_LEVEL = ['multiplier', 'state_map', 'value_override'];
 
@@ -63,21 +65,58 @@ function renamed(name: string, rules: unknown): string {
     .trim();
 }
 
+function levelAttribute(entity: EntityState | undefined, entry: RawConfig): string | undefined {
+  const usual = entry.non_battery_entity ? [] : ['battery_level', 'battery'];
+  const isGiven = (key: string): boolean => entity?.attributes[key] != null;
+  const isLevel = (key: string): boolean => numberField.parse(entity?.attributes[key]) !== undefined;
+  return textField.parse(entry.attribute) ?? usual.find(isNumeric(entity?.state ?? '') ? isLevel : isGiven);
+}
+
+function levelOf(entity: EntityState | undefined, entry: RawConfig): number | undefined {
+  const attribute = levelAttribute(entity, entry);
+  return numberField.parse(attribute ? lookUp(entity?.attributes, attribute) : entity?.state);
+}
+
+/** By `state` it means the level, and a battery without one counts as less than empty. */
+function ordered(
+  context: CardContext,
+  entries: RawConfig[],
+  levels: { by: string; desc?: boolean }[],
+): RawConfig[] {
+  const charge = (entry: RawConfig): number => levelOf(context.home.state(String(entry.entity)), entry) ?? -1;
+  return levels.reduceRight(
+    (rows, { by, desc }) =>
+      by === 'state'
+        ? [...rows].sort((one, other) => (desc ? -1 : 1) * (charge(one) - charge(other)))
+        : sorted(rows, [{ method: by.replace(/^entity\./, ''), reverse: desc } as Sort], context),
+    entries,
+  );
+}
+
 function rowOf({ home }: CardContext, entry: RawConfig, rules: unknown): RawConfig {
   const entity = home.state(String(entry.entity));
   const name = entry.name ?? (entity && rules ? renamed(friendlyName(entity), rules) : undefined);
-  const inAttribute = ['battery_level', 'battery'].find((key) => entity?.attributes[key] !== undefined);
-  const attribute = entry.attribute ?? inAttribute;
-  const level = attribute ? { type: 'attribute', attribute, icon: 'mdi:battery' } : {};
+  const attribute = levelAttribute(entity, entry);
+  const suffix =
+    levelOf(entity, entry) === undefined
+      ? undefined
+      : (entry.unit ?? entity?.attributes.unit_of_measurement ?? '%');
+  // Never the entity's own row, whose controls the card does not have.
+  const level = attribute
+    ? { type: 'attribute', attribute, suffix, icon: 'mdi:battery' }
+    : { type: 'simple-entity' };
   return { entity: entry.entity, name, color: 'state', ...level };
 }
 
 export const batteryStateCard: CardKind = orPlaceholder((raw, context) => {
   const { home } = context;
-  const config = schema.parse(raw);
+  const config = schema.parse({ filter: raw.filters, ...raw });
   const named = config.entities ?? [];
   if ([raw, ...named].some((each) => OWN_LEVEL.some((key) => key in each))) throw new LeftToServer();
-  const { include = config.entities ? [] : [ALL_BATTERIES], exclude = [] } = config.filter ?? {};
+  const {
+    include = config.entities ? [] : [ALL_BATTERIES],
+    exclude = config.filter || config.entities ? [] : [WITHOUT_LEVEL],
+  } = config.filter ?? {};
   const found = (include.length > 0 ? home.allStates() : [])
     .filter(
       (entity) => include.some((filter) => passes(filter, entity)) && !home.display(entity.entityId)?.hidden,
@@ -90,11 +129,8 @@ export const batteryStateCard: CardKind = orPlaceholder((raw, context) => {
   if (entries.length === 0) return emptyCard(context, config.title);
 
   const levels = config.sort ?? (config.entities ? [] : [{ by: 'state', desc: false }]);
-  const sorts = levels.map(
-    ({ by, desc }) => ({ method: by, numeric: by === 'state', reverse: desc }) as Sort,
-  );
   const most = [config.group, config.collapse].find((limit) => typeof limit === 'number');
-  const rows = sorted(entries, sorts, context).slice(0, most || undefined);
+  const rows = ordered(context, entries, levels).slice(0, most || undefined);
   return entitiesCard(
     { title: config.title, entities: rows.map((row) => rowOf(context, row, config.bulk_rename)) },
     context,

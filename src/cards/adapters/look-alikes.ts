@@ -48,9 +48,17 @@ export const eventListCard: CardKind = (config, context) => {
 
 /** modern-circular-gauge and gauge-card-pro, most of whose options may be Jinja. */
 export const templatedGaugeCard: CardKind = (config, context) => {
-  if (!isPlainText(config.entity) || config.value !== undefined) return placeholderCard(config, context);
-  const options = ['min', 'max', 'name', 'segments'].map((key) => [key, renderedValue(context, config[key])]);
-  return gaugeCard({ ...config, ...Object.fromEntries(options) }, context);
+  const showsOther =
+    config.value !== undefined || config.state_text || config.inverted_mode || config.combine_gauges;
+  if (!isPlainText(config.entity) || showsOther) return placeholderCard(config, context);
+  const options = Object.fromEntries(
+    ['min', 'max', 'name', 'segments'].map((key) => [key, renderedValue(context, config[key])]),
+  );
+  // The usual scale in place of one that is not known would put the needle anywhere.
+  const lacksScale = ['min', 'max'].some(
+    (key) => config[key] != null && numberField.parse(options[key]) === undefined,
+  );
+  return lacksScale ? placeholderCard(config, context) : gaugeCard({ ...config, ...options }, context);
 };
 
 export const canvasGaugeCard: CardKind = ({ entity, name, gauge }, context) => {

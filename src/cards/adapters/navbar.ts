@@ -50,6 +50,7 @@ function unfolded(route: RawConfig): RawConfig[] {
 function cellOf(context: CardContext, route: RawConfig, showsLabel: boolean): Cell {
   const [label, url, icon] = [route.label, route.url, route.icon].map((value) => textField.parse(value));
   const name = label ?? url ?? context.locale.t('custom.button');
+  const { entity, entity_id } = recordField.parse(route.tap_action) ?? {};
   return {
     icon: icon ?? 'image-outline',
     color: context.theme.primary,
@@ -57,6 +58,6 @@ function cellOf(context: CardContext, route: RawConfig, showsLabel: boolean): Ce
     control:
       url && !route.tap_action
         ? linkControl(context, url, name)
-        : actionControl(context, route.tap_action, undefined, name),
+        : actionControl(context, route.tap_action, textField.parse(entity ?? entity_id), name),
   };
 }

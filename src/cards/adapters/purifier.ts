@@ -5,7 +5,16 @@ import { FAN_PRESET, fanSpeed } from '../controls/domains/fan';
 import type { Button } from '../controls/model';
 import type { Subject } from '../controls/subject';
 import { subjectCard } from '../controls/subject-card';
-import { entityField, flagField, listField, numberField, rawField, recordField, textField } from '../fields';
+import {
+  entityField,
+  flagField,
+  isRecord,
+  listField,
+  numberField,
+  rawField,
+  recordField,
+  textField,
+} from '../fields';
 import { actionButton, buttonRows, controlTile } from './control-tile';
 import { joined } from './joined';
 import { readingsPart, statsOf } from './readings';
@@ -52,11 +61,15 @@ export const purifierCard: CardKind = defineCard(schema, (config, context) =>
 
 function shortcutButton(subject: Subject, each: z.output<typeof shortcut>): Button {
   const { icon, percentage, preset_mode, name = preset_mode ?? subject.name } = each;
-  const target = { entity_id: subject.entity.entityId };
-  const call = each.service
-    ? each
-    : preset_mode
-      ? { service: 'fan.set_preset_mode', target, data: { preset_mode } }
-      : percentage !== undefined && { service: 'fan.set_percentage', target, data: { percentage } };
-  return actionButton(subject, { ...call, action: 'perform-action' }, icon ? { icon } : { text: name }, name);
+  const face = icon ? { icon } : { text: name };
+  const own = { entity_id: subject.entity.entityId };
+  const isAimed = each.target ?? recordField.parse(each.service_data)?.entity_id;
+  const calls: unknown[] = [
+    each.service && { ...each, target: isAimed ? each.target : own },
+    preset_mode && { service: 'fan.set_preset_mode', target: own, data: { preset_mode } },
+    percentage && { service: 'fan.set_percentage', target: own, data: { percentage } },
+  ];
+  const [call, second] = calls.filter(isRecord);
+  // A tap is one call, and a part of a shortcut would leave the fan in a state that nobody asked for.
+  return actionButton(subject, second ? undefined : { ...call, action: 'perform-action' }, face, name);
 }

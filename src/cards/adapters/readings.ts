@@ -1,18 +1,19 @@
 import { attributeName, attributeParts } from '@/entities/attribute-text';
 import { entityName } from '@/entities/name';
-import { numberText, quantity } from '@/entities/quantity';
+import { isNumeric, numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
-import { stateParts } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
 import { rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
+import { attributeAt } from '@/snapshot/resources/series/history-rows';
 import type { Card, CardContext } from '../card';
 import { listField, numberField, textField } from '../fields';
 import { padded, wrapped, type Block } from '../parts/block';
 import { blockCard } from '../parts/block-card';
 import { listedState } from '../parts/entity-list';
 import { renderedText } from '../parts/template';
+import { stateWith } from './own-number';
 
 export interface Reading {
   name: string;
@@ -25,25 +26,34 @@ export const readingSchema = z.object({
   name: textField,
   unit: textField,
   decimals: numberField,
+  /** The widget's own: the value is counted in whole multiples of this, such as seconds in hours. */
+  wholes_of: numberField,
 });
 
 /** A state or an attribute, of the card's own entity unless it names another. */
 export function readingOf(
   context: CardContext,
   own: EntityState,
-  config: z.output<typeof readingSchema>,
+  config: Partial<z.output<typeof readingSchema>>,
 ): Reading[] {
-  const { attribute, decimals, unit } = config;
+  const { attribute, decimals, unit, wholes_of: divisor } = config;
   const entity = config.entity ? readEntity(context, config.entity) : attribute ? own : undefined;
   if (!entity) return [];
   const name =
     config.name ?? (attribute ? attributeName(context, entity, attribute) : entityName(context, entity));
-  const parts = attribute ? attributeParts(context, entity, attribute) : stateParts(context, entity);
-  const amount = numberField.parse(attribute ? entity.attributes[attribute] : entity.state);
-  if (amount === undefined)
-    return [{ name, value: attribute ? parts.text : listedState(context, entity, {}) }];
-  const digits = decimals === undefined ? parts.value : numberText(context.locale, amount, decimals);
-  return [{ name, value: quantity(context.locale, digits, unit ?? parts.unit).text }];
+  if (!attribute && !isNumeric(entity.state)) return [{ name, value: listedState(context, entity, {}) }];
+  if (!attribute && !divisor) return [{ name, value: stateWith(context, entity, config) }];
+  const raw = attribute ? attributeAt(entity.attributes, attribute) : entity.state;
+  const parts = attribute ? attributeParts(context, entity, attribute, raw) : undefined;
+  const read = numberField.parse(raw);
+  const isAsRead = unit === undefined && decimals === undefined && !divisor;
+  if (read === undefined || isAsRead) return [{ name, value: parts?.text ?? entity.state }];
+  // The config's unit and decimals are for the number as it is, which the frontend may show as a share.
+  const keepsUnit = parts?.value === numberText(context.locale, read);
+  const digits = numberText(context.locale, divisor ? Math.floor(read / divisor) : read, decimals);
+  return [
+    { name, value: quantity(context.locale, digits, unit ?? (keepsUnit ? parts.unit : undefined)).text },
+  ];
 }
 
 const statsField = listField(
@@ -62,7 +72,7 @@ export function statsOf(context: CardContext, entity: EntityState, listed: unkno
     const readings = readingOf(context, entity, config);
     if (!stat.value_template) return readings;
     const source = stat.entity_id ? context.home.state(stat.entity_id) : entity;
-    const value = stat.attribute ? source?.attributes[stat.attribute] : source?.state;
+    const value = stat.attribute ? attributeAt(source?.attributes, stat.attribute) : source?.state;
     const shown = renderedText(context, stat.value_template, { value });
     return shown ? readings.map(({ name }) => ({ name, value: [shown, config.unit].join(' ').trim() })) : [];
   });

@@ -1,10 +1,14 @@
 import { lookUp } from '@/entities/lookup';
 import { domainOf } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
+import { sliderOf } from '../bubble/sliders';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
-import { entityField, isRecord, recordField, textField } from '../fields';
+import { subjectCard } from '../controls/subject-card';
+import { entityField, isRecord, numberField, recordField, textField } from '../fields';
 import { withEntityKey } from '../parts/entity-list';
+import { placeholderCard } from '../placeholder/placeholder';
 import { tileCard } from '../tile/tile';
+import { controlTile } from './control-tile';
 import { joined } from './joined';
 
 const BY_DOMAIN: Record<string, string> = {
@@ -20,6 +24,7 @@ const BY_DOMAIN: Record<string, string> = {
   input_number: 'numeric-input',
 };
 const BY_ATTRIBUTE: Record<string, string> = {
+  toggle: 'toggle',
   tilt: 'cover-tilt-position',
   color_temp: 'light-color-temp',
   temperature: 'light-color-temp',
@@ -27,39 +32,80 @@ const BY_ATTRIBUTE: Record<string, string> = {
   saturation: 'light-color',
 };
 
+const NO_ACTION = { action: 'none' };
+
 /** A tile as wide as its place and as high as its content, as a custom card is. */
 function freeTile(config: RawConfig, context: CardContext): Card | null {
   const tile = tileCard(config, context);
   return tile && { ...tile, grid: { min_columns: 6 } };
 }
 
-/** slider-button-card and my-slider. The slider is the whole card there, and a row of the tile here. */
-export const sliderCard: CardKind = (config, context) => {
-  const { icon, slider, action_button: button } = config;
-  const domain = domainOf(z.catch(entityField, '').parse(config.entity));
-  const attribute = textField.parse(isRecord(slider) ? slider.attribute : config.mode);
-  const isSwitch = isRecord(slider) && slider.toggle_on_click === true;
-  const type = isSwitch
-    ? 'toggle'
-    : (lookUp(BY_ATTRIBUTE, attribute) ?? lookUp(BY_DOMAIN, domain) ?? 'toggle');
-  const ownAction = isRecord(button) && button.mode === 'custom' ? button.tap_action : { action: 'toggle' };
-  const hasButton = !(isRecord(button) && button.show === false) && type !== 'numeric-input';
-  return freeTile(
-    {
-      entity: config.entity,
-      name: config.name,
-      icon: recordField.parse(icon)?.icon,
-      hide_state: config.show_state === false,
-      icon_tap_action: hasButton ? ownAction : { action: 'none' },
-      features: [{ type, style: 'slider', controls: [attribute] }],
-    },
-    context,
-  );
+const limitsSchema = z.object({ min: numberField, max: numberField, step: numberField });
+
+interface SliderOptions {
+  /** What it sets, or `toggle`. */
+  attribute: string | undefined;
+  limits: unknown;
+  iconAction: unknown;
+}
+
+/** The slider is the whole card there, and a row of the tile here. */
+function sliderTile(config: RawConfig, context: CardContext, options: SliderOptions): Card | null {
+  const entity = z.catch(entityField, '').parse(config.entity);
+  const { attribute, iconAction } = options;
+  const type = lookUp(BY_ATTRIBUTE, attribute) ?? lookUp(BY_DOMAIN, domainOf(entity)) ?? 'toggle';
+  const icon = textField.parse(recordField.parse(config.icon)?.icon);
+  const hidesState = config.show_state === false;
+  const actions = { icon_tap_action: type === 'numeric-input' ? NO_ACTION : iconAction };
+  const { min, max, step } = limitsSchema.parse(recordField.parse(options.limits) ?? {});
+  if ((min === undefined && max === undefined) || type === 'toggle' || type === 'lock-commands') {
+    const features = [{ type, style: 'slider', controls: [attribute] }];
+    return freeTile(
+      { entity, name: config.name, icon, hide_state: hidesState, ...actions, features },
+      context,
+    );
+  }
+  // These count their limits in other units than a widget's sliders, such as mireds.
+  if (type === 'light-color' || type === 'light-color-temp' || attribute === 'brightness')
+    return placeholderCard(config, context);
+  return subjectCard(context, { entity, name: config.name }, {}, (subject) => {
+    const cover_slider_type = attribute === 'tilt' ? 'tilt_position' : undefined;
+    const slider = sliderOf(subject, { min_value: min, max_value: max, step, cover_slider_type });
+    return controlTile(context, subject, {
+      icon,
+      actions,
+      controls: [slider],
+      ...(hidesState && { secondary: '' }),
+    });
+  });
+}
+
+/** The icon stands for the card's action button, which is a switch only by default or by its `mode`. */
+export const sliderButtonCard: CardKind = (config, context) => {
+  const slider = recordField.parse(config.slider) ?? {};
+  const button = recordField.parse(config.action_button) ?? { mode: 'toggle' };
+  const action =
+    button.mode === 'toggle' ? { action: 'toggle' } : (button.tap_action ?? { action: 'more-info' });
+  return sliderTile(config, context, {
+    attribute: slider.toggle_on_click === true ? 'toggle' : textField.parse(slider.attribute),
+    limits: slider,
+    iconAction: button.show === false ? NO_ACTION : action,
+  });
+};
+
+/** my-slider is a bare slider. Its `brightness` is in percent, as a slider's is by default. */
+export const mySliderCard: CardKind = (config, context) => {
+  const mode = textField.parse(config.mode ?? config.colorMode ?? config.coverMode);
+  if (mode === 'seekbar') return placeholderCard(config, context);
+  const attribute = mode === 'brightness' ? undefined : mode;
+  return sliderTile(config, context, { attribute, limits: config, iconAction: NO_ACTION });
 };
 
 /** shutter-card and enhanced-shutter-card, without their drawing of a window. */
 export const shutterCard: CardKind = (config, context) => {
   const covers = [config.entities].flat().map(withEntityKey).filter(isRecord);
+  // Such a shutter is closed where its state says open.
+  if ([config, ...covers].some((each) => each.invert_percentage)) return placeholderCard(config, context);
   const features = [{ type: 'cover-open-close' }, { type: 'cover-position' }];
   const tiles = (covers.length > 0 ? covers : [config]).flatMap(
     ({ entity, name }) => freeTile({ entity, name, features }, context) ?? [],

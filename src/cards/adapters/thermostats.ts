@@ -9,9 +9,20 @@ import * as climate from '../controls/domains/climate';
 import type { ControlModel } from '../controls/model';
 import type { Subject } from '../controls/subject';
 import { subjectCard } from '../controls/subject-card';
-import { entityField, isRecord, listField, numberField, rawField, recordField, textField } from '../fields';
+import { holdsScript } from '../decluttering/scripted';
+import {
+  entityField,
+  isRecord,
+  listField,
+  numberField,
+  optional,
+  rawField,
+  recordField,
+  textField,
+} from '../fields';
 import { isPlainText } from '../parts/plain-text';
 import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { placeholderCard } from '../placeholder/placeholder';
 import { statusOf } from '../thermostat/status';
 import { thermostatCard } from '../thermostat/thermostat';
 import { controlTile } from './control-tile';
@@ -33,13 +44,23 @@ const simpleSchema = z.object({
   hide: recordField,
   setpoints: rawField,
   step_size: numberField,
+  limits: optional(z.object({ min: numberField, max: numberField })),
   service: recordField,
   control: rawField,
   tap_action: rawField,
   sensors: listField(readingSchema),
 });
 
-export const simpleThermostatCard: CardKind = orPlaceholder(
+/** simple-thermostat steps by half a degree whatever the entity's step is, and rounds to its decimals. */
+export const simpleThermostatCard: CardKind = (config, context) => {
+  // Its templates are in a language of their own.
+  if (holdsScript(config.sensors, (_, key) => key === 'template')) return placeholderCard(config, context);
+  const finest = 10 ** -(numberField.parse(config.decimals) ?? 1);
+  const step_size = Math.max(numberField.parse(config.step_size) || 0.5, finest);
+  return thermostatTile({ ...config, step_size }, context);
+};
+
+const thermostatTile: CardKind = orPlaceholder(
   defineCard(simpleSchema, (config, context) => {
     // A stepper can only call the entity's own service.
     if (config.service) throw new LeftToServer();
@@ -47,7 +68,15 @@ export const simpleThermostatCard: CardKind = orPlaceholder(
     return subjectCard(context, { ...config, name }, {}, (subject) => {
       const { entity } = subject;
       const step = config.step_size && config.step_size > 0 ? { step: config.step_size } : {};
-      const targets = climate.temperatureTargets(subject).map((amount) => ({ ...amount, ...step }));
+      const targets = climate
+        .temperatureTargets(subject)
+        .filter(({ field }) => isSettable(config.setpoints, field))
+        .map((amount) => ({
+          ...amount,
+          ...step,
+          min: Math.max(amount.min, config.limits?.min ?? -Infinity),
+          max: Math.min(amount.max, config.limits?.max ?? Infinity),
+        }));
       const isMeasured = !config.hide?.temperature && entity.attributes.current_temperature != null;
       const about = [
         !config.hide?.state && statusOf(subject, 'hvac_action').text,
@@ -57,16 +86,18 @@ export const simpleThermostatCard: CardKind = orPlaceholder(
         icon: textField.parse(config.header?.icon) ?? config.icon,
         secondary: about.filter(Boolean).join(' · '),
         actions: config,
-        controls: [
-          config.setpoints !== false && amountSteppers(subject, targets),
-          ...modeRows(subject, config.control),
-        ],
+        controls: [amountSteppers(subject, targets), ...modeRows(subject, config.control)],
       });
       const readings = (config.sensors ?? []).flatMap((sensor) => readingOf(context, entity, sensor));
       return readings.length > 0 ? joined(context, [tile, ...readingsPart(context, readings)]) : tile;
     });
   }),
 );
+
+function isSettable(setpoints: unknown, field: string): boolean {
+  if (!isRecord(setpoints)) return setpoints !== false;
+  return field in setpoints && !recordField.parse(setpoints[field])?.hide;
+}
 
 /** `control` lists kinds of mode, or maps each kind to the names and icons of its values. */
 function modeRows(subject: Subject, control: unknown): (ControlModel | undefined)[] {
@@ -104,14 +135,19 @@ function modeRow(subject: Subject, choice: Choice, options: RawConfig): ControlM
 /** mini-climate-card, whose `buttons` and `indicators` are mostly JavaScript and stay on the server. */
 export const miniClimateCard: CardKind = orPlaceholder((config, context) => {
   const target = recordField.parse(config.target_temperature);
+  const source = recordField.parse(recordField.parse(config.temperature)?.source);
   const overridden = [target, config.hvac_mode, config.fan_mode].filter(isRecord);
-  if (overridden.some((part) => part.change_action || part.source)) throw new LeftToServer();
+  if (source?.mapper || overridden.some((part) => part.change_action || part.source))
+    throw new LeftToServer();
   const control = { hvac: true, fan: !recordField.parse(config.fan_mode)?.hide };
-  return simpleThermostatCard({ ...config, step_size: target?.step, control }, context);
+  const step_size =
+    target?.step ?? context.home.state(String(config.entity))?.attributes.target_temp_step ?? 1;
+  const measured = source && { hide: { temperature: true }, sensors: [source] };
+  return thermostatTile({ ...config, ...measured, step_size, limits: target, control }, context);
 });
 
 export const betterMiniClimateCard: CardKind = (config, context) =>
-  simpleThermostatCard({ ...config, setpoints: config.disable_buttons !== true, control: ['hvac'] }, context);
+  thermostatTile({ ...config, setpoints: config.disable_buttons !== true, control: ['hvac'] }, context);
 
 /** For cards that are a dial above the modes. */
 export const dialThermostatCard: CardKind = (config, context) =>

@@ -67,7 +67,7 @@ export const timePickerCard: CardKind = defineCard(pickerSchema, (config, contex
 function timeButton(subject: Subject, icon: string, minutes: number): Button {
   const { s, entity } = subject;
   const ofDay = wrapped(minutes, MINUTES_IN_DAY);
-  const time = `${twoDigits(Math.floor(ofDay / 60))}:${twoDigits(ofDay % 60)}:00`;
+  const time = `${twoDigits(Math.floor(ofDay / 60))}:${twoDigits(ofDay % 60)}:${entity.state.slice(-2)}`;
   const service = entity.entityId.startsWith('time.') ? 'set_value' : 'set_datetime';
   const tap = callOn(entity, service, { time }, { state: entity.state.replace(/[\d:]{8}$/, time) });
   const spoken = formatDate(s.locale, ofDay * 60_000, {

@@ -1,4 +1,4 @@
-import { lookUp } from '@/entities/lookup';
+import { attributeText } from '@/entities/attribute-text';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import * as z from '@/libraries/zod';
@@ -31,6 +31,9 @@ export const vacuumCard: CardKind = defineCard(schema, (config, context) =>
   subjectCard(context, config, {}, (subject) => {
     const { entity } = subject;
     const battery = config.battery_entity ? readEntity(context, config.battery_entity) : undefined;
+    const charge = battery
+      ? stateText(context, battery)
+      : entity.attributes.battery_level != null && attributeText(context, entity, 'battery_level');
     const shortcuts = (config.shortcuts ?? []).map(({ name, icon, ...call }) =>
       actionButton(
         subject,
@@ -41,10 +44,7 @@ export const vacuumCard: CardKind = defineCard(schema, (config, context) =>
     );
     const toolbar = [...buttonRows(commandsOf(subject, config.actions), 4), ...buttonRows(shortcuts, 4)];
     const tile = controlTile(context, subject, {
-      secondary: [entity, battery ?? []]
-        .flat()
-        .map((each) => stateText(context, each))
-        .join(' · '),
+      secondary: [stateText(context, entity), charge].filter(Boolean).join(' · '),
       controls: [...(config.show_toolbar === false ? [] : toolbar), choiceSelect(subject, VACUUM_FAN_SPEED)],
     });
     const stats = statsOf(context, entity, config.stats?.[entity.state] ?? config.stats?.default);
@@ -60,45 +60,7 @@ export const vacuumMapCard: CardKind = (config, context) =>
     context,
   );
 
-const XIAOMI_SERVICES = {
-  start: 'start',
-  pause: 'pause',
-  stop: 'stop',
-  locate: 'locate',
-  return: 'return_to_base',
-};
-
-/** xiaomi-vacuum-card. Its own calls all go to its entity. */
-export const xiaomiVacuumCard: CardKind = ({ entity, name, buttons, state, attributes }, context) => {
-  const entriesOf = (group: unknown): [string, RawConfig][] =>
-    Object.entries(recordField.parse(group) ?? {}).flatMap(([key, each]) =>
-      isRecord(each) ? [[key, each]] : [],
-    );
-  const calls = entriesOf(buttons)
-    .filter(([, { service, show }]) => service && show !== false)
-    .map(([key, { label, service_data, ...call }]) => ({
-      ...call,
-      replaces: lookUp(XIAOMI_SERVICES, key),
-      name: label,
-      service_data: { entity_id: entity, ...recordField.parse(service_data) },
-    }));
-  const stats = [...entriesOf(state), ...entriesOf(attributes)]
-    .filter(([, { key }]) => key)
-    .map(([, { key, label, unit }]) => ({ attribute: key, subtitle: label, unit }));
-  return vacuumCard(
-    {
-      entity,
-      name,
-      show_toolbar: buttons !== false,
-      actions: Object.fromEntries(calls.flatMap((call) => (call.replaces ? [[call.replaces, call]] : []))),
-      shortcuts: calls.filter(({ replaces }) => !replaces),
-      stats: { default: stats },
-    },
-    context,
-  );
-};
-
-/** A config's `actions` replace the calls of the buttons, by the name of the service. */
+/** A config's `actions` replace the calls of the buttons, by the name of the service. False hides one. */
 function commandsOf(subject: Subject, actions: RawConfig = {}): Button[] {
   const commands = vacuumCommands(subject.entity);
   return ['start_pause', 'stop', 'locate', 'return_home'].flatMap((key) => {
@@ -107,6 +69,7 @@ function commandsOf(subject: Subject, actions: RawConfig = {}): Button[] {
     const button = commandButton(subject, command);
     const resumes = command.service === 'start' && subject.entity.state === 'paused';
     const own = actions[resumes ? 'resume' : command.service];
+    if (own === false) return [];
     if (!isRecord(own) || !button.tap) return button;
     return {
       ...actionButton(subject, { ...own, action: 'perform-action' }, button, subject.name),

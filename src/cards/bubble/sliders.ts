@@ -68,7 +68,7 @@ function sending(slider: SliderModel, dataFor: (value: number) => Record<string,
 }
 
 /** The highest value at the start of the track. */
-export function inverted(slider: SliderModel): SliderModel {
+function inverted(slider: SliderModel): SliderModel {
   const mirrored = (value: number): number => Number((slider.min + slider.max - value).toFixed(8));
   const least = slider.skipsMin ? slider.min + slider.step : slider.min;
   return {

@@ -20,9 +20,8 @@ describe('template cards', () => {
     const card = { type: 'tile', entity: 'sensor.[[room]]_[[kind]]', name: '[[name]]' };
     const template = { default: [{ room: 'hall' }, { kind: 'heat' }], card };
     expect(use(template, [{ room: 'attic' }]).texts).toEqual(['Attic', '21 °C']);
-    expect(use(template, { room: 'attic', name: 'Up in [[kind]]' }, 'streamline').texts[0]).toBe(
-      'Up in heat',
-    );
+    expect(use(template, { room: 'attic', name: 'Up in [[kind]]' }).texts[0]).toBe('Up in heat');
+    expect(use(template, { room: 'attic' }, 'streamline').texts).toEqual(['Attic', '21 °C']);
   });
 
   it('puts any value in whole', () => {

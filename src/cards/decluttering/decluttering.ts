@@ -6,17 +6,18 @@ import { expanding } from '../parts/expansion';
 import { placeholderCard } from '../placeholder/placeholder';
 import { wrapperSchema } from '../stack/wrappers';
 import { unscriptedCard } from './scripted';
-import { filled, variablesOf } from './variables';
+import { filled, variablesOf, type Variable } from './variables';
 
 /** A template that the dashboard lacks may lie in a file of the card's own, which only the server reads. */
 function templateCard(
   shelf: string,
+  inOrder: (own: Variable[], defaults: Variable[]) => Variable[],
   resolve: (card: RawConfig, context: CardContext) => Card | null,
 ): CardKind {
   return (config, context) => {
     const template = lookUp(recordField.parse(context.dashboard[shelf]), textField.parse(config.template));
     if (!isRecord(template) || !template.card) return placeholderCard(config, context);
-    const variables = [...variablesOf(config.variables), ...variablesOf(template.default)];
+    const variables = inOrder(variablesOf(config.variables), variablesOf(template.default));
     return expanding(context, (spend) => {
       const card = filled(template.card, variables, spend);
       return resolve(isRecord(card) ? card : {}, context);
@@ -24,12 +25,17 @@ function templateCard(
   };
 }
 
-export const declutteringCard: CardKind = templateCard('decluttering_templates', (card, context) =>
-  wrapped(context.card(card)),
+export const declutteringCard: CardKind = templateCard(
+  'decluttering_templates',
+  (own, defaults) => [...own, ...defaults],
+  (card, context) => wrapped(context.card(card)),
 );
 
-export const streamlineCard: CardKind = templateCard('streamline_templates', (card, context) =>
-  unscriptedCard(card, context, (_, key) => key.endsWith('_javascript')),
+/** Its defaults are filled in first, so they may use the card's variables. */
+export const streamlineCard: CardKind = templateCard(
+  'streamline_templates',
+  (own, defaults) => [...new Map([...defaults, ...own])],
+  (card, context) => unscriptedCard(card, context, (_, key) => key.endsWith('_javascript')),
 );
 
 export const configTemplateCard: CardKind = (config, context) => {

@@ -21,7 +21,7 @@ import { powerWheelCard } from '../adapters/power-wheel';
 import { purifierCard } from '../adapters/purifier';
 import { rokuCard } from '../adapters/roku';
 import { schedulerCard } from '../adapters/scheduler';
-import { shutterCard, sliderCard } from '../adapters/sliders';
+import { mySliderCard, shutterCard, sliderButtonCard } from '../adapters/sliders';
 import { sunCard } from '../adapters/sun';
 import { surveillanceCard } from '../adapters/surveillance';
 import {
@@ -32,7 +32,8 @@ import {
 } from '../adapters/thermostats';
 import { flipdownTimerCard, timePickerCard } from '../adapters/time-cards';
 import { upcomingMediaCard } from '../adapters/upcoming-media';
-import { vacuumCard, vacuumMapCard, xiaomiVacuumCard } from '../adapters/vacuums';
+import { vacuumCard, vacuumMapCard } from '../adapters/vacuums';
+import { xiaomiVacuumCard } from '../adapters/xiaomi-vacuum';
 import { autoEntitiesCard } from '../auto-entities/auto-entities';
 import { barCard } from '../bar-card/bar-card';
 import { progressCard } from '../bar-card/progress-card';
@@ -92,8 +93,8 @@ export const customCards: CardFamily = {
   'custom:mini-media-player': () => miniMediaPlayerCard,
   'custom:minimalistic-area-card': () => minimalisticAreaCard,
   'custom:modern-circular-gauge': () => templatedGaugeCard,
-  'custom:my-slider': () => sliderCard,
-  'custom:my-slider-v2': () => sliderCard,
+  'custom:my-slider': () => mySliderCard,
+  'custom:my-slider-v2': () => mySliderCard,
   'custom:navbar-card': () => navbarCard,
   'custom:neerslag-card': () => neerslagCard,
   'custom:plotly-graph': () => plotlyCard,
@@ -107,7 +108,7 @@ export const customCards: CardFamily = {
   'custom:scheduler-card': () => schedulerCard,
   'custom:shutter-card': () => shutterCard,
   'custom:simple-thermostat': () => simpleThermostatCard,
-  'custom:slider-button-card': () => sliderCard,
+  'custom:slider-button-card': () => sliderButtonCard,
   'custom:streamline-card': () => streamlineCard,
   'custom:sun-card': () => sunCard,
   'custom:surveillance-card': () => surveillanceCard,

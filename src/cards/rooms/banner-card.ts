@@ -2,7 +2,7 @@ import { toggleControl } from '@/entities/actions';
 import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
-import { domainOf, type EntityState } from '@/home-assistant/entity';
+import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
 import { entitySymbol, type Cell } from '../adapters/cells';
 import { defineCard, type CardContext, type CardKind, type RawConfig } from '../card';
@@ -69,7 +69,8 @@ function cellOf(context: CardContext, entity: EntityState, listed: RawConfig): C
   });
   const name = entry.name === undefined ? friendlyName(entity) : textField.parse(entry.name);
   const spoken = name || friendlyName(entity);
-  const unit = entry.unit === false ? false : textField.parse(entry.unit);
+  const ownUnit = entry.attribute && textAttribute(entity, 'unit_of_measurement');
+  const unit = entry.unit === false ? false : (textField.parse(entry.unit) ?? ownUnit);
   const state = formattedValue(context, entity, { attribute: entry.attribute, unit });
   const span = entry.size === 'full' ? Infinity : numberField.parse(entry.size);
   if (!entry.action && !entry.attribute && SWITCHED.includes(entry.domain ?? domainOf(entityId))) {

@@ -7,7 +7,6 @@ import * as z from '@/libraries/zod';
 import { entitySymbol, type Cell } from '../adapters/cells';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { formattedValue } from '../entities/custom/multiple-entity-format';
-import { TOGGLE_DOMAINS } from '../entities/rows/devices';
 import { flagField, rawField, textField } from '../fields';
 import { entityList } from '../parts/entity-list';
 import { unlessScripted } from '../parts/unless-scripted';
@@ -36,6 +35,8 @@ const schema = z.object({
 
 type AreaConfig = z.output<typeof schema>;
 type Entry = Partial<z.output<typeof entry>> & { entity: string };
+
+const TOGGLE_DOMAINS = 'automation fan group humidifier input_boolean light switch'.split(' ');
 
 const isSensor = ({ entity }: Entry): boolean => domainOf(entity).endsWith('sensor');
 
