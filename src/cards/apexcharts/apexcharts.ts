@@ -53,22 +53,28 @@ export const apexchartsCard: CardKind = (raw, context) => {
             : drawChart(area, timeChart(context, config, span, charted), style),
         legend: charted
           .filter(({ series }) => hasLegend && series.show.in_legend !== false)
-          .map(({ name, color, last, series, worded }) => ({
-            name,
-            color,
-            value: series.show.legend_value === false ? undefined : worded(last).text,
+          .map((track) => ({
+            name: track.name,
+            color: track.color,
+            value: track.series.show.legend_value === false ? undefined : legendValue(context, config, track),
           })),
       },
     ],
   });
 };
 
+function ringShare({ last, series: { min = 0, max = 100 } }: Track): number {
+  return last === null || max === min ? 0 : (last - min) / (max - min);
+}
+
+function legendValue({ locale }: CardContext, config: ApexConfig, track: Track): string {
+  if (config.chart_type !== 'radialBar' || track.last === null) return track.worded(track.last).text;
+  return formatNumber(locale, ringShare(track), { style: 'percent', maximumFractionDigits: 1 });
+}
+
 function roundChart(area: Rect, context: CardContext, config: ApexConfig, tracks: Track[]): SceneNode {
   if (config.chart_type === 'radialBar') {
-    const shares = tracks.map(({ color, last, series: { min = 0, max = 100 } }) => ({
-      color,
-      value: last === null || max === min ? 0 : (last - min) / (max - min),
-    }));
+    const shares = tracks.map((track) => ({ color: track.color, value: ringShare(track) }));
     const only = shares.length === 1 && tracks[0]?.last !== null ? shares[0] : undefined;
     return drawRings(
       area,

@@ -56,3 +56,13 @@ test("the day before the chart is no part of its first day's group", () => {
 test('`entities` is another name for `series`', () => {
   expect(headline({ series: undefined, entities: [{ entity: 'sensor.a' }] }, {})).toEqual(['1', 'kWh', 'A']);
 });
+
+test("a radial chart's legend tells each share, as its ring does", () => {
+  const config = { chart_type: 'radialBar', series: [84, 168].map((max) => ({ entity: 'sensor.a', max })) };
+  expect(textsOf(drawCard(apexchartsCard(config, seriesContext({ entities }, {})), 364))).toEqual([
+    'A',
+    '50%',
+    'A',
+    '25%',
+  ]);
+});

@@ -12,6 +12,7 @@ const sourceField = optional(
 
 export const countdownSchema = z.object({
   active_state: listField(z.string()),
+  state: optional(z.object({ fixed: textField })),
   state_attribute: textField,
   guess_mode: flagField,
   duration: sourceField,
@@ -43,11 +44,16 @@ export function countdownOf(subject: Subject, config: Config): Countdown | undef
   const givenEnd = finish ?? moment('end_time');
   const start = givenStart ?? Date.parse(entity.lastChanged);
   const end = givenEnd ?? (duration === undefined ? undefined : start + 1000 * duration);
-  const remaining = reported ?? (end === undefined ? 0 : (end - s.now) / 1000);
+  // A reported time is as old as its entity's last update, so a known end comes first.
+  const isEndKnown = givenEnd !== undefined || (givenStart !== undefined && duration !== undefined);
+  const remaining = (isEndKnown ? undefined : reported) ?? (end === undefined ? 0 : (end - s.now) / 1000);
 
   const state = config.state_attribute ? lookUp(entity.attributes, config.state_attribute) : entity.state;
   const isGuessed = config.guess_mode && (givenEnd ?? givenStart) !== undefined && start <= s.now;
-  const isActive = isGuessed || (config.active_state ?? ACTIVE_STATES).includes(String(state));
+  const fixed = config.state?.fixed;
+  const isActive =
+    isGuessed ||
+    (fixed ? fixed === 'active' : (config.active_state ?? ACTIVE_STATES).includes(String(state)));
   if (!isActive || !(remaining > 0)) return undefined;
   return { remaining, duration: duration ?? (end === undefined ? undefined : (end - start) / 1000) };
 }

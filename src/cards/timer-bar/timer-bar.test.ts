@@ -19,6 +19,9 @@ test.each([
   [{ entities: ['switch.fan'], duration: { fixed: '0:20:00' } }, '15:00'],
   [{ entity: 'switch.fan', remain_time: { entity: 'sensor.minutes_left', units: 'minutes' } }, '1:15:00'],
   [{ entity: 'switch.fan', duration: { fixed: '0:01:00' } }, 'On'],
+  [{ entity: 'switch.hose', remain_time: { fixed: '0:05:00' } }, '30:00'],
+  [{ entity: 'switch.pump', state: { fixed: 'active' } }, '30:00'],
+  [{ entity: 'switch.hose', state: { fixed: 'idle' } }, 'On'],
   [{ entity: 'switch.pump' }, 'Off'],
   [{ entity: 'switch.pump', guess_mode: true }, '30:00'],
 ])('%j shows %s', (config, time) => {
