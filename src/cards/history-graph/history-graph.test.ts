@@ -135,7 +135,7 @@ test.each([
   );
   const nodes = drawCard(historyGraphCard({ entities: [entityId] }, context), 364);
   const shaded = marksOf(nodes)
-    .filter(({ path }) => typeof path.fill === 'string')
+    .filter(({ path }) => path.fill)
     .flatMap(({ shapes }) => shapes.flat().map(({ x }) => hoursAgoAt(nodes, x)));
   expect(new Set(shaded)).toEqual(new Set([16, 8]));
 });

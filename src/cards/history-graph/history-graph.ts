@@ -105,7 +105,8 @@ function linePanel(
     name === undefined ? [] : { name, value: present, color: line.color },
   );
   // Several fills would muddy one another.
-  const fill = named.length === 1 ? { opacity: 0.24, fade: true } : undefined;
+  const isShaded = lines.some(({ line }) => line.fill);
+  const fill = named.length === 1 && !isShaded ? { opacity: 0.24, fade: true } : undefined;
   const chart: Chart = {
     ...frame,
     start: range.start,
