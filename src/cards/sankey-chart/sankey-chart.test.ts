@@ -35,3 +35,8 @@ test('nodes and links: a passthrough is passed, and a link that leads back is dr
 test('amounts over a period are left to the server', () => {
   expect(sankey({ sections: [], time_period_from: 'now/d' }).drawn).toEqual(['placeholder']);
 });
+
+test.each(['children_sum', 'parents_sum'])('amounts that %s reconciles are left to the server', (option) => {
+  const mains = { entity_id: 'sensor.mains', [option]: { should_be: 'equal', reconcile_to: 'min' } };
+  expect(sankey({ sections: [{ entities: [mains] }] }).drawn).toEqual(['placeholder']);
+});

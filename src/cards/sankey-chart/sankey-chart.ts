@@ -5,6 +5,7 @@ import { formatNumber } from '@/i18n/format';
 import { clamp } from '@/libraries/es-toolkit';
 import * as z from '@/libraries/zod';
 import { defineCard, type CardKind } from '../card';
+import { holdsScript } from '../decluttering/scripted';
 import { sankeyPanel } from '../energy/sankey/sankey-panel';
 import {
   energySankeyCard,
@@ -33,7 +34,8 @@ const OTHER_AMOUNTS = ['energy_date_selection', 'time_period_from', 'convert_uni
 /** sankey-chart. Its `autoconfig` draws the energy settings, as the built-in sankeys do. */
 export const sankeyChartCard: CardKind = orPlaceholder((config, context) => {
   const others = OTHER_AMOUNTS.slice(config.autoconfig ? 1 : 0);
-  if (others.some((key) => config[key])) throw new LeftToServer();
+  const reconciles = holdsScript(config, (value, key) => !!value && /^(children|parents)_sum$/.test(key));
+  if (reconciles || others.some((key) => config[key])) throw new LeftToServer();
   if (!config.autoconfig) return presentSankey(config, context);
   const mode = textField.parse(recordField.parse(config.autoconfig)?.mode);
   const kinds = {

@@ -30,6 +30,7 @@ export const columnSchema = z.object({
   tap_action: rawField,
   multi_delimiter: textField,
   no_auto_format: flagField,
+  sort_unmodified: flagField,
 });
 
 export type Column = z.output<typeof columnSchema>;

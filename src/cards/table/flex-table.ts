@@ -7,6 +7,7 @@ import { defineCard, type CardContext, type CardKind } from '../card';
 import { flagField, isRecord, listField, numberField, rawField, textField } from '../fields';
 import { entityList } from '../parts/entity-list';
 import { regexTest } from '../parts/pattern';
+import { asText } from '../parts/template';
 import { spokenControl } from '../picture/spoken-control';
 import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 import { cellText, columnData, columnSchema, selectorOf, type Column } from './flex-columns';
@@ -31,6 +32,8 @@ type FlexConfig = z.output<typeof schema>;
 interface FlexRow {
   entityId: string;
   cells: (string | undefined)[];
+  /** What each column is sorted by. */
+  keys: (string | undefined)[];
 }
 
 const OTHER_SOURCES = ['action', 'service', 'static_data'];
@@ -50,7 +53,7 @@ export const flexTableCard: CardKind = orPlaceholder(
       .filter(({ cells }) => !config.strict || !cells.includes(undefined))
       .sort((one, other) =>
         order.reduce(
-          (found, { index, sign }) => found || sign * compare(one.cells[index], other.cells[index]),
+          (found, { index, sign }) => found || sign * compare(one.keys[index], other.keys[index]),
           0,
         ),
       );
@@ -89,13 +92,14 @@ function entitiesOf(context: CardContext, entities: unknown): EntityState[] {
 function rowsOf(context: CardContext, config: FlexConfig, entity: EntityState): FlexRow[] {
   const data = config.columns.map((column) => columnData(context, entity, column, !!config.auto_format));
   const lists = data.filter((each) => Array.isArray(each));
-  return range(lists.length > 0 ? Math.max(...lists.map(({ length }) => length)) : 1).map((item) => ({
-    entityId: entity.entityId,
-    cells: config.columns.map((column, at) => {
-      const value = data[at];
-      return cellText(context, column, Array.isArray(value) ? value[item] : value);
-    }),
-  }));
+  return range(lists.length > 0 ? Math.max(...lists.map(({ length }) => length)) : 1).map((item) => {
+    const values = data.map((value): unknown => (Array.isArray(value) ? value[item] : value));
+    const cells = config.columns.map((column, at) => cellText(context, column, values[at]));
+    const keys = config.columns.map(({ sort_unmodified }, at) =>
+      sort_unmodified ? asText(values[at]) : cells[at],
+    );
+    return { entityId: entity.entityId, cells, keys };
+  });
 }
 
 /** Each of `sort_by` names a column, and may end in a sign. */

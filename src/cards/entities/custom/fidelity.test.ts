@@ -89,3 +89,9 @@ test('slider-entity-row counts the limits of `brightness` up to 255', () => {
   const config = { entity: 'light.desk', attribute: 'brightness', max: 102, full_row: true };
   expect(Math.max(...callsOf(row('slider-entity-row', config)).map(({ data }) => data.brightness))).toBe(102);
 });
+
+test('the switch of template-entity-row shows `active`, and so acts the other way', () => {
+  const config = { entity: 'switch.pump', toggle: true };
+  expect(servicesOf(row('template-entity-row', { ...config, active: true }))).toEqual(['turn_off']);
+  expect(servicesOf(row('template-entity-row', config))).toEqual(['turn_on']);
+});

@@ -39,11 +39,13 @@ export const templateEntityRow: RowKind = (config, context) => {
   const value = config.state === undefined && entity ? stateText(context, entity) : (state ?? '');
   const control = actionControl(context, action, entity?.entityId, name);
   const spoken = locale.t('entity.spoken', { name, state: value });
+  const isOverridden = option('active') !== undefined && entity?.state !== 'unavailable';
+  const switched = entity && isOverridden ? { ...entity, state: isSet('active') ? 'on' : 'off' } : entity;
   return rowLayout(theme, {
     badge,
     name,
     secondary,
-    end: entity && toggles ? toggleEnd({ s: context, entity, name }) : textEnd(theme, value),
+    end: switched && toggles ? toggleEnd({ s: context, entity: switched, name }) : textEnd(theme, value),
     control: control?.tap.kind === 'open' ? { ...control, label: spoken } : control,
   });
 };
