@@ -1,5 +1,6 @@
 import { domainOf, type EntityDisplay, type EntityState } from '@/home-assistant/entity';
 import { group } from '@/libraries/d3-array';
+import { remembered } from '@/remembered';
 import type { Home } from '@/snapshot/home';
 import { areaRegistry, deviceRegistry, type Area, type Device } from '@/snapshot/resources/registries';
 import { deviceClassOf } from './domains';
@@ -23,6 +24,8 @@ export interface Inventory {
   areas: Area[];
   /** Without an id, those in no area. */
   inArea(areaId: string | undefined): Item[];
+  /** As `select` gives them. A summary asks several times for one picture, so pass the same list. */
+  selected(rules: Rule[]): Item[];
 }
 
 const inventories = new WeakMap<EntityState[], Inventory>();
@@ -37,7 +40,13 @@ export function inventoryOf(home: Home): Inventory {
   const areas = home.read(areaRegistry) ?? [];
   const items = states.map((entity) => itemOf(home, entity)).filter(({ display }) => !display?.hidden);
   const byArea = group(items, ({ area }) => area?.id);
-  const inventory: Inventory = { items, areas, inArea: (areaId) => byArea.get(areaId) ?? [] };
+  const selections = new Map<Rule[], Item[]>();
+  const inventory: Inventory = {
+    items,
+    areas,
+    inArea: (areaId) => byArea.get(areaId) ?? [],
+    selected: (rules) => remembered(selections, rules, () => select(items, rules)),
+  };
   inventories.set(states, inventory);
   return inventory;
 }

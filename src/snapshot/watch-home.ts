@@ -21,7 +21,8 @@ export function watchHome(first: Home): WatchedHome {
     home: {
       state: (id) => noted(`state ${id}`, (home) => home.state(id)),
       isFetched: (id) => noted(`isFetched ${id}`, (home) => home.isFetched(id)),
-      display: (id) => noted(`display ${id}`, (home) => home.display(id)),
+      display: (id) =>
+        hasListedAll ? source.display(id) : noted(`display ${id}`, (home) => home.display(id)),
       allStates() {
         hasListedAll = true;
         return source.allStates();

@@ -75,7 +75,8 @@ async function fetchView(
   let waiting: ReturnType<typeof setTimeout> | undefined;
   const foreseen = pause(HEAD_START_MS).then(() => {
     const needs = foresee(config, size, view);
-    if (shortcuts) waiting = setTimeout(shortcuts.onWaiting, IDLE_MS);
+    // Drawing from every stored entity would outlast the wait.
+    if (shortcuts && !needs?.allEntities) waiting = setTimeout(shortcuts.onWaiting, IDLE_MS);
     return needs;
   });
 

@@ -1,5 +1,5 @@
 import { actionControl } from '@/entities/actions';
-import { inventoryOf, select } from '@/entities/inventory';
+import { inventoryOf } from '@/entities/inventory';
 import { TOPICS, type TopicName } from '@/entities/topics';
 import * as z from '@/libraries/zod';
 import { alertEntitiesField } from '../alert/alert-entities';
@@ -18,7 +18,7 @@ const schema = z.object({
 export const homeSummaryCard: CardKind = defineCard(schema, (config, context) => {
   const { summary, alert_entities: alerts = [], tap_action: action = { action: 'none' } } = config;
   const { icon, color, rules } = TOPICS[summary];
-  const items = rules.length > 0 ? select(inventoryOf(context.home).items, rules) : [];
+  const items = rules.length > 0 ? inventoryOf(context.home).selected(rules) : [];
   const primary = context.locale.t(`generated.topic.${summary}`);
   return summaryTile(context, {
     icon,
