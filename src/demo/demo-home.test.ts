@@ -303,3 +303,17 @@ test('pictures are PNGs of the width asked for, at known paths only', () => {
   ];
   expect(paths.map((path) => home.picture(path) !== undefined)).toEqual([true, true, false, false]);
 });
+
+test.each([
+  [undefined, 11],
+  ['sun', 10],
+  ['wed', 6],
+])("a statistic's week with the first day %s begins on May %i", async (first_weekday, day) => {
+  const statistic_id = houseEntities().find((spec) => spec.sumAt).id;
+  const change = (period) =>
+    ask({ type: 'recorder/statistic_during_period', statistic_id, types: ['change'], ...period });
+  const since = (date) => change({ fixed_period: { start_time: new Date(2026, 4, date).toISOString() } });
+  const week = await change({ calendar: { period: 'week', first_weekday } });
+  expect(week).toEqual(await since(day));
+  expect(week).not.toEqual(await since(day - 1));
+});

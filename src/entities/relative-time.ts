@@ -1,14 +1,11 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import { formatDate } from '@/i18n/format';
-import type { Language } from '@/i18n/languages';
 import type { Locale } from '@/i18n/locale';
+import { daysIntoWeek } from '@/i18n/week';
 import type { Surroundings } from './surroundings';
 
 type Unit = 'second' | 'minute' | 'hour' | 'day' | 'week' | 'month' | 'year';
 type Distance = [amount: number, unit: Unit];
-
-/** Sunday is 0. Other languages start their week on Monday. */
-export const FIRST_WEEKDAY: Partial<Record<Language, number>> = { en: 0, hi: 0, ja: 0, ko: 0, ar: 6 };
 
 /** "5 minutes ago", "tomorrow". Hermes has no Intl.RelativeTimeFormat. */
 export function relativeTime({ locale, now }: Pick<Surroundings, 'locale' | 'now'>, time: number): string {
@@ -38,8 +35,8 @@ function distance(locale: Locale, from: number, to: number): Distance {
   const [start, end] = [calendarDay(locale, from), calendarDay(locale, to)];
   const days = end.diff(start, 'day');
   if (days === 0) return hours;
-  const daysIntoWeek = (start.day() - (FIRST_WEEKDAY[locale.language] ?? 1) + 7) % 7;
-  const weeks = Math.floor((daysIntoWeek + days) / 7);
+  // Not the profile's week, which would cost each refresh of a tile one more command.
+  const weeks = Math.floor((daysIntoWeek(start, locale.firstWeekday) + days) / 7);
   if (Math.abs(days) < 5 || weeks === 0) return [days, 'day'];
   const months = end.startOf('month').diff(start.startOf('month'), 'month');
   if (Math.abs(weeks) < 4 || months === 0) return [weeks, 'week'];

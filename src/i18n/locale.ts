@@ -1,5 +1,6 @@
 import { isLanguage, type Language } from './languages';
 import { translatorFor, type Translate } from './translator';
+import { firstWeekdayIn, type Weekday } from './week';
 
 export interface Locale {
   language: Language;
@@ -8,6 +9,8 @@ export interface Locale {
   rightToLeft: boolean;
   hour12: boolean;
   timeZone: string;
+  /** By the language alone. The user's profile on the server can name another. */
+  firstWeekday: Weekday;
   t: Translate;
 }
 
@@ -28,6 +31,8 @@ export function createLocale(choice: Language | 'system', { tags, hour12, timeZo
     rightToLeft: language === 'ar',
     hour12,
     timeZone,
+    // English without a region stands in for the phone's own language, which has its own week.
+    firstWeekday: firstWeekdayIn(tag === 'en' ? (tags[0] ?? tag) : tag),
     t: translatorFor(language, tag),
   };
 }

@@ -1,4 +1,5 @@
 import { namedColor } from '@/entities/color';
+import { firstWeekday } from '@/entities/first-weekday';
 import { calendarDay } from '@/entities/relative-time';
 import { capitalised } from '@/entities/words';
 import { isEntityId } from '@/home-assistant/entity';
@@ -60,6 +61,7 @@ function calendarOf(
   const events = calendars.flatMap((calendar) => calendar.events ?? []);
   const lacking = calendars.filter((calendar) => !calendar.events);
   const today = calendarDay(locale, context.now);
+  const weekStart = (isMonth && firstWeekday(context)) || locale.firstWeekday;
   const days = range(listed).map((at) => today.add(at, 'day'));
   const title = config.title ?? capitalised(dayText(locale, today, { month: 'long', year: 'numeric' }));
 
@@ -71,7 +73,7 @@ function calendarOf(
       trouble || (rows.length === 0 && (isMonth ? 'list.calendar.noneAhead' : 'list.calendar.empty'));
     const body = stacked([
       cardTitle(theme, width, { title, overlap: 16 }),
-      ...(isMonth ? [monthGrid(context, today, events, width)] : []),
+      ...(isMonth ? [monthGrid(context, today, weekStart, events, width)] : []),
       ...(note ? [remark(theme, locale.t(note), width)] : []),
       ...rows,
     ]);

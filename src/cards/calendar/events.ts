@@ -24,10 +24,20 @@ export function shownEvent(locale: Locale, event: CalendarEvent, color: Color): 
   return [{ summary: event.summary, color, ...days, ...(isTimed && { times: { start, end } }) }];
 }
 
-/** Those that last all day come first. */
+/** The earlier first, then the longer, then by name. One that lasts whole days begins before any other of its day. */
+function inOrder(one: ShownEvent, other: ShownEvent): number {
+  return (
+    one.firstDay.diff(other.firstDay) ||
+    (one.times?.start ?? 0) - (other.times?.start ?? 0) ||
+    other.lastDay.diff(one.lastDay) ||
+    (other.times?.end ?? 0) - (one.times?.end ?? 0) ||
+    one.summary.localeCompare(other.summary)
+  );
+}
+
 export function eventsOn(events: ShownEvent[], day: Dayjs): ShownEvent[] {
   const time = day.valueOf();
   return events
     .filter(({ firstDay, lastDay }) => firstDay.valueOf() <= time && time <= lastDay.valueOf())
-    .sort((one, other) => (one.times?.start ?? 0) - (other.times?.start ?? 0));
+    .sort(inOrder);
 }

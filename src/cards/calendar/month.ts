@@ -1,7 +1,7 @@
 import type { Dayjs } from 'dayjs';
-import { FIRST_WEEKDAY } from '@/entities/relative-time';
 import type { Surroundings } from '@/entities/surroundings';
 import { formatNumber } from '@/i18n/format';
+import { daysIntoWeek, type Weekday } from '@/i18n/week';
 import { range } from '@/libraries/d3-array';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, columns, rect } from '@/scene/shapes';
@@ -17,10 +17,16 @@ const DOT = 4;
 const MOST_DOTS = 3;
 
 /** The weeks of this month, with a dot under a day for each of its first events. */
-export function monthGrid(s: Surroundings, today: Dayjs, events: ShownEvent[], width: number): Block {
+export function monthGrid(
+  s: Surroundings,
+  today: Dayjs,
+  weekStart: Weekday,
+  events: ShownEvent[],
+  width: number,
+): Block {
   const { locale, theme } = s;
   const first = today.startOf('month');
-  const lead = (first.day() - (FIRST_WEEKDAY[locale.language] ?? 1) + 7) % 7;
+  const lead = daysIntoWeek(first, weekStart);
   const weeks = Math.ceil((lead + today.daysInMonth()) / 7);
   const dayAt = (at: number): Dayjs => first.add(at - lead, 'day');
   const cells = (y: number, height: number): Rect[] => columns(rect(8, y, width - 16, height), 7);

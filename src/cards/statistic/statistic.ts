@@ -1,4 +1,5 @@
 import { actionControl } from '@/entities/actions';
+import { firstWeekday } from '@/entities/first-weekday';
 import { entityIcon } from '@/entities/icon';
 import { numberText } from '@/entities/quantity';
 import * as z from '@/libraries/zod';
@@ -12,7 +13,6 @@ import { noticeCard } from '../parts/notice';
 import { shownDay } from '../series/calendar-range';
 import { READING_GRID, readingCard } from '../series/reading-card';
 import { statisticName } from '../series/statistic-name';
-import { firstWeekday } from './first-weekday';
 
 const schema = z.object({
   entity: entityField,

@@ -11,6 +11,7 @@ import { layered, padded, stacked, type Block } from '../parts/block';
 import { controlArea } from '../parts/control';
 import { dayText, nearDayName } from '../parts/day-text';
 import { textBlock } from '../parts/text-block';
+import { descriptionText } from './description';
 import { dueDay, hasDueTime, isDone, type ShownItem } from './items';
 
 export const ITEM_HEIGHT = 44;
@@ -35,7 +36,7 @@ export function itemRow(
   );
   const lines = stacked([
     done ? struckThrough(summary) : summary,
-    textBlock(item.description ?? '', { size: 12, color: theme.secondaryText }, room, 2),
+    textBlock(descriptionText(item.description ?? ''), { size: 12, color: theme.secondaryText }, room, 2),
     textBlock(
       due?.text ?? '',
       { size: 12, color: due?.isPast && !done ? theme.error : theme.secondaryText },
@@ -68,8 +69,12 @@ function dueOf(s: Surroundings, item: ShownItem): { text: string; isPast: boolea
   const [day, time] = [dueDay(s.locale, item), parseTime(item.due)];
   if (!day || time === undefined) return undefined;
   if (hasDueTime(item)) return { text: timeText(s, time), isPast: time < s.now };
+  const today = calendarDay(s.locale, s.now);
+  const year = day.isSame(today, 'year') ? undefined : 'numeric';
   return {
-    text: nearDayName(s, day) ?? dayText(s.locale, day, { weekday: 'short', month: 'short', day: 'numeric' }),
-    isPast: day.isBefore(calendarDay(s.locale, s.now), 'day'),
+    text:
+      nearDayName(s, day) ??
+      dayText(s.locale, day, { weekday: 'short', year, month: 'short', day: 'numeric' }),
+    isPast: day.isBefore(today, 'day'),
   };
 }

@@ -1,10 +1,12 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import type { Control } from '@/entities/actions';
-import { calendarDay, FIRST_WEEKDAY } from '@/entities/relative-time';
+import { firstWeekday } from '@/entities/first-weekday';
+import { calendarDay } from '@/entities/relative-time';
 import type { Surroundings } from '@/entities/surroundings';
 import { parseTime } from '@/entities/time-text';
 import type { EntityState } from '@/home-assistant/entity';
 import type { Locale } from '@/i18n/locale';
+import { daysIntoWeek } from '@/i18n/week';
 import type { TodoItem } from '@/snapshot/resources/todo';
 
 export const COMPLETED = 'completed';
@@ -63,23 +65,31 @@ export function dueDay(locale: Locale, item: TodoItem): Dayjs | undefined {
   return time === undefined ? undefined : hasDueTime(item) ? calendarDay(locale, time) : dayjs(time);
 }
 
-/** Whether it is due by the end of the present day, week, month or year, or of one so many later. */
-export function isDueWithin({ locale, now }: Surroundings, item: TodoItem, limit: DuePeriod): boolean {
-  const today = calendarDay(locale, now);
-  const daysLeftInWeek = ((FIRST_WEEKDAY[locale.language] ?? 1) + 6 - today.day()) % 7;
-  const moved = today.add(limit.offset ?? 0, limit.period);
-  const last = limit.period === 'week' ? moved.add(daysLeftInWeek, 'day') : moved.endOf(limit.period);
-  return dueDay(locale, item)?.isAfter(last, 'day') === false;
+/** The last day of the present day, week, month or year, or of one so many later. */
+export function lastDayOf(s: Surroundings, { period, offset = 0 }: DuePeriod): Dayjs {
+  const day = calendarDay(s.locale, s.now).add(offset, period);
+  if (period !== 'week') return day.endOf(period);
+  return day.add(6 - daysIntoWeek(day, firstWeekday(s) ?? s.locale.firstWeekday), 'day');
 }
 
-/** By a card's `display_order`. An item without a due date counts as the latest. */
+export function isDueBy(locale: Locale, item: TodoItem, lastDay: Dayjs): boolean {
+  return dueDay(locale, item)?.isAfter(lastDay, 'day') === false;
+}
+
+/** An item without a time is due when its day ends, and one without a date last of all. */
+function deadline(item: TodoItem): number {
+  const time = parseTime(item.due);
+  if (time === undefined) return Number.MAX_SAFE_INTEGER;
+  return hasDueTime(item) ? time : dayjs(time).endOf('day').valueOf();
+}
+
+/** By a card's `display_order`. */
 export function ordered<Item extends TodoItem>(items: Item[], order: string = '', { tag }: Locale): Item[] {
   const [key, direction] = order.split('_');
-  const dueOf = (item: Item): number => parseTime(item.due) ?? Number.MAX_SAFE_INTEGER;
   const compare = (one: Item, other: Item): number =>
     key === 'alpha'
-      ? (one.summary ?? '').localeCompare(other.summary ?? '', tag, { sensitivity: 'accent' })
-      : dueOf(one) - dueOf(other);
+      ? (one.summary ?? '').localeCompare(other.summary ?? '', tag, { sensitivity: 'accent', numeric: true })
+      : deadline(one) - deadline(other);
   if (key !== 'alpha' && key !== 'duedate') return items;
   return [...items].sort((one, other) => (direction === 'desc' ? -1 : 1) * compare(one, other));
 }

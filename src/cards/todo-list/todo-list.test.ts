@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { textsOf } from '@/scene/transform';
+import { frontendData } from '@/snapshot/resources/dashboards';
 import { todoItems } from '@/snapshot/resources/todo';
 import { drawCard, nodesOf, testContext, testEntity } from '../testing';
 import { shoppingListCard, todoListCard } from './todo-list';
@@ -52,5 +53,49 @@ describe('to-do list', () => {
 
   test('the shopping list names no entity', () => {
     expect(textsOf(drawCard(shoppingListCard({}, context()), 360))).toContain('milk');
+  });
+});
+
+describe('open items', () => {
+  function listed(open: object[], options = {}, profile = {}) {
+    const resources = [
+      [todoItems(LIST), open.map((item) => ({ status: 'needs_action', ...item }))],
+      [frontendData('user', 'language'), profile],
+    ];
+    const given = testContext({ entities: [testEntity(LIST, '1')], resources });
+    return textsOf(
+      drawCard(todoListCard({ entity: LIST, hide_section_headers: true, ...options }, given), 360),
+    );
+  }
+
+  test.each([
+    [{}, 'Nothing to do'],
+    [{ language: 'en-GB' }, 'Bake'],
+    [{ first_weekday: 'monday' }, 'Bake'],
+  ])("with the profile %j, a list of this week that has Sunday's item says %s", (profile, first) => {
+    const thisWeek = { due_date_period: { calendar: { period: 'week' } } };
+    expect(listed([{ summary: 'Bake', due: '2026-06-21' }], thisWeek, profile)[0]).toBe(first);
+  });
+
+  test('numbers in names are ordered by their value', () => {
+    const open = [{ summary: 'Box 10' }, { summary: 'Box 9' }];
+    expect(listed(open, { display_order: 'alpha_asc' })).toEqual(['Box 9', 'Box 10']);
+  });
+
+  test('one that has the whole day comes after one with a time on that day', () => {
+    const open = [
+      { summary: 'Day', due: '2026-06-17' },
+      { summary: 'Hour', due: '2026-06-17T20:00:00Z' },
+    ];
+    expect(listed(open, { display_order: 'duedate_asc' })).toEqual(['Hour', 'In 8 hours', 'Day', 'Today']);
+  });
+
+  test('a date of another year says so', () => {
+    expect(listed([{ summary: 'Renew', due: '2027-06-25' }])).toEqual(['Renew', 'Fri, Jun 25, 2027']);
+  });
+
+  test('a description loses its markup', () => {
+    const description = '**Two** of\n[these](/shop) &amp; more';
+    expect(listed([{ summary: 'Buy', description }])).toEqual(['Buy', 'Two of these & more']);
   });
 });

@@ -18,7 +18,8 @@ import { remark } from '../parts/remark';
 import { ITEM_HEIGHT, itemRow, TEXT_LEFT } from './item-row';
 import {
   COMPLETED,
-  isDueWithin,
+  isDueBy,
+  lastDayOf,
   NEEDS_ACTION,
   ordered,
   tickControl,
@@ -52,9 +53,9 @@ export const todoListCard: CardKind = defineCard(schema, (config, context) => {
 
   const isAvailable = !hasNoValue(list.state);
   const all = withTicks(list, stored ?? []);
-  const limit = config.due_date_period?.calendar;
+  const lastDay = config.due_date_period && lastDayOf(context, config.due_date_period.calendar);
   const shown = ordered(all, config.display_order, locale).filter(
-    (item) => !limit || isDueWithin(context, item, limit),
+    (item) => !lastDay || isDueBy(locale, item, lastDay),
   );
   // A ticked item keeps its place until the server has answered, so that the next tap finds its own.
   const withStatus = (status: string | null): ShownItem[] =>
