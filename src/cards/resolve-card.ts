@@ -51,7 +51,8 @@ function resolveCard(config: RawConfig, context: CardContext, depth: number): Ca
     if (depth > LIMITS.cardDepth) throw new Error(context.locale.t('card.tooDeep'));
     const entityId = typeof config.entity === 'string' ? config.entity : undefined;
     if (config.disabled === true || !conditionsMet(config.visibility, context, entityId)) return null;
-    const inside = themedContext(config, context);
+    // A section has the type `grid` too, and only a section takes a theme.
+    const inside = themedContext(type === 'grid' ? { ...config, theme: undefined } : config, context);
     card = (cardKind(type) ?? placeholderCard)(config, inside);
     card &&= fittedToPage(card, config, inside);
   } catch (error) {

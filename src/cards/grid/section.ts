@@ -1,8 +1,11 @@
 import { namedColor } from '@/entities/color';
 import * as z from '@/libraries/zod';
 import { contrast, faded } from '@/scene/color';
+import type { Color } from '@/scene/nodes';
 import { laidOver, LEAST_CONTRAST } from '@/scene/server-theme';
+import type { Theme } from '@/scene/theme';
 import type { Backdrop, Card, CardContext, CardKind, RawConfig } from '../card';
+import { listOf } from '../conditional/list-of';
 import { conditionsMet } from '../conditions';
 import { isRecord, numberField, rawField } from '../fields';
 import { themedContext } from '../own-theme';
@@ -12,6 +15,7 @@ import { placeOnGrid } from './section-grid';
 const COLUMN_COUNT = 12;
 /** Narrower than this, two tiles side by side have no room for their names. */
 const NARROWEST_GRID = 250;
+const WASH_SHARES = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4, 0.3, 0.2, 0.1];
 
 const backgroundSchema = z.object({ color: rawField, opacity: numberField });
 
@@ -49,8 +53,28 @@ export function sectionBackdrop(config: RawConfig, context: CardContext): Backdr
     theme.variables['ha-section-background-color'] ??
     theme.variables['secondary-background-color'] ??
     (theme.dark ? '#282828' : '#e5e5e5');
-  const wash = faded(fill, opacity / 100);
-  return { ...shape, fill: needsGround ? laidOver(wash, theme.background) : wash };
+  const ground = (needsGround ? theme : context.theme).background;
+  const asked = faded(fill, opacity / 100);
+  const wash = hasBareText(config) ? thinned(asked, ground, theme) : asked;
+  return { ...shape, fill: needsGround ? laidOver(wash, ground) : wash };
+}
+
+/** Whether words lie on the section itself, with no card beneath them. */
+function hasBareText({ type, title, text_only, cards, card }: RawConfig): boolean {
+  return (
+    /^heading$|title-card$/.test(String(type)) ||
+    Boolean(text_only || (title && cards)) ||
+    listOf(cards ?? card)
+      .filter(isRecord)
+      .some(hasBareText)
+  );
+}
+
+/** As much of the wash as leaves headings legible. They keep their colours, which the cards' text shares. */
+function thinned(wash: Color, ground: Color, { text, secondaryText }: Theme): Color {
+  const isLegible = (each: Color): boolean =>
+    [text, secondaryText].every((ink) => contrast(ink, laidOver(each, ground)) >= LEAST_CONTRAST);
+  return WASH_SHARES.map((share) => faded(wash, share)).find(isLegible) ?? faded(wash, 0);
 }
 
 /** A section used as a card. */
