@@ -2,18 +2,39 @@ import { isEntityId } from '@/home-assistant/entity';
 import { serverCondition } from '@/snapshot/resources/conditions';
 import { currentUser } from '@/snapshot/resources/server';
 import type { CardContext, RawConfig } from './card';
+import {
+  numberInRange,
+  stateMatches,
+  type EntityCheck,
+  type Outcome,
+  type Rules,
+} from './conditional/entity-checks';
 import { listOf } from './conditional/list-of';
 import { userIsAt } from './conditional/location';
 import { matchesScreen } from './conditional/screen';
 import { timeInRange } from './conditional/time';
 import { isRecord } from './fields';
 
-type Check = (condition: RawConfig, context: CardContext, entityId?: string) => boolean;
+interface Scope {
+  /** What a condition that names no entity means. */
+  entityId?: string;
+  rules: Rules;
+}
 
-/** Whether all of a `visibility` or `conditions` list hold. One that names no entity means `entityId`. */
-export function conditionsMet(conditions: unknown, context: CardContext, entityId?: string): boolean {
+type Check = (condition: RawConfig, context: CardContext, scope: Scope) => Outcome;
+
+/**
+ * Whether all of a `visibility` or `conditions` list hold. One that names no entity means `entityId`.
+ * The frontend never asks the server about a list that picks entities, so such a list has its `rules`.
+ */
+export function conditionsMet(
+  conditions: unknown,
+  context: CardContext,
+  entityId?: string,
+  rules: Rules = 'server',
+): boolean {
   if (conditions == null) return true;
-  return context.ignoreConditions || !outcomes({ conditions }, context, entityId).includes(false);
+  return context.ignoreConditions || allHold({ conditions }, context, { entityId, rules }) === true;
 }
 
 function enabled(conditions: unknown): RawConfig[] {
@@ -23,9 +44,11 @@ function enabled(conditions: unknown): RawConfig[] {
 }
 
 /** What can be judged from stored states is judged here, so that it follows a tap at once. */
-function holds(condition: RawConfig, context: CardContext, entityId?: string): boolean {
+function holds(condition: RawConfig, context: CardContext, scope: Scope): Outcome {
   const check = needsServer(condition) ? undefined : CHECKS.get(String(condition.condition ?? 'state'));
-  return check ? check(condition, context, entityId) : context.home.read(serverCondition(condition)) === true;
+  return check
+    ? check(condition, context, scope)
+    : (context.home.read(serverCondition(condition)) ?? undefined);
 }
 
 /** The options that only the conditions of automations have. */
@@ -33,52 +56,37 @@ function needsServer({ entity_id, for: duration, value_template }: RawConfig): b
   return entity_id !== undefined && Boolean(!isEntityId(entity_id) || duration || value_template);
 }
 
-function testedValue(condition: RawConfig, { home }: CardContext, entityId?: string): unknown {
-  const { entity_id, entity, attribute } = condition;
-  const state = home.state(String(entity_id || entity || entityId));
-  return typeof attribute === 'string' && attribute ? state?.attributes[attribute] : state?.state;
+function ofEntity(check: EntityCheck): Check {
+  return (condition, { home }, { entityId, rules }) => {
+    const id = condition.entity_id || condition.entity || entityId;
+    return id ? check(condition, home.state(String(id)), home, rules) : false;
+  };
 }
-
-/** A compared value can be the id of an entity, which then stands for its state. */
-function stateNamedBy(value: unknown, { home }: CardContext): string | undefined {
-  return isEntityId(value) ? home.state(value)?.state : undefined;
-}
-
-const stateMatches: Check = (condition, context, entityId) => {
-  const expected = condition.state ?? condition.state_not;
-  if (expected == null) return false;
-  const tested = testedValue(condition, context, entityId) ?? 'unknown';
-  const matches = listOf(expected).some((value) =>
-    [value, stateNamedBy(value, context)].some(
-      (each) => each === String(tested) || (condition.entity_id !== undefined && each === tested),
-    ),
-  );
-  return matches === (condition.state != null);
-};
-
-const numberInRange: Check = (condition, context, entityId) => {
-  const actual = Number(testedValue(condition, context, entityId));
-  const bound = (value: unknown): number => Number(stateNamedBy(value, context) ?? value ?? NaN);
-  return !Number.isNaN(actual) && !(actual <= bound(condition.above)) && !(actual >= bound(condition.below));
-};
 
 const columnsInRange: Check = ({ min, max }, { viewColumns }) =>
   viewColumns === 0 || !(viewColumns < Number(min ?? 0) || viewColumns > Number(max ?? Infinity));
 
 /** Each is judged, even once the outcome is known, so that a refresh fetches for whichever a tap flips. */
-function outcomes({ conditions }: RawConfig, context: CardContext, entityId?: string): boolean[] {
-  return enabled(conditions).map((each) => holds(each, context, entityId));
+function decidedBy(decisive: boolean): Check {
+  return ({ conditions }, context, scope) => {
+    const outcomes = enabled(conditions).map((each) => holds(each, context, scope));
+    return outcomes.includes(decisive) ? decisive : outcomes.includes(undefined) ? undefined : !decisive;
+  };
 }
 
+const allHold = decidedBy(false);
+const anyHolds = decidedBy(true);
+const opposite = (outcome: Outcome): Outcome => (outcome === undefined ? undefined : !outcome);
+
 const CHECKS = new Map<string, Check>([
-  ['state', stateMatches],
-  ['numeric_state', numberInRange],
+  ['state', ofEntity(stateMatches)],
+  ['numeric_state', ofEntity(numberInRange)],
   ['screen', ({ media_query }, context) => matchesScreen(media_query, context)],
   ['time', timeInRange],
   ['location', userIsAt],
   ['user', ({ users }, { home }) => listOf(users).includes(home.read(currentUser)?.id)],
   ['view_columns', columnsInRange],
-  ['and', (...given) => !outcomes(...given).includes(false)],
-  ['not', (...given) => !given[0].conditions || outcomes(...given).includes(false)],
-  ['or', (...given) => !given[0].conditions || outcomes(...given).includes(true)],
+  ['and', allHold],
+  ['not', (...given) => !given[0].conditions || opposite(allHold(...given))],
+  ['or', (...given) => !given[0].conditions || anyHolds(...given)],
 ]);

@@ -26,7 +26,7 @@ export function filteredEntries(config: z.output<typeof filterSchema>, context: 
       const filters = ownFilter ?? config.state_filter;
       const passes =
         conditions || !filters || context.ignoreConditions
-          ? conditionsMet(conditions, context, entry.entity)
+          ? conditionsMet(conditions, context, entry.entity, 'frontend')
           : listOf(filters).some((filter) => passesFilter(entity, filter));
       return passes ? [entry] : [];
     },
@@ -40,10 +40,11 @@ const isNumeric = (value: unknown): boolean =>
 const equals = (actual: unknown, value: unknown): boolean =>
   isNumeric(actual) && isNumeric(value) ? Number(actual) === Number(value) : actual === value;
 
-const isAmong = (actual: unknown, value: unknown): boolean =>
-  typeof value === 'string'
-    ? value.includes(String(actual))
-    : listOf(value).map(String).includes(String(actual));
+/** Undefined unless the value is a text or a list. As in the frontend, a list holds only texts. */
+function isAmong(actual: unknown, value: unknown): boolean | undefined {
+  if (typeof value === 'string') return value.includes(String(actual));
+  return Array.isArray(value) ? value.some((each) => String(each) === actual) : undefined;
+}
 
 /** The operands are compared as JavaScript does: as numbers if either is one, and otherwise as text. */
 const OPERATORS = new Map<unknown, (actual: number, value: number) => boolean>([
@@ -53,12 +54,13 @@ const OPERATORS = new Map<unknown, (actual: number, value: number) => boolean>([
   ['<=', (actual, value) => actual <= value],
   ['>', (actual, value) => actual > value],
   ['>=', (actual, value) => actual >= value],
-  ['in', isAmong],
-  ['not in', (actual, value) => !isAmong(actual, value)],
+  ['in', (actual, value) => isAmong(actual, value) === true],
+  ['not in', (actual, value) => isAmong(actual, value) === false],
   [
     'regex',
     (actual, value) =>
-      new RegExp(String(value)).test(typeof actual === 'object' ? JSON.stringify(actual) : String(actual)),
+      typeof value === 'string' &&
+      new RegExp(value).test(typeof actual === 'object' ? JSON.stringify(actual) : String(actual)),
   ],
 ]);
 

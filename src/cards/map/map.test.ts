@@ -96,3 +96,16 @@ test('any places are in view, over tiles that exist', () => {
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 });
+
+test('a person without coordinates stands in the first of their zones that is not passive', () => {
+  const more = [
+    located('zone.town', 'Town', 10, 10, { passive: true }),
+    located('zone.work', 'Work', 52.02, 5.05),
+    testEntity('person.two', 'Work', { friendly_name: 'Two', in_zones: ['zone.town', 'zone.work'] }),
+  ];
+  const card = mapCard(
+    { entities: ['person.two', 'device_tracker.car'] },
+    testContext({ entities: [...entities, ...more] }),
+  );
+  expect(textsOf(drawCard(card, 380, 248))).toContain('Two, Car');
+});

@@ -64,7 +64,7 @@ export function readSubjects(context: CardContext, config: SubjectsConfig): Subj
   return [...listed, ...fromSources(context, config)].flatMap((entry, at): Subject[] => {
     const entity = readEntity(context, entry.entity);
     const place = entity && (ownPlace(entity) ?? placeOfZone(context, entity));
-    if (!entity || !place || !conditionsMet(config.conditions, context, entry.entity)) return [];
+    if (!entity || !place || !conditionsMet(config.conditions, context, entry.entity, 'frontend')) return [];
     const isZone = domainOf(entry.entity) === 'zone';
     const hours = isZone || at >= listed.length ? 0 : (config.hours_to_show ?? 0);
     const radius = numberField.parse(entity.attributes[isZone ? 'radius' : 'gps_accuracy']);
@@ -85,10 +85,15 @@ export function readSubjects(context: CardContext, config: SubjectsConfig): Subj
 
 /** A router's tracker knows that a phone is at home, but has no coordinates for it. */
 function placeOfZone({ home }: CardContext, entity: EntityState): Place | undefined {
-  const zoneId =
-    textListAttribute(entity, 'in_zones')[0] ?? (entity.state === 'home' ? 'zone.home' : undefined);
-  const zone = zoneId ? home.state(zoneId) : undefined;
-  return zone && ownPlace(zone);
+  const zoneIds = [
+    ...textListAttribute(entity, 'in_zones'),
+    ...(entity.state === 'home' ? ['zone.home'] : []),
+  ];
+  const zones = zoneIds.flatMap((zoneId) => home.state(zoneId) ?? []);
+  return zones
+    .filter((zone) => !zone.attributes.passive)
+    .map(ownPlace)
+    .find(Boolean);
 }
 
 /** Without the trackers that stand for a person, who would otherwise be there twice. */

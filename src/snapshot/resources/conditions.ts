@@ -4,10 +4,10 @@ import * as z from '@/libraries/zod';
 import type { Resource } from '../resource';
 
 /** A condition that cannot be evaluated has an `error` in place of the result. */
-const outcome = z.mapped(z.object({ result: z.nullish(z.boolean()) }), ({ result }) => result === true);
+const outcome = z.mapped(z.object({ result: z.nullish(z.boolean()) }), ({ result }) => result ?? null);
 
-/** Whether a condition in the syntax of automations holds. */
-export function serverCondition(condition: Record<string, unknown>): Resource<boolean> {
+/** Whether a condition in the syntax of automations holds, or null if the server cannot tell. */
+export function serverCondition(condition: Record<string, unknown>): Resource<boolean | null> {
   return {
     key: `condition/${JSON.stringify(condition)}`,
     fetch: ({ session }) => session.firstEvent({ type: 'subscribe_condition', condition }, outcome),
