@@ -1,12 +1,8 @@
 import { stateColor } from '@/entities/color';
-import { isTimestampDomain } from '@/entities/domains';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { calendarDay } from '@/entities/relative-time';
-import { stateText } from '@/entities/state-text';
 import { timeText } from '@/entities/time-text';
-import { capitalised } from '@/entities/words';
-import { domainOf } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
 import { textWidth } from '@/scene/measure';
 import { box, centred, rect, tapArea } from '@/scene/shapes';
@@ -20,6 +16,7 @@ import { cardTitle } from '../parts/card-title';
 import { dayHeader } from '../parts/day-header';
 import { entityList } from '../parts/entity-list';
 import { remark } from '../parts/remark';
+import { entryText } from './entry-text';
 import { targetedEntities, targetSchema } from './target';
 
 const schema = z.object({
@@ -91,16 +88,11 @@ function entryRow(
   joins: { above: boolean; below: boolean },
   width: number,
 ): Block {
-  const { theme, locale } = context;
+  const { theme } = context;
   const entity = entry.entity_id ? readEntity(context, entry.entity_id) : undefined;
   const state = entry.state ?? undefined;
   const name = entity ? entityName(context, entity, nameConfig) : (entry.name ?? entry.entity_id ?? '');
-  const what =
-    !entity || state === undefined
-      ? capitalised(entry.message ?? state ?? '')
-      : isTimestampDomain(domainOf(entity.entityId)) && /^\d{4}-/.test(state)
-        ? locale.t('list.logbook.triggered')
-        : stateText(context, entity, state);
+  const what = entryText(context, entry, entity);
   const when = timeText(context, entry.when * 1000, { type: 'time', style: 'long' });
   const color = (entity && state !== undefined && stateColor(context, entity, state)) || theme.secondaryText;
 

@@ -1,4 +1,4 @@
-import { areaOf } from '@/entities/place';
+import { areaOf, deviceOf } from '@/entities/place';
 import { isEntityId } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
 import type { Home } from '@/snapshot/home';
@@ -14,20 +14,24 @@ export const targetSchema = z.object({
   label_id: ids,
 });
 
-/** Those that it names, and the unhidden ones of its devices, areas, floors and labels. */
+/** Those that it names, and those of its devices, areas and floors. A label can be on an entity, a device or an area. */
 export function targetedEntities(home: Home, target: Partial<z.output<typeof targetSchema>>): string[] {
   const { entity_id = [], device_id = [], area_id = [], floor_id = [], label_id = [] } = target;
-  const byPlace = area_id.length + floor_id.length > 0;
+  const byPlace = area_id.length + floor_id.length + label_id.length > 0;
+  const isLabelled = (labelled?: { labels?: string[] }): boolean =>
+    labelled?.labels?.some((label) => label_id.includes(label)) ?? false;
   function isReached(entityId: string): boolean {
-    const { deviceId = '', labels = [], hidden } = home.display(entityId) ?? {};
-    const { id = '', floorId = '' } = (byPlace && areaOf(home, entityId)) || {};
-    const isLabelled = labels.some((label) => label_id.includes(label));
+    const device = deviceOf(home, entityId);
+    const area = byPlace ? areaOf(home, entityId) : undefined;
+    const display = home.display(entityId);
     return (
-      !hidden &&
-      (device_id.includes(deviceId) || area_id.includes(id) || floor_id.includes(floorId) || isLabelled)
+      [display?.deviceId, device?.parentId].some((id) => device_id.includes(id ?? '')) ||
+      area_id.includes(area?.id ?? '') ||
+      floor_id.includes(area?.floorId ?? '') ||
+      [display, device, area].some(isLabelled)
     );
   }
-  const candidates = byPlace || device_id.length + label_id.length > 0 ? home.allStates() : [];
+  const candidates = byPlace || device_id.length > 0 ? home.allStates() : [];
   return [
     ...new Set([
       ...entity_id.filter(isEntityId),

@@ -12,6 +12,7 @@ const entry = z.object({
   state: z.nullish(z.string()),
   name: z.nullish(z.string()),
   message: z.nullish(z.string()),
+  attributes: z.catch(z.optional(z.object({ event_type: z.string() })), undefined),
 });
 
 export type LogbookEntry = z.output<typeof entry>;
