@@ -31,7 +31,8 @@ export function attributeUnit(s: Surroundings, entity: EntityState, attribute: s
   const isWeather = domain === 'weather';
   const isTemperature = (isWeather ? WEATHER_TEMPERATURE : TEMPERATURE).test(attribute);
   // A weather entity names its own units, in attributes such as `pressure_unit`.
-  const ownUnit = isWeather && textAttribute(entity, `${isTemperature ? 'temperature' : attribute}_unit`);
+  const measure = isTemperature ? 'temperature' : attribute === 'wind_gust_speed' ? 'wind_speed' : attribute;
+  const ownUnit = isWeather && textAttribute(entity, `${measure}_unit`);
   if (ownUnit) return ownUnit;
   if (isTemperature) return s.home.read(serverConfig)?.temperatureUnit ?? '°';
   return lookUp(UNITS, domain)?.find(([pattern]) => pattern.test(attribute))?.[1];

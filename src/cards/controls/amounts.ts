@@ -21,13 +21,15 @@ export interface Amount {
 }
 
 const NO_VALUE = '—';
+const MOST_DECIMALS = 4;
 
 export function amountValue({ entity }: Subject, { attribute }: Amount): number | undefined {
   if (attribute) return numberAttribute(entity, attribute);
   return isNumeric(entity.state) ? Number(entity.state) : undefined;
 }
 
-const decimalsOf = (value: number): number => Math.min(4, String(value).split('.')[1]?.length ?? 0);
+const decimalsOf = (value: number): number =>
+  Math.min(MOST_DECIMALS, String(value).split('.')[1]?.length ?? 0);
 
 /** With as many decimals as the step has, so that the text keeps its width while it is stepped. */
 export function amountText({ s, entity }: Subject, amount: Amount, value: number | undefined): Quantity {
@@ -35,7 +37,9 @@ export function amountText({ s, entity }: Subject, amount: Amount, value: number
   if (value === undefined) return quantity(s.locale, NO_VALUE);
   if (attribute === 'volume_level') return quantity(s.locale, attributeText(s, entity, attribute, value));
   const unit = attribute ? attributeUnit(s, entity, attribute) : textAttribute(entity, 'unit_of_measurement');
-  const digits = Math.max(decimalsOf(step), Math.min(1, decimalsOf(value)));
+  // A target that was converted between units has stray decimals, but a number's state is meant as it is.
+  const own = attribute ? Math.min(1, decimalsOf(value)) : decimalsOf(Number(value.toFixed(MOST_DECIMALS)));
+  const digits = Math.max(decimalsOf(step), own);
   return quantity(s.locale, numberText(s.locale, value, digits), unit);
 }
 

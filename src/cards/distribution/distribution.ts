@@ -1,9 +1,10 @@
 import { namedColor } from '@/entities/color';
+import { deviceClassOf } from '@/entities/domains';
 import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
-import { textAttribute, type EntityState } from '@/home-assistant/entity';
+import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import { sum } from '@/libraries/d3-array';
 import * as z from '@/libraries/zod';
 import { seriesColor } from '@/scene/chart/paint';
@@ -40,12 +41,13 @@ const PREFIXES: Record<string, number> = { T: 1e12, G: 1e9, M: 1e6, k: 1e3, m: 1
 
 export const distributionCard: CardKind = defineCard(schema, ({ title, entities = [] }, context) => {
   const { theme, locale } = context;
+  const comparable = areOfOneKind(entities.flatMap(({ entity }) => context.home.state(entity) ?? []));
   const shares = entities.map((entry, at): Share => {
     const entity = readEntity(context, entry.entity);
     return {
       name: entity ? entityName(context, entity, entry.name) : entry.entity,
       state: entity ? stateText(context, entity) : '',
-      amount: entity ? amountOf(entity) : 0,
+      amount: entity && comparable ? amountOf(entity) : 0,
       color: namedColor(theme, entry.color) ?? seriesColor(theme, at),
     };
   });
@@ -74,9 +76,14 @@ export const distributionCard: CardKind = defineCard(schema, ({ title, entities 
   });
 });
 
+/** Shares of a sum of watts and degrees would mean nothing, and the frontend refuses to draw them. */
+function areOfOneKind(entities: EntityState[]): boolean {
+  return new Set(entities.map((entity) => `${domainOf(entity.entityId)}.${deviceClassOf(entity)}`)).size <= 1;
+}
+
 /** In the unit without its prefix, so that watts and kilowatts can share a bar. */
 function amountOf(entity: EntityState): number {
-  const prefix = /^(.)(Wh?|VA|var|V|A|J|g|L|l|B|bit|Hz|Pa|m|s)(\/|$)/.exec(
+  const prefix = /^(.)(Wh?|VAh?|varh?|V|Ah?|J|cal|bar|g|L|l|B|bit|Hz|Pa|m|s)(\/|$)/.exec(
     textAttribute(entity, 'unit_of_measurement') ?? '',
   )?.[1];
   const amount = Number(entity.state) * (lookUp(PREFIXES, prefix) ?? 1);

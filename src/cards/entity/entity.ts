@@ -1,5 +1,5 @@
 import { attributeParts } from '@/entities/attribute-text';
-import { hasNoValue } from '@/entities/domains';
+import { deviceClassOf, hasNoValue } from '@/entities/domains';
 import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
 import { quantity, type Quantity } from '@/entities/quantity';
@@ -44,5 +44,7 @@ function readingOf(context: CardContext, entity: EntityState, config: z.output<t
   const { attribute, unit } = config;
   const parts = attribute ? attributeParts(context, entity, attribute) : stateParts(context, entity);
   const isKnown = attribute ? entity.attributes[attribute] != null : !hasNoValue(entity.state);
-  return unit && isKnown ? quantity(context.locale, parts.value, unit) : parts;
+  // A duration such as "1h 30m" has its units within it.
+  const isDuration = !attribute && deviceClassOf(entity) === 'duration';
+  return unit && isKnown && !isDuration ? quantity(context.locale, parts.value, unit) : parts;
 }

@@ -62,3 +62,10 @@ test('every range and value gives a share of the dial', () => {
   });
   fc.assert(property, { seed: 1 });
 });
+
+test("`color` paints the arc or a needle's dial, unless there are bands", () => {
+  const color = '#112233';
+  expect(draw('5', { color }).paths.at(-1).stroke).toBe(color);
+  expect(draw('5', { color, needle: true }).paths.map(({ stroke }) => stroke)).toContain(color);
+  expect(draw('5', { color, severity }).paths.at(-1).stroke).toBe(BLUE);
+});

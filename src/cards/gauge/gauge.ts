@@ -20,6 +20,7 @@ const schema = z.object({
   min: numberField,
   max: numberField,
   needle: flagField,
+  color: rawField,
   severity: optional(z.object({ green: numberField, yellow: numberField, red: numberField })),
   segments: listField(z.object({ from: numberField, color: rawField, label: textField })),
   tap_action: rawField,
@@ -56,7 +57,13 @@ export const gaugeCard: CardKind = defineCard(schema, (config, context) => {
   });
 });
 
-function levelsOf({ segments, severity }: GaugeConfig, theme: Theme, normal: string): Level[] {
+function levelsOf(
+  { segments, severity, min = 0, color }: GaugeConfig,
+  theme: Theme,
+  normal: string,
+): Level[] {
+  const own = segments || severity ? undefined : namedColor(theme, color);
+  if (own) return [{ from: min, color: own }];
   const listed = segments?.map((each) => ({ ...each, color: namedColor(theme, each.color) ?? normal })) ?? [
     { from: severity?.green, color: theme.success },
     { from: severity?.yellow, color: theme.warning },

@@ -1,7 +1,6 @@
 import { isActive } from '@/entities/active';
 import { entityIcon } from '@/entities/icon';
 import { stateText } from '@/entities/state-text';
-import { textAttribute } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
@@ -19,7 +18,7 @@ import { rawField } from '../fields';
 import { iconLabel } from '../parts/icon-label';
 import { entityPicture } from '../parts/picture';
 import { cardSurface } from '../parts/surface';
-import { mediaDescription, mediaProgress } from './now-playing';
+import { mediaDescription, mediaProgress, mediaTitle } from './now-playing';
 
 const schema = z.object({ entity: entityOfDomain('media_player'), name: rawField });
 
@@ -39,9 +38,7 @@ export const mediaControlCard: CardKind = defineCard(schema, (config, context) =
     const ink = isOn ? inkOn({ theme, color: theme.primary }) : theme.text;
     const state = stateText(context, entity);
     const titles = isOn
-      ? [textAttribute(entity, 'media_title'), mediaDescription(locale, entity)].filter(
-          (line): line is string => !!line,
-        )
+      ? [mediaTitle(entity), mediaDescription(locale, entity)].filter((line): line is string => !!line)
       : [];
     const buttons = commandButtons(subject, mediaCommands(entity), usualMediaCommands(entity))?.buttons ?? [];
     const progress = isOn ? mediaProgress(entity, context.now) : undefined;

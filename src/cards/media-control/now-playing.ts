@@ -1,6 +1,18 @@
 import { numberAttribute, textAttribute, type EntityState } from '@/home-assistant/entity';
 import type { Locale } from '@/i18n/locale';
 
+/** A player that is given an address reports it as the title, with the signature that grants access to it. */
+export function mediaTitle(player: EntityState): string | undefined {
+  const title = textAttribute(player, 'media_title')?.split('?authSig=')[0];
+  if (!title || !/^https?:\/\//.test(title)) return title;
+  const file = title.slice(title.lastIndexOf('/') + 1);
+  try {
+    return decodeURIComponent(file);
+  } catch {
+    return file;
+  }
+}
+
 /** The line beneath the title: the artist, series, channel or app. */
 export function mediaDescription({ t }: Locale, player: EntityState): string | undefined {
   const { media_content_type: type, media_season: season, media_episode: episode } = player.attributes;

@@ -14,6 +14,8 @@ import { COMPASS_POINTS, nearestPoint } from './compass-points';
 /** One small reading, such as the humidity. */
 export interface Fact {
   icon?: string;
+  /** Stands in for the icon where none is drawn and the text alone could mislead. */
+  name?: string;
   text: string;
 }
 
@@ -112,6 +114,23 @@ export function extremesFact(
   const worded = (value: number): string =>
     attributeText(context, entity, 'temperature', roundedIf(isRounded, value));
   return [{ text: `${worded(Math.max(...all))} / ${worded(Math.min(...all))}` }];
+}
+
+/** Today's high and low, or else the coming rain, or else the humidity. */
+export function summaryFact(
+  context: CardContext,
+  entity: EntityState,
+  slots: Slot[],
+  isRounded?: boolean,
+): Fact[] {
+  return [
+    ...extremesFact(context, entity, slots, isRounded),
+    ...attributeFact(context, entity, 'precipitation', { value: slots[0]?.precipitation }),
+    ...attributeFact(context, entity, 'humidity').map((fact) => ({
+      ...fact,
+      name: attributeName(context, entity, 'humidity'),
+    })),
+  ].slice(0, 1);
 }
 
 export function sunFacts({ home, locale }: CardContext): Fact[] {

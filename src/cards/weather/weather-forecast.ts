@@ -1,7 +1,7 @@
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
-import type { EntityState } from '@/home-assistant/entity';
+import { numberAttribute, type EntityState } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
 import { FORECAST_TYPES } from '@/snapshot/resources/forecast';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
@@ -9,7 +9,7 @@ import { entityField, flagField, numberField, optional, rawField, textField } fr
 import { missingEntityCard } from '../parts/notice';
 import { columnsBlock, iconRow, labelRows, temperatureRows } from './columns-block';
 import { currentBlock } from './current-block';
-import { attributeFact, currentTemperature, extremesFact, type Fact } from './facts';
+import { attributeFact, currentTemperature, summaryFact, type Fact } from './facts';
 import { weatherLayout } from './layout';
 import { isNightNow, readOutlook, type Slot } from './outlook';
 
@@ -36,12 +36,19 @@ export const weatherForecastCard: CardKind = defineCard(schema, (config, context
   const outlook = isWanted ? readOutlook(context, entity, [type]) : undefined;
   const slots = outlook?.slots.slice(0, config.forecast_slots ?? 5) ?? [];
   const name = entityName(context, entity, config.name);
+  const figure = (value: number | undefined): number | undefined => (isRounded ? rounded(value) : value);
+  const attributes = { ...entity.attributes, temperature: figure(numberAttribute(entity, 'temperature')) };
+  const figures = slots.map((slot) => ({
+    ...slot,
+    temperature: figure(slot.temperature),
+    templow: figure(slot.templow),
+  }));
   const current = currentBlock(context.theme, {
     condition: entity.state,
     isNight: isNightNow(context),
     primary: stateText(context, entity),
     secondary: name,
-    temperature: currentTemperature(context, entity, isRounded),
+    temperature: currentTemperature(context, { ...entity, attributes }),
     facts: secondaryFact(context, entity, config, slots),
   });
   const forecast =
@@ -49,7 +56,7 @@ export const weatherForecastCard: CardKind = defineCard(schema, (config, context
     columnsBlock(context, slots, [
       ...labelRows(context, { ...outlook, slots }),
       iconRow(context),
-      ...temperatureRows(context, slots, isRounded),
+      ...temperatureRows(context, figures),
     ]);
   const blocks = [(!forecast || config.show_current !== false) && current, forecast];
   return {
@@ -65,12 +72,14 @@ function secondaryFact(
   slots: Slot[],
 ): Fact[] {
   const { secondary_info_attribute: attribute, round_temperature: isRounded } = config;
-  if (attribute) return attributeFact(context, entity, attribute, { isRounded });
-  return [
-    ...extremesFact(context, entity, slots, isRounded),
-    ...attributeFact(context, entity, 'precipitation', { value: slots[0]?.precipitation }),
-    ...attributeFact(context, entity, 'humidity'),
-  ].slice(0, 1);
+  return attribute
+    ? attributeFact(context, entity, attribute, { isRounded })
+    : summaryFact(context, entity, slots, isRounded);
+}
+
+/** The card's large figures round a half away from zero, so that −2.5 is −3. Adding zero drops the sign of −0. */
+function rounded(value: number | undefined): number | undefined {
+  return value === undefined ? undefined : Math.sign(value) * Math.round(Math.abs(value)) + 0;
 }
 
 function sizing(config: WeatherConfig): Pick<Card, 'grid' | 'masonrySize'> {

@@ -2,7 +2,7 @@ import { actionControl, type Control } from '@/entities/actions';
 import { isActive } from '@/entities/active';
 import { hasNoValue } from '@/entities/domains';
 import { stateText } from '@/entities/state-text';
-import { domainOf, supports, textAttribute, textListAttribute } from '@/home-assistant/entity';
+import { domainOf, supports, textListAttribute } from '@/home-assistant/entity';
 import { amountSlider, amountSteppers } from '../../controls/amounts';
 import { choiceSelect } from '../../controls/choices';
 import { commandButtons } from '../../controls/commands';
@@ -13,6 +13,7 @@ import { mediaCommands, usualMediaCommands, volumeControl } from '../../controls
 import { toggleOrButtons, toggleSwitch } from '../../controls/domains/toggle';
 import type { ControlModel } from '../../controls/model';
 import type { Subject } from '../../controls/subject';
+import { mediaDescription } from '../../media-control/now-playing';
 import { controlEnd, joinedEnds, pillEnd, rowLook, textEnd } from '../ends';
 import type { ContentOf, EntityRowConfig, RowContent } from '../entity-row';
 import type { RowEnd } from '../row-layout';
@@ -88,13 +89,9 @@ export const mediaPlayerRow: ContentOf = (subject) => {
   );
   const volume = isActive(entity) ? volumeControl(subject, { showMute: false }) : undefined;
   const ends = [volume, playback].flatMap((model) => (model ? endFor(subject, model) : []));
-  const playing =
-    textAttribute(entity, 'media_artist') ??
-    textAttribute(entity, 'media_title') ??
-    textAttribute(entity, 'app_name');
   const state = stateText(s, entity);
   return {
-    secondary: (isActive(entity) && playing) || state,
+    secondary: (isActive(entity) && mediaDescription(s.locale, entity)) || state,
     end: power && endFor(subject, power),
     below: ends.length > 0 ? joinedEnds(ends) : undefined,
   };

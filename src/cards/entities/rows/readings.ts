@@ -5,8 +5,9 @@ import { stateText } from '@/entities/state-text';
 import { parseTime, timeText } from '@/entities/time-text';
 import type { Subject } from '../../controls/subject';
 import { listedState } from '../../parts/entity-list';
+import { summaryFact } from '../../weather/facts';
 import { weatherIcon } from '../../weather/icons';
-import { isNightNow, readOutlook, temperaturesOf } from '../../weather/outlook';
+import { BY_DAY, isNightNow, readOutlook } from '../../weather/outlook';
 import { textEnd } from '../ends';
 import type { ContentOf } from '../entity-row';
 
@@ -45,10 +46,11 @@ export const dateTimeRow: ContentOf = ({ s, entity }) => {
   return { end: textEnd(s.theme, value) };
 };
 
-/** "Cooling (Cool) 21 °C" over "Currently: 22 °C". */
+/** "Cooling (Cool) 21 °C" over "Eco · Currently: 22 °C". */
 function regulatorRow(
   subject: Subject,
   action: string,
+  preset: string | undefined,
   target: string | undefined,
   currents: string[],
 ): ReturnType<ContentOf> {
@@ -58,31 +60,42 @@ function regulatorRow(
   const doing = entity.state === 'off' ? undefined : attributeOf(subject, action);
   const mode = doing ? s.locale.t('list.row.doing', { doing, state }) : state;
   const value = currents.flatMap((attribute) => attributeOf(subject, attribute) ?? []).join(' / ');
-  const detail = value && s.locale.t('list.row.currently', { value });
+  // On the first line a preset would push the target out of a narrow row.
+  const detail = [preset, value && s.locale.t('list.row.currently', { value })].filter(Boolean).join(' · ');
   return { end: textEnd(s.theme, [mode, target].filter(Boolean).join(' '), detail) };
 }
 
+/** Undefined unless both ends are known. */
+function rangeOf(subject: Subject, prefix: string): string | undefined {
+  const [low, high] = ['low', 'high'].map((end) => attributeOf(subject, `${prefix}_${end}`));
+  return low && high && `${low}–${high}`;
+}
+
 export const climateRow: ContentOf = (subject) => {
-  const range = ['target_temp_low', 'target_temp_high'].flatMap((end) => attributeOf(subject, end) ?? []);
-  const target = range.join('–') || (attributeOf(subject, 'temperature') ?? attributeOf(subject, 'humidity'));
-  return regulatorRow(subject, 'hvac_action', target, ['current_temperature', 'current_humidity']);
+  const target =
+    rangeOf(subject, 'target_temp') ??
+    attributeOf(subject, 'temperature') ??
+    rangeOf(subject, 'target_humidity') ??
+    attributeOf(subject, 'humidity');
+  const preset =
+    subject.entity.attributes.preset_mode === 'none' ? undefined : attributeOf(subject, 'preset_mode');
+  return regulatorRow(subject, 'hvac_action', preset, target, ['current_temperature', 'current_humidity']);
 };
 
 export const humidifierRow: ContentOf = (subject) =>
-  regulatorRow(subject, 'action', attributeOf(subject, 'humidity'), ['current_humidity']);
+  regulatorRow(subject, 'action', attributeOf(subject, 'mode'), attributeOf(subject, 'humidity'), [
+    'current_humidity',
+  ]);
 
-/** Today's high and low stand under the temperature, or the condition while there is no forecast. */
 export const weatherRow: ContentOf = (subject, config, context) => {
   const { s, entity } = subject;
   const temperature = hasNoValue(entity.state) ? undefined : attributeOf(subject, 'temperature');
-  const today = readOutlook(context, entity, ['daily'])?.slots[0];
-  const extremes = temperaturesOf(today ? [today] : []).map((value) =>
-    attributeText(s, entity, 'temperature', value),
-  );
+  const [summary] = summaryFact(context, entity, readOutlook(context, entity, BY_DAY)?.slots ?? []);
+  const detail = [summary?.name, summary?.text].filter(Boolean).join(' ');
   const condition = stateText(s, entity);
   const isDrawn = temperature !== undefined && !config.icon;
   return {
     badge: isDrawn ? (area) => [weatherIcon(area, entity.state, isNightNow(context), s.theme)] : undefined,
-    end: textEnd(s.theme, temperature ?? condition, temperature && (extremes.join(' / ') || condition)),
+    end: textEnd(s.theme, temperature ?? condition, hasNoValue(entity.state) ? undefined : detail),
   };
 };
