@@ -6,10 +6,11 @@ import { gridCard } from '../grid/grid-card';
 import { sectionCard } from '../grid/section';
 import { bootstrapGridCard } from '../layout-card/bootstrap-grid';
 import { gapCard, layoutCard } from '../layout-card/layout-card';
+import { restrictionCard } from '../stack/restriction';
 import { stackInCard } from '../stack/stack-in-card';
 import { horizontalStack, verticalStack } from '../stack/stacks';
 import { expanderCard, tabbedCard } from '../stack/unfolded';
-import { huiElement, invisibleCard, restrictionCard, styleWrapper } from '../stack/wrappers';
+import { huiElement, invisibleCard, styleWrapper } from '../stack/wrappers';
 
 export const layoutCards: CardFamily = {
   conditional: () => conditionalCard,

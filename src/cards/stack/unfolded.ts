@@ -1,7 +1,9 @@
 import * as z from '@/libraries/zod';
+import { currentUser } from '@/snapshot/resources/server';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
+import { listOf } from '../conditional/list-of';
 import { conditionsMet } from '../conditions';
-import { listField, rawField, recordField } from '../fields';
+import { flagField, isRecord, listField, rawField, recordField } from '../fields';
 import { isPlainText } from '../parts/plain-text';
 import { isTemplate, renderedText } from '../parts/template';
 import { column } from './arrangements';
@@ -29,12 +31,18 @@ const expanderSchema = z.object({
   'title-card': recordField,
   title_card: recordField,
   head: recordField,
+  expanded: flagField,
+  'show-button-users': listField(z.string()),
+  'start-expanded-users': listField(z.string()),
   cards: rawField,
 });
 
 export const expanderCard: CardKind = defineCard(expanderSchema, (config, context) => {
   const head = config['title-card'] ?? config.title_card ?? config.head;
-  const cards = resolveAll(config.cards, context);
+  const isUser = (name: string): boolean => name === context.home.read(currentUser)?.name;
+  const mayOpen = config['show-button-users']?.some(isUser) ?? true;
+  const isReachable = mayOpen || config.expanded || config['start-expanded-users']?.some(isUser);
+  const cards = isReachable ? resolveAll(config.cards, context) : [];
   return unfolded(head ? [...resolveAll([head], context), ...cards] : part(config.title, cards, context));
 });
 
@@ -48,10 +56,21 @@ const tabSchema = z.object({
   cards: rawField,
 });
 
+/** simple-tabs has a condition of its own, a bare `template`. */
+function tabConditionsMet(conditions: unknown, context: CardContext): boolean {
+  const outcomes = listOf(conditions).map((each) => {
+    if (!isRecord(each) || !isTemplate(each.template)) return conditionsMet([each], context);
+    return (
+      context.ignoreConditions || !/^(false|0|)$/i.test(renderedText(context, each.template)?.trim() ?? '')
+    );
+  });
+  return !outcomes.includes(false);
+}
+
 export const tabbedCard: CardKind = defineCard(z.object({ tabs: listField(tabSchema) }), (config, context) =>
   unfolded(
     (config.tabs ?? [])
-      .filter((tab) => tab.attributes?.hide !== true && conditionsMet(tab.conditions, context))
+      .filter((tab) => tab.attributes?.hide !== true && tabConditionsMet(tab.conditions, context))
       .flatMap((tab) =>
         part(
           tab.attributes?.label ?? tab.title ?? tab.name ?? tab.label,

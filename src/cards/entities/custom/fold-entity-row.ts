@@ -14,6 +14,7 @@ const schema = z.object({
   items: listField(z.unknown()),
   group_config: recordField,
   open: flagField,
+  clickable: flagField,
   padding: numberField,
 });
 
@@ -26,8 +27,10 @@ export const foldEntityRow: RowKind = defineRow(schema, (config, context) => {
     const own = withEntityKey(row);
     return isRecord(own) ? { ...config.group_config, ...own } : own;
   };
-  const headConfig = withEntityKey(config.head ?? config.entity);
-  const head = headConfig ? context.row(configured(headConfig)) : null;
+  const headConfig = withEntityKey(config.entity || config.head);
+  // A tap on a clickable head only folds, whatever its own action is.
+  const folds = config.clickable && isRecord(headConfig) && { ...headConfig, tap_action: undefined };
+  const head = headConfig ? context.row(folds || headConfig) : null;
   const isOpen = config.open || !head;
   const group =
     isRecord(headConfig) && typeof headConfig.entity === 'string' ? home.state(headConfig.entity) : undefined;

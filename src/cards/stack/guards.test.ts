@@ -1,0 +1,79 @@
+import { describe, expect, test } from 'vitest';
+import { currentUser } from '@/snapshot/resources/server';
+import { templateRendering } from '@/snapshot/resources/template';
+import { callsOf, shown } from '../adapters/testing';
+import { testEntity } from '../testing';
+
+const entity = 'switch.pump';
+const entities = [testEntity(entity, 'on', { friendly_name: 'Pump' }), testEntity('sensor.guests', '2')];
+const resources = [
+  [currentUser, { id: 'u1', name: 'Owner', isAdmin: false }],
+  [templateRendering('{{ yes }}', {}), { result: true }],
+  [templateRendering('{{ no }}', {}), { result: 'false' }],
+];
+const tile = { type: 'tile', entity };
+const card = (type, config) => shown({ type: `custom:${type}`, ...config }, { entities, resources });
+const row = (type, config) =>
+  shown({ type: 'entities', entities: [{ type: `custom:${type}`, ...config }] }, { entities, resources });
+
+describe('restriction-card', () => {
+  const guests = (value) => ({ condition: { entity: 'sensor.guests', operator: '>', value } });
+
+  test.each([
+    [true, []],
+    [guests(1), []],
+    [guests(5), ['Pump', 'On']],
+    [{ exemptions: [{ user: 'u2' }] }, []],
+    [{ exemptions: [{ user: 'u1' }] }, ['Pump', 'On']],
+  ])('with hide: %j shows %j', (hide, texts) => {
+    const restricted = card('restriction-card', { card: tile, restrictions: { hide } });
+    expect(restricted.texts).toEqual(texts);
+    expect(callsOf(restricted)).toEqual([]);
+  });
+});
+
+test.each([
+  ['restriction-card', { card: { entity }, restrictions: { hide: true } }],
+  ['restriction-card', { card: { type: 'custom:unknown' } }],
+  ['unknown', { tap_action: { action: 'toggle', confirmation: true } }],
+  ['button-card', { name: '[[[ return 1 ]]]', lock: { enabled: true } }],
+])('a guarded row of %s with %j does not give way to a plain switch', (type, config) => {
+  expect(callsOf(row(type, { entity, ...config }))).toEqual([]);
+  expect(callsOf(row('unknown', { entity }))).toHaveLength(1);
+});
+
+test.each([
+  [{ template: '{{ yes }}' }, true],
+  [{ template: '{{ no }}' }, false],
+  [{ entity, state: 'on' }, true],
+  [{ entity, state: 'off' }, false],
+])('a tab of simple-tabs under %j is shown: %s', (condition, isShown) => {
+  const tabs = [{ card: tile, conditions: [condition] }];
+  expect(card('simple-tabs', { tabs }).texts.includes('Pump')).toBe(isShown);
+});
+
+test.each([
+  [{ 'show-button-users': ['Other'] }, false],
+  [{ 'show-button-users': ['Owner'] }, true],
+  [{ 'show-button-users': ['Other'], expanded: true }, true],
+  [{ 'show-button-users': ['Other'], 'start-expanded-users': ['Owner'] }, true],
+])('expander-card with %j shows its cards: %s', (config, isShown) => {
+  expect(card('expander-card', { cards: [tile], ...config }).texts.includes('Pump')).toBe(isShown);
+});
+
+describe('fold-entity-row', () => {
+  const tap_action = { action: 'perform-action', perform_action: 'script.flush' };
+  const fold = (config) => callsOf(row('fold-entity-row', { entities: ['sensor.guests'], ...config }));
+
+  test('gives group_config to the rows inside, and not to the head', () => {
+    const config = { head: 'sensor.guests', group_config: { tap_action } };
+    expect(fold(config)).toEqual([]);
+    expect(fold({ ...config, open: true })).toHaveLength(1);
+  });
+
+  test('a clickable head only folds', () => {
+    const head = { entity: 'sensor.guests', tap_action };
+    expect(fold({ head, clickable: true })).toEqual([]);
+    expect(fold({ head })).toHaveLength(1);
+  });
+});
