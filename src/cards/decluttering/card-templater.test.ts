@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { currentUser } from '@/snapshot/resources/server';
 import { templateRendering } from '@/snapshot/resources/template';
 import { shown } from '../adapters/testing';
 import { testEntity } from '../testing';
@@ -20,4 +21,33 @@ test('it is a placeholder while a result is missing, and where it rewrites state
   expect(templater({}, resources.slice(1)).drawn).toEqual(['placeholder']);
   const rewritten = [{ entity: 'sensor.a', state_template: '{{ 2 }}' }];
   expect(templater({ entities: rewritten }, resources).drawn).toEqual(['placeholder']);
+});
+
+const withResult = (inner, result, outer = {}) =>
+  templater({ card: inner, ...outer }, [[templateRendering('{{ x }}', {}), { result }]]);
+
+test('`user` is an object there', () => {
+  const user = { id: 'u1', name: 'Owner', is_admin: true };
+  const known = [
+    [currentUser, { id: 'u1', name: 'Owner', isAdmin: true }],
+    [templateRendering('{{ user.name }}', { user }), { result: 'Owner' }],
+  ];
+  const inner = { type: 'tile', entity: 'sensor.a', name_template: '{{ user.name }}' };
+  expect(templater({ card: inner }, known).texts).toContain('Owner');
+});
+
+test('a result of "true" is a flag', () => {
+  const inner = { type: 'tile', entity: 'sensor.a', hide_state_template: '{{ x }}' };
+  expect(withResult(inner, 'true').texts).toEqual(['A']);
+});
+
+test('a list card without entities gets those of the templater', () => {
+  expect(withResult({ type: 'entities' }, '', { entities: ['sensor.a'] }).texts).toEqual(['A', '1']);
+});
+
+test.each([
+  [{ type: 'entities', entities_template: '{{ x }}' }, '- sensor.a'],
+  [{ type: 'tile', entity: 'sensor.a', tap_action: { target_template: '{{ x }}' } }, null],
+])('%j with the result %j is left to the server', (inner, result) => {
+  expect(withResult(inner, result).drawn).toEqual(['placeholder']);
 });
