@@ -42,3 +42,20 @@ test.each([
 ])('%s with %j is left to the server', (type, config) => {
   expect(card(type, config).drawn).toEqual(['placeholder']);
 });
+
+test.each([
+  [undefined, '70%', [100, 0]],
+  [{ min: 0, max: 60 }, '50%', [60, 0]],
+  [{ invert: false }, '30%', [0, 100]],
+])('slider-button-card with the slider %j shows a cover at %s and sends %j', (slider, text, ends) => {
+  const config = { entity: 'cover.blind', slider };
+  const positions = sent('slider-button-card', config, 'position');
+  expect([positions[0], positions.at(-1)]).toEqual(ends);
+  expect(card('slider-button-card', config).texts).toContain(text);
+});
+
+test.each([{ invert: true }, { direction: 'right-left' }])(
+  'slider-button-card with %j on a light is left to the server',
+  (slider) =>
+    expect(card('slider-button-card', { entity: 'light.desk', slider }).drawn).toEqual(['placeholder']),
+);

@@ -1,8 +1,11 @@
 import { lookUp } from '@/entities/lookup';
+import { numberText, quantity } from '@/entities/quantity';
 import { domainOf } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
-import { sliderOf } from '../bubble/sliders';
+import { levelOf, sliderOf } from '../bubble/sliders';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
+import type { SliderModel } from '../controls/model';
+import type { Subject } from '../controls/subject';
 import { subjectCard } from '../controls/subject-card';
 import { entityField, isRecord, numberField, recordField, textField } from '../fields';
 import { withEntityKey } from '../parts/entity-list';
@@ -47,18 +50,30 @@ interface SliderOptions {
   attribute: string | undefined;
   limits: unknown;
   iconAction: unknown;
+  /** For a cover whose text is the share of the track that is filled: whether that is the closed part. */
+  inverted?: boolean;
+}
+
+/** Nothing at either end or without a position, where the state's own word says it. */
+function shareText(subject: Subject, slider: SliderModel, attribute: string | undefined): string | undefined {
+  const { s, entity } = subject;
+  const position = entity.attributes[attribute === 'tilt' ? 'current_tilt_position' : 'current_position'];
+  const percent = Math.round(100 * levelOf(subject, slider, {}));
+  const isTold = typeof position === 'number' && (attribute === 'tilt' || (percent > 0 && percent < 100));
+  return isTold ? quantity(s.locale, numberText(s.locale, percent), '%').text : undefined;
 }
 
 /** The slider is the whole card there, and a row of the tile here. */
 function sliderTile(config: RawConfig, context: CardContext, options: SliderOptions): Card | null {
   const entity = z.catch(entityField, '').parse(config.entity);
-  const { attribute, iconAction } = options;
+  const { attribute, iconAction, inverted } = options;
   const type = lookUp(BY_ATTRIBUTE, attribute) ?? lookUp(BY_DOMAIN, domainOf(entity)) ?? 'toggle';
   const icon = textField.parse(recordField.parse(config.icon)?.icon);
   const hidesState = config.show_state === false;
   const actions = { icon_tap_action: type === 'numeric-input' ? NO_ACTION : iconAction };
   const { min, max, step } = limitsSchema.parse(recordField.parse(options.limits) ?? {});
-  if ((min === undefined && max === undefined) || type === 'toggle' || type === 'lock-commands') {
+  const isUsual = min === undefined && max === undefined && inverted === undefined;
+  if (isUsual || type === 'toggle' || type === 'lock-commands') {
     const features = [{ type, style: 'slider', controls: [attribute] }];
     return freeTile(
       { entity, name: config.name, icon, hide_state: hidesState, ...actions, features },
@@ -70,12 +85,19 @@ function sliderTile(config: RawConfig, context: CardContext, options: SliderOpti
     return placeholderCard(config, context);
   return subjectCard(context, { entity, name: config.name }, {}, (subject) => {
     const cover_slider_type = attribute === 'tilt' ? 'tilt_position' : undefined;
-    const slider = sliderOf(subject, { min_value: min, max_value: max, step, cover_slider_type });
+    const slider = sliderOf(subject, {
+      min_value: min,
+      max_value: max,
+      step,
+      cover_slider_type,
+      invert_slider_value: inverted,
+    });
+    const share = inverted !== undefined && slider && shareText(subject, slider, attribute);
     return controlTile(context, subject, {
       icon,
       actions,
       controls: [slider],
-      ...(hidesState && { secondary: '' }),
+      secondary: hidesState ? '' : share || undefined,
     });
   });
 }
@@ -86,7 +108,12 @@ export const sliderButtonCard: CardKind = (config, context) => {
   const button = recordField.parse(config.action_button) ?? { mode: 'toggle' };
   const action =
     button.mode === 'toggle' ? { action: 'toggle' } : (button.tap_action ?? { action: 'more-info' });
+  const isCover = domainOf(String(config.entity)) === 'cover';
+  // A tap at the usual place would send the opposite value.
+  if (slider.direction === 'right-left' || (slider.invert && !isCover))
+    return placeholderCard(config, context);
   return sliderTile(config, context, {
+    inverted: isCover ? slider.invert !== false : undefined,
     attribute: slider.toggle_on_click === true ? 'toggle' : textField.parse(slider.attribute),
     limits: slider,
     iconAction: button.show === false ? NO_ACTION : action,

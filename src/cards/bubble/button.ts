@@ -22,7 +22,12 @@ export const buttonBubble = defineBubble(
     const slider = sliderOf(subject, { ...options, ...(!iconSwitches && { allow_light_slider_to_0: true }) });
     const isTaken = !['toggle', 'none', undefined].includes(actionKind(chosen));
     const slides = slider && !isTaken && !options.read_only_slider && entity.state !== 'unavailable';
-    const level = { share: levelOf(subject, slider, options), color, slider: slides ? slider : undefined };
+    const level = {
+      share: levelOf(subject, slider, options),
+      color,
+      slider: slides ? slider : undefined,
+      fromRight: options.slider_fill_orientation === 'right',
+    };
     if (!slides) return { level, body };
     return {
       level,

@@ -21,7 +21,6 @@ const schema = z.object({
   days: numberField,
   limit: numberField,
   show_started_events: flagField,
-  tap_action: rawField,
 });
 
 /** The coming events, as the calendar card lists them. */
@@ -58,7 +57,7 @@ export const calendarBubble: CardKind = defineCard(schema, (config, context) => 
     ];
     return padded(stacked(rows), { top: 4, bottom: 8 });
   }
-  const body = spokenAction(context, config.tap_action, 'more-info', {
+  const body = spokenAction(context, undefined, 'more-info', {
     name: locale.t('list.calendar.name'),
   });
   return blockCard(context, { layOut, body });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { callsOf, servicesOf, shown } from '../adapters/testing';
-import { testEntity } from '../testing';
+import { nodesOf, testEntity } from '../testing';
 import { isLit } from './colors';
 
 const entities = [
@@ -105,4 +105,25 @@ test.each([
   ],
 ])("the end of a light's slider with %j sends %j", (config, data) => {
   expect(callsOf(slider('light.desk', config), 'turn_on').at(-1).data).toEqual(data);
+});
+
+test('a slider that fills from the right has its highest value on the left', () => {
+  const { nodes } = slider('cover.blind', { slider_fill_orientation: 'right' });
+  const zones = nodesOf(nodes, 'tap').filter(({ tap }) => tap.data?.position !== undefined);
+  const positions = zones.sort((one, other) => one.x - other.x).map(({ tap }) => tap.data.position);
+  expect([positions[0], positions.at(-1)]).toEqual([100, 0]);
+});
+
+test.each([
+  ['left', true],
+  ['right', false],
+])('a sub-button slider that fills from the %s sets a value: %s', (slider_fill_orientation, sets) => {
+  const sub = {
+    entity: 'cover.blind',
+    sub_button_type: 'slider',
+    always_visible: true,
+    slider_fill_orientation,
+  };
+  const card = bubble({ button_type: 'name', sub_button: { bottom: [sub] } });
+  expect(servicesOf(card).includes('set_cover_position')).toBe(sets);
 });

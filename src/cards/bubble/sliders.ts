@@ -25,6 +25,7 @@ export const sliderSchema = z.object({
   min_volume: numberField,
   max_volume: numberField,
   invert_slider_value: flagField,
+  slider_fill_orientation: textField,
   light_transition: flagField,
   light_transition_time: numberField,
   hue_force_saturation: flagField,

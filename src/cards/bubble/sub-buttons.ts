@@ -73,7 +73,9 @@ function typeOf(config: Config, entityId: string = ''): string {
 }
 
 function controlOf(subject: Subject, type: string, config: Config): ControlModel | undefined {
-  if (type === 'slider') return config.read_only_slider ? undefined : sliderOf(subject, config);
+  // The shared slider fills from the left only, where a tap at the usual place would send the opposite.
+  const isLeftToServer = config.read_only_slider || config.slider_fill_orientation === 'right';
+  if (type === 'slider') return isLeftToServer ? undefined : sliderOf(subject, config);
   return type === 'select' ? selectOf(subject, config.select_attribute) : undefined;
 }
 
