@@ -82,3 +82,7 @@ test('the extremes of a graph by date are those of its days', () => {
   const texts = textsOf(draw({ group_by: 'date', show: { extrema: true } }));
   expect([texts.includes('400'), texts.includes('100')]).toEqual([true, false]);
 });
+
+test('a missing entity is named, wherever it is listed', () => {
+  expect(textsOf(draw({ entities: ['sensor.a', 'sensor.gone'] }))).toContain('sensor.gone');
+});

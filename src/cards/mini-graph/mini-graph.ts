@@ -21,10 +21,11 @@ const DESIGN_WIDTH = 500;
 const LEAST_GRAPH_HEIGHT = 44;
 
 export const miniGraphCard: CardKind = defineCard(miniGraphSchema, (config, context) => {
-  const [first, ...rest] = config.entities.map((_, at) => readTrack(context, config, at));
-  // Another entity's value would stand under the name that was meant for the first.
-  if (!first) return missingEntityCard(context, config.entities[0]?.entity ?? '');
-  const others = rest.filter((track) => !!track);
+  const tracks = config.entities.map((_, at) => readTrack(context, config, at));
+  const [first, ...others] = tracks.filter((track) => !!track);
+  // The card itself draws nothing then, and a graph that lacks a line would look complete.
+  const missing = config.entities.find((_, at) => !tracks[at]);
+  if (missing || !first) return missingEntityCard(context, missing?.entity ?? '');
   const graphed = [first, ...others].filter(({ entry }) => entry.show_graph !== false);
   const hasLegend = graphed.length > 1 && config.show.legend !== false;
   const graph: Panel = {
