@@ -1,9 +1,11 @@
 import { attributeText } from '@/entities/attribute-text';
+import { attributeUnit } from '@/entities/attribute-unit';
+import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
-import { numberAttribute } from '@/home-assistant/entity';
+import { textAttribute, type EntityState } from '@/home-assistant/entity';
 import { formatDate } from '@/i18n/format';
 import * as z from '@/libraries/zod';
-import type { CardKind } from '../card';
+import type { CardContext, CardKind } from '../card';
 import { entityField, flagField, numberField, rawField, textField } from '../fields';
 import { currentBlock } from './current-block';
 import { defineWeatherCard } from './define-weather-card';
@@ -30,16 +32,30 @@ const schema = z.object({
   tap_action: rawField,
 });
 
+/** A sensor's temperature in the weather's unit, since it shares a scale with the forecast. */
+function degreesOf(
+  context: CardContext,
+  sensorId: string | undefined,
+  weather: EntityState,
+): number | undefined {
+  const sensor = sensorId ? readEntity(context, sensorId) : undefined;
+  const degrees = numberField.parse(sensor?.state);
+  if (!sensor || degrees === undefined) return undefined;
+  const from = textAttribute(sensor, 'unit_of_measurement');
+  const to = attributeUnit(context, weather, 'temperature');
+  if (from === '°F' && to === '°C') return (degrees - 32) / 1.8;
+  return from === '°C' && to === '°F' ? degrees * 1.8 + 32 : degrees;
+}
+
 /** Without its clock: a widget is drawn minutes apart, so the time would mostly be wrong. */
 export const clockWeatherCard: CardKind = defineWeatherCard(schema, (config, context, weather) => {
   const { locale, theme } = context;
-  const entity = withSensors(context, weather, {
-    temperature: config.temperature_sensor,
-    humidity: config.humidity_sensor,
-    apparent_temperature: config.apparent_sensor,
-  });
+  const humid = withSensors(context, weather, { humidity: config.humidity_sensor });
+  const temperature =
+    degreesOf(context, config.temperature_sensor, weather) ?? weather.attributes.temperature;
+  const entity = { ...humid, attributes: { ...humid.attributes, temperature } };
   const isRounded = !config.show_decimal;
-  const felt = config.apparent_sensor ? numberAttribute(entity, 'apparent_temperature') : undefined;
+  const felt = degreesOf(context, config.apparent_sensor, weather);
   const feltText =
     felt === undefined
       ? undefined

@@ -1,7 +1,7 @@
 import { namedColor } from '@/entities/color';
 import { entityName } from '@/entities/name';
 import { stateText } from '@/entities/state-text';
-import { numberAttribute } from '@/home-assistant/entity';
+import { numberAttribute, textAttribute } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
 import { contrast } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
@@ -37,7 +37,10 @@ export const simpleWeatherCard: CardKind = defineWeatherCard(schema, (config, co
     if (name !== 'extrema') return attributeFact(context, entity, name);
     const temperature = numberAttribute(entity, 'high') ?? slots[0]?.temperature;
     const templow = numberAttribute(entity, 'low') ?? slots[0]?.templow;
-    return extremesFact(context, entity, [{ time: context.now, isNight: false, temperature, templow }]);
+    // Each is in the unit of where it comes from, which need not be that of the present temperature.
+    const unit = textAttribute(entity, 'high_unit') ?? textAttribute(weather, 'temperature_unit');
+    const source = { ...weather, attributes: { temperature_unit: unit } };
+    return extremesFact(context, source, [{ time: context.now, isNight: false, temperature, templow }]);
   }
 
   const isNight = isNightNow(context);

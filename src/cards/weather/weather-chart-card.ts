@@ -3,6 +3,7 @@ import { stateText } from '@/entities/state-text';
 import * as z from '@/libraries/zod';
 import type { CardKind } from '../card';
 import { entityField, flagField, numberField, optional, rawField, textField } from '../fields';
+import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 import { chartRow } from './chart-row';
 import { columnsBlock, iconRow, labelRows, rainColor, textRow } from './columns-block';
 import { currentBlock, factsBlock } from './current-block';
@@ -21,10 +22,11 @@ const schema = z.object({
   winddir: textField,
   windspeed: textField,
   feels_like: textField,
+  units: optional(z.object({ speed: textField, pressure: textField })),
   show_main: flagField,
   show_current_condition: flagField,
   show_attributes: flagField,
-  show_humid: flagField,
+  show_humidity: flagField,
   show_pressure: flagField,
   show_wind_direction: flagField,
   show_wind_speed: flagField,
@@ -44,8 +46,12 @@ const schema = z.object({
   ),
 });
 
-export const weatherChartCard: CardKind = defineWeatherCard(schema, (config, context, weather) => {
+const chartCard: CardKind = defineWeatherCard(schema, (config, context, weather) => {
   const { theme } = context;
+  const converts = (unit: string | undefined, own: string): boolean =>
+    !!unit && unit !== weather.attributes[own];
+  if (converts(config.units?.speed, 'wind_speed_unit') || converts(config.units?.pressure, 'pressure_unit'))
+    throw new LeftToServer();
   const options: Partial<NonNullable<typeof config.forecast>> = config.forecast ?? {};
   const entity = withSensors(context, weather, {
     temperature: config.temp,
@@ -64,7 +70,7 @@ export const weatherChartCard: CardKind = defineWeatherCard(schema, (config, con
     facts: config.show_feels_like ? attributeFact(context, entity, 'apparent_temperature') : [],
   });
   const facts = Object.entries({
-    humidity: config.show_humid,
+    humidity: config.show_humidity,
     pressure: config.show_pressure,
     wind_speed: config.show_wind_speed,
     // The speed names the direction too.
@@ -87,9 +93,9 @@ export const weatherChartCard: CardKind = defineWeatherCard(schema, (config, con
         rainBy,
         isRounded: options.round_temp,
       }),
-      textRow(slots, { size: 11, color: rainColor(context) }, slotNote(context, entity, rainBy)),
+      textRow(slots, { size: 11, color: rainColor(context) }, slotNote(context, weather, rainBy)),
       options.show_wind_forecast !== false &&
-        textRow(slots, { size: 11, color: theme.secondaryText }, slotNote(context, entity, 'wind_speed')),
+        textRow(slots, { size: 11, color: theme.secondaryText }, slotNote(context, weather, 'wind_speed')),
     ]);
   return {
     blocks: [
@@ -100,3 +106,5 @@ export const weatherChartCard: CardKind = defineWeatherCard(schema, (config, con
     ],
   };
 });
+
+export const weatherChartCard: CardKind = orPlaceholder(chartCard);

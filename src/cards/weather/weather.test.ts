@@ -109,7 +109,7 @@ test('clock-weather-card makes days of an hourly forecast, and takes a sensor’
       hide_forecast_section: true,
       hide_date: true,
     }),
-  ).toEqual(['Sunny', '70', '°F']);
+  ).toEqual(['Sunny', '21', '°C']);
 });
 
 test('weather-card shows the parts that are asked for', () => {
