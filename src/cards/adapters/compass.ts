@@ -12,6 +12,7 @@ import { spokenControl } from '../picture/spoken-control';
 import { cssColor } from '../series/custom-colors';
 import { graphCard, titleHeader } from '../series/graph-card';
 import { COMPASS_POINTS, nearestPoint, POINT_DEGREES } from '../weather/compass-points';
+import { earlyAction } from './early-action';
 import { readingOf } from './readings';
 
 const sensor = z.object({
@@ -56,15 +57,19 @@ export const compassCard: CardKind = defineCard(schema, (config, context) =>
     const point = arrows[0] && nearestPoint(arrows[0].degrees);
     const direction = point ? locale.t(`picture.weather.compass.${point}`) : '—';
     const [value] = (config.value_sensors ?? []).flatMap((each) =>
-      readingOf(context, entity, { ...each, entity: each.sensor, unit: each.units, name }),
+      readingOf(context, entity, {
+        ...each,
+        entity: each.sensor,
+        unit: each.units,
+        decimals: each.decimals ?? 0,
+        name,
+      }),
     );
     const lines: Dial['lines'] = value ? [value.value, direction] : [direction, ''];
     const dial = { north: config.compass?.north?.offset ?? 0, arrows, lines };
     const title = config.header?.title?.value;
     // Its own `service_data` is a text of JSON, and an action without data could do something else.
-    const action = config.tap_action?.service_data
-      ? undefined
-      : { url_path: config.tap_action?.url, ...config.tap_action };
+    const action = config.tap_action?.service_data ? undefined : earlyAction(config.tap_action);
     return graphCard(context, {
       masonrySize: 4,
       header: titleHeader(context, title),

@@ -2,8 +2,8 @@ import type { RawConfig } from '../card';
 import { isRecord } from '../fields';
 
 /**
- * The `tap_action` of mini-graph-card and mini-media-player, which carry it out themselves and know
- * neither `toggle`, `perform-action`, `data` nor `target`. What would not act there opens the server.
+ * The `tap_action` of mini-graph-card, mini-media-player and compass-card, which carry it out themselves
+ * and know neither `toggle`, `perform-action`, `data` nor `target`. What would not act there opens the server.
  */
 export function earlyAction(config: unknown): RawConfig | undefined {
   if (!isRecord(config)) return undefined;

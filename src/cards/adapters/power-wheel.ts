@@ -1,5 +1,6 @@
 import type { CardKind } from '../card';
 import { powerFlowCard } from '../energy/flow/power-flow-card';
+import { unitOf } from '../energy/model/rates';
 import { placeholderCard } from '../placeholder/placeholder';
 
 /** power-wheel-card as a flow diagram. Its energy and money views are left to the server. */
@@ -20,6 +21,13 @@ export const powerWheelCard: CardKind = (config, context) => {
     },
     home: { icon: config.home_icon },
   };
-  const options = { title: config.title_power ?? config.title, w_decimals: config.power_decimals };
-  return powerFlowCard({ ...options, watt_threshold: 10_000, entities }, context);
+  // The card converts nothing, so its decimals are for the unit of its sensors.
+  const isKilo = unitOf(context, String(consumption ?? config.grid_power_entity)) === 'kW';
+  const decimals = config.power_decimals ?? 0;
+  const numbers = {
+    watt_threshold: isKilo ? 0 : Number.MAX_VALUE,
+    w_decimals: decimals,
+    kw_decimals: decimals,
+  };
+  return powerFlowCard({ title: config.title_power ?? config.title, ...numbers, entities }, context);
 };

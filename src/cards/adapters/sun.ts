@@ -27,10 +27,13 @@ const MOMENTS = [
   ['dusk', 'next_dusk'],
 ] as const;
 
+/** Options for another place or moment than the server's. */
+const ELSEWHERE = ['latitude', 'longitude', 'time_zone', 'now'];
+
 /** horizon-card and sun-card. The server knows only the next of each moment, so those are the times shown. */
 export const sunCard: CardKind = (config, context) => {
   const { locale, now } = context;
-  if (config.latitude !== undefined) return placeholderCard(config, context);
+  if (ELSEWHERE.some((key) => config[key] != null)) return placeholderCard(config, context);
   const fields = recordField.parse(config.fields) ?? {};
   return subjectCard(context, { entity: 'sun.sun' }, {}, ({ entity }) => {
     const timeOf = (attribute: string): number => Date.parse(textAttribute(entity, attribute) ?? '');

@@ -24,7 +24,6 @@ import { isPlainText } from '../parts/plain-text';
 import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 import { placeholderCard } from '../placeholder/placeholder';
 import { statusOf } from '../thermostat/status';
-import { thermostatCard } from '../thermostat/thermostat';
 import { controlTile } from './control-tile';
 import { joined } from './joined';
 import { readingOf, readingSchema, readingsPart } from './readings';
@@ -146,9 +145,9 @@ export const miniClimateCard: CardKind = orPlaceholder((config, context) => {
   return thermostatTile({ ...config, ...measured, step_size, limits: target, control }, context);
 });
 
-export const betterMiniClimateCard: CardKind = (config, context) =>
-  thermostatTile({ ...config, setpoints: config.disable_buttons !== true, control: ['hvac'] }, context);
-
-/** For cards that are a dial above the modes. */
-export const dialThermostatCard: CardKind = (config, context) =>
-  thermostatCard({ name: config.title, features: [{ type: 'climate-hvac-modes' }], ...config }, context);
+export const betterMiniClimateCard: CardKind = (config, context) => {
+  const isOff = context.home.state(String(config.entity))?.state === 'off';
+  const hasControls = !config.disable_all_buttons && !(config.collapsible_controls && isOff);
+  const setpoints = hasControls && config.show_temperature_control === true;
+  return thermostatTile({ ...config, setpoints, control: hasControls && ['hvac'] }, context);
+};

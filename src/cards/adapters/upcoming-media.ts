@@ -45,7 +45,8 @@ export const upcomingMediaCard: CardKind = orPlaceholder(
     const listed = typeof data === 'string' ? attempt<unknown, Error>(() => JSON.parse(data))[1] : data;
     const [defaults = {}, ...all] = itemsField.parse(listed) ?? [];
     const kept = all.filter(({ flag }) => !(flag ? config.hide_flagged : config.hide_unflagged));
-    const sorted = config.sort_by ? sortBy(kept, [config.sort_by]) : kept;
+    const { sort_by: key } = config;
+    const sorted = key ? sortBy(kept, [(item) => sortValue(key, item[key])]) : kept;
     const items = config.sort_by && config.sort_ascending === false ? sorted.reverse() : sorted;
     if (items.length === 0 && config.hide_empty) return null;
     const patterns = LINES.map((line) => asText(config[`${line}_text`] ?? defaults[`${line}_default`]) ?? '');
@@ -57,6 +58,12 @@ export const upcomingMediaCard: CardKind = orPlaceholder(
     return rowListCard(context, config.title, rows);
   }),
 );
+
+/** Numbers in quotes count as numbers, and case does not count. */
+function sortValue(key: string, value: unknown): unknown {
+  if (typeof value !== 'string') return value;
+  return (key === 'title' ? undefined : numberField.parse(value)) ?? value.toLowerCase();
+}
 
 /** A part between dashes is left out where one of its keywords has no value. */
 function filled(context: CardContext, item: RawConfig, pattern: string): string {

@@ -1,20 +1,18 @@
 import { batteryStateCard } from '../adapters/battery-state';
+import { bigNumberCard } from '../adapters/big-number';
 import { compassCard } from '../adapters/compass';
+import { betterDialCard, darkDialCard, plainDialCard } from '../adapters/dials';
+import { atomicCalendarCard, calendarCardPro, plainCalendarCard } from '../adapters/event-list';
 import { forecastCard } from '../adapters/forecast';
+import { canvasGaugeCard, rainGaugeCard, templatedGaugeCard, uvIndexCard } from '../adapters/gauges';
 import { htmlTemplateCard } from '../adapters/html-template';
 import { lightEntityCard, rgbLightCard } from '../adapters/lights';
 import {
-  bigNumberCard,
   builtInByElement,
-  canvasGaugeCard,
   digitalClockCard,
   entityLogbookCard,
-  eventListCard,
   plotlyCard,
-  rainGaugeCard,
-  templatedGaugeCard,
   textDividerCard,
-  uvIndexCard,
 } from '../adapters/look-alikes';
 import { navbarCard } from '../adapters/navbar';
 import { powerWheelCard } from '../adapters/power-wheel';
@@ -24,12 +22,7 @@ import { schedulerCard } from '../adapters/scheduler';
 import { mySliderCard, shutterCard, sliderButtonCard } from '../adapters/sliders';
 import { sunCard } from '../adapters/sun';
 import { surveillanceCard } from '../adapters/surveillance';
-import {
-  betterMiniClimateCard,
-  dialThermostatCard,
-  miniClimateCard,
-  simpleThermostatCard,
-} from '../adapters/thermostats';
+import { betterMiniClimateCard, miniClimateCard, simpleThermostatCard } from '../adapters/thermostats';
 import { flipdownTimerCard, timePickerCard } from '../adapters/time-cards';
 import { upcomingMediaCard } from '../adapters/upcoming-media';
 import { vacuumCard, vacuumMapCard } from '../adapters/vacuums';
@@ -55,18 +48,18 @@ import { timerBarCard } from '../timer-bar/timer-bar';
 import { uptimeCard } from '../uptime/uptime';
 
 export const customCards: CardFamily = {
-  'custom:atomic-calendar-revive': () => eventListCard,
+  'custom:atomic-calendar-revive': () => atomicCalendarCard,
   'custom:auto-entities': () => autoEntitiesCard,
   'custom:banner-card': () => bannerCard,
   'custom:bar-card': () => barCard,
   'custom:battery-state-card': () => batteryStateCard,
   'custom:better-thermostat-mini-climate-card': () => betterMiniClimateCard,
-  'custom:better-thermostat-normal-climate-card': () => dialThermostatCard,
-  'custom:better-thermostat-ui-card': () => dialThermostatCard,
+  'custom:better-thermostat-normal-climate-card': () => betterDialCard,
+  'custom:better-thermostat-ui-card': () => betterDialCard,
   'custom:bignumber-card': () => bigNumberCard,
   'custom:button-card': () => customButtonCard,
-  'custom:calendar-card': () => ifRecognised(eventListCard),
-  'custom:calendar-card-pro': () => eventListCard,
+  'custom:calendar-card': () => ifRecognised(plainCalendarCard),
+  'custom:calendar-card-pro': () => calendarCardPro,
   'custom:canvas-gauge-card': () => canvasGaugeCard,
   'custom:card-templater': () => cardTemplater,
   'custom:compass-card': () => ifRecognised(compassCard),
@@ -113,8 +106,8 @@ export const customCards: CardFamily = {
   'custom:sun-card': () => sunCard,
   'custom:surveillance-card': () => surveillanceCard,
   'custom:text-divider-row': () => textDividerCard,
-  'custom:thermostat-card': () => ifRecognised(dialThermostatCard),
-  'custom:thermostat-dark-card': () => dialThermostatCard,
+  'custom:thermostat-card': () => ifRecognised(plainDialCard),
+  'custom:thermostat-dark-card': () => darkDialCard,
   'custom:time-picker-card': () => ifRecognised(timePickerCard),
   'custom:timer-bar-card': () => timerBarCard,
   'custom:upcoming-media-card': () => upcomingMediaCard,

@@ -1,3 +1,4 @@
+import { powerFlowPlusCard } from '../adapters/power-flow-plus';
 import type { CardFamily } from '../card';
 import { compareCard, dateSelectionCard } from '../energy/date-selection';
 import { energyDistributionCard } from '../energy/flow/distribution';
@@ -24,7 +25,7 @@ import { sourcesTableCard } from '../energy/sources-table';
 
 export const energyCards: CardFamily = {
   'custom:power-flow-card': () => powerFlowCard,
-  'custom:power-flow-card-plus': () => powerFlowCard,
+  'custom:power-flow-card-plus': () => powerFlowPlusCard,
   'energy-carbon-consumed-gauge': () => carbonConsumedCard,
   'energy-compare': () => compareCard,
   'energy-date-selection': () => dateSelectionCard,

@@ -1,4 +1,3 @@
-import { attributeText } from '@/entities/attribute-text';
 import { quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
@@ -44,9 +43,8 @@ export const entityAttributesCard: CardKind = orPlaceholder(
         for (const attribute of Object.keys(entity.attributes).sort()) {
           const path = `${entity.entityId}.${attribute}`;
           if (!matches(path) || excluded.some((test) => test(path))) continue;
-          const value = each.unit
-            ? quantity(context.locale, asText(entity.attributes[attribute]) ?? '', each.unit).text
-            : attributeText(context, entity, attribute);
+          const written = [entity.attributes[attribute]].flat().map((item) => asText(item) ?? '—');
+          const value = quantity(context.locale, written.join(', '), each.unit).text;
           rows.set(path, [each.name ?? attribute.replace(/_/g, ' '), value]);
         }
     }

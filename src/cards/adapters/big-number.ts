@@ -1,0 +1,46 @@
+import { entityName } from '@/entities/name';
+import { numberText, quantity } from '@/entities/quantity';
+import { readEntity } from '@/entities/read';
+import { stateParts } from '@/entities/state-text';
+import { textAttribute } from '@/home-assistant/entity';
+import * as z from '@/libraries/zod';
+import { defineCard, type CardKind } from '../card';
+import { entityField, flagField, numberField, rawField, textField } from '../fields';
+import { missingEntityCard } from '../parts/notice';
+import { asText } from '../parts/template';
+import { tileControls } from '../parts/tile-controls';
+import { READING_GRID, readingCard } from '../series/reading-card';
+
+const schema = z.object({
+  entity: entityField,
+  title: rawField,
+  attribute: textField,
+  unit: textField,
+  round: numberField,
+  hideunit: flagField,
+  noneString: textField,
+  tap_action: rawField,
+});
+
+/** bignumber-card, which puts the entity's unit after an attribute too. */
+export const bigNumberCard: CardKind = defineCard(schema, (config, context) => {
+  const { attribute, round } = config;
+  const entity = readEntity(context, config.entity);
+  if (!entity) return { ...missingEntityCard(context, config.entity), grid: READING_GRID };
+  const written = asText(attribute ? entity.attributes[attribute] : entity.state);
+  const amount = numberField.parse(written);
+  const value =
+    amount === undefined
+      ? (config.noneString ?? (attribute ? (written ?? '—') : stateParts(context, entity).text))
+      : numberText(context.locale, amount, round ?? written?.split('.')[1]?.length ?? 0);
+  const hasUnit = amount !== undefined && !config.hideunit;
+  const unit = hasUnit ? (config.unit ?? textAttribute(entity, 'unit_of_measurement')) : undefined;
+  const name = entityName(context, entity, config.title);
+  const state = quantity(context.locale, value, unit).text;
+  return readingCard(context, {
+    name,
+    value,
+    unit,
+    body: tileControls(context, entity, config, { name, state }).body,
+  });
+});

@@ -1,0 +1,59 @@
+import { expect, test } from 'vitest';
+import { testEntity } from '../testing';
+import { callsOf, shown } from './testing';
+
+const data = [{ title_default: '$title' }, { title: 'b', rank: '10' }, { title: 'C', rank: '9' }];
+const entities = [
+  testEntity('sensor.wind', '12.6', { unit_of_measurement: 'km/h' }),
+  testEntity('sensor.media', '2', { data }),
+  testEntity('light.desk', 'on', { brightness: 128 }),
+  testEntity('sun.sun', 'above_horizon'),
+];
+const card = (type, config) => shown({ type: `custom:${type}`, ...config }, { entities });
+const entity = 'sensor.wind';
+
+test.each([
+  ['plotly-graph', { entities: [entity], time_offset: '-1d' }],
+  ['plotly-graph', { entities: [entity], visible_range: [0, 1] }],
+  ['plotly-graph', { entities: [entity], preset: 'daily' }],
+  ['plotly-graph', { entities: [{ entity: 'light.desk::brightness' }] }],
+  ['logbook-card', { entity, hidden_state: ['off'] }],
+  ['logbook-card', { entity, state_map: [{ value: 'on', label: 'Off' }] }],
+  ['logbook-card', { entity, minimal_duration: 60 }],
+  ['horizon-card', { longitude: 12 }],
+  ['horizon-card', { time_zone: 'Asia/Tokyo' }],
+  ['horizon-card', { now: '2020-01-01' }],
+])('%s with %j is left to the server', (type, config) => {
+  expect(card(type, config).drawn).toEqual(['placeholder']);
+});
+
+test('digital-clock shows the date of its own zone', () => {
+  expect(card('digital-clock', { timeZone: 'Pacific/Kiritimati' }).texts.join()).toContain('Thu');
+});
+
+test('entity-attributes-card shows attributes as they are', () => {
+  const filter = { include: ['light.desk.brightness'] };
+  expect(card('entity-attributes-card', { filter }).texts).toContain('128');
+});
+
+test.each([
+  ['title', ['b', 'C']],
+  ['rank', ['C', 'b']],
+])('upcoming-media-card sorts by %s as people read it', (sort_by, titles) => {
+  expect(card('upcoming-media-card', { entity: 'sensor.media', sort_by }).texts).toEqual(titles);
+});
+
+const compass = (config) => card('compass-card', { indicator_sensors: [{ sensor: entity }], ...config });
+
+test('compass-card shows whole numbers by default', () => {
+  expect(compass({ value_sensors: [{ sensor: entity }] }).texts).toContain('13 km/h');
+});
+
+test.each([
+  [{ action: 'toggle', entity: 'light.desk' }, 0],
+  [{ action: 'perform-action', perform_action: 'script.flush' }, 0],
+  [{ action: 'call-service', service: 'light.turn_on', target: { entity_id: 'light.desk' } }, 0],
+  [{ action: 'call-service', service: 'script.flush' }, 1],
+])('compass-card with %j makes %i calls', (tap_action, count) => {
+  expect(callsOf(compass({ tap_action }))).toHaveLength(count);
+});
