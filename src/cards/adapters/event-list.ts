@@ -13,13 +13,15 @@ import { entityList } from '../parts/entity-list';
 import { isPlainText } from '../parts/plain-text';
 import { placeholderCard } from '../placeholder/placeholder';
 
-/** Options that filter events, rewrite their titles or move the first day. */
+/**
+ * Options that filter events, rewrite their titles or move the first day. Those for declined and private
+ * events change nothing, since the server tells neither.
+ */
 const CHANGES_WHEN_SET =
-  /(block|allow|black|white)list|^ignoreEvents|TimeFilter$|^(hideDeclined|eventTitle|titleReplace|removeFromEventTitle|start_date|startDaysAhead)$/i;
-const CHANGES_WHEN_OFF = /^show(Private|Declined|AllDayEvents)$/;
+  /(block|allow|black|white)list|^ignoreEvents|TimeFilter$|^(eventTitle|titleReplace|removeFromEventTitle|start_date|startDaysAhead)$/i;
 
 const changesEvents = (value: unknown, key: string): boolean =>
-  value ? CHANGES_WHEN_SET.test(key) : value === false && CHANGES_WHEN_OFF.test(key);
+  value ? CHANGES_WHEN_SET.test(key) : value === false && key === 'showAllDayEvents';
 
 const calendarsField = entityList(z.object({ entity: z.string().check(z.refine(isEntityId)) }));
 
