@@ -1,5 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
-import { areaRegistry, labelRegistry } from '@/snapshot/resources/registries';
+import { areaRegistry, deviceRegistry, labelRegistry } from '@/snapshot/resources/registries';
 import { templateRendering } from '@/snapshot/resources/template';
 import { shown } from '../adapters/testing';
 import { createCardContext } from '../resolve-card';
@@ -17,10 +17,11 @@ const home = {
   entities,
   displays: [
     { entityId: 'sensor.old_battery', hidden: true },
-    { entityId: 'light.desk', areaId: 'office', labels: ['l1'], platform: 'hue' },
+    { entityId: 'light.desk', areaId: 'office', labels: ['l1'], platform: 'hue', deviceId: 'd1' },
   ],
   resources: [
     [areaRegistry, [{ id: 'office', name: 'Study' }]],
+    [deviceRegistry, [{ id: 'd1', name: 'Lamp', originalName: 'Hue Go' }]],
     [labelRegistry, [{ id: 'l1', name: 'Evening' }]],
     [templateRendering(TEMPLATE), { result: 'light.desk, sensor.lock_battery' }],
   ],
@@ -41,6 +42,8 @@ describe('auto-entities', () => {
     [{ or: [{ domain: 'group' }, { state: '80' }], not: { name: 'Work' } }, ['Lock']],
     [{ group: 'group.work' }, ['Desk']],
     [{ area: 'Study', label: 'Evening', integration: 'hue' }, ['Desk']],
+    [{ device: 'Lamp' }, ['Desk']],
+    [{ device: 'Hue *' }, ['Desk']],
     [{ hidden_by: 'user' }, ['Old']],
     [{}, []],
   ])('includes by %j', (filter, expected) => {

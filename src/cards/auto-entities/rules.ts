@@ -82,7 +82,10 @@ const RULES: Record<string, Rule> = {
   hidden_by: reading(({ entityId }, { home }) =>
     home.display(entityId)?.hidden ? ['user', 'integration'] : [null],
   ),
-  device: reading(({ entityId }, { home }) => idAndName(deviceOf(home, entityId))),
+  device: reading(({ entityId }, { home }) => {
+    const device = deviceOf(home, entityId);
+    return [...idAndName(device), device?.originalName];
+  }),
   device_manufacturer: reading(({ entityId }, { home }) => [deviceOf(home, entityId)?.manufacturer]),
   device_model: reading(({ entityId }, { home }) => [deviceOf(home, entityId)?.model]),
   area: reading(({ entityId }, { home }) => idAndName(areaOf(home, entityId))),

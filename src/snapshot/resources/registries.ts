@@ -6,6 +6,8 @@ import { templateRendering } from './template';
 export interface Device {
   id: string;
   name?: string;
+  /** The integration's, if the owner has given another. */
+  originalName?: string;
   areaId?: string;
   parentId?: string;
   manufacturer?: string;
@@ -64,6 +66,7 @@ const deviceList: Resource<Device[]> = registry(
     (device) => ({
       id: device.id,
       name: device.name_by_user ?? device.name,
+      originalName: device.name_by_user && device.name,
       areaId: device.area_id,
       parentId: device.parent_device_id,
       manufacturer: device.manufacturer,
