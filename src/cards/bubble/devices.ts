@@ -9,7 +9,7 @@ import { motorCommands, tiltCommands } from '../controls/domains/cover';
 import type { Button } from '../controls/model';
 import type { Subject } from '../controls/subject';
 import { flagField, numberField, recordField, textField } from '../fields';
-import { mediaDescription } from '../media-control/now-playing';
+import { mediaDescription, mediaTitle } from '../media-control/now-playing';
 import type { FlowItem } from '../parts/flow';
 import { accentColor, washed } from './colors';
 import { defineBubble } from './define-bubble';
@@ -31,7 +31,7 @@ export const mediaPlayerBubble = defineBubble(
             buttonItem(subject, each, fill),
           );
     const volume = isOn && !hide.volume_button && volumeSlider(subject, { min_volume, max_volume });
-    const title = isOn && textAttribute(entity, 'media_title');
+    const title = isOn && mediaTitle(entity);
     const skips = [
       ...button('previous_button', 'media_previous_track'),
       ...button('next_button', 'media_next_track'),

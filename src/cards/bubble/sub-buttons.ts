@@ -82,7 +82,7 @@ function controlOf(subject: Subject, type: string, config: Config): ControlModel
 function subButton(config: Config, { context, entityId: parentId, fill }: Host, fills: boolean): FlowItem[] {
   const { theme, home } = context;
   const entityId = config.entity || parentId;
-  if (!conditionsMet(config.visibility, context, entityId)) return [];
+  if (!conditionsMet(config.visibility, context, entityId, 'frontend')) return [];
   if (config.hide_when_parent_unavailable && home.state(parentId ?? '')?.state === 'unavailable') return [];
   const { entity, name, icon, details } = faceOf(context, { ...config, entity: entityId });
   const color = entity && litColor(theme, entity, config.light_background === false);

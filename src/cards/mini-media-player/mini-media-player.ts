@@ -1,7 +1,7 @@
 import { isActive } from '@/entities/active';
 import { lookUp } from '@/entities/lookup';
 import { stateText } from '@/entities/state-text';
-import { textAttribute, textListAttribute, type EntityState } from '@/home-assistant/entity';
+import { textListAttribute, type EntityState } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
 import { rect } from '@/scene/shapes';
 import { controlTile } from '../adapters/control-tile';
@@ -21,7 +21,7 @@ import type { ControlModel } from '../controls/model';
 import { serverButton, type Subject } from '../controls/subject';
 import { subjectCard } from '../controls/subject-card';
 import { entityField, flagField, numberField, rawField, recordField, textField } from '../fields';
-import { mediaDescription } from '../media-control/now-playing';
+import { mediaDescription, mediaTitle } from '../media-control/now-playing';
 import { entityPicture } from '../parts/picture';
 import { TILE_ICON_SIZE } from '../parts/tile-icon';
 import { shortcutRows, shortcutsField } from './shortcuts';
@@ -83,7 +83,7 @@ export const miniMediaPlayerCard: CardKind = defineCard(schema, (config, context
       ...playing,
       ...(shows('power') ? ['power'] : []),
     ]);
-    const about = [textAttribute(entity, 'media_title'), mediaDescription(context.locale, entity)];
+    const about = [mediaTitle(entity), mediaDescription(context.locale, entity)];
     return controlTile(context, subject, {
       icon: config.icon,
       picture: isOn && config.artwork !== 'none' ? entityPicture(context, entity, PICTURE_AREA) : undefined,

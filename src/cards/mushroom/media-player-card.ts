@@ -1,14 +1,14 @@
 import { isActive } from '@/entities/active';
 import { attributeText } from '@/entities/attribute-text';
 import { stateText } from '@/entities/state-text';
-import { numberAttribute, textAttribute, type EntityState } from '@/home-assistant/entity';
+import { numberAttribute, type EntityState } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
 import { playerCommands, playPause } from '../adapters/player-commands';
 import { commandButtons } from '../controls/commands';
 import { volumeControl } from '../controls/domains/media-player';
 import { isAssumed } from '../controls/subject';
 import { flagField, listField } from '../fields';
-import { mediaDescription } from '../media-control/now-playing';
+import { mediaDescription, mediaTitle } from '../media-control/now-playing';
 import { defineEntityCard } from './entity-card';
 
 /** Mushroom's names for the commands, in the order in which it shows them. */
@@ -52,7 +52,7 @@ export const mediaPlayerCard = defineEntityCard(
     );
     return {
       color: 'indigo',
-      title: showsMedia ? textAttribute(entity, 'media_title') : undefined,
+      title: showsMedia ? mediaTitle(entity) : undefined,
       state: [
         (showsMedia && mediaDescription(s.locale, entity)) || stateText(s, entity),
         ...(showsLevel ? [attributeText(s, entity, 'volume_level')] : []),

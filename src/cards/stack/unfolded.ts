@@ -59,7 +59,8 @@ const tabSchema = z.object({
 /** simple-tabs has a condition of its own, a bare `template`. */
 function tabConditionsMet(conditions: unknown, context: CardContext): boolean {
   const outcomes = listOf(conditions).map((each) => {
-    if (!isRecord(each) || !isTemplate(each.template)) return conditionsMet([each], context);
+    if (!isRecord(each) || !isTemplate(each.template))
+      return conditionsMet([each], context, undefined, 'frontend');
     return (
       context.ignoreConditions || !/^(false|0|)$/i.test(renderedText(context, each.template)?.trim() ?? '')
     );
