@@ -63,7 +63,7 @@ test(
     const { phone, houses, widgets } = household;
     const entered = entriesOf(phone);
     const happened = new Set<string>();
-    const days = [];
+    const footprints = [];
     const editsByDay = [];
 
     for (let day = 0; day < DAYS; day += 1) {
@@ -75,8 +75,9 @@ test(
         await quiet(phone);
         checkPictures(household);
         checkConnections(household);
+        // Storage rises until each sweep, whose hour drifts, so one reading a day could fall anywhere on that slope.
+        footprints.push({ day, sizes: footprintOf(phone) });
       }
-      days.push(footprintOf(phone));
       // Too few for a trend. Each edit names one picture, and the last sweep was less than two days ago. It
       // kept a house's stored picture, and the house may have had one more that was not yet fetched.
       editsByDay.push(sumBy(houses, ({ edits }) => edits));
@@ -87,11 +88,12 @@ test(
     }
 
     // Each edit names entities, templates and pictures that no earlier one did, so what is not swept grows.
-    const most = (some, measure) => Math.max(...some.map((day) => day[measure]));
-    for (const measure of Object.keys(days[0]))
-      expect(most(days.slice(20), measure), measure).toBeLessThanOrEqual(
-        1.25 * most(days.slice(0, 10), measure),
+    const most = (from, measure) =>
+      Math.max(
+        ...footprints.filter(({ day }) => day >= from && day < from + 10).map(({ sizes }) => sizes[measure]),
       );
+    for (const measure of Object.keys(footprints[0].sizes))
+      expect(most(20, measure), measure).toBeLessThanOrEqual(1.25 * most(0, measure));
     expect([...happened].sort()).toEqual(['death', 'edit', 'fault', 'mend', 'replace', 'resize', 'tap']);
     expect(phone.log.filter((line) => line.startsWith('A refresh failed'))).toEqual([]);
 
