@@ -1,4 +1,4 @@
-import { version } from '../../package.json';
+import { version } from '@/libraries/release';
 
 /** React Native's own `fetch` follows redirects whatever it is told. Expo's turns them off in OkHttp. */
 export { fetch } from 'expo/fetch';

@@ -1,7 +1,7 @@
 import { CommandError } from '@/home-assistant/errors';
 import type { Session } from '@/home-assistant/session';
+import { version as release } from '@/libraries/release';
 import type { Account } from '@/storage/accounts';
-import { version as release } from '../../package.json';
 import type { StoredResource } from './keys';
 import type { Resource } from './resource';
 

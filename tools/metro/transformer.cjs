@@ -13,7 +13,7 @@ function transform(input) {
 /** Metro does not know that a shaken file holds the installed libraries. */
 function getCacheKey(options) {
   const hash = createHash('sha256').update(expo.getCacheKey(options));
-  for (const file of ['package-lock.json', 'tools/metro/shake.cjs'])
+  for (const file of ['package.json', 'package-lock.json', 'tools/metro/shake.cjs'])
     hash.update(readFileSync(path.join(ROOT, file)));
   return hash.digest('hex');
 }
