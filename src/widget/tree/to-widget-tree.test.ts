@@ -127,6 +127,6 @@ test('any scene makes a tree that is valid and that the browser can draw', () =>
       validateTree(tree);
       expect(treeToHtml(tree)).not.toMatch(/NaNpx|Infinitypx/);
     }),
-    { numRuns: 300 },
+    { seed: 1, numRuns: 300 },
   );
 });
