@@ -17,6 +17,7 @@ export const GUARDED_DOMAINS = ['lock', 'cover', 'valve', 'siren', 'alarm_contro
 /** Nothing tells what running one of these does. */
 export const OPAQUE_DOMAINS = ['script', 'button', 'input_button'];
 const FOLLOWED_DOMAINS = new Set([...GUARDED_DOMAINS, ...OPAQUE_DOMAINS, 'group', 'scene']);
+const MEMBER_LISTS = ['entity_id', 'group_entities'];
 
 /** Their scenes list no members, and can hold nothing but lamps and plugs. */
 const LIGHTING_PLATFORMS = ['hue', 'lifx_cloud', 'deconz', 'litejet'];
@@ -34,9 +35,9 @@ export function entitiesIn(places: Record<string, string[]>): Resource<string[]>
   };
 }
 
-export function reachOf(call: ServiceCall, home: Home): Reach {
+/** A generic service acts on entities of other domains than its own. */
+export function reachOf(call: ServiceCall, home: Home, isGeneric: boolean): Reach {
   const reach: Reach = { entities: [], isComplete: true };
-  const isGeneric = call.domain === 'homeassistant';
   if (!isGeneric && !FOLLOWED_DOMAINS.has(call.domain)) return reach;
   const seen = new Set<string>();
 
@@ -49,7 +50,7 @@ export function reachOf(call: ServiceCall, home: Home): Reach {
     const entity = home.state(entityId);
     if (!entity) return void (reach.isComplete = false);
     reach.entities.push({ entity, byScene });
-    const members = ['entity_id', 'group_entities'].flatMap((name) => textListAttribute(entity, name));
+    const members = MEMBER_LISTS.flatMap((name) => textListAttribute(entity, name));
     if (hidesItsMembers(entity, home)) reach.isComplete = false;
     members.forEach((member) => visit(member, byScene || domain === 'scene'));
   }
@@ -64,9 +65,9 @@ export function reachOf(call: ServiceCall, home: Home): Reach {
 }
 
 function hidesItsMembers({ entityId, attributes }: EntityState, home: Home): boolean {
-  return (
-    ['group', 'scene'].includes(domainOf(entityId)) &&
-    !Array.isArray(attributes.entity_id) &&
-    !LIGHTING_PLATFORMS.includes(home.display(entityId)?.platform ?? '')
-  );
+  if (MEMBER_LISTS.some((name) => Array.isArray(attributes[name]))) return false;
+  const platform = home.display(entityId)?.platform ?? '';
+  // A group of covers lists none while it is unavailable, and may be back by the time of the tap.
+  if (platform === 'group') return true;
+  return ['group', 'scene'].includes(domainOf(entityId)) && !LIGHTING_PLATFORMS.includes(platform);
 }

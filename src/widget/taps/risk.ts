@@ -6,8 +6,8 @@ import { GUARDED_DOMAINS, OPAQUE_DOMAINS, reachOf } from './reach';
 /** `opaque`: the owner's own logic runs, and nothing here can tell what it does. */
 export type Risk = 'none' | 'opaque' | 'risky' | 'needs-code';
 
-/** Any other service of a guarded domain is risky, so that a new one is until it is listed. */
-const SAFE_SERVICE = /^(lock|close_.+|stop_.+|turn_off|alarm_arm_.+|update_entity|reload)$/;
+/** Any other service that reaches a guarded entity is risky, so that a new one is until it is listed. */
+const SAFE_SERVICE = /^(lock|close_.+|stop_.+|turn_off|(alarm_)?arm(_.+)?|update_entity|reload)$/;
 const ENTRANCES = ['door', 'gate', 'garage'];
 
 /** Domains whose services do just what they say, to the entities that they name. */
@@ -21,14 +21,24 @@ const PLAIN_DOMAINS = new Set([
 const SWITCHING = ['turn_on', 'turn_off', 'toggle', 'update_entity'];
 /** Switching these sets off nothing. */
 const SWITCHED_DOMAINS = ['homeassistant', 'automation', 'camera', 'remote'];
+/** A service of any other domain may act on whatever it is given, as `nuki.lock_n_go` does on a lock. */
+const ENTITY_DOMAINS = new Set([
+  ...PLAIN_DOMAINS,
+  ...OPAQUE_DOMAINS,
+  'automation',
+  'camera',
+  'remote',
+  'update',
+]);
 
 /** Judges by service and target alone. It reads the same whichever way a toggle points. */
 export function riskOf(call: ServiceCall, home: Home): Risk {
   const { domain, service } = call;
-  const { entities, isComplete } = reachOf(call, home);
+  const isGeneric = !ENTITY_DOMAINS.has(domain);
+  const { entities, isComplete } = reachOf(call, home, isGeneric);
   if (entities.some(({ entity, byScene }) => !byScene && needsCode(entity, call))) return 'needs-code';
   if (!isSafeDirection(call)) {
-    const canOpen = domain === 'homeassistant' || domain === 'cover' || domain === 'scene';
+    const canOpen = isGeneric || domain === 'cover' || domain === 'scene';
     if (
       canOpen
         ? !isComplete || entities.some(({ entity }) => isGuarded(entity))

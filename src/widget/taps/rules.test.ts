@@ -22,6 +22,7 @@ const home = testHome({
     testEntity('siren.yard', 'off'),
     testEntity('script.any', 'off'),
     testEntity('light.gone', 'unavailable'),
+    testEntity('cover.lost_group', 'unavailable'),
     testEntity('scene.secret', 'unknown'),
     testEntity('scene.hue', 'unknown'),
     holding('cover.all', 'cover.blind', 'cover.garage'),
@@ -31,7 +32,10 @@ const home = testHome({
     holding('scene.evening', 'light.any', 'cover.blind'),
     holding('scene.arrive', 'light.any', 'lock.coded'),
   ],
-  displays: [{ entityId: 'scene.hue', platform: 'hue' }],
+  displays: [
+    { entityId: 'scene.hue', platform: 'hue' },
+    { entityId: 'cover.lost_group', platform: 'group' },
+  ],
   resources: [
     [entitiesIn({ floor_id: ['ground'] }), ['cover.garage', 'light.any']],
     [entitiesIn({ device_id: ['blind'] }), ['cover.blind', 'lock.plain']],
@@ -76,6 +80,11 @@ test.each([
   ['risky', call('lock.unlock', 'lock.coded', { code: '1234' })],
   ['risky', call('valve.open_valve', 'valve.any')],
   ['risky', call('siren.turn_on', 'siren.yard')],
+  ['risky', call('cover.open_cover', 'cover.blind, cover.lost_group')],
+  ['risky', call('nuki.lock_n_go', 'lock.plain')],
+  ['risky', call('alarmo.disarm', undefined, { entity_id: 'alarm_control_panel.home' })],
+  ['risky', call('overkiz.set_cover_position_and_tilt', { floor_id: 'ground' })],
+  ['risky', call('zwave_js.set_value', { label_id: 'unresolved' })],
   ['needs-code', call('lock.lock', 'lock.coded')],
   ['needs-code', call('alarm_control_panel.alarm_disarm', 'alarm_control_panel.home')],
   ['opaque', call('script.turn_on', 'script.any')],
@@ -83,6 +92,9 @@ test.each([
   ['opaque', call('button.press', 'button.any')],
   ['opaque', call('automation.trigger', 'automation.any')],
   ['opaque', call('shell_command.anything')],
+  ['opaque', call('alarmo.arm', 'alarm_control_panel.home')],
+  ['opaque', call('overkiz.set_cover_position_and_tilt', 'cover.blind')],
+  ['opaque', call('sonos.snapshot', 'media_player.any')],
 ])('%s: %j', (risk, tap) => {
   expect(riskOf(tap, home)).toBe(risk);
 });
@@ -103,6 +115,8 @@ test('a stepper cannot open a garage unasked, and an unavailable entity gets no 
   const placement = { onCover: false, coverRunsScripts: false };
   expect(verdictOn(STEP, home, placement)).toMatchObject({ rule: 'ask', tap: { data: { position: 10 } } });
   expect(verdictOn(call('light.turn_on', 'light.gone'), home, placement).rule).toBe('open');
+  expect(verdictOn(call('homeassistant.turn_on', 'light.gone'), home, placement).rule).toBe('open');
+  expect(verdictOn(call('homeassistant.update_entity', 'light.gone'), home, placement).rule).toBe('act');
 });
 
 test.each([

@@ -44,8 +44,9 @@ function verdictOnCall(tap: CallTap, home: Home, { onCover, coverRunsScripts }: 
   const named = namedEntities(tap).filter(isEntityId);
   const open: Verdict = { rule: 'open', entityId: named.length === 1 ? named[0] : undefined };
   const risk = riskOf(tap, home);
+  const switchesAny = tap.domain === 'homeassistant' && /^(turn_on|turn_off|toggle)$/.test(tap.service);
   const isUnavailable = (entityId: string): boolean =>
-    home.state(entityId)?.state === 'unavailable' && domainOf(entityId) === tap.domain;
+    home.state(entityId)?.state === 'unavailable' && (switchesAny || domainOf(entityId) === tap.domain);
   // Every one is read, so that a refresh fetches what the tap will be expected to change.
   const unavailable = named.filter(isUnavailable);
   if (risk === 'needs-code' || (named.length > 0 && unavailable.length === named.length)) return open;
