@@ -41,12 +41,13 @@ const STATE_FIELD: Record<string, string | undefined> = {
 };
 
 /** Fields that come back as an attribute of the same name. */
-const ECHOED = new Set(
-  `temperature target_temp_low target_temp_high humidity preset_mode fan_mode swing_mode mode percentage
-  oscillating direction volume_level is_volume_muted source sound_mode fan_speed brightness effect`.split(
-    /\s+/,
-  ),
-);
+const ECHOED =
+  'preset_mode fan_mode swing_mode mode oscillating direction is_volume_muted source sound_mode fan_speed effect'.split(
+    ' ',
+  );
+/** As do these, as numbers, though a config may write them as text. */
+const ECHOED_NUMBERS =
+  'temperature target_temp_low target_temp_high humidity percentage volume_level brightness'.split(' ');
 
 /** What a call should do to the entities that it names. Where that is unclear they only look pending. */
 export function expectationsOf(call: ServiceCall): Expectation[] {
@@ -82,5 +83,10 @@ function turnedOn(data: Data): Outcome {
 }
 
 function echoed(data: Data): Data {
-  return Object.fromEntries(Object.entries(data).filter(([key]) => ECHOED.has(key)));
+  const entries = Object.entries(data).flatMap(([key, value]) => {
+    if (ECHOED.includes(key)) return [[key, value]];
+    const number = ECHOED_NUMBERS.includes(key) ? parseFloat(String(value)) : NaN;
+    return Number.isFinite(number) ? [[key, number]] : [];
+  });
+  return Object.fromEntries(entries);
 }

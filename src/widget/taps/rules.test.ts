@@ -125,6 +125,8 @@ test.each([
     { state: 'on', attributes: { brightness: 255 } },
   ],
   [call('light.turn_on', 'light.a', { brightness: 0 }), { state: 'off' }],
+  [call('light.turn_on', 'light.a', { brightness: '0' }), { state: 'off' }],
+  [call('light.turn_on', 'light.a', { brightness: '{{ level }}' }), { state: 'on', attributes: {} }],
   [call('light.turn_on', 'light.a', { brightness_step: -20 }), {}],
   [call('light.toggle', 'light.a'), {}],
   [call('climate.turn_on', 'climate.a'), {}],
