@@ -89,3 +89,23 @@ test('both ends of a range go out in one call', async () => {
   await bench.finish(press(bench, /^Raise.* 19/), press(bench, /^Lower.* 24/));
   expect(sent(bench)).toEqual([{ target_temp_low: 19.5, target_temp_high: 23.5 }]);
 });
+
+test('"+" does not lower the heat by the memory of a press whose process died', async () => {
+  const bench = await thermostatAt({ temperature: 22 });
+  for (let presses = 0; presses < 4; presses += 1) void press(bench, /^Lower/);
+  bench.phone.kill();
+  // A schedule goes to the same value, and back behind the widget's back.
+  bench.home.setState(THERMOSTAT, 'heat', { temperature: 20 });
+  await bench.phone.tick(15);
+  bench.home.setState(THERMOSTAT, 'heat', { temperature: 22 });
+  await bench.finish(press(bench));
+  expect([sent(bench), bench.shown()]).toEqual([[], expect.stringContaining('22.0')]);
+});
+
+test('a press at a limit that was never sent shows the real target', async () => {
+  const bench = await thermostatAt({ temperature: 29.5, max_temp: 30 });
+  void press(bench);
+  bench.phone.kill();
+  await bench.finish(press(bench));
+  expect([sent(bench), bench.shown()]).toEqual([[], expect.stringContaining('29.5')]);
+});

@@ -57,7 +57,7 @@ async function act(
   tappedAt: number,
 ): Promise<void> {
   const settings = tap.kind === 'step' ? afterPress(account.id, tap) : [];
-  if (!settings) return;
+  if (!settings) return redraw(widget);
   if (!claim(widget.widgetId, tap)) return showTruth(config, widget);
   if (Math.abs(Date.now() - tappedAt) > OLDEST_TAP_MS)
     return showToast(widget, currentLocale().t('action.late'));

@@ -1,7 +1,9 @@
+import type { EntityState } from '@/home-assistant/entity';
 import type { Session } from '@/home-assistant/session';
 import { fetchStates } from '@/home-assistant/states';
 import type { PlacedWidget } from '@/platform/widget-types';
 import type { StepTap } from '@/scene/tap';
+import { snapshotKeys } from '@/snapshot/keys';
 import { clearPending, pendingTaps } from '@/snapshot/pending';
 import { storeStates } from '@/snapshot/store-states';
 import { cacheOf } from '@/storage/account-cache';
@@ -35,8 +37,11 @@ export function afterPress(accountId: string, tap: StepTap): Pressed[] | undefin
   const run = Array.isArray(stored?.settings) ? stored : undefined;
   const own = run?.settings.find((setting) => setting.field === field);
   const isAlive = run && pendingTaps(accountId, tap.entityId).includes(run.tapId);
+  const entity = cacheOf(accountId).get<EntityState>(snapshotKeys.state(tap.entityId));
+  const showsFetched = entity && isSameNumber(valueIn(entity, attribute), shown);
   // A run whose process has died goes on only from the picture that it left behind.
-  const earlier = run && (isAlive || isSameNumber(own?.value, shown)) ? run.settings : [];
+  const isLeftBehind = isSameNumber(own?.value, shown) && !showsFetched;
+  const earlier = run && (isAlive || isLeftBehind) ? run.settings : [];
   const start = own && earlier.includes(own) ? own : { field, attribute, value: shown, known: [shown] };
   const value = stepped(start.value, tap);
   return value === undefined ? undefined : [...earlier.filter((each) => each !== own), { ...start, value }];
