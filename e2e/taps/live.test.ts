@@ -48,3 +48,35 @@ test('a revoked token ends the following', async () => {
   expect(home.log.signIns.filter((each) => each === 'rejected')).toHaveLength(1);
   stop();
 });
+
+test('templates follow too, in a card that a state reveals as well', async () => {
+  const says = (word: string) => ({ type: 'markdown', content: `${word} {{ states('light.hall') }}` });
+  const visibility = [{ condition: 'state', entity: 'light.bedroom', state: 'on' }];
+  const { phone, home, shown, until, finish } = await benchWith([
+    [tile('light.hall'), says('Always'), { ...says('Revealed'), visibility }],
+  ]);
+  phone.connections.length = 0;
+  const stop = phone.app.followLive();
+  // The first is that of the refresh with which following begins.
+  await until(() => phone.connections[0]?.sent.filter(({ type }) => type === 'subscribe_entities')[1]);
+  home.setState('light.hall', 'on');
+  await until(() => shown().includes('Always on'));
+  home.setState('light.bedroom', 'on');
+  await until(() => shown().includes('Revealed on'));
+  stop();
+  await finish();
+});
+
+test('a socket that ends well does not bring back a token that has been refused meanwhile', async () => {
+  const { phone, home, shown, until, finish } = await benchWith([[tile('light.hall')]]);
+  const stop = phone.app.followLive();
+  home.setState('light.hall', 'on', { brightness: 255 });
+  await until(() => shown().includes('Hall 100%'));
+  const [account] = phone.app.accounts.all();
+  const signIns = home.log.signIns.length;
+  await expect(phone.app.answerPage(account!, 'token-refused', account!.baseUrl)).rejects.toThrow();
+  await finish();
+  await phone.tick(15);
+  stop();
+  expect([home.log.signIns.length, shown()]).toEqual([signIns, expect.stringContaining('Sign-in needed')]);
+});

@@ -22,8 +22,10 @@ export async function withSession<T>(account: Account, work: (session: Session) 
   const entry = shared.get(key) ?? { session: open(account), users: 0 };
   const retire = (): void => void (shared.get(key) === entry && shared.delete(key));
   function record(lastStatus: Account['lastStatus']): void {
-    const isCurrent = !entry.isOutdated && accounts.get(account.id)?.baseUrl === account.baseUrl;
-    if (isCurrent) accounts.update(account.id, { lastStatus });
+    const stored = accounts.get(account.id);
+    const isCurrent = !entry.isOutdated && stored?.baseUrl === account.baseUrl;
+    // This socket may be older than the rejection, and lifting that would have the token tried again.
+    if (isCurrent && stored.lastStatus !== 'unauthorized') accounts.update(account.id, { lastStatus });
   }
   shared.set(key, entry);
   entry.users += 1;

@@ -3,6 +3,7 @@ import type { Size } from '@/scene/nodes';
 import { accounts, type Account } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { wasRefused } from '../frame/trouble';
+import { hasLooseEndSince } from '../taps/loose-ends';
 import { lacksData } from './stored-needs';
 
 /** Ticks are inexact, and one that comes a little early must not cost a whole interval. */
@@ -16,7 +17,7 @@ export function isDue(config: WidgetConfig, size: Size): boolean {
   const account = accounts.get(config.accountId);
   if (!account || account.lastStatus === 'unauthorized' || isBackingOff(config, account)) return false;
   const { lastUpdated, refreshMinutes } = config;
-  if (lastUpdated === null) return true;
+  if (lastUpdated === null || hasLooseEndSince(account.id, Date.parse(lastUpdated))) return true;
   if (refreshMinutes !== null && havePassed(refreshMinutes, Date.parse(lastUpdated))) return true;
   try {
     return lacksData(config, size);

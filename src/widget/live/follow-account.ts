@@ -5,12 +5,13 @@ import * as z from '@/libraries/zod';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs } from '@/storage/widget-configs';
 import { redrawAll } from '../draw';
-import { readPlacements } from '../life/placements';
-import { refreshPlaced } from '../refresh-placed';
 import { pause } from '../taps/pause';
 import { audienceOf } from './audience';
+import { refreshEach } from './refresh-each';
 
 const DRAW_GAP_MS = 500;
+/** A chatty sensor must not keep the server rendering templates. */
+const FETCH_GAP_MS = 2000;
 /** Taps share this socket, so one that has gone half open must be found out. */
 const PING_MS = 30_000;
 const RETRY_MS = { first: 2000, longest: 60_000 };
@@ -29,7 +30,7 @@ export function followAccount(accountId: string): () => void {
       const edits = { type: 'subscribe_events', event_type: 'lovelace_updated' };
       const stopEdits = await session.subscribe(edits, z.unknown(), onEdit);
       try {
-        await Promise.race([refreshWidgets(accountId), stopped]);
+        await Promise.race([refreshEach(widgetsOf(accountId)), stopped]);
         if (!isStopped) await followStates(session, accountId, Promise.race([edited, stopped]));
       } finally {
         stopEdits();
@@ -57,15 +58,11 @@ export function followAccount(accountId: string): () => void {
   };
 }
 
-async function refreshWidgets(accountId: string): Promise<void> {
-  const refreshes = (await readPlacements()).map((widget) => {
-    const config = widgetConfigs.get(widget.widgetId);
-    return config?.accountId === accountId && refreshPlaced(config, widget);
-  });
-  await Promise.all(refreshes);
+function widgetsOf(accountId: string): number[] {
+  return widgetConfigs.all().flatMap((config) => (config.accountId === accountId ? config.widgetId : []));
 }
 
-/** Draws what changes, until `end` or until the socket fails. */
+/** Draws what changes, until `end`, until a widget needs a refresh or until the socket fails. */
 async function followStates(session: Session, accountId: string, end: Promise<void>): Promise<void> {
   const audience = await audienceOf(accountId);
   let hasEnded = false;
@@ -75,19 +72,28 @@ async function followStates(session: Session, accountId: string, end: Promise<vo
     drawTimer = undefined;
     audience.drawMarked().catch((error: unknown) => console.warn('A live update was not drawn.', error));
   };
-  const selection = audience.showsAll ? 'all' : audience.entityIds;
+  let onNews!: () => void;
+  const nextNews = (): Promise<void> => new Promise((resolve) => (onNews = resolve));
+  let news = nextNews();
+  const selection = audience.listing.length > 0 ? 'all' : audience.entityIds;
   const stopStates =
     selection.length > 0
       ? await watchStates(session, selection, (states) => {
-          audience.hear(states);
+          if (audience.hear(states).length > 0) onNews();
           if (!hasEnded) drawTimer ??= setTimeout(draw, DRAW_GAP_MS);
         })
       : undefined;
   try {
+    const over = Promise.race([ending, session.closed]);
     for (;;) {
-      await pause(PING_MS, Promise.race([ending, session.closed]));
+      await pause(PING_MS, Promise.race([over, news]));
       if (hasEnded) return;
-      await Promise.race([session.command({ type: 'ping' }, z.unknown()), ending]);
+      news = nextNews();
+      const answers = [session.command({ type: 'ping' }, z.unknown()), audience.fetchFollowers(session)];
+      await Promise.race([Promise.all(answers), ending]);
+      if (hasEnded || audience.outgrown().length > 0) return;
+      drawTimer ??= setTimeout(draw, DRAW_GAP_MS);
+      await pause(FETCH_GAP_MS, over);
     }
   } finally {
     hasEnded = true;

@@ -3,6 +3,7 @@ import type { Session } from '@/home-assistant/session';
 import { watchStates } from '@/home-assistant/states';
 import { steadyNow } from '@/platform/steady-now';
 import { audienceOf } from '../live/audience';
+import { refreshEach } from '../live/refresh-each';
 import type { Outcome } from './outcome';
 import { pause } from './pause';
 
@@ -10,7 +11,9 @@ const BEAT_MS = 100;
 /** A chatty sensor must not keep the phone drawing. */
 const DRAW_GAP_MS = 500;
 /** How long to listen after the reply, which does not carry the new state. */
-const LISTEN_MS = { proven: 1000, unknownEffects: 4000, underWay: 8000 };
+const LISTEN_MS = { proven: 1000, unknownEffects: 4000, pending: 8000 };
+/** Counted from the reply's deadline. A garage door takes some 15 seconds, and a task may last 25. */
+const MOVING_MS = 8000;
 
 /** A call that is on the wire. Its times are by `steadyNow`. */
 export interface Flight {
@@ -26,9 +29,10 @@ export interface Flight {
 
 /**
  * Follows what the account's widgets show, and draws those that change, until the call's effects are in
- * or it has failed. Throws only if the socket has, or no state could be heard.
+ * or it has failed. Says whether they are all in. Throws only if the socket has failed, or no state could
+ * be heard.
  */
-export async function listen(session: Session, flight: Flight): Promise<void> {
+export async function listen(session: Session, flight: Flight): Promise<boolean> {
   const { accountId, widgetId, outcome } = flight;
   const audience = await audienceOf(accountId);
   audience.mark(outcome.entityIds, widgetId);
@@ -41,8 +45,7 @@ export async function listen(session: Session, flight: Flight): Promise<void> {
     ? undefined
     : watchStates(session, entityIds, (states) => {
         hasHeard = hasNews = true;
-        audience.hear(states);
-        outcome.hear(states);
+        outcome.hear(states, audience.hear(states));
       }).catch((error: unknown) => void (deafness = error));
   let drawnAt = -Infinity;
   try {
@@ -61,7 +64,15 @@ export async function listen(session: Session, flight: Flight): Promise<void> {
     }
     // Even after a reply: the stored states are from before the call, and would pass for its result.
     if (!hasHeard && !flight.refusal) throw deafness ?? new ConnectionError('timeout');
+    const isOver = !outcome.isPending() && !outcome.isMoving();
     audience.mark(outcome.withdraw());
+    // Late in the task there is no time for a refresh, which is then left to the next tick.
+    if (flight.answeredAt === undefined || steadyNow() > flight.deadline) return false;
+    // A template or a generated list can depend on an entity that nobody has watched.
+    if (hasNews || !outcome.isConfined) await audience.fetchFollowers(session);
+    await audience.drawMarked();
+    await refreshEach([...audience.outgrown(), ...(outcome.isConfined ? [] : audience.listing)]);
+    return isOver;
   } finally {
     void watching?.then((stop) => stop?.());
     await audience.drawMarked();
@@ -70,6 +81,7 @@ export async function listen(session: Session, flight: Flight): Promise<void> {
 
 function endOf({ answeredAt, deadline, outcome }: Flight): number {
   if (answeredAt === undefined) return deadline;
-  if (outcome.isUnderWay()) return answeredAt + LISTEN_MS.underWay;
+  if (outcome.isMoving()) return deadline + MOVING_MS;
+  if (outcome.isPending()) return answeredAt + LISTEN_MS.pending;
   return answeredAt + (outcome.isDefinite ? LISTEN_MS.proven : LISTEN_MS.unknownEffects);
 }

@@ -6,6 +6,7 @@ import { clearPending, pendingTaps, setPending } from '@/snapshot/pending';
 import { cacheOf } from '@/storage/account-cache';
 import { hasArrived, isDefinite, isMoving } from './arrival';
 import { randomId } from './random-id';
+import { listsMembers } from './reach';
 
 /** No task lasts longer. */
 const PENDING_MS = 25_000;
@@ -16,13 +17,17 @@ export interface Outcome {
   entityIds: string[];
   /** Whether the tap says what each of its entities will become. */
   isDefinite: boolean;
-  hear(states: States): void;
+  /** Whether it is definite, and none of its entities stands for others. */
+  isConfined: boolean;
+  /** `news` names the states that differ from the stored ones. */
+  hear(states: States, news: string[]): void;
   /** Takes the pending look from the entities that no longer need it, and returns their ids. */
   settle(isAnswered: boolean): string[];
   /** The server has shown all that a definite tap expects. */
   isProven(): boolean;
-  /** Something is still pending or on its way, so there is more to hear. */
-  isUnderWay(): boolean;
+  isPending(): boolean;
+  /** An entity that the tap names, or that has changed since, is between two states. */
+  isMoving(): boolean;
   /** Takes the pending look from the rest, and returns their ids. */
   withdraw(): string[];
 }
@@ -33,7 +38,7 @@ export function expectOutcome(accountId: string, expectations: Expectation[]): O
   const entityIds = expectations.map(({ entityId }) => entityId);
   const stored = (id: string): EntityState | undefined => cacheOf(accountId).get(snapshotKeys.state(id));
   const before = new Map(entityIds.map((entityId) => [entityId, stored(entityId)]));
-  const heard = new Map<string, EntityState>();
+  const heard: States = new Map();
   const arrived = new Set<string>();
   const definite = expectations.length > 0 && expectations.every(isDefinite);
   const stillPending = (): string[] => entityIds.filter((id) => pendingTaps(accountId, id).includes(tapId));
@@ -55,8 +60,10 @@ export function expectOutcome(accountId: string, expectations: Expectation[]): O
     tapId,
     entityIds,
     isDefinite: definite,
-    hear(states) {
-      states.forEach((entity, entityId) => entity && before.has(entityId) && heard.set(entityId, entity));
+    isConfined: definite && ![...before.values()].some((entity) => entity && listsMembers(entity)),
+    hear(states, news) {
+      for (const entityId of [...entityIds, ...news, ...heard.keys()])
+        if (states.has(entityId)) heard.set(entityId, states.get(entityId) ?? null);
       noteArrivals();
     },
     settle(isAnswered) {
@@ -67,7 +74,8 @@ export function expectOutcome(accountId: string, expectations: Expectation[]): O
       return settled;
     },
     isProven: () => definite && entityIds.every((entityId) => arrived.has(entityId)),
-    isUnderWay: () => stillPending().length > 0 || [...heard.values()].some(isMoving),
+    isPending: () => stillPending().length > 0,
+    isMoving: () => [...heard.values()].some((entity) => entity && isMoving(entity)),
     withdraw() {
       const rest = stillPending();
       clearPending(tapId);

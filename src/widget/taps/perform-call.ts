@@ -11,6 +11,7 @@ import { redraw, redrawAll } from '../draw';
 import { currentLocale } from '../surroundings';
 import { expectationsOf } from './expectations';
 import { listen, type Flight } from './listen';
+import { noteLooseEnd } from './loose-ends';
 import { showToast } from './notices';
 import { expectOutcome, type Outcome } from './outcome';
 
@@ -45,6 +46,7 @@ export async function sendOnce(
   const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, flight.deadline - steadyNow());
   let isSent = false;
   let hasListened = true;
+  let hasHeardAll = false;
   let trouble: string | undefined;
   let fault: unknown = new ConnectionError('timeout');
   let onConnected!: () => void;
@@ -56,9 +58,10 @@ export async function sendOnce(
     if (typeof decision === 'string') return;
     // The socket can open after the tap has given up, and Android can freeze a process with its timers.
     if (trouble || Date.now() >= deadline) throw new ConnectionError('timeout');
+    noteLooseEnd(account.id, outcome.tapId, true);
     isSent = true;
     send(session, decision, flight);
-    await listen(session, flight);
+    hasHeardAll = await listen(session, flight);
   });
   try {
     await inTime(Promise.race([connected, work]));
@@ -73,6 +76,7 @@ export async function sendOnce(
   else if (isSent && (flight.answeredAt === undefined || !hasListened) && !outcome.isProven())
     trouble = t('action.unconfirmed', { cause: causeOf(fault) });
   const hasReverted = outcome.withdraw().length > 0;
+  if (isSent) noteLooseEnd(account.id, outcome.tapId, !hasHeardAll);
   const showStatus = (): unknown =>
     accounts.get(account.id)?.lastStatus !== account.lastStatus && redrawAll(account.id);
   await Promise.all([
@@ -96,7 +100,7 @@ function send(session: Session, { domain, service, data, target }: ServiceCall, 
  */
 async function learnWhatHappened(account: Account, flight: Flight): Promise<boolean> {
   if (flight.refusal || steadyNow() + RECHECK_MS > flight.deadline) return false;
-  const listenAgain = (session: Session): Promise<void> => {
+  const listenAgain = (session: Session): Promise<unknown> => {
     // What is drawn while listening must not say offline.
     accounts.update(account.id, { lastStatus: 'ok' });
     return listen(session, { ...flight, deadline: steadyNow() + RECHECK_MS });

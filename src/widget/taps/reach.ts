@@ -64,8 +64,13 @@ export function reachOf(call: ServiceCall, home: Home, isGeneric: boolean): Reac
   return reach;
 }
 
-function hidesItsMembers({ entityId, attributes }: EntityState, home: Home): boolean {
-  if (MEMBER_LISTS.some((name) => Array.isArray(attributes[name]))) return false;
+export function listsMembers({ attributes }: EntityState): boolean {
+  return MEMBER_LISTS.some((name) => Array.isArray(attributes[name]));
+}
+
+function hidesItsMembers(entity: EntityState, home: Home): boolean {
+  if (listsMembers(entity)) return false;
+  const { entityId } = entity;
   const platform = home.display(entityId)?.platform ?? '';
   // A group of covers lists none while it is unavailable, and may be back by the time of the tap.
   if (platform === 'group') return true;
