@@ -98,3 +98,15 @@ test('a call that was heard to its end causes no refresh', async () => {
   const sent = phone.connections.flatMap((each) => each.sent).map(({ type }) => type);
   expect([phone.connections.length, sent.includes('lovelace/config')]).toEqual([2, false]);
 });
+
+test('a widget does not take its age from another that fetches less of the same view', async () => {
+  const { phone, home, widget, shown } = await benchWith([[tile(HALL)]], MANUAL);
+  home.setDashboard({
+    views: [{ path: 'v0', sections: [{ cards: [tile(HALL)] }, { title: 'Notes', cards: [note] }] }],
+  });
+  await phone.refresh(widget);
+  phone.clock.advance(3_600_000);
+  await phone.addWidget({ dashboardPath: 'lovelace', appearance: { hiddenSections: ['Notes'] } });
+  await phone.tick();
+  expect(shown()).toContain('updated 1 h ago');
+});

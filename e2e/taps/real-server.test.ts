@@ -70,3 +70,15 @@ test('an ordinary user follows states and edits live', async () => {
   stop();
   await expect.poll(() => phone.connections.some(({ isOpen }) => isOpen)).toBe(false);
 });
+
+test('a condition that the server judges follows a tap', async () => {
+  const visibility = [{ condition: 'template', value_template: "{{ is_state('light.bed_light', 'on') }}" }];
+  await server.admin.callService('light', 'turn_off', { entity_id: 'light.bed_light' });
+  const { phone, widget, shown } = await widgetOf(
+    tile('light.bed_light'),
+    tile('sun.sun', { name: 'Revealed', visibility }),
+  );
+  expect(shown()).not.toContain('Revealed');
+  await phone.tap(widget, /^Turn on Bed/);
+  expect(shown()).toContain('Revealed');
+});

@@ -9,7 +9,10 @@ export const viewUpdateKey = (config: WidgetConfig, view: string): string =>
 
 export function viewUpdatedAt(config: WidgetConfig, view: string): number | undefined {
   const time = cacheOf(config.accountId).get(viewUpdateKey(config, view));
-  return typeof time === 'number' ? time : undefined;
+  // Another widget's refresh of the view leaves out the sections that it hides, and pictures of other sizes.
+  return typeof time === 'number'
+    ? Math.min(time, Date.parse(config.lastUpdated ?? '') || Infinity)
+    : undefined;
 }
 
 export function markViewUpdated(config: WidgetConfig, view: string, time: number): void {

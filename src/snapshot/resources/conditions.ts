@@ -10,6 +10,7 @@ const outcome = z.mapped(z.object({ result: z.nullish(z.boolean()) }), ({ result
 export function serverCondition(condition: Record<string, unknown>): Resource<boolean | null> {
   return {
     key: `condition/${JSON.stringify(condition)}`,
+    followsStates: true,
     fetch: ({ session }) => session.firstEvent({ type: 'subscribe_condition', condition }, outcome),
   };
 }
