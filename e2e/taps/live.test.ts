@@ -80,3 +80,17 @@ test('a socket that ends well does not bring back a token that has been refused 
   stop();
   expect([home.log.signIns.length, shown()]).toEqual([signIns, expect.stringContaining('Sign-in needed')]);
 });
+
+test('nor does a refresh that was under way', async () => {
+  const { phone, server, widget, shown, finish } = await benchWith([[tile('light.hall')]]);
+  const [account] = phone.app.accounts.all();
+  server.setFaults({
+    rewrite(frame) {
+      if (frame.includes('light.hall'))
+        phone.app.accounts.update(account!.id, { lastStatus: 'unauthorized' });
+      return [frame];
+    },
+  });
+  await finish(phone.refresh(widget));
+  expect(shown()).toContain('Sign-in needed');
+});

@@ -1,4 +1,4 @@
-import { accounts, type Account } from '@/storage/accounts';
+import { accounts, noteStatus, type Account } from '@/storage/accounts';
 import { readCredentials } from '@/storage/credentials';
 import { ConnectionError } from './errors';
 import { openSession } from './open-session';
@@ -22,10 +22,8 @@ export async function withSession<T>(account: Account, work: (session: Session) 
   const entry = shared.get(key) ?? { session: open(account), users: 0 };
   const retire = (): void => void (shared.get(key) === entry && shared.delete(key));
   function record(lastStatus: Account['lastStatus']): void {
-    const stored = accounts.get(account.id);
-    const isCurrent = !entry.isOutdated && stored?.baseUrl === account.baseUrl;
-    // This socket may be older than the rejection, and lifting that would have the token tried again.
-    if (isCurrent && stored.lastStatus !== 'unauthorized') accounts.update(account.id, { lastStatus });
+    const isCurrent = !entry.isOutdated && accounts.get(account.id)?.baseUrl === account.baseUrl;
+    if (isCurrent) noteStatus(account.id, lastStatus);
   }
   shared.set(key, entry);
   entry.users += 1;

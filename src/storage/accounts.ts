@@ -18,3 +18,8 @@ const accountSchema = z.object({
 export type Account = z.output<typeof accountSchema>;
 
 export const accounts = table('account', accountSchema);
+
+/** How a socket has fared. It may be older than a rejection, and lifting that would have the token tried again. */
+export function noteStatus(accountId: string, lastStatus: Account['lastStatus']): void {
+  if (accounts.get(accountId)?.lastStatus !== 'unauthorized') accounts.update(accountId, { lastStatus });
+}

@@ -6,7 +6,7 @@ import { steadyNow } from '@/platform/steady-now';
 import type { Size } from '@/scene/nodes';
 import { fetchLateResources } from '@/snapshot/fetch-late';
 import { fetchSnapshot, type FirstAnswers } from '@/snapshot/fetch-snapshot';
-import { accounts } from '@/storage/accounts';
+import { accounts, noteStatus } from '@/storage/accounts';
 import { StorageFullError } from '@/storage/store';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { storePlan } from './flight-plan';
@@ -115,7 +115,7 @@ function storeOutcome(config: WidgetConfig, shown: Rehearsal | undefined): boole
     storePlan(config, shown.view, shown.plan);
     hasMoved = before !== readMeasures(shown.showing, shown.view);
   }
-  accounts.update(config.accountId, { lastStatus: 'ok' });
+  noteStatus(config.accountId, 'ok');
   record(config, {
     lastUpdated: new Date(now).toISOString(),
     lastError: shown === undefined ? 'view-not-found' : null,

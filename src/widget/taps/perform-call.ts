@@ -6,7 +6,7 @@ import * as z from '@/libraries/zod';
 import { steadyNow } from '@/platform/steady-now';
 import type { PlacedWidget } from '@/platform/widget-types';
 import type { CallTap, ServiceCall } from '@/scene/tap';
-import { accounts, type Account } from '@/storage/accounts';
+import { accounts, noteStatus, type Account } from '@/storage/accounts';
 import { redraw, redrawAll } from '../draw';
 import { currentLocale } from '../surroundings';
 import { expectationsOf } from './expectations';
@@ -102,7 +102,7 @@ async function learnWhatHappened(account: Account, flight: Flight): Promise<bool
   if (flight.refusal || steadyNow() + RECHECK_MS > flight.deadline) return false;
   const listenAgain = (session: Session): Promise<unknown> => {
     // What is drawn while listening must not say offline.
-    accounts.update(account.id, { lastStatus: 'ok' });
+    noteStatus(account.id, 'ok');
     return listen(session, { ...flight, deadline: steadyNow() + RECHECK_MS });
   };
   // The account's status tells of a second failure.
