@@ -128,6 +128,31 @@ test('a mistyped address gets a message', async () => {
   await text(page, /^That is not an address/).waitFor();
 });
 
+test('the keyboard starts at the address, and Enter leads on to the token and the test', async () => {
+  const { url, userToken } = inject('homeAssistant');
+  const page = await visit('/account/new');
+  for (const [name, value] of [
+    ['Address', url],
+    ['Long-lived access token', userToken],
+  ]) {
+    await field(page, name).and(page.locator(':focus')).fill(value);
+    await page.keyboard.press('Enter');
+  }
+  expect(await page.getByRole('alert').innerText()).toMatch(/^Connected/);
+});
+
+test('a server that was not found is no longer blamed once the address is changed', async () => {
+  const page = await visit('/');
+  await page.routeWebSocket(/api\/websocket/, (socket) => socket.send('Hello'));
+  await page.reload();
+  await enterServer(page, 'any-token');
+  await field(page, 'Address').fill(new URL(inject('homeAssistant').url).host);
+  await button(page, 'Test').click();
+  await text(page, 'Not Home Assistant').waitFor();
+  await field(page, 'Address').fill('localhost');
+  await expect.poll(() => page.getByRole('alert').count()).toBe(0);
+});
+
 test('an approval of plain http can be withdrawn and given again', async () => {
   const page = await visit('/');
   await page.routeWebSocket(/home\.invalid/, (socket) => socket.close());

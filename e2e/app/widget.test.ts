@@ -119,6 +119,7 @@ test('a widget whose token is gone leads to its account, and recovers once that 
   // The open page would go on using its socket.
   await page.reload();
   await button(widget, /Sign-in needed/).click();
+  expect(await page.getByRole('alert').innerText()).toMatch(/^Sign-in needed\s+Sign in, or paste a token/);
   await field(page, 'Long-lived access token').fill(inject('homeAssistant').userToken);
   await button(page, 'Save').click();
   await text(widget, /^updated just now/).waitFor();

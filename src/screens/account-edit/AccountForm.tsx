@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import type { TextInputProps } from 'react-native';
 import { travelsInClear } from '@/home-assistant/address';
 import { ConnectionError } from '@/home-assistant/errors';
 import { Button } from '../parts/Button';
@@ -11,6 +12,7 @@ import { Fact, SecondaryText } from '../parts/text';
 import { useQuestion } from '../parts/use-question';
 import { useBackButton } from '../use-back-button';
 import { useTranslate } from '../use-records';
+import type { AccountFields } from './account-form';
 import { ApprovedNetworks } from './ApprovedNetworks';
 import { HeadersField } from './HeadersField';
 import { LoginPage } from './LoginPage';
@@ -20,13 +22,21 @@ export function AccountForm(edited: EditedAccount): ReactElement {
   const { account, saved } = edited;
   const t = useTranslate();
   const [ask, dialog] = useQuestion();
-  const { control, tested, failure, loginVisit, running, hasRun, run, leave } = useAccountEditor(edited, ask);
+  const { control, tested, failure, loginVisit, running, hasRun, run, focus, leave } = useAccountEditor(
+    edited,
+    ask,
+  );
   const [showsToken, setShowsToken] = useState(false);
   useBackButton(loginVisit ? undefined : leave);
   if (loginVisit) return <LoginPage {...loginVisit} />;
 
   const isDemo = account?.isDemo && saved;
-  const wasRefused = saved && account?.lastStatus === 'unauthorized';
+  const needsSignIn = account?.lastStatus === 'unauthorized';
+  const leadsTo = (field: keyof AccountFields): TextInputProps => ({
+    returnKeyType: 'next',
+    submitBehavior: 'submit',
+    onSubmitEditing: () => focus(field),
+  });
   const error = failure ?? tested?.result.error;
   const success = tested && !tested.result.error && (
     <Notice tone="good" title={t('app.status.ok')}>
@@ -59,8 +69,14 @@ export function AccountForm(edited: EditedAccount): ReactElement {
         </>
       }
     >
-      {wasRefused && !hasRun && <FaultNotice error={new ConnectionError('unauthorized')} />}
-      <Field control={control} name="name" label={t('app.account.name')} selectTextOnFocus />
+      {needsSignIn && !hasRun && <SignInNeeded hasToken={saved !== undefined} />}
+      <Field
+        control={control}
+        name="name"
+        label={t('app.account.name')}
+        selectTextOnFocus
+        {...(!isDemo && leadsTo('address'))}
+      />
       {isDemo ? (
         <SecondaryText>{t('app.account.aboutDemo')}</SecondaryText>
       ) : (
@@ -71,16 +87,18 @@ export function AccountForm(edited: EditedAccount): ReactElement {
             label={t('app.account.address')}
             hint={t('app.account.addressHint')}
             inputMode="url"
+            autoFocus={!account && !hasRun}
             isFact
+            {...leadsTo('token')}
           />
-          <Button loading={running === 'sign-in'} onPress={() => run('sign-in')}>
+          <Button mode="tonal" loading={running === 'sign-in'} onPress={() => run('sign-in')}>
             {t('app.account.signIn.action')}
           </Button>
           <Field
             control={control}
             name="token"
             label={t('app.account.token')}
-            hint={saved && !wasRefused ? t('app.account.tokenKept') : t('app.account.tokenHint')}
+            hint={saved && !needsSignIn ? t('app.account.tokenKept') : t('app.account.tokenHint')}
             secureTextEntry={!showsToken}
             onSubmitEditing={() => run('test')}
             isFact
@@ -100,5 +118,15 @@ export function AccountForm(edited: EditedAccount): ReactElement {
       )}
       {dialog}
     </Screen>
+  );
+}
+
+function SignInNeeded({ hasToken }: { hasToken: boolean }): ReactElement {
+  const t = useTranslate();
+  if (hasToken) return <FaultNotice error={new ConnectionError('unauthorized')} />;
+  return (
+    <Notice tone="error" title={t('app.status.unauthorized')}>
+      <SecondaryText>{t('app.account.errors.token')}</SecondaryText>
+    </Notice>
   );
 }

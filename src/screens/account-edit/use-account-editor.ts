@@ -33,6 +33,8 @@ export interface EditedAccount {
 
 type Step = 'test' | 'save' | 'sign-in' | 'approve' | 'delete';
 
+const TRIED_FIELDS = ['address', 'token', 'headers'] as const;
+
 interface Tested {
   /** The fields as they were tried. */
   typed: string;
@@ -44,20 +46,25 @@ interface AccountEditor {
   control: Control<AccountFields, unknown, AccountEntry>;
   /** The last test, for as long as the fields are the ones that it tried. */
   tested?: Tested;
-  /** No server was found, or the phone could not store or remove something. */
+  /** No server was found, or the phone could not store or remove something. It lasts until a field changes. */
   failure: Error | null;
   loginVisit?: LoginVisit;
   running?: Step;
   /** Whether any step has been started, after which the stored status may be out of date. */
   hasRun: boolean;
   run(step: Step): void;
+  focus(field: keyof AccountFields): void;
   leave(): void;
 }
 
 export function useAccountEditor({ account, saved, onClose }: EditedAccount, ask: Ask): AccountEditor {
   const t = useTranslate();
   const lastStep = useRef<Step>(undefined);
-  const { control, handleSubmit, formState, setValue } = useForm<AccountFields, unknown, AccountEntry>({
+  const { control, handleSubmit, formState, getValues, setValue, setFocus } = useForm<
+    AccountFields,
+    unknown,
+    AccountEntry
+  >({
     resolver: (...args) =>
       standardSchemaResolver(accountSchema(t, { saved, signsIn: lastStep.current === 'sign-in' }))(...args),
     defaultValues: {
@@ -68,7 +75,8 @@ export function useAccountEditor({ account, saved, onClose }: EditedAccount, ask
     },
   });
   const { isDirty } = formState;
-  const typed = JSON.stringify(useWatch({ control, name: ['address', 'token', 'headers'] }));
+  const typed = JSON.stringify(useWatch({ control, name: TRIED_FIELDS }));
+  const [typedAtFailure, setTypedAtFailure] = useState<string>();
   const [lastTest, setLastTest] = useState<Tested>();
   const tested = lastTest?.typed === typed ? lastTest : undefined;
   const approve = useApproval(account, ask);
@@ -156,15 +164,17 @@ export function useAccountEditor({ account, saved, onClose }: EditedAccount, ask
       lastStep.current = step;
       await steps[step]();
     },
+    onError: () => setTypedAtFailure(JSON.stringify(getValues(TRIED_FIELDS))),
   });
   return {
     control,
     tested,
-    failure: work.error,
+    failure: typed === typedAtFailure ? work.error : null,
     loginVisit,
     running: work.isPending ? work.variables : undefined,
     hasRun: !work.isIdle,
     run: (step) => void (work.isPending || work.mutate(step)),
+    focus: setFocus,
     leave: () => void leave(),
   };
 }

@@ -4,7 +4,7 @@ import { ActivityIndicator, Text, TouchableRipple } from 'react-native-paper';
 import { sizes, usePalette } from '../theme';
 
 interface ButtonProps {
-  mode?: 'contained' | 'outlined' | 'text';
+  mode?: 'contained' | 'tonal' | 'outlined' | 'text';
   loading?: boolean;
   disabled?: boolean;
   onPress: () => void;
@@ -19,10 +19,11 @@ export function Button({
   onPress,
   children,
 }: ButtonProps): ReactElement {
-  const { ink, onInk, secondaryText } = usePalette();
+  const { ink, onInk, wash, secondaryText } = usePalette();
   const color = mode === 'contained' ? onInk : ink;
   const frames = {
     contained: [styles.framed, { backgroundColor: ink, borderColor: ink }],
+    tonal: [styles.framed, { backgroundColor: wash, borderColor: wash }],
     outlined: [styles.framed, { borderColor: secondaryText }],
     text: [],
   };
