@@ -38,6 +38,13 @@ test('Acceptance check 3: Bad token: Test says Unauthorized, and nothing is save
   expect(sockets, 'a refused token is not sent twice').toBe(1);
 });
 
+test('with an account, the main action is to add a widget', async () => {
+  const page = await visit('/');
+  await button(page, 'Try demo').click();
+  await text(page, 'No widgets yet').waitFor();
+  expect(await page.getByRole('button').last().innerText()).toBe('Add to home screen');
+});
+
 test('an account whose token was refused says so, until a test passes', async () => {
   const page = await visit('/');
   await enterServer(page, 'not-a-token');

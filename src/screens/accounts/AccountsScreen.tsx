@@ -2,13 +2,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { Button } from '../parts/Button';
 import { IconAction } from '../parts/IconAction';
 import { Panel } from '../parts/Panel';
+import { Row, RowText } from '../parts/Row';
 import { Screen } from '../parts/Screen';
 import { Section } from '../parts/Section';
 import { useRecords, useTranslate } from '../use-records';
+import { NoWidgets } from '../widgets/NoWidgets';
+import { usePinWidget } from '../widgets/use-pin-widget';
 import { useWidgetEntries } from '../widgets/use-widget-entries';
 import { WidgetsRow } from '../widgets/WidgetsRow';
 import { AccountRow } from './AccountRow';
-import { AddWidgetRow } from './AddWidgetRow';
 import { accountsByAge } from './manage-accounts';
 import { Welcome } from './Welcome';
 
@@ -30,6 +32,7 @@ export function AccountsScreen({
   const t = useTranslate();
   const accounts = useRecords(accountsByAge);
   const { entries } = useWidgetEntries();
+  const [pin, refusal] = usePinWidget();
   const header = {
     title: t('app.name'),
     actions: (
@@ -43,9 +46,10 @@ export function AccountsScreen({
   return (
     <Screen
       {...header}
+      outcome={refusal}
       footer={
-        <Button mode="contained" onPress={onAdd}>
-          {t('app.accounts.add')}
+        <Button mode="contained" onPress={pin}>
+          {t('app.widgets.add')}
         </Button>
       }
     >
@@ -54,15 +58,19 @@ export function AccountsScreen({
           {accounts.map((account) => (
             <AccountRow key={account.id} account={account} onPress={() => onEdit(account.id)} />
           ))}
+          <Row icon="plus" onPress={onAdd}>
+            <RowText title={t('app.accounts.add')} />
+          </Row>
         </Panel>
       </Section>
       <Section label={t('app.widgets.title')}>
-        {entries?.length ? (
+        {entries?.length === 0 ? (
+          <NoWidgets />
+        ) : (
           <Panel>
             <WidgetsRow onPress={onWidgets} />
           </Panel>
-        ) : null}
-        <AddWidgetRow />
+        )}
       </Section>
     </Screen>
   );

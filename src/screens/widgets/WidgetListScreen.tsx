@@ -5,12 +5,11 @@ import { removeWidget } from '@/widget/save-widget';
 import { Button } from '../parts/Button';
 import { FaultNotice } from '../parts/FaultNotice';
 import { Loading } from '../parts/Loading';
-import { Notice } from '../parts/Notice';
 import { Screen } from '../parts/Screen';
-import { SecondaryText } from '../parts/text';
 import { useQuestion } from '../parts/use-question';
 import { sizes } from '../theme';
 import { useTranslate } from '../use-records';
+import { NoWidgets } from './NoWidgets';
 import { usePinWidget } from './use-pin-widget';
 import { useWidgetEntries } from './use-widget-entries';
 import type { WidgetEntry } from './widget-entries';
@@ -41,13 +40,13 @@ export function WidgetListScreen({ onEdit, onClose }: WidgetListScreenProps): Re
     <Screen
       title={t('app.widgets.title')}
       onBack={onClose}
+      outcome={refusal}
       footer={
         <Button mode="contained" onPress={pin}>
           {t('app.widgets.add')}
         </Button>
       }
     >
-      {refusal}
       {removal.error && <FaultNotice error={removal.error} />}
       {error && (
         <FaultNotice error={error}>
@@ -55,11 +54,7 @@ export function WidgetListScreen({ onEdit, onClose }: WidgetListScreenProps): Re
         </FaultNotice>
       )}
       {!entries && !error && <Loading />}
-      {entries?.length === 0 && (
-        <Notice tone="secondaryText" title={t('app.widgets.empty.title')}>
-          <SecondaryText>{t('app.widgets.empty.text')}</SecondaryText>
-        </Notice>
-      )}
+      {entries?.length === 0 && <NoWidgets />}
       <View role="list" style={styles.list}>
         {entries?.map((entry) => (
           <WidgetPanel
