@@ -27,6 +27,33 @@ test('Arabic mirrors the app at once', async () => {
   await expect.poll(async () => (await back.boundingBox()).x).toBeGreaterThan(page.viewportSize().width / 2);
 });
 
+test('a dialog keeps the keyboard and screen readers to itself, until Escape', async () => {
+  const page = await visit('/settings');
+  await button(page, /^Language: /).press('Enter');
+  await page.getByRole('dialog', { name: 'Language' }).waitFor();
+  const reachable = page.getByRole('button');
+  expect(await reachable.evaluateAll((all) => all.map((each) => each.ariaLabel))).toEqual([
+    'Close',
+    'Cancel',
+  ]);
+  const focused = () => page.evaluate(() => document.activeElement.ariaLabel);
+  await page.keyboard.press('Tab');
+  expect(await focused()).toBe('Close');
+
+  await page.keyboard.press('Escape');
+  await expect.poll(focused).toBe('Language: System');
+});
+
+test('a long list opens at the chosen option', async () => {
+  const page = await visit('/settings', { viewport: { width: 360, height: 640 } });
+  await choose(page, 'Language', 'Українська');
+  await button(page, /Українська$/).click();
+  const chosen = page.getByRole('radio', { checked: true });
+  const list = await page.getByRole('radiogroup').boundingBox();
+  await expect.poll(async () => (await chosen.boundingBox()).y).toBeLessThan(list.y + list.height);
+  expect((await chosen.boundingBox()).y).toBeGreaterThan(list.y);
+});
+
 test('only a valid tile address is stored', async () => {
   const page = await visit('/settings');
   const template = field(page, 'Tile address');

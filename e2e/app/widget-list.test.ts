@@ -34,7 +34,7 @@ test('a removed widget that is still on the launcher says so, and can be set up 
   const { page } = await demoWidget(visit);
   await page.goto('/widgets');
   await button(entry(page, 1), 'Remove').click();
-  await button(page, 'Remove').last().click();
+  await button(page.getByRole('dialog'), 'Remove').click();
   await text(entry(page, 1), 'Removed').waitFor();
 
   await page.goto('/home-screen');

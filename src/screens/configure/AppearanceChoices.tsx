@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatNumber } from '@/i18n/format';
-import { Choice, type Option } from '../parts/Choice';
+import { Choice } from '../parts/Choice';
+import type { Option } from '../parts/OptionList';
 import { Panel } from '../parts/Panel';
 import { Row, RowText } from '../parts/Row';
 import { Section } from '../parts/Section';

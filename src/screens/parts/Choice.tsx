@@ -1,20 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { ActivityIndicator, Icon, Text } from 'react-native-paper';
+import { ActivityIndicator, Icon } from 'react-native-paper';
 import { usePalette } from '../theme';
 import { useTranslate } from '../use-records';
 import { Button } from './Button';
 import { Detail } from './Detail';
 import { Dialog } from './Dialog';
+import { OptionList, type Option } from './OptionList';
 import { Row } from './Row';
-import { Fact } from './text';
-
-export interface Option<Value> {
-  value: Value;
-  label: string;
-  /** A machine fact that tells apart options of the same name. */
-  fact?: string;
-}
 
 interface ChoiceProps<Value> {
   label: string;
@@ -62,29 +54,16 @@ export function Choice<Value>({
             </Button>
           }
         >
-          <ScrollView role="radiogroup" style={styles.options}>
-            {options.map((option) => (
-              <Row
-                key={String(option.value)}
-                role="radio"
-                aria-checked={option.value === value}
-                icon={option.value === value ? 'radiobox-marked' : 'radiobox-blank'}
-                onPress={() => {
-                  close();
-                  if (option.value !== value) onChange(option.value);
-                }}
-              >
-                <Text variant="bodyLarge">{option.label}</Text>
-                {option.fact ? <Fact>{option.fact}</Fact> : null}
-              </Row>
-            ))}
-          </ScrollView>
+          <OptionList
+            options={options}
+            value={value}
+            onPick={(picked) => {
+              close();
+              if (picked !== value) onChange(picked);
+            }}
+          />
         </Dialog>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  options: { paddingHorizontal: 8 },
-});

@@ -1,7 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { useContext, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Modal, Portal, Text } from 'react-native-paper';
 import { sizes, usePalette } from '../theme';
+import { useTranslate } from '../use-records';
+import { CoverContext } from './Coverable';
+import { useDialogKeys } from './use-dialog-keys';
 
 interface DialogProps {
   title: string;
@@ -10,21 +13,40 @@ interface DialogProps {
   children: ReactNode;
 }
 
+/** Paper's own dialog has no role, and names its backdrop in English. */
 export function Dialog({ title, onDismiss, buttons, children }: DialogProps): ReactElement {
-  const { rule } = usePalette();
+  const t = useTranslate();
+  const { panel, rule } = usePalette();
+  const setCovered = useContext(CoverContext);
+  useDialogKeys(onDismiss);
+  useLayoutEffect(() => {
+    // The keyboard would lie over the buttons.
+    Keyboard.dismiss();
+    setCovered(true);
+    return () => setCovered(false);
+  }, [setCovered]);
   return (
     <Portal>
-      <PaperDialog visible onDismiss={onDismiss} style={[styles.dialog, { borderColor: rule }]}>
-        <PaperDialog.Title style={styles.title}>{title}</PaperDialog.Title>
-        {children}
-        <View style={styles.buttons}>{buttons}</View>
-      </PaperDialog>
+      <Modal
+        visible
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('app.close')}
+        contentContainerStyle={[styles.sheet, { backgroundColor: panel, borderColor: rule }]}
+      >
+        <View role="dialog" aria-label={title} style={styles.dialog}>
+          <Text role="heading" variant="titleLarge" style={styles.title}>
+            {title}
+          </Text>
+          {children}
+          <View style={styles.buttons}>{buttons}</View>
+        </View>
+      </Modal>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: {
+  sheet: {
     width: '88%',
     maxWidth: 360,
     maxHeight: '85%',
@@ -33,7 +55,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     shadowColor: 'transparent',
   },
-  title: { fontSize: 22, lineHeight: 28 },
+  dialog: { flexShrink: 1 },
+  title: { margin: 24, marginBottom: sizes.margin },
   buttons: {
     flexDirection: 'row',
     justifyContent: 'flex-end',

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, usePalette } from '../theme';
 import { useLocale } from '../use-records';
 import { ButtonRow } from './Button';
+import { Coverable } from './Coverable';
 import { IconAction } from './IconAction';
 
 interface ScreenProps {
@@ -102,10 +103,10 @@ function Frame({ header, children }: { header: ReactNode; children: ReactNode })
   const clear = { paddingTop: top, paddingBottom: bottom, paddingHorizontal: Math.max(left, right) };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: ground }]}>
-      <View style={[styles.fill, clear]}>
+      <Coverable style={[styles.fill, clear]}>
         <View style={[styles.headerRule, { borderColor: rule }]}>{header}</View>
         {children}
-      </View>
+      </Coverable>
     </KeyboardAvoidingView>
   );
 }
