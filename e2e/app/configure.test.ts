@@ -92,6 +92,15 @@ test('the built-in dashboard has its proper title', async () => {
   await button(page, 'Dashboard: Overview').waitFor();
 });
 
+test("the owner's dashboards come before the built-in ones", async () => {
+  const page = await visit('/');
+  await configure(page, 'Rooms');
+  await button(page, /^Dashboard: /).click();
+  expect(await page.getByRole('dialog', { name: 'Dashboard' }).innerText()).toMatch(
+    /Default dashboard[^]*\/app-configure\s[^]*\/home\s+Lights\s+\/light\s/,
+  );
+});
+
 test('a widget is set up offline, from what was fetched', async () => {
   const page = await visit('/');
   await text(await placeWidget(page, DASHBOARD, 'Rooms'), 'Attic').waitFor();

@@ -28,7 +28,7 @@ export function Preview({ config, size }: { config: WidgetConfig; size: Size }):
   return (
     <>
       {summary && <ViewNotes {...summary} />}
-      <GridPaper>
+      <GridPaper washed>
         <Direction
           accessible
           role="img"

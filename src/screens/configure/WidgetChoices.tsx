@@ -4,7 +4,7 @@ import { shownAddress } from '../accounts/AccountRow';
 import { Choice } from '../parts/Choice';
 import { Panel } from '../parts/Panel';
 import { useTranslate } from '../use-records';
-import { dashboardTitle } from './dashboard-title';
+import { dashboardTitle, ownFirst } from './dashboards';
 import { refreshIntervals, type WidgetDraft } from './use-widget-draft';
 
 export function WidgetChoices({
@@ -26,7 +26,7 @@ export function WidgetChoices({
       />
       <Choice
         label={t('app.configure.dashboard')}
-        options={(dashboards.data ?? []).map((each) => ({
+        options={ownFirst(dashboards.data ?? []).map((each) => ({
           value: each.path,
           label: dashboardTitle(each, t),
           fact: each.path === null ? undefined : `/${each.path}`,

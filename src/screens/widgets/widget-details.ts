@@ -9,7 +9,7 @@ import { accounts } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { viewName } from '@/widget/frame/tabs';
 import { storedHome, surroundingsOf } from '@/widget/surroundings';
-import { dashboardTitle } from '../configure/dashboard-title';
+import { dashboardTitle } from '../configure/dashboards';
 
 /** What the Widget list says about a config, from storage alone. */
 export function widgetDetails(config: WidgetConfig, locale: Locale): [label: string, value: string][] {
