@@ -4,5 +4,11 @@ import { goBack } from '@/screens/navigation';
 import { WidgetListScreen } from '@/screens/widgets/WidgetListScreen';
 
 export default function WidgetsRoute(): ReactElement {
-  return <WidgetListScreen onEdit={(widgetId) => router.push(`/configure/${widgetId}`)} onClose={goBack} />;
+  return (
+    <WidgetListScreen
+      onEdit={(widgetId) => router.push(`/configure/${widgetId}`)}
+      onEditAccount={(accountId) => router.push(`/account/${accountId}`)}
+      onClose={goBack}
+    />
+  );
 }

@@ -1,10 +1,18 @@
 import { expect, test } from 'vitest';
-import { changeLauncher, demoWidget, firstWidget, storedKeys } from './steps';
+import { addServer, changeLauncher, demoWidget, field, firstWidget, storedKeys, storedRecord } from './steps';
 import { button, setUpVisits, text } from './visitor';
 
 const visit = setUpVisits();
 
 const entry = (page, widgetId) => page.getByRole('listitem', { name: `Widget ${widgetId}` });
+
+/** Opens the list with the first widget due for a refresh. No app runs meanwhile, to store over the change. */
+async function reloadAsDue(page, change = {}) {
+  await page.goto('/metadata.json');
+  const config = { ...(await storedRecord(page, 'widget/1')), ...change, lastUpdated: null };
+  await page.evaluate((json) => localStorage.setItem('records\\widget/1', json), JSON.stringify(config));
+  await page.goto('/widgets');
+}
 
 test('Acceptance check 11: Stale widgets', async () => {
   const { page } = await demoWidget(visit);
@@ -28,6 +36,26 @@ test('a widget is listed with its place and source, and edited from there', asyn
   );
   await button(entry(page, 1), 'Edit').click();
   await button(page, 'Account: Demo home').waitFor();
+});
+
+test('a widget that cannot sign in gets advice, and leads to its account', async () => {
+  const page = await visit('/');
+  await addServer(page);
+  await button(page, 'Add to home screen').click();
+  await button(page, 'Save').click();
+  await text(firstWidget(page), /^updated just now/).waitFor();
+  await page.evaluate(() => sessionStorage.clear());
+  await reloadAsDue(page);
+  await text(entry(page, 1), /Sign in again/).waitFor();
+  await button(entry(page, 1), 'Edit account').click();
+  expect(await field(page, 'Name').inputValue()).toBe('Test home');
+});
+
+test('a missing view is not blamed on the account', async () => {
+  const { page } = await demoWidget(visit);
+  await reloadAsDue(page, { viewPath: 'gone' });
+  await text(entry(page, 1), 'View not found').waitFor();
+  expect(await entry(page, 1).getByRole('button').allInnerTexts()).toEqual(['Remove', 'Edit']);
 });
 
 test('a removed widget that is still on the launcher says so, and can be set up again', async () => {

@@ -17,10 +17,11 @@ import { WidgetPanel } from './WidgetPanel';
 
 interface WidgetListScreenProps {
   onEdit: (widgetId: number) => void;
+  onEditAccount: (accountId: string) => void;
   onClose: () => void;
 }
 
-export function WidgetListScreen({ onEdit, onClose }: WidgetListScreenProps): ReactElement {
+export function WidgetListScreen({ onEdit, onEditAccount, onClose }: WidgetListScreenProps): ReactElement {
   const t = useTranslate();
   const { entries, error, retry } = useWidgetEntries();
   const [pin, refusal] = usePinWidget();
@@ -61,6 +62,7 @@ export function WidgetListScreen({ onEdit, onClose }: WidgetListScreenProps): Re
             key={entry.widgetId}
             entry={entry}
             onEdit={() => onEdit(entry.widgetId)}
+            onEditAccount={onEditAccount}
             onRemove={() => removal.mutate(entry)}
           />
         ))}

@@ -8,7 +8,7 @@ import { StateMark, type Tone } from '../parts/StateMark';
 import { Fact, SecondaryText } from '../parts/text';
 import { sizes } from '../theme';
 import { useLocale } from '../use-records';
-import { widgetDetails } from './widget-details';
+import { connectionAdvice, widgetDetails } from './widget-details';
 import type { WidgetEntry, WidgetState } from './widget-entries';
 
 const tones: Record<WidgetState, Tone> = {
@@ -23,13 +23,15 @@ const tones: Record<WidgetState, Tone> = {
 interface WidgetPanelProps {
   entry: WidgetEntry;
   onEdit: () => void;
+  onEditAccount: (accountId: string) => void;
   onRemove: () => void;
 }
 
-export function WidgetPanel({ entry, onEdit, onRemove }: WidgetPanelProps): ReactElement {
+export function WidgetPanel({ entry, onEdit, onEditAccount, onRemove }: WidgetPanelProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const { widgetId, surface, state, config, placed } = entry;
+  const advice = config && state === 'failing' ? connectionAdvice(config, t) : '';
   return (
     <View role="listitem" aria-label={t('app.widgets.label', { widgetId })}>
       <Panel>
@@ -51,6 +53,14 @@ export function WidgetPanel({ entry, onEdit, onRemove }: WidgetPanelProps): Reac
             <SecondaryText>{t(`app.widgets.about.${state}`)}</SecondaryText>
           )}
         </View>
+        {config && advice !== '' && (
+          <View style={[styles.body, styles.advice]}>
+            <SecondaryText>{advice}</SecondaryText>
+            <Button mode="tonal" onPress={() => onEditAccount(config.accountId)}>
+              {t('app.account.editTitle')}
+            </Button>
+          </View>
+        )}
         <View style={styles.buttons}>
           {state !== 'removed' && (
             <Button mode="text" onPress={onRemove}>
@@ -70,6 +80,7 @@ export function WidgetPanel({ entry, onEdit, onRemove }: WidgetPanelProps): Reac
 
 const styles = StyleSheet.create({
   body: { padding: sizes.margin, gap: 6 },
+  advice: { gap: 12 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

@@ -31,6 +31,11 @@ export function widgetDetails(config: WidgetConfig, locale: Locale): [label: str
   return lastError ? [...details, [t('app.widgets.lastError'), errorName(lastError, t)]] : details;
 }
 
+/** Empty unless the fault lies with the account or its server. */
+export function connectionAdvice({ lastError }: WidgetConfig, t: Translate): string {
+  return lastError ? t(`app.fault.${lastError}.advice`, { defaultValue: '' }) : '';
+}
+
 function moment(locale: Locale, time: number): string {
   return `${formatDate(locale, time, { day: 'numeric', month: 'short' })} · ${formatTime(locale, time)}`;
 }
