@@ -25,6 +25,7 @@ test('Arabic mirrors the app at once', async () => {
   await chooseLanguage(page, 'العربية');
   const back = page.getByRole('button').filter({ visible: true }).first();
   await expect.poll(async () => (await back.boundingBox()).x).toBeGreaterThan(page.viewportSize().width / 2);
+  expect(await back.evaluate((element) => element.closest('[lang]').lang)).toBe('ar');
 });
 
 test('a dialog keeps the keyboard and screen readers to itself, until Escape', async () => {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { translatorFor } from '@/i18n/translator';
+import { field } from '../app/steps';
 import { button, setUpVisits, text } from '../app/visitor';
 
 const visit = setUpVisits();
@@ -84,6 +85,16 @@ test.each(['en', 'de', 'ar', 'ja', 'hi'])(
   },
   240_000,
 );
+
+test('the longest name of an account is not clipped', async () => {
+  const name = 'W'.repeat(40);
+  const page = await visit('/', { viewport: { width: 360, height: 740 } });
+  for (const step of ['Try demo', /^Demo home/]) await button(page, step).click();
+  await field(page, 'Name').fill(name);
+  await button(page, 'Save').click();
+  await text(page, name).waitFor();
+  expect(await page.evaluate(clippedWords)).toEqual([]);
+});
 
 test('the check notices a word that its box cuts off', async () => {
   const page = await visit('/');

@@ -6,7 +6,7 @@ import type { Translate } from '@/i18n/translator';
 import type { Account } from '@/storage/accounts';
 import { Row } from '../parts/Row';
 import { StateMark, type Tone } from '../parts/StateMark';
-import { Fact } from '../parts/text';
+import { Fact, SecondaryText } from '../parts/text';
 import { useTranslate } from '../use-records';
 
 const tones: Record<Account['lastStatus'], Tone> = {
@@ -22,6 +22,7 @@ export function shownAddress({ baseUrl }: Account, t: Translate): string {
 
 export function AccountRow({ account, onPress }: { account: Account; onPress: () => void }): ReactElement {
   const t = useTranslate();
+  const Address = account.baseUrl === BUILT_IN_DEMO_URL ? SecondaryText : Fact;
   return (
     <Row icon={account.isDemo ? 'flask-outline' : 'home-outline'} onPress={onPress}>
       <View style={styles.heading}>
@@ -30,7 +31,7 @@ export function AccountRow({ account, onPress }: { account: Account; onPress: ()
         </Text>
         <StateMark tone={tones[account.lastStatus]}>{t(`app.status.${account.lastStatus}`)}</StateMark>
       </View>
-      <Fact>{shownAddress(account, t)}</Fact>
+      <Address>{shownAddress(account, t)}</Address>
     </Row>
   );
 }
@@ -43,5 +44,5 @@ const styles = StyleSheet.create({
     columnGap: 12,
     paddingTop: 4,
   },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
 });

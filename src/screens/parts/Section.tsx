@@ -5,9 +5,11 @@ import { fontFamilies, usePalette } from '../theme';
 
 export function Section({ label, children }: { label: string; children: ReactNode }): ReactElement {
   const { secondaryText } = usePalette();
+  // Spaced and monospaced, the joined letters of Arabic and Hindi fall apart.
+  const hasCapitals = label.toUpperCase() !== label.toLowerCase();
   return (
     <View style={styles.section}>
-      <Text role="heading" style={[styles.label, { color: secondaryText }]}>
+      <Text role="heading" style={[hasCapitals ? styles.capitals : styles.plain, { color: secondaryText }]}>
         {label}
       </Text>
       {children}
@@ -17,5 +19,11 @@ export function Section({ label, children }: { label: string; children: ReactNod
 
 const styles = StyleSheet.create({
   section: { gap: 8 },
-  label: { fontFamily: fontFamilies.monoMedium, fontSize: 12, letterSpacing: 1, textTransform: 'uppercase' },
+  plain: { fontFamily: fontFamilies.medium, fontSize: 14, letterSpacing: 0 },
+  capitals: {
+    fontFamily: fontFamilies.monoMedium,
+    fontSize: 12,
+    letterSpacing: 1,
+    textTransform: 'uppercase',
+  },
 });

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
+import { useLocale } from '../use-records';
 import { Direction } from './Direction';
 import { Row, RowText } from './Row';
 
@@ -12,8 +14,10 @@ interface ToggleProps {
 
 /** The whole row is the switch. */
 export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactElement {
+  const { rightToLeft } = useLocale();
+  // Mirrored as a picture, since the browser's switch puts its thumb off the track from right to left.
   const mark = (
-    <Direction aria-hidden pointerEvents="none" {...{ inert: true }}>
+    <Direction aria-hidden pointerEvents="none" style={rightToLeft && styles.mirrored} {...{ inert: true }}>
       <Switch value={value} />
     </Direction>
   );
@@ -23,3 +27,5 @@ export function Toggle({ label, hint, value, onChange }: ToggleProps): ReactElem
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -32,14 +32,14 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
   const dark = useIsDark();
   const [fontsLoaded, fontError] = useFonts(fonts);
   const isNewer = isStorageNewer();
-  const { t, rightToLeft } = useRecords(() =>
+  const { t, tag, rightToLeft } = useRecords(() =>
     isNewer ? createLocale('system', readDevice()) : currentLocale(),
   );
   const theme = useMemo(() => themeOf(dark, rightToLeft), [dark, rightToLeft]);
   useInFront(!isNewer);
   return (
     <QueryClientProvider client={queryClient}>
-      <Direction rightToLeft={rightToLeft} style={StyleSheet.absoluteFill}>
+      <Direction rightToLeft={rightToLeft} style={StyleSheet.absoluteFill} {...{ lang: tag }}>
         <PaperProvider theme={theme}>
           <StatusBar style={dark ? 'light' : 'dark'} />
           {(fontsLoaded || fontError) && (isNewer ? <NewerDataMessage t={t} /> : children)}
