@@ -22,6 +22,18 @@ test('the demo link places one widget, whose lights switch, also in a later tab'
   expect(await page.getByRole('region', { name: /^Widget/ }).count()).toBe(1);
 });
 
+test.each([
+  [360, 640],
+  [1366, 650],
+  [1280, 720],
+  [1280, 812],
+])('at %i by %i the demo widget shows two rows of cards, above its tools', async (width, height) => {
+  const { page, widget } = await demoWidget(visit, { viewport: { width, height } });
+  await text(widget, 'Blinds').waitFor();
+  const frame = await widget.boundingBox();
+  expect(frame.y + frame.height).toBeLessThan((await page.getByRole('navigation').boundingBox()).y);
+});
+
 test('a widget is drawn again at the size of a preset or a drag, and keeps it', async () => {
   const { page, widget } = await demoWidget(visit, { viewport: { width: 1280, height: 900 } });
   await widget.getByLabel('Size', { exact: true }).selectOption({ label: 'Strip, 4×2' });

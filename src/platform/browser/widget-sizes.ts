@@ -1,8 +1,8 @@
 import type { Size } from './launcher';
 
 const SCREEN_MARGINS = 32;
-/** The frame, status bar, date, tools and dock. */
-const HEIGHT_AROUND = 300;
+/** The tools and dock, and either a phone's date or a short window's frame and status bar. */
+const HEIGHT_AROUND = 256;
 const LIMITS = { minWidth: 180, minHeight: 110, maxWidth: 720, maxHeight: 900 };
 
 /** Launcher cells on a common phone, and a width that only a tablet has. */

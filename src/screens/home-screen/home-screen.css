@@ -328,6 +328,13 @@
   }
 }
 
+/* In a short window, the widget needs the room. */
+@media (min-width: 521px) and (max-height: 811px) {
+  .phone-date {
+    display: none;
+  }
+}
+
 /* On a phone, the page is the screen. */
 @media (max-width: 520px) {
   .desk {
