@@ -1,18 +1,19 @@
 import { expect, test } from 'vitest';
-import { addServer, changeLauncher, demoWidget, field, firstWidget, storedKeys, storedRecord } from './steps';
+import {
+  addServer,
+  changeLauncher,
+  choose,
+  demoWidget,
+  field,
+  firstWidget,
+  storedKeys,
+  storedRecord,
+} from './steps';
 import { button, setUpVisits, text } from './visitor';
 
 const visit = setUpVisits();
 
 const entry = (page, widgetId) => page.getByRole('listitem', { name: `Widget ${widgetId}` });
-
-/** Opens the list with the first widget due for a refresh. No app runs meanwhile, to store over the change. */
-async function reloadAsDue(page, change = {}) {
-  await page.goto('/metadata.json');
-  const config = { ...(await storedRecord(page, 'widget/1')), ...change, lastUpdated: null };
-  await page.evaluate((json) => localStorage.setItem('records\\widget/1', json), JSON.stringify(config));
-  await page.goto('/widgets');
-}
 
 test('Acceptance check 11: Stale widgets', async () => {
   const { page } = await demoWidget(visit);
@@ -38,22 +39,38 @@ test('a widget is listed with its place and source, and edited from there', asyn
   await button(page, 'Account: Demo home').waitFor();
 });
 
-test('a widget that cannot sign in gets advice, and leads to its account', async () => {
+/** With a widget that has just been refreshed, so that only the app can meet the next fault. */
+async function visitWithServerWidget() {
   const page = await visit('/');
   await addServer(page);
   await button(page, 'Add to home screen').click();
+  await choose(page, 'Refresh', 'Manually');
   await button(page, 'Save').click();
   await text(firstWidget(page), /^updated just now/).waitFor();
+  return page;
+}
+
+test('a widget whose account cannot sign in gets advice, and leads to that account', async () => {
+  const page = await visitWithServerWidget();
   await page.evaluate(() => sessionStorage.clear());
-  await reloadAsDue(page);
+  await page.goto('/widgets');
+  await button(entry(page, 1), 'Edit').click();
+  await text(page, 'Sign-in needed').waitFor();
+  await button(page, 'Back').click();
   await text(entry(page, 1), /Sign in again/).waitFor();
+  expect(await entry(page, 1).innerText()).toMatch(/Not updating[^]*Last error\s+Unauthorized/);
   await button(entry(page, 1), 'Edit account').click();
   expect(await field(page, 'Name').inputValue()).toBe('Test home');
 });
 
 test('a missing view is not blamed on the account', async () => {
   const { page } = await demoWidget(visit);
-  await reloadAsDue(page, { viewPath: 'gone' });
+  // A page of the same origin where no app runs, which could store over the change.
+  await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
+  await page.goto('/blank');
+  const config = { ...(await storedRecord(page, 'widget/1')), viewPath: 'gone', lastUpdated: null };
+  await page.evaluate((json) => localStorage.setItem('records\\widget/1', json), JSON.stringify(config));
+  await page.goto('/widgets');
   await text(entry(page, 1), 'View not found').waitFor();
   expect(await entry(page, 1).getByRole('button').allInnerTexts()).toEqual(['Remove', 'Edit']);
 });

@@ -1,4 +1,5 @@
 import type { PlacedWidget, Surface } from '@/platform/widget-types';
+import { accounts } from '@/storage/accounts';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { hasSize } from '@/widget/life/placements';
 import { isRemoved } from '@/widget/save-widget';
@@ -28,7 +29,8 @@ export function widgetEntries(placedWidgets: PlacedWidget[]): WidgetEntry[] {
     .filter((placed) => hasSize(placed) || !isRemoved(placed.widgetId))
     .map((placed): WidgetEntry => {
       const { widgetId, surface } = placed;
-      const config = widgetConfigs.get(widgetId);
+      const stored = widgetConfigs.get(widgetId);
+      const config = stored && { ...stored, lastError: faultOf(stored) };
       return { widgetId, surface, state: stateOf(placed, config), config, placed };
     });
   const stale = widgetConfigs
@@ -41,6 +43,13 @@ export function widgetEntries(placedWidgets: PlacedWidget[]): WidgetEntry[] {
       config,
     }));
   return [...reported, ...stale].sort((one, other) => one.widgetId - other.widgetId);
+}
+
+/** A widget shows a fault of its account, though another widget or the app may have been the one to meet it. */
+function faultOf({ accountId, lastError }: WidgetConfig): string | null {
+  const status = accounts.get(accountId)?.lastStatus;
+  if (status === 'unauthorized') return status;
+  return lastError ?? (status === 'unreachable' ? status : null);
 }
 
 function stateOf(placed: PlacedWidget, config: WidgetConfig | undefined): WidgetState {
