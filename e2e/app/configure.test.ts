@@ -96,9 +96,13 @@ test("the owner's dashboards come before the built-in ones", async () => {
   const page = await visit('/');
   await configure(page, 'Rooms');
   await button(page, /^Dashboard: /).click();
-  expect(await page.getByRole('dialog', { name: 'Dashboard' }).innerText()).toMatch(
-    /Default dashboard[^]*\/app-configure\s[^]*\/home\s+Lights\s+\/light\s/,
-  );
+  const listed = await page.getByRole('dialog', { name: 'Dashboard' }).innerText();
+  expect(listed.match(/^(Default dashboard|\/app-configure|\/home|\/light)$/gm)).toEqual([
+    'Default dashboard',
+    '/app-configure',
+    '/home',
+    '/light',
+  ]);
 });
 
 test('a widget is set up offline, from what was fetched', async () => {

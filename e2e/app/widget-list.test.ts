@@ -55,7 +55,7 @@ test('a widget whose account cannot sign in gets advice, and leads to that accou
   await page.evaluate(() => sessionStorage.clear());
   await page.goto('/widgets');
   await button(entry(page, 1), 'Edit').click();
-  await text(page, 'Sign-in needed').waitFor();
+  await button(page, 'Account: Test home').waitFor();
   await button(page, 'Back').click();
   await text(entry(page, 1), /Sign in again/).waitFor();
   expect(await entry(page, 1).innerText()).toMatch(/Not updating[^]*Last error\s+Unauthorized/);
