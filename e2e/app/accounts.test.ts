@@ -1,7 +1,7 @@
 import { expect, inject, test } from 'vitest';
 import { USERS } from '../../tools/home-assistant/seed';
 import { expectConnectionsTo } from '../privacy/strangers';
-import { addServer, enterServer, field, firstWidget, storedKeys, storedRecord } from './steps';
+import { addServer, demoWidget, enterServer, field, firstWidget, storedKeys, storedRecord } from './steps';
 import { button, setUpVisits, text } from './visitor';
 
 const visit = setUpVisits();
@@ -241,4 +241,12 @@ test('Delete offers to move them to another account, and changes nothing if it i
   for (const name of ['Delete account', 'Move to Demo home', 'Delete', /^Your widgets/])
     await button(page, name).click();
   await expect.poll(() => page.getByRole('listitem').innerText()).toMatch(/Working[^]*Demo home/);
+});
+
+test('an account that could take the widgets over is told by its address', async () => {
+  const { page } = await demoWidget(visit);
+  await button(page, 'Open app').click();
+  await addServer(page);
+  for (const name of [/^Demo home/, 'Delete account']) await button(page, name).click();
+  expect(await button(page, /^Move to Test home/).innerText()).toContain(inject('homeAssistant').url);
 });

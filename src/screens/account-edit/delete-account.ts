@@ -29,10 +29,12 @@ function askAboutWidgets(account: Account, ask: Ask, t: Translate): Promise<stri
   const count = widgetsOf(account).length;
   const moves = accountsByAge()
     .filter(({ id }) => id !== account.id)
-    .map(({ id, name }) => ({
+    .map(({ id, name, isDemo, baseUrl }) => ({
       id,
       icon: 'swap-horizontal',
       label: t('app.account.inUse.reassign', { name }),
+      // Every new account is offered the same name.
+      hint: isDemo ? undefined : baseUrl,
     }));
   return ask({
     title: t('app.account.inUse.title'),

@@ -12,7 +12,7 @@ export interface Question {
   /** The button that agrees. */
   yes?: string;
   /** Rows to choose from, in place of that button. */
-  answers?: { id: string; icon: string; label: string }[];
+  answers?: { id: string; icon: string; label: string; hint?: string }[];
 }
 
 /** Resolves with `yes` or an answer's id, and with undefined if the dialog is cancelled. */
@@ -49,9 +49,9 @@ export function useQuestion(): [ask: Ask, dialog: ReactNode] {
           <SecondaryText>{open.text}</SecondaryText>
         </View>
         <View style={styles.answers}>
-          {open.answers?.map(({ id, icon, label }) => (
+          {open.answers?.map(({ id, icon, label, hint }) => (
             <Row key={id} icon={icon} onPress={answer(id)}>
-              <RowText title={label} />
+              <RowText title={label} hint={hint} />
             </Row>
           ))}
         </View>
