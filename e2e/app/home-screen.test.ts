@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { translatorFor } from '@/i18n/translator';
 import { choose, demoWidget, firstWidget } from './steps';
 import { button, setUpVisits, text } from './visitor';
 
@@ -47,6 +48,18 @@ test('a widget is drawn again at the size of a preset or a drag, and keeps it', 
   await expect.poll(() => drawnSize(widget)).toEqual([300, 300]);
   await page.reload();
   expect(await drawnSize(widget)).toEqual([300, 300]);
+});
+
+test('in Arabic the handle is at the free corner, and follows the pointer', async () => {
+  const page = await visit('/home-screen?demo', { locale: 'ar' });
+  await text(page, 'Living room').waitFor();
+  const handle = button(page, translatorFor('ar')('app.home.resize'));
+  const { x, y } = await handle.boundingBox();
+  await page.mouse.move(x + 20, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 20 + 80, y + 20, { steps: 4 });
+  await page.mouse.up();
+  await expect.poll(async () => (await handle.boundingBox()).x).toBe(x + 80);
 });
 
 test('the cover tile has a fixed size, and gives each card its whole width', async () => {

@@ -256,6 +256,13 @@
   touch-action: none;
 }
 
+[dir='rtl'] .widget-handle {
+  right: auto;
+  left: -16px;
+  transform: scaleX(-1);
+  cursor: nesw-resize;
+}
+
 .widget-handle::before {
   content: '';
   position: absolute;
