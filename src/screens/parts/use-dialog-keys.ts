@@ -1,18 +1,2 @@
-import { useLayoutEffect } from 'react';
-import { Platform } from 'react-native';
-
-/** In a browser, Escape dismisses a dialog, and the focus returns to what opened it. */
-export function useDialogKeys(onDismiss: () => void): void {
-  useLayoutEffect(() => {
-    if (Platform.OS !== 'web') return undefined;
-    const onKey = ({ key }: KeyboardEvent): void => void (key === 'Escape' && onDismiss());
-    document.addEventListener('keydown', onKey);
-    return () => document.removeEventListener('keydown', onKey);
-  }, [onDismiss]);
-  useLayoutEffect(() => {
-    if (Platform.OS !== 'web') return undefined;
-    const opener = document.activeElement as HTMLElement | null;
-    // The screen is inert until this render is over.
-    return () => queueMicrotask(() => opener?.focus({ preventScroll: true }));
-  }, []);
-}
+/** On Android, Paper gives a dialog the back button. */
+export const useDialogKeys: (onDismiss: () => void) => void = () => undefined;
