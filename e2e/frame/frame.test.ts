@@ -74,6 +74,22 @@ describe('turning', () => {
     expect(phone.report(id).texts[0]).toBe('Lamp 2');
   });
 
+  test('a widget of one row tells its age below the cards, and a tap on that refreshes', async () => {
+    const { home, id } = await start({ height: 84, refreshMinutes: null });
+    home.setState('light.lamp_1', 'unavailable');
+    await phone.tick(120);
+    expect(phone.report(id).footer).toMatch(/^updated 2 h ago/);
+    await phone.tap(id, /^Refresh/);
+    expect(phone.texts(id).join()).toMatch(/^Lamp 1,Unavailable,.*updated just now/);
+  });
+
+  test('the smallest widget shrinks its tile, and cuts neither name nor state', async () => {
+    const { home, id } = await start({ width: 110, height: 48 });
+    home.setState('light.lamp_1', 'on', { brightness: 255 });
+    await phone.tick(15);
+    expect(phone.texts(id).slice(0, 2)).toEqual(['Lamp 1', '100%']);
+  });
+
   test.each([48, 64, 90, 110])(
     'a widget %i high gives each feature of a tile a page, under its name',
     async (height) => {

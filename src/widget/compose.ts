@@ -10,7 +10,7 @@ import type { Home } from '@/snapshot/home';
 import { accounts } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { canvasFor } from './canvas';
-import { drawFooter, freshnessSentence, type FooterState } from './frame/footer';
+import { drawCaption, drawFooter, freshnessSentence, type FooterState } from './frame/footer';
 import { drawMessage, type Message } from './frame/message';
 import { platesBehind } from './frame/plates';
 import { drawRail, offlineMark } from './frame/rail';
@@ -87,13 +87,14 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
       ? [group(areas.content, shown.nodes, { role: 'content' })]
       : drawMessage(areas.content, standIn, s.locale, theme, reason)),
     ...(areas.footer ? drawFooter(areas.footer, state, s) : []),
+    ...(areas.caption ? drawCaption(areas.caption, state, s) : []),
     ...(areas.rail ? drawRail(areas.rail, state, s) : []),
     ...(offline && !areas.footer ? offlineMark(canvas, s) : []),
   ];
   const label = [
     viewName(view, s.locale),
     ...unspokenTexts(nodes, whole(canvas)),
-    ...(areas.footer ? [] : [freshnessSentence(state, s)]),
+    ...((areas.footer ?? areas.caption) ? [] : [freshnessSentence(state, s)]),
   ];
   const ruled = applyTapRules(nodes, { config, s, place, canvas, content: areas.content });
   const scene = finish(ruled, canvas, s, config.appearance.backgroundOpacity);

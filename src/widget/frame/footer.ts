@@ -1,7 +1,7 @@
 import type { Surroundings } from '@/entities/surroundings';
 import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';
-import { box, centred, group, rect, tapArea, whole } from '@/scene/shapes';
+import { box, centred, group, rect, tapArea } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { BAR_HEIGHT } from './areas';
 import { backButton, barButton } from './bar-button';
@@ -33,9 +33,8 @@ export function drawFooter(area: Rect, state: FooterState, s: Surroundings): Sce
   // From the end of the bar towards its start.
   let end = area.width - EDGE;
   const slot = (width: number = BAR_HEIGHT): Rect => rect((end -= width), area.y, width, area.height);
-  const refreshLabel = locale.t('widget.refresh');
   const refresh = hasRefresh
-    ? barButton(slot(), 'refresh', theme.secondaryText, refreshLabel, { kind: 'refresh' })
+    ? barButton(slot(), 'refresh', theme.secondaryText, locale.t('widget.refresh'), { kind: 'refresh' })
     : [];
   const next = hasPages ? pageButton(slot(), 'end', state, s) : [];
   const count = hasPrevious
@@ -43,17 +42,13 @@ export function drawFooter(area: Rect, state: FooterState, s: Surroundings): Sce
     : [];
   const previous = hasPrevious ? pageButton(slot(), 'start', state, s) : [];
   const label = rect(start, area.y, end - start, area.height);
-  const lines = drawFreshness(whole(label), state, s);
   return [
     ...(state.offline
       ? [box(rect(0, area.y + 3, area.width, area.height - 3), { fill: theme.control })]
       : []),
     ...(state.needsBack ? backButton(rect(EDGE, area.y, BAR_HEIGHT, area.height), s) : []),
-    group(label, lines, { role: 'footer' }),
-    // Without a button of its own, the time is the refresh control.
-    ...(hasRefresh
-      ? []
-      : [tapArea(label, `${refreshLabel}. ${freshnessSentence(state, s)}`, { kind: 'refresh' }, 8)]),
+    drawFreshness(label, state, s),
+    ...(hasRefresh ? [] : [refreshingTime(label, state, s)]),
     ...previous,
     ...count,
     ...next,
@@ -61,17 +56,31 @@ export function drawFooter(area: Rect, state: FooterState, s: Surroundings): Sce
   ];
 }
 
+/** What is left of the footer in a widget of one row. */
+export function drawCaption(area: Rect, state: Freshness, s: Surroundings): SceneNode[] {
+  const label = rect(LABEL_INSET, area.y, area.width - LABEL_INSET - EDGE, area.height);
+  return [drawFreshness(label, state, s), refreshingTime(label, state, s)];
+}
+
+/** Without a button of its own, the time is the refresh control. */
+function refreshingTime(area: Rect, state: Freshness, s: Surroundings): SceneNode {
+  const label = `${s.locale.t('widget.refresh')}. ${freshnessSentence(state, s)}`;
+  return tapArea(area, label, { kind: 'refresh' }, 8);
+}
+
 export function freshnessSentence(state: Freshness, { locale, now }: Surroundings): string {
   return freshnessWordings(locale, state, now)[0].join(' · ');
 }
 
-function drawFreshness(area: Rect, state: Freshness, s: Surroundings): SceneNode[] {
+function drawFreshness(area: Rect, state: Freshness, s: Surroundings): SceneNode {
   const wordings = freshnessWordings(s.locale, state, s.now);
-  const fits = (lines: string[]): boolean => lines.every((line) => textWidth(line, LEAST_FONT) <= area.width);
+  const fits = (lines: string[]): boolean =>
+    lines.length * LINE_HEIGHT <= area.height &&
+    lines.every((line) => textWidth(line, LEAST_FONT) <= area.width);
   const lines = wordings.find(fits) ?? wordings.at(-1) ?? [];
   const size = lines.length > 1 ? LEAST_FONT.size : 12;
   const top = (area.height - lines.length * LINE_HEIGHT) / 2 + (state.offline ? 1 : 0);
-  return lines.map((line, at) => ({
+  const nodes = lines.map((line, at) => ({
     ...text(rect(0, top + at * LINE_HEIGHT, area.width, LINE_HEIGHT), line, {
       size,
       minSize: 8,
@@ -80,4 +89,5 @@ function drawFreshness(area: Rect, state: Freshness, s: Surroundings): SceneNode
     // However it is broken or abridged, it is read out and reported once, in full.
     fullText: at === 0 ? freshnessSentence(state, s) : '',
   }));
+  return group(area, nodes, { role: 'footer' });
 }
