@@ -34,26 +34,30 @@ const viewSchema = z.object({
 });
 const viewers = listField(z.object({ user: z.string() }));
 
-/** Finding pop-ups walks every card of every view. */
-const split = new WeakMap<RawConfig, ReturnType<typeof splitPopUps>>();
+type ParsedView = z.output<typeof viewSchema> & ReturnType<typeof splitPopUps> & { key: string };
 
-/** The dashboard's views, and after them the pop-ups of each as subviews. */
-export function viewsOf(dashboard: RawConfig, home: Home): View[] {
+/** Each draw lists the views, and finding pop-ups walks every card of every one. */
+const parsedViews = new WeakMap<RawConfig, ParsedView[]>();
+
+function parseViews(dashboard: RawConfig): ParsedView[] {
   const configs: unknown[] = Array.isArray(dashboard.views) ? dashboard.views : [];
   const parsed = configs
     .map((config) => (isRecord(config) ? config : {}))
-    .map((config) => ({
-      ...viewSchema.parse(config),
-      ...remembered(split, config, () => splitPopUps(config)),
-    }));
+    .map((config) => ({ ...viewSchema.parse(config), ...splitPopUps(config) }));
   // A view without a path is known by its title and never by its index, which would name another view
   // after a reordering.
   const keys = distinctKeys(
     parsed.map((view) => view.path || `~${view.title ?? view.icon ?? ''}`),
     (at) => mentionedEntities(configs[at])[0] ?? '',
   );
+  return parsed.map((view, at) => ({ ...view, key: keys[at] ?? '' }));
+}
+
+/** The dashboard's views, and after them the pop-ups of each as subviews. */
+export function viewsOf(dashboard: RawConfig, home: Home): View[] {
+  const parsed = remembered(parsedViews, dashboard, () => parseViews(dashboard));
   const views = parsed.map((view, index): View => ({
-    key: keys[index] ?? '',
+    key: view.key,
     path: view.path || String(index),
     index,
     title: view.title || undefined,

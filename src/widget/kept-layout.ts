@@ -2,6 +2,7 @@ import { createCardContext } from '@/cards/resolve-card';
 import { measuring, type Measures, type Measuring } from '@/dashboard/measures';
 import type { Surroundings } from '@/entities/surroundings';
 import { readDevice } from '@/platform/device';
+import type { Home } from '@/snapshot/home';
 import { watchHome, type WatchedHome } from '@/snapshot/watch-home';
 import { readSettings } from '@/storage/settings';
 import { layOut, type NoLayout, type ViewLayout } from './lay-out';
@@ -16,6 +17,8 @@ interface Kept extends MeasuredLayout {
   /** What placing the cards read. The cards that were placed by their measures read nothing for it. */
   watched: WatchedHome;
   measures: Measures | undefined;
+  /** What its cards were last resolved from. */
+  drawnFrom?: Home;
 }
 
 /** Conditions and badges go by the clock, so a layout lasts only for the minute in which it was made. */
@@ -37,7 +40,11 @@ export function keptLayout(
   const key = JSON.stringify([choices, showing.canvas, view, s.theme.dark, readSettings(), readDevice()]);
 
   const known = kept.layouts.get(key);
-  if (known && stillHolds(known, showing, s)) return drawingFrom(s, known);
+  if (known && isAsMeasured(known, showing)) {
+    // A caller that goes through all pages passes one home, so a card that runs over many is resolved once.
+    if (known.drawnFrom === s.home) return known;
+    if (known.watched.movesTo(s.home)) return drawingFrom(s, known);
+  }
   const watched = watchHome(s.home);
   let measures: Measures | undefined;
   let measured = measuring();
@@ -48,21 +55,18 @@ export function keptLayout(
   if (typeof layout === 'string') return layout;
   // Measuring has read all that the cards show, so such a layout would not outlast a tap.
   if (measured.hasGrown) return { layout, measured };
-  kept.layouts.set(key, { layout, measured, watched, measures });
-  return drawingFrom(s, { layout, measured });
+  const made = { layout, measured, watched, measures };
+  kept.layouts.set(key, made);
+  return drawingFrom(s, made);
 }
 
-function drawingFrom({ home, now }: Surroundings, laidOut: MeasuredLayout): MeasuredLayout {
+function drawingFrom({ home, now }: Surroundings, laidOut: Kept): MeasuredLayout {
+  laidOut.drawnFrom = home;
   const { cardSetting } = laidOut.layout;
   if (cardSetting) laidOut.measured.resolveAnew(createCardContext({ ...cardSetting, home, now }).card);
   return laidOut;
 }
 
-function stillHolds(
-  { layout, measured, measures, watched }: Kept,
-  showing: Showing,
-  s: Surroundings,
-): boolean {
-  if (measured.isOutdated || measured.hasGrown) return false;
-  return measures === readMeasures(showing, layout.view.key) && watched.movesTo(s.home);
+function isAsMeasured({ layout, measured, measures }: Kept, showing: Showing): boolean {
+  return !measured.isOutdated && !measured.hasGrown && measures === readMeasures(showing, layout.view.key);
 }

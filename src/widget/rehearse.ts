@@ -37,7 +37,7 @@ function drawAll(
   if (typeof layout === 'string') return undefined;
   onLaidOut?.();
   // Hidden cards too, since a tap can reveal one before any refresh.
-  mentionedEntities(layout.view.config).forEach((entityId) => home.state(entityId));
+  if (!layout.trouble) mentionedEntities(layout.view.config).forEach((entityId) => home.state(entityId));
   layout.pages.forEach((items) => rehearseTaps(drawPage(items, s.theme), s));
   return { view: layout.view.key, showing: { config, canvas, locale: s.locale } };
 }

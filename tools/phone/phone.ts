@@ -80,12 +80,13 @@ export class Phone extends Launcher<App> {
 
   /** What the widget shows, or would show at another view or page, from storage alone. It changes nothing. */
   report(widgetId: number, place: { view?: string; page?: number } = {}): Report {
-    const { composeWidget, widgetConfigs } = this.app;
+    const { composeWidget, storedHome, widgetConfigs } = this.app;
     const config = widgetConfigs.get(widgetId);
     if (!config) throw new Error(`Widget ${widgetId} is not configured.`);
     const { width, height } = this.widget(widgetId);
+    const options = { dark: this.settings.dark, view: place.view, home: storedHome(config.accountId) };
     const compose = (page?: number): ReturnType<typeof composeWidget> =>
-      composeWidget(config, { width, height }, { dark: this.settings.dark, view: place.view, page });
+      composeWidget(config, { width, height }, { ...options, page });
     const shown = compose(place.page);
     const scenes = Array.from(
       { length: shown.pages },

@@ -6,6 +6,8 @@ import { section, sectionBackdrop, sectionCards } from '@/cards/grid/section';
 import { centredColumns } from '@/cards/layout-card/columns';
 import { stacked } from '@/cards/stack/arrangements';
 import { CARD_GAP, shifted } from '@/cards/stack/container';
+import { sumBy } from '@/libraries/es-toolkit';
+import { enforce } from '@/limits';
 import { sectionsOf } from '../sections';
 import type { LayoutOptions } from './options';
 
@@ -30,8 +32,15 @@ export function sectionColumns(view: RawConfig, viewportWidth: number): number {
 
 export function sectionsView(view: RawConfig, context: CardContext, options: LayoutOptions): CardArea[] {
   const hasSidebar = isRecord(view.sidebar) && conditionsMet(view.sidebar.visibility, context);
-  const shown = sectionsOf(view, context)
-    .filter(({ key, inSidebar }) => !options.hiddenSections.includes(key) && (hasSidebar || !inSidebar))
+  const chosen = sectionsOf(view, context).filter(
+    ({ key, inSidebar }) => !options.hiddenSections.includes(key) && (hasSidebar || !inSidebar),
+  );
+  // Before any is resolved, since what a card reads is fetched.
+  enforce(
+    'cards',
+    sumBy(chosen, ({ config }) => (Array.isArray(config.cards) ? config.cards.length : 0)),
+  );
+  const shown = chosen
     .map((each) => ({ ...each, cards: sectionCards(each.config, context) }))
     .filter(({ cards }) => cards.length > 0);
   const side = shown.filter(({ inSidebar }) => inSidebar);

@@ -1,6 +1,7 @@
 import type { CardMark, SceneNode, Size } from '@/scene/nodes';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { composeWidget } from '@/widget/compose';
+import { storedHome } from '@/widget/surroundings';
 
 export interface ViewSummary {
   /** The cards that only open the server. */
@@ -10,8 +11,9 @@ export interface ViewSummary {
 
 /** Of all the view's pages. Undefined while it shows no card. */
 export function summaryOf(config: WidgetConfig, size: Size): ViewSummary | undefined {
+  const home = storedHome(config.accountId);
   const compose = (page: number): ReturnType<typeof composeWidget> =>
-    composeWidget(config, size, { dark: false, page });
+    composeWidget(config, size, { dark: false, page, home });
   const first = compose(1);
   const pages = Array.from({ length: first.pages }, (_, at) => (at === 0 ? first : compose(at + 1)));
   const cards = pages.flatMap(({ scene }) => cardsIn(scene.nodes));
