@@ -12,6 +12,7 @@ test.each([
   ['is long', 'Garden pump', 40, ['Garden', 'pump']],
   ['has no height to spare', 'Garden pump', 24, ['Garden p…']],
   ['is one word', 'Gartenwasserpumpe', 40, ['Gartenwa…']],
+  ['starts with a long word', 'Gartenwasserpumpe Ost', 40, ['Gartenwa…', 'Ost']],
   ['has no spaces to break at', '客厅的落地灯', 40, ['客厅的落', '地灯']],
 ])('a name that %s is reported whole, once', (_, name, mostHeight, drawn) => {
   const lines = nameLines(rect(0, 0, 60, 22), name, style, mostHeight);
@@ -29,6 +30,7 @@ test.each([
   ['a button', { type: 'button', entity, name }, 85, 120],
   ['a gauge', { type: 'gauge', entity, name }, 85, undefined],
   ['a tile without a state', { type: 'tile', entity, name, hide_state: true }, 140, 56],
+  ['a tile of one row', { type: 'tile', entity, name }, 140, 56],
   ['a tile of two rows', { type: 'tile', entity, name }, 140, 120],
   ['an upright tile', { type: 'tile', entity, name, vertical: true }, 85, 120],
 ])('%s gives a long name two lines, clear of its other texts', (_, config, width, height) => {

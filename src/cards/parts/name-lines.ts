@@ -7,11 +7,14 @@ const LINE_SPACING = 1.2;
 /** Chinese and Japanese have no spaces to break at. */
 const BREAKS_ANYWHERE = /[\u3000-\u9fff]$/;
 
-/** Two lines, unless that would break a word. The second keeps all that is left. */
+/** Two lines that break no word. The second keeps all that is left. */
 function twoLines(name: string, style: TextStyle, width: number): string[] | undefined {
   const lines = wrap(name, style, width, 2);
   const [first = '', second] = lines;
-  return second && (name.trim().startsWith(`${first} `) || BREAKS_ANYWHERE.test(first)) ? lines : undefined;
+  if (!second) return undefined;
+  if (name.trim().startsWith(`${first} `) || BREAKS_ANYWHERE.test(first)) return lines;
+  // The first word will be cut, and what follows it often tells the name from its neighbours'.
+  return /^(\S+) (.+)$/.exec(name.trim())?.slice(1);
 }
 
 export function fitsTwoLines(name: string, style: TextStyle, width: number): boolean {

@@ -18,3 +18,15 @@ test('a narrow tile of two rows stands upright sooner than cut its name to a few
   expect(name.text).toBe('Rainwater');
   expect(name.y).toBeGreaterThan(icon.y + icon.height);
 });
+
+test.each([
+  ['Rainwater', ['Rainwater']],
+  ['Rainwater tank east', ['Rainwater tank east']],
+  ['Rainwater tank behind the shed', ['Rainwater tank', 'behind the shed']],
+])('a tile of half the width shows all of "%s"', (name, lines) => {
+  const entities = [testEntity('sensor.tank', '9')];
+  const card = tileCard({ entity: 'sensor.tank', name }, testContext({ entities }));
+  const texts = nodesOf(drawCard(card, 178, 56), 'text');
+  expect(texts.map(({ text }) => text)).toEqual([...lines, '9']);
+  expect(texts.filter(({ y, height }) => y < 5 || y + height > 51)).toEqual([]);
+});

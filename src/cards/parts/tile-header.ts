@@ -2,7 +2,7 @@ import type { Rect, SceneNode, TextNode } from '@/scene/nodes';
 import { rect } from '@/scene/shapes';
 import { text, wrap } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
-import { nameLines } from './name-lines';
+import { fitsTwoLines, nameLines } from './name-lines';
 import { TILE_ICON_SIZE, tileIcon, type TileIcon } from './tile-icon';
 import { visibleColor } from './visible-color';
 
@@ -11,6 +11,8 @@ const PADDING = 10;
 const VERTICAL_SIDE_PADDING = 4;
 const PRIMARY_LINE = 22.4;
 const TWO_NAME_LINES = 34;
+const SMALLEST_NAME = 12;
+const TWO_SMALL_NAME_LINES = 29;
 const NARROW_TEXT = 64;
 const SECONDARY_LINE = 14.4;
 /** On the grid, upright tiles keep room for both lines, so that their icons line up in a row. */
@@ -77,13 +79,15 @@ export function tileHeader(
   const color = pending ? theme.secondaryText : theme.text;
   const nameStyle = {
     size: 14,
-    minSize: vertical ? 12 : undefined,
+    minSize: vertical ? SMALLEST_NAME : undefined,
     weight: 500,
     color: theme.text,
     align,
   } as const;
-  const nameIn = ({ primary: line }: HeaderAreas): TextNode[] =>
-    nameLines(line, primary, nameStyle, line.height);
+  const nameIn = (
+    { primary: line }: HeaderAreas,
+    minSize: number | undefined = nameStyle.minSize,
+  ): TextNode[] => nameLines(line, primary, { ...nameStyle, minSize }, line.height);
   let areas = isStacked
     ? stacked(area, header, below.length, onGrid)
     : sideBySide(area, header, below.length, PRIMARY_LINE);
@@ -96,10 +100,13 @@ export function tileHeader(
       area.height >= heightWith({ ...header, vertical: true }, below.length)
     )
       return tileHeader(area, { ...header, vertical: true }, theme, onGrid);
-    const taller = sideBySide(area, header, below.length, TWO_NAME_LINES);
-    const wrapped = nameIn(taller);
-    if (wrapped.length > 1 && area.height >= TWO_NAME_LINES + below.length * SECONDARY_LINE + 2 * PADDING)
-      [areas, name] = [taller, wrapped];
+    const room = area.height - below.length * SECONDARY_LINE - PADDING;
+    const isRoomy = room >= TWO_NAME_LINES + PADDING;
+    const taller = sideBySide(area, header, below.length, isRoomy ? TWO_NAME_LINES : TWO_SMALL_NAME_LINES);
+    const keepsSize = isRoomy && fitsTwoLines(primary, nameStyle, taller.primary.width);
+    const wrapped = nameIn(taller, keepsSize ? nameStyle.size : SMALLEST_NAME);
+    if (wrapped.length > 1 && room >= TWO_SMALL_NAME_LINES) [areas, name] = [taller, wrapped];
+    else name = nameIn(areas, SMALLEST_NAME);
   }
   const lines = [
     ...name,
