@@ -1,4 +1,5 @@
 import { max, sum } from '@/libraries/d3-array';
+import { clamp } from '@/libraries/es-toolkit';
 import { textWidth } from '@/scene/measure';
 import type { Rect } from '@/scene/nodes';
 import { centred, rect } from '@/scene/shapes';
@@ -19,6 +20,7 @@ const CONTROL_HEIGHT = 32;
 const SWITCH_WIDTH = 44;
 /** A value that is longer is shortened before it is given a line of its own. */
 const LONG_VALUE = 56;
+const LEAST_GAP = 8;
 
 /** A value, with a quieter line below it if there is one. */
 export function textEnd(theme: Theme, value: string, detail?: string): RowEnd {
@@ -99,20 +101,24 @@ export function pillEnd(theme: Theme, parts: Pill, spoken?: string): RowEnd {
   };
 }
 
-/** Several ends side by side, which give up width in step with how much each can. */
-export function joinedEnds(ends: RowEnd[], gap: number = 16): RowEnd {
-  const gaps = gap * Math.max(0, ends.length - 1);
+/** Several ends side by side. They move closer, and then give up width in step with how much each can. */
+export function joinedEnds(ends: RowEnd[], wantedGap: number = 16): RowEnd {
+  const gapCount = Math.max(0, ends.length - 1);
+  const hasControls = ends.some((end) => end.hasControls);
+  // Tap areas reach into the gaps.
+  const leastGap = hasControls ? wantedGap : Math.min(wantedGap, LEAST_GAP);
   const leastOf = (end: RowEnd): number => end.leastWidth ?? end.width;
-  const [width, leastWidth] = [sum(ends, (end) => end.width) + gaps, sum(ends, leastOf) + gaps];
+  const [wanted, least] = [sum(ends, (end) => end.width), sum(ends, leastOf)];
   return {
-    width,
-    leastWidth,
+    width: wanted + gapCount * wantedGap,
+    leastWidth: least + gapCount * leastGap,
     height: max(ends, (end) => end.height ?? FINGER),
-    hasControls: ends.some((end) => end.hasControls),
+    hasControls,
     spoken: ends.flatMap((end) => end.spoken ?? []).join(', '),
     draw(area) {
+      const gap = clamp((area.width - wanted) / Math.max(1, gapCount), leastGap, wantedGap);
       const give =
-        width > leastWidth ? Math.min(1, Math.max(0, (width - area.width) / (width - leastWidth))) : 0;
+        wanted > least ? clamp((wanted + gapCount * gap - area.width) / (wanted - least), 0, 1) : 0;
       const widths = ends.map((end) => end.width - give * (end.width - leastOf(end)));
       const startOf = (at: number): number =>
         area.width - sum(widths.slice(at)) - gap * (ends.length - 1 - at);

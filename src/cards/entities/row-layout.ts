@@ -48,12 +48,18 @@ export function rowLayout(theme: Theme, parts: RowParts): Row {
   const { badge, name, secondary, end, control } = parts;
   const nameStyle: TextStyle = { size: 14, color: parts.nameColor ?? theme.text };
   const nameWidth = textWidth(name, nameStyle);
+  const wordsWidth = Math.max(nameWidth, textWidth(secondary ?? '', nameStyle));
   const nameFits = (room: number): boolean =>
     nameWidth <= room || (!secondary && fitsTwoLines(name, nameStyle, room));
   return (width) => {
     const [badgeLeft, left] = width < NARROW_ROW ? [-8, BADGE_SIZE - 8] : [0, BADGE_SIZE + NAME_GAP];
     const beside = end
-      ? widthBeside(end, width - left - END_GAP, Math.min(nameWidth, LEAST_NAME_WIDTH, width * 0.3), nameFits)
+      ? widthBeside(
+          end,
+          width - left - END_GAP,
+          Math.min(wordsWidth, LEAST_NAME_WIDTH, width * 0.3),
+          nameFits,
+        )
       : 0;
     const isBelow = end !== undefined && beside === 0 && end.width > 0;
     const indent = (end?.width ?? 0) <= width - left ? left : 0;

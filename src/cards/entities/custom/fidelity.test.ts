@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { callsOf, servicesOf, shown } from '../../adapters/testing';
-import { testEntity } from '../../testing';
+import { nodesOf, testEntity } from '../../testing';
 
 const entities = [
   testEntity('sensor.power', '1520', { friendly_name: 'Power', unit_of_measurement: 'W', share: 0.25 }),
@@ -94,4 +94,17 @@ test('the switch of template-entity-row shows `active`, and so acts the other wa
   const config = { entity: 'switch.pump', toggle: true };
   expect(servicesOf(row('template-entity-row', { ...config, active: true }))).toEqual(['turn_off']);
   expect(servicesOf(row('template-entity-row', config))).toEqual(['turn_on']);
+});
+
+test('multiple-entity-row moves its values closer, or below the name, sooner than cut words', () => {
+  const names = ['Duration', 'Remaining', 'Complete'];
+  const { nodes } = row('multiple-entity-row', {
+    entity: 'switch.pump',
+    name: 'Bed',
+    secondary_info: 'Drip line',
+    state_header: 'Status',
+    entities: names.map((name) => ({ entity: 'switch.pump', name })),
+  });
+  const drawn = nodesOf(nodes, 'text').map(({ text }) => text);
+  expect(drawn).toEqual(expect.arrayContaining([...names, 'Status', 'Drip line']));
 });

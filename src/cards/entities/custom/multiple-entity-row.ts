@@ -59,6 +59,8 @@ type Item = z.output<typeof itemSchema>;
 
 const HEADER_HEIGHT = 14;
 const VALUE_HEIGHT = 32;
+/** A caption that is longer is shortened before the values take a line of their own. */
+const LONG_HEADER = 48;
 const KEYWORD = /^(entity-id|last-(changed|updated|triggered)|(tilt-)?position|brightness)$/;
 
 /** Jinja may stand in any of its options, with variables of the row's own. Such a row is its entity's. */
@@ -171,7 +173,7 @@ function headed(theme: Theme, header: string | undefined, end: RowEnd): RowEnd {
   return {
     ...end,
     width: Math.max(end.width, textWidth(header, style)),
-    leastWidth: Math.max(end.leastWidth ?? end.width, Math.min(32, textWidth(header, style))),
+    leastWidth: Math.max(end.leastWidth ?? end.width, Math.min(LONG_HEADER, textWidth(header, style))),
     height,
     spoken: end.spoken && `${header} ${end.spoken}`,
     draw(area) {
