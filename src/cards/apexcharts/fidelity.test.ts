@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
+import { contrast } from '@/scene/color';
 import { textsOf } from '@/scene/transform';
+import { lineColor } from '../series/custom-colors';
 import { seriesContext, testHistory } from '../series/testing';
-import { drawCard, testEntity } from '../testing';
+import { drawCard, nodesOf, testEntity } from '../testing';
 import { apexchartsCard } from './apexcharts';
 
 const entities = [testEntity('sensor.a', '42', { friendly_name: 'A', unit_of_measurement: 'kWh' })];
@@ -65,4 +67,17 @@ test("a radial chart's legend tells each share, as its ring does", () => {
     'A',
     '25%',
   ]);
+});
+
+test('a white series and its value show on a white card', () => {
+  const context = seriesContext({ entities }, { 'history/sensor.a': testHistory([[48, 1]]) });
+  const series = [{ entity: 'sensor.a', color: 'white' }];
+  const nodes = drawCard(
+    apexchartsCard({ header: { ...header, colorize_states: true }, series }, context),
+    364,
+  );
+  const [value] = nodesOf(nodes, 'text');
+  expect(contrast(value.color, context.theme.card)).toBeGreaterThan(2);
+  expect(contrast(lineColor(context.theme, 'white'), context.theme.card)).toBeGreaterThan(1.28);
+  expect(JSON.stringify(nodes)).toContain(lineColor(context.theme, 'white'));
 });

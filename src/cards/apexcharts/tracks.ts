@@ -9,7 +9,7 @@ import type { Color } from '@/scene/nodes';
 import { attributeAt, recordedNumber } from '@/snapshot/resources/series/history-rows';
 import { DAY, HOUR, MINUTE } from '@/snapshot/resources/series/range';
 import type { CardContext } from '../card';
-import { cssColor, defaultColor, thresholdsOf } from '../series/custom-colors';
+import { defaultColor, lineColor, thresholdsOf } from '../series/custom-colors';
 import { statisticName } from '../series/statistic-name';
 import { isRound, type ApexConfig, type ApexSeries } from './config';
 import { readSeriesData, type SeriesData } from './series-data';
@@ -51,7 +51,7 @@ export function readTracks(context: CardContext, config: ApexConfig, span: ApexS
       : readSeriesData(context, series, span);
     const color =
       [config.apex_config.colors?.[at], series.color, config.color_list?.[at]]
-        .map((each) => cssColor(theme, each))
+        .map((each) => lineColor(theme, each))
         .find(Boolean) ?? defaultColor(theme, at);
     const stops = config.experimental.color_threshold ? series.color_threshold : undefined;
     const unit = series.unit || (entity && textAttribute(entity, 'unit_of_measurement'));

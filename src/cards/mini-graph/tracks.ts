@@ -14,7 +14,7 @@ import { attributeAt, recordedNumber } from '@/snapshot/resources/series/history
 import { HOUR } from '@/snapshot/resources/series/range';
 import type { CardContext } from '../card';
 import { aggregated, dayEdges, evenEdges, type Bucket } from '../series/aggregate';
-import { cssColor, defaultColor, thresholdsOf } from '../series/custom-colors';
+import { defaultColor, lineColor, thresholdsOf } from '../series/custom-colors';
 import { derived, historySamples, type Sample } from '../series/history-points';
 import type { MiniGraphConfig, MiniGraphEntry } from './config';
 
@@ -99,8 +99,8 @@ export function readTrack(context: CardContext, config: MiniGraphConfig, index: 
       )
     : series(entry.fixed_value ? [{ time: edges[0] ?? now, value }] : []);
 
-  const own = cssColor(theme, entry.color);
-  const fallback = own ?? cssColor(theme, config.line_color?.[index]) ?? defaultColor(theme, index);
+  const own = lineColor(theme, entry.color);
+  const fallback = own ?? lineColor(theme, config.line_color?.[index]) ?? defaultColor(theme, index);
   const blend = config.color_thresholds_transition !== 'hard';
   const thresholds = own ? undefined : thresholdsOf(theme, config.color_thresholds, { blend, fallback });
   const shown = config.show.state === 'last' ? (data.buckets.at(-1)?.value ?? value) : value;

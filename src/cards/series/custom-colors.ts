@@ -5,6 +5,7 @@ import { parseColor } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 import { listField, numberField, rawField } from '../fields';
+import { visibleColor } from '../parts/visible-color';
 
 /** What mini-graph-card and apexcharts-card give the series after the first, which has the accent. */
 const LATER_COLORS = '#3498db #e74c3c #9b59b6 #f1c40f #2ecc71 #1abc9c #34495e #e67e22 #7f8c8d'.split(' ');
@@ -16,6 +17,12 @@ export function defaultColor(theme: Theme, index: number): Color {
 /** These cards hand a colour to the browser, so `red` is CSS's and not Home Assistant's. */
 export function cssColor(theme: Theme, config: unknown): Color | undefined {
   return (typeof config === 'string' ? parseColor(config) : undefined) ?? namedColor(theme, config);
+}
+
+/** A line's colour, shaded if the card would hide it. One that is see-through is meant to be faint. */
+export function lineColor(theme: Theme, config: unknown): Color | undefined {
+  const color = cssColor(theme, config);
+  return color?.length === 7 ? visibleColor(theme, color) : color;
 }
 
 const stop = z.preprocess(
@@ -42,7 +49,7 @@ export function thresholdsOf(
       after &&
       before.value + ((after.value - before.value) * (at - before.at)) / (after.at - before.at);
     const level = value ?? between;
-    return level === undefined ? [] : { value: level, color: cssColor(theme, color) ?? fallback };
+    return level === undefined ? [] : { value: level, color: lineColor(theme, color) ?? fallback };
   });
   return stops.length > 0 ? { stops: stops.sort((one, other) => one.value - other.value), blend } : undefined;
 }

@@ -4,6 +4,7 @@ import { group, rect } from '@/scene/shapes';
 import { text, type TextStyle } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 import type { Block } from '../parts/block';
+import { FIGURE_CONTRAST, visibleColor } from '../parts/visible-color';
 
 export interface Figure {
   value: string;
@@ -18,7 +19,8 @@ const CAPTION_LINE = 15;
 /** A large value with its unit on the same baseline, and a caption below. */
 export function figure(theme: Theme, parts: Figure, mostWidth: number): Block {
   const { value, unit = '', caption = '', size } = parts;
-  const valueStyle: TextStyle = { size, minSize: size / 2, color: parts.color ?? theme.text };
+  const color = parts.color ? visibleColor(theme, parts.color, FIGURE_CONTRAST) : theme.text;
+  const valueStyle: TextStyle = { size, minSize: size / 2, color };
   const unitStyle: TextStyle = { size: Math.max(10, size * 0.55), color: theme.secondaryText };
   const captionStyle: TextStyle = { size: 11, color: theme.secondaryText };
   const unitWidth = unit ? Math.min(mostWidth / 2, textWidth(unit, unitStyle) + 4) : 0;
