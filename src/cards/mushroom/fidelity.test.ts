@@ -46,3 +46,11 @@ test.each([
     services,
   );
 });
+
+test('a card without icon and words is no taller than its control needs', () => {
+  const light = testEntity('light.desk', 'on', { brightness: 128, supported_color_modes: ['brightness'] });
+  const bare = { icon_type: 'none', primary_info: 'none', secondary_info: 'none' };
+  const drawing = card('light', light, { ...bare, show_brightness_control: true });
+  expect(drawing.nodes[0].height).toBe(66);
+  expect(servicesOf(drawing)).toContain('turn_on');
+});

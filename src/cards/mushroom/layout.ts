@@ -1,9 +1,11 @@
 import type { Theme } from '@/scene/theme';
 import type { Card, GridOptions } from '../card';
+import { featuresHeight } from '../parts/feature-slots';
 import { tileLayout, type TileParts } from '../parts/tile-layout';
 
 /** Below this, a name and a control side by side are both too narrow. */
 const NARROWEST_INLINE = 250;
+const BARE_TOP = 12;
 
 function gridOf(parts: TileParts, isHorizontal: boolean): GridOptions {
   const { vertical, hidesIcon, primary, secondary, features = [] } = parts;
@@ -25,8 +27,28 @@ function leastWidthOf({ vertical, hidesIcon, primary, secondary, features = [] }
   return vertical || hidesIcon ? 64 : 110;
 }
 
+/** With no icon and no words, nothing stands above the controls. */
+function bareControls(theme: Theme, parts: TileParts): Card {
+  const { draw } = tileLayout(theme, {
+    ...parts,
+    inlineFeatures: false,
+    row: undefined,
+    iconControl: undefined,
+  });
+  const height = BARE_TOP + featuresHeight({ count: parts.features?.length ?? 0, inline: false });
+  return {
+    grid: { columns: 6, rows: 'auto', min_columns: 4 },
+    masonrySize: 1,
+    leastWidth: leastWidthOf(parts),
+    height: () => height,
+    draw,
+  };
+}
+
 /** A tile with Mushroom's sizes. `inlineFeatures` is its horizontal layout. */
 export function mushroomLayout(theme: Theme, parts: TileParts): Card {
+  if (parts.hidesIcon && !parts.primary && !parts.secondary && parts.features?.length)
+    return bareControls(theme, parts);
   const isBareIcon = !parts.primary && !parts.secondary && !parts.features?.length;
   const own = tileLayout(theme, parts);
   const upright = tileLayout(theme, {
