@@ -39,3 +39,7 @@ test('a battery that is being charged is not low', () => {
 test.each(['security', 'energy', 'climate'])('%s claims nothing before it knows', (summary) => {
   expect(secondLine(summary)).toBeUndefined();
 });
+
+test('knows the summary of lights by its earlier name', () => {
+  expect(secondLine('lights', { entities: [testEntity('light.desk', 'on')] })).toBe('1 on');
+});

@@ -9,7 +9,11 @@ import { summaryTile } from '../parts/summary-tile';
 import { SUMMARIES } from './summaries';
 
 const schema = z.object({
-  summary: z.enum(Object.keys(TOPICS) as TopicName[]),
+  // An Overview that was taken over in an earlier release still has the earlier name.
+  summary: z.preprocess(
+    (name) => (name === 'lights' ? 'light' : name),
+    z.enum(Object.keys(TOPICS) as TopicName[]),
+  ),
   alert_entities: alertEntitiesField,
   vertical: flagField,
   tap_action: rawField,
