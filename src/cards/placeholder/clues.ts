@@ -10,6 +10,8 @@ import { isPlainText } from '../parts/plain-text';
 export interface Clues {
   title?: string;
   icon?: string;
+  /** The template that it is made from. */
+  template?: string;
   entityIds: string[];
 }
 
@@ -22,10 +24,18 @@ export function cluesIn(config: RawConfig): Clues {
       name,
       heading,
       ...inHeader,
+      config.header_title,
+      config.card_title,
+      config.card_header,
       ...variablesLike(config, /(^|_)(name|title)$/),
       hostOf(url),
     ]),
     icon: [icon, ...variablesLike(config, /(^|_)icon$/)].filter(isPlainText).find(isKnownIcon),
+    template: [config.template]
+      .flat()
+      .filter(isPlainText)
+      .filter((each) => /^[\w-]+$/.test(each))
+      .at(-1),
     entityIds: entityIdsIn(config),
   };
 }
@@ -45,9 +55,16 @@ function hostOf(url: unknown): string | undefined {
   return /^https?:\/\/(?:[^/]*@)?(?:www\.)?([\w.-]+)(?::\d+)?(?:[/?#]|$)/.exec(String(url))?.[1];
 }
 
-function entityIdsIn({ entity, entity_id, camera_image, entities, series }: RawConfig): string[] {
-  const subject = [entity, entity_id, camera_image].find(isEntityId);
+function entityIdsIn(config: RawConfig): string[] {
+  const { entity, entity_id, camera_image, entities, series } = config;
+  const subject = [entity, entity_id, camera_image, ...variablesLike(config, /^entity(_id)?$/)].find(
+    isEntityId,
+  );
   if (subject) return [subject];
   const items = [entities, series].flat().map(withEntityKey).filter(isRecord);
-  return uniq(items.map((item) => item.entity).filter(isEntityId));
+  const listed = items.map((item) => item.entity);
+  // One option such as `weather_entity` is an aside, but several are what the card is about.
+  const inRoles = Object.keys(config).flatMap((key) => (key.endsWith('_entity') ? [config[key]] : []));
+  const others = uniq(inRoles.filter(isEntityId));
+  return uniq([...listed, ...(others.length > 1 ? others : [])].filter(isEntityId));
 }

@@ -33,6 +33,24 @@ describe('placeholder', () => {
     expect(texts).toEqual(['Pool chart', 'Opens on the server', 'Pool', '24 °C', 'pH', '7.2']);
   });
 
+  it.each([
+    [{ template: ['base', 'pool_pump'] }, ['Pool pump', 'Opens on the server']],
+    [{ template: 'gone', variables: { entity: 'sensor.ph' } }, ['pH', '7.2']],
+  ])('tells a card made with %j from its siblings', (config, texts) => {
+    expect(shown({ type: 'custom:button-card', ...config }, { entities }).texts).toEqual(texts);
+  });
+
+  it('lists the entities that a card names by their roles', () => {
+    const config = { type: 'custom:spa-card', header_title: 'Tub', heat_entity: 'sensor.pool' };
+    expect(shown(config, { entities }).texts).toEqual(['Tub', 'Opens on the server']);
+    expect(shown({ ...config, acid_entity: 'sensor.ph' }, { entities }).texts.slice(2)).toEqual([
+      'Pool',
+      '24 °C',
+      'pH',
+      '7.2',
+    ]);
+  });
+
   it('names a web page by its host alone', () => {
     expect(shown({ type: 'iframe', url: 'https://me:secret@www.example.org:8443/a?key=1' }).texts[0]).toBe(
       'example.org',

@@ -21,13 +21,13 @@ export function placeholderCard(config: RawConfig, context: CardContext): Card {
   const { theme, locale } = context;
   const type = String(config.type);
   const kind = kindHint(type);
-  const { title, icon, entityIds } = cluesIn(config);
+  const { title, icon, template, entityIds } = cluesIn(config);
   const entities = entityIds.slice(0, MOST_READINGS).flatMap((id) => readEntity(context, id) ?? []);
   const [entity, listed] = entityIds.length === 1 ? [entities[0], []] : [undefined, entities];
   const face: Face = {
     icon: entity ? entityIcon(context, entity, icon) : (icon ?? kind.icon),
     color: entity ? tileColor(context, entity) : theme.secondaryText,
-    title: title ?? (entity ? entityName(context, entity) : kindName(type)),
+    title: title ?? (entity ? entityName(context, entity) : kindName(template ?? type)),
     state: entity && listedState(context, entity, {}),
     hint: locale.t('card.opensOnServer'),
     // A config's own name for an entity may be that of a sum or a script's result, and not of its state.
