@@ -17,3 +17,32 @@ it.each([
 ])('takes %s for a %s', (entity, deviceClass) => {
   expect(invented({ entity }).device_class).toBe(deviceClass);
 });
+
+const stops = "state_attr('sensor.bus', 'stops')";
+const [text, number] = [expect.any(String), expect.any(Number)];
+
+it.each([
+  [`{{ ${stops} + 1 }}`, number],
+  [`{{ ${stops}.split(',') }}`, text],
+  [`{{ (${stops} or []) | join }}`, [text]],
+  [`{{ ${stops}[0].delay }}`, [{ delay: number }]],
+  [`{% for key, each in ${stops}.items() %}{% endfor %}`, {}],
+  [
+    `{% set all = ${stops} %}{% for s in all[:3] %}{{ s.line[:2] }}{{ s['delay'] }}{% endfor %}`,
+    [{ line: text, delay: number }],
+  ],
+  ['{% for s in states.sensor.bus.attributes.stops %}{{ s.name }}{% endfor %}', [{ name: text }]],
+])('gives an attribute the shape that %s expects', (content, value) => {
+  const [bus] = furnishFor({ content }, []).specs;
+  expect(bus.attributesAt(0).stops).toEqual(value);
+});
+
+it('names an area whose id says nothing', () => {
+  const area = 'ab12'.repeat(8);
+  expect(furnishFor({ area }, []).specs[0]).toMatchObject({ area: 'Room 1', areaId: area });
+});
+
+it('gives a group members, so that it can be switched', () => {
+  const group = furnishFor({ entity: 'group.lamps' }, []).specs.find(({ id }) => id === 'group.lamps');
+  expect(group.attributes.entity_id).toEqual(['light.kitchen_lamps', 'light.office_lamps']);
+});
