@@ -9,6 +9,7 @@ import { errorCard } from './error/error-card';
 import { isRecord } from './fields';
 import { gridOptionsOf } from './grid-options';
 import { themedContext } from './own-theme';
+import { builtInType } from './parts/element-type';
 import { placeholderCard } from './placeholder/placeholder';
 import { cardKind } from './registry';
 import { fittedToPage } from './small-page';
@@ -44,7 +45,7 @@ export function createCardContext(
 }
 
 function resolveCard(config: RawConfig, context: CardContext, depth: number): Card | null {
-  const type = typeof config.type === 'string' ? config.type.trim() : '';
+  const type = typeof config.type === 'string' ? builtInType(config.type.trim(), 'card') : '';
   let card: Card | null;
   try {
     if (!type) throw new Error(context.locale.t('card.noType'));

@@ -29,6 +29,8 @@ test.each([
   ['atomic-calendar-revive', { hideFinishedEvents: true }, 'Next,Soon,Far'],
   ['atomic-calendar-revive', { maxEventCount: 2 }, 'Done,Next'],
   ['calendar-card', { hidePastEvents: true, eventsLimit: 2, hardLimit: true }, 'Next,Soon'],
+  ['week-planner-card', { calendars: [{ entity }], entities: undefined }, 'Done,Next,Soon,Far'],
+  ['week-planner-card', { calendars: [{ entity }], days: 3, hidePastEvents: true }, 'Next,Soon'],
 ])('%s with %j lists %s', (type, config, listed) => {
   const { texts } = card(type, config);
   expect(texts.filter((text) => events.some(({ summary }) => summary === text)).join()).toBe(listed);
@@ -41,6 +43,8 @@ test.each([
   ['atomic-calendar-revive', { entities: [{ entity, eventTitle: 'Busy' }] }],
   ['atomic-calendar-revive', { entities: [{ entity, startTimeFilter: '09:00' }] }],
   ['calendar-card', { removeFromEventTitle: 'secret' }],
+  ['week-planner-card', { calendars: [{ entity, filter: 'secret' }] }],
+  ['week-planner-card', { calendars: [{ entity }], startingDay: 'monday' }],
 ])('%s with %j is left to the server', (type, config) => {
   expect(card(type, config).drawn).toEqual(['placeholder']);
 });

@@ -94,3 +94,20 @@ export const plainCalendarCard: CardKind = eventList((config) => ({
   hidesPast: config.hidePastEvents,
   limit: config.hardLimit ? config.eventsLimit : undefined,
 }));
+
+const PLANNER_CHANGES =
+  /^(filter(Text)?|replaceTitleText|eventTitleField|initiallyHidden|hide(AllDayEvents|Weekend)|startingDayOffset)$/;
+
+const plannerList = eventList((config) => ({
+  days: config.days,
+  hidesPast: config.hidePastEvents,
+  limit: config.maxEvents,
+}));
+
+export const weekPlannerCard: CardKind = (config, context) => {
+  const { startingDay = 'today', days, showTitle, calendars } = config;
+  const isPlain = startingDay === 'today' && days !== 'month' && showTitle !== false;
+  return isPlain && !holdsScript(config, (value, key) => !!value && PLANNER_CHANGES.test(key))
+    ? plannerList({ ...config, entities: calendars }, context)
+    : placeholderCard(config, context);
+};

@@ -57,3 +57,42 @@ test.each([
 ])('compass-card with %j makes %i calls', (tap_action, count) => {
   expect(callsOf(compass({ tap_action }))).toHaveLength(count);
 });
+
+test('alarmo-card offers the modes that the alarm has and the config does not hide', () => {
+  const alarm = testEntity('alarm_control_panel.house', 'disarmed', { supported_features: 7 });
+  const config = {
+    type: 'custom:alarmo-card',
+    entity: alarm.entityId,
+    states: { armed_home: { hide: true } },
+  };
+  const services = callsOf(shown(config, { entities: [alarm] })).map(({ service }) => service);
+  expect(services).toEqual(['alarm_arm_away', 'alarm_arm_night']);
+});
+
+test('group-card lists the members in the order of the group', () => {
+  const group = testEntity('group.study', 'on', { entity_id: ['light.desk', entity] });
+  const config = {
+    type: 'custom:group-card',
+    group: 'group.study',
+    card: { title: 'Study' },
+    row: { name: 'A' },
+  };
+  expect(shown(config, { entities: [...entities, group] }).texts).toEqual(['Study', 'A', 'A', '12.6 km/h']);
+});
+
+test('simple-clock-card has 24 hours unless it is told otherwise', () => {
+  expect(card('simple-clock-card', {}).texts.join(' ')).toMatch(/12:00$/);
+  expect(card('simple-clock-card', { use_military: false }).texts.join(' ')).toMatch(/12:00\sPM/);
+});
+
+test('plotly-graph passes over the traces that a template left unfilled', () => {
+  expect(card('plotly-graph', { entities: [entity, { entity: '[[second]]' }] }).drawn).toEqual(['native']);
+});
+
+test('built-in cards and badges go by the names of their elements too', () => {
+  expect(card('hui-tile-card', { entity, name: 'Wind' }).texts).toEqual(['Wind', '12.6 km/h']);
+  expect(card('hui-tile-card', { entity }).drawn).toEqual(['native']);
+  const badge = { type: 'custom:hui-entity-badge', entity: 'light.desk', tap_action: { action: 'toggle' } };
+  const badges = card('badge-horizontal-container-card', { badges: [badge] });
+  expect(callsOf(badges)).toMatchObject([{ service: 'turn_off' }]);
+});

@@ -1,12 +1,17 @@
+import { readEntity } from '@/entities/read';
 import { isEntityId } from '@/home-assistant/entity';
 import { formatDate } from '@/i18n/format';
+import { alarmPanelCard } from '../alarm-panel/alarm-panel';
+import { membersOf } from '../auto-entities/rules';
 import type { CardKind } from '../card';
 import { clockCard } from '../clock/clock';
+import { wrapped } from '../conditional/conditional';
 import { holdsScript } from '../decluttering/scripted';
-import { isRecord, numberField, recordField, textField, timeZoneField } from '../fields';
+import { entityField, isRecord, numberField, recordField, textField, timeZoneField } from '../fields';
 import { headingCard } from '../heading/heading';
 import { historyGraphCard } from '../history-graph/history-graph';
 import { logbookCard } from '../logbook/logbook';
+import { missingEntityCard } from '../parts/notice';
 import { renderedValue } from '../parts/template';
 import { placeholderCard } from '../placeholder/placeholder';
 
@@ -22,6 +27,9 @@ export const digitalClockCard: CardKind = (config, context) => {
   });
   return clockCard({ title, time_zone: timeZone }, context);
 };
+
+export const simpleClockCard: CardKind = ({ use_military }, context) =>
+  clockCard({ clock_size: 'medium', time_format: use_military === false ? '12' : '24' }, context);
 
 export const textDividerCard: CardKind = ({ text }, context) =>
   headingCard({ heading: renderedValue(context, text), heading_style: 'subtitle' }, context);
@@ -39,11 +47,15 @@ export const entityLogbookCard: CardKind = (config, context) => {
 const PLAIN_TRACE = new Set(['entity', 'name', 'line', 'fill', 'fillcolor', 'showlegend', 'show_value']);
 /** These move the period, or bring options from a script. */
 const CHANGES_PLOT = ['time_offset', 'offset', 'visible_range', 'preset'];
+/** A template's trace for which the card gave no entity. It plots nothing. */
+const UNFILLED = /^\[\[\w+\]\]$/;
 const HOURS: Record<string, number> = { m: 1 / 60, '': 1, h: 1, d: 24, w: 168 };
 
 /** plotly-graph, where it only plots histories. Its filters and functions are JavaScript. */
 export const plotlyCard: CardKind = (config, context) => {
-  const traces = [config.entities].flat();
+  const traces = [config.entities]
+    .flat()
+    .filter((trace) => !(isRecord(trace) && UNFILLED.test(textField.parse(trace.entity) ?? '')));
   const [, amount, unit = ''] =
     /^([\d.]+)([mhdw]?)$/.exec(textField.parse(config.hours_to_show) ?? '1') ?? [];
   const isPlain =
@@ -60,6 +72,21 @@ export const plotlyCard: CardKind = (config, context) => {
   );
 };
 
-/** `custom:hui-markdown-card` is the built-in card under the name of its element. */
-export const builtInByElement: CardKind = (config, context) =>
-  context.card({ ...config, type: String(config.type).replace(/^custom:hui-|-card$/g, '') });
+const ALARM_MODES = ['armed_away', 'armed_home', 'armed_night', 'armed_vacation', 'armed_custom_bypass'];
+
+/** It offers every mode that the alarm has, but for those that `states` hides. */
+export const alarmoCard: CardKind = ({ entity, name, states }, context) => {
+  const isHidden = (mode: string): boolean => {
+    const { hide = false } = recordField.parse(recordField.parse(states)?.[mode]) ?? {};
+    return hide !== false && hide !== 'never';
+  };
+  const offered = ALARM_MODES.filter((mode) => !isHidden(mode));
+  return alarmPanelCard({ entity, name: name || undefined, states: offered }, context);
+};
+
+export const groupCard: CardKind = ({ card, group, row }, context) => {
+  const groupId = entityField.parse(group);
+  if (!readEntity(context, groupId)) return missingEntityCard(context, groupId);
+  const entities = membersOf(groupId, context).map((entity) => ({ ...recordField.parse(row), entity }));
+  return wrapped(context.card({ type: 'entities', ...recordField.parse(card), entities }));
+};

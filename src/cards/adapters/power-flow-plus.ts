@@ -3,14 +3,11 @@ import type { CardKind } from '../card';
 import { powerFlowCard } from '../energy/flow/power-flow-card';
 import { wattsOf } from '../energy/model/rates';
 import { isRecord, recordField } from '../fields';
-import { placeholderCard } from '../placeholder/placeholder';
 
 /** power-flow-card-plus, which has renamed the options for its numbers and starts in watts. */
 export const powerFlowPlusCard: CardKind = (config, context) => {
   const entities = recordField.parse(config.entities);
   const devices = [entities?.individual].flat().filter(isRecord);
-  if (recordField.parse(entities?.home)?.subtract_individual && devices.length > 0)
-    return placeholderCard(config, context);
   const sorted = config.sort_individual_devices === true && {
     entities: {
       ...entities,

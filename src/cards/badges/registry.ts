@@ -6,6 +6,7 @@ import { rateBadge } from '../energy/badges';
 import { filteredEntries, filterSchema } from '../entity-filter/filter';
 import { isRecord } from '../fields';
 import { templateBadge } from '../mushroom/template-badge';
+import { builtInType } from '../parts/element-type';
 import type { Badge, BadgeKind } from './badge';
 import { alertBadge, entityBadge, stateLabelBadge } from './entity-badge';
 import { shortcutBadge } from './shortcut-badge';
@@ -39,7 +40,7 @@ export function resolveBadges(configs: unknown, context: CardContext): Badge[] {
     const entityId = isEntityId(config.entity) ? config.entity : undefined;
     try {
       if (config.disabled === true || !conditionsMet(config.visibility, context, entityId)) return [];
-      const kind = kinds.get(String(config.type ?? 'entity'))?.();
+      const kind = kinds.get(builtInType(String(config.type ?? 'entity'), 'badge'))?.();
       if (kind) return kind(config, context);
       // Its other options mean what only its own code knows.
       return entityId ? entityBadge({ entity: entityId }, context) : [serverBadge(context)];

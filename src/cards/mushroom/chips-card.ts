@@ -2,7 +2,7 @@ import * as z from '@/libraries/zod';
 import { inset } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
 import { BADGE_HEIGHT, badgeWidth, drawBadge } from '../badges/badge';
-import { defineCard, type CardKind } from '../card';
+import { defineCard, type Card, type CardContext, type CardKind } from '../card';
 import { FINGER } from '../controls/draw/style';
 import { listField, textField } from '../fields';
 import { blockCard } from '../parts/block-card';
@@ -14,6 +14,10 @@ const schema = z.object({ chips: listField(z.unknown()), alignment: textField })
 
 export const chipsCard: CardKind = defineCard(schema, ({ chips: configs = [], alignment }, context) => {
   const chips = configs.flatMap((config) => resolveChip(config, context));
+  return chipRows(context, chips, alignment);
+});
+
+export function chipRows(context: CardContext, chips: Chip[], alignment: string | undefined): Card | null {
   if (chips.every((chip) => chip === 'spacer')) return null;
   const items = chips.map((chip) => chipItem(chip, context.theme));
   return {
@@ -24,7 +28,7 @@ export const chipsCard: CardKind = defineCard(schema, ({ chips: configs = [], al
     }),
     leastWidth: Math.min(160, Math.max(...items.map((item) => item.width))),
   };
-});
+}
 
 function chipItem(chip: Chip, theme: Theme): FlowItem {
   if (chip === 'spacer') return { width: 0, height: 0, grows: true, draw: () => [] };

@@ -2,16 +2,23 @@ import { batteryStateCard } from '../adapters/battery-state';
 import { bigNumberCard } from '../adapters/big-number';
 import { compassCard } from '../adapters/compass';
 import { betterDialCard, darkDialCard, plainDialCard } from '../adapters/dials';
-import { atomicCalendarCard, calendarCardPro, plainCalendarCard } from '../adapters/event-list';
+import {
+  atomicCalendarCard,
+  calendarCardPro,
+  plainCalendarCard,
+  weekPlannerCard,
+} from '../adapters/event-list';
 import { forecastCard } from '../adapters/forecast';
 import { canvasGaugeCard, rainGaugeCard, templatedGaugeCard, uvIndexCard } from '../adapters/gauges';
 import { htmlTemplateCard } from '../adapters/html-template';
 import { lightEntityCard, rgbLightCard } from '../adapters/lights';
 import {
-  builtInByElement,
+  alarmoCard,
   digitalClockCard,
   entityLogbookCard,
+  groupCard,
   plotlyCard,
+  simpleClockCard,
   textDividerCard,
 } from '../adapters/look-alikes';
 import { navbarCard } from '../adapters/navbar';
@@ -28,6 +35,7 @@ import { upcomingMediaCard } from '../adapters/upcoming-media';
 import { vacuumCard, vacuumMapCard } from '../adapters/vacuums';
 import { xiaomiVacuumCard } from '../adapters/xiaomi-vacuum';
 import { autoEntitiesCard } from '../auto-entities/auto-entities';
+import { badgeContainerCard } from '../badges/container-card';
 import { barCard } from '../bar-card/bar-card';
 import { progressCard } from '../bar-card/progress-card';
 import { customButtonCard } from '../button-card/button-card';
@@ -48,8 +56,10 @@ import { timerBarCard } from '../timer-bar/timer-bar';
 import { uptimeCard } from '../uptime/uptime';
 
 export const customCards: CardFamily = {
+  'custom:alarmo-card': () => alarmoCard,
   'custom:atomic-calendar-revive': () => atomicCalendarCard,
   'custom:auto-entities': () => autoEntitiesCard,
+  'custom:badge-horizontal-container-card': () => badgeContainerCard,
   'custom:banner-card': () => bannerCard,
   'custom:bar-card': () => barCard,
   'custom:battery-state-card': () => batteryStateCard,
@@ -72,13 +82,9 @@ export const customCards: CardFamily = {
   'custom:flex-table-card': () => flexTableCard,
   'custom:flipdown-timer-card': () => flipdownTimerCard,
   'custom:gauge-card-pro': () => templatedGaugeCard,
+  'custom:group-card': () => ifRecognised(groupCard),
   'custom:horizon-card': () => sunCard,
   'custom:html-template-card': () => htmlTemplateCard,
-  'custom:hui-entities-card': () => builtInByElement,
-  'custom:hui-glance-card': () => builtInByElement,
-  'custom:hui-horizontal-stack-card': () => builtInByElement,
-  'custom:hui-markdown-card': () => builtInByElement,
-  'custom:hui-vertical-stack-card': () => builtInByElement,
   'custom:irrigation-unlimited-card': () => irrigationCard,
   'custom:light-entity-card': () => lightEntityCard,
   'custom:logbook-card': () => entityLogbookCard,
@@ -100,6 +106,7 @@ export const customCards: CardFamily = {
   'custom:sankey-chart': () => sankeyChartCard,
   'custom:scheduler-card': () => schedulerCard,
   'custom:shutter-card': () => shutterCard,
+  'custom:simple-clock-card': () => simpleClockCard,
   'custom:simple-thermostat': () => simpleThermostatCard,
   'custom:slider-button-card': () => sliderButtonCard,
   'custom:streamline-card': () => streamlineCard,
@@ -115,6 +122,7 @@ export const customCards: CardFamily = {
   'custom:uv-index-card': () => uvIndexCard,
   'custom:vacuum-card': () => vacuumCard,
   'custom:weather-forecast-card': () => ifRecognised(forecastCard),
+  'custom:week-planner-card': () => weekPlannerCard,
   'custom:xiaomi-vacuum-card': () => xiaomiVacuumCard,
   'custom:xiaomi-vacuum-map-card': () => vacuumMapCard,
 };

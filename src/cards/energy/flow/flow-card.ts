@@ -22,6 +22,8 @@ export interface Circuit {
   exports: boolean;
   /** Per cent. */
   batteryLevel: number | undefined;
+  /** What devices with circles of their own use, where the home's amount is to leave it out. */
+  shownApart?: number;
   amountText(amount: number): string;
 }
 
@@ -35,7 +37,7 @@ function batteryIcon(level: number | undefined): string {
 
 /** The grid, the sun, a battery and the home, with the lines between them. */
 export function circuitDiagram({ theme, locale }: CardContext, circuit: Circuit): Diagram {
-  const { flows, amountText, batteryLevel, exports } = circuit;
+  const { flows, amountText, batteryLevel, exports, shownApart = 0 } = circuit;
   const color = (type: Supplier, takes?: boolean): Color => sourceColor(theme, type, takes);
   const line = (type: 'grid' | 'battery', takes: boolean, icon?: string): StationLine => ({
     text: amountText(takes ? flows.taken[type] : flows.given[type]),
@@ -70,7 +72,7 @@ export function circuitDiagram({ theme, locale }: CardContext, circuit: Circuit)
     name: locale.t('energy.name.home'),
     icon: 'home',
     color: theme.primary,
-    lines: [{ text: amountText(Math.max(0, flows.used)) }],
+    lines: [{ text: amountText(Math.max(0, flows.used - shownApart)) }],
     shares: SUPPLIERS.map((type) => ({ value: flows.sent(type, 'home'), color: color(type) })),
   };
   const sells = flows.sent('battery', 'grid') > flows.sent('grid', 'battery');

@@ -4,6 +4,7 @@ import { entityName } from '@/entities/name';
 import { numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
+import { sumBy } from '@/libraries/es-toolkit';
 import * as z from '@/libraries/zod';
 import { seriesColor } from '@/scene/chart/paint';
 import { defineCard, type CardContext, type CardKind } from '../../card';
@@ -26,6 +27,7 @@ const described = z.object({
   display_zero: flagField,
   display_zero_tolerance: numberField,
   override_state: flagField,
+  subtract_individual: flagField,
 });
 type Part = Partial<z.output<typeof described>>;
 
@@ -76,6 +78,8 @@ function readings(context: CardContext, given: Part | undefined, inverted: boole
   return [counted(signed), counted(-signed)];
 }
 
+const drawOf = (context: CardContext, device: Part): number => Math.max(...readings(context, device, false));
+
 /** The first two devices that draw power stand above and below the home. */
 function addDevices(
   context: CardContext,
@@ -85,7 +89,7 @@ function addDevices(
 ): void {
   const devices = parts.flatMap((each) => {
     const entity = typeof each.entity === 'string' ? readEntity(context, each.entity) : undefined;
-    const amount = Math.max(...readings(context, each, false));
+    const amount = drawOf(context, each);
     return entity && (amount > 0 || each.display_zero) ? [{ ...each, entity, amount }] : [];
   });
   (['aboveHome', 'belowHome'] as const).forEach((place, at) => {
@@ -120,11 +124,14 @@ export const powerFlowCard: CardKind = defineCard(schema, (config, context) => {
     watts >= threshold
       ? quantity(locale, numberText(locale, watts / 1000, kw_decimals), 'kW').text
       : quantity(locale, numberText(locale, watts, w_decimals), 'W').text;
+  const { individual = [], individual1, individual2 } = entities;
+  const devices = [...individual, individual1, individual2].flatMap((each) => each ?? []);
   const diagram = circuitDiagram(context, {
     present,
     exports: typeof entities.grid?.entity !== 'object' || Boolean(entities.grid.entity.production),
     batteryLevel: levelSensor ? numberOf(context, levelSensor) : undefined,
     amountText: wattText,
+    shownApart: entities.home?.subtract_individual ? sumBy(devices, (each) => drawOf(context, each)) : 0,
     flows: flowsOf({
       given: { grid: grid[0], solar: read('solar')[0], battery: battery[0] },
       taken: { grid: grid[1], battery: battery[1] },
@@ -136,12 +143,6 @@ export const powerFlowCard: CardKind = defineCard(schema, (config, context) => {
     const { name = station?.name, icon = station?.icon } = entities[place] ?? {};
     if (station) Object.assign(station, { name, icon });
   }
-  const { individual = [], individual1, individual2 } = entities;
-  addDevices(
-    context,
-    diagram,
-    [...individual, individual1, individual2].flatMap((each) => each ?? []),
-    wattText,
-  );
+  addDevices(context, diagram, devices, wattText);
   return flowCard(context, diagram, config.title, config.dashboard_link);
 });

@@ -1,0 +1,12 @@
+import type { CardKind } from '../card';
+import { textField } from '../fields';
+import { chipRows } from '../mushroom/chips-card';
+import { resolveBadges } from './registry';
+
+/** badge-horizontal-container-card, which puts a view's kinds of badge among the cards. */
+export const badgeContainerCard: CardKind = ({ badges, badges_align }, context) =>
+  chipRows(
+    context,
+    resolveBadges(badges, context),
+    badges_align === 'right' ? 'end' : textField.parse(badges_align),
+  );
