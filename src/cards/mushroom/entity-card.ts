@@ -86,6 +86,7 @@ export function defineEntityCard<Shape extends z.ZodMiniShape>(
     const ownColor = mushroomColor(theme, traits.color) ?? inactiveColor(theme);
     const color =
       isOn || (traits.keepsColor && entity.state !== 'unavailable') ? ownColor : inactiveColor(theme);
+    const controlColor = traits.keepsColor || entity.state === 'off' ? color : ownColor;
     const texts = {
       name: traits.title || subject.name,
       state: traits.state ?? stateContent(context, entity, 'state'),
@@ -107,8 +108,7 @@ export function defineEntityCard<Shape extends z.ZodMiniShape>(
       secondary: infoText(context, entity, secondaryInfo, texts),
       vertical: layout === 'vertical',
       inlineFeatures: layout === 'horizontal',
-      features:
-        models.length > 0 ? [controlStrip(subject, models, traits.keepsColor ? color : ownColor)] : [],
+      features: models.length > 0 ? [controlStrip(subject, models, controlColor)] : [],
       // A tap that narrowly misses a control must not switch the device.
       ...(row?.tap.kind === 'call' ? { row, body: details } : { body: row }),
     });

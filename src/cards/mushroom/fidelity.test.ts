@@ -54,3 +54,13 @@ test('a card without icon and words is no taller than its control needs', () => 
   expect(drawing.nodes[0].height).toBe(66);
   expect(servicesOf(drawing)).toContain('turn_on');
 });
+
+test.each([
+  ['on', true],
+  ['off', false],
+])('the slider of a light that is %s has its colour: %s', (state, isColored) => {
+  const light = testEntity('light.desk', state, { supported_color_modes: ['brightness'] });
+  const options = { icon_type: 'none', icon_color: '255, 0, 0', show_brightness_control: true };
+  const boxes = nodesOf(card('light', light, options).nodes, 'box');
+  expect(boxes.some(({ fill }) => fill?.startsWith('#ff0000'))).toBe(isColored);
+});
