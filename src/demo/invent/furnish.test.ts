@@ -46,3 +46,8 @@ it('gives a group members, so that it can be switched', () => {
   const group = furnishFor({ entity: 'group.lamps' }, []).specs.find(({ id }) => id === 'group.lamps');
   expect(group.attributes.entity_id).toEqual(['light.kitchen_lamps', 'light.office_lamps']);
 });
+
+it('gives an entity whose icon a template reads the usual one of its kind', () => {
+  const [sensor] = furnishFor({ icon: "{{ state_attr('sensor.roof_temperature', 'icon') }}" }, []).specs;
+  expect(sensor.attributesAt(0).icon).toBe('mdi:thermometer');
+});
