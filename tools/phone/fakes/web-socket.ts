@@ -12,6 +12,18 @@ export const LEAST_COMPRESSED = 1024;
 /** As `modules/network-guard` sets it. */
 export const UPGRADE_TIMEOUT_MS = 12_000;
 
+/** OkHttp throws at these on a thread of React Native's, where nothing catches it. */
+function endsTheApp({ url, headers }: Connection): boolean {
+  const { hostname, port } = new URL(url);
+  const isBadHeader = ([name, value]: [string, string]): boolean =>
+    !/^[!-~]+$/.test(name) || /[^\t -~]/.test(value);
+  return (
+    port === '0' ||
+    hostname.split('.').some((label) => label.length > 63) ||
+    Object.entries(headers).some(isBadHeader)
+  );
+}
+
 /** React Native's WebSocket on Android, with its quirks. */
 export const webSocket: Fake = ({ device, lifetime, timers }) => {
   const nativeTimers = new Timers(device.clock, lifetime);
@@ -25,6 +37,7 @@ export const webSocket: Fake = ({ device, lifetime, timers }) => {
     constructor(url: string, _protocols?: unknown, options?: { headers?: Record<string, string> }) {
       this.connection = { url, headers: options?.headers ?? {}, sent: [], receivedBytes: 0, isOpen: false };
       if (!lifetime.isAlive) return;
+      if (endsTheApp(this.connection)) device.faults.push(new Error(`OkHttp would throw at ${url}.`));
       device.connections.push(this.connection);
       logConnection(device, url);
       const obstacle = unreachable(device.network, url);
