@@ -153,10 +153,19 @@ test("its globals are Hermes's and Expo's, not Node's or a browser's", async () 
   const { app } = await createMetroPhone();
   for (const name of ['document', 'Buffer', 'WebAssembly', 'crypto']) expect(name in app.global).toBe(false);
   expect(app.global.Array.prototype.toSorted).toBeUndefined();
+  expect(app.global.Float64Array.prototype.toSorted).toBeUndefined();
+  expect(new app.global.Map().keys().map).toBeUndefined();
   expect(() => new app.global.Intl.NumberFormat('en', { roundingMode: 'floor' })).toThrow('Hermes lacks');
   expect(new app.global.URL('https://home.example:8123/a?b=1').origin).toBe('https://home.example:8123');
   expect(new app.global.TextDecoder().decode(new app.global.Uint8Array([0xc4, 0x8d]))).toBe('č');
   expect(app.global.URL).not.toBe(URL);
+});
+
+test('patterns match and a median is found, though Hermes fills no typed array from an iterator', async () => {
+  const { app } = await createMetroPhone();
+  const hasDoor = app.load('/src/cards/parts/pattern.ts').patternTest('*door*');
+  const { median } = app.load('/src/libraries/d3-array.ts');
+  expect([hasDoor('Front door'), hasDoor('Kitchen'), median([3, 1, 8])]).toEqual([true, false, 3]);
 });
 
 test('the app names no global that a phone lacks, on any path', async () => {

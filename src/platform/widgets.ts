@@ -6,6 +6,7 @@ import { registerWidgetTaskHandler } from 'react-native-android-widget/src/api/r
 import { requestPinWidget as requestPin } from 'react-native-android-widget/src/api/request-pin-widget';
 import { setTaskFontScale } from './device';
 import { steadyTimeouts } from './steady-timers';
+import { mendTypedArrays } from './typed-arrays';
 import { providerNames, type PlacedWidget, type WidgetEvent, type WidgetPicture } from './widget-types';
 
 interface NativeWidgets extends TurboModule {
@@ -40,6 +41,7 @@ export function requestPinWidget(): Promise<boolean> {
 
 /** Call it once, from the entry file. Android keeps the process's timers running until the handler ends. */
 export function onWidgetEvent(handler: (event: WidgetEvent) => Promise<void>): void {
+  mendTypedArrays();
   let runningTasks = 0;
   steadyTimeouts(() => runningTasks > 0);
   registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, clickActionData: data = {} }) => {
