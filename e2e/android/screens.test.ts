@@ -30,6 +30,7 @@ async function setUpDemoWidget() {
   await shows(setUp, 'Every card is drawn in the widget.');
   setUp.press('Save');
   await eventually(() => app.state.results).toEqual(['ok']);
+  setUp.destroy();
   await eventually(picture).toContain('Turn on Kitchen');
 }
 

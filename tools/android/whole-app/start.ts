@@ -13,13 +13,12 @@ const ERROR = 3;
 
 /** Runs the bundle with none of its modules replaced. Time stands still, so no time limit is ever met. */
 export function startWholeApp(bundle: string): { app: WholeApp; end(): void } {
-  const [app, clock, lifetime] = [new WholeApp(), new Clock(), new Lifetime()];
+  const [clock, lifetime] = [new Clock(), new Lifetime()];
   clock.stop();
   clock.set(FIXED_TIME);
   const timers = new Timers(clock, lifetime);
   const clear = (id: number): void => timers.clear(id);
   const realm = createHermesRealm({
-    ...app.globals,
     setTimeout: (callback: () => void, ms: number = 0) => timers.start(callback, ms),
     setInterval: (callback: () => void, ms: number) => timers.start(callback, ms, true),
     requestAnimationFrame: (callback: () => void) => timers.start(callback, 16),
@@ -31,6 +30,7 @@ export function startWholeApp(bundle: string): { app: WholeApp; end(): void } {
     HermesInternal: { hasPromise: () => true },
     nativeLoggingHook: (message: string, level: number) => level >= ERROR && app.state.faults.push(message),
   });
+  const app: WholeApp = new WholeApp(realm);
   runInContext(bundle, realm, { filename: 'index.android.bundle', displayErrors: false });
   return { app, end: () => lifetime.end() };
 }

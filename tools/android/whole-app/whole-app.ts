@@ -9,9 +9,10 @@ export interface Activity {
   texts(): string[];
   /** Presses the topmost control with this text or label, as a screen reader does. */
   press(name: string): void;
+  destroy(): void;
 }
 
-/** Android's side of the bundle: it gives the globals that native code installs, and calls as that does. */
+/** Android's side of the bundle: it installs the globals that native code does, and calls as that does. */
 export class WholeApp {
   readonly state: NativeState = {
     initialUrl: null,
@@ -21,19 +22,21 @@ export class WholeApp {
     faults: [],
     onTaskFinished: new Map(),
   };
-  readonly renderer = new Renderer();
+  private readonly renderer = new Renderer();
   private readonly callables = new Map<string, () => Callable>();
   private lastId = 1;
 
-  readonly globals = {
-    RN$Bridgeless: true,
-    RN$registerCallableModule: (name: string, make: () => Callable) => this.callables.set(name, make),
-    __nativeComponentRegistry__hasComponent: () => true,
-    nativeFabricUIManager: this.renderer.binding,
-    nativeModuleProxy: turboModules(this.state),
-    NitroModulesProxy: nitroModules(nitroVersion),
-    expo: expoModules(),
-  };
+  constructor(private readonly global: { RN$stopSurface?: (rootTag: number) => void }) {
+    Object.assign(global, {
+      RN$Bridgeless: true,
+      RN$registerCallableModule: (name: string, make: () => Callable) => this.callables.set(name, make),
+      __nativeComponentRegistry__hasComponent: () => true,
+      nativeFabricUIManager: this.renderer.binding,
+      nativeModuleProxy: turboModules(this.state),
+      NitroModulesProxy: nitroModules(nitroVersion),
+      expo: expoModules(),
+    });
+  }
 
   startActivity(component: string, initialProps: object = {}): Activity {
     const rootTag = (this.lastId += 10);
@@ -42,6 +45,7 @@ export class WholeApp {
     return {
       views,
       texts: () => textsOf(views()),
+      destroy: () => this.global.RN$stopSurface?.(rootTag),
       press: (name) => {
         const control = views().findLast(
           (view) =>
