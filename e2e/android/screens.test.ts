@@ -70,3 +70,14 @@ test('the screens render, and going back passes through them all before it leave
   app.emit('hardwareBackPress');
   expect(app.state.results).toEqual(['ok', 'exit']);
 });
+
+test('going back cancels the set-up screen, and leaves the app behind it as it is', async () => {
+  const main = app.startActivity('main');
+  await shows(main, 'Try demo');
+  main.press('Settings');
+  await shows(main, 'Map background');
+  await shows(openSetUp(), 'Set up widget');
+  app.emit('hardwareBackPress');
+  expect(app.state.results).toEqual(['cancel']);
+  expect(main.texts()).toContain('Map background');
+});
