@@ -105,3 +105,21 @@ test('the cover screen opens the app for risky taps, and for scripts unless they
   for (const label of [/^Open Garage door/, /^Run Good night/]) await tap(label);
   expect([calls(), phone.openedUris.length]).toEqual([['light.turn_on', 'script.turn_on'], 3]);
 });
+
+test.each([
+  { type: 'button', tap_action: { confirmation: true } },
+  { type: 'light', tap_action: { confirmation: true } },
+  { type: 'tile', tap_action: { confirmation: true } },
+  { type: 'tile', icon_tap_action: { confirmation: true } },
+  { type: 'tile', tap_action: { action: 'toggle', confirmation: true } },
+])('every switch of %j asks', async (card) => {
+  const { phone, widget, shown, finish, calls } = await benchWith([[{ ...card, entity: 'light.hall' }]]);
+  const switches = phone.tapAreas(widget).filter(({ label }) => label.startsWith('Turn on'));
+  expect(switches).not.toEqual([]);
+  for (const { x, y, width, height } of switches) {
+    const task = phone.tap(widget, { x: x + width / 2, y: y + height / 2 });
+    expect(shown()).toContain('Confirm');
+    await finish(task);
+  }
+  expect(calls()).toEqual([]);
+});

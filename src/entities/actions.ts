@@ -50,15 +50,32 @@ function actionOf(config: unknown): Action | undefined {
   return remembered(parsedActions, config, () => actionSchema.safeParse(config)).data;
 }
 
-export function toggleControl(s: Surroundings, entity: EntityState, name?: string): Control | undefined {
+/** `confirmation` is an action's option of that name. */
+export function toggleControl(
+  s: Surroundings,
+  entity: EntityState,
+  name?: string,
+  confirmation?: unknown,
+): Control | undefined {
   if (entity.state === 'unavailable') return undefined;
   const { verb, tap } = toggleOf(entity);
-  return { tap, label: s.locale.t(`action.${verb}`, { name: name ?? entityName(s, entity) }) };
+  const confirm = confirmationOf(s, confirmation);
+  return {
+    tap: confirm ? { ...tap, confirm } : tap,
+    label: s.locale.t(`action.${verb}`, { name: name ?? entityName(s, entity) }),
+  };
 }
 
 /** The toggle, run or press of an entity that has one. */
-export function oneTapControl(s: Surroundings, entity: EntityState, name?: string): Control | undefined {
-  return ONE_TAP_DOMAINS.has(domainOf(entity.entityId)) ? toggleControl(s, entity, name) : undefined;
+export function oneTapControl(
+  s: Surroundings,
+  entity: EntityState,
+  name?: string,
+  confirmation?: unknown,
+): Control | undefined {
+  return ONE_TAP_DOMAINS.has(domainOf(entity.entityId))
+    ? toggleControl(s, entity, name, confirmation)
+    : undefined;
 }
 
 /** A config's `tap_action`. One that is missing or that a widget cannot perform opens the server. */
@@ -78,10 +95,8 @@ export function actionControl(
   switch (action?.action) {
     case 'none':
       return undefined;
-    case 'toggle': {
-      const control = entity && toggleControl(s, entity, subject);
-      return control?.tap.kind === 'call' ? { ...control, tap: { ...control.tap, confirm } } : undefined;
-    }
+    case 'toggle':
+      return entity && toggleControl(s, entity, subject, action.confirmation);
     case 'perform-action':
     case 'call-service': {
       if (!domain || !service) break;

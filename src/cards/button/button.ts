@@ -20,7 +20,7 @@ import { pixelsIn } from '../parts/css-length';
 import { nameLines } from '../parts/name-lines';
 import { missingEntityCard } from '../parts/notice';
 import { cardSurface } from '../parts/surface';
-import { actionKind } from '../parts/tile-controls';
+import { withUsualKind } from '../parts/tile-controls';
 import { visibleColor } from '../parts/visible-color';
 
 const schema = z.object({
@@ -74,9 +74,7 @@ export const buttonCard: CardKind = defineCard(schema, (config, context) => {
       : 0;
 
   const toggles = entityId && TOGGLED.includes(domainOf(entityId));
-  const action = actionKind(config.tap_action)
-    ? config.tap_action
-    : { action: toggles ? 'toggle' : 'more-info' };
+  const action = withUsualKind(config.tap_action, toggles ? 'toggle' : 'more-info');
   const acting = actionControl(context, action, entityId, name);
   // An unavailable entity cannot be toggled, but a screen reader must still hear of it.
   const control =

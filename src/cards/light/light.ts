@@ -20,7 +20,7 @@ import { controlArea } from '../parts/control';
 import { featureSlots } from '../parts/feature-slots';
 import { dialogArea } from '../parts/dialog-area';
 import { cardSurface } from '../parts/surface';
-import { actionKind } from '../parts/tile-controls';
+import { withUsualKind } from '../parts/tile-controls';
 
 const schema = z.object({
   entity: entityOfDomain('light'),
@@ -45,7 +45,7 @@ export const lightCard: CardKind = defineCard(schema, (config, context) =>
     const state = stateContent(context, entity, undefined);
     const color =
       inlineIconColor(context, entity, 'state') ?? namedColor(theme, 'state-icon') ?? theme.primary;
-    const action = actionKind(config.tap_action) ? config.tap_action : { action: 'toggle' };
+    const action = withUsualKind(config.tap_action, 'toggle');
     const control = actionControl(context, action, entity.entityId, name);
 
     function draw(size: Size): SceneNode[] {

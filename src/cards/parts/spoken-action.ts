@@ -1,6 +1,6 @@
 import { actionControl, type Control } from '@/entities/actions';
 import type { Surroundings } from '@/entities/surroundings';
-import { actionKind } from './tile-controls';
+import { withUsualKind } from './tile-controls';
 
 export interface ActionSubject {
   entityId?: string;
@@ -25,11 +25,10 @@ export function spokenAction(
   usual: 'toggle' | 'more-info' | 'none',
   { entityId, name, state }: ActionSubject,
 ): Control | undefined {
-  const kind = actionKind(configured) ?? possibleKind(s, usual, entityId);
-  const action = typeof configured === 'object' ? configured : undefined;
-  const control = actionControl(s, { ...action, action: kind }, entityId, name || undefined);
+  const action = withUsualKind(configured, possibleKind(s, usual, entityId));
+  const control = actionControl(s, action, entityId, name || undefined);
   // A toggle's label, "Turn off Kitchen", already tells the state.
-  if (!control || !state || kind === 'toggle') return control;
+  if (!control || !state || action.action === 'toggle') return control;
   const subject = (control.tap.kind === 'open' && name) || control.label;
   return { ...control, label: s.locale.t('entity.spoken', { name: subject, state }) };
 }

@@ -1,6 +1,6 @@
 import { actionControl, oneTapControl, type Control } from '@/entities/actions';
 import type { EntityState } from '@/home-assistant/entity';
-import type { CardContext } from '../card';
+import type { CardContext, RawConfig } from '../card';
 import { isRecord } from '../fields';
 import type { TileControls } from './tile-layout';
 
@@ -15,6 +15,15 @@ const MORE_INFO = { action: 'more-info' };
 export function actionKind(action: unknown): string | undefined {
   const kind = isRecord(action) ? action.action : action;
   return typeof kind === 'string' && kind !== 'default' ? kind : undefined;
+}
+
+/** An action that leaves its kind to the card keeps its other options, a confirmation above all. */
+export function withUsualKind(action: unknown, usual: string): RawConfig {
+  return { ...(isRecord(action) && action), action: actionKind(action) ?? usual };
+}
+
+function confirmationIn(action: unknown): unknown {
+  return isRecord(action) ? action.confirmation : undefined;
 }
 
 /**
@@ -33,7 +42,11 @@ export function tileControls(
     actionControl(context, action, entity.entityId, name);
 
   const iconKind = actionKind(actions.icon_tap_action);
-  const iconControl = iconKind ? configured(actions.icon_tap_action) : oneTapControl(context, entity, name);
+  // An owner who guards the tile does not mean its icon to get round that.
+  const confirmation = confirmationIn(actions.icon_tap_action) ?? confirmationIn(actions.tap_action);
+  const iconControl = iconKind
+    ? configured(actions.icon_tap_action)
+    : oneTapControl(context, entity, name, confirmation);
   const bodyKind = actionKind(actions.tap_action);
   const chosen = configured(bodyKind ? actions.tap_action : MORE_INFO);
   // A toggle's label, "Turn off Kitchen", already tells the state.
