@@ -3,6 +3,7 @@ import { friendlyName } from '@/entities/name';
 import { areaOf, deviceOf } from '@/entities/place';
 import type { Surroundings } from '@/entities/surroundings';
 import { domainOf, isEntityId, type EntityState } from '@/home-assistant/entity';
+import { collatorOf } from '@/i18n/format';
 import * as z from '@/libraries/zod';
 import type { RawConfig } from '../card';
 import { flagField, listField, numberField, textField } from '../fields';
@@ -55,7 +56,7 @@ function keyOf({ entity: id }: RawConfig, sort: Sort, s: Surroundings): Key {
 /** Entries without a value come last, or first in reverse. */
 export function sorted(entries: RawConfig[], sorts: Sort[], s: Surroundings): RawConfig[] {
   if (sorts.length === 0) return entries;
-  const collator = new Intl.Collator(s.locale.tag);
+  const collator = collatorOf(s.locale);
   function compare(one: Key, other: Key): number {
     if (one === undefined || other === undefined)
       return Number(one === undefined) - Number(other === undefined);

@@ -1,6 +1,8 @@
 import { isNumeric } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
+import { collatorOf } from '@/i18n/format';
+import type { Locale } from '@/i18n/locale';
 import { range } from '@/libraries/es-toolkit';
 import * as z from '@/libraries/zod';
 import { defineCard, type CardContext, type CardKind } from '../card';
@@ -53,7 +55,8 @@ export const flexTableCard: CardKind = orPlaceholder(
       .filter(({ cells }) => !config.strict || !cells.includes(undefined))
       .sort((one, other) =>
         order.reduce(
-          (found, { index, sign }) => found || sign * compare(one.keys[index], other.keys[index]),
+          (found, { index, sign }) =>
+            found || sign * compare(context.locale, one.keys[index], other.keys[index]),
           0,
         ),
       );
@@ -111,8 +114,8 @@ function sortOrder({ sort_by = [], columns }: FlexConfig): { index: number; sign
   });
 }
 
-function compare(one: string = '', other: string = ''): number {
+function compare(locale: Locale, one: string = '', other: string = ''): number {
   return isNumeric(one) && isNumeric(other)
     ? Number(one) - Number(other)
-    : one.localeCompare(other, undefined, { numeric: true });
+    : collatorOf(locale, { numeric: true }).compare(one, other);
 }

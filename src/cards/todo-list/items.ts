@@ -5,6 +5,7 @@ import { calendarDay } from '@/entities/relative-time';
 import type { Surroundings } from '@/entities/surroundings';
 import { parseTime } from '@/entities/time-text';
 import type { EntityState } from '@/home-assistant/entity';
+import { collatorOf } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
 import { daysIntoWeek } from '@/i18n/week';
 import type { TodoItem } from '@/snapshot/resources/todo';
@@ -84,11 +85,12 @@ function deadline(item: TodoItem): number {
 }
 
 /** By a card's `display_order`. */
-export function ordered<Item extends TodoItem>(items: Item[], order: string = '', { tag }: Locale): Item[] {
+export function ordered<Item extends TodoItem>(items: Item[], order: string = '', locale: Locale): Item[] {
   const [key, direction] = order.split('_');
+  const collator = collatorOf(locale, { sensitivity: 'accent', numeric: true });
   const compare = (one: Item, other: Item): number =>
     key === 'alpha'
-      ? (one.summary ?? '').localeCompare(other.summary ?? '', tag, { sensitivity: 'accent', numeric: true })
+      ? collator.compare(one.summary ?? '', other.summary ?? '')
       : deadline(one) - deadline(other);
   if (key !== 'alpha' && key !== 'duedate') return items;
   return [...items].sort((one, other) => (direction === 'desc' ? -1 : 1) * compare(one, other));

@@ -1,3 +1,4 @@
+import { collatorOf } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
 import { sortBy } from '@/libraries/es-toolkit';
 
@@ -17,12 +18,9 @@ export function arranged<T extends { id: string }>(
   return sortBy(shown, [({ id }) => places.get(id) ?? order.length]);
 }
 
-const collators = new Map<string, Intl.Collator>();
-
 /** Alphabetically, with "Lamp 2" before "Lamp 10". Each name is computed once. */
-export function byName<T>({ tag }: Locale, things: T[], nameOf: (thing: T) => string): T[] {
-  const collator = collators.get(tag) ?? new Intl.Collator(tag, { numeric: true });
-  collators.set(tag, collator);
+export function byName<T>(locale: Locale, things: T[], nameOf: (thing: T) => string): T[] {
+  const collator = collatorOf(locale, { numeric: true });
   return things
     .map((thing) => ({ thing, name: nameOf(thing) }))
     .sort((a, b) => collator.compare(a.name, b.name))
