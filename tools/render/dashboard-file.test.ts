@@ -47,3 +47,14 @@ test("a card's own fences, slashes and no-break spaces are kept", () => {
 test('an error inside a fence names the line of the file', () => {
   expect(() => read('```yaml\nviews:\n\t- title: on\n```')).toThrow(/Tabs .* at line 3/);
 });
+
+test.each([
+  ['deep JSON', `{"views":${'['.repeat(9000)}${']'.repeat(9000)}}`, '128 levels of nesting'],
+  ['deep YAML', `views: ${'[{a: '.repeat(9000)}${'}]'.repeat(9000)}`, '128 levels of nesting'],
+  ['deep lists of dashes', `views:\n${'- '.repeat(9000)}a`, '128 levels of nesting'],
+  ['a long list', `views: [${'{},'.repeat(2001)}]`, '2,000 items in a list'],
+  ['a long text', `{"views":["${'a'.repeat(4e6)}"]}`, '4,000,000 characters'],
+  ['a huge file, before it is parsed', '\t'.repeat(17e6), '4,000,000 characters'],
+])('the limit is named for %s', (_, content, limit) => {
+  expect(() => read(content)).toThrow(`The limit is ${limit}`);
+});

@@ -1,7 +1,14 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
+import { attempt, isPlainObject } from 'es-toolkit';
 import { z } from 'zod';
+import words from '@/i18n/locales/en/widget.json';
+import { enforce, LimitError, limitOf, LIMITS } from '@/limits';
+import { checkConfigSize } from '@/snapshot/resources/config-size';
 import { parsePasted } from './pasted-text';
 import { UsageError } from './usage-error';
+
+/** Indentation makes a file larger than the config that it holds. */
+const MOST_BYTES_PER_CHARACTER = 4;
 
 const dashboardSchema = z.union([
   z.looseObject({ views: z.array(z.unknown()) }),
@@ -22,18 +29,29 @@ export function readDashboardFile(file: string): Dashboard {
   return dashboard;
 }
 
-/** JSON is YAML too. */
 function readData(file: string): unknown {
   try {
+    enforce('configCharacters', statSync(file).size / MOST_BYTES_PER_CHARACTER);
     const source = new TextDecoder('utf-8', { fatal: true }).decode(readFileSync(file));
-    const document = parsePasted(source);
-    // What an `!include` or `!secret` stands for is known only to the server.
-    const problem = document.errors[0] ?? document.warnings.find(({ code }) => code === 'TAG_RESOLVE_FAILED');
-    if (problem) throw problem;
-    return document.toJS({ maxAliasCount: 10_000 });
+    // JSON is YAML too, but its own parser is a hundred times as fast.
+    const data: unknown = attempt(() => JSON.parse(source))[1] ?? readYaml(source);
+    if (isPlainObject(data)) checkConfigSize(data);
+    return data;
   } catch (error) {
-    throw new UsageError(
-      `Cannot read ${file}: ${(error as Error).message.split('\n')[0]?.replace(/:$/, '')}`,
-    );
+    throw new UsageError(`Cannot read ${file}: ${causeOf(error as Error)}`);
   }
+}
+
+function readYaml(source: string): unknown {
+  const document = parsePasted(source);
+  // What an `!include` or `!secret` stands for is known only to the server.
+  const problem = document.errors[0] ?? document.warnings.find(({ code }) => code === 'TAG_RESOLVE_FAILED');
+  if (problem) throw problem;
+  return document.toJS({ maxAliasCount: 10_000 });
+}
+
+function causeOf(error: Error): string | undefined {
+  if (!(error instanceof LimitError)) return error.message.split('\n')[0]?.replace(/:$/, '');
+  const limit = limitOf(error.excess);
+  return words.limit[limit].replace('{{most}}', LIMITS[limit].toLocaleString('en'));
 }

@@ -1,4 +1,5 @@
-import { parseDocument, visit, type Document } from 'yaml';
+import { Lexer, parseDocument, Parser, visit, type Document } from 'yaml';
+import { enforce } from '@/limits';
 
 const FENCED = /^(\s*)(`{3,}|~{3,})[^\n]*(\n[^]*\n)[ \t]*\2\s*$/;
 const COMMENT_LINE = /^[ \t]*\/\/.*/gm;
@@ -16,7 +17,18 @@ export function parsePasted(text: string): Document {
 
 /** As in Home Assistant, keys may be merged with `<<`, and the last of two equal keys wins. */
 function parse(source: string): Document {
+  checkDepth(source);
   return parseDocument(source, { merge: true, uniqueKeys: false });
+}
+
+/** Making the document recurses, and Node can abort where it runs out of stack. */
+function checkDepth(source: string): void {
+  const parser = new Parser();
+  for (const lexeme of new Lexer().lex(source)) {
+    Array.from(parser.next(lexeme));
+    // The stack also holds the document, a scalar and the wrapping of the server's storage.
+    enforce('configDepth', parser.stack.length - 4);
+  }
 }
 
 function withoutJsonComments(text: string): string {
