@@ -168,6 +168,11 @@ test('patterns match and a median is found, though Hermes fills no typed array f
   expect([hasDoor('Front door'), hasDoor('Kitchen'), median([3, 1, 8])]).toEqual([true, false, 3]);
 });
 
+test('a name outside ASCII becomes the origin that the web view will report', async () => {
+  const { originsOf } = (await createMetroPhone()).app.load('/src/home-assistant/address.ts');
+  expect([...originsOf('https://Müller.example:8123')]).toEqual(['https://xn--mller-kva.example:8123']);
+});
+
 test('the app names no global that a phone lacks, on any path', async () => {
   const { app } = await createMetroPhone();
   // React Native's start-up installs the last two, which only screens use.

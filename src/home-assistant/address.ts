@@ -1,3 +1,5 @@
+import { toASCII } from 'punycode.js';
+
 const HOME_ASSISTANT_PORT = 8123;
 
 /**
@@ -12,8 +14,10 @@ export function originsOf(typed: string): string[] {
   const [, host, port] = /^(.+?)(?::(\d+))?$/.exec(isBareIpv6 ? `[${authority}]` : authority) ?? [];
   if (!host || !isHost(host) || (scheme && !/^https?$/i.test(scheme))) return [];
   const ports = port ? [`:${port}`] : ['', `:${HOME_ASSISTANT_PORT}`];
+  // The phone's URL parser leaves a name such as müller.example as it is.
+  const name = toASCII(host.normalize('NFKC').toLowerCase());
   return (scheme ? [scheme] : ['https', 'http']).flatMap((each) =>
-    ports.flatMap((suffix) => originOf(`${each}://${host}${suffix}`) ?? []),
+    ports.flatMap((suffix) => originOf(`${each}://${name}${suffix}`) ?? []),
   );
 }
 

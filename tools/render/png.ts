@@ -8,11 +8,15 @@ import { fontFiles } from '../fonts/files';
 import type { Disk } from '../phone/disk';
 
 const GAP = 16;
+/** A phone has this font, and a server that runs this command seldom does. */
+const EMOJI_FONT = 'node_modules/@fontsource/noto-color-emoji/files/noto-color-emoji-emoji-400-normal.woff2';
 
 /** A page with the trees side by side in its `main` element, at two pixels to the dp. */
 export async function showTrees(browser: Browser, trees: WidgetTree[], files?: Disk['files']): Promise<Page> {
   const fileUrl = (uri: string): string => dataUrl('image/png', files?.get(uri) ?? new Uint8Array());
-  const fonts = Object.entries(fontFiles).map(([family, file]) => {
+  const html = trees.map((tree) => treeToHtml(tree, { fileUrl })).join('');
+  const emoji = /\p{Extended_Pictographic}/u.test(html) && { NotoEmoji: EMOJI_FONT };
+  const fonts = Object.entries({ ...fontFiles, ...emoji }).map(([family, file]) => {
     const source = dataUrl('font/ttf', readFileSync(path.join(__dirname, '../..', file)));
     return `@font-face{font-family:${family};src:url(${source})}`;
   });
@@ -20,7 +24,7 @@ export async function showTrees(browser: Browser, trees: WidgetTree[], files?: D
   const page = await browser.newPage();
   await page.setContent(
     `<!doctype html><style>${fonts.join('')}body{margin:0}main{zoom:2;display:flex;gap:${GAP}px;width:max-content}</style>` +
-      `<main>${trees.map((tree) => treeToHtml(tree, { fileUrl })).join('')}</main>`,
+      `<main>${html}</main>`,
   );
   await page.evaluate('Promise.all([...document.fonts].map((font) => font.load())).then(() => {})');
   return page;

@@ -25,7 +25,7 @@ export function textHtml(node: WidgetTree): string {
       ...placed(area),
       overflow: 'hidden',
       color: cssColor(color),
-      'font-family': `${fontFamily},sans-serif`,
+      'font-family': `${fontFamily},NotoEmoji,sans-serif`,
       'font-size': size,
       'font-weight': String(Number(fontWeight ?? 400)),
       'font-style': fontStyle === 'italic' ? 'italic' : 'normal',
