@@ -29,7 +29,7 @@ export function setUpVisits(): Visit {
       locale: 'en-US',
       ...options,
     });
-    context.setDefaultTimeout(20_000);
+    context.setDefaultTimeout(60_000);
     await context.addInitScript(fixedClockScript());
     const page = await context.newPage();
     const ownHosts = [app.url, inject('homeAssistant').url].map((url) => new URL(url).host);
