@@ -1,5 +1,4 @@
 import { requestServer, requestTile, type HttpReply } from '@/home-assistant/http';
-import { withTimeout } from '@/home-assistant/timeout';
 import * as z from '@/libraries/zod';
 import { LIMITS } from '@/limits';
 import { accounts } from '@/storage/accounts';
@@ -27,7 +26,6 @@ interface Download {
 }
 
 const DOWNLOAD = { timeoutMs: 8_000, maxBytes: LIMITS.pictureBytes };
-const SHRINK_TIMEOUT_MS = 5_000;
 const HOUR_MS = 3_600_000;
 /** A burst of taps refreshes the view each time, and should not wake the camera each time. */
 const CAMERA_KEEP_MS = 5_000;
@@ -69,7 +67,7 @@ async function download(
 
   const reply = await request();
   if (reply.status !== 200) throw new Error(`The picture was refused with status ${reply.status}.`);
-  const { bytes, ...size } = await withTimeout(fitPicture(reply.bytes, width), SHRINK_TIMEOUT_MS);
+  const { bytes, ...size } = await fitPicture(reply.bytes, width);
   if (!accounts.get(account.id)) throw new Error('The account has been deleted.');
   const uri = storePicture(account.id, key, bytes);
   return { uri, ...size, version, fetchedAt: now, goodUntil: now + keepMs(reply) };

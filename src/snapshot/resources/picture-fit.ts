@@ -1,4 +1,5 @@
 import { imageMeta } from 'image-meta';
+import { withTimeout } from '@/home-assistant/timeout';
 import { LIMITS } from '@/limits';
 import { shrinkPicture } from '@/platform/shrink-picture';
 
@@ -16,6 +17,8 @@ export const MOST_STORED_PIXELS = 2_000_000;
 const LARGEST_THUMBNAIL = 256;
 /** Slightly too large is cheaper to keep than to shrink. */
 const TOLERATED_SCALE = 0.7;
+/** From a picture's own turn, so that neither a long queue nor one that hangs fails the others. */
+const SHRINK_TIMEOUT_MS = 5_000;
 
 let lastShrinking: Promise<unknown> = Promise.resolve();
 
@@ -36,7 +39,9 @@ export async function fitPicture(bytes: Uint8Array, shownWidth: number): Promise
   const scale = Math.min(1, wanted, Math.sqrt(MOST_STORED_PIXELS / pixels));
   const scaled = (side: number): number => Math.max(1, Math.floor(side * scale + 1e-6));
   const size = { width: scaled(width), height: scaled(height) };
-  const shrinking = lastShrinking.then(() => shrinkPicture(bytes, size, type === 'jpg' ? 'jpeg' : 'png'));
+  const shrinking = lastShrinking.then(() =>
+    withTimeout(shrinkPicture(bytes, size, type === 'jpg' ? 'jpeg' : 'png'), SHRINK_TIMEOUT_MS),
+  );
   lastShrinking = shrinking.catch(() => undefined);
   return { bytes: await shrinking, ...size };
 }
