@@ -52,6 +52,30 @@ describe('lines', () => {
     expect(marksOf(draw([line([null, 5])])).filter(({ path }) => path.fill === RED)).toHaveLength(1);
   });
 
+  test('the words for no data wrap in a narrow chart', () => {
+    const lines = nodesOf(draw([], {}, rect(0, 0, 90, 100)), 'text');
+    expect(lines.map(({ text }) => text)).toEqual(['No data for this', 'period']);
+  });
+
+  test('the dot of a reading that has just come is whole', () => {
+    const nodes = draw([line([null, 5])], { end: HOUR, bare: true });
+    const { path, shapes } = marksOf(nodes).find((mark) => mark.path.fill === RED)!;
+    expect(shapes[0]![0]!.x + 2 * Number(/a([\d.]+)/.exec(path.d)![1])).toBe(340);
+  });
+
+  test.each([
+    [[3e12, 4.5e12], 340, 120, ['3.0×10¹²', '3.5×10¹²', '4.0×10¹²', '4.5×10¹²']],
+    [[-2e7, 2e7], 140, 90, ['-20×10⁶', '0', '20×10⁶']],
+    [[-2e7, 2e7], 340, 90, ['-20,000,000', '0', '20,000,000']],
+    [[12_345_670, 12_345_690], 140, 90, ['12,345,670', '12,345,680', '12,345,690']],
+    [[130, 1170], 340, 70, ['0', '600', '1,200']],
+    [[-12.5, 21.5], 340, 70, ['-30', '0', '30']],
+    [[1e-8, 2e-8], 340, 90, ['0.0', '0.5', '1.0']],
+  ])('the axis of %j at %d × %d', (values, width, height, expected) => {
+    const texts = nodesOf(draw([line(values)], {}, rect(0, 0, width, height)), 'text');
+    expect(texts.filter(({ align }) => align === 'right').map(({ text }) => text)).toEqual(expected);
+  });
+
   test.each([0, 21.5, -3, 1e6])('a flat line at %d lies at its value', (value) => {
     for (const read of valuesOf(draw([line([value, value, value])]))) {
       expect(Math.abs(read - value)).toBeLessThanOrEqual(Math.abs(value) / 1000 + 0.01);

@@ -4,7 +4,7 @@ import { overlaps } from '../areas';
 import { faded } from '../color';
 import type { GroupNode, Rect, SceneNode, Size, VectorPath } from '../nodes';
 import { group, inset, vector, whole } from '../shapes';
-import { text } from '../text';
+import { paragraph } from '../text';
 import { barPaths } from './bar-paths';
 import type { Chart, ChartStyle, Position, Series } from './chart';
 import { layersOf, readingsOf, type Layers } from './layers';
@@ -16,6 +16,7 @@ import { barTicks, timeTicks, type TimeTick } from './time-ticks';
 import { valueLabels } from './value-axis';
 
 const SMALLEST_PLOT = 8;
+const NOTE_LINE = 16;
 
 /** Lines, bands and bars over time, which runs to the right in every language. */
 export function drawChart(area: Rect, chart: Chart, style: ChartStyle): GroupNode {
@@ -28,10 +29,7 @@ function chartNodes(size: Size, chart: Chart, style: ChartStyle): SceneNode[] {
   const layers = layersOf(chart, size.width);
   const frame = plotFrame(size, chart, layers, style);
   const { plot } = frame;
-  if (!frame.axes.some(Boolean)) {
-    const words = chart.emptyText ?? locale.t('chart.noData');
-    return [text(whole(size), words, { size: 12, color: theme.secondaryText, align: 'center' })];
-  }
+  if (!frame.axes.some(Boolean)) return emptyNote(size, chart.emptyText ?? locale.t('chart.noData'), style);
   if (Math.min(plot.width, plot.height) < SMALLEST_PLOT) return [];
 
   const x = timePosition(chart, plot.width);
@@ -40,7 +38,7 @@ function chartNodes(size: Size, chart: Chart, style: ChartStyle): SceneNode[] {
   const bleed = chart.bare ? 0 : 2;
   const project = (series: Series): Projection | undefined => {
     const y = frame.axes[series.axis ?? 0]?.scale.y;
-    return y && { x, y: (value) => y(value) + bleed, height: plot.height + bleed };
+    return y && { x, y: (value) => y(value) + bleed, width: plot.width, height: plot.height + bleed };
   };
   const grid = chart.bare ? [] : gridPaths(frame, layers.bars.length > 0 ? [] : ticks, x, bleed, style);
   const paths = [...grid, ...markPaths(layers, project), ...markerPaths(chart, x, plot.height + bleed)];
@@ -51,6 +49,14 @@ function chartNodes(size: Size, chart: Chart, style: ChartStyle): SceneNode[] {
     ...extremeLabels(layers, frame, x, style),
     ...markerLabel(chart, plot, x, style),
   ];
+}
+
+function emptyNote(size: Size, words: string, { theme }: ChartStyle): SceneNode[] {
+  const look = { size: 12, color: theme.secondaryText, align: 'center' } as const;
+  const lineHeight = Math.min(NOTE_LINE, size.height);
+  const lines = paragraph(whole(size), words, look, lineHeight);
+  const top = (size.height - lines.length * lineHeight) / 2;
+  return lines.map((line) => ({ ...line, y: line.y + top }));
 }
 
 function ticksFor(chart: Chart, { bars }: Layers, width: number, { locale }: ChartStyle): TimeTick[] {

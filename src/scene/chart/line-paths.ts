@@ -13,11 +13,14 @@ export interface LineLayer {
 export interface Projection {
   x: Position;
   y: Position;
+  width: number;
   height: number;
 }
 
 /** A run shorter than this is drawn as a dot, since its line would not be seen. */
 const SHORTEST_LINE = 1;
+/** The radius of a dot that is all there is of its series. */
+const LONE_DOT = 3;
 
 /** Narrower steps are drawn as slopes: as stairs they would only make the line ragged. */
 const NARROWEST_STEP = 4;
@@ -59,10 +62,14 @@ export function linePaths(
   const { width, dash, thresholds, dots } = series;
   const traces = runs.map((run) => trace(corners(run, series.curve, projection), series.curve));
   const paint = thresholds ? thresholdGradient(thresholds, y, 1) : series.color;
+  const isLone = runs.length === 1;
   const isSpeck = (run: Reading[]): boolean =>
-    x((run.at(-1) as Reading).time) - x((run[0] as Reading).time) < SHORTEST_LINE;
+    x((run.at(-1) as Reading).time) - x((run[0] as Reading).time) < (isLone ? LONE_DOT : SHORTEST_LINE);
   const dotted = dots ? runs.flat() : width > 0 ? runs.filter(isSpeck).flat() : [];
-  const radius = dots ?? Math.max(2, width);
+  const radius = dots ?? Math.max(isLone ? LONE_DOT : 2, width);
+  // A new entity's only reading lies on the plot's edge, which would cut its dot in half.
+  const centre = (time: number): number =>
+    dots ? x(time) : Math.max(radius, Math.min(projection.width - radius, x(time)));
   const strokes: VectorPath[] = [
     {
       d: width > 0 ? traces.join('') : '',
@@ -71,7 +78,7 @@ export function linePaths(
       cap: dash ? 'butt' : 'round',
       dash,
     },
-    { d: dotted.map(({ time, value }) => dotPath(x(time), y(value), radius)).join(''), fill: paint },
+    { d: dotted.map(({ time, value }) => dotPath(centre(time), y(value), radius)).join(''), fill: paint },
   ];
   return { fills: fillPaths(layer, traces, projection), strokes: strokes.filter(({ d }) => d) };
 }

@@ -1,3 +1,4 @@
+import type { Locale } from '@/i18n/locale';
 import { textWidth } from '../measure';
 import type { Rect, Size } from '../nodes';
 import { rect, whole } from '../shapes';
@@ -5,7 +6,7 @@ import type { Chart, ChartStyle, ValueAxis } from './chart';
 import { extentOf, type Layers } from './layers';
 import { TIME_AXIS_HEIGHT } from './time-axis';
 import { TICK_FONT } from './time-ticks';
-import { tickLabels, valueScale, type ValueScale } from './value-scale';
+import { powerLabels, tickLabels, valueScale, type ValueScale } from './value-scale';
 
 export interface PlacedAxis {
   axis: ValueAxis;
@@ -50,8 +51,8 @@ export function plotFrame(size: Size, chart: Chart, layers: Layers, { locale }: 
     const extent = extentOf(layers, axis, index);
     if (!extent) return undefined;
     const scale = valueScale(axis, extent, height - footroom, headroom);
-    const labels = scale.ticks.length > 0 ? tickLabels(scale.ticks, axis, locale) : [];
-    const widest = Math.max(0, ...labels.map((label) => textWidth(label, TICK_FONT) + 1 + LABEL_GAP));
+    const labels = scale.ticks.length > 0 ? labelsWithin(size.width / 4, scale.ticks, axis, locale) : [];
+    const widest = columnFor(labels);
     const side = axis.side ?? 'left';
     const width = Math.min(size.width / 3, Math.max(widest, index === 0 ? (chart.leastLeftMargin ?? 0) : 0));
     const left = side === 'left' ? taken.left : size.width - taken.right - width;
@@ -60,4 +61,15 @@ export function plotFrame(size: Size, chart: Chart, layers: Layers, { locale }: 
   });
   const plot = bare ? whole(size) : rect(taken.left, top, size.width - taken.left - taken.right, height);
   return { plot, axes, hasUnitRow, hasTimeAxis };
+}
+
+function columnFor(labels: string[]): number {
+  return Math.max(0, ...labels.map((label) => textWidth(label, TICK_FONT) + 1 + LABEL_GAP));
+}
+
+/** Numbers are written in full unless they take more than the room and can be shorter. */
+function labelsWithin(room: number, ticks: number[], axis: ValueAxis, locale: Locale): string[] {
+  const full = tickLabels(ticks, axis, locale);
+  const short = columnFor(full) > room ? powerLabels(ticks, axis, locale) : undefined;
+  return short && columnFor(short) < columnFor(full) ? short : full;
 }

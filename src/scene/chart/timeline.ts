@@ -24,6 +24,8 @@ export interface Timeline extends TimeSpan {
 const NAME_HEIGHT = 16;
 const TRACK_HEIGHT = 20;
 const ROW_GAP = 6;
+const NAME_INSET = 5;
+const NAME_FONT = { size: 11 };
 const LABEL_FONT = { size: 11, weight: 500 } as const;
 
 export function timelineHeight(rows: number, hasNames: boolean): number {
@@ -51,13 +53,22 @@ export function drawTimeline(area: Rect, timeline: Timeline, { theme, locale }: 
       box(whole(track), { fill: faded(theme.control, 0.6) }),
       vector(whole(track), segmentPaths(segments, x, track.height)),
       ...(fitsText && (above || !name) ? segmentLabels(segments, x, track) : []),
+      ...(fitsText && !above && name ? [namePlate(name, track, theme.card)] : []),
     ];
-    const nameArea = above ? rect(plot.x, at * pitch - 1, plot.width, above) : { ...track, x: track.x + 5 };
-    const nameStyle = { size: 11, color: above ? theme.secondaryText : theme.text };
+    const nameArea = above
+      ? rect(plot.x, at * pitch - 1, plot.width, above)
+      : { ...track, x: track.x + NAME_INSET };
+    const nameStyle = { ...NAME_FONT, color: above ? theme.secondaryText : theme.text };
     return [group(track, parts, { clip: 4 }), ...(name && fitsText ? [text(nameArea, name, nameStyle)] : [])];
   });
   const ticks = hasAxis ? timeTicks(timeline, plot.width, locale) : [];
   return group(area, [...nodes, ...timeLabels(ticks, x, plot, area.width, theme)], { leftToRight: true });
+}
+
+/** No one colour of text can be read on all the states' colours. */
+function namePlate(name: string, track: Rect, color: Color): SceneNode {
+  const width = Math.min(track.width, textWidth(name, NAME_FONT) + 2 * NAME_INSET);
+  return box(rect(0, 0, width, track.height), { fill: faded(color, 0.7) });
 }
 
 /** Every segment is at least 1 dp wide and rarer colours lie on top, so that a short event shows. */

@@ -62,7 +62,8 @@ function limits(axis: ValueAxis, [least, most]: Extent): Extent {
   // A flat line lies in the middle, or at zero on the floor; a fixed end stays where it is.
   const level = Math.abs(axis.min ?? high);
   const room = level > 100 * FINEST ? level / 10 : 1;
-  if (axis.min !== undefined || (Math.abs(low) <= FINEST && axis.max === undefined)) return [low, low + room];
+  if (axis.min !== undefined) return [low, low + room];
+  if (Math.abs(low) <= FINEST && axis.max === undefined) return [0, room];
   return [(axis.max ?? high) - room, axis.max ?? high + room];
 }
 
@@ -77,7 +78,9 @@ function tickStep(low: number, high: number, most: number): number {
     const [first, last] = stepsAround(low, high, step);
     return last - first <= most;
   };
-  return [1, 2, 5, 10, 20].map((factor) => factor * magnitude).find(fits) ?? 50 * magnitude;
+  // Two steps of the usual sizes can leave two thirds of a plot empty, and so low a plot has none to spare.
+  const factors = most > 2 ? [1, 2, 5, 10, 20] : [1, 2, 3, 4, 5, 6, 8, 10, 20];
+  return factors.map((factor) => factor * magnitude).find(fits) ?? 50 * magnitude;
 }
 
 function multiples(min: number, max: number, step: number): number[] {
@@ -113,4 +116,20 @@ export function tickLabels(values: number[], axis: ValueAxis, locale: Locale): s
   const needed = Math.max(axis.decimals ?? 0, ...values.map(decimalsOf));
   const digits = { minimumFractionDigits: axis.logarithmic ? 0 : needed, maximumFractionDigits: needed };
   return values.map((value) => formatNumber(locale, value || 0, digits));
+}
+
+const RAISED_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+
+/**
+ * Millions and more as multiples of a power of ten, and undefined for less. Intl's compact notation would
+ * say it in words, but older versions of Android refuse it a negative number.
+ */
+export function powerLabels(values: number[], axis: ValueAxis, locale: Locale): string[] | undefined {
+  const power = 3 * Math.floor(Math.log10(Math.max(...values.map(Math.abs))) / 3);
+  if (axis.text || axis.logarithmic || !(power >= 6)) return undefined;
+  const raised = String(power).replace(/\d/g, (digit) => RAISED_DIGITS.charAt(Number(digit)));
+  const scaled = values.map((value) => value / 10 ** power);
+  return tickLabels(scaled, {}, locale).map((label, at) =>
+    values[at] ? `${label}×10${raised}` : formatNumber(locale, 0),
+  );
 }
