@@ -129,7 +129,8 @@ function sensorLines(
   const oldest = history.times[0] ?? history.until;
   if (oldest <= history.from + HOUR || domainOf(entity.entityId) !== 'sensor') return [recorded];
   const query = {
-    range: { name: `before-${range.name}`, start: range.start - 2 * HOUR },
+    // The server converts the past to an entity's new unit, and a kept series must not outlast that.
+    range: { name: `before-${range.name}-${plottedUnit(context, entity)}`, start: range.start - 2 * HOUR },
     period: 'hour',
     types: ['mean', 'state'],
   } as const;

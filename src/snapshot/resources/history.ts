@@ -15,6 +15,9 @@ interface SentRow {
   lu: number;
 }
 
+const timeOf = ({ lu }: SentRow): number => Math.round(lu * 1000);
+const stateOf = ({ s }: SentRow): string => String(s ?? 'unknown');
+
 // A reply can hold a hundred thousand rows, which a schema for each row would take seconds over.
 const sentRows = z.custom<SentRow[]>(
   (rows) => Array.isArray(rows) && rows.every((row) => Number.isFinite(row?.lu)),
@@ -42,7 +45,7 @@ export function entityHistory(
 }
 
 async function fetchHistory(
-  { session, previous, now }: FetchSource<History>,
+  { session, previous, now }: Omit<FetchSource<History>, 'account'>,
   entityId: string,
   range: SeriesRange,
   attributes: string[],
@@ -65,7 +68,10 @@ async function fetchHistory(
   const sent = await batched(session, command, 'entity_ids', entityId, reply);
 
   const known = earlier ? rowsOf(earlier, attributes).filter((row) => row.time < since) : [];
-  const joined = withNewRows(known, rowsFor(entityId, sent), since, attributes);
+  const fresh = rowsFor(entityId, sent);
+  if (earlier && !continues(known, fresh, since))
+    return fetchHistory({ session, now, previous: undefined }, entityId, range, attributes);
+  const joined = withNewRows(known, fresh, since, attributes);
   const { rows, slot } = thinned(startingAt(joined, from), earlier?.thinned?.slot);
   const newest = Math.max(since, ...Object.values(sent).map((each) => (each.at(-1)?.lu ?? 0) * 1000));
   return {
@@ -83,6 +89,15 @@ function resumeTime(previous: History | undefined, from: number, until: number):
   return Math.max(from, floorTo(Math.min(previous.completeUntil, until), grid));
 }
 
+/**
+ * A reply opens with the state that was in force. If that is not the stored one, the server has another
+ * past for this id: an entity was renamed to it, its history was purged, or a backup was restored.
+ */
+function continues(known: HistoryRow[], sent: SentRow[], since: number): boolean {
+  const opening = sent.filter((row) => timeOf(row) < since).at(-1);
+  return known.at(-1)?.state === (opening && stateOf(opening));
+}
+
 function withNewRows(
   known: HistoryRow[],
   sent: SentRow[],
@@ -91,11 +106,11 @@ function withNewRows(
 ): HistoryRow[] {
   const rows = [...known];
   const noValues: unknown[] = [];
-  for (const { s, a, lu } of sent) {
-    const time = Math.round(lu * 1000);
+  for (const row of sent) {
+    const time = timeOf(row);
     if (time < since && known.length > 0) continue;
-    const state = String(s ?? 'unknown');
-    const values = attributes.length > 0 ? attributes.map((name) => attributeAt(a, name)) : noValues;
+    const state = stateOf(row);
+    const values = attributes.length > 0 ? attributes.map((name) => attributeAt(row.a, name)) : noValues;
     const last = rows.at(-1);
     if (last?.state === state && values.every((value, at) => value === last.values[at])) continue;
     rows.push({ time, state, values, droppedCount: 0, droppedSum: 0 });

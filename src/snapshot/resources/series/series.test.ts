@@ -71,6 +71,21 @@ describe('history', () => {
     expect(commands.map((command) => command.entity_ids)).toEqual([ids, ids]);
   });
 
+  test.each([
+    ['another entity takes its id', every(HOUR, (at) => at), every(HOUR, (at) => -at)],
+    ['an entity takes an id that had no past', [], every(HOUR, (at) => at)],
+    ['its past is purged', every(HOUR, (at) => at), []],
+  ])('a series is fetched whole again once %s', async (_, before, after) => {
+    // The other series of a command move this mark for one that has no rows.
+    const stored = { ...(await recorder(before).day(NOON)), completeUntil: NOON - HOUR };
+    const { day, commands } = recorder(after);
+    const renewed = await day(NOON, stored);
+    expect(rowsIn(renewed)).toEqual(rowsIn(await day(NOON)));
+    commands.length = 0;
+    await day(NOON, renewed);
+    expect(commands).toHaveLength(1);
+  });
+
   test('a busy sensor is capped, and keeps its spike, its gap, its count and its total', async () => {
     const rows = every(10_000, (at) => (at === 8000 ? 9000 : at === 9001 ? 'unavailable' : at % 11));
     const { clock, day } = recorder(rows);
