@@ -1,9 +1,11 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
+import { pairs } from '@/libraries/d3-array';
 import { axisReader, lineOf, marksOf } from '@/scene/chart/testing';
 import { textsOf } from '@/scene/transform';
 import { HOUR } from '@/snapshot/resources/series/range';
 import { serverConfig } from '@/snapshot/resources/server';
 import { seriesContext, testHistory } from '../series/testing';
+import { fittedToPage } from '../small-page';
 import { drawCard, nodesOf, TEST_NOW, testEntity } from '../testing';
 import { historyGraphCard } from './history-graph';
 
@@ -61,6 +63,42 @@ test('statistics are asked for only where the recorder has forgotten', () => {
   };
   expect(asksStatistics(day)).toBe(false);
   expect(asksStatistics({ ...day, from: day.from - 48 * HOUR })).toBe(true);
+});
+
+test('statistics that were kept in another unit are not drawn', () => {
+  const keyIn = (unit: string) => {
+    const context = seriesContext(
+      { entities: [testEntity('sensor.a', '21', { unit_of_measurement: unit })] },
+      { 'history/sensor.a': { ...day, from: day.from - 48 * HOUR } },
+    );
+    historyGraphCard({ entities: ['sensor.a'] }, context);
+    return [...context.home.readKeys].find((key) => key.startsWith('statistics/'));
+  };
+  expect(keyIn('°F')).not.toBe(keyIn('°C'));
+});
+
+describe('several charts on pages that are too low for them', () => {
+  function cardOn(height: number, more: object = {}) {
+    const config = { title: 'Title', entities: ['switch.c', 'sensor.a', 'sensor.b'], ...more };
+    const series = Object.fromEntries(config.entities.map((id) => [`history/${id}`, day]));
+    const context = { ...seriesContext({ entities }, series), page: { width: 364, height } };
+    return fittedToPage(historyGraphCard(config, context)!, config, context);
+  }
+
+  test.each([80, 112, 162, 250])('at %d dp each lies whole between two breaks that a page spans', (page) => {
+    const card = cardOn(page);
+    const parts = pairs([0, ...card.breaks!(364), card.height(364)]);
+    const nodes = drawCard(card, 364);
+    expect(nodesOf(nodes, 'vector')).toHaveLength(3);
+    expect(parts.filter(([top, bottom]) => bottom - top > page)).toEqual([]);
+    const isCut = ({ y, height }: { y: number; height: number }) =>
+      !parts.some(([top, bottom]) => y >= top && y + height <= bottom);
+    expect([...nodesOf(nodes, 'vector'), ...nodesOf(nodes, 'text')].filter(isCut)).toEqual([]);
+  });
+
+  test('rows are kept only if a page holds them', () => {
+    expect([6, 7].map((rows) => cardOn(412, { grid_options: { rows } }).grid?.rows)).toEqual([6, 'auto']);
+  });
 });
 
 test('it tells loading from an empty past, and needs an entity', () => {

@@ -11,7 +11,9 @@ import { drawTimeline, timelineHeight } from '@/scene/chart/timeline';
 import type { Color } from '@/scene/nodes';
 import { entityHistory, lastHours, type History, type SeriesRange } from '@/snapshot/resources/history';
 import { defineCard, type CardContext, type CardKind } from '../card';
-import { flagField, numberField } from '../fields';
+import { flagField, numberField, rawField } from '../fields';
+import { gridOptionsOf } from '../grid-options';
+import { heightOfRows } from '../grid/section-grid';
 import { emptyText } from '../series/empty-text';
 import { graphCard, standardHeight, titleHeader, type Panel } from '../series/graph-card';
 import { graphAxis, graphOptions } from '../series/graph-options';
@@ -25,6 +27,8 @@ const schema = z.extend(graphOptions, {
   hours_to_show: numberField,
   show_names: flagField,
   split_device_classes: flagField,
+  grid_options: rawField,
+  layout_options: rawField,
 });
 
 type Config = z.output<typeof schema>;
@@ -74,7 +78,7 @@ export const historyGraphCard: CardKind = defineCard(schema, (config, context) =
     ...(states.length > 0 ? [timelinePanel(context, config, range, states, margin)] : []),
     ...(shown.length === 0 ? [[]] : byUnit).map((alike) => linePanel(context, config, range, alike, frame)),
   ];
-  return graphCard(context, {
+  const card = graphCard(context, {
     grid: { columns: 12, min_columns: 6, min_rows: 2 },
     masonrySize: config.title ? 2 : 2 * config.entities.length,
     header: titleHeader(context, config.title),
@@ -86,6 +90,10 @@ export const historyGraphCard: CardKind = defineCard(schema, (config, context) =
       config.title,
     ),
   });
+  // Its breaks lie between its charts only at its own height, so rows that no page can hold are given up.
+  const { rows } = gridOptionsOf(config);
+  const fixedHeight = panels.length > 1 && typeof rows === 'number' ? heightOfRows(rows) : 0;
+  return { ...card, forPage: (page) => (fixedHeight > page.height ? card : undefined) };
 });
 
 function linePanel(

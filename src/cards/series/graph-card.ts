@@ -8,6 +8,7 @@ import { placed, type Block } from '../parts/block';
 import { cardTitle } from '../parts/card-title';
 import { controlArea } from '../parts/control';
 import { cardSurface } from '../parts/surface';
+import { CARD_GAP } from '../stack/container';
 import { legend, type LegendEntry } from './legend';
 
 /** One chart of a card, with its legend. */
@@ -32,6 +33,9 @@ const GAP = 10;
 const LEGEND_LINES = 54;
 /** Under this height a card saves on its header. */
 const TIGHT = 190;
+/** No section on a page this low has a background, whose padding takes from the page. */
+const LOW_PAGE = 104;
+const LEAST_PANEL = 24;
 
 /** The height of the frontend's charts. */
 export function standardHeight(width: number): number {
@@ -51,6 +55,10 @@ export function titleHeader({ theme }: CardContext, title: string | undefined): 
   };
 }
 
+function roomOnPage({ page }: CardContext): number {
+  return page ? Math.max(Math.min(page.height, LOW_PAGE), page.height - 2 * CARD_GAP) : Infinity;
+}
+
 /** A header above charts, which share whatever height the card is given. */
 export function graphCard(context: CardContext, parts: GraphCardParts): Card {
   const { header, panels, body, flush, ...sizing } = parts;
@@ -59,21 +67,30 @@ export function graphCard(context: CardContext, parts: GraphCardParts): Card {
     header?.(width, tight) ?? { width, height: SIDE, nodes: [] };
   const legendOf = (panel: Panel, width: number, room: number = LEGEND_LINES): Block =>
     legend(context, panel.legend ?? [], width - 2 * SIDE, Math.min(room, LEGEND_LINES));
+  const wishOf = (panel: Panel, width: number): number =>
+    panel.height(width - 2 * side) + legendOf(panel, width).height;
+  // Pages break between charts, so each of several must fit one. A single chart is fitted by the layout.
+  const mostRoom = panels.length > 1 ? roomOnPage(context) - GAP : Infinity;
+  const ownTop = (width: number): Block => topOf(width, mostRoom < TIGHT);
   const wishes = (width: number): number[] =>
-    panels.map((panel) => panel.height(width - 2 * side) + legendOf(panel, width).height);
+    panels.map((panel, at) => {
+      if (mostRoom === Infinity) return wishOf(panel, width);
+      const taken = at === 0 ? ownTop(width).height - GAP / 2 : at === panels.length - 1 ? GAP / 2 : 0;
+      return Math.min(wishOf(panel, width), Math.max(LEAST_PANEL, mostRoom - taken));
+    });
   const spacing = Math.max(0, panels.length - 1) * GAP + bottom;
-  const height = (width: number): number => topOf(width, false).height + sum(wishes(width)) + spacing;
+  const height = (width: number): number => ownTop(width).height + sum(wishes(width)) + spacing;
 
   function draw(size: Size): SceneNode[] {
     const { width } = size;
-    const top = topOf(width, size.height < Math.min(TIGHT, height(width) - 1));
+    const top = topOf(width, mostRoom < TIGHT || size.height < Math.min(TIGHT, height(width) - 1));
     const asked = wishes(width);
     const stretch = (size.height - top.height - spacing) / sum(asked);
     let y = top.height;
     const drawn = panels.flatMap((panel, at) => {
       const room = (asked[at] as number) * stretch;
       if (!(room > 0)) return [];
-      const key = legendOf(panel, width, stretch < 0.999 ? room * 0.3 : undefined);
+      const key = legendOf(panel, width, room < wishOf(panel, width) * 0.999 ? room * 0.3 : undefined);
       const area = rect(side, y + (flush ? key.height : 0), width - 2 * side, room - key.height);
       const keyNodes = key.height > 0 ? [placed(key, SIDE, flush ? y : y + area.height + 2)] : [];
       y += room + GAP;
@@ -89,7 +106,7 @@ export function graphCard(context: CardContext, parts: GraphCardParts): Card {
   }
 
   function breaks(width: number): number[] {
-    let y = topOf(width, false).height - GAP / 2;
+    let y = ownTop(width).height - GAP / 2;
     return wishes(width)
       .slice(0, -1)
       .map((wish) => (y += wish + GAP));
