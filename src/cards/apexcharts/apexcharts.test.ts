@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
-import { barValues, lineOf, marksOf } from '@/scene/chart/testing';
+import { axisReader, barValues, lineOf, marksOf } from '@/scene/chart/testing';
 import { textsOf } from '@/scene/transform';
 import { HOUR } from '@/snapshot/resources/series/range';
 import { seriesContext, testHistory } from '../series/testing';
-import { drawCard, nodesOf, testEntity, testLocale } from '../testing';
+import { drawCard, nodesOf, TEST_NOW, testEntity, testLocale } from '../testing';
 import { apexchartsCard } from './apexcharts';
 import { apexSchema } from './config';
 import { spanOf } from './span';
@@ -136,4 +136,22 @@ test('a long name in the header is whole where its neighbours leave room', () =>
     apex_config: { legend: { show: false } },
   });
   expect(nodesOf(nodes, 'text').map(({ text }) => text)).toContain('Wind speed over five minutes');
+});
+
+test.each([1, HOUR / 4])('columns stack though their series were fetched %d ms apart', (apart) => {
+  const fetched = {
+    'history/sensor.a': testHistory([[48, 4]]),
+    'history/sensor.b': testHistory([[48, 3]], TEST_NOW - apart),
+  };
+  const series = ['sensor.a', 'sensor.b'].map((entity) => ({
+    entity,
+    type: 'column',
+    group_by: { func: 'avg', duration: '8h' },
+  }));
+  const card = apexchartsCard({ stacked: true, series }, seriesContext({ entities }, fetched));
+  const nodes = drawCard(card, 364);
+  const tops = marksOf(nodes)
+    .at(-1)!
+    .shapes.map((corners) => Math.round(axisReader(nodes)(Math.min(...corners.map(({ y }) => y)))));
+  expect(tops).toEqual([7, 7, 7]);
 });

@@ -1,7 +1,7 @@
 import { isEntityId } from '@/home-assistant/entity';
-import { median, pairs } from '@/libraries/d3-array';
+import { median, min, pairs } from '@/libraries/d3-array';
 import { startOfUnit } from '@/scene/chart/calendar';
-import type { Bar, Point } from '@/scene/chart/chart';
+import type { Bar, Point, TimeSpan } from '@/scene/chart/chart';
 import type { Resource } from '@/snapshot/resource';
 import { entityHistory, type History } from '@/snapshot/resources/history';
 import { DAY, HOUR, type SeriesRange } from '@/snapshot/resources/series/range';
@@ -25,11 +25,13 @@ export interface SeriesData {
 const NO_DATA: SeriesData = { points: [], bars: [], last: null };
 const ALONG: Record<string, number | undefined> = { start: 0, end: 1 };
 
-export function readSeriesData(
-  context: CardContext,
-  series: ApexSeries,
-  span: ApexSpan,
-): SeriesData & { resource?: Resource<unknown> } {
+/** What is stored of a series, and the span that it is taken from. */
+interface Source extends TimeSpan {
+  resource: Resource<unknown>;
+  stored: History | Statistics | undefined;
+}
+
+export function readSource(context: CardContext, series: ApexSeries, span: ApexSpan): Source | undefined {
   const { timeZone } = context.locale;
   const { offset = 0, statistics: wanted, entity, attribute } = series;
   const move = (time: number): number => (span.rolls ? time + offset : shifted(time, offset, timeZone));
@@ -40,20 +42,35 @@ export function readSeriesData(
     start,
     end: end < context.now ? end : undefined,
   };
-  if (!wanted && !isEntityId(entity)) return NO_DATA;
+  if (!wanted && !isEntityId(entity)) return undefined;
   const resource: Resource<History | Statistics> = wanted
     ? statistics(entity, { range, period: wanted.period ?? 'hour', types: [wanted.type ?? 'mean'] })
     : entityHistory(entity, range, attribute ? [attribute] : []);
-  const stored = context.home.read(resource);
-  if (!stored) return { ...NO_DATA, resource };
+  return { start, end, resource, stored: context.home.read(resource) };
+}
 
-  // A rolling chart keeps the buckets that it had when it was fetched.
-  const lag = span.rolls ? Math.max(0, Math.min(end, context.now) - stored.until) : 0;
+/**
+ * How long ago the newest of a card's series was fetched. A rolling chart keeps the buckets that it had
+ * then, and all its series share them, since only equal buckets stack.
+ */
+export function lagOf(sources: (Source | undefined)[], now: number): number {
+  const lags = sources.flatMap((source) =>
+    source?.stored ? Math.min(source.end, now) - source.stored.until : [],
+  );
+  return Math.max(0, min(lags) ?? 0);
+}
+
+export function seriesData(
+  source: Source | undefined,
+  series: ApexSeries,
+  { span, lag, timeZone }: { span: ApexSpan; lag: number; timeZone: string },
+): SeriesData {
+  if (!source?.stored) return NO_DATA;
+  const { start, end, stored } = source;
   const fetched = { ...span, start: start - lag, end: end - lag };
-  const data = derived(stored, JSON.stringify([series, fetched, timeZone]), () =>
+  return derived(stored, JSON.stringify([series, fetched, timeZone]), () =>
     asDrawn(dataOf(stored, series, fetched, timeZone), series, span.start - start),
   );
-  return { ...data, resource };
 }
 
 function dataOf(

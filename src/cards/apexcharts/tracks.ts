@@ -6,17 +6,19 @@ import { formatNumber } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
 import type { Thresholds } from '@/scene/chart/chart';
 import type { Color } from '@/scene/nodes';
+import type { Resource } from '@/snapshot/resource';
 import { attributeAt, recordedNumber } from '@/snapshot/resources/series/history-rows';
 import { DAY, HOUR, MINUTE } from '@/snapshot/resources/series/range';
 import type { CardContext } from '../card';
 import { defaultColor, lineColor, thresholdsOf } from '../series/custom-colors';
 import { statisticName } from '../series/statistic-name';
 import { isRound, type ApexConfig, type ApexSeries } from './config';
-import { readSeriesData, type SeriesData } from './series-data';
+import { lagOf, readSource, seriesData, type SeriesData } from './series-data';
 import type { ApexSpan } from './span';
 
 /** One series of the card, with its data. */
-export interface Track extends ReturnType<typeof readSeriesData> {
+export interface Track extends SeriesData {
+  resource: Resource<unknown> | undefined;
   series: ApexSeries;
   name: string;
   color: Color;
@@ -39,16 +41,20 @@ const DURATIONS = {
 
 export function readTracks(context: CardContext, config: ApexConfig, span: ApexSpan): Track[] {
   const { theme, locale } = context;
+  const isPresentOnly = (series: ApexSeries): boolean =>
+    isRound(config) && (series.group_by.func ?? 'raw') === 'raw' && !series.statistics && !series.offset;
+  const sources = config.series.map((each) =>
+    isPresentOnly(each) ? undefined : readSource(context, each, span),
+  );
+  const timing = { span, lag: span.rolls ? lagOf(sources, context.now) : 0, timeZone: locale.timeZone };
   return config.series.map((series, at) => {
     const entity = context.home.state(series.entity);
     const present = recordedNumber(
       series.attribute ? attributeAt(entity?.attributes, series.attribute) : entity?.state,
     );
-    const isPresentOnly =
-      isRound(config) && (series.group_by.func ?? 'raw') === 'raw' && !series.statistics && !series.offset;
-    const data = isPresentOnly
+    const data = isPresentOnly(series)
       ? { points: [], bars: [], last: present }
-      : readSeriesData(context, series, span);
+      : seriesData(sources[at], series, timing);
     const color =
       [config.apex_config.colors?.[at], series.color, config.color_list?.[at]]
         .map((each) => lineColor(theme, each))
@@ -59,6 +65,7 @@ export function readTracks(context: CardContext, config: ApexConfig, span: ApexS
     const namesOffset = series.offset_words && series.show.offset_in_name !== false;
     return {
       ...data,
+      resource: sources[at]?.resource,
       series,
       color,
       name: namesOffset ? `${name} (${series.offset_words})` : name,

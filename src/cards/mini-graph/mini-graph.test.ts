@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { lineOf, marksOf } from '@/scene/chart/testing';
 import { textsOf } from '@/scene/transform';
 import { seriesContext, testHistory } from '../series/testing';
-import { drawCard, nodesOf, testEntity } from '../testing';
+import { drawCard, nodesOf, TEST_NOW, testEntity } from '../testing';
 import { miniGraphCard } from './mini-graph';
 
 const entities = [
@@ -85,4 +85,15 @@ test('the extremes of a graph by date are those of its days', () => {
 
 test('a missing entity is named, wherever it is listed', () => {
   expect(textsOf(draw({ entities: ['sensor.a', 'sensor.gone'] }))).toContain('sensor.gone');
+});
+
+test('bars keep their places side by side when another widget has renewed one of the series', () => {
+  const placesWith = (until: number) => {
+    const fetched = { ...series, 'history/sun.sun': testHistory([[25, 500]], until) };
+    const config = { entities: ['sensor.a', 'sun.sun'], show: { graph: 'bar' } };
+    const marks = marksOf(drawCard(miniGraphCard(config, seriesContext({ entities }, fetched)), 500));
+    return marks.flatMap(({ shapes }) => shapes.map(([corner]) => corner!.x));
+  };
+  expect(placesWith(TEST_NOW)).toHaveLength(24);
+  expect(placesWith(TEST_NOW - 30 * 60_000)).toEqual(placesWith(TEST_NOW));
 });

@@ -14,14 +14,14 @@ import { derived } from '../series/history-points';
 import { mapSurfaces } from '../stack/surfaces';
 import { miniGraphSchema, type MiniGraphConfig } from './config';
 import { miniGraphHeader } from './header';
-import { edgesAt, readTrack, valueText, type Track } from './tracks';
+import { edgesAt, readTracks, valueText, type Track } from './tracks';
 
 /** The card's heights and line widths are in units of which its graph is this wide. */
 const DESIGN_WIDTH = 500;
 const LEAST_GRAPH_HEIGHT = 44;
 
 export const miniGraphCard: CardKind = defineCard(miniGraphSchema, (config, context) => {
-  const tracks = config.entities.map((_, at) => readTrack(context, config, at));
+  const tracks = readTracks(context, config);
   const [first, ...others] = tracks.filter((track) => !!track);
   // The card itself draws nothing then, and a graph that lacks a line would look complete.
   const missing = config.entities.find((_, at) => !tracks[at]);

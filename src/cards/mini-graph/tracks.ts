@@ -4,6 +4,7 @@ import { numberText } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { isEntityId, textAttribute, type EntityState } from '@/home-assistant/entity';
+import { max } from '@/libraries/d3-array';
 import { startOfUnit } from '@/scene/chart/calendar';
 import type { Thresholds, TimeSpan } from '@/scene/chart/chart';
 import { thresholdColor } from '@/scene/chart/paint';
@@ -66,19 +67,33 @@ function plotted({ state_map: states = [] }: MiniGraphConfig, recorded: unknown)
   return index >= 0 ? index : recordedNumber(recorded);
 }
 
-export function readTrack(context: CardContext, config: MiniGraphConfig, index: number): Track | undefined {
-  const { home, theme, locale, now } = context;
-  const entry = config.entities[index];
-  if (!entry || !isEntityId(entry.entity)) return undefined;
-  const { attribute } = entry;
-  const needsHistory = !entry.fixed_value && (index === 0 || entry.show_graph !== false);
+/** Undefined for an entity that the server lacks. */
+export function readTracks(context: CardContext, config: MiniGraphConfig): (Track | undefined)[] {
+  const { home, locale, now } = context;
   const hours =
     config.group_by === 'date'
       ? Math.ceil(config.hours_to_show / 24) * 24 + 1
       : Math.ceil(config.hours_to_show);
-  const resource = needsHistory
-    ? entityHistory(entry.entity, lastHours(now, hours), attribute ? [attribute] : [])
-    : undefined;
+  const resources = config.entities.map(({ entity, attribute, ...entry }, at) =>
+    isEntityId(entity) && !entry.fixed_value && (at === 0 || entry.show_graph !== false)
+      ? entityHistory(entity, lastHours(now, hours), attribute ? [attribute] : [])
+      : undefined,
+  );
+  // Another widget may have renewed one series, and bars of different buckets would lie on one another.
+  const fetchedAt = max(resources, (resource) => resource && home.read(resource)?.until) ?? now;
+  const edges = edgesAt(config, fetchedAt, locale.timeZone);
+  return resources.map((resource, index) => readTrack(context, config, { index, resource, edges }));
+}
+
+function readTrack(
+  context: CardContext,
+  config: MiniGraphConfig,
+  { index, resource, edges }: { index: number; resource: Track['resource']; edges: number[] },
+): Track | undefined {
+  const { home, theme, now } = context;
+  const entry = config.entities[index];
+  if (!entry || !isEntityId(entry.entity)) return undefined;
+  const { attribute } = entry;
   const history = resource && home.read(resource);
   const entity = readEntity(context, entry.entity);
   if (!entity) return undefined;
@@ -86,7 +101,6 @@ export function readTrack(context: CardContext, config: MiniGraphConfig, index: 
   const present = attribute ? attributeAt(entity.attributes, attribute) : entity.state;
   const value = plotted(config, present);
   const until = history?.until ?? now;
-  const edges = edgesAt(config, until, locale.timeZone);
   const aggregate = entry.aggregate_func ?? config.aggregate_func ?? 'avg';
   const series = (samples: Sample[]): Pick<Track, 'samples' | 'buckets'> => ({
     samples,
