@@ -52,7 +52,16 @@ function shapesOf({ series, bars, place }: BarLayer, places: number, { x, y, hei
     const key = `${column}/${value < 0}`;
     const rival = shapes.get(key);
     if (rival && (value < 0 ? rival.head >= head : rival.head <= head)) return;
-    shapes.set(key, { left: column * THINNEST, width: THINNEST, foot, head, rounded: false, color });
+    // A period of a little over one column skips one now and then, which would look like missing data.
+    const columns = places > 1 ? 1 : Math.max(1, Math.floor((left + period) / THINNEST) - column);
+    shapes.set(key, {
+      left: column * THINNEST,
+      width: columns * THINNEST,
+      foot,
+      head,
+      rounded: false,
+      color,
+    });
   });
   return [...shapes.values()];
 }

@@ -121,6 +121,13 @@ describe('bars', () => {
     expect(feet).toEqual(near([2, -1, 0]));
   });
 
+  test('a day of five-minute bars has no false gaps', () => {
+    const nodes = draw([bars(Array(288).fill(1), RED)], { end: 288 * HOUR });
+    const { shapes } = marksOf(nodes).find(({ path }) => path.fill === RED)!;
+    const gaps = shapes.slice(1).map((shape, at) => Math.round(shape[0]!.x - shapes[at]!.at(-1)!.x));
+    expect(new Set(gaps)).toEqual(new Set([0]));
+  });
+
   test('more bars than dp keep the tallest', () => {
     const values = Array.from({ length: 5000 }, (_, at) => (at === 2345 ? 9 : 1));
     const drawn = barValues(draw([bars(values, RED)], { end: 5000 * HOUR }), RED);

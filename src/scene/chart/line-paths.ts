@@ -62,7 +62,7 @@ export function linePaths(
   const { width, dash, thresholds, dots } = series;
   const traces = runs.map((run) => trace(corners(run, series.curve, projection), series.curve));
   const paint = thresholds ? thresholdGradient(thresholds, y, 1) : series.color;
-  const isLone = runs.length === 1;
+  const isLone = runs.length === 1 && runs[0]?.every(({ value }, _, [first]) => value === first?.value);
   const isSpeck = (run: Reading[]): boolean =>
     x((run.at(-1) as Reading).time) - x((run[0] as Reading).time) < (isLone ? LONE_DOT : SHORTEST_LINE);
   const dotted = dots ? runs.flat() : width > 0 ? runs.filter(isSpeck).flat() : [];
