@@ -72,6 +72,15 @@ describe('requests', () => {
     ]);
   });
 
+  test('the token stays off a path that climbs out of the API', async () => {
+    const paths = ['/api/../a.png', '/api/%2E%2e/b.png', '/api/..%2fc.png', '/api/d..e.png'];
+    const { phone, server } = await homeWith(paths.map(file), sending(small));
+    await phone.addWidget();
+    const signed = server.requests.filter(({ headers }) => headers.authorization);
+    expect(server.requests).toHaveLength(4);
+    expect(signed.map(({ path }) => path)).toEqual(['/api/d..e.png']);
+  });
+
   test('a redirect to another origin gets nothing', async () => {
     const stranger = await startServer(sending(small));
     const { phone, server } = await homeWith([camera], (_, response) =>
@@ -106,6 +115,12 @@ describe('what reaches the decoder', () => {
     expect([...phone.disk.files.keys()]).toEqual(shown(phone, widget));
   });
 
+  test('a picture that a camera has padded is shown', async () => {
+    const padded = Buffer.concat([await flatPicture(320, 180, 'jpeg'), Buffer.alloc(64)]);
+    const { phone } = await homeWith([camera], sending(padded));
+    expect(await sizesShown(phone, await phone.addWidget())).toEqual([[320, 180]]);
+  });
+
   test('a photo that was taken upright is shown upright, though taller than the page', async () => {
     const photo = await sharp(await flatPicture(400, 200, 'jpeg'))
       .withMetadata({ orientation: 6 })
@@ -125,6 +140,7 @@ describe('what reaches the decoder', () => {
     ['SVG', () => sending(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'))],
     ['TIFF', async () => sending(await sharp(small).tiff().toBuffer())],
     ['a login page', () => sending(Buffer.from('<html>Sign in</html>'))],
+    ['a file that is half written', () => sending(small.subarray(0, small.length / 2))],
     ['nothing', () => sending(Buffer.alloc(0))],
     ['a stream without an end', () => endless],
     [

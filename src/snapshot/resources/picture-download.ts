@@ -34,6 +34,8 @@ const TILE_KEEP_MS = 7 * 24 * HOUR_MS;
 const TILE_PIXELS = 512;
 /** Everything else on a server is public. */
 const NEEDS_TOKEN = /^\/(api|media)\//;
+/** Such a path may lead out of those folders, to another app behind the same proxy. */
+const CLIMBS = /(\.|%2e){2}([/\\]|%2f|%5c|$)/i;
 
 const resolvedMedia = z.object({ url: z.string() });
 
@@ -84,7 +86,7 @@ async function askServer({ path: named, width }: PictureRequest, source: Source)
   const reply = await requestServer(account.baseUrl, sized(path, width), {
     ...DOWNLOAD,
     headers: credentials.headers,
-    token: NEEDS_TOKEN.test(path) ? credentials.token : undefined,
+    token: NEEDS_TOKEN.test(path) && !CLIMBS.test(bare) ? credentials.token : undefined,
   });
   if (reply.status === 401) noteRejectedPath(account.id, bare);
   return reply;

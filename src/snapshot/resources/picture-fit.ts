@@ -11,6 +11,11 @@ export interface FittedPicture {
 
 /** What every Android version's `BitmapFactory` reads. */
 const DECODABLE = ['jpg', 'png', 'gif', 'webp', 'bmp'];
+const LAST_BYTES: Record<string, number[]> = {
+  jpg: [0xff, 0xd9],
+  png: [0xae, 0x42, 0x60, 0x82],
+  gif: [0x3b],
+};
 /** Every draw of a widget decodes each of its pictures whole, at four bytes a pixel. */
 export const MOST_STORED_PIXELS = 2_000_000;
 /** Small pictures are cropped to squares, which a wide one must still fill. */
@@ -33,7 +38,7 @@ export async function fitPicture(bytes: Uint8Array, shownWidth: number): Promise
 
   const wanted = Math.max(shownWidth / width, Math.min(shownWidth, LARGEST_THUMBNAIL) / height);
   // The widget's decoder ignores a photo's orientation.
-  if (wanted >= TOLERATED_SCALE && pixels <= MOST_STORED_PIXELS && orientation <= 1)
+  if (wanted >= TOLERATED_SCALE && pixels <= MOST_STORED_PIXELS && orientation <= 1 && hasItsEnd(bytes, type))
     return { bytes, width, height };
 
   const scale = Math.min(1, wanted, Math.sqrt(MOST_STORED_PIXELS / pixels));
@@ -44,4 +49,13 @@ export async function fitPicture(bytes: Uint8Array, shownWidth: number): Promise
   );
   lastShrinking = shrinking.catch(() => undefined);
   return { bytes: await shrinking, ...size };
+}
+
+/**
+ * A snapshot can be served while it is being written. Some cameras end sound pictures oddly too, so it is
+ * left to the decoder to tell them apart.
+ */
+function hasItsEnd(bytes: Uint8Array, type: string): boolean {
+  const end = LAST_BYTES[type] ?? [];
+  return end.every((byte, at) => bytes[bytes.length - end.length + at] === byte);
 }
