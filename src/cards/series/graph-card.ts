@@ -7,8 +7,8 @@ import type { Card, CardContext } from '../card';
 import { placed, type Block } from '../parts/block';
 import { cardTitle } from '../parts/card-title';
 import { controlArea } from '../parts/control';
+import { roomOnPage } from '../parts/page-room';
 import { cardSurface } from '../parts/surface';
-import { CARD_GAP } from '../stack/container';
 import { legend, type LegendEntry } from './legend';
 
 /** One chart of a card, with its legend. */
@@ -33,8 +33,6 @@ const GAP = 10;
 const LEGEND_LINES = 54;
 /** Under this height a card saves on its header. */
 const TIGHT = 190;
-/** No section on a page this low has a background, whose padding takes from the page. */
-const LOW_PAGE = 104;
 const LEAST_PANEL = 24;
 
 /** The height of the frontend's charts. */
@@ -55,10 +53,6 @@ export function titleHeader({ theme }: CardContext, title: string | undefined): 
   };
 }
 
-function roomOnPage({ page }: CardContext): number {
-  return page ? Math.max(Math.min(page.height, LOW_PAGE), page.height - 2 * CARD_GAP) : Infinity;
-}
-
 /** A header above charts, which share whatever height the card is given. */
 export function graphCard(context: CardContext, parts: GraphCardParts): Card {
   const { header, panels, body, flush, ...sizing } = parts;
@@ -70,7 +64,7 @@ export function graphCard(context: CardContext, parts: GraphCardParts): Card {
   const wishOf = (panel: Panel, width: number): number =>
     panel.height(width - 2 * side) + legendOf(panel, width).height;
   // Pages break between charts, so each of several must fit one. A single chart is fitted by the layout.
-  const mostRoom = panels.length > 1 ? roomOnPage(context) - GAP : Infinity;
+  const mostRoom = context.page && panels.length > 1 ? roomOnPage(context.page) - GAP : Infinity;
   const ownTop = (width: number): Block => topOf(width, mostRoom < TIGHT);
   const wishes = (width: number): number[] =>
     panels.map((panel, at) => {

@@ -3,11 +3,13 @@ import { stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
 import { sum } from '@/libraries/d3-array';
 import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
-import { rect, whole } from '@/scene/shapes';
+import { group, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
+import { scaled } from '@/scene/transform';
 import type { Card, CardContext } from '../card';
 import { controlArea } from '../parts/control';
+import { roomOnPage } from '../parts/page-room';
 import { cardSurface } from '../parts/surface';
 import { spokenControl } from '../picture/spoken-control';
 import { currentTemperature } from './facts';
@@ -17,6 +19,8 @@ export interface Block {
   height: number;
   /** It can be drawn this low when the card is short. */
   least?: number;
+  /** A page never ends with it. */
+  keepWithNext?: boolean;
   draw(area: Rect): SceneNode[];
 }
 
@@ -31,6 +35,8 @@ export interface WeatherParts {
 
 const PADDING = 12;
 const GAP = 8;
+/** A card that would have to shrink further goes over several pages. */
+const LEAST_SCALE = 0.6;
 
 export function weatherLayout(context: CardContext, parts: WeatherParts): Card {
   const { theme } = context;
@@ -40,15 +46,57 @@ export function weatherLayout(context: CardContext, parts: WeatherParts): Card {
     .flat()
     .join(', ');
   const control = spokenControl(context, parts.tapAction, { entityId: entity.entityId, name, state });
-  const height = Math.max(56, 2 * PADDING + sum(blocks, (block) => block.height + GAP) - GAP);
+  const height = Math.max(56, heightOf(blocks.map((block) => block.height)));
+  const framed = (size: Size, content: SceneNode[]): SceneNode[] => [
+    cardSurface(size, { ...theme, card: parts.backdrop ?? theme.card }),
+    ...content,
+    ...controlArea(whole(size), control, theme.cardRadius),
+  ];
   return {
     masonrySize: Math.ceil(height / 50),
     height: () => height,
-    draw: (size) => [
-      cardSurface(size, { ...theme, card: parts.backdrop ?? theme.card }),
-      ...stacked(blocks, size),
-      ...controlArea(whole(size), control, theme.cardRadius),
-    ],
+    draw: (size) => framed(size, stacked(blocks, size)),
+    forPage(page) {
+      const room = roomOnPage(page);
+      if (room >= LEAST_SCALE * height) return undefined;
+      const paged = inPages(blocks, room);
+      return { ...paged, draw: (size) => framed(size, paged.draw(size)) };
+    },
+  };
+}
+
+function heightOf(heights: number[]): number {
+  return 2 * PADDING + sum(heights) + GAP * (heights.length - 1);
+}
+
+/** As many blocks on each page as fit there, with breaks between the pages. */
+function inPages(blocks: Block[], room: number): Card {
+  const pages: Block[][] = [];
+  for (const block of blocks) {
+    const last = pages.at(-1);
+    const fits = last && heightOf([...last, block].map((each) => each.height)) <= room;
+    if (fits || last?.at(-1)?.keepWithNext) last.push(block);
+    else pages.push([block]);
+  }
+  const heights = pages.map((page) => Math.min(room, heightOf(page.map((block) => block.height))));
+  const tops = heights.map((_, at) => sum(heights.slice(0, at)));
+  return {
+    height: () => sum(heights),
+    breaks: () => tops.slice(1),
+    draw: ({ width }) =>
+      pages.map((page, at) => {
+        const area = rect(0, tops[at] ?? 0, width, heights[at] ?? 0);
+        const leasts = page.map((block) => block.least ?? block.height);
+        // What is still too tall is drawn smaller. A single block gives up its padding first.
+        const factor = Math.min(
+          1,
+          area.height / (page.length > 1 ? heightOf(leasts) + 1 : sum(leasts) + GAP),
+        );
+        return group(
+          area,
+          scaled(stacked(page, { width: width / factor, height: area.height / factor }), factor),
+        );
+      }),
   };
 }
 
@@ -71,7 +119,11 @@ function stacked(blocks: Block[], size: Size): SceneNode[] {
 
 export function titleBlock(theme: Theme, title: string | undefined): Block | undefined {
   if (!title?.trim()) return undefined;
-  return { height: 24, draw: (area) => [text(area, title, { size: 16, weight: 500, color: theme.text })] };
+  return {
+    height: 24,
+    keepWithNext: true,
+    draw: (area) => [text(area, title, { size: 16, weight: 500, color: theme.text })],
+  };
 }
 
 /** Holds the place of a forecast that is on its way, or that the provider does not give. */

@@ -18,6 +18,7 @@ export interface Outlook {
 const FEATURES: Record<ForecastType, number> = { daily: 1, hourly: 2, twice_daily: 4 };
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
+const SLOT_MS: Record<ForecastType, number> = { daily: DAY_MS, hourly: HOUR_MS, twice_daily: DAY_MS / 2 };
 
 export const BY_DAY: ForecastType[] = ['daily', 'twice_daily', 'hourly'];
 export const BY_HOUR: ForecastType[] = ['hourly', 'twice_daily', 'daily'];
@@ -33,7 +34,9 @@ export function readOutlook(
   const { slots = [], fetchedAt = 0 } = context.home.read(forecast(entity.entityId, type)) ?? {};
   // While the widget is offline, the slots that have passed give way to those that follow.
   const isOld = context.now - fetchedAt > HOUR_MS;
-  const ahead = slots.filter((_, at) => !isOld || (slots[at + 1]?.time ?? Infinity) > context.now);
+  const ahead = slots.filter(
+    ({ time }, at) => !isOld || (slots[at + 1]?.time ?? time + SLOT_MS[type]) > context.now,
+  );
   const isNight = ({ time, is_daytime }: ForecastSlot): boolean =>
     is_daytime === undefined ? type === 'hourly' && isNightAt(context, time) : !is_daytime;
   return { type, slots: ahead.map((slot) => ({ ...slot, isNight: isNight(slot) })) };

@@ -61,6 +61,8 @@ export const weatherForecastCard: CardKind = defineCard(schema, (config, context
   const blocks = [(!forecast || config.show_current !== false) && current, forecast];
   return {
     ...weatherLayout(context, { entity, name, blocks, tapAction: config.tap_action }),
+    // Its least rows let it fit a low page whole.
+    forPage: undefined,
     ...sizing(config),
   };
 });

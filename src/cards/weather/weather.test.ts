@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { pairs } from '@/libraries/d3-array';
 import { contains } from '@/scene/areas';
 import { rect } from '@/scene/shapes';
 import { lightTheme } from '@/scene/theme';
@@ -81,6 +82,38 @@ test('a stored forecast moves on while the widget is offline', () => {
     { now: TEST_NOW + 3.5 * HOUR },
   );
   expect(shown.slice(0, 2)).toEqual(['15:00', '3°']);
+});
+
+test('a stored forecast ends with its last day', () => {
+  const after = (days) =>
+    texts(
+      'weather-forecast',
+      { forecast_type: 'daily', show_current: false },
+      { now: TEST_NOW + days * 24 * HOUR },
+    );
+  expect(after(6.5)).toContain('26°');
+  expect(after(20)).toEqual(['No forecast']);
+});
+
+test.each(['custom:weather-card', 'custom:weather-chart-card', 'custom:clock-weather-card'])(
+  'low pages break %s between its parts',
+  (type) => {
+    for (const page of [80, 112]) {
+      const paged = card(type).forPage({ width: 164, height: page });
+      const parts = pairs<number>([0, ...paged.breaks(164), paged.height(164)]);
+      const lines = nodesOf(drawCard(paged, 164), 'text');
+      expect(lines.map(({ text }) => text)).toContain('21°');
+      expect(parts.filter(([top, bottom]) => bottom - top > page)).toEqual([]);
+      const isCut = ({ y, height }) => !parts.some(([top, bottom]) => y >= top && y + height <= bottom);
+      expect(lines.filter(isCut)).toEqual([]);
+    }
+  },
+);
+
+test('a title is not left alone on a low page', () => {
+  const paged = card('custom:clock-weather-card', { title: 'Outside' }).forPage({ width: 164, height: 80 });
+  const first = nodesOf(drawCard(paged, 164), 'text').filter(({ y }) => y < paged.breaks(164)[0]);
+  expect(first.map(({ text }) => text)).toEqual(['Outside', 'Sunny', '18', '°C']);
 });
 
 test('a forecast that the entity lacks is not asked for', () => {
