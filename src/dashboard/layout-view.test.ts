@@ -32,6 +32,17 @@ describe('a sections view', () => {
     ).toBe('');
   });
 
+  test.each([
+    ['has no cards', { cards: [] }, 'A B'],
+    ['has no cards and spans both columns', { column_span: 2 }, 'A B'],
+    ['has no cards and is hidden', { cards: [], visibility: isOff }, 'AB'],
+    ['has only hidden cards', { cards: tiles('X', { visibility: isOff }) }, 'AB'],
+  ])('places two columns around a section that %s', (_, between, expected) => {
+    const view = { sections: [{ cards: tiles('A') }, between, { cards: tiles('B') }] };
+    expect(rows(view, { width: 734 })).toBe(expected);
+    expect(laidOut(view).map(({ y }) => y)).toEqual([0, 80]);
+  });
+
   test('puts its sidebar after the content where there is one column', () => {
     const view = { sections: [{ cards: tiles('A') }], sidebar: { sections: [{ cards: tiles('S') }] } };
     expect([rows(view), rows(view, WIDE)]).toEqual(['A S', 'AS']);

@@ -21,10 +21,19 @@ const backgroundSchema = z.object({ color: rawField, opacity: numberField });
 
 /** A section's visible cards, which are none if it is hidden itself. */
 export function sectionCards(config: RawConfig, context: CardContext): Card[] {
-  if (config.disabled === true || !conditionsMet(config.visibility, context)) return [];
+  if (!isVisible(config, context)) return [];
   const heading = config.title ? [{ type: 'heading', heading: config.title }] : [];
   const inside = themedContext(config, context);
   return [...resolveAll(heading, inside), ...resolveAll(config.cards, inside)];
+}
+
+/** A section without cards keeps its place among the columns, unlike one whose cards are all hidden. */
+export function isSpacer(config: RawConfig, context: CardContext): boolean {
+  return listOf(config.cards).length === 0 && isVisible(config, context);
+}
+
+function isVisible({ disabled, visibility }: RawConfig, context: CardContext): boolean {
+  return disabled !== true && conditionsMet(visibility, context);
 }
 
 export function section(

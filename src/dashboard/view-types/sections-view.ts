@@ -2,7 +2,7 @@ import type { Card, CardArea, CardContext, RawConfig } from '@/cards/card';
 import { conditionsMet } from '@/cards/conditions';
 import { isRecord, numberField } from '@/cards/fields';
 import { clamp, placeCells, rowTops } from '@/cards/grid/placement';
-import { section, sectionBackdrop, sectionCards } from '@/cards/grid/section';
+import { isSpacer, section, sectionBackdrop, sectionCards } from '@/cards/grid/section';
 import { centredColumns } from '@/cards/layout-card/columns';
 import { stacked } from '@/cards/stack/arrangements';
 import { CARD_GAP, shifted } from '@/cards/stack/container';
@@ -42,7 +42,10 @@ export function sectionsView(view: RawConfig, context: CardContext, options: Lay
   );
   const shown = chosen
     .map((each) => ({ ...each, cards: sectionCards(each.config, context) }))
-    .filter(({ cards }) => cards.length > 0);
+    .filter(
+      ({ cards, config, inSidebar }) =>
+        cards.length > 0 || (context.viewColumns > 1 && !inSidebar && isSpacer(config, context)),
+    );
   const side = shown.filter(({ inSidebar }) => inSidebar);
   const main = shown.filter(({ inSidebar }) => !inSidebar);
   const wanted = main.reduce((sum, { config }) => sum + spanOf(config.column_span), side.length > 0 ? 1 : 0);
@@ -52,7 +55,10 @@ export function sectionsView(view: RawConfig, context: CardContext, options: Lay
     section(cards, {
       span,
       fullWidth: options.fullWidth,
-      backdrop: options.pageHeight < LOWEST_WITH_BACKDROPS ? undefined : sectionBackdrop(config, context),
+      backdrop:
+        cards.length === 0 || options.pageHeight < LOWEST_WITH_BACKDROPS
+          ? undefined
+          : sectionBackdrop(config, context),
     });
 
   // The frontend has a switch between content and sidebar on a phone. Here the sidebar follows.
@@ -74,7 +80,8 @@ export function sectionsView(view: RawConfig, context: CardContext, options: Lay
   });
   // Beside a section with a background, the others move down so that their cards line up.
   const paddedRows = new Set(sized.flatMap(({ card, row }) => (card.backdrop ? row : [])));
-  const placed = sized.map((each) => {
+  const filled = sized.filter((_, at) => flowing[at]?.cards.length);
+  const placed = filled.map((each) => {
     const drop = paddedRows.has(each.row) && !each.card.backdrop ? CARD_GAP : 0;
     return { ...each, drop, height: each.ownHeight + 2 * drop };
   });
