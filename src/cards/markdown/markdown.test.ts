@@ -30,6 +30,16 @@ describe('markdown', () => {
     ).toEqual(['5 < 6 °C']);
   });
 
+  test.each([
+    ['> [!WARNING]\n> Frost', ['Frost'], ['alert-outline']],
+    ['> [!tip] Air the room', ['Air the room'], ['checkbox-marked-circle-outline']],
+    ['> [!CAUTION]\n>\n> Leak', ['Leak'], ['alert-circle-outline']],
+    ['> [!OTHER] Words', ['[!OTHER] Words'], []],
+  ])('the quote %j is an alert only with a known mark', (content, words, icons) => {
+    expect(texts(content)).toEqual(words);
+    expect(nodesOf(draw(content), 'icon').map(({ name }) => name)).toEqual(icons);
+  });
+
   test('lists are numbered from their start, and tasks have boxes', () => {
     expect(texts('3. a\n4. b')).toEqual(['3.', 'a', '4.', 'b']);
     expect(nodesOf(draw('- [x] a\n- [ ] b'), 'icon').map(({ name }) => name)).toEqual([

@@ -1,8 +1,26 @@
 import { Marked } from 'marked';
+import { lookUp } from '@/entities/lookup';
 import { DomHandler, Parser, type ChildNode } from '@/libraries/html';
 import { LIMITS } from '@/limits';
+import type { AlertType } from '../parts/alert';
 
-const markdown = new Marked({ gfm: true, breaks: true });
+const CALLOUTS: Record<string, AlertType> = {
+  caution: 'error',
+  important: 'info',
+  note: 'info',
+  tip: 'success',
+  warning: 'warning',
+};
+
+const markdown = new Marked({
+  gfm: true,
+  breaks: true,
+  renderer: {
+    blockquote({ tokens }) {
+      return quoted(this.parser.parse(tokens));
+    },
+  },
+});
 /** The Markdown parser recurses for each of these marks at the start of a line. */
 const DEEP_MARKS = new RegExp(
   `^((?:[ \\t]{0,3}(?:>|[*+-] |\\d{1,9}[.)] )){${LIMITS.markdownDepth}})[ \\t>*+\\d.)-]+`,
@@ -28,4 +46,13 @@ export function readMarkdown(source: string): ChildNode[] {
   const handler = new ShallowHandler();
   new Parser(handler, { recognizeSelfClosing: true }).end(markdown.parse(bounded, { async: false }));
   return handler.root.children;
+}
+
+/** A quote that opens with a mark such as "[!TIP]" is an alert. */
+function quoted(html: string): string {
+  const [mark = '', word = ''] = /^<p>\[!(\w+)\]\s*(?:<br>)?/.exec(html) ?? [];
+  const type = lookUp(CALLOUTS, word.toLowerCase());
+  return type
+    ? `<ha-alert alert-type="${type}"><p>${html.slice(mark.length)}</ha-alert>`
+    : `<blockquote>${html}</blockquote>`;
 }
