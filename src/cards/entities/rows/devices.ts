@@ -72,9 +72,10 @@ export const numberRow: ContentOf = (subject) => {
   return { end: endFor(subject, amountSteppers(subject, [amount])) };
 };
 
-export const selectRow: ContentOf = (subject) => ({
-  end: endFor(subject, choiceSelect(subject, SELECT_OPTION)),
-});
+export const selectRow: ContentOf = (subject) => {
+  const isAvailable = subject.entity.state !== 'unavailable';
+  return { end: endFor(subject, isAvailable ? choiceSelect(subject, SELECT_OPTION) : undefined) };
+};
 
 export const mediaPlayerRow: ContentOf = (subject) => {
   const { s, entity } = subject;

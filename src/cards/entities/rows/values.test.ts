@@ -23,6 +23,7 @@ test.each([
   ['climate', 'dry', { target_humidity_low: 30, target_humidity_high: 50 }, ['Dry 30%–50%']],
   ['humidifier', 'on', { mode: 'sleep', humidity: 45 }, ['On 45%', 'Sleep']],
   ['number', '21.25', { min: 0, max: 1000, step: 1, mode: 'box' }, ['21.25']],
+  ['select', 'unavailable', { options: ['Low', 'High'] }, ['Unavailable']],
   ['media_player', 'playing', { media_title: 'Pilot', app_name: 'Player' }, ['Player']],
   [
     'media_player',
