@@ -18,6 +18,7 @@ export type TimeFormat = z.output<typeof formatType>;
 
 const LONG_DATE = { year: 'numeric', month: 'long', day: 'numeric' } as const;
 const NUMERIC_DATE = { year: 'numeric', month: 'numeric', day: 'numeric' } as const;
+const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
 
 /** Milliseconds since the epoch. A time without a zone is taken as the phone's, as a browser does. */
 export function parseTime(value: unknown): number | undefined {
@@ -26,12 +27,13 @@ export function parseTime(value: unknown): number | undefined {
   return Number.isNaN(time) ? undefined : time;
 }
 
-function clock(locale: Locale): Intl.DateTimeFormatOptions {
+/** Beside a long date, and with seconds, the frontend gives a 24-hour clock two digits for the hour. */
+function paddedClock(locale: Locale): Intl.DateTimeFormatOptions {
   return { hour: locale.hour12 ? 'numeric' : '2-digit', minute: '2-digit' };
 }
 
 export function dateTimeText(locale: Locale, time: number, seconds?: '2-digit'): string {
-  return formatDate(locale, time, { ...LONG_DATE, ...clock(locale), second: seconds });
+  return formatDate(locale, time, { ...LONG_DATE, ...paddedClock(locale), second: seconds });
 }
 
 /** "2020-01-01", "07:30:00" or both, which name no zone and so are never shifted. */
@@ -39,7 +41,8 @@ export function wallClockText(locale: Locale, value: string): string | undefined
   const [, date, time] = /^(\d{4}-\d\d-\d\d)? ?(\d\d:\d\d(?::\d\d)?)?$/.exec(value) ?? [];
   const moment = Date.parse(`${date ?? '2000-01-01'}T${time ?? '00:00'}Z`);
   if (!(date || time) || Number.isNaN(moment)) return undefined;
-  return formatDate(locale, moment, { ...(date && LONG_DATE), ...(time && clock(locale)), timeZone: 'UTC' });
+  const clock = date ? paddedClock(locale) : CLOCK;
+  return formatDate(locale, moment, { ...(date && LONG_DATE), ...(time && clock), timeZone: 'UTC' });
 }
 
 /** A moment as a card's `time_format` asks: a type, or a type with a style. */
@@ -59,10 +62,14 @@ export function timeText(
     case 'date':
       return formatDate(locale, time, style === 'short' ? NUMERIC_DATE : LONG_DATE);
     case 'time':
-      return formatDate(locale, time, { ...clock(locale), second: style === 'long' ? '2-digit' : undefined });
+      return formatDate(
+        locale,
+        time,
+        style === 'long' ? { ...paddedClock(locale), second: '2-digit' } : CLOCK,
+      );
     case 'datetime':
       return style === 'short'
-        ? formatDate(locale, time, { ...NUMERIC_DATE, ...clock(locale) })
+        ? formatDate(locale, time, { ...NUMERIC_DATE, ...CLOCK })
         : dateTimeText(locale, time);
   }
 }
