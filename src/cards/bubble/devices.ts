@@ -5,7 +5,7 @@ import { playerCommands } from '../adapters/player-commands';
 import { amountStepper } from '../controls/amounts';
 import { commandButton, commandButtons, type Commands } from '../controls/commands';
 import { temperatureTargets } from '../controls/domains/climate';
-import { motorCommands, tiltCommands } from '../controls/domains/cover';
+import { motorCommands, plainMotorIcons, tiltCommands } from '../controls/domains/cover';
 import type { Button } from '../controls/model';
 import type { Subject } from '../controls/subject';
 import { flagField, numberField, recordField, textField } from '../fields';
@@ -95,7 +95,7 @@ export const coverBubble = defineBubble(
     };
     return {
       iconName: entity.state === 'closed' ? options.icon_close : options.icon_open,
-      own: coverButtons(subject, motorCommands(entity), {
+      own: coverButtons(subject, motorCommands(entity, plainMotorIcons(entity)), {
         open: { icon: options.icon_up, service: options.open_service },
         stop: { service: options.stop_service },
         close: { icon: options.icon_down, service: options.close_service },

@@ -7,7 +7,7 @@ import { choiceSelect } from '../controls/choices';
 import { commandButtons } from '../controls/commands';
 import { alarmCommands } from '../controls/domains/alarm';
 import { humidityTarget, HVAC_MODE, temperatureTargets } from '../controls/domains/climate';
-import { motorCommands, positionAmount, tiltAmount } from '../controls/domains/cover';
+import { motorCommands, plainMotorIcons, positionAmount, tiltAmount } from '../controls/domains/cover';
 import { FAN_DIRECTION, fanOscillation, fanSpeed } from '../controls/domains/fan';
 import { numberAmount, SELECT_OPTION } from '../controls/domains/helpers';
 import { brightnessSlider, colorSlider, colorTemperatureSlider } from '../controls/domains/light';
@@ -88,7 +88,8 @@ export const coverCard = defineEntityCard(
     toggles: true,
     state: usualState(subject),
     controls: [
-      options.show_buttons_control && commandButtons(subject, motorCommands(subject.entity)),
+      options.show_buttons_control &&
+        commandButtons(subject, motorCommands(subject.entity, plainMotorIcons(subject.entity))),
       options.show_position_control && amountControl(subject, positionAmount(subject.entity)),
       options.show_tilt_position_control && amountControl(subject, tiltAmount(subject.entity)),
     ],

@@ -1,5 +1,6 @@
 import { stateColor } from '@/entities/color';
 import { deviceClassOf } from '@/entities/domains';
+import { lookUp } from '@/entities/lookup';
 import { domainOf, numberAttribute, supports, type EntityState } from '@/home-assistant/entity';
 import * as z from '@/libraries/zod';
 import { amountSlider, amountText, type Amount } from '../amounts';
@@ -15,21 +16,36 @@ const SIDEWAYS = ['awning', 'curtain', 'door', 'gate'];
 const USUAL_FAVORITES = [0, 25, 75, 100];
 const PERCENT = { min: 0, max: 100, step: 1 };
 
-function motorIcons(entity: EntityState): [open: string, close: string] {
+type MotorIcons = [open: string, close: string];
+
+const CLASS_ICONS: Record<string, MotorIcons> = {
+  awning: ['arrow-down', 'arrow-up'],
+  door: ['door-open', 'door-closed'],
+  gate: ['gate-open', 'gate'],
+};
+
+function motorIcons(entity: EntityState): MotorIcons {
+  return lookUp(CLASS_ICONS, deviceClassOf(entity)) ?? plainMotorIcons(entity);
+}
+
+/** Custom cards tell only whether a cover moves sideways. */
+export function plainMotorIcons(entity: EntityState): MotorIcons {
   if (domainOf(entity.entityId) === 'valve') return ['valve-open', 'valve-closed'];
   return SIDEWAYS.includes(deviceClassOf(entity) ?? '')
     ? ['arrow-expand-horizontal', 'arrow-collapse-horizontal']
     : ['arrow-up', 'arrow-down'];
 }
 
-export function motorCommands(entity: EntityState): Commands {
+export function motorCommands(
+  entity: EntityState,
+  [openIcon, closeIcon]: MotorIcons = motorIcons(entity),
+): Commands {
   const noun = domainOf(entity.entityId);
   const position = numberAttribute(entity, 'current_position');
   const canMove = (moving: string, endState: string, endPosition: number): boolean =>
     isAssumed(entity) ||
     (entity.state !== moving &&
       (position === undefined ? entity.state !== endState : position !== endPosition));
-  const [openIcon, closeIcon] = motorIcons(entity);
   return {
     open: {
       icon: openIcon,
