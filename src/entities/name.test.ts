@@ -56,8 +56,9 @@ test.each([
   ['socket - iPhone', 'iPhone'],
   ['Sockets', 'Sockets'],
   ['Socket', 'Socket'],
-])('the entity part of "%s" is "%s"', (name, own) => {
-  expect(entityName(homeWith({ name }), sensor('x'), { type: 'entity' })).toBe(own);
+])('the entity part of "%s" is "%s" on an older server, and whole on a recent one', (name, own) => {
+  expect(entityName(homeWith({ name }, false), sensor('x'), { type: 'entity' })).toBe(own);
+  expect(entityName(homeWith({ name }), sensor('x'), { type: 'entity' })).toBe(name);
 });
 
 test('an entity without a friendly name goes by its id', () => {

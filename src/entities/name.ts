@@ -68,8 +68,8 @@ function partText(home: Home, entity: EntityState, part: NamePart, namesDevice: 
 function ownName(home: Home, entity: EntityState, namesDevice: boolean): string | undefined {
   const display = home.display(entity.entityId);
   if (!display?.deviceId) return display?.name || friendlyName(entity);
-  const deviceName = deviceOf(home, entity.entityId)?.name;
-  const name = withoutPrefix(display.name ?? '', deviceName);
+  const { name: deviceName, lendsName } = deviceOf(home, entity.entityId) ?? {};
+  const name = lendsName ? display.name : withoutPrefix(display.name ?? '', deviceName);
   return name || (namesDevice ? undefined : (deviceName ?? friendlyName(entity)));
 }
 
