@@ -1,12 +1,13 @@
 import { tileColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
+import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import * as z from '@/libraries/zod';
 import { faded } from '@/scene/color';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { centred, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
-import { defineCard, type CardKind } from '../card';
+import { defineCard, type CardContext, type CardKind } from '../card';
 import { commandButtons } from '../controls/commands';
 import { alarmCommands } from '../controls/domains/alarm';
 import { buttonRow } from '../controls/draw/buttons';
@@ -32,7 +33,7 @@ const NARROWEST_BUTTON = 100;
 
 /** It has no keypad: a code typed on a home screen could be watched, so those buttons open the server. */
 export const alarmPanelCard: CardKind = defineCard(schema, (config, context) =>
-  subjectCard(context, config, { masonrySize: 3 }, (subject) => {
+  subjectCard(context, config, { masonrySize: masonrySizeOf(context, config.entity) }, (subject) => {
     const { entity, name } = subject;
     const { theme } = context;
     const color = tileColor(context, entity);
@@ -83,6 +84,11 @@ export const alarmPanelCard: CardKind = defineCard(schema, (config, context) =>
     return { height: (width) => HEADER_HEIGHT + rowsAt(width).length * (BUTTON_HEIGHT + PADDING), draw };
   }),
 );
+
+/** The frontend's keypad counts, so that the cards after it fall into the same columns. */
+function masonrySizeOf(context: CardContext, entityId: string): number {
+  return readEntity(context, entityId)?.attributes.code_format === 'number' ? 10 : 4;
+}
 
 function panelButtons(subject: Subject, actions: string[]): Button[] {
   const wanted =

@@ -5,7 +5,7 @@ import type { SceneNode, Size } from '@/scene/nodes';
 import { centred, rect, tapArea, whole } from '@/scene/shapes';
 import { text, type TextStyle } from '@/scene/text';
 import { defineCard, type CardKind, type GridOptions } from '../card';
-import { flagField, textField, timeZoneField } from '../fields';
+import { flagField, optional, textField, timeZoneField } from '../fields';
 import { placed, stacked, type Block } from '../parts/block';
 import { cardSurface } from '../parts/surface';
 import { clockFace } from './face';
@@ -13,7 +13,7 @@ import { clockFace } from './face';
 const schema = z.object({
   title: textField,
   clock_style: textField,
-  clock_size: z.catch(z.enum(['small', 'medium', 'large']), 'small'),
+  clock_size: optional(z.enum(['small', 'medium', 'large'])),
   time_format: textField,
   time_zone: timeZoneField,
   no_background: flagField,
@@ -35,7 +35,7 @@ const CAPTION_HEIGHT = 15;
 export const clockCard: CardKind = defineCard(schema, (config, context) => {
   const { theme, now } = context;
   const locale = clockLocale(context.locale, config);
-  const sizes = SIZES[config.clock_size];
+  const sizes = SIZES[config.clock_size ?? 'small'];
   const time = formatTime(locale, now);
   const asOf = locale.t('list.clock.asOfTime', { time });
   const isAnalog = config.clock_style === 'analog';
@@ -86,7 +86,7 @@ export const clockCard: CardKind = defineCard(schema, (config, context) => {
   };
 });
 
-function gridOf({ clock_style, clock_size, title }: ClockConfig): GridOptions {
+function gridOf({ clock_style, clock_size = 'small', title }: ClockConfig): GridOptions {
   const forTitle = title ? 1 : 0;
   if (clock_style === 'analog') {
     const [rows, min_columns] = ({ small: [2, 2], medium: [3, 5], large: [4, 6] } as const)[clock_size];

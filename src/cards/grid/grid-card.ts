@@ -1,5 +1,6 @@
+import { sumBy } from '@/libraries/es-toolkit';
 import * as z from '@/libraries/zod';
-import { defineCard, type CardArea, type CardKind } from '../card';
+import { defineCard, type Card, type CardArea, type CardKind } from '../card';
 import { flagField, numberField } from '../fields';
 import { chunks, inRows, mostAcross } from '../stack/arrangements';
 import { CARD_GAP, container, resolveAll } from '../stack/container';
@@ -8,6 +9,9 @@ import { withTitle } from '../stack/title';
 import { clamp } from './placement';
 
 const schema = z.extend(stackSchema, { columns: numberField, square: flagField });
+
+/** What a row of one, two or three squares counts in a masonry column. */
+const SQUARE_ROW_SIZES = [5, 3, 2];
 
 export const gridCard: CardKind = defineCard(schema, (config, context) => {
   const cards = resolveAll(config.cards, context);
@@ -30,5 +34,16 @@ export const gridCard: CardKind = defineCard(schema, (config, context) => {
       leastRowHeight: Math.max(side, fillsHeight ? shareOfHeight : 0),
     });
   }
-  return withTitle(container(cards, arrangement), config.title, context);
+  const size = config.square === false ? sizeOfRows(cards, wanted) : sizeOfSquares(cards.length, wanted);
+  const masonrySize = size + (config.title ? 1 : 0);
+  return withTitle({ ...container(cards, arrangement), masonrySize }, config.title, context);
 });
+
+function sizeOfRows(cards: Card[], across: number): number {
+  return sumBy(chunks(cards, across), (row) => Math.max(...row.map(({ masonrySize = 1 }) => masonrySize)));
+}
+
+/** The frontend counts a last row that is not full only in part. */
+function sizeOfSquares(count: number, across: number): number {
+  return Math.max(1, count / across) * (SQUARE_ROW_SIZES[across - 1] ?? 1);
+}

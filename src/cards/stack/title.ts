@@ -24,6 +24,8 @@ export function titleLine({ theme }: CardContext, title: string, size: number = 
   };
 }
 
+/** As in the frontend, a title adds nothing to a stack's size in a masonry column. */
 export function withTitle(card: Card, title: unknown, context: CardContext): Card {
-  return isPlainText(title) ? column([titleLine(context, title), card]) : card;
+  if (!isPlainText(title)) return card;
+  return { ...column([titleLine(context, title), card]), masonrySize: card.masonrySize };
 }
