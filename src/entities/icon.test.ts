@@ -34,3 +34,7 @@ test("the card's icon beats the registry's, the attribute's and the integration'
 test("an icon of a custom set gives way to the domain's, which needs nothing fetched", () => {
   expect(entityIcon(testContext(), testEntity('light.a', 'on'), 'hue:bulb-spot')).toBe('mdi:lightbulb');
 });
+
+test.each(['none', 'mdi:none'])('the icon "%s" is a blank', (name) => {
+  expect(entityIcon(testContext(), testEntity('light.lamp', 'on'), name)).toBe('mdi:blank');
+});
