@@ -7,7 +7,7 @@ const locale = createLocale('cs', { tags: ['cs'], hour12: false, timeZone: 'UTC'
 const shown = (format: unknown) =>
   timeText(testContext({}, { locale }), Date.parse('2026-03-04T08:05:09Z'), format);
 
-test('a 24-hour time by itself has no leading zero', () => {
+test('a time by itself has no leading zero where its language writes none', () => {
   expect([wallClockText(locale, '08:05:09'), shown('time')]).toEqual(['8:05', '8:05']);
 });
 
