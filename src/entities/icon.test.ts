@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 import { testContext, testEntity } from '@/cards/testing';
+import { icon } from '@/scene/icon';
+import { rect } from '@/scene/shapes';
 import { domainIcons, integrationIcons } from '@/snapshot/resources/icons';
 import { entityIcon } from './icon';
 
@@ -36,5 +38,6 @@ test("an icon of a custom set gives way to the domain's, which needs nothing fet
 });
 
 test.each(['none', 'mdi:none'])('the icon "%s" is a blank', (name) => {
-  expect(entityIcon(testContext(), testEntity('light.lamp', 'on'), name)).toBe('mdi:blank');
+  const chosen = entityIcon(testContext(), testEntity('light.lamp', 'on'), name);
+  expect(icon(rect(0, 0, 24, 24), chosen, '#000000').name).toBe('blank');
 });

@@ -8,9 +8,6 @@ import { lookUp } from './lookup';
 import { isNumeric } from './quantity';
 import type { Surroundings } from './surroundings';
 
-/** The frontend draws nothing for a name that it lacks, and people use this one to that end. */
-const NO_ICON = /^(mdi:)?none$/;
-
 /** An icon that the bundled font lacks, such as one of a custom set, gives way to the next choice. */
 export function entityIcon(
   { home }: Surroundings,
@@ -18,7 +15,6 @@ export function entityIcon(
   override?: string,
   state: string = entity.state,
 ): string {
-  if (override && NO_ICON.test(override)) return 'mdi:blank';
   const domain = domainOf(entity.entityId);
   const chosen = [override, home.display(entity.entityId)?.icon ?? undefined, textAttribute(entity, 'icon')];
   return (

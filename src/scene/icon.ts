@@ -5,7 +5,9 @@ import { centred } from './shapes';
 const FALLBACK = 'bookmark';
 
 function bareName(name: string): string {
-  return name.trim().replace(/^(mdi|hass):/, '');
+  const bare = name.trim().replace(/^(mdi|hass):/, '');
+  // The frontend draws nothing for a name that it lacks, and people use this one to that end.
+  return bare === 'none' ? 'blank' : bare;
 }
 
 function codePointOf(name: string): number | undefined {
