@@ -56,14 +56,14 @@ test('the licences screen covers each package in it (list a missing one in tools
     source.startsWith('/src/libraries/') ? shake(`.${source}`).sources.map((each) => `/${each}`) : source,
   );
   const bundled = new Set(sources.flatMap((source) => folder.exec(source)?.[1] ?? []));
-  expect(bundled).toContain('zod');
+  expect(bundled).toContain('valibot');
   expect(shippedPackages()).toEqual(expect.arrayContaining([...bundled]));
 });
 
 test('it holds its shaken libraries once, and only as shaken', () => {
-  const whole = /^\/node_modules\/(zod|d3-scale|htmlparser2|home-assistant-js-websocket)\//;
+  const whole = /^\/node_modules\/(valibot|d3-scale|htmlparser2|home-assistant-js-websocket)\//;
   const sources = bundle.modules.map(({ source }) => source);
-  expect(sources).toContain('/src/libraries/zod.ts');
+  expect(sources).toContain('/src/libraries/valibot.ts');
   expect(sources.filter((source) => whole.test(source))).toEqual([]);
 });
 

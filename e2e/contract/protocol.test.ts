@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import WebSocket from 'ws';
-import { z } from 'zod';
+import * as v from '@/libraries/valibot';
 import { onBothServers } from './servers';
 import { connect } from '@/home-assistant/connect';
 
@@ -71,7 +71,7 @@ onBothServers((server) => {
   ])('gives the error %s for %j', async (code, command) => {
     const outcome = command.type.startsWith('subscribe')
       ? server.session
-          .subscribe(command, z.unknown(), () => undefined)
+          .subscribe(command, v.unknown(), () => undefined)
           .then(
             (stop) => stop(),
             (error) => error.code,

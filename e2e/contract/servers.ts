@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, inject, vi } from 'vitest';
-import { z } from 'zod';
+import * as v from '@/libraries/valibot';
 import { DEMO_ACCOUNT } from '@/demo/address';
 import { createDemoHome } from '@/demo/demo-home';
 import { connect } from '@/home-assistant/connect';
@@ -64,8 +64,8 @@ export interface Server {
 export function signedInTo(kind: 'demo' | 'real'): Server {
   const server: Server = {
     ids: kind === 'demo' ? DEMO_ENTITIES : REAL_ENTITIES,
-    ask: (command) => server.session.command(command, z.unknown()),
-    firstEvent: (command) => server.session.firstEvent(command, z.unknown()),
+    ask: (command) => server.session.command(command, v.unknown()),
+    firstEvent: (command) => server.session.firstEvent(command, v.unknown()),
     refusal: (command) =>
       server.ask(command).then(
         () => undefined,

@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { z } from 'zod';
+import * as v from '@/libraries/valibot';
 import { onBothServers } from './servers';
 
 onBothServers((server) => {
@@ -24,7 +24,7 @@ onBothServers((server) => {
     await call('light.turn_off', light);
     expect(await read(light)).toMatchObject({ s: 'off', a: { brightness: null, color_mode: null } });
     const events = [];
-    await server.session.subscribe({ type: 'subscribe_entities', entity_ids: [light] }, z.any(), (event) =>
+    await server.session.subscribe({ type: 'subscribe_entities', entity_ids: [light] }, v.any(), (event) =>
       events.push(event),
     );
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { z } from 'zod';
+import * as v from '@/libraries/valibot';
 import { onBothServers } from './servers';
 
 onBothServers((server) => {
@@ -108,7 +108,7 @@ onBothServers((server) => {
 
   test('an error is silent unless it is asked for', async () => {
     const events = [];
-    await server.session.subscribe({ type: 'render_template', template: '{{ 1 + }}' }, z.any(), (event) =>
+    await server.session.subscribe({ type: 'render_template', template: '{{ 1 + }}' }, v.any(), (event) =>
       events.push(event),
     );
     await render('{{ "a later answer" }}');

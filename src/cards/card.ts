@@ -1,5 +1,5 @@
 import type { Surroundings } from '@/entities/surroundings';
-import type * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { remembered } from '@/remembered';
 import type { BoxNode, CardMark, Rect, SceneNode, Size } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
@@ -87,14 +87,14 @@ export type CardKind = (config: RawConfig, context: CardContext) => Card | null;
 export type CardFamily = Record<string, () => CardKind>;
 
 export function defineCard<Config>(
-  schema: z.ZodMiniType<Config>,
+  schema: v.Schema<Config>,
   resolve: (config: Config, context: CardContext) => Card | null,
 ): CardKind {
   // A card is resolved several times for one picture.
   const parsed = new WeakMap<RawConfig, Config>();
   return (config, context) =>
     resolve(
-      remembered(parsed, config, () => schema.parse(config)),
+      remembered(parsed, config, () => v.parse(schema, config)),
       context,
     );
 }

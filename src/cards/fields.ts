@@ -1,39 +1,38 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 
 // Configs are typed into YAML, and the frontend shrugs at most slips. So an optional field that is
 // null or of the wrong kind reads as absent, and a number in quotes reads as the number.
 
-export function optional<T>(schema: z.ZodMiniType<T>): z.ZodMiniType<T | undefined> {
+export function optional<T>(schema: v.Schema<T>): v.Schema<T | undefined> {
   // Most options are absent, and in this order those cost one step.
-  return z.optional(z.catch(schema as z.ZodMiniType<T | undefined>, undefined));
+  return v.optional(v.fallback(schema as v.Schema<T | undefined>, undefined));
 }
 
-const scalarText = z.union([z.string(), z.mapped(z.number(), String)]);
-const numeric = z.lazy(() =>
-  z.union([z.number(), z.pipe(z.mapped(z.string().check(z.trim(), z.minLength(1)), Number), z.number())]),
-);
+const scalarText = v.union([v.string(), v.mapped(v.number(), String)]);
+const filledText = v.pipe(v.string(), v.trim(), v.nonEmpty());
+const numeric = v.union([v.number(), v.pipe(v.mapped(filledText, Number), v.number())]);
 
 export const textField = optional(scalarText);
 export const numberField = optional(numeric);
-export const flagField = optional(z.boolean());
-export const recordField = optional(z.lazy(() => z.record(z.string(), z.unknown())));
+export const flagField = optional(v.boolean());
+export const recordField = optional(v.record(v.string(), v.unknown()));
 /** For values that a shared reader takes as they are: names, actions, conditions and nested cards. */
-export const rawField = z.optional(z.unknown());
-export const timeZoneField = optional(z.custom<string>(isTimeZone));
-export const entityField = z.string().check(z.trim(), z.minLength(1));
+export const rawField = v.optional(v.unknown());
+export const timeZoneField = optional(v.custom<string>(isTimeZone));
+export const entityField = filledText;
 
 /** A list in which a lone item counts as a list of one and items that do not fit are left out. */
-export function listField<T>(item: z.ZodMiniType<T>): z.ZodMiniType<T[] | undefined> {
-  return z.optional(
-    z.mapped(z.unknown(), (value) =>
+export function listField<T>(item: v.Schema<T>): v.Schema<T[] | undefined> {
+  return v.optional(
+    v.mapped(v.unknown(), (value) =>
       value == null ? undefined : [value].flat().flatMap((each) => fitting(item, each)),
     ),
   );
 }
 
-function fitting<T>(schema: z.ZodMiniType<T>, value: unknown): T[] {
-  const parsed = schema.safeParse(value);
-  return parsed.success ? [parsed.data] : [];
+function fitting<T>(schema: v.Schema<T>, value: unknown): T[] {
+  const parsed = v.safeParse(schema, value);
+  return parsed.success ? [parsed.output] : [];
 }
 
 function isTimeZone(timeZone: unknown): boolean {

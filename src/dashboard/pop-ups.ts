@@ -1,6 +1,7 @@
 import type { RawConfig } from '@/cards/card';
 import { isRecord, textField } from '@/cards/fields';
 import { isPlainText } from '@/cards/parts/plain-text';
+import * as v from '@/libraries/valibot';
 
 /** Cards that a view keeps out of sight until a `navigate` action names their hash. */
 export interface PopUp {
@@ -32,8 +33,8 @@ function popUpOf(card: RawConfig): PopUp | undefined {
   const hash = String(head.hash ?? '').replace(/^#?/, '#');
   return {
     hash,
-    title: [textField.parse(head.name)].find(isPlainText) ?? hash.slice(1),
-    icon: textField.parse(head.icon),
+    title: [v.parse(textField, head.name)].find(isPlainText) ?? hash.slice(1),
+    icon: v.parse(textField, head.icon),
     cards: [...headerOf(head), ...content],
   };
 }

@@ -1,6 +1,7 @@
 import type { RawConfig } from '@/cards/card';
 import { isRecord, textField } from '@/cards/fields';
 import type { Surroundings } from '@/entities/surroundings';
+import * as v from '@/libraries/valibot';
 import { distinctKeys } from './distinct-keys';
 import { mentionedEntities } from './mentioned-entities';
 import { generateSection, generateView } from './strategies/generate';
@@ -49,5 +50,5 @@ export function sectionsOf(view: RawConfig, s: Surroundings): Section[] {
 
 function titleOf(section: RawConfig): string | undefined {
   const heading = recordsIn(section.cards).find((card) => card.type === 'heading' && card.heading);
-  return textField.parse(section.title || heading?.heading) || undefined;
+  return v.parse(textField, section.title || heading?.heading) || undefined;
 }

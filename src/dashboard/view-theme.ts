@@ -1,4 +1,5 @@
 import { textField } from '@/cards/fields';
+import * as v from '@/libraries/valibot';
 import { parseColor } from '@/scene/color';
 import { lightened } from '@/scene/lightness';
 import { themeFrom, type Variables } from '@/scene/server-theme';
@@ -24,7 +25,7 @@ export function viewTheme(home: Home, themeNames: unknown, { dark, insists }: Th
   const settings = home.read(frontendData('user', 'theme')) ?? {};
   if (!all) return base;
 
-  const name = textField.parse(settings.theme) || (dark && all.default_dark_theme) || all.default_theme;
+  const name = v.parse(textField, settings.theme) || (dark && all.default_dark_theme) || all.default_theme;
   const named = (each: string): ServerThemes['themes'][string] | undefined =>
     Object.hasOwn(all.themes, each) ? all.themes[each] : undefined;
   const own = named(name ?? '');

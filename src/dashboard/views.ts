@@ -1,6 +1,6 @@
 import type { RawConfig } from '@/cards/card';
 import { flagField, isRecord, listField, rawField, textField } from '@/cards/fields';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { remembered } from '@/remembered';
 import type { Home } from '@/snapshot/home';
 import { currentUser } from '@/snapshot/resources/server';
@@ -24,7 +24,7 @@ export interface View {
   config: RawConfig;
 }
 
-const viewSchema = z.object({
+const viewSchema = v.object({
   path: textField,
   title: textField,
   icon: textField,
@@ -32,9 +32,9 @@ const viewSchema = z.object({
   show_icon_and_title: flagField,
   visible: rawField,
 });
-const viewers = listField(z.object({ user: z.string() }));
+const viewers = listField(v.object({ user: v.string() }));
 
-type ParsedView = z.output<typeof viewSchema> & ReturnType<typeof splitPopUps> & { key: string };
+type ParsedView = v.InferOutput<typeof viewSchema> & ReturnType<typeof splitPopUps> & { key: string };
 
 /** Each draw lists the views, and finding pop-ups walks every card of every one. */
 const parsedViews = new WeakMap<RawConfig, ParsedView[]>();
@@ -43,7 +43,7 @@ function parseViews(dashboard: RawConfig): ParsedView[] {
   const configs: unknown[] = Array.isArray(dashboard.views) ? dashboard.views : [];
   const parsed = configs
     .map((config) => (isRecord(config) ? config : {}))
-    .map((config) => ({ ...viewSchema.parse(config), ...splitPopUps(config) }));
+    .map((config) => ({ ...v.parse(viewSchema, config), ...splitPopUps(config) }));
   // A view without a path is known by its title and never by its index, which would name another view
   // after a reordering.
   const keys = distinctKeys(
@@ -94,7 +94,7 @@ export function findPopUp(views: View[], from: View, hash: string): View | undef
 
 function isVisible(visible: unknown, home: Home): boolean {
   if (!Array.isArray(visible)) return visible !== false;
-  return (viewers.parse(visible) ?? []).some(({ user }) => user === home.read(currentUser)?.id);
+  return (v.parse(viewers, visible) ?? []).some(({ user }) => user === home.read(currentUser)?.id);
 }
 
 /** By key, or as an address names it. The empty key is the first view with a tab. */

@@ -1,7 +1,7 @@
 import { inflateSync } from 'node:zlib';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { connect } from '@/home-assistant/connect';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { isKnownIcon } from '@/scene/icon';
 import { BUILT_IN_DEMO_URL } from './address';
 import { DEMO_DASHBOARD } from './dashboard';
@@ -24,7 +24,7 @@ async function start(options?) {
   home = startBuiltInHome(options);
   session = await connect(BUILT_IN_DEMO_URL, { token: 'demo' });
 }
-const ask = (command) => session.command(command, z.any());
+const ask = (command) => session.command(command, v.any());
 function call(action, service_data = {}) {
   const [domain, service] = action.split('.');
   return ask({ type: 'call_service', domain, service, service_data });
@@ -32,7 +32,7 @@ function call(action, service_data = {}) {
 const stateOf = (id) => home.state(id)?.state;
 async function listen(command) {
   const events = [];
-  await session.subscribe(command, z.any(), (event) => events.push(event));
+  await session.subscribe(command, v.any(), (event) => events.push(event));
   return events;
 }
 
@@ -247,7 +247,7 @@ describe('a given dashboard', () => {
     );
     const { result } = await session.firstEvent(
       { type: 'render_template', template: cards[4].content },
-      z.any(),
+      v.any(),
     );
     expect(result).toMatch(/^\d+ True (on|off)$/);
   });
@@ -274,7 +274,7 @@ test('a template is rendered again when its entity changes, and one that runs aw
   const template = '{% for a in range(9999) %}{% for b in range(9999) %}{{ b }}{% endfor %}{% endfor %}';
   const { error } = await session.firstEvent(
     { type: 'render_template', template, report_errors: true },
-    z.any(),
+    v.any(),
   );
   expect(error).toMatch(/too long/);
 });

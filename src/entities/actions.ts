@@ -1,5 +1,5 @@
 import { domainOf, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { remembered } from '@/remembered';
 import type { CallTap, Confirmation, Tap } from '@/scene/tap';
 import { currentUser } from '@/snapshot/resources/server';
@@ -20,34 +20,30 @@ const ONE_TAP_DOMAINS = new Set(
   ),
 );
 
-const data = z.nullish(z.record(z.string(), z.unknown()));
-const actionSchema = z.lazy(() =>
-  z.object({
-    action: z.string(),
-    entity: z.nullish(z.string()),
-    navigation_path: z.nullish(z.string()),
-    url_path: z.nullish(z.string()),
-    perform_action: z.nullish(z.string()),
-    service: z.nullish(z.string()),
-    data,
-    service_data: data,
-    target: data,
-    confirmation: z.optional(z.unknown()),
-  }),
-);
-type Action = z.output<typeof actionSchema>;
-const confirmationSchema = z.lazy(() =>
-  z.object({
-    text: z.catch(z.optional(z.string()), undefined),
-    exemptions: z.catch(z.array(z.object({ user: z.string() })), []),
-  }),
-);
+const data = v.nullish(v.record(v.string(), v.unknown()));
+const actionSchema = v.object({
+  action: v.string(),
+  entity: v.nullish(v.string()),
+  navigation_path: v.nullish(v.string()),
+  url_path: v.nullish(v.string()),
+  perform_action: v.nullish(v.string()),
+  service: v.nullish(v.string()),
+  data,
+  service_data: data,
+  target: data,
+  confirmation: v.optional(v.unknown()),
+});
+type Action = v.InferOutput<typeof actionSchema>;
+const confirmationSchema = v.object({
+  text: v.fallback(v.optional(v.string()), undefined),
+  exemptions: v.fallback(v.array(v.object({ user: v.string() })), []),
+});
 
-const parsedActions = new WeakMap<object, { data?: Action }>();
+const parsedActions = new WeakMap<object, { action?: Action }>();
 
 function actionOf(config: unknown): Action | undefined {
   if (typeof config !== 'object' || config === null) return undefined;
-  return remembered(parsedActions, config, () => actionSchema.safeParse(config)).data;
+  return remembered(parsedActions, config, () => ({ action: v.parsed(actionSchema, config) })).action;
 }
 
 /** `confirmation` is an action's option of that name. */
@@ -131,7 +127,7 @@ export function actionControl(
 
 function confirmationOf(s: Surroundings, config: unknown): Confirmation | undefined {
   if (!config) return undefined;
-  const { text, exemptions = [] } = confirmationSchema.safeParse(config).data ?? {};
+  const { text, exemptions = [] } = v.parsed(confirmationSchema, config) ?? {};
   const isExempt = exemptions.some(({ user }) => user === s.home.read(currentUser)?.id);
   return isExempt ? undefined : { text };
 }

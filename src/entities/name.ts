@@ -1,17 +1,17 @@
 import type { EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Home } from '@/snapshot/home';
 import { areaOf, deviceOf, floorOf, parentDeviceOf } from './place';
 import type { Surroundings } from './surroundings';
 
-const namePart = z.object({ type: z.string(), text: z.optional(z.coerce.string()) });
-type NamePart = z.output<typeof namePart>;
+const namePart = v.object({ type: v.string(), text: v.optional(v.mapped(v.unknown(), String)) });
+type NamePart = v.InferOutput<typeof namePart>;
 
 /** A card's `name` is a text, or parts such as `{ type: 'area' }` that are joined by spaces. */
 export function entityName({ home }: Surroundings, entity: EntityState, nameConfig?: unknown): string {
   if (typeof nameConfig === 'string' || typeof nameConfig === 'number') return String(nameConfig);
   if (!nameConfig) return defaultName(home, entity);
-  const parts = [nameConfig].flat().flatMap((part) => namePart.safeParse(part).data ?? []);
+  const parts = [nameConfig].flat().flatMap((part) => v.parsed(namePart, part) ?? []);
   if (parts.length === 0) return defaultName(home, entity);
   const namesDevice = parts.some((part) => part.type === 'device');
   return joined(parts.map((part) => partText(home, entity, part, namesDevice)));

@@ -1,20 +1,18 @@
 import dayjs from 'dayjs';
 import { formatDate } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { relativeTime, timeSpan } from './relative-time';
 import type { Surroundings } from './surroundings';
 import { capitalised } from './words';
 
-const formatType = z.enum(['relative', 'total', 'date', 'time', 'datetime']);
-const timeFormat = z.lazy(() =>
-  z.union([
-    z.mapped(formatType, (type) => ({ type, style: undefined })),
-    z.object({ type: formatType, style: z.optional(z.string()) }),
-  ]),
-);
+const formatType = v.picklist(['relative', 'total', 'date', 'time', 'datetime']);
+const timeFormat = v.union([
+  v.mapped(formatType, (type) => ({ type, style: undefined })),
+  v.object({ type: formatType, style: v.optional(v.string()) }),
+]);
 
-export type TimeFormat = z.output<typeof formatType>;
+export type TimeFormat = v.InferOutput<typeof formatType>;
 
 const LONG_DATE = { year: 'numeric', month: 'long', day: 'numeric' } as const;
 const NUMERIC_DATE = { year: 'numeric', month: 'numeric', day: 'numeric' } as const;
@@ -53,7 +51,7 @@ export function timeText(
   fallback: TimeFormat = 'relative',
 ): string {
   const { locale } = s;
-  const { type, style } = timeFormat.safeParse(formatConfig).data ?? { type: fallback };
+  const { type, style } = v.parsed(timeFormat, formatConfig) ?? { type: fallback };
   switch (type) {
     case 'relative':
       return capitalised(relativeTime(s, time));

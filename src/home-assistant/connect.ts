@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Credentials } from '@/storage/credentials';
 import { ConnectionError } from './errors';
 import { openSocket } from './network';
@@ -6,9 +6,9 @@ import { startSession, type Session } from './session';
 import type { SocketEvent } from './socket';
 import { withTimeout } from './timeout';
 
-const greeting = z.object({
-  type: z.enum(['auth_required', 'auth_ok', 'auth_invalid']),
-  ha_version: z._default(z.string(), ''),
+const greeting = v.object({
+  type: v.picklist(['auth_required', 'auth_ok', 'auth_invalid']),
+  ha_version: v.optional(v.string(), ''),
 });
 
 /** The token is sent only after the other end has greeted as Home Assistant does. See also `openSession`. */
@@ -66,9 +66,9 @@ function closedEarly({ message, reason }: SocketEvent): ConnectionError {
   return new ConnectionError('unreachable', message || reason);
 }
 
-function readGreeting(data: unknown): z.output<typeof greeting> | undefined {
+function readGreeting(data: unknown): v.InferOutput<typeof greeting> | undefined {
   try {
-    return greeting.parse(JSON.parse(String(data)));
+    return v.parse(greeting, JSON.parse(String(data)));
   } catch {
     return undefined;
   }

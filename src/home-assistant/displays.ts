@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { EntityDisplay } from './entity';
 import { CommandError } from './errors';
 import type { Session } from './session';
@@ -7,13 +7,11 @@ import type { EntitySelection } from './states';
 type Entry = Record<string, unknown> | null;
 
 // Entries are checked as they are read, which is several times quicker than a schema for each.
-const entries = z.custom<Record<string, Entry>>((reply) => typeof reply === 'object' && reply !== null);
-const displayList = z.lazy(() =>
-  z.object({
-    entity_categories: z.record(z.string(), z.string()),
-    entities: z.custom<Entry[]>(Array.isArray),
-  }),
-);
+const entries = v.custom<Record<string, Entry>>((reply) => typeof reply === 'object' && reply !== null);
+const displayList = v.object({
+  entity_categories: v.record(v.string(), v.string()),
+  entities: v.custom<Entry[]>(Array.isArray),
+});
 
 /** Registry entries by entity id; null for an entity that is not registered. */
 export type Displays = Map<string, EntityDisplay | null>;

@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { ConnectionError } from './errors';
 import { requestServer, textOf } from './http';
 import { openSession, type Access } from './open-session';
@@ -37,7 +37,7 @@ export function startLogin(baseUrl: string, clientOrigin: string, state: string)
   };
 }
 
-const grantReply = z.object({ access_token: z.string(), refresh_token: z.string() });
+const grantReply = v.object({ access_token: v.string(), refresh_token: v.string() });
 
 /** Trades a login's code for a long-lived token. The server refuses a name that a token of the user has. */
 export async function mintToken(
@@ -51,11 +51,11 @@ export async function mintToken(
     requestServer(baseUrl, path, { headers, approvedNetworks, form });
   const reply = await post('/auth/token', { grant_type: 'authorization_code', code, client_id: clientId });
   if (reply.status !== 200) throw new ConnectionError('unauthorized', `HTTP ${reply.status}`);
-  const grant = grantReply.parse(JSON.parse(textOf(reply)));
+  const grant = v.parse(grantReply, JSON.parse(textOf(reply)));
   try {
     const session = await openSession({ ...server, token: grant.access_token });
     const command = { type: 'auth/long_lived_access_token', client_name: name, lifespan: LIFESPAN_DAYS };
-    return await session.command(command, z.string()).finally(() => session.close());
+    return await session.command(command, v.string()).finally(() => session.close());
   } finally {
     // The login's own session would stay in the user's profile. The server ends it too once it lies unused.
     await post('/auth/revoke', { token: grant.refresh_token }).catch(() => undefined);

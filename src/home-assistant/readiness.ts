@@ -1,8 +1,8 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { CommandError, ConnectionError } from './errors';
 import type { Session } from './session';
 
-const configReply = z.object({ state: z.optional(z.string()) });
+const configReply = v.object({ state: v.optional(v.string()) });
 
 const checks = new WeakMap<Session, Promise<void>>();
 

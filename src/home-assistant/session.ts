@@ -1,5 +1,5 @@
 import { Connection, type ConnectionOptions, type HaWebSocket } from '@/libraries/home-assistant';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { CommandError, ConnectionError } from './errors';
 import { guardedSocket } from './guarded-socket';
 import type { Socket } from './socket';
@@ -11,17 +11,17 @@ export type Command = { type: string } & Record<string, unknown>;
 export interface Session {
   readonly version: string;
   readonly isOpen: boolean;
-  command<T>(command: Command, reply: z.ZodMiniType<T>): Promise<T>;
+  command<T>(command: Command, reply: v.Schema<T>): Promise<T>;
   /** For data that the server offers only as a subscription. */
-  firstEvent<T>(command: Command, event: z.ZodMiniType<T>): Promise<T>;
+  firstEvent<T>(command: Command, event: v.Schema<T>): Promise<T>;
   /** Resolves, with the way to stop, once the server has agreed. Malformed events are dropped. */
-  subscribe<T>(command: Command, event: z.ZodMiniType<T>, listener: (event: T) => void): Promise<() => void>;
+  subscribe<T>(command: Command, event: v.Schema<T>, listener: (event: T) => void): Promise<() => void>;
   /** Resolves when the socket has closed, for whatever reason. */
   readonly closed: Promise<void>;
   close(): void;
 }
 
-const refusal = z.object({ code: z.string(), message: z.string() });
+const refusal = v.object({ code: v.string(), message: v.string() });
 
 export function startSession(socket: Socket, version: string): Session {
   const neverReconnect: ConnectionOptions = {
@@ -56,7 +56,7 @@ export function startSession(socket: Socket, version: string): Session {
     const answer = new Promise<T>((resolve, reject) => {
       waiting.add((abandon = reject));
       send().then(resolve, (error: unknown) => {
-        const refused = refusal.safeParse(error).data;
+        const refused = v.parsed(refusal, error);
         reject(refused ? new CommandError(refused.code, refused.message) : new ConnectionError('lost'));
       });
     });
@@ -97,16 +97,18 @@ export function startSession(socket: Socket, version: string): Session {
     subscribe: (command, event, listener) =>
       answered(() =>
         listen(command, (received) => {
-          const parsed = event.safeParse(received);
-          if (parsed.success) listener(parsed.data);
+          const parsed = v.safeParse(event, received);
+          if (parsed.success) listener(parsed.output);
         }),
       ),
     close: () => close(),
   };
 }
 
-function checked<T>(command: Command, schema: z.ZodMiniType<T>, reply: unknown): T {
-  const parsed = schema.safeParse(reply);
-  if (parsed.success) return parsed.data;
-  throw new CommandError('bad_reply', `${command.type}: ${z.prettifyError(parsed.error)}`);
+function checked<T>(command: Command, schema: v.Schema<T>, reply: unknown): T {
+  const parsed = v.safeParse(schema, reply);
+  if (parsed.success) return parsed.output;
+  // The library's own message quotes the value, which may be private or very long.
+  const [issue] = parsed.issues;
+  throw new CommandError('bad_reply', `${command.type}: unexpected ${v.getDotPath(issue) ?? 'reply'}`);
 }

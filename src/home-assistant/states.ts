@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { EntityState } from './entity';
 import { requireRunning } from './readiness';
 import type { Command, Session } from './session';
@@ -23,22 +23,20 @@ function isCompressed(value: unknown): value is Compressed {
   if (!isObject(value) || typeof value.s !== 'string' || !isObject(value.a)) return false;
   return isSeconds(value.lc) && (value.lu === undefined || isSeconds(value.lu));
 }
-const differences = z.lazy(() => {
-  const seconds = z.custom<number>(isSeconds);
-  const added = z.object({ s: z.string(), a: z.custom<Compressed['a']>(isObject), lc: seconds, lu: seconds });
-  const difference = z.object({
-    '+': z.optional(z.partial(added)),
-    '-': z.optional(z.object({ a: z.optional(z.array(z.string())) })),
-  });
-  return z.record(
-    z.string(),
-    z.catch(difference, () => ({ '+': unreadable() })),
-  );
+const seconds = v.optional(v.custom<number>(isSeconds));
+const attributes = v.optional(v.custom<Compressed['a']>(isObject));
+const difference = v.object({
+  '+': v.optional(v.object({ s: v.optional(v.string()), a: attributes, lc: seconds, lu: seconds })),
+  '-': v.optional(v.object({ a: v.optional(v.array(v.string())) })),
 });
-const statesEvent = z.object({
-  a: z.optional(z.custom<Record<string, unknown>>((value) => isObject(value) && !Array.isArray(value))),
-  c: z.optional(differences),
-  r: z.optional(z.array(z.string())),
+const differences = v.record(
+  v.string(),
+  v.fallback(difference, () => ({ '+': unreadable() })),
+);
+const statesEvent = v.object({
+  a: v.optional(v.custom<Record<string, unknown>>((value) => isObject(value) && !Array.isArray(value))),
+  c: v.optional(differences),
+  r: v.optional(v.array(v.string())),
 });
 
 /** States by entity id; null for one that the server does not have. */
@@ -96,7 +94,7 @@ function absent(selection: EntitySelection): [string, null][] {
   return selection === 'all' ? [] : selection.map((entityId) => [entityId, null]);
 }
 
-function changesIn(event: z.output<typeof statesEvent>, known: States): States {
+function changesIn(event: v.InferOutput<typeof statesEvent>, known: States): States {
   const changes: States = new Map(absent(event.r ?? []));
   for (const [entityId, sent] of Object.entries(event.a ?? {})) {
     const { s, a, lc, lu } = isCompressed(sent) ? sent : unreadable();

@@ -1,21 +1,21 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { table } from './table';
 
-const accountSchema = z.object({
-  id: z.string(),
-  name: z._default(z.string(), 'Home Assistant'),
+const accountSchema = v.object({
+  id: v.string(),
+  name: v.optional(v.string(), 'Home Assistant'),
   /** An origin, without a trailing slash. */
-  baseUrl: z.string(),
+  baseUrl: v.string(),
   /** The key of the account's credentials in secure storage. */
-  tokenRef: z.string(),
+  tokenRef: v.string(),
   /** The ids of the networks on which a plain-http address may be used. */
-  approvedNetworks: z.optional(z.array(z.string())),
-  isDemo: z._default(z.boolean(), false),
-  lastStatus: z._default(z.enum(['ok', 'unauthorized', 'unreachable', 'unknown']), 'unknown'),
-  createdAt: z._default(z.string(), ''),
+  approvedNetworks: v.optional(v.array(v.string())),
+  isDemo: v.optional(v.boolean(), false),
+  lastStatus: v.optional(v.picklist(['ok', 'unauthorized', 'unreachable', 'unknown']), 'unknown'),
+  createdAt: v.optional(v.string(), ''),
 });
 
-export type Account = z.output<typeof accountSchema>;
+export type Account = v.InferOutput<typeof accountSchema>;
 
 export const accounts = table('account', accountSchema);
 

@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { deleteSecret, readSecret, writeSecret } from '@/platform/secrets';
 import type { Account } from './accounts';
 import { parseJson } from './store';
@@ -9,14 +9,14 @@ export interface Credentials {
   headers?: Record<string, string>;
 }
 
-const credentialsSchema = z.object({
-  token: z.string(),
-  headers: z.optional(z.record(z.string(), z.string())),
+const credentialsSchema = v.object({
+  token: v.string(),
+  headers: v.optional(v.record(v.string(), v.string())),
 });
 
 /** Damaged credentials read as absent: a parser's error would quote them into the log. */
 export async function readCredentials({ tokenRef }: Account): Promise<Credentials | undefined> {
-  return credentialsSchema.safeParse(parseJson((await readSecret(tokenRef)) ?? undefined)).data;
+  return v.parsed(credentialsSchema, parseJson((await readSecret(tokenRef)) ?? undefined));
 }
 
 export function writeCredentials({ tokenRef }: Account, credentials: Credentials): Promise<void> {

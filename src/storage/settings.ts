@@ -1,5 +1,5 @@
 import { isLanguage, type Language } from '@/i18n/languages';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { table } from './table';
 
 export const DEFAULT_TILE_TEMPLATE = 'https://tile.openstreetmap.org/{z}/{x}/{y}.png';
@@ -9,7 +9,11 @@ export function isTileTemplate(text: string): boolean {
   const [, origin, rest = ''] =
     /^(https?:\/\/(?:[\w.-]+|\[[\da-f:]+\])(?::\d+)?)(\/[^\s#]*)$/i.exec(text) ?? [];
   const hasAll = ['{z}', '{x}', '{y}'].every((placeholder) => rest.includes(placeholder));
-  return hasAll && !/[{}]/.test(rest.replace(/\{[zxy]\}/g, '')) && z.url().safeParse(origin).success;
+  return (
+    hasAll &&
+    !/[{}]/.test(rest.replace(/\{[zxy]\}/g, '')) &&
+    v.safeParse(v.pipe(v.string(), v.url()), origin).success
+  );
 }
 
 export interface AppSettings {
@@ -20,16 +24,14 @@ export interface AppSettings {
 
 const DEFAULTS: AppSettings = { language: 'system', mapEnabled: false, tileTemplate: DEFAULT_TILE_TEMPLATE };
 
-const settingsSchema = z.lazy(() =>
-  z.object({
-    language: z.catch(
-      z.custom<AppSettings['language']>((code) => typeof code === 'string' && isLanguage(code)),
-      DEFAULTS.language,
-    ),
-    mapEnabled: z.catch(z.boolean(), DEFAULTS.mapEnabled),
-    tileTemplate: z.catch(z.string(), DEFAULTS.tileTemplate),
-  }),
-);
+const settingsSchema = v.object({
+  language: v.fallback(
+    v.custom<AppSettings['language']>((code) => typeof code === 'string' && isLanguage(code)),
+    DEFAULTS.language,
+  ),
+  mapEnabled: v.fallback(v.boolean(), DEFAULTS.mapEnabled),
+  tileTemplate: v.fallback(v.string(), DEFAULTS.tileTemplate),
+});
 
 const settings = table('settings', settingsSchema);
 

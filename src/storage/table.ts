@@ -1,4 +1,4 @@
-import type * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { readJson, recordStore } from './store';
 
 /** Rows are shared, so never change one in place. */
@@ -20,17 +20,17 @@ export function onRecordsChanged(listener: () => void): () => void {
 }
 
 /** A damaged field takes its default, so the row is lost only with a field that has none. */
-function salvaged<Row>(schema: z.ZodMiniType<Row>, stored: unknown): Row | undefined {
+function salvaged<Row>(schema: v.Schema<Row>, stored: unknown): Row | undefined {
   if (typeof stored !== 'object' || stored === null) return undefined;
-  const { data, error } = schema.safeParse(stored);
-  if (!error) return data;
-  const damaged = error.issues.map(({ path }) => path[0]);
+  const { success, output, issues } = v.safeParse(schema, stored);
+  if (success) return output;
+  const damaged = issues.map(({ path }) => path?.[0].key);
   const sound = Object.entries(stored).filter(([field]) => !damaged.includes(field));
-  return schema.safeParse(Object.fromEntries(sound)).data;
+  return v.parsed(schema, Object.fromEntries(sound));
 }
 
 /** Rows are stored one to a key, so that a damaged one takes no other with it. */
-export function table<Row extends object>(name: string, schema: z.ZodMiniType<Row>): Table<Row> {
+export function table<Row extends object>(name: string, schema: v.Schema<Row>): Table<Row> {
   const prefix = `${name}/`;
   // One draw reads the same few rows many times, and checking a row costs far more than comparing its text.
   const lastRead = new Map<string, { json: string | undefined; row: Row | undefined }>();
@@ -42,7 +42,7 @@ export function table<Row extends object>(name: string, schema: z.ZodMiniType<Ro
   };
   const changed = (): void => listeners.forEach((listener) => listener());
   const put = (id: string | number, row: Row): void => {
-    const json = JSON.stringify(schema.parse(row));
+    const json = JSON.stringify(v.parse(schema, row));
     if (json === recordStore().getString(prefix + id)) return;
     recordStore().set(prefix + id, json);
     changed();

@@ -1,20 +1,18 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { table } from '@/storage/table';
 
 const START: Place = { page: 1, trail: [] };
 
-const placeSchema = z.lazy(() =>
-  z.object({
-    /** The key of the shown view, when it is not the configured one. */
-    view: z.optional(z.string()),
-    page: z._default(z.int(), 1),
-    /** The views that Back returns to, the latest last. */
-    trail: z._default(z.array(z.string()), []),
-  }),
-);
+const placeSchema = v.object({
+  /** The key of the shown view, when it is not the configured one. */
+  view: v.optional(v.string()),
+  page: v.optional(v.int(), 1),
+  /** The views that Back returns to, the latest last. */
+  trail: v.optional(v.array(v.string()), []),
+});
 
 /** Where a widget's owner has turned to. It stays put across taps and refreshes. */
-export type Place = z.output<typeof placeSchema>;
+export type Place = v.InferOutput<typeof placeSchema>;
 
 export const places = table('place', placeSchema);
 

@@ -1,5 +1,5 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { z } from 'zod';
+import * as v from '@/libraries/valibot';
 import { createDemoHome } from '@/demo/demo-home';
 import { connect } from '@/home-assistant/connect';
 import { serveDemoHome } from '.';
@@ -50,7 +50,7 @@ async function expectTimeoutAfterTenSeconds(work) {
 
 test('signs in with the proxy’s headers, asks for coalescing first, and closes its socket', async () => {
   const session = await open('demo', { 'X-Proxy': 'secret' });
-  await session.command({ type: 'get_config' }, z.unknown());
+  await session.command({ type: 'get_config' }, v.unknown());
   expect(home.log.commands.map(({ type }) => type)).toEqual(['supported_features', 'get_config']);
   expect(server.requests).toMatchObject([{ path: '/api/websocket', headers: { 'x-proxy': 'secret' } }]);
   session.close();
@@ -110,14 +110,14 @@ test('gives up on a command after 10 s', async () => {
   const session = await open();
   server.setFaults({ hangAt: 'get_config' });
   useFakeClock();
-  await expectTimeoutAfterTenSeconds(session.command({ type: 'get_config' }, z.unknown()));
+  await expectTimeoutAfterTenSeconds(session.command({ type: 'get_config' }, v.unknown()));
 });
 
 test('gives up after 10 s on a subscription that is agreed to but never fed', async () => {
   const session = await open();
   useFakeClock();
   await expectTimeoutAfterTenSeconds(
-    session.firstEvent({ type: 'render_template', template: '{{' }, z.unknown()),
+    session.firstEvent({ type: 'render_template', template: '{{' }, v.unknown()),
   );
 });
 
@@ -125,7 +125,7 @@ test('a call whose reply is lost times out, and has acted once', async () => {
   const session = await open();
   server.setFaults({ loseCallReply: 'silently' });
   useFakeClock();
-  await expectTimeoutAfterTenSeconds(session.command(TURN_ON, z.unknown()));
+  await expectTimeoutAfterTenSeconds(session.command(TURN_ON, v.unknown()));
   expect([home.log.calls.length, kitchen()]).toEqual([1, 'on']);
 });
 
@@ -135,11 +135,11 @@ test.each([
 ])('after %j it neither reconnects nor repeats the call', async (faults, state) => {
   useFakeClock();
   const session = await open();
-  await session.subscribe({ type: 'subscribe_entities' }, z.unknown(), () => undefined);
+  await session.subscribe({ type: 'subscribe_entities' }, v.unknown(), () => undefined);
   server.setFaults(faults);
-  await expect(session.command(TURN_ON, z.unknown())).rejects.toMatchObject({ fault: 'lost' });
+  await expect(session.command(TURN_ON, v.unknown())).rejects.toMatchObject({ fault: 'lost' });
   server.setFaults({});
-  await expect(session.command(TURN_ON, z.unknown())).rejects.toMatchObject({ fault: 'lost' });
+  await expect(session.command(TURN_ON, v.unknown())).rejects.toMatchObject({ fault: 'lost' });
   await until(() => server.connections.open === 0);
   await vi.advanceTimersByTimeAsync(600_000);
   await pause();
@@ -157,26 +157,26 @@ test('a refused call carries the server’s code and message', async () => {
   const session = await open();
   const error = { code: 'home_assistant_error', message: 'The bulb did not answer' };
   server.setFaults({ fail: { call_service: error } });
-  await expect(session.command(TURN_ON, z.unknown())).rejects.toMatchObject(error);
+  await expect(session.command(TURN_ON, v.unknown())).rejects.toMatchObject(error);
   expect(kitchen()).toBe('off');
 });
 
 test('a reply of the wrong shape fails that command alone', async () => {
   const session = await open();
-  await expect(session.command({ type: 'get_config' }, z.array(z.string()))).rejects.toMatchObject({
+  await expect(session.command({ type: 'get_config' }, v.array(v.string()))).rejects.toMatchObject({
     code: 'bad_reply',
   });
-  await expect(session.command({ type: 'get_config' }, z.object({}))).resolves.toEqual({});
+  await expect(session.command({ type: 'get_config' }, v.object({}))).resolves.toEqual({});
 });
 
 test('a slow device’s state follows the reply', async () => {
   const session = await open();
   const events = [];
-  await session.subscribe({ type: 'subscribe_entities', entity_ids: ['light.kitchen'] }, z.any(), (event) =>
+  await session.subscribe({ type: 'subscribe_entities', entity_ids: ['light.kitchen'] }, v.any(), (event) =>
     events.push(event),
   );
   server.setFaults({ slowDeviceMs: 1000 });
-  await session.command(TURN_ON, z.unknown());
+  await session.command(TURN_ON, v.unknown());
   expect(events).toHaveLength(1);
   await until(() => events.length === 2);
   expect(events[1].c['light.kitchen']['+'].s).toBe('on');
@@ -194,7 +194,7 @@ test.each(['not JSON', '[7]', '{"type":"event","id":999}'])(
   async (frame) => {
     const session = await open();
     server.setFaults({ badFrames: { at: 'get_config', frames: [frame] } });
-    const outcome = await session.command({ type: 'get_config' }, z.object({})).catch((error) => error.fault);
+    const outcome = await session.command({ type: 'get_config' }, v.object({})).catch((error) => error.fault);
     expect([{}, 'garbled']).toContainEqual(outcome);
     await pause();
     expect(server.connections.total).toBe(1);

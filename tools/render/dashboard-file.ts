@@ -1,6 +1,6 @@
 import { readFileSync, statSync } from 'node:fs';
 import { attempt, isPlainObject } from 'es-toolkit';
-import { z } from 'zod';
+import * as v from '@/libraries/valibot';
 import words from '@/i18n/locales/en/widget.json';
 import { enforce, LimitError, limitOf, LIMITS } from '@/limits';
 import { checkConfigSize } from '@/snapshot/resources/config-size';
@@ -10,20 +10,21 @@ import { UsageError } from './usage-error';
 /** Indentation makes a file larger than the config that it holds. */
 const MOST_BYTES_PER_CHARACTER = 4;
 
-const dashboardSchema = z.union([
-  z.looseObject({ views: z.array(z.unknown()) }),
-  z.looseObject({ strategy: z.looseObject({}) }),
+const dashboardSchema = v.union([
+  v.looseObject({ views: v.array(v.unknown()) }),
+  v.looseObject({ strategy: v.looseObject({}) }),
 ]);
 
 /** How Home Assistant wraps a dashboard in its `.storage` folder. */
-const storageFileSchema = z
-  .object({ data: z.object({ config: dashboardSchema }) })
-  .transform((file) => file.data.config);
+const storageFileSchema = v.mapped(
+  v.object({ data: v.object({ config: dashboardSchema }) }),
+  (file) => file.data.config,
+);
 
-export type Dashboard = z.infer<typeof dashboardSchema>;
+export type Dashboard = v.InferOutput<typeof dashboardSchema>;
 
 export function readDashboardFile(file: string): Dashboard {
-  const dashboard = z.union([dashboardSchema, storageFileSchema]).safeParse(readData(file)).data;
+  const dashboard = v.parsed(v.union([dashboardSchema, storageFileSchema]), readData(file));
   if (!dashboard)
     throw new UsageError(`${file} is not a dashboard: it has no list of views and no strategy.`);
   return dashboard;

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
+import * as v from 'valibot';
 import { isLanguage, languageNames } from '@/i18n/languages';
 import { UsageError } from './usage-error';
 
@@ -46,50 +46,56 @@ const FLAGS = {
 
 const isLanguageTag = (tag: string): boolean =>
   /^[a-z]{2}(-[A-Z][a-z]{3})?(-[A-Z]{2})?$/.test(tag) && isLanguage(tag.slice(0, 2));
-const filled = z.string().min(1, 'a value');
+const isWebAddress = (url: string): boolean => /^https?:\/\//i.test(url) && URL.canParse(url);
+const filled = v.pipe(v.string(), v.nonEmpty('a value'));
 
-const optionsSchema = z
-  .object({
-    url: z
-      .url({ protocol: /^https?$/, error: 'an http:// or https:// address' })
-      .transform((url) => new URL(url).origin),
+const optionsSchema = v.partial(
+  v.object({
+    url: v.pipe(
+      v.string(),
+      v.trim(),
+      v.check(isWebAddress, 'an http:// or https:// address'),
+      v.transform((url) => new URL(url).origin),
+    ),
     config: filled,
     dashboard: filled,
     view: filled,
-    size: z
-      .string()
-      .regex(/^[1-9]\d{0,3}x[1-9]\d{0,4}$/, 'a width and a height in dp, such as 380x500')
-      .transform((size) => ({ width: parseInt(size), height: Number(size.split('x')[1]) })),
-    cover: z.boolean(),
-    lang: z.string().refine(isLanguageTag, `one of ${Object.keys(languageNames).join(', ')}`),
-    dark: z.boolean(),
-    page: z
-      .string()
-      .regex(/^[1-9]\d*$/, 'a page number from 1')
-      .transform(Number),
-    tiles: z
-      .string()
-      .regex(/^https?:\/\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/, 'an http(s) address with {z}, {x} and {y}'),
+    size: v.pipe(
+      v.string(),
+      v.regex(/^[1-9]\d{0,3}x[1-9]\d{0,4}$/, 'a width and a height in dp, such as 380x500'),
+      v.transform((size) => ({ width: parseInt(size), height: Number(size.split('x')[1]) })),
+    ),
+    cover: v.boolean(),
+    lang: v.pipe(v.string(), v.check(isLanguageTag, `one of ${Object.keys(languageNames).join(', ')}`)),
+    dark: v.boolean(),
+    page: v.pipe(v.string(), v.regex(/^[1-9]\d*$/, 'a page number from 1'), v.toNumber()),
+    tiles: v.pipe(
+      v.string(),
+      v.regex(/^https?:\/\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/, 'an http(s) address with {z}, {x} and {y}'),
+    ),
     state: filled,
-    tap: z.array(
-      z
-        .string()
-        .regex(/^\d+(\.\d+)?, ?\d+(\.\d+)?$/, 'a point in dp, such as 40,76')
-        .transform((point) => ({ x: parseFloat(point), y: Number(point.split(',')[1]) })),
+    tap: v.array(
+      v.pipe(
+        v.string(),
+        v.regex(/^\d+(\.\d+)?, ?\d+(\.\d+)?$/, 'a point in dp, such as 40,76'),
+        v.transform((point) => ({ x: parseFloat(point), y: Number(point.split(',')[1]) })),
+      ),
     ),
     png: filled,
-    json: z.boolean(),
-    help: z.boolean(),
-  })
-  .partial();
+    json: v.boolean(),
+    help: v.boolean(),
+  }),
+);
 
-export type RenderOptions = z.output<typeof optionsSchema>;
+export type RenderOptions = v.InferOutput<typeof optionsSchema>;
 
 export function parseOptions(args: string[]): RenderOptions {
-  const parsed = optionsSchema.safeParse(readFlags(args), { reportInput: true });
-  if (parsed.success) return parsed.data;
-  const [issue] = parsed.error.issues;
-  throw new UsageError(`--${String(issue?.path[0])} takes ${issue?.message}, not "${String(issue?.input)}".`);
+  const parsed = v.safeParse(optionsSchema, readFlags(args));
+  if (parsed.success) return parsed.output;
+  const [issue] = parsed.issues;
+  throw new UsageError(
+    `--${String(issue.path?.[0].key)} takes ${issue.message}, not "${String(issue.input)}".`,
+  );
 }
 
 function readFlags(args: string[]): object {

@@ -3,7 +3,7 @@ import { friendlyName } from '@/entities/name';
 import { isNumeric } from '@/entities/quantity';
 import type { EntityState } from '@/home-assistant/entity';
 import { uniqBy } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { emptyCard } from '../auto-entities/auto-entities';
 import { attributeAt } from '../auto-entities/rules';
 import { sorted, type Sort } from '../auto-entities/sort';
@@ -15,15 +15,15 @@ import { entityList } from '../parts/entity-list';
 import { patternTest } from '../parts/pattern';
 import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 
-const filters = listField(z.record(z.string(), z.unknown()));
-const sortLevel = z.union([
-  z.mapped(z.string(), (by) => ({ by, desc: false })),
-  z.object({ by: z.string(), desc: flagField }),
+const filters = listField(v.record(v.string(), v.unknown()));
+const sortLevel = v.union([
+  v.mapped(v.string(), (by) => ({ by, desc: false })),
+  v.object({ by: v.string(), desc: flagField }),
 ]);
-const schema = z.object({
+const schema = v.object({
   title: textField,
-  entities: entityList(z.looseObject({ entity: z.string() })),
-  filter: optional(z.object({ include: filters, exclude: filters })),
+  entities: entityList(v.looseObject({ entity: v.string() })),
+  filter: optional(v.object({ include: filters, exclude: filters })),
   sort: listField(sortLevel),
   collapse: rawField,
   group: rawField,
@@ -49,7 +49,7 @@ function passes(filter: RawConfig, entity: EntityState): boolean {
   if (head !== 'attributes' && !lookUp(own, String(filter.name))) throw new LeftToServer();
   const value = lookUp(own, String(filter.name)) ?? attributeAt(entity, path.join(':'));
   const wanted = String(filter.value);
-  const operator = textField.parse(filter.operator) ?? (filter.value === undefined ? 'exists' : 'matches');
+  const operator = v.parse(textField, filter.operator) ?? (filter.value === undefined ? 'exists' : 'matches');
   if (operator.endsWith('exists')) return (value !== undefined) === (operator === 'exists');
   if (value === undefined) return false;
   if (operator === 'contains') return String(value).includes(wanted);
@@ -61,20 +61,22 @@ function renamed(name: string, rules: unknown): string {
   const listed = [isRecord(rules) && rules.rules ? rules.rules : rules].flat().filter(isRecord);
   const plain = listed.filter(({ from }) => typeof from === 'string' && !from.startsWith('/'));
   return plain
-    .reduce((words, { from, to }) => words.replace(String(from), textField.parse(to) ?? ''), name)
+    .reduce((words, { from, to }) => words.replace(String(from), v.parse(textField, to) ?? ''), name)
     .trim();
 }
 
 function levelAttribute(entity: EntityState | undefined, entry: RawConfig): string | undefined {
   const usual = entry.non_battery_entity ? [] : ['battery_level', 'battery'];
   const isGiven = (key: string): boolean => entity?.attributes[key] != null;
-  const isLevel = (key: string): boolean => numberField.parse(entity?.attributes[key]) !== undefined;
-  return textField.parse(entry.attribute) ?? usual.find(isNumeric(entity?.state ?? '') ? isLevel : isGiven);
+  const isLevel = (key: string): boolean => v.parse(numberField, entity?.attributes[key]) !== undefined;
+  return (
+    v.parse(textField, entry.attribute) ?? usual.find(isNumeric(entity?.state ?? '') ? isLevel : isGiven)
+  );
 }
 
 function levelOf(entity: EntityState | undefined, entry: RawConfig): number | undefined {
   const attribute = levelAttribute(entity, entry);
-  return numberField.parse(attribute ? lookUp(entity?.attributes, attribute) : entity?.state);
+  return v.parse(numberField, attribute ? lookUp(entity?.attributes, attribute) : entity?.state);
 }
 
 /** By `state` it means the level, and a battery without one counts as less than empty. */
@@ -110,7 +112,7 @@ function rowOf({ home }: CardContext, entry: RawConfig, rules: unknown): RawConf
 
 export const batteryStateCard: CardKind = orPlaceholder((raw, context) => {
   const { home } = context;
-  const config = schema.parse({ filter: raw.filters, ...raw });
+  const config = v.parse(schema, { filter: raw.filters, ...raw });
   const named = config.entities ?? [];
   if ([raw, ...named].some((each) => OWN_LEVEL.some((key) => key in each))) throw new LeftToServer();
   const {

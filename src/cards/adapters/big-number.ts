@@ -3,7 +3,7 @@ import { numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
 import { textAttribute } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { entityField, flagField, numberField, rawField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
@@ -11,7 +11,7 @@ import { asText } from '../parts/template';
 import { tileControls } from '../parts/tile-controls';
 import { READING_GRID, readingCard } from '../series/reading-card';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   title: rawField,
   attribute: textField,
@@ -28,7 +28,7 @@ export const bigNumberCard: CardKind = defineCard(schema, (config, context) => {
   const entity = readEntity(context, config.entity);
   if (!entity) return { ...missingEntityCard(context, config.entity), grid: READING_GRID };
   const written = asText(attribute ? entity.attributes[attribute] : entity.state);
-  const amount = numberField.parse(written);
+  const amount = v.parse(numberField, written);
   const value =
     amount === undefined
       ? (config.noneString ?? (attribute ? (written ?? '—') : stateParts(context, entity).text))

@@ -1,5 +1,6 @@
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
 import { omitBy } from '@/libraries/es-toolkit';
+import * as v from '@/libraries/valibot';
 import type { CardContext } from '../card';
 import { numberField } from '../fields';
 
@@ -20,5 +21,5 @@ export function withAttributes(
 
 /** The state of the sensor that an option names, if it is a number. */
 export function sensorNumber({ home }: CardContext, entityId: unknown): number | undefined {
-  return isEntityId(entityId) ? numberField.parse(home.state(entityId)?.state) : undefined;
+  return isEntityId(entityId) ? v.parse(numberField, home.state(entityId)?.state) : undefined;
 }

@@ -1,6 +1,6 @@
 import { readEntity } from '@/entities/read';
 import { range } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Color, Rect, SceneNode, VectorPath } from '@/scene/nodes';
 import { centred, group, rect, vector, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -15,19 +15,19 @@ import { COMPASS_POINTS, nearestPoint, POINT_DEGREES } from '../weather/compass-
 import { earlyAction } from './early-action';
 import { readingOf } from './readings';
 
-const sensor = z.object({
-  sensor: z.string(),
+const sensor = v.object({
+  sensor: v.string(),
   attribute: textField,
   units: textField,
   decimals: numberField,
-  indicator: optional(z.object({ color: rawField })),
+  indicator: optional(v.object({ color: rawField })),
 });
 
-const schema = z.object({
-  indicator_sensors: z.tuple([sensor], sensor),
+const schema = v.object({
+  indicator_sensors: v.tupleWithRest([sensor], sensor),
   value_sensors: listField(sensor),
-  header: optional(z.object({ title: optional(z.object({ value: textField })) })),
-  compass: optional(z.object({ north: optional(z.object({ offset: numberField })) })),
+  header: optional(v.object({ title: optional(v.object({ value: textField })) })),
+  compass: optional(v.object({ north: optional(v.object({ offset: numberField })) })),
   tap_action: recordField,
 });
 

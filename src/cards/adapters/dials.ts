@@ -1,3 +1,4 @@
+import * as v from '@/libraries/valibot';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { numberField } from '../fields';
 import { lockedCard } from '../stack/restriction';
@@ -15,9 +16,9 @@ function dial(
   scale: Record<'step' | 'min' | 'max', unknown>,
 ): Card | null {
   const changed = withAttributes(context, config.entity, {
-    target_temp_step: numberField.parse(scale.step),
-    min_temp: numberField.parse(scale.min),
-    max_temp: numberField.parse(scale.max),
+    target_temp_step: v.parse(numberField, scale.step),
+    min_temp: v.parse(numberField, scale.min),
+    max_temp: v.parse(numberField, scale.max),
     current_temperature: sensorNumber(context, config.ambient_temperature),
   });
   return thermostatCard({ name: config.title, features: MODES, ...config }, changed);

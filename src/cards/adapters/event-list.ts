@@ -1,7 +1,7 @@
 import { calendarDay } from '@/entities/relative-time';
 import { isEntityId } from '@/home-assistant/entity';
 import { clamp, sortBy, uniq } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '@/snapshot/resource';
 import { calendarEvents } from '@/snapshot/resources/calendar';
 import { agendaCard, calendarCard } from '../calendar/calendar';
@@ -23,7 +23,7 @@ const CHANGES_WHEN_SET =
 const changesEvents = (value: unknown, key: string): boolean =>
   value ? CHANGES_WHEN_SET.test(key) : value === false && key === 'showAllDayEvents';
 
-const calendarsField = entityList(z.object({ entity: z.string().check(z.refine(isEntityId)) }));
+const calendarsField = entityList(v.object({ entity: v.pipe(v.string(), v.check<string>(isEntityId)) }));
 
 interface Listing {
   days: unknown;
@@ -38,8 +38,8 @@ function eventList(listingOf: (config: RawConfig) => Listing): CardKind {
     const shared = { entities: config.entities, title: [config.title, config.name].find(isPlainText) };
     if (config.defaultMode === 'Calendar') return calendarCard(shared, context);
     const listing = listingOf(config);
-    const days = clamp(Math.round(numberField.parse(listing.days) ?? 7), 1, 62);
-    const calendars = (calendarsField.parse(config.entities) ?? []).map(({ entity }) => entity);
+    const days = clamp(Math.round(v.parse(numberField, listing.days) ?? 7), 1, 62);
+    const calendars = (v.parse(calendarsField, config.entities) ?? []).map(({ entity }) => entity);
     return agendaCard(days)(shared, withListedEvents(context, calendars, days, listing));
   };
 }
@@ -62,7 +62,7 @@ function withListedEvents(
     )
     .filter(({ lastDay, times }) => !lastDay.isBefore(today) && !(hidesPast && times && times.end <= now));
   const ordered = sortBy(coming, [({ firstDay }) => firstDay.valueOf(), ({ times }) => times?.start ?? 0]);
-  const kept = ordered.slice(0, numberField.parse(limit) || undefined);
+  const kept = ordered.slice(0, v.parse(numberField, limit) || undefined);
   function read<T>(resource: Resource<T>): T | undefined {
     const value = home.read(resource);
     if (!value || !resources.some(({ key }) => key === resource.key)) return value;
@@ -76,8 +76,8 @@ function withListedEvents(
 /** It starts in its compact form. */
 export const calendarCardPro: CardKind = eventList((config) => ({
   days: Math.min(
-    numberField.parse(config.days_to_show) ?? 3,
-    numberField.parse(config.compact_days_to_show) ?? Infinity,
+    v.parse(numberField, config.days_to_show) ?? 3,
+    v.parse(numberField, config.compact_days_to_show) ?? Infinity,
   ),
   hidesPast: !config.show_past_events,
   limit: config.compact_events_complete_days ? undefined : config.compact_events_to_show,

@@ -1,6 +1,7 @@
 import { isNumeric } from '@/entities/quantity';
 import { textAttribute, type EntityDisplay } from '@/home-assistant/entity';
 import { clamp } from '@/libraries/es-toolkit';
+import * as v from '@/libraries/valibot';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { isRecord, listField, numberField, recordField, textField } from '../fields';
 import { gaugeCard } from '../gauge/gauge';
@@ -14,13 +15,13 @@ const MOST_DECIMALS = 20;
 /** The built-in gauge with two options more: `decimals`, and an empty `unit` to hide the entity's. */
 function gaugeWith(config: RawConfig, context: CardContext): Card | null {
   const entity = context.home.state(String(config.entity));
-  const wanted = numberField.parse(config.decimals);
+  const wanted = v.parse(numberField, config.decimals);
   const decimals = wanted && clamp(Math.trunc(wanted), 0, MOST_DECIMALS);
-  const attribute = textField.parse(config.attribute);
+  const attribute = v.parse(textField, config.attribute);
   if (!entity || (decimals === undefined && config.unit !== '')) return gaugeCard(config, context);
   const { entityId } = entity;
   if (attribute) {
-    const value = numberField.parse(entity.attributes[attribute]);
+    const value = v.parse(numberField, entity.attributes[attribute]);
     const rounded =
       value === undefined || decimals === undefined ? undefined : Number(value.toFixed(decimals));
     return gaugeCard(config, withAttributes(context, entityId, { [attribute]: rounded }));
@@ -41,7 +42,7 @@ const segmentsField = listField(recordField);
 
 /** gauge-card-pro has had its texts both as `primary` and as `primary.value`. */
 function primaryOf(texts: unknown): RawConfig {
-  const { primary, primary_unit } = recordField.parse(texts) ?? {};
+  const { primary, primary_unit } = v.parse(recordField, texts) ?? {};
   return isRecord(primary) ? primary : { value: primary, unit_of_measurement: primary_unit };
 }
 
@@ -60,13 +61,13 @@ export const templatedGaugeCard: CardKind = (config, context) => {
     ...(isPlainText(config.entity2) && { entity2: config.entity2 }),
   };
   const result = (option: unknown): unknown => renderedValue(context, option, variables);
-  const [min, max] = [config.min, config.max].map((limit) => numberField.parse(result(limit)));
+  const [min, max] = [config.min, config.max].map((limit) => v.parse(numberField, result(limit)));
   // The usual scale in place of one that is not known would put the needle anywhere.
   if ((config.min != null && min === undefined) || (config.max != null && max === undefined))
     return placeholderCard(config, context);
   // Without their labels, which the built-in gauge would show in place of the value.
-  const segments = segmentsField
-    .parse(result(config.segments))
+  const segments = v
+    .parse(segmentsField, result(config.segments))
     ?.map((each) => ({ from: each?.from ?? each?.pos, color: each?.color }));
   const name = result(config.name ?? primaryOf(config.titles).value);
   const unit = config.show_unit === false ? '' : renderedText(context, config.unit ?? ownUnit, variables);
@@ -74,8 +75,15 @@ export const templatedGaugeCard: CardKind = (config, context) => {
 };
 
 export const canvasGaugeCard: CardKind = ({ entity, name, gauge }, context) => {
-  const { minValue: min, maxValue: max, units, title, highlights, valueDec } = recordField.parse(gauge) ?? {};
-  const reading = { unit: textField.parse(units) || undefined, decimals: valueDec };
+  const {
+    minValue: min,
+    maxValue: max,
+    units,
+    title,
+    highlights,
+    valueDec,
+  } = v.parse(recordField, gauge) ?? {};
+  const reading = { unit: v.parse(textField, units) || undefined, decimals: valueDec };
   return gaugeWith(
     { entity, name: name ?? title, min, max, ...reading, needle: true, segments: highlights },
     context,

@@ -2,7 +2,7 @@ import { actionControl } from '@/entities/actions';
 import { readEntity } from '@/entities/read';
 import { textListAttribute } from '@/home-assistant/entity';
 import { chunk, omit } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { parseColor } from '@/scene/color';
 import { rect } from '@/scene/shapes';
 import { defineCard, type CardContext, type CardKind, type RawConfig } from '../card';
@@ -25,7 +25,7 @@ import { cssColor } from '../series/custom-colors';
 import { controlTile } from './control-tile';
 import { joined } from './joined';
 
-const lightSchema = z.object({
+const lightSchema = v.object({
   entity: entityField,
   header: textField,
   consolidate_entities: flagField,
@@ -36,9 +36,9 @@ const lightSchema = z.object({
   effects_list: rawField,
 });
 
-type LightConfig = z.output<typeof lightSchema>;
+type LightConfig = v.InferOutput<typeof lightSchema>;
 
-const effectsField = listField(z.string());
+const effectsField = listField(v.string());
 
 /** light-entity-card: a light with its sliders while it is on, or each light of a group. */
 export const lightEntityCard: CardKind = defineCard(lightSchema, (config, context) => {
@@ -58,7 +58,7 @@ function lightControls(subject: Subject, config: LightConfig): (ControlModel | u
   const helper = typeof effects === 'string' ? subject.s.home.state(effects) : undefined;
   const own = helper
     ? textListAttribute(helper, 'options')
-    : Array.isArray(effects) && effectsField.parse(effects);
+    : Array.isArray(effects) && v.parse(effectsField, effects);
   return [
     config.brightness !== false && brightnessSlider(subject),
     config.color_temp !== false && colorTemperatureSlider(subject),
@@ -67,10 +67,10 @@ function lightControls(subject: Subject, config: LightConfig): (ControlModel | u
   ];
 }
 
-const colorsSchema = z.object({
+const colorsSchema = v.object({
   entity: textField,
   hide_when_off: flagField,
-  colors: listField(z.record(z.string(), z.unknown())),
+  colors: listField(v.record(v.string(), v.unknown())),
 });
 
 const SWATCH = 44;
@@ -101,17 +101,17 @@ export const rgbLightCard: CardKind = defineCard(colorsSchema, (config, context)
 
 function swatchOf(context: CardContext, entityId: string | undefined, color: RawConfig, at: number): Button {
   const { theme, locale } = context;
-  const name = textField.parse(color.label) ?? locale.t('control.favoriteColor', { number: at + 1 });
+  const name = v.parse(textField, color.label) ?? locale.t('control.favoriteColor', { number: at + 1 });
   const data = { entity_id: entityId, ...omit(color, ['type', 'label', 'icon_color']) };
   const call =
     color.type === 'action' || color.type === 'call-service'
       ? { service: color.action ?? color.service, data: color.data ?? color.service_data }
       : { service: 'light.turn_on', data };
-  const mireds = numberField.parse(color.color_temp);
-  const asked = favoriteSchema.safeParse({
+  const mireds = v.parse(numberField, color.color_temp);
+  const asked = v.parsed(favoriteSchema, {
     color_temp_kelvin: mireds ? 1e6 / mireds : color.kelvin,
     ...color,
-  }).data;
+  });
   const ofLight = Object.values(asked ?? {}).some(Boolean) && shownColor(asked ?? {});
   return {
     label: name,

@@ -1,6 +1,7 @@
 import { readEntity } from '@/entities/read';
 import { isEntityId } from '@/home-assistant/entity';
 import { formatDate } from '@/i18n/format';
+import * as v from '@/libraries/valibot';
 import { alarmPanelCard } from '../alarm-panel/alarm-panel';
 import { membersOf } from '../auto-entities/rules';
 import type { CardKind } from '../card';
@@ -18,7 +19,7 @@ import { placeholderCard } from '../placeholder/placeholder';
 // Each of these shows what a built-in card shows, and needs only its options renamed.
 
 export const digitalClockCard: CardKind = (config, context) => {
-  const timeZone = timeZoneField.parse(config.timeZone) ?? context.locale.timeZone;
+  const timeZone = v.parse(timeZoneField, config.timeZone) ?? context.locale.timeZone;
   const title = formatDate(context.locale, context.now, {
     weekday: 'short',
     day: 'numeric',
@@ -40,7 +41,8 @@ const CHANGES_ENTRIES = ['hidden_state', 'hiddenState', 'state_map', 'minimal_du
 export const entityLogbookCard: CardKind = (config, context) => {
   if (CHANGES_ENTRIES.some((key) => [config[key]].flat().some(Boolean)))
     return placeholderCard(config, context);
-  const hours = numberField.parse(config.hours_to_show) ?? 24 * (numberField.parse(config.history) ?? 5);
+  const hours =
+    v.parse(numberField, config.hours_to_show) ?? 24 * (v.parse(numberField, config.history) ?? 5);
   return logbookCard({ title: config.title, entities: [config.entity], hours_to_show: hours }, context);
 };
 
@@ -55,16 +57,20 @@ const HOURS: Record<string, number> = { m: 1 / 60, '': 1, h: 1, d: 24, w: 168 };
 export const plotlyCard: CardKind = (config, context) => {
   const traces = [config.entities]
     .flat()
-    .filter((trace) => !(isRecord(trace) && UNFILLED.test(textField.parse(trace.entity) ?? '')));
+    .filter((trace) => !(isRecord(trace) && UNFILLED.test(v.parse(textField, trace.entity) ?? '')));
   const [, amount, unit = ''] =
-    /^([\d.]+)([mhdw]?)$/.exec(textField.parse(config.hours_to_show) ?? '1') ?? [];
+    /^([\d.]+)([mhdw]?)$/.exec(v.parse(textField, config.hours_to_show) ?? '1') ?? [];
   const isPlain =
     traces.every((trace) => isEntityId(isRecord(trace) ? trace.entity : trace)) &&
-    [...traces, recordField.parse(config.defaults)?.entity]
+    [...traces, v.parse(recordField, config.defaults)?.entity]
       .filter(isRecord)
       .every((trace) => Object.keys(trace).every((key) => PLAIN_TRACE.has(key))) &&
     !CHANGES_PLOT.some((key) => config[key]);
-  if (!amount || !isPlain || holdsScript(config, (value) => /^\$(fn|ex)/.test(textField.parse(value) ?? '')))
+  if (
+    !amount ||
+    !isPlain ||
+    holdsScript(config, (value) => /^\$(fn|ex)/.test(v.parse(textField, value) ?? ''))
+  )
     return placeholderCard(config, context);
   return historyGraphCard(
     { title: config.title, entities: traces, hours_to_show: Number(amount) * (HOURS[unit] ?? 1) },
@@ -77,7 +83,7 @@ const ALARM_MODES = ['armed_away', 'armed_home', 'armed_night', 'armed_vacation'
 /** It offers every mode that the alarm has, but for those that `states` hides. */
 export const alarmoCard: CardKind = ({ entity, name, states }, context) => {
   const isHidden = (mode: string): boolean => {
-    const { hide = false } = recordField.parse(recordField.parse(states)?.[mode]) ?? {};
+    const { hide = false } = v.parse(recordField, v.parse(recordField, states)?.[mode]) ?? {};
     return hide !== false && hide !== 'never';
   };
   const offered = ALARM_MODES.filter((mode) => !isHidden(mode));
@@ -85,8 +91,8 @@ export const alarmoCard: CardKind = ({ entity, name, states }, context) => {
 };
 
 export const groupCard: CardKind = ({ card, group, row }, context) => {
-  const groupId = entityField.parse(group);
+  const groupId = v.parse(entityField, group);
   if (!readEntity(context, groupId)) return missingEntityCard(context, groupId);
-  const entities = membersOf(groupId, context).map((entity) => ({ ...recordField.parse(row), entity }));
-  return wrapped(context.card({ type: 'entities', ...recordField.parse(card), entities }));
+  const entities = membersOf(groupId, context).map((entity) => ({ ...v.parse(recordField, row), entity }));
+  return wrapped(context.card({ type: 'entities', ...v.parse(recordField, card), entities }));
 };

@@ -1,7 +1,7 @@
 import { actionControl } from '@/entities/actions';
 import { lookUp } from '@/entities/lookup';
 import { pick } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { hasScript } from '../button-card/scripts';
 import type { CardContext, CardKind, RawConfig } from '../card';
 import { listField, recordField, textField } from '../fields';
@@ -12,17 +12,17 @@ import { actionKind } from '../parts/tile-controls';
 import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 import { cellGrid, type Cell } from './cells';
 
-const routesField = listField(z.record(z.string(), z.unknown()));
+const routesField = listField(v.record(v.string(), v.unknown()));
 const SIDE = 4;
 const MOST_ACROSS = 6;
 
 /** navbar-card. It stands in its place in the view, and the routes of a pop-up stand beside the others. */
 export const navbarCard: CardKind = orPlaceholder((own, context) => {
-  const shelf = recordField.parse(context.dashboard['navbar-templates']);
-  const config = { ...recordField.parse(lookUp(shelf, textField.parse(own.template))), ...own };
-  const { hidden, show_labels } = recordField.parse(config.mobile) ?? {};
+  const shelf = v.parse(recordField, context.dashboard['navbar-templates']);
+  const config = { ...v.parse(recordField, lookUp(shelf, v.parse(textField, own.template))), ...own };
+  const { hidden, show_labels } = v.parse(recordField, config.mobile) ?? {};
   if (hidden === true) return null;
-  const routes = (routesField.parse(config.routes) ?? []).flatMap(unfolded);
+  const routes = (v.parse(routesField, config.routes) ?? []).flatMap(unfolded);
   if (hasScript(hidden) || routes.length === 0 || config.media_player) throw new LeftToServer();
   const cells = routes.map((route) => cellOf(context, route, Boolean(show_labels)));
   const across = Math.ceil(cells.length / Math.ceil(cells.length / MOST_ACROSS));
@@ -44,13 +44,13 @@ function unfolded(route: RawConfig): RawConfig[] {
     throw new LeftToServer();
   if (typeof popup === 'string') throw new LeftToServer();
   const opensPopup = (actionKind(route.tap_action) ?? (popup && 'open-popup')) === 'open-popup';
-  return opensPopup ? (routesField.parse(popup) ?? []).flatMap(unfolded) : [route];
+  return opensPopup ? (v.parse(routesField, popup) ?? []).flatMap(unfolded) : [route];
 }
 
 function cellOf(context: CardContext, route: RawConfig, showsLabel: boolean): Cell {
-  const [label, url, icon] = [route.label, route.url, route.icon].map((value) => textField.parse(value));
+  const [label, url, icon] = [route.label, route.url, route.icon].map((value) => v.parse(textField, value));
   const name = label ?? url ?? context.locale.t('custom.button');
-  const { entity, entity_id } = recordField.parse(route.tap_action) ?? {};
+  const { entity, entity_id } = v.parse(recordField, route.tap_action) ?? {};
   return {
     icon: icon ?? 'image-outline',
     color: context.theme.primary,
@@ -58,6 +58,6 @@ function cellOf(context: CardContext, route: RawConfig, showsLabel: boolean): Ce
     control:
       url && !route.tap_action
         ? linkControl(context, url, name)
-        : actionControl(context, route.tap_action, textField.parse(entity ?? entity_id), name),
+        : actionControl(context, route.tap_action, v.parse(textField, entity ?? entity_id), name),
   };
 }

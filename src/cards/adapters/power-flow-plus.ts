@@ -1,4 +1,5 @@
 import { sortBy } from '@/libraries/es-toolkit';
+import * as v from '@/libraries/valibot';
 import type { CardKind } from '../card';
 import { powerFlowCard } from '../energy/flow/power-flow-card';
 import { wattsOf } from '../energy/model/rates';
@@ -6,7 +7,7 @@ import { isRecord, recordField } from '../fields';
 
 /** power-flow-card-plus, which has renamed the options for its numbers and starts in watts. */
 export const powerFlowPlusCard: CardKind = (config, context) => {
-  const entities = recordField.parse(config.entities);
+  const entities = v.parse(recordField, config.entities);
   const devices = [entities?.individual].flat().filter(isRecord);
   const sorted = config.sort_individual_devices === true && {
     entities: {

@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { choiceSelect } from '../controls/choices';
 import { FAN_PRESET, fanSpeed } from '../controls/domains/fan';
@@ -19,7 +19,7 @@ import { actionButton, buttonRows, controlTile } from './control-tile';
 import { joined } from './joined';
 import { readingsPart, statsOf } from './readings';
 
-const shortcut = z.looseObject({
+const shortcut = v.looseObject({
   name: textField,
   icon: textField,
   service: textField,
@@ -27,7 +27,7 @@ const shortcut = z.looseObject({
   preset_mode: textField,
 });
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   aqi: recordField,
   stats: rawField,
@@ -59,11 +59,11 @@ export const purifierCard: CardKind = defineCard(schema, (config, context) =>
   }),
 );
 
-function shortcutButton(subject: Subject, each: z.output<typeof shortcut>): Button {
+function shortcutButton(subject: Subject, each: v.InferOutput<typeof shortcut>): Button {
   const { icon, percentage, preset_mode, name = preset_mode ?? subject.name } = each;
   const face = icon ? { icon } : { text: name };
   const own = { entity_id: subject.entity.entityId };
-  const isAimed = each.target ?? recordField.parse(each.service_data)?.entity_id;
+  const isAimed = each.target ?? v.parse(recordField, each.service_data)?.entity_id;
   const calls: unknown[] = [
     each.service && { ...each, target: isAimed ? each.target : own },
     preset_mode && { service: 'fan.set_preset_mode', target: own, data: { preset_mode } },

@@ -3,7 +3,7 @@ import { entityName } from '@/entities/name';
 import { isNumeric, numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import type { EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { attributeAt } from '@/snapshot/resources/series/history-rows';
@@ -20,7 +20,7 @@ export interface Reading {
   value: string;
 }
 
-export const readingSchema = z.object({
+export const readingSchema = v.object({
   entity: textField,
   attribute: textField,
   name: textField,
@@ -34,7 +34,7 @@ export const readingSchema = z.object({
 export function readingOf(
   context: CardContext,
   own: EntityState,
-  config: Partial<z.output<typeof readingSchema>>,
+  config: Partial<v.InferOutput<typeof readingSchema>>,
 ): Reading[] {
   const { attribute, decimals, unit, wholes_of: divisor } = config;
   const entity = config.entity ? readEntity(context, config.entity) : attribute ? own : undefined;
@@ -45,7 +45,7 @@ export function readingOf(
   if (!attribute && !divisor) return [{ name, value: stateWith(context, entity, config) }];
   const raw = attribute ? attributeAt(entity.attributes, attribute) : entity.state;
   const parts = attribute ? attributeParts(context, entity, attribute, raw) : undefined;
-  const read = numberField.parse(raw);
+  const read = v.parse(numberField, raw);
   const isAsRead = unit === undefined && decimals === undefined && !divisor;
   if (read === undefined || isAsRead) return [{ name, value: parts?.text ?? entity.state }];
   // The config's unit and decimals are for the number as it is, which the frontend may show as a share.
@@ -57,7 +57,7 @@ export function readingOf(
 }
 
 const statsField = listField(
-  z.looseObject({
+  v.looseObject({
     entity_id: textField,
     subtitle: textField,
     attribute: textField,
@@ -67,8 +67,8 @@ const statsField = listField(
 
 /** The `stats` of vacuum-card and purifier-card. */
 export function statsOf(context: CardContext, entity: EntityState, listed: unknown): Reading[] {
-  return (statsField.parse(listed) ?? []).flatMap((stat) => {
-    const config = readingSchema.parse({ ...stat, entity: stat.entity_id, name: stat.subtitle });
+  return (v.parse(statsField, listed) ?? []).flatMap((stat) => {
+    const config = v.parse(readingSchema, { ...stat, entity: stat.entity_id, name: stat.subtitle });
     const readings = readingOf(context, entity, config);
     if (!stat.value_template) return readings;
     const source = stat.entity_id ? context.home.state(stat.entity_id) : entity;

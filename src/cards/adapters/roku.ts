@@ -1,6 +1,6 @@
 import { capitalised } from '@/entities/words';
 import { textAttribute } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { isKnownIcon } from '@/scene/icon';
 import { columns, rect } from '@/scene/shapes';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
@@ -14,9 +14,9 @@ import { blockCard } from '../parts/block-card';
 import { actionButton, controlTile } from './control-tile';
 import { joined } from './joined';
 
-const keySchema = z.object({ show: flagField, tap_action: rawField });
-const appSchema = z.object({ app: textField, name: textField, icon: textField, tap_action: rawField });
-const schema = z.looseObject({
+const keySchema = v.object({ show: flagField, tap_action: rawField });
+const appSchema = v.object({ app: textField, name: textField, icon: textField, tap_action: rawField });
+const schema = v.looseObject({
   entity: textField,
   remote: textField,
   name: rawField,
@@ -24,7 +24,7 @@ const schema = z.looseObject({
   apps: listField(appSchema),
 });
 
-type Config = z.output<typeof schema>;
+type Config = v.InferOutput<typeof schema>;
 type KeyRow = (Button | undefined)[];
 
 /** By the command that each sends. */
@@ -52,7 +52,7 @@ const KEY = { height: 42, gap: 8, margin: 12 };
 export const rokuCard: CardKind = defineCard(schema, (config, context) =>
   subjectCard(
     context,
-    { ...config, entity: config.entity ?? z.string().parse(config.remote) },
+    { ...config, entity: config.entity ?? v.parse(v.string(), config.remote) },
     {},
     (subject) => {
       const secondary = textAttribute(subject.entity, 'app_name');
@@ -64,8 +64,8 @@ export const rokuCard: CardKind = defineCard(schema, (config, context) =>
 
 function keyRows(subject: Subject, config: Config): KeyRow[] {
   const remote = config.remote ?? subject.entity.entityId.replace(/^\w+/, 'remote');
-  const optionsOf = (command: string): Partial<z.output<typeof keySchema>> =>
-    keySchema.safeParse(config[command]).data ?? {};
+  const optionsOf = (command: string): Partial<v.InferOutput<typeof keySchema>> =>
+    v.parsed(keySchema, config[command]) ?? {};
   function key(command: keyof typeof KEY_ICONS): Button | undefined {
     const { show, tap_action: own } = optionsOf(command);
     const action = own ?? call('remote.send_command', remote, { command });
@@ -85,7 +85,7 @@ function keyRows(subject: Subject, config: Config): KeyRow[] {
   ].filter((row) => row.some(Boolean));
 }
 
-function appKey(subject: Subject, config: z.output<typeof appSchema> | undefined): Button | undefined {
+function appKey(subject: Subject, config: v.InferOutput<typeof appSchema> | undefined): Button | undefined {
   if (!config || !(config.app ?? config.tap_action)) return undefined;
   const { app, icon, tap_action: own } = config;
   const name =

@@ -3,7 +3,7 @@ import { relativeTime } from '@/entities/relative-time';
 import { stateText } from '@/entities/state-text';
 import { domainOf, textAttribute, textListAttribute, type EntityState } from '@/home-assistant/entity';
 import { sortBy } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { toggleSwitch } from '../controls/domains/toggle';
 import type { Row } from '../entities/row';
@@ -16,10 +16,10 @@ import { spokenControl } from '../picture/spoken-control';
 import { orPlaceholder } from '../placeholder/left-to-server';
 import { rowListCard } from './row-list';
 
-const texts = listField(z.string());
-const actionsField = listField(z.object({ service: z.string() }));
+const texts = listField(v.string());
+const actionsField = listField(v.object({ service: v.string() }));
 
-const schema = z.object({
+const schema = v.object({
   title: textField,
   discover_existing: flagField,
   include: texts,
@@ -28,7 +28,7 @@ const schema = z.object({
   exclude_tags: texts,
 });
 
-type SchedulerConfig = z.output<typeof schema>;
+type SchedulerConfig = v.InferOutput<typeof schema>;
 
 const nextTrigger = (schedule: EntityState): number =>
   (schedule.state !== 'off' && Date.parse(textAttribute(schedule, 'next_trigger') ?? '')) || Infinity;
@@ -79,8 +79,8 @@ function scheduleRow(context: CardContext, schedule: EntityState): Row {
 function scheduleName({ locale }: CardContext, schedule: EntityState, targets: EntityState[]): string {
   const own = friendlyName(schedule).replace(/^Scheduler /, '');
   if (!own.startsWith('Schedule #') || targets.length === 0) return own;
-  const slot = numberField.parse(schedule.attributes.next_slot) ?? 0;
-  const service = actionsField.parse(schedule.attributes.actions)?.[slot]?.service.split('.')[1] ?? '';
+  const slot = v.parse(numberField, schedule.attributes.next_slot) ?? 0;
+  const service = v.parse(actionsField, schedule.attributes.actions)?.[slot]?.service.split('.')[1] ?? '';
   const name = targets.map((target) => friendlyName(target)).join(', ');
   if (service === 'turn_on') return locale.t('action.turnOn', { name });
   return service === 'turn_off'

@@ -1,7 +1,7 @@
 import { lookUp } from '@/entities/lookup';
 import { numberText, quantity } from '@/entities/quantity';
 import { domainOf } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { levelOf, sliderOf } from '../bubble/sliders';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import type { SliderModel } from '../controls/model';
@@ -43,7 +43,7 @@ function freeTile(config: RawConfig, context: CardContext): Card | null {
   return tile && { ...tile, grid: { min_columns: 6 } };
 }
 
-const limitsSchema = z.object({ min: numberField, max: numberField, step: numberField });
+const limitsSchema = v.object({ min: numberField, max: numberField, step: numberField });
 
 interface SliderOptions {
   /** What it sets, or `toggle`. */
@@ -65,13 +65,13 @@ function shareText(subject: Subject, slider: SliderModel, attribute: string | un
 
 /** The slider is the whole card there, and a row of the tile here. */
 function sliderTile(config: RawConfig, context: CardContext, options: SliderOptions): Card | null {
-  const entity = z.catch(entityField, '').parse(config.entity);
+  const entity = v.parse(v.fallback(entityField, ''), config.entity);
   const { attribute, iconAction, inverted } = options;
   const type = lookUp(BY_ATTRIBUTE, attribute) ?? lookUp(BY_DOMAIN, domainOf(entity)) ?? 'toggle';
-  const icon = textField.parse(recordField.parse(config.icon)?.icon);
+  const icon = v.parse(textField, v.parse(recordField, config.icon)?.icon);
   const hidesState = config.show_state === false;
   const actions = { icon_tap_action: type === 'numeric-input' ? NO_ACTION : iconAction };
-  const { min, max, step } = limitsSchema.parse(recordField.parse(options.limits) ?? {});
+  const { min, max, step } = v.parse(limitsSchema, v.parse(recordField, options.limits) ?? {});
   const isUsual = min === undefined && max === undefined && inverted === undefined;
   if (isUsual || type === 'toggle' || type === 'lock-commands') {
     const features = [{ type, style: 'slider', controls: [attribute] }];
@@ -104,8 +104,8 @@ function sliderTile(config: RawConfig, context: CardContext, options: SliderOpti
 
 /** The icon stands for the card's action button, which is a switch only by default or by its `mode`. */
 export const sliderButtonCard: CardKind = (config, context) => {
-  const slider = recordField.parse(config.slider) ?? {};
-  const button = recordField.parse(config.action_button) ?? { mode: 'toggle' };
+  const slider = v.parse(recordField, config.slider) ?? {};
+  const button = v.parse(recordField, config.action_button) ?? { mode: 'toggle' };
   const action =
     button.mode === 'toggle' ? { action: 'toggle' } : (button.tap_action ?? { action: 'more-info' });
   const isCover = domainOf(String(config.entity)) === 'cover';
@@ -114,7 +114,7 @@ export const sliderButtonCard: CardKind = (config, context) => {
     return placeholderCard(config, context);
   return sliderTile(config, context, {
     inverted: isCover ? slider.invert !== false : undefined,
-    attribute: slider.toggle_on_click === true ? 'toggle' : textField.parse(slider.attribute),
+    attribute: slider.toggle_on_click === true ? 'toggle' : v.parse(textField, slider.attribute),
     limits: slider,
     iconAction: button.show === false ? NO_ACTION : action,
   });
@@ -122,7 +122,7 @@ export const sliderButtonCard: CardKind = (config, context) => {
 
 /** my-slider is a bare slider. Its `brightness` is in percent, as a slider's is by default. */
 export const mySliderCard: CardKind = (config, context) => {
-  const mode = textField.parse(config.mode ?? config.colorMode ?? config.coverMode);
+  const mode = v.parse(textField, config.mode ?? config.colorMode ?? config.coverMode);
   if (mode === 'seekbar') return placeholderCard(config, context);
   const attribute = mode === 'brightness' ? undefined : mode;
   return sliderTile(config, context, { attribute, limits: config, iconAction: NO_ACTION });

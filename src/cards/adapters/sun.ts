@@ -2,6 +2,7 @@ import { namedColor } from '@/entities/color';
 import { formatTime } from '@/i18n/format';
 import { textAttribute } from '@/home-assistant/entity';
 import { range } from '@/libraries/es-toolkit';
+import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import type { SceneNode } from '@/scene/nodes';
 import { box, centred, group, rect, vector, whole } from '@/scene/shapes';
@@ -34,7 +35,7 @@ const ELSEWHERE = ['latitude', 'longitude', 'time_zone', 'now'];
 export const sunCard: CardKind = (config, context) => {
   const { locale, now } = context;
   if (ELSEWHERE.some((key) => config[key] != null)) return placeholderCard(config, context);
-  const fields = recordField.parse(config.fields) ?? {};
+  const fields = v.parse(recordField, config.fields) ?? {};
   return subjectCard(context, { entity: 'sun.sun' }, {}, ({ entity }) => {
     const timeOf = (attribute: string): number => Date.parse(textAttribute(entity, attribute) ?? '');
     const readings = MOMENTS.filter(([field, attribute]) => fields[field] !== false && timeOf(attribute)).map(
@@ -48,7 +49,7 @@ export const sunCard: CardKind = (config, context) => {
       ((((time - timeOf('next_noon')) / DAY_MS + 0.5) % 1) + 1) % 1 || 0;
     const course = coursePart(
       context,
-      textField.parse(config.title),
+      v.parse(textField, config.title),
       shareOfDay(timeOf('next_rising')),
       shareOfDay(now),
     );

@@ -1,7 +1,7 @@
 import { attributeText } from '@/entities/attribute-text';
 import { lookUp } from '@/entities/lookup';
 import { textListAttribute } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind, type RawConfig } from '../card';
 import { amountSteppers } from '../controls/amounts';
 import { choiceSelect, type Choice } from '../controls/choices';
@@ -35,7 +35,7 @@ const MODES: Record<string, Choice> = {
   swing: climate.CLIMATE_SWING,
 };
 
-const simpleSchema = z.object({
+const simpleSchema = v.object({
   entity: entityField,
   name: rawField,
   icon: textField,
@@ -43,7 +43,7 @@ const simpleSchema = z.object({
   hide: recordField,
   setpoints: rawField,
   step_size: numberField,
-  limits: optional(z.object({ min: numberField, max: numberField })),
+  limits: optional(v.object({ min: numberField, max: numberField })),
   service: recordField,
   control: rawField,
   tap_action: rawField,
@@ -54,8 +54,8 @@ const simpleSchema = z.object({
 export const simpleThermostatCard: CardKind = (config, context) => {
   // Its templates are in a language of their own.
   if (holdsScript(config.sensors, (_, key) => key === 'template')) return placeholderCard(config, context);
-  const finest = 10 ** -(numberField.parse(config.decimals) ?? 1);
-  const step_size = Math.max(numberField.parse(config.step_size) || 0.5, finest);
+  const finest = 10 ** -(v.parse(numberField, config.decimals) ?? 1);
+  const step_size = Math.max(v.parse(numberField, config.step_size) || 0.5, finest);
   return thermostatTile({ ...config, step_size }, context);
 };
 
@@ -82,7 +82,7 @@ const thermostatTile: CardKind = orPlaceholder(
         isMeasured && attributeText(context, entity, 'current_temperature'),
       ];
       const tile = controlTile(context, subject, {
-        icon: textField.parse(config.header?.icon) ?? config.icon,
+        icon: v.parse(textField, config.header?.icon) ?? config.icon,
         secondary: about.filter(Boolean).join(' · '),
         actions: config,
         controls: [amountSteppers(subject, targets), ...modeRows(subject, config.control)],
@@ -95,7 +95,7 @@ const thermostatTile: CardKind = orPlaceholder(
 
 function isSettable(setpoints: unknown, field: string): boolean {
   if (!isRecord(setpoints)) return setpoints !== false;
-  return field in setpoints && !recordField.parse(setpoints[field])?.hide;
+  return field in setpoints && !v.parse(recordField, setpoints[field])?.hide;
 }
 
 /** `control` lists kinds of mode, or maps each kind to the names and icons of its values. */
@@ -107,14 +107,14 @@ function modeRows(subject: Subject, control: unknown): (ControlModel | undefined
   return kinds.map(([kind, options]) => {
     const choice = lookUp(MODES, kind);
     return choice && options !== false
-      ? modeRow(subject, choice, recordField.parse(options) ?? {})
+      ? modeRow(subject, choice, v.parse(recordField, options) ?? {})
       : undefined;
   });
 }
 
 function modeRow(subject: Subject, choice: Choice, options: RawConfig): ControlModel | undefined {
   if (options._hide_when_off && subject.entity.state === 'off') return undefined;
-  const own = (value: string | undefined): RawConfig => recordField.parse(lookUp(options, value)) ?? {};
+  const own = (value: string | undefined): RawConfig => v.parse(recordField, lookUp(options, value)) ?? {};
   const only = textListAttribute(subject.entity, String(choice.list)).filter(
     (value) => options[value] !== false && own(value).include !== false,
   );
@@ -124,8 +124,8 @@ function modeRow(subject: Subject, choice: Choice, options: RawConfig): ControlM
       ...select,
       options: select.options.map((option, at) => ({
         ...option,
-        text: textField.parse(own(only[at]).name) ?? option.text,
-        icon: textField.parse(own(only[at]).icon) ?? option.icon,
+        text: v.parse(textField, own(only[at]).name) ?? option.text,
+        icon: v.parse(textField, own(only[at]).icon) ?? option.icon,
       })),
     }
   );
@@ -133,12 +133,12 @@ function modeRow(subject: Subject, choice: Choice, options: RawConfig): ControlM
 
 /** mini-climate-card, whose `buttons` and `indicators` are mostly JavaScript and stay on the server. */
 export const miniClimateCard: CardKind = orPlaceholder((config, context) => {
-  const target = recordField.parse(config.target_temperature);
-  const source = recordField.parse(recordField.parse(config.temperature)?.source);
+  const target = v.parse(recordField, config.target_temperature);
+  const source = v.parse(recordField, v.parse(recordField, config.temperature)?.source);
   const overridden = [target, config.hvac_mode, config.fan_mode].filter(isRecord);
   if (source?.mapper || overridden.some((part) => part.change_action || part.source))
     throw new LeftToServer();
-  const control = { hvac: true, fan: !recordField.parse(config.fan_mode)?.hide };
+  const control = { hvac: true, fan: !v.parse(recordField, config.fan_mode)?.hide };
   const step_size =
     target?.step ?? context.home.state(String(config.entity))?.attributes.target_temp_step ?? 1;
   const measured = source && { hide: { temperature: true }, sensors: [source] };

@@ -1,5 +1,5 @@
 import { formatDate } from '@/i18n/format';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { commandButtons } from '../controls/commands';
 import { timerCommands, USUAL_TIMER_COMMANDS } from '../controls/domains/helpers';
@@ -9,7 +9,7 @@ import { subjectCard } from '../controls/subject-card';
 import { entityField, flagField, numberField, rawField, textField } from '../fields';
 import { controlTile } from './control-tile';
 
-const timerSchema = z.object({ entity: entityField, name: rawField, duration: textField });
+const timerSchema = v.object({ entity: entityField, name: rawField, duration: textField });
 
 /** flipdown-timer-card. Its rotors set a duration, so here a timer starts with the config's or its own. */
 export const flipdownTimerCard: CardKind = defineCard(timerSchema, ({ duration, ...config }, context) =>
@@ -24,7 +24,7 @@ export const flipdownTimerCard: CardKind = defineCard(timerSchema, ({ duration, 
   }),
 );
 
-const pickerSchema = z.object({
+const pickerSchema = v.object({
   entity: entityField,
   name: rawField,
   hour_step: numberField,

@@ -2,7 +2,7 @@ import { splitDuration } from '@/entities/duration';
 import { lookUp } from '@/entities/lookup';
 import { formatDate, formatTime } from '@/i18n/format';
 import { attempt, sortBy } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { icon } from '@/scene/icon';
 import { box, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -17,7 +17,7 @@ import { spokenControl } from '../picture/spoken-control';
 import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 import { rowListCard } from './row-list';
 
-const schema = z.looseObject({
+const schema = v.looseObject({
   entity: entityField,
   title: textField,
   max: numberField,
@@ -28,7 +28,7 @@ const schema = z.looseObject({
   sort_ascending: flagField,
 });
 
-const itemsField = listField(z.record(z.string(), z.unknown()));
+const itemsField = listField(v.record(v.string(), v.unknown()));
 
 const LINES = ['title', 'line1', 'line2', 'line3'];
 const POSTER = rect(0, 0, 52, 78);
@@ -43,7 +43,7 @@ export const upcomingMediaCard: CardKind = orPlaceholder(
     if (!entity) return missingEntityCard(context, config.entity);
     const { data } = entity.attributes;
     const listed = typeof data === 'string' ? attempt<unknown, Error>(() => JSON.parse(data))[1] : data;
-    const [defaults = {}, ...all] = itemsField.parse(listed) ?? [];
+    const [defaults = {}, ...all] = v.parse(itemsField, listed) ?? [];
     const kept = all.filter(({ flag }) => !(flag ? config.hide_flagged : config.hide_unflagged));
     const { sort_by: key } = config;
     const sorted = key ? sortBy(kept, [(item) => sortValue(key, item[key])]) : kept;
@@ -62,7 +62,7 @@ export const upcomingMediaCard: CardKind = orPlaceholder(
 /** Numbers in quotes count as numbers, and case does not count. */
 function sortValue(key: string, value: unknown): unknown {
   if (typeof value !== 'string') return value;
-  return (key === 'title' ? undefined : numberField.parse(value)) ?? value.toLowerCase();
+  return (key === 'title' ? undefined : v.parse(numberField, value)) ?? value.toLowerCase();
 }
 
 /** A part between dashes is left out where one of its keywords has no value. */

@@ -1,7 +1,7 @@
 import { attributeText } from '@/entities/attribute-text';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type Card, type CardContext, type CardKind, type RawConfig } from '../card';
 import { choiceSelect } from '../controls/choices';
 import { commandButton } from '../controls/commands';
@@ -15,7 +15,7 @@ import { actionButton, buttonRows, controlTile } from './control-tile';
 import { joined } from './joined';
 import { readingsPart, statsOf } from './readings';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   name: rawField,
   map: textField,
@@ -24,7 +24,7 @@ const schema = z.object({
   show_toolbar: flagField,
   stats: recordField,
   actions: recordField,
-  shortcuts: listField(z.looseObject({ name: textField, icon: textField, service: z.string() })),
+  shortcuts: listField(v.looseObject({ name: textField, icon: textField, service: v.string() })),
 });
 
 export const vacuumCard: CardKind = defineCard(schema, (config, context) =>
@@ -56,7 +56,7 @@ export const vacuumCard: CardKind = defineCard(schema, (config, context) =>
 /** Picking rooms and zones takes the card on the server, which a tap on the map opens. */
 export const vacuumMapCard: CardKind = (config, context) =>
   vacuumCard(
-    { entity: config.entity, name: config.title, map: recordField.parse(config.map_source)?.camera },
+    { entity: config.entity, name: config.title, map: v.parse(recordField, config.map_source)?.camera },
     context,
   );
 

@@ -1,5 +1,6 @@
 import { lookUp } from '@/entities/lookup';
 import { isEntityId } from '@/home-assistant/entity';
+import * as v from '@/libraries/valibot';
 import type { CardContext, CardKind, RawConfig } from '../card';
 import { isRecord, recordField, textField } from '../fields';
 import { vacuumCard } from './vacuums';
@@ -21,12 +22,12 @@ const WEARING_PARTS = ['main_brush', 'side_brush', 'filter', 'sensor'];
 /** xiaomi-vacuum-card, as the config of a vacuum-card. */
 export const xiaomiVacuumCard: CardKind = (config, context) => {
   const { entity, name } = config;
-  const own = recordField.parse(config.buttons) ?? {};
+  const own = v.parse(recordField, config.buttons) ?? {};
   const ofVendor = lookUp<Record<string, string>>(VENDOR_SERVICES, String(config.vendor));
   const actions: RawConfig = {};
   const shortcuts: RawConfig[] = [];
   for (const key of new Set([...Object.keys(USUAL_SERVICES), ...Object.keys(own)])) {
-    const button = recordField.parse(own[key]) ?? {};
+    const button = v.parse(recordField, own[key]) ?? {};
     const { service = lookUp(ofVendor, key), service_data = { entity_id: entity }, label, icon } = button;
     const call = service ? { service, service_data, name: label, icon } : undefined;
     const isHidden = own[key] === false || button.show === false;
@@ -49,7 +50,7 @@ export const xiaomiVacuumCard: CardKind = (config, context) => {
 
 /** A key names a sensor of the vacuum's, or else one of its attributes. */
 function statsOf({ home }: CardContext, { entity, vendor, state, attributes }: RawConfig): RawConfig[] {
-  const listed = [state, attributes].flatMap((group) => Object.entries(recordField.parse(group) ?? {}));
+  const listed = [state, attributes].flatMap((group) => Object.entries(v.parse(recordField, group) ?? {}));
   return listed.flatMap(([part, stat]) => {
     if (!isRecord(stat) || !stat.key) return [];
     const sensor = `${String(entity).replace(/^vacuum\./, 'sensor.')}_${String(stat.key)}`;
@@ -59,7 +60,7 @@ function statsOf({ home }: CardContext, { entity, vendor, state, attributes }: R
     return {
       ...source,
       subtitle: stat.label,
-      unit: textField.parse(stat.unit)?.trim() ?? (wears ? 'h' : undefined),
+      unit: v.parse(textField, stat.unit)?.trim() ?? (wears ? 'h' : undefined),
       wholes_of: isConverted ? (vendor === 'deebot' ? 100 : 3600) : undefined,
     };
   });

@@ -2,7 +2,7 @@ import { tileColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { centred, rect } from '@/scene/shapes';
@@ -20,10 +20,10 @@ import { iconLabel } from '../parts/icon-label';
 import { dialogArea } from '../parts/dialog-area';
 import { cardSurface } from '../parts/surface';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityOfDomain('alarm_control_panel'),
   name: rawField,
-  states: listField(z.string()),
+  states: listField(v.string()),
 });
 
 const PADDING = 12;

@@ -2,7 +2,7 @@ import { namedItems } from '@/entities/inventory';
 import { lookUp } from '@/entities/lookup';
 import { isHazardSensor } from '@/entities/topics';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Home } from '@/snapshot/home';
 import { listField, textField } from '../fields';
 
@@ -14,9 +14,9 @@ const ALERT_STATES: Record<string, string[]> = {
 };
 
 /** The entities that the owner has chosen to be told about, in the security page's settings. */
-export const alertEntitiesField = listField(z.object({ entity: z.string(), severity: textField }));
+export const alertEntitiesField = listField(v.object({ entity: v.string(), severity: textField }));
 
-export type AlertEntity = NonNullable<z.output<typeof alertEntitiesField>>[number];
+export type AlertEntity = NonNullable<v.InferOutput<typeof alertEntitiesField>>[number];
 
 /** None for an entity that cannot raise an alert. */
 export function alertStates(entityId: string): string[] {

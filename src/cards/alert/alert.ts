@@ -4,7 +4,7 @@ import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { entityField, flagField, rawField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
@@ -12,7 +12,7 @@ import { summaryTile } from '../parts/summary-tile';
 import { tileSizing } from '../parts/tile-layout';
 import { isAlerting } from './alert-entities';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   name: rawField,
   icon: textField,

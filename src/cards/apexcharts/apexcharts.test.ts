@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import * as v from '@/libraries/valibot';
 import { axisReader, barValues, lineOf, marksOf } from '@/scene/chart/testing';
 import { textsOf } from '@/scene/transform';
 import { HOUR } from '@/snapshot/resources/series/range';
@@ -91,7 +92,7 @@ test('a day is midnight to midnight when the clocks change', () => {
   };
   const { start, end } = spanOf(
     autumn,
-    apexSchema.parse({ series: [{ entity: 'sensor.a' }], span: { start: 'day' } }),
+    v.parse(apexSchema, { series: [{ entity: 'sensor.a' }], span: { start: 'day' } }),
   );
   expect([start, (end - start) / HOUR]).toEqual([Date.parse('2026-10-24T22:00Z'), 25]);
 });

@@ -2,6 +2,7 @@ import { actionControl } from '@/entities/actions';
 import { isEntityId } from '@/home-assistant/entity';
 import { formatNumber } from '@/i18n/format';
 import { sum } from '@/libraries/d3-array';
+import * as v from '@/libraries/valibot';
 import { drawChart } from '@/scene/chart/draw-chart';
 import { drawPie, drawRings } from '@/scene/chart/round-chart';
 import type { Rect, SceneNode } from '@/scene/nodes';
@@ -22,7 +23,7 @@ const DONUT_HOLE = 0.62;
 
 export const apexchartsCard: CardKind = (raw, context) => {
   const whole = expanded(raw, context.dashboard);
-  const config = whole && apexSchema.parse(whole);
+  const config = whole && v.parse(apexSchema, whole);
   if (!config || changesData(config)) return placeholderCard(whole ?? raw, context);
 
   const span = spanOf(context, config);

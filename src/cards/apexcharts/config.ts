@@ -1,5 +1,5 @@
 import parseDuration from 'parse-duration';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { PERIODS, STATISTIC_TYPES } from '@/snapshot/resources/statistics';
 import {
   entityField,
@@ -15,33 +15,30 @@ import { AGGREGATES } from '../series/aggregate';
 import { thresholdsField } from '../series/custom-colors';
 
 /** A group of options that may be left out. */
-function options<Shape extends z.ZodMiniShape>(
-  shape: Shape,
-): z.ZodMiniType<Partial<z.output<z.ZodMiniObject<Shape>>>> {
-  return z._default(
-    z.preprocess((value) => value ?? {}, z.object(shape)),
-    {} as never,
-  );
+function options<Shape extends v.ObjectEntries>(shape: Shape): v.Schema<v.InferOutput<v.Mapping<Shape>>> {
+  return v.preprocess((value) => value ?? {}, v.object(shape));
 }
 
 /** Fields that choose the data are strict: a guess would draw a wrong chart. */
-const strict = <T>(schema: z.ZodMiniType<T>): z.ZodMiniType<T | undefined> =>
-  z.optional(z.preprocess((value) => value ?? undefined, z.optional(schema)));
+const strict = <T>(schema: v.Schema<T>): v.Schema<T | undefined> =>
+  v.optional(v.preprocess((value) => value ?? undefined, v.optional(schema)));
 
 const FIFTY_YEARS = 50 * 366 * 24 * 3_600_000;
-const milliseconds = z.pipe(
-  z.mapped(z.string(), (words) => parseDuration(words)),
-  z.number().check(z.gte(-FIFTY_YEARS), z.lte(FIFTY_YEARS)),
+const milliseconds = v.pipe(
+  v.mapped(v.string(), (words) => parseDuration(words)),
+  v.number(),
+  v.minValue(-FIFTY_YEARS),
+  v.maxValue(FIFTY_YEARS),
 );
 const shift = strict(milliseconds);
-const length = strict(z.pipe(milliseconds, z.number().check(z.gte(1000))));
-const calendarUnit = strict(z.enum(['minute', 'hour', 'day', 'week', 'isoWeek', 'month', 'year']));
+const length = strict(v.pipe(milliseconds, v.minValue(1000)));
+const calendarUnit = strict(v.picklist(['minute', 'hour', 'day', 'week', 'isoWeek', 'month', 'year']));
 // YAML reads a bare `null` as no value, where the card wants the word.
-const filling = z.optional(
-  z.preprocess((value) => (value === null ? 'null' : value), optional(z.enum(['last', 'zero', 'null']))),
+const filling = v.optional(
+  v.preprocess((value) => (value === null ? 'null' : value), optional(v.picklist(['last', 'zero', 'null']))),
 );
 
-const seriesOptions = z.object({
+const seriesOptions = v.object({
   entity: entityField,
   attribute: textField,
   name: textField,
@@ -49,7 +46,7 @@ const seriesOptions = z.object({
   color: rawField,
   opacity: numberField,
   stroke_width: numberField,
-  stroke_dash: listField(z.number().check(z.positive())),
+  stroke_dash: listField(v.pipe(v.number(), v.gtValue(0))),
   type: textField,
   curve: textField,
   extend_to: rawField,
@@ -57,7 +54,7 @@ const seriesOptions = z.object({
   float_precision: numberField,
   fill_raw: filling,
   group_by: options({
-    func: strict(z.enum(['raw', ...AGGREGATES])),
+    func: strict(v.picklist(['raw', ...AGGREGATES])),
     duration: length,
     fill: filling,
     start_with_last: flagField,
@@ -66,7 +63,11 @@ const seriesOptions = z.object({
   transform: rawField,
   data_generator: rawField,
   statistics: strict(
-    z.object({ type: strict(z.enum(STATISTIC_TYPES)), period: strict(z.enum(PERIODS)), align: textField }),
+    v.object({
+      type: strict(v.picklist(STATISTIC_TYPES)),
+      period: strict(v.picklist(PERIODS)),
+      align: textField,
+    }),
   ),
   offset: shift,
   time_delta: shift,
@@ -92,24 +93,24 @@ const seriesOptions = z.object({
   offset_words: textField,
 });
 
-const series = z.preprocess(
+const series = v.preprocess(
   (value) => (isRecord(value) ? { ...value, offset_words: value.offset } : value),
   seriesOptions,
 );
 
 /** Decoration that is written wrongly is left out, where a wrong choice of data is an error. */
-const decoration = <Shape extends z.ZodMiniShape>(
+const decoration = <Shape extends v.ObjectEntries>(
   shape: Shape,
-): z.ZodMiniType<z.output<z.ZodMiniObject<Shape>> | undefined> => optional(z.object(shape));
+): v.Schema<v.InferOutput<v.Mapping<Shape>> | undefined> => optional(v.object(shape));
 
 /** One value for all series, or a list with one for each. */
-const bySeries = <T>(item: z.ZodMiniType<T>): z.ZodMiniType<T | T[] | undefined> =>
-  optional(z.union([z.array(item), item]));
+const bySeries = <T>(item: v.Schema<T>): v.Schema<T | T[] | undefined> =>
+  optional(v.union([v.array(item), item]));
 
 const title = decoration({ text: textField });
 const axisLook = { title, labels: decoration({ show: flagField }) };
 
-const axis = z.object({
+const axis = v.object({
   ...axisLook,
   id: textField,
   show: flagField,
@@ -123,13 +124,13 @@ const axis = z.object({
 });
 
 const pixels = optional(
-  z.preprocess((value) => Number(String(value).replace(/px$/, '')), z.number().check(z.positive())),
+  v.preprocess((value) => Number(String(value).replace(/px$/, '')), v.pipe(v.number(), v.gtValue(0))),
 );
 
-export const apexSchema = z.object({
-  series: z.array(series).check(z.minLength(1)),
-  color_list: listField(z.unknown()),
-  chart_type: strict(z.enum(['line', 'scatter', 'pie', 'donut', 'radialBar'])),
+export const apexSchema = v.object({
+  series: v.pipe(v.array(series), v.nonEmpty()),
+  color_list: listField(v.unknown()),
+  chart_type: strict(v.picklist(['line', 'scatter', 'pie', 'donut', 'radialBar'])),
   graph_span: length,
   span: options({ start: calendarUnit, end: calendarUnit, offset: shift }),
   hours_12: flagField,
@@ -157,16 +158,19 @@ export const apexSchema = z.object({
     legend: decoration({ show: flagField, showForSingleSeries: flagField }),
     stroke: decoration({
       width: bySeries(numberField),
-      curve: bySeries(z.string()),
-      dashArray: bySeries(z.number().check(z.gte(0))),
+      curve: bySeries(v.string()),
+      dashArray: bySeries(v.pipe(v.number(), v.minValue(0))),
     }),
-    fill: decoration({ type: bySeries(z.string()), opacity: bySeries(z.number().check(z.gte(0), z.lte(1))) }),
-    markers: decoration({ size: bySeries(z.number()) }),
-    colors: listField(z.unknown()),
+    fill: decoration({
+      type: bySeries(v.string()),
+      opacity: bySeries(v.pipe(v.number(), v.minValue(0), v.maxValue(1))),
+    }),
+    markers: decoration({ size: bySeries(v.number()) }),
+    colors: listField(v.unknown()),
     title,
     annotations: decoration({
       yaxis: listField(
-        z.object({ y: z.number(), y2: rawField, yAxisIndex: numberField, borderColor: rawField }),
+        v.object({ y: v.number(), y2: rawField, yAxisIndex: numberField, borderColor: rawField }),
       ),
     }),
     xaxis: options({ min: rawField, max: rawField }),
@@ -174,8 +178,8 @@ export const apexSchema = z.object({
   }),
 });
 
-export type ApexConfig = z.output<typeof apexSchema>;
-export type ApexSeries = z.output<typeof seriesOptions>;
+export type ApexConfig = v.InferOutput<typeof apexSchema>;
+export type ApexSeries = v.InferOutput<typeof seriesOptions>;
 
 export const isRound = ({ chart_type: type }: ApexConfig): boolean =>
   type === 'pie' || type === 'donut' || type === 'radialBar';

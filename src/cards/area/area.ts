@@ -5,7 +5,7 @@ import { inventoryOf, isPrimary, type Item } from '@/entities/inventory';
 import { entryOf } from '@/entities/place';
 import { readEntity } from '@/entities/read';
 import { once } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { group, rect } from '@/scene/shapes';
 import { areaRegistry } from '@/snapshot/resources/registries';
@@ -21,25 +21,25 @@ import { parseAspectRatio } from '../picture/aspect-ratio';
 import { drawBanner, type Banner } from './banner';
 import { areaReading } from './readings';
 
-const schema = z.object({
-  area: z.string().check(z.minLength(1)),
+const schema = v.object({
+  area: v.pipe(v.string(), v.nonEmpty()),
   name: textField,
   color: rawField,
   display_type: textField,
   show_camera: flagField,
   aspect_ratio: textField,
   vertical: flagField,
-  sensor_classes: listField(z.string()),
-  alert_classes: listField(z.string()),
-  exclude_entities: listField(z.string()),
-  features: listField(z.unknown()),
+  sensor_classes: listField(v.string()),
+  alert_classes: listField(v.string()),
+  exclude_entities: listField(v.string()),
+  features: listField(v.unknown()),
   features_position: textField,
   navigation_path: textField,
   tap_action: rawField,
   image_tap_action: rawField,
 });
 
-type AreaConfig = z.output<typeof schema>;
+type AreaConfig = v.InferOutput<typeof schema>;
 
 /** A page with less room than this above the tile shows no picture. */
 const LEAST_BANNER = 48;

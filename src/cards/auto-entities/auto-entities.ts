@@ -1,6 +1,6 @@
 import { isEntityId } from '@/home-assistant/entity';
 import { uniqBy } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { wrapped } from '../conditional/conditional';
 import { flagField, isRecord, listField, optional, rawField, recordField, textField } from '../fields';
@@ -13,22 +13,22 @@ import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 import { included, withoutExcluded } from './select';
 import { paged, sorted, sortField } from './sort';
 
-const filters = listField(z.record(z.string(), z.unknown()));
-const schema = z.object({
+const filters = listField(v.record(v.string(), v.unknown()));
+const schema = v.object({
   card: recordField,
   card_param: textField,
   entities: rawField,
-  filter: optional(z.object({ template: rawField, include: filters, exclude: filters })),
+  filter: optional(v.object({ template: rawField, include: filters, exclude: filters })),
   sort: sortField,
   unique: rawField,
   show_empty: flagField,
   else: recordField,
 });
 
-type AutoConfig = z.output<typeof schema>;
+type AutoConfig = v.InferOutput<typeof schema>;
 
 export const autoEntitiesCard: CardKind = (raw, context) => {
-  const config = schema.parse(raw);
+  const config = v.parse(schema, raw);
   const title = [config.card?.title].find(isPlainText);
   const resolve: CardKind = () =>
     expanding(context, (spend) => {
@@ -81,9 +81,9 @@ function entriesOf(
 /** A filter with a `type` is no filter but a row, such as a divider. */
 function filterEntries(filter: RawConfig, context: CardContext, spend: Spend): RawConfig[] {
   if (filter.type !== undefined) return [filter];
-  const options = recordField.parse(filter.options) ?? {};
+  const options = v.parse(recordField, filter.options) ?? {};
   if (options.eval_js) throw new LeftToServer();
-  const sort = sortField.parse(filter.sort) ?? [];
+  const sort = v.parse(sortField, filter.sort) ?? [];
   const entries = included(filter, context).map(({ entityId }) => ({ entity: entityId }));
   return paged(sorted(entries, sort, context), sort).map(({ entity }) => {
     const own = mapTexts(options, (text) => text.replaceAll('this.entity_id', String(entity)), spend);

@@ -4,12 +4,12 @@ import { areaOf, deviceOf } from '@/entities/place';
 import type { Surroundings } from '@/entities/surroundings';
 import { domainOf, isEntityId, type EntityState } from '@/home-assistant/entity';
 import { collatorOf } from '@/i18n/format';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { RawConfig } from '../card';
 import { flagField, listField, numberField, textField } from '../fields';
 import { attributeAt } from './rules';
 
-const level = z.object({
+const level = v.object({
   method: textField,
   attribute: textField,
   reverse: flagField,
@@ -23,7 +23,7 @@ const level = z.object({
 /** Later levels order what the earlier ones leave equal. */
 export const sortField = listField(level);
 
-export type Sort = z.output<typeof level>;
+export type Sort = v.InferOutput<typeof level>;
 type Key = string | number | undefined;
 
 const moment = (time: unknown): Key => Date.parse(String(time)) || undefined;

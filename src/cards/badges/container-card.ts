@@ -1,3 +1,4 @@
+import * as v from '@/libraries/valibot';
 import type { CardKind } from '../card';
 import { textField } from '../fields';
 import { chipRows } from '../mushroom/chips-card';
@@ -8,5 +9,5 @@ export const badgeContainerCard: CardKind = ({ badges, badges_align }, context) 
   chipRows(
     context,
     resolveBadges(badges, context),
-    badges_align === 'right' ? 'end' : textField.parse(badges_align),
+    badges_align === 'right' ? 'end' : v.parse(textField, badges_align),
   );

@@ -7,7 +7,7 @@ import { paletteColor } from '@/entities/palette';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
 import type { CardContext } from '../card';
@@ -15,7 +15,7 @@ import { flagField, rawField, textField } from '../fields';
 import { entityPicture } from '../parts/picture';
 import type { Badge, BadgeKind } from './badge';
 
-const schema = z.object({
+const schema = v.object({
   entity: textField,
   name: rawField,
   icon: textField,
@@ -32,7 +32,7 @@ const schema = z.object({
 });
 
 export const entityBadge: BadgeKind = (raw, context) => {
-  const config = schema.parse(raw);
+  const config = v.parse(schema, raw);
   const entity = readEntity(context, config.entity ?? '');
   if (!entity) return [missingBadge(config.entity ?? '', context)];
   const {

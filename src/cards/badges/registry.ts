@@ -1,4 +1,5 @@
 import { isEntityId } from '@/home-assistant/entity';
+import * as v from '@/libraries/valibot';
 import type { CardContext } from '../card';
 import { listOf } from '../conditional/list-of';
 import { conditionsMet } from '../conditions';
@@ -12,7 +13,7 @@ import { alertBadge, entityBadge, stateLabelBadge } from './entity-badge';
 import { shortcutBadge } from './shortcut-badge';
 
 const filterBadge: BadgeKind = (config, context) =>
-  resolveBadges(filteredEntries(filterSchema.parse(config), context), context);
+  resolveBadges(filteredEntries(v.parse(filterSchema, config), context), context);
 
 /** Each kind is behind a function, so that its code is evaluated only when a view uses it. */
 const kinds = new Map<string, () => BadgeKind>(

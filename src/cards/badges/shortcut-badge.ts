@@ -1,14 +1,14 @@
 import { actionControl } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { rawField, recordField, textField } from '../fields';
 import { destinationOf } from '../shortcut/destination';
 import type { BadgeKind } from './badge';
 
-const schema = z.object({ text: textField, icon: textField, color: rawField, tap_action: recordField });
+const schema = v.object({ text: textField, icon: textField, color: rawField, tap_action: recordField });
 
 export const shortcutBadge: BadgeKind = (raw, context) => {
-  const { text, icon, color, tap_action: action } = schema.parse(raw);
+  const { text, icon, color, tap_action: action } = v.parse(schema, raw);
   const destination = text && icon ? {} : destinationOf(context, action);
   const content = (text || destination.title)?.trim();
   return [

@@ -1,5 +1,5 @@
 import { clamp } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { merged } from '../button-card/templates';
 import type { CardKind } from '../card';
 import { flagField, isRecord, listField, numberField, textField } from '../fields';
@@ -10,24 +10,24 @@ import { withEntityKey } from '../parts/entity-list';
 import { barOf, barSchema } from './bar';
 import { barBlock } from './bar-block';
 
-const schema = z.object({
+const schema = v.object({
   title: textField,
   columns: numberField,
   stack: textField,
   entity_row: flagField,
-  entities: listField(z.unknown()),
+  entities: listField(v.unknown()),
 });
 
 const GAP = 8;
 const NARROWEST_BAR = 56;
 
 export const barCard: CardKind = (raw, context) => {
-  const config = schema.parse(raw);
+  const config = v.parse(schema, raw);
   const { theme } = context;
   const bars = (config.entities ?? [{}])
     .map(withEntityKey)
     .filter(isRecord)
-    .map((own) => barSchema.parse(merged(raw, own)))
+    .map((own) => v.parse(barSchema, merged(raw, own)))
     .flatMap((each) => {
       const bar = barOf(context, each);
       return bar ? { bar, config: each } : [];

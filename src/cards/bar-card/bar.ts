@@ -8,7 +8,7 @@ import { isNumeric, numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { isEntityId, textAttribute } from '@/home-assistant/entity';
 import { clamp } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { stateWith } from '../adapters/own-number';
 import type { CardContext } from '../card';
 import { entityField, flagField, listField, numberField, rawField, recordField, textField } from '../fields';
@@ -16,7 +16,7 @@ import { gaugeShare } from '../parts/gauge';
 import { spokenControl } from '../picture/spoken-control';
 import type { Meter } from './meter';
 
-export const barSchema = z.object({
+export const barSchema = v.object({
   entity: entityField,
   attribute: textField,
   name: rawField,
@@ -34,7 +34,7 @@ export const barSchema = z.object({
   positions: recordField,
   tap_action: rawField,
   severity: listField(
-    z.object({
+    v.object({
       from: numberField,
       to: numberField,
       text: textField,
@@ -45,7 +45,7 @@ export const barSchema = z.object({
   ),
 });
 
-export type BarConfig = z.output<typeof barSchema>;
+export type BarConfig = v.InferOutput<typeof barSchema>;
 
 export interface Bar extends Omit<Meter, 'radius'> {
   name: string;
@@ -56,7 +56,7 @@ export interface Bar extends Omit<Meter, 'radius'> {
 
 /** A number, or the id of an entity whose state is one. */
 function limitOf({ home }: CardContext, limit: unknown): number | undefined {
-  return numberField.parse(isEntityId(limit) && !isNumeric(limit) ? home.state(limit)?.state : limit);
+  return v.parse(numberField, isEntityId(limit) && !isNumeric(limit) ? home.state(limit)?.state : limit);
 }
 
 /** Undefined where a severity hides it. */
@@ -70,7 +70,7 @@ export function barOf(context: CardContext, config: BarConfig): Bar | undefined 
   const attribute = entity.state === 'unavailable' ? undefined : config.attribute;
   const raw = attribute ? entity.attributes[attribute] : entity.state;
   const range = { min: limitOf(context, config.min) ?? 0, max: limitOf(context, config.max) ?? 100 };
-  const read = numberField.parse(raw);
+  const read = v.parse(numberField, raw);
   const limited = read !== undefined && config.limit_value ? clamp(read, range.min, range.max) : read;
   const { decimal: decimals, unit_of_measurement: unit } = config;
   const amount =

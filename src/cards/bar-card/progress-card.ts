@@ -1,6 +1,6 @@
 import { namedColor, tileColor } from '@/entities/color';
 import { domainOf } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { rect } from '@/scene/shapes';
 import { controlTile } from '../adapters/control-tile';
 import { defineCard, type CardKind } from '../card';
@@ -11,7 +11,8 @@ import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 import { meter } from './meter';
 import { progressOf, progressSchema } from './progress';
 
-const schema = z.extend(progressSchema, {
+const schema = v.object({
+  ...progressSchema.entries,
   entity: entityField,
   name: rawField,
   icon: textField,

@@ -9,14 +9,14 @@ import {
   textAttribute,
   type EntityState,
 } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { stateWith } from '../adapters/own-number';
 import type { CardContext } from '../card';
 import { flagField, isRecord, numberField, rawField, textField } from '../fields';
 import { gaugeShare } from '../parts/gauge';
 import { renderedValue } from '../parts/template';
 
-export const progressSchema = z.object({
+export const progressSchema = v.object({
   attribute: textField,
   unit: textField,
   decimal: numberField,
@@ -27,7 +27,7 @@ export const progressSchema = z.object({
   theme: textField,
 });
 
-type Config = z.output<typeof progressSchema>;
+type Config = v.InferOutput<typeof progressSchema>;
 
 export interface Progress {
   /** From 0 to 1. */
@@ -54,10 +54,10 @@ const sourceOf = (limit: unknown): string | undefined =>
 /** A number, an entity's state or attribute, or Jinja. */
 function limitOf(context: CardContext, limit: unknown, attribute?: string): number | undefined {
   const source = sourceOf(limit);
-  if (!source) return numberField.parse(isRecord(limit) ? renderedValue(context, limit.jinja) : limit);
+  if (!source) return v.parse(numberField, isRecord(limit) ? renderedValue(context, limit.jinja) : limit);
   const entity = context.home.state(source);
-  const key = isRecord(limit) ? textField.parse(limit.attribute) : attribute;
-  return numberField.parse(key ? lookUp(entity?.attributes, key) : entity?.state);
+  const key = isRecord(limit) ? v.parse(textField, limit.attribute) : attribute;
+  return v.parse(numberField, key ? lookUp(entity?.attributes, key) : entity?.state);
 }
 
 /** A helper has a range of its own, which only another entity's maximum replaces. */
@@ -91,7 +91,7 @@ function unitOf(context: CardContext, entity: EntityState, config: Config, attri
 export function progressOf(context: CardContext, entity: EntityState, config: Config): Progress {
   const { locale } = context;
   const attribute = config.attribute || lookUp(MEASURES, domainOf(entity.entityId));
-  const read = numberField.parse(attribute ? lookUp(entity.attributes, attribute) : entity.state);
+  const read = v.parse(numberField, attribute ? lookUp(entity.attributes, attribute) : entity.state);
   if (read === undefined || entity.state === 'unavailable')
     return { share: 0, text: stateText(context, entity) };
   const { min, max } = rangeOf(context, entity, config);

@@ -1,4 +1,5 @@
 import { lookUp } from '@/entities/lookup';
+import * as v from '@/libraries/valibot';
 import type { CardKind } from '../card';
 import { flagField, numberField } from '../fields';
 import { blankCard } from '../parts/blank-card';
@@ -44,6 +45,6 @@ export const bubbleCard: CardKind = (config, context) => {
   const isDrawn = kind && !BEYOND_STYLING.test(String(config.styles));
   const card = (isDrawn ? unlessScripted(kind) : placeholderCard)(config, context);
   // Its own `columns` count four across a section.
-  const columns = 3 * (numberField.parse(config.columns) || 4);
+  const columns = 3 * (v.parse(numberField, config.columns) || 4);
   return card && { ...card, grid: { ...card.grid, columns } };
 };

@@ -6,7 +6,7 @@ import { defineBubble } from './define-bubble';
 import { levelOf, sliderOf, sliderSchema } from './sliders';
 
 export const buttonBubble = defineBubble(
-  { ...sliderSchema.shape, use_accent_color: flagField },
+  { ...sliderSchema.entries, use_accent_color: flagField },
   ({ context, config, subject, spoken }, options) => {
     const type = config.button_type || 'switch';
     if (!subject || type === 'name' || type === 'state') return {};

@@ -1,4 +1,5 @@
 import { sortBy } from '@/libraries/es-toolkit';
+import * as v from '@/libraries/valibot';
 import type { CardKind } from '../card';
 import { textField } from '../fields';
 import { blockCard } from '../parts/block-card';
@@ -14,7 +15,7 @@ export const buttonsStack: CardKind = (config, context) => {
   const numbers = Object.keys(config).flatMap((key) => /^(\d+)_link$/.exec(key)?.[1] ?? []);
   const buttons = numbers.map((number) => {
     const option = (name: string): string | undefined =>
-      textField.parse(config[`${number}_${name}`]) || undefined;
+      v.parse(textField, config[`${number}_${name}`]) || undefined;
     const stateOf = (entityId?: string): ReturnType<typeof home.state> =>
       entityId ? home.state(entityId) : undefined;
     const [light, sensor] = [

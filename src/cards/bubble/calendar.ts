@@ -3,7 +3,7 @@ import { calendarDay } from '@/entities/relative-time';
 import { isEntityId } from '@/home-assistant/entity';
 import { range } from '@/libraries/d3-array';
 import { clamp } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { seriesColor } from '@/scene/chart/paint';
 import { calendarEvents } from '@/snapshot/resources/calendar';
 import { agenda } from '../calendar/agenda';
@@ -16,8 +16,10 @@ import { entityList } from '../parts/entity-list';
 import { remark } from '../parts/remark';
 import { spokenAction } from '../parts/spoken-action';
 
-const schema = z.object({
-  entities: entityList(z.object({ entity: z.string().check(z.refine(isEntityId)), color: rawField })),
+const schema = v.object({
+  entities: entityList(
+    v.object({ entity: v.pipe(v.string(), v.check<string>(isEntityId)), color: rawField }),
+  ),
   days: numberField,
   limit: numberField,
   show_started_events: flagField,

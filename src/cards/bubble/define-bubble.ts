@@ -1,5 +1,5 @@
 import { stateText } from '@/entities/state-text';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { rect } from '@/scene/shapes';
 import type { CardContext, CardKind } from '../card';
 import { subjectOf, type Subject } from '../controls/subject';
@@ -15,7 +15,8 @@ import { faceOf, faceSchema } from './face';
 import { bubbleLayout, type Bubble } from './layout';
 import { subButtonsOf } from './sub-buttons';
 
-const commonSchema = z.extend(faceSchema, {
+const commonSchema = v.object({
+  ...faceSchema.entries,
   button_type: textField,
   button_action: recordField,
   sub_button: rawField,
@@ -25,7 +26,7 @@ const commonSchema = z.extend(faceSchema, {
 
 export interface BubbleSubject {
   context: CardContext;
-  config: z.output<typeof commonSchema>;
+  config: v.InferOutput<typeof commonSchema>;
   /** Absent for a card without an entity. */
   subject?: Subject;
   spoken: ActionSubject;
@@ -39,14 +40,14 @@ export interface Traits extends Partial<Omit<Bubble, 'main' | 'bottom' | 'icon'>
 }
 
 /** `tap_action` belongs to the icon, and `button_action` to the rest of the card. */
-export function defineBubble<Shape extends z.ZodMiniShape>(
+export function defineBubble<Shape extends v.ObjectEntries>(
   shape: Shape,
-  traitsOf: (bubble: BubbleSubject, options: z.output<z.ZodMiniObject<Shape>>) => Traits,
+  traitsOf: (bubble: BubbleSubject, options: v.InferOutput<v.Mapping<Shape>>) => Traits,
 ): CardKind {
-  const ownSchema = z.object(shape);
+  const ownSchema = v.object(shape);
   return (raw, context) => {
     const { theme, home } = context;
-    const config = commonSchema.parse(raw);
+    const config = v.parse(commonSchema, raw);
     const isState = config.button_type === 'state';
     const { show_state = isState, show_attribute = isState } = config;
     const { entity, name, icon, details } = faceOf(context, { ...config, show_state, show_attribute });
@@ -65,7 +66,7 @@ export function defineBubble<Shape extends z.ZodMiniShape>(
       extras = [],
       own = [],
       ...traits
-    } = traitsOf({ context, config, subject, spoken }, ownSchema.parse(raw));
+    } = traitsOf({ context, config, subject, spoken }, v.parse(ownSchema, raw));
     const isBare = 'ground' in traits && !traits.ground;
     const fill = isBare ? groundColor(theme) : theme.card;
     const { main, bottom } = subButtonsOf(config.sub_button, { context, entityId: entity?.entityId, fill });

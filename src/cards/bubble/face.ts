@@ -4,7 +4,7 @@ import { lookUp } from '@/entities/lookup';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { attributeAt } from '@/snapshot/resources/series/history-rows';
 import type { CardContext } from '../card';
 import { flagField, rawField, textField } from '../fields';
@@ -12,7 +12,7 @@ import { renderedText } from '../parts/template';
 import { templatedName } from '../parts/templated-name';
 
 /** The options that cards and sub-buttons share. */
-export const faceSchema = z.object({
+export const faceSchema = v.object({
   entity: textField,
   name: rawField,
   icon: textField,
@@ -27,7 +27,7 @@ export const faceSchema = z.object({
   tap_action: rawField,
 });
 
-export type FaceConfig = z.output<typeof faceSchema>;
+export type FaceConfig = v.InferOutput<typeof faceSchema>;
 
 export interface Face {
   entity?: EntityState;
@@ -42,7 +42,8 @@ export function faceOf(context: CardContext, config: FaceConfig): Face {
   const chosenIcon = renderedText(context, config.icon, { entity: config.entity })?.trim() || undefined;
   const icon =
     config.show_icon === false ? undefined : entity ? entityIcon(context, entity, chosenIcon) : chosenIcon;
-  if (!entity) return { icon, name: renderedText(context, textField.parse(config.name)) ?? '', details: '' };
+  if (!entity)
+    return { icon, name: renderedText(context, v.parse(textField, config.name)) ?? '', details: '' };
   const item = (name: string): string => stateContent(context, entity, name);
   const details = [
     config.show_state && item(domainOf(entity.entityId) === 'timer' ? 'remaining_time' : 'state'),

@@ -1,7 +1,7 @@
 import { isNumeric } from '@/entities/quantity';
 import { domainOf } from '@/home-assistant/entity';
 import { clamp } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { amountSlider, amountSteppers, type Amount } from '../controls/amounts';
 import { temperatureTargets } from '../controls/domains/climate';
 import { positionAmount, tiltAmount } from '../controls/domains/cover';
@@ -14,7 +14,7 @@ import { shareOf } from '../controls/slider-stops';
 import type { Subject } from '../controls/subject';
 import { flagField, numberField, textField } from '../fields';
 
-export const sliderSchema = z.object({
+export const sliderSchema = v.object({
   min_value: numberField,
   max_value: numberField,
   step: numberField,
@@ -32,7 +32,7 @@ export const sliderSchema = z.object({
   hue_force_saturation_value: numberField,
 });
 
-type SliderConfig = Partial<z.output<typeof sliderSchema>>;
+type SliderConfig = Partial<v.InferOutput<typeof sliderSchema>>;
 
 export function bounded<Scale extends Pick<Amount, 'min' | 'max' | 'step'>>(
   scale: Scale,

@@ -1,5 +1,5 @@
 import { stateText } from '@/entities/state-text';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Color } from '@/scene/nodes';
 import type { CardContext, RawConfig } from '../card';
 import { conditionsMet } from '../conditions';
@@ -14,8 +14,9 @@ import { capsuleItem, controlItem } from './items';
 import { selectOf } from './selects';
 import { sliderOf, sliderSchema } from './sliders';
 
-const schema = z.extend(faceSchema, {
-  ...sliderSchema.shape,
+const schema = v.object({
+  ...faceSchema.entries,
+  ...sliderSchema.entries,
   sub_button_type: textField,
   select_attribute: textField,
   show_background: flagField,
@@ -26,7 +27,7 @@ const schema = z.extend(faceSchema, {
   hide_when_parent_unavailable: flagField,
 });
 
-type Config = z.output<typeof schema>;
+type Config = v.InferOutput<typeof schema>;
 
 export interface ItemRow {
   items: FlowItem[];
@@ -46,15 +47,16 @@ interface Host {
   fill: Color;
 }
 
-const records = (value: unknown): RawConfig[] => (listField(recordField).parse(value) ?? []).filter(isRecord);
+const records = (value: unknown): RawConfig[] =>
+  (v.parse(listField(recordField), value) ?? []).filter(isRecord);
 
 /** A plain list is the main section. An entry of either section is a sub-button or a `group` of them. */
 export function subButtonsOf(config: unknown, host: Host): SubButtons {
   const sections = isRecord(config) ? config : { main: config };
   const itemsOf = (entry: RawConfig, fills: boolean): FlowItem[] =>
-    records(entry.group ?? entry).flatMap((each) => subButton(schema.parse(each), host, fills));
+    records(entry.group ?? entry).flatMap((each) => subButton(v.parse(schema, each), host, fills));
   const groups = records(sections.bottom).map((entry): ItemRow => {
-    const alignment = textField.parse(entry.justify_content) ?? 'fill';
+    const alignment = v.parse(textField, entry.justify_content) ?? 'fill';
     return { items: itemsOf(entry, alignment === 'fill'), alignment };
   });
   const inline = {

@@ -1,5 +1,6 @@
 import type { Surroundings } from '@/entities/surroundings';
 import { domainOf } from '@/home-assistant/entity';
+import * as v from '@/libraries/valibot';
 import { currentUser } from '@/snapshot/resources/server';
 import type { RawConfig } from '../card';
 import { isRecord, recordField, textField } from '../fields';
@@ -34,18 +35,18 @@ export function tapActionOf(
   if (action === 'fire-dom-event') return { action: { action }, entityId };
   const { confirmation: ownQuestion, protect, ...own } = isRecord(given) ? given : {};
   if (hasScript(isRecord(given) ? own : given)) throw new LeftToServer();
-  const lock = recordField.parse(config.lock) ?? {};
+  const lock = v.parse(recordField, config.lock) ?? {};
   if (action === 'none' || (lock.enabled && !mayUnlock(s, lock)))
     return { action: { action: 'none' }, entityId };
   // A PIN or a password is asked for by the card on the server, which the entity's dialog would get round.
-  const { pin, password } = { ...recordField.parse(config.protect), ...recordField.parse(protect) };
+  const { pin, password } = { ...v.parse(recordField, config.protect), ...v.parse(recordField, protect) };
   if (pin || password) throw new LeftToServer();
 
   const question = ownQuestion || config.confirmation;
   const withOwnEntity = (data: unknown): unknown =>
     isRecord(data) && data.entity_id === 'entity' ? { ...data, entity_id: entityId } : data;
   return {
-    entityId: (action === 'toggle' && textField.parse(own.entity)) || entityId,
+    entityId: (action === 'toggle' && v.parse(textField, own.entity)) || entityId,
     action: {
       ...own,
       action,
@@ -53,7 +54,7 @@ export function tapActionOf(
       target: withOwnEntity(own.target),
       // The question stands in for the lock, so nobody is exempt from it.
       confirmation:
-        hasScript(question) || (lock.enabled ? { text: recordField.parse(question)?.text } : question),
+        hasScript(question) || (lock.enabled ? { text: v.parse(recordField, question)?.text } : question),
     },
   };
 }

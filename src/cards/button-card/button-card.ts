@@ -2,6 +2,7 @@ import { readEntity } from '@/entities/read';
 import { actionControl } from '@/entities/actions';
 import type { EntityState } from '@/home-assistant/entity';
 import { clamp, partition } from '@/libraries/es-toolkit';
+import * as v from '@/libraries/valibot';
 import { box, whole } from '@/scene/shapes';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { isRecord, numberField, recordField, textField } from '../fields';
@@ -37,7 +38,7 @@ function resolveButton(base: RawConfig, context: CardContext): Card | null {
   const flags = Object.keys(base).filter((key) => /^show_(name|icon|state|label|entity_picture)$/.test(key));
   if (['entity', 'hidden', ...flags].some((key) => hasScript(base[key]))) throw new LeftToServer();
   if (base.hidden === true) return null;
-  const entityId = textField.parse(base.entity)?.trim();
+  const entityId = v.parse(textField, base.entity)?.trim();
   const entity = entityId ? readEntity(context, entityId) : undefined;
   if (entityId && !entity) return missingEntityCard(context, entityId);
 
@@ -47,7 +48,7 @@ function resolveButton(base: RawConfig, context: CardContext): Card | null {
   const content = [...shownOptions(config), ...(config.show_state ? ['units'] : [])];
   if (content.some((key) => hasScript(config[key]))) throw new LeftToServer();
 
-  const fields = Object.entries(recordField.parse(config.custom_fields) ?? {});
+  const fields = Object.entries(v.parse(recordField, config.custom_fields) ?? {});
   const [nested, others] = partition(fields, ([, field]) => isRecord(field) && !!field.card);
   if (nested.length === 0) return button(config, context, entity);
   // The cards in its fields are placed by CSS, so they follow the button in their order.
@@ -85,7 +86,7 @@ function button(config: RawConfig, context: CardContext, entity: EntityState | u
   const isPending = !!entityId && context.home.isPending(entityId);
   const border = isPending ? look.iconColor : look.border;
   return {
-    masonrySize: numberField.parse(config.card_size) ?? 3,
+    masonrySize: v.parse(numberField, config.card_size) ?? 3,
     leastWidth: face.lines.length > 0 ? 64 : LEAST_WIDTH,
     height: (width) => wantedHeight(config, width, faceHeight(face, width)),
     draw(size) {
@@ -111,5 +112,5 @@ function wantedHeight(config: RawConfig, width: number, needed: number): number 
 
 /** What a screen reader calls a button that has no words. */
 function iconName(icon: unknown): string | undefined {
-  return textField.parse(icon)?.replace(/^\w+:/, '').replace(/-/g, ' ');
+  return v.parse(textField, icon)?.replace(/^\w+:/, '').replace(/-/g, ' ');
 }

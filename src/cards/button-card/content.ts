@@ -8,6 +8,7 @@ import { timerText } from '@/entities/timer';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 import { clamp } from '@/libraries/es-toolkit';
 import { DomUtils, parseDocument } from '@/libraries/html';
+import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import { icon, isKnownIcon } from '@/scene/icon';
 import type { CardContext, RawConfig } from '../card';
@@ -28,7 +29,7 @@ const ICON_SIZES = { least: 24, most: 64 };
 
 /** Texts may hold HTML, of which the words are kept. */
 function wordsIn(value: unknown): string | undefined {
-  const html = textField.parse(value)?.replace(/<br/gi, ' <br');
+  const html = v.parse(textField, value)?.replace(/<br/gi, ' <br');
   return (html && /[<&]/.test(html) ? DomUtils.textContent(parseDocument(html)) : html)?.trim() || undefined;
 }
 
@@ -51,9 +52,9 @@ function stateOf(context: CardContext, config: RawConfig, entity: EntityState): 
   if (domainOf(entity.entityId) === 'timer') return timerText(context, entity);
   // A duration is worded with units of its own.
   if (!isNumeric(entity.state) || (deviceClassOf(entity) === 'duration' && !parts.unit)) return parts.text;
-  const digits = numberField.parse(config.numeric_precision);
+  const digits = v.parse(numberField, config.numeric_precision);
   const value = digits === undefined ? parts.value : numberText(locale, Number(entity.state), digits);
-  const unit = config.show_units === false ? undefined : (textField.parse(config.units) ?? parts.unit);
+  const unit = config.show_units === false ? undefined : (v.parse(textField, config.units) ?? parts.unit);
   return quantity(locale, value, unit).text;
 }
 
@@ -85,11 +86,11 @@ function iconPainter(
   entity: EntityState | undefined,
   look: Look,
 ): Face['drawIcon'] {
-  const own = textField.parse(config.icon);
+  const own = v.parse(textField, config.icon);
   const glyph = entity ? entityIcon(context, entity, isKnownIcon(own) ? own : undefined) : own;
   // A name that the server's own icon set lacks, such as `mdi:none`, is the usual way to show no icon.
   const isBlank = /^mdi:(none|blank|empty|null)$/.test(own ?? '');
-  const source = textField.parse(config.entity_picture) || (entity && pictureSourceOf(entity));
+  const source = v.parse(textField, config.entity_picture) || (entity && pictureSourceOf(entity));
   const picture = config.show_entity_picture ? source : undefined;
   if (!picture && (!glyph || config.show_icon === false || isBlank)) return undefined;
   const color = faded(look.iconColor, entity && context.home.isPending(entity.entityId) ? 0.6 : 1);
@@ -107,7 +108,7 @@ export function faceOf(
 ): Face {
   const size = String(stylesOf(config, 'icon').width ?? config.size);
   const share = size.endsWith('%') ? parseFloat(size) / 100 || 0.4 : 0.4;
-  const areas = textField.parse(stylesOf(config, 'grid')['grid-template-areas']);
+  const areas = v.parse(textField, stylesOf(config, 'grid')['grid-template-areas']);
   return {
     lines: linesOf(config, words, look),
     drawIcon: iconPainter(context, config, entity, look),

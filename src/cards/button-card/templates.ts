@@ -1,4 +1,5 @@
 import { lookUp } from '@/entities/lookup';
+import * as v from '@/libraries/valibot';
 import type { CardContext, RawConfig } from '../card';
 import { isRecord, recordField } from '../fields';
 import { LeftToServer } from '../placeholder/left-to-server';
@@ -9,7 +10,7 @@ const LONGEST_LIST = 2000;
 
 /** The config laid over the templates that it names, each of which may name others. */
 export function withTemplates(config: RawConfig, { dashboard, locale }: CardContext): RawConfig {
-  const shelf = recordField.parse(dashboard.button_card_templates);
+  const shelf = v.parse(recordField, dashboard.button_card_templates);
   let used = 0;
   function expand({ template, ...own }: RawConfig): RawConfig {
     const bases = [template ?? []].flat().map((name) => {

@@ -5,7 +5,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
@@ -23,7 +23,7 @@ import { cardSurface } from '../parts/surface';
 import { withUsualKind } from '../parts/tile-controls';
 import { visibleColor } from '../parts/visible-color';
 
-const schema = z.object({
+const schema = v.object({
   entity: textField,
   name: rawField,
   icon: textField,
@@ -36,7 +36,7 @@ const schema = z.object({
   tap_action: rawField,
 });
 
-type ButtonConfig = z.output<typeof schema>;
+type ButtonConfig = v.InferOutput<typeof schema>;
 
 const TOGGLED = ['automation', 'fan', 'group', 'humidifier', 'input_boolean', 'light', 'switch', 'valve'];
 const PADDING = 8;
@@ -56,7 +56,7 @@ export const buttonCard: CardKind = defineCard(schema, (config, context) => {
   const entity = entityId ? readEntity(context, entityId) : undefined;
   if (entityId && !entity) return { ...missingEntityCard(context, entityId), ...sizing };
 
-  const name = entity ? entityName(context, entity, config.name) : textField.parse(config.name);
+  const name = entity ? entityName(context, entity, config.name) : v.parse(textField, config.name);
   const state = entity && stateText(context, entity);
   const glyph = show_icon ? (entity ? entityIcon(context, entity, config.icon) : config.icon) : undefined;
   const color = visibleColor(theme, iconColor(context, config, entity));

@@ -4,7 +4,7 @@ import { calendarDay } from '@/entities/relative-time';
 import { capitalised } from '@/entities/words';
 import { isEntityId } from '@/home-assistant/entity';
 import { range } from '@/libraries/d3-array';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { seriesColor } from '@/scene/chart/paint';
 import { calendarEvents } from '@/snapshot/resources/calendar';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
@@ -20,10 +20,10 @@ import { agenda } from './agenda';
 import { shownEvent } from './events';
 import { monthGrid } from './month';
 
-const schema = z.object({
-  entities: entityList(z.object({ entity: z.string().check(z.refine(isEntityId)) })),
+const schema = v.object({
+  entities: entityList(v.object({ entity: v.pipe(v.string(), v.check<string>(isEntityId)) })),
   title: textField,
-  initial_view: z.catch(z.enum(['dayGridMonth', 'dayGridDay', 'listWeek']), 'dayGridMonth'),
+  initial_view: v.fallback(v.picklist(['dayGridMonth', 'dayGridDay', 'listWeek']), 'dayGridMonth'),
 });
 
 /** Days to fetch around now, with one to spare for a draw after midnight, and days to list. */
@@ -46,7 +46,7 @@ export const agendaCard = (days: number): CardKind =>
   );
 
 function calendarOf(
-  config: z.output<typeof schema>,
+  config: v.InferOutput<typeof schema>,
   context: CardContext,
   { back, ahead, listed }: (typeof VIEWS)['listWeek'],
 ): Card {

@@ -1,6 +1,6 @@
 import { formatDate, formatTime } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { centred, rect, tapArea, whole } from '@/scene/shapes';
 import { text, type TextStyle } from '@/scene/text';
@@ -10,10 +10,10 @@ import { placed, stacked, type Block } from '../parts/block';
 import { cardSurface } from '../parts/surface';
 import { clockFace } from './face';
 
-const schema = z.object({
+const schema = v.object({
   title: textField,
   clock_style: textField,
-  clock_size: optional(z.enum(['small', 'medium', 'large'])),
+  clock_size: optional(v.picklist(['small', 'medium', 'large'])),
   time_format: textField,
   time_zone: timeZoneField,
   no_background: flagField,
@@ -22,7 +22,7 @@ const schema = z.object({
   face_style: textField,
 });
 
-type ClockConfig = z.output<typeof schema>;
+type ClockConfig = v.InferOutput<typeof schema>;
 
 const SIZES = {
   small: { digits: 24, dial: 100, title: 14, padding: 5 },

@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type Card, type CardKind } from '../card';
 import { conditionsMet } from '../conditions';
 import { textField } from '../fields';
@@ -11,14 +11,14 @@ export function wrapped(card: Card | null): Card | null {
 }
 
 export const conditionalCard: CardKind = defineCard(
-  z.extend(wrapperSchema, { conditions: z.array(z.unknown()) }),
+  v.object({ ...wrapperSchema.entries, conditions: v.array(v.unknown()) }),
   ({ card, conditions }, context) =>
     conditionsMet(conditions, context) ? wrapped(context.card(card)) : null,
 );
 
 /** Only the browser can change whether it shows, so it stays as it starts. */
 export const localConditionalCard: CardKind = defineCard(
-  z.extend(wrapperSchema, { default: textField }),
+  v.object({ ...wrapperSchema.entries, default: textField }),
   (config, context) =>
     config.default === 'show' || context.ignoreConditions ? wrapped(context.card(config.card)) : null,
 );

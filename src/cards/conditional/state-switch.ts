@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { currentUser } from '@/snapshot/resources/server';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { textField } from '../fields';
@@ -6,11 +6,11 @@ import { isTemplate, renderedText } from '../parts/template';
 import { wrapped } from './conditional';
 import { matchesScreen } from './screen';
 
-const schema = z.object({
+const schema = v.object({
   entity: textField,
   template: textField,
   default: textField,
-  states: z.record(z.string(), z.unknown()),
+  states: v.record(v.string(), v.unknown()),
 });
 
 export const stateSwitchCard: CardKind = defineCard(schema, (config, context) => {
@@ -25,7 +25,7 @@ export const stateSwitchCard: CardKind = defineCard(schema, (config, context) =>
 });
 
 /** A widget has no `hash` and no `deviceID`, so those show their default. */
-function presentState(config: z.output<typeof schema>, context: CardContext): string | undefined {
+function presentState(config: v.InferOutput<typeof schema>, context: CardContext): string | undefined {
   const { home } = context;
   const { entity = 'template', template } = config;
   if (entity === 'user') return home.read(currentUser)?.name;

@@ -1,13 +1,13 @@
 import { domainOf } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '@/snapshot/resource';
 import type { Subject } from './subject';
 
 type Options = Record<string, unknown>;
 
-const entries = z.record(
-  z.string(),
-  z.nullable(z.object({ options: z.nullish(z.record(z.string(), z.record(z.string(), z.unknown()))) })),
+const entries = v.record(
+  v.string(),
+  v.nullable(v.object({ options: v.nullish(v.record(v.string(), v.record(v.string(), v.unknown()))) })),
 );
 
 /** What the owner has set for an entity in its own dialog, such as favourites and presets. */
@@ -21,10 +21,6 @@ export function entityOptions(entityId: string): Resource<Options> {
   };
 }
 
-export function entityOption<T>(
-  { s, entity }: Subject,
-  name: string,
-  schema: z.ZodMiniType<T>,
-): T | undefined {
-  return schema.safeParse(s.home.read(entityOptions(entity.entityId))?.[name]).data;
+export function entityOption<T>({ s, entity }: Subject, name: string, schema: v.Schema<T>): T | undefined {
+  return v.parsed(schema, s.home.read(entityOptions(entity.entityId))?.[name]);
 }

@@ -1,14 +1,17 @@
 import { readEntity } from '@/entities/read';
 import { domainOf } from '@/home-assistant/entity';
 import { entityName } from '@/entities/name';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Card, CardContext } from '../card';
 import { entityField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
 import type { Subject } from './subject';
 
-export function entityOfDomain(...domains: string[]): z.ZodMiniType<string> {
-  return entityField.check(z.refine((entityId) => domains.includes(domainOf(entityId))));
+export function entityOfDomain(...domains: string[]): v.Schema<string> {
+  return v.pipe(
+    entityField,
+    v.check((entityId) => domains.includes(domainOf(entityId))),
+  );
 }
 
 /** A card of one entity, or the notice that it is missing in the same room. */

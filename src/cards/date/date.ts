@@ -2,7 +2,7 @@ import { actionControl } from '@/entities/actions';
 import { lookUp } from '@/entities/lookup';
 import { formatDate } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { rect, whole } from '@/scene/shapes';
 import { text, wrap, type TextStyle } from '@/scene/text';
@@ -11,10 +11,10 @@ import { flagField, listField, textField, timeZoneField } from '../fields';
 import { controlArea } from '../parts/control';
 import { cardSurface } from '../parts/surface';
 
-const schema = z.object({
+const schema = v.object({
   title: textField,
-  date_size: z.catch(z.enum(['small', 'medium', 'large']), 'small'),
-  date_format: listField(z.string()),
+  date_size: v.fallback(v.picklist(['small', 'medium', 'large']), 'small'),
+  date_format: listField(v.string()),
   time_zone: timeZoneField,
   no_background: flagField,
 });

@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { currentUser } from '@/snapshot/resources/server';
 import type { TemplateVariables } from '@/snapshot/resources/template';
 import type { CardContext, CardKind } from '../card';
@@ -9,7 +9,7 @@ import { renderedValue } from '../parts/template';
 import { placeholderCard } from '../placeholder/placeholder';
 
 const SUFFIX = /_template$/;
-const overridesField = listField(z.record(z.string(), z.unknown()));
+const overridesField = listField(v.record(v.string(), v.unknown()));
 
 /** The card reads a text in these as YAML. */
 const YAML_OPTIONS = ['entities', 'state_filter', 'cards'];
@@ -44,8 +44,8 @@ export const cardTemplater: CardKind = (config, context) =>
       );
     }
     const card = filled(config.card);
-    const changesStates = overridesField
-      .parse(config.entities)
+    const changesStates = v
+      .parse(overridesField, config.entities)
       ?.some((each) => each.state_template ?? each.attributes);
     const isList = isRecord(card) && ['entities', 'glance'].includes(String(card.type));
     // A card that lacks an option could act on the wrong thing.

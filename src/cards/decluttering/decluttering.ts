@@ -1,4 +1,5 @@
 import { lookUp } from '@/entities/lookup';
+import * as v from '@/libraries/valibot';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { wrapped } from '../conditional/conditional';
 import { isRecord, recordField, textField } from '../fields';
@@ -15,7 +16,10 @@ function templateCard(
   resolve: (card: RawConfig, context: CardContext) => Card | null,
 ): CardKind {
   return (config, context) => {
-    const template = lookUp(recordField.parse(context.dashboard[shelf]), textField.parse(config.template));
+    const template = lookUp(
+      v.parse(recordField, context.dashboard[shelf]),
+      v.parse(textField, config.template),
+    );
     if (!isRecord(template) || !template.card) return placeholderCard(config, context);
     const variables = inOrder(variablesOf(config.variables), variablesOf(template.default));
     return expanding(context, (spend) => {
@@ -39,7 +43,7 @@ export const streamlineCard: CardKind = templateCard(
 );
 
 export const configTemplateCard: CardKind = (config, context) => {
-  const card = wrapperSchema.safeParse(config).data?.card;
+  const card = v.parsed(wrapperSchema, config)?.card;
   if (!card) return placeholderCard(config, context);
   return wrapped(unscriptedCard(card, context, (value) => typeof value === 'string' && value.includes('${')));
 };

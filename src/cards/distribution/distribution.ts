@@ -6,7 +6,7 @@ import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import { sum } from '@/libraries/d3-array';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { seriesColor } from '@/scene/chart/paint';
 import { faded } from '@/scene/color';
 import { textWidth } from '@/scene/measure';
@@ -22,9 +22,9 @@ import { cardTop } from '../parts/card-title';
 import { entityList } from '../parts/entity-list';
 import { textBlock } from '../parts/text-block';
 
-const schema = z.object({
+const schema = v.object({
   title: textField,
-  entities: entityList(z.object({ entity: entityField, name: rawField, color: rawField })),
+  entities: entityList(v.object({ entity: entityField, name: rawField, color: rawField })),
 });
 
 interface Share {

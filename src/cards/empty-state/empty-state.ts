@@ -1,7 +1,7 @@
 import { actionControl } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
 import { lookUp } from '@/entities/lookup';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { icon } from '@/scene/icon';
 import { rect } from '@/scene/shapes';
 import { defineCard, type CardContext, type CardKind } from '../card';
@@ -11,7 +11,7 @@ import { blockCard, CARD_BORDER, CARD_INSET } from '../parts/block-card';
 import { pill, type Pill } from '../parts/pill';
 import { textBlock } from '../parts/text-block';
 
-const buttonSchema = z.object({
+const buttonSchema = v.object({
   text: textField,
   icon: textField,
   appearance: textField,
@@ -19,7 +19,7 @@ const buttonSchema = z.object({
   tap_action: rawField,
 });
 
-const schema = z.object({
+const schema = v.object({
   content_only: flagField,
   icon: textField,
   icon_color: rawField,
@@ -51,7 +51,7 @@ export const emptyStateCard: CardKind = defineCard(schema, (config, context) => 
   return blockCard(context, { layOut, bare: config.content_only, masonrySize: 2 });
 });
 
-function pillOf(context: CardContext, button: z.output<typeof buttonSchema>): Pill {
+function pillOf(context: CardContext, button: v.InferOutput<typeof buttonSchema>): Pill {
   const { error, warning, success, secondaryText } = context.theme;
   return {
     label: button.text,

@@ -1,4 +1,5 @@
 import { sum } from '@/libraries/d3-array';
+import * as v from '@/libraries/valibot';
 import { energySetup, type EnergySetup } from '@/snapshot/resources/energy';
 import type { BadgeKind } from '../badges/badge';
 import type { CardContext } from '../card';
@@ -25,7 +26,7 @@ export function rateBadge(type: keyof typeof ICONS): BadgeKind {
   return (config, context) => {
     const setup = context.home.read(energySetup);
     if (!setup) return [];
-    const label = titled.parse(config).title || context.locale.t(`energy.rate.${type}`);
+    const label = v.parse(titled, config).title || context.locale.t(`energy.rate.${type}`);
     const content = rateText(context, setup, type);
     const control = openControl(context, `${label}, ${content}`);
     return [{ icon: ICONS[type], color: sourceColor(context.theme, type), label, content, control }];

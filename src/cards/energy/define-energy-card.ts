@@ -1,5 +1,5 @@
 import { actionControl, type Control } from '@/entities/actions';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { energySetup } from '@/snapshot/resources/energy';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
 import { textField } from '../fields';
@@ -7,11 +7,11 @@ import { noticeCard } from '../parts/notice';
 import { emptyText } from '../series/empty-text';
 import { energyDay, type EnergyDay } from './model/energy-day';
 
-export const titled = z.object({ title: textField });
+export const titled = v.object({ title: textField });
 
 /** A card of the day's energy. A notice stands in until all that it read is there, so no total is partial. */
 export function defineEnergyCard<Config extends { title?: string }>(
-  schema: z.ZodMiniType<Config>,
+  schema: v.Schema<Config>,
   resolve: (config: Config, context: CardContext, day: EnergyDay) => Card | null,
 ): CardKind {
   return defineCard(schema, (config, context) => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import * as v from '@/libraries/valibot';
 import { axisReader, barValues, lineOf } from '@/scene/chart/testing';
 import { textsOf } from '@/scene/transform';
 import { energySetup, solarForecasts } from '@/snapshot/resources/energy';
@@ -18,7 +19,7 @@ const SEED = { seed: 7, numRuns: 100 };
 const setupOf = (prefs, cost_sensors = {}) =>
   energySetup.fetch({
     session: {
-      command: async ({ type }, reply) => reply.parse(type === 'energy/info' ? { cost_sensors } : prefs),
+      command: async ({ type }, reply) => v.parse(reply, type === 'energy/info' ? { cost_sensors } : prefs),
     },
   });
 

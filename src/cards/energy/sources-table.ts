@@ -1,5 +1,5 @@
 import { max } from '@/libraries/d3-array';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { textWidth } from '@/scene/measure';
 import type { Color } from '@/scene/nodes';
 import { box, rect } from '@/scene/shapes';
@@ -18,7 +18,11 @@ import { defineEnergyCard, openControl, titled } from './define-energy-card';
 import { metersOf, meterTotal, netCost, total, utilityOf, type EnergyDay } from './model/energy-day';
 
 const TYPES = ['home', 'solar', 'battery', 'grid', 'gas', 'water'] as const;
-const schema = z.extend(titled, { types: listField(z.enum(TYPES)), show_only_totals: flagField });
+const schema = v.object({
+  ...titled.entries,
+  types: listField(v.picklist(TYPES)),
+  show_only_totals: flagField,
+});
 
 interface Row {
   name: string;
@@ -32,7 +36,7 @@ const ROW_HEIGHT = 36;
 const DOT = 10;
 const GAP = 12;
 
-function rowsOf(config: z.output<typeof schema>, context: CardContext, day: EnergyDay): Row[] {
+function rowsOf(config: v.InferOutput<typeof schema>, context: CardContext, day: EnergyDay): Row[] {
   const { locale, theme } = context;
   const priceOf = (meters: Meter[]): string | undefined => {
     const cost = netCost(day, meters);

@@ -2,7 +2,7 @@ import { actionControl, type Control } from '@/entities/actions';
 import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { CardContext } from '../card';
 import { entityField, flagField, rawField } from '../fields';
 import { wrapped, type Block } from '../parts/block';
@@ -10,7 +10,7 @@ import { entityList } from '../parts/entity-list';
 import { pill, type Pill } from '../parts/pill';
 import { badgeColor, badgeFields, colorChoice } from '../parts/state-badge';
 
-const buttonSchema = z.object({
+const buttonSchema = v.object({
   entity: entityField,
   name: rawField,
   show_name: flagField,
@@ -19,12 +19,12 @@ const buttonSchema = z.object({
   ...badgeFields,
 });
 
-export const stripSchema = z.object({ entities: entityList(buttonSchema) });
+export const stripSchema = v.object({ entities: entityList(buttonSchema) });
 
 /** The chips of a `buttons` row, header or footer. */
 export function buttonStrip(
   context: CardContext,
-  { entities = [] }: z.output<typeof stripSchema>,
+  { entities = [] }: v.InferOutput<typeof stripSchema>,
 ): (width: number) => Block {
   const chips = entities.map((button): Pill => {
     const entity = readEntity(context, button.entity);

@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { flagField, listField, rawField, textField } from '../fields';
 import { padded, stacked, type Block } from '../parts/block';
@@ -10,8 +10,8 @@ import { headerToggle } from './header-toggle';
 import { createRowContext } from './resolve-row';
 import { ROW_GAP } from './row';
 
-const schema = z.object({
-  entities: listField(z.unknown()),
+const schema = v.object({
+  entities: listField(v.unknown()),
   title: textField,
   icon: textField,
   show_header_toggle: flagField,

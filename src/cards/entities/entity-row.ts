@@ -2,7 +2,7 @@ import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { rect } from '@/scene/shapes';
 import type { Subject } from '../controls/subject';
 import { entityField, rawField, textField } from '../fields';
@@ -15,7 +15,7 @@ import { tileControls } from '../parts/tile-controls';
 import { defineRow, ROW_GAP, ROW_HEIGHT, type Row, type RowContext, type RowKind } from './row';
 import { rowLayout, type RowEnd, type RowParts } from './row-layout';
 
-export const entityRowSchema = z.object({
+export const entityRowSchema = v.object({
   entity: entityField,
   name: rawField,
   secondary_info: rawField,
@@ -26,7 +26,7 @@ export const entityRowSchema = z.object({
   ...timeFormatFields,
 });
 
-export type EntityRowConfig = z.output<typeof entityRowSchema>;
+export type EntityRowConfig = v.InferOutput<typeof entityRowSchema>;
 
 /** What a kind of row adds to the icon and the name. `secondary` yields to the config's `secondary_info`. */
 export interface RowContent extends Pick<RowParts, 'badge' | 'end' | 'secondary'> {

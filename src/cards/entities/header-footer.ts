@@ -1,5 +1,5 @@
 import { actionControl } from '@/entities/actions';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { box, group, rect } from '@/scene/shapes';
 import type { CardContext } from '../card';
 import { isRecord, numberField, optional, rawField, textField } from '../fields';
@@ -16,13 +16,13 @@ type Edge = 'header' | 'footer';
 /** Laid out at the card's whole width. */
 export type Trim = (width: number) => Block;
 
-const graphSchema = z.object({
+const graphSchema = v.object({
   entity: textField,
   hours_to_show: numberField,
   detail: numberField,
-  limits: optional(z.object({ min: numberField, max: numberField })),
+  limits: optional(v.object({ min: numberField, max: numberField })),
 });
-const pictureSchema = z.object({ image: textField, alt_text: textField, tap_action: rawField });
+const pictureSchema = v.object({ image: textField, alt_text: textField, tap_action: rawField });
 
 const GRAPH_RATIO = 5;
 
@@ -30,17 +30,17 @@ const GRAPH_RATIO = 5;
 export function headerFooter(context: CardContext, config: unknown, edge: Edge): Trim | undefined {
   switch (isRecord(config) && config.type) {
     case 'buttons':
-      return buttons(context, stripSchema.parse(config), edge);
+      return buttons(context, v.parse(stripSchema, config), edge);
     case 'graph':
-      return graph(context, graphSchema.parse(config), edge);
+      return graph(context, v.parse(graphSchema, config), edge);
     case 'picture':
-      return picture(context, pictureSchema.parse(config), edge);
+      return picture(context, v.parse(pictureSchema, config), edge);
     default:
       return undefined;
   }
 }
 
-function buttons(context: CardContext, config: z.output<typeof stripSchema>, edge: Edge): Trim {
+function buttons(context: CardContext, config: v.InferOutput<typeof stripSchema>, edge: Edge): Trim {
   const strip = buttonStrip(context, config);
   return (width) => {
     const block = padded(strip(width - 2 * CARD_INSET), {
@@ -54,7 +54,7 @@ function buttons(context: CardContext, config: z.output<typeof stripSchema>, edg
   };
 }
 
-function graph(context: CardContext, config: z.output<typeof graphSchema>, edge: Edge): Trim {
+function graph(context: CardContext, config: v.InferOutput<typeof graphSchema>, edge: Edge): Trim {
   const { entity = '', hours_to_show: hours, detail, limits } = config;
   const draw = trend(context, entity, { hours, limits, detailed: detail === 2 });
   return (width) => {
@@ -63,7 +63,7 @@ function graph(context: CardContext, config: z.output<typeof graphSchema>, edge:
   };
 }
 
-function picture(context: CardContext, config: z.output<typeof pictureSchema>, edge: Edge): Trim {
+function picture(context: CardContext, config: v.InferOutput<typeof pictureSchema>, edge: Edge): Trim {
   const { image = '', tap_action } = config;
   const control = actionKind(tap_action)
     ? actionControl(context, tap_action, undefined, config.alt_text)

@@ -1,4 +1,4 @@
-import { ZodError } from '@/libraries/zod';
+import { getDotPath, isValiError } from '@/libraries/valibot';
 import type { CardContext } from '../card';
 import { isRecord } from '../fields';
 import { withEntityKey } from '../parts/entity-list';
@@ -27,7 +27,7 @@ function resolveRow(listed: unknown, context: RowContext, depth: number): Row | 
   try {
     return (rowKind(ownType || usualRowType(String(entity))) ?? foreignRow)(config, context);
   } catch (error) {
-    if (!(error instanceof ZodError)) throw error;
-    return warningRow(context, t('card.badOption', { option: error.issues[0]?.path.join('.') }));
+    if (!isValiError(error)) throw error;
+    return warningRow(context, t('card.badOption', { option: getDotPath(error.issues[0]) ?? '' }));
   }
 }

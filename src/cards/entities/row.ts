@@ -1,4 +1,4 @@
-import type * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { CardContext, RawConfig } from '../card';
 import type { Block } from '../parts/block';
 
@@ -18,8 +18,8 @@ export const ROW_HEIGHT = 40;
 export const ROW_GAP = 8;
 
 export function defineRow<Config>(
-  schema: z.ZodMiniType<Config>,
+  schema: v.Schema<Config>,
   resolve: (config: Config, context: RowContext) => Row | null,
 ): RowKind {
-  return (config, context) => resolve(schema.parse(config), context);
+  return (config, context) => resolve(v.parse(schema, config), context);
 }

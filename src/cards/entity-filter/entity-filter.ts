@@ -1,10 +1,10 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { wrapped } from '../conditional/conditional';
 import { flagField, recordField } from '../fields';
 import { filteredEntries, filterSchema } from './filter';
 
-const schema = z.extend(filterSchema, { card: recordField, show_empty: flagField });
+const schema = v.object({ ...filterSchema.entries, card: recordField, show_empty: flagField });
 
 export const entityFilterCard: CardKind = defineCard(schema, (config, context) => {
   const entities = filteredEntries(config, context);

@@ -1,23 +1,26 @@
 import type { EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { CardContext, RawConfig } from '../card';
 import { listOf } from '../conditional/list-of';
 import { conditionsMet } from '../conditions';
 import { entityField, isRecord, listField, rawField } from '../fields';
 
-const entrySchema = z.preprocess(
+const entrySchema = v.preprocess(
   (entry) => (typeof entry === 'string' ? { entity: entry } : entry),
-  z.looseObject({ entity: entityField }),
+  v.looseObject({ entity: entityField }),
 );
 
-export const filterSchema = z.object({
+export const filterSchema = v.object({
   entities: listField(entrySchema),
   conditions: rawField,
   state_filter: rawField,
 });
 
 /** The entries that pass their own filter, or else the shared one, without the filter's options. */
-export function filteredEntries(config: z.output<typeof filterSchema>, context: CardContext): RawConfig[] {
+export function filteredEntries(
+  config: v.InferOutput<typeof filterSchema>,
+  context: CardContext,
+): RawConfig[] {
   return (config.entities ?? []).flatMap(
     ({ conditions: ownConditions, state_filter: ownFilter, ...entry }) => {
       const entity = context.home.state(entry.entity);

@@ -6,7 +6,7 @@ import { quantity, type Quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { headerFooter } from '../entities/header-footer';
 import { entityField, rawField, textField } from '../fields';
@@ -15,7 +15,7 @@ import { badgeColor, badgeFields, colorChoice } from '../parts/state-badge';
 import { tileControls } from '../parts/tile-controls';
 import { READING_GRID, readingCard } from '../series/reading-card';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   name: rawField,
   attribute: textField,
@@ -40,7 +40,11 @@ export const entityCard: CardKind = defineCard(schema, (config, context) => {
   });
 });
 
-function readingOf(context: CardContext, entity: EntityState, config: z.output<typeof schema>): Quantity {
+function readingOf(
+  context: CardContext,
+  entity: EntityState,
+  config: v.InferOutput<typeof schema>,
+): Quantity {
   const { attribute, unit } = config;
   const parts = attribute ? attributeParts(context, entity, attribute) : stateParts(context, entity);
   const isKnown = attribute ? entity.attributes[attribute] != null : !hasNoValue(entity.state);

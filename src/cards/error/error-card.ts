@@ -1,5 +1,5 @@
 import type { Translate } from '@/i18n/translator';
-import { ZodError } from '@/libraries/zod';
+import { getDotPath, isValiError } from '@/libraries/valibot';
 import { LimitError } from '@/limits';
 import type { Card, CardContext } from '../card';
 import { noticeCard } from '../parts/notice';
@@ -19,7 +19,7 @@ export function errorCard(context: CardContext, error: unknown): Card {
 
 /** Cards throw plain errors with words for the owner. The engine's own would mean nothing to them. */
 function detailOf(error: unknown, t: Translate): string {
-  if (error instanceof ZodError) return t('card.badOption', { option: error.issues[0]?.path.join('.') });
+  if (isValiError(error)) return t('card.badOption', { option: getDotPath(error.issues[0]) ?? '' });
   if (error instanceof Error && error.name === 'Error') return error.message;
   console.warn('A card failed:', error);
   return t('card.cannotDraw');

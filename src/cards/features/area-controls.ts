@@ -6,7 +6,7 @@ import { areaOf } from '@/entities/place';
 import { readEntity } from '@/entities/read';
 import { toggleOf } from '@/entities/toggle';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { areaRegistry } from '@/snapshot/resources/registries';
 import type { CardContext, RawConfig } from '../card';
 import type { Button, ButtonsModel } from '../controls/model';
@@ -36,7 +36,7 @@ const KINDS = [
 const MOST_BY_DEFAULT = 4;
 
 const controlList = listField(
-  z.union([z.string(), z.mapped(z.object({ entity_id: z.string() }), (each) => each.entity_id)]),
+  v.union([v.string(), v.mapped(v.object({ entity_id: v.string() }), (each) => each.entity_id)]),
 );
 
 /** The buttons, with the ids of the entities that they switch. */
@@ -44,7 +44,7 @@ export function areaControls(
   config: RawConfig,
   host: AreaHost,
 ): { model?: ButtonsModel; entityIds: string[] } {
-  const listed = controlList.parse(config.controls);
+  const listed = v.parse(controlList, config.controls);
   const groups = (listed ?? KINDS.map(({ key }) => key))
     .map((key) => groupOf(key, host))
     .filter((group) => group !== undefined)

@@ -1,16 +1,16 @@
 import { isNumeric } from '@/entities/quantity';
 import { domainOf } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import { box, group, rect, whole } from '@/scene/shapes';
 import { shareOf } from '../controls/slider-stops';
 import { numberField } from '../fields';
 import type { FeatureKind } from './draw-feature';
 
-const schema = z.object({ min: numberField, max: numberField });
+const schema = v.object({ min: numberField, max: numberField });
 
 export const barGaugeFeature: FeatureKind = (config, { entity, color }, area) => {
-  const { min = 0, max = 100 } = schema.parse(config);
+  const { min = 0, max = 100 } = v.parse(schema, config);
   if (domainOf(entity.entityId) !== 'sensor' || !isNumeric(entity.state) || min >= max) return [];
   const filled = rect(0, 0, area.width * shareOf({ min, max }, Number(entity.state)), area.height);
   const bar = [

@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { amountControl, amountSteppers } from '../controls/amounts';
 import { choiceSelect, type Choice } from '../controls/choices';
 import { commandButtons } from '../controls/commands';
@@ -24,12 +24,12 @@ export interface ControlFeature {
   control(subject: Subject, config: RawConfig): ControlModel | undefined;
 }
 
-const textList = listField(z.union([z.string(), z.mapped(z.number(), String)]));
-const textOf = (value: unknown): string | undefined => textField.parse(value);
+const textList = listField(v.union([v.string(), v.mapped(v.number(), String)]));
+const textOf = (value: unknown): string | undefined => v.parse(textField, value);
 
 /** An empty list leaves the choice to the feature, as a missing one does. */
 function listOf(value: unknown): string[] | undefined {
-  const list = textList.parse(value);
+  const list = v.parse(textList, value);
   return list?.length ? list : undefined;
 }
 
@@ -48,8 +48,8 @@ const volume = (style: media.VolumeOptions['style']): ControlFeature =>
   feature('media_player', (subject, { step, show_mute_button }) =>
     media.volumeControl(subject, {
       style,
-      step: numberField.parse(step),
-      showMute: flagField.parse(show_mute_button),
+      step: v.parse(numberField, step),
+      showMute: v.parse(flagField, show_mute_button),
     }),
   );
 
@@ -60,7 +60,7 @@ const favoritePosition = (domain: string): ControlFeature =>
 export const controlFeatures: Record<string, ControlFeature> = {
   'alarm-modes': feature('alarm_control_panel', (subject, { modes }) => alarmModes(subject, listOf(modes))),
   button: feature('button input_button scene script', (subject, { action_name, data }) =>
-    helpers.pressButton(subject, textOf(action_name), recordField.parse(data)),
+    helpers.pressButton(subject, textOf(action_name), v.parse(recordField, data)),
   ),
   'climate-fan-modes': choosing('climate', climate.CLIMATE_FAN_MODE, 'fan_modes'),
   'climate-hvac-modes': choosing('climate', climate.HVAC_MODE, 'hvac_modes'),

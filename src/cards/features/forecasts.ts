@@ -3,7 +3,7 @@ import { domainOf } from '@/home-assistant/entity';
 import { formatDate } from '@/i18n/format';
 import { scaleLinear } from '@/libraries/d3';
 import { extent, max } from '@/libraries/d3-array';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { faded, parseColor } from '@/scene/color';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, columns, group, rect, whole } from '@/scene/shapes';
@@ -14,7 +14,7 @@ import { flagField, numberField, rawField, textField } from '../fields';
 import { BY_DAY, readOutlook } from '../weather/outlook';
 import type { FeatureHost, FeatureKind } from './draw-feature';
 
-const schema = z.object({
+const schema = v.object({
   forecast_type: textField,
   days_to_show: numberField,
   hours_to_show: numberField,
@@ -23,7 +23,7 @@ const schema = z.object({
   color: rawField,
 });
 
-type Config = z.output<typeof schema>;
+type Config = v.InferOutput<typeof schema>;
 /** Draws one mark for each item, in its cell. */
 type Marks = (items: ForecastSlot[], cells: Rect[], config: Config, host: FeatureHost) => SceneNode[];
 
@@ -34,7 +34,7 @@ const WIDEST_MARK = 12;
 function forecastFeature(marks: Marks): FeatureKind {
   return (raw: RawConfig, host, area) => {
     const { context, entity } = host;
-    const config = schema.parse(raw);
+    const config = v.parse(schema, raw);
     if (domainOf(entity.entityId) !== 'weather') return [];
     const asked = BY_DAY.filter((each) => each === config.forecast_type);
     const outlook = readOutlook(context, entity, [...asked, ...BY_DAY]);

@@ -4,7 +4,7 @@ import { entityName } from '@/entities/name';
 import { isNumeric, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Theme } from '@/scene/theme';
 import { defineCard, type CardKind } from '../card';
 import { entityField, flagField, listField, numberField, optional, rawField, textField } from '../fields';
@@ -12,7 +12,7 @@ import { gaugeLayout, type GaugeLevel } from '../parts/gauge';
 import { missingEntityCard } from '../parts/notice';
 import { spokenControl } from '../picture/spoken-control';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   attribute: textField,
   name: rawField,
@@ -21,12 +21,12 @@ const schema = z.object({
   max: numberField,
   needle: flagField,
   color: rawField,
-  severity: optional(z.object({ green: numberField, yellow: numberField, red: numberField })),
-  segments: listField(z.object({ from: numberField, color: rawField, label: textField })),
+  severity: optional(v.object({ green: numberField, yellow: numberField, red: numberField })),
+  segments: listField(v.object({ from: numberField, color: rawField, label: textField })),
   tap_action: rawField,
 });
 
-type GaugeConfig = z.output<typeof schema>;
+type GaugeConfig = v.InferOutput<typeof schema>;
 type Level = GaugeLevel & { label?: string };
 
 export const gaugeCard: CardKind = defineCard(schema, (config, context) => {

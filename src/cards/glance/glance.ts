@@ -3,7 +3,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import type { EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { icon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';
@@ -21,7 +21,7 @@ import { BADGE_SIZE, badgeFields, colorChoice, stateBadge } from '../parts/state
 import { BODY_LINE } from '../parts/text-block';
 import { tileControls } from '../parts/tile-controls';
 
-const entrySchema = z.object({
+const entrySchema = v.object({
   entity: entityField,
   name: rawField,
   show_state: flagField,
@@ -31,7 +31,7 @@ const entrySchema = z.object({
   ...timeFormatFields,
 });
 
-const schema = z.object({
+const schema = v.object({
   title: textField,
   entities: entityList(entrySchema),
   columns: numberField,
@@ -42,10 +42,10 @@ const schema = z.object({
   state_color: flagField,
 });
 
-type GlanceConfig = z.output<typeof schema>;
+type GlanceConfig = v.InferOutput<typeof schema>;
 
 interface Item {
-  entry: z.output<typeof entrySchema>;
+  entry: v.InferOutput<typeof entrySchema>;
   entity: EntityState | undefined;
   name: string;
   state: string;

@@ -1,5 +1,5 @@
 import { sumBy } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type Card, type CardArea, type CardKind } from '../card';
 import { flagField, numberField } from '../fields';
 import { chunks, inRows, mostAcross } from '../stack/arrangements';
@@ -8,7 +8,7 @@ import { stackSchema } from '../stack/stacks';
 import { withTitle } from '../stack/title';
 import { clamp } from './placement';
 
-const schema = z.extend(stackSchema, { columns: numberField, square: flagField });
+const schema = v.object({ ...stackSchema.entries, columns: numberField, square: flagField });
 
 /** What a row of one, two or three squares counts in a masonry column. */
 const SQUARE_ROW_SIZES = [5, 3, 2];

@@ -1,5 +1,5 @@
 import { namedColor } from '@/entities/color';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { contrast, faded } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
 import { laidOver, LEAST_CONTRAST } from '@/scene/server-theme';
@@ -17,7 +17,7 @@ const COLUMN_COUNT = 12;
 const NARROWEST_GRID = 250;
 const WASH_SHARES = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.4, 0.3, 0.2, 0.1];
 
-const backgroundSchema = z.object({ color: rawField, opacity: numberField });
+const backgroundSchema = v.object({ color: rawField, opacity: numberField });
 
 /** A section's visible cards, which are none if it is hidden itself. */
 export function sectionCards(config: RawConfig, context: CardContext): Card[] {
@@ -56,7 +56,7 @@ export function sectionBackdrop(config: RawConfig, context: CardContext): Backdr
     theme !== context.theme && contrast(theme.secondaryText, context.theme.background) < LEAST_CONTRAST;
   const shape = { radius: 16, padding: CARD_GAP };
   if (!background) return needsGround ? { ...shape, fill: theme.background } : undefined;
-  const { color, opacity = 50 } = backgroundSchema.parse(isRecord(background) ? background : {});
+  const { color, opacity = 50 } = v.parse(backgroundSchema, isRecord(background) ? background : {});
   const fill =
     namedColor(theme, color) ??
     theme.variables['ha-section-background-color'] ??

@@ -4,7 +4,7 @@ import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
 import { box, inset } from '@/scene/shapes';
@@ -14,9 +14,9 @@ import { flagField, rawField, textField } from '../fields';
 import { iconLabel } from '../parts/icon-label';
 import { actionKind } from '../parts/tile-controls';
 
-export const badgeSchema = z.preprocess(
+export const badgeSchema = v.preprocess(
   (badge) => (typeof badge === 'string' ? { entity: badge } : badge),
-  z.object({
+  v.object({
     type: textField,
     entity: textField,
     name: rawField,
@@ -32,7 +32,7 @@ export const badgeSchema = z.preprocess(
   }),
 );
 
-type BadgeConfig = z.output<typeof badgeSchema>;
+type BadgeConfig = v.InferOutput<typeof badgeSchema>;
 
 /** The title or a badge, with the size that it asks for. */
 export interface HeadingPart extends Size {

@@ -1,5 +1,5 @@
 import { actionControl } from '@/entities/actions';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { icon } from '@/scene/icon';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { centred, inset, rect } from '@/scene/shapes';
@@ -11,7 +11,7 @@ import { iconLabel } from '../parts/icon-label';
 import { actionKind } from '../parts/tile-controls';
 import { badgeSchema, headingBadge, type HeadingPart } from './badges';
 
-const schema = z.object({
+const schema = v.object({
   heading: textField,
   heading_style: textField,
   icon: textField,
@@ -68,7 +68,7 @@ function fitting(badges: HeadingPart[], room: number): HeadingPart[] {
   return badges.filter((_, at) => widthOf(badges.slice(0, at + 1)) <= room);
 }
 
-function headingTitle(config: z.output<typeof schema>, context: CardContext): HeadingPart {
+function headingTitle(config: v.InferOutput<typeof schema>, context: CardContext): HeadingPart {
   const { theme, locale } = context;
   const isSubtitle = config.heading_style === 'subtitle';
   const style: TextStyle = isSubtitle

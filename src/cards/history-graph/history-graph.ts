@@ -3,7 +3,7 @@ import { namedColor } from '@/entities/color';
 import { deviceClassOf } from '@/entities/domains';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
 import { groups } from '@/libraries/d3-array';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Chart } from '@/scene/chart/chart';
 import { drawChart } from '@/scene/chart/draw-chart';
 import { seriesColor } from '@/scene/chart/paint';
@@ -23,7 +23,8 @@ import { attributesToRecord, entityLines, plottedUnit } from './lines';
 import { recordedEntity } from './recorded';
 import { stateSegments } from './segments';
 
-const schema = z.extend(graphOptions, {
+const schema = v.object({
+  ...graphOptions.entries,
   hours_to_show: numberField,
   show_names: flagField,
   split_device_classes: flagField,
@@ -31,7 +32,7 @@ const schema = z.extend(graphOptions, {
   layout_options: rawField,
 });
 
-type Config = z.output<typeof schema>;
+type Config = v.InferOutput<typeof schema>;
 
 interface Shown {
   entity: EntityState;

@@ -1,18 +1,18 @@
 import { actionControl } from '@/entities/actions';
 import { inventoryOf } from '@/entities/inventory';
 import { TOPICS, type TopicName } from '@/entities/topics';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { alertEntitiesField } from '../alert/alert-entities';
 import { defineCard, type CardKind } from '../card';
 import { flagField, rawField } from '../fields';
 import { summaryTile } from '../parts/summary-tile';
 import { SUMMARIES } from './summaries';
 
-const schema = z.object({
+const schema = v.object({
   // An Overview that was taken over in an earlier release still has the earlier name.
-  summary: z.preprocess(
+  summary: v.preprocess(
     (name) => (name === 'lights' ? 'light' : name),
-    z.enum(Object.keys(TOPICS) as TopicName[]),
+    v.picklist(Object.keys(TOPICS) as TopicName[]),
   ),
   alert_entities: alertEntitiesField,
   vertical: flagField,

@@ -1,6 +1,6 @@
 import { tileColor } from '@/entities/color';
 import { deviceClassOf } from '@/entities/domains';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { humidityTarget } from '../controls/domains/climate';
 import type { Subject } from '../controls/subject';
@@ -9,7 +9,7 @@ import { dialCard, dialCardSchema } from '../thermostat/dial-card';
 import { statusOf } from '../thermostat/status';
 import type { TargetDial } from '../thermostat/target-dial';
 
-const schema = z.extend(dialCardSchema, { entity: entityOfDomain('humidifier') });
+const schema = v.object({ ...dialCardSchema.entries, entity: entityOfDomain('humidifier') });
 
 export const humidifierCard: CardKind = defineCard(schema, (config, context) =>
   dialCard(context, config, humidifierDial),

@@ -3,7 +3,7 @@ import { relativeTime } from '@/entities/relative-time';
 import { stateText } from '@/entities/state-text';
 import { textAttribute, type EntityState } from '@/home-assistant/entity';
 import { formatTime } from '@/i18n/format';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { CallTap } from '@/scene/tap';
 import { rowListCard } from '../adapters/row-list';
 import { defineCard, type CardContext, type CardKind } from '../card';
@@ -18,7 +18,7 @@ import { spokenControl } from '../picture/spoken-control';
 import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 import { irrigationControllers } from './controllers';
 
-const schema = z.object({ name: textField, show_controllers: textField, always_show_sequences: flagField });
+const schema = v.object({ name: textField, show_controllers: textField, always_show_sequences: flagField });
 
 /** irrigation-unlimited-card: each controller and its zones, with the next or present run. */
 export const irrigationCard: CardKind = orPlaceholder(

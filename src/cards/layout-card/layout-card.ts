@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type Card, type CardContext, type CardKind, type RawConfig } from '../card';
 import { listOf } from '../conditional/list-of';
 import { matchesScreen } from '../conditional/screen';
@@ -8,7 +8,7 @@ import { container } from '../stack/container';
 import { columnLayout, type ColumnEntry } from './columns';
 import { cssGrid, type GridEntry } from './css-grid';
 
-const schema = z.looseObject({
+const schema = v.looseObject({
   layout_type: textField,
   /** The options, or in the card's first version the name of the layout. */
   layout: rawField,
@@ -18,7 +18,7 @@ const schema = z.looseObject({
   entities: rawField,
 });
 
-const columnSchema = z.object({
+const columnSchema = v.object({
   width: numberField,
   column_width: numberField,
   max_cols: numberField,
@@ -38,9 +38,9 @@ export const layoutCard: CardKind = defineCard(schema, (config, context) => {
   if (cards.length === 0) return null;
   if (kind === 'grid') return cssGrid(cards, { ...options, ...overrideFor(options.mediaquery, context) });
 
-  const { width, column_width, max_cols, max_columns, min_height, rtl } = columnSchema.parse(options);
+  const { width, column_width, max_cols, max_columns, min_height, rtl } = v.parse(columnSchema, options);
   const inColumns = entries.map((entry): ColumnEntry =>
-    entry === 'break' ? entry : { card: entry.card, column: numberField.parse(entry.style.column) },
+    entry === 'break' ? entry : { card: entry.card, column: v.parse(numberField, entry.style.column) },
   );
   return columnLayout(inColumns, {
     flow: kind === 'vertical' || kind === 'horizontal' ? kind : 'masonry',
@@ -79,7 +79,7 @@ function overrideFor(queries: unknown, context: CardContext): RawConfig {
 }
 
 export const gapCard: CardKind = defineCard(
-  z.object({ height: numberField, size: numberField }),
+  v.object({ height: numberField, size: numberField }),
   ({ height = 50, size }): Card => ({
     ...container([], () => []),
     masonrySize: size,

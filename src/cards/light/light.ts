@@ -2,7 +2,7 @@ import { actionControl } from '@/entities/actions';
 import { inlineIconColor, namedColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { stateContent } from '@/entities/state-content';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
@@ -22,7 +22,7 @@ import { dialogArea } from '../parts/dialog-area';
 import { cardSurface } from '../parts/surface';
 import { withUsualKind } from '../parts/tile-controls';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityOfDomain('light'),
   name: rawField,
   icon: textField,

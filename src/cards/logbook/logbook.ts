@@ -3,7 +3,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { calendarDay } from '@/entities/relative-time';
 import { timeText } from '@/entities/time-text';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { textWidth } from '@/scene/measure';
 import { box, centred, rect, tapArea } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -19,13 +19,13 @@ import { remark } from '../parts/remark';
 import { entryText } from './entry-text';
 import { targetedEntities, targetSchema } from './target';
 
-const schema = z.object({
+const schema = v.object({
   title: textField,
   target: optional(targetSchema),
   /** The earlier form of `target`. */
-  entities: entityList(z.object({ entity: z.string() })),
+  entities: entityList(v.object({ entity: v.string() })),
   hours_to_show: numberField,
-  state_filter: listField(z.coerce.string()),
+  state_filter: listField(v.mapped(v.unknown(), String)),
   name_detail: textField,
 });
 

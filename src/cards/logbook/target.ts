@@ -1,12 +1,12 @@
 import { areaOf, deviceOf } from '@/entities/place';
 import { isEntityId } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Home } from '@/snapshot/home';
 import { listField } from '../fields';
 
-const ids = listField(z.string());
+const ids = listField(v.string());
 
-export const targetSchema = z.object({
+export const targetSchema = v.object({
   entity_id: ids,
   device_id: ids,
   area_id: ids,
@@ -15,7 +15,7 @@ export const targetSchema = z.object({
 });
 
 /** Those that it names, and those of its devices, areas and floors. A label can be on an entity, a device or an area. */
-export function targetedEntities(home: Home, target: Partial<z.output<typeof targetSchema>>): string[] {
+export function targetedEntities(home: Home, target: Partial<v.InferOutput<typeof targetSchema>>): string[] {
   const { entity_id = [], device_id = [], area_id = [], floor_id = [], label_id = [] } = target;
   const byPlace = area_id.length + floor_id.length + label_id.length > 0;
   const isLabelled = (labelled?: { labels?: string[] }): boolean =>

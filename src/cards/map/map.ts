@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { text } from '@/scene/text';
 import { darkTheme, lightTheme } from '@/scene/theme';
@@ -14,7 +14,7 @@ import { overlays } from './overlays';
 import { fitViewport, type Place } from './projection';
 import { placeAt, readSubjects, subjectFields, type Subject } from './subjects';
 
-const schema = z.object({
+const schema = v.object({
   ...subjectFields,
   title: textField,
   aspect_ratio: textField,
@@ -25,7 +25,7 @@ const schema = z.object({
   dark_mode: flagField,
 });
 
-type MapConfig = z.output<typeof schema>;
+type MapConfig = v.InferOutput<typeof schema>;
 
 const DEFAULT_ZOOM = 14;
 /** Room for a marker and its name. */

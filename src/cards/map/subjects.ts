@@ -5,7 +5,7 @@ import { quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { domainOf, textAttribute, textListAttribute, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { seriesColor } from '@/scene/chart/paint';
 import type { Color } from '@/scene/nodes';
 import { entityHistory, lastHours } from '@/snapshot/resources/history';
@@ -15,13 +15,13 @@ import { entityField, flagField, listField, numberField, rawField, textField } f
 import type { Place } from './projection';
 
 const labelFields = { label_mode: textField, attribute: textField, unit: textField, focus: flagField };
-const entrySchema = z.preprocess(
+const entrySchema = v.preprocess(
   (entry) => (typeof entry === 'string' ? { entity: entry } : entry),
-  z.object({ ...labelFields, entity: entityField, name: textField, color: rawField }),
+  v.object({ ...labelFields, entity: entityField, name: textField, color: rawField }),
 );
-const sourceSchema = z.preprocess(
+const sourceSchema = v.preprocess(
   (source) => (typeof source === 'string' ? { source } : source),
-  z.object({ ...labelFields, source: z.string() }),
+  v.object({ ...labelFields, source: v.string() }),
 );
 
 export const subjectFields = {
@@ -32,8 +32,8 @@ export const subjectFields = {
   hours_to_show: numberField,
 };
 
-type SubjectsConfig = z.output<z.ZodMiniObject<typeof subjectFields>>;
-type Entry = z.output<typeof entrySchema>;
+type SubjectsConfig = v.InferOutput<v.Mapping<typeof subjectFields>>;
+type Entry = v.InferOutput<typeof entrySchema>;
 
 /** Someone or something on the map. */
 export interface Subject {
@@ -50,7 +50,7 @@ export interface Subject {
 }
 
 export function placeAt(latitude: unknown, longitude: unknown): Place | undefined {
-  const [north, east] = [numberField.parse(latitude), numberField.parse(longitude)];
+  const [north, east] = [v.parse(numberField, latitude), v.parse(numberField, longitude)];
   // Trackers without a fix report 0, 0.
   if (north === undefined || east === undefined || (north === 0 && east === 0)) return undefined;
   return Math.abs(north) <= 90 && Math.abs(east) <= 360 ? { latitude: north, longitude: east } : undefined;
@@ -67,7 +67,7 @@ export function readSubjects(context: CardContext, config: SubjectsConfig): Subj
     if (!entity || !place || !conditionsMet(config.conditions, context, entry.entity, 'frontend')) return [];
     const isZone = domainOf(entry.entity) === 'zone';
     const hours = isZone || at >= listed.length ? 0 : (config.hours_to_show ?? 0);
-    const radius = numberField.parse(entity.attributes[isZone ? 'radius' : 'gps_accuracy']);
+    const radius = v.parse(numberField, entity.attributes[isZone ? 'radius' : 'gps_accuracy']);
     return [
       {
         entity,
@@ -103,17 +103,17 @@ function everyLocated({ home }: CardContext): Entry[] {
   const sources = located.filter(isPerson).map((person) => textAttribute(person, 'source'));
   return located
     .filter(({ entityId }) => !sources.includes(entityId) && !home.display(entityId)?.hidden)
-    .map(({ entityId }) => entrySchema.parse(entityId));
+    .map(({ entityId }) => v.parse(entrySchema, entityId));
 }
 
 function fromSources({ home }: CardContext, { geo_location_sources: sources = [] }: SubjectsConfig): Entry[] {
   if (sources.length === 0) return [];
-  const named = (name: unknown): z.output<typeof sourceSchema> | undefined =>
+  const named = (name: unknown): v.InferOutput<typeof sourceSchema> | undefined =>
     sources.find(({ source }) => source === name);
   return home.allStates().flatMap(({ entityId, attributes }) => {
     const source =
       domainOf(entityId) === 'geo_location' ? (named(attributes.source) ?? named('all')) : undefined;
-    return source ? entrySchema.parse({ ...source, entity: entityId }) : [];
+    return source ? v.parse(entrySchema, { ...source, entity: entityId }) : [];
   });
 }
 

@@ -1,5 +1,5 @@
 import { actionControl } from '@/entities/actions';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { whole } from '@/scene/shapes';
 import { textsOf } from '@/scene/transform';
 import { defineCard, type CardContext, type CardKind } from '../card';
@@ -15,8 +15,8 @@ import { actionKind } from '../parts/tile-controls';
 import { markdownDocument } from './document';
 
 // Loose, since templates can read any key of the config.
-const schema = z.looseObject({
-  content: z.mapped(z.union([z.string(), z.number()]), String),
+const schema = v.looseObject({
+  content: v.mapped(v.union([v.string(), v.number()]), String),
   title: textField,
   text_only: flagField,
   show_empty: flagField,

@@ -1,7 +1,7 @@
 import { isActive } from '@/entities/active';
 import { entityIcon } from '@/entities/icon';
 import { stateText } from '@/entities/state-text';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
@@ -20,7 +20,7 @@ import { entityPicture } from '../parts/picture';
 import { cardSurface } from '../parts/surface';
 import { mediaDescription, mediaProgress, mediaTitle } from './now-playing';
 
-const schema = z.object({ entity: entityOfDomain('media_player'), name: rawField });
+const schema = v.object({ entity: entityOfDomain('media_player'), name: rawField });
 
 const PADDING = 16;
 const PLAYING_HEIGHT = 169;

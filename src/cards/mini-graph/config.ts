@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import {
   entityField,
   flagField,
@@ -13,9 +13,9 @@ import { AGGREGATES } from '../series/aggregate';
 import { thresholdsField } from '../series/custom-colors';
 import { entityEntries } from '../series/graph-options';
 
-const aggregate = optional(z.enum(AGGREGATES));
+const aggregate = optional(v.picklist(AGGREGATES));
 
-const entry = z.object({
+const entry = v.object({
   entity: entityField,
   attribute: textField,
   name: rawField,
@@ -37,7 +37,7 @@ const entry = z.object({
 });
 
 /** Parts that the card shows only under a mouse are left out. */
-const show = z.object({
+const show = v.object({
   name: flagField,
   icon: flagField,
   state: rawField,
@@ -54,20 +54,20 @@ const show = z.object({
 });
 
 // YAML reads a bare `on` as true.
-const stateWord = z.union([
-  z.mapped(z.boolean(), (on) => (on ? 'on' : 'off')),
-  z.string(),
-  z.mapped(z.number(), String),
+const stateWord = v.union([
+  v.mapped(v.boolean(), (on) => (on ? 'on' : 'off')),
+  v.string(),
+  v.mapped(v.number(), String),
 ]);
-const mappedState = z.union([
-  z.object({ value: stateWord, label: textField }),
-  z.mapped(stateWord, (value) => ({ value, label: value })),
+const mappedState = v.union([
+  v.object({ value: stateWord, label: textField }),
+  v.mapped(stateWord, (value) => ({ value, label: value })),
 ]);
 
-const positive = (fallback: number): z.ZodMiniType<number> =>
-  z.mapped(z.optional(numberField), (value) => (value !== undefined && value > 0 ? value : fallback));
+const positive = (fallback: number): v.Schema<number> =>
+  v.mapped(v.optional(numberField), (value) => (value !== undefined && value > 0 ? value : fallback));
 
-export const miniGraphSchema = z.object({
+export const miniGraphSchema = v.object({
   entities: entityEntries(entry),
   name: rawField,
   icon: textField,
@@ -80,13 +80,13 @@ export const miniGraphSchema = z.object({
   points_per_hour: positive(0.5),
   aggregate_func: aggregate,
   group_by: textField,
-  show: z.prefault(
-    z.preprocess((value) => (isRecord(value) ? value : {}), show),
+  show: v.optional(
+    v.preprocess((value) => (isRecord(value) ? value : {}), show),
     {},
   ),
   height: positive(100),
   line_width: numberField,
-  line_color: listField(z.unknown()),
+  line_color: listField(v.unknown()),
   color_thresholds: thresholdsField,
   color_thresholds_transition: textField,
   decimals: numberField,
@@ -107,5 +107,5 @@ export const miniGraphSchema = z.object({
   logarithmic: flagField,
 });
 
-export type MiniGraphConfig = z.output<typeof miniGraphSchema>;
-export type MiniGraphEntry = z.output<typeof entry>;
+export type MiniGraphConfig = v.InferOutput<typeof miniGraphSchema>;
+export type MiniGraphEntry = v.InferOutput<typeof entry>;

@@ -2,7 +2,7 @@ import { isActive } from '@/entities/active';
 import { lookUp } from '@/entities/lookup';
 import { stateText } from '@/entities/state-text';
 import { textListAttribute, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { rect } from '@/scene/shapes';
 import { controlTile } from '../adapters/control-tile';
 import { earlyAction } from '../adapters/early-action';
@@ -26,7 +26,7 @@ import { entityPicture } from '../parts/picture';
 import { TILE_ICON_SIZE } from '../parts/tile-icon';
 import { shortcutRows, shortcutsField } from './shortcuts';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   name: rawField,
   icon: textField,
@@ -45,7 +45,7 @@ const schema = z.object({
   shortcuts: shortcutsField,
 });
 
-type PlayerConfig = z.output<typeof schema>;
+type PlayerConfig = v.InferOutput<typeof schema>;
 type Shows = (part: string) => boolean;
 
 const HIDDEN_AT_FIRST = ['sound_mode', 'play_stop', 'shuffle', 'repeat'];

@@ -1,22 +1,22 @@
 import { isActive } from '@/entities/active';
 import { clamp } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { actionButton, buttonRows } from '../adapters/control-tile';
 import type { RawConfig } from '../card';
 import type { ControlModel } from '../controls/model';
 import type { Subject } from '../controls/subject';
 import { flagField, listField, numberField, optional, recordField, textField } from '../fields';
 
-const shortcut = z.object({
+const shortcut = v.object({
   name: textField,
   icon: textField,
-  type: z.string(),
+  type: v.string(),
   id: textField,
   data: recordField,
 });
 
 export const shortcutsField = optional(
-  z.object({
+  v.object({
     buttons: listField(shortcut),
     list: listField(shortcut),
     columns: numberField,
@@ -25,7 +25,7 @@ export const shortcutsField = optional(
   }),
 );
 
-function actionOf({ type, id = '', data }: z.output<typeof shortcut>, entityId: string): RawConfig {
+function actionOf({ type, id = '', data }: v.InferOutput<typeof shortcut>, entityId: string): RawConfig {
   const call = (service: string, given?: RawConfig): RawConfig => ({
     action: 'perform-action',
     service,
@@ -47,7 +47,7 @@ function actionOf({ type, id = '', data }: z.output<typeof shortcut>, entityId: 
 }
 
 /** A widget has no drop-down, so the list's entries are buttons too. */
-export function shortcutRows(subject: Subject, config: z.output<typeof shortcutsField>): ControlModel[] {
+export function shortcutRows(subject: Subject, config: v.InferOutput<typeof shortcutsField>): ControlModel[] {
   const { entity } = subject;
   if (!config || (config.hide_when_off && !isActive(entity))) return [];
   const buttons = [...(config.buttons ?? []), ...(config.list ?? [])].map((each) => {

@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { inset } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
 import { BADGE_HEIGHT, badgeWidth, drawBadge } from '../badges/badge';
@@ -10,7 +10,7 @@ import { controlArea } from '../parts/control';
 import { flow, type FlowItem } from '../parts/flow';
 import { resolveChip, type Chip } from './chips';
 
-const schema = z.object({ chips: listField(z.unknown()), alignment: textField });
+const schema = v.object({ chips: listField(v.unknown()), alignment: textField });
 
 export const chipsCard: CardKind = defineCard(schema, ({ chips: configs = [], alignment }, context) => {
   const chips = configs.flatMap((config) => resolveChip(config, context));

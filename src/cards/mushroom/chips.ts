@@ -4,7 +4,7 @@ import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import { stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import { centred } from '@/scene/shapes';
 import type { Badge } from '../badges/badge';
@@ -27,7 +27,7 @@ export type Chip = Badge | 'spacer';
 
 type ChipKind = (config: RawConfig, context: CardContext) => Chip[];
 
-const schema = z.object({
+const schema = v.object({
   entity: textField,
   name: rawField,
   icon: textField,
@@ -40,7 +40,7 @@ const schema = z.object({
   tap_action: rawField,
 });
 
-type Config = z.output<typeof schema>;
+type Config = v.InferOutput<typeof schema>;
 
 interface ChipTraits extends Pick<Badge, 'picture'> {
   color?: string;
@@ -53,7 +53,7 @@ function entityChip(
   traitsOf: (entity: EntityState, config: Config, context: CardContext) => ChipTraits,
 ): ChipKind {
   return (raw, context) => {
-    const config = schema.parse(raw);
+    const config = v.parse(schema, raw);
     const entity = readEntity(context, config.entity ?? '');
     if (!entity) return [];
     const { entityId } = entity;
@@ -89,7 +89,7 @@ const weatherChip = entityChip((entity, config, context) => ({
 }));
 
 const actionChip: ChipKind = (raw, context) => {
-  const { entity, icon = 'flash', icon_color: color, tap_action: action } = schema.parse(raw);
+  const { entity, icon = 'flash', icon_color: color, tap_action: action } = v.parse(schema, raw);
   // It has no words of its own, so a screen reader says the icon's.
   const name = icon.replace(/^\w+:/, '').replace(/-/g, ' ');
   const control = spokenAction(context, action, entity ? 'more-info' : 'none', { entityId: entity, name });
@@ -100,7 +100,7 @@ const actionChip: ChipKind = (raw, context) => {
 function frameChip(usualIcon: string, kind: 'back' | 'open'): ChipKind {
   return ({ icon }, { theme, locale }) => [
     {
-      icon: textField.parse(icon) || usualIcon,
+      icon: v.parse(textField, icon) || usualIcon,
       color: theme.text,
       control: { tap: { kind }, label: locale.t(kind === 'back' ? 'widget.back' : 'card.opensOnServer') },
     },

@@ -1,7 +1,7 @@
 import { iconBadge } from '@/entities/icon-badge';
 import { lookUp } from '@/entities/lookup';
 import { stateContent } from '@/entities/state-content';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { amountControl, amountSteppers } from '../controls/amounts';
 import { choiceSelect } from '../controls/choices';
 import { commandButtons } from '../controls/commands';
@@ -21,7 +21,7 @@ import { mushroomColor } from './colors';
 import { defineEntityCard } from './entity-card';
 import { alarmColor, bulbColor, hvacColor, lockColor, personColor } from './state-colors';
 
-const names = listField(z.string());
+const names = listField(v.string());
 const usualState = ({ s, entity }: Subject): string => stateContent(s, entity);
 
 /** One button that shows the present option of two, and chooses the other. */

@@ -2,7 +2,7 @@ import { entityIcon } from '@/entities/icon';
 import { iconBadge } from '@/entities/icon-badge';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { rect } from '@/scene/shapes';
 import type { CardKind } from '../card';
 import type { ControlModel } from '../controls/model';
@@ -19,7 +19,7 @@ import { controlStrip } from './control-strip';
 import { infoText } from './info';
 import { mushroomLayout } from './layout';
 
-const commonSchema = z.object({
+const commonSchema = v.object({
   entity: entityField,
   name: rawField,
   icon: textField,
@@ -55,14 +55,14 @@ export interface Traits {
 
 export const PICTURE_AREA = rect(0, 0, TILE_ICON_SIZE, TILE_ICON_SIZE);
 
-export function defineEntityCard<Shape extends z.ZodMiniShape>(
+export function defineEntityCard<Shape extends v.ObjectEntries>(
   shape: Shape,
-  traitsOf: (subject: Subject, options: z.output<z.ZodMiniObject<Shape>>) => Traits,
+  traitsOf: (subject: Subject, options: v.InferOutput<v.Mapping<Shape>>) => Traits,
 ): CardKind {
-  const ownSchema = z.object(shape);
+  const ownSchema = v.object(shape);
   return (raw, context) => {
     const { theme } = context;
-    const config = commonSchema.parse(raw);
+    const config = v.parse(commonSchema, raw);
     const {
       layout = config.vertical ? 'vertical' : 'default',
       primary_info: primaryInfo = config.hide_name ? 'none' : 'name',
@@ -81,7 +81,7 @@ export function defineEntityCard<Shape extends z.ZodMiniShape>(
       };
 
     const subject = subjectOf(context, entity, templatedName(context, entity, config.name));
-    const traits = traitsOf(subject, ownSchema.parse(raw));
+    const traits = traitsOf(subject, v.parse(ownSchema, raw));
     const isOn = isColored(entity);
     const ownColor = mushroomColor(theme, traits.color) ?? inactiveColor(theme);
     const color =

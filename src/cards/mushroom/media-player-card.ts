@@ -2,7 +2,7 @@ import { isActive } from '@/entities/active';
 import { attributeText } from '@/entities/attribute-text';
 import { stateText } from '@/entities/state-text';
 import { numberAttribute, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { playerCommands, playPause } from '../adapters/player-commands';
 import { commandButtons } from '../controls/commands';
 import { volumeControl } from '../controls/domains/media-player';
@@ -30,8 +30,8 @@ export const mediaPlayerCard = defineEntityCard(
   {
     use_media_info: flagField,
     show_volume_level: flagField,
-    media_controls: listField(z.string()),
-    volume_controls: listField(z.string()),
+    media_controls: listField(v.string()),
+    volume_controls: listField(v.string()),
   },
   (subject, options) => {
     const { s, entity } = subject;

@@ -1,6 +1,6 @@
 import { entityName } from '@/entities/name';
 import type { EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { inset, whole } from '@/scene/shapes';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { resolveFeatures, type DrawFeature } from '../features/draw-feature';
@@ -17,18 +17,18 @@ import { PICTURE_AREA } from './entity-card';
 import { mushroomLayout } from './layout';
 import { symbolOf, templated } from './templates';
 
-const schema = z.object({
+const schema = v.object({
   area: textField,
   layout: textField,
   vertical: flagField,
   multiline_secondary: flagField,
   tap_action: rawField,
   icon_tap_action: rawField,
-  features: listField(z.unknown()),
+  features: listField(v.unknown()),
   features_position: textField,
 });
 
-type Config = z.output<typeof schema>;
+type Config = v.InferOutput<typeof schema>;
 
 const NO_ACTION = { action: 'none' };
 /** Unlike a tile's icon, it does not run a script. */
@@ -41,7 +41,7 @@ export const legacyTemplateCard: CardKind = (raw, context) => resolve(raw, conte
 
 function resolve(raw: RawConfig, context: CardContext, isLegacy: boolean): Card {
   const { theme } = context;
-  const config = schema.parse(raw);
+  const config = v.parse(schema, raw);
   const options = templated(raw, context);
   const { entity, read, lacks } = options;
   const [primary, secondary] = [read('primary'), read('secondary')];

@@ -2,7 +2,7 @@ import { actionControl } from '@/entities/actions';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { extent } from '@/libraries/d3-array';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Chart } from '@/scene/chart/chart';
 import { drawChart } from '@/scene/chart/draw-chart';
 import { HOUR } from '@/snapshot/resources/series/range';
@@ -12,10 +12,10 @@ import { missingEntityCard } from '../parts/notice';
 import { graphCard, titleHeader } from '../series/graph-card';
 import { nowcastOf } from './nowcast';
 
-const schema = z.object({
+const schema = v.object({
   title: textField,
   entity: textField,
-  entities: listField(z.string()),
+  entities: listField(v.string()),
   autozoom: flagField,
 });
 

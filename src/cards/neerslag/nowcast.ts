@@ -1,9 +1,9 @@
 import type { EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Reading } from '@/scene/chart/chart';
 import { DAY, MINUTE } from '@/snapshot/resources/series/range';
 
-const buienalarm = z.object({ start: z.number(), delta: z.number(), precip: z.array(z.number()) });
+const buienalarm = v.object({ start: v.number(), delta: v.number(), precip: v.array(v.number()) });
 
 const dutchClock = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'Europe/Amsterdam',
@@ -34,6 +34,6 @@ function buienradar(data: string, updated: number): Reading[] {
 /** The rain of the next two hours in mm/h, from the `data` attribute of a Buienalarm or Buienradar sensor. */
 export function nowcastOf({ attributes: { data }, lastUpdated }: EntityState): Reading[] {
   if (typeof data === 'string') return buienradar(data, Date.parse(lastUpdated));
-  const { start = 0, delta = 0, precip = [] } = buienalarm.safeParse(data).data ?? {};
+  const { start = 0, delta = 0, precip = [] } = v.parsed(buienalarm, data) ?? {};
   return precip.map((level, at) => ({ time: (start + at * delta) * 1000, value: millimetresPerHour(level) }));
 }

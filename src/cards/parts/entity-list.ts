@@ -3,7 +3,7 @@ import { stateContent } from '@/entities/state-content';
 import { stateText } from '@/entities/state-text';
 import type { Surroundings } from '@/entities/surroundings';
 import type { EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { listField, rawField } from '../fields';
 
 /** `format` is the earlier name of `time_format`. */
@@ -14,8 +14,8 @@ export function withEntityKey(item: unknown): unknown {
   return typeof item === 'string' ? { entity: item } : item;
 }
 
-export function entityList<T>(item: z.ZodMiniType<T>): z.ZodMiniType<T[] | undefined> {
-  return listField(z.preprocess(withEntityKey, item));
+export function entityList<T>(item: v.Schema<T>): v.Schema<T[] | undefined> {
+  return listField(v.preprocess(withEntityKey, item));
 }
 
 /** The state as a list shows it, where a moment is "5 minutes ago" unless the config says otherwise. */

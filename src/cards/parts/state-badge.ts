@@ -4,7 +4,7 @@ import { entityIcon } from '@/entities/icon';
 import { iconBadge } from '@/entities/icon-badge';
 import { paletteColor } from '@/entities/palette';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
-import type * as z from '@/libraries/zod';
+import type * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
@@ -17,7 +17,7 @@ export const BADGE_SIZE = 40;
 
 export const badgeFields = { icon: textField, image: textField, color: rawField, state_color: flagField };
 
-export type BadgeConfig = Partial<z.output<z.ZodMiniObject<typeof badgeFields>>>;
+export type BadgeConfig = Partial<v.InferOutput<v.Mapping<typeof badgeFields>>>;
 
 /** `state`, `none` or a colour. `state_color` is the earlier way to choose between the first two. */
 export function colorChoice({ color, state_color }: BadgeConfig): unknown {

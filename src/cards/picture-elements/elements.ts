@@ -4,7 +4,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { hasNumericState, stateParts, stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { icon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
 import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
@@ -22,9 +22,9 @@ import { spokenControl } from '../picture/spoken-control';
 import { roundBadge } from './round-badge';
 import { readStyle, type ElementStyle } from './style';
 
-export const elementSchema = z.object({
+export const elementSchema = v.object({
   ...imageFields,
-  type: z.string(),
+  type: v.string(),
   style: recordField,
   icon: textField,
   name: rawField,
@@ -43,7 +43,7 @@ export const elementSchema = z.object({
   elements: rawField,
 });
 
-export type ElementConfig = z.output<typeof elementSchema>;
+export type ElementConfig = v.InferOutput<typeof elementSchema>;
 
 export interface Element extends Size {
   draw(area: Rect): SceneNode[];
@@ -161,7 +161,7 @@ export interface PlacedElement {
 export function placeElements(context: CardContext, configs: ElementConfig[], stage: Size): PlacedElement[] {
   return configs.flatMap((config): PlacedElement[] => {
     if (config.type === 'conditional') {
-      const inner = listField(elementSchema).parse(config.elements) ?? [];
+      const inner = v.parse(listField(elementSchema), config.elements) ?? [];
       return conditionsMet(config.conditions, context) ? placeElements(context, inner, stage) : [];
     }
     const style = readStyle(config.style ?? {}, stage, context.theme);

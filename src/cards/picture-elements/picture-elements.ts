@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { centred, group, whole } from '@/scene/shapes';
 import { defineCard, type CardKind } from '../card';
@@ -10,7 +10,7 @@ import { titledLayout } from '../picture/titled-layout';
 import { elementSchema, placeElements } from './elements';
 import { freeTaps } from './free-taps';
 
-const schema = z.object({ ...imageFields, title: textField, elements: listField(elementSchema) });
+const schema = v.object({ ...imageFields, title: textField, elements: listField(elementSchema) });
 
 export const pictureElementsCard: CardKind = defineCard(schema, (config, context) => {
   const { t } = context.locale;

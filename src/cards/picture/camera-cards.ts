@@ -1,6 +1,6 @@
 import { entityName } from '@/entities/name';
 import { domainOf, isEntityId } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { flagField, listField, optional, rawField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
@@ -29,33 +29,33 @@ function stillCard(config: RawConfig, context: CardContext, { cameras, title, as
 }
 
 const stream = { entity: textField, url: textField };
-const webrtcSchema = z.object({
+const webrtcSchema = v.object({
   ...stream,
   poster: textField,
   title: textField,
-  streams: listField(z.object(stream)),
+  streams: listField(v.object(stream)),
 });
 
 export const webrtcCameraCard: CardKind = (config, context) => {
-  const { entity, url, poster, title, streams: [first] = [] } = webrtcSchema.parse(config);
+  const { entity, url, poster, title, streams: [first] = [] } = v.parse(webrtcSchema, config);
   return stillCard(config, context, { cameras: [first?.entity, first?.url, entity, url, poster], title });
 };
 
-const advancedSchema = z.object({
+const advancedSchema = v.object({
   cameras: listField(
-    z.object({
+    v.object({
       camera_entity: textField,
       title: textField,
       hide: flagField,
-      webrtc_card: optional(z.object(stream)),
+      webrtc_card: optional(v.object(stream)),
     }),
   ),
-  dimensions: optional(z.object({ aspect_ratio_mode: textField, aspect_ratio: rawField })),
+  dimensions: optional(v.object({ aspect_ratio_mode: textField, aspect_ratio: rawField })),
 });
 
 /** Also under its earlier name, frigate-card. Its first camera is the one it opens with. */
 export const advancedCameraCard: CardKind = (config, context) => {
-  const { cameras = [], dimensions } = advancedSchema.parse(config);
+  const { cameras = [], dimensions } = v.parse(advancedSchema, config);
   const camera = cameras.find((each) => !each.hide);
   const isStatic = dimensions?.aspect_ratio_mode === 'static';
   return stillCard(config, context, {

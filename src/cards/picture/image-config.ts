@@ -1,14 +1,14 @@
 import { lookUp } from '@/entities/lookup';
 import { domainOf, isEntityId } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { CardContext } from '../card';
 import { optional, recordField, textField } from '../fields';
 import { pictureSourceOf, type PictureSource } from '../parts/picture';
 
 const address = optional(
-  z.union([
-    z.string().check(z.minLength(1)),
-    z.mapped(z.object({ media_content_id: z.string() }), (media) => media.media_content_id),
+  v.union([
+    v.pipe(v.string(), v.nonEmpty()),
+    v.mapped(v.object({ media_content_id: v.string() }), (media) => media.media_content_id),
   ]),
 );
 
@@ -22,10 +22,10 @@ export const imageFields = {
   state_filter: recordField,
   dark_mode_image: address,
   aspect_ratio: textField,
-  fit_mode: optional(z.enum(['cover', 'contain', 'fill'])),
+  fit_mode: optional(v.picklist(['cover', 'contain', 'fill'])),
 };
 
-export type ImageConfig = Partial<z.output<z.ZodMiniObject<typeof imageFields>>>;
+export type ImageConfig = Partial<v.InferOutput<v.Mapping<typeof imageFields>>>;
 
 export interface ChosenImage {
   source?: PictureSource;
@@ -63,7 +63,7 @@ export function chooseImage(context: CardContext, config: ImageConfig): ChosenIm
 }
 
 function sourceAt(written: unknown): PictureSource | undefined {
-  const parsed = address.parse(written);
+  const parsed = v.parse(address, written);
   return parsed ? { address: parsed } : undefined;
 }
 

@@ -2,7 +2,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { domainOf } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { entityField, flagField, rawField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
@@ -12,7 +12,7 @@ import { pictureFace } from './picture-face';
 import { captionFooter, pictureLayout } from './picture-layout';
 import { spokenControl } from './spoken-control';
 
-const schema = z.object({
+const schema = v.object({
   ...imageFields,
   entity: entityField,
   name: rawField,

@@ -6,7 +6,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { domainOf } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
@@ -21,9 +21,9 @@ import { pictureFace } from './picture-face';
 import { ON_PICTURE, pictureLayout, type Footer } from './picture-layout';
 import { spokenControl } from './spoken-control';
 
-const entrySchema = z.preprocess(
+const entrySchema = v.preprocess(
   (entry) => (typeof entry === 'string' ? { entity: entry } : entry),
-  z.object({
+  v.object({
     entity: entityField,
     icon: textField,
     show_state: flagField,
@@ -33,7 +33,7 @@ const entrySchema = z.preprocess(
     tap_action: rawField,
   }),
 );
-const schema = z.object({
+const schema = v.object({
   ...imageFields,
   title: textField,
   entities: listField(entrySchema),
@@ -77,8 +77,8 @@ export const pictureGlanceCard: CardKind = defineCard(schema, (config, context) 
 
 function entryOf(
   context: CardContext,
-  entry: z.output<typeof entrySchema>,
-  card: z.output<typeof schema>,
+  entry: v.InferOutput<typeof entrySchema>,
+  card: v.InferOutput<typeof schema>,
 ): Entry {
   const toggles = !card.force_dialog && TOGGLED.includes(domainOf(entry.entity));
   const entity = readEntity(context, entry.entity);

@@ -1,5 +1,5 @@
 import { entityName } from '@/entities/name';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { rawField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
@@ -8,7 +8,7 @@ import { pictureFace } from './picture-face';
 import { pictureLayout } from './picture-layout';
 import { spokenControl } from './spoken-control';
 
-const schema = z.object({
+const schema = v.object({
   image: imageFields.image,
   image_entity: textField,
   alt_text: textField,

@@ -1,4 +1,4 @@
-import { ZodError } from '@/libraries/zod';
+import { isValiError } from '@/libraries/valibot';
 import type { CardKind } from '../card';
 import { placeholderCard } from './placeholder';
 
@@ -11,7 +11,7 @@ export function ifRecognised(kind: CardKind): CardKind {
     try {
       return kind(config, context);
     } catch (error) {
-      if (error instanceof ZodError) return placeholderCard(config, context);
+      if (isValiError(error)) return placeholderCard(config, context);
       throw error;
     }
   };

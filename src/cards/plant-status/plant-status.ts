@@ -5,7 +5,7 @@ import { isNumeric, numberText } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
 import { isEntityId, textAttribute, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { icon } from '@/scene/icon';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, columns, group, rect, tapArea, whole } from '@/scene/shapes';
@@ -20,7 +20,7 @@ import { plainIconColor } from '../parts/state-badge';
 import { asText } from '../parts/template';
 import { BODY_LINE } from '../parts/text-block';
 
-const schema = z.object({ entity: entityField, name: rawField });
+const schema = v.object({ entity: entityField, name: rawField });
 
 const ICONS: Record<string, string> = {
   moisture: 'water-percent',

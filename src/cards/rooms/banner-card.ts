@@ -3,7 +3,7 @@ import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { entitySymbol, type Cell } from '../adapters/cells';
 import { defineCard, type CardContext, type CardKind, type RawConfig } from '../card';
 import { formattedValue } from '../entities/custom/multiple-entity-format';
@@ -16,15 +16,15 @@ import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 import { cssColor } from '../series/custom-colors';
 import { roomLayout } from './room-layout';
 
-const schema = z.object({
-  heading: listField(z.string()),
+const schema = v.object({
+  heading: listField(v.string()),
   background: rawField,
   link: textField,
   row_size: rawField,
-  entities: entityList(z.looseObject({ entity: z.string() })),
+  entities: entityList(v.looseObject({ entity: v.string() })),
 });
 
-const entrySchema = z.object({
+const entrySchema = v.object({
   attribute: textField,
   value: textField,
   unit: rawField,
@@ -55,24 +55,24 @@ export const bannerCard: CardKind = orPlaceholder(
       ground: (cssColor(context.theme, config.background) ?? context.theme.primary).slice(0, 7),
       control: link ? linkControl(context, link, title) : undefined,
       groups: [cells],
-      across: config.row_size === 'auto' ? cells.length : (numberField.parse(config.row_size) ?? 3),
+      across: config.row_size === 'auto' ? cells.length : (v.parse(numberField, config.row_size) ?? 3),
     });
   }),
 );
 
 function cellOf(context: CardContext, entity: EntityState, listed: RawConfig): Cell {
   const { entityId } = entity;
-  const mapped = lookUp(recordField.parse(listed.map_state), entity.state);
-  const entry = entrySchema.parse({
+  const mapped = lookUp(v.parse(recordField, listed.map_state), entity.state);
+  const entry = v.parse(entrySchema, {
     ...listed,
     ...(isRecord(mapped) ? mapped : mapped ? { value: mapped } : {}),
   });
-  const name = entry.name === undefined ? friendlyName(entity) : textField.parse(entry.name);
+  const name = entry.name === undefined ? friendlyName(entity) : v.parse(textField, entry.name);
   const spoken = name || friendlyName(entity);
   const ownUnit = entry.attribute && textAttribute(entity, 'unit_of_measurement');
-  const unit = entry.unit === false ? false : (textField.parse(entry.unit) ?? ownUnit);
+  const unit = entry.unit === false ? false : (v.parse(textField, entry.unit) ?? ownUnit);
   const state = formattedValue(context, entity, { attribute: entry.attribute, unit });
-  const span = entry.size === 'full' ? Infinity : numberField.parse(entry.size);
+  const span = entry.size === 'full' ? Infinity : v.parse(numberField, entry.size);
   if (!entry.action && !entry.attribute && SWITCHED.includes(entry.domain ?? domainOf(entityId))) {
     const control = toggleControl(context, entity, spoken);
     return { name, span, control, ...entitySymbol(context, entity, entry.icon) };
@@ -97,7 +97,7 @@ function isShown({ home, ignoreConditions }: CardContext, own: EntityState, when
   return (
     !!entity &&
     (state === undefined || meets(entity.state, state)) &&
-    Object.entries(recordField.parse(attributes) ?? {}).every(([key, wanted]) =>
+    Object.entries(v.parse(recordField, attributes) ?? {}).every(([key, wanted]) =>
       meets(lookUp(entity.attributes, key), wanted),
     )
   );

@@ -3,7 +3,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { domainOf } from '@/home-assistant/entity';
 import { partition } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { entitySymbol, type Cell } from '../adapters/cells';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { formattedValue } from '../entities/custom/multiple-entity-format';
@@ -14,15 +14,15 @@ import { spokenControl } from '../picture/spoken-control';
 import { cssColor } from '../series/custom-colors';
 import { roomLayout } from './room-layout';
 
-const entry = z.object({
-  entity: z.string(),
+const entry = v.object({
+  entity: v.string(),
   icon: textField,
   attribute: textField,
   show_state: flagField,
   tap_action: rawField,
 });
 
-const schema = z.object({
+const schema = v.object({
   title: textField,
   icon: textField,
   area: textField,
@@ -33,8 +33,8 @@ const schema = z.object({
   entities: entityList(entry),
 });
 
-type AreaConfig = z.output<typeof schema>;
-type Entry = Partial<z.output<typeof entry>> & { entity: string };
+type AreaConfig = v.InferOutput<typeof schema>;
+type Entry = Partial<v.InferOutput<typeof entry>> & { entity: string };
 
 const TOGGLE_DOMAINS = 'automation fan group humidifier input_boolean light switch'.split(' ');
 

@@ -2,7 +2,7 @@ import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import type { EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { entitySymbol, type Cell } from '../adapters/cells';
 import type { CardContext, CardKind, RawConfig } from '../card';
 import { formattedValue, rawValue } from '../entities/custom/multiple-entity-format';
@@ -15,24 +15,26 @@ import { column } from '../stack/arrangements';
 import { resolveAll } from '../stack/container';
 import { roomLayout } from './room-layout';
 
-const record = z.record(z.string(), z.unknown());
+const record = v.record(v.string(), v.unknown());
 const records = listField(record);
 const entries = entityList(record);
-const valueSchema = z.object({ attribute: textField, unit: textField, format: textField });
+const valueSchema = v.object({ attribute: textField, unit: textField, format: textField });
 
 const OPERATORS = { equals: '=', not_equals: '!=', above: '>', below: '<' };
 
 /** room-card: a room's title, its readings and rows of its devices, with any cards of its own below. */
 export const roomCard: CardKind = orPlaceholder((config, context) => {
-  const own = readEntity(context, textField.parse(config.entity) ?? '');
-  const cards = (records.parse(config.cards) ?? []).filter(
+  const own = readEntity(context, v.parse(textField, config.entity) ?? '');
+  const cards = (v.parse(records, config.cards) ?? []).filter(
     (card) => !isHidden(context, card, context.home.state(String(card.entity))),
   );
   if (cards.length > 0) return column(resolveAll([{ ...config, cards: [] }, ...cards], context));
 
   const cellsOf = (listed: unknown, isReading: boolean): Cell[] =>
-    (entries.parse(listed) ?? []).flatMap((entry) => cellOf(context, withTemplate(entry, config), isReading));
-  const rows = records.parse(config.rows)?.filter((row) => !isHidden(context, row)) ?? [config];
+    (v.parse(entries, listed) ?? []).flatMap((entry) =>
+      cellOf(context, withTemplate(entry, config), isReading),
+    );
+  const rows = v.parse(records, config.rows)?.filter((row) => !isHidden(context, row)) ?? [config];
   const title = config.hide_title ? undefined : words(config.title);
   const name = title ?? (own ? friendlyName(own) : context.locale.t('action.dashboard'));
   const icon = iconOf(context, config, own);
@@ -51,20 +53,20 @@ export const roomCard: CardKind = orPlaceholder((config, context) => {
 /** A title or a name that is a mapping holds JavaScript. */
 function words(value: unknown): string | undefined {
   if (isRecord(value)) throw new LeftToServer();
-  return textField.parse(value);
+  return v.parse(textField, value);
 }
 
 function withTemplate(entry: RawConfig, { templates }: RawConfig): RawConfig {
-  const shared = entry.template && records.parse(templates)?.find(({ name }) => name === entry.template);
-  return { ...(isRecord(shared) && recordField.parse(shared.template)), ...entry };
+  const shared = entry.template && v.parse(records, templates)?.find(({ name }) => name === entry.template);
+  return { ...(isRecord(shared) && v.parse(recordField, shared.template)), ...entry };
 }
 
 function cellOf(context: CardContext, entry: RawConfig, isReading: boolean): Cell[] {
-  const entity = readEntity(context, textField.parse(entry.entity) ?? '');
+  const entity = readEntity(context, v.parse(textField, entry.entity) ?? '');
   const isGone = entry.hide_unavailable && ['unavailable', 'unknown'].includes(entity?.state ?? '');
   if (!entity || isGone || isHidden(context, entry, entity)) return [];
   const name = words(entry.name) ?? friendlyName(entity);
-  const state = formattedValue(context, entity, valueSchema.parse(entry));
+  const state = formattedValue(context, entity, v.parse(valueSchema, entry));
   const hasIcon = !isReading || entry.show_icon === true || entry.toggle === true;
   const action = entry.toggle === true ? { action: 'toggle' } : entry.tap_action;
   return [
@@ -78,10 +80,10 @@ function cellOf(context: CardContext, entry: RawConfig, isReading: boolean): Cel
 }
 
 function iconOf(context: CardContext, { icon }: RawConfig, entity?: EntityState): string | undefined {
-  if (!isRecord(icon)) return textField.parse(icon);
-  if (icon.state_on) return textField.parse(entity?.state === 'on' ? icon.state_on : icon.state_off);
-  if (icon.conditions) return textField.parse(conditionsMet(context, icon, entity).at(-1)?.icon);
-  if (recordField.parse(icon.template)?.icon) throw new LeftToServer();
+  if (!isRecord(icon)) return v.parse(textField, icon);
+  if (icon.state_on) return v.parse(textField, entity?.state === 'on' ? icon.state_on : icon.state_off);
+  if (icon.conditions) return v.parse(textField, conditionsMet(context, icon, entity).at(-1)?.icon);
+  if (v.parse(recordField, icon.template)?.icon) throw new LeftToServer();
   return undefined;
 }
 
@@ -90,9 +92,9 @@ function isHidden(context: CardContext, { hide_if }: RawConfig, entity?: EntityS
 }
 
 function conditionsMet({ home }: CardContext, { conditions }: RawConfig, own?: EntityState): RawConfig[] {
-  return (records.parse(conditions) ?? []).filter(({ entity: id, attribute, condition, value }) => {
+  return (v.parse(records, conditions) ?? []).filter(({ entity: id, attribute, condition, value }) => {
     const entity = typeof id === 'string' ? home.state(id) : own;
     const operator = lookUp(OPERATORS, String(condition)) ?? '';
-    return entity && compares(rawValue(entity, textField.parse(attribute)), operator, value);
+    return entity && compares(rawValue(entity, v.parse(textField, attribute)), operator, value);
   });
 }

@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { listField, numberField, rawField, textField } from '../fields';
 import { LeftToServer } from '../placeholder/left-to-server';
 
@@ -8,27 +8,27 @@ const nodeFields = {
   color: rawField,
   attribute: textField,
   unit_of_measurement: textField,
-  add_entities: listField(z.string()),
-  subtract_entities: listField(z.string()),
+  add_entities: listField(v.string()),
+  subtract_entities: listField(v.string()),
 };
 
 const named = (each: unknown): unknown => (typeof each === 'string' ? { entity_id: each } : each);
-const child = z.preprocess(named, z.object({ entity_id: z.string(), connection_entity_id: textField }));
-const sectionEntry = z.preprocess(
+const child = v.preprocess(named, v.object({ entity_id: v.string(), connection_entity_id: textField }));
+const sectionEntry = v.preprocess(
   named,
-  z.object({ ...nodeFields, entity_id: z.string(), children: listField(child) }),
+  v.object({ ...nodeFields, entity_id: v.string(), children: listField(child) }),
 );
-const node = z.object({ ...nodeFields, id: z.string(), section: numberField });
-const link = z.object({ source: z.string(), target: z.string(), value: textField });
+const node = v.object({ ...nodeFields, id: v.string(), section: numberField });
+const link = v.object({ source: v.string(), target: v.string(), value: textField });
 
 export const graphFields = {
   nodes: listField(node),
   links: listField(link),
-  sections: listField(z.object({ entities: listField(sectionEntry) })),
+  sections: listField(v.object({ entities: listField(sectionEntry) })),
 };
 
-export type SankeyNode = z.output<typeof node>;
-export type SankeyLink = z.output<typeof link>;
+export type SankeyNode = v.InferOutput<typeof node>;
+export type SankeyLink = v.InferOutput<typeof link>;
 
 export interface Graph {
   nodes: SankeyNode[];
@@ -38,7 +38,7 @@ export interface Graph {
 const MOST_LINKS = 200;
 
 /** Before its version 4 the card lists entities in sections, each with its children. */
-function fromSections({ sections = [] }: z.output<z.ZodMiniObject<typeof graphFields>>): Graph {
+function fromSections({ sections = [] }: v.InferOutput<v.Mapping<typeof graphFields>>): Graph {
   const entries = sections.flatMap(({ entities = [] }, section) =>
     entities.flatMap((entry) =>
       entry.type === 'passthrough' ? [] : { ...entry, id: entry.entity_id, section },
@@ -51,7 +51,7 @@ function fromSections({ sections = [] }: z.output<z.ZodMiniObject<typeof graphFi
 }
 
 /** The nodes and the links that lead forward between them. A passthrough is only a bend in a link. */
-export function graphOf(config: z.output<z.ZodMiniObject<typeof graphFields>>): Graph {
+export function graphOf(config: v.InferOutput<v.Mapping<typeof graphFields>>): Graph {
   const given = config.nodes ? { nodes: config.nodes, links: config.links ?? [] } : fromSections(config);
   let { links } = given;
   for (const { id } of given.nodes.filter(({ type }) => type === 'passthrough')) {

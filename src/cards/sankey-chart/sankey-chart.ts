@@ -3,7 +3,7 @@ import { lookUp } from '@/entities/lookup';
 import { quantity } from '@/entities/quantity';
 import { formatNumber } from '@/i18n/format';
 import { clamp } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { holdsScript } from '../decluttering/scripted';
 import { sankeyPanel } from '../energy/sankey/sankey-panel';
@@ -19,7 +19,7 @@ import { graphCard, titleHeader } from '../series/graph-card';
 import { graphFields, graphOf } from './graph';
 import { PREFIXES, streamsOf } from './streams';
 
-const schema = z.object({
+const schema = v.object({
   ...graphFields,
   title: textField,
   unit_prefix: textField,
@@ -37,7 +37,7 @@ export const sankeyChartCard: CardKind = orPlaceholder((config, context) => {
   const reconciles = holdsScript(config, (value, key) => !!value && /^(children|parents)_sum$/.test(key));
   if (reconciles || others.some((key) => config[key])) throw new LeftToServer();
   if (!config.autoconfig) return presentSankey(config, context);
-  const mode = textField.parse(recordField.parse(config.autoconfig)?.mode);
+  const mode = v.parse(textField, v.parse(recordField, config.autoconfig)?.mode);
   const kinds = {
     power: powerSankeyCard,
     water: volumeSankeyCard('water'),

@@ -3,6 +3,7 @@ import { friendlyName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { textAttribute } from '@/home-assistant/entity';
 import { partition, sumBy } from '@/libraries/es-toolkit';
+import * as v from '@/libraries/valibot';
 import { seriesColor } from '@/scene/chart/paint';
 import type { CardContext } from '../card';
 import type { Stage, Stream } from '../energy/sankey/draw-sankey';
@@ -22,7 +23,7 @@ function amountOf(context: CardContext, id: string, own: Partial<SankeyNode> = {
   const entity = readEntity(context, id);
   const written = own.unit_of_measurement ?? (entity && textAttribute(entity, 'unit_of_measurement')) ?? '';
   const [, prefix, unit = written] = /^([mkMGT])(Wh?|VA|[AVJLg])$/.exec(written) ?? [];
-  const value = numberField.parse(own.attribute ? entity?.attributes[own.attribute] : entity?.state) ?? 0;
+  const value = v.parse(numberField, own.attribute ? entity?.attributes[own.attribute] : entity?.state) ?? 0;
   return { value: value * (lookUp(PREFIXES, prefix) ?? 1), unit };
 }
 

@@ -1,16 +1,16 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { CardKind } from '../card';
 import { entityCard } from '../entity/entity';
 import { entityField, textField } from '../fields';
 
-const schema = z.object({
-  entity: entityField.check(z.regex(/^(counter|input_number|number|sensor)\./)),
+const schema = v.object({
+  entity: v.pipe(entityField, v.regex(/^(counter|input_number|number|sensor)\./)),
   graph: textField,
 });
 
 /** An entity card whose footer can be a graph. */
 export const sensorCard: CardKind = (config, context) => {
-  const { entity, graph } = schema.parse(config);
+  const { entity, graph } = v.parse(schema, config);
   const { hours_to_show, detail, limits } = config;
   const footer = graph === 'line' ? { type: 'graph', entity, hours_to_show, detail, limits } : config.footer;
   return entityCard({ ...config, footer }, context);

@@ -1,5 +1,5 @@
 import { namedColor } from '@/entities/color';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Thresholds } from '@/scene/chart/chart';
 import { parseColor } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
@@ -25,9 +25,9 @@ export function lineColor(theme: Theme, config: unknown): Color | undefined {
   return color?.length === 7 ? visibleColor(theme, color) : color;
 }
 
-const stop = z.preprocess(
+const stop = v.preprocess(
   (each) => (typeof each === 'string' ? { color: each } : each),
-  z.object({ value: numberField, color: rawField }),
+  v.object({ value: numberField, color: rawField }),
 );
 
 export const thresholdsField = listField(stop);
@@ -35,7 +35,7 @@ export const thresholdsField = listField(stop);
 /** Stops without a value are spread evenly between their neighbours. */
 export function thresholdsOf(
   theme: Theme,
-  config: z.output<typeof thresholdsField> = [],
+  config: v.InferOutput<typeof thresholdsField> = [],
   { blend, fallback }: { blend: boolean; fallback: Color },
 ): Thresholds | undefined {
   const valued = config.flatMap(({ value }, at) => (value === undefined ? [] : { value, at }));

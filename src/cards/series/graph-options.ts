@@ -1,21 +1,24 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { ValueAxis } from '@/scene/chart/chart';
 import { flagField, listField, numberField, rawField, textField } from '../fields';
 
-const graphEntity = z.object({
-  entity: z.string().check(z.trim(), z.minLength(1)),
+const graphEntity = v.object({
+  entity: v.pipe(v.string(), v.trim(), v.nonEmpty()),
   name: rawField,
   color: rawField,
 });
 
 /** An entity's id alone stands for an entry with nothing else. */
-export function entityEntries<T>(entry: z.ZodMiniType<T>): z.ZodMiniType<T[]> {
-  const item = z.preprocess((each) => (typeof each === 'string' ? { entity: each } : each), entry);
-  return z.pipe(listField(item), z.array(z.custom<T>()).check(z.minLength(1)));
+export function entityEntries<T>(entry: v.Schema<T>): v.Schema<T[]> {
+  const item = v.preprocess((each) => (typeof each === 'string' ? { entity: each } : each), entry);
+  return v.pipe(
+    v.mapped(listField(item), (entries = []) => entries),
+    v.nonEmpty(),
+  );
 }
 
 /** What the history graph and the statistics graph share. */
-export const graphOptions = z.object({
+export const graphOptions = v.object({
   title: textField,
   entities: entityEntries(graphEntity),
   min_y_axis: numberField,
@@ -24,7 +27,7 @@ export const graphOptions = z.object({
   logarithmic_scale: flagField,
 });
 
-export function graphAxis(config: z.output<typeof graphOptions>, unit: string | undefined): ValueAxis {
+export function graphAxis(config: v.InferOutput<typeof graphOptions>, unit: string | undefined): ValueAxis {
   const { min_y_axis: min, max_y_axis: max } = config;
   const limits = config.fit_y_data ? { softMin: min, softMax: max } : { min, max };
   return { ...limits, unit, logarithmic: config.logarithmic_scale };

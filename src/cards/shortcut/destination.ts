@@ -1,5 +1,5 @@
 import { entryOf } from '@/entities/place';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { panels } from '@/snapshot/resources/dashboards';
 import { areaRegistry, deviceRegistry } from '@/snapshot/resources/registries';
 import type { CardContext } from '../card';
@@ -10,14 +10,14 @@ export interface Destination {
   icon?: string;
 }
 
-const actionSchema = z.object({
+const actionSchema = v.object({
   action: textField,
   navigation_path: textField,
   url_path: textField,
   perform_action: textField,
   service: textField,
 });
-const namedSchema = z.object({ title: textField, icon: textField });
+const namedSchema = v.object({ title: textField, icon: textField });
 
 /** The server names these pages by a key, which it leaves to its frontend to translate. */
 const BUILT_IN_PAGES = [
@@ -37,7 +37,7 @@ const BUILT_IN_PAGES = [
 
 /** The words and icon of where an action leads, for a shortcut that has none of its own. */
 export function destinationOf(context: CardContext, config: unknown): Destination {
-  const action = actionSchema.safeParse(config).data;
+  const action = v.parsed(actionSchema, config);
   switch (action?.action) {
     case 'url':
       return { title: action.url_path, icon: 'open-in-new' };
@@ -66,7 +66,7 @@ function pageAt({ home, locale, dashboard }: CardContext, path: string): Destina
   const views: unknown[] = Array.isArray(dashboard.views) ? dashboard.views : [];
   const view = viewPath ? views.find((each) => isRecord(each) && each.path === viewPath) : undefined;
   const panel = view ? undefined : home.read(panels)?.[panelPath];
-  const { title, icon } = namedSchema.parse(view ?? panel ?? {});
+  const { title, icon } = v.parse(namedSchema, view ?? panel ?? {});
   const builtIn = BUILT_IN_PAGES.find((page) => !view && page === panelPath);
   return {
     title: builtIn ? locale.t(`generated.page.${builtIn}`) : (title ?? path),

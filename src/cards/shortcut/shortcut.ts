@@ -1,11 +1,11 @@
 import { actionControl } from '@/entities/actions';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { flagField, rawField, textField } from '../fields';
 import { summaryTile } from '../parts/summary-tile';
 import { destinationOf } from './destination';
 
-const schema = z.object({
+const schema = v.object({
   label: textField,
   description: textField,
   icon: textField,

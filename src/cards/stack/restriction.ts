@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { SceneNode } from '@/scene/nodes';
 import { currentUser } from '@/snapshot/resources/server';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
@@ -6,11 +6,11 @@ import { filteredEntries } from '../entity-filter/filter';
 import { listField, recordField, textField } from '../fields';
 import { mapLeaves } from './container';
 
-const schema = z.object({
-  card: z.looseObject({ type: textField, entity: textField }),
+const schema = v.object({
+  card: v.looseObject({ type: textField, entity: textField }),
   restrictions: recordField,
 });
-const exemptionsField = listField(z.object({ user: z.string() }));
+const exemptionsField = listField(v.object({ user: v.string() }));
 
 /** Its PIN, lock and exemptions live in the browser, so each control under it opens the server. */
 export const restrictionCard: CardKind = defineCard(schema, ({ card: inner, restrictions }, context) => {
@@ -20,11 +20,11 @@ export const restrictionCard: CardKind = defineCard(schema, ({ card: inner, rest
 
 function applies(restriction: unknown, context: CardContext): boolean {
   if (!restriction) return false;
-  const { exemptions, condition } = recordField.parse(restriction) ?? {};
-  if (exemptionsField.parse(exemptions)?.some(({ user }) => user === context.home.read(currentUser)?.id))
+  const { exemptions, condition } = v.parse(recordField, restriction) ?? {};
+  if (v.parse(exemptionsField, exemptions)?.some(({ user }) => user === context.home.read(currentUser)?.id))
     return false;
-  const filter = recordField.parse(condition);
-  const entity = textField.parse(filter?.entity);
+  const filter = v.parse(recordField, condition);
+  const entity = v.parse(textField, filter?.entity);
   // What cannot be judged stays hidden.
   if (!entity || !context.home.state(entity)) return true;
   const passing = { entities: [{ entity }], state_filter: [{ operator: '==', ...filter }] };

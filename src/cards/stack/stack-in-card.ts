@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { defineCard, type CardKind } from '../card';
 import { flagField, recordField, textField } from '../fields';
@@ -9,7 +9,12 @@ import { stackSchema } from './stacks';
 import { mapSurfaces } from './surfaces';
 import { titleLine } from './title';
 
-const schema = z.extend(stackSchema, { mode: textField, horizontal: flagField, keep: recordField });
+const schema = v.object({
+  ...stackSchema.entries,
+  mode: textField,
+  horizontal: flagField,
+  keep: recordField,
+});
 
 /** Cards that share one surface: stack-in-card and vertical-stack-in-card. */
 export const stackInCard: CardKind = defineCard(schema, (config, context) => {

@@ -1,11 +1,11 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { textField } from '../fields';
 import { column, row } from './arrangements';
 import { resolveAll } from './container';
 import { withTitle } from './title';
 
-export const stackSchema = z.object({ title: textField, cards: z.array(z.unknown()) });
+export const stackSchema = v.object({ title: textField, cards: v.array(v.unknown()) });
 
 function stackOf(arrange: typeof column): CardKind {
   return defineCard(stackSchema, (config, context) => {

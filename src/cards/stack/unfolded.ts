@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { currentUser } from '@/snapshot/resources/server';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
 import { listOf } from '../conditional/list-of';
@@ -26,14 +26,14 @@ function unfolded(cards: Card[]): Card | null {
   return cards.length > 0 ? column(cards) : null;
 }
 
-const expanderSchema = z.object({
+const expanderSchema = v.object({
   title: rawField,
   'title-card': recordField,
   title_card: recordField,
   head: recordField,
   expanded: flagField,
-  'show-button-users': listField(z.string()),
-  'start-expanded-users': listField(z.string()),
+  'show-button-users': listField(v.string()),
+  'start-expanded-users': listField(v.string()),
   cards: rawField,
 });
 
@@ -46,7 +46,7 @@ export const expanderCard: CardKind = defineCard(expanderSchema, (config, contex
   return unfolded(head ? [...resolveAll([head], context), ...cards] : part(config.title, cards, context));
 });
 
-const tabSchema = z.object({
+const tabSchema = v.object({
   title: rawField,
   name: rawField,
   label: rawField,
@@ -68,7 +68,7 @@ function tabConditionsMet(conditions: unknown, context: CardContext): boolean {
   return !outcomes.includes(false);
 }
 
-export const tabbedCard: CardKind = defineCard(z.object({ tabs: listField(tabSchema) }), (config, context) =>
+export const tabbedCard: CardKind = defineCard(v.object({ tabs: listField(tabSchema) }), (config, context) =>
   unfolded(
     (config.tabs ?? [])
       .filter((tab) => tab.attributes?.hide !== true && tabConditionsMet(tab.conditions, context))

@@ -1,8 +1,8 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { placeholderCard } from '../placeholder/placeholder';
 
-export const wrapperSchema = z.object({ card: z.record(z.string(), z.unknown()) });
+export const wrapperSchema = v.object({ card: v.record(v.string(), v.unknown()) });
 
 /** For wrappers that only add styling. */
 export const styleWrapper: CardKind = defineCard(wrapperSchema, ({ card }, context) => context.card(card));

@@ -2,7 +2,7 @@ import { actionControl } from '@/entities/actions';
 import { firstWeekday } from '@/entities/first-weekday';
 import { entityIcon } from '@/entities/icon';
 import { numberText } from '@/entities/quantity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { isoTime } from '@/snapshot/resources/series/range';
 import { statisticMetadata } from '@/snapshot/resources/statistics-metadata';
 import { statisticSummary, SUMMARY_TYPES, type SummaryPeriod } from '@/snapshot/resources/statistics-summary';
@@ -14,19 +14,19 @@ import { shownDay } from '../series/calendar-range';
 import { READING_GRID, readingCard } from '../series/reading-card';
 import { statisticName } from '../series/statistic-name';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   name: rawField,
   icon: textField,
   unit: textField,
   footer: rawField,
-  stat_type: z.enum(SUMMARY_TYPES),
-  period: z.union([
-    z.literal('energy_date_selection'),
-    z.object({
+  stat_type: v.picklist(SUMMARY_TYPES),
+  period: v.union([
+    v.literal('energy_date_selection'),
+    v.object({
       calendar: recordField,
-      rolling_window: z.optional(z.looseObject({ duration: z.looseObject({}) })),
-      fixed_period: z.optional(z.object({ start: textField, end: textField })),
+      rolling_window: v.optional(v.looseObject({ duration: v.looseObject({}) })),
+      fixed_period: v.optional(v.object({ start: textField, end: textField })),
     }),
   ]),
   energy_date_selection: flagField,
@@ -34,7 +34,7 @@ const schema = z.object({
 
 /** Undefined while it is not known when the user's week begins. */
 function periodOf(
-  { period, energy_date_selection: followsPicker }: z.output<typeof schema>,
+  { period, energy_date_selection: followsPicker }: v.InferOutput<typeof schema>,
   context: CardContext,
 ): SummaryPeriod | undefined {
   if (followsPicker || typeof period === 'string') {

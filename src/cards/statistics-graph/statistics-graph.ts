@@ -1,7 +1,7 @@
 import { actionControl } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
 import { isEntityId } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { TimeSpan } from '@/scene/chart/chart';
 import { drawChart } from '@/scene/chart/draw-chart';
 import { seriesColor } from '@/scene/chart/paint';
@@ -24,11 +24,12 @@ import { graphAxis, graphOptions } from '../series/graph-options';
 import { statisticName } from '../series/statistic-name';
 import { CHART_TYPES, statisticSeries } from './statistic-series';
 
-const schema = z.extend(graphOptions, {
+const schema = v.object({
+  ...graphOptions.entries,
   days_to_show: numberField,
-  period: optional(z.enum(PERIODS)),
-  chart_type: optional(z.enum(CHART_TYPES)),
-  stat_types: listField(z.enum(STATISTIC_TYPES)),
+  period: optional(v.picklist(PERIODS)),
+  chart_type: optional(v.picklist(CHART_TYPES)),
+  stat_types: listField(v.picklist(STATISTIC_TYPES)),
   unit: textField,
   hide_legend: flagField,
   energy_date_selection: flagField,

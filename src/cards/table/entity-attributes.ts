@@ -1,7 +1,7 @@
 import { quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { listField, textField } from '../fields';
 import { patternTest } from '../parts/pattern';
@@ -9,19 +9,19 @@ import { asText } from '../parts/template';
 import { orPlaceholder } from '../placeholder/left-to-server';
 import { tableCard } from './table-card';
 
-const pattern = z.preprocess(
+const pattern = v.preprocess(
   (each) => (typeof each === 'string' ? { key: each } : each),
-  z.object({ key: z.string(), name: textField, unit: textField }),
+  v.object({ key: v.string(), name: textField, unit: textField }),
 );
 
-const schema = z.object({
+const schema = v.object({
   title: textField,
   heading_name: textField,
   heading_state: textField,
-  filter: z.object({ include: listField(pattern), exclude: listField(pattern) }),
+  filter: v.object({ include: listField(pattern), exclude: listField(pattern) }),
 });
 
-type Pattern = z.output<typeof pattern>;
+type Pattern = v.InferOutput<typeof pattern>;
 
 const keyTest = ({ key }: Pattern): ((path: string) => boolean) =>
   patternTest(key) ?? ((path) => path === key);

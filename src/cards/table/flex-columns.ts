@@ -6,14 +6,14 @@ import { friendlyName } from '@/entities/name';
 import { timeSpan } from '@/entities/relative-time';
 import { stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { HOUR } from '@/snapshot/resources/series/range';
 import type { CardContext } from '../card';
 import { flagField, isRecord, optional, rawField, textField } from '../fields';
 import { asText } from '../parts/template';
 import { LeftToServer } from '../placeholder/left-to-server';
 
-export const columnSchema = z.object({
+export const columnSchema = v.object({
   data: textField,
   // The earlier names of `data`.
   attr: textField,
@@ -22,7 +22,7 @@ export const columnSchema = z.object({
   id: textField,
   name: textField,
   hidden: flagField,
-  align: optional(z.enum(['left', 'center', 'right'])),
+  align: optional(v.picklist(['left', 'center', 'right'])),
   prefix: textField,
   suffix: textField,
   fmt: textField,
@@ -33,7 +33,7 @@ export const columnSchema = z.object({
   sort_unmodified: flagField,
 });
 
-export type Column = z.output<typeof columnSchema>;
+export type Column = v.InferOutput<typeof columnSchema>;
 
 const FROM_REGISTRIES = /^(area|floor|platform|device(_(?!class$).+)?)$/;
 

@@ -4,7 +4,7 @@ import { isEntityId, type EntityState } from '@/home-assistant/entity';
 import { collatorOf } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
 import { range } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { flagField, isRecord, listField, numberField, rawField, textField } from '../fields';
 import { entityList } from '../parts/entity-list';
@@ -15,13 +15,13 @@ import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 import { cellText, columnData, columnSchema, selectorOf, type Column } from './flex-columns';
 import { tableCard } from './table-card';
 
-const texts = listField(z.string());
-const listed = entityList(z.object({ entity: z.string() }));
+const texts = listField(v.string());
+const listed = entityList(v.object({ entity: v.string() }));
 
-const schema = z.looseObject({
+const schema = v.looseObject({
   title: textField,
   entities: rawField,
-  columns: z.array(columnSchema).check(z.minLength(1)),
+  columns: v.pipe(v.array(columnSchema), v.nonEmpty()),
   sort_by: texts,
   max_rows: numberField,
   strict: flagField,
@@ -29,7 +29,7 @@ const schema = z.looseObject({
   auto_format: flagField,
 });
 
-type FlexConfig = z.output<typeof schema>;
+type FlexConfig = v.InferOutput<typeof schema>;
 
 interface FlexRow {
   entityId: string;
@@ -79,11 +79,11 @@ export const flexTableCard: CardKind = orPlaceholder(
 
 function entitiesOf(context: CardContext, entities: unknown): EntityState[] {
   const named = (id: string): EntityState[] => [readEntity(context, id) ?? []].flat();
-  if (!isRecord(entities)) return (listed.parse(entities) ?? []).flatMap(({ entity }) => named(entity));
+  if (!isRecord(entities)) return (v.parse(listed, entities) ?? []).flatMap(({ entity }) => named(entity));
   const testOf = (pattern: string): ((id: string) => boolean) =>
     regexTest(`^${pattern.replace(/\*/g, '.*')}$`);
-  const excluded = (texts.parse(entities.exclude) ?? []).map(testOf);
-  return (texts.parse(entities.include) ?? [])
+  const excluded = (v.parse(texts, entities.exclude) ?? []).map(testOf);
+  return (v.parse(texts, entities.include) ?? [])
     .flatMap((pattern) => {
       if (isEntityId(pattern)) return named(pattern);
       const test = testOf(pattern);

@@ -1,5 +1,5 @@
 import { tileColor } from '@/entities/color';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { centred, inset, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -17,13 +17,13 @@ import { dialogArea } from '../parts/dialog-area';
 import { cardSurface } from '../parts/surface';
 import { drawTargetDial, measuredText, type TargetDial } from './target-dial';
 
-export const dialCardSchema = z.object({
+export const dialCardSchema = v.object({
   name: rawField,
   show_current_as_primary: flagField,
-  features: listField(z.unknown()),
+  features: listField(v.unknown()),
 });
 
-type DialCardConfig = z.output<typeof dialCardSchema> & { entity: string };
+type DialCardConfig = v.InferOutput<typeof dialCardSchema> & { entity: string };
 
 const TITLE_HEIGHT = 44;
 const PADDING = 12;

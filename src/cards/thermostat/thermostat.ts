@@ -1,6 +1,6 @@
 import { stateColor, tileColor } from '@/entities/color';
 import { domainOf } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { temperatureTargets } from '../controls/domains/climate';
 import type { Subject } from '../controls/subject';
@@ -9,7 +9,7 @@ import { dialCard, dialCardSchema } from './dial-card';
 import { statusOf } from './status';
 import type { Target, TargetDial } from './target-dial';
 
-const schema = z.extend(dialCardSchema, { entity: entityOfDomain('climate', 'water_heater') });
+const schema = v.object({ ...dialCardSchema.entries, entity: entityOfDomain('climate', 'water_heater') });
 
 export const thermostatCard: CardKind = defineCard(schema, (config, context) =>
   dialCard(context, config, thermostatDial),

@@ -6,7 +6,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import { domainOf } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { rect } from '@/scene/shapes';
 import { defineCard, type CardKind } from '../card';
 import { resolveFeature, resolveFeatures } from '../features/draw-feature';
@@ -17,7 +17,7 @@ import { actionKind, tileControls } from '../parts/tile-controls';
 import { TILE_ICON_SIZE } from '../parts/tile-icon';
 import { tileLayout, tileSizing } from '../parts/tile-layout';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   name: rawField,
   icon: textField,
@@ -31,11 +31,11 @@ const schema = z.object({
   icon_tap_action: rawField,
   icon_hold_action: rawField,
   icon_double_tap_action: rawField,
-  features: listField(z.unknown()),
+  features: listField(v.unknown()),
   features_position: textField,
 });
 
-type TileConfig = z.output<typeof schema>;
+type TileConfig = v.InferOutput<typeof schema>;
 
 const DOMAINS_WITH_ICON_ACTION = [
   'automation',

@@ -2,17 +2,17 @@ import { secondsIn } from '@/entities/duration';
 import { lookUp } from '@/entities/lookup';
 import { parseTime } from '@/entities/time-text';
 import { domainOf } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Subject } from '../controls/subject';
 import { flagField, listField, optional, rawField, textField } from '../fields';
 
 const sourceField = optional(
-  z.object({ fixed: rawField, entity: textField, attribute: textField, state: rawField, units: textField }),
+  v.object({ fixed: rawField, entity: textField, attribute: textField, state: rawField, units: textField }),
 );
 
-export const countdownSchema = z.object({
-  active_state: listField(z.string()),
-  state: optional(z.object({ fixed: textField })),
+export const countdownSchema = v.object({
+  active_state: listField(v.string()),
+  state: optional(v.object({ fixed: textField })),
   state_attribute: textField,
   guess_mode: flagField,
   duration: sourceField,
@@ -21,7 +21,7 @@ export const countdownSchema = z.object({
   end_time: sourceField,
 });
 
-type Config = z.output<typeof countdownSchema>;
+type Config = v.InferOutput<typeof countdownSchema>;
 type TimeOption = 'duration' | 'remain_time' | 'start_time' | 'end_time';
 
 /** In seconds. */

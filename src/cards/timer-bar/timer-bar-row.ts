@@ -1,12 +1,12 @@
 import { stateContent } from '@/entities/state-content';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { textEnd } from '../entities/ends';
 import { entityRow, entityRowSchema } from '../entities/entity-row';
 import { defineRow, type RowKind } from '../entities/row';
 import { countdownOf, countdownSchema } from './countdown';
 import { countdownEnd } from './countdown-end';
 
-const schema = z.extend(entityRowSchema, countdownSchema.shape);
+const schema = v.object({ ...entityRowSchema.entries, ...countdownSchema.entries });
 
 export const timerBarRow: RowKind = defineRow(schema, (config, context) =>
   entityRow(context, config, (subject) => {

@@ -1,6 +1,6 @@
 import { actionControl } from '@/entities/actions';
 import { clockDuration } from '@/entities/duration';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { listedTimers, type ListedTimer } from '@/snapshot/resources/timer-list';
 import { parseTime } from '@/entities/time-text';
 import { formatNumber, formatTime } from '@/i18n/format';
@@ -16,7 +16,7 @@ import { padded, stacked } from '../parts/block';
 import { blockCard, CARD_INSET } from '../parts/block-card';
 import { stateBadge } from '../parts/state-badge';
 
-const schema = z.object({ entity: entityOfDomain('timer_list'), title: textField });
+const schema = v.object({ entity: entityOfDomain('timer_list'), title: textField });
 
 /** A widget cannot count down, so the times stand under the time of the drawing. */
 export const timerListCard: CardKind = defineCard(schema, ({ entity: entityId, title }, context) =>

@@ -3,7 +3,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { domainOf, supports } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { icon } from '@/scene/icon';
 import { box, rect, tapArea } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -27,9 +27,9 @@ import {
   type ShownItem,
 } from './items';
 
-const period = z.object({ period: z.enum(['day', 'week', 'month', 'year']), offset: numberField });
+const period = v.object({ period: v.picklist(['day', 'week', 'month', 'year']), offset: numberField });
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   title: textField,
   hide_completed: flagField,
@@ -37,7 +37,7 @@ const schema = z.object({
   hide_section_headers: flagField,
   display_order: textField,
   item_tap_action: textField,
-  due_date_period: optional(z.object({ calendar: period })),
+  due_date_period: optional(v.object({ calendar: period })),
 });
 
 const CAN_CREATE = 1;

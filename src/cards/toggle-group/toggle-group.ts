@@ -3,13 +3,13 @@ import { isActive } from '@/entities/active';
 import { stateColor } from '@/entities/color';
 import { toggleOf } from '@/entities/toggle';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { entityField, flagField, rawField, textField } from '../fields';
 import { summaryTile } from '../parts/summary-tile';
 
-const schema = z.object({
-  entities: z.array(entityField).check(z.minLength(1)),
+const schema = v.object({
+  entities: v.pipe(v.array(entityField), v.nonEmpty()),
   title: textField,
   color: rawField,
   vertical: flagField,

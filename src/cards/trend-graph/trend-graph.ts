@@ -1,15 +1,15 @@
 import { hasNumericState } from '@/entities/state-text';
 import { domainOf } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { group, whole } from '@/scene/shapes';
 import type { FeatureKind } from '../features/draw-feature';
 import { flagField, numberField } from '../fields';
 import { trend } from '../series/trend';
 
-const schema = z.object({ hours_to_show: numberField, detail: flagField });
+const schema = v.object({ hours_to_show: numberField, detail: flagField });
 
 export const trendGraphFeature: FeatureKind = (config, { context, entity, color }, area) => {
   if (domainOf(entity.entityId) !== 'sensor' || !hasNumericState(entity)) return [];
-  const { hours_to_show: hours, detail: detailed = true } = schema.parse(config);
+  const { hours_to_show: hours, detail: detailed = true } = v.parse(schema, config);
   return [group(area, trend(context, entity.entityId, { hours, detailed, color })(whole(area)), { clip: 8 })];
 };

@@ -1,6 +1,6 @@
 import { actionControl } from '@/entities/actions';
 import { domainOf, supports } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Home } from '@/snapshot/home';
 import { currentUser } from '@/snapshot/resources/server';
 import { discoveryCount, repairCount } from '@/snapshot/resources/upkeep';
@@ -8,7 +8,7 @@ import { defineCard, type CardKind } from '../card';
 import { flagField, rawField } from '../fields';
 import { summaryTile } from '../parts/summary-tile';
 
-const schema = z.object({ hide_empty: flagField, vertical: flagField, tap_action: rawField });
+const schema = v.object({ hide_empty: flagField, vertical: flagField, tap_action: rawField });
 
 const CAN_INSTALL = 1;
 

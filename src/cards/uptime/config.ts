@@ -1,10 +1,12 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { entityField, flagField, listField, numberField, optional, rawField, textField } from '../fields';
 
 // YAML reads a bare `on` as true.
-const states = listField(z.union([z.mapped(z.boolean(), (on) => (on ? 'on' : 'off')), z.coerce.string()]));
+const states = listField(
+  v.union([v.mapped(v.boolean(), (on) => (on ? 'on' : 'off')), v.mapped(v.unknown(), String)]),
+);
 
-export const uptimeSchema = z.object({
+export const uptimeSchema = v.object({
   entity: entityField,
   attribute: textField,
   name: textField,
@@ -14,20 +16,24 @@ export const uptimeSchema = z.object({
   icon: textField,
   ko_icon: textField,
   hours_to_show: numberField,
-  duration: optional(z.object({ quantity: numberField, unit: textField })),
+  duration: optional(v.object({ quantity: numberField, unit: textField })),
   severity: numberField,
   title_template: textField,
   status_template: textField,
   average_template: textField,
   icon_adaptive_color: flagField,
   tap_action: rawField,
-  alias: optional(z.object({ ok: textField, ko: textField })),
-  color: optional(z.object({ ok: rawField, ko: rawField, half: rawField, none: rawField })),
-  color_thresholds: listField(z.object({ value: z.number(), color: rawField })),
+  alias: optional(v.object({ ok: textField, ko: textField })),
+  color: optional(v.object({ ok: rawField, ko: rawField, half: rawField, none: rawField })),
+  color_thresholds: listField(v.object({ value: v.number(), color: rawField })),
   bar: optional(
-    z.object({ height: numberField, amount: numberField, round: optional(z.number().check(z.gte(0))) }),
+    v.object({
+      height: numberField,
+      amount: numberField,
+      round: optional(v.pipe(v.number(), v.minValue(0))),
+    }),
   ),
-  show: optional(z.record(z.string(), z.unknown())),
+  show: optional(v.record(v.string(), v.unknown())),
 });
 
-export type UptimeConfig = z.output<typeof uptimeSchema>;
+export type UptimeConfig = v.InferOutput<typeof uptimeSchema>;

@@ -4,7 +4,7 @@ import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { textAttribute, type EntityState } from '@/home-assistant/entity';
 import { formatDate } from '@/i18n/format';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { CardContext, CardKind } from '../card';
 import { entityField, flagField, numberField, rawField, textField } from '../fields';
 import { currentBlock } from './current-block';
@@ -14,7 +14,7 @@ import { titleBlock } from './layout';
 import { BY_DAY, byDay, isNightNow, readOutlook } from './outlook';
 import { rangeBlock } from './range-block';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   title: textField,
   sun_entity: textField,
@@ -39,7 +39,7 @@ function degreesOf(
   weather: EntityState,
 ): number | undefined {
   const sensor = sensorId ? readEntity(context, sensorId) : undefined;
-  const degrees = numberField.parse(sensor?.state);
+  const degrees = v.parse(numberField, sensor?.state);
   if (!sensor || degrees === undefined) return undefined;
   const from = textAttribute(sensor, 'unit_of_measurement');
   const to = attributeUnit(context, weather, 'temperature');

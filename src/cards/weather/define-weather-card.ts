@@ -1,13 +1,13 @@
 import { readEntity } from '@/entities/read';
 import type { EntityState } from '@/home-assistant/entity';
-import type * as z from '@/libraries/zod';
+import type * as v from '@/libraries/valibot';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { missingEntityCard } from '../parts/notice';
 import { weatherLayout, type WeatherParts } from './layout';
 
 /** A custom weather card: its config, turned into the blocks that weather cards share. */
 export function defineWeatherCard<Config extends { entity: string; tap_action?: unknown }>(
-  schema: z.ZodMiniType<Config>,
+  schema: v.Schema<Config>,
   adapt: (config: Config, context: CardContext, entity: EntityState) => Omit<WeatherParts, 'entity'>,
 ): CardKind {
   return defineCard(schema, (config, context) => {

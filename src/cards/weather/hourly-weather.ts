@@ -1,7 +1,7 @@
 import { namedColor } from '@/entities/color';
 import { lookUp } from '@/entities/lookup';
 import { formatDate } from '@/i18n/format';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Color } from '@/scene/nodes';
 import { FORECAST_TYPES } from '@/snapshot/resources/forecast';
 import type { CardKind } from '../card';
@@ -14,7 +14,7 @@ import { degrees, slotNote } from './facts';
 import { titleBlock } from './layout';
 import { BY_HOUR, readOutlook, slotLabel, type Slot } from './outlook';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   name: rawField,
   forecast_type: textField,
@@ -57,7 +57,7 @@ const COLORED_AS: Record<string, string> = {
 
 export const hourlyWeatherCard: CardKind = defineWeatherCard(schema, (config, context, entity) => {
   const { locale, theme } = context;
-  const count = (option: unknown): number | undefined => numberField.parse(renderedValue(context, option));
+  const count = (option: unknown): number | undefined => v.parse(numberField, renderedValue(context, option));
   const chosen = FORECAST_TYPES.filter((each) => each === config.forecast_type?.replace('-', '_'));
   const { type = 'hourly', slots = [] } = readOutlook(context, entity, [...chosen, ...BY_HOUR]) ?? {};
   const offset = Math.max(0, count(config.offset) ?? 0);

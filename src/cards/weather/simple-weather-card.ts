@@ -2,7 +2,7 @@ import { namedColor } from '@/entities/color';
 import { entityName } from '@/entities/name';
 import { stateText } from '@/entities/state-text';
 import { numberAttribute, textAttribute } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { contrast } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
@@ -13,14 +13,14 @@ import { defineWeatherCard } from './define-weather-card';
 import { attributeFact, currentTemperature, extremesFact, withSensors, type Fact } from './facts';
 import { BY_DAY, isNightNow, readOutlook } from './outlook';
 
-const backdropSchema = z.object({ day: rawField, night: rawField, text: rawField });
-const schema = z.object({
+const backdropSchema = v.object({ day: rawField, night: rawField, text: rawField });
+const schema = v.object({
   entity: entityField,
   name: textField,
-  primary_info: listField(z.string()),
-  secondary_info: listField(z.string()),
-  backdrop: optional(z.union([z.mapped(z.literal(true), () => ({})), backdropSchema])),
-  custom: listField(z.record(z.string(), z.string())),
+  primary_info: listField(v.string()),
+  secondary_info: listField(v.string()),
+  backdrop: optional(v.union([v.mapped(v.literal(true), () => ({})), backdropSchema])),
+  custom: listField(v.record(v.string(), v.string())),
   tap_action: rawField,
 });
 
@@ -60,7 +60,7 @@ export const simpleWeatherCard: CardKind = defineWeatherCard(schema, (config, co
 
 function backdropLook(
   theme: Theme,
-  backdrop: z.output<typeof backdropSchema>,
+  backdrop: v.InferOutput<typeof backdropSchema>,
   isNight: boolean,
 ): { fill: Color; theme: Theme } {
   const fill =

@@ -1,5 +1,5 @@
 import { stateText } from '@/entities/state-text';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { FORECAST_TYPES } from '@/snapshot/resources/forecast';
 import type { CardKind } from '../card';
 import { entityField, flagField, numberField, optional, textField } from '../fields';
@@ -9,13 +9,13 @@ import { defineWeatherCard } from './define-weather-card';
 import { attributeFact, currentTemperature, slotNote, sunFacts } from './facts';
 import { BY_DAY, BY_HOUR, isNightNow, readOutlook } from './outlook';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   name: textField,
   current: flagField,
   details: flagField,
   forecast: flagField,
-  forecast_type: optional(z.enum(FORECAST_TYPES)),
+  forecast_type: optional(v.picklist(FORECAST_TYPES)),
   hourly_forecast: flagField,
   number_of_forecasts: numberField,
   hide_precipitation: flagField,

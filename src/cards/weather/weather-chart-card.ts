@@ -1,6 +1,6 @@
 import { namedColor } from '@/entities/color';
 import { stateText } from '@/entities/state-text';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { CardKind } from '../card';
 import { entityField, flagField, numberField, optional, rawField, textField } from '../fields';
 import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
@@ -12,7 +12,7 @@ import { attributeFact, currentTemperature, slotNote, withSensors } from './fact
 import { titleBlock } from './layout';
 import { BY_DAY, BY_HOUR, isNightNow, readOutlook } from './outlook';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   title: textField,
   temp: textField,
@@ -22,7 +22,7 @@ const schema = z.object({
   winddir: textField,
   windspeed: textField,
   feels_like: textField,
-  units: optional(z.object({ speed: textField, pressure: textField })),
+  units: optional(v.object({ speed: textField, pressure: textField })),
   show_main: flagField,
   show_current_condition: flagField,
   show_attributes: flagField,
@@ -32,7 +32,7 @@ const schema = z.object({
   show_wind_speed: flagField,
   show_feels_like: flagField,
   forecast: optional(
-    z.object({
+    v.object({
       type: textField,
       number_of_forecasts: numberField,
       precipitation_type: textField,

@@ -2,7 +2,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { numberAttribute, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { FORECAST_TYPES } from '@/snapshot/resources/forecast';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
 import { entityField, flagField, numberField, optional, rawField, textField } from '../fields';
@@ -13,19 +13,19 @@ import { attributeFact, currentTemperature, summaryFact, type Fact } from './fac
 import { weatherLayout } from './layout';
 import { isNightNow, readOutlook, type Slot } from './outlook';
 
-const schema = z.object({
+const schema = v.object({
   entity: entityField,
   name: rawField,
   show_current: flagField,
   show_forecast: flagField,
-  forecast_type: optional(z.enum(FORECAST_TYPES)),
+  forecast_type: optional(v.picklist(FORECAST_TYPES)),
   forecast_slots: numberField,
   secondary_info_attribute: textField,
   round_temperature: flagField,
   tap_action: rawField,
 });
 
-type WeatherConfig = z.output<typeof schema>;
+type WeatherConfig = v.InferOutput<typeof schema>;
 
 export const weatherForecastCard: CardKind = defineCard(schema, (config, context) => {
   const entity = readEntity(context, config.entity);

@@ -7,6 +7,7 @@ import { centredColumns } from '@/cards/layout-card/columns';
 import { stacked } from '@/cards/stack/arrangements';
 import { CARD_GAP, shifted } from '@/cards/stack/container';
 import { sumBy } from '@/libraries/es-toolkit';
+import * as v from '@/libraries/valibot';
 import { enforce } from '@/limits';
 import { sectionsOf } from '../sections';
 import type { LayoutOptions } from './options';
@@ -26,7 +27,7 @@ interface ShownSection {
 
 /** How many columns of sections a widget so wide has room for. */
 export function sectionColumns(view: RawConfig, viewportWidth: number): number {
-  const most = Math.floor(numberField.parse(view.max_columns) ?? 4);
+  const most = Math.floor(v.parse(numberField, view.max_columns) ?? 4);
   return Math.max(1, Math.min(most, Math.floor((viewportWidth + 32) / COLUMN_PITCH)));
 }
 
@@ -100,5 +101,5 @@ export function sectionsView(view: RawConfig, context: CardContext, options: Lay
 }
 
 function spanOf(value: unknown): number {
-  return Math.max(1, Math.round(numberField.parse(value) ?? 1));
+  return Math.max(1, Math.round(v.parse(numberField, value) ?? 1));
 }

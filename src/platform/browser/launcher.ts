@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { openStore } from '../key-value';
 import type { PlacedWidget, Surface, WidgetEvent, WidgetPicture } from '../widget-types';
 
@@ -14,16 +14,16 @@ export interface Launcher {
   configuring?: { widget: PlacedWidget; isNew: boolean };
 }
 
-const storedSchema = z.object({
-  widgets: z.array(
-    z.object({
-      widgetId: z.number(),
-      surface: z.enum(['home', 'cover']),
-      width: z.number(),
-      height: z.number(),
+const storedSchema = v.object({
+  widgets: v.array(
+    v.object({
+      widgetId: v.number(),
+      surface: v.picklist(['home', 'cover']),
+      width: v.number(),
+      height: v.number(),
     }),
   ),
-  lastId: z.number(),
+  lastId: v.number(),
 });
 
 const store = openStore('launcher');
@@ -31,9 +31,9 @@ const listeners = new Set<() => void>();
 let launcher: Launcher = { ...readStored(), pictures: {} };
 let handler: ((event: WidgetEvent) => Promise<void>) | undefined;
 
-function readStored(): z.output<typeof storedSchema> {
+function readStored(): v.InferOutput<typeof storedSchema> {
   try {
-    return storedSchema.parse(JSON.parse(store.getString('placed') ?? ''));
+    return v.parse(storedSchema, JSON.parse(store.getString('placed') ?? ''));
   } catch {
     return { widgets: [], lastId: 0 };
   }
@@ -50,7 +50,7 @@ export function onLauncherChanged(listener: () => void): () => void {
 
 export function changeLauncher(change: Partial<Launcher>): void {
   launcher = { ...launcher, ...change };
-  if (change.widgets) store.set('placed', JSON.stringify(storedSchema.parse(launcher)));
+  if (change.widgets) store.set('placed', JSON.stringify(v.parse(storedSchema, launcher)));
   listeners.forEach((listener) => listener());
 }
 

@@ -1,7 +1,7 @@
 import { originsOf } from '@/home-assistant/address';
 import type { Access } from '@/home-assistant/open-session';
 import type { Translate } from '@/i18n/translator';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 
 const MAX_NAME_LENGTH = 40;
 
@@ -34,35 +34,31 @@ interface SchemaOptions {
 export function accountSchema(
   t: Translate,
   { saved, signsIn }: SchemaOptions = {},
-): z.ZodMiniType<AccountEntry, AccountFields> {
+): v.Schema<AccountEntry, AccountFields> {
   const nameError = t('app.account.errors.name', { max: MAX_NAME_LENGTH });
-  return z.mapped(
-    z
-      .object({
-        name: z.string().check(z.trim(), z.minLength(1, nameError), z.maxLength(MAX_NAME_LENGTH, nameError)),
-        address: z
-          .mapped(z.string(), originsOf)
-          .check(z.refine((origins) => origins.length > 0, t('app.account.errors.address'))),
-        token: z
-          .mapped(z.string(), (pasted) => pasted.replace(/^\s*Bearer\s/i, '').replace(/\s/g, ''))
-          .check(
-            z.refine(
-              (token) => signsIn || token !== '' || saved !== undefined,
-              t('app.account.errors.token'),
-            ),
-          ),
+  return v.mapped(
+    v.pipe(
+      v.object({
+        name: v.pipe(v.string(), v.trim(), v.nonEmpty(nameError), v.maxLength(MAX_NAME_LENGTH, nameError)),
+        address: v.pipe(
+          v.mapped(v.string(), originsOf),
+          v.check((origins) => origins.length > 0, t('app.account.errors.address')),
+        ),
+        token: v.pipe(
+          v.mapped(v.string(), (pasted) => pasted.replace(/^\s*Bearer\s/i, '').replace(/\s/g, '')),
+          v.check((token) => signsIn || token !== '' || saved !== undefined, t('app.account.errors.token')),
+        ),
         headers: headersSchema(t),
-      })
-      .check(
-        z.refine(
+      }),
+      v.forward(
+        v.check(
           ({ address: [first], token }) =>
             signsIn || token !== '' || !saved || !first || first === saved.baseUrl,
-          {
-            path: ['token'],
-            message: t('app.account.errors.tokenForNewAddress'),
-          },
+          t('app.account.errors.tokenForNewAddress'),
         ),
+        ['token'],
       ),
+    ),
     ({ name, address, token, headers }) =>
       saved && address[0] === saved.baseUrl
         ? { name, origins: [saved.baseUrl], token: token || saved.token, headers }
@@ -70,19 +66,21 @@ export function accountSchema(
   );
 }
 
-function headersSchema(t: Translate): z.ZodMiniType<AccountEntry['headers'], string> {
-  return z.mapped(z.string(), (text, context) => {
-    const refuse = (message: string): void =>
-      void context.issues.push({ code: 'custom', message, input: text });
-    const lines = text.split('\n').flatMap((line) => line.trim() || []);
-    const pairs = lines.map((line): [string, string] => {
-      const [, name = '', value = ''] = HEADER_LINE.exec(line) ?? [];
-      if (!name) refuse(t('app.account.errors.headers'));
-      if (RESERVED_HEADER.test(name)) refuse(t('app.account.errors.reservedHeader', { name }));
-      return [name, value];
-    });
-    return pairs.length > 0 ? Object.fromEntries(pairs) : undefined;
-  });
+function headersSchema(t: Translate): v.Schema<AccountEntry['headers'], string> {
+  return v.pipe(
+    v.string(),
+    v.rawTransform(({ dataset, addIssue }) => {
+      const refuse = (message: string): void => addIssue({ message });
+      const lines = dataset.value.split('\n').flatMap((line) => line.trim() || []);
+      const pairs = lines.map((line): [string, string] => {
+        const [, name = '', value = ''] = HEADER_LINE.exec(line) ?? [];
+        if (!name) refuse(t('app.account.errors.headers'));
+        if (RESERVED_HEADER.test(name)) refuse(t('app.account.errors.reservedHeader', { name }));
+        return [name, value];
+      });
+      return pairs.length > 0 ? Object.fromEntries(pairs) : undefined;
+    }),
+  );
 }
 
 export function headersText(headers: Record<string, string> = {}): string {

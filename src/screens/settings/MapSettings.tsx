@@ -1,7 +1,7 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { DEFAULT_TILE_TEMPLATE, isTileTemplate, readSettings } from '@/storage/settings';
 import { Button, ButtonRow } from '../parts/Button';
 import { Field } from '../parts/Field';
@@ -14,8 +14,8 @@ import { changeSettings } from './change-settings';
 export function MapSettings(): ReactElement {
   const t = useTranslate();
   const { mapEnabled, tileTemplate } = useRecords(readSettings);
-  const schema = z.object({
-    tileTemplate: z.string().check(z.trim(), z.refine(isTileTemplate, t('app.settings.map.templateError'))),
+  const schema = v.object({
+    tileTemplate: v.pipe(v.string(), v.trim(), v.check(isTileTemplate, t('app.settings.map.templateError'))),
   });
   const { control, handleSubmit, formState, reset } = useForm({
     resolver: standardSchemaResolver(schema),
@@ -23,7 +23,7 @@ export function MapSettings(): ReactElement {
     shouldFocusError: false,
   });
 
-  function apply(fields: z.output<typeof schema>): void {
+  function apply(fields: v.InferOutput<typeof schema>): void {
     reset(fields);
     if (fields.tileTemplate !== tileTemplate) changeSettings(fields);
   }

@@ -1,22 +1,22 @@
 import { CommandError } from '@/home-assistant/errors';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** `start` and `end` are bare dates for an event that lasts whole days, and then `end` is the day after. */
-const event = z.object({
-  start: z.string(),
-  end: z.string(),
-  summary: z.catch(z.string(), ''),
-  location: z.nullish(z.string()),
+const event = v.object({
+  start: v.string(),
+  end: v.string(),
+  summary: v.fallback(v.string(), ''),
+  location: v.nullish(v.string()),
 });
 
-export type CalendarEvent = z.output<typeof event>;
+export type CalendarEvent = v.InferOutput<typeof event>;
 
 /** The events are null when the server could not get them from the calendar. */
-const subscribed = z.object({ events: z.nullable(z.array(event)) });
-const serviceReply = z.object({ response: z.record(z.string(), z.object({ events: z.array(event) })) });
+const subscribed = v.object({ events: v.nullable(v.array(event)) });
+const serviceReply = v.object({ response: v.record(v.string(), v.object({ events: v.array(event) })) });
 
 export function calendarEvents(
   entityId: string,

@@ -1,7 +1,7 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
-const reply = z.mapped(z.object({ entities: z.array(z.string()) }), ({ entities }) => entities);
+const reply = v.mapped(v.object({ entities: v.array(v.string()) }), ({ entities }) => entities);
 
 /** What this user tends to control at this time of day, the likeliest first. */
 export const commonControls: Resource<string[]> = {

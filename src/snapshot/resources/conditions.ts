@@ -1,10 +1,10 @@
 import { domainOf } from '@/home-assistant/entity';
 import { fetchStates } from '@/home-assistant/states';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
 /** A condition that cannot be evaluated has an `error` in place of the result. */
-const outcome = z.mapped(z.object({ result: z.nullish(z.boolean()) }), ({ result }) => result ?? null);
+const outcome = v.mapped(v.object({ result: v.nullish(v.boolean()) }), ({ result }) => result ?? null);
 
 /** Whether a condition in the syntax of automations holds, or null if the server cannot tell. */
 export function serverCondition(condition: Record<string, unknown>): Resource<boolean | null> {

@@ -1,8 +1,8 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 import { checkConfigSize } from './config-size';
 
-const anyRecord = z.record(z.string(), z.unknown());
+const anyRecord = v.record(v.string(), v.unknown());
 
 /** A stored dashboard's config. The server refuses with `config_not_found` if none was ever saved. */
 export function dashboardConfig(urlPath: string): Resource<Record<string, unknown>> {
@@ -19,19 +19,17 @@ export function dashboardConfig(urlPath: string): Resource<Record<string, unknow
   };
 }
 
-const panelsReply = z.lazy(() =>
-  z.record(
-    z.string(),
-    z.object({
-      component_name: z.string(),
-      title: z.nullish(z.string()),
-      icon: z.nullish(z.string()),
-      config: z.nullish(anyRecord),
-    }),
-  ),
+const panelsReply = v.record(
+  v.string(),
+  v.object({
+    component_name: v.string(),
+    title: v.nullish(v.string()),
+    icon: v.nullish(v.string()),
+    config: v.nullish(anyRecord),
+  }),
 );
 
-export type Panels = z.output<typeof panelsReply>;
+export type Panels = v.InferOutput<typeof panelsReply>;
 
 /** The pages that this user may see, by path. */
 export const panels: Resource<Panels> = {
@@ -40,9 +38,7 @@ export const panels: Resource<Panels> = {
   fetch: ({ session }) => session.command({ type: 'get_panels' }, panelsReply),
 };
 
-const dataReply = z.lazy(() =>
-  z.mapped(z.object({ value: z.nullable(anyRecord) }), ({ value }) => value ?? {}),
-);
+const dataReply = v.mapped(v.object({ value: v.nullable(anyRecord) }), ({ value }) => value ?? {});
 
 /** The frontend's own settings, for this user or for everyone. */
 export function frontendData(scope: 'user' | 'system', key: string): Resource<Record<string, unknown>> {

@@ -1,9 +1,9 @@
 import type { Locale } from '@/i18n/locale';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 import { serverLanguage } from './translations';
 
-const reply = z.object({ resources: z.record(z.string(), z.string()) });
+const reply = v.object({ resources: v.record(v.string(), v.string()) });
 
 /** What each loaded integration is called, such as "Binary sensor", by its domain. */
 export function domainTitles(locale: Locale): Resource<Record<string, string>> {

@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 import { DAY, isoTime, type SeriesRange } from './series/range';
 
@@ -47,34 +47,35 @@ export interface EnergySetup {
   devices: Record<Utility, EnergyDevice[]>;
 }
 
-const id = z.mapped(z.nullish(z.string()), (value) => value || undefined);
-const listOf = <T>(item: z.ZodMiniType<T>): z.ZodMiniType<T[]> =>
-  z.mapped(z.nullish(z.array(item)), (list) => list ?? []);
+const id = v.mapped(v.nullish(v.string()), (value) => value || undefined);
+const listOf = <T>(item: v.Schema<T>): v.Schema<T[]> =>
+  v.mapped(v.nullish(v.array(item)), (list) => list ?? []);
 
-const connection = z.object({
+const connection = v.object({
   stat_energy_from: id,
   stat_energy_to: id,
   stat_cost: id,
   stat_compensation: id,
   stat_rate: id,
 });
-const source = z.extend(connection, {
-  type: z.string(),
+const source = v.object({
+  ...connection.entries,
+  type: v.string(),
   name: id,
   stat_soc: id,
   stat_energy_from_grid: id,
   stat_energy_from_solar: id,
   stat_energy_to_home: id,
   stat_energy_to_grid: id,
-  config_entry_solar_forecast: listOf(z.string()),
+  config_entry_solar_forecast: listOf(v.string()),
   // Servers from before 2026.3 list a grid's sensors here.
   flow_from: listOf(connection),
   flow_to: listOf(connection),
   power: listOf(connection),
 });
 const devices = listOf(
-  z.mapped(
-    z.object({ stat_consumption: z.string(), stat_rate: id, name: id, included_in_stat: id }),
+  v.mapped(
+    v.object({ stat_consumption: v.string(), stat_rate: id, name: id, included_in_stat: id }),
     ({ stat_consumption, stat_rate, name, included_in_stat }) => ({
       id: stat_consumption,
       rate: stat_rate,
@@ -83,15 +84,15 @@ const devices = listOf(
     }),
   ),
 );
-const preferences = z.object({
+const preferences = v.object({
   energy_sources: listOf(source),
   device_consumption: devices,
   device_consumption_gas: devices,
   device_consumption_water: devices,
 });
-const info = z.object({ cost_sensors: z.record(z.string(), z.string()) });
+const info = v.object({ cost_sensors: v.record(v.string(), v.string()) });
 
-type Source = z.output<typeof source> & { type: SourceType };
+type Source = v.InferOutput<typeof source> & { type: SourceType };
 
 const SOURCE_TYPES: string[] = ['grid', 'solar', 'battery', 'home', 'gas', 'water'] satisfies SourceType[];
 const BATTERY_ROUTES = [
@@ -155,7 +156,7 @@ export function importsFromGrid(setup: EnergySetup | undefined): boolean {
   return setup?.meters.some(({ type, takes }) => type === 'grid' && !takes) ?? false;
 }
 
-const displayList = z.object({ entities: z.array(z.object({ ei: z.string(), pl: z.string() })) });
+const displayList = v.object({ entities: v.array(v.object({ ei: v.string(), pl: v.string() })) });
 
 /** The entities of the Electricity Maps integration. Finding them takes the whole registry. */
 export const carbonSensors: Resource<string[]> = {
@@ -172,7 +173,7 @@ export const carbonSensors: Resource<string[]> = {
 
 /** Amounts by ISO time. */
 export type TimedAmounts = Record<string, number>;
-const timedAmounts = z.record(z.string(), z.number());
+const timedAmounts = v.record(v.string(), v.number());
 
 /** The kWh of each hour that these meters drew from fossil plants. */
 export function fossilEnergy(
@@ -194,10 +195,10 @@ export function fossilEnergy(
   };
 }
 
-const forecastReply = z.record(z.string(), z.object({ wh_hours: timedAmounts }));
+const forecastReply = v.record(v.string(), v.object({ wh_hours: timedAmounts }));
 
 /** Wh, by config entry. */
-export const solarForecasts: Resource<z.output<typeof forecastReply>> = {
+export const solarForecasts: Resource<v.InferOutput<typeof forecastReply>> = {
   key: 'energy-solar-forecasts',
   late: true,
   fetch: ({ session }) => session.command({ type: 'energy/solar_forecast' }, forecastReply),

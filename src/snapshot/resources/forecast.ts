@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
 export const FORECAST_TYPES = ['daily', 'hourly', 'twice_daily'] as const;
@@ -8,12 +8,12 @@ export type ForecastType = (typeof FORECAST_TYPES)[number];
 const MOST_SLOTS = 72;
 
 // Providers leave out what they like, or send null for it.
-const figure = z.catch(z.optional(z.number()), undefined);
-const slot = z.mapped(
-  z.object({
-    datetime: z.catch(z.string(), ''),
-    condition: z.catch(z.optional(z.string()), undefined),
-    is_daytime: z.catch(z.optional(z.boolean()), undefined),
+const figure = v.fallback(v.optional(v.number()), undefined);
+const slot = v.mapped(
+  v.object({
+    datetime: v.fallback(v.string(), ''),
+    condition: v.fallback(v.optional(v.string()), undefined),
+    is_daytime: v.fallback(v.optional(v.boolean()), undefined),
     temperature: figure,
     templow: figure,
     precipitation: figure,
@@ -22,9 +22,9 @@ const slot = z.mapped(
   }),
   ({ datetime, ...figures }) => ({ time: Date.parse(datetime), ...figures }),
 );
-const forecastEvent = z.object({ forecast: z.nullable(z.array(slot)) });
+const forecastEvent = v.object({ forecast: v.nullable(v.array(slot)) });
 
-export type ForecastSlot = z.output<typeof slot>;
+export type ForecastSlot = v.InferOutput<typeof slot>;
 
 export function forecast(
   entityId: string,

@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { FetchSource, Resource } from '../resource';
 import { batched, rowsFor } from './series/batch';
 import { attributeAt, columnsOf, rowsOf, type History, type HistoryRow } from './series/history-rows';
@@ -19,10 +19,10 @@ const timeOf = ({ lu }: SentRow): number => Math.round(lu * 1000);
 const stateOf = ({ s }: SentRow): string => String(s ?? 'unknown');
 
 // A reply can hold a hundred thousand rows, which a schema for each row would take seconds over.
-const sentRows = z.custom<SentRow[]>(
+const sentRows = v.custom<SentRow[]>(
   (rows) => Array.isArray(rows) && rows.every((row) => Number.isFinite(row?.lu)),
 );
-const reply = z.record(z.string(), sentRows);
+const reply = v.record(v.string(), sentRows);
 
 /** Requests begin on multiples of this, so that those of one refresh can share a command. */
 const GRID = 5 * MINUTE;

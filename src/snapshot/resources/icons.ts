@@ -1,5 +1,5 @@
 import { CommandError } from '@/home-assistant/errors';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 import type { PresentationCategory } from './translations';
 
@@ -16,17 +16,18 @@ export interface IconSet extends IconChoice {
 
 type IconSets = Record<string, IconSet>;
 
-const iconSet: z.ZodMiniType<IconSet> = z.lazy(() => {
-  const names = z.optional(z.record(z.string(), z.string()));
-  const choice = z.object({ default: z.optional(z.string()), state: names, range: names });
-  return z.catch(z.extend(choice, { state_attributes: z.optional(z.record(z.string(), choice)) }), {});
-});
-const iconSets = z.lazy(() => z.record(z.string(), iconSet));
+const names = v.optional(v.record(v.string(), v.string()));
+const choice = v.object({ default: v.optional(v.string()), state: names, range: names });
+const iconSet: v.Schema<IconSet> = v.fallback(
+  v.object({ ...choice.entries, state_attributes: v.optional(v.record(v.string(), choice)) }),
+  {},
+);
+const iconSets = v.record(v.string(), iconSet);
 
 function icons<T>(
   category: PresentationCategory,
   integration: string,
-  entry: z.ZodMiniType<T>,
+  entry: v.Schema<T>,
 ): Resource<Record<string, T>> {
   return {
     key: `icons/${category}/${integration}`,
@@ -35,7 +36,7 @@ function icons<T>(
       try {
         const { resources } = await session.command(
           { type: 'frontend/get_icons', category, integration: [integration] },
-          z.object({ resources: z.object({ [integration]: z.optional(z.record(z.string(), entry)) }) }),
+          v.object({ resources: v.object({ [integration]: v.optional(v.record(v.string(), entry)) }) }),
         );
         return resources[integration] ?? {};
       } catch (error) {

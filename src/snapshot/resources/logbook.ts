@@ -1,21 +1,21 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
 const HOUR_MS = 60 * 60 * 1000;
 /** More than the tallest card shows. */
 const MOST_ENTRIES = 60;
 
-const entry = z.object({
+const entry = v.object({
   /** Seconds since the epoch. */
-  when: z.number(),
-  entity_id: z.nullish(z.string()),
-  state: z.nullish(z.string()),
-  name: z.nullish(z.string()),
-  message: z.nullish(z.string()),
-  attributes: z.catch(z.optional(z.object({ event_type: z.string() })), undefined),
+  when: v.number(),
+  entity_id: v.nullish(v.string()),
+  state: v.nullish(v.string()),
+  name: v.nullish(v.string()),
+  message: v.nullish(v.string()),
+  attributes: v.fallback(v.optional(v.object({ event_type: v.string() })), undefined),
 });
 
-export type LogbookEntry = z.output<typeof entry>;
+export type LogbookEntry = v.InferOutput<typeof entry>;
 
 export interface LogbookQuery {
   /** Not empty, which would ask for the whole home. */
@@ -36,7 +36,7 @@ export function logbookEntries({ entityIds, hours, states }: LogbookQuery): Reso
       // Without an end the server stops one day after the start.
       const end_time = new Date(now + HOUR_MS).toISOString();
       const command = { type: 'logbook/get_events', start_time, end_time, entity_ids: entityIds };
-      return (await session.command(command, z.array(entry)))
+      return (await session.command(command, v.array(entry)))
         .filter(({ state }) => states.length === 0 || states.includes(state ?? ''))
         .slice(-MOST_ENTRIES)
         .reverse();

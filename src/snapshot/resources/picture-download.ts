@@ -1,5 +1,5 @@
 import { requestServer, requestTile, type HttpReply } from '@/home-assistant/http';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { LIMITS } from '@/limits';
 import { accounts } from '@/storage/accounts';
 import { readCredentials } from '@/storage/credentials';
@@ -37,7 +37,7 @@ const NEEDS_TOKEN = /^\/(api|media)\//;
 /** Such a path may lead out of those folders, to another app behind the same proxy. */
 const CLIMBS = /(\.|%2e){2}([/\\]|%2f|%5c|$)/i;
 
-const resolvedMedia = z.object({ url: z.string() });
+const resolvedMedia = v.object({ url: v.string() });
 
 export function downloadPicture(
   key: string,

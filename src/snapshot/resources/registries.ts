@@ -1,5 +1,5 @@
 import { CommandError } from '@/home-assistant/errors';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { FetchSource, Resource } from '../resource';
 import { templateRendering } from './template';
 
@@ -37,30 +37,30 @@ export interface Floor {
   level?: number;
 }
 
-const labels = z.optional(z.array(z.string()));
+const labels = v.optional(v.array(v.string()));
 
-const maybeText = z.mapped(z.nullish(z.string()), (value) => value?.trim() || undefined);
+const maybeText = v.mapped(v.nullish(v.string()), (value) => value?.trim() || undefined);
 
-function registry<Entry>(name: string, entry: z.ZodMiniType<Entry>): Resource<Entry[]> {
+function registry<Entry>(name: string, entry: v.Schema<Entry>): Resource<Entry[]> {
   return {
     key: `registry/${name}`,
-    fetch: ({ session }) => session.command({ type: `config/${name}_registry/list` }, z.array(entry)),
+    fetch: ({ session }) => session.command({ type: `config/${name}_registry/list` }, v.array(entry)),
   };
 }
 
 const deviceList: Resource<Device[]> = registry(
   'device',
-  z.mapped(
-    z.object({
-      id: z.string(),
+  v.mapped(
+    v.object({
+      id: v.string(),
       name: maybeText,
       name_by_user: maybeText,
       area_id: maybeText,
       parent_device_id: maybeText,
-      manufacturer: z.catch(maybeText, undefined),
-      model: z.catch(maybeText, undefined),
-      next_name_part: z.nullish(z.string()),
-      modified_at: z.catch(z.optional(z.number()), undefined),
+      manufacturer: v.fallback(maybeText, undefined),
+      model: v.fallback(maybeText, undefined),
+      next_name_part: v.nullish(v.string()),
+      modified_at: v.fallback(v.optional(v.number()), undefined),
       labels,
     }),
     (device) => ({
@@ -106,10 +106,10 @@ async function holdsLastChange(source: FetchSource<Device[]>): Promise<boolean> 
 /** In the owner's order. */
 export const areaRegistry: Resource<Area[]> = registry(
   'area',
-  z.mapped(
-    z.object({
-      area_id: z.string(),
-      name: z.string().check(z.trim()),
+  v.mapped(
+    v.object({
+      area_id: v.string(),
+      name: v.pipe(v.string(), v.trim()),
       icon: maybeText,
       picture: maybeText,
       floor_id: maybeText,
@@ -133,12 +133,12 @@ export const areaRegistry: Resource<Area[]> = registry(
 /** In the owner's order. */
 export const floorRegistry: Resource<Floor[]> = registry(
   'floor',
-  z.mapped(
-    z.object({
-      floor_id: z.string(),
-      name: z.string().check(z.trim()),
+  v.mapped(
+    v.object({
+      floor_id: v.string(),
+      name: v.pipe(v.string(), v.trim()),
       icon: maybeText,
-      level: z.nullish(z.number()),
+      level: v.nullish(v.number()),
     }),
     ({ floor_id, name, icon, level }) => ({
       id: floor_id,
@@ -151,7 +151,7 @@ export const floorRegistry: Resource<Floor[]> = registry(
 
 export const labelRegistry: Resource<{ id: string; name: string }[]> = registry(
   'label',
-  z.mapped(z.object({ label_id: z.string(), name: z.string() }), ({ label_id, name }) => ({
+  v.mapped(v.object({ label_id: v.string(), name: v.string() }), ({ label_id, name }) => ({
     id: label_id,
     name,
   })),

@@ -1,15 +1,15 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
-const configReply = z.mapped(
-  z.object({
-    unit_system: z.record(z.string(), z.string()),
-    time_zone: z.string(),
-    currency: z.optional(z.string()),
-    location_name: z.optional(z.string()),
-    latitude: z.optional(z.number()),
-    longitude: z.optional(z.number()),
-    components: z.custom<unknown[]>(Array.isArray),
+const configReply = v.mapped(
+  v.object({
+    unit_system: v.record(v.string(), v.string()),
+    time_zone: v.string(),
+    currency: v.optional(v.string()),
+    location_name: v.optional(v.string()),
+    latitude: v.optional(v.number()),
+    longitude: v.optional(v.number()),
+    components: v.custom<unknown[]>(Array.isArray),
   }),
   (config) => ({
     temperatureUnit: config.unit_system.temperature ?? '°C',
@@ -23,19 +23,19 @@ const configReply = z.mapped(
   }),
 );
 
-export type ServerConfig = z.output<typeof configReply>;
+export type ServerConfig = v.InferOutput<typeof configReply>;
 
 export const serverConfig: Resource<ServerConfig> = {
   key: 'server-config',
   fetch: ({ session }) => session.command({ type: 'get_config' }, configReply),
 };
 
-const userReply = z.mapped(
-  z.object({ id: z.string(), name: z.nullable(z.string()), is_admin: z.boolean() }),
+const userReply = v.mapped(
+  v.object({ id: v.string(), name: v.nullable(v.string()), is_admin: v.boolean() }),
   (user) => ({ id: user.id, name: user.name ?? '', isAdmin: user.is_admin }),
 );
 
-export const currentUser: Resource<z.output<typeof userReply>> = {
+export const currentUser: Resource<v.InferOutput<typeof userReply>> = {
   key: 'user',
   fetch: ({ session }) => session.command({ type: 'auth/current_user' }, userReply),
 };

@@ -1,5 +1,5 @@
 import type { Session } from '@/home-assistant/session';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 import { batched } from './series/batch';
 
@@ -12,11 +12,11 @@ export interface StatisticMetadata {
   unitClass?: string;
 }
 
-const maybeText = z.mapped(z.nullish(z.string()), (value) => value ?? undefined);
+const maybeText = v.mapped(v.nullish(v.string()), (value) => value ?? undefined);
 
-const reply = z.array(
-  z.object({
-    statistic_id: z.string(),
+const reply = v.array(
+  v.object({
+    statistic_id: v.string(),
     name: maybeText,
     display_unit_of_measurement: maybeText,
     statistics_unit_of_measurement: maybeText,

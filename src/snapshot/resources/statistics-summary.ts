@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
 export const SUMMARY_TYPES = ['change', 'max', 'mean', 'min'] as const;
@@ -7,7 +7,7 @@ export type SummaryType = (typeof SUMMARY_TYPES)[number];
 /** In the server's words, and so in its time zone. With none of them, all time. */
 export type SummaryPeriod = Partial<Record<'calendar' | 'fixed_period' | 'rolling_window', object>>;
 
-const reply = z.record(z.string(), z.nullable(z.number()));
+const reply = v.record(v.string(), v.nullable(v.number()));
 
 /** One figure for a whole period, or null if nothing was recorded in it. */
 export function statisticSummary(

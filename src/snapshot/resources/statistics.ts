@@ -1,5 +1,5 @@
 import type { Session } from '@/home-assistant/session';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { FetchSource, Resource } from '../resource';
 import { batched, rowsFor } from './series/batch';
 import { recordedNumber } from './series/history-rows';
@@ -38,10 +38,10 @@ export interface Statistics {
 
 type Row = { start: number; end: number } & Partial<Record<StatisticType, unknown>>;
 
-const sentRows = z.custom<Row[]>(
+const sentRows = v.custom<Row[]>(
   (rows) => Array.isArray(rows) && rows.every((row) => Number.isFinite(row?.start + row?.end)),
 );
-const reply = z.record(z.string(), sentRows);
+const reply = v.record(v.string(), sentRows);
 
 export const FIXED_LENGTHS: Partial<Record<Period, number>> = { '5minute': 5 * MINUTE, hour: HOUR };
 /** Owners correct and import old statistics, and the server tells nobody. */

@@ -1,6 +1,6 @@
 import { CommandError, ConnectionError } from '@/home-assistant/errors';
 import type { Session } from '@/home-assistant/session';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
 export type TemplateVariables = Record<string, unknown>;
@@ -14,9 +14,9 @@ export interface Rendering {
 const LONGEST_WAIT_MS = 5000;
 
 // Warnings, such as one about an undefined variable, come first and are followed by the result.
-const outcome = z.union([
-  z.object({ error: z.string(), level: z.literal('ERROR') }),
-  z.object({ result: z.unknown(), listeners: z.object({}) }),
+const outcome = v.union([
+  v.object({ error: v.string(), level: v.literal('ERROR') }),
+  v.object({ result: v.unknown(), listeners: v.object({}) }),
 ]);
 
 export function templateRendering(template: string, variables: TemplateVariables = {}): Resource<Rendering> {
@@ -28,8 +28,8 @@ export function templateRendering(template: string, variables: TemplateVariables
 }
 
 async function render(session: Session, template: string, variables: TemplateVariables): Promise<Rendering> {
-  let hear!: (event: z.output<typeof outcome>) => void;
-  const heard = new Promise<z.output<typeof outcome>>((resolve) => (hear = resolve));
+  let hear!: (event: v.InferOutput<typeof outcome>) => void;
+  const heard = new Promise<v.InferOutput<typeof outcome>>((resolve) => (hear = resolve));
   // Without `report_errors` the server says nothing at all about a faulty template.
   const command = { type: 'render_template', template, variables, report_errors: true };
   const stop = await session.subscribe(command, outcome, hear);

@@ -1,10 +1,10 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
 /** Longer values are pictures and style sheets, which make up most of a theme's size. */
 const LONGEST_VALUE = 120;
 
-const variables = z.mapped(z.record(z.string(), z.unknown()), (all): Record<string, string> =>
+const variables = v.mapped(v.record(v.string(), v.unknown()), (all): Record<string, string> =>
   Object.fromEntries(
     Object.entries(all).flatMap(([name, value]) =>
       typeof value === 'string' && value.length <= LONGEST_VALUE ? [[name, value]] : [],
@@ -12,25 +12,21 @@ const variables = z.mapped(z.record(z.string(), z.unknown()), (all): Record<stri
   ),
 );
 
-const modes = z.lazy(() =>
-  z.catch(z.object({ light: z.optional(variables), dark: z.optional(variables) }), {}),
-);
+const modes = v.fallback(v.object({ light: v.optional(variables), dark: v.optional(variables) }), {});
 
-const themesReply = z.lazy(() =>
-  z.object({
-    themes: z.record(
-      z.string(),
-      z.mapped(z.record(z.string(), z.unknown()), (theme) => ({
-        shared: variables.parse(theme),
-        ...modes.parse(theme.modes),
-      })),
-    ),
-    default_theme: z.nullish(z.string()),
-    default_dark_theme: z.nullish(z.string()),
-  }),
-);
+const themesReply = v.object({
+  themes: v.record(
+    v.string(),
+    v.mapped(v.record(v.string(), v.unknown()), (theme) => ({
+      shared: v.parse(variables, theme),
+      ...v.parse(modes, theme.modes),
+    })),
+  ),
+  default_theme: v.nullish(v.string()),
+  default_dark_theme: v.nullish(v.string()),
+});
 
-export type ServerThemes = z.output<typeof themesReply>;
+export type ServerThemes = v.InferOutput<typeof themesReply>;
 
 /** The server sends all its themes or none, so they are not fetched at every refresh. */
 export const serverThemes: Resource<ServerThemes> = {

@@ -1,18 +1,18 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
 /** Lengths are in seconds. */
-const timer = z.object({
-  timer_id: z.string(),
-  name: z.nullish(z.string()),
-  status: z.string(),
-  total_duration: z.number(),
-  finishes_at: z.nullish(z.string()),
-  paused_remaining: z.nullish(z.number()),
+const timer = v.object({
+  timer_id: v.string(),
+  name: v.nullish(v.string()),
+  status: v.string(),
+  total_duration: v.number(),
+  finishes_at: v.nullish(v.string()),
+  paused_remaining: v.nullish(v.number()),
 });
-const reply = z.mapped(z.object({ timers: z.array(timer) }), ({ timers }) => timers);
+const reply = v.mapped(v.object({ timers: v.array(timer) }), ({ timers }) => timers);
 
-export type ListedTimer = z.output<typeof timer>;
+export type ListedTimer = v.InferOutput<typeof timer>;
 
 export function listedTimers(entityId: string): Resource<ListedTimer[]> {
   return {

@@ -1,17 +1,17 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
-const item = z.object({
-  uid: z.nullish(z.string()),
-  summary: z.nullish(z.string()),
-  status: z.nullish(z.string()),
+const item = v.object({
+  uid: v.nullish(v.string()),
+  summary: v.nullish(v.string()),
+  status: v.nullish(v.string()),
   /** A date, or a date and time. */
-  due: z.nullish(z.string()),
-  description: z.nullish(z.string()),
+  due: v.nullish(v.string()),
+  description: v.nullish(v.string()),
 });
-const reply = z.mapped(z.object({ items: z.array(item) }), ({ items }) => items);
+const reply = v.mapped(v.object({ items: v.array(item) }), ({ items }) => items);
 
-export type TodoItem = z.output<typeof item>;
+export type TodoItem = v.InferOutput<typeof item>;
 
 export function todoItems(entityId: string): Resource<TodoItem[]> {
   return {

@@ -1,5 +1,5 @@
 import type { Locale } from '@/i18n/locale';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
 /** `entity_component` holds what a domain shares, `entity` what an integration adds to it. */
@@ -8,7 +8,7 @@ export type PresentationCategory = 'entity_component' | 'entity';
 /** Keyed by what follows `component.<integration>.<category>.`, such as `_.state.on`. */
 export type Translations = Record<string, string>;
 
-const reply = z.object({ resources: z.record(z.string(), z.unknown()) });
+const reply = v.object({ resources: v.record(v.string(), v.unknown()) });
 
 /** The server splits two of our languages, and answers in English for a code that it lacks. */
 export function serverLanguage({ language, tag }: Locale): string {

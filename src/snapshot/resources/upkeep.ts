@@ -1,8 +1,8 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
-const issues = z.object({ issues: z.array(z.object({ ignored: z.boolean() })) });
-const flows = z.array(z.object({ context: z.object({ source: z.optional(z.string()) }) }));
+const issues = v.object({ issues: v.array(v.object({ ignored: v.boolean() })) });
+const flows = v.array(v.object({ context: v.object({ source: v.optional(v.string()) }) }));
 
 /** How a flow starts when the server has found something by itself. */
 const DISCOVERY_SOURCES =

@@ -1,7 +1,7 @@
 import type { Session } from '@/home-assistant/session';
 import { withSession } from '@/home-assistant/shared-session';
 import { watchStates } from '@/home-assistant/states';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs } from '@/storage/widget-configs';
 import { redrawAll } from '../draw';
@@ -28,7 +28,7 @@ export function followAccount(accountId: string): () => void {
       let onEdit!: () => void;
       const edited = new Promise<void>((resolve) => (onEdit = resolve));
       const edits = { type: 'subscribe_events', event_type: 'lovelace_updated' };
-      const stopEdits = await session.subscribe(edits, z.unknown(), onEdit);
+      const stopEdits = await session.subscribe(edits, v.unknown(), onEdit);
       try {
         await Promise.race([refreshEach(widgetsOf(accountId)), stopped]);
         if (!isStopped) await followStates(session, accountId, Promise.race([edited, stopped]));
@@ -89,7 +89,7 @@ async function followStates(session: Session, accountId: string, end: Promise<vo
       await pause(PING_MS, Promise.race([over, news]));
       if (hasEnded) return;
       news = nextNews();
-      const answers = [session.command({ type: 'ping' }, z.unknown()), audience.fetchFollowers(session)];
+      const answers = [session.command({ type: 'ping' }, v.unknown()), audience.fetchFollowers(session)];
       await Promise.race([Promise.all(answers), ending]);
       if (hasEnded || audience.outgrown().length > 0) return;
       drawTimer ??= setTimeout(draw, DRAW_GAP_MS);

@@ -2,7 +2,7 @@ import { CommandError, ConnectionError } from '@/home-assistant/errors';
 import type { Session } from '@/home-assistant/session';
 import { withSession } from '@/home-assistant/shared-session';
 import { TIMEOUT_MS, withTimeout } from '@/home-assistant/timeout';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { steadyNow } from '@/platform/steady-now';
 import type { PlacedWidget } from '@/platform/widget-types';
 import type { CallTap, ServiceCall } from '@/scene/tap';
@@ -87,7 +87,7 @@ export async function sendOnce(
 }
 
 function send(session: Session, { domain, service, data, target }: ServiceCall, flight: Flight): void {
-  session.command({ type: 'call_service', domain, service, service_data: data, target }, z.unknown()).then(
+  session.command({ type: 'call_service', domain, service, service_data: data, target }, v.unknown()).then(
     () => (flight.answeredAt = steadyNow()),
     // A broken socket is for the listener to notice.
     (error: unknown) => error instanceof CommandError && (flight.refusal = error),

@@ -1,6 +1,6 @@
 import { targetOf } from '@/entities/call-target';
 import { domainOf, isEntityId, textListAttribute, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { ServiceCall } from '@/scene/tap';
 import type { Home } from '@/snapshot/home';
 import type { Resource } from '@/snapshot/resource';
@@ -22,7 +22,7 @@ const MEMBER_LISTS = ['entity_id', 'group_entities'];
 /** Their scenes list no members, and can hold nothing but lamps and plugs. */
 const LIGHTING_PLATFORMS = ['hue', 'lifx_cloud', 'deconz', 'litejet'];
 
-const extracted = z.object({ referenced_entities: z.array(z.string()) });
+const extracted = v.object({ referenced_entities: v.array(v.string()) });
 
 /** The server's own reading of a target, which spares a download of every registry. */
 export function entitiesIn(places: Record<string, string[]>): Resource<string[]> {

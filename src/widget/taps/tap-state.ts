@@ -1,26 +1,22 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { AskTap } from '@/scene/tap';
 import { table } from '@/storage/table';
 
 const UNTOUCHED: TapState = { turn: 0, claims: [] };
 
-const tapStateSchema = z.lazy(() => {
-  const shown = { id: z.string(), since: z.number(), until: z.number() };
-  return z.object({
-    toast: z.optional(z.lazy(() => z.object({ ...shown, text: z.string() }))),
-    question: z.optional(
-      z.lazy(() => z.object({ ...shown, accountId: z.string(), ask: z.custom<AskTap>() })),
-    ),
-    /** The last question that was confirmed, to tell a repeated Confirm from a late one. */
-    confirmedId: z.optional(z.string()),
-    /** Counts the taps that acted. Each picture carries it, so that a task's picture can be told. */
-    turn: z._default(z.number(), 0),
-    claims: z._default(z.array(z.object({ key: z.string(), process: z.string(), at: z.number() })), []),
-  });
+const shown = { id: v.string(), since: v.number(), until: v.number() };
+const tapStateSchema = v.object({
+  toast: v.optional(v.object({ ...shown, text: v.string() })),
+  question: v.optional(v.object({ ...shown, accountId: v.string(), ask: v.custom<AskTap>(() => true) })),
+  /** The last question that was confirmed, to tell a repeated Confirm from a late one. */
+  confirmedId: v.optional(v.string()),
+  /** Counts the taps that acted. Each picture carries it, so that a task's picture can be told. */
+  turn: v.optional(v.number(), 0),
+  claims: v.optional(v.array(v.object({ key: v.string(), process: v.string(), at: v.number() })), []),
 });
 
 /** What one widget's taps have left behind. It outlasts the process. */
-export type TapState = z.output<typeof tapStateSchema>;
+export type TapState = v.InferOutput<typeof tapStateSchema>;
 
 const tapStates = table('taps', tapStateSchema);
 

@@ -2,7 +2,7 @@ import { stateColor } from '@/entities/color';
 import { deviceClassOf } from '@/entities/domains';
 import { lookUp } from '@/entities/lookup';
 import { domainOf, numberAttribute, supports, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { amountSlider, amountText, type Amount } from '../amounts';
 import { commandButtons, type Commands } from '../commands';
 import { entityOption } from '../entity-options';
@@ -143,7 +143,7 @@ export function favoritePositions(subject: Subject, amount: Amount | undefined):
   const stored = entityOption(
     subject,
     `favorite_${amount.field}s`,
-    z.array(z.number().check(z.gte(0), z.lte(100))),
+    v.array(v.pipe(v.number(), v.minValue(0), v.maxValue(100))),
   );
   const options = [...new Set(stored ?? USUAL_FAVORITES)].map((position) => ({
     ...slider.set(position),

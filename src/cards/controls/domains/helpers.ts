@@ -1,7 +1,7 @@
 import { splitDuration } from '@/entities/duration';
 import { toggleOf } from '@/entities/toggle';
 import { domainOf, numberAttribute, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { stepAttribute, type Amount } from '../amounts';
 import type { Choice } from '../choices';
 import type { Command, Commands } from '../commands';
@@ -69,7 +69,7 @@ export function timerCommands({ state }: EntityState): Commands {
 
 export function timerPresets(subject: Subject): ButtonsModel | undefined {
   const { s, entity, name } = subject;
-  const buttons = entityOption(subject, 'presets', z.array(z.number().check(z.positive())))?.map(
+  const buttons = entityOption(subject, 'presets', v.array(v.pipe(v.number(), v.gtValue(0))))?.map(
     (seconds) => {
       // Half a second keeps a whole remainder from being floored away.
       const [unit, size] = seconds >= 3600 ? (['h', 3600] as const) : (['min', 60] as const);

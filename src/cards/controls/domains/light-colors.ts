@@ -1,20 +1,20 @@
 import { colord } from 'colord';
 import { scaleLinear } from '@/libraries/d3';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Color } from '@/scene/nodes';
 
-const channels = z.optional(z.array(z.number()));
+const channels = v.optional(v.array(v.number()));
 
 /** The data of a `light.turn_on` call, of which a favourite has one field. */
-export const favoriteSchema = z.object({
-  color_temp_kelvin: z.optional(z.number()),
+export const favoriteSchema = v.object({
+  color_temp_kelvin: v.optional(v.number()),
   hs_color: channels,
   rgb_color: channels,
   rgbw_color: channels,
   rgbww_color: channels,
 });
 
-type Favorite = z.output<typeof favoriteSchema>;
+type Favorite = v.InferOutput<typeof favoriteSchema>;
 
 const whites = scaleLinear(
   [1500, 2000, 2700, 4000, 6500, 10_000],

@@ -2,7 +2,7 @@ import type { Control } from '@/entities/actions';
 import { attributeText } from '@/entities/attribute-text';
 import { numberText, quantity } from '@/entities/quantity';
 import { numberAttribute, textListAttribute, type EntityState } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { CallTap } from '@/scene/tap';
 import type { Choice } from '../choices';
 import { entityOption } from '../entity-options';
@@ -75,7 +75,7 @@ export function colorTemperatureSlider(subject: Subject): SliderModel | undefine
   };
 }
 
-const hueAndSaturation = z.tuple([z.number(), z.number()]);
+const hueAndSaturation = v.strictTuple([v.number(), v.number()]);
 /** The wheel is cut short of red, which would otherwise take both end zones. */
 const LAST_HUE = 300;
 
@@ -85,7 +85,7 @@ export function colorSlider(
 ): SliderModel | undefined {
   if (!hasMode(entity, COLOR_MODES)) return undefined;
   const { t } = s.locale;
-  const [hue, saturation] = hueAndSaturation.safeParse(entity.attributes.hs_color).data ?? [];
+  const [hue, saturation] = v.parsed(hueAndSaturation, entity.attributes.hs_color) ?? [];
   const control = (value: number, unit: string, hs_color: number[]): Control => ({
     tap: lit(entity, { hs_color }),
     label: t('control.set', {
@@ -115,7 +115,7 @@ export function favoriteColors(subject: Subject): ButtonsModel | undefined {
   const [hasWhites, hasColors] = [hasMode(entity, ['color_temp']), hasMode(entity, COLOR_MODES)];
   if (!hasWhites && !hasColors) return undefined;
   const favorites =
-    entityOption(subject, 'favorite_colors', z.array(favoriteSchema)) ??
+    entityOption(subject, 'favorite_colors', v.array(favoriteSchema)) ??
     defaultFavorites(spread(4, ...kelvinRange(entity)), hasColors);
   const buttons = favorites.map((favorite, at) => {
     const text = s.locale.t('control.favoriteColor', { number: at + 1 });

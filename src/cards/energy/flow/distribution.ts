@@ -1,5 +1,5 @@
 import { mean } from '@/libraries/d3-array';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { serverConfig } from '@/snapshot/resources/server';
 import type { CardKind } from '../../card';
 import { flagField } from '../../fields';
@@ -12,7 +12,7 @@ import { SUPPLIERS, totalFlows } from '../model/flows';
 import { numberOf } from '../model/rates';
 import { circuitDiagram, flowCard } from './flow-card';
 
-const schema = z.extend(titled, { link_dashboard: flagField });
+const schema = v.object({ ...titled.entries, link_dashboard: flagField });
 const PIPE_ICONS = { gas: 'fire', water: 'water' };
 
 export const energyDistributionCard: CardKind = defineEnergyCard(schema, (config, context, day) => {

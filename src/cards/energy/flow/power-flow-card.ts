@@ -5,7 +5,7 @@ import { numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
 import { sumBy } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { seriesColor } from '@/scene/chart/paint';
 import { defineCard, type CardContext, type CardKind } from '../../card';
 import { entityField, flagField, listField, numberField, optional, rawField, textField } from '../../fields';
@@ -15,9 +15,9 @@ import { numberOf, unitOf, wattsOf } from '../model/rates';
 import type { Diagram } from './diagram';
 import { circuitDiagram, flowCard } from './flow-card';
 
-const split = z.object({ consumption: textField, production: textField });
-const sensors = z.union([entityField, split]);
-const described = z.object({
+const split = v.object({ consumption: textField, production: textField });
+const sensors = v.union([entityField, split]);
+const described = v.object({
   entity: optional(sensors),
   name: textField,
   icon: textField,
@@ -29,25 +29,31 @@ const described = z.object({
   override_state: flagField,
   subtract_individual: flagField,
 });
-type Part = Partial<z.output<typeof described>>;
+type Part = Partial<v.InferOutput<typeof described>>;
 
 /** The original power-flow-card names a part's sensors where the plus card describes it. */
-const part: z.ZodMiniType<Part> = z.union([
-  z.mapped(
-    z.union([entityField, split.check(z.refine((each) => each.consumption ?? each.production))]),
+const part: v.Schema<Part> = v.union([
+  v.mapped(
+    v.union([
+      entityField,
+      v.pipe(
+        split,
+        v.check((each) => Boolean(each.consumption ?? each.production)),
+      ),
+    ]),
     (entity) => ({ entity }),
   ),
   described,
 ]);
 
-const schema = z.object({
+const schema = v.object({
   title: textField,
   dashboard_link: textField,
   watt_threshold: numberField,
   w_decimals: numberField,
   kw_decimals: numberField,
-  inverted_entities: listField(z.string()),
-  entities: z.object({
+  inverted_entities: listField(v.string()),
+  entities: v.object({
     grid: optional(part),
     solar: optional(part),
     battery: optional(part),

@@ -1,4 +1,4 @@
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { CardKind } from '../../card';
 import { numberField } from '../../fields';
 import { amountText } from '../amounts';
@@ -10,7 +10,7 @@ import { total } from '../model/energy-day';
 import { mapBars, negated, sumBars } from '../model/sum-bars';
 import { dayGraph, stackedBars } from './day-graph';
 
-export const devicesSchema = z.extend(titled, { max_devices: numberField });
+export const devicesSchema = v.object({ ...titled.entries, max_devices: numberField });
 
 export const devicesDetailCard: CardKind = defineEnergyCard(devicesSchema, (config, context, day) => {
   const { locale, theme } = context;

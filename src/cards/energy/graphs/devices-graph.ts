@@ -1,5 +1,5 @@
 import { max, sum } from '@/libraries/d3-array';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { drawPie } from '@/scene/chart/round-chart';
 import { textWidth } from '@/scene/measure';
 import type { Color } from '@/scene/nodes';
@@ -20,9 +20,10 @@ import { hourlyFlows } from '../model/electricity';
 import { totalFlows } from '../model/flows';
 import { devicesSchema } from './devices-detail-graph';
 
-const schema = z.extend(devicesSchema, {
+const schema = v.object({
+  ...devicesSchema.entries,
   hide_compound_stats: flagField,
-  modes: listField(z.enum(['bar', 'pie'])),
+  modes: listField(v.picklist(['bar', 'pie'])),
 });
 
 interface Share {

@@ -1,5 +1,5 @@
 import { sum } from '@/libraries/d3-array';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Bar, LineSeries } from '@/scene/chart/chart';
 import type { Color } from '@/scene/nodes';
 import type { SourceType } from '@/snapshot/resources/energy';
@@ -12,7 +12,7 @@ import { ratesOf, wattsOf } from '../model/rates';
 import { mapBars, sumBars } from '../model/sum-bars';
 import { dayGraph, midpoints } from './day-graph';
 
-const schema = z.extend(titled, { show_legend: flagField });
+const schema = v.object({ ...titled.entries, show_legend: flagField });
 
 function line(bars: Bar[], color: Color, limit: (zero: 0, value: number) => number): LineSeries {
   const points = midpoints(mapBars(bars, (value) => limit(0, value)));

@@ -1,5 +1,5 @@
 import { sum } from '@/libraries/d3-array';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Supplier } from '@/snapshot/resources/energy';
 import type { CardKind } from '../../card';
 import { flagField } from '../../fields';
@@ -14,7 +14,7 @@ import { negated } from '../model/sum-bars';
 import { dayGraph, stackedBars } from './day-graph';
 import { sharedOut } from './shared-out';
 
-const schema = z.extend(titled, { show_legend: flagField });
+const schema = v.object({ ...titled.entries, show_legend: flagField });
 
 /** What the home used from each source above the axis, and what was stored or sold below it. */
 export const usageGraphCard: CardKind = defineEnergyCard(schema, (config, context, day) => {

@@ -1,5 +1,5 @@
 import { textListAttribute } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { icon } from '@/scene/icon';
 import { rect, tapArea } from '@/scene/shapes';
 import { flagField, isRecord, listField, numberField, rawField, recordField, textField } from '../../fields';
@@ -7,11 +7,11 @@ import { layered, padded, stacked } from '../../parts/block';
 import { withEntityKey } from '../../parts/entity-list';
 import { defineRow, ROW_GAP, ROW_HEIGHT, type RowKind } from '../row';
 
-const schema = z.object({
+const schema = v.object({
   head: rawField,
   entity: textField,
-  entities: listField(z.unknown()),
-  items: listField(z.unknown()),
+  entities: listField(v.unknown()),
+  items: listField(v.unknown()),
   group_config: recordField,
   open: flagField,
   clickable: flagField,

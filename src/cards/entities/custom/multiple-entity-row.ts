@@ -8,7 +8,7 @@ import { stateText } from '@/entities/state-text';
 import { timerText } from '@/entities/timer';
 import { domainOf, isEntityId, type EntityState } from '@/home-assistant/entity';
 import { omit } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { textWidth } from '@/scene/measure';
 import { centred } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -28,7 +28,7 @@ import type { RowEnd } from '../row-layout';
 import { aimed, switchEnd } from './multiple-entity-taps';
 import { formattedValue, rawValue, type ValueConfig } from './multiple-entity-format';
 
-const textOrOff = optional(z.union([z.literal(false), textField]));
+const textOrOff = optional(v.union([v.literal(false), textField]));
 const valueFields = {
   attribute: textField,
   unit: textOrOff,
@@ -39,23 +39,24 @@ const valueFields = {
   default: textField,
 };
 
-const itemSchema = z.object({
+const itemSchema = v.object({
   ...valueFields,
   entity: textField,
   name: textOrOff,
-  icon: optional(z.union([z.boolean(), z.string()])),
+  icon: optional(v.union([v.boolean(), v.string()])),
   state_color: flagField,
   tap_action: rawField,
 });
 
-const schema = z.extend(entityRowSchema, {
+const schema = v.object({
+  ...entityRowSchema.entries,
   ...valueFields,
   show_state: flagField,
   state_header: textField,
   entities: entityList(itemSchema),
 });
 
-type Item = z.output<typeof itemSchema>;
+type Item = v.InferOutput<typeof itemSchema>;
 
 const HEADER_HEIGHT = 14;
 const VALUE_HEIGHT = 32;
@@ -92,8 +93,8 @@ const plainRow: RowKind = defineRow(schema, (config, context) => {
     return {
       end: joinedEnds(ends),
       secondary: isRecord(info)
-        ? secondaryOf(context, subject, itemSchema.parse(info))
-        : textField.parse(info),
+        ? secondaryOf(context, subject, v.parse(itemSchema, info))
+        : v.parse(textField, info),
     };
   });
 });
@@ -119,7 +120,7 @@ function isHidden(
   const rule = isRecord(hide_if) ? hide_if : { value: hide_if };
   const source = isEntityId(rule.entity) ? home.state(rule.entity) : entity;
   const value =
-    rule.entity || rule.attribute ? source && rawValue(source, textField.parse(rule.attribute)) : own;
+    rule.entity || rule.attribute ? source && rawValue(source, v.parse(textField, rule.attribute)) : own;
   return (
     Number(value) > Number(rule.above) ||
     Number(value) < Number(rule.below) ||

@@ -2,6 +2,7 @@ import { actionControl } from '@/entities/actions';
 import type { Surroundings } from '@/entities/surroundings';
 import { toggleOf } from '@/entities/toggle';
 import { isEntityId } from '@/home-assistant/entity';
+import * as v from '@/libraries/valibot';
 import { toggleSwitch } from '../../controls/domains/toggle';
 import type { Subject } from '../../controls/subject';
 import { isRecord, recordField } from '../../fields';
@@ -24,7 +25,7 @@ export function aimed({ home }: Surroundings, action: unknown): unknown {
 
 /** The switch asks first where the `tap_action` beside it does. */
 export function switchEnd(subject: Subject, action: unknown): RowEnd {
-  const { confirmation } = recordField.parse(action) ?? {};
+  const { confirmation } = v.parse(recordField, action) ?? {};
   if (!confirmation) return toggleEnd(subject);
   const { s, entity, name } = subject;
   const control = actionControl(s, { action: 'toggle', confirmation }, entity.entityId, name);

@@ -4,7 +4,7 @@ import { entityIcon } from '@/entities/icon';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { isKnownIcon } from '@/scene/icon';
 import { merged } from '../../button-card/templates';
 import type { RawConfig } from '../../card';
@@ -16,7 +16,7 @@ import { badgeColor } from '../../parts/state-badge';
 import { renderedText } from '../../parts/template';
 import { defineRow, type RowContext, type RowKind } from '../row';
 
-const schema = z.object({ buttons: z.array(z.unknown()), base_config: recordField });
+const schema = v.object({ buttons: v.array(v.unknown()), base_config: recordField });
 
 /** The card toggles a vacuum too, with services that vacuums no longer have. */
 const ACTING = /^(automation|cover|fan|group|input_boolean|light|lock|scene|script|switch)\./;
@@ -52,7 +52,7 @@ function pillOf(context: RowContext, button: RawConfig): Pill {
     const { attribute, prefix, postfix } = value === true ? ({} as RawConfig) : value;
     const shown =
       typeof attribute === 'string' ? attributeText(context, entity, attribute) : stateText(context, entity);
-    return [textField.parse(prefix), shown, textField.parse(postfix)].join('');
+    return [v.parse(textField, prefix), shown, v.parse(textField, postfix)].join('');
   }
   const name = part(button.name) ?? (entity && entityName(context, entity));
   const state = button.state ? part(byState(button.state_text) ?? button.state) : undefined;

@@ -2,7 +2,7 @@ import { isActive } from '@/entities/active';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import { domainOf } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { amountSlider, type Amount } from '../../controls/amounts';
 import { choiceSelect } from '../../controls/choices';
 import { humidityTarget, temperatureTargets } from '../../controls/domains/climate';
@@ -20,7 +20,8 @@ import { defineRow, type RowKind } from '../row';
 import type { RowEnd } from '../row-layout';
 import { endFor, toggleEnd } from '../rows/devices';
 
-const schema = z.extend(entityRowSchema, {
+const schema = v.object({
+  ...entityRowSchema.entries,
   attribute: textField,
   min: numberField,
   max: numberField,
@@ -31,7 +32,7 @@ const schema = z.extend(entityRowSchema, {
   full_row: flagField,
 });
 
-type SliderConfig = ReturnType<typeof schema.parse>;
+type SliderConfig = v.InferOutput<typeof schema>;
 
 export const sliderEntityRow: RowKind = defineRow(schema, (config, context) => {
   const entity = config.full_row ? readEntity(context, config.entity) : undefined;

@@ -5,7 +5,7 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { parseTime, timeText } from '@/entities/time-text';
 import { domainOf } from '@/home-assistant/entity';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { icon } from '@/scene/icon';
 import { box, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -23,14 +23,14 @@ import { defineRow, type RowKind } from '../row';
 import { rowLayout, type RowParts } from '../row-layout';
 import { TOGGLE_DOMAINS } from './devices';
 
-const named = z.object({ name: textField, icon: textField });
+const named = v.object({ name: textField, icon: textField });
 
 function plainBadge(theme: Theme, name: string | undefined): RowParts['badge'] {
   return (area) => (name ? [icon(area, name, plainIconColor(theme))] : []);
 }
 
 export const attributeRow: RowKind = defineRow(
-  z.extend(entityRowSchema, { attribute: z.string(), prefix: textField, suffix: textField }),
+  v.object({ ...entityRowSchema.entries, attribute: v.string(), prefix: textField, suffix: textField }),
   (config, context) =>
     entityRow(context, config, ({ entity }, { attribute, prefix, suffix }) => {
       const format = config.time_format ?? config.format;
@@ -43,7 +43,7 @@ export const attributeRow: RowKind = defineRow(
 );
 
 export const buttonRow: RowKind = defineRow(
-  z.object({
+  v.object({
     entity: textField,
     name: rawField,
     icon: textField,
@@ -55,7 +55,7 @@ export const buttonRow: RowKind = defineRow(
     const entity = config.entity ? readEntity(context, config.entity) : undefined;
     const name = entity
       ? entityName(context, entity, config.name)
-      : (textField.parse(config.name) ?? config.entity ?? '');
+      : (v.parse(textField, config.name) ?? config.entity ?? '');
     const toggles = TOGGLE_DOMAINS.includes(domainOf(config.entity ?? ''));
     const action = config.tap_action ?? { action: toggles ? 'toggle' : 'more-info' };
     const control = actionControl(context, action, config.entity, name);
@@ -81,7 +81,7 @@ export const buttonsRow: RowKind = defineRow(stripSchema, (config, context) => b
 
 /** Casting needs a browser, so the row leads there. */
 export const castRow: RowKind = defineRow(
-  z.extend(named, { hide_if_unavailable: rawField }),
+  v.object({ ...named.entries, hide_if_unavailable: rawField }),
   (config, context) => {
     if (config.hide_if_unavailable) return null;
     const { theme, locale } = context;
@@ -96,7 +96,7 @@ export const castRow: RowKind = defineRow(
 );
 
 export const conditionalRow: RowKind = defineRow(
-  z.object({ conditions: rawField, row: z.union([z.string(), recordField]) }),
+  v.object({ conditions: rawField, row: v.optional(v.union([v.string(), recordField])) }),
   ({ conditions, row }, context) => (conditionsMet(conditions, context) ? context.row(row) : null),
 );
 
@@ -111,7 +111,7 @@ export const dividerRow: RowKind =
   });
 
 export const sectionRow: RowKind = defineRow(
-  z.object({ label: textField }),
+  v.object({ label: textField }),
   ({ label }, { theme }) =>
     (width, isFirst) => {
       const rule = rect(-CARD_PADDING, 8, width + 2 * CARD_PADDING, 1);
@@ -130,24 +130,30 @@ export const sectionRow: RowKind = defineRow(
     },
 );
 
-export const textRow: RowKind = defineRow(z.extend(named, { text: textField }), (config, context) => {
-  const { theme, locale } = context;
-  const { name = '', text: value = '' } = config;
-  return rowLayout(theme, {
-    badge: plainBadge(theme, config.icon),
-    name,
-    end: textEnd(theme, value),
-    control: { label: locale.t('entity.spoken', { name, state: value }), tap: { kind: 'open' } },
-  });
-});
+export const textRow: RowKind = defineRow(
+  v.object({ ...named.entries, text: textField }),
+  (config, context) => {
+    const { theme, locale } = context;
+    const { name = '', text: value = '' } = config;
+    return rowLayout(theme, {
+      badge: plainBadge(theme, config.icon),
+      name,
+      end: textEnd(theme, value),
+      control: { label: locale.t('entity.spoken', { name, state: value }), tap: { kind: 'open' } },
+    });
+  },
+);
 
-export const weblinkRow: RowKind = defineRow(z.extend(named, { url: z.string() }), (config, context) => {
-  const { theme } = context;
-  const { url, name = url } = config;
-  return rowLayout(theme, {
-    badge: plainBadge(theme, config.icon ?? 'link'),
-    name,
-    nameColor: theme.primary,
-    control: linkControl(context, url, name),
-  });
-});
+export const weblinkRow: RowKind = defineRow(
+  v.object({ ...named.entries, url: v.string() }),
+  (config, context) => {
+    const { theme } = context;
+    const { url, name = url } = config;
+    return rowLayout(theme, {
+      badge: plainBadge(theme, config.icon ?? 'link'),
+      name,
+      nameColor: theme.primary,
+      control: linkControl(context, url, name),
+    });
+  },
+);

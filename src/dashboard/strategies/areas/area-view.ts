@@ -1,7 +1,7 @@
 import { textField } from '@/cards/fields';
 import { inventoryOf, primary, select, type Rule } from '@/entities/inventory';
 import { entryOf } from '@/entities/place';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { areaRegistry } from '@/snapshot/resources/registries';
 import { climateBadges, columnsView, headed, heading, missingAreaView } from '../configs';
 import { cardWithControl } from '../entity-cards';
@@ -9,7 +9,7 @@ import { arranged } from '../ordering';
 import { defineStrategy, type Strategy } from '../strategy';
 import { groupsField } from './options';
 
-const schema = z.object({ area: textField, groups_options: groupsField });
+const schema = v.object({ area: textField, groups_options: groupsField });
 
 const inTurn = (...domains: string[]): Rule[] => domains.map((each) => primary(each));
 

@@ -1,17 +1,17 @@
 import { listField, optional, textField } from '@/cards/fields';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 
 export const arrangementField = optional(
-  z.object({ hidden: listField(z.string()), order: listField(z.string()) }),
+  v.object({ hidden: listField(v.string()), order: listField(v.string()) }),
 );
 
 /** By the name of a group in an area's view. */
-export const groupsField = optional(z.record(z.string(), arrangementField));
+export const groupsField = optional(v.record(v.string(), arrangementField));
 
-export const areasOptions = z.object({
+export const areasOptions = v.object({
   areas_display: arrangementField,
   floors_display: arrangementField,
   areas_options: optional(
-    z.record(z.string(), optional(z.object({ card_size: textField, groups_options: groupsField }))),
+    v.record(v.string(), optional(v.object({ card_size: textField, groups_options: groupsField }))),
   ),
 });

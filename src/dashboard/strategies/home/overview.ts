@@ -4,7 +4,7 @@ import { flagField, listField } from '@/cards/fields';
 import { namedItems } from '@/entities/inventory';
 import type { Surroundings } from '@/entities/surroundings';
 import { compact } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Area } from '@/snapshot/resources/registries';
 import {
   areaPath,
@@ -25,8 +25,8 @@ import { defineStrategy, type Strategy } from '../strategy';
 import { unplacedItems } from './other-devices';
 import { CHORE_CARDS, shortcutsField, summaryCard, summaryCards } from './summaries';
 
-const schema = z.object({
-  favorite_entities: listField(z.string()),
+const schema = v.object({
+  favorite_entities: listField(v.string()),
   alert_entities: alertEntitiesField,
   shortcuts: shortcutsField,
   hide_welcome_message: flagField,

@@ -6,13 +6,13 @@ import type { Surroundings } from '@/entities/surroundings';
 import { TOPICS, type TopicName } from '@/entities/topics';
 import { min } from '@/libraries/d3-array';
 import { compact } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { panels } from '@/snapshot/resources/dashboards';
 import { energySetup, importsFromGrid } from '@/snapshot/resources/energy';
 import { goTo, type Maybe } from '../configs';
 
 export const shortcutsField = listField(
-  z.object({
+  v.object({
     type: textField,
     key: textField,
     hidden: flagField,
@@ -23,7 +23,7 @@ export const shortcutsField = listField(
   }),
 );
 
-type Shortcut = NonNullable<z.output<typeof shortcutsField>>[number];
+type Shortcut = NonNullable<v.InferOutput<typeof shortcutsField>>[number];
 
 /** Each hides itself while it has nothing to count, and from all but admins. */
 export const CHORE_CARDS: RawConfig[] = [

@@ -6,7 +6,7 @@ import type { Surroundings } from '@/entities/surroundings';
 import { numberAttribute, textAttribute, textListAttribute } from '@/home-assistant/entity';
 import { group, groups } from '@/libraries/d3-array';
 import { compact, partition, sortBy } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { energySetup, importsFromGrid } from '@/snapshot/resources/energy';
 import { arrangementField } from '../areas/options';
 import { emptyView, OWN_NAME } from '../configs';
@@ -15,7 +15,7 @@ import { arranged, byName } from '../ordering';
 import { defineStrategy, type Strategy } from '../strategy';
 import { box } from './box';
 
-const schema = z.object({
+const schema = v.object({
   areas: arrangementField,
   hide_entities_without_area: flagField,
   hide_energy: flagField,

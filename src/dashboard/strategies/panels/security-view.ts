@@ -2,7 +2,7 @@ import { alertEntitiesField, alertStates, isUrgent } from '@/cards/alert/alert-e
 import { listField } from '@/cards/fields';
 import { inventoryOf, namedItems, select } from '@/entities/inventory';
 import { TOPICS } from '@/entities/topics';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { serverConfig } from '@/snapshot/resources/server';
 import { headed, title } from '../configs';
 import { favoriteCard, plainCard } from '../entity-cards';
@@ -10,7 +10,7 @@ import { defineStrategy, type Strategy } from '../strategy';
 import { whileAlerting, whileAnyAlerts } from './alert-conditions';
 import { deviceHeadings, viewByArea } from './by-area';
 
-const schema = z.object({ alert_entities: alertEntitiesField, favorite_entities: listField(z.string()) });
+const schema = v.object({ alert_entities: alertEntitiesField, favorite_entities: listField(v.string()) });
 
 const FULL_WIDTH = { grid_options: { columns: 12 } };
 

@@ -1,22 +1,22 @@
 import { flagField, listField, numberField, rawField, recordField, textField } from '@/cards/fields';
 import { namedItems, type Item } from '@/entities/inventory';
 import { sumBy } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import type { Home } from '@/snapshot/home';
 import { commonControls } from '@/snapshot/resources/common-controls';
 import { grid, heading, remark } from '../configs';
 import { favoriteCard } from '../entity-cards';
 import { defineStrategy, type Strategy } from '../strategy';
 
-const schema = z.object({
+const schema = v.object({
   heading: recordField,
   title: textField,
   icon: textField,
   // The frontend's own spelling.
   title_visibilty: rawField,
   limit: numberField,
-  include_entities: listField(z.string()),
-  exclude_entities: listField(z.string()),
+  include_entities: listField(v.string()),
+  exclude_entities: listField(v.string()),
   hide_empty: flagField,
 });
 

@@ -3,7 +3,7 @@ import { inventoryOf, ofKind, select, type Item } from '@/entities/inventory';
 import { entryOf } from '@/entities/place';
 import type { Surroundings } from '@/entities/surroundings';
 import { compact } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { areaRegistry, deviceRegistry, type Device } from '@/snapshot/resources/registries';
 import { grid, heading, OWN_NAME, remark, subtitle } from '../configs';
 import { ASSIST_DOMAINS, READ_ONLY_DOMAINS } from '../domains';
@@ -11,12 +11,12 @@ import { batteryBadge } from '../entity-cards';
 import { byName } from '../ordering';
 import { defineStrategy, type Strategy } from '../strategy';
 
-const schema = z.object({
+const schema = v.object({
   device_id: textField,
   heading: textField,
   display: textField,
-  categories: listField(z.string()),
-  exclude_entities: listField(z.string()),
+  categories: listField(v.string()),
+  exclude_entities: listField(v.string()),
   group_by_category: flagField,
 });
 

@@ -4,7 +4,7 @@ import { entityName } from '@/entities/name';
 import type { Surroundings } from '@/entities/surroundings';
 import { group } from '@/libraries/d3-array';
 import { uniqBy } from '@/libraries/es-toolkit';
-import * as z from '@/libraries/zod';
+import * as v from '@/libraries/valibot';
 import { translations } from '@/snapshot/resources/translations';
 import { grid, heading, remark, subtitle } from '../configs';
 import { domainTitle } from '../domains';
@@ -12,9 +12,9 @@ import { byName } from '../ordering';
 import { storeysOf } from '../storeys';
 import { defineStrategy, type Strategy } from '../strategy';
 
-const ids = listField(z.string());
-const targetSchema = z.object({ entity_id: ids, device_id: ids, area_id: ids, floor_id: ids, label_id: ids });
-const schema = z.object({
+const ids = listField(v.string());
+const targetSchema = v.object({ entity_id: ids, device_id: ids, area_id: ids, floor_id: ids, label_id: ids });
+const schema = v.object({
   title: textField,
   name: rawField,
   target: optional(targetSchema),
@@ -24,7 +24,7 @@ const schema = z.object({
   include_config_and_diagnostic: flagField,
 });
 
-type Options = z.output<typeof schema>;
+type Options = v.InferOutput<typeof schema>;
 
 interface Grouping {
   keyOf(item: Item): string | undefined;
@@ -55,7 +55,7 @@ export const entitiesSection: Strategy = defineStrategy(schema, (options, s) => 
 
 function targeted(
   { home }: Surroundings,
-  { target = targetSchema.parse({}), include_config_and_diagnostic }: Options,
+  { target = v.parse(targetSchema, {}), include_config_and_diagnostic }: Options,
 ): Item[] {
   const names = (wanted: string[] | undefined, ...own: (string | undefined)[]): boolean =>
     !!wanted?.some((id) => own.includes(id));

@@ -1,5 +1,5 @@
 import type { Command, Session } from '@/home-assistant/session';
-import type * as z from '@/libraries/zod';
+import type * as v from '@/libraries/valibot';
 
 interface Batch {
   ids: Set<string>;
@@ -17,7 +17,7 @@ export function batched<T>(
   command: Command,
   idsField: string,
   id: string,
-  reply: z.ZodMiniType<T>,
+  reply: v.Schema<T>,
 ): Promise<T> {
   const batches = gathering.get(session) ?? new Map<string, Batch>();
   gathering.set(session, batches);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import * as v from '@/libraries/valibot';
 import { LIMITS } from '@/limits';
 import type { Command, Session } from '@/home-assistant/session';
 import type { FetchSource, Resource } from '../../resource';
@@ -13,7 +14,7 @@ function sessionOf(answer: (command: Command, start: number) => unknown) {
   const commands: Command[] = [];
   const command: Session['command'] = async (sent, reply) => {
     commands.push(sent);
-    return reply.parse(answer(sent, Date.parse(sent.start_time as string)));
+    return v.parse(reply, answer(sent, Date.parse(sent.start_time as string)));
   };
   const session = { command };
   const fetch = <T>(resource: Resource<T>, now: number, previous?: T) =>
