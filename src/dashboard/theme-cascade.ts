@@ -1,6 +1,7 @@
 import { paletteColor } from '@/entities/palette';
+import type { Hex } from '@/scene/nodes';
 import { substituted, type Variables } from '@/scene/server-theme';
-import type { Theme } from '@/scene/theme';
+import { isDark, type Theme } from '@/scene/theme';
 
 /** Colours that default to design tokens: the first of these that a theme sets. */
 const FROM_TOKENS: Record<string, string[]> = {
@@ -20,7 +21,7 @@ const PLAIN_STATE_COLORS = /^state-(icon|weather-snowy-color)/;
  * The variables in force inside themes that lie within one another, the outermost first. As in CSS, a
  * reference is resolved where it is set. And the frontend sets many defaults anew along with each theme.
  */
-export function cascaded(layers: Variables[], base: Theme): Variables {
+export function cascaded(layers: Variables[], base: Theme<Hex>): Variables {
   return layers.reduce((outer, layer) => {
     const kept = Object.entries(outer).filter(([name]) => !isReset(name, base));
     const inherited = Object.fromEntries(kept);
@@ -35,23 +36,23 @@ export function cascaded(layers: Variables[], base: Theme): Variables {
   }, {});
 }
 
-function isReset(name: string, base: Theme): boolean {
-  if (RESET.test(name) || (base.dark && RESET_IN_THE_DARK.test(name))) return true;
+function isReset(name: string, base: Theme<Hex>): boolean {
+  if (RESET.test(name) || (isDark(base) && RESET_IN_THE_DARK.test(name))) return true;
   return name.startsWith('state-') && !PLAIN_STATE_COLORS.test(name) && usual(name, base) !== undefined;
 }
 
-function fromTokens(values: Variables, layer: Variables, { dark }: Theme): Variables {
+function fromTokens(values: Variables, layer: Variables, base: Theme<Hex>): Variables {
   const colors = Object.entries(FROM_TOKENS).flatMap(([name, tokens]) => {
     // The frontend makes the primary tokens from a theme's primary colour, so an inherited token is outdated.
     const token = tokens.find((each) => (name === 'primary-color' ? layer : values)[each]);
     // The dark palette's text colours are no references.
-    return token && (name === 'primary-color' || !dark) ? [[name, `var(--${token})`]] : [];
+    return token && (name === 'primary-color' || !isDark(base)) ? [[name, `var(--${token})`]] : [];
   });
   return Object.fromEntries(colors);
 }
 
 /** The frontend's default for a variable. */
-function usual(name: string, theme: Theme): string | undefined {
-  if (name === 'secondary-background-color') return theme.dark ? '#282828' : '#e5e5e5';
+function usual(name: string, theme: Theme<Hex>): string | undefined {
+  if (name === 'secondary-background-color') return isDark(theme) ? '#282828' : '#e5e5e5';
   return name.endsWith('-color') ? paletteColor(theme, name.slice(0, -'-color'.length)) : undefined;
 }

@@ -46,7 +46,7 @@ function themeOf({ server = {}, user = {}, view = '' as unknown, dark = false, i
     [serverThemes, { themes, ...server }],
     [frontendData('user', 'theme'), user],
   ] as never;
-  return viewTheme(testHome({ resources }), view, { dark, insists });
+  return viewTheme(testHome({ resources }), view, { mode: dark ? 'dark' : 'light', insists });
 }
 
 test.each([
@@ -55,9 +55,9 @@ test.each([
   [
     'the default',
     { server: { default_theme: 'Both' } },
-    { primary: '#110000', accent: '#000001', dark: false },
+    { primary: '#110000', accent: '#000001', mode: 'light' },
   ],
-  ['its dark mode', { server: { default_theme: 'Both' }, dark: true }, { accent: '#000002', dark: true }],
+  ['its dark mode', { server: { default_theme: 'Both' }, dark: true }, { accent: '#000002', mode: 'dark' }],
   [
     'the dark default',
     { server: { default_theme: 'Day', default_dark_theme: 'Night' }, dark: true },
@@ -71,12 +71,12 @@ test.each([
     { primary: '#220000', accent: '#000001' },
   ],
   ["a card's over the view's", { view: ['Both', 'Day', 'Gone'] }, { primary: '#220000', accent: '#000001' }],
-  ['one without a dark mode', { user: { theme: 'Day' }, dark: true }, { dark: false }],
-  ['one with only a dark mode', { user: { theme: 'Night' } }, { dark: true }],
+  ['one without a dark mode', { user: { theme: 'Day' }, dark: true }, { mode: 'light' }],
+  ['one with only a dark mode', { user: { theme: 'Night' } }, { mode: 'dark' }],
   [
     'a widget set to dark',
     { user: { theme: 'Day' }, dark: true, insists: true },
-    { dark: true, primary: '#220000' },
+    { mode: 'dark', primary: '#220000' },
   ],
   ['a name that is gone', { user: { theme: 'constructor' }, view: 'Gone' }, lightTheme],
 ])('%s', (_, given, expected) => expect(themeOf(given)).toMatchObject(expected));
@@ -135,7 +135,7 @@ describe('as in the frontend', () => {
     ['vertical-stack', false],
   ])('whether the type %s takes a theme: %s', (type, takes) => {
     const context = testContext({}, { themeWith: (names) => (names.length > 0 ? darkTheme : lightTheme) });
-    expect(themedContext({ type, theme: 'Night' }, context).theme.dark).toBe(takes);
+    expect(themedContext({ type, theme: 'Night' }, context).theme.mode === 'dark').toBe(takes);
   });
 });
 

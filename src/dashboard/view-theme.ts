@@ -2,6 +2,8 @@ import { textField } from '@/cards/fields';
 import * as v from '@/libraries/valibot';
 import { parseColor } from '@/scene/color';
 import { lightened } from '@/scene/lightness';
+import type { Mode } from '@/scene/modes';
+import { pairedTheme } from '@/scene/paired-theme';
 import { themeFrom, type Variables } from '@/scene/server-theme';
 import { darkTheme, lightTheme, type Theme } from '@/scene/theme';
 import type { Home } from '@/snapshot/home';
@@ -13,13 +15,18 @@ import { cascaded } from './theme-cascade';
 const made = new WeakMap<ServerThemes, Map<string, Theme>>();
 
 export interface ThemeWish {
-  dark: boolean;
+  mode: Theme['mode'];
   /** The owner chose light or dark for this widget, so a theme of the other kind lends only its accents. */
   insists: boolean;
 }
 
 /** The view's theme, or a list of those of the view, section and card, over the user's own or the server's default. */
-export function viewTheme(home: Home, themeNames: unknown, { dark, insists }: ThemeWish): Theme {
+export function viewTheme(home: Home, themeNames: unknown, { mode, insists }: ThemeWish): Theme {
+  if (mode === 'both') {
+    const themeIn = (each: Mode): Theme => viewTheme(home, themeNames, { mode: each, insists });
+    return pairedTheme(themeIn('light'), themeIn('dark'));
+  }
+  const dark = mode === 'dark';
   const base = dark ? darkTheme : lightTheme;
   const all = home.read(serverThemes);
   const settings = home.read(frontendData('user', 'theme')) ?? {};
@@ -50,7 +57,7 @@ export function viewTheme(home: Home, themeNames: unknown, { dark, insists }: Th
   const key = JSON.stringify([name, names, isDark, primaryColor, accentColor]);
   const theme = known.get(key) ?? make();
   made.set(all, known.set(key, theme));
-  return insists && theme.dark !== dark ? { ...base, primary: theme.primary, accent: theme.accent } : theme;
+  return insists && theme.mode !== mode ? { ...base, primary: theme.primary, accent: theme.accent } : theme;
 }
 
 /** The colours from the user's profile, which give way to a theme's own. */

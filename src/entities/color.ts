@@ -1,6 +1,7 @@
 import { domainOf, textListAttribute, type EntityState } from '@/home-assistant/entity';
 import { parseColor } from '@/scene/color';
-import type { Color } from '@/scene/nodes';
+import { TwoTone } from '@/scene/modes';
+import type { Color, Hex } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 import { isActive } from './active';
 import { deviceClassOf } from './domains';
@@ -45,6 +46,8 @@ const COLORED_DOMAINS = new Set([
 
 /** A config's colour: one of Home Assistant's names, `var(--x)`, a CSS colour or `[r, g, b]`. */
 export function namedColor(theme: Theme, name: unknown): Color | undefined {
+  // Cards hand their own choice of colour to shared parts in place of the config's.
+  if (name instanceof TwoTone) return name;
   if (isRgb(name)) return rgbColor(name);
   if (typeof name !== 'string') return undefined;
   const [, variable, fallback] = /^var\(\s*--([\w-]+)\s*(?:,(.*))?\)$/.exec(name.trim()) ?? [];
@@ -88,7 +91,7 @@ export function inlineIconColor(
 }
 
 /** A light's own colour, with white darkened and pale tints deepened so that they show on a card. */
-export function lightColor({ entityId, attributes: { rgb_color: rgb } }: EntityState): Color | undefined {
+export function lightColor({ entityId, attributes: { rgb_color: rgb } }: EntityState): Hex | undefined {
   if (domainOf(entityId) !== 'light' || !isRgb(rgb)) return undefined;
   const brightest = Math.max(...rgb);
   const saturation = brightest && (brightest - Math.min(...rgb)) / brightest;
@@ -101,7 +104,7 @@ function isRgb(value: unknown): value is number[] {
   return Array.isArray(value) && value.length === 3 && value.every(Number.isFinite);
 }
 
-function rgbColor(rgb: number[]): Color | undefined {
+function rgbColor(rgb: number[]): Hex | undefined {
   return parseColor(`rgb(${rgb.map(Math.round).join(',')})`);
 }
 

@@ -1,5 +1,5 @@
-import type { Color } from '@/scene/nodes';
-import type { Theme } from '@/scene/theme';
+import type { Color, Hex } from '@/scene/nodes';
+import { byMode, type Theme } from '@/scene/theme';
 import { lookUp } from './lookup';
 
 // Names here are those of the frontend's CSS variables without `--` and `-color`.
@@ -124,7 +124,7 @@ const FROM_THEME: Record<string, (theme: Theme) => Color> = {
   warning: (theme) => theme.warning,
   success: (theme) => theme.success,
   divider: (theme) => theme.divider,
-  disabled: (theme) => (theme.dark ? '#464646' : '#bdbdbd'),
+  disabled: (theme) => byMode(theme, '#bdbdbd', '#464646'),
   'primary-text': (theme) => theme.text,
   'secondary-text': (theme) => theme.secondaryText,
   'disabled-text': (theme) => theme.disabledText,
@@ -133,6 +133,8 @@ const FROM_THEME: Record<string, (theme: Theme) => Color> = {
 };
 
 /** The value of `--<name>-color`: the server theme's, else the frontend's default. */
+export function paletteColor(theme: Theme<Hex>, name: string): Hex | undefined;
+export function paletteColor(theme: Theme, name: string): Color | undefined;
 export function paletteColor(theme: Theme, name: string): Color | undefined {
   const reference = lookUp(REFERENCES, name);
   return (

@@ -1,5 +1,5 @@
 import { colord } from 'colord';
-import type { Color } from './nodes';
+import type { Hex } from './nodes';
 
 type Triple = [number, number, number];
 
@@ -23,7 +23,7 @@ const times = (matrix: Triple[], [one = 0, two = 0, three = 0]: number[]): numbe
   matrix.map((row) => row[0] * one + row[1] * two + row[2] * three);
 
 /** The colour so many of the frontend's shades lighter, or darker if they are negative. */
-export function lightened(color: Color, shades: number): Color {
+export function lightened(color: Hex, shades: number): Hex {
   const { r, g, b, a } = colord(color).toRgb();
   const linear = [r / 255, g / 255, b / 255].map((each) =>
     each <= 0.04045 ? each / 12.92 : ((each + 0.055) / 1.055) ** 2.4,

@@ -12,7 +12,10 @@ export interface Rect extends Size {
 }
 
 /** `#rrggbb` or `#rrggbbaa`. Anything from a config goes through `parseColor` first. */
-export type Color = string;
+export type Hex = string;
+
+/** It has two values only in a scene that is drawn for both modes at once: see `modes.ts`. */
+export type Color = Hex | { light: Hex; dark: Hex };
 
 export type FontWeight = 400 | 500 | 700;
 

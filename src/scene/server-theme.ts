@@ -1,6 +1,6 @@
 import { colord } from 'colord';
 import { contrast, mixed, parseColor } from './color';
-import type { Color } from './nodes';
+import type { Hex } from './nodes';
 import { darkTheme, lightTheme, type Theme } from './theme';
 
 /** WCAG's for body text. */
@@ -15,16 +15,16 @@ export type Variables = Record<string, string>;
  * The theme that a server theme's variables make of the default one. Many themes count on a background
  * picture, which is not drawn, so colours are made solid and text is kept legible on both grounds.
  */
-export function themeFrom(css: Variables, base: Theme): Theme {
+export function themeFrom(css: Variables, base: Theme<Hex>): Theme<Hex> {
   if (Object.keys(css).length === 0) return base;
   const values = { ...variablesOf(base), ...css };
   const lookUp = (name: string): unknown => values[name];
-  const variables: Record<string, Color> = {};
+  const variables: Record<string, Hex> = {};
   for (const name of Object.keys(css)) {
     const color = parseColor(substituted(css[name] ?? '', lookUp));
     if (color) variables[name] = color;
   }
-  const first = (...names: string[]): Color | undefined => names.map((name) => variables[name]).find(Boolean);
+  const first = (...names: string[]): Hex | undefined => names.map((name) => variables[name]).find(Boolean);
 
   const ground = laidOver(
     first('lovelace-background', 'primary-background-color') ?? base.background,
@@ -60,19 +60,19 @@ export function themeFrom(css: Variables, base: Theme): Theme {
 }
 
 /** The solid colour that a see-through one has on a solid ground. */
-export function laidOver(color: Color, ground: Color): Color {
+export function laidOver(color: Hex, ground: Hex): Hex {
   const [top, below] = [colord(color).toRgb(), colord(ground).toRgb()];
   const channel = (name: 'r' | 'g' | 'b'): number => top[name] * top.a + below[name] * (1 - top.a);
   return colord({ r: channel('r'), g: channel('g'), b: channel('b') }).toHex();
 }
 
 /** The colour, moved towards black or white as far as it must be. */
-function legible(color: Color, grounds: [Color, ...Color[]], plain: Theme): Color {
+function legible(color: Hex, grounds: [Hex, ...Hex[]], plain: Theme<Hex>): Hex {
   const solid = laidOver(color, grounds[0]);
-  const isLegible = (each: Color): boolean =>
+  const isLegible = (each: Hex): boolean =>
     grounds.every((ground) => contrast(each, ground) >= LEAST_CONTRAST);
   if (isLegible(solid)) return solid;
-  const extremes = plain.dark ? ['#ffffff', '#000000'] : ['#000000', '#ffffff'];
+  const extremes = plain.mode === 'dark' ? ['#ffffff', '#000000'] : ['#000000', '#ffffff'];
   const steps = extremes.flatMap((extreme) =>
     [0.2, 0.4, 0.6, 0.8, 1].map((share) => mixed(solid, extreme, share)),
   );
@@ -104,7 +104,7 @@ function valueOf(name: string, lookUp: (name: string) => unknown): string | unde
   return color && `${r}, ${g}, ${b}`;
 }
 
-function variablesOf(theme: Theme): Variables {
+function variablesOf(theme: Theme<Hex>): Variables {
   return {
     'primary-color': theme.primary,
     'accent-color': theme.accent,

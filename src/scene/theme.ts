@@ -1,28 +1,29 @@
-import type { Color } from './nodes';
+import { ModesDifferError, twoTone, type Mode } from './modes';
+import type { Color, Hex } from './nodes';
 
-export interface Theme {
-  dark: boolean;
-  background: Color;
-  card: Color;
+export interface Theme<Tone extends Color = Color> {
+  mode: Mode | 'both';
+  background: Tone;
+  card: Tone;
   cardRadius: number;
-  divider: Color;
-  text: Color;
-  secondaryText: Color;
-  disabledText: Color;
-  primary: Color;
-  accent: Color;
+  divider: Tone;
+  text: Tone;
+  secondaryText: Tone;
+  disabledText: Tone;
+  primary: Tone;
+  accent: Tone;
   /** The neutral ground of buttons and tracks on a card. */
-  control: Color;
-  error: Color;
-  warning: Color;
-  success: Color;
+  control: Tone;
+  error: Tone;
+  warning: Tone;
+  success: Tone;
   /** The server theme's CSS variables that are colours, by name without the leading dashes. */
-  variables: Record<string, Color>;
+  variables: Record<string, Tone>;
 }
 
 /** Home Assistant's default colours, so that an owner recognises their dashboard. */
-export const lightTheme: Theme = {
-  dark: false,
+export const lightTheme: Theme<Hex> = {
+  mode: 'light',
   background: '#fafafa',
   card: '#ffffff',
   cardRadius: 12,
@@ -39,9 +40,9 @@ export const lightTheme: Theme = {
   variables: {},
 };
 
-export const darkTheme: Theme = {
+export const darkTheme: Theme<Hex> = {
   ...lightTheme,
-  dark: true,
+  mode: 'dark',
   background: '#111111',
   card: '#1c1c1c',
   divider: '#e1e1e11f',
@@ -50,3 +51,15 @@ export const darkTheme: Theme = {
   disabledText: '#6f6f6f',
   control: '#9b9b9b33',
 };
+
+/** For a colour that the theme does not hold. */
+export function byMode({ mode }: Theme, onLight: Color, onDark: Color): Color {
+  if (mode === 'both') return twoTone(onLight, onDark);
+  return mode === 'dark' ? onDark : onLight;
+}
+
+/** For a choice of more than a colour. It costs a drawing for each mode. */
+export function isDark({ mode }: Theme): boolean {
+  if (mode === 'both') throw new ModesDifferError();
+  return mode === 'dark';
+}

@@ -4,7 +4,7 @@ import { isExcess } from '@/limits';
 import { faded } from '@/scene/color';
 import type { Scene, SceneNode, Size } from '@/scene/nodes';
 import { box, group, whole } from '@/scene/shapes';
-import { darkTheme, lightTheme } from '@/scene/theme';
+import type { Theme } from '@/scene/theme';
 import { mirrored, scaled } from '@/scene/transform';
 import type { Home } from '@/snapshot/home';
 import { accounts } from '@/storage/accounts';
@@ -19,13 +19,13 @@ import { drawTabs, viewName } from './frame/tabs';
 import { offlineReason, waitingMessage, wasRefused } from './frame/trouble';
 import { placeOf } from './place';
 import { shownPage } from './shown-page';
-import { currentLocale, storedHome, surroundingsOf } from './surroundings';
+import { currentLocale, plainTheme, storedHome, surroundingsOf } from './surroundings';
 import { applyTapRules } from './taps/overlay';
 
 const CORNER_RADIUS = 20;
 
 export interface ComposeOptions {
-  dark: boolean;
+  mode: Theme['mode'];
   /** In place of the view and page that the widget has been turned to. */
   view?: string;
   page?: number;
@@ -48,10 +48,10 @@ export interface Composed {
 /** The widget's whole picture, from storage alone. */
 export function composeWidget(config: WidgetConfig, size: Size, options: ComposeOptions): Composed {
   const account = accounts.get(config.accountId);
-  if (!account) return composeMessage('notSetUp', size, options.dark);
-  if (account.lastStatus === 'unauthorized') return composeMessage('signInNeeded', size, options.dark);
+  if (!account) return composeMessage('notSetUp', size, options.mode);
+  if (account.lastStatus === 'unauthorized') return composeMessage('signInNeeded', size, options.mode);
 
-  const plain = surroundingsOf(options.home ?? storedHome(account.id), options.dark);
+  const plain = surroundingsOf(options.home ?? storedHome(account.id), options.mode);
   const offline = account.lastStatus === 'unreachable' || wasRefused(config.lastError);
   const reason = offline ? offlineReason(config.lastError, plain.locale) : undefined;
   const waiting = waitingMessage(config.lastError, offline);
@@ -64,7 +64,7 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
   });
   if (typeof shown === 'string') {
     const message = ({ missing: 'viewNotFound', empty: 'noViews', unfetched: waiting } as const)[shown];
-    return composeMessage(message, size, options.dark, reason);
+    return composeMessage(message, size, options.mode, reason);
   }
 
   const { layout, updatedAt } = shown;
@@ -108,8 +108,8 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
 }
 
 /** `reason` says why the server cannot be reached. */
-export function composeMessage(message: Message, size: Size, dark: boolean, reason?: string): Composed {
-  const s = { locale: currentLocale(), theme: dark ? darkTheme : lightTheme };
+export function composeMessage(message: Message, size: Size, mode: Theme['mode'], reason?: string): Composed {
+  const s = { locale: currentLocale(), theme: plainTheme(mode) };
   const canvas = canvasFor(size);
   const nodes = drawMessage(whole(canvas), message, s.locale, s.theme, reason);
   return { scene: finish(nodes, canvas, s, 1), page: 1, pages: 1, view: undefined, views: [] };

@@ -4,11 +4,10 @@ import { drawWidget } from '@/platform/widgets';
 import type { FirstAnswers } from '@/snapshot/fetch-snapshot';
 import { accounts } from '@/storage/accounts';
 import { removedWidgets, widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
-import { composeWidget } from './compose';
 import { reportFault } from './life/faults';
 import { asLastReported, hasSize, readPlacements } from './life/placements';
 import { faultPicture, messagePicture, pictureOf } from './picture';
-import { validateNodes } from './tree/validate-tree';
+import { validatePicture } from './tree/validate-tree';
 
 // In memory only: a new process cannot know whether Android finished the last one's drawing.
 const sentPictures = new Map<number, string>();
@@ -46,9 +45,8 @@ let isWarm = false;
 
 /** Evaluates the code that draws, which is most of the cost of a process's first picture. */
 export function warmUp(config: WidgetConfig, placed: PlacedWidget): void {
-  const dark = config.appearance.theme === 'dark';
   try {
-    if (!isWarm && sentPictures.size === 0) composeWidget(config, asLastReported(placed), { dark });
+    if (!isWarm && sentPictures.size === 0) pictureOf(config, asLastReported(placed));
   } catch {
     // As above.
   }
@@ -89,8 +87,7 @@ function send(widget: PlacedWidget, picture: WidgetPicture): void {
   // The bitmap is in pixels, so a change of display size makes another picture of the same tree.
   const json = JSON.stringify([picture, readDevice().density]);
   if (json === sentPictures.get(widget.widgetId)) return;
-  validateNodes(picture.light);
-  if (picture.dark) validateNodes(picture.dark);
+  validatePicture(picture);
   drawWidget(widget, picture);
   sentPictures.set(widget.widgetId, json);
 }

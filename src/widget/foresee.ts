@@ -7,7 +7,7 @@ import { canvasFor } from './canvas';
 import { followPlan, type FlightPlan } from './flight-plan';
 import { keptLayout } from './kept-layout';
 import { rehearseStored } from './rehearse';
-import { surroundingsOf } from './surroundings';
+import { modeOf, surroundingsOf } from './surroundings';
 
 /** What a refresh should ask for in its first flight, as far as what is stored reveals it. */
 export function foresee(config: WidgetConfig, size: Size, view: string | undefined): Needs | undefined {
@@ -23,7 +23,7 @@ export function foresee(config: WidgetConfig, size: Size, view: string | undefin
 function plannedNeeds(config: WidgetConfig, size: Size, view: string | undefined): Needs | undefined {
   function planned(source: SnapshotSource): { needs: Needs; plan: FlightPlan | undefined } {
     const { home, needs } = openHome(source);
-    const s = surroundingsOf(home, config.appearance.theme === 'dark');
+    const s = surroundingsOf(home, modeOf(config));
     const canvas = canvasFor(size, config.appearance.scale);
     const laidOut = keptLayout({ config, canvas, locale: s.locale }, s, view);
     const plan = typeof laidOut === 'string' ? undefined : followPlan(config, laidOut.layout, home, needs);

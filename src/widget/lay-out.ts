@@ -10,6 +10,7 @@ import { findView, type View } from '@/dashboard/views';
 import type { Surroundings } from '@/entities/surroundings';
 import { LimitError } from '@/limits';
 import { readDevice } from '@/platform/device';
+import { ModesDifferError } from '@/scene/modes';
 import type { Size } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 import { readSettings } from '@/storage/settings';
@@ -63,7 +64,7 @@ export function layOut(
 
   try {
     const viewConfig = generatedView(view.config, s);
-    const wish = { dark: s.theme.dark, insists: appearance.theme !== 'system' };
+    const wish = { mode: s.theme.mode, insists: appearance.theme !== 'system' };
     const theme = appearance.serverTheme ? viewTheme(s.home, viewConfig.theme, wish) : s.theme;
     const fullWidth = config.surface === 'cover';
     const { mapEnabled, tileTemplate } = readSettings();
@@ -92,6 +93,7 @@ export function layOut(
     const areas = areasFor(pages.length);
     return { ...frame, theme, areas, cardSetting, pages: areas === roomy ? pages : pagesIn(areas) };
   } catch (error) {
+    if (error instanceof ModesDifferError) throw error;
     // The frame stays, so that the other views can still be reached.
     return { ...frame, theme: s.theme, areas: areasFor(1), pages: [], trouble: troubleOf(error) };
   }

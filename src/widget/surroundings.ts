@@ -1,13 +1,15 @@
 import type { Surroundings } from '@/entities/surroundings';
 import { createLocale, type Locale } from '@/i18n/locale';
 import { readDevice } from '@/platform/device';
-import { darkTheme, lightTheme } from '@/scene/theme';
+import { pairedTheme } from '@/scene/paired-theme';
+import { darkTheme, lightTheme, type Theme } from '@/scene/theme';
 import type { Home } from '@/snapshot/home';
 import { openHome } from '@/snapshot/open-home';
 import { readPending } from '@/snapshot/pending';
 import { cacheOf } from '@/storage/account-cache';
 import { readSettings, type AppSettings } from '@/storage/settings';
 import { NewerStorageError, StorageFullError } from '@/storage/store';
+import type { WidgetConfig } from '@/storage/widget-configs';
 
 export function currentLocale(): Locale {
   return createLocale(chosenLanguage(), readDevice());
@@ -28,6 +30,16 @@ export function storedHome(accountId: string): Home {
   return openHome(cacheOf(accountId), readPending(accountId, Date.now())).home;
 }
 
-export function surroundingsOf(home: Home, dark: boolean = false): Surroundings {
-  return { home, locale: currentLocale(), theme: dark ? darkTheme : lightTheme, now: Date.now() };
+export function plainTheme(mode: Theme['mode']): Theme {
+  if (mode === 'both') return pairedTheme(lightTheme, darkTheme);
+  return mode === 'dark' ? darkTheme : lightTheme;
+}
+
+export function surroundingsOf(home: Home, mode: Theme['mode'] = 'light'): Surroundings {
+  return { home, locale: currentLocale(), theme: plainTheme(mode), now: Date.now() };
+}
+
+/** With both pictures at hand, the launcher follows the system's theme without waking the app. */
+export function modeOf({ appearance: { theme } }: WidgetConfig): Theme['mode'] {
+  return theme === 'system' ? 'both' : theme;
 }

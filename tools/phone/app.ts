@@ -24,9 +24,11 @@ export * from '@/widget/compose';
 export * from '@/widget/draw';
 export * from '@/widget/links';
 export * from '@/widget/live/follow-live';
+export * from '@/widget/picture';
 export * from '@/widget/place';
 export * from '@/widget/refresh';
 export * from '@/widget/save-widget';
 export * from '@/widget/surroundings';
+export * from '@/widget/tree/to-widget-tree';
 
 onWidgetEvent(handleWidgetEvent);

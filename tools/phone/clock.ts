@@ -24,6 +24,17 @@ export class Clock {
     this.advance(0);
   }
 
+  /** No time passes while the work runs. */
+  heldFor<T>(work: () => T): T {
+    const { stoppedAt } = this;
+    this.stoppedAt ??= Date.now();
+    try {
+      return work();
+    } finally {
+      this.stoppedAt = stoppedAt;
+    }
+  }
+
   /** Changes the time of day while no time passes, as its owner or the network can. */
   skew(ms: number): void {
     this.error += ms;

@@ -84,7 +84,8 @@ export class Phone extends Launcher<App> {
     const config = widgetConfigs.get(widgetId);
     if (!config) throw new Error(`Widget ${widgetId} is not configured.`);
     const { width, height } = this.widget(widgetId);
-    const options = { dark: this.settings.dark, view: place.view, home: storedHome(config.accountId) };
+    const mode = this.settings.dark ? 'dark' : 'light';
+    const options = { mode, view: place.view, home: storedHome(config.accountId) } as const;
     const compose = (page?: number): ReturnType<typeof composeWidget> =>
       composeWidget(config, { width, height }, { ...options, page });
     const shown = compose(place.page);

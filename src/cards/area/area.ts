@@ -6,7 +6,7 @@ import { entryOf } from '@/entities/place';
 import { readEntity } from '@/entities/read';
 import { once } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
-import type { SceneNode, Size } from '@/scene/nodes';
+import type { Color, SceneNode, Size } from '@/scene/nodes';
 import { group, rect } from '@/scene/shapes';
 import { areaRegistry } from '@/snapshot/resources/registries';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
@@ -136,7 +136,7 @@ function areaFeatures(
   config: AreaConfig,
   context: CardContext,
   members: Item[],
-  color: string,
+  color: Color,
 ): DrawFeature[] {
   // The controls search the home for what to switch, so they get a home that is only this area.
   const states = members.map(({ entity }) => entity);

@@ -1,5 +1,6 @@
 import { isEntityId } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { ModesDifferError } from '@/scene/modes';
 import type { CardContext } from '../card';
 import { listOf } from '../conditional/list-of';
 import { conditionsMet } from '../conditions';
@@ -45,7 +46,8 @@ export function resolveBadges(configs: unknown, context: CardContext): Badge[] {
       if (kind) return kind(config, context);
       // Its other options mean what only its own code knows.
       return entityId ? entityBadge({ entity: entityId }, context) : [serverBadge(context)];
-    } catch {
+    } catch (error) {
+      if (error instanceof ModesDifferError) throw error;
       return [
         { icon: 'alert-circle', color: context.theme.error, content: context.locale.t('card.configError') },
       ];

@@ -3,17 +3,18 @@ import { isNumeric } from '@/entities/quantity';
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import { scaleLinear } from '@/libraries/d3';
 import { parseColor } from '@/scene/color';
+import { inEachMode } from '@/scene/modes';
 import type { Color } from '@/scene/nodes';
-import type { Theme } from '@/scene/theme';
+import { byMode, type Theme } from '@/scene/theme';
 
 const USUAL_ACCENT = '#0091ff';
 const WHITE_LIGHT = '#ffb86b';
 
-export function groundColor({ variables, dark }: Theme): Color {
+export function groundColor(theme: Theme): Color {
   return (
-    variables['bubble-main-background-color'] ??
-    variables['secondary-background-color'] ??
-    (dark ? '#282828' : '#e9e9e9')
+    theme.variables['bubble-main-background-color'] ??
+    theme.variables['secondary-background-color'] ??
+    byMode(theme, '#e9e9e9', '#282828')
   );
 }
 
@@ -24,7 +25,12 @@ export function accentColor({ variables }: Theme): Color {
 /** Pale enough, or dark enough, for the theme's text to be read on it. */
 export function washed(theme: Theme, color: Color): Color {
   // Blended as a browser does, in RGB. The scene's own mix turns a pale blue violet.
-  return parseColor(scaleLinear([groundColor(theme), color])(theme.dark ? 0.4 : 0.45)) ?? color;
+  const blend = (share: number): Color =>
+    inEachMode(
+      [groundColor(theme), color],
+      (ground, hex) => parseColor(scaleLinear([ground, hex])(share)) ?? hex,
+    );
+  return byMode(theme, blend(0.45), blend(0.4));
 }
 
 const LIT_STATES = new Set(

@@ -1,6 +1,7 @@
 import { isActive } from '@/entities/active';
 import { stateColor } from '@/entities/color';
 import { textAttribute } from '@/home-assistant/entity';
+import type { Color } from '@/scene/nodes';
 import { playerCommands } from '../adapters/player-commands';
 import { amountStepper } from '../controls/amounts';
 import { commandButton, commandButtons, type Commands } from '../controls/commands';
@@ -24,7 +25,7 @@ export const mediaPlayerBubble = defineBubble(
     const { entity } = subject;
     const isOn = isActive(entity);
     const commands = playerCommands(entity);
-    const button = (option: string, command: string, fill?: string): FlowItem[] =>
+    const button = (option: string, command: string, fill?: Color): FlowItem[] =>
       hide[option]
         ? []
         : (commandButtons(subject, commands, [command])?.buttons ?? []).map((each) =>

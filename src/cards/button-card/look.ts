@@ -1,7 +1,8 @@
 import { lightColor, namedColor } from '@/entities/color';
 import { isActive } from '@/entities/active';
 import type { EntityState } from '@/home-assistant/entity';
-import { contrast, mixed } from '@/scene/color';
+import { contrast, isDarkGround, mixed, opacityOf, opaque } from '@/scene/color';
+import { inBothModes, inEachMode } from '@/scene/modes';
 import type { Color } from '@/scene/nodes';
 import type { CardContext, RawConfig } from '../card';
 import { isRecord } from '../fields';
@@ -37,13 +38,18 @@ export function lookOfButton(context: CardContext, config: RawConfig, entity: En
   const isTinted = ['card', 'label-card'].includes(String(config.color_type));
   const tint = isTinted && (chosen || (entity && isActive(entity))) ? color : undefined;
   const wanted = colorOf(card['background-color'] ?? card.background) ?? tint;
-  const opacity = wanted?.length === 9 ? parseInt(wanted.slice(7), 16) / 255 : 1;
-  const fill = wanted && opacity > 0 ? mixed(theme.card, wanted.slice(0, 7), opacity) : undefined;
+  const shows = wanted && inBothModes([wanted], (hex) => opacityOf(hex) > 0);
+  const fill = shows
+    ? inEachMode([theme.card, wanted], (ground, hex) => mixed(ground, opaque(hex), opacityOf(hex)))
+    : undefined;
 
-  const ground = fill ?? theme.card;
-  const strongest = contrast('#ffffff', ground) >= contrast('#000000', ground) ? '#ffffff' : '#000000';
   const legible = (least: number, ...colors: (Color | undefined)[]): Color =>
-    colors.find((each) => each?.length === 7 && contrast(each, ground) >= least) ?? strongest;
+    inEachMode(
+      [fill ?? theme.card, ...colors],
+      (ground, ...hexes) =>
+        hexes.find((hex) => hex?.length === 7 && contrast(hex, ground) >= least) ??
+        (isDarkGround(ground) ? '#ffffff' : '#000000'),
+    );
   const borderColor = /#\w+|\w+\(.*\)|\w+$/.exec(String(card.border).slice(0, 200))?.[0];
   return {
     fill,

@@ -1,7 +1,7 @@
 import { paletteColor } from '@/entities/palette';
 import { mixed } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
-import type { Theme } from '@/scene/theme';
+import { byMode, type Theme } from '@/scene/theme';
 import type { SourceType } from '@/snapshot/resources/energy';
 
 /** By the names of the frontend's `--energy-…-color` variables, for light and where it differs for dark. */
@@ -19,8 +19,8 @@ const COLORS = {
 
 export function energyColor(theme: Theme, name: keyof typeof COLORS, index: number = 0): Color {
   const [light, dark = light]: [Color, Color?] = COLORS[name];
-  const base = theme.variables[`energy-${name}-color`] ?? (theme.dark ? dark : light);
-  const shade = index === 0 ? base : mixed(base, theme.dark ? '#ffffff' : '#000000', 1 - 0.75 ** index);
+  const base = theme.variables[`energy-${name}-color`] ?? byMode(theme, light, dark);
+  const shade = index === 0 ? base : mixed(base, byMode(theme, '#000000', '#ffffff'), 1 - 0.75 ** index);
   return theme.variables[`energy-${name}-color-${index}`] ?? shade;
 }
 

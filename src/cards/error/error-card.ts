@@ -1,12 +1,13 @@
 import type { Translate } from '@/i18n/translator';
 import { getDotPath, isValiError } from '@/libraries/valibot';
 import { LimitError } from '@/limits';
+import { ModesDifferError } from '@/scene/modes';
 import type { Card, CardContext } from '../card';
 import { noticeCard } from '../parts/notice';
 
-/** A limit of the whole view is no fault of the card that met it, so it is thrown on. */
+/** What concerns the whole view is no fault of the card that met it, so it is thrown on. */
 export function errorCard(context: CardContext, error: unknown): Card {
-  if (error instanceof LimitError) throw error;
+  if (error instanceof LimitError || error instanceof ModesDifferError) throw error;
   const { t } = context.locale;
   const notice = {
     icon: 'alert-circle-outline',

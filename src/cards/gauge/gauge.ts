@@ -5,6 +5,7 @@ import { isNumeric, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
 import * as v from '@/libraries/valibot';
+import type { Color } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 import { defineCard, type CardKind } from '../card';
 import { entityField, flagField, listField, numberField, optional, rawField, textField } from '../fields';
@@ -57,11 +58,7 @@ export const gaugeCard: CardKind = defineCard(schema, (config, context) => {
   });
 });
 
-function levelsOf(
-  { segments, severity, min = 0, color }: GaugeConfig,
-  theme: Theme,
-  normal: string,
-): Level[] {
+function levelsOf({ segments, severity, min = 0, color }: GaugeConfig, theme: Theme, normal: Color): Level[] {
   const own = segments || severity ? undefined : namedColor(theme, color);
   if (own) return [{ from: min, color: own }];
   const listed = segments?.map((each) => ({ ...each, color: namedColor(theme, each.color) ?? normal })) ?? [

@@ -1,9 +1,10 @@
 import { namedColor } from '@/entities/color';
 import * as v from '@/libraries/valibot';
 import { contrast, faded } from '@/scene/color';
-import type { Color } from '@/scene/nodes';
+import { inBothModes, inEachMode } from '@/scene/modes';
+import type { Hex } from '@/scene/nodes';
 import { laidOver, LEAST_CONTRAST } from '@/scene/server-theme';
-import type { Theme } from '@/scene/theme';
+import { byMode } from '@/scene/theme';
 import type { Backdrop, Card, CardContext, CardKind, RawConfig } from '../card';
 import { listOf } from '../conditional/list-of';
 import { conditionsMet } from '../conditions';
@@ -53,7 +54,11 @@ export function sectionBackdrop(config: RawConfig, context: CardContext): Backdr
   const { background } = config;
   const { theme } = themedContext(config, context);
   const needsGround =
-    theme !== context.theme && contrast(theme.secondaryText, context.theme.background) < LEAST_CONTRAST;
+    theme !== context.theme &&
+    inBothModes(
+      [theme.secondaryText, context.theme.background],
+      (ink, ground) => contrast(ink, ground) < LEAST_CONTRAST,
+    );
   const shape = { radius: 16, padding: CARD_GAP };
   if (!background) return needsGround ? { ...shape, fill: theme.background } : undefined;
   const { color, opacity = 50 } = v.parse(backgroundSchema, isRecord(background) ? background : {});
@@ -61,11 +66,13 @@ export function sectionBackdrop(config: RawConfig, context: CardContext): Backdr
     namedColor(theme, color) ??
     theme.variables['ha-section-background-color'] ??
     theme.variables['secondary-background-color'] ??
-    (theme.dark ? '#282828' : '#e5e5e5');
+    byMode(theme, '#e5e5e5', '#282828');
   const ground = (needsGround ? theme : context.theme).background;
   const asked = faded(fill, opacity / 100);
-  const wash = hasBareText(config) ? thinned(asked, ground, theme) : asked;
-  return { ...shape, fill: needsGround ? laidOver(wash, ground) : wash };
+  const wash = hasBareText(config)
+    ? inEachMode([asked, ground, theme.text, theme.secondaryText], thinned)
+    : asked;
+  return { ...shape, fill: needsGround ? inEachMode([wash, ground], laidOver) : wash };
 }
 
 /** Whether words lie on the section itself, with no card beneath them. */
@@ -80,9 +87,9 @@ function hasBareText({ type, title, text_only, cards, card }: RawConfig): boolea
 }
 
 /** As much of the wash as leaves headings legible. They keep their colours, which the cards' text shares. */
-function thinned(wash: Color, ground: Color, { text, secondaryText }: Theme): Color {
-  const isLegible = (each: Color): boolean =>
-    [text, secondaryText].every((ink) => contrast(ink, laidOver(each, ground)) >= LEAST_CONTRAST);
+function thinned(wash: Hex, ground: Hex, ...inks: Hex[]): Hex {
+  const isLegible = (each: Hex): boolean =>
+    inks.every((ink) => contrast(ink, laidOver(each, ground)) >= LEAST_CONTRAST);
   return WASH_SHARES.map((share) => faded(wash, share)).find(isLegible) ?? faded(wash, 0);
 }
 

@@ -6,6 +6,7 @@ import { domainOf, textListAttribute, type EntityState } from '@/home-assistant/
 import { seriesColor } from '@/scene/chart/paint';
 import type { Segment } from '@/scene/chart/timeline';
 import { lightened } from '@/scene/lightness';
+import { inEachMode } from '@/scene/modes';
 import type { Color } from '@/scene/nodes';
 import type { History } from '@/snapshot/resources/history';
 import type { CardContext } from '../card';
@@ -27,7 +28,7 @@ function ownColor(context: CardContext, entity: EntityState, state: string): Col
     return paletteColor(theme, `state-${domain}-${state.toLowerCase().replace(/[^a-z0-9]+/g, '_')}`);
   }
   const [color, shades] = [stateColor(context, entity, state), lookUp(SHADES, `${domain}.${state}`)];
-  return color && shades ? lightened(color, shades) : color;
+  return color && shades ? inEachMode([color], (hex) => lightened(hex, shades)) : color;
 }
 
 /** An entity's states from `start` on. Time in which it was unavailable stays empty. */

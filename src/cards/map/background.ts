@@ -5,6 +5,7 @@ import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, rect, vector } from '@/scene/shapes';
 import { text } from '@/scene/text';
+import { isDark } from '@/scene/theme';
 import { serverConfig } from '@/snapshot/resources/server';
 import { mapTile } from '@/snapshot/resources/tile';
 import type { CardContext } from '../card';
@@ -33,7 +34,7 @@ export function mapBackground(
     below: [
       ...canvas(context, area),
       ...tiles,
-      ...(hasTiles && theme.dark ? [box(area, { fill: faded(theme.background, 0.62) })] : []),
+      ...(hasTiles && isDark(theme) ? [box(area, { fill: faded(theme.background, 0.62) })] : []),
     ],
     above: [
       ...(alwaysRuler || !hasTiles ? ruler(context, area, viewport) : []),

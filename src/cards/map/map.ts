@@ -1,7 +1,7 @@
 import * as v from '@/libraries/valibot';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { text } from '@/scene/text';
-import { darkTheme, lightTheme } from '@/scene/theme';
+import { darkTheme, isDark, lightTheme } from '@/scene/theme';
 import { serverConfig } from '@/snapshot/resources/server';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { flagField, numberField, textField } from '../fields';
@@ -64,9 +64,13 @@ export const mapCard: CardKind = defineCard(schema, (config, outer) => {
   };
 });
 
-function inMapTheme(context: CardContext, { theme_mode: mode, dark_mode: isDark }: MapConfig): CardContext {
-  const dark = isDark || mode === 'dark' || (mode !== 'light' && context.theme.dark);
-  return dark === context.theme.dark ? context : { ...context, theme: dark ? darkTheme : lightTheme };
+function inMapTheme(
+  context: CardContext,
+  { theme_mode: mode, dark_mode: isAlwaysDark }: MapConfig,
+): CardContext {
+  const dark = isAlwaysDark || mode === 'dark';
+  if (!dark && mode !== 'light') return context;
+  return dark === isDark(context.theme) ? context : { ...context, theme: dark ? darkTheme : lightTheme };
 }
 
 /** A widget cannot be panned, so trails are kept in view too, and zones if there is nothing else. */

@@ -1,10 +1,10 @@
 import { entityIcon } from '@/entities/icon';
 import { stateText } from '@/entities/state-text';
 import { contains, overlaps } from '@/scene/areas';
+import { inkOn } from '@/scene/chart/paint';
 import { pill, PILL_HEIGHT } from '@/scene/chart/pill';
-import { contrast } from '@/scene/color';
 import { icon } from '@/scene/icon';
-import type { Rect, SceneNode } from '@/scene/nodes';
+import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, inset, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { CardContext } from '../card';
@@ -125,9 +125,9 @@ function faceOf(context: CardContext, { entity, name, shows }: Subject): Face {
   };
 }
 
-function dot({ theme }: CardContext, area: Rect, fill: string, face: Face): SceneNode[] {
+function dot({ theme }: CardContext, area: Rect, fill: Color, face: Face): SceneNode[] {
   const inner = inset(area, 2);
-  const color = contrast(fill, '#ffffff') >= 4.5 ? '#ffffff' : '#000000';
+  const color = inkOn(fill);
   const style = { size: 12, minSize: 9, weight: 700, color, align: 'center' } as const;
   return [
     box(area, { fill: theme.card, border: theme.divider, radius: MARKER / 2 }),

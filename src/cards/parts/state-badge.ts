@@ -7,6 +7,7 @@ import { domainOf, type EntityState } from '@/home-assistant/entity';
 import type * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
+import { inEachMode } from '@/scene/modes';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 import type { CardContext } from '../card';
@@ -39,7 +40,9 @@ export function badgeColor(context: CardContext, entity: EntityState, choice: un
   }
   const ofAction = domain === 'climate' ? iconBadge(context, entity)?.color : undefined;
   const color = lightColor(entity) ?? ofAction ?? stateColor(context, entity);
-  return color && color !== paletteColor(theme, 'state-inactive') ? color : plain;
+  return inEachMode([color, paletteColor(theme, 'state-inactive')], (hex, inactive) =>
+    hex && hex !== inactive ? hex : plain,
+  );
 }
 
 /** An entity's picture or icon, as rows and glances show it. */

@@ -1,6 +1,7 @@
 import { lookUp } from '@/entities/lookup';
 import { domainOf, isEntityId } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { isDark } from '@/scene/theme';
 import type { CardContext } from '../card';
 import { optional, recordField, textField } from '../fields';
 import { pictureSourceOf, type PictureSource } from '../parts/picture';
@@ -71,6 +72,7 @@ function plainSource({ home, theme }: CardContext, config: ImageConfig): Picture
   const entityId =
     config.image_entity ?? (domainOf(config.entity ?? '') === 'image' ? config.entity : undefined);
   const entity = entityId ? home.state(entityId) : undefined;
-  const dark = theme.dark ? sourceAt(config.dark_mode_image) : undefined;
-  return dark ?? (entity && pictureSourceOf(entity)) ?? sourceAt(config.image);
+  const forDark = sourceAt(config.dark_mode_image);
+  if (forDark && isDark(theme)) return forDark;
+  return (entity && pictureSourceOf(entity)) ?? sourceAt(config.image);
 }

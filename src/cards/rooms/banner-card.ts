@@ -4,6 +4,7 @@ import { friendlyName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { opaque } from '@/scene/color';
 import { entitySymbol, type Cell } from '../adapters/cells';
 import { defineCard, type CardContext, type CardKind, type RawConfig } from '../card';
 import { formattedValue } from '../entities/custom/multiple-entity-format';
@@ -52,7 +53,7 @@ export const bannerCard: CardKind = orPlaceholder(
     return roomLayout(context, {
       title,
       icon: heading.find(isIcon),
-      ground: (cssColor(context.theme, config.background) ?? context.theme.primary).slice(0, 7),
+      ground: opaque(cssColor(context.theme, config.background) ?? context.theme.primary),
       control: link ? linkControl(context, link, title) : undefined,
       groups: [cells],
       across: config.row_size === 'auto' ? cells.length : (v.parse(numberField, config.row_size) ?? 3),

@@ -4,6 +4,7 @@ import { readEntity } from '@/entities/read';
 import { domainOf } from '@/home-assistant/entity';
 import { partition } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
+import { opaque } from '@/scene/color';
 import { entitySymbol, type Cell } from '../adapters/cells';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import { formattedValue } from '../entities/custom/multiple-entity-format';
@@ -49,10 +50,11 @@ export const minimalisticAreaCard: CardKind = unlessScripted(
     const entries = config.entities ?? inArea.map(({ id }) => ({ entity: id }));
     const title = config.title ?? inventory?.areas.find(({ id }) => id === config.area)?.name;
     const name = title ?? context.locale.t('action.dashboard');
+    const ground = cssColor(context.theme, config.background_color);
     return roomLayout(context, {
       title,
       icon: config.icon,
-      ground: cssColor(context.theme, config.background_color)?.slice(0, 7),
+      ground: ground && opaque(ground),
       control: spokenControl(context, config.tap_action, { name }),
       groups: partition(entries, isSensor).map((some) =>
         some.flatMap((each) => cellOf(context, config, each)),

@@ -2,6 +2,7 @@ import { namedColor } from '@/entities/color';
 import * as v from '@/libraries/valibot';
 import type { Thresholds } from '@/scene/chart/chart';
 import { parseColor } from '@/scene/color';
+import { inEachMode } from '@/scene/modes';
 import type { Color } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 import { listField, numberField, rawField } from '../fields';
@@ -22,7 +23,7 @@ export function cssColor(theme: Theme, config: unknown): Color | undefined {
 /** A line's colour, shaded if the card would hide it. One that is see-through is meant to be faint. */
 export function lineColor(theme: Theme, config: unknown): Color | undefined {
   const color = cssColor(theme, config);
-  return color?.length === 7 ? visibleColor(theme, color) : color;
+  return color && inEachMode([color], (hex) => (hex.length === 7 ? visibleColor(theme, hex) : hex));
 }
 
 const stop = v.preprocess(

@@ -1,3 +1,4 @@
+import { inBothModes } from '@/scene/modes';
 import type { BoxNode, SceneNode, Size } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 
@@ -12,6 +13,7 @@ export function mapSurfaces(
     if (node.kind === 'group')
       return [{ ...node, children: mapSurfaces(node.children, node, theme, change) }];
     const fillsGroup = node.width === size.width && node.height === size.height;
-    return node.kind === 'box' && fillsGroup && node.fill === theme.card ? change(node) : [node];
+    if (node.kind !== 'box' || !fillsGroup || !node.fill) return [node];
+    return inBothModes([node.fill, theme.card], (fill, card) => fill === card) ? change(node) : [node];
   });
 }

@@ -1,7 +1,8 @@
 import { stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
-import { contrast } from '@/scene/color';
+import { isDarkGround } from '@/scene/color';
 import { textWidth } from '@/scene/measure';
+import { inBothModes } from '@/scene/modes';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { box, group, inset, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -30,12 +31,15 @@ export function barBlock(context: CardContext, entity: EntityState, bar: Conditi
   const captionTop = colorOf ? BAR_HEIGHT + 4 : 0;
 
   function run(area: Rect, { condition = '', isNight }: Slot, fill: Color): SceneNode[] {
-    const isDark = contrast(fill, '#ffffff') > contrast(fill, '#000000');
+    const isDark = inBothModes([fill], isDarkGround);
     const label = condition && stateText(context, entity, condition);
     const content =
       !bar.preferIcons && textWidth(label, FONT) + 8 <= area.width
         ? text(area, label, { ...FONT, color: isDark ? '#ffffff' : '#000000', align: 'center' })
-        : weatherIcon(inset(area, 1, 3), condition, isNight, { ...context.theme, dark: isDark });
+        : weatherIcon(inset(area, 1, 3), condition, isNight, {
+            ...context.theme,
+            mode: isDark ? 'dark' : 'light',
+          });
     return [box({ ...area, width: area.width + 0.5 }, { fill }), ...(area.width >= 16 ? [content] : [])];
   }
 

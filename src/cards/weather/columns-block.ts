@@ -3,6 +3,7 @@ import { textWidth } from '@/scene/measure';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { columns, group, inset, whole } from '@/scene/shapes';
 import { text, type TextStyle } from '@/scene/text';
+import { byMode } from '@/scene/theme';
 import type { CardContext } from '../card';
 import { degrees } from './facts';
 import { weatherIcon } from './icons';
@@ -108,5 +109,5 @@ export function temperatureRows(
 
 /** A blue that can be read as text on the card. */
 export function rainColor({ theme }: CardContext): Color {
-  return theme.dark ? '#6cbcf8' : '#1670c0';
+  return byMode(theme, '#1670c0', '#6cbcf8');
 }

@@ -2,7 +2,7 @@ import { lookUp } from '@/entities/lookup';
 import { icon } from '@/scene/icon';
 import type { Color, Gradient, Rect, SceneNode, VectorPath } from '@/scene/nodes';
 import { centred, vector } from '@/scene/shapes';
-import type { Theme } from '@/scene/theme';
+import { byMode, type Theme } from '@/scene/theme';
 
 /** The side of the square on which every icon is drawn. */
 const GRID = 48;
@@ -17,20 +17,16 @@ interface Paints {
   air: Color;
 }
 
-const ON_LIGHT: Paints = {
-  cloud: ['#d3dfec', '#a7bacf'],
-  backCloud: ['#93a6bc', '#73879f'],
-  moon: ['#9db4f5', '#6c80dc'],
-  snow: '#5bb8ea',
-  air: '#7f9bb8',
-};
-const ON_DARK: Paints = {
-  cloud: ['#f6f9fc', '#c2cfde'],
-  backCloud: ['#94a5ba', '#687b93'],
-  moon: ['#fff3c2', '#f2d77e'],
-  snow: '#cdebff',
-  air: '#b4c7db',
-};
+function paintsOf(theme: Theme): Paints {
+  return {
+    cloud: [byMode(theme, '#d3dfec', '#f6f9fc'), byMode(theme, '#a7bacf', '#c2cfde')],
+    backCloud: [byMode(theme, '#93a6bc', '#94a5ba'), byMode(theme, '#73879f', '#687b93')],
+    moon: [byMode(theme, '#9db4f5', '#fff3c2'), byMode(theme, '#6c80dc', '#f2d77e')],
+    snow: byMode(theme, '#5bb8ea', '#cdebff'),
+    air: byMode(theme, '#7f9bb8', '#b4c7db'),
+  };
+}
+
 const SUN: Shades = ['#ffd84a', '#ffa318'];
 const RAIN = '#2f9bf4';
 
@@ -143,7 +139,7 @@ export function weatherIcon(
   const draw = lookUp(DRAWINGS, condition ?? '');
   if (draw)
     return {
-      ...vector(centred(area, side), draw(theme.dark ? ON_DARK : ON_LIGHT, isNight)),
+      ...vector(centred(area, side), draw(paintsOf(theme), isNight)),
       zoom: side / GRID,
     };
   return condition === 'exceptional'

@@ -3,7 +3,7 @@ import { entityName } from '@/entities/name';
 import { stateText } from '@/entities/state-text';
 import { numberAttribute, textAttribute } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
-import { contrast } from '@/scene/color';
+import { inkOn } from '@/scene/chart/paint';
 import type { Color } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 import type { CardKind } from '../card';
@@ -65,7 +65,6 @@ function backdropLook(
 ): { fill: Color; theme: Theme } {
   const fill =
     namedColor(theme, isNight ? backdrop.night : backdrop.day) ?? (isNight ? '#a55eea' : '#45aaf2');
-  const legible = contrast(fill, '#ffffff') >= 4.5 ? '#ffffff' : '#000000';
-  const text = namedColor(theme, backdrop.text) ?? legible;
-  return { fill, theme: { ...theme, dark: true, text, secondaryText: text } };
+  const text = namedColor(theme, backdrop.text) ?? inkOn(fill);
+  return { fill, theme: { ...theme, mode: 'dark', text, secondaryText: text } };
 }

@@ -1,4 +1,5 @@
 import { contrast, faded, mixed } from '../color';
+import { inEachMode } from '../modes';
 import type { Color, Gradient } from '../nodes';
 import type { Theme } from '../theme';
 import type { Position, Thresholds } from './chart';
@@ -55,5 +56,5 @@ function verticalGradient(from: number, to: number, stops: Gradient['stops']): G
 
 /** Black or white, whichever reads on the colour. */
 export function inkOn(ground: Color): Color {
-  return contrast(ground, '#ffffff') >= 4.5 ? '#ffffff' : '#000000';
+  return inEachMode([ground], (hex) => (contrast(hex, '#ffffff') >= 4.5 ? '#ffffff' : '#000000'));
 }

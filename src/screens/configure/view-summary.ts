@@ -13,7 +13,7 @@ export interface ViewSummary {
 export function summaryOf(config: WidgetConfig, size: Size): ViewSummary | undefined {
   const home = storedHome(config.accountId);
   const compose = (page: number): ReturnType<typeof composeWidget> =>
-    composeWidget(config, size, { dark: false, page, home });
+    composeWidget(config, size, { mode: 'light', page, home });
   const first = compose(1);
   const pages = Array.from({ length: first.pages }, (_, at) => (at === 0 ? first : compose(at + 1)));
   const cards = pages.flatMap(({ scene }) => cardsIn(scene.nodes));

@@ -1,6 +1,7 @@
-import { contrast } from '@/scene/color';
+import { contrast, opacityOf } from '@/scene/color';
 import { textWidth } from '@/scene/measure';
-import type { Rect, SceneNode } from '@/scene/nodes';
+import { inBothModes } from '@/scene/modes';
+import type { Color, Hex, Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, inset, rect } from '@/scene/shapes';
 import { LEAST_CONTRAST, laidOver } from '@/scene/server-theme';
 import type { Theme } from '@/scene/theme';
@@ -16,10 +17,10 @@ const ALIGNMENT = { left: 0, center: 0.5, right: 1 };
  * Solid plates for the words and icons that stand directly on a see-through ground. Any wallpaper may
  * lie behind it, so they are drawn unless the text could be read on black and on white alike.
  */
-export function platesBehind(nodes: SceneNode[], canvas: Rect, ground: string, theme: Theme): SceneNode[] {
-  const isLegibleOn = (wallpaper: string): boolean =>
-    contrast(theme.secondaryText, laidOver(ground, wallpaper)) >= LEAST_CONTRAST;
-  if (['#000000', '#ffffff'].every(isLegibleOn)) return [];
+export function platesBehind(nodes: SceneNode[], canvas: Rect, ground: Color, theme: Theme): SceneNode[] {
+  const isLegible = (ink: Hex, hex: Hex): boolean =>
+    ['#000000', '#ffffff'].every((wallpaper) => contrast(ink, laidOver(hex, wallpaper)) >= LEAST_CONTRAST);
+  if (inBothModes([theme.secondaryText, ground], isLegible)) return [];
 
   const shown = shownNodes(nodes, canvas);
   const solids = shown.filter(
@@ -41,8 +42,8 @@ export function platesBehind(nodes: SceneNode[], canvas: Rect, ground: string, t
 
 const middleOf = (area: Rect): number => area.y + area.height / 2;
 
-function isOpaque(fill: string | undefined): boolean {
-  return fill !== undefined && (fill.length === 7 || fill.endsWith('ff'));
+function isOpaque(fill: Color | undefined): boolean {
+  return fill !== undefined && inBothModes([fill], (hex) => opacityOf(hex) === 1);
 }
 
 function inkOf({ node, area }: Shown): Rect[] {

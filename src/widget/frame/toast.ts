@@ -1,3 +1,4 @@
+import { opaque } from '@/scene/color';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, inset, rect } from '@/scene/shapes';
 import { paragraph, wrap } from '@/scene/text';
@@ -9,7 +10,7 @@ const MOST_LINES = 3;
 export function drawToast(area: Rect, message: string, theme: Theme): SceneNode[] {
   const isTight = area.width < 200 || area.height < 60;
   const [size, lineHeight, side, top] = isTight ? [11, 14, 8, 5] : [13, 18, 14, 10];
-  const style = { size, color: theme.card.slice(0, 7) };
+  const style = { size, color: opaque(theme.card) };
   const lines = Math.max(1, Math.min(MOST_LINES, Math.floor((area.height - 2 * top) / lineHeight)));
   const height = wrap(message, style, area.width - 2 * side, lines).length * lineHeight + 2 * top;
   const bar = rect(area.x, area.y + area.height - height, area.width, height);

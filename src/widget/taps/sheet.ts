@@ -1,4 +1,5 @@
 import type { Surroundings } from '@/entities/surroundings';
+import { opaque } from '@/scene/color';
 import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
 import { box, centred, inset, tapArea, whole } from '@/scene/shapes';
 import type { AskTap, Tap } from '@/scene/tap';
@@ -41,7 +42,7 @@ export function drawSheet(
     tapArea(area, t(`action.${name}Spoken`, { question }), answer, 12),
   ];
   // The panel must hide what lies under it, also where the server's theme makes cards translucent.
-  const ground = theme.card.slice(0, 7);
+  const ground = opaque(theme.card);
   return [
     box(whole(canvas), { fill: SCRIM }),
     box(layout.panel, { fill: ground, ...(layout.cancel && { border: theme.divider, radius: 16 }) }),

@@ -1,5 +1,5 @@
 import type { WidgetTree } from '@/platform/widget-types';
-import type { Color, Rect } from '@/scene/nodes';
+import type { Hex, Rect } from '@/scene/nodes';
 import { rounded } from './areas';
 
 export type Props = WidgetTree['props'];
@@ -12,11 +12,11 @@ export function placeProps({ x, y, width, height }: Rect): Props {
   };
 }
 
-export function radiusProps({ width, height }: Rect, radius: number | undefined): Props {
-  const each = rounded(Math.min(radius ?? 0, width / 2, height / 2));
-  return each > 0
-    ? { borderRadius: { topLeft: each, topRight: each, bottomRight: each, bottomLeft: each } }
-    : {};
+export function shapeProps(area: Rect, radius: number | undefined): Props {
+  const props = placeProps(area);
+  const each = rounded(Math.min(radius ?? 0, area.width / 2, area.height / 2));
+  if (each > 0) props.borderRadius = { topLeft: each, topRight: each, bottomRight: each, bottomLeft: each };
+  return props;
 }
 
 export function allRound<T>(value: T): Record<string, T> {
@@ -24,7 +24,7 @@ export function allRound<T>(value: T): Record<string, T> {
 }
 
 /** `#aarrggbb`, as `Color.parseColor` reads it. */
-export function androidColor(color: Color): string {
+export function androidColor(color: Hex): string {
   return `#${color.slice(7) || 'ff'}${color.slice(1, 7)}`;
 }
 

@@ -1,5 +1,6 @@
 import { escaped } from '@/platform/tree-html/markup';
-import type { Color, Gradient, VectorNode, VectorPath } from '@/scene/nodes';
+import { hexIn, type Mode } from '@/scene/modes';
+import type { Color, Gradient, Hex, VectorNode, VectorPath } from '@/scene/nodes';
 import { rounded } from './areas';
 
 /** Android rounds an SVG's own size up to whole units before it fits the view, so the units are small. */
@@ -11,13 +12,16 @@ const PATH_DATA = /^\s*m[mlhvcsqtaze\d\s.,+-]+$/i;
 type Attributes = Record<string, string | number | undefined>;
 
 /** Undefined if no path can be drawn. */
-export function svgOf({ width, height, zoom = 1, paths }: VectorNode): string | undefined {
+export function svgOf(
+  { width, height, zoom = 1, paths }: VectorNode,
+  mode: Mode = 'light',
+): string | undefined {
   const gradients: string[] = [];
   function paint(name: 'fill' | 'stroke', value: Color | Gradient | undefined): Attributes {
-    if (typeof value === 'string') return colorAttributes(name, `${name}-opacity`, value);
     if (!value) return { [name]: 'none' };
+    if (!isGradient(value)) return colorAttributes(name, `${name}-opacity`, hexIn(mode, value));
     const id = `g${gradients.length}`;
-    gradients.push(gradientTag(id, value));
+    gradients.push(gradientTag(id, value, mode));
     return { [name]: `url(#${id})` };
   }
 
@@ -42,9 +46,13 @@ export function svgOf({ width, height, zoom = 1, paths }: VectorNode): string | 
   );
 }
 
+function isGradient(paint: VectorPath['fill']): paint is Gradient {
+  return typeof paint === 'object' && 'stops' in paint;
+}
+
 function isFinitePath({ d, fill, stroke, strokeWidth = 1, dash = [] }: VectorPath): boolean {
   const numbersOf = (paint: VectorPath['fill']): number[] =>
-    typeof paint === 'object'
+    isGradient(paint)
       ? [paint.from.x, paint.from.y, paint.to.x, paint.to.y, ...paint.stops.map((stop) => stop.offset)]
       : [];
   return (
@@ -62,16 +70,16 @@ function strokeAttributes({ strokeWidth, cap, dash }: VectorPath): Attributes {
   };
 }
 
-function gradientTag(id: string, { from, to, stops }: Gradient): string {
+function gradientTag(id: string, { from, to, stops }: Gradient, mode: Mode): string {
   const ends = { x1: rounded(from.x), y1: rounded(from.y), x2: rounded(to.x), y2: rounded(to.y) };
   const content = stops.map(({ offset, color }) =>
-    tag('stop', { offset, ...colorAttributes('stop-color', 'stop-opacity', color) }),
+    tag('stop', { offset, ...colorAttributes('stop-color', 'stop-opacity', hexIn(mode, color)) }),
   );
   return tag('linearGradient', { id, gradientUnits: 'userSpaceOnUse', ...ends }, content.join(''));
 }
 
 /** SVG 1.1, which Android's renderer follows, keeps the opacity apart from the colour. */
-function colorAttributes(colorName: string, opacityName: string, color: Color): Attributes {
+function colorAttributes(colorName: string, opacityName: string, color: Hex): Attributes {
   const opacity = color.length === 9 ? (parseInt(color.slice(7), 16) / 255).toFixed(3) : undefined;
   return { [colorName]: color.slice(0, 7), [opacityName]: opacity };
 }

@@ -2,7 +2,7 @@ import type { WidgetTree } from '@/platform/widget-types';
 import type { Rect, TapNode } from '@/scene/nodes';
 import type { Tap } from '@/scene/tap';
 import { contains, moved } from './areas';
-import { frame, placeProps, radiusProps } from './props';
+import { frame, shapeProps } from './props';
 
 export type ClickOf = (tap: Tap) => { clickAction: string; clickActionData: Record<string, unknown> };
 
@@ -22,16 +22,13 @@ interface Nest extends VisibleTap {
  */
 export function tapViews(taps: VisibleTap[], clickOf: ClickOf): WidgetTree[] {
   const outermost: Nest[] = [];
-  for (const tap of taps) insert(outermost, { ...tap, inside: [] });
+  for (const { node, area } of taps) insert(outermost, { node, area, inside: [] });
 
   const view = ({ node, area, inside }: Nest, left: number, top: number): WidgetTree =>
     frame(
-      {
-        ...placeProps(moved(area, -left, -top)),
-        ...radiusProps(area, node.radius),
-        ...clickOf(node.tap),
+      Object.assign(shapeProps(moved(area, -left, -top), node.radius), clickOf(node.tap), {
         accessibilityLabel: node.label,
-      },
+      }),
       inside.map((child) => view(child, area.x, area.y)),
     );
   return outermost.map((nest) => view(nest, 0, 0));

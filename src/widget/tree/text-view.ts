@@ -2,9 +2,9 @@ import { withWholeQuantities } from '@/i18n/bidi';
 import { widgetFonts, type FontFamily } from '@/platform/widget-fonts';
 import type { WidgetTree } from '@/platform/widget-types';
 import { glyphOf } from '@/scene/icon';
-import type { Color, FontWeight, IconNode, Rect, TextNode } from '@/scene/nodes';
+import type { FontWeight, IconNode, Rect, TextNode } from '@/scene/nodes';
 import { rounded } from './areas';
-import { androidColor, placeProps } from './props';
+import { placeProps } from './props';
 
 export const textFamilies: Record<FontWeight, FontFamily> = {
   400: 'Roboto_400Regular',
@@ -16,15 +16,14 @@ interface Line {
   text: string;
   family: FontFamily;
   size: number;
-  color: Color;
   align: TextNode['align'];
 }
 
 const SHARE_BEFORE = { left: 0, center: 0.5, right: 1 };
 
 export function textView(node: TextNode, area: Rect): WidgetTree {
-  const { size, color, align, weight } = node;
-  const line = { text: withWholeQuantities(node.text), family: textFamilies[weight], size, color, align };
+  const { size, align, weight } = node;
+  const line = { text: withWholeQuantities(node.text), family: textFamilies[weight], size, align };
   const view = lineView(line, area);
   // The weight is in the family. Naming it emboldens other scripts too, but before Android 9 turns 500 to bold.
   if (weight === 700) view.props.fontWeight = '700';
@@ -39,7 +38,6 @@ export function iconView(node: IconNode, area: Rect): WidgetTree {
     text: glyphOf(node),
     family: 'MaterialCommunityIcons',
     size,
-    color: node.color,
     align: 'center',
   };
   return lineView(line, area);
@@ -49,7 +47,7 @@ export function iconView(node: IconNode, area: Rect): WidgetTree {
  * The view is larger than the line's area, away from the edge that the line is aligned to. A `TextView` hides
  * a whole word that overruns by one pixel, and cuts off what a taller fallback font pushes below its bottom.
  */
-function lineView({ text, family, size, color, align }: Line, area: Rect): WidgetTree {
+function lineView({ text, family, size, align }: Line, area: Rect): WidgetTree {
   const { ascent, descent, top, bottom } = widgetFonts[family];
   const spareWidth = size + area.width / 4;
   const spareHeight = size / 2;
@@ -71,7 +69,6 @@ function lineView({ text, family, size, color, align }: Line, area: Rect): Widge
       fontFamily: family,
       fontSize: rounded(size),
       allowFontScaling: false,
-      color: androidColor(color),
       textAlign: align,
       maxLines: 1,
     },

@@ -1,10 +1,10 @@
 import { enforce } from '@/limits';
-import type { WidgetTree } from '@/platform/widget-types';
+import type { WidgetPicture, WidgetTree } from '@/platform/widget-types';
 import type { Rect, Scene, SceneNode } from '@/scene/nodes';
 import { whole } from '@/scene/shapes';
 import { intersection, isDrawable, moved, overlaps } from './areas';
-import { leafView } from './leaf-view';
-import { frame, placeProps, radiusProps } from './props';
+import { differsByMode, leafView, paintProps } from './leaf-view';
+import { frame, placeProps, shapeProps, type Props } from './props';
 import { tapViews, type ClickOf, type VisibleTap } from './tap-views';
 
 /** A frame that is being filled. Both rectangles are measured from the widget's top left. */
@@ -14,9 +14,18 @@ interface Layer {
   views: WidgetTree[];
 }
 
-/** The JSON for the library's Java. Only a group that clips becomes a view; the others add their offset. */
+/** For a scene in one mode. */
 export function toWidgetTree(scene: Scene, clickOf: ClickOf): WidgetTree {
+  return toWidgetPicture(scene, clickOf).light;
+}
+
+/**
+ * The JSON for the library's Java. Only a group that clips becomes a view; the others add their offset.
+ * There is a dark tree only if it differs, since Android encodes a picture for each.
+ */
+export function toWidgetPicture(scene: Scene, clickOf: ClickOf): WidgetPicture {
   const taps: VisibleTap[] = [];
+  const darkPaints = new Map<WidgetTree, Props | undefined>();
   let count = 0;
 
   function add(nodes: SceneNode[], left: number, top: number, layer: Layer, reach: Rect): void {
@@ -37,11 +46,12 @@ export function toWidgetTree(scene: Scene, clickOf: ClickOf): WidgetTree {
       } else if (node.kind === 'group') {
         const inner: Layer = { area, visible: intersection(area, layer.visible), views: [] };
         add(node.children, area.x, area.y, inner, intersection(area, reach));
-        const props = { ...placeProps(inLayer), ...radiusProps(area, node.clip), overflow: 'hidden' };
+        const props = { ...shapeProps(inLayer, node.clip), overflow: 'hidden' };
         if (inner.views.length > 0) layer.views.push(frame(props, inner.views));
       } else {
         const view = leafView(node, inLayer);
         if (view) layer.views.push(view);
+        if (view && differsByMode(node)) darkPaints.set(view, paintProps(node, 'dark'));
       }
     }
   }
@@ -49,5 +59,14 @@ export function toWidgetTree(scene: Scene, clickOf: ClickOf): WidgetTree {
   const root: Layer = { area: whole(scene), visible: whole(scene), views: [] };
   add(scene.nodes, 0, 0, root, root.area);
   const props = { ...placeProps(root.area), accessibilityLabel: scene.label };
-  return frame(props, [...root.views, ...tapViews(taps, clickOf)]);
+  const tapAreas = tapViews(taps, clickOf);
+  const inTheDark = (view: WidgetTree): WidgetTree => {
+    if (view.children?.length) return frame(view.props, view.children.map(inTheDark));
+    const paint = darkPaints.get(view);
+    return paint ? { type: view.type, props: { ...view.props, ...paint }, children: [] } : view;
+  };
+  return {
+    light: frame(props, [...root.views, ...tapAreas]),
+    dark: darkPaints.size > 0 ? frame(props, [...root.views.map(inTheDark), ...tapAreas]) : null,
+  };
 }

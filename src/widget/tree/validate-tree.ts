@@ -1,5 +1,5 @@
 import { tapAreasOf, type TapArea } from '@/platform/tree-html/tap-areas';
-import type { WidgetTree } from '@/platform/widget-types';
+import type { WidgetPicture, WidgetTree } from '@/platform/widget-types';
 import { textWidth } from '@/scene/measure';
 import { contains, overlaps } from './areas';
 import { nodeRules } from './node-rules';
@@ -21,19 +21,30 @@ export function validateTree(tree: WidgetTree): void {
 }
 
 /** Only the faults for which Android would draw nothing. It is cheap enough for every draw on a phone. */
-export function validateNodes(tree: WidgetTree): void {
+export function validatePicture({ light, dark }: WidgetPicture): void {
   const problems: string[] = [];
-  checkNode(tree, 'root', problems, false);
+  checkNode(light, 'root', problems, false);
+  if (dark) checkNode(dark, 'dark', problems, false, light);
   if (problems.length > 0) throw new InvalidTreeError(problems);
 }
 
-function checkNode(node: WidgetTree, path: string, problems: string[], measuresText: boolean): void {
+/** What the node shares with `checked` is passed over. */
+function checkNode(
+  node: WidgetTree,
+  path: string,
+  problems: string[],
+  measuresText: boolean,
+  checked?: WidgetTree,
+): void {
+  if (node === checked) return;
+  const known = node.type === checked?.type ? checked.props : undefined;
   const { type, props, children } = node;
   const report = (problem: string): void => void problems.push(`${type} at ${path} ${problem}`);
   const rule = nodeRules[type];
   if (!rule) return report('is not a known node');
   for (const name of rule.required) if (!(name in props)) report(`lacks ${name}`);
   for (const name in props) {
+    if (known && name in known && props[name] === known[name]) continue;
     const check = rule.checks[name];
     if (!check) report(`has the unknown property ${name}`);
     else if (!check(props[name])) report(`has a bad ${name}: ${JSON.stringify(props[name])?.slice(0, 200)}`);
@@ -43,7 +54,9 @@ function checkNode(node: WidgetTree, path: string, problems: string[], measuresT
     report(`is too narrow for "${String(props.text)}"`);
   if (type === 'FrameLayoutWidget' && !children) report('lacks its list of children');
   if (type !== 'FrameLayoutWidget' && children?.length) report('cannot have children');
-  children?.forEach((child, at) => checkNode(child, `${path}/${at}`, problems, measuresText));
+  children?.forEach((child, at) =>
+    checkNode(child, `${path}/${at}`, problems, measuresText, checked?.children?.[at]),
+  );
 }
 
 function wouldWrap({ text, fontFamily, fontSize, width }: WidgetTree['props']): boolean {

@@ -1,4 +1,5 @@
 import { contrast, faded } from '@/scene/color';
+import { inEachMode } from '@/scene/modes';
 import type { BoxNode, Color, Rect, TapNode } from '@/scene/nodes';
 import { box, centred, columns, tapArea } from '@/scene/shapes';
 import type { Button, ControlLook } from '../model';
@@ -30,7 +31,7 @@ export function valueBox(area: Rect, look: ControlLook, color: Color = look.colo
 /** For what stands on a `valueBox`. White, as in the frontend, unless that could not be read. */
 export function inkOn(look: ControlLook, color: Color = look.color, least: number = 2): Color {
   if (look.pending || look.disabled) return look.theme.text;
-  return contrast('#ffffff', color) >= least ? '#ffffff' : '#141414';
+  return inEachMode([color], (hex) => (contrast('#ffffff', hex) >= least ? '#ffffff' : '#141414'));
 }
 
 export function inkOf(look: ControlLook, { tap, atLimit }: Button): Color {

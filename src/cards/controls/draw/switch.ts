@@ -1,12 +1,12 @@
 import { namedColor } from '@/entities/color';
 import { faded } from '@/scene/color';
-import type { Rect, SceneNode } from '@/scene/nodes';
+import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, columns, rect } from '@/scene/shapes';
 import type { ControlLook, SwitchModel } from '../model';
 import { buttonFace } from './buttons';
 import { buttonTap, ground, inkOn, valueBox } from './style';
 
-function trackColor({ on }: SwitchModel, look: ControlLook): string {
+function trackColor({ on }: SwitchModel, look: ControlLook): Color {
   return on && !look.disabled ? faded(look.color, 0.2) : look.theme.control;
 }
 

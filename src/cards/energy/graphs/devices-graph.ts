@@ -2,6 +2,7 @@ import { max, sum } from '@/libraries/d3-array';
 import * as v from '@/libraries/valibot';
 import { drawPie } from '@/scene/chart/round-chart';
 import { textWidth } from '@/scene/measure';
+import { inEachMode } from '@/scene/modes';
 import type { Color } from '@/scene/nodes';
 import { laidOver } from '@/scene/server-theme';
 import { box, rect } from '@/scene/shapes';
@@ -64,7 +65,7 @@ export const devicesGraphCard: CardKind = defineEnergyCard(schema, (config, cont
   const shares = all.slice(0, config.max_devices || undefined);
   // What `max_devices` leaves out stays in the ring, so that its total and percentages are the home's.
   const unlisted = {
-    color: laidOver(theme.control, theme.card),
+    color: inEachMode([theme.control, theme.card], laidOver),
     value: sum(all.slice(shares.length), ({ value }) => value),
   };
   const largest = max(shares, ({ value }) => value) ?? 0;

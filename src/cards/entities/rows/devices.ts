@@ -3,6 +3,7 @@ import { isActive } from '@/entities/active';
 import { hasNoValue } from '@/entities/domains';
 import { stateText } from '@/entities/state-text';
 import { domainOf, supports, textListAttribute } from '@/home-assistant/entity';
+import type { Color } from '@/scene/nodes';
 import { amountSlider, amountSteppers } from '../../controls/amounts';
 import { choiceSelect } from '../../controls/choices';
 import { commandButtons } from '../../controls/commands';
@@ -103,7 +104,7 @@ function actionEnd(
   { s, entity, name }: Subject,
   config: EntityRowConfig,
   label: string,
-  color?: string,
+  color?: Color,
 ): RowContent {
   const action = { action: 'toggle', confirmation: config.confirmation };
   const control: Control | undefined = actionControl(s, action, entity.entityId, name);
