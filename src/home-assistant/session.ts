@@ -105,7 +105,7 @@ export function startSession(socket: Socket, version: string): Session {
   };
 }
 
-function checked<T>(command: Command, schema: v.Schema<T>, reply: unknown): T {
+export function checked<T>(command: Command, schema: v.Schema<T>, reply: unknown): T {
   const parsed = v.safeParse(schema, reply);
   if (parsed.success) return parsed.output;
   // The library's own message quotes the value, which may be private or very long.

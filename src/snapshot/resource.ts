@@ -1,5 +1,6 @@
 import type { Session } from '@/home-assistant/session';
 import type { Account } from '@/storage/accounts';
+import type { Makers } from './recipes';
 
 export interface FetchSource<T> {
   session: Session;
@@ -9,10 +10,15 @@ export interface FetchSource<T> {
   now: number;
 }
 
+/** How to make a resource, as data. */
+export type Recipe = { [Kind in keyof Makers]: [Kind, ...Parameters<Makers[Kind]>] }[keyof Makers];
+
 /** Something besides entities that a view needs from the server. Its value is stored as JSON. */
 export interface Resource<T> {
   /** Resources of one account with the same key are the same resource. */
   key: string;
+  /** Lets the next refresh ask for it without first resolving the card that reads it. */
+  recipe?: Recipe;
   /** Of the value's words. A value stored in another language is drawn until it can be replaced. */
   language?: string;
   /** How long a stored value is good. Without it, every refresh fetches again. */

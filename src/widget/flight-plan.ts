@@ -1,12 +1,10 @@
 import type { RawConfig } from '@/cards/card';
-import { createCardContext, type Deferral } from '@/cards/resolve-card';
-import { isEntityId } from '@/home-assistant/entity';
+import { type Deferral } from '@/cards/resolve-card';
 import type { Home } from '@/snapshot/home';
 import type { Needs } from '@/snapshot/open-home';
-import type { Resource } from '@/snapshot/resource';
+import type { Recipe, Resource } from '@/snapshot/resource';
 import { cacheOf } from '@/storage/account-cache';
 import type { WidgetConfig } from '@/storage/widget-configs';
-import type { ViewLayout } from './lay-out';
 
 export const PLANS = 'plan/';
 
@@ -18,17 +16,18 @@ export interface FlightPlan {
   /** With `allEntities`, only those that the server lacks. */
   entityIds: string[];
   allEntities: boolean;
-  /** A resource cannot be stored, since it goes by the clock. So these cards are resolved to name theirs. */
+  resources: { recipe: Recipe; keep: Resource<unknown>['keep'] }[];
+  /** These are resolved to name the resources that have no recipe, such as today's energy. */
   cards: RawConfig[];
   resourceKeys: string[];
 }
 
 export interface Planner {
-  /** Notes which card is the first to read each resource. */
+  /** Notes which card is the first to read each resource that has no recipe. */
   watching(defer: Deferral): Deferral;
   /** Call it once the cards are placed. */
   endLayout(): void;
-  /** Undefined if drawing has read a resource, which resolving no card would name. */
+  /** Undefined if drawing has read such a resource, which resolving no card would name. */
   plan(): FlightPlan | undefined;
 }
 
@@ -40,12 +39,12 @@ export function startPlan(home: Home, needs: Needs): Planner {
   const isForFirstFlight = (resource: Resource<unknown>): boolean =>
     !resource.late && (resource.keep !== 'server-version' || home.failure(resource) !== undefined);
 
-  /** Whether a resource has been read since the last call that a first flight may have to hold. */
+  /** Whether a resource has been read since the last call that a first flight cannot name by a recipe. */
   function hasAsked(): boolean {
     if (needs.resources.size === known) return false;
     const news = [...needs.resources.values()].slice(known);
     known = needs.resources.size;
-    return news.some(isForFirstFlight);
+    return news.some((resource) => !resource.recipe && isForFirstFlight(resource));
   }
   function settle(): void {
     const card = resolving.at(-1);
@@ -68,11 +67,13 @@ export function startPlan(home: Home, needs: Needs): Planner {
       if (hasAsked()) return undefined;
       const { allEntities } = needs;
       const listed = new Set(allEntities ? home.allStates().map(({ entityId }) => entityId) : []);
+      const resources = [...needs.resources.values()].filter(isForFirstFlight);
       return {
         entityIds: [...needs.entityIds].filter((entityId) => !listed.has(entityId)),
         allEntities,
+        resources: resources.flatMap(({ recipe, keep }) => (recipe ? { recipe, keep } : [])),
         cards: [...cards],
-        resourceKeys: [...needs.resources.values()].filter(isForFirstFlight).map(({ key }) => key),
+        resourceKeys: resources.map(({ key }) => key),
       };
     },
   };
@@ -86,20 +87,6 @@ export function storePlan(config: WidgetConfig, view: string, plan: FlightPlan |
   cacheOf(config.accountId).set(planKey(config, view), plan ?? null);
 }
 
-/** Adds the stored plan to the needs of the home that the view was laid out from. Undefined if there is none. */
-export function followPlan(
-  config: WidgetConfig,
-  layout: ViewLayout,
-  home: Home,
-  needs: Needs,
-): FlightPlan | undefined {
-  const plan = cacheOf(config.accountId).get<FlightPlan | null>(planKey(config, layout.view.key));
-  if (!plan || !layout.cardSetting) return undefined;
-  for (const entityId of plan.entityIds) if (isEntityId(entityId)) needs.entityIds.add(entityId);
-  needs.allEntities ||= plan.allEntities;
-  const context = createCardContext({ ...layout.cardSetting, home, now: Date.now() }, (card, resolve) =>
-    plan.cards.includes(card) ? resolve() : null,
-  );
-  for (const card of plan.cards) context.card(card);
-  return plan;
+export function readPlan(config: WidgetConfig, view: string): FlightPlan | undefined {
+  return cacheOf(config.accountId).get<FlightPlan | null>(planKey(config, view)) ?? undefined;
 }

@@ -36,10 +36,21 @@ export interface ViewLayout {
 
 export type NoLayout = 'unfetched' | 'missing' | 'empty';
 
-/**
- * Finds the view and cuts it into pages. A turned-to view that is gone gives way to the configured one.
- * `deferralFor` lets a view's cards be placed without resolving them all.
- */
+/** A turned-to view that is gone gives way to the configured one. */
+export function findShownView(
+  config: WidgetConfig,
+  s: Surroundings,
+  turnedTo: string | undefined,
+): { dashboard: Dashboard; configured: View | undefined; view: View } | NoLayout {
+  const dashboard = loadDashboard(s, config.dashboardPath);
+  if (typeof dashboard === 'string') return dashboard;
+  const configured = findView(dashboard.views, config.viewPath);
+  const view = (turnedTo === undefined ? undefined : findView(dashboard.views, turnedTo)) ?? configured;
+  if (!view) return config.viewPath === '' ? 'empty' : 'missing';
+  return { dashboard, configured, view };
+}
+
+/** Finds the view and cuts it into pages. `deferralFor` lets its cards be placed without resolving them all. */
 export function layOut(
   config: WidgetConfig,
   canvas: Size,
@@ -47,11 +58,9 @@ export function layOut(
   turnedTo: string | undefined,
   deferralFor?: (view: View) => Deferral,
 ): ViewLayout | NoLayout {
-  const dashboard = loadDashboard(s, config.dashboardPath);
-  if (typeof dashboard === 'string') return dashboard;
-  const configured = findView(dashboard.views, config.viewPath);
-  const view = (turnedTo === undefined ? undefined : findView(dashboard.views, turnedTo)) ?? configured;
-  if (!view) return config.viewPath === '' ? 'empty' : 'missing';
+  const found = findShownView(config, s, turnedTo);
+  if (typeof found === 'string') return found;
+  const { dashboard, configured, view } = found;
 
   const { appearance } = config;
   const tabs = appearance.showTabs ? dashboard.views.filter((each) => each.hasTab) : [];

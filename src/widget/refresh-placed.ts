@@ -1,6 +1,6 @@
 import type { PlacedWidget } from '@/platform/widget-types';
 import type { WidgetConfig } from '@/storage/widget-configs';
-import { drawAhead, redraw, warmUp } from './draw';
+import { drawAhead, layOutAhead, redraw, warmUp } from './draw';
 import { asLastReported } from './life/placements';
 import { placeOf } from './place';
 import { refreshWidget } from './refresh';
@@ -9,6 +9,7 @@ import { refreshWidget } from './refresh';
 export function refreshPlaced(config: WidgetConfig, widget: PlacedWidget): Promise<void> {
   const { view } = placeOf(widget.widgetId);
   return refreshWidget(config, asLastReported(widget), view, () => redraw(widget), {
+    onAsked: () => layOutAhead(config, widget),
     onWaiting: () => warmUp(config, widget),
     drawAhead: (answers) => placeOf(widget.widgetId).view === view && drawAhead(config, widget, answers),
   });

@@ -6,6 +6,7 @@ import { steadyNow } from '@/platform/steady-now';
 import type { Size } from '@/scene/nodes';
 import { fetchLateResources } from '@/snapshot/fetch-late';
 import { fetchSnapshot, type FirstAnswers } from '@/snapshot/fetch-snapshot';
+import type { Needs } from '@/snapshot/open-home';
 import { accounts, noteStatus } from '@/storage/accounts';
 import { StorageFullError } from '@/storage/store';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
@@ -19,13 +20,15 @@ import { markViewUpdated } from './view-updates';
 
 /** Connecting included. It leaves a task the time to draw the outcome. */
 const REFRESH_LIMIT_MS = 22_000;
-/** Lets the token be read and the socket be asked for, before this thread is busy. */
+/** Lets what is bound for the network leave, before this thread is busy. */
 const HEAD_START_MS = 2;
 /** A server that has not answered by then is far enough away for other work to cost nothing. */
 const IDLE_MS = 50;
 
 /** Ways to an earlier picture. */
 export interface Shortcuts {
+  /** The first flight has left. */
+  onAsked(): void;
   /** The server is taking its time. */
   onWaiting(): void;
   /** May draw before the rest of the view has been checked and stored. Says whether it did. */
@@ -72,22 +75,27 @@ async function fetchView(
   if (!account) return;
   const deadline = steadyNow() + REFRESH_LIMIT_MS;
   const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, deadline - steadyNow());
-  let waiting: ReturnType<typeof setTimeout> | undefined;
+  const timers: ReturnType<typeof setTimeout>[] = [];
+  const stopWaiting = (): void => timers.forEach((timer) => clearTimeout(timer));
+  function whileWaiting(needs: Needs | undefined, shortcut: 'onAsked' | 'onWaiting', ms: number): void {
+    // Working through every stored entity would outlast the wait.
+    if (shortcuts && !needs?.allEntities) timers.push(setTimeout(shortcuts[shortcut], ms));
+  }
   const foreseen = pause(HEAD_START_MS).then(() => {
     const needs = foresee(config, size, view);
-    // Drawing from every stored entity would outlast the wait.
-    if (shortcuts && !needs?.allEntities) waiting = setTimeout(shortcuts.onWaiting, IDLE_MS);
+    whileWaiting(needs, 'onWaiting', IDLE_MS);
     return needs;
   });
 
   let isDrawn = false;
   function onAnswers(answers: FirstAnswers): void {
-    clearTimeout(waiting);
+    stopWaiting();
     isDrawn = shortcuts?.drawAhead(answers) ?? false;
   }
 
   await withSession(account, async (session) => {
     const first = await foreseen;
+    whileWaiting(first, 'onAsked', HEAD_START_MS);
     const { result, needs, wasForeseen } = await inTime(
       fetchSnapshot(
         session,
@@ -96,12 +104,12 @@ async function fetchView(
         first && { needs: first, onAnswers },
       ),
     );
-    clearTimeout(waiting);
+    stopWaiting();
     const hasMoved = storeOutcome(config, result);
     if (!isDrawn || !wasForeseen || hasMoved) onChange();
     // Pictures that come too late do not make the view offline, and those that have come are drawn.
     if (await inTime(fetchLateResources(session, account, needs, onChange)).catch(() => true)) onChange();
-  }).finally(() => foreseen.then(() => clearTimeout(waiting)));
+  }).finally(() => foreseen.then(stopWaiting));
 }
 
 /** Says whether the view's cards may lie elsewhere than they did. */

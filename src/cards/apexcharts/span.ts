@@ -1,9 +1,9 @@
 import type { Surroundings } from '@/entities/surroundings';
 import { fromWallClock, startOfUnit, toWallClock } from '@/scene/chart/calendar';
-import { DAY, type SeriesRange } from '@/snapshot/resources/series/range';
+import { DAY, type ClosedRange } from '@/snapshot/resources/series/range';
 import type { ApexConfig } from './config';
 
-export type ApexSpan = Required<SeriesRange> & {
+export type ApexSpan = ClosedRange & {
   /** It moves with the clock, and is tied to no hour or day. */
   rolls: boolean;
 };

@@ -130,7 +130,11 @@ function sensorLines(
   if (oldest <= history.from + HOUR || domainOf(entity.entityId) !== 'sensor') return [recorded];
   const query = {
     // The server converts the past to an entity's new unit, and a kept series must not outlast that.
-    range: { name: `before-${range.name}-${plottedUnit(context, entity)}`, start: range.start - 2 * HOUR },
+    range: {
+      name: `before-${range.name}-${plottedUnit(context, entity)}`,
+      start: range.start - 2 * HOUR,
+      hours: range.hours && range.hours + 2,
+    },
     period: 'hour',
     types: ['mean', 'state'],
   } as const;

@@ -1,13 +1,13 @@
 import type { Surroundings } from '@/entities/surroundings';
 import { startOfUnit, type CalendarUnit } from '@/scene/chart/calendar';
-import { HOUR, type SeriesRange } from '@/snapshot/resources/series/range';
+import { HOUR, type ClosedRange } from '@/snapshot/resources/series/range';
 
 /** The present day, week, month or year on the user's clock, or one `shift` of them later. */
 export function calendarRange(
   { now, locale }: Surroundings,
   unit: CalendarUnit,
   shift: number = 0,
-): Required<SeriesRange> {
+): ClosedRange {
   return {
     name: `${unit}@${shift}`,
     start: startOfUnit(now, unit, locale.timeZone, shift),
@@ -16,7 +16,7 @@ export function calendarRange(
 }
 
 /** The day at which the frontend's energy date picker opens: today, but yesterday until today's first hour is over. */
-export function shownDay(s: Surroundings): Required<SeriesRange> {
+export function shownDay(s: Surroundings): ClosedRange {
   const today = calendarRange(s, 'day');
   return { ...(s.now < today.start + HOUR ? calendarRange(s, 'day', -1) : today), name: 'energy-day' };
 }

@@ -1,6 +1,6 @@
 import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
-import { DAY, isoTime, type SeriesRange } from './series/range';
+import { DAY, isoTime, type ClosedRange } from './series/range';
 
 export type Utility = 'electricity' | 'gas' | 'water';
 export type Supplier = 'grid' | 'solar' | 'battery';
@@ -179,7 +179,7 @@ const timedAmounts = v.record(v.string(), v.number());
 export function fossilEnergy(
   meterIds: string[],
   shareSensor: string,
-  range: Required<SeriesRange>,
+  range: ClosedRange,
 ): Resource<TimedAmounts> {
   const command = {
     type: 'energy/fossil_energy_consumption',

@@ -2,7 +2,7 @@ import * as v from '@/libraries/valibot';
 import type { FetchSource, Resource } from '../resource';
 import { batched, rowsFor } from './series/batch';
 import { attributeAt, columnsOf, rowsOf, type History, type HistoryRow } from './series/history-rows';
-import { floorTo, isoTime, MINUTE, type SeriesRange } from './series/range';
+import { asRolling, floorTo, isoTime, MINUTE, type SeriesRange } from './series/range';
 import { thinned } from './series/thin';
 
 export type { History } from './series/history-rows';
@@ -38,8 +38,10 @@ export function entityHistory(
   range: SeriesRange,
   attributes: string[] = [],
 ): Resource<History> {
+  const rolling = asRolling(range);
   return {
     key: ['history', entityId, range.name, ...attributes].join('/'),
+    recipe: rolling && ['history', entityId, rolling, attributes],
     fetch: (source) => fetchHistory(source, entityId, range, attributes),
   };
 }

@@ -41,9 +41,13 @@ const labels = v.optional(v.array(v.string()));
 
 const maybeText = v.mapped(v.nullish(v.string()), (value) => value?.trim() || undefined);
 
-function registry<Entry>(name: string, entry: v.Schema<Entry>): Resource<Entry[]> {
+function registry<Entry>(
+  name: 'device' | 'area' | 'floor' | 'label',
+  entry: v.Schema<Entry>,
+): Resource<Entry[]> {
   return {
     key: `registry/${name}`,
+    recipe: [name],
     fetch: ({ session }) => session.command({ type: `config/${name}_registry/list` }, v.array(entry)),
   };
 }
@@ -86,7 +90,7 @@ const LAST_DEVICE_CHANGE =
 
 /** The list is long and can only be fetched whole, so the server is first asked whether it has changed. */
 export const deviceRegistry: Resource<Device[]> = {
-  key: deviceList.key,
+  ...deviceList,
   fetch: async (source) =>
     source.previous && (await holdsLastChange(source)) ? source.previous : deviceList.fetch(source),
 };

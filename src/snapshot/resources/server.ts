@@ -1,3 +1,4 @@
+import { askConfig } from '@/home-assistant/readiness';
 import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
@@ -27,7 +28,8 @@ export type ServerConfig = v.InferOutput<typeof configReply>;
 
 export const serverConfig: Resource<ServerConfig> = {
   key: 'server-config',
-  fetch: ({ session }) => session.command({ type: 'get_config' }, configReply),
+  recipe: ['serverConfig'],
+  fetch: ({ session }) => askConfig(session, configReply),
 };
 
 const userReply = v.mapped(
@@ -37,5 +39,6 @@ const userReply = v.mapped(
 
 export const currentUser: Resource<v.InferOutput<typeof userReply>> = {
   key: 'user',
+  recipe: ['user'],
   fetch: ({ session }) => session.command({ type: 'auth/current_user' }, userReply),
 };

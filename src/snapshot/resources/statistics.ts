@@ -3,7 +3,7 @@ import * as v from '@/libraries/valibot';
 import type { FetchSource, Resource } from '../resource';
 import { batched, rowsFor } from './series/batch';
 import { recordedNumber } from './series/history-rows';
-import { DAY, HOUR, isoTime, MINUTE, type SeriesRange } from './series/range';
+import { asRolling, DAY, HOUR, isoTime, MINUTE, type SeriesRange } from './series/range';
 import { fetchMetadata } from './statistics-metadata';
 
 export const PERIODS = ['5minute', 'hour', 'day', 'week', 'month', 'year'] as const;
@@ -53,8 +53,10 @@ const STORED_DIGITS = 12;
 
 export function statistics(statisticId: string, query: StatisticsQuery): Resource<Statistics> {
   const { range, period, types, units = {} } = query;
+  const rolling = asRolling(range);
   return {
     key: ['statistics', statisticId, range.name, period, types.join(), ...Object.values(units)].join('/'),
+    recipe: rolling && ['statistics', statisticId, rolling, { period, types, units: query.units }],
     fetch: (source) => fetchStatistics(source, statisticId, query),
   };
 }

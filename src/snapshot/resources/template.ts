@@ -22,6 +22,7 @@ const outcome = v.union([
 export function templateRendering(template: string, variables: TemplateVariables = {}): Resource<Rendering> {
   return {
     key: `template/${JSON.stringify([template, variables])}`,
+    recipe: ['template', template, variables],
     followsStates: true,
     fetch: ({ session }) => render(session, template, variables),
   };

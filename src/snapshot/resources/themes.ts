@@ -31,6 +31,7 @@ export type ServerThemes = v.InferOutput<typeof themesReply>;
 /** The server sends all its themes or none, so they are not fetched at every refresh. */
 export const serverThemes: Resource<ServerThemes> = {
   key: 'themes',
+  recipe: ['themes'],
   keep: { ms: 30 * 60_000 },
   fetch: ({ session }) => session.command({ type: 'frontend/get_themes' }, themesReply),
 };

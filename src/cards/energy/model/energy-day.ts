@@ -3,7 +3,7 @@ import { sum } from '@/libraries/d3-array';
 import type { Bar } from '@/scene/chart/chart';
 import type { Resource } from '@/snapshot/resource';
 import type { EnergySetup, Meter, SourceType, Utility } from '@/snapshot/resources/energy';
-import type { SeriesRange } from '@/snapshot/resources/series/range';
+import type { ClosedRange } from '@/snapshot/resources/series/range';
 import { serverConfig } from '@/snapshot/resources/server';
 import { statistics, type StatisticsQuery } from '@/snapshot/resources/statistics';
 import { statisticMetadata } from '@/snapshot/resources/statistics-metadata';
@@ -13,7 +13,7 @@ import { statisticBars } from '../../series/statistic-buckets';
 /** One day of a server's energy statistics. Whatever is not fetched yet reads as empty, and is noted. */
 export interface EnergyDay {
   setup: EnergySetup;
-  range: Required<SeriesRange>;
+  range: ClosedRange;
   unit(utility: Utility): string;
   /** What a statistic counted in each hour that has been recorded, in its utility's unit. */
   hours(statisticId: string, utility?: Utility): Bar[];
@@ -48,11 +48,7 @@ export function netCost(day: EnergyDay, meters: Meter[]): number | undefined {
   return costs.length > 0 ? sum(costs) : undefined;
 }
 
-export function energyDay(
-  s: Surroundings,
-  setup: EnergySetup,
-  range: Required<SeriesRange> = shownDay(s),
-): EnergyDay {
+export function energyDay(s: Surroundings, setup: EnergySetup, range: ClosedRange = shownDay(s)): EnergyDay {
   const lacking: Resource<unknown>[] = [];
 
   function need<T>(resource: Resource<T>): T | undefined {

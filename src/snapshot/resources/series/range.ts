@@ -9,13 +9,28 @@ export interface SeriesRange {
   start: number;
   /** Exclusive. Without it the series runs up to the present. */
   end?: number;
+  /** Its length, if it always starts so long before the present. */
+  hours?: number;
 }
+
+export type ClosedRange = SeriesRange & { end: number };
+
+/** A range apart from the clock. */
+export type RollingRange = Required<Pick<SeriesRange, 'name' | 'hours'>>;
 
 /** Beyond any recording, and well within the dates that the server can read. */
 const LONGEST_HOURS = 50 * 366 * 24;
 
 export function lastHours(now: number, hours: number): SeriesRange {
-  return { name: `${hours}h`, start: now - Math.min(hours, LONGEST_HOURS) * HOUR };
+  return { name: `${hours}h`, start: now - Math.min(hours, LONGEST_HOURS) * HOUR, hours };
+}
+
+export function asRolling({ name, hours }: SeriesRange): RollingRange | undefined {
+  return hours === undefined ? undefined : { name, hours };
+}
+
+export function rolledTo(now: number, { name, hours }: RollingRange): SeriesRange {
+  return { ...lastHours(now, hours), name };
 }
 
 export function floorTo(time: number, step: number): number {
