@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { matchesScreen } from '@/cards/conditional/screen';
 import { columnWidths } from '@/cards/layout-card/tracks';
 import { markdownDocument } from '@/cards/markdown/document';
+import { readMarkdown } from '@/cards/markdown/read';
 import { pixelsIn } from '@/cards/parts/css-length';
 import { linkControl } from '@/cards/parts/link';
 import { parseAspectRatio } from '@/cards/picture/aspect-ratio';
@@ -102,7 +103,7 @@ const parsers = {
       ...[' colspan=', ' size=', ' start=', ' style="font-size:', '">', '\n\n', '\n|-|-|\n'],
     ],
     check(text) {
-      const { height, nodes } = markdownDocument(context, text)(200);
+      const { height, nodes } = markdownDocument(context, readMarkdown(text))(200);
       expect(height).toBeLessThan(1e7);
       for (const { x, y, width, size } of nodesOf(nodes, 'text'))
         if (!Number.isFinite(x + y + width + size)) expect.fail('A text has no place.');

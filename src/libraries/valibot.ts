@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 export type { InferInput, InferOutput, ObjectEntries } from 'valibot';
 export {
-  any, array, boolean, check, custom, fallback, forward, getDotPath, gtValue, isoDate, isValiError, literal, maxLength,
+  any, array, boolean, check, custom, fallback, forward, getDotPath, gtValue, isoDate, isValiError, lazy, literal, maxLength,
   maxValue, minValue, nonEmpty, nullable, nullish, optional, parse, picklist, pipe, rawTransform, regex, safeInteger,
   safeParse, startsWith, strictObject, strictTuple, string, summarize, toDate, toLowerCase, trim, tupleWithRest, union,
   unknown, url,

@@ -28,7 +28,7 @@ export async function fetchLateResources(
     // Another refresh may have replaced or evicted the value that a failure would keep.
     const present = cache.get<StoredResource>(key);
     const value = fetched.failure ? present?.value : fetched.value;
-    hasNews ||= value !== stored?.value || !fetched.failure !== !stored?.failure;
+    if (!resource.isDerived) hasNews ||= value !== stored?.value || !fetched.failure !== !stored?.failure;
     cache.set(key, { ...fetched, value });
   });
   const reporter = setInterval(() => {

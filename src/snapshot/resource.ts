@@ -25,6 +25,8 @@ export interface Resource<T> {
   keep?: 'server-version' | { ms: number };
   /** Fetched after the view is drawn, so that it delays nothing; a failure keeps the last value. */
   late?: boolean;
+  /** Worked out from what is drawn already, so its coming late calls for no new picture. */
+  isDerived?: boolean;
   /** No view can do without it, so a refusal with any other code fails the refresh and keeps the last value. */
   expectedRefusals?: string[];
   /** It changes along with entities, so it is fetched again while a tap's effects come in. */

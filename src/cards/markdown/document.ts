@@ -1,6 +1,5 @@
 import { lookUp } from '@/entities/lookup';
 import type { Surroundings } from '@/entities/surroundings';
-import { isTag, isText, type ChildNode, type Element } from '@/libraries/html';
 import { mixed } from '@/scene/color';
 import { isKnownIcon } from '@/scene/icon';
 import type { SceneNode } from '@/scene/nodes';
@@ -11,7 +10,7 @@ import { alertBlock, isAlertType } from '../parts/alert';
 import { layered, padded, stacked, type Block } from '../parts/block';
 import { BODY_LINE, textBlock } from '../parts/text-block';
 import { lineBlock, type Run } from './lines';
-import { readMarkdown } from './read';
+import { isTag, type Element, type Markup } from './markup';
 import { bodyStyle, styleInside, type Style } from './style';
 import { tableBlock } from './table';
 
@@ -32,17 +31,16 @@ const UNREADABLE = new Set(['script', 'style', 'svg', 'iframe', 'template', 'hea
 const LIST_INDENT = 32;
 const UNBOUNDED = 100_000;
 
-/** Markdown and the HTML in it, read once and laid out for any width. */
-export function markdownDocument(s: Surroundings, source: string): (width: number) => Block {
-  const children = readMarkdown(source);
+/** Markdown and the HTML in it, laid out for any width. */
+export function markdownDocument(s: Surroundings, root: Element): (width: number) => Block {
   const { theme } = s;
   const naturalWidths = new Map<Element, number>();
 
-  function flow(nodes: ChildNode[], style: Style, width: number): Block {
-    return joined(piecesOf(nodes, style, Math.max(1, width)));
+  function flow(container: Element, style: Style, width: number): Block {
+    return joined(piecesOf(container, style, Math.max(1, width)));
   }
 
-  function piecesOf(nodes: ChildNode[], blockStyle: Style, width: number): Piece[] {
+  function piecesOf(container: Element, blockStyle: Style, width: number): Piece[] {
     const pieces: Piece[] = [];
     let runs: Run[] = [];
     function endLines(): void {
@@ -50,41 +48,41 @@ export function markdownDocument(s: Surroundings, source: string): (width: numbe
       if (lines.height > 0) pieces.push({ ...lines, margin: 0 });
       runs = [];
     }
-    function visit(node: ChildNode, outer: Style): void {
-      if (isText(node)) runs.push({ text: readable(node.data, outer), style: outer });
+    function visit(node: Markup, parent: Element, outer: Style): void {
+      if (!isTag(node)) runs.push({ text: readable(node, outer), style: outer });
       if (!isTag(node) || UNREADABLE.has(node.name)) return;
       const style = styleInside(node, outer, theme);
       const margin = lookUp(MARGINS, node.name);
       if (margin === undefined) {
         runs.push(...ownRuns(node, style));
-        return node.children.forEach((child) => visit(child, style));
+        return node.children.forEach((child) => visit(child, node, style));
       }
       endLines();
-      const block = blockOf(node, style, width);
-      const isInnerList = /^[ou]l$/.test(node.name) && (node.parent as Element | null)?.name === 'li';
+      const block = blockOf(node, parent, style, width);
+      const isInnerList = /^[ou]l$/.test(node.name) && parent.name === 'li';
       if (block.height > 0)
         pieces.push({ ...block, margin: isInnerList ? 0 : Math.max(margin, block.margin ?? 0) });
     }
-    nodes.forEach((node) => visit(node, blockStyle));
+    container.children.forEach((node) => visit(node, container, blockStyle));
     endLines();
     return pieces;
   }
 
-  function blockOf(element: Element, style: Style, width: number): Block & Partial<Piece> {
-    const { name, children: inside, attribs } = element;
+  function blockOf(element: Element, parent: Element, style: Style, width: number): Block & Partial<Piece> {
+    const { name, attribs } = element;
     switch (name) {
       case 'hr':
         return { width, height: 1, nodes: [box(rect(0, 0, width, 1), { fill: theme.divider })] };
       case 'li': {
-        const pieces = piecesOf(inside, style, Math.max(1, width - LIST_INDENT));
-        return layered(padded(joined(pieces), { left: LIST_INDENT }), listMarker(element, style));
+        const pieces = piecesOf(element, style, Math.max(1, width - LIST_INDENT));
+        return layered(padded(joined(pieces), { left: LIST_INDENT }), listMarker(element, parent, style));
       }
       case 'blockquote': {
-        const quote = padded(flow(inside, style, width - 32), { left: 18, right: 14 });
+        const quote = padded(flow(element, style, width - 32), { left: 18, right: 14 });
         return layered(quote, [box(rect(0, 0, 4, quote.height), { fill: theme.divider })]);
       }
       case 'pre': {
-        const code = padded(flow(inside, style, width - 32), { top: 16, bottom: 16, left: 16, right: 16 });
+        const code = padded(flow(element, style, width - 32), { top: 16, bottom: 16, left: 16, right: 16 });
         return layered(code, [box(whole(code), { fill: mixed(theme.card, theme.text, 0.04), radius: 4 })]);
       }
       case 'ha-alert': {
@@ -93,14 +91,14 @@ export function markdownDocument(s: Surroundings, source: string): (width: numbe
         return alertBlock(theme, isAlertType(type) ? type : 'info', width, (room) =>
           stacked([
             { ...textBlock(attribs.title ?? '', { ...style, weight: 700 }, room), keepWithNext: true },
-            flow(inside, tight, room),
+            flow(element, tight, room),
           ]),
         );
       }
       case 'table':
         return table(element, { ...style, align: 'left' }, width);
       default: {
-        const pieces = piecesOf(inside, style, width);
+        const pieces = piecesOf(element, style, width);
         const block = joined(pieces);
         return { ...block, margin: pieces[0]?.margin, keepWithNext: /^h\d$/.test(name) };
       }
@@ -108,8 +106,7 @@ export function markdownDocument(s: Surroundings, source: string): (width: numbe
   }
 
   function table(element: Element, style: Style, width: number): Block {
-    const layOut = (cell: Element, room: number): Block =>
-      flow(cell.children, styleInside(cell, style, theme), room);
+    const layOut = (cell: Element, room: number): Block => flow(cell, styleInside(cell, style, theme), room);
     function naturalWidth(cell: Element): number {
       const natural = naturalWidths.get(cell) ?? widestLine(layOut(cell, UNBOUNDED));
       naturalWidths.set(cell, natural);
@@ -118,7 +115,7 @@ export function markdownDocument(s: Surroundings, source: string): (width: numbe
     return tableBlock(element, width, { layOut, naturalWidth, rule: mixed(theme.card, theme.text, 0.13) });
   }
 
-  return (width) => flow(children, bodyStyle(theme), width);
+  return (width) => flow(root, bodyStyle(theme), width);
 }
 
 function joined(pieces: Piece[]): Block {
@@ -145,11 +142,10 @@ function ownRuns({ name, attribs }: Element, style: Style): Run[] {
   }
 }
 
-function listMarker(item: Element, style: Style): SceneNode[] {
+function listMarker(item: Element, list: Element, style: Style): SceneNode[] {
   const area = rect(0, 0, LIST_INDENT - 6, BODY_LINE);
-  const list = item.parent as Element | null;
   if (item.children.some((child) => isTag(child) && child.name === 'input')) return [];
-  if (list?.name !== 'ol') return [box(centred({ ...area, x: 6 }, 5), { fill: style.color, radius: 2.5 })];
+  if (list.name !== 'ol') return [box(centred({ ...area, x: 6 }, 5), { fill: style.color, radius: 2.5 })];
   const number = (parseInt(list.attribs.start ?? '', 10) || 1) + list.children.filter(isTag).indexOf(item);
   return [text(area, `${number}.`, { ...style, minSize: 10, align: 'right' })];
 }

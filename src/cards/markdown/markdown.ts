@@ -13,6 +13,7 @@ import { asText, rendered } from '../parts/template';
 import { textBlock } from '../parts/text-block';
 import { actionKind } from '../parts/tile-controls';
 import { markdownDocument } from './document';
+import { keptMarkup } from './kept-markup';
 
 // Loose, since templates can read any key of the config.
 const schema = v.looseObject({
@@ -33,7 +34,10 @@ export const markdownCard: CardKind = defineCard(schema, (config, context) => {
   if (config.show_empty === false && !error && !source?.trim()) return null;
 
   const title = config.text_only ? undefined : config.title;
-  const content = source === undefined ? standIn(context, error) : markdownDocument(context, source);
+  const content =
+    source === undefined
+      ? standIn(context, error)
+      : markdownDocument(context, keptMarkup(context.home, config.content, source));
   const [side, bottom] = config.text_only ? [4, 2] : [CARD_INSET, CARD_INSET];
   const layOut = (width: number): Block =>
     stacked([

@@ -1,8 +1,9 @@
 import { Marked } from 'marked';
 import { lookUp } from '@/entities/lookup';
-import { DomHandler, Parser, type ChildNode } from '@/libraries/html';
+import { DomHandler, isTag, isText, Parser, type ChildNode } from '@/libraries/html';
 import { LIMITS } from '@/limits';
 import type { AlertType } from '../parts/alert';
+import type { Element, Markup } from './markup';
 
 const CALLOUTS: Record<string, AlertType> = {
   caution: 'error',
@@ -41,11 +42,18 @@ class ShallowHandler extends DomHandler {
 }
 
 /** Markdown and the HTML in it, within limits to the work that one template can cause. */
-export function readMarkdown(source: string): ChildNode[] {
+export function readMarkdown(source: string): Element {
   const bounded = source.slice(0, LIMITS.markdownCharacters).replace(DEEP_MARKS, '$1');
   const handler = new ShallowHandler();
   new Parser(handler, { recognizeSelfClosing: true }).end(markdown.parse(bounded, { async: false }));
-  return handler.root.children;
+  return { name: 'body', attribs: {}, children: markupOf(handler.root.children) };
+}
+
+function markupOf(nodes: ChildNode[]): Markup[] {
+  return nodes.flatMap((node): Markup[] => {
+    if (isText(node)) return [node.data];
+    return isTag(node) ? [{ name: node.name, attribs: node.attribs, children: markupOf(node.children) }] : [];
+  });
 }
 
 /** A quote that opens with a mark such as "[!TIP]" is an alert. */

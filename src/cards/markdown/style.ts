@@ -1,9 +1,9 @@
 import { namedColor } from '@/entities/color';
 import { lookUp } from '@/entities/lookup';
-import type { Element } from '@/libraries/html';
 import type { TextStyle } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 import { LINE_SPACING } from '../parts/text-block';
+import type { Element } from './markup';
 
 /** What an element hands down to the text inside it. */
 export interface Style extends TextStyle {

@@ -1,8 +1,8 @@
 import { sum } from '@/libraries/d3-array';
-import { isTag, type Element } from '@/libraries/html';
 import type { Color } from '@/scene/nodes';
 import { box, rect } from '@/scene/shapes';
 import { placed, stacked, type Block } from '../parts/block';
+import { isTag, type Element } from './markup';
 
 export interface TableDrawing {
   /** A cell's content at a width. */

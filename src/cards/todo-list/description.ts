@@ -1,15 +1,16 @@
-import type { ChildNode } from '@/libraries/html';
+import { isTag, type Markup } from '../markdown/markup';
 import { readMarkdown } from '../markdown/read';
 
 const MARKUP = /[*_`~[<&#]/;
 
-function wordsOf(node: ChildNode): string {
-  if (node.type === 'text') return node.data;
-  return node.type === 'tag' ? (node.name === 'br' ? ' ' : node.children.map(wordsOf).join('')) : '';
+function wordsOf(node: Markup): string {
+  if (!isTag(node)) return node;
+  if (node.name === 'script' || node.name === 'style') return '';
+  return node.name === 'br' ? ' ' : node.children.map(wordsOf).join('');
 }
 
 /** The words of a description, which is Markdown. Most have no markup, and need not load the parser. */
 export function descriptionText(description: string): string {
   if (!MARKUP.test(description)) return description;
-  return readMarkdown(description).map(wordsOf).join('').replace(/\s+/g, ' ').trim();
+  return wordsOf(readMarkdown(description)).replace(/\s+/g, ' ').trim();
 }

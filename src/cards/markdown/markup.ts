@@ -1,0 +1,12 @@
+/** Markdown or HTML once it has been read. Plain data, so that it can be stored. */
+export type Markup = string | Element;
+
+export interface Element {
+  name: string;
+  attribs: Record<string, string>;
+  children: Markup[];
+}
+
+export function isTag(node: Markup): node is Element {
+  return typeof node !== 'string';
+}
