@@ -4,6 +4,7 @@ export {
   clamp,
   compact,
   groupBy,
+  mapValues,
   meanBy,
   memoize,
   omit,

@@ -2,14 +2,23 @@ import type { Session } from '@/home-assistant/session';
 import * as v from '@/libraries/valibot';
 import type { FetchSource, Resource } from '../resource';
 import { batched, rowsFor } from './series/batch';
-import { recordedNumber } from './series/history-rows';
 import { asRolling, DAY, HOUR, isoTime, MINUTE, type SeriesRange } from './series/range';
+import {
+  extended,
+  NO_ROWS,
+  sliced,
+  within,
+  withoutEmpty,
+  type Columns,
+  type Row,
+  type StatisticType,
+} from './series/statistic-columns';
 import { fetchMetadata } from './statistics-metadata';
 
+export { STATISTIC_TYPES, type StatisticType } from './series/statistic-columns';
+
 export const PERIODS = ['5minute', 'hour', 'day', 'week', 'month', 'year'] as const;
-export const STATISTIC_TYPES = ['change', 'state', 'sum', 'min', 'max', 'mean'] as const;
 export type Period = (typeof PERIODS)[number];
-export type StatisticType = (typeof STATISTIC_TYPES)[number];
 
 export interface StatisticsQuery {
   range: SeriesRange;
@@ -20,14 +29,7 @@ export interface StatisticsQuery {
   units?: Record<string, string>;
 }
 
-/** A statistic in columns of equal length, oldest first. Periods without data have no row. */
-export interface Statistics {
-  /** Milliseconds since the epoch. */
-  starts: number[];
-  /** The length of each period in minutes. */
-  minutes: number[];
-  /** Only the types that have a value in some row. */
-  values: Partial<Record<StatisticType, (number | null)[]>>;
+export interface Statistics extends Columns {
   /** The unit that the values are in. */
   unit?: string;
   from: number;
@@ -35,8 +37,6 @@ export interface Statistics {
   until: number;
   fetchedWholeAt: number;
 }
-
-type Row = { start: number; end: number } & Partial<Record<StatisticType, unknown>>;
 
 const sentRows = v.custom<Row[]>(
   (rows) => Array.isArray(rows) && rows.every((row) => Number.isFinite(row?.start + row?.end)),
@@ -48,8 +48,6 @@ export const FIXED_LENGTHS: Partial<Record<Period, number>> = { '5minute': 5 * M
 const TRUSTED_FOR = DAY;
 /** A year of hours. */
 const MOST_ROWS = 8800;
-/** More than a sensor measures, and few enough to drop the noise of floating-point sums. */
-const STORED_DIGITS = 12;
 
 export function statistics(statisticId: string, query: StatisticsQuery): Resource<Statistics> {
   const { range, period, types, units = {} } = query;
@@ -70,28 +68,28 @@ async function fetchStatistics(
   const length = FIXED_LENGTHS[period];
   const from = length ? Math.ceil(range.start / length) * length : range.start;
   const end = range.end ?? Infinity;
-  const isInRange = (row: Row): boolean => row.end > from && row.start < end;
-
   const age = now - (previous?.fetchedWholeAt ?? 0);
   const trusted = previous && previous.from <= from && age >= 0 && age < TRUSTED_FOR ? previous : undefined;
-  const known = trusted ? rowsOf(trusted).filter(isInRange) : [];
+  const inRange = trusted ? within(trusted, from, end) : NO_ROWS;
   // The last period may have been unfinished, so it is asked for again.
-  const since = known.pop()?.start ?? from;
+  const since = inRange.starts.at(-1) ?? from;
+  const known = sliced(inRange, 0, -1);
+  const isResumed = trusted && known.starts.length > 0;
   const [metadata, fresh] = await Promise.all([
     fetchMetadata(session, statisticId),
     fetchRows(session, statisticId, query, since),
   ]);
   const unit = units?.[metadata?.unitClass ?? ''] ?? metadata?.unit;
   // The server converts the whole past to an entity's new unit, or may have forgotten the statistic.
-  if (known.length > 0 && (unit !== trusted?.unit || fresh[0]?.start !== since)) {
+  if (isResumed && (unit !== trusted.unit || fresh[0]?.start !== since)) {
     return fetchStatistics({ session, now, previous: undefined }, statisticId, query);
   }
   return {
-    ...columnsOf([...known, ...fresh.filter(isInRange)].slice(-MOST_ROWS), types),
+    ...withoutEmpty(sliced(within(extended(known, fresh, types), from, end), -MOST_ROWS)),
     unit,
     from,
     until: Math.min(now, end),
-    fetchedWholeAt: trusted && known.length > 0 ? trusted.fetchedWholeAt : now,
+    fetchedWholeAt: isResumed ? trusted.fetchedWholeAt : now,
   };
 }
 
@@ -111,26 +109,4 @@ async function fetchRows(
     units,
   };
   return rowsFor(statisticId, await batched(session, command, 'statistic_ids', statisticId, reply));
-}
-
-function rowsOf({ starts, minutes, values }: Statistics): Row[] {
-  const types = Object.keys(values) as StatisticType[];
-  return starts.map((start, at) => {
-    const row: Row = { start, end: start + (minutes[at] as number) * MINUTE };
-    for (const type of types) row[type] = values[type]?.[at];
-    return row;
-  });
-}
-
-function columnsOf(
-  rows: Row[],
-  types: readonly StatisticType[],
-): Pick<Statistics, 'starts' | 'minutes' | 'values'> {
-  const stored = (value: number | null): number | null => value && Number(value.toPrecision(STORED_DIGITS));
-  const columns = types.map((type) => [type, rows.map((row) => stored(recordedNumber(row[type])))] as const);
-  return {
-    starts: rows.map((row) => row.start),
-    minutes: rows.map((row) => (row.end - row.start) / MINUTE),
-    values: Object.fromEntries(columns.filter(([, column]) => column.some((value) => value !== null))),
-  };
 }
