@@ -108,14 +108,13 @@ const REFERENCES: Record<string, string> = {
   'state-inactive': 'grey',
   'state-unavailable': 'state-icon-unavailable',
   'state-icon-unavailable': 'disabled-text',
-  ...Object.fromEntries(
-    Object.entries(STATES_BY_COLOR).flatMap(([domain, colors]) =>
-      Object.entries(colors).flatMap(([color, states]) =>
-        states.map((state) => [`state-${domain}-${state}`, color]),
-      ),
-    ),
-  ),
 };
+
+function stateReference(name: string): string | undefined {
+  const [, domain = '', state = ''] = /^state-(\w+)-(.+)$/.exec(name) ?? [];
+  const colors = lookUp(STATES_BY_COLOR, domain) ?? {};
+  return Object.keys(colors).find((color) => colors[color]?.includes(state));
+}
 
 const FROM_THEME: Record<string, (theme: Theme) => Color> = {
   primary: (theme) => theme.primary,
@@ -136,11 +135,8 @@ const FROM_THEME: Record<string, (theme: Theme) => Color> = {
 export function paletteColor(theme: Theme<Hex>, name: string): Hex | undefined;
 export function paletteColor(theme: Theme, name: string): Color | undefined;
 export function paletteColor(theme: Theme, name: string): Color | undefined {
-  const reference = lookUp(REFERENCES, name);
-  return (
-    theme.variables[`${name}-color`] ??
-    lookUp(PALETTE, name) ??
-    lookUp(FROM_THEME, name)?.(theme) ??
-    (reference && paletteColor(theme, reference))
-  );
+  const own = theme.variables[`${name}-color`] ?? lookUp(PALETTE, name) ?? lookUp(FROM_THEME, name)?.(theme);
+  if (own !== undefined) return own;
+  const reference = lookUp(REFERENCES, name) ?? stateReference(name);
+  return reference && paletteColor(theme, reference);
 }

@@ -1,3 +1,3 @@
 // Each build writes the module itself: see tools/metro/glyph-parts.cjs.
 
-export function partFor(firstTwoLetters: string): Record<string, unknown> | undefined;
+export function partFor(name: string): Record<string, unknown> | undefined;

@@ -1,4 +1,4 @@
-import { attempt } from '@/libraries/es-toolkit';
+import { attempt, once } from '@/libraries/es-toolkit';
 import { readDevice } from '@/platform/device';
 import type { PlacedWidget, WidgetPicture } from '@/platform/widget-types';
 import { drawWidget } from '@/platform/widgets';
@@ -100,9 +100,10 @@ function storedPicture(widget: PlacedWidget): WidgetPicture {
 
 function send(widget: PlacedWidget, picture: WidgetPicture): void {
   // The bitmap is in pixels, so a change of display size makes another picture of the same tree.
-  const json = JSON.stringify([picture, readDevice().density]);
-  if (json === sentPictures.get(widget.widgetId)) return;
+  const json = once(() => JSON.stringify([picture, readDevice().density]));
+  const sent = sentPictures.get(widget.widgetId);
+  if (sent && sent === json()) return;
   validatePicture(picture);
   drawWidget(widget, picture);
-  sentPictures.set(widget.widgetId, json);
+  sentPictures.set(widget.widgetId, json());
 }

@@ -10,17 +10,23 @@ function write(name, text) {
   if (!existsSync(file) || readFileSync(file, 'utf8') !== text) writeFileSync(file, text);
 }
 
-/** Splits the icon font's 7,000 names by their first two letters, for `src/scene/glyphs.metro.ts`. */
+/** Parts by first letters would be largest just where most icons in use are. */
+function partOf(name) {
+  let hash = 0;
+  for (let at = 0; at < name.length; at += 1) hash = (hash * 31 + name.charCodeAt(at)) % 151;
+  return hash;
+}
+
+/** Splits the icon font's 7,000 names evenly, for `src/scene/glyphs.metro.ts`. */
 function writeGlyphParts() {
   const parts = new Map();
-  for (const [name, codePoint] of Object.entries(glyphs)) {
-    const start = name.slice(0, 2);
-    parts.set(start, Object.assign(parts.get(start) ?? {}, { [name]: codePoint }));
-  }
+  for (const [name, codePoint] of Object.entries(glyphs))
+    parts.set(partOf(name), Object.assign(parts.get(partOf(name)) ?? {}, { [name]: codePoint }));
   mkdirSync(FOLDER, { recursive: true });
-  for (const [start, part] of parts) write(`${start}.json`, JSON.stringify(part));
-  const cases = [...parts.keys()].map((start) => `case '${start}': return require('./${start}.json');`);
-  write('index.js', `exports.partFor = (start) => { switch (start) {\n${cases.join('\n')}\n} };\n`);
+  for (const [number, part] of parts) write(`${number}.json`, JSON.stringify(part));
+  const cases = [...parts.keys()].map((number) => `case ${number}: return require('./${number}.json');`);
+  const partFor = `(name) => { switch (partOf(name)) {\n${cases.join('\n')}\n} }`;
+  write('index.js', `${partOf}\nexports.partFor = ${partFor};\n`);
 }
 
 module.exports = { writeGlyphParts };
