@@ -12,8 +12,12 @@ export function isFresh(
 ): boolean {
   if (!keep || stored?.release !== release || stored.failure || stored.language !== language) return false;
   if (keep === 'server-version') return stored.serverVersion === session.version;
-  const age = Date.now() - stored.fetchedAt;
-  return age >= 0 && age < keep.ms;
+  return stored.fetchedAt <= Date.now() && Date.now() < goodUntil(keep, stored);
+}
+
+export function goodUntil(keep: Resource<unknown>['keep'], { fetchedAt }: StoredResource): number {
+  if (keep === 'server-version') return Infinity;
+  return keep && 'until' in keep ? Math.max(keep.until, fetchedAt) : fetchedAt + (keep?.ms ?? 0);
 }
 
 /** A refusal concerns one resource and is stored with it. A broken connection concerns the whole refresh. */
@@ -31,10 +35,11 @@ export async function fetchResource(
   };
   const previous = stored?.release === release ? stored.value : undefined;
   try {
-    return {
-      ...stamp,
-      value: await resource.fetch({ session, account, previous, now: stamp.fetchedAt }),
-    };
+    const value = await resource.fetch({ session, account, previous, now: stamp.fetchedAt });
+    // An unchanged value keeps its identity, which lets work that was derived from it be reused.
+    const isSame =
+      stored && (value === stored.value || JSON.stringify(value) === JSON.stringify(stored.value));
+    return { ...stamp, value: isSame ? stored.value : value };
   } catch (error) {
     const isExpected =
       error instanceof CommandError && (resource.expectedRefusals?.includes(error.code) ?? true);

@@ -119,7 +119,7 @@ async function fetchOnto<T>(
   async function request(resource: Resource<unknown>): Promise<void> {
     const key = snapshotKeys.resource(resource.key);
     const stored = known.get<StoredResource>(key);
-    fetched.set(key, reusing(stored, await fetchResource(resource, stored, session, account)));
+    fetched.set(key, await fetchResource(resource, stored, session, account));
   }
 
   function isFetched(needs: Needs): boolean {
@@ -150,10 +150,4 @@ async function fetchOnto<T>(
     fetched.forEach((value, key) => cache.set(key, value));
     return { result, needs, wasForeseen: flight === 0 };
   }
-}
-
-/** An unchanged value keeps its identity, which lets work that was derived from it be reused. */
-function reusing(stored: StoredResource | undefined, fetched: StoredResource): StoredResource {
-  const isSame = stored && JSON.stringify(stored.value) === JSON.stringify(fetched.value);
-  return isSame ? { ...fetched, value: stored.value } : fetched;
 }

@@ -22,7 +22,7 @@ export interface Resource<T> {
   /** Of the value's words. A value stored in another language is drawn until it can be replaced. */
   language?: string;
   /** How long a stored value is good. Without it, every refresh fetches again. */
-  keep?: 'server-version' | { ms: number };
+  keep?: 'server-version' | { ms: number } | { until: number };
   /** Fetched after the view is drawn, so that it delays nothing; a failure keeps the last value. */
   late?: boolean;
   /** Worked out from what is drawn already, so its coming late calls for no new picture. */

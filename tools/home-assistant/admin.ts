@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import WebSocket from 'ws';
 
 type Json = Record<string, unknown>;
@@ -20,6 +21,8 @@ export interface Admin {
   /** Replaces the state and all attributes, without telling the device behind the entity. */
   setState(entityId: string, state: string, attributes?: Json): Promise<void>;
   callService(domain: string, service: string, data?: Json): Promise<void>;
+  /** Hourly means of power in watts, oldest first. Resolves once the recorder has them. */
+  importWatts(entityId: string, hours: { start: number; mean: number }[]): Promise<void>;
   /** Creates the dashboard when it is missing. `urlPath` must contain a hyphen. */
   saveDashboard(urlPath: string, config: object): Promise<void>;
   close(): void;
@@ -91,6 +94,15 @@ export async function connectAdmin(url: string, token: string): Promise<Admin> {
     },
     async callService(domain, service, data = {}) {
       await command({ type: 'call_service', domain, service, service_data: data });
+    },
+    async importWatts(entityId, hours) {
+      const stats = hours.map(({ start, mean }) => ({ start: new Date(start), mean, min: mean, max: mean }));
+      const power = { unit_class: 'power', unit_of_measurement: 'W', mean_type: 1, has_sum: false };
+      const metadata = { ...power, statistic_id: entityId, source: 'recorder', name: null };
+      await command({ type: 'recorder/import_statistics', metadata, stats });
+      const last = { statistic_ids: [entityId], period: 'hour', start_time: stats.at(-1)?.start };
+      while (!(await command<Json>({ type: 'recorder/statistics_during_period', ...last }))[entityId])
+        await sleep(50);
     },
     async saveDashboard(urlPath, config) {
       const dashboards = await command<{ url_path: string }[]>({

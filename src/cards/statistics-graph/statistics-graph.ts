@@ -23,6 +23,7 @@ import { graphCard, standardHeight, titleHeader } from '../series/graph-card';
 import { graphAxis, graphOptions } from '../series/graph-options';
 import { statisticName } from '../series/statistic-name';
 import { CHART_TYPES, statisticSeries } from './statistic-series';
+import { untilNextPeriod } from './until-next-period';
 
 const schema = v.object({
   ...graphOptions.entries,
@@ -50,7 +51,8 @@ export const statisticsGraphCard: CardKind = defineCard(schema, (config, context
     const { unit, unitClass } = leading ?? {};
     const needsConverting =
       unit && unitClass && metadata[at]?.unitClass === unitClass && metadata[at].unit !== unit;
-    return statistics(entity, needsConverting ? { ...query, units: { [unitClass]: unit } } : query);
+    const resource = statistics(entity, needsConverting ? { ...query, units: { [unitClass]: unit } } : query);
+    return untilNextPeriod(home, entity, period, resource);
   });
 
   let colorsTaken = 0;

@@ -7,6 +7,7 @@ import {
   extended,
   NO_ROWS,
   sliced,
+  STATISTIC_TYPES,
   within,
   withoutEmpty,
   type Columns,
@@ -105,7 +106,8 @@ async function fetchRows(
     // The server includes the whole calendar period in which the end falls.
     end_time: range.end && isoTime(range.end - 1),
     period,
-    types,
+    // All by default, and a short command is sent uncompressed.
+    types: STATISTIC_TYPES.every((type) => types.includes(type)) ? undefined : types,
     units,
   };
   return rowsFor(statisticId, await batched(session, command, 'statistic_ids', statisticId, reply));

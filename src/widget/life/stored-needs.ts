@@ -1,4 +1,5 @@
 import type { Size } from '@/scene/nodes';
+import { goodUntil } from '@/snapshot/fetch-resource';
 import { snapshotKeys, type StoredResource } from '@/snapshot/keys';
 import type { Needs } from '@/snapshot/open-home';
 import type { Resource } from '@/snapshot/resource';
@@ -36,6 +37,5 @@ export function lacksData(config: WidgetConfig, size: Size): boolean {
 
 /** As is the value of a card that was hidden then. It is older than the footer says. */
 function wasPassedOver({ keep }: Resource<unknown>, stored: StoredResource, config: WidgetConfig): boolean {
-  if (keep === 'server-version') return false;
-  return stored.fetchedAt + (keep?.ms ?? 0) + LONGEST_REFRESH_MS < Date.parse(config.lastUpdated ?? '');
+  return goodUntil(keep, stored) + LONGEST_REFRESH_MS < Date.parse(config.lastUpdated ?? '');
 }
