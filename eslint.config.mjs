@@ -22,7 +22,7 @@ const LAYERS = [
 
 /** Each is imported through its file in `src/libraries`, which the bundle holds without what is unused. */
 const SHAKEN =
-  'valibot|d3-array|d3-scale|d3-shape|es-toolkit|domhandler|htmlparser2|home-assistant-js-websocket';
+  'valibot|d3-array|d3-scale|d3-shape|es-toolkit|domhandler|htmlparser2|make-plural.*|home-assistant-js-websocket';
 
 const TESTS = ['**/*.test.{ts,tsx}'];
 

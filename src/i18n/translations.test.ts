@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { languageNames } from './languages';
 import { NAMESPACES } from './locales';
 import { english } from './locales/en';
+import { pluralForm } from './plural-form';
 import { translatorFor } from './translator';
 
 const LOCALES = 'src/i18n/locales';
@@ -67,6 +68,14 @@ describe.each(Object.keys(languageNames))('%s:', (language) => {
     const found = faults(language, stringsOf(language), stringsOf('en'));
     if (found.length > 0) expect.fail(`${found.length} to mend in ${language}:\n${found.join('\n')}`);
     expect(translatorFor(language)('widget.refresh')).toBe(stringsOf(language).get('widget.refresh'));
+  });
+
+  test('chooses the plural forms that Intl does', () => {
+    const counts = [-1, 0.5, 1.5, 1e6, ...Array(125).keys()];
+    const rules = new Intl.PluralRules(language);
+    expect(counts.map((count) => pluralForm(language, count))).toEqual(
+      counts.map((count) => rules.select(count)),
+    );
   });
 });
 

@@ -1,9 +1,9 @@
-import { createInstance, type TFunction } from 'i18next';
+import type { TFunction } from 'i18next';
 import { remembered } from '@/remembered';
 import type { Language } from './languages';
 import { wordsOf } from './locales';
 import type { english } from './locales/en';
-import { providePluralRules } from './plural-rules';
+import { pluralForm } from './plural-form';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -11,12 +11,12 @@ declare module 'i18next' {
   }
 }
 
+/** Only i18next's types are used, which check keys and placeholders. It is slow to start without a JIT. */
 export type Translate = TFunction;
 
 const translators = new Map<string, Translate>();
 
 type Values = Record<string, unknown> & { count?: number; defaultValue?: string };
-type LookUp = (key: string, options: Values & { skipInterpolation: true }) => string;
 
 const PLACEHOLDER = /\{\{(\w+)\}\}/g;
 
@@ -35,27 +35,26 @@ export function translatorFor(language: Language, tag: string = language): Trans
   return remembered(translators, tag, () => createTranslator(language, digitsOf(language, tag)));
 }
 
-function startI18next(language: Language): LookUp {
-  const resources = { en: { translation: wordsOf('en') }, [language]: { translation: wordsOf(language) } };
-  const instance = createInstance({ lng: language, fallbackLng: 'en', initAsync: false, resources });
-  void instance.init();
-  return instance.t as LookUp;
+function sentenceIn(
+  words: object,
+  language: Language,
+  key: string,
+  count: number | undefined,
+): string | undefined {
+  const keys = count === undefined ? [key] : [`${key}_${pluralForm(language, count)}`, key];
+  return keys
+    .map((each) => each.split('.').reduce<unknown>(branchOf, words))
+    .find((found) => typeof found === 'string');
 }
 
-/**
- * i18next is slow to start and to ask without a JIT, and every card has several sentences. So it is asked
- * only to choose a plural form or a fallback, once for each, and never to fill a sentence in.
- */
 function createTranslator(language: Language, written: (value: unknown) => string): Translate {
   const words = wordsOf(language);
   const sentences = new Map<string, string>();
-  let choose: LookUp | undefined;
 
-  function lookUp(key: string, { count, defaultValue }: Values): string {
-    const plain = count === undefined && key.split('.').reduce<unknown>(branchOf, words);
-    if (typeof plain === 'string') return plain;
-    if (count !== undefined) providePluralRules();
-    return (choose ??= startI18next(language))(key, { count, defaultValue, skipInterpolation: true });
+  function lookUp(key: string, { count, defaultValue = key }: Values): string {
+    return (
+      sentenceIn(words, language, key, count) ?? sentenceIn(wordsOf('en'), 'en', key, count) ?? defaultValue
+    );
   }
   function translate(key: string, values?: Values): string {
     const id = values ? `${key} ${values.count} ${values.defaultValue}` : key;
