@@ -1,6 +1,6 @@
 import { textField } from '@/cards/fields';
 import * as v from '@/libraries/valibot';
-import { parseColor } from '@/scene/color';
+import { parseColor } from '@/scene/css-color';
 import { lightened } from '@/scene/lightness';
 import type { Mode } from '@/scene/modes';
 import { pairedTheme } from '@/scene/paired-theme';

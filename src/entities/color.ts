@@ -1,5 +1,6 @@
+import { colord } from 'colord';
 import { domainOf, textListAttribute, type EntityState } from '@/home-assistant/entity';
-import { parseColor } from '@/scene/color';
+import { parseColor } from '@/scene/css-color';
 import { TwoTone } from '@/scene/modes';
 import type { Color, Hex } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
@@ -104,8 +105,8 @@ function isRgb(value: unknown): value is number[] {
   return Array.isArray(value) && value.length === 3 && value.every(Number.isFinite);
 }
 
-function rgbColor(rgb: number[]): Hex | undefined {
-  return parseColor(`rgb(${rgb.map(Math.round).join(',')})`);
+function rgbColor([r = 0, g = 0, b = 0]: number[]): Hex {
+  return colord({ r, g, b }).toHex();
 }
 
 function firstColor(theme: Theme, names: string[]): Color | undefined {

@@ -1,17 +1,10 @@
 import { colord, extend } from 'colord';
 import a11y from 'colord/plugins/a11y';
-import mixing from 'colord/plugins/mix';
-import names from 'colord/plugins/names';
 import { inEachMode, twoTone } from './modes';
 import type { Color, Hex } from './nodes';
 
-extend([names, a11y, mixing]);
-
-/** A CSS colour as a scene colour. */
-export function parseColor(css: string): Hex | undefined {
-  const color = colord(css.trim());
-  return color.isValid() ? color.toHex() : undefined;
-}
+// The plug-ins that fewer views need are in `css-color.ts` and `mix.ts`.
+extend([a11y]);
 
 /** Multiplies the colour's opacity. */
 export function faded(color: Hex, opacity: number): Hex;
@@ -29,12 +22,6 @@ export function opaque(color: Color): Color {
 
 export function opacityOf(hex: Hex): number {
   return hex.length === 9 ? parseInt(hex.slice(7), 16) / 255 : 1;
-}
-
-export function mixed(from: Hex, to: Hex, share: number): Hex;
-export function mixed(from: Color, to: Color, share: number): Color;
-export function mixed(from: Color, to: Color, share: number): Color {
-  return inEachMode([from, to], (start, end) => colord(start).mix(end, share).toHex());
 }
 
 export function contrast(one: Hex, other: Hex): number {

@@ -1,6 +1,8 @@
 import { remembered } from '@/remembered';
+import common from './advances/common.json';
+import { isCommon } from './advances/common-letters';
+import { further } from './advances/further-letters';
 import type { FontWeight } from './nodes';
-import advances from './roboto-advances.json';
 
 export interface Font {
   size: number;
@@ -12,11 +14,7 @@ const asciiRuns = new Map<FontWeight, number[]>();
 
 /** Width in dp. Kerning, which nearly always narrows a line, is left out. */
 export function textWidth(content: string, { size, weight = 400 }: Font): number {
-  const ascii = remembered(
-    asciiRuns,
-    weight,
-    () => advances[weight].find(([first]) => first === SPACE) ?? [],
-  );
+  const ascii = remembered(asciiRuns, weight, () => common[weight].find(([first]) => first === SPACE) ?? []);
   let total = 0;
   // Every line is measured, and without a JIT an iterator or a call for each letter is most of the cost.
   for (let at = 0; at < content.length; at += 1) {
@@ -40,7 +38,7 @@ export function fittingStart(content: string, { size, weight = 400 }: Font, widt
 }
 
 function advance(code: number, weight: FontWeight): number {
-  for (const run of advances[weight]) {
+  for (const run of (isCommon(code) ? common : further)[weight]) {
     const offset = code - (run[0] as number);
     if (offset < 0) break;
     if (offset < run.length - 1) return run[offset + 1] as number;

@@ -1,5 +1,7 @@
 import { colord } from 'colord';
-import { contrast, mixed, parseColor } from './color';
+import { contrast } from './color';
+import { parseColor } from './css-color';
+import { mixed } from './mix';
 import type { Hex } from './nodes';
 import { darkTheme, lightTheme, type Theme } from './theme';
 

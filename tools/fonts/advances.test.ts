@@ -1,12 +1,13 @@
 import { openSync } from 'fontkit';
 import { expect, test } from 'vitest';
 import { widgetFonts } from '@/platform/widget-fonts';
-import stored from '@/scene/roboto-advances.json';
+import common from '@/scene/advances/common.json';
+import further from '@/scene/advances/further.json';
 import { readAdvances } from './advances';
 import { fontFiles } from './files';
 
 test('the stored advances are those of the installed fonts', () => {
-  expect(stored).toEqual(readAdvances());
+  expect({ common, further }).toEqual(readAdvances());
 });
 
 test.each(Object.entries(fontFiles))('the stored metrics of %s are those of its file', (family, file) => {

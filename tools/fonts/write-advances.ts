@@ -2,4 +2,5 @@
 import { writeFileSync } from 'node:fs';
 import { readAdvances } from './advances';
 
-writeFileSync('src/scene/roboto-advances.json', JSON.stringify(readAdvances()) + '\n');
+for (const [part, advances] of Object.entries(readAdvances()))
+  writeFileSync(`src/scene/advances/${part}.json`, JSON.stringify(advances) + '\n');

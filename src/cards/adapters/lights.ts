@@ -3,7 +3,7 @@ import { readEntity } from '@/entities/read';
 import { textListAttribute } from '@/home-assistant/entity';
 import { chunk, omit } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
-import { parseColor } from '@/scene/color';
+import { parseColor } from '@/scene/css-color';
 import { rect } from '@/scene/shapes';
 import { defineCard, type CardContext, type CardKind, type RawConfig } from '../card';
 import { choiceSelect } from '../controls/choices';

@@ -2,7 +2,7 @@ import { lightColor, namedColor } from '@/entities/color';
 import { isNumeric } from '@/entities/quantity';
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import { scaleLinear } from '@/libraries/d3';
-import { parseColor } from '@/scene/color';
+import { parseColor } from '@/scene/css-color';
 import { inEachMode } from '@/scene/modes';
 import type { Color } from '@/scene/nodes';
 import { byMode, type Theme } from '@/scene/theme';

@@ -1,7 +1,8 @@
 import { lightColor, namedColor } from '@/entities/color';
 import { isActive } from '@/entities/active';
 import type { EntityState } from '@/home-assistant/entity';
-import { contrast, isDarkGround, mixed, opacityOf, opaque } from '@/scene/color';
+import { contrast, isDarkGround, opacityOf, opaque } from '@/scene/color';
+import { mixed } from '@/scene/mix';
 import { inBothModes, inEachMode } from '@/scene/modes';
 import type { Color } from '@/scene/nodes';
 import type { CardContext, RawConfig } from '../card';

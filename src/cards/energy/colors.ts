@@ -1,5 +1,5 @@
 import { paletteColor } from '@/entities/palette';
-import { mixed } from '@/scene/color';
+import { mixed } from '@/scene/mix';
 import type { Color } from '@/scene/nodes';
 import { byMode, type Theme } from '@/scene/theme';
 import type { SourceType } from '@/snapshot/resources/energy';

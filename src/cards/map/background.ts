@@ -1,7 +1,8 @@
 import { numberText, quantity } from '@/entities/quantity';
 import { range } from '@/libraries/d3-array';
-import { faded, mixed } from '@/scene/color';
+import { faded } from '@/scene/color';
 import { textWidth } from '@/scene/measure';
+import { mixed } from '@/scene/mix';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, rect, vector } from '@/scene/shapes';
 import { text } from '@/scene/text';

@@ -1,7 +1,7 @@
 import { lookUp } from '@/entities/lookup';
 import type { Surroundings } from '@/entities/surroundings';
-import { mixed } from '@/scene/color';
 import { isKnownIcon } from '@/scene/icon';
+import { mixed } from '@/scene/mix';
 import type { SceneNode } from '@/scene/nodes';
 import { box, centred, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';

@@ -1,5 +1,6 @@
 import { remembered } from '@/remembered';
-import { contrast, mixed } from '@/scene/color';
+import { contrast } from '@/scene/color';
+import { mixed } from '@/scene/mix';
 import { inEachMode } from '@/scene/modes';
 import type { Color, Hex } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';

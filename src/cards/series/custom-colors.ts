@@ -1,7 +1,7 @@
 import { namedColor } from '@/entities/color';
 import * as v from '@/libraries/valibot';
 import type { Thresholds } from '@/scene/chart/chart';
-import { parseColor } from '@/scene/color';
+import { parseColor } from '@/scene/css-color';
 import { inEachMode } from '@/scene/modes';
 import type { Color } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';

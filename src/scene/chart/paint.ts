@@ -1,4 +1,5 @@
-import { contrast, faded, mixed } from '../color';
+import { contrast, faded } from '../color';
+import { mixed } from '../mix';
 import { inEachMode } from '../modes';
 import type { Color, Gradient } from '../nodes';
 import type { Theme } from '../theme';
