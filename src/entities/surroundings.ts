@@ -9,4 +9,6 @@ export interface Surroundings {
   theme: Theme;
   /** Milliseconds since the epoch. */
   now: number;
+  /** What is drawn is looked at only for its taps, so parts that read nothing may be left out. */
+  isRehearsal?: boolean;
 }

@@ -31,7 +31,7 @@ function drawAll(
   defer?: Deferral,
   onLaidOut?: () => void,
 ): Pick<Rehearsal, 'view' | 'showing'> | undefined {
-  const s = surroundingsOf(home);
+  const s = { ...surroundingsOf(home), isRehearsal: true };
   const canvas = canvasFor(size, config.appearance.scale);
   const layout = layOut(config, canvas, s, view, defer && (() => defer));
   if (typeof layout === 'string') return undefined;

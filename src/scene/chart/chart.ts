@@ -105,6 +105,8 @@ export interface Chart extends TimeSpan {
 }
 
 export interface ChartStyle {
+  /** Nobody will see it. */
+  isRehearsal?: boolean;
   theme: Theme;
   locale: Locale;
 }

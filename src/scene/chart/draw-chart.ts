@@ -21,7 +21,9 @@ const NOTE_LINE = 16;
 /** Lines, bands and bars over time, which runs to the right in every language. */
 export function drawChart(area: Rect, chart: Chart, style: ChartStyle): GroupNode {
   const hasRoom = Math.min(area.width, area.height) >= SMALLEST_PLOT && chart.end > chart.start;
-  return group(area, hasRoom ? chartNodes(area, chart, style) : [], { leftToRight: true });
+  return group(area, hasRoom && !style.isRehearsal ? chartNodes(area, chart, style) : [], {
+    leftToRight: true,
+  });
 }
 
 function chartNodes(size: Size, chart: Chart, style: ChartStyle): SceneNode[] {
