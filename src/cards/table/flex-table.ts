@@ -2,7 +2,6 @@ import { isNumeric } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
 import { collatorOf } from '@/i18n/format';
-import type { Locale } from '@/i18n/locale';
 import { range } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { defineCard, type CardContext, type CardKind } from '../card';
@@ -50,13 +49,13 @@ export const flexTableCard: CardKind = orPlaceholder(
     const isBeyondUs = columns.some((each, at) => (each.modify || each.tap_action) && matters(each, at));
     if (isBeyondUs || OTHER_SOURCES.some((key) => config[key])) throw new LeftToServer();
 
+    const collator = collatorOf(context.locale, { numeric: true });
     const rows = entitiesOf(context, config.entities)
       .flatMap((entity) => rowsOf(context, config, entity))
       .filter(({ cells }) => !config.strict || !cells.includes(undefined))
       .sort((one, other) =>
         order.reduce(
-          (found, { index, sign }) =>
-            found || sign * compare(context.locale, one.keys[index], other.keys[index]),
+          (found, { index, sign }) => found || sign * compare(collator, one.keys[index], other.keys[index]),
           0,
         ),
       );
@@ -114,8 +113,6 @@ function sortOrder({ sort_by = [], columns }: FlexConfig): { index: number; sign
   });
 }
 
-function compare(locale: Locale, one: string = '', other: string = ''): number {
-  return isNumeric(one) && isNumeric(other)
-    ? Number(one) - Number(other)
-    : collatorOf(locale, { numeric: true }).compare(one, other);
+function compare(collator: Intl.Collator, one: string = '', other: string = ''): number {
+  return isNumeric(one) && isNumeric(other) ? Number(one) - Number(other) : collator.compare(one, other);
 }

@@ -87,11 +87,11 @@ function deadline(item: TodoItem): number {
 /** By a card's `display_order`. */
 export function ordered<Item extends TodoItem>(items: Item[], order: string = '', locale: Locale): Item[] {
   const [key, direction] = order.split('_');
+  if (key !== 'alpha' && key !== 'duedate') return items;
   const collator = collatorOf(locale, { sensitivity: 'accent', numeric: true });
   const compare = (one: Item, other: Item): number =>
     key === 'alpha'
       ? collator.compare(one.summary ?? '', other.summary ?? '')
       : deadline(one) - deadline(other);
-  if (key !== 'alpha' && key !== 'duedate') return items;
   return [...items].sort((one, other) => (direction === 'desc' ? -1 : 1) * compare(one, other));
 }

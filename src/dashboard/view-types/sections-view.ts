@@ -4,6 +4,7 @@ import { isRecord, numberField } from '@/cards/fields';
 import { clamp, placeCells, rowTops } from '@/cards/grid/placement';
 import { isSpacer, section, sectionBackdrop, sectionCards } from '@/cards/grid/section';
 import { centredColumns } from '@/cards/layout-card/columns';
+import { LOWEST_WITH_BACKDROPS } from '@/cards/parts/page-room';
 import { stacked } from '@/cards/stack/arrangements';
 import { CARD_GAP, shifted } from '@/cards/stack/container';
 import { sumBy } from '@/libraries/es-toolkit';
@@ -16,8 +17,6 @@ const SECTION_GAP = 24;
 /** The frontend's least column with its gap. Counting by it gives a widget a browser's columns. */
 const COLUMN_PITCH = 352;
 const MOST_ROW_SPAN = 20;
-/** On a lower page their padding would shrink the cards. */
-const LOWEST_WITH_BACKDROPS = 120;
 
 interface ShownSection {
   config: RawConfig;
