@@ -63,6 +63,7 @@ function programOf({ prelude, modules, start }: MetroBundle): Program<MetroApp> 
     function initializeCore(): void {
       const { AbortController, AbortSignal } = load<typeof globalThis>(ABORT_CONTROLLER);
       Object.assign(global, { AbortController, AbortSignal, FormData: class {}, Headers: class {} });
+      evaluated.length = 0;
     }
 
     function runs(at: number, defined: { exports: unknown }): boolean {
