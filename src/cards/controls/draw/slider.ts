@@ -1,3 +1,4 @@
+import { sumBy } from '@/libraries/es-toolkit';
 import { faded } from '@/scene/color';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, group, rect, vector, whole } from '@/scene/shapes';
@@ -16,11 +17,14 @@ export function drawSlider(area: Rect, model: SliderModel, look: ControlLook): S
     return stepperRow(area, model.whenCramped.steppers, look);
   const bar = whole(area);
   const zones = tapZones(bar, stops.length);
-  const nodes = [
-    ...(model.gradient ? gradientBar(bar, model, model.gradient, look) : filledBar(bar, model, stops, look)),
-    ...zones.flatMap((zone, at) => buttonTap(zone, look, model.set(stops[at] as number))),
-  ];
-  return [group(area, nodes, { leftToRight: !!model.gradient })];
+  const drawn = model.gradient
+    ? gradientBar(bar, model, model.gradient, look)
+    : filledBar(bar, model, stops, look);
+  const taps = zones.flatMap((zone, at) => buttonTap(zone, look, model.set(stops[at] as number)));
+  const direction = { leftToRight: !!model.gradient };
+  // The zones' group holds their overhang, so that mirroring takes it to the other end.
+  const reach = { ...area, width: sumBy(zones, ({ width }) => width) };
+  return [group(area, drawn, direction), group(reach, taps, direction)];
 }
 
 function filledBar(bar: Rect, model: SliderModel, stops: number[], look: ControlLook): SceneNode[] {
