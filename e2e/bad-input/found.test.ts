@@ -57,6 +57,37 @@ test.each<[string, Trial, RegExp]>([
     ),
     /\{"a":1\}/,
   ],
+  [
+    'a colour slider beside a mirrored tile’s name keeps clear of it',
+    {
+      language: 'ar-EG',
+      view: {
+        sections: [
+          {
+            cards: [
+              {
+                type: 'tile',
+                entity: 'light.tv_strip',
+                features: [{ type: 'light-color-temp' }],
+                features_position: 'inline',
+              },
+            ],
+          },
+        ],
+      },
+    },
+    /TV strip/,
+  ],
+  [
+    'the demo names the option that it refuses',
+    alone({
+      type: 'statistic',
+      entity: 'sensor.outside_temperature',
+      stat_type: 'max',
+      period: { calendar: {} },
+    }),
+    /calendar\.period/,
+  ],
 ])('%s', async (_, trial, shown) => {
   expect(await bench.flawsOf(trial)).toEqual([]);
   expect(bench.phone.report(bench.widgetId).texts.join(' ')).toMatch(shown);

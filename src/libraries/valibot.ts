@@ -4,7 +4,7 @@ export type { InferInput, InferOutput, ObjectEntries } from 'valibot';
 export {
   any, array, boolean, check, custom, fallback, forward, getDotPath, gtValue, isoDate, isValiError, lazy, literal, maxLength,
   maxValue, minValue, nonEmpty, nullable, nullish, optional, parse, picklist, pipe, rawTransform, regex, safeInteger,
-  safeParse, startsWith, strictObject, strictTuple, string, summarize, toDate, toLowerCase, trim, tupleWithRest, union,
+  safeParse, startsWith, strictObject, strictTuple, string, toDate, toLowerCase, trim, tupleWithRest, union,
   unknown, url,
 } from 'valibot'; // prettier-ignore
 
