@@ -1,17 +1,13 @@
-import { attempt, once } from '@/libraries/es-toolkit';
+import { once } from '@/libraries/es-toolkit';
 import { readDevice } from '@/platform/device';
 import type { PlacedWidget, WidgetPicture } from '@/platform/widget-types';
 import { drawWidget } from '@/platform/widgets';
 import type { FirstAnswers } from '@/snapshot/fetch-snapshot';
 import { accounts } from '@/storage/accounts';
 import { removedWidgets, widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
-import { canvasFor } from './canvas';
-import { keptLayout } from './kept-layout';
 import { reportFault } from './life/faults';
 import { asLastReported, hasSize, readPlacements } from './life/placements';
 import { faultPicture, messagePicture, pictureOf } from './picture';
-import { placeOf } from './place';
-import { modeOf, storedHome, surroundingsOf } from './surroundings';
 import { validatePicture } from './tree/validate-tree';
 
 // In memory only: a new process cannot know whether Android finished the last one's drawing.
@@ -46,26 +42,8 @@ export function drawAhead(config: WidgetConfig, placed: PlacedWidget, answers: F
   }
 }
 
-/** Lays the stored view out, which the picture of a refresh can use unless the view has changed. */
-export function layOutAhead(config: WidgetConfig, placed: PlacedWidget): void {
-  // As above, for a fault.
-  attempt(() => {
-    const s = surroundingsOf(storedHome(config.accountId), modeOf(config));
-    const canvas = canvasFor(asLastReported(placed), config.appearance.scale);
-    keptLayout({ config, canvas, locale: s.locale }, s, placeOf(config.widgetId).view);
-  });
-}
-
-let isWarm = false;
-
-/** Evaluates the code that draws, which is most of the cost of a process's first picture. */
-export function warmUp(config: WidgetConfig, placed: PlacedWidget): void {
-  try {
-    if (!isWarm && sentPictures.size === 0) pictureOf(config, asLastReported(placed));
-  } catch {
-    // As above.
-  }
-  isWarm = true;
+export function hasDrawn(): boolean {
+  return sentPictures.size > 0;
 }
 
 /** Every placed widget, or those of one account. */

@@ -1,9 +1,10 @@
 import type { PlacedWidget } from '@/platform/widget-types';
 import type { WidgetConfig } from '@/storage/widget-configs';
-import { drawAhead, layOutAhead, redraw, warmUp } from './draw';
+import { drawAhead, redraw } from './draw';
 import { asLastReported } from './life/placements';
 import { placeOf } from './place';
 import { refreshWidget } from './refresh';
+import { layOutAhead, warmUp } from './warm-up';
 
 /** Refreshes a widget that is on the launcher, and draws whatever comes of it. */
 export function refreshPlaced(config: WidgetConfig, widget: PlacedWidget): Promise<void> {

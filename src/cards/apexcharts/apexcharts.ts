@@ -30,7 +30,7 @@ export const apexchartsCard: CardKind = (raw, context) => {
   const tracks = readTracks(context, config, span);
   const charted = tracks.filter(({ series: { show } }) => show.in_chart !== false && !show.hidden_by_default);
   const style = {
-    theme: context.theme,
+    ...context,
     locale: { ...context.locale, hour12: config.hours_12 ?? context.locale.hour12 },
   };
   const { chart, legend } = config.apex_config;
