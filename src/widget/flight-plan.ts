@@ -83,10 +83,15 @@ export function planKey({ widgetId }: WidgetConfig, view: string): string {
   return `${PLANS}${widgetId}/${view}`;
 }
 
+type StoredPlan = FlightPlan & Pick<WidgetConfig, 'dashboardPath'>;
+
 export function storePlan(config: WidgetConfig, view: string, plan: FlightPlan | undefined): void {
-  cacheOf(config.accountId).set(planKey(config, view), plan ?? null);
+  const stored: StoredPlan | null = plan ? { ...plan, dashboardPath: config.dashboardPath } : null;
+  cacheOf(config.accountId).set(planKey(config, view), stored);
 }
 
+/** The plan for a dashboard that the widget has left could fail every refresh, and so never be replaced. */
 export function readPlan(config: WidgetConfig, view: string): FlightPlan | undefined {
-  return cacheOf(config.accountId).get<FlightPlan | null>(planKey(config, view)) ?? undefined;
+  const stored = cacheOf(config.accountId).get<StoredPlan | null>(planKey(config, view));
+  return stored?.dashboardPath === config.dashboardPath ? stored : undefined;
 }
