@@ -10,7 +10,6 @@ import {
   FIXED_LENGTHS,
   PERIODS,
   STATISTIC_TYPES,
-  statistics,
   type Statistics,
   type StatisticsQuery,
 } from '@/snapshot/resources/statistics';
@@ -51,8 +50,11 @@ export const statisticsGraphCard: CardKind = defineCard(schema, (config, context
     const { unit, unitClass } = leading ?? {};
     const needsConverting =
       unit && unitClass && metadata[at]?.unitClass === unitClass && metadata[at].unit !== unit;
-    const resource = statistics(entity, needsConverting ? { ...query, units: { [unitClass]: unit } } : query);
-    return untilNextPeriod(home, entity, period, resource);
+    return untilNextPeriod(
+      home,
+      entity,
+      needsConverting ? { ...query, units: { [unitClass]: unit } } : query,
+    );
   });
 
   let colorsTaken = 0;

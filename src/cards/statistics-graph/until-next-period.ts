@@ -1,7 +1,13 @@
 import { textAttribute } from '@/home-assistant/entity';
 import type { Home } from '@/snapshot/home';
 import type { Resource } from '@/snapshot/resource';
-import { FIXED_LENGTHS, type Period, type Statistics } from '@/snapshot/resources/statistics';
+import {
+  FIXED_LENGTHS,
+  statistics,
+  unitOf,
+  type Statistics,
+  type StatisticsQuery,
+} from '@/snapshot/resources/statistics';
 import { statisticMetadata } from '@/snapshot/resources/statistics-metadata';
 
 /**
@@ -11,14 +17,17 @@ import { statisticMetadata } from '@/snapshot/resources/statistics-metadata';
 export function untilNextPeriod(
   home: Home,
   statisticId: string,
-  period: Period,
-  resource: Resource<Statistics>,
+  query: StatisticsQuery,
 ): Resource<Statistics> {
-  const [stored, entity, length] = [home.read(resource), home.state(statisticId), FIXED_LENGTHS[period]];
-  const lastStart = stored?.starts.at(-1);
+  const [resource, metadata] = [statistics(statisticId, query), statisticMetadata(statisticId)];
+  const [stored, described, entity] = [home.read(resource), home.read(metadata), home.state(statisticId)];
+  const [lastStart, length] = [stored?.starts.at(-1), FIXED_LENGTHS[query.period]];
   if (!stored || !entity || !length || !lastStart || lastStart + length > stored.until) return resource;
-  const metadata = statisticMetadata(statisticId);
-  if (home.read(metadata)?.unit !== textAttribute(entity, 'unit_of_measurement')) return resource;
+  // Another card may have fetched the metadata since, so the series is checked as well.
+  const isInPresentUnit =
+    described?.unit === textAttribute(entity, 'unit_of_measurement') &&
+    stored.unit === unitOf(query, described);
+  if (!isInPresentUnit) return resource;
   const keep = { until: lastStart + 2 * length };
   home.read({ ...metadata, keep });
   return { ...resource, keep };

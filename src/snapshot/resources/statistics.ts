@@ -14,7 +14,7 @@ import {
   type Row,
   type StatisticType,
 } from './series/statistic-columns';
-import { fetchMetadata } from './statistics-metadata';
+import { fetchMetadata, type StatisticMetadata } from './statistics-metadata';
 
 export { STATISTIC_TYPES, type StatisticType } from './series/statistic-columns';
 
@@ -60,12 +60,17 @@ export function statistics(statisticId: string, query: StatisticsQuery): Resourc
   };
 }
 
+/** The unit in which the server answers the query. */
+export function unitOf({ units }: StatisticsQuery, metadata?: StatisticMetadata | null): string | undefined {
+  return units?.[metadata?.unitClass ?? ''] ?? metadata?.unit;
+}
+
 async function fetchStatistics(
   { session, previous, now }: Omit<FetchSource<Statistics>, 'account'>,
   statisticId: string,
   query: StatisticsQuery,
 ): Promise<Statistics> {
-  const { range, period, types, units } = query;
+  const { range, period, types } = query;
   const length = FIXED_LENGTHS[period];
   const from = length ? Math.ceil(range.start / length) * length : range.start;
   const end = range.end ?? Infinity;
@@ -80,7 +85,7 @@ async function fetchStatistics(
     fetchMetadata(session, statisticId),
     fetchRows(session, statisticId, query, since),
   ]);
-  const unit = units?.[metadata?.unitClass ?? ''] ?? metadata?.unit;
+  const unit = unitOf(query, metadata);
   // The server converts the whole past to an entity's new unit, or may have forgotten the statistic.
   if (isResumed && (unit !== trusted.unit || fresh[0]?.start !== since)) {
     return fetchStatistics({ session, now, previous: undefined }, statisticId, query);
