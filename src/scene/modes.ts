@@ -14,6 +14,11 @@ export class TwoTone {
     readonly light: Hex,
     readonly dark: Hex,
   ) {}
+
+  /** d3 groups by this, so that marks of equal colour share a path. */
+  valueOf(): string {
+    return this.light + this.dark;
+  }
 }
 
 export function hexIn(mode: Mode, color: Color): Hex {

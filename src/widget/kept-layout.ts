@@ -25,7 +25,7 @@ interface Kept extends MeasuredLayout {
 const kept = { minute: 0, layouts: new Map<string, Kept>() };
 
 /**
- * Lays a view out by its stored measures. A tap is drawn several times in each theme, so the layout is kept
+ * Lays a view out by its stored measures. A tap is drawn several times, so the layout is kept
  * while all that it read stays the same, and only the cards that are drawn see the present.
  */
 export function keptLayout(

@@ -1,3 +1,4 @@
+import { groups } from '@/libraries/d3-array';
 import type { Color, VectorPath } from '../nodes';
 import { tenths, type Projection } from './line-paths';
 import { thresholdColor } from './paint';
@@ -20,11 +21,8 @@ const CORNER = 3;
 const THINNEST = 1;
 
 export function barPaths(layer: BarLayer, places: number, projection: Projection): VectorPath[] {
-  const outlines = new Map<Color, string>();
-  for (const shape of shapesOf(layer, places, projection)) {
-    outlines.set(shape.color, (outlines.get(shape.color) ?? '') + outline(shape));
-  }
-  return [...outlines].map(([fill, d]) => ({ d, fill }));
+  const byColor = groups(shapesOf(layer, places, projection), ({ color }) => color);
+  return byColor.map(([fill, shapes]) => ({ d: shapes.map(outline).join(''), fill }));
 }
 
 function shapesOf({ series, bars, place }: BarLayer, places: number, { x, y, height }: Projection): Shape[] {
