@@ -32,7 +32,7 @@ function importRules(layer) {
   // The demo home offers the client's kind of socket.
   const exception = layer === 'demo' ? '(?!home-assistant/socket$)' : '';
   const patterns = [
-    { regex: `^(${SHAKEN})$|^zod/`, message: 'Import it from @/libraries.' },
+    { regex: `^(${SHAKEN})$`, message: 'Import it from @/libraries.' },
     { regex: '^node:|^(\\.\\./)+(tools|e2e)/', message: 'A phone has neither Node nor the tools.' },
     { regex: `^(\\.\\./)+(${[...above, 'app'].join('|')})/`, message: 'Import another layer as @/….' },
     ...above.map((upper) => ({

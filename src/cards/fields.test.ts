@@ -18,3 +18,8 @@ test('an option that is left out is still changed, or refused', () => {
   expect(v.parse(v.object({ hours, show }), {})).toEqual({ hours: 24, show: {} });
   expect(v.parsed(v.object({ name: v.mapped(v.string(), (name) => name.length) }), {})).toBeUndefined();
 });
+
+test('a mapping keeps every key but the one that would replace its prototype', () => {
+  const given = JSON.parse('{"prototype": 1, "constructor": 2, "__proto__": {"polluted": 3}}');
+  expect(JSON.stringify(v.parse(recordField, given))).toBe('{"prototype":1,"constructor":2}');
+});

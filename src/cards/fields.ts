@@ -15,7 +15,7 @@ const numeric = v.union([v.number(), v.pipe(v.mapped(filledText, Number), v.numb
 export const textField = optional(scalarText);
 export const numberField = optional(numeric);
 export const flagField = optional(v.boolean());
-export const recordField = optional(v.record(v.string(), v.unknown()));
+export const recordField = optional(v.anyRecord);
 /** For values that a shared reader takes as they are: names, actions, conditions and nested cards. */
 export const rawField = v.optional(v.unknown());
 export const timeZoneField = optional(v.custom<string>(isTimeZone));

@@ -20,7 +20,7 @@ const ONE_TAP_DOMAINS = new Set(
   ),
 );
 
-const data = v.nullish(v.record(v.string(), v.unknown()));
+const data = v.nullish(v.anyRecord);
 const actionSchema = v.object({
   action: v.string(),
   entity: v.nullish(v.string()),

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 export type { InferInput, InferOutput, ObjectEntries } from 'valibot';
 export {
-  any, array, boolean, check, custom, fallback, forward, getDotPath, gtValue, isoDate, isValiError, lazy, literal, maxLength,
+  any, array, boolean, check, custom, fallback, forward, getDotPath, gtValue, isoDate, isValiError, lazy, literal, maxCodePoints,
   maxValue, minValue, nonEmpty, nullable, nullish, optional, parse, picklist, pipe, rawTransform, regex, safeInteger,
   safeParse, startsWith, strictObject, strictTuple, string, toDate, toLowerCase, trim, tupleWithRest, union,
   unknown, url,
@@ -44,6 +44,14 @@ export function record<Key extends v.GenericSchema<string>, Value extends Schema
 ): Schema<v.InferOutput<v.RecordSchema<Key, Value, undefined>>> {
   return unlessList(v.record(key, value));
 }
+
+/** Unlike `record`, it keeps keys such as `constructor`, which a script's variables may be named. */
+export const anyRecord: Schema<Record<string, unknown>> = v.pipe(
+  v.custom<Record<string, unknown>>(
+    (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
+  ),
+  v.transform(({ ['__proto__']: _unsafe, ...safe }) => safe),
+);
 
 export function number(): v.GenericSchema<number> {
   return finiteNumber;

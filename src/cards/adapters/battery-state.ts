@@ -15,7 +15,7 @@ import { entityList } from '../parts/entity-list';
 import { patternTest } from '../parts/pattern';
 import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 
-const filters = listField(v.record(v.string(), v.unknown()));
+const filters = listField(v.anyRecord);
 const sortLevel = v.union([
   v.mapped(v.string(), (by) => ({ by, desc: false })),
   v.object({ by: v.string(), desc: flagField }),

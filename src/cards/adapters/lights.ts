@@ -70,7 +70,7 @@ function lightControls(subject: Subject, config: LightConfig): (ControlModel | u
 const colorsSchema = v.object({
   entity: textField,
   hide_when_off: flagField,
-  colors: listField(v.record(v.string(), v.unknown())),
+  colors: listField(v.anyRecord),
 });
 
 const SWATCH = 44;

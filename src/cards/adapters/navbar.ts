@@ -12,7 +12,7 @@ import { actionKind } from '../parts/tile-controls';
 import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 import { cellGrid, type Cell } from './cells';
 
-const routesField = listField(v.record(v.string(), v.unknown()));
+const routesField = listField(v.anyRecord);
 const SIDE = 4;
 const MOST_ACROSS = 6;
 

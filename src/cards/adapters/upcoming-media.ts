@@ -28,7 +28,7 @@ const schema = v.looseObject({
   sort_ascending: flagField,
 });
 
-const itemsField = listField(v.record(v.string(), v.unknown()));
+const itemsField = listField(v.anyRecord);
 
 const LINES = ['title', 'line1', 'line2', 'line3'];
 const POSTER = rect(0, 0, 52, 78);

@@ -13,7 +13,7 @@ import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
 import { included, withoutExcluded } from './select';
 import { paged, sorted, sortField } from './sort';
 
-const filters = listField(v.record(v.string(), v.unknown()));
+const filters = listField(v.anyRecord);
 const schema = v.object({
   card: recordField,
   card_param: textField,

@@ -10,7 +10,7 @@ const schema = v.object({
   entity: textField,
   template: textField,
   default: textField,
-  states: v.record(v.string(), v.unknown()),
+  states: v.anyRecord,
 });
 
 export const stateSwitchCard: CardKind = defineCard(schema, (config, context) => {

@@ -7,7 +7,7 @@ type Options = Record<string, unknown>;
 
 const entries = v.record(
   v.string(),
-  v.nullable(v.object({ options: v.nullish(v.record(v.string(), v.record(v.string(), v.unknown()))) })),
+  v.nullable(v.object({ options: v.nullish(v.record(v.string(), v.anyRecord)) })),
 );
 
 /** What the owner has set for an entity in its own dialog, such as favourites and presets. */

@@ -9,7 +9,7 @@ import { renderedValue } from '../parts/template';
 import { placeholderCard } from '../placeholder/placeholder';
 
 const SUFFIX = /_template$/;
-const overridesField = listField(v.record(v.string(), v.unknown()));
+const overridesField = listField(v.anyRecord);
 
 /** The card reads a text in these as YAML. */
 const YAML_OPTIONS = ['entities', 'state_filter', 'cards'];

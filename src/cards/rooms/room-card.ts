@@ -15,7 +15,7 @@ import { column } from '../stack/arrangements';
 import { resolveAll } from '../stack/container';
 import { roomLayout } from './room-layout';
 
-const record = v.record(v.string(), v.unknown());
+const record = v.anyRecord;
 const records = listField(record);
 const entries = entityList(record);
 const valueSchema = v.object({ attribute: textField, unit: textField, format: textField });

@@ -2,7 +2,7 @@ import * as v from '@/libraries/valibot';
 import { defineCard, type CardKind } from '../card';
 import { placeholderCard } from '../placeholder/placeholder';
 
-export const wrapperSchema = v.object({ card: v.record(v.string(), v.unknown()) });
+export const wrapperSchema = v.object({ card: v.anyRecord });
 
 /** For wrappers that only add styling. */
 export const styleWrapper: CardKind = defineCard(wrapperSchema, ({ card }, context) => context.card(card));

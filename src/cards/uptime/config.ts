@@ -33,7 +33,7 @@ export const uptimeSchema = v.object({
       round: optional(v.pipe(v.number(), v.minValue(0))),
     }),
   ),
-  show: optional(v.record(v.string(), v.unknown())),
+  show: optional(v.anyRecord),
 });
 
 export type UptimeConfig = v.InferOutput<typeof uptimeSchema>;

@@ -39,7 +39,12 @@ export function accountSchema(
   return v.mapped(
     v.pipe(
       v.object({
-        name: v.pipe(v.string(), v.trim(), v.nonEmpty(nameError), v.maxLength(MAX_NAME_LENGTH, nameError)),
+        name: v.pipe(
+          v.string(),
+          v.trim(),
+          v.nonEmpty(nameError),
+          v.maxCodePoints(MAX_NAME_LENGTH, nameError),
+        ),
         address: v.pipe(
           v.mapped(v.string(), originsOf),
           v.check((origins) => origins.length > 0, t('app.account.errors.address')),

@@ -2,7 +2,7 @@ import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 import { checkConfigSize } from './config-size';
 
-const anyRecord = v.record(v.string(), v.unknown());
+const anyRecord = v.anyRecord;
 
 /** A stored dashboard's config. The server refuses with `config_not_found` if none was ever saved. */
 export function dashboardConfig(urlPath: string): Resource<Record<string, unknown>> {

@@ -4,7 +4,7 @@ import type { Resource } from '../resource';
 /** Longer values are pictures and style sheets, which make up most of a theme's size. */
 const LONGEST_VALUE = 120;
 
-const variables = v.mapped(v.record(v.string(), v.unknown()), (all): Record<string, string> =>
+const variables = v.mapped(v.anyRecord, (all): Record<string, string> =>
   Object.fromEntries(
     Object.entries(all).flatMap(([name, value]) =>
       typeof value === 'string' && value.length <= LONGEST_VALUE ? [[name, value]] : [],
@@ -17,7 +17,7 @@ const modes = v.fallback(v.object({ light: v.optional(variables), dark: v.option
 const themesReply = v.object({
   themes: v.record(
     v.string(),
-    v.mapped(v.record(v.string(), v.unknown()), (theme) => ({
+    v.mapped(v.anyRecord, (theme) => ({
       shared: v.parse(variables, theme),
       ...v.parse(modes, theme.modes),
     })),

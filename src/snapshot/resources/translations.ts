@@ -8,7 +8,7 @@ export type PresentationCategory = 'entity_component' | 'entity';
 /** Keyed by what follows `component.<integration>.<category>.`, such as `_.state.on`. */
 export type Translations = Record<string, string>;
 
-const reply = v.object({ resources: v.record(v.string(), v.unknown()) });
+const reply = v.object({ resources: v.anyRecord });
 
 /** The server splits two of our languages, and answers in English for a code that it lacks. */
 export function serverLanguage({ language, tag }: Locale): string {
