@@ -64,6 +64,7 @@ test.each([
   ['http://192.0.2.4:8123', true],
   ['http://127.0.0.1.example.org', true],
   ['http://localhost.example.org', true],
+  ['http://localhost:8123@example.org', true],
   ['http://127.0.0.1:8123', false],
   ['http://localhost:8123', false],
   ['http://[::1]:8123', false],

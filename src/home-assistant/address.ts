@@ -37,8 +37,9 @@ export function originOf(url: string): string | undefined {
   }
 }
 
-/** Whether a token sent to this origin would cross a network unencrypted. */
+const PRIVATE_ORIGIN = /^(https:|http:\/\/(localhost|127(\.\d+){3}|\[::1\])(:\d+)?$)/;
+
+/** Whether a token sent to this origin, as `originOf` writes it, would cross a network unencrypted. */
 export function travelsInClear(baseUrl: string): boolean {
-  const { protocol, hostname } = new URL(baseUrl);
-  return protocol === 'http:' && !/^(localhost|127(\.\d+){3}|\[::1\])$/.test(hostname);
+  return !PRIVATE_ORIGIN.test(baseUrl);
 }
