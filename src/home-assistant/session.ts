@@ -84,10 +84,10 @@ export function startSession(socket: Socket, version: string): Session {
     async firstEvent(command, event) {
       const first = (): Promise<unknown> =>
         new Promise((resolve, reject) => {
-          let heard = false;
+          let heard = 0;
           const listening = listen(command, (received) => {
-            if (!heard) listening.then((stop) => stop(), reject);
-            heard = true;
+            // Most sockets close before a second event, and the subscription ends with them.
+            if ((heard += 1) === 2) listening.then((stop) => stop(), reject);
             resolve(received);
           });
           listening.catch(reject);
