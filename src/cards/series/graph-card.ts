@@ -1,5 +1,6 @@
 import type { Control } from '@/entities/actions';
 import { sum } from '@/libraries/d3-array';
+import { remembered } from '@/remembered';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { group, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -59,8 +60,12 @@ export function graphCard(context: CardContext, parts: GraphCardParts): Card {
   const [side, bottom] = flush ? [0, 0] : [SIDE, GAP];
   const topOf = (width: number, tight: boolean): Block =>
     header?.(width, tight) ?? { width, height: SIDE, nodes: [] };
+  // Sizing and drawing ask for the same legend many times.
+  const legends = new Map<string, Block>();
   const legendOf = (panel: Panel, width: number, room: number = LEGEND_LINES): Block =>
-    legend(context, panel.legend ?? [], width - 2 * SIDE, Math.min(room, LEGEND_LINES));
+    remembered(legends, `${panels.indexOf(panel)} ${width} ${room}`, () =>
+      legend(context, panel.legend ?? [], width - 2 * SIDE, Math.min(room, LEGEND_LINES)),
+    );
   const wishOf = (panel: Panel, width: number): number =>
     panel.height(width - 2 * side) + legendOf(panel, width).height;
   // Pages break between charts, so each of several must fit one. A single chart is fitted by the layout.
