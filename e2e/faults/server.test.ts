@@ -20,13 +20,16 @@ test('without a recorder the charts say so, and the rest of the view is up to da
       .report(widget)
       .cards.slice(2)
       .map(({ texts }) => texts.join(' '));
-  const drawn = chartTexts();
+  const drawn = charts.map(() => expect.stringMatching(/21\.0 .*°C .*Living room temperature/));
+  expect(chartTexts()).toEqual(drawn);
   const recorder = [
     'history/history_during_period',
     'recorder/statistics_during_period',
     'recorder/get_statistics_metadata',
   ];
   server.setFaults(refusing('unknown_command', ...recorder));
+  // Until another hour has ended, the stored statistics are all that there is.
+  phone.clock.advance(3_600_000);
   home.setState(LAMP, 'on');
   await refresh();
   expect(phone.report(widget).cards[0].texts).toEqual(['Lamp', '100%']);

@@ -2,10 +2,10 @@ import * as v from 'valibot';
 
 export type { InferInput, InferOutput, ObjectEntries } from 'valibot';
 export {
-  any, array, boolean, check, custom, fallback, forward, getDotPath, gtValue, isoDate, isValiError, lazy, literal, maxCodePoints,
-  maxValue, minValue, nonEmpty, nullable, nullish, optional, parse, picklist, pipe, rawTransform, regex, safeInteger,
-  safeParse, startsWith, strictObject, strictTuple, string, toDate, toLowerCase, trim, tupleWithRest, union,
-  unknown, url,
+  any, array, boolean, check, custom, fallback, forward, getDotPath, gtValue, isoDate, isValiError, lazy,
+  literal, maxCodePoints, maxValue, minValue, nonEmpty, nullable, nullish, optional, parse, picklist, pipe,
+  rawTransform, regex, safeInteger, safeParse, startsWith, strictObject, strictTuple, string, toDate,
+  toLowerCase, trim, tupleWithRest, union, unknown, url,
 } from 'valibot'; // prettier-ignore
 
 export type Schema<Output = unknown, Input = unknown> = v.GenericSchema<Input, Output>;
