@@ -3,7 +3,7 @@ import { contrast } from './color';
 import { parseColor } from './css-color';
 import { mixed } from './mix';
 import type { Hex } from './nodes';
-import { darkTheme, lightTheme, type Theme } from './theme';
+import { darkTheme, isDark, lightTheme, type Theme } from './theme';
 
 /** WCAG's for body text. */
 export const LEAST_CONTRAST = 4.5;
@@ -74,7 +74,7 @@ function legible(color: Hex, grounds: [Hex, ...Hex[]], plain: Theme<Hex>): Hex {
   const isLegible = (each: Hex): boolean =>
     grounds.every((ground) => contrast(each, ground) >= LEAST_CONTRAST);
   if (isLegible(solid)) return solid;
-  const extremes = plain.mode === 'dark' ? ['#ffffff', '#000000'] : ['#000000', '#ffffff'];
+  const extremes = isDark(plain) ? ['#ffffff', '#000000'] : ['#000000', '#ffffff'];
   const steps = extremes.flatMap((extreme) =>
     [0.2, 0.4, 0.6, 0.8, 1].map((share) => mixed(solid, extreme, share)),
   );

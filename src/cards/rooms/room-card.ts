@@ -15,9 +15,8 @@ import { column } from '../stack/arrangements';
 import { resolveAll } from '../stack/container';
 import { roomLayout } from './room-layout';
 
-const record = v.anyRecord;
-const records = listField(record);
-const entries = entityList(record);
+const records = listField(v.anyRecord);
+const entries = entityList(v.anyRecord);
 const valueSchema = v.object({ attribute: textField, unit: textField, format: textField });
 
 const OPERATORS = { equals: '=', not_equals: '!=', above: '>', below: '<' };

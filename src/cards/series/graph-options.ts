@@ -1,9 +1,9 @@
 import * as v from '@/libraries/valibot';
 import type { ValueAxis } from '@/scene/chart/chart';
-import { flagField, listField, numberField, rawField, textField } from '../fields';
+import { entityField, flagField, listField, numberField, rawField, textField } from '../fields';
 
 const graphEntity = v.object({
-  entity: v.pipe(v.string(), v.trim(), v.nonEmpty()),
+  entity: entityField,
   name: rawField,
   color: rawField,
 });

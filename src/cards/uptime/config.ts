@@ -1,5 +1,14 @@
 import * as v from '@/libraries/valibot';
-import { entityField, flagField, listField, numberField, optional, rawField, textField } from '../fields';
+import {
+  entityField,
+  flagField,
+  listField,
+  numberField,
+  optional,
+  rawField,
+  recordField,
+  textField,
+} from '../fields';
 
 // YAML reads a bare `on` as true.
 const states = listField(
@@ -33,7 +42,7 @@ export const uptimeSchema = v.object({
       round: optional(v.pipe(v.number(), v.minValue(0))),
     }),
   ),
-  show: optional(v.anyRecord),
+  show: recordField,
 });
 
 export type UptimeConfig = v.InferOutput<typeof uptimeSchema>;

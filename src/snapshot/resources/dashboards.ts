@@ -2,8 +2,6 @@ import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 import { checkConfigSize } from './config-size';
 
-const anyRecord = v.anyRecord;
-
 /** A stored dashboard's config. The server refuses with `config_not_found` if none was ever saved. */
 export function dashboardConfig(urlPath: string): Resource<Record<string, unknown>> {
   // The dashboard at `lovelace` is older than paths, and is asked for without one.
@@ -13,7 +11,7 @@ export function dashboardConfig(urlPath: string): Resource<Record<string, unknow
     recipe: ['dashboard', urlPath],
     expectedRefusals: ['config_not_found'],
     async fetch({ session }) {
-      const config = await session.command(command, anyRecord);
+      const config = await session.command(command, v.anyRecord);
       checkConfigSize(config);
       return config;
     },
@@ -26,7 +24,7 @@ const panelsReply = v.record(
     component_name: v.string(),
     title: v.nullish(v.string()),
     icon: v.nullish(v.string()),
-    config: v.nullish(anyRecord),
+    config: v.nullish(v.anyRecord),
   }),
 );
 
@@ -40,7 +38,7 @@ export const panels: Resource<Panels> = {
   fetch: ({ session }) => session.command({ type: 'get_panels' }, panelsReply),
 };
 
-const dataReply = v.mapped(v.object({ value: v.nullable(anyRecord) }), ({ value }) => value ?? {});
+const dataReply = v.mapped(v.object({ value: v.nullable(v.anyRecord) }), ({ value }) => value ?? {});
 
 /** The frontend's own settings, for this user or for everyone. */
 export function frontendData(scope: 'user' | 'system', key: string): Resource<Record<string, unknown>> {

@@ -3,7 +3,7 @@ import { hexIn, type Mode } from '@/scene/modes';
 import type { BoxNode, GroupNode, ImageNode, Rect, SceneNode, TapNode, VectorPath } from '@/scene/nodes';
 import { rounded } from './areas';
 import { allRound, androidColor, frame, placeProps, shapeProps, type Props } from './props';
-import { svgOf } from './svg';
+import { isGradient, svgOf } from './svg';
 import { iconView, textView } from './text-view';
 
 export type Leaf = Exclude<SceneNode, GroupNode | TapNode>;
@@ -45,9 +45,7 @@ export function differsByMode(node: Leaf): boolean {
 }
 
 function isTwoTone(paint: VectorPath['fill']): boolean {
-  return (
-    typeof paint === 'object' && (!('stops' in paint) || paint.stops.some(({ color }) => isTwoTone(color)))
-  );
+  return isGradient(paint) ? paint.stops.some(({ color }) => isTwoTone(color)) : typeof paint === 'object';
 }
 
 function unpaintedView(node: Leaf, area: Rect): WidgetTree | undefined {

@@ -1,4 +1,5 @@
 import { escaped } from '@/platform/tree-html/markup';
+import { opacityOf } from '@/scene/color';
 import { hexIn, type Mode } from '@/scene/modes';
 import type { Color, Gradient, Hex, VectorNode, VectorPath } from '@/scene/nodes';
 import { rounded } from './areas';
@@ -46,7 +47,7 @@ export function svgOf(
   );
 }
 
-function isGradient(paint: VectorPath['fill']): paint is Gradient {
+export function isGradient(paint: VectorPath['fill']): paint is Gradient {
   return typeof paint === 'object' && 'stops' in paint;
 }
 
@@ -80,7 +81,7 @@ function gradientTag(id: string, { from, to, stops }: Gradient, mode: Mode): str
 
 /** SVG 1.1, which Android's renderer follows, keeps the opacity apart from the colour. */
 function colorAttributes(colorName: string, opacityName: string, color: Hex): Attributes {
-  const opacity = color.length === 9 ? (parseInt(color.slice(7), 16) / 255).toFixed(3) : undefined;
+  const opacity = color.length === 9 ? opacityOf(color).toFixed(3) : undefined;
   return { [colorName]: color.slice(0, 7), [opacityName]: opacity };
 }
 
