@@ -10,6 +10,7 @@ import { isRecord } from './fields';
 import { gridOptionsOf } from './grid-options';
 import { themedContext } from './own-theme';
 import { builtInType } from './parts/element-type';
+import { isLeftToServer } from './placeholder/left-to-server';
 import { placeholderCard } from './placeholder/placeholder';
 import { cardKind } from './registry';
 import { fittedToPage } from './small-page';
@@ -57,20 +58,24 @@ function resolveCard(config: RawConfig, context: CardContext, depth: number): Ca
     card = (cardKind(type) ?? placeholderCard)(config, inside);
     card &&= fittedToPage(card, config, inside);
   } catch (error) {
-    card = errorCard(context, error);
+    card = standInFor(config, context, error);
     card = { ...card, grid: { ...card.grid, ...gridOptionsOf(config) } };
   }
-  return card && failingAlone(card, type, context);
+  return card && failingAlone(card, config, type, context);
+}
+
+function standInFor(config: RawConfig, context: CardContext, error: unknown): Card {
+  return isLeftToServer(error, config.type) ? placeholderCard(config, context) : errorCard(context, error);
 }
 
 /** Marks the card in the scene, and turns a fault in measuring or drawing it into an error card. */
-function failingAlone(card: Card, type: string, context: CardContext): Card {
+function failingAlone(card: Card, config: RawConfig, type: string, context: CardContext): Card {
   let shown = card;
   function guarded<T>(use: (card: Card) => T): T {
     try {
       return use(shown);
     } catch (error) {
-      return use((shown = errorCard(context, error)));
+      return use((shown = standInFor(config, context, error)));
     }
   }
   function boundedHeight(each: Card, width: number): number {

@@ -13,7 +13,7 @@ import { flagField, isRecord, listField, numberField, optional, rawField, textFi
 import { compares } from '../parts/comparison';
 import { entityList } from '../parts/entity-list';
 import { patternTest } from '../parts/pattern';
-import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { LeftToServer } from '../placeholder/left-to-server';
 
 const filters = listField(v.anyRecord);
 const sortLevel = v.union([
@@ -110,7 +110,7 @@ function rowOf({ home }: CardContext, entry: RawConfig, rules: unknown): RawConf
   return { entity: entry.entity, name, color: 'state', ...level };
 }
 
-export const batteryStateCard: CardKind = orPlaceholder((raw, context) => {
+export const batteryStateCard: CardKind = (raw, context) => {
   const { home } = context;
   const config = v.parse(schema, { filter: raw.filters, ...raw });
   const named = config.entities ?? [];
@@ -137,4 +137,4 @@ export const batteryStateCard: CardKind = orPlaceholder((raw, context) => {
     { title: config.title, entities: rows.map((row) => rowOf(context, row, config.bulk_rename)) },
     context,
   );
-});
+};

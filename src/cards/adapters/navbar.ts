@@ -9,7 +9,7 @@ import { padded } from '../parts/block';
 import { blockCard } from '../parts/block-card';
 import { linkControl } from '../parts/link';
 import { actionKind } from '../parts/tile-controls';
-import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { cellGrid, type Cell } from './cells';
 
 const routesField = listField(v.anyRecord);
@@ -17,7 +17,7 @@ const SIDE = 4;
 const MOST_ACROSS = 6;
 
 /** navbar-card. It stands in its place in the view, and the routes of a pop-up stand beside the others. */
-export const navbarCard: CardKind = orPlaceholder((own, context) => {
+export const navbarCard: CardKind = (own, context) => {
   const shelf = v.parse(recordField, context.dashboard['navbar-templates']);
   const config = { ...v.parse(recordField, lookUp(shelf, v.parse(textField, own.template))), ...own };
   const { hidden, show_labels } = v.parse(recordField, config.mobile) ?? {};
@@ -35,7 +35,7 @@ export const navbarCard: CardKind = orPlaceholder((own, context) => {
         bottom: SIDE,
       }),
   });
-});
+};
 
 function unfolded(route: RawConfig): RawConfig[] {
   if (route.hidden === true) return [];

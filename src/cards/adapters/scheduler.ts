@@ -13,7 +13,6 @@ import { flagField, listField, numberField, textField } from '../fields';
 import { patternTest } from '../parts/pattern';
 import { stateBadge } from '../parts/state-badge';
 import { spokenControl } from '../picture/spoken-control';
-import { orPlaceholder } from '../placeholder/left-to-server';
 import { rowListCard } from './row-list';
 
 const texts = listField(v.string());
@@ -34,16 +33,14 @@ const nextTrigger = (schedule: EntityState): number =>
   (schedule.state !== 'off' && Date.parse(textAttribute(schedule, 'next_trigger') ?? '')) || Infinity;
 
 /** scheduler-card: what each schedule does next and when, with its switch. They are edited on the server. */
-export const schedulerCard: CardKind = orPlaceholder(
-  defineCard(schema, (config, context) => {
-    const schedules = context.home
-      .allStates()
-      .filter(({ entityId, attributes }) => entityId.startsWith('switch.') && 'timeslots' in attributes)
-      .filter((schedule) => config.discover_existing !== false || belongs(schedule, config));
-    const rows = sortBy(schedules, [nextTrigger]).map((schedule) => scheduleRow(context, schedule));
-    return rowListCard(context, config.title, rows);
-  }),
-);
+export const schedulerCard: CardKind = defineCard(schema, (config, context) => {
+  const schedules = context.home
+    .allStates()
+    .filter(({ entityId, attributes }) => entityId.startsWith('switch.') && 'timeslots' in attributes)
+    .filter((schedule) => config.discover_existing !== false || belongs(schedule, config));
+  const rows = sortBy(schedules, [nextTrigger]).map((schedule) => scheduleRow(context, schedule));
+  return rowListCard(context, config.title, rows);
+});
 
 function belongs(schedule: EntityState, { include, exclude = [], ...config }: SchedulerConfig): boolean {
   const isIn = (patterns: string[], id: string): boolean =>

@@ -21,7 +21,7 @@ import {
   textField,
 } from '../fields';
 import { isPlainText } from '../parts/plain-text';
-import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { placeholderCard } from '../placeholder/placeholder';
 import { statusOf } from '../thermostat/status';
 import { controlTile } from './control-tile';
@@ -59,39 +59,37 @@ export const simpleThermostatCard: CardKind = (config, context) => {
   return thermostatTile({ ...config, step_size }, context);
 };
 
-const thermostatTile: CardKind = orPlaceholder(
-  defineCard(simpleSchema, (config, context) => {
-    // A stepper can only call the entity's own service.
-    if (config.service) throw new LeftToServer();
-    const name = [config.header?.name, config.name].find(isPlainText);
-    return subjectCard(context, { ...config, name }, {}, (subject) => {
-      const { entity } = subject;
-      const step = config.step_size && config.step_size > 0 ? { step: config.step_size } : {};
-      const targets = climate
-        .temperatureTargets(subject)
-        .filter(({ field }) => isSettable(config.setpoints, field))
-        .map((amount) => ({
-          ...amount,
-          ...step,
-          min: Math.max(amount.min, config.limits?.min ?? -Infinity),
-          max: Math.min(amount.max, config.limits?.max ?? Infinity),
-        }));
-      const isMeasured = !config.hide?.temperature && entity.attributes.current_temperature != null;
-      const about = [
-        !config.hide?.state && statusOf(subject, 'hvac_action').text,
-        isMeasured && attributeText(context, entity, 'current_temperature'),
-      ];
-      const tile = controlTile(context, subject, {
-        icon: v.parse(textField, config.header?.icon) ?? config.icon,
-        secondary: about.filter(Boolean).join(' · '),
-        actions: config,
-        controls: [amountSteppers(subject, targets), ...modeRows(subject, config.control)],
-      });
-      const readings = (config.sensors ?? []).flatMap((sensor) => readingOf(context, entity, sensor));
-      return readings.length > 0 ? joined(context, [tile, ...readingsPart(context, readings)]) : tile;
+const thermostatTile: CardKind = defineCard(simpleSchema, (config, context) => {
+  // A stepper can only call the entity's own service.
+  if (config.service) throw new LeftToServer();
+  const name = [config.header?.name, config.name].find(isPlainText);
+  return subjectCard(context, { ...config, name }, {}, (subject) => {
+    const { entity } = subject;
+    const step = config.step_size && config.step_size > 0 ? { step: config.step_size } : {};
+    const targets = climate
+      .temperatureTargets(subject)
+      .filter(({ field }) => isSettable(config.setpoints, field))
+      .map((amount) => ({
+        ...amount,
+        ...step,
+        min: Math.max(amount.min, config.limits?.min ?? -Infinity),
+        max: Math.min(amount.max, config.limits?.max ?? Infinity),
+      }));
+    const isMeasured = !config.hide?.temperature && entity.attributes.current_temperature != null;
+    const about = [
+      !config.hide?.state && statusOf(subject, 'hvac_action').text,
+      isMeasured && attributeText(context, entity, 'current_temperature'),
+    ];
+    const tile = controlTile(context, subject, {
+      icon: v.parse(textField, config.header?.icon) ?? config.icon,
+      secondary: about.filter(Boolean).join(' · '),
+      actions: config,
+      controls: [amountSteppers(subject, targets), ...modeRows(subject, config.control)],
     });
-  }),
-);
+    const readings = (config.sensors ?? []).flatMap((sensor) => readingOf(context, entity, sensor));
+    return readings.length > 0 ? joined(context, [tile, ...readingsPart(context, readings)]) : tile;
+  });
+});
 
 function isSettable(setpoints: unknown, field: string): boolean {
   if (!isRecord(setpoints)) return setpoints !== false;
@@ -132,7 +130,7 @@ function modeRow(subject: Subject, choice: Choice, options: RawConfig): ControlM
 }
 
 /** mini-climate-card, whose `buttons` and `indicators` are mostly JavaScript and stay on the server. */
-export const miniClimateCard: CardKind = orPlaceholder((config, context) => {
+export const miniClimateCard: CardKind = (config, context) => {
   const target = v.parse(recordField, config.target_temperature);
   const source = v.parse(recordField, v.parse(recordField, config.temperature)?.source);
   const overridden = [target, config.hvac_mode, config.fan_mode].filter(isRecord);
@@ -143,7 +141,7 @@ export const miniClimateCard: CardKind = orPlaceholder((config, context) => {
     target?.step ?? context.home.state(String(config.entity))?.attributes.target_temp_step ?? 1;
   const measured = source && { hide: { temperature: true }, sensors: [source] };
   return thermostatTile({ ...config, ...measured, step_size, limits: target, control }, context);
-});
+};
 
 export const betterMiniClimateCard: CardKind = (config, context) => {
   const isOff = context.home.state(String(config.entity))?.state === 'off';

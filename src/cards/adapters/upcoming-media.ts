@@ -14,7 +14,7 @@ import { missingEntityCard } from '../parts/notice';
 import { serverPicture } from '../parts/picture';
 import { asText } from '../parts/template';
 import { spokenControl } from '../picture/spoken-control';
-import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { rowListCard } from './row-list';
 
 const schema = v.looseObject({
@@ -36,28 +36,26 @@ const LINE_HEIGHT = 19;
 const MOST_ITEMS = 20;
 
 /** upcoming-media-card. The first item of the sensor's `data` says what the lines of the others are. */
-export const upcomingMediaCard: CardKind = orPlaceholder(
-  defineCard(schema, (config, context) => {
-    if (config.filter) throw new LeftToServer();
-    const entity = context.home.state(config.entity);
-    if (!entity) return missingEntityCard(context, config.entity);
-    const { data } = entity.attributes;
-    const listed = typeof data === 'string' ? attempt<unknown, Error>(() => JSON.parse(data))[1] : data;
-    const [defaults = {}, ...all] = v.parse(itemsField, listed) ?? [];
-    const kept = all.filter(({ flag }) => !(flag ? config.hide_flagged : config.hide_unflagged));
-    const { sort_by: key } = config;
-    const sorted = key ? sortBy(kept, [(item) => sortValue(key, item[key])]) : kept;
-    const items = config.sort_by && config.sort_ascending === false ? sorted.reverse() : sorted;
-    if (items.length === 0 && config.hide_empty) return null;
-    const patterns = LINES.map((line) => asText(config[`${line}_text`] ?? defaults[`${line}_default`]) ?? '');
-    const rows = items
-      .slice(0, Math.min(MOST_ITEMS, config.max ?? 5))
-      .map((item) =>
-        itemRow(context, item, patterns.map((each) => filled(context, item, each)).filter(Boolean)),
-      );
-    return rowListCard(context, config.title, rows);
-  }),
-);
+export const upcomingMediaCard: CardKind = defineCard(schema, (config, context) => {
+  if (config.filter) throw new LeftToServer();
+  const entity = context.home.state(config.entity);
+  if (!entity) return missingEntityCard(context, config.entity);
+  const { data } = entity.attributes;
+  const listed = typeof data === 'string' ? attempt<unknown, Error>(() => JSON.parse(data))[1] : data;
+  const [defaults = {}, ...all] = v.parse(itemsField, listed) ?? [];
+  const kept = all.filter(({ flag }) => !(flag ? config.hide_flagged : config.hide_unflagged));
+  const { sort_by: key } = config;
+  const sorted = key ? sortBy(kept, [(item) => sortValue(key, item[key])]) : kept;
+  const items = config.sort_by && config.sort_ascending === false ? sorted.reverse() : sorted;
+  if (items.length === 0 && config.hide_empty) return null;
+  const patterns = LINES.map((line) => asText(config[`${line}_text`] ?? defaults[`${line}_default`]) ?? '');
+  const rows = items
+    .slice(0, Math.min(MOST_ITEMS, config.max ?? 5))
+    .map((item) =>
+      itemRow(context, item, patterns.map((each) => filled(context, item, each)).filter(Boolean)),
+    );
+  return rowListCard(context, config.title, rows);
+});
 
 /** Numbers in quotes count as numbers, and case does not count. */
 function sortValue(key: string, value: unknown): unknown {

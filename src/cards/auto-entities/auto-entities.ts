@@ -9,7 +9,7 @@ import { expanding, mapTexts, type Spend } from '../parts/expansion';
 import { noticeCard } from '../parts/notice';
 import { isPlainText } from '../parts/plain-text';
 import { isTemplate, rendered } from '../parts/template';
-import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { included, withoutExcluded } from './select';
 import { paged, sorted, sortField } from './sort';
 
@@ -41,7 +41,7 @@ export const autoEntitiesCard: CardKind = (raw, context) => {
       if (config.else) return wrapped(context.card(config.else));
       return config.show_empty === false ? null : emptyCard(context, title, !fromTemplate);
     });
-  return orPlaceholder(resolve)({ ...raw, title }, context);
+  return resolve({ ...raw, title }, context);
 };
 
 /** Undefined until the server has rendered the template. */

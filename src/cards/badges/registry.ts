@@ -9,6 +9,7 @@ import { filteredEntries, filterSchema } from '../entity-filter/filter';
 import { isRecord } from '../fields';
 import { templateBadge } from '../mushroom/template-badge';
 import { builtInType } from '../parts/element-type';
+import { isLeftToServer } from '../placeholder/left-to-server';
 import type { Badge, BadgeKind } from './badge';
 import { alertBadge, entityBadge, stateLabelBadge } from './entity-badge';
 import { shortcutBadge } from './shortcut-badge';
@@ -43,16 +44,20 @@ export function resolveBadges(configs: unknown, context: CardContext): Badge[] {
     try {
       if (config.disabled === true || !conditionsMet(config.visibility, context, entityId)) return [];
       const kind = kinds.get(builtInType(String(config.type ?? 'entity'), 'badge'))?.();
-      if (kind) return kind(config, context);
-      // Its other options mean what only its own code knows.
-      return entityId ? entityBadge({ entity: entityId }, context) : [serverBadge(context)];
+      return kind ? kind(config, context) : standIn(entityId, context);
     } catch (error) {
       if (error instanceof ModesDifferError) throw error;
+      if (isLeftToServer(error, config.type)) return standIn(entityId, context);
       return [
         { icon: 'alert-circle', color: context.theme.error, content: context.locale.t('card.configError') },
       ];
     }
   });
+}
+
+/** Its other options mean what only its own code knows. */
+function standIn(entityId: string | undefined, context: CardContext): Badge[] {
+  return entityId ? entityBadge({ entity: entityId }, context) : [serverBadge(context)];
 }
 
 function serverBadge({ locale }: CardContext): Badge {

@@ -13,7 +13,7 @@ import { missingEntityCard } from '../parts/notice';
 import { cardSurface } from '../parts/surface';
 import { actionKind } from '../parts/tile-controls';
 import { spokenControl } from '../picture/spoken-control';
-import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { column } from '../stack/arrangements';
 import { resolveAll } from '../stack/container';
 import { tapActionOf } from './action';
@@ -30,9 +30,8 @@ const LEAST_WIDTH = 48;
 
 // The inner placeholder has the name, icon and entity that the templates give. Their variables are only
 // defaults, often samples such as "Name of button", so it gets the card's own.
-export const customButtonCard: CardKind = orPlaceholder((config, context) =>
-  orPlaceholder(resolveButton)({ ...withTemplates(config, context), variables: config.variables }, context),
-);
+export const customButtonCard: CardKind = (config, context) =>
+  resolveButton({ ...withTemplates(config, context), variables: config.variables }, context);
 
 function resolveButton(base: RawConfig, context: CardContext): Card | null {
   const flags = Object.keys(base).filter((key) => /^show_(name|icon|state|label|entity_picture)$/.test(key));

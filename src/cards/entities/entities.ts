@@ -8,6 +8,7 @@ import { colorChoice } from '../parts/state-badge';
 import { headerFooter } from './header-footer';
 import { headerToggle } from './header-toggle';
 import { createRowContext } from './resolve-row';
+import { rowKind } from './row-registry';
 import { ROW_GAP } from './row';
 
 const schema = v.object({
@@ -61,7 +62,7 @@ export const entitiesCard: CardKind = defineCard(schema, (config, context) => {
 
 /** Custom rows are also used where a card is expected, as by auto-entities. */
 export const loneRowCard: CardKind = (config, context) => {
-  const row = createRowContext(context, 'state').row(config);
+  const row = rowKind(String(config.type).trim())?.(config, createRowContext(context, 'state')) ?? null;
   const layOut = (width: number): Block =>
     padded(row!(width - 2 * CARD_INSET, true), { left: CARD_INSET, right: CARD_INSET, top: 8, bottom: 8 });
   return row && blockCard(context, { layOut, masonrySize: 1 });

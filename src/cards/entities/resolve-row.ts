@@ -2,6 +2,7 @@ import { getDotPath, isValiError } from '@/libraries/valibot';
 import type { CardContext } from '../card';
 import { isRecord } from '../fields';
 import { withEntityKey } from '../parts/entity-list';
+import { isLeftToServer } from '../placeholder/left-to-server';
 import { foreignRow } from './custom/foreign-row';
 import { warningRow } from './entity-row';
 import type { Row, RowContext } from './row';
@@ -27,6 +28,7 @@ function resolveRow(listed: unknown, context: RowContext, depth: number): Row | 
   try {
     return (rowKind(ownType || usualRowType(String(entity))) ?? foreignRow)(config, context);
   } catch (error) {
+    if (isLeftToServer(error, ownType)) return foreignRow(config, context);
     if (!isValiError(error)) throw error;
     return warningRow(context, t('card.badOption', { option: getDotPath(error.issues[0]) ?? '' }));
   }

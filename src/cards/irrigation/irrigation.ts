@@ -15,29 +15,27 @@ import { rowLayout } from '../entities/row-layout';
 import { flagField, textField } from '../fields';
 import { stateBadge } from '../parts/state-badge';
 import { spokenControl } from '../picture/spoken-control';
-import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { irrigationControllers } from './controllers';
 
 const schema = v.object({ name: textField, show_controllers: textField, always_show_sequences: flagField });
 
 /** irrigation-unlimited-card: each controller and its zones, with the next or present run. */
-export const irrigationCard: CardKind = orPlaceholder(
-  defineCard(schema, (config, context) => {
-    const wanted = config.show_controllers?.split(',').map((id) => id.trim());
-    const controllers = irrigationControllers(context.home).filter(
-      ({ ids }) => !config.show_controllers || ids.some((id) => wanted?.includes(id)),
-    );
-    // The card asks the integration for its entities, so it also finds those that were given other ids.
-    if (controllers.length === 0) throw new LeftToServer();
-    const rows = controllers.flatMap(({ entity, zones, sequences }) => [
-      wateringRow(context, entity, false),
-      ...[...zones, ...(config.always_show_sequences ? sequences : [])].map((each) =>
-        wateringRow(context, each, true),
-      ),
-    ]);
-    return rowListCard(context, config.name, rows);
-  }),
-);
+export const irrigationCard: CardKind = defineCard(schema, (config, context) => {
+  const wanted = config.show_controllers?.split(',').map((id) => id.trim());
+  const controllers = irrigationControllers(context.home).filter(
+    ({ ids }) => !config.show_controllers || ids.some((id) => wanted?.includes(id)),
+  );
+  // The card asks the integration for its entities, so it also finds those that were given other ids.
+  if (controllers.length === 0) throw new LeftToServer();
+  const rows = controllers.flatMap(({ entity, zones, sequences }) => [
+    wateringRow(context, entity, false),
+    ...[...zones, ...(config.always_show_sequences ? sequences : [])].map((each) =>
+      wateringRow(context, each, true),
+    ),
+  ]);
+  return rowListCard(context, config.name, rows);
+});
 
 function wateringRow(context: CardContext, entity: EntityState, canRun: boolean): Row {
   const subject = subjectOf(context, entity);

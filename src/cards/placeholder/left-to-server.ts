@@ -1,17 +1,9 @@
-import type { CardKind } from '../card';
-import { placeholderCard } from './placeholder';
+import { isValiError } from '@/libraries/valibot';
 
 /** A config asks for something that only the card's own code in a browser can work out. */
 export class LeftToServer extends Error {}
 
-/** The kind, or a placeholder where it throws `LeftToServer`. */
-export function orPlaceholder(kind: CardKind): CardKind {
-  return (config, context) => {
-    try {
-      return kind(config, context);
-    } catch (error) {
-      if (error instanceof LeftToServer) return placeholderCard(config, context);
-      throw error;
-    }
-  };
+/** Options that a custom card's adapter cannot read may well work on the server, so they are no error. */
+export function isLeftToServer(error: unknown, type: unknown): boolean {
+  return error instanceof LeftToServer || (isValiError(error) && String(type).includes('custom:'));
 }

@@ -45,7 +45,6 @@ import { configTemplateCard, declutteringCard, streamlineCard } from '../declutt
 import { irrigationCard } from '../irrigation/irrigation';
 import { miniMediaPlayerCard } from '../mini-media-player/mini-media-player';
 import { neerslagCard } from '../neerslag/neerslag';
-import { ifRecognised } from '../placeholder/if-recognised';
 import { bannerCard } from '../rooms/banner-card';
 import { minimalisticAreaCard } from '../rooms/minimalistic-area-card';
 import { roomCard } from '../rooms/room-card';
@@ -68,11 +67,11 @@ export const customCards: CardFamily = {
   'custom:better-thermostat-ui-card': () => betterDialCard,
   'custom:bignumber-card': () => bigNumberCard,
   'custom:button-card': () => customButtonCard,
-  'custom:calendar-card': () => ifRecognised(plainCalendarCard),
+  'custom:calendar-card': () => plainCalendarCard,
   'custom:calendar-card-pro': () => calendarCardPro,
   'custom:canvas-gauge-card': () => canvasGaugeCard,
   'custom:card-templater': () => cardTemplater,
-  'custom:compass-card': () => ifRecognised(compassCard),
+  'custom:compass-card': () => compassCard,
   'custom:config-template-card': () => configTemplateCard,
   'custom:decluttering-card': () => declutteringCard,
   'custom:digital-clock': () => digitalClockCard,
@@ -82,7 +81,7 @@ export const customCards: CardFamily = {
   'custom:flex-table-card': () => flexTableCard,
   'custom:flipdown-timer-card': () => flipdownTimerCard,
   'custom:gauge-card-pro': () => templatedGaugeCard,
-  'custom:group-card': () => ifRecognised(groupCard),
+  'custom:group-card': () => groupCard,
   'custom:horizon-card': () => sunCard,
   'custom:html-template-card': () => htmlTemplateCard,
   'custom:irrigation-unlimited-card': () => irrigationCard,
@@ -98,7 +97,7 @@ export const customCards: CardFamily = {
   'custom:neerslag-card': () => neerslagCard,
   'custom:plotly-graph': () => plotlyCard,
   'custom:power-wheel-card': () => powerWheelCard,
-  'custom:purifier-card': () => ifRecognised(purifierCard),
+  'custom:purifier-card': () => purifierCard,
   'custom:rain-gauge-card': () => rainGaugeCard,
   'custom:rgb-light-card': () => rgbLightCard,
   'custom:roku-card': () => rokuCard,
@@ -113,15 +112,15 @@ export const customCards: CardFamily = {
   'custom:sun-card': () => sunCard,
   'custom:surveillance-card': () => surveillanceCard,
   'custom:text-divider-row': () => textDividerCard,
-  'custom:thermostat-card': () => ifRecognised(plainDialCard),
+  'custom:thermostat-card': () => plainDialCard,
   'custom:thermostat-dark-card': () => darkDialCard,
-  'custom:time-picker-card': () => ifRecognised(timePickerCard),
+  'custom:time-picker-card': () => timePickerCard,
   'custom:timer-bar-card': () => timerBarCard,
   'custom:upcoming-media-card': () => upcomingMediaCard,
   'custom:uptime-card': () => uptimeCard,
   'custom:uv-index-card': () => uvIndexCard,
   'custom:vacuum-card': () => vacuumCard,
-  'custom:weather-forecast-card': () => ifRecognised(forecastCard),
+  'custom:weather-forecast-card': () => forecastCard,
   'custom:week-planner-card': () => weekPlannerCard,
   'custom:xiaomi-vacuum-card': () => xiaomiVacuumCard,
   'custom:xiaomi-vacuum-map-card': () => vacuumMapCard,

@@ -6,7 +6,6 @@ import { advancedCameraCard, webrtcCameraCard } from '../picture/camera-cards';
 import { pictureCard } from '../picture/picture';
 import { pictureEntityCard } from '../picture/picture-entity';
 import { pictureGlanceCard } from '../picture/picture-glance';
-import { ifRecognised } from '../placeholder/if-recognised';
 import { clockWeatherCard } from '../weather/clock-weather-card';
 import { hourlyWeatherCard } from '../weather/hourly-weather';
 import { simpleWeatherCard } from '../weather/simple-weather-card';
@@ -27,7 +26,7 @@ export const visualCards: CardFamily = {
   'custom:frigate-card': () => advancedCameraCard,
   'custom:hourly-weather': () => hourlyWeatherCard,
   'custom:simple-weather-card': () => simpleWeatherCard,
-  'custom:weather-card': () => ifRecognised(weatherCard),
+  'custom:weather-card': () => weatherCard,
   'custom:weather-chart-card': () => weatherChartCard,
   'custom:webrtc-camera': () => webrtcCameraCard,
 };

@@ -13,7 +13,7 @@ import { compares } from '../parts/comparison';
 import { entityList } from '../parts/entity-list';
 import { linkControl } from '../parts/link';
 import { spokenControl } from '../picture/spoken-control';
-import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { cssColor } from '../series/custom-colors';
 import { roomLayout } from './room-layout';
 
@@ -41,8 +41,9 @@ const SWITCHED = ['light', 'switch', 'input_boolean'];
 const isIcon = (value: string | undefined): boolean => /^(mdi|hass|fa[sbr]):/.test(value ?? '');
 
 /** banner-card: a coloured heading that may link to a view, above a grid of entities. */
-export const bannerCard: CardKind = orPlaceholder(
-  defineCard(schema, ({ heading = [], entities = [], link, ...config }, context) => {
+export const bannerCard: CardKind = defineCard(
+  schema,
+  ({ heading = [], entities = [], link, ...config }, context) => {
     if (entities.some(({ type, image }) => type || image)) throw new LeftToServer();
     const cells = entities.flatMap((entry) => {
       const entity = readEntity(context, entry.entity);
@@ -58,7 +59,7 @@ export const bannerCard: CardKind = orPlaceholder(
       groups: [cells],
       across: config.row_size === 'auto' ? cells.length : (v.parse(numberField, config.row_size) ?? 3),
     });
-  }),
+  },
 );
 
 function cellOf(context: CardContext, entity: EntityState, listed: RawConfig): Cell {

@@ -10,7 +10,7 @@ import { isRecord, listField, recordField, textField } from '../fields';
 import { compares } from '../parts/comparison';
 import { entityList } from '../parts/entity-list';
 import { spokenControl } from '../picture/spoken-control';
-import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { column } from '../stack/arrangements';
 import { resolveAll } from '../stack/container';
 import { roomLayout } from './room-layout';
@@ -22,7 +22,7 @@ const valueSchema = v.object({ attribute: textField, unit: textField, format: te
 const OPERATORS = { equals: '=', not_equals: '!=', above: '>', below: '<' };
 
 /** room-card: a room's title, its readings and rows of its devices, with any cards of its own below. */
-export const roomCard: CardKind = orPlaceholder((config, context) => {
+export const roomCard: CardKind = (config, context) => {
   const own = readEntity(context, v.parse(textField, config.entity) ?? '');
   const cards = (v.parse(records, config.cards) ?? []).filter(
     (card) => !isHidden(context, card, context.home.state(String(card.entity))),
@@ -47,7 +47,7 @@ export const roomCard: CardKind = orPlaceholder((config, context) => {
     groups,
     across: Math.min(5, Math.max(3, ...groups.map((cells) => cells.length))),
   });
-});
+};
 
 /** A title or a name that is a mapping holds JavaScript. */
 function words(value: unknown): string | undefined {

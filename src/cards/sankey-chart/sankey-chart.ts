@@ -14,7 +14,7 @@ import {
   volumeSankeyCard,
 } from '../energy/sankey/sankeys';
 import { numberField, recordField, textField } from '../fields';
-import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { graphCard, titleHeader } from '../series/graph-card';
 import { graphFields, graphOf } from './graph';
 import { PREFIXES, streamsOf } from './streams';
@@ -32,7 +32,7 @@ const schema = v.object({
 const OTHER_AMOUNTS = ['energy_date_selection', 'time_period_from', 'convert_units_to'];
 
 /** sankey-chart. Its `autoconfig` draws the energy settings, as the built-in sankeys do. */
-export const sankeyChartCard: CardKind = orPlaceholder((config, context) => {
+export const sankeyChartCard: CardKind = (config, context) => {
   const others = OTHER_AMOUNTS.slice(config.autoconfig ? 1 : 0);
   const reconciles = holdsScript(config, (value, key) => !!value && /^(children|parents)_sum$/.test(key));
   if (reconciles || others.some((key) => config[key])) throw new LeftToServer();
@@ -44,7 +44,7 @@ export const sankeyChartCard: CardKind = orPlaceholder((config, context) => {
     water_flow: flowSankeyCard('water'),
   };
   return (lookUp(kinds, mode) ?? energySankeyCard)({ title: config.title }, context);
-});
+};
 
 const presentSankey: CardKind = defineCard(schema, (config, context) => {
   const { locale } = context;

@@ -6,7 +6,6 @@ import { defineCard, type CardContext, type CardKind } from '../card';
 import { listField, textField } from '../fields';
 import { patternTest } from '../parts/pattern';
 import { asText } from '../parts/template';
-import { orPlaceholder } from '../placeholder/left-to-server';
 import { tableCard } from './table-card';
 
 const pattern = v.preprocess(
@@ -33,8 +32,9 @@ function candidates(context: CardContext, { key }: Pattern): EntityState[] {
 }
 
 /** entity-attributes-card: the attributes that match keys such as `climate.hall.*`. */
-export const entityAttributesCard: CardKind = orPlaceholder(
-  defineCard(schema, ({ filter: { include = [], exclude = [] }, ...config }, context) => {
+export const entityAttributesCard: CardKind = defineCard(
+  schema,
+  ({ filter: { include = [], exclude = [] }, ...config }, context) => {
     const excluded = exclude.map(keyTest);
     const rows = new Map<string, string[]>();
     for (const each of include) {
@@ -53,5 +53,5 @@ export const entityAttributesCard: CardKind = orPlaceholder(
       columns: [{ name: config.heading_name ?? '' }, { name: config.heading_state ?? '', align: 'right' }],
       rows: [...rows.values()].map((cells) => ({ cells })),
     });
-  }),
+  },
 );

@@ -10,7 +10,7 @@ import { entityList } from '../parts/entity-list';
 import { regexTest } from '../parts/pattern';
 import { asText } from '../parts/template';
 import { spokenControl } from '../picture/spoken-control';
-import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { cellText, columnData, columnSchema, selectorOf, type Column } from './flex-columns';
 import { tableCard } from './table-card';
 
@@ -40,41 +40,39 @@ interface FlexRow {
 const OTHER_SOURCES = ['action', 'service', 'static_data'];
 
 /** flex-table-card. A column's `modify` is JavaScript, which matters where it shows, sorts or filters. */
-export const flexTableCard: CardKind = orPlaceholder(
-  defineCard(schema, (config, context) => {
-    const { columns, max_rows: most = -1 } = config;
-    const order = sortOrder(config);
-    const matters = ({ hidden }: Column, at: number): boolean =>
-      !hidden || !!config.strict || order.some(({ index }) => index === at);
-    const isBeyondUs = columns.some((each, at) => (each.modify || each.tap_action) && matters(each, at));
-    if (isBeyondUs || OTHER_SOURCES.some((key) => config[key])) throw new LeftToServer();
+export const flexTableCard: CardKind = defineCard(schema, (config, context) => {
+  const { columns, max_rows: most = -1 } = config;
+  const order = sortOrder(config);
+  const matters = ({ hidden }: Column, at: number): boolean =>
+    !hidden || !!config.strict || order.some(({ index }) => index === at);
+  const isBeyondUs = columns.some((each, at) => (each.modify || each.tap_action) && matters(each, at));
+  if (isBeyondUs || OTHER_SOURCES.some((key) => config[key])) throw new LeftToServer();
 
-    const collator = collatorOf(context.locale, { numeric: true });
-    const rows = entitiesOf(context, config.entities)
-      .flatMap((entity) => rowsOf(context, config, entity))
-      .filter(({ cells }) => !config.strict || !cells.includes(undefined))
-      .sort((one, other) =>
-        order.reduce(
-          (found, { index, sign }) => found || sign * compare(collator, one.keys[index], other.keys[index]),
-          0,
-        ),
+  const collator = collatorOf(context.locale, { numeric: true });
+  const rows = entitiesOf(context, config.entities)
+    .flatMap((entity) => rowsOf(context, config, entity))
+    .filter(({ cells }) => !config.strict || !cells.includes(undefined))
+    .sort((one, other) =>
+      order.reduce(
+        (found, { index, sign }) => found || sign * compare(collator, one.keys[index], other.keys[index]),
+        0,
+      ),
+    );
+  return tableCard(context, {
+    title: config.title,
+    columns: columns.flatMap(({ hidden, name = '', align }) => (hidden ? [] : { name, align })),
+    rows: (most < 0 ? rows : rows.slice(0, most)).map(({ entityId, cells: all }) => {
+      const cells = columns.flatMap(({ hidden, prefix = '', suffix = '' }, at) =>
+        hidden ? [] : all[at] === undefined ? '—' : `${prefix}${all[at]}${suffix}`,
       );
-    return tableCard(context, {
-      title: config.title,
-      columns: columns.flatMap(({ hidden, name = '', align }) => (hidden ? [] : { name, align })),
-      rows: (most < 0 ? rows : rows.slice(0, most)).map(({ entityId, cells: all }) => {
-        const cells = columns.flatMap(({ hidden, prefix = '', suffix = '' }, at) =>
-          hidden ? [] : all[at] === undefined ? '—' : `${prefix}${all[at]}${suffix}`,
-        );
-        const name = cells.filter((cell) => !cell.startsWith('mdi:')).join(', ');
-        return {
-          cells,
-          control: config.clickable ? spokenControl(context, undefined, { entityId, name }) : undefined,
-        };
-      }),
-    });
-  }),
-);
+      const name = cells.filter((cell) => !cell.startsWith('mdi:')).join(', ');
+      return {
+        cells,
+        control: config.clickable ? spokenControl(context, undefined, { entityId, name }) : undefined,
+      };
+    }),
+  });
+});
 
 function entitiesOf(context: CardContext, entities: unknown): EntityState[] {
   const named = (id: string): EntityState[] => [readEntity(context, id) ?? []].flat();

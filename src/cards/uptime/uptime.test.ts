@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { textsOf } from '@/scene/transform';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { seriesContext, testHistory } from '../series/testing';
 import { drawCard, nodesOf, testEntity } from '../testing';
 import { uptimeCard } from './uptime';
@@ -41,6 +42,6 @@ test('the footer has the share of the whole time that it was up', () => {
 
 test('a script makes a placeholder only in a text that is shown', () => {
   const status_template = '[[[ return 1 ]]]';
-  expect(resolve({ status_template }).drawn).toBe('placeholder');
+  expect(() => resolve({ status_template })).toThrow(LeftToServer);
   expect(resolve({ status_template, show: { status: false } }).drawn).toBeUndefined();
 });

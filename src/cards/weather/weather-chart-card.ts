@@ -3,7 +3,7 @@ import { stateText } from '@/entities/state-text';
 import * as v from '@/libraries/valibot';
 import type { CardKind } from '../card';
 import { entityField, flagField, numberField, optional, rawField, textField } from '../fields';
-import { LeftToServer, orPlaceholder } from '../placeholder/left-to-server';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { chartRow } from './chart-row';
 import { columnsBlock, iconRow, labelRows, rainColor, textRow } from './columns-block';
 import { currentBlock, factsBlock } from './current-block';
@@ -107,4 +107,4 @@ const chartCard: CardKind = defineWeatherCard(schema, (config, context, weather)
   };
 });
 
-export const weatherChartCard: CardKind = orPlaceholder(chartCard);
+export const weatherChartCard: CardKind = chartCard;
