@@ -3,6 +3,8 @@ export interface Expectation {
   entityId: string;
   state?: string;
   attributes?: Record<string, unknown>;
+  /** It will change, though nobody can say into what. */
+  changes?: boolean;
 }
 
 export interface ServiceCall {
@@ -15,11 +17,15 @@ export interface ServiceCall {
 /** The dashboard's own request to ask first. Risky calls are asked about whether or not it is set. */
 export interface Confirmation {
   text?: string;
+  /** The widget asks of its own accord, at a control that the server's dashboard lacks. */
+  isOurs?: boolean;
 }
 
 export interface CallTap extends ServiceCall {
   kind: 'call';
   expect?: Expectation[];
+  /** It is sent only if the one entity that it names still has this state. */
+  ifState?: string;
   confirm?: Confirmation;
 }
 

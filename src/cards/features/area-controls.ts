@@ -4,7 +4,7 @@ import { deviceClassOf, hasNoValue } from '@/entities/domains';
 import { entityIcon } from '@/entities/icon';
 import { areaOf } from '@/entities/place';
 import { readEntity } from '@/entities/read';
-import { toggleOf } from '@/entities/toggle';
+import { switchAction } from '@/entities/toggle';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { areaRegistry } from '@/snapshot/resources/registries';
@@ -90,13 +90,13 @@ function groupOf(key: string, { context, areaId, excludedEntities = [] }: AreaHo
 
 function groupButton(context: CardContext, { name, members, lead, face }: Group): Button {
   const { t } = context.locale;
-  const { verb, tap } = toggleOf(lead.state === 'unknown' ? { ...lead, state: 'off' } : lead);
+  const { phrase, tap } = switchAction(lead, isActive(lead) ? 'off' : 'on');
   const look = {
     icon: entityIcon(context, face),
     selected: isActive(lead),
     color: stateColor(context, lead),
   };
-  const label = t(`action.${verb}`, { name });
+  const label = t(phrase, { name });
   const reachable = members.filter(({ state }) => state !== 'unavailable');
   if (reachable.length === 0) return { ...look, label: t('control.notNow', { action: label }) };
   const state = tap.expect?.[0]?.state;

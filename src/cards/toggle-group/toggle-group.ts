@@ -1,7 +1,7 @@
 import type { Control } from '@/entities/actions';
 import { isActive } from '@/entities/active';
 import { stateColor } from '@/entities/color';
-import { toggleOf } from '@/entities/toggle';
+import { switchAction } from '@/entities/toggle';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { defineCard, type CardContext, type CardKind } from '../card';
@@ -50,11 +50,11 @@ function groupControl(
     (each) => domainOf(each.entityId) === domain && each.state !== 'unavailable',
   );
   if (!reachable[0]) return undefined;
-  const { verb, tap } = toggleOf({ ...reachable[0], state: active.length > 0 ? 'on' : 'off' });
+  const { phrase, tap } = switchAction(reachable[0], active.length > 0 ? 'off' : 'on');
   const state = tap.expect?.[0]?.state;
   const changing = active.length > 0 ? reachable.filter((each) => isActive(each)) : reachable;
   return {
-    label: locale.t(`action.${verb}`, { name: title || locale.t('generated.group.all') }),
+    label: locale.t(phrase, { name: title || locale.t('generated.group.all') }),
     tap: {
       ...tap,
       target: { entity_id: reachable.map(({ entityId }) => entityId) },

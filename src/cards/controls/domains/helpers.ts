@@ -1,5 +1,5 @@
 import { splitDuration } from '@/entities/duration';
-import { toggleOf } from '@/entities/toggle';
+import { switchAction } from '@/entities/toggle';
 import { domainOf, numberAttribute, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { stepAttribute, type Amount } from '../amounts';
@@ -87,9 +87,9 @@ export function pressButton(
   text?: string,
   variables?: Record<string, unknown>,
 ): ButtonsModel {
-  const { verb, tap } = toggleOf({ ...entity, state: 'off' });
+  const { phrase, tap } = switchAction(entity, 'on');
   const data = variables && domainOf(entity.entityId) === 'script' ? { variables } : undefined;
-  const label = s.locale.t(`action.${verb}`, { name });
+  const label = s.locale.t(phrase, { name });
   return {
     kind: 'buttons',
     buttons: [{ text: text ?? s.locale.t('control.press'), label, tap: { ...tap, data } }],

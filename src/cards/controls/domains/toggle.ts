@@ -1,6 +1,6 @@
 import { isActive } from '@/entities/active';
-import { toggleControl } from '@/entities/actions';
 import { lookUp } from '@/entities/lookup';
+import { switchAction } from '@/entities/toggle';
 import { domainOf } from '@/home-assistant/entity';
 import { commandButton, type Command } from '../commands';
 import type { ButtonsModel, SelectModel, SwitchModel } from '../model';
@@ -31,7 +31,8 @@ function offAndOn({ entity }: Subject, [offIcon, onIcon]: [string, string]): Com
 export function toggleSwitch(subject: Subject): SwitchModel {
   const { s, entity, name } = subject;
   const on = isActive(entity);
-  const control = toggleControl(s, entity, name);
+  const { phrase, tap } = switchAction(entity, on ? 'off' : 'on');
+  const control = entity.state !== 'unavailable' && { tap, label: s.locale.t(phrase, { name }) };
   return { kind: 'switch', on, icon: iconsOf(subject)[on ? 1 : 0], label: name, ...control };
 }
 
