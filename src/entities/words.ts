@@ -1,4 +1,5 @@
 import { domainOf, type EntityState } from '@/home-assistant/entity';
+import { stateWordsIn } from '@/i18n/state-words';
 import { translations } from '@/snapshot/resources/translations';
 import { deviceClassOf } from './domains';
 import type { Surroundings } from './surroundings';
@@ -30,9 +31,11 @@ export function serverWords(s: Surroundings, entity: EntityState, path: string):
 /** A value in words, found under `path`. One that the server has no words for is shown as it is. */
 export function valueWords(s: Surroundings, entity: EntityState, path: string, value: string): string {
   const words = serverWords(s, entity, `${path}.${value}`);
-  if (words) return words;
+  // The server answers in English for each word that a language lacks.
+  if (words) return stateWordsIn(s.locale.language, words);
   const isFetched = s.home.read(translations(s.locale, 'entity_component', domainOf(entity.entityId)));
-  return !isFetched && /^[a-z_]+$/.test(value) ? capitalised(value.replace(/_/g, ' ')) : value;
+  if (isFetched || !/^[a-z_]+$/.test(value)) return value;
+  return stateWordsIn(s.locale.language, capitalised(value.replace(/_/g, ' ')));
 }
 
 export function deviceClassName(
