@@ -1,3 +1,4 @@
+import { usableTimeZone } from '@/i18n/time-zone';
 import * as v from '@/libraries/valibot';
 
 // Configs are typed into YAML, and the frontend shrugs at most slips. So an optional field that is
@@ -18,7 +19,7 @@ export const flagField = optional(v.boolean());
 export const recordField = optional(v.anyRecord);
 /** For values that a shared reader takes as they are: names, actions, conditions and nested cards. */
 export const rawField = v.optional(v.unknown());
-export const timeZoneField = optional(v.custom<string>(isTimeZone));
+export const timeZoneField = optional(v.mapped(v.string(), usableTimeZone));
 export const entityField = filledText;
 
 /** A list in which a lone item counts as a list of one and items that do not fit are left out. */
@@ -33,14 +34,6 @@ export function listField<T>(item: v.Schema<T>): v.Schema<T[] | undefined> {
 function fitting<T>(schema: v.Schema<T>, value: unknown): T[] {
   const parsed = v.safeParse(schema, value);
   return parsed.success ? [parsed.output] : [];
-}
-
-function isTimeZone(timeZone: unknown): boolean {
-  try {
-    return typeof timeZone === 'string' && Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
 }
 
 export function isRecord(value: unknown): value is Record<string, unknown> {

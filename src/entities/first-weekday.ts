@@ -1,5 +1,5 @@
-import { firstWeekdayIn, WEEKDAYS, type Weekday } from '@/i18n/week';
-import { frontendData } from '@/snapshot/resources/dashboards';
+import type { Weekday } from '@/i18n/week';
+import { profileLocale, readProfile } from './profile';
 import type { Surroundings } from './surroundings';
 
 /**
@@ -7,12 +7,5 @@ import type { Surroundings } from './surroundings';
  * figure for the wrong week would look right.
  */
 export function firstWeekday({ home, locale }: Surroundings): Weekday | undefined {
-  const resource = frontendData('user', 'language');
-  const profile = home.read(resource) ?? (home.failure(resource) && {});
-  if (!profile) return undefined;
-  const { first_weekday: chosen, language }: Record<string, unknown> = profile;
-  return (
-    WEEKDAYS.find((day) => String(chosen).startsWith(day)) ??
-    (typeof language === 'string' ? firstWeekdayIn(language) : locale.firstWeekday)
-  );
+  return readProfile(home) && profileLocale(home, locale).firstWeekday;
 }

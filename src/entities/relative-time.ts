@@ -35,7 +35,6 @@ function distance(locale: Locale, from: number, to: number): Distance {
   const [start, end] = [calendarDay(locale, from), calendarDay(locale, to)];
   const days = end.diff(start, 'day');
   if (days === 0) return hours;
-  // Not the profile's week, which would cost each refresh of a tile one more command.
   const weeks = Math.floor((daysIntoWeek(start, locale.firstWeekday) + days) / 7);
   if (Math.abs(days) < 5 || weeks === 0) return [days, 'day'];
   const months = end.startOf('month').diff(start.startOf('month'), 'month');

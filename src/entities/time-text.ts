@@ -1,6 +1,7 @@
 import dayjs from 'dayjs';
 import { formatDate } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
+import { numericDate } from '@/i18n/numeric-date';
 import * as v from '@/libraries/valibot';
 import { relativeTime, timeSpan } from './relative-time';
 import type { Surroundings } from './surroundings';
@@ -15,7 +16,6 @@ const timeFormat = v.union([
 export type TimeFormat = v.InferOutput<typeof formatType>;
 
 const LONG_DATE = { year: 'numeric', month: 'long', day: 'numeric' } as const;
-const NUMERIC_DATE = { year: 'numeric', month: 'numeric', day: 'numeric' } as const;
 const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
 
 /** Milliseconds since the epoch. A time without a zone is taken as the phone's, as a browser does. */
@@ -35,12 +35,12 @@ export function dateTimeText(locale: Locale, time: number, seconds?: '2-digit'):
 }
 
 /** "2020-01-01", "07:30:00" or both, which name no zone and so are never shifted. */
-export function wallClockText(locale: Locale, value: string): string | undefined {
+export function wallClockText(locale: Locale, value: string, style?: 'short'): string | undefined {
   const [, date, time] = /^(\d{4}-\d\d-\d\d)? ?(\d\d:\d\d(?::\d\d)?)?$/.exec(value) ?? [];
   const moment = Date.parse(`${date ?? '2000-01-01'}T${time ?? '00:00'}Z`);
   if (!(date || time) || Number.isNaN(moment)) return undefined;
-  const clock = date ? paddedClock(locale) : CLOCK;
-  return formatDate(locale, moment, { ...(date && LONG_DATE), ...(time && clock), timeZone: 'UTC' });
+  const type = date ? (time ? 'datetime' : 'date') : 'time';
+  return momentText({ ...locale, timeZone: 'UTC' }, moment, type, style);
 }
 
 /** A moment as a card's `time_format` asks: a type, or a type with a style. */
@@ -50,15 +50,20 @@ export function timeText(
   formatConfig?: unknown,
   fallback: TimeFormat = 'relative',
 ): string {
-  const { locale } = s;
   const { type, style } = v.parsed(timeFormat, formatConfig) ?? { type: fallback };
+  if (type === 'relative') return capitalised(relativeTime(s, time));
+  return type === 'total' ? capitalised(timeSpan(s, time)) : momentText(s.locale, time, type, style);
+}
+
+function momentText(
+  locale: Locale,
+  time: number,
+  type: 'date' | 'time' | 'datetime',
+  style?: string,
+): string {
   switch (type) {
-    case 'relative':
-      return capitalised(relativeTime(s, time));
-    case 'total':
-      return capitalised(timeSpan(s, time));
     case 'date':
-      return formatDate(locale, time, style === 'short' ? NUMERIC_DATE : LONG_DATE);
+      return style === 'short' ? numericDate(locale, time) : formatDate(locale, time, LONG_DATE);
     case 'time':
       return formatDate(
         locale,
@@ -67,7 +72,7 @@ export function timeText(
       );
     case 'datetime':
       return style === 'short'
-        ? formatDate(locale, time, { ...NUMERIC_DATE, ...CLOCK })
+        ? `${numericDate(locale, time)}, ${formatDate(locale, time, CLOCK)}`
         : dateTimeText(locale, time);
   }
 }

@@ -8,9 +8,14 @@ export interface Locale {
   tag: string;
   rightToLeft: boolean;
   hour12: boolean;
+  /** A name, or an offset such as `GMT+05:30`. */
   timeZone: string;
-  /** By the language alone. The user's profile on the server can name another. */
   firstWeekday: Weekday;
+  // Only the user's profile on the server sets these three.
+  numberFormat?: { tag: string; useGrouping?: false };
+  dateOrder?: 'DMY' | 'MDY' | 'YMD';
+  /** Such as `DD.MM.YYYY`. */
+  datePattern?: string;
   t: Translate;
 }
 

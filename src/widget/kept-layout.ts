@@ -37,7 +37,15 @@ export function keptLayout(
   if (minute !== kept.minute) kept.layouts.clear();
   kept.minute = minute;
   const { lastUpdated: _time, ...choices } = showing.config;
-  const key = JSON.stringify([choices, showing.canvas, view, s.theme.mode, readSettings(), readDevice()]);
+  const key = JSON.stringify([
+    choices,
+    showing.canvas,
+    view,
+    s.theme.mode,
+    s.locale,
+    readSettings(),
+    readDevice(),
+  ]);
 
   const known = kept.layouts.get(key);
   if (known && isAsMeasured(known, showing)) {

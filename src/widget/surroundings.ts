@@ -1,3 +1,4 @@
+import { profileLocale } from '@/entities/profile';
 import type { Surroundings } from '@/entities/surroundings';
 import { createLocale, type Locale } from '@/i18n/locale';
 import { readDevice } from '@/platform/device';
@@ -36,7 +37,7 @@ export function plainTheme(mode: Theme['mode']): Theme {
 }
 
 export function surroundingsOf(home: Home, mode: Theme['mode'] = 'light'): Surroundings {
-  return { home, locale: currentLocale(), theme: plainTheme(mode), now: Date.now() };
+  return { home, locale: profileLocale(home, currentLocale()), theme: plainTheme(mode), now: Date.now() };
 }
 
 /** With both pictures at hand, the launcher follows the system's theme without waking the app. */

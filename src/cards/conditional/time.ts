@@ -3,7 +3,7 @@ import { formatDate } from '@/i18n/format';
 import type { RawConfig } from '../card';
 import { listOf } from './list-of';
 
-/** By the phone's clock. A range that ends before it starts runs over midnight. */
+/** A range that ends before it starts runs over midnight. */
 export function timeInRange({ after, before, weekdays }: RawConfig, { locale, now }: Surroundings): boolean {
   const plain = { ...locale, tag: 'en-GB', hour12: false };
   const weekday = formatDate(plain, now, { weekday: 'short' }).toLowerCase();

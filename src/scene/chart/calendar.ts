@@ -1,3 +1,4 @@
+import { fixedOffset } from '@/i18n/time-zone';
 import { DAY, floorTo, HOUR, MINUTE } from '@/snapshot/resources/series/range';
 
 // Dates in a named time zone. Day.js's plugin for that parses `toLocaleString`, which Hermes cannot.
@@ -12,6 +13,8 @@ const zones = new Map<string, { format: Intl.DateTimeFormat; offsets: Map<number
 
 /** How far the zone's clocks are ahead of UTC at a moment. */
 export function zoneOffset(time: number, timeZone: string): number {
+  const fixed = zones.has(timeZone) ? undefined : fixedOffset(timeZone);
+  if (fixed !== undefined) return fixed;
   const zone = zones.get(timeZone) ?? { format: numericFormat(timeZone), offsets: new Map<number, number>() };
   zones.set(timeZone, zone);
   const moment = floorTo(time, STEADY_FOR);

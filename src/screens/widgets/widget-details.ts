@@ -16,7 +16,8 @@ export function widgetDetails(config: WidgetConfig, locale: Locale): [label: str
   const { t } = locale;
   const { accountId, dashboardPath: path, viewPath, lastUpdated, lastError } = config;
   const home = storedHome(accountId);
-  const dashboard = loadDashboard(surroundingsOf(home), path);
+  const s = surroundingsOf(home);
+  const dashboard = loadDashboard(s, path);
   const view = typeof dashboard === 'string' ? undefined : findView(dashboard.views, viewPath);
   const title = (path && home.read(panels)?.[path]?.title) ?? undefined;
   const details: [string, string][] = [
@@ -25,7 +26,7 @@ export function widgetDetails(config: WidgetConfig, locale: Locale): [label: str
     [t('app.configure.view'), view ? viewName(view, locale) : viewPath || t('app.widgets.firstView')],
     [
       t('app.widgets.updated'),
-      lastUpdated ? moment(locale, Date.parse(lastUpdated)) : t('app.widgets.never'),
+      lastUpdated ? moment(s.locale, Date.parse(lastUpdated)) : t('app.widgets.never'),
     ],
   ];
   return lastError ? [...details, [t('app.widgets.lastError'), errorName(lastError, t)]] : details;

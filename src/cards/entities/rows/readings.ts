@@ -2,7 +2,7 @@ import { attributeText } from '@/entities/attribute-text';
 import { hasNoValue } from '@/entities/domains';
 import { stateContent } from '@/entities/state-content';
 import { stateText } from '@/entities/state-text';
-import { parseTime, timeText } from '@/entities/time-text';
+import { parseTime, timeText, wallClockText } from '@/entities/time-text';
 import type { Subject } from '../../controls/subject';
 import { listedState } from '../../parts/entity-list';
 import { summaryFact } from '../../weather/facts';
@@ -37,12 +37,11 @@ export const textValueRow: ContentOf = ({ s, entity }) => {
 };
 
 export const dateTimeRow: ContentOf = ({ s, entity }) => {
-  const time = /\d[T ]\d/.test(entity.state) ? parseTime(entity.state) : undefined;
-  const hasZone = entity.state.includes('T');
+  const time = entity.state.includes('T') ? parseTime(entity.state) : undefined;
   const value =
-    time !== undefined && hasZone
-      ? timeText(s, time, { type: 'datetime', style: 'short' })
-      : stateText(s, entity);
+    time === undefined
+      ? (wallClockText(s.locale, entity.state, 'short') ?? stateText(s, entity))
+      : timeText(s, time, { type: 'datetime', style: 'short' });
   return { end: textEnd(s.theme, value) };
 };
 
