@@ -91,5 +91,5 @@ test('the button under a point is the tap area that Android would press', async 
     expect(label).toBe(tapAreaAt(tree, x, y)?.label);
   }
   const data = await page.getByRole('button', { name: 'Next' }).getAttribute('data-click-data');
-  expect(JSON.parse(data)).toEqual({ tap: { kind: 'page', page: 2 } });
+  expect(JSON.parse(data)).toEqual({ tap: { kind: 'page', page: 2 }, id: expect.any(String) });
 });

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { tapIn } from '@/widget/tree/tap-views';
 import { benchWith, tile } from './bench';
 
 const GARAGE = 'cover.garage_door';
@@ -55,12 +56,12 @@ test.each([
   const { phone, widget, finish, calls } = await benchWith([[big]], { width, height });
   phone.settings.languages = [language];
   await phone.systemUpdate();
-  const kindOf = (area: { clickActionData: Record<string, unknown> }) =>
-    (area.clickActionData.tap as { kind?: string })?.kind;
+  const kindOf = (area) => tapIn(area.clickActionData)?.kind;
   const asking = phone.tapAreas(widget).filter((area) => kindOf(area) === 'ask');
   expect(asking.length).toBeGreaterThan(0);
   for (const area of asking) {
     const point = { x: area.x + area.width / 2, y: area.y + area.height / 2 };
+    phone.look(widget);
     const task = phone.tap(widget, point);
     const confirm = phone.tapAreas(widget).find((each) => kindOf(each) === 'confirm')!;
     const across = Math.min(area.x + area.width, confirm.x + confirm.width) - Math.max(area.x, confirm.x);
@@ -117,6 +118,7 @@ test.each([
   const switches = phone.tapAreas(widget).filter(({ label }) => label.startsWith('Turn on'));
   expect(switches).not.toEqual([]);
   for (const { x, y, width, height } of switches) {
+    phone.look(widget);
     const task = phone.tap(widget, { x: x + width / 2, y: y + height / 2 });
     expect(shown()).toContain('Confirm');
     await finish(task);

@@ -1,4 +1,4 @@
-import { once } from '@/libraries/es-toolkit';
+import { attempt, once } from '@/libraries/es-toolkit';
 import { readDevice } from '@/platform/device';
 import type { PlacedWidget, WidgetPicture } from '@/platform/widget-types';
 import { drawWidget } from '@/platform/widgets';
@@ -8,6 +8,8 @@ import { removedWidgets, widgetConfigs, type WidgetConfig } from '@/storage/widg
 import { reportFault } from './life/faults';
 import { asLastReported, hasSize, readPlacements } from './life/placements';
 import { faultPicture, messagePicture, pictureOf } from './picture';
+import { noteLayout } from './taps/settling';
+import { areaIdsOf } from './tree/tap-views';
 import { validatePicture } from './tree/validate-tree';
 
 // In memory only: a new process cannot know whether Android finished the last one's drawing.
@@ -82,6 +84,8 @@ function send(widget: PlacedWidget, picture: WidgetPicture): void {
   const sent = sentPictures.get(widget.widgetId);
   if (sent && sent === json()) return;
   validatePicture(picture);
+  // The picture that says that storage has failed must still be shown.
+  attempt(() => widgetConfigs.get(widget.widgetId) && noteLayout(widget.widgetId, areaIdsOf(picture.light)));
   drawWidget(widget, picture);
   sentPictures.set(widget.widgetId, json());
 }

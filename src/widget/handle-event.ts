@@ -1,5 +1,4 @@
 import type { PlacedWidget, WidgetEvent } from '@/platform/widget-types';
-import type { Tap } from '@/scene/tap';
 import { widgetConfigs } from '@/storage/widget-configs';
 import { forgetPicture, redraw, showFault } from './draw';
 import { asLastReported, notePlacement, readPlacements } from './life/placements';
@@ -28,7 +27,7 @@ export async function handleWidgetEvent(event: WidgetEvent): Promise<void> {
 async function respond(event: WidgetEvent): Promise<void> {
   const { widget } = event;
   if (event.type === 'deleted') return forgetWidget(widget.widgetId);
-  if (event.type === 'click') return respondToTap(event.data.tap as Tap, widget, event.tappedAt);
+  if (event.type === 'click') return respondToTap(event.data, widget, event.tappedAt);
 
   const placed = await readPlacements();
   // A task can outlive its widget in Android's queue.
@@ -41,8 +40,12 @@ async function respond(event: WidgetEvent): Promise<void> {
   if (event.type === 'tick') await sweepIfDue(widget.widgetId);
 }
 
-async function respondToTap(tap: Tap, widget: PlacedWidget, tappedAt: number = Date.now()): Promise<void> {
+async function respondToTap(
+  data: Record<string, unknown>,
+  widget: PlacedWidget,
+  tappedAt: number = Date.now(),
+): Promise<void> {
   notePlacement(widget);
   const config = widgetConfigs.get(widget.widgetId);
-  return config ? handleTap(tap, config, widget, tappedAt) : redraw(widget);
+  return config ? handleTap(data, config, widget, tappedAt) : redraw(widget);
 }

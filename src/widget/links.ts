@@ -9,6 +9,7 @@ import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { storedHome, surroundingsOf } from './surroundings';
 import { stamped } from './taps/claim';
 import { randomId } from './taps/random-id';
+import { taskClick, type Click } from './tree/tap-views';
 
 // Any app or web page can send a deep link, so one carries ids and never an address or a service.
 const SCHEME = 'hawidget://';
@@ -20,11 +21,6 @@ const REFUSED_SCHEMES = 'javascript vbscript data blob about file content intent
 );
 /** WorkManager throws, in the app's receiver, at more than 10 kB of input. A character takes up to 3 bytes. */
 const LONGEST_TAP = 3000;
-
-interface Click {
-  clickAction: string;
-  clickActionData: Record<string, unknown>;
-}
 
 /** A tap that opens the app must be a link, since Android does not let a background task start it. */
 export function clicksFor(
@@ -38,9 +34,7 @@ export function clicksFor(
   });
   const stamp = stamped(widgetId);
   const task = (tap: Tap): Click =>
-    JSON.stringify(tap).length > LONGEST_TAP
-      ? dashboard('')
-      : { clickAction: 'TAP', clickActionData: { tap: stamp(tap) } };
+    JSON.stringify(tap).length > LONGEST_TAP ? dashboard('') : taskClick(stamp(tap));
   const dashboard = (more: string): Click =>
     link(`dashboard/${widgetId}?view=${encodeURIComponent(view)}${more}`);
   const stored = (target: string): Click =>

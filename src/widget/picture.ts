@@ -8,6 +8,7 @@ import { composeMessage, composeWidget, type ComposeOptions } from './compose';
 import type { Message } from './frame/message';
 import { clicksFor } from './links';
 import { modeOf, storedHome } from './surroundings';
+import { taskClick } from './tree/tap-views';
 import { toWidgetPicture } from './tree/to-widget-tree';
 
 /** What Android is given for a widget. Without a `source`, it is drawn from storage alone. */
@@ -45,5 +46,5 @@ export function messagePicture(widgetId: number, message: Message, size: Size): 
 /** Its tap is not made from storage, which may be what is at fault. */
 export function faultPicture(message: Message, size: Size): WidgetPicture {
   const { scene } = composeMessage(message, size, 'both');
-  return toWidgetPicture(scene, (tap) => ({ clickAction: 'TAP', clickActionData: { tap } }));
+  return toWidgetPicture(scene, taskClick);
 }

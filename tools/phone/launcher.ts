@@ -1,10 +1,14 @@
 import { tapAreaAt, tapAreasOf, type TapArea } from '@/platform/tree-html';
 import { providerNames, type PlacedWidget, type WidgetTree } from '@/platform/widget-types';
+import { SETTLE_MS } from '@/widget/taps/reaction-times';
+import { areaIdsOf, taskClick, type Click } from '@/widget/tree/tap-views';
 import { AppProcess, type Program } from './app-process';
+import { throughBundle } from './click-data';
 import { Clock } from './clock';
 import type { Connection, Device, Drawing, Network, SystemSettings } from './device';
 import { emptyDisk, type Disk } from './disk';
 import { labelled, textsOfTree } from './read-tree';
+import { keptView } from './stable-views';
 
 export interface PhoneOptions {
   settings?: Partial<SystemSettings>;
@@ -36,6 +40,8 @@ export class Launcher<App> implements Device {
   readonly faults: Error[] = [];
   /** The links that taps have opened. */
   readonly openedUris: string[] = [];
+  /** Widgets whose owner is just back from setting them up, and so looks before any tap. */
+  protected readonly unseen = new Set<number>();
   private process?: AppProcess<App>;
   private lastWidgetId = 0;
 
@@ -134,23 +140,56 @@ export class Launcher<App> implements Device {
     await Promise.all([...this.widgets.values()].map((widget) => this.runTask(widget, widgetAction)));
   }
 
-  /** A point with no tap area does nothing. A label is pressed where no other area covers it. */
+  /**
+   * A label is read first, as in `look`, and pressed where no other area covers it. A finger at a point
+   * comes down at once, whatever lies there by now. A point with no tap area does nothing.
+   */
   async tap(
     widgetId: number,
     target: TapTarget,
     { heldBackMs = 0 }: { heldBackMs?: number } = {},
   ): Promise<void> {
+    await this.click(widgetId, this.aim(widgetId, target), heldBackMs);
+  }
+
+  /** Puts a finger down, and returns the way to lift it. It clicks only if every picture since has kept its view. */
+  press(widgetId: number, target: TapTarget): () => Promise<void> {
+    let view = this.aim(widgetId, target);
+    const first = this.drawingsOf(widgetId).length - 1;
+    return () => {
+      const [shown = [], ...later] = this.drawingsOf(widgetId)
+        .slice(first)
+        .map(({ light }) => tapAreasOf(light));
+      later.forEach((areas, at) => (view &&= keptView(view, later[at - 1] ?? shown, areas)));
+      return this.click(widgetId, view);
+    };
+  }
+
+  /** If the controls have just moved, lets the time pass that a person needs to see where they are now. */
+  look(widgetId: number): void {
+    this.unseen.delete(widgetId);
+    const layoutOf = ({ light }: Drawing): string => areaIdsOf(light).join(' ');
+    const drawings = this.drawingsOf(widgetId);
+    const layout = layoutOf(this.lastDrawing(widgetId));
+    const other = drawings.findLastIndex((each) => layoutOf(each) !== layout);
+    const age = this.clock.now() - (drawings[other + 1]?.at ?? 0);
+    if (age >= 0 && age < SETTLE_MS) this.clock.advance(SETTLE_MS - age);
+  }
+
+  private aim(widgetId: number, target: TapTarget): TapArea | undefined {
+    const isLabel = typeof target === 'string' || target instanceof RegExp;
+    if (isLabel || this.unseen.has(widgetId)) this.look(widgetId);
     const tree = this.lastDrawing(widgetId).light;
-    const area =
-      typeof target === 'string' || target instanceof RegExp
-        ? labelled(tree, target)
-        : tapAreaAt(tree, target.x, target.y);
+    return isLabel ? labelled(tree, target) : tapAreaAt(tree, target.x, target.y);
+  }
+
+  private async click(widgetId: number, area: Click | undefined, heldBackMs: number = 0): Promise<void> {
     if (!area) return;
     const { clickAction, clickActionData } = area;
     if (clickAction === 'OPEN_URI') return void this.openedUris.push(String(clickActionData.uri));
     const click = {
       clickAction,
-      clickActionData: JSON.stringify(clickActionData),
+      clickActionData: JSON.stringify(throughBundle(clickActionData)),
       tappedAt: this.clock.now(),
     };
     if (heldBackMs > 0) this.clock.advance(heldBackMs);
@@ -159,8 +198,7 @@ export class Launcher<App> implements Device {
 
   /** Sends what the refresh control sends, also to a widget that has no room for one. */
   refresh(widgetId: number): Promise<void> {
-    const click = { clickAction: 'TAP', clickActionData: JSON.stringify({ tap: { kind: 'refresh' } }) };
-    return this.runTask(this.widget(widgetId), 'WIDGET_CLICK', click);
+    return this.click(widgetId, taskClick({ kind: 'refresh' }));
   }
 
   widget(widgetId: number): PlacedWidget {
@@ -171,10 +209,7 @@ export class Launcher<App> implements Device {
 
   /** Every tree that the widget has shown, the oldest first, light or dark as the system is now. */
   pictures(widgetId: number): WidgetTree[] {
-    this.throwFaults();
-    return this.drawings
-      .filter((drawing) => drawing.widgetId === widgetId)
-      .map((drawing) => this.shown(drawing));
+    return this.drawingsOf(widgetId).map((drawing) => this.shown(drawing));
   }
 
   picture(widgetId: number): WidgetTree {
@@ -194,9 +229,13 @@ export class Launcher<App> implements Device {
     return (this.settings.dark && dark) || light;
   }
 
-  private lastDrawing(widgetId: number): Drawing {
+  private drawingsOf(widgetId: number): Drawing[] {
     this.throwFaults();
-    const drawing = this.drawings.findLast((each) => each.widgetId === widgetId);
+    return this.drawings.filter((drawing) => drawing.widgetId === widgetId);
+  }
+
+  private lastDrawing(widgetId: number): Drawing {
+    const drawing = this.drawingsOf(widgetId).at(-1);
     if (!drawing) throw new Error([`Widget ${widgetId} has not been drawn.`, ...this.log].join('\n'));
     return drawing;
   }

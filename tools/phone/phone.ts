@@ -62,6 +62,7 @@ export class Phone extends Launcher<App> {
       appearance: { ...stored?.appearance, ...choices.appearance },
     });
     await saveWidget(config, widget);
+    this.unseen.add(widgetId);
     this.throwFaults();
   }
 

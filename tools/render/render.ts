@@ -1,6 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { tapAreaAt } from '@/platform/tree-html';
 import type { WidgetTree } from '@/platform/widget-types';
-import type { Tap } from '@/scene/tap';
+import { contains } from '@/scene/areas';
+import type { Rect } from '@/scene/nodes';
+import { rect } from '@/scene/shapes';
+import { tapIn } from '@/widget/tree/tap-views';
 import type { Disk } from '../phone/disk';
 import { createPhone, type Phone, type Report } from '../phone/phone';
 import type { RenderOptions } from './options';
@@ -16,6 +20,8 @@ export interface Rendering {
 
 const WIDGET_ID = 1;
 const TAP_INTERVAL_MS = 200;
+/** The taps that ask for another picture. */
+const TURNS: unknown[] = ['ask', 'page', 'view', 'navigate', 'back'];
 /** A file is served at this path, since a server's default dashboard may be a generated one. */
 const FILE_DASHBOARD = 'lovelace';
 
@@ -68,20 +74,28 @@ async function showWidget(phone: Phone, accountId: string, options: RenderOption
 }
 
 /**
- * A finger does not wait for the tap before it to be dealt with. A question that the last one raises is
+ * A finger does not wait for the tap before it to be dealt with. Only when it has asked for a question, a
+ * page or a view does it look before it moves on to another control. A question that is open at the end is
  * the outcome, so its task, which stays until the question lapses, is not waited for.
  */
 async function pressInTurn(phone: Phone, points: { x: number; y: number }[]): Promise<void> {
-  const taps = points.map((point, at) => sleep(at * TAP_INTERVAL_MS).then(() => phone.tap(WIDGET_ID, point)));
-  const all = Promise.all(taps);
-  await Promise.race([all, sleep(points.length * TAP_INTERVAL_MS)]);
-  await (isAsking(phone) ? Promise.all(taps.slice(0, -1)) : all);
-}
-
-function isAsking(phone: Phone): boolean {
-  return phone
-    .tapAreas(WIDGET_ID)
-    .some(({ clickActionData }) => (clickActionData.tap as Tap | undefined)?.kind === 'dismiss');
+  const tasks: Promise<void>[] = [];
+  let turnedFrom: Rect | undefined;
+  if (points.length > 0) phone.look(WIDGET_ID);
+  for (const point of points) {
+    if (turnedFrom && !contains(turnedFrom, rect(point.x, point.y, 0, 0))) {
+      phone.look(WIDGET_ID);
+      turnedFrom = undefined;
+    }
+    const area = tapAreaAt(phone.picture(WIDGET_ID), point.x, point.y);
+    const kind = area && tapIn(area.clickActionData)?.kind;
+    if (TURNS.includes(kind)) turnedFrom = area;
+    const interval = sleep(TAP_INTERVAL_MS);
+    const task = phone.tap(WIDGET_ID, point);
+    if (kind !== 'ask') tasks.push(task);
+    await Promise.race([interval, task.then(() => interval)]);
+  }
+  await Promise.all(tasks);
 }
 
 /** Empty if the dashboard could not be loaded. */

@@ -3,7 +3,7 @@ import { areaOf, type Area, type Corners, type Sides } from './props';
 
 /** In dp from the widget's top left. */
 export interface TapArea extends Area {
-  /** The library's id: the indices of the node's ancestors and its own, joined by dashes. */
+  /** The indices of the node's ancestors and its own, joined by dashes. */
   id: string;
   label: string;
   radius: number;
@@ -11,7 +11,7 @@ export interface TapArea extends Area {
   clickActionData: Record<string, unknown>;
 }
 
-/** Lowest first. Android stacks them by id compared as text, and lets no parent clip them. */
+/** In the tree's order, in which Android stacks them and a screen reader visits them. No parent clips them. */
 export function tapAreasOf(tree: WidgetTree): TapArea[] {
   const found: TapArea[] = [];
   function visit(node: WidgetTree, id: string, left: number, top: number): void {
@@ -37,7 +37,7 @@ export function tapAreasOf(tree: WidgetTree): TapArea[] {
     );
   }
   visit(tree, '0-0', 0, 0);
-  return found.sort((one, other) => (one.id < other.id ? -1 : 1));
+  return found;
 }
 
 /** The area that a finger at this point presses. */

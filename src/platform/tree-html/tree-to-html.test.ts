@@ -24,13 +24,13 @@ test('the opacity moves to the end of a colour', () => {
   expect(treeToHtml(frame({ backgroundColor: '#80112233' }))).toContain('background-color:#11223380');
 });
 
-test('siblings are stacked as Android sorts them, 10 below 2', () => {
+test('tap areas keep the order of the tree, also beyond the tenth', () => {
   const tree = frame({}, ...Array.from({ length: 11 }, (_, at) => button(String(at))));
   expect(
     tapAreasOf(tree)
       .map(({ label }) => label)
       .join(),
-  ).toBe('0,1,10,2,3,4,5,6,7,8,9');
+  ).toBe('0,1,2,3,4,5,6,7,8,9,10');
 });
 
 test('a stored picture is loaded through the given address', () => {

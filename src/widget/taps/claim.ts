@@ -3,7 +3,7 @@ import { randomId } from './random-id';
 import { changeTapState, tapStateOf } from './tap-state';
 
 /** A tap as it comes back from Android. */
-export type StampedTap = Tap & { turn?: number };
+type StampedTap = Tap & { turn?: number };
 
 const PROCESS = randomId();
 /** Presses on one picture reach a running process within this of the first. */

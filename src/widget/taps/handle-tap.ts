@@ -5,25 +5,36 @@ import type { WidgetConfig } from '@/storage/widget-configs';
 import { redraw, redrawAll } from '../draw';
 import { refreshWidget } from '../refresh';
 import { currentLocale, storedHome } from '../surroundings';
-import { claim, type StampedTap } from './claim';
+import { tapIn } from '../tree/tap-views';
+import { claim } from './claim';
 import { move } from './move';
 import { showQuestion, showToast } from './notices';
 import { performCall } from './perform-call';
+import { OLDEST_TAP_MS } from './reaction-times';
+import { claimRun, hasJustArrived } from './settling';
 import { afterPress, performStep } from './step';
 import { changeTapState, ifCurrent, tapStateOf } from './tap-state';
 import { placementOf, verdictOn } from './verdict';
 
-/** Android may hold a tap's task back for any length of time, and a door must not open an hour later. */
-const OLDEST_TAP_MS = 10_000;
+/** Where and when the finger came down. */
+interface Touch {
+  areaId: string;
+  tappedAt: number;
+}
 
+/** `data` is that of the tap area. */
 export async function handleTap(
-  tap: StampedTap,
+  data: Record<string, unknown>,
   config: WidgetConfig,
   widget: PlacedWidget,
   tappedAt: number,
 ): Promise<void> {
   const account = accounts.get(config.accountId);
   const { t } = currentLocale();
+  const tap = tapIn(data);
+  if (!tap) return showToast(widget, t('action.outdated'));
+  const areaId = String(data.id);
+  if (hasJustArrived(widget.widgetId, areaId, tappedAt)) return redraw(widget);
   // Any tap ends an open question, so that it can be confirmed only once.
   const question = ifCurrent(tapStateOf(widget.widgetId).question, Date.now());
   changeTapState(widget.widgetId, { question: undefined });
@@ -32,7 +43,7 @@ export async function handleTap(
     case 'call':
     case 'step':
     case 'ask':
-      return act(tap, config, account, widget, tappedAt);
+      return act(tap, config, account, widget, { areaId, tappedAt });
     case 'confirm': {
       const isOpen = question?.id === tap.questionId && question.accountId === account.id;
       if (isOpen && question.ask.tap.kind === 'call') {
@@ -43,6 +54,7 @@ export async function handleTap(
       return isRepeat ? showTruth(config, widget) : showToast(widget, t('action.lapsed'));
     }
     case 'dismiss':
+      changeTapState(widget.widgetId, { toast: undefined });
       return redraw(widget);
     default:
       return move(tap, config, widget);
@@ -54,7 +66,7 @@ async function act(
   config: WidgetConfig,
   account: Account,
   widget: PlacedWidget,
-  tappedAt: number,
+  { areaId, tappedAt }: Touch,
 ): Promise<void> {
   const settings = tap.kind === 'step' ? afterPress(account.id, tap) : [];
   if (!settings) return redraw(widget);
@@ -65,6 +77,7 @@ async function act(
   // Another widget's refresh may have found out, since this picture was drawn, that the tap is risky.
   if (verdictOn(tap, storedHome(account.id), placementOf(config)).rule !== 'act')
     return showToast(widget, currentLocale().t('action.outdated'));
+  if (tap.kind === 'call' && !claimRun(widget.widgetId, areaId, tap, tappedAt)) return redraw(widget);
   return tap.kind === 'step'
     ? performStep(tap, settings, account, widget)
     : performCall(tap, account, widget);

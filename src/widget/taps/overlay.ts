@@ -27,7 +27,17 @@ export function applyTapRules(nodes: SceneNode[], context: TapContext): SceneNod
   const sheet =
     question?.accountId === config.accountId ? drawSheet(question.id, question.ask, canvas, s) : [];
   if (sheet.length > 0) return [...mapTaps(nodes, false, () => []), ...sheet];
-  return [...judged(nodes, context), ...(toast ? drawToast(content, toast.text, s.theme) : [])];
+  if (!toast) return judged(nodes, context);
+  const { bar, nodes: notice } = drawToast(content, toast.text, s.theme);
+  return [...clearOf(bar, judged(nodes, context), s.locale.rightToLeft), ...notice];
+}
+
+/** Ends above the toast each tap area that would reach under it. */
+function clearOf(bar: Rect, nodes: SceneNode[], rightToLeft: boolean): SceneNode[] {
+  return mapTaps(nodes, rightToLeft, (node, { area }) => {
+    if (!overlaps(area, bar)) return [node];
+    return area.y < bar.y ? [{ ...node, height: bar.y - area.y }] : [];
+  });
 }
 
 /**

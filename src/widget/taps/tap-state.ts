@@ -2,7 +2,7 @@ import * as v from '@/libraries/valibot';
 import type { AskTap } from '@/scene/tap';
 import { table } from '@/storage/table';
 
-const UNTOUCHED: TapState = { turn: 0, claims: [] };
+const UNTOUCHED: TapState = { turn: 0, claims: [], layouts: [] };
 
 const shown = { id: v.string(), since: v.number(), until: v.number() };
 const tapStateSchema = v.object({
@@ -13,6 +13,9 @@ const tapStateSchema = v.object({
   /** Counts the taps that acted. Each picture carries it, so that a task's picture can be told. */
   turn: v.optional(v.number(), 0),
   claims: v.optional(v.array(v.object({ key: v.string(), process: v.string(), at: v.number() })), []),
+  /** The tap areas of the latest pictures, the oldest first, and when each gave way to the next. */
+  layouts: v.optional(v.array(v.object({ ids: v.string(), until: v.optional(v.number()) })), []),
+  lastRun: v.optional(v.object({ areaId: v.string(), at: v.number() })),
 });
 
 /** What one widget's taps have left behind. It outlasts the process. */

@@ -7,6 +7,7 @@ import { TextWidget } from 'react-native-android-widget/src/widgets/TextWidget';
 import { expect, test, vi } from 'vitest';
 import { box, group, rect, tapArea, vector } from '@/scene/shapes';
 import { text } from '@/scene/text';
+import { areaId } from './area-id';
 import { svgOf } from './svg';
 import { toWidgetTree } from './to-widget-tree';
 
@@ -60,6 +61,7 @@ test("our JSON is what the library's components build from the same props", () =
     createElement(OverlapWidget, {
       style: { ...at(1, 2, 100, 50), borderRadius: 12 },
       ...click,
+      clickActionData: { tap: 'refresh', id: areaId({ kind: 'refresh' }, rect(1, 2, 100, 50)) },
       accessibilityLabel: 'Refresh',
     }),
   );

@@ -1,41 +1,42 @@
 import type { WidgetTree } from '@/platform/widget-types';
 import type { Rect, TapNode } from '@/scene/nodes';
 import type { Tap } from '@/scene/tap';
-import { contains, moved } from './areas';
+import { areaId } from './area-id';
 import { frame, shapeProps } from './props';
 
-export type ClickOf = (tap: Tap) => { clickAction: string; clickActionData: Record<string, unknown> };
-
-/** A tap node with the part of it that can be seen, from the widget's top left. */
-export interface VisibleTap {
-  node: TapNode;
-  area: Rect;
+export interface Click {
+  clickAction: string;
+  clickActionData: Record<string, unknown>;
 }
 
-interface Nest extends VisibleTap {
-  inside: Nest[];
+export type ClickOf = (tap: Tap) => Click;
+
+/** One string, since on the way through Android an object's keys lose their order and its lists their large numbers. */
+export function taskClick(tap: Tap): Click {
+  return { clickAction: 'TAP', clickActionData: { tap: JSON.stringify(tap) } };
+}
+
+/** Undefined for a link, and for a picture that an earlier release has left on the launcher. */
+export function tapIn({ tap }: Click['clickActionData']): Tap | undefined {
+  return typeof tap === 'string' ? (JSON.parse(tap) as Tap) : undefined;
 }
 
 /**
- * Empty frames that take the taps. Android puts a child above its parent but sorts siblings as text,
- * 10 below 2, so an area that lies in an earlier one becomes its child.
+ * An empty frame that takes the taps in `area`, which is measured from the widget's top left. Android keeps
+ * the view of an id that it already shows, and with it a press and a screen reader's focus.
  */
-export function tapViews(taps: VisibleTap[], clickOf: ClickOf): WidgetTree[] {
-  const outermost: Nest[] = [];
-  for (const { node, area } of taps) insert(outermost, { node, area, inside: [] });
-
-  const view = ({ node, area, inside }: Nest, left: number, top: number): WidgetTree =>
-    frame(
-      Object.assign(shapeProps(moved(area, -left, -top), node.radius), clickOf(node.tap), {
-        accessibilityLabel: node.label,
-      }),
-      inside.map((child) => view(child, area.x, area.y)),
-    );
-  return outermost.map((nest) => view(nest, 0, 0));
+export function tapView({ tap, label, radius }: TapNode, area: Rect, clickOf: ClickOf): WidgetTree {
+  const { clickAction, clickActionData } = clickOf(tap);
+  return frame(
+    Object.assign(shapeProps(area, radius), {
+      clickAction,
+      clickActionData: { ...clickActionData, id: areaId(tap, area) },
+      accessibilityLabel: label,
+    }),
+  );
 }
 
-function insert(siblings: Nest[], nest: Nest): void {
-  const parent = siblings.find((sibling) => contains(sibling.area, nest.area));
-  if (parent) insert(parent.inside, nest);
-  else siblings.push(nest);
+/** The lowest first. */
+export function areaIdsOf({ children = [] }: WidgetTree): string[] {
+  return children.flatMap(({ props }) => (props.clickActionData as { id: string } | undefined)?.id ?? []);
 }

@@ -5,7 +5,7 @@ import { whole } from '@/scene/shapes';
 import { intersection, isDrawable, moved, overlaps } from './areas';
 import { differsByMode, leafView, paintProps } from './leaf-view';
 import { frame, placeProps, shapeProps, type Props } from './props';
-import { tapViews, type ClickOf, type VisibleTap } from './tap-views';
+import { tapView, type ClickOf } from './tap-views';
 
 /** A frame that is being filled. Both rectangles are measured from the widget's top left. */
 interface Layer {
@@ -24,7 +24,7 @@ export function toWidgetTree(scene: Scene, clickOf: ClickOf): WidgetTree {
  * There is a dark tree only if it differs, since Android encodes a picture for each.
  */
 export function toWidgetPicture(scene: Scene, clickOf: ClickOf): WidgetPicture {
-  const taps: VisibleTap[] = [];
+  const tapAreas: WidgetTree[] = [];
   const darkPaints = new Map<WidgetTree, Props | undefined>();
   let count = 0;
 
@@ -42,7 +42,7 @@ export function toWidgetPicture(scene: Scene, clickOf: ClickOf): WidgetPicture {
       const inLayer = moved(area, -layer.area.x, -layer.area.y);
       if (node.kind === 'tap') {
         // Android would let a tap area reach beyond whatever clips it.
-        if (overlaps(area, reach)) taps.push({ node, area: intersection(area, reach) });
+        if (overlaps(area, reach)) tapAreas.push(tapView(node, intersection(area, reach), clickOf));
       } else if (node.kind === 'group') {
         const inner: Layer = { area, visible: intersection(area, layer.visible), views: [] };
         add(node.children, area.x, area.y, inner, intersection(area, reach));
@@ -59,7 +59,6 @@ export function toWidgetPicture(scene: Scene, clickOf: ClickOf): WidgetPicture {
   const root: Layer = { area: whole(scene), visible: whole(scene), views: [] };
   add(scene.nodes, 0, 0, root, root.area);
   const props = { ...placeProps(root.area), accessibilityLabel: scene.label };
-  const tapAreas = tapViews(taps, clickOf);
   const inTheDark = (view: WidgetTree): WidgetTree => {
     if (view.children?.length) return frame(view.props, view.children.map(inTheDark));
     const paint = darkPaints.get(view);

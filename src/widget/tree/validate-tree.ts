@@ -71,12 +71,12 @@ function checkTapAreas(tree: WidgetTree, problems: string[]): void {
     const report = (problem: string): void =>
       void problems.push(`The tap area ${described(area)} ${problem}`);
     if (!area.label) report('has no label');
+    if (typeof area.clickActionData.id !== 'string') report('has no id');
     if (!contains(widget, area)) report('reaches outside the widget');
     if (area.clickAction === 'OPEN_URI' && typeof area.clickActionData.uri !== 'string')
       report('has no uri to open');
     for (const lower of areas.slice(0, at)) {
-      const isNested = area.id.startsWith(`${lower.id}-`) && contains(lower, area);
-      if (overlaps(lower, area) && !isNested)
+      if (overlaps(lower, area) && !contains(lower, area))
         report(`overlaps ${described(lower)} without being nested in it`);
     }
   });

@@ -1,0 +1,55 @@
+import { namedEntities } from '@/entities/call-target';
+import type { Rect } from '@/scene/nodes';
+import type { CallTap, Tap } from '@/scene/tap';
+import { rounded } from './areas';
+
+/** A control and where it lies. */
+export interface Placed extends Rect {
+  control: string;
+}
+
+const SETS_A_VALUE = /^(turn_|set_|select_|volume_|oscillate)/;
+const RUNS = /^(script|scene)\./;
+
+/** Stays the same from one picture to the next for as long as the same control lies in the same place. */
+export function areaId(tap: Tap, { x, y, width, height }: Rect): string {
+  return [digest(subjectOf(tap)), rounded(x), rounded(y), rounded(width), rounded(height)].join();
+}
+
+export function placedBy(id: string): Placed {
+  const [control = '', ...numbers] = id.split(',');
+  const [x = 0, y = 0, width = 0, height = 0] = numbers.map(Number);
+  return { control, x, y, width, height };
+}
+
+/** Its data says how its entities are to be, and not which item, message or command is meant. */
+export function setsValue(call: CallTap, entityIds: string[] = namedEntities(call)): boolean {
+  return SETS_A_VALUE.test(call.service) && entityIds.length > 0 && !entityIds.some((id) => RUNS.test(id));
+}
+
+/** What a control acts on. It remains the same control when On becomes Off, or Next leads a page further. */
+function subjectOf(tap: Tap): string {
+  switch (tap.kind) {
+    case 'ask':
+      return subjectOf(tap.tap);
+    case 'call': {
+      const entityIds = namedEntities(tap);
+      if (entityIds.length === 0) return JSON.stringify([tap.domain, tap.service, tap.target, tap.data]);
+      return entityIds.join() + (tap.data && !setsValue(tap, entityIds) ? JSON.stringify(tap.data) : '');
+    }
+    case 'step':
+      return tap.entityId;
+    case 'page':
+    case 'view':
+      return tap.kind;
+    default:
+      return JSON.stringify(tap);
+  }
+}
+
+/** FNV-1a. A call can be thousands of characters long, and every id is stored and sent to Android. */
+function digest(text: string): string {
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  return (hash >>> 0).toString(36);
+}
