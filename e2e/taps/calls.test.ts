@@ -225,18 +225,13 @@ test('a toggle service on a stale picture does what the picture promised', async
   expect([calls(), home.state(HALL)?.state]).toEqual([['light.turn_on'], 'on']);
 });
 
-test('a script that is called by name is started without waiting for its end', async () => {
+test('a script is called by its name, which tells of a failure, with its variables', async () => {
+  const target = { entity_id: 'script.good_night' };
   const { home, tap } = await benchWith([
-    [tile(HALL, performs('script.good_night', { data: { minutes: 5 } }))],
+    [tile(HALL, performs('script.turn_on', { target, data: { variables: { minutes: 5 } } }))],
   ]);
   await tap(/^Run Hall/);
-  expect(home.log.calls).toEqual([
-    {
-      domain: 'script',
-      service: 'turn_on',
-      data: { entity_id: 'script.good_night', variables: { minutes: 5 } },
-    },
-  ]);
+  expect(home.log.calls).toEqual([{ domain: 'script', service: 'good_night', data: { minutes: 5 } }]);
 });
 
 test.each([

@@ -109,3 +109,59 @@ test('a press at a limit that was never sent shows the real target', async () =>
   await bench.finish(press(bench));
   expect([sent(bench), bench.shown()]).toEqual([[], expect.stringContaining('29.5')]);
 });
+
+test('a press snaps to the step', async () => {
+  const bench = await thermostatAt({ temperature: 20.3 });
+  await bench.finish(press(bench));
+  expect(sent(bench)).toEqual([{ temperature: 21 }]);
+});
+
+async function arrowsOf(
+  entityId: string,
+  feature: object,
+  state: string,
+  attributes: Record<string, unknown>,
+) {
+  const bench = await benchWith([[tile(entityId, { name: 'It', features: [feature] })]]);
+  bench.home.setState(entityId, state, attributes);
+  await bench.phone.refresh(bench.widget);
+  return bench;
+}
+
+const hvac_modes = ['off', 'fan_only', 'dry', 'cool', 'heat'];
+const modeArrows = () => arrowsOf(THERMOSTAT, { type: 'climate-hvac-modes' }, 'cool', { hvac_modes });
+
+test('arrows from Cool to Off show each mode at once, and send only the last', async () => {
+  const bench = await modeArrows();
+  const tasks = [press(bench, /to Heat$/)];
+  expect(bench.shown()).toContain('Heat');
+  tasks.push(press(bench, /to Off$/));
+  await bench.finish(...tasks);
+  expect([sent(bench), bench.home.state(THERMOSTAT)?.state]).toEqual([[{ hvac_mode: 'off' }], 'off']);
+});
+
+test('arrows add up on one picture while the process starts', async () => {
+  const bench = await modeArrows();
+  const click = bench.clickData(/to Heat$/);
+  bench.phone.kill();
+  await bench.finish(bench.deliver(click), bench.deliver(click));
+  expect(sent(bench)).toEqual([{ hvac_mode: 'off' }]);
+});
+
+test('arrows there and back send nothing, unless the picture was stale', async () => {
+  const bench = await modeArrows();
+  const thereAndBack = () => bench.finish(press(bench, /to Heat$/), press(bench, /to Cool$/));
+  await thereAndBack();
+  expect(sent(bench)).toEqual([]);
+  bench.home.setState(THERMOSTAT, 'off');
+  await thereAndBack();
+  expect(sent(bench)).toEqual([{ hvac_mode: 'cool' }]);
+});
+
+test("a fan's speeds add up too, and stop at the highest", async () => {
+  const attributes = { percentage: 66, percentage_step: 100 / 6, supported_features: 49 };
+  const bench = await arrowsOf('fan.attic', { type: 'fan-speed', style: 'buttons' }, 'on', attributes);
+  const click = bench.clickData(/to 83%$/);
+  await bench.finish(bench.deliver(click), bench.deliver(click), bench.deliver(click));
+  expect(sent(bench)).toEqual([{ percentage: 100 }]);
+});

@@ -15,6 +15,8 @@ interface Way {
   service: string;
   /** The state to draw at once. Absent where the outcome cannot be known. */
   becomes?: string;
+  /** The state does not tell whether it has worked. */
+  isUnreported?: boolean;
   /** The `supported_features` bits that the service needs. */
   needs?: number;
 }
@@ -50,7 +52,10 @@ const WAYS: Record<string, Ways> = {
   alert: { ...modal(power()), toggle: [0] },
   automation: PLAIN,
   button: PRESS,
-  camera: modal(power(1, 1)),
+  camera: {
+    on: { phrase: 'action.turnOn', service: 'turn_on', needs: 1, isUnreported: true },
+    off: { phrase: 'action.turnOff', service: 'turn_off', needs: 1, isUnreported: true },
+  },
   climate: { ...modal(power(256, 128)), toggle: [128, 256] },
   cover: motor('cover'),
   fan: { ...power(32, 16), toggle: [16, 32] },
@@ -141,14 +146,14 @@ function serverToggle(entity: EntityState): EntityAction {
   return { phrase, tap: tap.domain === 'script' ? tap : { ...tap, ifState: entity.state } };
 }
 
-function actionOf({ entityId }: EntityState, { phrase, service, becomes }: Way): EntityAction {
+function actionOf({ entityId }: EntityState, { phrase, service, becomes, isUnreported }: Way): EntityAction {
   const domain = domainOf(entityId);
   const tap: CallTap = {
     kind: 'call',
     domain: domain === 'group' ? 'homeassistant' : domain,
     service,
     target: { entity_id: entityId },
-    expect: [becomes ? { entityId, state: becomes } : { entityId, changes: true }],
+    expect: [becomes ? { entityId, state: becomes } : { entityId, changes: !isUnreported }],
   };
   return { phrase, tap };
 }

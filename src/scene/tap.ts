@@ -5,6 +5,8 @@ export interface Expectation {
   attributes?: Record<string, unknown>;
   /** It will change, though nobody can say into what. */
   changes?: boolean;
+  /** The service is not its own, as a reload is not, and may work while it is unavailable. */
+  isIndirect?: boolean;
 }
 
 export interface ServiceCall {
@@ -29,18 +31,24 @@ export interface CallTap extends ServiceCall {
   confirm?: Confirmation;
 }
 
-/** One press of a stepper. Presses add up, and one call goes out after a pause. */
+export type StepValue = number | string;
+
+/** One press of a stepper, or of an arrow between options. Presses add up, and one call goes out after a pause. */
 export interface StepTap {
   kind: 'step';
   entityId: string;
   /** The attribute that holds the value; without it, the state does. */
   attribute?: string;
   /** The value in the picture that was tapped, with earlier presses included. */
-  shown: number;
+  shown: StepValue;
   /** Signed size of one step. */
   by: number;
-  min: number;
-  max: number;
+  min?: number;
+  max?: number;
+  /** The only values to go to. */
+  options?: StepValue[];
+  /** The state that any new value but 0 leads to, as an effect switches its light on. */
+  wakes?: string;
   domain: string;
   service: string;
   /** The key of the new value in the call's data. */

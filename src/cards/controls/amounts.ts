@@ -1,10 +1,10 @@
 import { attributeText } from '@/entities/attribute-text';
 import { attributeUnit } from '@/entities/attribute-unit';
 import { isNumeric, numberText, quantity, type Quantity } from '@/entities/quantity';
-import { domainOf, numberAttribute, textAttribute } from '@/home-assistant/entity';
+import { numberAttribute, textAttribute } from '@/home-assistant/entity';
 import type { Tap } from '@/scene/tap';
 import type { Button, SliderModel, Stepper, SteppersModel } from './model';
-import { callOn, serverButton, settingControl, settingName, type Subject } from './subject';
+import { callOn, serverButton, settingControl, settingName, stepsOn, type Subject } from './subject';
 
 /** A setting that takes a number. */
 export interface Amount {
@@ -61,13 +61,12 @@ export function amountSlider(subject: Subject, amount: Amount): SliderModel {
 
 /** With no value there is nothing to step from, and a guess could be far off, so the server asks. */
 export function amountStepper(subject: Subject, amount: Amount): Stepper {
-  const { entityId } = subject.entity;
   const { step, ...call } = amount;
   const shown = amountValue(subject, amount);
   const { text, value: shortText } = amountText(subject, amount, shown);
   const button = (icon: string, verb: 'raise' | 'lower', by: number): Button => {
     if (shown === undefined) return serverButton(subject, '', icon);
-    const tap: Tap = { kind: 'step', entityId, domain: domainOf(entityId), shown, by, ...call };
+    const tap: Tap = { ...stepsOn(subject.entity, { ...call, shown }), by };
     const name = settingName(subject, amount.attribute);
     const atLimit = by > 0 ? shown >= amount.max : shown <= amount.min;
     return { icon, tap, atLimit, label: subject.s.locale.t(`control.${verb}`, { name, value: text }) };

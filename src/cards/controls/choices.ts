@@ -3,9 +3,9 @@ import { stateColor } from '@/entities/color';
 import { attributeIcon } from '@/entities/icon';
 import { lookUp } from '@/entities/lookup';
 import { stateText } from '@/entities/state-text';
-import { supports, textListAttribute } from '@/home-assistant/entity';
+import { supports, textAttribute, textListAttribute } from '@/home-assistant/entity';
 import type { Button, SelectModel } from './model';
-import { callOn, settingControl, type Subject } from './subject';
+import { callOn, settingControl, stepsOn, type Subject } from './subject';
 
 /** A setting that takes one of a list of values. */
 export interface Choice {
@@ -40,7 +40,7 @@ export function choiceSelect(
   { only, style }: ChoiceOptions = {},
 ): SelectModel | undefined {
   const { s, entity } = subject;
-  const { attribute, list, feature, order = [] } = choice;
+  const { attribute, list, feature, service, field, wakes, order = [] } = choice;
   if (feature && !supports(entity, feature)) return undefined;
   const offered = typeof list === 'string' ? textListAttribute(entity, list) : list;
   const values = only?.length
@@ -52,8 +52,10 @@ export function choiceSelect(
   const icons = wantsIcons ? values.map((value) => iconOf(subject, choice, value)) : [];
   // The server gives values that it does not know one and the same icon, which tells them nothing apart.
   const areDistinct = new Set(icons).size === values.length;
+  const shown = (attribute ? textAttribute(entity, attribute) : entity.state) ?? '';
   return {
     kind: 'segments',
+    steps: stepsOn(entity, { attribute, service, field, wakes, shown, options: values }),
     title: attribute ? attributeName(s, entity, attribute) : s.locale.t('control.choose'),
     options: values.map((value, at) => ({
       ...optionOf(subject, choice, value),

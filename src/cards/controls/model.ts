@@ -1,6 +1,6 @@
 import type { Control } from '@/entities/actions';
 import type { Color } from '@/scene/nodes';
-import type { Tap } from '@/scene/tap';
+import type { StepTap, Tap } from '@/scene/tap';
 import type { Theme } from '@/scene/theme';
 
 /** One thing to press, shown as an icon, a text or both. */
@@ -40,6 +40,8 @@ export interface SelectModel {
   /** What is being chosen, which a cycler shows while no option is selected. */
   title: string;
   options: Button[];
+  /** Lets a cycler's presses add up, so that the options on the way are not sent. It lists them in their order. */
+  steps?: Omit<StepTap, 'by'>;
   /** Replaces the cycler where passing through the options on the way to one would do harm. */
   overflow?: Button;
 }

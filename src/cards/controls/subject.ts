@@ -5,7 +5,7 @@ import { entityName } from '@/entities/name';
 import type { Surroundings } from '@/entities/surroundings';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 import type { Color } from '@/scene/nodes';
-import type { CallTap, Expectation } from '@/scene/tap';
+import type { CallTap, Expectation, StepTap } from '@/scene/tap';
 import type { Button, ControlLook } from './model';
 
 /** The entity that a control acts on, with the name by which its labels call it. */
@@ -47,6 +47,14 @@ export function callOn(
     target: { entity_id: entityId },
     expect: [{ entityId, ...becomes }],
   };
+}
+
+/** What the presses on a setting have in common, whichever way they go. */
+export function stepsOn(
+  { entityId }: EntityState,
+  setting: Omit<StepTap, 'kind' | 'entityId' | 'domain' | 'by'>,
+): Omit<StepTap, 'by'> {
+  return { kind: 'step', entityId, domain: domainOf(entityId), ...setting };
 }
 
 /** "Brightness of Kitchen", or just "Kitchen" where the state itself is set. */

@@ -3,7 +3,7 @@ import type { english } from './en';
 import { readWords } from './files';
 
 export const NAMESPACES =
-  'action app card chart control custom energy entity generated list picture widget'.split(' ');
+  'action app card chart control custom energy entity generated list outcome picture widget'.split(' ');
 
 /** A language's words by namespace. A file is read at first use, so a widget task skips the screens' words. */
 export function wordsOf(language: Language): typeof english {

@@ -1,4 +1,4 @@
-import type { EntityState } from '@/home-assistant/entity';
+import { domainOf, numberAttribute, type EntityState } from '@/home-assistant/entity';
 import type { Expectation } from '@/scene/tap';
 
 /** States that a device passes through, and how the state begins that each ends in. */
@@ -18,8 +18,17 @@ export function isDefinite({ state, attributes = {} }: Expectation): boolean {
   return state !== undefined || Object.keys(attributes).length > 0;
 }
 
-export function isMoving({ state }: EntityState): boolean {
-  return ENDS[state] !== undefined;
+/** Whether only the entity, and not the call's reply, can show that the call has worked. */
+export function isAwaited(expected: Expectation): boolean {
+  return isDefinite(expected) || expected.changes === true;
+}
+
+export function isAvailable(entity: EntityState | null | undefined): entity is EntityState {
+  return !!entity && entity.state !== 'unavailable';
+}
+
+export function isMoving({ entityId, state }: EntityState): boolean {
+  return ENDS[state] !== undefined || (state === 'on' && domainOf(entityId) === 'script');
 }
 
 /** `before` is the entity as it was stored at the tap: a half-open cover is `open` before it moves, too. */
@@ -28,14 +37,44 @@ export function hasArrived(
   entity: EntityState,
   before: EntityState | undefined,
 ): boolean {
+  const hasChanged = entity.lastUpdated !== before?.lastUpdated;
+  if (expected.changes) return hasChanged;
   const end = ENDS[expected.state ?? ''];
-  const hasEnded =
-    end !== undefined && entity.state.startsWith(end) && entity.lastUpdated !== before?.lastUpdated;
+  const hasEnded = end !== undefined && entity.state.startsWith(end) && hasChanged;
   return (
     (expected.state === undefined || isAlike(entity.state, expected.state) || hasEnded) &&
-    Object.entries(expected.attributes ?? {}).every(([name, value]) =>
-      isAlike(entity.attributes[name], value, name === 'brightness' ? BRIGHTNESS_SLACK : undefined),
-    )
+    unmetAttributes(expected, entity).length === 0
+  );
+}
+
+/** Of one that has not arrived. A device that rounds or limits a value has still responded. */
+export function hasIgnored(
+  expected: Expectation,
+  entity: EntityState,
+  before: EntityState | undefined,
+): boolean {
+  if (entity.attributes.assumed_state === true) return false;
+  if (expected.changes) return true;
+  const { state = entity.state } = expected;
+  if (!isAlike(entity.state, state) && !isAtEnd(entity, state))
+    return Number.isNaN(Number(state)) || entity.state === before?.state;
+  const unmet = unmetAttributes(expected, entity).filter((name) => name in entity.attributes);
+  return (
+    unmet.length > 0 && unmet.every((name) => isAlike(entity.attributes[name], before?.attributes[name]))
+  );
+}
+
+/** It has nowhere to go. */
+function isAtEnd(entity: EntityState, passing: string): boolean {
+  const isPartlyOpen = entity.state === 'open' && (numberAttribute(entity, 'current_position') ?? 100) < 100;
+  return entity.state === ENDS[passing] && !isPartlyOpen;
+}
+
+function unmetAttributes({ attributes = {} }: Expectation, entity: EntityState): string[] {
+  const slackOf = (name: string): number | undefined =>
+    name === 'brightness' ? BRIGHTNESS_SLACK : undefined;
+  return Object.keys(attributes).filter(
+    (name) => !isAlike(entity.attributes[name], attributes[name], slackOf(name)),
   );
 }
 

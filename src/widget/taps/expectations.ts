@@ -5,6 +5,9 @@ import type { Expectation, ServiceCall } from '@/scene/tap';
 type Outcome = Omit<Expectation, 'entityId'>;
 type Data = Record<string, unknown>;
 
+/** The services of `homeassistant` that call an entity's own. */
+const PASSED_ON = ['turn_on', 'turn_off', 'toggle'];
+
 const ON_OFF = [
   'light',
   'switch',
@@ -18,6 +21,8 @@ const ON_OFF = [
 ];
 /** These come on in a mode that only they know. */
 const ONLY_OFF = ['climate', 'water_heater', 'media_player', 'script'];
+/** Each start changes these, whatever their state. */
+const RESTAMPED = ['script', 'scene'];
 
 const STATE_AFTER: Record<string, string | undefined> = {
   open_cover: 'opening',
@@ -57,14 +62,18 @@ export function expectationsOf(call: ServiceCall): Expectation[] {
     .filter(isEntityId)
     .map((entityId) => {
       const domain = domainOf(entityId);
-      const isOwn = call.domain === domain || call.domain === 'homeassistant';
-      return { entityId, ...(isOwn && outcomeOf(domain, call.service, data)) };
+      const isOwn =
+        call.domain === domain || (call.domain === 'homeassistant' && PASSED_ON.includes(call.service));
+      return { entityId, ...(isOwn ? outcomeOf(domain, call.service, data) : { isIndirect: true }) };
     });
 }
 
 function outcomeOf(domain: string, service: string, data: Data): Outcome {
+  // A group's members can change places and leave its own state as it was.
+  if (service === 'toggle') return { changes: domain !== 'group' };
   if (service === 'turn_off') return [...ON_OFF, ...ONLY_OFF].includes(domain) ? { state: 'off' } : {};
-  if (service === 'turn_on') return ON_OFF.includes(domain) ? turnedOn(data) : {};
+  if (service === 'turn_on')
+    return ON_OFF.includes(domain) ? turnedOn(data) : RESTAMPED.includes(domain) ? { changes: true } : {};
   const given = data[STATE_FIELD[service] ?? ''];
   const state = typeof given === 'string' || typeof given === 'number' ? String(given) : STATE_AFTER[service];
   return /^(set_|select_|volume_|oscillate)/.test(service) ? { state, attributes: echoed(data) } : { state };

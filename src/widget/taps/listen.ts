@@ -10,6 +10,8 @@ import { pause } from './pause';
 const BEAT_MS = 100;
 /** A chatty sensor must not keep the phone drawing. */
 const DRAW_GAP_MS = 500;
+/** A reply that takes this long may be lost, and a list is read without it. */
+const OVERDUE_MS = 2000;
 /** How long to listen after the reply, which does not carry the new state. */
 const LISTEN_MS = { proven: 1000, unknownEffects: 4000, pending: 8000 };
 /** Counted from the reply's deadline. A garage door takes some 15 seconds, and a task may last 25. */
@@ -23,6 +25,8 @@ export interface Flight {
   /** When the wait for the reply ends. */
   deadline: number;
   answeredAt?: number;
+  /** Its reply comes only when a script ends, so the answer to any later command stands in for it. */
+  isOpenEnded?: boolean;
   /** The server's refusal. */
   refusal?: Error;
 }
@@ -45,13 +49,16 @@ export async function listen(session: Session, flight: Flight): Promise<boolean>
     ? undefined
     : watchStates(session, entityIds, (states) => {
         hasHeard = hasNews = true;
+        if (flight.isOpenEnded) flight.answeredAt ??= steadyNow();
         outcome.hear(states, audience.hear(states));
       }).catch((error: unknown) => void (deafness = error));
   let drawnAt = -Infinity;
+  const overdueAt = steadyNow() + OVERDUE_MS;
   try {
     while (!flight.refusal && steadyNow() < endOf(flight)) {
       await pause(BEAT_MS);
-      if (hasNews && flight.answeredAt !== undefined && steadyNow() - fetchedAt >= DRAW_GAP_MS) {
+      const isDue = flight.answeredAt !== undefined || (hasHeard && steadyNow() >= overdueAt);
+      if (hasNews && isDue && steadyNow() - fetchedAt >= DRAW_GAP_MS) {
         [hasNews, fetchedAt] = [false, steadyNow()];
         await audience.fetchFollowers(session);
       }
@@ -66,6 +73,8 @@ export async function listen(session: Session, flight: Flight): Promise<boolean>
     if (!hasHeard && !flight.refusal) throw deafness ?? new ConnectionError('timeout');
     const isOver = !outcome.isPending() && !outcome.isMoving();
     audience.mark(outcome.withdraw());
+    // A list that was out of date is the usual reason for refusing to change it.
+    if (flight.refusal) await audience.fetchFollowers(session);
     // Late in the task there is no time for a refresh, which is then left to the next tick.
     if (flight.answeredAt === undefined || steadyNow() > flight.deadline) return false;
     // A template or a generated list can depend on an entity that nobody has watched.
@@ -81,6 +90,7 @@ export async function listen(session: Session, flight: Flight): Promise<boolean>
 
 function endOf({ answeredAt, deadline, outcome }: Flight): number {
   if (answeredAt === undefined) return deadline;
+  if (outcome.isFutile()) return answeredAt;
   if (outcome.isMoving()) return deadline + MOVING_MS;
   if (outcome.isPending()) return answeredAt + LISTEN_MS.pending;
   return answeredAt + (outcome.isDefinite ? LISTEN_MS.proven : LISTEN_MS.unknownEffects);

@@ -9,22 +9,22 @@ import type { CallTap, ServiceCall } from '@/scene/tap';
 import { accounts, noteStatus, type Account } from '@/storage/accounts';
 import { redraw, redrawAll } from '../draw';
 import { currentLocale } from '../surroundings';
+import { decideCall, type Decision } from './decision';
 import { expectationsOf } from './expectations';
 import { listen, type Flight } from './listen';
 import { noteLooseEnd } from './loose-ends';
 import { showToast } from './notices';
 import { expectOutcome, type Outcome } from './outcome';
+import { awaitsScriptsEnd } from './script-call';
+import { causeOf, legibleRefusal, shortfallOf, whyUnsent } from './trouble';
 
 const RECHECK_MS = 3000;
-
-/** The call to send, or why there is none: the picture was wrong, or nothing is left to do. */
-export type Decision = ServiceCall | 'outdated' | 'needless';
 
 export function performCall(tap: CallTap, account: Account, widget: PlacedWidget): Promise<void> {
   const dueAt = Date.now();
   const outcome = expectOutcome(account.id, tap.expect ?? expectationsOf(tap));
   redraw(widget);
-  return sendOnce(account, widget, outcome, async () => tap, dueAt);
+  return sendOnce(account, widget, outcome, (session) => decideCall(tap, session, account.id), dueAt);
 }
 
 /** Sends at most one call, and none after the limit, and leaves every widget showing the server's state. */
@@ -42,7 +42,6 @@ export async function sendOnce(
     outcome,
     deadline: steadyNow() + deadline - Date.now(),
   };
-  const { t } = currentLocale();
   const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, flight.deadline - steadyNow());
   let isSent = false;
   let hasListened = true;
@@ -54,8 +53,7 @@ export async function sendOnce(
   const work = withSession(account, async (session) => {
     onConnected();
     const decision = await inTime(decide(session));
-    if (decision === 'outdated') trouble = t('action.outdated');
-    if (typeof decision === 'string') return;
+    if ('unsent' in decision) return void (trouble = whyUnsent(decision, account.id));
     // The socket can open after the tap has given up, and Android can freeze a process with its timers.
     if (trouble || Date.now() >= deadline) throw new ConnectionError('timeout');
     noteLooseEnd(account.id, outcome.tapId, true);
@@ -74,7 +72,8 @@ export async function sendOnce(
 
   if (flight.refusal) trouble = causeOf(flight.refusal);
   else if (isSent && (flight.answeredAt === undefined || !hasListened) && !outcome.isProven())
-    trouble = t('action.unconfirmed', { cause: causeOf(fault) });
+    trouble = currentLocale().t('action.unconfirmed', { cause: causeOf(fault) });
+  else if (isSent) trouble = shortfallOf(outcome, account.id);
   const hasReverted = outcome.withdraw().length > 0;
   if (isSent) noteLooseEnd(account.id, outcome.tapId, !hasHeardAll);
   const showStatus = (): unknown =>
@@ -86,11 +85,14 @@ export async function sendOnce(
   ]);
 }
 
-function send(session: Session, { domain, service, data, target }: ServiceCall, flight: Flight): void {
+function send(session: Session, call: ServiceCall, flight: Flight): void {
+  const { domain, service, data, target } = call;
+  const legible = legibleRefusal(call, flight.accountId);
+  flight.isOpenEnded = awaitsScriptsEnd(call);
   session.command({ type: 'call_service', domain, service, service_data: data, target }, v.unknown()).then(
-    () => (flight.answeredAt = steadyNow()),
+    () => (flight.answeredAt ??= steadyNow()),
     // A broken socket is for the listener to notice.
-    (error: unknown) => error instanceof CommandError && (flight.refusal = error),
+    (error: unknown) => error instanceof CommandError && (flight.refusal = legible(error)),
   );
 }
 
@@ -103,17 +105,11 @@ async function learnWhatHappened(account: Account, flight: Flight): Promise<bool
   const listenAgain = (session: Session): Promise<unknown> => {
     // What is drawn while listening must not say offline.
     noteStatus(account.id, 'ok');
-    return listen(session, { ...flight, deadline: steadyNow() + RECHECK_MS });
+    return listen(session, { ...flight, isOpenEnded: false, deadline: steadyNow() + RECHECK_MS });
   };
   // The account's status tells of a second failure.
   return withSession(account, listenAgain).then(
     () => true,
     () => false,
   );
-}
-
-function causeOf(error: unknown): string {
-  const { t } = currentLocale();
-  if (error instanceof ConnectionError) return t(`widget.fault.${error.fault}`);
-  return t('widget.callFailed', { cause: error instanceof Error ? error.message : String(error) });
 }

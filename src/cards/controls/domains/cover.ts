@@ -7,7 +7,7 @@ import { amountSlider, amountText, type Amount } from '../amounts';
 import { commandButtons, type Commands } from '../commands';
 import { entityOption } from '../entity-options';
 import type { ControlModel, SelectModel, SliderModel } from '../model';
-import { isAssumed, type Subject } from '../subject';
+import { isAssumed, stepsOn, type Subject } from '../subject';
 import { toggleSwitch } from './toggle';
 
 // Covers and valves share their states and feature bits, and name their services alike.
@@ -145,11 +145,15 @@ export function favoritePositions(subject: Subject, amount: Amount | undefined):
     `favorite_${amount.field}s`,
     v.array(v.pipe(v.number(), v.minValue(0), v.maxValue(100))),
   );
-  const options = [...new Set(stored ?? USUAL_FAVORITES)].map((position) => ({
+  const positions = [...new Set(stored ?? USUAL_FAVORITES)];
+  const options = positions.map((position) => ({
     ...slider.set(position),
     text: amountText(subject, amount, position).text,
     selected: position === slider.value,
   }));
   const title = amountText(subject, amount, slider.value).text;
-  return options.length > 0 ? { kind: 'segments', title, options } : undefined;
+  const { attribute, service, field } = amount;
+  const setting = { attribute, service, field, shown: slider.value ?? -1, options: positions };
+  const steps = stepsOn(subject.entity, setting);
+  return options.length > 0 ? { kind: 'segments', title, options, steps } : undefined;
 }

@@ -6,7 +6,7 @@ import { stepAttribute } from '../amounts';
 import type { Choice } from '../choices';
 import { commandButton } from '../commands';
 import type { Button, SelectModel, SliderModel } from '../model';
-import { callOn, settingControl, type Subject } from '../subject';
+import { callOn, settingControl, stepsOn, type Subject } from '../subject';
 import { modeChoice } from './climate';
 
 export const FAN_PRESET = modeChoice('preset_mode', 8);
@@ -28,8 +28,7 @@ export function fanSpeed(subject: Subject, style?: string): SelectModel | Slider
   const speeds = Math.round(100 / step);
   const value = entity.state === 'on' ? numberAttribute(entity, 'percentage') : undefined;
   const set = (exact: number): Button & Control => {
-    // The server rounds up to the next speed, so 67% of three speeds would be the third.
-    const percentage = Math.floor(exact + 0.001);
+    const percentage = wholePercent(exact);
     const text = percentage
       ? attributeText(s, entity, 'percentage', percentage)
       : stateText(s, entity, 'off');
@@ -46,7 +45,20 @@ export function fanSpeed(subject: Subject, style?: string): SelectModel | Slider
     icon: speedIcon(speed, speeds),
     selected: speed === current,
   }));
-  return { kind: 'segments', title: attributeName(s, entity, 'percentage'), options };
+  const steps = stepsOn(entity, {
+    attribute: 'percentage',
+    service: 'set_percentage',
+    field: 'percentage',
+    wakes: 'on',
+    shown: wholePercent((current ?? 0) * step),
+    options: options.map((_, speed) => wholePercent(speed * step)),
+  });
+  return { kind: 'segments', title: attributeName(s, entity, 'percentage'), options, steps };
+}
+
+/** The server rounds up to the next speed, so 67% of three speeds would be the third. */
+function wholePercent(exact: number): number {
+  return Math.floor(exact + 0.001);
 }
 
 function speedIcon(speed: number, speeds: number): string {

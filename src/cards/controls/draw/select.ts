@@ -1,6 +1,8 @@
+import { neighbour } from '@/entities/neighbour';
 import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { columns, group, whole } from '@/scene/shapes';
+import type { StepValue } from '@/scene/tap';
 import type { Button, ControlLook, SelectModel } from '../model';
 import { buttonFace, drawButton, sharedTextSize } from './buttons';
 import { drawStepper } from './stepper';
@@ -32,15 +34,21 @@ export function segmentedSelect(area: Rect, model: SelectModel, look: ControlLoo
 }
 
 /** Stands for a dropdown, which a widget cannot open: arrows choose the neighbours of the selected option. */
-export function optionCycler(area: Rect, { title, options }: SelectModel, look: ControlLook): SceneNode[] {
-  const at = options.findIndex((option) => option.selected);
-  const previous = options.at(Math.max(at, 0) - 1);
-  const next = options[(at + 1) % options.length];
-  if (!previous || !next) return [];
+export function optionCycler(area: Rect, model: SelectModel, look: ControlLook): SceneNode[] {
+  const { title, options } = model;
+  if (options.length === 0) return [];
   const stepper = {
-    text: options[at]?.text ?? title,
-    down: { icon: 'chevron-left', label: previous.label, tap: previous.tap },
-    up: { icon: 'chevron-right', label: next.label, tap: next.tap },
+    text: options.find((option) => option.selected)?.text ?? title,
+    down: { icon: 'chevron-left', ...arrow(model, -1) },
+    up: { icon: 'chevron-right', ...arrow(model, 1) },
   };
   return [group(area, drawStepper(whole(area), stepper, look), { leftToRight: true })];
+}
+
+function arrow({ title, options, steps }: SelectModel, by: number): Button {
+  const values: StepValue[] = steps?.options ?? options.map((_, at) => String(at));
+  const shown = steps?.shown ?? String(options.findIndex((option) => option.selected));
+  const next = neighbour(shown, by, values);
+  const { label = title, tap } = options[values.indexOf(next ?? shown)] ?? {};
+  return { label, tap: steps ? { ...steps, by } : tap, atLimit: next === undefined };
 }

@@ -8,6 +8,7 @@ import energy from './energy.json';
 import entity from './entity.json';
 import generated from './generated.json';
 import list from './list.json';
+import outcome from './outcome.json';
 import picture from './picture.json';
 import widget from './widget.json';
 
@@ -22,6 +23,7 @@ export const english = {
   entity,
   generated,
   list,
+  outcome,
   picture,
   widget,
 };
