@@ -153,7 +153,7 @@ test.concurrent.each([
   [['--config', 'missing.yaml'], 'Cannot read missing.yaml'],
   [['--config', file('broken.yaml', 'views:\n  - a: [1\n')], 'at line 3'],
   [['--config', file('include.yaml', 'views: !include views.yaml')], '!include'],
-  [['--config', file('card.yaml', 'type: tile')], 'is not a dashboard'],
+  [['--config', file('title.yaml', 'title: Home')], 'is not a dashboard'],
 ])('%j fails with one line', async (args, message) => {
   const { status, stdout, stderr } = await run(args);
   expect({ status, stdout }).toEqual({ status: 2, stdout: '' });
