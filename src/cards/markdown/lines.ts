@@ -4,7 +4,7 @@ import { icon } from '@/scene/icon';
 import { fittingStart, textWidth } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, group, inset, rect } from '@/scene/shapes';
-import { text } from '@/scene/text';
+import { breakAround, text } from '@/scene/text';
 import { stacked, type Block } from '../parts/block';
 import { controlArea } from '../parts/control';
 import { linkControl } from '../parts/link';
@@ -59,7 +59,9 @@ function brokenLines(runs: Run[], width: number): Run[][] {
   }
   function addInPieces(run: Run): void {
     for (let rest = run.text; rest;) {
-      const start = fittingStart(rest, run.style, width - used) || (used > 0 ? '' : ([...rest][0] ?? rest));
+      const fitting = fittingStart(rest, run.style, width - used) || ([...rest][0] ?? rest);
+      const piece = rest.slice(0, breakAround(rest, fitting.length));
+      const start = used > 0 && used + textWidth(piece, run.style) > width + 0.1 ? '' : piece;
       if (start) add({ ...run, text: start });
       rest = rest.slice(start.length);
       if (rest) endLine();
@@ -95,9 +97,10 @@ function joined(line: Run[]): Run[] {
 function drawLine(s: Surroundings, runs: Run[], style: Style, width: number): Block {
   const heights = runs.map((run) => (run.icon ? ICON_SIZE : run.style.size * run.style.spacing));
   const height = Math.max(style.preformatted ? 16 : style.size * style.spacing, ...heights);
-  const used = totalWidth(runs);
+  // Only a number that no line holds is wider, and `text` shrinks it.
+  const used = Math.min(width, totalWidth(runs));
   const nodes = runs.flatMap((run, at) =>
-    drawRun(s, run, rect(totalWidth(runs.slice(0, at)), 0, widthOf(run), height)),
+    drawRun(s, run, rect(totalWidth(runs.slice(0, at)), 0, Math.min(width, widthOf(run)), height)),
   );
   // Mirroring would reverse the order of the runs in a sentence that is written from the left.
   const leftToRight = !runs.some((run) => hasRightToLeftScript(run.text));
@@ -113,7 +116,7 @@ function drawRun(s: Surroundings, run: Run, area: Rect): SceneNode[] {
   if (run.icon) return [icon(area, run.icon, style.color, ICON_SIZE), ...tap];
   // Indentation is kept as a distance, since a text node holds single spaces only.
   const indent = textWidth(/^ */.exec(run.text)?.[0] ?? '', style);
-  const inked = rect(area.x + indent, 0, textWidth(words, style), area.height);
+  const inked = rect(area.x + indent, 0, Math.min(area.width, textWidth(words, style)), area.height);
   if (inked.width <= 0) return [];
   const middle = area.height / 2 + (style.line === 'under' ? style.size * 0.45 : 0);
   const tint = inset(centred(inked, inked.width, style.size + 6), -CODE_PADDING, 0);

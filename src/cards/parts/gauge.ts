@@ -1,5 +1,5 @@
 import type { Control } from '@/entities/actions';
-import type { Color, Rect, SceneNode, Size, VectorPath } from '@/scene/nodes';
+import type { Color, Rect, SceneNode, Size, TextNode, VectorPath } from '@/scene/nodes';
 import { rect, vector, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
@@ -32,6 +32,7 @@ const RADIUS = 40;
 const THICKNESS = 12;
 const WIDEST_DIAL = 250;
 const PADDING = 13;
+const LEGIBLE = 9;
 const NAME_LINE = 22;
 const HEIGHT_BESIDE_DIAL = 60.4;
 
@@ -66,12 +67,21 @@ function gaugeDial(area: Rect, gauge: Gauge, theme: Theme): SceneNode[] {
   const left = area.x + (area.width - GRID.width * zoom) / 2;
   const top = area.y + (area.height - GRID.height * zoom) / 2;
   const dial = vector(rect(left, top, GRID.width * zoom, GRID.height * zoom), dialPaths(gauge, theme));
-  const valueArea = rect(left + 25 * zoom, top + 32 * zoom, 50 * zoom, 21 * zoom);
   const color = gauge.value === undefined ? theme.secondaryText : theme.text;
-  const size = Math.max(9, 17 * zoom);
+  const line = (y: number, height: number, width: number, words: string): TextNode => {
+    const area = rect(left + (CENTRE - width / 2) * zoom, top + y * zoom, width * zoom, height * zoom);
+    const size = Math.max(9, 0.81 * area.height);
+    return text(area, words, { size, minSize: Math.min(size, 8), color, align: 'center' });
+  };
+  const single = line(32, 21, 50, gauge.valueText);
+  const [, digits, unit = ''] = /^([^ ]*\p{Nd})(?: (.+))?$/u.exec(gauge.valueText) ?? [];
+  if (!digits || (single.size >= LEGIBLE && single.fullText === undefined))
+    return [{ ...dial, zoom }, single];
+  // A long number takes all the width inside the arc, and its unit the line below.
   return [
     { ...dial, zoom },
-    text(valueArea, gauge.valueText, { size, minSize: Math.min(size, 8), color, align: 'center' }),
+    { ...line(unit ? 32 : 38, 14, 60, digits), fullText: gauge.valueText },
+    ...(unit ? [{ ...line(45, 11, 60, unit), fullText: '' }] : []),
   ];
 }
 
