@@ -3,12 +3,15 @@ import { domainOf } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { currentUser } from '@/snapshot/resources/server';
 import type { RawConfig } from '../card';
+import { wordsOf } from '../declared-options';
 import { isRecord, recordField, textField } from '../fields';
-import { actionKind } from '../parts/tile-controls';
 import { LeftToServer } from '../placeholder/left-to-server';
 import { hasScript } from './scripts';
 
-const ACTING_DOMAINS = 'automation fan group humidifier input_boolean input_button light switch'.split(' ');
+const ACTING_DOMAINS = wordsOf('automation fan group humidifier input_boolean input_button light switch');
+const GESTURES = wordsOf('tap hold double_tap press release');
+const KINDS = wordsOf(`toggle more-info navigate url perform-action call-service assist fire-dom-event
+  javascript multi-actions toast`);
 
 export interface ButtonAction {
   /** In the words of Home Assistant's own `tap_action`. */
@@ -17,41 +20,60 @@ export interface ButtonAction {
   entityId: string | undefined;
 }
 
-export function tapActionOf(
+const NOTHING: ButtonAction = { action: { action: 'none' }, entityId: undefined };
+const OPEN_SERVER: ButtonAction = { action: { action: 'more-info' }, entityId: undefined };
+
+/** An action without a kind does nothing here, where Home Assistant's own cards take their usual one. */
+function isGiven(action: unknown): boolean {
+  return isRecord(action) ? !!action.action && action.action !== 'none' : hasScript(action);
+}
+
+export function cardTapOf(s: Surroundings, config: RawConfig, entityId: string | undefined): ButtonAction {
+  // A widget hears of no press and no release, and a tap is not what such a button waits for.
+  if (isGiven(config.press_action) || isGiven(config.release_action)) throw new LeftToServer();
+  const acts = entityId && ACTING_DOMAINS.includes(domainOf(entityId));
+  const usual = { action: acts ? 'toggle' : entityId ? 'more-info' : 'none' };
+  return tapOf(s, config, 'tap_action' in config ? config.tap_action : usual, entityId);
+}
+
+/** An icon with any gesture of its own keeps every tap from the card beneath. */
+export function iconTapOf(
   s: Surroundings,
   config: RawConfig,
   entityId: string | undefined,
-  part: '' | 'icon_',
+): ButtonAction | undefined {
+  if (!GESTURES.some((gesture) => isGiven(config[`icon_${gesture}_action`]))) return undefined;
+  const tap = tapOf(s, config, config.icon_tap_action, entityId);
+  return tap === NOTHING ? OPEN_SERVER : tap;
+}
+
+function tapOf(
+  s: Surroundings,
+  config: RawConfig,
+  given: unknown,
+  entityId: string | undefined,
 ): ButtonAction {
-  // A widget hears of no press and no release, and a tap is not what such a button waits for.
-  const isMomentary = ['press', 'release'].some(
-    (gesture) => (actionKind(config[`${part}${gesture}_action`]) ?? 'none') !== 'none',
-  );
-  if (isMomentary) throw new LeftToServer();
-  const given = config[`${part}tap_action`];
-  const acts = entityId && ACTING_DOMAINS.includes(domainOf(entityId));
-  const action = actionKind(given) ?? (acts ? 'toggle' : entityId ? 'more-info' : 'none');
-  // A browser event's payload is for the browser, whatever is in it.
-  if (action === 'fire-dom-event') return { action: { action }, entityId };
-  const { confirmation: ownQuestion, protect, ...own } = isRecord(given) ? given : {};
-  if (hasScript(isRecord(given) ? own : given)) throw new LeftToServer();
+  if (!isGiven(given)) return NOTHING;
+  if (!isRecord(given) || hasScript(given.action)) throw new LeftToServer();
+  const { confirmation: ownQuestion, protect, haptic, sound, ...own } = given;
   const lock = v.parse(recordField, config.lock) ?? {};
-  if (action === 'none' || (lock.enabled && !mayUnlock(s, lock)))
-    return { action: { action: 'none' }, entityId };
+  if (!KINDS.includes(String(own.action)) || (lock.enabled && !mayUnlock(s, lock))) return NOTHING;
+  // A spinner covers the button. Only the server's card knows when a script shows it.
+  if (config.spinner) return hasScript(config.spinner) ? OPEN_SERVER : NOTHING;
   // A PIN or a password is asked for by the card on the server, which the entity's dialog would get round.
   const { pin, password } = { ...v.parse(recordField, config.protect), ...v.parse(recordField, protect) };
-  if (pin || password) throw new LeftToServer();
+  if (pin || password || hasScript([config.protect, protect])) throw new LeftToServer();
+  // A browser event's payload is for the browser, whatever is in it.
+  if (own.action === 'fire-dom-event') return { action: { action: own.action }, entityId };
+  if (hasScript(own)) throw new LeftToServer();
 
   const question = ownQuestion || config.confirmation;
-  const withOwnEntity = (data: unknown): unknown =>
-    isRecord(data) && data.entity_id === 'entity' ? { ...data, entity_id: entityId } : data;
+  const data = own.data || own.service_data;
   return {
-    entityId: (action === 'toggle' && v.parse(textField, own.entity)) || entityId,
+    entityId: (own.action === 'toggle' && v.parse(textField, own.entity)) || entityId,
     action: {
       ...own,
-      action,
-      data: withOwnEntity(own.data ?? own.service_data),
-      target: withOwnEntity(own.target),
+      data: isRecord(data) && data.entity_id === 'entity' ? { ...data, entity_id: entityId } : data,
       // The question stands in for the lock, so nobody is exempt from it.
       confirmation:
         hasScript(question) || (lock.enabled ? { text: v.parse(recordField, question)?.text } : question),

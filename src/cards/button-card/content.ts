@@ -1,10 +1,6 @@
-import { deviceClassOf } from '@/entities/domains';
 import { entityIcon } from '@/entities/icon';
-import { friendlyName } from '@/entities/name';
-import { isNumeric, numberText, quantity } from '@/entities/quantity';
+import { entityName } from '@/entities/name';
 import { relativeTime } from '@/entities/relative-time';
-import { stateParts } from '@/entities/state-text';
-import { timerText } from '@/entities/timer';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 import { clamp } from '@/libraries/es-toolkit';
 import { DomUtils, parseDocument } from '@/libraries/html';
@@ -12,11 +8,12 @@ import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import { icon, isKnownIcon } from '@/scene/icon';
 import type { CardContext, RawConfig } from '../card';
-import { isRecord, numberField, textField } from '../fields';
+import { isRecord, textField } from '../fields';
 import { pixelsIn } from '../parts/css-length';
 import { pictureSourceOf, serverPicture } from '../parts/picture';
 import type { Face, Line } from './face';
-import { stylesOf, type Look } from './look';
+import { isHiddenPart, stylesOf, type Look } from './look';
+import { stateOf } from './state-text';
 
 export interface Words {
   name?: string;
@@ -34,46 +31,46 @@ function wordsIn(value: unknown): string | undefined {
 }
 
 export function wordsOf(context: CardContext, config: RawConfig, entity: EntityState | undefined): Words {
+  const { state_display: display } = config;
   return {
-    name: wordsIn(config.name) ?? (entity && friendlyName(entity)),
-    state: wordsIn(config.state_display) ?? (entity && stateOf(context, config, entity)),
+    name: wordsIn(nameOf(context, config.name, entity)),
+    state: display ? wordsIn(display) : entity && stateOf(context, config, entity),
     label:
       config.show_last_changed && entity
         ? relativeTime(context, Date.parse(entity.lastChanged))
-        : config.show_label
-          ? wordsIn(config.label)
-          : undefined,
+        : wordsIn(config.show_label && (config.label || undefined)),
   };
 }
 
-function stateOf(context: CardContext, config: RawConfig, entity: EntityState): string {
-  const { locale } = context;
-  const parts = stateParts(context, entity);
-  if (domainOf(entity.entityId) === 'timer') return timerText(context, entity);
-  // A duration is worded with units of its own.
-  if (!isNumeric(entity.state) || (deviceClassOf(entity) === 'duration' && !parts.unit)) return parts.text;
-  const digits = v.parse(numberField, config.numeric_precision);
-  const value = digits === undefined ? parts.value : numberText(locale, Number(entity.state), digits);
-  const unit = config.show_units === false ? undefined : (v.parse(textField, config.units) ?? parts.unit);
-  return quantity(locale, value, unit).text;
+/** Parts that are all text need no entity. */
+function nameOf(context: CardContext, name: unknown, entity: EntityState | undefined): unknown {
+  if (name && typeof name !== 'object') return name;
+  if (entity) return entityName(context, entity, name || undefined);
+  const parts = [name].flat().filter(isRecord);
+  return parts.every(({ type }) => type === 'text') ? parts.map(({ text }) => text).join(' ') : undefined;
+}
+
+/** The custom fields that its CSS does not hide. */
+export function shownFields({ custom_fields: fields, styles }: RawConfig): [name: string, field: unknown][] {
+  const own = { styles: isRecord(styles) ? styles.custom_fields : undefined };
+  return Object.entries(isRecord(fields) ? fields : {}).filter(([name]) => !isHiddenPart(own, name));
 }
 
 function linesOf(config: RawConfig, words: Words, look: Look): Line[] {
   const name = config.show_name === false ? undefined : words.name;
   const state = config.show_state ? words.state : undefined;
   const layout = String(config.layout);
-  const fields = Object.entries(isRecord(config.custom_fields) ? config.custom_fields : {});
-  const heads = layout.endsWith('name_state')
+  const heads = /^(icon_)?name_state$/.test(layout)
     ? { name: [name, state].filter(Boolean).join(': ') }
     : layout.startsWith('icon_state')
       ? { state, name }
       : { name, state };
   return [
     ...Object.entries({ ...heads, label: words.label }),
-    ...fields.map(([, field]) => ['label', wordsIn(field)] as const),
+    ...shownFields(config).map(([, field]) => ['custom_field', wordsIn(field)] as const),
   ].flatMap(([part, content]) => {
     const css = { ...stylesOf(config, 'card'), ...stylesOf(config, part) };
-    if (!content || css.display === 'none') return [];
+    if (!content || isHiddenPart(config, part)) return [];
     const size = clamp(pixelsIn(css['font-size']) ?? SIZES[part] ?? 13, 11, 22);
     const isBold = css['font-weight'] === 'bold' || Number(css['font-weight']) >= 600;
     return { content, style: { size, weight: isBold ? 700 : 400, color: look.inkOf(part) } };
@@ -90,9 +87,12 @@ function iconPainter(
   const glyph = entity ? entityIcon(context, entity, isKnownIcon(own) ? own : undefined) : own;
   // A name that the server's own icon set lacks, such as `mdi:none`, is the usual way to show no icon.
   const isBlank = /^mdi:(none|blank|empty|null)$/.test(own ?? '');
-  const source = v.parse(textField, config.entity_picture) || (entity && pictureSourceOf(entity));
-  const picture = config.show_entity_picture ? source : undefined;
-  if (!picture && (!glyph || config.show_icon === false || isBlank)) return undefined;
+  const isLive = config.show_live_stream && entity && domainOf(entity.entityId) === 'camera';
+  const source =
+    (!isLive && v.parse(textField, config.entity_picture)) || (entity && pictureSourceOf(entity));
+  const picture = config.show_entity_picture || (isLive && config.show_icon) ? source : undefined;
+  if (!picture && (!glyph || !config.show_icon || isBlank)) return undefined;
+  if (isHiddenPart(config, 'icon') || isHiddenPart(config, 'img_cell')) return undefined;
   const color = faded(look.iconColor, entity && context.home.isPending(entity.entityId) ? 0.6 : 1);
   return (area) =>
     (picture && serverPicture(context, picture, area, { fit: 'contain', radius: 4 })) || [

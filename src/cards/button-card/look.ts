@@ -24,6 +24,11 @@ export function stylesOf({ styles }: RawConfig, part: string): RawConfig {
   return Object.fromEntries(listed.flatMap(Object.entries).filter(([, value]) => !hasScript(value)));
 }
 
+export function isHiddenPart(config: RawConfig, part: string): boolean {
+  const { display, visibility } = stylesOf(config, part);
+  return /^none\b/.test(String(display)) || (part !== 'card' && /^hidden\b/.test(String(visibility)));
+}
+
 /** Plain colours are followed as far as they stay legible, since the CSS around them is not. */
 export function lookOfButton(context: CardContext, config: RawConfig, entity: EntityState | undefined): Look {
   const { theme } = context;

@@ -4,7 +4,7 @@ import type { RawConfig } from '../card';
 import { compares } from '../parts/comparison';
 import { regexTest } from '../parts/pattern';
 import { LeftToServer } from '../placeholder/left-to-server';
-import { hasScript } from './scripts';
+import { hasScript, UNKNOWN } from './scripts';
 import { merged, statesOf } from './templates';
 
 /** Each option of a state that changes what is shown, with the flag that shows it and that flag's default. */
@@ -18,7 +18,7 @@ const CONTENT: [option: string, flag: string, byDefault: boolean][] = [
 ];
 
 /** A state has no say in any other option, such as the tap. */
-const STATE_OPTIONS = [...CONTENT.map(([option]) => option), 'styles'];
+const STATE_OPTIONS = [...CONTENT.map(([option]) => option), 'styles', 'spinner'];
 
 /** The options among these that the button shows. */
 export function shownOptions(config: RawConfig): string[] {
@@ -36,12 +36,19 @@ export function inState(config: RawConfig, entity: EntityState | undefined): Raw
   const chosen = tested[at] ?? (entity || rivals.length > 0 ? fallback[0] : undefined) ?? {};
   const changesContent = (state: RawConfig): boolean => shownOptions(config).some((option) => state[option]);
   if (rivals.length > 0 && [...rivals, chosen].some(changesContent)) throw new LeftToServer();
-  // Which style holds is the script's to say, so none does.
-  if (rivals.length > 0) return config;
+  // Which style holds is the script's to say, so none does. Nor is it known whether a spinner blocks the tap.
+  if (rivals.length > 0)
+    return [...rivals, chosen].some(({ spinner }) => spinner) ? { ...config, spinner: UNKNOWN } : config;
   const changes = omitBy(chosen, (value, option) => !value || !STATE_OPTIONS.includes(option));
   return merged(config, chosen.color ? { ...changes, colorOfState: chosen.color } : changes);
 }
 
-function matches({ operator = '==', value }: RawConfig, state: string): boolean {
-  return operator === 'regex' ? regexTest(String(value))(state) : compares(state, String(operator), value);
+/** As JavaScript compares a text: with a number or a flag as numbers, and with another text letter by letter. */
+function matches({ operator, value }: RawConfig, state: string): boolean {
+  if (operator === 'regex') return regexTest(String(value))(state);
+  const sign = String(operator || '==');
+  const text = String(value);
+  const asNumbers = typeof value === 'number' || typeof value === 'boolean';
+  const order = asNumbers ? Number(state) - Number(value) : Number(state > text) - Number(state < text);
+  return sign !== '=' && compares(value == null ? NaN : order, sign, 0);
 }

@@ -32,13 +32,13 @@ export function statesOf({ state }: RawConfig): RawConfig[] {
   return Array.isArray(state) ? state.filter(isRecord) : [];
 }
 
-/** Mappings are merged and lists are joined. */
-export function merged(under: RawConfig, over: RawConfig): RawConfig {
+/** Mappings are merged and lists are joined, but for the parts of a name. */
+export function merged(under: RawConfig, over: RawConfig, isOption: boolean = true): RawConfig {
   const changes = Object.entries(over).map(([key, value]) => {
-    const earlier = lookUp(under, key);
+    const earlier = key === 'name' && isOption ? undefined : lookUp(under, key);
     if (Array.isArray(earlier) && Array.isArray(value))
       return [key, earlier.concat(value).slice(-LONGEST_LIST)];
-    return [key, isRecord(earlier) && isRecord(value) ? merged(earlier, value) : value];
+    return [key, isRecord(earlier) && isRecord(value) ? merged(earlier, value, false) : value];
   });
   return { ...under, ...Object.fromEntries(changes) };
 }
@@ -47,7 +47,9 @@ export function merged(under: RawConfig, over: RawConfig): RawConfig {
 function mergedStates(under: RawConfig[], over: RawConfig[]): RawConfig[] {
   const amends = (state: RawConfig, earlier: RawConfig): boolean => !!state.id && state.id === earlier.id;
   return [
-    ...under.map((earlier) => over.filter((state) => amends(state, earlier)).reduce(merged, earlier)),
+    ...under.map((earlier) =>
+      over.filter((state) => amends(state, earlier)).reduce((sum, state) => merged(sum, state), earlier),
+    ),
     ...over.filter((state) => !under.some((earlier) => amends(state, earlier))),
   ].slice(0, LONGEST_LIST);
 }
