@@ -45,6 +45,9 @@ describe('auto-entities', () => {
     [{ device: 'Lamp' }, ['Desk']],
     [{ device: 'Hue *' }, ['Desk']],
     [{ hidden_by: 'user' }, ['Old']],
+    [{ state: ['> 5', '< 50'] }, ['Door']],
+    [{ domain: 'light', state: '!on' }, ['Desk']],
+    [{ entity_category: null }, ['Desk']],
     [{}, []],
   ])('includes by %j', (filter, expected) => {
     expect(names({ filter: { include: [filter] } })).toEqual(expected);
@@ -55,6 +58,30 @@ describe('auto-entities', () => {
     const sort = { method: 'state', numeric: true, reverse: true };
     expect(names({ filter, sort, unique: true })).toEqual(['Lock', 'Door']);
     expect(names({ filter, sort: { ...sort, first: 2, count: 1 } })).toEqual(['Door']);
+  });
+
+  it.each([
+    [{ reverse: true }, ['Desk', 'Lock', 'Door']],
+    [{ method: 'state', numeric: 'nan_first' }, ['Desk', 'Door', 'Lock']],
+    [{ method: 'state', numeric: 'nan_last', reverse: true }, ['Lock', 'Door', 'Desk']],
+    [{ method: 'state', numeric: 'off' }, ['Lock', 'Door', 'Desk']],
+    [{ first: 1, count: 1 }, ['Lock']],
+  ])('sorts by %j', (sort, expected) => {
+    const rule = { type: 'section', label: 'Cells' };
+    const include = [...(sort.first ? [rule] : []), batteries, { domain: 'light' }];
+    expect(names({ filter: { include }, sort })).toEqual(expected);
+  });
+
+  it('keeps one entity for each value of an attribute, and all that lack it', () => {
+    expect(names({ filter: { include: [batteries, batteries] }, unique: 'info:kind' })).toEqual([
+      'Door',
+      'Lock',
+      'Lock',
+    ]);
+  });
+
+  it("leaves a card's own list as it is", () => {
+    expect(names({ filter: { include: [batteries] }, card: { entities: ['light.desk'] } })).toEqual(['Desk']);
   });
 
   it('lists what the server makes of a template', () => {
@@ -99,8 +126,14 @@ describe('auto-entities', () => {
     );
   });
 
-  it.each([{ name: '/^(?!D)/' }, { unheard_of: 1 }, { domain: 'light', options: { eval_js: true } }])(
-    'leaves %j to the server',
-    (filter) => expect(auto({ filter: { include: [filter] } }).drawn).toEqual(['placeholder']),
+  it.each([
+    { name: '/^(?!D)/' },
+    { unheard_of: 1 },
+    { domain: 'light', rename: { method: 'area' } },
+    { domain: 'light', sort: { method: 'area', section: true } },
+    { state: { operator: '>', entity_id: 'sensor.door_battery' } },
+    { domain: 'light', options: { eval_js: true } },
+  ])('leaves %j to the server', (filter) =>
+    expect(auto({ filter: { include: [filter] } }).drawn).toEqual(['placeholder']),
   );
 });

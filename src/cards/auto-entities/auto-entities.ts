@@ -3,6 +3,7 @@ import { uniqBy } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { wrapped } from '../conditional/conditional';
+import { adapt, type Upstream } from '../declared-options';
 import { flagField, isRecord, listField, optional, rawField, recordField, textField } from '../fields';
 import { withEntityKey } from '../parts/entity-list';
 import { expanding, mapTexts, type Spend } from '../parts/expansion';
@@ -10,8 +11,9 @@ import { noticeCard } from '../parts/notice';
 import { isPlainText } from '../parts/plain-text';
 import { isTemplate, rendered } from '../parts/template';
 import { LeftToServer } from '../placeholder/left-to-server';
+import { attributeAt } from './rules';
 import { included, withoutExcluded } from './select';
-import { paged, sorted, sortField } from './sort';
+import { paged, SORT_OPTIONS, sorted, sortField } from './sort';
 
 const filters = listField(v.anyRecord);
 const schema = v.object({
@@ -27,22 +29,37 @@ const schema = v.object({
 
 type AutoConfig = v.InferOutput<typeof schema>;
 
-export const autoEntitiesCard: CardKind = (raw, context) => {
+const shared = { style: 'uix_entity_icon_styling', unsupported: 'rename' };
+const filterOptions = { ...shared, followed: '*', nested: { sort: SORT_OPTIONS } };
+
+/** The fork that carries on Thomas Lovén's card. Its template may read any key of the config. */
+const upstream: Upstream = {
+  project: 'Lint-Free-Technology/lovelace-auto-entities',
+  release: '2.10.0',
+  options: {
+    ...shared,
+    followed: '*',
+    nested: {
+      sort: SORT_OPTIONS,
+      filter: { followed: 'template', nested: { include: filterOptions, exclude: filterOptions } },
+    },
+  },
+};
+
+export const autoEntitiesCard: CardKind = adapt(upstream, (raw, context) => {
   const config = v.parse(schema, raw);
   const title = [config.card?.title].find(isPlainText);
-  const resolve: CardKind = () =>
-    expanding(context, (spend) => {
-      const fromTemplate = templateEntries(raw, config, context);
-      const entries = entriesOf(config, fromTemplate ?? [], context, spend);
-      if (entries.some(({ type }) => type !== 'section' && type !== 'divider')) {
-        const list = { [config.card_param || 'entities']: entries };
-        return wrapped(context.card({ type: 'entities', ...config.card, ...list }));
-      }
-      if (config.else) return wrapped(context.card(config.else));
-      return config.show_empty === false ? null : emptyCard(context, title, !fromTemplate);
-    });
-  return resolve({ ...raw, title }, context);
-};
+  return expanding(context, (spend) => {
+    const fromTemplate = templateEntries(raw, config, context);
+    const entries = entriesOf(config, fromTemplate ?? [], context, spend);
+    if (!entries.every(isRule)) {
+      const list = { [config.card_param || 'entities']: entries };
+      return wrapped(context.card({ type: 'entities', ...list, ...config.card }));
+    }
+    if (config.else) return wrapped(context.card(config.else));
+    return config.show_empty === false ? null : emptyCard(context, title, !fromTemplate);
+  });
+});
 
 /** Undefined until the server has rendered the template. */
 function templateEntries(
@@ -73,9 +90,33 @@ function entriesOf(
   const found = (filter?.include ?? []).flatMap((each) => filterEntries(each, context, spend));
   const all = [...asEntries(config.entities), ...fromTemplate, ...found];
   const ordered = sorted(withoutExcluded(all, filter?.exclude ?? [], context), sort, context);
-  const identity = (entry: RawConfig): unknown =>
-    unique === 'entity' ? entry.entity : JSON.stringify(entry);
-  return paged(unique ? uniqBy(ordered, identity) : ordered, sort);
+  const distinct = unique ? uniqBy(ordered, (entry) => identityOf(entry, unique, context)) : ordered;
+  return withoutIdleRules(paged(distinct, sort));
+}
+
+/** `unique` may name an attribute. An entry that has nothing to compare is like no other. */
+function identityOf(entry: RawConfig, unique: unknown, { home }: CardContext): unknown {
+  if (!isEntityId(entry.entity)) return Symbol();
+  if (typeof unique !== 'string') return JSON.stringify(entry);
+  if (unique === 'entity') return entry.entity;
+  const entity = home.state(entry.entity);
+  return JSON.stringify(entity && attributeAt(entity, unique)) ?? Symbol();
+}
+
+/** A divider stands only between two entries, and a section does not repeat the one just before it. */
+function withoutIdleRules(entries: RawConfig[]): RawConfig[] {
+  const isEntry = (each: RawConfig | undefined): boolean => !!each && !isRule(each);
+  return entries
+    .filter(({ type }, at) => type !== 'divider' || entries[at - 1]?.type !== type)
+    .filter(({ type }, at, all) => type !== 'divider' || (isEntry(all[at - 1]) && isEntry(all[at + 1])))
+    .filter(({ type, label }, at, all) => {
+      const before = all[at - 1];
+      return type !== 'section' || before?.type !== type || before.label !== label;
+    });
+}
+
+function isRule({ type }: RawConfig): boolean {
+  return type === 'section' || type === 'divider';
 }
 
 /** A filter with a `type` is no filter but a row, such as a divider. */

@@ -7,7 +7,7 @@ export type Matcher = (value: unknown) => boolean;
 
 export const AGO = /([mhd]) +ago *$/i;
 const UNIT_MS: Record<string, number> = { m: 60_000, h: 3_600_000, d: 86_400_000 };
-const COMPARISON = /^(<=|>=|==|!=|<|>|=|!) *(-?\d.*)$/;
+const COMPARISON = /^(<=|>=|==|!=|<|>|=|!)(.*)$/;
 
 /** The card's editor stores a value beside the name of the selector that it was chosen with. */
 export function chosenValue(value: unknown): unknown {
@@ -31,6 +31,8 @@ export function matcher(pattern: unknown, now: number): Matcher {
   }
   const [, operator, limit = ''] = COMPARISON.exec(pattern) ?? [];
   if (!operator) return (value) => value === pattern;
+  // What is no number differs from everything, so "!on" lets all in.
   return (value) =>
-    compares(parseFloat(String(value)), operator === '!' ? '!=' : operator, parseFloat(limit));
+    value === pattern ||
+    compares(parseFloat(String(value)) - parseFloat(limit), operator === '!' ? '!=' : operator, 0);
 }

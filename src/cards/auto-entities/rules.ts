@@ -45,7 +45,13 @@ const CONFIG_ENTRY_ID = /^([\dA-Z]{26}|[\da-f]{32})$/;
 const RULES: Record<string, Rule> = {
   domain: reading(({ entityId }) => [domainOf(entityId)]),
   entity_id: reading(({ entityId }) => [entityId]),
-  state: reading(({ state }) => [state]),
+  state(value, s) {
+    // A mapping compares with another entity, or in other ways of its own.
+    const patterns = [value].flat();
+    if (patterns.some(isRecord)) throw new LeftToServer();
+    const tests = patterns.map((pattern) => reading(({ state }) => [state])(pattern, s));
+    return (entity) => tests.every((test) => test(entity));
+  },
   name: reading(({ attributes }) => [attributes.friendly_name]),
   attributes(value, s) {
     const tests = Object.entries(isRecord(value) ? value : {}).map(([key, pattern]) =>
@@ -77,7 +83,10 @@ const RULES: Record<string, Rule> = {
     if (CONFIG_ENTRY_ID.test(String(value))) throw new LeftToServer();
     return reading(({ entityId }, { home }) => [home.display(entityId)?.platform])(value, s);
   },
-  entity_category: reading(({ entityId }, { home }) => [home.display(entityId)?.category]),
+  entity_category: reading(({ entityId }, { home }) => {
+    const display = home.display(entityId);
+    return display ? [display.category ?? null] : [];
+  }),
   // The registry's short form tells that an entity is hidden, and not by whom.
   hidden_by: reading(({ entityId }, { home }) =>
     home.display(entityId)?.hidden ? ['user', 'integration'] : [null],

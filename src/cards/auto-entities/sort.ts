@@ -6,15 +6,24 @@ import { domainOf, isEntityId, type EntityState } from '@/home-assistant/entity'
 import { collatorOf } from '@/i18n/format';
 import * as v from '@/libraries/valibot';
 import type { RawConfig } from '../card';
-import { flagField, listField, numberField, textField } from '../fields';
+import type { Options } from '../declared-options';
+import { flagField, listField, numberField, optional, textField } from '../fields';
 import { attributeAt } from './rules';
 
+export const SORT_OPTIONS: Options = {
+  followed: 'method attribute reverse ignore_case ip first count',
+  choices: { numeric: 'true false off nan_first nan_last' },
+  // `label` and `separator` are read only for a section.
+  unsupported: 'divider section',
+};
+
+const textOrFlag = optional(v.union([v.string(), v.boolean()]));
 const level = v.object({
   method: textField,
   attribute: textField,
   reverse: flagField,
   ignore_case: flagField,
-  numeric: flagField,
+  numeric: textOrFlag,
   ip: flagField,
   first: numberField,
   count: numberField,
@@ -42,38 +51,46 @@ const METHODS: Record<string, (entity: EntityState, s: Surroundings, sort: Sort)
   last_triggered: ({ attributes }) => moment(attributes.last_triggered),
 };
 
-function keyOf({ entity: id }: RawConfig, sort: Sort, s: Surroundings): Key {
+function keyOf({ entity: id, name }: RawConfig, sort: Sort, s: Surroundings): Key {
   const method = lookUp(METHODS, sort.method);
   const entity = method && isEntityId(id) ? s.home.state(id) : undefined;
-  const value = entity && method?.(entity, s, sort);
+  const value = (sort.method === 'name' && v.parse(textField, name)) || (entity && method?.(entity, s, sort));
   if (value == null || (typeof value === 'number' && sort.method !== 'attribute')) return value ?? undefined;
   const words = String(value);
-  if (sort.numeric) return Number.isNaN(parseFloat(words)) ? undefined : parseFloat(words);
+  if (sort.numeric && !/^(off|false)$/.test(String(sort.numeric)))
+    return Number.isNaN(parseFloat(words)) ? undefined : parseFloat(words);
   if (sort.ip) return words.replace(/\d+/g, (part) => part.padStart(3, '0'));
   return sort.ignore_case ? words.toLowerCase() : words;
 }
 
-/** Entries without a value come last, or first in reverse. */
+const PLACE_OF_GAPS: Record<string, number> = { nan_first: -1, nan_last: 1 };
+
+/** Unless the sort gives them a place, entries without a value come last, or first in reverse. */
 export function sorted(entries: RawConfig[], sorts: Sort[], s: Surroundings): RawConfig[] {
-  if (sorts.length === 0) return entries;
+  if (!sorts.some(({ method }) => method === 'none' || lookUp(METHODS, method)))
+    return sorts.some(({ reverse }) => reverse) ? [...entries].reverse() : entries;
   const collator = collatorOf(s.locale);
-  function compare(one: Key, other: Key): number {
+  function compare(one: Key, other: Key, { reverse, numeric }: Sort): number {
+    const direction = reverse ? -1 : 1;
     if (one === undefined || other === undefined)
-      return Number(one === undefined) - Number(other === undefined);
-    return typeof one === 'number' ? one - Number(other) : collator.compare(one, String(other));
+      return (
+        (lookUp(PLACE_OF_GAPS, String(numeric)) ?? direction) *
+        (Number(one === undefined) - Number(other === undefined))
+      );
+    return direction * (typeof one === 'number' ? one - Number(other) : collator.compare(one, String(other)));
   }
   return entries
     .map((entry) => ({ entry, keys: sorts.map((sort) => keyOf(entry, sort, s)) }))
     .sort((one, other) =>
-      sorts.reduce(
-        (order, { reverse }, at) => order || (reverse ? -1 : 1) * compare(one.keys[at], other.keys[at]),
-        0,
-      ),
+      sorts.reduce((order, sort, at) => order || compare(one.keys[at], other.keys[at], sort), 0),
     )
     .map(({ entry }) => entry);
 }
 
+/** Only entities count. */
 export function paged(entries: RawConfig[], [sort]: Sort[]): RawConfig[] {
-  const first = sort?.first ?? 0;
-  return entries.slice(first, first + (sort?.count || Infinity));
+  if (!sort?.first && !sort?.count) return entries;
+  const starts = entries.flatMap(({ entity }, at) => (entity ? at : []));
+  const first = sort.first ?? 0;
+  return entries.slice(starts[first] ?? Infinity, starts[first + (sort.count ?? Infinity)]);
 }
