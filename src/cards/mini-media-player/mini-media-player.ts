@@ -1,13 +1,16 @@
 import { isActive } from '@/entities/active';
+import { clockDuration } from '@/entities/duration';
 import { lookUp } from '@/entities/lookup';
+import { numberText, quantity } from '@/entities/quantity';
 import { stateText } from '@/entities/state-text';
-import { textListAttribute, type EntityState } from '@/home-assistant/entity';
+import { isEntityId, numberAttribute, textListAttribute, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { rect } from '@/scene/shapes';
 import { controlTile } from '../adapters/control-tile';
 import { earlyAction } from '../adapters/early-action';
 import { playerCommands, playPause } from '../adapters/player-commands';
-import { defineCard, type CardKind } from '../card';
+import { defineCard, type CardKind, type RawConfig } from '../card';
+import { listOf } from '../conditional/list-of';
 import { amountSlider, amountSteppers } from '../controls/amounts';
 import { choiceSelect } from '../controls/choices';
 import { commandButtons, type Commands } from '../controls/commands';
@@ -17,20 +20,24 @@ import {
   mediaCommands,
   volumeAmount,
 } from '../controls/domains/media-player';
-import type { ControlModel } from '../controls/model';
+import type { Button, ControlModel } from '../controls/model';
 import { serverButton, type Subject } from '../controls/subject';
 import { subjectCard } from '../controls/subject-card';
+import { adapt } from '../declared-options';
 import { entityField, flagField, numberField, rawField, recordField, textField } from '../fields';
-import { mediaDescription, mediaTitle } from '../media-control/now-playing';
-import { entityPicture } from '../parts/picture';
+import { mediaDescription, mediaProgress, mediaTitle } from '../media-control/now-playing';
+import { entityPicture, serverPicture } from '../parts/picture';
 import { TILE_ICON_SIZE } from '../parts/tile-icon';
+import { MINI_MEDIA_PLAYER } from './options';
 import { shortcutRows, shortcutsField } from './shortcuts';
 
 const schema = v.object({
   entity: entityField,
   name: rawField,
   icon: textField,
+  icon_image: textField,
   artwork: textField,
+  tts: recordField,
   tap_action: recordField,
   hide: recordField,
   idle_view: recordField,
@@ -48,13 +55,30 @@ const schema = v.object({
 type PlayerConfig = v.InferOutput<typeof schema>;
 type Shows = (part: string) => boolean;
 
-const HIDDEN_AT_FIRST = ['sound_mode', 'play_stop', 'shuffle', 'repeat'];
+const HIDDEN_AT_FIRST = [
+  'sound_mode',
+  'play_stop',
+  'shuffle',
+  'repeat',
+  'runtime',
+  'runtime_remaining',
+  'volume_level',
+];
+const GROUP_LISTS: Record<string, string> = {
+  sonos: 'group_members',
+  heos: 'group_members',
+  media_player: 'group_members',
+  squeezebox: 'sync_group',
+};
 const PICTURE_AREA = rect(0, 0, TILE_ICON_SIZE, TILE_ICON_SIZE);
 
 const playStop = ({ state }: EntityState): string => (state === 'playing' ? 'media_stop' : 'media_play');
 
 /** By the card's names for them, in the order shown. */
 function playback(player: EntityState, shows: Shows): string[] {
+  // Shuffle and repeat stay as long as the volume does.
+  const hasPlace = (part: string): boolean =>
+    shows('controls') || (shows('volume') && /shuffle|repeat/.test(part));
   return Object.entries({
     shuffle: 'shuffle',
     prev: 'media_previous_track',
@@ -62,7 +86,7 @@ function playback(player: EntityState, shows: Shows): string[] {
     play_stop: shows('play_pause') ? 'media_stop' : playStop(player),
     next: 'media_next_track',
     repeat: 'repeat',
-  }).flatMap(([part, commands]) => (shows(part) ? commands : []));
+  }).flatMap(([part, commands]) => (shows(part) && hasPlace(part) ? commands : []));
 }
 
 function commandsOf(player: EntityState, { toggle_power: toggles = true }: PlayerConfig): Commands {
@@ -72,41 +96,115 @@ function commandsOf(player: EntityState, { toggle_power: toggles = true }: Playe
   return toggles && power ? { ...commands, power } : commands;
 }
 
-export const miniMediaPlayerCard: CardKind = defineCard(schema, (config, context) =>
-  subjectCard(context, config, {}, (subject) => {
-    const { entity } = subject;
-    const shows: Shows = (part) => !(config.hide?.[part] ?? HIDDEN_AT_FIRST.includes(part));
-    const isIdle = config.idle_view?.[`when_${entity.state}`] === true;
-    const isOn = isActive(entity) && !isIdle;
-    const playing = isOn && shows('controls') ? playback(entity, shows) : isIdle ? ['media_play_pause'] : [];
-    const buttons = commandButtons(subject, commandsOf(entity, config), [
-      ...playing,
-      ...(shows('power') ? ['power'] : []),
-    ]);
-    const about = [mediaTitle(entity), mediaDescription(context.locale, entity)];
-    return controlTile(context, subject, {
-      icon: config.icon,
-      picture: isOn && config.artwork !== 'none' ? entityPicture(context, entity, PICTURE_AREA) : undefined,
-      pictureRadius: 4,
-      secondary: (isOn && shows('info') && about.filter(Boolean).join(' · ')) || stateText(context, entity),
-      actions: { tap_action: earlyAction(config.tap_action) },
-      inlineFeatures: !isOn && !!buttons && !config.shortcuts,
-      controls: [
-        buttons,
-        isOn && shows('volume') && volume(subject, config, shows),
-        isOn && shows('source') && choiceSelect(subject, MEDIA_SOURCE),
-        isOn && shows('sound_mode') && choiceSelect(subject, MEDIA_SOUND_MODE),
-        ...shortcutRows(subject, config.shortcuts),
-      ],
-    });
-  }),
+export const miniMediaPlayerCard: CardKind = adapt(
+  MINI_MEDIA_PLAYER,
+  defineCard(schema, (config, context) =>
+    subjectCard(context, { ...config, name: config.name || undefined }, {}, (subject) => {
+      const { entity } = subject;
+      const hide = config.hide ?? {};
+      const shows: Shows = (part) => !(part in hide ? hide[part] : HIDDEN_AT_FIRST.includes(part));
+      const isIdle = hasGoneIdle(entity, config, context.now);
+      const isOn = isActive(entity) && !isIdle;
+      const isThere = entity.state !== 'unavailable';
+      const playing = isOn
+        ? playback(entity, shows)
+        : isIdle && entity.state === 'paused'
+          ? ['media_play']
+          : [];
+      const commands = commandButtons(subject, commandsOf(entity, config), [
+        ...playing,
+        ...(shows('power') ? ['power'] : []),
+      ]);
+      const buttons = [...(commands?.buttons ?? []), ...dashboardButtons(subject, config, shows)];
+      const about = isOn ? aboutMedia(subject, shows) : '';
+      const state = shows(isOn ? 'info' : 'state_label') ? stateText(context, entity) : '';
+      const artwork =
+        isOn && config.artwork !== 'none' ? entityPicture(context, entity, PICTURE_AREA) : undefined;
+      return controlTile(context, subject, {
+        icon: config.icon,
+        hidesIcon: !shows('icon'),
+        picture:
+          artwork ??
+          (config.icon_image ? serverPicture(context, config.icon_image, PICTURE_AREA) : undefined),
+        pictureRadius: 4,
+        primary: shows('name') ? subject.name + othersInGroup(subject, config) : '',
+        secondary: about || state,
+        actions: { tap_action: earlyAction(config.tap_action) },
+        inlineFeatures: !isOn && buttons.length > 0 && !config.shortcuts,
+        controls: [
+          buttons.length > 0 && { kind: 'buttons', buttons },
+          isOn && shows('volume') && volume(subject, config, shows),
+          isThere && shows('source') && choiceSelect(subject, MEDIA_SOURCE),
+          isThere && shows('sound_mode') && choiceSelect(subject, MEDIA_SOUND_MODE),
+          ...shortcutRows(subject, config.shortcuts),
+        ],
+      });
+    }),
+  ),
 );
+
+function hasGoneIdle(
+  { state, attributes }: EntityState,
+  { idle_view: when }: PlayerConfig,
+  now: number,
+): boolean {
+  const minutes = (now - Date.parse(String(attributes.media_position_updated_at))) / 60_000;
+  return !!when?.[`when_${state}`] || (state !== 'playing' && minutes > (Number(when?.after) || Infinity));
+}
+
+/** What is playing, how far it has come and how loud it is. */
+function aboutMedia({ s: { locale, now }, entity }: Subject, shows: Shows): string {
+  const length = numberAttribute(entity, 'media_duration') ?? 0;
+  const progress = shows('progress') ? mediaProgress(entity, now) : undefined;
+  const level =
+    shows('volume') && shows('volume_level') ? numberAttribute(entity, 'volume_level') : undefined;
+  const times =
+    progress === undefined
+      ? []
+      : [
+          shows('runtime') && `${clockDuration(progress * length, 2)} / ${clockDuration(length, 2)}`,
+          shows('runtime_remaining') && `−${clockDuration((1 - progress) * length, 2)}`,
+        ];
+  return [
+    ...(shows('info') ? [mediaTitle(entity), mediaDescription(locale, entity)] : []),
+    ...times,
+    level !== undefined && quantity(locale, numberText(locale, level * 100, 0), '%').text,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Text to speak is typed, and speakers are ticked, in the card on the server. */
+function dashboardButtons(subject: Subject, config: PlayerConfig, shows: Shows): Button[] {
+  const hasSpeakers = listOf(groupOptions(config).entities).length > 0 && shows('group_button');
+  return [...(hasSpeakers ? ['speaker-multiple'] : []), ...(config.tts ? ['message-text'] : [])].map(
+    (icon) => ({
+      ...serverButton(subject, '', icon),
+      tap: { kind: 'open' },
+    }),
+  );
+}
+
+function groupOptions(config: PlayerConfig): RawConfig {
+  return { platform: 'sonos', show_group_count: true, ...config.sonos, ...config.speaker_group };
+}
+
+function groupSize(player: EntityState, { platform }: RawConfig): number {
+  const list = lookUp(GROUP_LISTS, String(platform)) ?? `${String(platform)}_group`;
+  return textListAttribute(player, list).length;
+}
+
+function othersInGroup({ s, entity }: Subject, config: PlayerConfig): string {
+  const group = groupOptions(config);
+  const leader = isEntityId(group.group_mgmt_entity) ? s.home.state(group.group_mgmt_entity) : undefined;
+  const others = groupSize(leader ?? entity, group) - 1;
+  return group.show_group_count && others > 0 ? ` +${numberText(s.locale, others)}` : '';
+}
 
 /** The card then sets each member's volume, with an offset for each, which takes several calls. */
 function sharesVolume(player: EntityState, config: PlayerConfig): boolean {
-  const { sync_volume: syncs, platform } = { ...config.sonos, ...config.speaker_group };
-  const lists = ['group_members', 'sync_group', `${String(platform)}_group`];
-  return Boolean(syncs) && lists.some((list) => textListAttribute(player, list).length > 1);
+  const group = groupOptions(config);
+  return !!group.sync_volume && groupSize(player, group) > 1;
 }
 
 function volume(subject: Subject, config: PlayerConfig, shows: Shows): ControlModel | undefined {
