@@ -1,15 +1,24 @@
-import * as v from '@/libraries/valibot';
 import { currentUser } from '@/snapshot/resources/server';
 import type { TemplateVariables } from '@/snapshot/resources/template';
 import type { CardContext, CardKind } from '../card';
 import { wrapped } from '../conditional/conditional';
-import { isRecord, listField } from '../fields';
+import { adapt, type Upstream } from '../declared-options';
+import { isRecord } from '../fields';
 import { expanding } from '../parts/expansion';
 import { renderedValue } from '../parts/template';
-import { placeholderCard } from '../placeholder/placeholder';
+import { LeftToServer } from '../placeholder/left-to-server';
 
 const SUFFIX = /_template$/;
-const overridesField = listField(v.anyRecord);
+
+const upstream: Upstream = {
+  project: 'gadgetchnnel/lovelace-card-templater',
+  release: '0.4.0',
+  options: {
+    followed: 'card entity',
+    nested: { entities: { followed: '*', unsupported: 'state_template attributes' } },
+    unsupported: 'entity_row',
+  },
+};
 
 /** The card reads a text in these as YAML. */
 const YAML_OPTIONS = ['entities', 'state_filter', 'cards'];
@@ -21,7 +30,7 @@ function variablesFor(template: unknown, { home }: CardContext): TemplateVariabl
 }
 
 /** card-templater: the card inside, in which the server renders `name_template` into `name`. */
-export const cardTemplater: CardKind = (config, context) =>
+export const cardTemplater: CardKind = adapt(upstream, (config, context) =>
   expanding(context, (spend) => {
     let isComplete = true;
     function result(template: unknown, key: string): unknown {
@@ -44,12 +53,9 @@ export const cardTemplater: CardKind = (config, context) =>
       );
     }
     const card = filled(config.card);
-    const changesStates = v
-      .parse(overridesField, config.entities)
-      ?.some((each) => each.state_template ?? each.attributes);
-    const isList = isRecord(card) && ['entities', 'glance'].includes(String(card.type));
     // A card that lacks an option could act on the wrong thing.
-    return isComplete && !changesStates && isRecord(card)
-      ? wrapped(context.card(isList ? { entities: config.entities, ...card } : card))
-      : placeholderCard(config, context);
-  });
+    if (!isComplete || !isRecord(card)) throw new LeftToServer();
+    const isList = ['entities', 'glance'].includes(String(card.type));
+    return wrapped(context.card(isList ? { entities: config.entities ?? config.entity, ...card } : card));
+  }),
+);

@@ -24,6 +24,19 @@ describe('template cards', () => {
     expect(use(template, { room: 'attic' }, 'streamline').texts).toEqual(['Attic', '21 °C']);
   });
 
+  it('reads only the first key of an item, where streamline-card reads them all and in any order', () => {
+    const template = { default: [{ name: 'Usual' }], card: { ...tile, name: '[[name]]' } };
+    const variables = [{ floor: 'Top', name: 'Own' }];
+    expect(use(template, variables).texts[0]).toBe('Usual');
+    expect(use(template, variables, 'streamline').texts[0]).toBe('Own');
+    const chained = { default: { floor: 'Top' }, card: template.card };
+    expect(use(chained, { name: '[[floor]] [[name]]' }, 'streamline').texts[0]).toBe('Top [[name]]');
+  });
+
+  it('reads a text as a part of JSON', () => {
+    expect(use({ card: { ...tile, name: '[[name]]' } }, [{ name: '12\\" fan' }]).texts[0]).toBe('12" fan');
+  });
+
   it('puts any value in whole', () => {
     const plain = fc.jsonValue().filter((value) => !JSON.stringify(value).includes('[['));
     const keeps = (value) => expect(filled({ a: '[[v]]' }, [['v', value]], () => {})).toEqual({ a: value });

@@ -11,28 +11,51 @@ const SHOWN_OPTIONS = new Set(['name', 'title', 'label', 'heading', 'icon', 'pri
 
 /** From a mapping, or from a list of mappings. */
 export function variablesOf(listed: unknown): Variable[] {
-  return [listed].flat().filter(isRecord).flatMap(Object.entries);
+  return [listed]
+    .flat()
+    .filter(isRecord)
+    .flatMap(Object.entries)
+    .map(([name, value]) => [name, unescaped(value)]);
 }
 
-/** Fills each `[[name]]`. The first variable of a name wins, and a value may use those after its own. */
-export function filled(template: unknown, variables: Variable[], spend: Spend): unknown {
-  const indexOf = (name: string | undefined, from: number): number =>
-    variables.findIndex(([each], at) => at >= from && each === name);
-  const valueAt = (at: number): unknown => fill(variables[at]?.[1], at + 1);
-
-  function fill(value: unknown, from: number): unknown {
+/**
+ * Fills each `[[name]]`. The first variable of a name wins. Its value may use the variables after its own,
+ * or with `inAnyOrder` all others.
+ */
+export function filled(
+  template: unknown,
+  variables: Variable[],
+  spend: Spend,
+  inAnyOrder: boolean = false,
+): unknown {
+  function fill(value: unknown, usable: Variable[]): unknown {
+    const indexOf = (name: string): number => usable.findIndex(([each]) => each === name);
+    const valueAt = (at: number): unknown =>
+      fill(
+        usable[at]?.[1],
+        usable.filter((_, other) => other > at || (inAnyOrder && other < at)),
+      );
     function fillText(text: string, key: string = ''): unknown {
       const lone = LONE_GAP.exec(text)?.[1];
       if (lone !== undefined) {
-        const at = indexOf(lone, from);
+        const at = indexOf(lone);
         return at >= 0 ? valueAt(at) : SHOWN_OPTIONS.has(key) ? undefined : text;
       }
       return text.replace(GAP, (gap, name: string) => {
-        const at = indexOf(name, from);
+        const at = indexOf(name);
         return at >= 0 ? (asText(valueAt(at)) ?? '') : gap;
       });
     }
     return mapTexts(value, fillText, spend);
   }
-  return fill(template, 0);
+  return fill(template, variables);
+}
+
+/** Both cards put a text into JSON as it is, so owners escape its quotes and line breaks. */
+function unescaped(value: unknown): unknown {
+  try {
+    return typeof value === 'string' && value.includes('\\') ? JSON.parse(`"${value}"`) : value;
+  } catch {
+    return value;
+  }
 }

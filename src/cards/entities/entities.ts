@@ -5,6 +5,7 @@ import { padded, stacked, type Block } from '../parts/block';
 import { blockCard, CARD_INSET } from '../parts/block-card';
 import { cardTop } from '../parts/card-title';
 import { colorChoice } from '../parts/state-badge';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { headerFooter } from './header-footer';
 import { headerToggle } from './header-toggle';
 import { createRowContext } from './resolve-row';
@@ -62,7 +63,9 @@ export const entitiesCard: CardKind = defineCard(schema, (config, context) => {
 
 /** Custom rows are also used where a card is expected, as by auto-entities. */
 export const loneRowCard: CardKind = (config, context) => {
-  const row = rowKind(String(config.type).trim())?.(config, createRowContext(context, 'state')) ?? null;
+  const kind = rowKind(String(config.type).trim());
+  if (!kind) throw new LeftToServer();
+  const row = kind(config, createRowContext(context, 'state'));
   const layOut = (width: number): Block =>
     padded(row!(width - 2 * CARD_INSET, true), { left: CARD_INSET, right: CARD_INSET, top: 8, bottom: 8 });
   return row && blockCard(context, { layOut, masonrySize: 1 });

@@ -2,66 +2,89 @@ import * as v from '@/libraries/valibot';
 import { defineCard, type Card, type CardContext, type CardKind, type RawConfig } from '../card';
 import { listOf } from '../conditional/list-of';
 import { matchesScreen } from '../conditional/screen';
-import { flagField, isRecord, numberField, rawField, recordField, textField } from '../fields';
+import { adapt, type Options } from '../declared-options';
+import { flagField, isRecord, numberField } from '../fields';
 import { clamp } from '../grid/placement';
+import { withEntityKey } from '../parts/entity-list';
 import { container } from '../stack/container';
 import { columnLayout, type ColumnEntry } from './columns';
 import { cssGrid, type GridEntry } from './css-grid';
 
-const schema = v.looseObject({
-  layout_type: textField,
-  /** The options, or in the card's first version the name of the layout. */
-  layout: rawField,
-  layout_options: recordField,
-  card_options: recordField,
-  cards: rawField,
-  entities: rawField,
-});
+const LAYOUT_CARD = { project: 'thomasloven/lovelace-layout-card', release: '2.4.7' };
+const LAYOUTS = ['masonry', 'horizontal', 'vertical', 'grid'];
+
+const layoutOptions: Options = {
+  followed:
+    'width max_cols min_height rtl mediaquery grid-template-columns grid-template-areas grid-auto-flow',
+  style: `margin padding height card_margin max_width column_widths reflow place-items place-content grid
+    grid-template grid-template-rows grid-auto-rows grid-auto-columns grid-gap grid-row-gap grid-column-gap`,
+};
 
 const columnSchema = v.object({
   width: numberField,
-  column_width: numberField,
   max_cols: numberField,
-  max_columns: numberField,
   min_height: numberField,
   rtl: flagField,
 });
 
-/** Also draws the views whose type is one of its layouts. */
-export const layoutCard: CardKind = defineCard(schema, (config, context) => {
-  const kind = (config.layout_type ?? String(config.layout)).replace(/^custom:|-layout$/g, '');
-  const options = isRecord(config.layout) ? config.layout : (config.layout_options ?? config);
-  const entries = [...listOf(config.cards), ...listOf(config.entities)].flatMap(
-    (each) => entryOf(each, config.card_options, context) ?? [],
-  );
+export const layoutCard: CardKind = adapt(
+  {
+    ...LAYOUT_CARD,
+    options: {
+      followed: 'cards entities',
+      choices: {
+        layout_type: LAYOUTS.map(
+          (name) => `${name} ${name}-layout custom:${name} custom:${name}-layout`,
+        ).join(' '),
+      },
+      nested: { layout: layoutOptions, layout_options: layoutOptions },
+    },
+  },
+  ({ layout_type: type, layout, layout_options, cards, entities }, context) =>
+    // Without a type it is Home Assistant's own masonry, which has no options.
+    laidOut(
+      type,
+      type && (layout || layout_options),
+      entities ? listOf(entities).map(entityAsCard) : cards,
+      context,
+    ),
+);
+
+function entityAsCard(listed: unknown): unknown {
+  const config = withEntityKey(listed);
+  return isRecord(config) ? { ...config, type: config.type || 'entity' } : config;
+}
+
+/** The cards of a card or a view in the layout that the type names, or else as masonry. */
+export function laidOut(type: unknown, layout: unknown, configs: unknown, context: CardContext): Card | null {
+  const kind = String(type).replace(/^custom:|-layout$/g, '');
+  const options = isRecord(layout) ? layout : {};
+  const entries = listOf(configs).flatMap((each) => entryOf(each, context) ?? []);
   const cards = entries.filter((entry) => entry !== 'break');
   if (cards.length === 0) return null;
   if (kind === 'grid') return cssGrid(cards, { ...options, ...overrideFor(options.mediaquery, context) });
 
-  const { width, column_width, max_cols, max_columns, min_height, rtl } = v.parse(columnSchema, options);
+  const { width, max_cols, min_height, rtl } = v.parse(columnSchema, options);
   const inColumns = entries.map((entry): ColumnEntry =>
-    entry === 'break' ? entry : { card: entry.card, column: v.parse(numberField, entry.style.column) },
+    entry === 'break'
+      ? entry
+      : { card: entry.card, column: v.parse(numberField, entry.style.column) || undefined },
   );
   return columnLayout(inColumns, {
     flow: kind === 'vertical' || kind === 'horizontal' ? kind : 'masonry',
-    columnWidth: width ?? column_width,
-    mostColumns: max_cols ?? max_columns,
-    leastSize: min_height,
+    columnWidth: width || undefined,
+    mostColumns: max_cols || undefined,
+    leastSize: min_height || undefined,
     fromTheRight: rtl,
   });
-});
+}
 
-function entryOf(
-  config: unknown,
-  shared: RawConfig | undefined,
-  context: CardContext,
-): GridEntry | 'break' | null {
-  if (config === 'break' || (isRecord(config) && config.type === 'custom:layout-break')) return 'break';
-  const own = isRecord(config) ? config : { entity: config };
-  const style = isRecord(own.view_layout) ? own.view_layout : {};
-  const card = isShown(style.show, context)
-    ? context.card({ type: own.entity ? 'entity' : undefined, ...shared, ...own })
-    : null;
+function entryOf(config: unknown, context: CardContext): GridEntry | 'break' | null {
+  const { type, view_layout: own } = isRecord(config) ? config : ({} as RawConfig);
+  const style = isRecord(own) ? own : {};
+  if (!isShown(style.show, context)) return null;
+  if (type === 'custom:layout-break') return 'break';
+  const card = context.card(config);
   return card && { card, style };
 }
 
@@ -78,11 +101,14 @@ function overrideFor(queries: unknown, context: CardContext): RawConfig {
   return isRecord(style) ? style : {};
 }
 
-export const gapCard: CardKind = defineCard(
-  v.object({ height: numberField, size: numberField }),
-  ({ height = 50, size }): Card => ({
+export const gapCard: CardKind = adapt(
+  { ...LAYOUT_CARD, options: { followed: 'height size' } },
+  defineCard(v.object({ height: numberField, size: numberField }), ({ height = 50, size }): Card => ({
     ...container([], () => []),
     masonrySize: size,
     height: () => clamp(height, 0, 500),
-  }),
+  })),
 );
+
+/** Outside a layout of columns it does nothing. */
+export const layoutBreak: CardKind = adapt({ ...LAYOUT_CARD, options: {} }, () => null);

@@ -5,12 +5,13 @@ import { entityFilterCard } from '../entity-filter/entity-filter';
 import { gridCard } from '../grid/grid-card';
 import { sectionCard } from '../grid/section';
 import { bootstrapGridCard } from '../layout-card/bootstrap-grid';
-import { gapCard, layoutCard } from '../layout-card/layout-card';
+import { gapCard, layoutBreak, layoutCard } from '../layout-card/layout-card';
 import { restrictionCard } from '../stack/restriction';
-import { stackInCard } from '../stack/stack-in-card';
+import { stackInCard, verticalStackInCard } from '../stack/stack-in-card';
 import { horizontalStack, verticalStack } from '../stack/stacks';
-import { expanderCard, tabbedCard } from '../stack/unfolded';
-import { huiElement, invisibleCard, styleWrapper } from '../stack/wrappers';
+import { programmableTabbedCard, simpleTabsCard, tabbedCard } from '../stack/tabs';
+import { collapsableCards, cssSwipeCard, expanderCard, simpleSwipeCard, swipeCard } from '../stack/unfolded';
+import { cardModder, huiElement, modCard, popupCard } from '../stack/wrappers';
 
 export const layoutCards: CardFamily = {
   conditional: () => conditionalCard,
@@ -20,24 +21,24 @@ export const layoutCards: CardFamily = {
   section: () => sectionCard,
   'vertical-stack': () => verticalStack,
   'custom:bootstrap-grid-card': () => bootstrapGridCard,
-  'custom:card-modder': () => styleWrapper,
-  'custom:collapsable-cards': () => expanderCard,
-  'custom:css-swipe-card': () => verticalStack,
+  'custom:card-modder': () => cardModder,
+  'custom:collapsable-cards': () => collapsableCards,
+  'custom:css-swipe-card': () => cssSwipeCard,
   'custom:expander-card': () => expanderCard,
   'custom:gap-card': () => gapCard,
   'custom:hui-element': () => huiElement,
-  'custom:layout-break': () => invisibleCard,
+  'custom:layout-break': () => layoutBreak,
   'custom:layout-card': () => layoutCard,
   'custom:local-conditional-card': () => localConditionalCard,
-  'custom:mod-card': () => styleWrapper,
-  'custom:popup-card': () => invisibleCard,
+  'custom:mod-card': () => modCard,
+  'custom:popup-card': () => popupCard,
   'custom:restriction-card': () => restrictionCard,
-  'custom:simple-swipe-card': () => verticalStack,
-  'custom:simple-tabs': () => tabbedCard,
+  'custom:simple-swipe-card': () => simpleSwipeCard,
+  'custom:simple-tabs': () => simpleTabsCard,
   'custom:stack-in-card': () => stackInCard,
   'custom:state-switch': () => stateSwitchCard,
-  'custom:swipe-card': () => verticalStack,
+  'custom:swipe-card': () => swipeCard,
   'custom:tabbed-card': () => tabbedCard,
-  'custom:tabbed-card-programmable': () => tabbedCard,
-  'custom:vertical-stack-in-card': () => stackInCard,
+  'custom:tabbed-card-programmable': () => programmableTabbedCard,
+  'custom:vertical-stack-in-card': () => verticalStackInCard,
 };

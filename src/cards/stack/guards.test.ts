@@ -17,6 +17,13 @@ const row = (type, config) =>
   shown({ type: 'entities', entities: [{ type: `custom:${type}`, ...config }] }, { entities, resources });
 
 describe('restriction-card', () => {
+  test.each([
+    ['u1', 1],
+    ['u2', 0],
+  ])('with %s exempt, the card inside has %i calls', (user, count) => {
+    expect(callsOf(card('restriction-card', { card: tile, exemptions: [{ user }] }))).toHaveLength(count);
+  });
+
   const guests = (value) => ({ condition: { entity: 'sensor.guests', operator: '>', value } });
 
   test.each([
@@ -47,6 +54,10 @@ test.each([
   [{ template: '{{ no }}' }, false],
   [{ entity, state: 'on' }, true],
   [{ entity, state: 'off' }, false],
+  [{ entity: 'sensor.guests', state: '>= 2' }, true],
+  [{ entity: 'sensor.guests', state: '< 2' }, false],
+  [{ user: ['Owner'] }, true],
+  [{ user: 'u2' }, false],
 ])('a tab of simple-tabs under %j is shown: %s', (condition, isShown) => {
   const tabs = [{ card: tile, conditions: [condition] }];
   expect(card('simple-tabs', { tabs }).texts.includes('Pump')).toBe(isShown);
@@ -55,10 +66,50 @@ test.each([
 test.each([
   [{ 'show-button-users': ['Other'] }, false],
   [{ 'show-button-users': ['Owner'] }, true],
+  [{ 'show-button-users': ['Other'], expanded: true, templates: [{ template: 'expanded' }] }, false],
   [{ 'show-button-users': ['Other'], expanded: true }, true],
   [{ 'show-button-users': ['Other'], 'start-expanded-users': ['Owner'] }, true],
 ])('expander-card with %j shows its cards: %s', (config, isShown) => {
   expect(card('expander-card', { cards: [tile], ...config }).texts.includes('Pump')).toBe(isShown);
+});
+
+test('a tab of simple-tabs counts its badges', () => {
+  const tab = {
+    title: 'Well',
+    card: tile,
+    badge_display: 'count',
+    badge_templates: ['{{ yes }}', '{{ no }}'],
+  };
+  expect(card('simple-tabs', { tabs: [tab] }).texts[0]).toBe('Well (1)');
+});
+
+test.each([
+  ['tabbed-card-programmable', { hide: '{{ yes }}' }, false],
+  ['tabbed-card-programmable', { hide: '{{ no }}' }, true],
+  ['tabbed-card-programmable', { hide: '{{ unfetched }}' }, false],
+  ['tabbed-card-programmable', { disable: 'True' }, false],
+  ['tabbed-card', { hide: true }, true],
+])('a tab of %s with %j is shown: %s', (type, attributes, isShown) => {
+  expect(card(type, { tabs: [{ card: tile, attributes }] }).texts.includes('Pump')).toBe(isShown);
+});
+
+test.each([
+  ['d-none', false],
+  ['d-none d-md-block', false],
+  ['col-6 d-md-none', true],
+])('a card of bootstrap-grid-card in the class %s is shown on a phone: %s', (classes, isShown) => {
+  const cards = [{ type: 'row', cards: [{ ...tile, class: classes }] }];
+  expect(card('bootstrap-grid-card', { cards }).texts.includes('Pump')).toBe(isShown);
+});
+
+test.each([
+  ['vertical-stack-in-card', { cards: [{ type: 'divider' }, tile] }, ['native']],
+  ['hui-element', { row_type: 'default', entity }, ['native']],
+  ['layout-card', { cards: [tile, tile], entities: [entity] }, ['native']],
+  ['layout-card', { layout_type: 'custom:other-layout', cards: [tile] }, ['placeholder']],
+  ['stack-in-card', { mode: 'diagonal', cards: [tile] }, ['placeholder']],
+])('%s with %j is drawn as %j', (type, config, drawn) => {
+  expect(card(type, config).drawn).toEqual(drawn);
 });
 
 describe('fold-entity-row', () => {

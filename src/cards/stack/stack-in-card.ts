@@ -1,13 +1,15 @@
 import * as v from '@/libraries/valibot';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { defineCard, type CardKind } from '../card';
+import { adapt } from '../declared-options';
 import { flagField, recordField, textField } from '../fields';
 import { isPlainText } from '../parts/plain-text';
 import { column, row } from './arrangements';
-import { CARD_GAP, mapLeaves, resolveAll } from './container';
+import { CARD_GAP, mapLeaves } from './container';
 import { stackSchema } from './stacks';
 import { mapSurfaces } from './surfaces';
 import { titleLine } from './title';
+import { cardOrDivider } from './wrappers';
 
 const schema = v.object({
   ...stackSchema.entries,
@@ -16,10 +18,10 @@ const schema = v.object({
   keep: recordField,
 });
 
-/** Cards that share one surface: stack-in-card and vertical-stack-in-card. */
-export const stackInCard: CardKind = defineCard(schema, (config, context) => {
+/** Cards that share one surface. */
+const sharedSurface = defineCard(schema, (config, context) => {
   const { theme } = context;
-  const resolved = resolveAll(config.cards, context);
+  const resolved = config.cards.flatMap((card) => cardOrDivider(card, context) ?? []);
   if (resolved.length === 0) return null;
 
   const withoutSurfaces = (nodes: SceneNode[], size: Size): SceneNode[] =>
@@ -33,3 +35,28 @@ export const stackInCard: CardKind = defineCard(schema, (config, context) => {
     backdrop: { fill: theme.card, border: theme.divider, radius: theme.cardRadius, padding },
   });
 });
+
+export const stackInCard: CardKind = adapt(
+  {
+    project: 'custom-cards/stack-in-card',
+    release: '0.2.0',
+    options: {
+      followed: 'title cards',
+      choices: { mode: 'vertical horizontal' },
+      nested: { keep: { followed: 'background margin outer_padding', style: 'box_shadow border_radius' } },
+    },
+  },
+  sharedSurface,
+);
+
+export const verticalStackInCard: CardKind = adapt(
+  {
+    project: 'ofekashery/vertical-stack-in-card',
+    release: '1.1.4',
+    options: { followed: 'title cards horizontal', style: 'styles' },
+  },
+  (config, context) => {
+    const card = sharedSurface(config, context);
+    return card && { ...card, grid: { min_columns: 3 } };
+  },
+);

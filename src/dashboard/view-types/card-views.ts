@@ -2,7 +2,7 @@ import type { Card, CardArea, CardContext, RawConfig } from '@/cards/card';
 import { listOf } from '@/cards/conditional/list-of';
 import { isRecord } from '@/cards/fields';
 import { columnLayout } from '@/cards/layout-card/columns';
-import { layoutCard } from '@/cards/layout-card/layout-card';
+import { laidOut } from '@/cards/layout-card/layout-card';
 import { stacked } from '@/cards/stack/arrangements';
 import { CARD_GAP, resolveAll, shifted } from '@/cards/stack/container';
 import type { LayoutOptions } from './options';
@@ -61,9 +61,5 @@ export function sidebarView(
 
 /** The view types that layout-card adds. Any other custom type is laid out as masonry too. */
 export function customView(view: RawConfig, context: CardContext, { width }: LayoutOptions): CardArea[] {
-  return (
-    layoutCard({ layout_type: view.type, layout: view.layout, cards: view.cards }, context)?.arrange?.(
-      width,
-    ) ?? []
-  );
+  return laidOut(view.type, view.layout ?? view.view_layout, view.cards, context)?.arrange?.(width) ?? [];
 }

@@ -2,7 +2,10 @@ import { isEntityId } from '@/home-assistant/entity';
 import type { RawConfig } from '../../card';
 import { holdsScript } from '../../decluttering/scripted';
 import { isPlainText } from '../../parts/plain-text';
+import { isTemplate } from '../../parts/template';
+import { actionKind } from '../../parts/tile-controls';
 import type { Row, RowContext } from '../row';
+import { rowKind } from '../row-registry';
 
 /** Options by which a card asks first or refuses. A named `template` may hold any of them. */
 const GUARD = /^(confirm\w*|lock(ed)?|protect|pin|restrictions?|read_?only|template)$/;
@@ -12,10 +15,17 @@ export function foreignRow(config: RawConfig, context: RowContext): Row | null {
   const card = context.card(config);
   if (!card) return null;
   const { entity, icon, name } = config;
-  const plainName = isPlainText(name) ? name : undefined;
-  // The usual row's switch would get round the guard.
-  const isGuarded = holdsScript(config, (value, key) => !!value && GUARD.test(key));
-  const standIn = { entity, icon, name: plainName, ...(isGuarded && { type: 'simple-entity' }) };
+  // The name may be that of another value than the entity's state.
+  const plainName =
+    isPlainText(name) && !(config.attribute || config.state || isTemplate(config.template))
+      ? name
+      : undefined;
+  // The usual row's switch would get round a guard, or act where a custom row has chosen its own controls.
+  const isInert =
+    !!rowKind(String(config.type)) ||
+    actionKind(config.tap_action) === 'none' ||
+    holdsScript(config, (value, key) => !!value && GUARD.test(key));
+  const standIn = { entity, icon, name: plainName, ...(isInert && { type: 'simple-entity' }) };
   return (width) => {
     const size = { width, height: card.height(width) };
     const nodes = card.draw(size);

@@ -1,4 +1,3 @@
-import { attributeText } from '@/entities/attribute-text';
 import { clockDuration } from '@/entities/duration';
 import { lookUp } from '@/entities/lookup';
 import { isNumeric, numberText, quantity } from '@/entities/quantity';
@@ -6,6 +5,7 @@ import type { Surroundings } from '@/entities/surroundings';
 import { parseTime, timeText } from '@/entities/time-text';
 import { textAttribute, type EntityState } from '@/home-assistant/entity';
 import { stateWith } from '../../adapters/own-number';
+import { inCase } from './letter-case';
 
 export interface ValueConfig {
   attribute?: string;
@@ -15,6 +15,7 @@ export interface ValueConfig {
 }
 
 const TIME_FORMATS = ['relative', 'total', 'date', 'time', 'datetime'];
+const CASES = ['upper', 'lower', 'capitalize', 'title'];
 const SECONDS_IN: Record<string, number> = { duration: 1, 'duration-m': 0.001, 'duration-h': 3600 };
 const CONVERSIONS: Record<string, (value: number) => number> = {
   brightness: (value) => Math.round((value / 255) * 100),
@@ -22,17 +23,23 @@ const CONVERSIONS: Record<string, (value: number) => number> = {
   kilo: (value) => value / 1000,
   mega: (value) => value / 1_000_000,
   milli: (value) => value * 1000,
-  invert: (value) => -value,
+  invert: (value) => 0 - value,
   position: (value) => 100 - value,
   celsius_to_fahrenheit: (value) => Math.round(value * 1.8 + 32),
   fahrenheit_to_celsius: (value) => Math.round(((value - 32) * 50) / 9) / 10,
 };
 
+/** These keep the value's own digits. */
+const EXACT = ['invert', 'position'];
+
 /** A format is a list of conversions, such as `invert, kilo1`, in which a digit sets the decimals. */
-function converted(s: Surroundings, raw: number, format: string, unit: string | undefined): string {
+function converted(s: Surroundings, raw: unknown, format: string, unit: string | undefined): string {
   const steps = format.split(',').map((step) => /^(\D*)(\d*)$/.exec(step.trim()) ?? []);
-  const value = steps.reduce((before, [, name]) => lookUp(CONVERSIONS, name)?.(before) ?? before, raw);
-  const decimals = steps.flatMap(([, , digits]) => (digits ? Number(digits) : [])).at(-1);
+  const conversions = steps.flatMap(([, name = '']) => (lookUp(CONVERSIONS, name) ? name : []));
+  const value = conversions.reduce((before, name) => CONVERSIONS[name]?.(before) ?? before, Number(raw));
+  const chosen = steps.flatMap(([, , digits]) => (digits ? Number(digits) : [])).at(-1);
+  const keepsDigits = typeof raw === 'string' && conversions.every((name) => EXACT.includes(name));
+  const decimals = chosen ?? (keepsDigits ? raw.split('.')[1]?.length : undefined);
   const isShare = /\b(brightness|percent)\b/.test(format);
   return quantity(s.locale, numberText(s.locale, value, decimals), isShare ? '%' : unit).text;
 }
@@ -53,12 +60,12 @@ export function formattedValue(s: Surroundings, entity: EntityState, config: Val
   if (time !== undefined) return timeText(s, time, format);
 
   const ownUnit = attribute ? undefined : textAttribute(entity, 'unit_of_measurement');
-  const unit = config.unit === false ? '' : (config.unit ?? ownUnit);
+  const unit = config.unit === false ? '' : config.unit || ownUnit;
+  if (CASES.includes(format)) return quantity(s.locale, inCase(String(raw), format), unit).text;
   if (format && isNumeric(String(raw))) {
     const seconds = lookUp(SECONDS_IN, format);
-    return seconds ? clockDuration(Number(raw) * seconds) : converted(s, Number(raw), format, unit);
+    return seconds ? clockDuration(Number(raw) * seconds) : converted(s, raw, format, unit);
   }
   if (!attribute) return stateWith(s, entity, { unit: config.unit === undefined ? undefined : unit });
-  const value = typeof raw === 'number' ? numberText(s.locale, raw) : attributeText(s, entity, attribute);
-  return quantity(s.locale, value, unit).text;
+  return isNumeric(String(raw)) ? converted(s, raw, '', unit) : quantity(s.locale, String(raw), unit).text;
 }

@@ -7,20 +7,20 @@ import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { timerText } from '@/entities/timer';
 import { domainOf, isEntityId, type EntityState } from '@/home-assistant/entity';
-import { omit } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { textWidth } from '@/scene/measure';
 import { centred } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 import type { Subject } from '../../controls/subject';
+import { adapt, type Options, type Upstream } from '../../declared-options';
 import { holdsScript } from '../../decluttering/scripted';
-import { flagField, isRecord, optional, rawField, textField } from '../../fields';
+import { flagField, isRecord, optional, rawField, recordField, textField } from '../../fields';
 import { controlArea } from '../../parts/control';
 import { entityList } from '../../parts/entity-list';
-import { isPlainText } from '../../parts/plain-text';
 import { BADGE_SIZE, stateBadge } from '../../parts/state-badge';
 import { isTemplate } from '../../parts/template';
+import { LeftToServer } from '../../placeholder/left-to-server';
 import { joinedEnds, textEnd } from '../ends';
 import { entityRow, entityRowSchema } from '../entity-row';
 import { defineRow, type RowContext, type RowKind } from '../row';
@@ -37,12 +37,14 @@ const valueFields = {
   hide_unavailable: flagField,
   hide_if: rawField,
   default: textField,
+  state_icon: recordField,
 };
 
 const itemSchema = v.object({
   ...valueFields,
   entity: textField,
-  name: textOrOff,
+  name: rawField,
+  color: rawField,
   icon: optional(v.union([v.boolean(), v.string()])),
   state_color: flagField,
   tap_action: rawField,
@@ -52,6 +54,7 @@ const schema = v.object({
   ...entityRowSchema.entries,
   ...valueFields,
   show_state: flagField,
+  show_state_first: flagField,
   state_header: textField,
   entities: entityList(itemSchema),
 });
@@ -64,19 +67,37 @@ const VALUE_HEIGHT = 32;
 const LONG_HEADER = 48;
 const KEYWORD = /^(entity-id|last-(changed|updated|triggered)|(tilt-)?position|brightness)$/;
 
-/** Jinja may stand in any of its options, with variables of the row's own. Such a row is its entity's. */
-export const multipleEntityRow: RowKind = (config, context) => {
-  const options = omit(config, ['style', 'card_mod', 'uix']);
-  if (!holdsScript(options, (value, key) => key === 'template' || isTemplate(value)))
-    return plainRow(config, context);
-  return context.row({ entity: config.entity, name: [config.name].find(isPlainText) });
+const valueOptions: Options = {
+  followed: `entity name icon state_icon color state_color attribute unit format toggle hide_unavailable hide_if
+    default tap_action`,
+  style: 'icon_color styles hold_action double_tap_action',
+  unsupported: 'template vars',
 };
+
+const upstream: Upstream = {
+  project: 'benct/lovelace-multiple-entity-row',
+  release: '4.13.2-beta.2',
+  options: {
+    ...valueOptions,
+    followed: `${valueOptions.followed} image time_format show_state show_state_first state_header`,
+    nested: { entities: valueOptions, secondary_info: valueOptions },
+    style: `${valueOptions.style} column wrap align reserve_header name_gap`,
+  },
+};
+
+/** Jinja may stand in most of its options, with variables of the row's own. */
+export const multipleEntityRow = adapt(upstream, (config, context: RowContext) => {
+  if (holdsScript(config, (value, key) => key !== 'color' && isTemplate(value))) throw new LeftToServer();
+  return plainRow({ ...config, format: config.format ?? config.time_format }, context);
+});
 
 const plainRow: RowKind = defineRow(schema, (config, context) => {
   const info = config.secondary_info;
   const isKeyword = typeof info === 'string' && KEYWORD.test(info);
   const row = {
     ...config,
+    name: config.name === false ? '' : config.name || undefined,
+    icon: stateIcon(config, context.home.state(config.entity)) ?? config.icon,
     secondary_info: isKeyword ? info : undefined,
     tap_action: aimed(context, config.tap_action),
   };
@@ -86,10 +107,9 @@ const plainRow: RowKind = defineRow(schema, (config, context) => {
       : config.toggle
         ? switchEnd(subject, config.tap_action)
         : textEnd(context.theme, valueOf(context, subject.entity, config));
-    const ends = [
-      ...(config.entities ?? []).flatMap((item) => itemEnd(context, subject, item) ?? []),
-      ...(config.show_state === false ? [] : [headed(context.theme, config.state_header, main)]),
-    ];
+    const items = (config.entities ?? []).flatMap((item) => itemEnd(context, subject, item) ?? []);
+    const own = config.show_state === false ? [] : [headed(context.theme, config.state_header, main)];
+    const ends = config.show_state_first ? [...own, ...items] : [...items, ...own];
     return {
       end: joinedEnds(ends),
       secondary: isRecord(info)
@@ -98,6 +118,13 @@ const plainRow: RowKind = defineRow(schema, (config, context) => {
     };
   });
 });
+
+function stateIcon(
+  { state_icon: icons }: Pick<Item, 'state_icon'>,
+  entity?: EntityState,
+): string | undefined {
+  return v.parse(textField, lookUp(icons, entity?.state)) || undefined;
+}
 
 /** Without a format or a unit, a value is worded as the frontend words it. */
 function valueOf(context: RowContext, entity: EntityState, config: ValueConfig): string {
@@ -116,25 +143,29 @@ function isHidden(
   const { attribute, hide_unavailable, hide_if } = item;
   const own = rawValue(entity, attribute);
   if (hide_unavailable && (own == null || hasNoValue(entity.state) || hasNoValue(String(own)))) return true;
-  if (typeof hide_if === 'boolean') return hide_if;
   const rule = isRecord(hide_if) ? hide_if : { value: hide_if };
   const source = isEntityId(rule.entity) ? home.state(rule.entity) : entity;
   const value =
     rule.entity || rule.attribute ? source && rawValue(source, v.parse(textField, rule.attribute)) : own;
   return (
-    Number(value) > Number(rule.above) ||
-    Number(value) < Number(rule.below) ||
-    [rule.value ?? []].flat().some((each) => String(each) === String(value))
+    Number(value ?? NaN) > Number(rule.above ?? NaN) ||
+    Number(value ?? NaN) < Number(rule.below ?? NaN) ||
+    [rule.value]
+      .flat()
+      .some((each) => each !== undefined && each === (typeof each === 'number' ? Number(value) : value))
   );
 }
 
 /** An item without an entity is about the row's own, and goes without a name. */
 function resolved(context: RowContext, main: Subject, item: Item): { entity?: EntityState; header?: string } {
   const entity = item.entity ? readEntity(context, item.entity) : main.entity;
-  const usual = entity && item.entity ? entityName(context, entity) : undefined;
+  const name =
+    entity && item.entity && item.name !== false
+      ? entityName(context, entity, item.name || undefined)
+      : item.name;
   return {
     entity: entity && !isHidden(context, entity, item) ? entity : undefined,
-    header: (item.name ?? usual) || undefined,
+    header: v.parse(textField, name)?.trim() || undefined,
   };
 }
 
@@ -149,13 +180,16 @@ function itemEnd(context: RowContext, main: Subject, item: Item): RowEnd | undef
   if (!entity)
     return item.default === undefined ? undefined : headed(theme, header, textEnd(theme, item.default));
   const name = header ?? entityName(context, entity);
-  if (item.toggle) return headed(theme, header, switchEnd({ s: context, entity, name }, item.tap_action));
+  const isIcon = item.icon || item.state_icon;
+  if (item.toggle && !isIcon)
+    return headed(theme, header, switchEnd({ s: context, entity, name }, item.tap_action));
 
   const badge = {
-    icon: item.icon === true ? undefined : item.icon || undefined,
+    icon: stateIcon(item, entity) ?? v.parse(textField, item.icon || undefined),
+    color: item.color,
     state_color: item.state_color,
   };
-  const face: RowEnd = item.icon
+  const face: RowEnd = isIcon
     ? { width: BADGE_SIZE, height: 28, draw: (area) => stateBadge(context, entity, badge, centred(area, 28)) }
     : textEnd(theme, valueOf(context, entity, item));
   const end = headed(theme, header, face);

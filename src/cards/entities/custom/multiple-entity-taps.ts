@@ -1,6 +1,6 @@
 import { actionControl } from '@/entities/actions';
 import type { Surroundings } from '@/entities/surroundings';
-import { toggleOf } from '@/entities/toggle';
+import { toggleAction } from '@/entities/toggle';
 import { isEntityId } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { toggleSwitch } from '../../controls/domains/toggle';
@@ -13,8 +13,9 @@ import { endFor, toggleEnd } from '../rows/devices';
 export function aimed({ home }: Surroundings, action: unknown): unknown {
   if (!isRecord(action) || action.action !== 'toggle' || !isEntityId(action.entity)) return action;
   const entity = home.state(action.entity);
-  if (!entity) return { ...action, action: 'more-info' };
-  const { domain, service, target } = toggleOf(entity).tap;
+  const toggle = entity && toggleAction(entity);
+  if (!toggle) return { ...action, action: 'more-info' };
+  const { domain, service, target } = toggle.tap;
   return {
     action: 'perform-action',
     service: `${domain}.${service}`,

@@ -1,71 +1,121 @@
 import { actionControl } from '@/entities/actions';
-import { attributeText } from '@/entities/attribute-text';
 import { entityIcon } from '@/entities/icon';
-import { entityName } from '@/entities/name';
+import { lookUp } from '@/entities/lookup';
+import { friendlyName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
-import { stateText } from '@/entities/state-text';
+import type { EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { isKnownIcon } from '@/scene/icon';
 import { merged } from '../../button-card/templates';
 import type { RawConfig } from '../../card';
+import { adapt, followedOptions, type Options, type Upstream } from '../../declared-options';
 import { isRecord, recordField, textField } from '../../fields';
 import { stacked, wrapped } from '../../parts/block';
 import { withEntityKey } from '../../parts/entity-list';
 import { pill, type Pill } from '../../parts/pill';
 import { badgeColor } from '../../parts/state-badge';
-import { renderedText } from '../../parts/template';
-import { defineRow, type RowContext, type RowKind } from '../row';
+import { asText, renderedText } from '../../parts/template';
+import { defineRow, type RowContext } from '../row';
+import { inCase } from './letter-case';
 
-const schema = v.object({ buttons: v.array(v.unknown()), base_config: recordField });
+/** A button's templates may read any of its keys. */
+const buttonOptions: Options = {
+  followed: '*',
+  style: 'styles style state_styles ripple active align_icon tooltip hold_action double_tap_action',
+  unsupported: 'image',
+};
+
+const upstream: Upstream = {
+  project: 'jcwillox/lovelace-paper-buttons-row',
+  release: '2.3.1',
+  options: {
+    followed: 'preset',
+    nested: { buttons: buttonOptions, base_config: buttonOptions },
+    style: 'styles extra_styles align_icons',
+  },
+};
+
+const schema = v.object({ buttons: v.array(v.unknown()), base_config: recordField, preset: textField });
 
 /** The card toggles a vacuum too, with services that vacuums no longer have. */
 const ACTING = /^(automation|cover|fan|group|input_boolean|light|lock|scene|script|switch)\./;
 
 /** `buttons` is one line of buttons, or a list of lines. */
-export const paperButtonsRow: RowKind = defineRow(schema, ({ buttons, base_config }, context) => {
-  const lines = (buttons.every(Array.isArray) ? buttons : [buttons]).map((line: unknown[]) =>
-    line
-      .map(withEntityKey)
-      .filter(isRecord)
-      .map((button) => pillOf(context, merged(base_config ?? {}, button))),
-  );
-  return (width) =>
-    stacked(
-      lines.map((line) =>
-        wrapped(
-          line.map((each) => pill(context.theme, each, width)),
-          width,
-          { gap: 8, lineGap: 0, align: 0.5 },
-        ),
-      ),
+export const paperButtonsRow = adapt(
+  upstream,
+  defineRow(schema, ({ buttons, base_config, preset }, context) => {
+    const lines = (buttons.every(Array.isArray) ? buttons : [buttons]).map((line: unknown[]) =>
+      line
+        .map(withEntityKey)
+        .filter(isRecord)
+        .map((own) => merged(base_config ?? {}, own))
+        .map((button) => pillOf(context, withPreset(withDefaults(button), button.preset || preset, context))),
     );
-});
+    return (width) =>
+      stacked(
+        lines.map((line) =>
+          wrapped(
+            line.map((each) => pill(context.theme, each, width)),
+            width,
+            { gap: 8, lineGap: 0, align: 0.5 },
+          ),
+        ),
+      );
+  }),
+);
+
+function withDefaults(button: RawConfig): RawConfig {
+  const { entity, layout, state, tap_action: tap } = button;
+  const usual = { action: ACTING.test(String(entity)) ? 'toggle' : 'more-info' };
+  const ofEntity = entity ? { state: state || { case: 'upper' }, tap_action: tap || usual } : {};
+  return { ...button, layout: layout || 'icon|name', ...ofEntity };
+}
+
+/** A preset lies even under the defaults. */
+function withPreset(button: RawConfig, name: unknown, { dashboard }: RowContext): RawConfig {
+  const shelf = v.parse(recordField, v.parse(recordField, dashboard.paper_buttons_row)?.presets);
+  const preset = lookUp(shelf, String(name));
+  return isRecord(preset) ? merged(followedOptions(buttonOptions, preset), button) : button;
+}
+
+/** False hides a part, and a mapping asks for a state or an attribute as the server has it. */
+function partText(context: RowContext, button: RawConfig, value: unknown): string | undefined {
+  if (value === false) return '';
+  if (!isRecord(value)) return renderedText(context, value, { config: button });
+  const entity = readEntity(context, String(value.entity || button.entity));
+  const raw = value.attribute ? lookUp(entity?.attributes, String(value.attribute)) : entity?.state;
+  if (raw == null) return '—';
+  return inCase([value.prefix, raw, value.postfix].map(asText).join(''), value.case);
+}
 
 function pillOf(context: RowContext, button: RawConfig): Pill {
   const entity = typeof button.entity === 'string' ? readEntity(context, button.entity) : undefined;
-  const byState = (table: unknown): unknown => (entity && isRecord(table) ? table[entity.state] : undefined);
-  /** False hides a part, and an object asks for the state or an attribute. */
-  function part(value: unknown): string | undefined {
-    if (value === false) return '';
-    if (value !== true && !isRecord(value)) return renderedText(context, value, { config: button });
-    if (!entity) return undefined;
-    const { attribute, prefix, postfix } = value === true ? ({} as RawConfig) : value;
-    const shown =
-      typeof attribute === 'string' ? attributeText(context, entity, attribute) : stateText(context, entity);
-    return [v.parse(textField, prefix), shown, v.parse(textField, postfix)].join('');
-  }
-  const name = part(button.name) ?? (entity && entityName(context, entity));
-  const state = button.state ? part(byState(button.state_text) ?? button.state) : undefined;
-  const ownIcon = part(byState(button.state_icons) ?? button.icon);
+  const part = (value: unknown): string | undefined => partText(context, button, value);
+  const state = part(button.state);
+  const byState = (table: unknown): string | undefined =>
+    v.parse(textField, lookUp(v.parse(recordField, table), state?.toLowerCase()));
+  const texts = {
+    name: part(button.name) ?? (entity && friendlyName(entity)),
+    state: byState(button.state_text) || state,
+  };
+  const parts = [button.layout].flat(2).join('|').split(/[|_]/);
+  const ownIcon = button.icon === false ? '' : (byState(button.state_icons) ?? part(button.icon));
   const icon = entity && ownIcon !== '' ? entityIcon(context, entity, ownIcon) : ownIcon;
-  const spokenName = name || (entity && entityName(context, entity)) || ownIcon?.replace(/^\w+:/, '');
-  const acts = entity && entity.state !== 'unavailable' && ACTING.test(entity.entityId);
-  const action = button.tap_action ?? (acts ? { action: 'toggle' } : undefined);
+  const spokenName = texts.name || (entity && friendlyName(entity)) || ownIcon?.replace(/^\w+:/, '');
   return {
     look: 'chip',
-    label: [name, state].filter(Boolean).join(' · '),
-    icon: isKnownIcon(icon) ? icon : undefined,
+    label: parts.flatMap((each) => lookUp(texts, each) || []).join(' · '),
+    icon: parts.includes('icon') && isKnownIcon(icon) ? icon : undefined,
     iconColor: entity && badgeColor(context, entity, 'state'),
-    control: actionControl(context, action, entity?.entityId, spokenName),
+    control: actionControl(context, knownAction(button.tap_action, entity), entity?.entityId, spokenName),
   };
+}
+
+/** The row carries out its actions itself, and knows neither `perform-action` nor `data`. Those open the server. */
+function knownAction(action: unknown, entity: EntityState | undefined): unknown {
+  if (!isRecord(action)) return undefined;
+  const { data, perform_action, ...known } = action;
+  const isUnknown = known.action === 'perform-action' || (data && !known.service_data);
+  const isIdle = known.action === 'toggle' && entity?.state === 'unavailable';
+  return known.action !== 'none' && (isUnknown || isIdle) ? undefined : known;
 }

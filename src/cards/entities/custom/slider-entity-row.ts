@@ -5,20 +5,23 @@ import { domainOf } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { amountSlider, type Amount } from '../../controls/amounts';
 import { choiceSelect } from '../../controls/choices';
+import { commandButtons } from '../../controls/commands';
 import { humidityTarget, temperatureTargets } from '../../controls/domains/climate';
 import { positionAmount, tiltAmount } from '../../controls/domains/cover';
 import { fanSpeed } from '../../controls/domains/fan';
 import { numberAmount, SELECT_OPTION } from '../../controls/domains/helpers';
 import { brightnessSlider, colorSlider, colorTemperatureSlider } from '../../controls/domains/light';
-import { volumeAmount } from '../../controls/domains/media-player';
+import { mediaCommands, volumeAmount } from '../../controls/domains/media-player';
 import type { ControlModel } from '../../controls/model';
 import { subjectOf, type Subject } from '../../controls/subject';
+import { adapt, type Upstream } from '../../declared-options';
 import { flagField, numberField, textField } from '../../fields';
+import { LeftToServer } from '../../placeholder/left-to-server';
 import { joinedEnds } from '../ends';
-import { entityRow, entityRowSchema, fullLine } from '../entity-row';
-import { defineRow, type RowKind } from '../row';
+import { entityRow, entityRowSchema, fullLine, type RowContent } from '../entity-row';
+import { defineRow, type RowContext } from '../row';
 import type { RowEnd } from '../row-layout';
-import { endFor, toggleEnd } from '../rows/devices';
+import { coverRow, endFor, toggleEnd } from '../rows/devices';
 
 const schema = v.object({
   ...entityRowSchema.entries,
@@ -30,29 +33,67 @@ const schema = v.object({
   hide_state: flagField,
   hide_when_off: flagField,
   full_row: flagField,
+  show_icon: flagField,
 });
 
 type SliderConfig = v.InferOutput<typeof schema>;
 
-export const sliderEntityRow: RowKind = defineRow(schema, (config, context) => {
-  const entity = config.full_row ? readEntity(context, config.entity) : undefined;
-  if (entity) {
-    const subject = subjectOf(context, entity);
-    const slider = sliderOf(subject, config);
-    if (slider) return (width) => fullLine(endFor(subject, slider.model), width);
-    if (config.hide_when_off) return null;
+const upstream: Upstream = {
+  project: 'thomasloven/lovelace-slider-entity-row',
+  release: '17.5.0',
+  options: {
+    followed: `entity name icon image color state_color secondary_info tap_action attribute min max step toggle
+      hide_state hide_when_off full_row show_icon`,
+    style: 'grow dir colorize hold_action double_tap_action',
+  },
+};
+
+export const sliderEntityRow = adapt(
+  upstream,
+  defineRow(schema, (config, context) => {
+    const entity = config.full_row ? readEntity(context, config.entity) : undefined;
+    if (entity && config.hide_when_off && !isActive(entity)) return null;
+    if (entity && !config.show_icon) {
+      const { end } = contentOf(subjectOf(context, entity), config, context);
+      return end ? (width) => fullLine(end, width) : null;
+    }
+    return entityRow(context, config.full_row ? { ...config, name: '' } : config, contentOf);
+  }),
+);
+
+function contentOf(subject: Subject, config: SliderConfig, context: RowContext): RowContent {
+  const slider = sliderOf(subject, config);
+  const toggle = config.toggle ? toggleOf(subject, config, context) : undefined;
+  if (!slider) {
+    const hidesState = config.hide_state ?? (config.hide_when_off && !isActive(subject.entity));
+    return { end: toggle ?? (hidesState ? undefined : endFor(subject, undefined)) };
   }
-  return entityRow(context, config, (subject) => {
-    const slider = sliderOf(subject, config);
-    if (!slider) return { end: toggleEnd(subject) };
-    const bar = endFor(subject, slider.model);
-    return {
-      end: config.toggle ? withToggle(bar, toggleEnd(subject)) : bar,
-      secondary:
-        config.hide_state || config.toggle ? undefined : stateContent(context, subject.entity, slider.shows),
-    };
-  });
-});
+  const bar = endFor(subject, slider.model);
+  if (toggle) return { end: withToggle(bar, toggle) };
+  return {
+    end: bar,
+    secondary: config.hide_state ? undefined : stateContent(context, subject.entity, slider.shows),
+  };
+}
+
+/** A player's toggle mutes it, and a cover has its buttons. */
+function toggleOf(subject: Subject, config: SliderConfig, context: RowContext): RowEnd | undefined {
+  switch (domainOf(subject.entity.entityId)) {
+    case 'media_player': {
+      const mute = commandButtons(subject, mediaCommands(subject.entity), ['volume_mute']);
+      return mute && endFor(subject, mute);
+    }
+    case 'cover':
+      return coverRow(subject, config, context).end;
+    case 'number':
+    case 'input_number':
+    case 'select':
+    case 'input_select':
+      return undefined;
+    default:
+      return toggleEnd(subject);
+  }
+}
 
 /** The bar leaves the name all the room that it can, and fills a line that it has to itself. */
 function withToggle(bar: RowEnd, toggle: RowEnd): RowEnd {
@@ -98,9 +139,8 @@ function usualSlider(subject: Subject, attribute: string | undefined): Partial<S
         return { model: colorSlider(subject, attribute) };
       if (attribute?.startsWith('color_temp'))
         return { model: colorTemperatureSlider(subject), shows: 'color_temp_kelvin' };
-      return {
-        model: !attribute || attribute.startsWith('brightness') ? brightnessSlider(subject) : undefined,
-      };
+      if (attribute && !attribute.startsWith('brightness')) throw new LeftToServer();
+      return { model: brightnessSlider(subject) };
     case 'cover':
     case 'valve':
       return of(attribute === 'tilt' ? tiltAmount(entity) : positionAmount(entity));
@@ -120,6 +160,6 @@ function usualSlider(subject: Subject, attribute: string | undefined): Partial<S
     case 'input_select':
       return { model: choiceSelect(subject, SELECT_OPTION) };
     default:
-      return {};
+      throw new LeftToServer();
   }
 }

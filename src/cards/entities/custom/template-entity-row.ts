@@ -5,16 +5,27 @@ import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { icon, isKnownIcon } from '@/scene/icon';
+import { adapt, type Upstream } from '../../declared-options';
 import { serverPicture } from '../../parts/picture';
 import { plainIconColor, stateBadge } from '../../parts/state-badge';
 import { renderedText, renderedValue } from '../../parts/template';
+import { LeftToServer } from '../../placeholder/left-to-server';
 import { textEnd } from '../ends';
-import type { RowKind } from '../row';
+import type { Row, RowContext } from '../row';
 import { rowLayout, type RowParts } from '../row-layout';
 import { toggleEnd } from '../rows/devices';
 
-/** Every option can be a template. */
-export const templateEntityRow: RowKind = (config, context) => {
+/** Every option can be a template, which may read any key of the config. */
+const upstream: Upstream = {
+  project: 'thomasloven/lovelace-template-entity-row',
+  release: '1.4.1',
+  options: { followed: '*', style: 'hold_action double_tap_action' },
+};
+
+/** `_(key)` stands for one of the frontend's own translations. */
+const TRANSLATION = /_\([\w.]+[,)]/;
+
+export const templateEntityRow = adapt(upstream, (config, context: RowContext): Row | null => {
   const { theme, locale } = context;
   const option = (key: string): string | undefined => renderedText(context, config[key], { config })?.trim();
   const isSet = (key: string): boolean => option(key)?.toLowerCase() === 'true';
@@ -26,6 +37,7 @@ export const templateEntityRow: RowKind = (config, context) => {
   const toggles = isSet('toggle');
   // Last, so that the other templates are fetched along with this one.
   if (config.condition !== undefined && !isSet('condition') && !context.ignoreConditions) return null;
+  if (TRANSLATION.test([name, state, secondary].join())) throw new LeftToServer();
 
   const glyph = entity ? entityIcon(context, entity, ownIcon) : ownIcon;
   const badge: RowParts['badge'] = (area) => {
@@ -48,4 +60,4 @@ export const templateEntityRow: RowKind = (config, context) => {
     end: switched && toggles ? toggleEnd({ s: context, entity: switched, name }) : textEnd(theme, value),
     control: control?.tap.kind === 'open' ? { ...control, label: spoken } : control,
   });
-};
+});
