@@ -65,7 +65,8 @@ test('the preview counts the cards of all pages that open on the server, and fol
     serverTheme: false,
     showTabs: false,
     iconOnly: true,
-    coverRunsScripts: false,
+    coverAllows: [],
+    coverNavigates: false,
     hiddenSections: [expect.any(String)],
   });
 });

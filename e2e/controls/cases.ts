@@ -46,10 +46,16 @@ const storeOptions = (admin: Admin, entity_id: string, options: object): Promise
   });
 
 /** The server's only alarm wants a code. It is given a default one, and a state that asks for none. */
-async function waiveCode(admin: Admin): Promise<void> {
+async function waiveCode(admin: Admin, state: string = 'disarmed'): Promise<void> {
   await storeOptions(admin, ALARM, { default_code: '1234' });
   await admin.callService('alarm_control_panel', 'alarm_disarm', { entity_id: ALARM });
-  await admin.setState(ALARM, 'disarmed', { supported_features: 63 });
+  await admin.setState(ALARM, state, { supported_features: 63 });
+}
+
+/** A cover with no class asks before it opens. */
+function markAsBlind(admin: Admin): Promise<unknown> {
+  const entity_id = 'cover.living_room_window';
+  return admin.command({ type: 'config/entity_registry/update', entity_id, device_class: 'blind' });
 }
 
 export const ALARM = 'alarm_control_panel.security';
@@ -74,7 +80,9 @@ export const CASES: ControlCase[] = [
   feature('light-effect', 'light.bed_light', [/to Off$/i, 'effect', 'off'], {
     demo: [/to rainbow$/i, 'effect', 'rainbow'],
   }),
-  feature('cover-position', 'cover.living_room_window', [/to 80%$/, 'current_position', 80]),
+  feature('cover-position', 'cover.living_room_window', [/to 80%$/, 'current_position', 80], {
+    prepare: markAsBlind,
+  }),
   feature('cover-tilt-position', 'cover.living_room_window', [/to 60%$/, 'current_tilt_position', 60]),
   feature('cover-position-favorite', 'cover.hall_window', [/to 0%$/, 'current_position', 0]),
   feature('cover-tilt-favorite', 'cover.living_room_window', [/to 100%$/, 'current_tilt_position', 100]),
@@ -120,7 +128,10 @@ export const CASES: ControlCase[] = [
   feature('lock-commands', 'lock.front_door', [/^Unlock/, 'state', 'unlocked'], { risky: true }),
   feature('lock-open-door', 'lock.openable_lock', [/^Unlatch/, 'state', 'open'], { risky: true }),
   card('alarm-panel', ALARM, [/for away$/, 'state', /^arming|armed_away$/], { prepare: waiveCode }),
-  feature('alarm-modes', ALARM, [/for the night$/, 'state', /^arming|armed_night$/], { prepare: waiveCode }),
+  feature('alarm-modes', ALARM, [/for the night$/, 'state', /^arming|armed_night$/], {
+    prepare: (admin) => waiveCode(admin, 'armed_away'),
+    risky: true,
+  }),
   feature('media-player-volume-slider', 'media_player.walkman', [/to 20%$/, 'volume_level', 0.2]),
   feature('media-player-volume-buttons', 'media_player.walkman', [/^Raise/, 'volume_level', 0.25]),
   feature('media-player-volume-buttons', 'media_player.walkman', [/^Mute/, 'is_volume_muted', true]),

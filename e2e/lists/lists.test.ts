@@ -28,7 +28,7 @@ describe('list cards on real Home Assistant', () => {
     ['input_select.house_mode', /Night/, /^Night$/],
     ['input_number.volume', /100/, /^100/],
     ['lock.kitchen_door', /^Lock Kitchen/, /^lock(ing|ed)$/],
-    ['cover.kitchen_window', /^Open Kitchen/, /^open/],
+    ['cover.hall_window', /^Close Hall/, /^clos/],
     ['media_player.walkman', /^Pause/, /^paused$/],
     ['input_button.doorbell', /^Press/, /^\d{4}-/],
   ])("the control in %s's row works", async (entity, label, state) => {

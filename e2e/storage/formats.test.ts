@@ -53,7 +53,8 @@ describe('the first format', () => {
           showTabs: false,
           hiddenSections: ['attic'],
           iconOnly: true,
-          coverRunsScripts: true,
+          coverAllows: ['*'],
+          coverNavigates: false,
         },
       },
     ]);
@@ -76,6 +77,16 @@ describe('the first format', () => {
     expect(JSON.stringify(phone.picture(1))).toContain([...phone.disk.files.keys()][0]);
     expect(phone.texts(2).join(' ')).toContain('Lamp 100%');
     expect(phone.texts(3)).toContain('Widget removed');
+  });
+
+  test('brings a cover tile back from the view that it was turned to, and takes its tabs away', async () => {
+    const phone = await opened(1);
+    const records = phone.disk.stores.get('records');
+    records.set('widget/1', records.get('widget/1').replace('"surface":"home"', '"surface":"cover"'));
+    await finish(phone, phone.reboot());
+    const { view, taps } = phone.report(1);
+    expect(view).toBe('first');
+    expect(taps.map(({ tap }) => tap.kind)).not.toContain('view');
   });
 
   test('takes a new widget', async () => {

@@ -48,7 +48,8 @@ async function main(): Promise<void> {
       showTabs: false,
       hiddenSections: ['attic'],
       iconOnly: true,
-      coverRunsScripts: true,
+      coverAllows: ['script.good_night'],
+      coverNavigates: true,
     },
   });
   await phone.app.removeWidget(await phone.addWidget({ accountId: 'house' }));

@@ -6,6 +6,8 @@ const NOTE = 'input_text.note';
 const MANUAL = { refreshMinutes: null };
 const note = { type: 'markdown', content: `Note: {{ states('${NOTE}') }}` };
 
+const goodNight = tile('script.good_night', { tap_action: { action: 'toggle' } });
+
 test('a card that a tap reveals shows the present, and not what it held when it was hidden', async () => {
   const visibility = [{ condition: 'state', entity: HALL, state: 'on' }];
   const { home, tap, shown } = await benchWith([[tile(HALL), { ...note, visibility }]]);
@@ -33,7 +35,7 @@ test("a card that another widget's refresh reveals makes its widget due", async 
 });
 
 test("a script's late effect appears in a template, though no card names its entity", async () => {
-  const { phone, home, widget, shown, until, finish } = await benchWith([[tile('script.good_night'), note]]);
+  const { phone, home, widget, shown, until, finish } = await benchWith([[goodNight, note]]);
   const start = phone.clock.now();
   const task = phone.tap(widget, /^Run Good night/);
   await until(() => phone.clock.now() - start >= 3000);
@@ -53,7 +55,7 @@ test("a scene's effects add to a generated list", async () => {
 
 test('a door that a script sets moving is followed to its end', async () => {
   const { phone, home, widget, shown, until, finish, calls } = await benchWith([
-    [tile('script.good_night'), tile('cover.garage_door')],
+    [goodNight, tile('cover.garage_door')],
   ]);
   const start = phone.clock.now();
   const task = phone.tap(widget, /^Run Good night/);

@@ -17,12 +17,17 @@ const performing = (name: string, perform_action: string, more: object = {}) =>
   tile('sun.sun', { name, tap_action: { action: 'perform-action', perform_action, ...more } });
 
 test('a label is judged by what it holds, and Confirm opens the garage door', async () => {
-  for (const [name, entity_id] of [
-    ['gates', 'cover.garage_door'],
-    ['panes', 'cover.kitchen_window'],
+  for (const [name, entity_id, device_class] of [
+    ['gates', 'cover.garage_door', 'garage'],
+    ['panes', 'cover.kitchen_window', 'window'],
   ]) {
     await server.admin.command({ type: 'config/label_registry/create', name });
-    await server.admin.command({ type: 'config/entity_registry/update', entity_id, labels: [name] });
+    await server.admin.command({
+      type: 'config/entity_registry/update',
+      entity_id,
+      labels: [name],
+      device_class,
+    });
   }
   const { phone, widget } = await widgetOf(
     ...['gates', 'panes'].map((label_id) =>

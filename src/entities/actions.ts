@@ -6,7 +6,7 @@ import { currentUser } from '@/snapshot/resources/server';
 import { namedEntities } from './call-target';
 import { entityName } from './name';
 import type { Surroundings } from './surroundings';
-import { directed, toggleOf } from './toggle';
+import { directedAction, mainAction, toggleAction, type EntityAction } from './toggle';
 
 /** What a tap does, and what a screen reader says for it. */
 export interface Control {
@@ -47,19 +47,23 @@ function actionOf(config: unknown): Action | undefined {
 }
 
 /** `confirmation` is an action's option of that name. */
-export function toggleControl(
+export function entityControl(
   s: Surroundings,
   entity: EntityState,
+  action: EntityAction | undefined,
   name?: string,
   confirmation?: unknown,
 ): Control | undefined {
-  if (entity.state === 'unavailable') return undefined;
-  const { verb, tap } = toggleOf(entity);
+  if (!action || entity.state === 'unavailable') return undefined;
   const confirm = confirmationOf(s, confirmation);
   return {
-    tap: confirm ? { ...tap, confirm } : tap,
-    label: s.locale.t(`action.${verb}`, { name: name ?? entityName(s, entity) }),
+    tap: confirm ? { ...action.tap, confirm } : action.tap,
+    label: s.locale.t(action.phrase, { name: name ?? entityName(s, entity) }),
   };
+}
+
+export function toggleControl(s: Surroundings, entity: EntityState, name?: string): Control | undefined {
+  return entityControl(s, entity, toggleAction(entity), name);
 }
 
 /** The toggle, run or press of an entity that has one. */
@@ -70,7 +74,7 @@ export function oneTapControl(
   confirmation?: unknown,
 ): Control | undefined {
   return ONE_TAP_DOMAINS.has(domainOf(entity.entityId))
-    ? toggleControl(s, entity, name, confirmation)
+    ? entityControl(s, entity, mainAction(entity), name, confirmation)
     : undefined;
 }
 
@@ -91,8 +95,12 @@ export function actionControl(
   switch (action?.action) {
     case 'none':
       return undefined;
-    case 'toggle':
-      return entity && toggleControl(s, entity, subject, action.confirmation);
+    case 'toggle': {
+      if (!entity) return undefined;
+      const toggle = toggleAction(entity);
+      if (!toggle && entity.state !== 'unavailable') break;
+      return entityControl(s, entity, toggle, subject, action.confirmation);
+    }
     case 'perform-action':
     case 'call-service': {
       if (!domain || !service) break;
@@ -103,8 +111,8 @@ export function actionControl(
       const call: CallTap = { kind: 'call', domain, service, ...given, confirm };
       // Only the card's own entity is known to be shown, and only a shown state says which way was meant.
       const toggle =
-        entity && namedEntities(call).join() === entity.entityId ? directed(call, entity) : undefined;
-      return { label: t(`action.${toggle?.verb ?? 'run'}`, { name: subject }), tap: toggle?.tap ?? call };
+        entity && namedEntities(call).join() === entity.entityId ? directedAction(call, entity) : undefined;
+      return { label: t(toggle?.phrase ?? 'action.run', { name: subject }), tap: toggle?.tap ?? call };
     }
     case 'navigate':
       if (!action.navigation_path) break;

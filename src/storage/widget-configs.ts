@@ -1,20 +1,6 @@
 import * as v from '@/libraries/valibot';
+import { appearanceSchema } from './appearance';
 import { table } from './table';
-
-const appearanceSchema = v.object({
-  theme: v.optional(v.picklist(['system', 'light', 'dark']), 'system'),
-  /** Use the colours of the theme that the server has set for this view. */
-  serverTheme: v.optional(v.boolean(), true),
-  backgroundOpacity: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(1)), 1),
-  scale: v.optional(v.pipe(v.number(), v.minValue(0.5), v.maxValue(2)), 1),
-  showTabs: v.optional(v.boolean(), true),
-  /** Keys of the configured view's sections that are left out. */
-  hiddenSections: v.optional(v.array(v.string()), []),
-  /** Only a tile's icon acts, as on the server, and not its whole row. */
-  iconOnly: v.optional(v.boolean(), false),
-  /** Scripts and buttons run from the cover screen, which may be locked. */
-  coverRunsScripts: v.optional(v.boolean(), false),
-});
 
 const widgetConfigSchema = v.object({
   widgetId: v.int(),
@@ -43,6 +29,11 @@ export const widgetConfigs = table('widget', widgetConfigSchema);
 
 /** Widgets whose config the owner has removed in the app. An app cannot take one off the launcher. */
 export const removedWidgets = table('removed', v.object({ widgetId: v.int() }));
+
+/** Anyone who holds the phone can see its cover screen. */
+export function mayLeaveView({ surface, appearance }: WidgetConfig): boolean {
+  return surface !== 'cover' || appearance.coverNavigates;
+}
 
 /** A config with the defaults filled in. */
 export function newWidgetConfig(choices: v.InferInput<typeof widgetConfigSchema>): WidgetConfig {

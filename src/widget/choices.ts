@@ -88,7 +88,10 @@ function sectionName({ title, config }: Section, at: number, s: Surroundings): s
   return entity ? `${numbered} · ${entityName(s, entity)}` : numbered;
 }
 
-async function freshOrStored<T>(account: Account, read: (home: Home) => T[] | undefined): Promise<T[]> {
+export async function freshOrStored<T>(
+  account: Account,
+  read: (home: Home) => T[] | undefined,
+): Promise<T[]> {
   try {
     return (await withSession(account, (session) => fetchSnapshot(session, account, read))).result ?? [];
   } catch (error) {

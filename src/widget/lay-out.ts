@@ -14,7 +14,7 @@ import { ModesDifferError } from '@/scene/modes';
 import type { Size } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 import { readSettings } from '@/storage/settings';
-import type { WidgetConfig } from '@/storage/widget-configs';
+import { mayLeaveView, type WidgetConfig } from '@/storage/widget-configs';
 import { frameAreas, withRail, type FrameAreas } from './frame/areas';
 import type { Message } from './frame/message';
 
@@ -63,7 +63,8 @@ export function layOut(
   const { dashboard, configured, view } = found;
 
   const { appearance } = config;
-  const tabs = appearance.showTabs ? dashboard.views.filter((each) => each.hasTab) : [];
+  const tabs =
+    appearance.showTabs && mayLeaveView(config) ? dashboard.views.filter((each) => each.hasTab) : [];
   const hasStrip = tabs.length > 1 && tabs.includes(view);
   const roomy = frameAreas(canvas, hasStrip || (view !== configured && !tabs.includes(view)));
   const isAway = view !== configured && !(roomy.tabs && tabs.includes(view));

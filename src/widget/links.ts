@@ -5,7 +5,7 @@ import { isEntityId } from '@/home-assistant/entity';
 import type { Tap } from '@/scene/tap';
 import { cacheOf, soundItems } from '@/storage/account-cache';
 import { accounts } from '@/storage/accounts';
-import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
+import { mayLeaveView, widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { storedHome, surroundingsOf } from './surroundings';
 import { stamped } from './taps/claim';
 import { randomId } from './taps/random-id';
@@ -35,8 +35,8 @@ export function clicksFor(
   const stamp = stamped(widgetId);
   const task = (tap: Tap): Click =>
     JSON.stringify(tap).length > LONGEST_TAP ? dashboard('') : taskClick(stamp(tap));
-  const dashboard = (more: string): Click =>
-    link(`dashboard/${widgetId}?view=${encodeURIComponent(view)}${more}`);
+  const dashboard = (more: string, viewKey: string = view): Click =>
+    link(`dashboard/${widgetId}?view=${encodeURIComponent(viewKey)}${more}`);
   const stored = (target: string): Click =>
     dashboard(config ? `&link=${storeLink(config.accountId, target)}` : '');
   return (tap) => {
@@ -45,8 +45,11 @@ export function clicksFor(
         return dashboard(isEntityId(tap.entityId) ? `&entity=${tap.entityId}` : '');
       case 'url':
         return stored(tap.url);
-      case 'navigate':
-        return config && viewAt(config, views, tap.path, view) ? task(tap) : stored(tap.path);
+      case 'navigate': {
+        const target = config && viewAt(config, views, tap.path, view);
+        if (!target) return stored(tap.path);
+        return mayLeaveView(config) ? task(tap) : dashboard('', target.key);
+      }
       case 'edit-account':
         return link(`account/${encodeURIComponent(config?.accountId ?? '')}`);
       case 'configure':

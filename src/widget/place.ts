@@ -1,5 +1,6 @@
 import * as v from '@/libraries/valibot';
 import { table } from '@/storage/table';
+import { mayLeaveView, widgetConfigs } from '@/storage/widget-configs';
 
 const START: Place = { page: 1, trail: [] };
 
@@ -17,7 +18,9 @@ export type Place = v.InferOutput<typeof placeSchema>;
 export const places = table('place', placeSchema);
 
 export function placeOf(widgetId: number): Place {
-  return places.get(widgetId) ?? START;
+  const place = places.get(widgetId) ?? START;
+  const config = widgetConfigs.get(widgetId);
+  return place.view !== undefined && config && !mayLeaveView(config) ? START : place;
 }
 
 export function showPlace(widgetId: number, change: Partial<Place>): void {

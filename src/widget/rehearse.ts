@@ -13,6 +13,7 @@ import { layOut } from './lay-out';
 import type { Showing } from './stored-measures';
 import { surroundingsOf } from './surroundings';
 import { rehearseTaps } from './taps/rehearse';
+import { placementOf } from './taps/verdict';
 
 export interface Rehearsal {
   /** The key of the view that was drawn. */
@@ -38,7 +39,7 @@ function drawAll(
   onLaidOut?.();
   // Hidden cards too, since a tap can reveal one before any refresh.
   if (!layout.trouble) mentionedEntities(layout.view.config).forEach((entityId) => home.state(entityId));
-  layout.pages.forEach((items) => rehearseTaps(drawPage(items, s.theme), s));
+  layout.pages.forEach((items) => rehearseTaps(drawPage(items, s.theme), home, placementOf(config)));
   return { view: layout.view.key, showing: { config, canvas, locale: s.locale } };
 }
 

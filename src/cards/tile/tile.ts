@@ -13,7 +13,7 @@ import { resolveFeature, resolveFeatures } from '../features/draw-feature';
 import { entityField, flagField, listField, rawField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
 import { entityPicture } from '../parts/picture';
-import { actionKind, tileControls } from '../parts/tile-controls';
+import { actionKind, tileControls, usualIconKind } from '../parts/tile-controls';
 import { TILE_ICON_SIZE } from '../parts/tile-icon';
 import { tileLayout, tileSizing } from '../parts/tile-layout';
 
@@ -28,6 +28,8 @@ const schema = v.object({
   time_format: rawField,
   vertical: flagField,
   tap_action: rawField,
+  hold_action: rawField,
+  double_tap_action: rawField,
   icon_tap_action: rawField,
   icon_hold_action: rawField,
   icon_double_tap_action: rawField,
@@ -36,20 +38,6 @@ const schema = v.object({
 });
 
 type TileConfig = v.InferOutput<typeof schema>;
-
-const DOMAINS_WITH_ICON_ACTION = [
-  'automation',
-  'button',
-  'fan',
-  'group',
-  'humidifier',
-  'input_boolean',
-  'input_button',
-  'light',
-  'scene',
-  'switch',
-  'valve',
-];
 
 const PICTURE_AREA = rect(0, 0, TILE_ICON_SIZE, TILE_ICON_SIZE);
 /** Logos and covers would lose too much to a circle. */
@@ -88,9 +76,8 @@ export const tileCard: CardKind = defineCard(schema, (config, context) => {
 });
 
 function hasIconActionOnServer(config: TileConfig): boolean {
-  const byDefault = DOMAINS_WITH_ICON_ACTION.includes(domainOf(config.entity)) ? 'toggle' : 'none';
   return [
-    actionKind(config.icon_tap_action) ?? byDefault,
+    actionKind(config.icon_tap_action) ?? usualIconKind(config.entity),
     actionKind(config.icon_hold_action) ?? 'none',
     actionKind(config.icon_double_tap_action) ?? 'none',
   ].some((kind) => kind !== 'none');

@@ -1,6 +1,6 @@
 import type { Translate } from '@/i18n/translator';
 import type { Account } from '@/storage/accounts';
-import { widgetConfigs } from '@/storage/widget-configs';
+import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { removeWidget } from '@/widget/save-widget';
 import { accountsByAge, deleteAccount, widgetsOf } from '../accounts/manage-accounts';
 import type { Ask } from '../parts/use-question';
@@ -17,9 +17,9 @@ export async function askAndDelete(account: Account, ask: Ask, t: Translate): Pr
     yes: t('app.account.delete.yes'),
   };
   if (!heir || !(await ask(question))) return false;
-  const widgetIds = widgetsOf(account).map(({ widgetId }) => widgetId);
-  if (heir === REMOVE) await Promise.all(widgetIds.map(removeWidget));
-  else reassign(widgetIds, heir);
+  const widgets = widgetsOf(account);
+  if (heir === REMOVE) await Promise.all(widgets.map(({ widgetId }) => removeWidget(widgetId)));
+  else reassign(widgets, heir);
   await deleteAccount(account);
   return true;
 }
@@ -46,8 +46,17 @@ function askAboutWidgets(account: Account, ask: Ask, t: Translate): Promise<stri
   });
 }
 
-/** Each keeps its dashboard and view, since the other account is often the same server. */
-function reassign(widgetIds: number[], accountId: string): void {
-  for (const id of widgetIds) widgetConfigs.update(id, { accountId, lastUpdated: null, lastError: null });
+/**
+ * Each keeps its dashboard and view, since the other account is often the same server. What was allowed on
+ * a cover screen is not kept, since on another server the same id is another device.
+ */
+function reassign(widgets: WidgetConfig[], accountId: string): void {
+  for (const { widgetId, appearance } of widgets)
+    widgetConfigs.update(widgetId, {
+      accountId,
+      lastUpdated: null,
+      lastError: null,
+      appearance: { ...appearance, coverAllows: [] },
+    });
   void updateWidgets(accountId);
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { formatNumber } from '@/i18n/format';
+import { mayLeaveView } from '@/storage/widget-configs';
+import { CheckRow } from '../parts/CheckRow';
 import { Choice } from '../parts/Choice';
 import type { Option } from '../parts/OptionList';
 import { Panel } from '../parts/Panel';
-import { Row, RowText } from '../parts/Row';
 import { Section } from '../parts/Section';
 import { Toggle } from '../parts/Toggle';
 import { useLocale } from '../use-records';
@@ -13,7 +14,7 @@ const THEMES = ['system', 'light', 'dark'] as const;
 const OPACITIES = [1, 0.85, 0.7, 0.5, 0.25, 0];
 const SCALES = [0.5, 0.7, 0.8, 0.9, 1, 1.1, 1.25, 1.5, 2];
 
-type Switched = 'serverTheme' | 'showTabs' | 'iconOnly' | 'coverRunsScripts';
+type Switched = 'serverTheme' | 'showTabs' | 'iconOnly';
 
 export function AppearanceChoices({ draft }: { draft: WidgetDraft }): ReactElement {
   const locale = useLocale();
@@ -55,35 +56,28 @@ export function AppearanceChoices({ draft }: { draft: WidgetDraft }): ReactEleme
             onChange={(backgroundOpacity) => choose({ backgroundOpacity })}
           />
           {toggle('serverTheme')}
-          {toggle('showTabs')}
+          {mayLeaveView(config) && toggle('showTabs')}
         </Panel>
       </Section>
       {(sections.length > 1 || sections.some(({ key }) => hiddenSections.includes(key))) && (
         <Section label={t('app.appearance.sections')}>
           <Panel>
             {sections.map(({ key, title }) => {
-              const isShown = !hiddenSections.includes(key);
               const others = hiddenSections.filter((each) => each !== key);
               return (
-                <Row
+                <CheckRow
                   key={key}
-                  role="checkbox"
-                  aria-checked={isShown}
-                  icon={isShown ? 'checkbox-marked' : 'checkbox-blank-outline'}
-                  onPress={() => choose({ hiddenSections: isShown ? [...others, key] : others })}
-                >
-                  <RowText title={title} />
-                </Row>
+                  title={title}
+                  value={!hiddenSections.includes(key)}
+                  onChange={(isShown) => choose({ hiddenSections: isShown ? others : [...others, key] })}
+                />
               );
             })}
           </Panel>
         </Section>
       )}
       <Section label={t('app.appearance.taps')}>
-        <Panel>
-          {toggle('iconOnly')}
-          {config.surface === 'cover' && toggle('coverRunsScripts')}
-        </Panel>
+        <Panel>{toggle('iconOnly')}</Panel>
       </Section>
     </>
   );

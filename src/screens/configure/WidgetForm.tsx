@@ -10,6 +10,7 @@ import { Screen } from '../parts/Screen';
 import { Section } from '../parts/Section';
 import { useTranslate } from '../use-records';
 import { AppearanceChoices } from './AppearanceChoices';
+import { CoverChoices, CoverNotice } from './CoverChoices';
 import { Preview } from './Preview';
 import { useWidgetDraft } from './use-widget-draft';
 import { WidgetChoices } from './WidgetChoices';
@@ -30,6 +31,7 @@ export function WidgetForm({ widget, accounts, onSaved, onCancel }: WidgetFormPr
     mutationFn: async () => void saveWidget(draft.config, widget),
     onSuccess: onSaved,
   });
+  const isCover = widget.surface === 'cover';
   const loadError = draft.dashboards.error ?? draft.views.error;
 
   function reload(): void {
@@ -37,6 +39,7 @@ export function WidgetForm({ widget, accounts, onSaved, onCancel }: WidgetFormPr
     void draft.dashboards.refetch();
     void draft.views.refetch();
     void draft.sections.refetch();
+    if (isCover) void draft.allowances.refetch();
   }
 
   if (editsAccount) return <AccountEditScreen accountId={draft.account.id} onClose={reload} />;
@@ -51,6 +54,7 @@ export function WidgetForm({ widget, accounts, onSaved, onCancel }: WidgetFormPr
       }
     >
       {save.error && <FaultNotice error={save.error} />}
+      {isCover && <CoverNotice />}
       <WidgetChoices draft={draft} accounts={accounts} />
       {loadError ? (
         <FaultNotice error={loadError}>
@@ -62,6 +66,7 @@ export function WidgetForm({ widget, accounts, onSaved, onCancel }: WidgetFormPr
           <Preview config={draft.config} size={widget} />
         </Section>
       )}
+      {isCover && <CoverChoices draft={draft} />}
       <AppearanceChoices draft={draft} />
     </Screen>
   );

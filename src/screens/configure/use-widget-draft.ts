@@ -2,7 +2,9 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { PlacedWidget } from '@/platform/widget-types';
 import type { Account } from '@/storage/accounts';
+import { EVERY_SCRIPT } from '@/storage/appearance';
 import { newWidgetConfig, widgetConfigs, type Appearance, type WidgetConfig } from '@/storage/widget-configs';
+import { loadAllowances, type Allowance } from '@/widget/allowances';
 import {
   loadDashboards,
   loadSections,
@@ -21,6 +23,8 @@ export interface WidgetDraft {
   dashboards: UseQueryResult<DashboardChoice[]>;
   views: UseQueryResult<ViewChoice[]>;
   sections: UseQueryResult<SectionChoice[]>;
+  /** Asked for only on the cover screen. */
+  allowances: UseQueryResult<Allowance[]>;
   chooseAccount(accountId: string): void;
   chooseDashboard(dashboardPath: string | null): void;
   chooseView(viewPath: string): void;
@@ -44,10 +48,17 @@ export function useWidgetDraft(
   );
   const known = accounts.find(({ id }) => id === draft.accountId);
   const account = known ?? usual;
-  const config = known ? draft : { ...draft, ...DEFAULT_SOURCE, accountId: account.id };
+  const chosen = known ? draft : withSource(draft, { ...DEFAULT_SOURCE, accountId: account.id });
+  const { hiddenSections, iconOnly, coverNavigates } = chosen.appearance;
+  const shown = [chosen.dashboardPath, chosen.viewPath, hiddenSections, iconOnly, coverNavigates];
+  const allowances = useQuery({
+    queryKey: ['allowances', account.id, ...shown],
+    queryFn: () => loadAllowances(account, chosen),
+    enabled: surface === 'cover',
+  });
+  const config = withScriptsNamed(chosen, allowances.data);
   const change = (choices: Partial<WidgetConfig>): void => setDraft({ ...config, ...choices });
-  const changeSource = (choices: Partial<WidgetConfig>): void =>
-    change({ ...choices, appearance: { ...config.appearance, hiddenSections: [] } });
+  const changeSource = (choices: Partial<WidgetConfig>): void => setDraft(withSource(config, choices));
   const dashboards = useQuery({
     queryKey: ['dashboards', account.id],
     queryFn: () => loadDashboards(account),
@@ -66,10 +77,22 @@ export function useWidgetDraft(
     dashboards,
     views,
     sections,
+    allowances,
     chooseAccount: (accountId) => changeSource({ ...DEFAULT_SOURCE, accountId }),
     chooseDashboard: (dashboardPath) => changeSource({ ...DEFAULT_SOURCE, dashboardPath }),
     chooseView: (viewPath) => changeSource({ ...NOT_FETCHED, viewPath }),
     chooseInterval: (refreshMinutes) => change({ refreshMinutes }),
     chooseAppearance: (choices) => change({ appearance: { ...config.appearance, ...choices } }),
   };
+}
+
+function withSource(config: WidgetConfig, source: Partial<WidgetConfig>): WidgetConfig {
+  return { ...config, ...source, appearance: { ...config.appearance, hiddenSections: [], coverAllows: [] } };
+}
+
+function withScriptsNamed(config: WidgetConfig, allowances: Allowance[] | undefined): WidgetConfig {
+  const { coverAllows } = config.appearance;
+  if (!allowances || !coverAllows.includes(EVERY_SCRIPT)) return config;
+  const named = allowances.flatMap(({ id, isScript }) => (isScript ? id : []));
+  return { ...config, appearance: { ...config.appearance, coverAllows: named } };
 }

@@ -50,9 +50,8 @@ export function reachOf(call: ServiceCall, home: Home, isGeneric: boolean): Reac
     const entity = home.state(entityId);
     if (!entity) return void (reach.isComplete = false);
     reach.entities.push({ entity, byScene });
-    const members = MEMBER_LISTS.flatMap((name) => textListAttribute(entity, name));
     if (hidesItsMembers(entity, home)) reach.isComplete = false;
-    members.forEach((member) => visit(member, byScene || domain === 'scene'));
+    membersOf(entity).forEach((member) => visit(member, byScene || domain === 'scene'));
   }
 
   const { entityIds, places } = targetOf(call);
@@ -64,11 +63,15 @@ export function reachOf(call: ServiceCall, home: Home, isGeneric: boolean): Reac
   return reach;
 }
 
+export function membersOf(entity: EntityState): string[] {
+  return MEMBER_LISTS.flatMap((name) => textListAttribute(entity, name));
+}
+
 export function listsMembers({ attributes }: EntityState): boolean {
   return MEMBER_LISTS.some((name) => Array.isArray(attributes[name]));
 }
 
-function hidesItsMembers(entity: EntityState, home: Home): boolean {
+export function hidesItsMembers(entity: EntityState, home: Home): boolean {
   if (listsMembers(entity)) return false;
   const { entityId } = entity;
   const platform = home.display(entityId)?.platform ?? '';

@@ -1,11 +1,13 @@
-import type { Surroundings } from '@/entities/surroundings';
 import type { SceneNode } from '@/scene/nodes';
 import { walk } from '@/scene/transform';
-import { verdictOn } from './verdict';
+import type { Home } from '@/snapshot/home';
+import { verdictOn, type Placement, type Verdict } from './verdict';
 
-/** Judges every tap for nothing but what that reads, so that a refresh fetches it. */
-export function rehearseTaps(nodes: SceneNode[], { home }: Surroundings): void {
+/** Judges every tap, so that a refresh fetches what that reads. */
+export function rehearseTaps(nodes: SceneNode[], home: Home, placement: Placement): Verdict[] {
+  const verdicts: Verdict[] = [];
   walk(nodes, (node) => {
-    if (node.kind === 'tap') verdictOn(node.tap, home, { onCover: false, coverRunsScripts: false });
+    if (node.kind === 'tap') verdicts.push(verdictOn(node.tap, home, placement));
   });
+  return verdicts;
 }

@@ -1,13 +1,15 @@
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import type { ServiceCall } from '@/scene/tap';
 import type { Home } from '@/snapshot/home';
-import { GUARDED_DOMAINS, OPAQUE_DOMAINS, reachOf } from './reach';
+import { GUARDED_DOMAINS, membersOf, OPAQUE_DOMAINS, reachOf } from './reach';
 
 /** `opaque`: the owner's own logic runs, and nothing here can tell what it does. */
 export type Risk = 'none' | 'opaque' | 'risky' | 'needs-code';
 
 /** Any other service that reaches a guarded entity is risky, so that a new one is until it is listed. */
-const SAFE_SERVICE = /^(lock|close_.+|stop_.+|turn_off|(alarm_)?arm(_.+)?|update_entity|reload)$/;
+const SAFE_SERVICE = /^(lock|close_.+|stop_.+|turn_off|update_entity|reload)$/;
+/** Safe only from disarmed, since any other mode may guard more than the new one. */
+const ARMING = /^(alarm_)?arm(_.+)?$/;
 const ENTRANCES = ['door', 'gate', 'garage'];
 
 /** Domains whose services do just what they say, to the entities that they name. */
@@ -18,7 +20,7 @@ const PLAIN_DOMAINS = new Set([
     /\s+/,
   ),
 ]);
-const SWITCHING = ['turn_on', 'turn_off', 'toggle', 'update_entity'];
+export const SWITCHING = ['turn_on', 'turn_off', 'toggle', 'update_entity'];
 /** Switching these sets off nothing. */
 const SWITCHED_DOMAINS = ['homeassistant', 'automation', 'camera', 'remote'];
 /** A service of any other domain may act on whatever it is given, as `nuki.lock_n_go` does on a lock. */
@@ -37,7 +39,9 @@ export function riskOf(call: ServiceCall, home: Home): Risk {
   const isGeneric = !ENTITY_DOMAINS.has(domain);
   const { entities, isComplete } = reachOf(call, home, isGeneric);
   if (entities.some(({ entity, byScene }) => !byScene && needsCode(entity, call))) return 'needs-code';
-  if (!isSafeDirection(call)) {
+  if (ARMING.test(service)) {
+    if (!isComplete || entities.some(({ entity }) => mayBeArmed(entity))) return 'risky';
+  } else if (!isSafeDirection(call)) {
     const canOpen = isGeneric || domain === 'cover' || domain === 'scene';
     if (
       canOpen
@@ -61,9 +65,14 @@ function isSafeDirection({ service, data }: ServiceCall): boolean {
 
 function isGuarded(entity: EntityState): boolean {
   const domain = domainOf(entity.entityId);
-  return domain === 'cover'
-    ? ENTRANCES.includes(textAttribute(entity, 'device_class') ?? '')
-    : GUARDED_DOMAINS.includes(domain);
+  if (domain !== 'cover') return GUARDED_DOMAINS.includes(domain);
+  const deviceClass = textAttribute(entity, 'device_class');
+  // A garage's relay usually has no class. Nor has a group, whose members are judged in its place.
+  return deviceClass ? ENTRANCES.includes(deviceClass) : membersOf(entity).length === 0;
+}
+
+function mayBeArmed({ entityId, state }: EntityState): boolean {
+  return domainOf(entityId) === 'alarm_control_panel' && state !== 'disarmed';
 }
 
 function needsCode({ entityId, attributes }: EntityState, { domain, service, data }: ServiceCall): boolean {

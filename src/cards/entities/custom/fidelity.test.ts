@@ -12,7 +12,7 @@ const entities = [
   testEntity('switch.pump', 'off'),
   testEntity('timer.egg', 'paused', { remaining: '0:04:00' }),
   testEntity('button.restart', 'unknown'),
-  testEntity('cover.blind', 'open'),
+  testEntity('cover.blind', 'open', { current_position: 100 }),
   testEntity('scene.night', 'unknown'),
 ];
 const row = (type, config) => shown({ type: `custom:${type}`, ...config }, { entities });

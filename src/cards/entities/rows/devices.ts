@@ -1,9 +1,11 @@
-import { actionControl, type Control } from '@/entities/actions';
+import { actionControl, entityControl } from '@/entities/actions';
 import { isActive } from '@/entities/active';
 import { hasNoValue } from '@/entities/domains';
 import { stateText } from '@/entities/state-text';
+import { switchAction } from '@/entities/toggle';
 import { domainOf, supports, textListAttribute } from '@/home-assistant/entity';
 import type { Color } from '@/scene/nodes';
+import { readScriptFields } from '@/snapshot/resources/script-fields';
 import { amountSlider, amountSteppers } from '../../controls/amounts';
 import { choiceSelect } from '../../controls/choices';
 import { commandButtons } from '../../controls/commands';
@@ -99,38 +101,41 @@ export const mediaPlayerRow: ContentOf = (subject) => {
   };
 };
 
-/** The entity's one action, behind the row's `confirmation`. */
+/** The action that the label names, behind the row's `confirmation`. */
 function actionEnd(
   { s, entity, name }: Subject,
   config: EntityRowConfig,
+  way: 'on' | 'off',
   label: string,
   color?: Color,
 ): RowContent {
-  const action = { action: 'toggle', confirmation: config.confirmation };
-  const control: Control | undefined = actionControl(s, action, entity.entityId, name);
+  const control = entityControl(s, entity, switchAction(entity, way), name, config.confirmation);
   const isPending = s.home.isPending(entity.entityId);
   return { end: pillEnd(s.theme, { label, control, color, look: isPending ? 'tinted' : 'plain' }) };
 }
 
 export const pressRow: ContentOf = (subject, config) =>
-  actionEnd(subject, config, subject.s.locale.t('list.row.press'));
+  actionEnd(subject, config, 'on', subject.s.locale.t('list.row.press'));
 
 export const sceneRow: ContentOf = (subject, config) =>
-  actionEnd(subject, config, config.action_name || subject.s.locale.t('list.row.activate'));
+  actionEnd(subject, config, 'on', config.action_name || subject.s.locale.t('list.row.activate'));
 
 export const scriptRow: ContentOf = (subject, config) => {
-  const { locale, theme } = subject.s;
-  return subject.entity.state === 'on'
-    ? actionEnd(subject, config, locale.t('list.row.cancel'), theme.error)
-    : actionEnd(subject, config, config.action_name || locale.t('list.row.run'));
+  const { s, entity, name } = subject;
+  const hasFields = readScriptFields(s.home, entity.entityId)?.all.length;
+  if (entity.state === 'on')
+    return actionEnd(subject, config, 'off', s.locale.t('list.row.cancel'), s.theme.error);
+  const label = config.action_name || s.locale.t('list.row.run');
+  if (!hasFields) return actionEnd(subject, config, 'on', label);
+  // As on the server, its dialog asks for them, even if none is required.
+  const control = actionControl(s, undefined, entity.entityId, name);
+  return { end: pillEnd(s.theme, { label, control, look: 'plain' }) };
 };
 
 export const lockRow: ContentOf = (subject, config) => {
   const { s, entity } = subject;
   if (['locking', 'unlocking', 'opening'].includes(entity.state)) return { end: endFor(subject, undefined) };
-  return actionEnd(
-    subject,
-    config,
-    s.locale.t(entity.state === 'locked' ? 'list.row.unlock' : 'list.row.lock'),
-  );
+  return entity.state === 'locked'
+    ? actionEnd(subject, config, 'on', s.locale.t('list.row.unlock'))
+    : actionEnd(subject, config, 'off', s.locale.t('list.row.lock'));
 };

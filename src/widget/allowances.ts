@@ -1,0 +1,50 @@
+import { drawPage } from '@/dashboard/draw-page';
+import { loadDashboard } from '@/dashboard/load-dashboard';
+import { entityName } from '@/entities/name';
+import type { Home } from '@/snapshot/home';
+import type { Account } from '@/storage/accounts';
+import { mayLeaveView, type WidgetConfig } from '@/storage/widget-configs';
+import { freshOrStored } from './choices';
+import { layOut } from './lay-out';
+import { surroundingsOf } from './surroundings';
+import { rehearseTaps } from './taps/rehearse';
+
+/** Something that acts on a cover tile only if `appearance.coverAllows` names it. */
+export interface Allowance {
+  id: string;
+  /** Undefined for a service. */
+  name?: string;
+  /** `EVERY_SCRIPT` stands for it. */
+  isScript: boolean;
+}
+
+const COVER_SIZE = { width: 352, height: 339 };
+const NOTHING_ALLOWED = { onCover: true, coverAllows: [] };
+
+/** Of every page that the tile can show, and of cards that a condition hides for now. */
+export function loadAllowances(account: Account, config: WidgetConfig): Promise<Allowance[]> {
+  return freshOrStored(account, (home) => allowancesIn({ ...config, ignoreConditions: true }, home));
+}
+
+function allowancesIn(config: WidgetConfig, home: Home): Allowance[] | undefined {
+  const s = { ...surroundingsOf(home), isRehearsal: true };
+  const dashboard = loadDashboard(s, config.dashboardPath);
+  if (typeof dashboard === 'string') return dashboard === 'unfetched' ? undefined : [];
+  const others = mayLeaveView(config) ? dashboard.views.map(({ key }) => key) : [];
+  const verdicts = [undefined, ...others].flatMap((view) => {
+    const layout = layOut(config, COVER_SIZE, s, view);
+    const pages = typeof layout === 'string' ? [] : layout.pages;
+    return pages.flatMap((items) => rehearseTaps(drawPage(items, s.theme), home, NOTHING_ALLOWED));
+  });
+  const found = new Map<string, Allowance>();
+  for (const verdict of verdicts) {
+    if (verdict.rule !== 'open' || !verdict.refusal) continue;
+    for (const id of verdict.refusal.lacking) {
+      const entity = home.state(id);
+      // Allowing an entity allows all its controls, so one that is more than a script speaks for it.
+      const isScript = verdict.refusal.isScript && found.get(id)?.isScript !== false;
+      found.set(id, { id, name: entity && entityName(s, entity), isScript });
+    }
+  }
+  return [...found.values()];
+}
