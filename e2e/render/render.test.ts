@@ -122,6 +122,19 @@ test('--tap switches a light', async () => {
   expect([before.label, after.label].sort()).toEqual(['Turn off Ceiling', 'Turn on Ceiling']);
 });
 
+test('a second --tap does not switch the tile that the first has moved under the finger', async () => {
+  const whileOn = (entity) => ({
+    type: 'tile',
+    entity,
+    visibility: [{ condition: 'state', entity, state: 'on' }],
+  });
+  const cards = [whileOn('light.living_room'), { type: 'tile', entity: 'light.hall' }];
+  const lamps = ['--config', file('lamps.json', JSON.stringify({ views: [{ sections: [{ cards }] }] }))];
+  const tap = ['--tap', centreOf((await views(lamps))[0].cards[0])];
+  const [after] = await views([...lamps, ...tap, ...tap]);
+  expect(after.cards.map(({ texts }) => texts)).toEqual([['Hall', 'Off']]);
+});
+
 describe('with a real server', () => {
   const { url, userToken } = inject('homeAssistant');
 
