@@ -149,7 +149,7 @@ test('a tap on a toast closes it, and neither that tap nor a second one reaches 
 
 describe('a control that stays where it is', () => {
   test.each([
-    ['script.turn_on', 'script.good_night', 1],
+    ['script.good_night', 'script.good_night', 1],
     ['scene.turn_on', 'scene.movie_night', 1],
     ['button.press', 'button.coffee_machine_rinse', 1],
     ['counter.increment', 'counter.coffees', 2],
@@ -166,7 +166,7 @@ describe('a control that stays where it is', () => {
 
   test('runs a script once for two taps that both waited for the app to start', async () => {
     const { phone, widget, clickData, finish, calls } = await benchWith([
-      [performing('script.turn_on', 'script.good_night')],
+      [performing('script.good_night', 'script.good_night')],
     ]);
     const clickActionData = JSON.stringify(clickData(/^Run It/));
     const times = [phone.clock.now(), phone.clock.now() + 1500];
@@ -175,7 +175,7 @@ describe('a control that stays where it is', () => {
     const deliver = (tappedAt) =>
       phone['runTask'](phone.widget(widget), 'WIDGET_CLICK', { clickActionData, tappedAt });
     await finish(...times.map(deliver));
-    expect(calls()).toEqual(['script.turn_on']);
+    expect(calls()).toEqual(['script.good_night']);
   });
 
   test('acts at once when another tile has just been tapped, even one that vanished', async () => {

@@ -9,7 +9,7 @@ export interface Placed extends Rect {
 }
 
 const SETS_A_VALUE = /^(turn_|set_|select_|volume_|oscillate)/;
-const RUNS = /^(script|scene)\./;
+const RUNS = /^(script|scene)\b/;
 
 /** Stays the same from one picture to the next for as long as the same control lies in the same place. */
 export function areaId(tap: Tap, { x, y, width, height }: Rect): string {
@@ -24,7 +24,7 @@ export function placedBy(id: string): Placed {
 
 /** Its data says how its entities are to be, and not which item, message or command is meant. */
 export function setsValue(call: CallTap, entityIds: string[] = namedEntities(call)): boolean {
-  return SETS_A_VALUE.test(call.service) && entityIds.length > 0 && !entityIds.some((id) => RUNS.test(id));
+  return SETS_A_VALUE.test(call.service) && ![call.domain, ...entityIds].some((name) => RUNS.test(name));
 }
 
 /** What a control acts on. It remains the same control when On becomes Off, or Next leads a page further. */
