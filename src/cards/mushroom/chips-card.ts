@@ -8,14 +8,21 @@ import { listField, textField } from '../fields';
 import { blockCard } from '../parts/block-card';
 import { controlArea } from '../parts/control';
 import { flow, type FlowItem } from '../parts/flow';
+import { unlessScripted } from '../parts/unless-scripted';
 import { resolveChip, type Chip } from './chips';
+import { mushroom } from './upstream';
 
 const schema = v.object({ chips: listField(v.unknown()), alignment: textField });
 
-export const chipsCard: CardKind = defineCard(schema, ({ chips: configs = [], alignment }, context) => {
-  const chips = configs.flatMap((config) => resolveChip(config, context));
-  return chipRows(context, chips, alignment);
-});
+export const chipsCard: CardKind = mushroom(
+  { followed: 'chips alignment' },
+  unlessScripted(
+    defineCard(schema, ({ chips: configs = [], alignment }, context) => {
+      const chips = configs.flatMap((config) => resolveChip(config, context));
+      return chipRows(context, chips, alignment);
+    }),
+  ),
+);
 
 export function chipRows(context: CardContext, chips: Chip[], alignment: string | undefined): Card | null {
   if (chips.every((chip) => chip === 'spacer')) return null;

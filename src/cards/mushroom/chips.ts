@@ -1,7 +1,7 @@
+import { attributeText } from '@/entities/attribute-text';
 import { entityIcon } from '@/entities/icon';
 import { lookUp } from '@/entities/lookup';
 import { readEntity } from '@/entities/read';
-import { stateContent } from '@/entities/state-content';
 import { stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
@@ -10,6 +10,7 @@ import { centred } from '@/scene/shapes';
 import type { Badge } from '../badges/badge';
 import type { CardContext, RawConfig } from '../card';
 import { conditionsMet } from '../conditions';
+import type { Options } from '../declared-options';
 import { flagField, isRecord, rawField, textField } from '../fields';
 import { entityPicture } from '../parts/picture';
 import { spokenAction } from '../parts/spoken-action';
@@ -18,9 +19,10 @@ import { weatherIcon } from '../weather/icons';
 import { isNightNow } from '../weather/outlook';
 import { isColored } from './active';
 import { mushroomColor } from './colors';
-import { infoText } from './info';
+import { INFO_CHOICES, infoText, usualState } from './info';
 import { alarmColor, bulbColor } from './state-colors';
 import { templateBadge } from './template-badge';
+import { mushroom } from './upstream';
 
 /** A chip is a badge. A spacer takes the spare room of its line. */
 export type Chip = Badge | 'spacer';
@@ -50,9 +52,10 @@ interface ChipTraits extends Pick<Badge, 'picture'> {
 
 /** A chip whose entity is missing is left out, as on the server. */
 function entityChip(
+  options: Options,
   traitsOf: (entity: EntityState, config: Config, context: CardContext) => ChipTraits,
 ): ChipKind {
-  return (raw, context) => {
+  return mushroom(options, (raw, context: CardContext): Chip[] => {
     const config = v.parse(schema, raw);
     const entity = readEntity(context, config.entity ?? '');
     if (!entity) return [];
@@ -60,7 +63,7 @@ function entityChip(
     const traits = traitsOf(entity, config, context);
     const texts = {
       name: templatedName(context, entity, config.name),
-      state: traits.state ?? stateContent(context, entity, 'state'),
+      state: traits.state ?? usualState(context, entity),
     };
     const color = mushroomColor(context.theme, traits.color) ?? context.theme.text;
     return [
@@ -70,23 +73,31 @@ function entityChip(
         picture: config.use_entity_picture
           ? (area, radius) => entityPicture(context, entity, area, radius)
           : traits.picture,
-        content: infoText(context, entity, config.content_info ?? 'state', texts),
+        content: infoText(context, entity, config.content_info || 'state', texts),
         control: spokenAction(context, config.tap_action, traits.toggles ? 'toggle' : 'more-info', {
           entityId,
           ...texts,
         }),
       },
     ];
-  };
+  });
 }
 
-const weatherChip = entityChip((entity, config, context) => ({
-  picture: (area) => [weatherIcon(centred(area, 22), entity.state, isNightNow(context), context.theme)],
-  state: [
-    ...(config.show_conditions ? [stateText(context, entity)] : []),
-    ...(config.show_temperature ? [stateContent(context, entity, 'temperature')] : []),
-  ].join(' · '),
-}));
+const namedChip = (more: string): Options => ({
+  followed: `entity name icon tap_action ${more}`,
+  choices: { content_info: INFO_CHOICES },
+});
+
+const weatherChip = entityChip(
+  { followed: 'entity tap_action show_conditions show_temperature' },
+  (entity, config, context) => ({
+    picture: (area) => [weatherIcon(centred(area, 22), entity.state, isNightNow(context), context.theme)],
+    state: [
+      ...(config.show_conditions ? [stateText(context, entity)] : []),
+      ...(config.show_temperature ? [attributeText(context, entity, 'temperature')] : []),
+    ].join(' · '),
+  }),
+);
 
 const actionChip: ChipKind = (raw, context) => {
   const { entity, icon = 'flash', icon_color: color, tap_action: action } = v.parse(schema, raw);
@@ -98,23 +109,25 @@ const actionChip: ChipKind = (raw, context) => {
 
 /** The sidebar and the quick bar belong to the frontend, so their chips open it. */
 function frameChip(usualIcon: string, kind: 'back' | 'open'): ChipKind {
-  return ({ icon }, { theme, locale }) => [
+  return mushroom({ followed: 'icon' }, ({ icon }, { theme, locale }: CardContext): Chip[] => [
     {
       icon: v.parse(textField, icon) || usualIcon,
       color: theme.text,
       control: { tap: { kind }, label: locale.t(kind === 'back' ? 'widget.back' : 'card.opensOnServer') },
     },
-  ];
+  ]);
 }
 
 const kinds: Record<string, ChipKind> = {
-  action: actionChip,
-  'alarm-control-panel': entityChip((entity) => ({ color: alarmColor(entity) })),
+  action: mushroom({ followed: 'entity icon icon_color tap_action' }, actionChip),
+  'alarm-control-panel': entityChip(namedChip(''), (entity) => ({ color: alarmColor(entity) })),
   back: frameChip('arrow-left', 'back'),
   conditional: ({ conditions, chip }, context) =>
     conditionsMet(conditions, context) ? resolveChip(chip, context) : [],
-  entity: entityChip((entity, { icon_color }) => ({ color: isColored(entity) ? icon_color : undefined })),
-  light: entityChip((entity, config) => ({
+  entity: entityChip(namedChip('icon_color use_entity_picture'), (entity, { icon_color }) => ({
+    color: isColored(entity) ? icon_color : undefined,
+  })),
+  light: entityChip(namedChip('use_light_color'), (entity, config) => ({
     color: isColored(entity) ? bulbColor(entity, config) : undefined,
     toggles: true,
   })),

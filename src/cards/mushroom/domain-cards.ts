@@ -1,8 +1,9 @@
 import { iconBadge } from '@/entities/icon-badge';
 import { lookUp } from '@/entities/lookup';
 import { stateContent } from '@/entities/state-content';
+import { stateText } from '@/entities/state-text';
 import * as v from '@/libraries/valibot';
-import { amountControl, amountSteppers } from '../controls/amounts';
+import { amountControl, amountSteppers, amountValue } from '../controls/amounts';
 import { choiceSelect } from '../controls/choices';
 import { commandButtons } from '../controls/commands';
 import { alarmCommands } from '../controls/domains/alarm';
@@ -17,31 +18,45 @@ import { updateButtons } from '../controls/domains/update';
 import type { ButtonsModel, SelectModel } from '../controls/model';
 import type { Subject } from '../controls/subject';
 import { flagField, listField, textField } from '../fields';
+import { isColored } from './active';
 import { mushroomColor } from './colors';
 import { defineEntityCard } from './entity-card';
+import { roundedText } from './info';
 import { alarmColor, bulbColor, hvacColor, lockColor, personColor } from './state-colors';
 
 const names = listField(v.string());
-const usualState = ({ s, entity }: Subject): string => stateContent(s, entity);
+const coloring = { icon_color: textField };
+const collapsing = { collapsible_controls: flagField };
 
-/** One button that shows the present option of two, and chooses the other. */
-function flipButton(select: SelectModel | undefined, lightsUp: boolean): ButtonsModel | undefined {
+const levelWhileOn = (subject: Subject, attribute: string): string | undefined =>
+  subject.entity.state === 'on' ? roundedText(subject, attribute) : undefined;
+
+/** One button that shows the present option of two, and chooses the other while the fan runs. */
+function flipButton(
+  { s, entity }: Subject,
+  select: SelectModel | undefined,
+  lightsUp: boolean,
+): ButtonsModel | undefined {
   const [first, second] = select?.options ?? [];
   if (!first || !second) return undefined;
   const [shown, { label, tap }] = second.selected ? [second, first] : [first, second];
+  const action = isColored(entity)
+    ? { label, tap }
+    : { label: s.locale.t('control.notNow', { action: label }) };
   return {
     kind: 'buttons',
-    buttons: [{ icon: shown.icon, label, tap, selected: lightsUp && second.selected }],
+    buttons: [{ ...action, icon: shown.icon, selected: lightsUp && second.selected }],
   };
 }
 
-export const entityCard = defineEntityCard({ icon_color: textField }, (_, { icon_color }) => ({
+export const entityCard = defineEntityCard(coloring, (_, { icon_color }) => ({
   color: icon_color || 'blue',
 }));
 
 export const lightCard = defineEntityCard(
   {
-    icon_color: textField,
+    ...coloring,
+    ...collapsing,
     use_light_color: flagField,
     show_brightness_control: flagField,
     show_color_temp_control: flagField,
@@ -50,7 +65,7 @@ export const lightCard = defineEntityCard(
   (subject, options) => ({
     color: bulbColor(subject.entity, options),
     toggles: true,
-    state: usualState(subject),
+    state: levelWhileOn(subject, 'brightness'),
     controls: [
       options.show_brightness_control && brightnessSlider(subject),
       options.show_color_temp_control && colorTemperatureSlider(subject),
@@ -61,32 +76,40 @@ export const lightCard = defineEntityCard(
 
 export const fanCard = defineEntityCard(
   {
+    ...coloring,
+    ...collapsing,
     show_percentage_control: flagField,
     show_oscillate_control: flagField,
     show_direction_control: flagField,
   },
   (subject, options) => ({
-    color: 'green',
+    color: options.icon_color || 'green',
     toggles: true,
-    state: subject.entity.state === 'on' ? usualState(subject) : undefined,
+    state: levelWhileOn(subject, 'percentage'),
     controls: [
       options.show_percentage_control && fanSpeed(subject),
-      options.show_oscillate_control && flipButton(fanOscillation(subject), true),
-      options.show_direction_control && flipButton(choiceSelect(subject, FAN_DIRECTION), false),
+      options.show_oscillate_control && flipButton(subject, fanOscillation(subject), true),
+      options.show_direction_control && flipButton(subject, choiceSelect(subject, FAN_DIRECTION), false),
     ],
   }),
 );
 
 export const coverCard = defineEntityCard(
   {
+    ...coloring,
     show_buttons_control: flagField,
     show_position_control: flagField,
     show_tilt_position_control: flagField,
   },
   (subject, options) => ({
-    color: 'blue',
+    color: options.icon_color || 'blue',
     toggles: true,
-    state: usualState(subject),
+    state: [
+      stateText(subject.s, subject.entity),
+      subject.entity.attributes.current_position && roundedText(subject, 'current_position'),
+    ]
+      .filter(Boolean)
+      .join(' · '),
     controls: [
       options.show_buttons_control &&
         commandButtons(subject, motorCommands(subject.entity, plainMotorIcons(subject.entity))),
@@ -97,26 +120,30 @@ export const coverCard = defineEntityCard(
 );
 
 export const climateCard = defineEntityCard(
-  { show_temperature_control: flagField, hvac_modes: names },
+  { ...collapsing, show_temperature_control: flagField, hvac_modes: names },
   (subject, { show_temperature_control: showsTemperature, hvac_modes: modes = [] }) => ({
     color: hvacColor(subject.entity),
     keepsColor: true,
     toggles: true,
-    state: usualState(subject),
+    state: stateContent(subject.s, subject.entity, ['state', 'current_temperature', 'current_humidity']),
     badge: iconBadge(subject.s, subject.entity),
     controls: [
-      showsTemperature && amountSteppers(subject, temperatureTargets(subject)),
+      showsTemperature &&
+        amountSteppers(
+          subject,
+          temperatureTargets(subject).filter((target) => amountValue(subject, target) !== undefined),
+        ),
       modes.length > 0 && choiceSelect(subject, HVAC_MODE, { only: modes }),
     ],
   }),
 );
 
 export const humidifierCard = defineEntityCard(
-  { show_target_humidity_control: flagField },
+  { ...coloring, ...collapsing, show_target_humidity_control: flagField },
   (subject, options) => ({
-    color: 'purple',
+    color: options.icon_color || 'purple',
     toggles: true,
-    state: usualState(subject),
+    state: stateContent(subject.s, subject.entity),
     badge: iconBadge(subject.s, subject.entity),
     controls: [options.show_target_humidity_control && amountControl(subject, humidityTarget(subject))],
   }),
@@ -137,33 +164,48 @@ export const lockCard = defineEntityCard({}, (subject) => {
   };
 });
 
-const VACUUM_ORDER = ['start_pause', 'stop', 'locate', 'clean_spot', 'return_home'];
+/** No server still has the services behind `on_off`, so it adds no button. */
+const VACUUM_ORDER = ['on_off', 'start_pause', 'stop', 'clean_spot', 'locate', 'return_home'];
 
-export const vacuumCard = defineEntityCard({ commands: names }, (subject, { commands = [] }) => ({
-  color: 'teal',
-  controls: [
-    commandButtons(
-      subject,
-      vacuumCommands(subject.entity),
-      VACUUM_ORDER.filter((each) => commands.includes(each)),
-    ),
-  ],
-}));
+export const vacuumCard = defineEntityCard(
+  { ...coloring, commands: names },
+  (subject, { icon_color, commands: wanted = [] }) => {
+    const commands = vacuumCommands(subject.entity);
+    if (subject.entity.state === 'returning')
+      for (const [key, command] of Object.entries(commands))
+        command.enabled = !['stop', 'locate'].includes(key);
+    return {
+      color: icon_color || 'teal',
+      controls: [
+        commandButtons(
+          subject,
+          commands,
+          VACUUM_ORDER.filter((each) => wanted.includes(each)),
+        ),
+      ],
+    };
+  },
+  { commands: VACUUM_ORDER.join(' ') },
+);
 
-export const alarmCard = defineEntityCard({ states: names }, (subject, { states = [] }) => {
-  const { entity } = subject;
-  const wanted = entity.state === 'disarmed' ? states : ['disarmed'];
-  const row = states.length > 0 ? commandButtons(subject, alarmCommands(subject), wanted) : undefined;
-  return {
-    color: alarmColor(entity),
-    keepsColor: true,
-    controls: [
-      row && wanted.length > 1
-        ? { ...row, buttons: row.buttons.map((button) => ({ ...button, text: undefined })) }
-        : row,
-    ],
-  };
-});
+export const alarmCard = defineEntityCard(
+  { states: names },
+  (subject, { states = [] }) => {
+    const { entity } = subject;
+    const wanted = entity.state === 'disarmed' ? states : ['disarmed'];
+    const row = states.length > 0 ? commandButtons(subject, alarmCommands(subject), wanted) : undefined;
+    return {
+      color: alarmColor(entity),
+      keepsColor: true,
+      controls: [
+        row && wanted.length > 1
+          ? { ...row, buttons: row.buttons.map((button) => ({ ...button, text: undefined })) }
+          : row,
+      ],
+    };
+  },
+  { states: 'armed_home armed_away armed_night armed_vacation armed_custom_bypass disarmed' },
+);
 
 export const personCard = defineEntityCard({}, ({ s, entity }) => ({
   color: undefined,
@@ -173,25 +215,28 @@ export const personCard = defineEntityCard({}, ({ s, entity }) => ({
   },
 }));
 
-export const updateCard = defineEntityCard({ show_buttons_control: flagField }, (subject, options) => {
-  const { state, attributes } = subject.entity;
-  return {
-    color: attributes.in_progress ? 'blue' : state === 'on' ? 'orange' : 'green',
-    keepsColor: true,
-    state: usualState(subject),
-    controls: [options.show_buttons_control && updateButtons(subject)],
-  };
-});
+export const updateCard = defineEntityCard(
+  { ...collapsing, show_buttons_control: flagField },
+  (subject, options) => {
+    const { state, attributes } = subject.entity;
+    return {
+      color: attributes.in_progress ? 'blue' : state === 'on' ? 'orange' : 'green',
+      keepsColor: true,
+      controls: [options.show_buttons_control && updateButtons(subject)],
+    };
+  },
+);
 
 export const numberCard = defineEntityCard(
-  { icon_color: textField, display_mode: textField },
+  { ...coloring, display_mode: textField },
   (subject, options) => ({
     color: options.icon_color || 'blue',
     controls: [amountControl(subject, numberAmount(subject), options.display_mode)],
   }),
+  { display_mode: 'slider buttons' },
 );
 
-export const selectCard = defineEntityCard({ icon_color: textField }, (subject, { icon_color }) => ({
+export const selectCard = defineEntityCard(coloring, (subject, { icon_color }) => ({
   color: icon_color || 'blue',
   controls: [choiceSelect(subject, SELECT_OPTION)],
 }));

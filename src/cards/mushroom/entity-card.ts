@@ -1,23 +1,25 @@
 import { entityIcon } from '@/entities/icon';
 import { iconBadge } from '@/entities/icon-badge';
 import { readEntity } from '@/entities/read';
-import { stateContent } from '@/entities/state-content';
 import * as v from '@/libraries/valibot';
 import { rect } from '@/scene/shapes';
 import type { CardKind } from '../card';
 import type { ControlModel } from '../controls/model';
 import { subjectOf, type Subject } from '../controls/subject';
+import type { Options } from '../declared-options';
 import { entityField, flagField, rawField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
 import { entityPicture } from '../parts/picture';
 import { spokenAction } from '../parts/spoken-action';
 import { templatedName } from '../parts/templated-name';
 import { TILE_ICON_SIZE, type CornerBadge } from '../parts/tile-icon';
+import { unlessScripted } from '../parts/unless-scripted';
 import { isColored } from './active';
 import { inactiveColor, mushroomColor } from './colors';
 import { controlStrip } from './control-strip';
-import { infoText } from './info';
+import { INFO_CHOICES, infoText, usualState } from './info';
 import { mushroomLayout } from './layout';
+import { mushroom } from './upstream';
 
 const commonSchema = v.object({
   entity: entityField,
@@ -27,7 +29,6 @@ const commonSchema = v.object({
   primary_info: textField,
   secondary_info: textField,
   icon_type: textField,
-  collapsible_controls: flagField,
   tap_action: rawField,
   // The earlier names of the four choices above.
   vertical: flagField,
@@ -37,6 +38,13 @@ const commonSchema = v.object({
   use_entity_picture: flagField,
   use_media_artwork: flagField,
 });
+
+const COMMON_CHOICES = {
+  layout: 'default horizontal vertical',
+  primary_info: INFO_CHOICES,
+  secondary_info: INFO_CHOICES,
+  icon_type: 'icon entity-picture none',
+};
 
 /** What sets one of Mushroom's entity cards apart from the others. */
 export interface Traits {
@@ -55,24 +63,21 @@ export interface Traits {
 
 export const PICTURE_AREA = rect(0, 0, TILE_ICON_SIZE, TILE_ICON_SIZE);
 
+/** The card follows the options of `shape`, and `choices` has the values of those that are enumerated. */
 export function defineEntityCard<Shape extends v.ObjectEntries>(
   shape: Shape,
   traitsOf: (subject: Subject, options: v.InferOutput<v.Mapping<Shape>>) => Traits,
+  choices?: Options['choices'],
 ): CardKind {
   const ownSchema = v.object(shape);
-  return (raw, context) => {
+  const kind: CardKind = (raw, context) => {
     const { theme } = context;
     const config = v.parse(commonSchema, raw);
-    const {
-      layout = config.vertical ? 'vertical' : 'default',
-      primary_info: primaryInfo = config.hide_name ? 'none' : 'name',
-      secondary_info: secondaryInfo = config.hide_state ? 'none' : 'state',
-      icon_type: iconType = config.hide_icon
-        ? 'none'
-        : config.use_entity_picture || config.use_media_artwork
-          ? 'entity-picture'
-          : 'icon',
-    } = config;
+    const layout = config.layout ?? (config.vertical ? 'vertical' : 'default');
+    const primaryInfo = config.primary_info || (config.hide_name ? 'none' : 'name');
+    const secondaryInfo = config.secondary_info || (config.hide_state ? 'none' : 'state');
+    const hasPicture = config.use_entity_picture || config.use_media_artwork;
+    const iconType = config.icon_type || (config.hide_icon ? 'none' : hasPicture ? 'entity-picture' : 'icon');
     const entity = readEntity(context, config.entity);
     if (!entity)
       return {
@@ -80,7 +85,8 @@ export function defineEntityCard<Shape extends v.ObjectEntries>(
         grid: { columns: layout === 'horizontal' ? 12 : 6, rows: 1 },
       };
 
-    const subject = subjectOf(context, entity, templatedName(context, entity, config.name));
+    const name = templatedName(context, entity, config.name);
+    const subject = subjectOf(context, entity, name);
     const traits = traitsOf(subject, v.parse(ownSchema, raw));
     const isOn = isColored(entity);
     const ownColor = mushroomColor(theme, traits.color) ?? inactiveColor(theme);
@@ -88,11 +94,11 @@ export function defineEntityCard<Shape extends v.ObjectEntries>(
       isOn || (traits.keepsColor && entity.state !== 'unavailable') ? ownColor : inactiveColor(theme);
     const controlColor = traits.keepsColor || entity.state === 'off' ? color : ownColor;
     const texts = {
-      name: traits.title || subject.name,
-      state: traits.state ?? stateContent(context, entity, 'state'),
+      name: traits.title || name,
+      state: traits.state ?? usualState(context, entity),
     };
     const models =
-      config.collapsible_controls && !isOn ? [] : (traits.controls ?? []).filter((model) => !!model);
+      raw.collapsible_controls && !isOn ? [] : (traits.controls ?? []).filter((model) => !!model);
     const spoken = { entityId: entity.entityId, name: subject.name, state: texts.state };
     const row = spokenAction(context, config.tap_action, traits.toggles ? 'toggle' : 'more-info', spoken);
     const details = spokenAction(context, undefined, 'more-info', spoken);
@@ -113,4 +119,6 @@ export function defineEntityCard<Shape extends v.ObjectEntries>(
       ...(row?.tap.kind === 'call' ? { row, body: details } : { body: row }),
     });
   };
+  const followed = Object.keys({ ...commonSchema.entries, ...shape }).join(' ');
+  return mushroom({ followed, choices: { ...COMMON_CHOICES, ...choices } }, unlessScripted(kind));
 }

@@ -1,13 +1,13 @@
-import { isActive } from '@/entities/active';
 import { attributeText } from '@/entities/attribute-text';
+import { hasNoValue } from '@/entities/domains';
 import { stateText } from '@/entities/state-text';
-import { numberAttribute, type EntityState } from '@/home-assistant/entity';
+import { numberAttribute, supports, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { playerCommands, playPause } from '../adapters/player-commands';
 import { commandButtons } from '../controls/commands';
 import { volumeControl } from '../controls/domains/media-player';
 import { isAssumed } from '../controls/subject';
-import { flagField, listField } from '../fields';
+import { flagField, listField, textField } from '../fields';
 import { mediaDescription, mediaTitle } from '../media-control/now-playing';
 import { defineEntityCard } from './entity-card';
 
@@ -21,6 +21,7 @@ const playbackOf = (player: EntityState): Record<string, string[]> => ({
   repeat: ['repeat'],
 });
 const VOLUME = { volume_mute: ['volume_mute'], volume_buttons: ['volume_down', 'volume_up'] };
+const VOLUME_STEP = 1024;
 
 function chosen(table: Record<string, string[]>, wanted: string[]): string[] {
   return Object.entries(table).flatMap(([name, commands]) => (wanted.includes(name) ? commands : []));
@@ -28,6 +29,8 @@ function chosen(table: Record<string, string[]>, wanted: string[]): string[] {
 
 export const mediaPlayerCard = defineEntityCard(
   {
+    icon_color: textField,
+    collapsible_controls: flagField,
     use_media_info: flagField,
     show_volume_level: flagField,
     media_controls: listField(v.string()),
@@ -36,22 +39,24 @@ export const mediaPlayerCard = defineEntityCard(
   (subject, options) => {
     const { s, entity } = subject;
     const { media_controls: playback = [], volume_controls: volume = [] } = options;
-    const isOn = isActive(entity);
+    const isOn = entity.state !== 'off' && !hasNoValue(entity.state);
     const showsMedia = isOn && options.use_media_info;
     const showsLevel = options.show_volume_level && numberAttribute(entity, 'volume_level') !== undefined;
     const commands = playerCommands(entity);
     const hasTrack = ['playing', 'paused'].includes(entity.state) || isAssumed(entity);
+    const canStart = ['idle', 'on'].includes(entity.state);
     const possible = playback.filter(
-      (name) => name === 'on_off' || (isOn && (hasTrack || name === 'play_pause_stop')),
+      (name) => name === 'on_off' || (isOn && hasTrack) || (canStart && name === 'play_pause_stop'),
     );
     const slider = isOn && volume.includes('volume_set') && volumeControl(subject, { showMute: false });
     // The slider turns into the same two buttons where it is cramped.
+    const steps = !slider && supports(entity, VOLUME_STEP);
     const volumeButtons = chosen(
       VOLUME,
-      slider ? volume.filter((name) => name !== 'volume_buttons') : volume,
+      volume.filter((name) => steps || name !== 'volume_buttons'),
     );
     return {
-      color: 'indigo',
+      color: options.icon_color || 'indigo',
       title: showsMedia ? mediaTitle(entity) : undefined,
       state: [
         (showsMedia && mediaDescription(s.locale, entity)) || stateText(s, entity),
@@ -63,5 +68,9 @@ export const mediaPlayerCard = defineEntityCard(
         isOn && commandButtons(subject, commands, volumeButtons),
       ],
     };
+  },
+  {
+    media_controls: 'on_off shuffle previous play_pause_stop next repeat',
+    volume_controls: 'volume_mute volume_set volume_buttons',
   },
 );

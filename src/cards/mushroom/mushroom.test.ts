@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { textsOf } from '@/scene/transform';
 import { templateRendering } from '@/snapshot/resources/template';
+import { shown } from '../adapters/testing';
 import { resolveBadges } from '../badges/registry';
 import { cardKind } from '../registry';
 import { drawCard, nodesOf, tapAt, testContext, testEntity } from '../testing';
@@ -133,9 +134,9 @@ test.each([
   { primary: 'A', tap_action: { action: 'url', url_path: '${x}' } },
   { primary: '{{ 1 }}' },
 ])('a template card with %j is left to the server, and shows no source', (config) => {
-  const resolved = card('template', { type: 'custom:mushroom-template-card', ...config });
-  expect(resolved.drawn).toBe('placeholder');
-  expect(textsOf(drawCard(resolved)).join()).not.toMatch(/[[{]/);
+  const { drawn, texts } = shown({ type: 'custom:mushroom-template-card', ...config });
+  expect(drawn).toEqual(['placeholder']);
+  expect(texts.join()).not.toMatch(/[[{]/);
 });
 
 test('a price and scripted styling leave a card native', () => {

@@ -1,18 +1,22 @@
-import type { BadgeKind } from '../badges/badge';
 import { entityName } from '@/entities/name';
+import type { Badge, BadgeKind } from '../badges/badge';
+import type { CardContext, RawConfig } from '../card';
 import { spokenAction } from '../parts/spoken-action';
 import { mushroomColor } from './colors';
 import { symbolOf, templated } from './templates';
+import { mushroom, WHOLE_CONFIG } from './upstream';
 
 /** The template badge and the template chip, which differ in the name of their colour and little else. */
-export const templateBadge: BadgeKind = (config, context) => {
+export const templateBadge: BadgeKind = mushroom({ followed: WHOLE_CONFIG }, resolve);
+
+function resolve(config: RawConfig, context: CardContext): Badge[] {
   const options = templated(config, context);
   const { entity, read, lacks } = options;
   const isChip = config.type === 'template';
-  const [label, content] = [read('label'), read('content')];
+  const [label, content] = [isChip ? '' : read('label'), read('content')];
   const { icon = lacks('content') ? 'help' : undefined, picture } = symbolOf(context, options);
   const color = mushroomColor(context.theme, read(isChip ? 'icon_color' : 'color'));
-  if (!icon && !label && !content) return [];
+  if (!icon && !content) return [];
   const name = label || (entity ? entityName(context, entity) : content);
   const subject = { entityId: entity?.entityId, name, state: name === content ? undefined : content };
   return [
@@ -21,8 +25,8 @@ export const templateBadge: BadgeKind = (config, context) => {
       picture,
       color: color ?? (isChip ? context.theme.text : undefined),
       label: content ? label : undefined,
-      content: content || label,
+      content,
       control: spokenAction(context, config.tap_action, isChip && entity ? 'toggle' : 'none', subject),
     },
   ];
-};
+}

@@ -1,5 +1,6 @@
 import { entityName } from '@/entities/name';
 import type { EntityState } from '@/home-assistant/entity';
+import { omit } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { inset, whole } from '@/scene/shapes';
 import type { Card, CardContext, CardKind, RawConfig } from '../card';
@@ -11,11 +12,13 @@ import { blankCard } from '../parts/blank-card';
 import { spokenAction, type ActionSubject } from '../parts/spoken-action';
 import { tileControls } from '../parts/tile-controls';
 import type { TileControls } from '../parts/tile-layout';
+import { unlessScripted } from '../parts/unless-scripted';
 import { placeholderCard } from '../placeholder/placeholder';
 import { inactiveColor, mushroomColor } from './colors';
 import { PICTURE_AREA } from './entity-card';
 import { mushroomLayout } from './layout';
 import { symbolOf, templated } from './templates';
+import { mushroom, WHOLE_CONFIG } from './upstream';
 
 const schema = v.object({
   area: textField,
@@ -30,14 +33,21 @@ const schema = v.object({
 
 type Config = v.InferOutput<typeof schema>;
 
+const SINCE_5 = ['area', 'badge_text', 'color', 'features', 'icon_tap_action', 'vertical'];
 const NO_ACTION = { action: 'none' };
 /** Unlike a tile's icon, it does not run a script. */
 const ICON_ACTS =
   /^(automation|(input_)?button|fan|group|humidifier|input_boolean|light|scene|switch|valve)\./;
 
 /** Since Mushroom 5 the card is a tile. The legacy one has a single action, and always a disc. */
-export const templateCard: CardKind = (raw, context) => resolve(raw, context, false);
-export const legacyTemplateCard: CardKind = (raw, context) => resolve(raw, context, true);
+export const templateCard: CardKind = mushroom(
+  { followed: WHOLE_CONFIG, choices: { features_position: 'bottom inline' } },
+  unlessScripted((raw, context) => resolve(raw, context, false)),
+);
+export const legacyTemplateCard: CardKind = mushroom(
+  { followed: WHOLE_CONFIG, choices: { layout: 'default horizontal vertical' } },
+  unlessScripted((raw, context) => resolve(omit(raw, SINCE_5), context, true)),
+);
 
 function resolve(raw: RawConfig, context: CardContext, isLegacy: boolean): Card {
   const { theme } = context;

@@ -22,7 +22,10 @@ export function templated(config: RawConfig, context: CardContext): Templated {
   const valueOf = (option: string): unknown => rendered(context, config[option], variables).value;
   return {
     entity: isEntityId(config.entity) ? readEntity(context, config.entity) : undefined,
-    read: (option) => asText(valueOf(option))?.trim() ?? '',
+    read(option) {
+      const value = valueOf(option);
+      return asText(Array.isArray(value) ? value.join() : value)?.trim() ?? '';
+    },
     lacks: (option) => isTemplate(config[option]) && valueOf(option) === undefined,
   };
 }

@@ -2,26 +2,32 @@ import { icon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
 import { rect, whole } from '@/scene/shapes';
 import { text, wrap, type TextStyle } from '@/scene/text';
-import type { CardKind } from '../card';
+import type { Card, CardContext, CardKind, RawConfig } from '../card';
 import { blankCard } from '../parts/blank-card';
 import { layered, padded, stacked, type Block } from '../parts/block';
 import { blockCard } from '../parts/block-card';
 import { controlArea } from '../parts/control';
 import { spokenAction } from '../parts/spoken-action';
-import { placeholderCard } from '../placeholder/placeholder';
+import { unlessScripted } from '../parts/unless-scripted';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { templated } from './templates';
+import { mushroom, WHOLE_CONFIG } from './upstream';
 
 const SIDE = 12;
 const CHEVRON = 20;
 const MOST_LINES = 8;
 
-export const titleCard: CardKind = (config, context) => {
+export const titleCard: CardKind = mushroom({ followed: WHOLE_CONFIG }, unlessScripted(resolve));
+
+function resolve(config: RawConfig, context: CardContext): Card {
   const { theme, locale } = context;
   const { read, lacks } = templated(config, context);
   const align = config.alignment === 'center' ? 'center' : config.alignment === 'end' ? 'right' : 'left';
   const [title, subtitle] = [read('title'), read('subtitle')];
-  if (!title && !subtitle)
-    return lacks('title') || lacks('subtitle') ? placeholderCard(config, context) : blankCard();
+  if (!title && !subtitle) {
+    if (lacks('title') || lacks('subtitle')) throw new LeftToServer();
+    return blankCard();
+  }
 
   function heading(content: string, action: unknown, style: TextStyle, width: number): Block {
     const control = content ? spokenAction(context, action, 'none', { name: content }) : undefined;
@@ -46,4 +52,4 @@ export const titleCard: CardKind = (config, context) => {
     return { ...padded(lines, { top: 12, bottom: 4, left: SIDE, right: SIDE }), breaks: [] };
   }
   return { ...blockCard(context, { layOut, bare: true, masonrySize: 1 }), keepWithNext: true };
-};
+}

@@ -1,5 +1,5 @@
 import type { CardKind } from '../card';
-import { placeholderCard } from '../placeholder/placeholder';
+import { LeftToServer } from '../placeholder/left-to-server';
 
 const STYLE_KEYS = ['style', 'styles', 'card_mod', 'uix'];
 /** A dollar before Jinja's braces is a price. */
@@ -11,6 +11,7 @@ export function unlessScripted(kind: CardKind): CardKind {
     const options = JSON.stringify(config, (key, value: unknown) =>
       STYLE_KEYS.includes(key) ? undefined : value,
     );
-    return (SCRIPT.test(options) ? placeholderCard : kind)(config, context);
+    if (SCRIPT.test(options)) throw new LeftToServer();
+    return kind(config, context);
   };
 }

@@ -15,30 +15,29 @@ import {
   updateCard,
   vacuumCard,
 } from '../mushroom/domain-cards';
+import { emptyCard } from '../mushroom/empty-card';
 import { mediaPlayerCard } from '../mushroom/media-player-card';
 import { legacyTemplateCard, templateCard } from '../mushroom/template-card';
 import { titleCard } from '../mushroom/title-card';
-import { blankCard } from '../parts/blank-card';
-import { unlessScripted } from '../parts/unless-scripted';
 
 export const mushroomCards: CardFamily = {
-  'custom:mushroom-alarm-control-panel-card': () => unlessScripted(alarmCard),
-  'custom:mushroom-chips-card': () => unlessScripted(chipsCard),
-  'custom:mushroom-climate-card': () => unlessScripted(climateCard),
-  'custom:mushroom-cover-card': () => unlessScripted(coverCard),
-  'custom:mushroom-empty-card': () => () => blankCard({ columns: 6, rows: 1 }),
-  'custom:mushroom-entity-card': () => unlessScripted(entityCard),
-  'custom:mushroom-fan-card': () => unlessScripted(fanCard),
-  'custom:mushroom-humidifier-card': () => unlessScripted(humidifierCard),
-  'custom:mushroom-legacy-template-card': () => unlessScripted(legacyTemplateCard),
-  'custom:mushroom-light-card': () => unlessScripted(lightCard),
-  'custom:mushroom-lock-card': () => unlessScripted(lockCard),
-  'custom:mushroom-media-player-card': () => unlessScripted(mediaPlayerCard),
-  'custom:mushroom-number-card': () => unlessScripted(numberCard),
-  'custom:mushroom-person-card': () => unlessScripted(personCard),
-  'custom:mushroom-select-card': () => unlessScripted(selectCard),
-  'custom:mushroom-template-card': () => unlessScripted(templateCard),
-  'custom:mushroom-title-card': () => unlessScripted(titleCard),
-  'custom:mushroom-update-card': () => unlessScripted(updateCard),
-  'custom:mushroom-vacuum-card': () => unlessScripted(vacuumCard),
+  'custom:mushroom-alarm-control-panel-card': () => alarmCard,
+  'custom:mushroom-chips-card': () => chipsCard,
+  'custom:mushroom-climate-card': () => climateCard,
+  'custom:mushroom-cover-card': () => coverCard,
+  'custom:mushroom-empty-card': () => emptyCard,
+  'custom:mushroom-entity-card': () => entityCard,
+  'custom:mushroom-fan-card': () => fanCard,
+  'custom:mushroom-humidifier-card': () => humidifierCard,
+  'custom:mushroom-legacy-template-card': () => legacyTemplateCard,
+  'custom:mushroom-light-card': () => lightCard,
+  'custom:mushroom-lock-card': () => lockCard,
+  'custom:mushroom-media-player-card': () => mediaPlayerCard,
+  'custom:mushroom-number-card': () => numberCard,
+  'custom:mushroom-person-card': () => personCard,
+  'custom:mushroom-select-card': () => selectCard,
+  'custom:mushroom-template-card': () => templateCard,
+  'custom:mushroom-title-card': () => titleCard,
+  'custom:mushroom-update-card': () => updateCard,
+  'custom:mushroom-vacuum-card': () => vacuumCard,
 };
