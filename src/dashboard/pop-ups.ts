@@ -16,11 +16,15 @@ function isPopUp(card: unknown): card is RawConfig {
   return isRecord(card) && card.type === 'custom:bubble-card' && card.card_type === 'pop-up';
 }
 
-/** A pop-up's header is a button, which is worth its room where it shows more than the title. */
+/** A pop-up without any of these has only its title to show. */
+const HEADER_KEYS = 'entity state_content sub_button open_action close_action trigger trigger_entity'.split(
+  ' ',
+);
+
 function headerOf(head: RawConfig): RawConfig[] {
-  const showsMore =
-    (head.entity && head.button_type !== 'name') || Object.values(head.sub_button ?? []).flat().length > 0;
-  return showsMore && head.show_header !== false ? [{ ...head, card_type: 'button', cards: undefined }] : [];
+  return HEADER_KEYS.some((key) => head[key])
+    ? [{ ...head, card_type: 'pop-up-header', cards: undefined }]
+    : [];
 }
 
 /** bubble-card's pop-up holds its cards, or else heads a stack of them. */
@@ -31,11 +35,13 @@ function popUpOf(card: RawConfig): PopUp | undefined {
   const [head, content] = headsStack ? [first, others] : [card, cards];
   if (!isPopUp(head)) return undefined;
   const hash = String(head.hash ?? '').replace(/^#?/, '#');
+  const inside = [...headerOf(head), ...content];
+  const { visibility } = card;
   return {
     hash,
     title: [v.parse(textField, head.name)].find(isPlainText) ?? hash.slice(1),
     icon: v.parse(textField, head.icon),
-    cards: [...headerOf(head), ...content],
+    cards: visibility ? [{ type: 'vertical-stack', visibility, cards: inside }] : inside,
   };
 }
 

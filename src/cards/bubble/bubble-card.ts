@@ -1,24 +1,33 @@
 import { lookUp } from '@/entities/lookup';
 import * as v from '@/libraries/valibot';
 import type { CardKind } from '../card';
-import { flagField, numberField } from '../fields';
+import { flagField, numberField, recordField } from '../fields';
 import { blankCard } from '../parts/blank-card';
 import { unlessScripted } from '../parts/unless-scripted';
-import { placeholderCard } from '../placeholder/placeholder';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { buttonBubble } from './button';
 import { buttonsStack } from './buttons-stack';
 import { calendarBubble } from './calendar';
 import { groundColor } from './colors';
 import { defineBubble } from './define-bubble';
 import { climateBubble, coverBubble, mediaPlayerBubble, selectBubble } from './devices';
+import { popUpHeader } from './pop-up-header';
+import { declared } from './upstream';
 
-const separator = defineBubble({}, ({ context }) => ({
-  ground: undefined,
-  rule: groundColor(context.theme),
-}));
+const separator = defineBubble(
+  {},
+  ({ context }) => ({ ground: undefined, rule: groundColor(context.theme) }),
+  { followed: 'entity name icon rows sub_button' },
+);
 
-const subButtonsOnly = defineBubble({ hide_main_background: flagField }, (_, options) =>
-  options.hide_main_background ? { ground: undefined } : {},
+const bottomButtons = defineBubble(
+  { hide_main_background: flagField },
+  (_, options) => ({
+    name: undefined,
+    icon: undefined,
+    ...(options.hide_main_background && { ground: undefined }),
+  }),
+  { followed: 'entity rows sub_button' },
 );
 
 const kinds: Record<string, CardKind> = {
@@ -29,22 +38,30 @@ const kinds: Record<string, CardKind> = {
   'empty-column': () => blankCard(),
   'horizontal-buttons-stack': buttonsStack,
   'media-player': mediaPlayerBubble,
+  // A pop-up is a subview, and never shows where it is declared.
+  'pop-up': () => null,
+  'pop-up-header': popUpHeader,
   select: selectBubble,
   separator,
   'sub-buttons': (config, context) =>
-    subButtonsOnly({ ...config, show_icon: false, show_name: false }, context),
+    bottomButtons(
+      { ...config, sub_button: { ...v.parse(recordField, config.sub_button), main: [] } },
+      context,
+    ),
 };
 
 /** `styles` is a JavaScript template, which can also write the card's words or act. */
 const BEYOND_STYLING = /\$\{[^]*\b(innerText|innerHTML|textContent|addEventListener|callService|onclick)\b/;
 
-export const bubbleCard: CardKind = (config, context) => {
-  // A pop-up is a subview, and never shows where it is declared.
-  if (config.card_type === 'pop-up') return null;
-  const kind = lookUp(kinds, String(config.card_type));
-  const isDrawn = kind && !BEYOND_STYLING.test(String(config.styles));
-  const card = (isDrawn ? unlessScripted(kind) : placeholderCard)(config, context);
-  // Its own `columns` count four across a section.
-  const columns = 3 * (v.parse(numberField, config.columns) || 4);
-  return card && { ...card, grid: { ...card.grid, columns } };
-};
+/** Each `card_type` declares its own options. A module is a script too, and the config has only its name. */
+export const bubbleCard: CardKind = declared(
+  { followed: '*', choices: { modules: 'default !default' } },
+  unlessScripted((config, context) => {
+    const kind = lookUp(kinds, String(config.card_type));
+    if (!kind || BEYOND_STYLING.test(String(config.styles))) throw new LeftToServer();
+    const card = kind(config, context);
+    // Its own `columns` count four across a section.
+    const columns = 3 * (v.parse(numberField, config.columns) || 4);
+    return card && { ...card, grid: { ...card.grid, columns } };
+  }),
+);

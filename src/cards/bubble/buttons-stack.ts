@@ -7,12 +7,15 @@ import { flow } from '../parts/flow';
 import { linkControl } from '../parts/link';
 import { ITEM_GAP } from './arrangement';
 import { groundColor, isLit, litColor, washed } from './colors';
+import { optionText } from './details';
 import { capsuleItem } from './items';
+import { declared } from './upstream';
 
 /** The frontend fixes these to the foot of the screen. Here they wrap, where the view has them. */
-export const buttonsStack: CardKind = (config, context) => {
+export const buttonsStack: CardKind = declared({ followed: '*' }, (config, context) => {
   const { home, theme } = context;
-  const numbers = Object.keys(config).flatMap((key) => /^(\d+)_link$/.exec(key)?.[1] ?? []);
+  const numbers: number[] = [];
+  while (config[`${numbers.length + 1}_link`]) numbers.push(numbers.length + 1);
   const buttons = numbers.map((number) => {
     const option = (name: string): string | undefined =>
       v.parse(textField, config[`${number}_${name}`]) || undefined;
@@ -22,13 +25,13 @@ export const buttonsStack: CardKind = (config, context) => {
       stateOf(option('entity')),
       config.auto_order ? stateOf(option('pir_sensor')) : undefined,
     ];
-    const [link = '', icon] = [option('link'), option('icon')];
-    const label = option('name') ?? (icon ? undefined : link);
+    const [link = '', icon] = [option('link'), optionText(context, option('icon'))];
+    const label = optionText(context, option('name')) ?? (icon ? undefined : link);
     const fill = light && isLit(light) ? washed(theme, litColor(theme, light)) : groundColor(theme);
     return {
-      number: Number(number),
+      number,
       isOccupied: sensor?.state === 'on',
-      changedAt: sensor ? Date.parse(sensor.lastChanged) : 0,
+      changedAt: sensor ? Date.parse(sensor.lastUpdated) : 0,
       item: capsuleItem(theme, { icon, label, fill, control: linkControl(context, link, label ?? link) }),
     };
   });
@@ -39,4 +42,4 @@ export const buttonsStack: CardKind = (config, context) => {
     bare: true,
     layOut: (width) => flow(items, width, { gap: ITEM_GAP, alignment: 'center' }),
   });
-};
+});

@@ -1,3 +1,4 @@
+import type { Dayjs } from 'dayjs';
 import { namedColor } from '@/entities/color';
 import { calendarDay } from '@/entities/relative-time';
 import { isEntityId } from '@/home-assistant/entity';
@@ -7,14 +8,15 @@ import * as v from '@/libraries/valibot';
 import { seriesColor } from '@/scene/chart/paint';
 import { calendarEvents } from '@/snapshot/resources/calendar';
 import { agenda } from '../calendar/agenda';
-import { eventsOn, shownEvent } from '../calendar/events';
+import { eventsOn, shownEvent, type ShownEvent } from '../calendar/events';
 import { defineCard, type CardKind } from '../card';
-import { flagField, numberField, rawField } from '../fields';
+import { flagField, numberField, rawField, recordField } from '../fields';
 import { padded, stacked, type Block } from '../parts/block';
 import { blockCard } from '../parts/block-card';
 import { entityList } from '../parts/entity-list';
 import { remark } from '../parts/remark';
-import { spokenAction } from '../parts/spoken-action';
+import { bubbleAction } from './action';
+import { declared, keysOf } from './upstream';
 
 const schema = v.object({
   entities: entityList(
@@ -23,44 +25,70 @@ const schema = v.object({
   days: numberField,
   limit: numberField,
   show_started_events: flagField,
+  show_end: flagField,
+  show_place: flagField,
+  event_action: recordField,
 });
+
+/** `tap_action` belongs to a day's date, which has no tap area of its own here. */
+const OPTIONS = {
+  followed: keysOf(schema.entries),
+  nested: { tap_action: { choices: { action: 'none more-info' } } },
+  style: 'rows',
+};
 
 /** The coming events, as the calendar card lists them. */
-export const calendarBubble: CardKind = defineCard(schema, (config, context) => {
-  const { home, locale, theme, now } = context;
-  const dayCount = clamp(Math.round(config.days ?? 7), 1, 62);
-  const days = range(dayCount).map((at) => calendarDay(locale, now).add(at, 'day'));
-  const calendars = (config.entities ?? []).map(({ entity, color }, at) => {
-    const resource = calendarEvents(entity, 1, dayCount + 1);
-    const paint = namedColor(theme, color) ?? seriesColor(theme, at);
-    return {
-      events: home.read(resource)?.flatMap((event) => shownEvent(locale, event, paint)),
-      failure: home.failure(resource),
-    };
-  });
-  const coming = calendars
-    .flatMap(({ events = [] }) => events)
-    .filter(({ times }) => !times || (config.show_started_events === false ? times.start : times.end) > now);
-  const events = [...new Set(days.flatMap((day) => eventsOn(coming, day)))].slice(
-    0,
-    config.limit || undefined,
-  );
-  const lacking = calendars.find((calendar) => !calendar.events);
-  const note = lacking
-    ? lacking.failure
-      ? 'list.failed'
-      : 'card.loading'
-    : events.length === 0 && 'list.calendar.noneAhead';
+export const calendarBubble: CardKind = declared(
+  OPTIONS,
+  defineCard(schema, (config, context) => {
+    const { home, locale, theme, now } = context;
+    const dayCount = clamp(Math.round(config.days ?? 7), 1, 62);
+    const today = calendarDay(locale, now);
+    const calendars = (config.entities ?? []).map(({ entity, color }, at) => {
+      const resource = calendarEvents(entity, 1, dayCount + 1);
+      const paint = namedColor(theme, color) ?? seriesColor(theme, at);
+      return {
+        events: home.read(resource)?.flatMap((event) => {
+          const summary = [event.summary, config.show_place && event.location].filter(Boolean).join(' · ');
+          return shownEvent(locale, { ...event, summary }, paint).map((each) => ({
+            ...each,
+            hidesEnd: !config.show_end,
+          }));
+        }),
+        failure: home.failure(resource),
+      };
+    });
+    const coming = calendars
+      .flatMap(({ events = [] }) => events)
+      .filter(({ times }) => !times || times.end > now);
+    // An event of several days is judged a day at a time, so only its part of today has started.
+    const hasStarted = ({ times }: ShownEvent): boolean => !times || times.start < now;
+    const listedOn = (day: Dayjs): ShownEvent[] =>
+      eventsOn(coming, day).filter(
+        (event) => config.show_started_events !== false || day.isAfter(today) || !hasStarted(event),
+      );
+    const days = range(dayCount)
+      .map((at) => today.add(at, 'day'))
+      .filter((day) => listedOn(day).length > 0)
+      .slice(0, config.limit);
+    const lacking = calendars.find((calendar) => !calendar.events);
+    const note = lacking
+      ? lacking.failure
+        ? 'list.failed'
+        : 'card.loading'
+      : days.length === 0 && 'list.calendar.noneAhead';
 
-  function layOut(width: number): Block {
-    const rows = [
-      ...(note ? [remark(theme, locale.t(note), width)] : []),
-      ...agenda(context, days, events, width),
-    ];
-    return padded(stacked(rows), { top: 4, bottom: 8 });
-  }
-  const body = spokenAction(context, undefined, 'more-info', {
-    name: locale.t('list.calendar.name'),
-  });
-  return blockCard(context, { layOut, body });
-});
+    function layOut(width: number): Block {
+      const rows = [
+        ...(note ? [remark(theme, locale.t(note), width)] : []),
+        ...days.flatMap((day) => agenda(context, [day], listedOn(day), width)),
+      ];
+      return padded(stacked(rows), { top: 4, bottom: 8 });
+    }
+    const body = bubbleAction(context, config.event_action, 'more-info', {
+      entityId: config.entities?.length === 1 ? config.entities[0]?.entity : undefined,
+      name: locale.t('list.calendar.name'),
+    });
+    return blockCard(context, { layOut, body });
+  }),
+);

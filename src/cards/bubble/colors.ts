@@ -1,3 +1,4 @@
+import { isActive } from '@/entities/active';
 import { lightColor, namedColor } from '@/entities/color';
 import { isNumeric } from '@/entities/quantity';
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
@@ -40,6 +41,7 @@ const LIT_STATES = new Set(
 
 /** Bubble goes by the state's word, whatever the domain, and lights any number but zero and any temperature. */
 export function isLit(entity: EntityState): boolean {
+  if (domainOf(entity.entityId) === 'water_heater') return isActive(entity);
   if (!isNumeric(entity.state)) return LIT_STATES.has(entity.state.toLowerCase());
   return Number(entity.state) !== 0 || !!textAttribute(entity, 'unit_of_measurement')?.includes('°');
 }

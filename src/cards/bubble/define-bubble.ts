@@ -3,6 +3,7 @@ import * as v from '@/libraries/valibot';
 import { rect } from '@/scene/shapes';
 import type { CardContext, CardKind } from '../card';
 import { subjectOf, type Subject } from '../controls/subject';
+import type { Options } from '../declared-options';
 import { numberField, rawField, recordField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
 import { entityPicture } from '../parts/picture';
@@ -11,9 +12,11 @@ import { TILE_ICON_SIZE } from '../parts/tile-icon';
 import type { FlowItem } from '../parts/flow';
 import { bubbleAction } from './action';
 import { groundColor, isLit, litColor } from './colors';
+import { detailsOf, optionText } from './details';
 import { faceOf, faceSchema } from './face';
 import { bubbleLayout, type Bubble } from './layout';
 import { subButtonsOf } from './sub-buttons';
+import { declared, keysOf } from './upstream';
 
 const commonSchema = v.object({
   ...faceSchema.entries,
@@ -32,27 +35,30 @@ export interface BubbleSubject {
   spoken: ActionSubject;
 }
 
-export interface Traits extends Partial<Omit<Bubble, 'main' | 'bottom' | 'icon'>> {
+export interface Traits extends Partial<Omit<Bubble, 'main' | 'bottom'>> {
   /** Shown in place of the entity's, unless the icon is hidden. */
   iconName?: string;
   /** Controls that stand with the sub-buttons. */
   extras?: FlowItem[];
 }
 
-/** `tap_action` belongs to the icon, and `button_action` to the rest of the card. */
+/**
+ * `tap_action` belongs to the icon, and `button_action` to the rest of the card. The card follows the
+ * options of `shape`, and the common ones unless `followed` names fewer.
+ */
 export function defineBubble<Shape extends v.ObjectEntries>(
   shape: Shape,
   traitsOf: (bubble: BubbleSubject, options: v.InferOutput<v.Mapping<Shape>>) => Traits,
+  { followed = keysOf(commonSchema.entries), ...more }: Options = {},
 ): CardKind {
   const ownSchema = v.object(shape);
-  return (raw, context) => {
+  return declared({ ...more, followed: `card_type ${followed} ${keysOf(shape)}` }, (raw, context) => {
     const { theme, home } = context;
     const config = v.parse(commonSchema, raw);
-    const isState = config.button_type === 'state';
-    const { show_state = isState, show_attribute = isState } = config;
-    const { entity, name, icon, details } = faceOf(context, { ...config, show_state, show_attribute });
-    const needsEntity =
-      config.button_type !== 'name' && !['separator', 'sub-buttons'].includes(String(raw.card_type));
+    const { entity, name, icon } = faceOf(context, config);
+    const details = detailsOf(context, entity, config);
+    const isNameButton = config.button_type === 'name';
+    const needsEntity = !isNameButton && !['separator', 'sub-buttons'].includes(String(raw.card_type));
     if (config.entity && !entity && needsEntity) return missingEntityCard(context, config.entity);
 
     const spoken = {
@@ -87,8 +93,14 @@ export function defineBubble<Shape extends v.ObjectEntries>(
             pending: entity && home.isPending(entity.entityId),
           }
         : undefined,
-      name: config.show_name === false ? undefined : name,
-      details: entity?.state === 'unavailable' ? stateText(context, entity) : details,
+      name:
+        config.show_name === false
+          ? undefined
+          : isNameButton
+            ? optionText(context, config.name, config.entity)
+            : name,
+      // The card only fades, which says too little on a home screen.
+      details: details || (needsEntity && entity?.state === 'unavailable' ? stateText(context, entity) : ''),
       rows: config.rows,
       body: bubbleAction(context, config.button_action, usual, spoken),
       iconControl: bubbleAction(context, config, usual, spoken),
@@ -97,5 +109,5 @@ export function defineBubble<Shape extends v.ObjectEntries>(
       main: [...main, ...extras],
       bottom: ownAtBottom ? [...bottom, { items: own.map((item) => ({ ...item, grows: true })) }] : bottom,
     });
-  };
+  });
 }

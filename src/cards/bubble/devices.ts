@@ -1,29 +1,40 @@
 import { isActive } from '@/entities/active';
 import { stateColor } from '@/entities/color';
-import { textAttribute } from '@/home-assistant/entity';
+import { hasNoValue } from '@/entities/domains';
+import { domainOf, textAttribute } from '@/home-assistant/entity';
 import type { Color } from '@/scene/nodes';
 import { playerCommands } from '../adapters/player-commands';
 import { amountStepper } from '../controls/amounts';
 import { commandButton, commandButtons, type Commands } from '../controls/commands';
-import { temperatureTargets } from '../controls/domains/climate';
+import { humidityTarget, temperatureTargets } from '../controls/domains/climate';
 import { motorCommands, plainMotorIcons, tiltCommands } from '../controls/domains/cover';
 import type { Button } from '../controls/model';
 import type { Subject } from '../controls/subject';
 import { flagField, numberField, recordField, textField } from '../fields';
 import { mediaDescription, mediaTitle } from '../media-control/now-playing';
 import type { FlowItem } from '../parts/flow';
+import { bubbleAction } from './action';
 import { accentColor, washed } from './colors';
 import { defineBubble } from './define-bubble';
+import { optionText } from './details';
 import { buttonItem, controlItem } from './items';
-import { selectOf } from './selects';
+import { SELECT_CHOICES, selectOf } from './selects';
 import { bounded, volumeSlider } from './sliders';
 
 export const mediaPlayerBubble = defineBubble(
-  { hide: recordField, min_volume: numberField, max_volume: numberField },
-  ({ context: { theme, locale }, subject }, { hide = {}, min_volume, max_volume }) => {
+  {
+    hide: recordField,
+    min_volume: numberField,
+    max_volume: numberField,
+    min_value: numberField,
+    max_value: numberField,
+    step: numberField,
+  },
+  ({ context: { theme, locale }, subject }, { hide = {}, ...scale }) => {
     if (!subject) return {};
     const { entity } = subject;
-    const isOn = isActive(entity);
+    const isOn = entity.state !== 'off' && !hasNoValue(entity.state);
+    const hasTrack = ['playing', 'paused', 'on', 'unknown'].includes(entity.state);
     const commands = playerCommands(entity);
     const button = (option: string, command: string, fill?: Color): FlowItem[] =>
       hide[option]
@@ -31,19 +42,27 @@ export const mediaPlayerBubble = defineBubble(
         : (commandButtons(subject, commands, [command])?.buttons ?? []).map((each) =>
             buttonItem(subject, each, fill),
           );
-    const volume = isOn && !hide.volume_button && volumeSlider(subject, { min_volume, max_volume });
-    const title = isOn && mediaTitle(entity);
+    const volume = isOn && !hide.volume_button && volumeSlider(subject, scale);
+    const title = mediaTitle(entity);
+    const app = textAttribute(entity, 'app_name');
+    const described = mediaDescription(locale, {
+      ...entity,
+      attributes: { ...entity.attributes, app_name: null },
+    });
+    const artist = described || textAttribute(entity, 'media_artist');
+    const showsMedia =
+      isOn && entity.state !== 'idle' && (title ? title !== entity.attributes.source : artist);
     const skips = [
       ...button('previous_button', 'media_previous_track'),
       ...button('next_button', 'media_next_track'),
     ];
     const playback = [
-      ...(locale.rightToLeft ? skips.reverse() : skips),
+      ...(!hasTrack ? [] : locale.rightToLeft ? skips.reverse() : skips),
       ...button('play_pause_button', 'media_play_pause', washed(theme, accentColor(theme))),
     ];
     return {
-      ...(title && { name: title, details: mediaDescription(locale, entity) }),
-      own: [...button('power_button', 'power'), ...(isOn ? playback : [])],
+      ...(showsMedia && { name: title, details: artist || app }),
+      own: [...button('power_button', 'power'), ...(isOn || hasTrack ? playback : [])],
       extras: volume ? [controlItem(subject, volume)] : [],
     };
   },
@@ -60,16 +79,17 @@ function coverButtons(subject: Subject, commands: Commands, overrides: Record<st
   return Object.entries(overrides).flatMap(([key, { icon, service: chosen }]) => {
     const command = commands[key];
     const [domain, service] = chosen?.split('.') ?? [];
-    if (!command || (!command.supported && !service)) return [];
+    // Only the tilt buttons appear for a service of the config's, on a cover that lacks their own.
+    if (!command || !(command.supported || (service && command.service.endsWith('_tilt')))) return [];
     const isUsual = !domain || !service || chosen === `cover.${command.service}`;
     const own = commandButton(subject, {
       ...command,
       icon: icon || command.icon,
-      ...(!isUsual && { enabled: true }),
     });
-    const button: Button = isUsual
-      ? own
-      : { ...own, tap: { kind: 'call', domain, service, data: { entity_id: subject.entity.entityId } } };
+    const button: Button =
+      isUsual || !own.tap
+        ? own
+        : { ...own, tap: { kind: 'call', domain, service, data: { entity_id: subject.entity.entityId } } };
     return [buttonItem(subject, button, subject.s.theme.card)];
   });
 }
@@ -87,23 +107,26 @@ export const coverBubble = defineBubble(
     open_tilt_service: textField,
     close_tilt_service: textField,
   },
-  ({ subject }, options) => {
+  ({ context, subject }, options) => {
     if (!subject) return {};
     const { entity } = subject;
+    const iconOf = (option?: string): string | undefined => optionText(context, option, entity.entityId);
+    const { current_position: position = entity.state === 'closed' ? 0 : 100 } = entity.attributes;
     const tilt = {
       open: { service: options.open_tilt_service },
       close: { service: options.close_tilt_service },
     };
     return {
-      iconName: entity.state === 'closed' ? options.icon_close : options.icon_open,
+      iconName: iconOf(position === 0 || hasNoValue(entity.state) ? options.icon_close : options.icon_open),
       own: coverButtons(subject, motorCommands(entity, plainMotorIcons(entity)), {
-        open: { icon: options.icon_up, service: options.open_service },
+        open: { icon: iconOf(options.icon_up), service: options.open_service },
         stop: { service: options.stop_service },
-        close: { icon: options.icon_down, service: options.close_service },
+        close: { icon: iconOf(options.icon_down), service: options.close_service },
       }),
       extras: options.tilt_buttons === 'hidden' ? [] : coverButtons(subject, tiltCommands(entity), tilt),
     };
   },
+  { choices: { tilt_buttons: 'top bottom left right hidden' } },
 );
 
 export const climateBubble = defineBubble(
@@ -121,10 +144,12 @@ export const climateBubble = defineBubble(
     const { entity } = subject;
     const hidden: Record<string, boolean | undefined> = {
       temperature: options.hide_temperature,
+      humidity: options.hide_temperature,
       target_temp_low: options.hide_target_temp_low,
       target_temp_high: options.hide_target_temp_high,
     };
-    const own = temperatureTargets(subject)
+    const humidity = domainOf(entity.entityId) === 'humidifier' && humidityTarget(subject);
+    const own = (humidity ? [humidity] : temperatureTargets(subject))
       .filter((target) => !hidden[target.field] && entity.attributes[target.field] != null)
       .map((target) => {
         const min_value = Math.max(target.min, options.min_temp ?? -Infinity);
@@ -132,13 +157,21 @@ export const climateBubble = defineBubble(
         const amount = bounded(target, { min_value, max_value, step: options.step });
         return controlItem(subject, { kind: 'steppers', steppers: [amountStepper(subject, amount)] });
       });
-    const isWorking = !['off', 'idle', undefined].includes(textAttribute(entity, 'hvac_action'));
+    const isWorking = !['off', 'idle', undefined].includes(
+      textAttribute(entity, humidity ? 'action' : 'hvac_action'),
+    );
     const color = isActive(entity) && (isWorking || options.state_color) && stateColor(context, entity);
     return { own, ...(color && { ground: washed(context.theme, color) }) };
   },
 );
 
-export const selectBubble = defineBubble({ select_attribute: textField }, ({ subject }, options) => {
-  const select = subject && selectOf(subject, options.select_attribute);
-  return { own: select ? [controlItem(subject, select)] : [] };
-});
+export const selectBubble = defineBubble(
+  { select_attribute: textField },
+  ({ context, subject, spoken }, options) => {
+    const select = subject && selectOf(subject, options.select_attribute);
+    // A tap on the card opens its list, whatever `button_action` says.
+    const body = bubbleAction(context, undefined, 'more-info', spoken);
+    return { body, own: select ? [controlItem(subject, select)] : [] };
+  },
+  { choices: SELECT_CHOICES },
+);

@@ -1,13 +1,14 @@
 import { lookUp } from '@/entities/lookup';
 import { domainOf } from '@/home-assistant/entity';
 import { choiceSelect, type Choice } from '../controls/choices';
+import { alarmModes } from '../controls/domains/alarm';
 import * as climate from '../controls/domains/climate';
-import { FAN_PRESET } from '../controls/domains/fan';
+import { FAN_DIRECTION, FAN_PRESET } from '../controls/domains/fan';
 import { SELECT_OPTION } from '../controls/domains/helpers';
 import { LIGHT_EFFECT } from '../controls/domains/light';
 import { MEDIA_SOUND_MODE, MEDIA_SOURCE } from '../controls/domains/media-player';
 import { VACUUM_FAN_SPEED } from '../controls/domains/robots';
-import type { SelectModel } from '../controls/model';
+import type { ControlModel } from '../controls/model';
 import type { Subject } from '../controls/subject';
 
 const CHOICES: Record<string, Choice[]> = {
@@ -18,20 +19,35 @@ const CHOICES: Record<string, Choice[]> = {
     climate.CLIMATE_SWING,
     climate.CLIMATE_HORIZONTAL_SWING,
   ],
-  fan: [FAN_PRESET],
+  fan: [FAN_PRESET, FAN_DIRECTION],
   humidifier: [climate.HUMIDIFIER_MODE],
-  input_select: [SELECT_OPTION],
   light: [LIGHT_EFFECT],
   media_player: [MEDIA_SOURCE, MEDIA_SOUND_MODE],
-  select: [SELECT_OPTION],
+  remote: [
+    {
+      attribute: 'current_activity',
+      list: 'activity_list',
+      service: 'turn_on',
+      field: 'activity',
+      wakes: 'on',
+    },
+  ],
   vacuum: [VACUUM_FAN_SPEED],
   water_heater: [climate.WATER_HEATER_MODE],
 };
 
-/** `list` is the config's `select_attribute`: the attribute that holds the options. */
-export function selectOf(subject: Subject, list: string = 'options'): SelectModel | undefined {
-  const choice = lookUp(CHOICES, domainOf(subject.entity.entityId))?.find(
-    (each) => each.list === (list || 'options'),
+export const SELECT_CHOICES = {
+  select_attribute: `activity_list alarm_modes available_modes direction effect_list fan_modes fan_speed_list
+    hvac_modes operation_list options preset_modes sound_mode_list source_list swing_horizontal_modes swing_modes`,
+};
+
+/** `list` is the config's `select_attribute`, which mostly names the attribute that holds the options. */
+export function selectOf(subject: Subject, list?: string): ControlModel | undefined {
+  const domain = domainOf(subject.entity.entityId);
+  if (domain.endsWith('select')) return choiceSelect(subject, SELECT_OPTION);
+  if (domain === 'alarm_control_panel' && list === 'alarm_modes') return alarmModes(subject);
+  const choice = lookUp(CHOICES, domain)?.find(
+    (each) => (typeof each.list === 'string' ? each.list : each.attribute) === list,
   );
   return choice && choiceSelect(subject, choice);
 }

@@ -32,6 +32,12 @@ export const sliderSchema = v.object({
   hue_force_saturation_value: numberField,
 });
 
+export const SLIDER_CHOICES = {
+  light_slider_type: 'brightness hue saturation white_temp',
+  cover_slider_type: 'position tilt_position',
+  slider_fill_orientation: 'left right top bottom',
+};
+
 type SliderConfig = Partial<v.InferOutput<typeof sliderSchema>>;
 
 export function bounded<Scale extends Pick<Amount, 'min' | 'max' | 'step'>>(

@@ -1,18 +1,22 @@
 import { stateText } from '@/entities/state-text';
+import { capitalised } from '@/entities/words';
 import * as v from '@/libraries/valibot';
 import type { Color } from '@/scene/nodes';
 import type { CardContext, RawConfig } from '../card';
 import { conditionsMet } from '../conditions';
 import type { ControlModel } from '../controls/model';
 import { subjectOf, type Subject } from '../controls/subject';
+import { followedOptions } from '../declared-options';
 import { flagField, isRecord, listField, rawField, recordField, textField } from '../fields';
 import type { FlowItem } from '../parts/flow';
 import { bubbleAction } from './action';
 import { isLit, litColor, washed } from './colors';
+import { detailsOf } from './details';
 import { faceOf, faceSchema } from './face';
 import { capsuleItem, controlItem } from './items';
-import { selectOf } from './selects';
-import { sliderOf, sliderSchema } from './sliders';
+import { SELECT_CHOICES, selectOf } from './selects';
+import { SLIDER_CHOICES, sliderOf, sliderSchema } from './sliders';
+import { keysOf } from './upstream';
 
 const schema = v.object({
   ...faceSchema.entries,
@@ -23,9 +27,16 @@ const schema = v.object({
   state_background: flagField,
   light_background: flagField,
   fill_width: flagField,
+  always_visible: flagField,
+  show_button_info: flagField,
   visibility: rawField,
   hide_when_parent_unavailable: flagField,
 });
+
+const OPTIONS = {
+  followed: keysOf(schema.entries),
+  choices: { ...SLIDER_CHOICES, ...SELECT_CHOICES, sub_button_type: 'default slider select' },
+};
 
 type Config = v.InferOutput<typeof schema>;
 
@@ -54,7 +65,9 @@ const records = (value: unknown): RawConfig[] =>
 export function subButtonsOf(config: unknown, host: Host): SubButtons {
   const sections = isRecord(config) ? config : { main: config };
   const itemsOf = (entry: RawConfig, fills: boolean): FlowItem[] =>
-    records(entry.group ?? entry).flatMap((each) => subButton(v.parse(schema, each), host, fills));
+    records(entry.group ?? entry).flatMap((each) =>
+      subButton(v.parse(schema, followedOptions(OPTIONS, each)), host, fills),
+    );
   const groups = records(sections.bottom).map((entry): ItemRow => {
     const alignment = v.parse(textField, entry.justify_content) ?? 'fill';
     return { items: itemsOf(entry, alignment === 'fill'), alignment };
@@ -81,20 +94,34 @@ function controlOf(subject: Subject, type: string, config: Config): ControlModel
   return type === 'select' ? selectOf(subject, config.select_attribute) : undefined;
 }
 
+/** In the card's own conditions, `not` holds only while none of its conditions does. */
+function withStrictNot(conditions: unknown): RawConfig[] {
+  return records(conditions).map((each) => {
+    if (!each.conditions) return each;
+    const inner = withStrictNot(each.conditions);
+    return {
+      ...each,
+      conditions: each.condition === 'not' ? [{ condition: 'or', conditions: inner }] : inner,
+    };
+  });
+}
+
 function subButton(config: Config, { context, entityId: parentId, fill }: Host, fills: boolean): FlowItem[] {
   const { theme, home } = context;
   const entityId = config.entity || parentId;
-  if (!conditionsMet(config.visibility, context, entityId, 'frontend')) return [];
+  if (!conditionsMet(withStrictNot(config.visibility), context, entityId, 'frontend')) return [];
   if (config.hide_when_parent_unavailable && home.state(parentId ?? '')?.state === 'unavailable') return [];
-  const { entity, name, icon, details } = faceOf(context, { ...config, entity: entityId });
+  const { entity, name, icon } = faceOf(context, { ...config, entity: entityId });
+  const details = detailsOf(context, entity, config, name);
   const color = entity && litColor(theme, entity, config.light_background === false);
   const subject = entity && subjectOf(context, entity, name);
   const type = typeOf(config, entityId);
   const model = subject && controlOf(subject, type, config);
-  if (subject && model) return [controlItem(subject, model, color)];
+  const control = subject && model ? [controlItem(subject, model, color)] : [];
+  const label = capitalised([config.show_name && name, details].filter(Boolean).join(' · '));
+  const isBareSlider = type === 'slider' && config.always_visible && !config.show_button_info;
+  if (model ? !label || isBareSlider : !label && !icon) return control;
 
-  const label = [config.show_name && name, details].filter(Boolean).join(' · ');
-  if (!icon && !label) return [];
   const showsLit = entity && color && config.state_background !== false && isLit(entity);
   const spoken = { entityId, name, state: details || (entity && stateText(context, entity)) };
   // A tap on a select or a slider opens it, whatever its `tap_action` says.
@@ -109,5 +136,6 @@ function subButton(config: Config, { context, entityId: parentId, fill }: Host, 
       grows: config.fill_width ?? fills,
       control: bubbleAction(context, actions, entity ? 'more-info' : 'none', spoken),
     }),
+    ...control,
   ];
 }

@@ -36,9 +36,14 @@ function eventRow(s: Surroundings, event: ShownEvent, day: Dayjs, width: number)
   return { width, height: ROW_HEIGHT, nodes };
 }
 
-function timesOn({ locale }: Surroundings, { times, firstDay, lastDay }: ShownEvent, day: Dayjs): string {
+function timesOn(
+  { locale }: Surroundings,
+  { times, firstDay, lastDay, hidesEnd }: ShownEvent,
+  day: Dayjs,
+): string {
   const start = times && day.isSame(firstDay, 'day') ? formatTime(locale, times.start) : undefined;
   const end = times && day.isSame(lastDay, 'day') ? formatTime(locale, times.end) : undefined;
+  if (start && hidesEnd) return start;
   if (start) return locale.t(end ? 'list.calendar.between' : 'list.calendar.from', { start, end });
   return end ? locale.t('list.calendar.until', { end }) : locale.t('list.calendar.allDay');
 }

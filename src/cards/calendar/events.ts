@@ -12,6 +12,8 @@ export interface ShownEvent {
   lastDay: Dayjs;
   /** Absent for an event that lasts whole days. */
   times?: { start: number; end: number };
+  /** On the day that it starts, only that time is shown. */
+  hidesEnd?: boolean;
 }
 
 export function shownEvent(locale: Locale, event: CalendarEvent, color: Color): ShownEvent[] {
