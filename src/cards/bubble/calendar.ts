@@ -6,13 +6,15 @@ import { range } from '@/libraries/d3-array';
 import { clamp } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { seriesColor } from '@/scene/chart/paint';
+import { whole } from '@/scene/shapes';
 import { calendarEvents } from '@/snapshot/resources/calendar';
 import { agenda } from '../calendar/agenda';
 import { eventsOn, shownEvent, type ShownEvent } from '../calendar/events';
 import { defineCard, type CardKind } from '../card';
 import { flagField, numberField, rawField, recordField } from '../fields';
-import { padded, stacked, type Block } from '../parts/block';
+import { layered, padded, stacked, type Block } from '../parts/block';
 import { blockCard } from '../parts/block-card';
+import { controlArea } from '../parts/control';
 import { entityList } from '../parts/entity-list';
 import { remark } from '../parts/remark';
 import { bubbleAction } from './action';
@@ -28,14 +30,10 @@ const schema = v.object({
   show_end: flagField,
   show_place: flagField,
   event_action: recordField,
+  tap_action: rawField,
 });
 
-/** `tap_action` belongs to a day's date, which has no tap area of its own here. */
-const OPTIONS = {
-  followed: keysOf(schema.entries),
-  nested: { tap_action: { choices: { action: 'none more-info' } } },
-  style: 'rows',
-};
+const OPTIONS = { followed: keysOf(schema.entries), style: 'rows' };
 
 /** The coming events, as the calendar card lists them. */
 export const calendarBubble: CardKind = declared(
@@ -78,16 +76,24 @@ export const calendarBubble: CardKind = declared(
         : 'card.loading'
       : days.length === 0 && 'list.calendar.noneAhead';
 
+    const name = locale.t('list.calendar.name');
+    // `tap_action` belongs to a day's date, and `event_action` to the rest.
+    const dateControl = bubbleAction(context, { tap_action: config.tap_action }, 'none', { name });
+    const dayRows = (day: Dayjs, width: number): Block[] =>
+      agenda(context, [day], listedOn(day), width).map((row, at) =>
+        at === 0 ? layered(row, controlArea(whole(row), dateControl, 8), []) : row,
+      );
+
     function layOut(width: number): Block {
       const rows = [
         ...(note ? [remark(theme, locale.t(note), width)] : []),
-        ...days.flatMap((day) => agenda(context, [day], listedOn(day), width)),
+        ...days.flatMap((day) => dayRows(day, width)),
       ];
       return padded(stacked(rows), { top: 4, bottom: 8 });
     }
     const body = bubbleAction(context, config.event_action, 'more-info', {
       entityId: config.entities?.length === 1 ? config.entities[0]?.entity : undefined,
-      name: locale.t('list.calendar.name'),
+      name,
     });
     return blockCard(context, { layOut, body });
   }),

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { calendarEvents } from '@/snapshot/resources/calendar';
 import { templateRendering } from '@/snapshot/resources/template';
 import { callsOf, servicesOf, shown } from '../adapters/testing';
-import { testEntity } from '../testing';
+import { nodesOf, testEntity } from '../testing';
 
 // The values are those of Bubble Card 3.4.3.
 
@@ -202,4 +202,24 @@ describe("a pop-up's header", () => {
       expect(header(config).drawn).toEqual(['placeholder']);
     },
   );
+});
+
+test.each(['left', 'right'])(
+  'each dot of a slider that fills from the %s lies well inside its zone',
+  (slider_fill_orientation) => {
+    const { nodes } = bubble({ button_type: 'slider', entity: 'light.desk', slider_fill_orientation });
+    const dots = nodesOf(nodes, 'box').filter(({ width }) => width === 3);
+    const zones = nodesOf(nodes, 'tap').filter(({ tap }) => tap.data?.brightness);
+    expect(dots.length).toBeGreaterThan(3);
+    expect(zones.map(({ x, width }, at) => dots[at].x > x && dots[at].x + 3 < x + width)).toEqual(
+      dots.map(() => true),
+    );
+  },
+);
+
+test("a calendar's tap_action is that of each date, and its event_action that of the rest", () => {
+  const to = (navigation_path) => ({ action: 'navigate', navigation_path });
+  const actions = { tap_action: to('/day'), event_action: { tap_action: to('/event') } };
+  const { taps } = bubble({ card_type: 'calendar', entities: ['calendar.home'], ...actions });
+  expect(taps.map(({ path }) => path)).toEqual(['/event', '/day', '/day']);
 });
