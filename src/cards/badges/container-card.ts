@@ -1,13 +1,20 @@
-import * as v from '@/libraries/valibot';
 import type { CardKind } from '../card';
-import { textField } from '../fields';
+import { adapt } from '../declared-options';
 import { chipRows } from '../mushroom/chips-card';
 import { resolveBadges } from './registry';
 
 /** badge-horizontal-container-card, which puts a view's kinds of badge among the cards. */
-export const badgeContainerCard: CardKind = ({ badges, badges_align }, context) =>
-  chipRows(
-    context,
-    resolveBadges(badges, context),
-    badges_align === 'right' ? 'end' : v.parse(textField, badges_align),
-  );
+export const badgeContainerCard: CardKind = adapt(
+  {
+    project: 'selvalt7/badge-horizontal-container-card',
+    release: '0.5.0',
+    // Without badges it is always hidden, as `hide_empty` asks, since the server only shows a warning.
+    options: { followed: 'badges badges_align hide_empty', style: 'badges_wrap' },
+  },
+  ({ badges, badges_align: side }, context) =>
+    chipRows(
+      context,
+      resolveBadges(badges, context),
+      side === 'left' ? 'start' : side === 'right' ? 'end' : 'center',
+    ),
+);

@@ -15,7 +15,7 @@ const entities = [
   part('roof_pots', 'off', { friendly_name: 'Pots', zone_id: 'pots', enabled: false, status: 'disabled' }),
 ];
 const card = (config = {}, home = entities) =>
-  shown({ type: 'custom:irrigation-unlimited-card', ...config }, { entities: home });
+  shown({ type: 'custom:irrigation-unlimited-card', always_show_zones: true, ...config }, { entities: home });
 const calls = (config) =>
   card(config).taps.flatMap(({ service, target, confirm }) =>
     service ? `${service} ${target.entity_id.split('unlimited_')[1]}${confirm ? '?' : ''}` : [],
@@ -25,6 +25,7 @@ test('zones follow their controller, each with its next or present run', () => {
   expect(card({ show_controllers: 1 }).texts.join('|')).toBe(
     'Garden|in 3 hours · 20m|Lawn|in 3 hours · 20m|Beds|Until 12:05',
   );
+  expect(card({ always_show_zones: false }).texts).not.toContain('Lawn');
   expect(card({ always_show_sequences: true }).texts).toContain('Round');
 });
 

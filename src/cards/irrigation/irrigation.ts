@@ -9,6 +9,7 @@ import { rowListCard } from '../adapters/row-list';
 import { defineCard, type CardContext, type CardKind } from '../card';
 import type { Button, SwitchModel } from '../controls/model';
 import { callOn, subjectOf, type Outcome, type Subject } from '../controls/subject';
+import { adapt, type Upstream } from '../declared-options';
 import { controlEnd, joinedEnds, rowLook } from '../entities/ends';
 import type { Row } from '../entities/row';
 import { rowLayout } from '../entities/row-layout';
@@ -18,24 +19,42 @@ import { spokenControl } from '../picture/spoken-control';
 import { LeftToServer } from '../placeholder/left-to-server';
 import { irrigationControllers } from './controllers';
 
-const schema = v.object({ name: textField, show_controllers: textField, always_show_sequences: flagField });
+const schema = v.object({
+  name: textField,
+  show_controllers: textField,
+  always_show_zones: flagField,
+  always_show_sequences: flagField,
+});
+
+const upstream: Upstream = {
+  project: 'rgc99/irrigation-unlimited-card',
+  release: '2026.5.0',
+  options: {
+    followed: 'name show_controllers always_show_zones always_show_sequences',
+    // A zone's timeline starts folded, and a widget keeps no state for a fold.
+    style: 'show_timeline_history show_timeline_scheduled',
+  },
+};
 
 /** irrigation-unlimited-card: each controller and its zones, with the next or present run. */
-export const irrigationCard: CardKind = defineCard(schema, (config, context) => {
-  const wanted = config.show_controllers?.split(',').map((id) => id.trim());
-  const controllers = irrigationControllers(context.home).filter(
-    ({ ids }) => !config.show_controllers || ids.some((id) => wanted?.includes(id)),
-  );
-  // The card asks the integration for its entities, so it also finds those that were given other ids.
-  if (controllers.length === 0) throw new LeftToServer();
-  const rows = controllers.flatMap(({ entity, zones, sequences }) => [
-    wateringRow(context, entity, false),
-    ...[...zones, ...(config.always_show_sequences ? sequences : [])].map((each) =>
-      wateringRow(context, each, true),
-    ),
-  ]);
-  return rowListCard(context, config.name, rows);
-});
+export const irrigationCard: CardKind = adapt(
+  upstream,
+  defineCard(schema, (config, context) => {
+    const wanted = config.show_controllers?.split(',').map((id) => id.trim());
+    const controllers = irrigationControllers(context.home).filter(
+      ({ ids }) => !config.show_controllers || ids.some((id) => wanted?.includes(id)),
+    );
+    // The card asks the integration for its entities, so it also finds those that were given other ids.
+    if (controllers.length === 0) throw new LeftToServer();
+    const rows = controllers.flatMap(({ entity, zones, sequences }) => [
+      wateringRow(context, entity, false),
+      ...[...(config.always_show_zones ? zones : []), ...(config.always_show_sequences ? sequences : [])].map(
+        (each) => wateringRow(context, each, true),
+      ),
+    ]);
+    return rowListCard(context, config.name, rows);
+  }),
+);
 
 function wateringRow(context: CardContext, entity: EntityState, canRun: boolean): Row {
   const subject = subjectOf(context, entity);

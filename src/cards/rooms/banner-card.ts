@@ -1,19 +1,20 @@
 import { toggleControl } from '@/entities/actions';
 import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
+import { quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { opaque } from '@/scene/color';
 import { entitySymbol, type Cell } from '../adapters/cells';
 import { defineCard, type CardContext, type CardKind, type RawConfig } from '../card';
+import { adapt, followedOptions, type Options, type Upstream } from '../declared-options';
 import { formattedValue } from '../entities/custom/multiple-entity-format';
 import { isRecord, listField, numberField, rawField, recordField, textField } from '../fields';
 import { compares } from '../parts/comparison';
 import { entityList } from '../parts/entity-list';
 import { linkControl } from '../parts/link';
 import { spokenControl } from '../picture/spoken-control';
-import { LeftToServer } from '../placeholder/left-to-server';
 import { cssColor } from '../series/custom-colors';
 import { roomLayout } from './room-layout';
 
@@ -37,14 +38,29 @@ const entrySchema = v.object({
   action: recordField,
 });
 
+/** An entry of `map_state` can set any of these too. */
+const ENTRY_OPTIONS: Options = {
+  followed: 'entity when map_state attribute value unit name icon color size domain action',
+  unsupported: 'type image error state attributes',
+};
+
+const upstream: Upstream = {
+  project: 'nervetattoo/banner-card',
+  release: '0.13.0',
+  options: {
+    followed: 'heading background link row_size',
+    nested: { entities: ENTRY_OPTIONS },
+    style: 'color',
+  },
+};
+
 const SWITCHED = ['light', 'switch', 'input_boolean'];
 const isIcon = (value: string | undefined): boolean => /^(mdi|hass|fa[sbr]):/.test(value ?? '');
 
 /** banner-card: a coloured heading that may link to a view, above a grid of entities. */
-export const bannerCard: CardKind = defineCard(
-  schema,
-  ({ heading = [], entities = [], link, ...config }, context) => {
-    if (entities.some(({ type, image }) => type || image)) throw new LeftToServer();
+export const bannerCard: CardKind = adapt(
+  upstream,
+  defineCard(schema, ({ heading = [], entities = [], link, ...config }, context) => {
     const cells = entities.flatMap((entry) => {
       const entity = readEntity(context, entry.entity);
       return entity && isShown(context, entity, entry.when) ? cellOf(context, entity, entry) : [];
@@ -59,7 +75,7 @@ export const bannerCard: CardKind = defineCard(
       groups: [cells],
       across: config.row_size === 'auto' ? cells.length : (v.parse(numberField, config.row_size) ?? 3),
     });
-  },
+  }),
 );
 
 function cellOf(context: CardContext, entity: EntityState, listed: RawConfig): Cell {
@@ -67,11 +83,11 @@ function cellOf(context: CardContext, entity: EntityState, listed: RawConfig): C
   const mapped = lookUp(v.parse(recordField, listed.map_state), entity.state);
   const entry = v.parse(entrySchema, {
     ...listed,
-    ...(isRecord(mapped) ? mapped : mapped ? { value: mapped } : {}),
+    ...(isRecord(mapped) ? followedOptions(ENTRY_OPTIONS, mapped) : mapped ? { value: mapped } : {}),
   });
   const name = entry.name === undefined ? friendlyName(entity) : v.parse(textField, entry.name);
   const spoken = name || friendlyName(entity);
-  const ownUnit = entry.attribute && textAttribute(entity, 'unit_of_measurement');
+  const ownUnit = (entry.attribute || entry.value) && textAttribute(entity, 'unit_of_measurement');
   const unit = entry.unit === false ? false : (v.parse(textField, entry.unit) ?? ownUnit);
   const state = formattedValue(context, entity, { attribute: entry.attribute, unit });
   const span = entry.size === 'full' ? Infinity : v.parse(numberField, entry.size);
@@ -87,7 +103,11 @@ function cellOf(context: CardContext, entity: EntityState, listed: RawConfig): C
     span,
     icon,
     color: cssColor(context.theme, entry.color),
-    value: icon ? undefined : (entry.value ?? state),
+    value: icon
+      ? undefined
+      : entry.value
+        ? quantity(context.locale, entry.value, unit || undefined).text
+        : state,
     control: spokenControl(context, action, { entityId, name: spoken, state }),
   };
 }

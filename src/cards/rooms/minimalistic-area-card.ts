@@ -7,6 +7,7 @@ import * as v from '@/libraries/valibot';
 import { opaque } from '@/scene/color';
 import { entitySymbol, type Cell } from '../adapters/cells';
 import { defineCard, type CardContext, type CardKind } from '../card';
+import { adapt, type Upstream } from '../declared-options';
 import { formattedValue } from '../entities/custom/multiple-entity-format';
 import { flagField, rawField, textField } from '../fields';
 import { entityList } from '../parts/entity-list';
@@ -19,13 +20,14 @@ const entry = v.object({
   entity: v.string(),
   icon: textField,
   attribute: textField,
+  prefix: textField,
+  suffix: textField,
   show_state: flagField,
   tap_action: rawField,
 });
 
 const schema = v.object({
   title: textField,
-  icon: textField,
   area: textField,
   background_color: rawField,
   hide_unavailable: flagField,
@@ -34,47 +36,69 @@ const schema = v.object({
   entities: entityList(entry),
 });
 
+const upstream: Upstream = {
+  project: 'junalmeida/homeassistant-minimalistic-area-card',
+  release: '1.2.0',
+  options: {
+    followed: 'title area background_color hide_unavailable force_dialog tap_action',
+    nested: {
+      entities: {
+        followed: 'entity icon attribute prefix suffix show_state tap_action',
+        style: 'state_color hold_action double_tap_action',
+      },
+    },
+    style: 'image darken_image camera_view shadow state_color hold_action double_tap_action',
+    unsupported: 'camera_image',
+  },
+};
+
 type AreaConfig = v.InferOutput<typeof schema>;
 type Entry = Partial<v.InferOutput<typeof entry>> & { entity: string };
 
 const TOGGLE_DOMAINS = 'automation fan group humidifier input_boolean light switch'.split(' ');
 
-const isSensor = ({ entity }: Entry): boolean => domainOf(entity).endsWith('sensor');
+const isSensor = ({ entity, attribute }: Entry): boolean =>
+  Boolean(attribute) || domainOf(entity).endsWith('sensor');
 
 /** minimalistic-area-card: an area's readings above the icons of its devices. */
-export const minimalisticAreaCard: CardKind = unlessScripted(
-  defineCard(schema, (config, context) => {
-    const inventory =
-      config.area && !(config.entities && config.title) ? inventoryOf(context.home) : undefined;
-    const inArea = inventory?.inArea(config.area).filter(isPrimary) ?? [];
-    const entries = config.entities ?? inArea.map(({ id }) => ({ entity: id }));
-    const title = config.title ?? inventory?.areas.find(({ id }) => id === config.area)?.name;
-    const name = title ?? context.locale.t('action.dashboard');
-    const ground = cssColor(context.theme, config.background_color);
-    return roomLayout(context, {
-      title,
-      icon: config.icon,
-      ground: ground && opaque(ground),
-      control: spokenControl(context, config.tap_action, { name }),
-      groups: partition(entries, isSensor).map((some) =>
-        some.flatMap((each) => cellOf(context, config, each)),
-      ),
-      across: 5,
-    });
-  }),
+export const minimalisticAreaCard: CardKind = adapt(
+  upstream,
+  unlessScripted(
+    defineCard(schema, (config, context) => {
+      const inventory =
+        config.area && !(config.entities && config.title) ? inventoryOf(context.home) : undefined;
+      const inArea = inventory?.inArea(config.area).filter(isPrimary) ?? [];
+      const entries = config.entities ?? inArea.map(({ id }) => ({ entity: id }));
+      const title = config.title ?? inventory?.areas.find(({ id }) => id === config.area)?.name;
+      const name = title ?? context.locale.t('action.dashboard');
+      const ground = cssColor(context.theme, config.background_color);
+      return roomLayout(context, {
+        title,
+        ground: ground && opaque(ground),
+        control: spokenControl(context, config.tap_action, { name }),
+        groups: partition(entries, isSensor).map((some) =>
+          some.flatMap((each) => cellOf(context, config, each)),
+        ),
+        across: 5,
+      });
+    }),
+  ),
 );
 
 function cellOf(context: CardContext, config: AreaConfig, each: Entry): Cell[] {
   const entity = readEntity(context, each.entity);
   if (!entity || (config.hide_unavailable && entity.state === 'unavailable')) return [];
-  const state = formattedValue(context, entity, { attribute: each.attribute });
-  const toggles = !config.force_dialog && TOGGLE_DOMAINS.includes(domainOf(each.entity));
+  const { attribute, prefix, suffix } = each;
+  const value = formattedValue(context, entity, { attribute });
+  const state = attribute ? [prefix, value, suffix].filter(Boolean).join(' ') : value;
+  const hasValue = each.show_state !== false && (attribute || domainOf(each.entity) === 'sensor');
+  const toggles = !config.force_dialog && !attribute && TOGGLE_DOMAINS.includes(domainOf(each.entity));
   const action = each.tap_action ?? (toggles ? { action: 'toggle' } : undefined);
   const name = entityName(context, entity);
   return [
     {
       ...entitySymbol(context, entity, each.icon),
-      value: (each.show_state ?? domainOf(each.entity) === 'sensor') ? state : undefined,
+      value: hasValue ? state : undefined,
       control: spokenControl(context, action, { entityId: each.entity, name, state }),
     },
   ];

@@ -4,7 +4,8 @@ import { readEntity } from '@/entities/read';
 import type { EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { entitySymbol, type Cell } from '../adapters/cells';
-import type { CardContext, CardKind, RawConfig } from '../card';
+import type { Card, CardContext, CardKind, RawConfig } from '../card';
+import { adapt, followedOptions, type Options, type Upstream } from '../declared-options';
 import { formattedValue, rawValue } from '../entities/custom/multiple-entity-format';
 import { isRecord, listField, recordField, textField } from '../fields';
 import { compares } from '../parts/comparison';
@@ -19,26 +20,65 @@ const records = listField(v.anyRecord);
 const entries = entityList(v.anyRecord);
 const valueSchema = v.object({ attribute: textField, unit: textField, format: textField });
 
+const SHARED = 'entity icon attribute unit toggle show_icon show_state tap_action';
+const STYLE = 'styles state_color hold_action double_tap_action';
+const choices = {
+  format: `relative total date time datetime brightness duration duration-m kilo invert position precision0
+    precision1 precision2 precision3 precision4 precision5 precision6 precision7 precision8 precision9`,
+};
+/** Of an entity, once it has those of its template. */
+const ENTRY_OPTIONS: Options = {
+  followed: `${SHARED} name show_name hide_if hide_unavailable`,
+  choices,
+  style: STYLE,
+};
+
+const upstream: Upstream = {
+  project: 'marcokreeft87/room-card',
+  release: '1.08.04',
+  options: {
+    followed: `${SHARED} title hide_title entities info_entities templates cards`,
+    choices,
+    nested: { rows: { followed: 'entities hide_if', style: 'content_alignment' } },
+    style: `${STYLE} card_styles content_alignment`,
+  },
+};
+
 const OPERATORS = { equals: '=', not_equals: '!=', above: '>', below: '<' };
 
 /** room-card: a room's title, its readings and rows of its devices, with any cards of its own below. */
-export const roomCard: CardKind = (config, context) => {
+export const roomCard: CardKind = adapt(upstream, resolve);
+
+function resolve(config: RawConfig, context: CardContext): Card | null {
   const own = readEntity(context, v.parse(textField, config.entity) ?? '');
-  const cards = (v.parse(records, config.cards) ?? []).filter(
-    (card) => !isHidden(context, card, context.home.state(String(card.entity))),
-  );
+  const cards = (v.parse(records, config.cards) ?? []).filter((card) => {
+    const entity = context.home.state(String(card.entity));
+    const isInState =
+      !card.show_states ||
+      context.ignoreConditions ||
+      [card.show_states].flat().includes(entity?.state ?? '');
+    return isInState && !isHidden(context, card, entity);
+  });
   if (cards.length > 0) return column(resolveAll([{ ...config, cards: [] }, ...cards], context));
 
   const cellsOf = (listed: unknown, isReading: boolean): Cell[] =>
     (v.parse(entries, listed) ?? []).flatMap((entry) =>
-      cellOf(context, withTemplate(entry, config), isReading),
+      cellOf(context, followedOptions(ENTRY_OPTIONS, withTemplate(entry, config)), isReading),
     );
   const rows = v.parse(records, config.rows)?.filter((row) => !isHidden(context, row)) ?? [config];
   const title = config.hide_title ? undefined : words(config.title);
   const name = title ?? (own ? friendlyName(own) : context.locale.t('action.dashboard'));
   const icon = iconOf(context, config, own);
   const symbol = own && config.show_icon !== false ? entitySymbol(context, own, icon) : undefined;
-  const groups = [cellsOf(config.info_entities, true), ...rows.map((row) => cellsOf(row.entities, false))];
+  // The card's own entity is a reading, unless it is the title's icon.
+  const isIconOnly =
+    config.icon || config.show_icon === true || v.parse(entries, config.entities)?.length === 0;
+  const hasReading = !config.hide_title && !isIconOnly && config.show_state !== false;
+  const main = hasReading ? cellOf(context, { ...config, show_name: false }, true) : [];
+  const groups = [
+    [...main, ...cellsOf(config.info_entities, true)],
+    ...rows.map((row) => cellsOf(row.entities, false)),
+  ];
   return roomLayout(context, {
     title: config.hide_title ? undefined : (title ?? (own && name)),
     icon: config.hide_title ? undefined : (symbol?.icon ?? icon),
@@ -47,7 +87,7 @@ export const roomCard: CardKind = (config, context) => {
     groups,
     across: Math.min(5, Math.max(3, ...groups.map((cells) => cells.length))),
   });
-};
+}
 
 /** A title or a name that is a mapping holds JavaScript. */
 function words(value: unknown): string | undefined {
@@ -66,12 +106,13 @@ function cellOf(context: CardContext, entry: RawConfig, isReading: boolean): Cel
   if (!entity || isGone || isHidden(context, entry, entity)) return [];
   const name = words(entry.name) ?? friendlyName(entity);
   const state = formattedValue(context, entity, v.parse(valueSchema, entry));
-  const hasIcon = !isReading || entry.show_icon === true || entry.toggle === true;
-  const action = entry.toggle === true ? { action: 'toggle' } : entry.tap_action;
+  const isSwitch = isReading && entry.toggle === true;
+  const hasIcon = isReading ? isSwitch || entry.show_icon === true : entry.show_icon !== false;
+  const action = isSwitch ? { action: 'toggle' } : entry.tap_action;
   return [
     {
       ...(hasIcon && entitySymbol(context, entity, iconOf(context, entry, entity))),
-      value: !hasIcon || entry.show_state ? state : undefined,
+      value: (isReading ? !hasIcon : entry.show_state) ? state : undefined,
       name: entry.show_name === false ? undefined : name,
       control: spokenControl(context, action, { entityId: entity.entityId, name, state }),
     },

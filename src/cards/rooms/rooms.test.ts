@@ -86,3 +86,49 @@ test('minimalistic-area-card reads its sensors and toggles its devices, unless i
   expect(calls(area({}))).toMatchObject([{ service: 'turn_off' }]);
   expect(calls(area({ force_dialog: true }))).toEqual([]);
 });
+
+test.each([
+  [
+    'banner-card',
+    { heading: 'A', entities: [{ entity: 'sensor.heat', name: false, map_state: { 21: 'Warm' } }] },
+    ['A', 'Warm °C'],
+  ],
+  ['room-card', { title: 'A', entity: 'sensor.heat', format: 'precision1' }, ['A', '21.0 °C']],
+  ['room-card', { title: 'A', entity: 'sensor.heat', show_state: false }, ['A']],
+  [
+    'room-card',
+    {
+      title: 'A',
+      cards: ['on', 'off'].map((state) => ({
+        type: 'markdown',
+        content: state,
+        entity: 'light.lamp',
+        show_states: [state],
+      })),
+    },
+    ['A', 'on'],
+  ],
+  [
+    'minimalistic-area-card',
+    { entities: [{ entity: 'light.lamp', attribute: 'brightness', prefix: 'at', suffix: 'of 255' }] },
+    ['at 200 of 255'],
+  ],
+])('%s with %j shows %j', (type, config, texts) => {
+  expect(card(type, config).texts).toEqual(texts);
+});
+
+test.each([
+  ['room-card', { entities: [{ entity: 'light.lamp', toggle: true, tap_action: { action: 'none' } }] }],
+  ['minimalistic-area-card', { entities: [{ entity: 'light.lamp', attribute: 'brightness' }] }],
+])('%s with %j switches nothing', (type, config) => {
+  expect(card(type, config).drawn).toEqual(['native']);
+  expect(calls(card(type, config))).toEqual([]);
+});
+
+test.each([
+  ['banner-card', { heading: 'A', entities: [{ entity: 'light.lamp', map_state: { on: { image: true } } }] }],
+  ['room-card', { info_entities: [{ entity: 'sensor.heat', format: 'mega' }] }],
+  ['minimalistic-area-card', { title: 'A', camera_image: 'camera.door' }],
+])('%s with %j is a placeholder', (type, config) => {
+  expect(card(type, config).drawn).toEqual(['placeholder']);
+});

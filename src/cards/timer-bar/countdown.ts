@@ -7,11 +7,20 @@ import type { Subject } from '../controls/subject';
 import { flagField, listField, optional, rawField, textField } from '../fields';
 
 const sourceField = optional(
-  v.object({ fixed: rawField, entity: textField, attribute: textField, state: rawField, units: textField }),
+  v.object({
+    fixed: rawField,
+    entity: textField,
+    attribute: textField,
+    state: rawField,
+    script: textField,
+    units: textField,
+  }),
 );
 
 export const countdownSchema = v.object({
   active_state: listField(v.string()),
+  pause_state: listField(v.string()),
+  waiting_state: listField(v.string()),
   state: optional(v.object({ fixed: textField })),
   state_attribute: textField,
   guess_mode: flagField,
@@ -24,17 +33,21 @@ export const countdownSchema = v.object({
 type Config = v.InferOutput<typeof countdownSchema>;
 type TimeOption = 'duration' | 'remain_time' | 'start_time' | 'end_time';
 
-/** In seconds. */
+export type Mode = 'active' | 'pause' | 'waiting' | 'idle';
+
+/** Lengths are in seconds. Each time is absent where the entity does not tell it. */
 export interface Countdown {
-  remaining: number;
+  mode: Mode;
+  remaining?: number;
   duration?: number;
+  start?: number;
 }
 
 const ACTIVE_STATES = ['active', 'on', 'manual', 'program', 'once_program'];
 const UNIT_SECONDS = { seconds: 1, minutes: 60, hours: 3600 };
 
-/** Undefined unless the entity is running and tells when it will end. */
-export function countdownOf(subject: Subject, config: Config): Countdown | undefined {
+/** An entity is active only while it runs and tells when it will end. */
+export function countdownOf(subject: Subject, config: Config): Countdown {
   const { s, entity } = subject;
   const moment = (option: TimeOption): number | undefined => parseTime(valueOf(subject, config, option));
   const length = (option: TimeOption): number | undefined =>
@@ -50,18 +63,26 @@ export function countdownOf(subject: Subject, config: Config): Countdown | undef
 
   const state = config.state_attribute ? lookUp(entity.attributes, config.state_attribute) : entity.state;
   const isGuessed = config.guess_mode && (givenEnd ?? givenStart) !== undefined && start <= s.now;
-  const fixed = config.state?.fixed;
-  const isActive =
-    isGuessed ||
-    (fixed ? fixed === 'active' : (config.active_state ?? ACTIVE_STATES).includes(String(state)));
-  if (!isActive || !(remaining > 0)) return undefined;
-  return { remaining, duration: duration ?? (end === undefined ? undefined : (end - start) / 1000) };
+  const isIn = (states: string[], ...fixedAs: string[]): boolean =>
+    config.state?.fixed ? fixedAs.includes(config.state.fixed) : states.includes(String(state));
+  if (isIn(config.pause_state ?? ['paused'], 'pause', 'paused'))
+    return { mode: 'pause', remaining: secondsOf(entity.attributes.remaining, undefined) ?? reported };
+  if (isIn(config.waiting_state ?? ['waiting'], 'waiting')) return { mode: 'waiting', start: givenStart };
+  const isActive = isGuessed || isIn(config.active_state ?? ACTIVE_STATES, 'active');
+  if (!isActive || !(remaining > 0)) return { mode: 'idle' };
+  return {
+    mode: 'active',
+    remaining,
+    duration: duration ?? (end === undefined ? undefined : (end - start) / 1000),
+  };
 }
 
 /** Without a source in the config, it is the attribute of the option's name. */
 function valueOf({ s, entity }: Subject, config: Config, option: TimeOption): unknown {
   const source = config[option];
   if (source?.fixed !== undefined) return source.fixed;
+  // A running script names its delay as its last action.
+  if (source?.script) return /[\d:]+$/.exec(String(s.home.state(source.script)?.attributes.last_action))?.[0];
   const owner = source?.entity ? s.home.state(source.entity) : entity;
   if (!owner || (source && !source.attribute)) return owner?.state;
   return lookUp(owner.attributes, source?.attribute ?? option);

@@ -9,6 +9,9 @@ const entities = [
   testEntity('switch.hose', 'on', { start_time: inMinutes(-10), end_time: inMinutes(30) }),
   testEntity('switch.fan', 'on'),
   testEntity('switch.pump', 'off', { end_time: inMinutes(30) }),
+  testEntity('timer.egg', 'paused', { remaining: '0:04:00' }),
+  testEntity('sensor.lawn', 'waiting', { start_time: inMinutes(60) }),
+  testEntity('script.airing', 'on', { last_action: 'delay 0:20:00' }),
   testEntity('sensor.minutes_left', '75'),
 ];
 const bar = (config) => shown({ type: 'custom:timer-bar-card', ...config }, { entities });
@@ -21,18 +24,52 @@ test.each([
   [{ entity: 'switch.fan', duration: { fixed: '0:01:00' } }, 'On'],
   [{ entity: 'switch.hose', remain_time: { fixed: '0:05:00' } }, '30:00'],
   [{ entity: 'switch.pump', state: { fixed: 'active' } }, '30:00'],
-  [{ entity: 'switch.hose', state: { fixed: 'idle' } }, 'On'],
+  [{ entity: 'switch.hose', state: { fixed: 'idle' } }, 'Idle'],
   [{ entity: 'switch.pump' }, 'Off'],
   [{ entity: 'switch.pump', guess_mode: true }, '30:00'],
+  [{ entity: 'switch.fan', duration: { script: 'script.airing' } }, '15:00'],
+  [{ entity: 'timer.egg' }, 'Paused · 4:00'],
+  [{ entity: 'sensor.lawn' }, 'Waiting · 13:00'],
+  [{ entity: 'switch.pump', translations: { off: 'Resting' } }, 'Resting'],
+  [{ entity: 'switch.hose', format: 'h' }, '1'],
+  [{ entity: 'switch.hose', resolution: 'minutes' }, '30'],
+  [{ entity: 'switch.fan', duration: { fixed: '1:09:30' }, resolution: 'automatic' }, '1:05'],
 ])('%j shows %s', (config, time) => {
   expect(bar(config).texts.at(-1)).toBe(time);
 });
 
-test('the bar shows the time gone', () => {
-  const [track, fill] = nodesOf(bar({ entity: 'switch.hose' }).nodes, 'box').slice(-2);
-  expect(fill.width / track.width).toBeCloseTo(0.25);
+test.each([
+  [false, 0.25],
+  [true, 0.75],
+])('with invert: %s the bar is filled to %s', (invert, share) => {
+  const [track, fill] = nodesOf(bar({ entity: 'switch.hose', invert }).nodes, 'box').slice(-2);
+  expect(fill.width / track.width).toBeCloseTo(share);
 });
 
-test("a duration in a script's configuration is left to the server", () => {
-  expect(bar({ entity: 'switch.fan', duration: { script: 'script.airing' } }).drawn).toEqual(['placeholder']);
+test.each([
+  [
+    { entities: ['timer.egg', 'switch.pump', 'timer.tea'], filter: true },
+    ['tea', '2:00', 'egg', 'Paused · 4:00'],
+  ],
+  [{ entities: ['switch.pump'], filter: true }, []],
+  [{ entities: ['switch.pump'], filter: true, show_empty: 'None' }, ['None']],
+  [{ entities: ['timer.tea'], name: 'Timers', header_entity: 'switch.fan' }, ['fan', 'On', 'tea', '2:00']],
+  [{ entity: 'timer.tea', layout: 'hide_name' }, ['2:00']],
+])('%j lists %j', (config, texts) => {
+  expect(bar(config).texts).toEqual(texts);
+});
+
+test('a running timer has its active_icon', () => {
+  const iconOf = (entity) =>
+    nodesOf(bar({ entity, icon: 'mdi:water-outline', active_icon: 'mdi:water' }).nodes, 'icon')[0].name;
+  expect(['timer.tea', 'switch.pump'].map(iconOf)).toEqual(['water', 'water-outline']);
+});
+
+test.each([
+  { format: '%perc%' },
+  { modifications: [{ elapsed: '50%', format: 'm' }] },
+  { debug: true },
+  { entity: undefined },
+])('%j is left to the server', (config) => {
+  expect(bar({ entity: 'timer.tea', ...config }).drawn).toEqual(['placeholder']);
 });

@@ -1,19 +1,47 @@
 import { omit } from '@/libraries/es-toolkit';
-import type { CardKind } from '../card';
+import * as v from '@/libraries/valibot';
+import type { Card, CardContext, CardKind, RawConfig } from '../card';
+import { subjectOf } from '../controls/subject';
+import { adapt } from '../declared-options';
 import { entitiesCard, loneRowCard } from '../entities/entities';
 import { isRecord } from '../fields';
 import { withEntityKey } from '../parts/entity-list';
-import { placeholderCard } from '../placeholder/placeholder';
+import { LeftToServer } from '../placeholder/left-to-server';
+import { countdownOf, countdownSchema, type Mode } from './countdown';
+import { cardUpstream } from './upstream';
+
+const FILTERED_MODES: Mode[] = ['active', 'pause', 'waiting'];
+
+export const timerBarCard: CardKind = adapt(cardUpstream, resolve);
 
 /** The card's options are the defaults of its rows. */
-export const timerBarCard: CardKind = (config, context) => {
-  const listed = [config.entities].flat().map(withEntityKey).filter(isRecord);
+function resolve(config: RawConfig, context: CardContext): Card | null {
+  if (!config.entities) return loneRowCard(config, context);
   const shared = omit(config, ['entities', 'name']);
-  const rows = config.entities ? listed.map((own) => ({ ...shared, ...own })) : [config];
-  // A `script` source is the delay in a script's configuration, which only the card reads.
-  const readsScript = rows.some(({ duration }) => isRecord(duration) && duration.script);
-  if (readsScript || !rows.some(({ entity }) => entity)) return placeholderCard(config, context);
-  return config.entities
-    ? entitiesCard({ title: config.name, entities: rows }, context)
-    : loneRowCard(config, context);
-};
+  const all = [config.entities]
+    .flat()
+    .map(withEntityKey)
+    .filter(isRecord)
+    .map((own) => ({ ...shared, ...own }));
+  if (all.some(({ entity }) => !entity)) throw new LeftToServer();
+  const rows = config.filter && !context.ignoreConditions ? filtered(context, all) : all;
+  if (rows.length === 0) {
+    const entities = [{ type: 'section', label: config.show_empty }];
+    return config.show_empty ? entitiesCard({ title: config.name, entities }, context) : null;
+  }
+  const { header_entity: entity, header_secondary: secondary_info } = config;
+  return entitiesCard(
+    entity
+      ? { entities: [{ type: 'simple-entity', entity, secondary_info }, ...rows] }
+      : { title: config.name, entities: rows },
+    context,
+  );
+}
+
+function filtered(context: CardContext, rows: RawConfig[]): RawConfig[] {
+  const modes = rows.map((row) => {
+    const entity = context.home.state(String(row.entity));
+    return entity && countdownOf(subjectOf(context, entity), v.parse(countdownSchema, row)).mode;
+  });
+  return FILTERED_MODES.flatMap((mode) => rows.filter((_, at) => modes[at] === mode));
+}
