@@ -13,6 +13,7 @@ import {
 } from '../fields';
 import { AGGREGATES } from '../series/aggregate';
 import { thresholdsField } from '../series/custom-colors';
+import { knownTransform } from './transform';
 
 /** A group of options that may be left out. */
 function options<Shape extends v.ObjectEntries>(shape: Shape): v.Schema<v.InferOutput<v.Mapping<Shape>>> {
@@ -23,25 +24,49 @@ function options<Shape extends v.ObjectEntries>(shape: Shape): v.Schema<v.InferO
 const strict = <T>(schema: v.Schema<T>): v.Schema<T | undefined> =>
   v.optional(v.preprocess((value) => value ?? undefined, v.optional(schema)));
 
+/** A length of time. Where it is written in whole months or years, the calendar says how long it is. */
+export interface Duration {
+  ms: number;
+  months?: number;
+}
+
+function durationOf(words: string): { ms: number | null; months?: number } {
+  const [, count, unit] = /^\s*([+-]?\s*\d+)\s*(mo|mth|month|y|yr|year)s?\s*$/i.exec(words) ?? [];
+  const months = count && Number(count.replace(/\s/g, '')) * (/^y/i.test(unit ?? '') ? 12 : 1);
+  return { ms: parseDuration(words), months: months || undefined };
+}
+
 const FIFTY_YEARS = 50 * 366 * 24 * 3_600_000;
-const milliseconds = v.pipe(
-  v.mapped(v.string(), (words) => parseDuration(words)),
-  v.number(),
-  v.minValue(-FIFTY_YEARS),
-  v.maxValue(FIFTY_YEARS),
-);
-const shift = strict(milliseconds);
-const length = strict(v.pipe(milliseconds, v.minValue(1000)));
+const duration = (least: number): v.Schema<Duration | undefined> =>
+  strict(
+    v.pipe(
+      v.mapped(v.string(), durationOf),
+      v.custom<Duration>((value) => {
+        const { ms } = value as { ms: number | null };
+        return ms !== null && ms >= least && ms <= FIFTY_YEARS;
+      }),
+    ) as v.Schema<Duration>,
+  );
+const shift = duration(-FIFTY_YEARS);
+const length = duration(1000);
 const calendarUnit = strict(v.picklist(['minute', 'hour', 'day', 'week', 'isoWeek', 'month', 'year']));
 // YAML reads a bare `null` as no value, where the card wants the word.
 const filling = v.optional(
   v.preprocess((value) => (value === null ? 'null' : value), optional(v.picklist(['last', 'zero', 'null']))),
 );
 
+export const GROUP_FUNCTIONS = ['raw', ...AGGREGATES, 'increase', 'time_avg'] as const;
+
+const actions = options({ tap_action: rawField });
+const mappedState = v.object({ value: numberField, label: textField });
+
 const seriesOptions = v.object({
   entity: entityField,
   attribute: textField,
-  name: textField,
+  name: rawField,
+  fade: flagField,
+  state_map: optional(v.record(v.string(), mappedState)),
+  header_actions: actions,
   stack_group: textField,
   color: rawField,
   opacity: numberField,
@@ -54,10 +79,11 @@ const seriesOptions = v.object({
   float_precision: numberField,
   fill_raw: filling,
   group_by: options({
-    func: strict(v.picklist(['raw', ...AGGREGATES])),
+    func: strict(v.picklist(GROUP_FUNCTIONS)),
     duration: length,
     fill: filling,
     start_with_last: flagField,
+    align: textField,
   }),
   invert: flagField,
   transform: rawField,
@@ -76,7 +102,9 @@ const seriesOptions = v.object({
   color_threshold: thresholdsField,
   yaxis_id: textField,
   show: options({
-    legend_value: flagField,
+    legend_value: rawField,
+    unit: rawField,
+    datalabels: flagField,
     in_legend: flagField,
     as_duration: textField,
     in_header: rawField,
@@ -134,25 +162,25 @@ export const apexSchema = v.object({
   graph_span: length,
   span: options({ start: calendarUnit, end: calendarUnit, offset: shift }),
   hours_12: flagField,
+  locale: textField,
   stacked: flagField,
-  layout: textField,
+  layout: v.mapped(textField, (name) => name ?? 'modern'),
   header: options({
     show: flagField,
     title: textField,
     show_states: flagField,
     colorize_states: flagField,
     standard_format: flagField,
+    show_dots: flagField,
+    disable_actions: flagField,
+    title_actions: actions,
   }),
   now: options({ show: flagField, color: rawField, label: textField }),
   yaxis: listField(axis),
-  experimental: options({ color_threshold: flagField }),
   apex_config: options({
-    series: rawField,
     chart: options({
-      type: textField,
       height: pixels,
       stacked: flagField,
-      stackType: textField,
       sparkline: decoration({ enabled: flagField }),
     }),
     legend: decoration({ show: flagField, showForSingleSeries: flagField }),
@@ -173,7 +201,7 @@ export const apexSchema = v.object({
         v.object({ y: v.number(), y2: rawField, yAxisIndex: numberField, borderColor: rawField }),
       ),
     }),
-    xaxis: options({ min: rawField, max: rawField }),
+    dataLabels: decoration({ enabled: flagField, enabledOnSeries: listField(v.number()) }),
     yaxis: listField(axis),
   }),
 });
@@ -184,16 +212,17 @@ export type ApexSeries = v.InferOutput<typeof seriesOptions>;
 export const isRound = ({ chart_type: type }: ApexConfig): boolean =>
   type === 'pie' || type === 'donut' || type === 'radialBar';
 
-/** Whether JavaScript, or a setting of ApexCharts' own, decides what the chart's data is. */
-export function changesData({ series: all, header, apex_config: apex }: ApexConfig): boolean {
-  const { type = 'line', stackType } = apex.chart ?? {};
-  const isShown = ({ show }: ApexSeries): boolean =>
-    (show.in_chart !== false && !show.hidden_by_default) ||
-    Boolean(header.show && header.show_states && show.in_header !== false);
-  return (
-    all.some((each) => (each.transform || each.data_generator) && isShown(each)) ||
-    Boolean(apex.series ?? apex.xaxis?.min ?? apex.xaxis?.max) ||
-    stackType === '100%' ||
-    !['line', 'area', 'bar', 'scatter', 'pie', 'donut', 'radialBar'].includes(type)
+export const showsStates = ({ header }: ApexConfig): boolean =>
+  header.show !== false && header.show_states !== false;
+
+export const isCharted = ({ show }: ApexSeries): boolean =>
+  show.in_chart !== false && !show.hidden_by_default;
+
+/** Whether JavaScript works out the data of a series that is shown. */
+export function isScripted(config: ApexConfig): boolean {
+  const isShown = (each: ApexSeries): boolean =>
+    isCharted(each) || (showsStates(config) && each.show.in_header !== false);
+  return config.series.some(
+    (each) => ((each.transform && !knownTransform(each.transform)) || each.data_generator) && isShown(each),
   );
 }

@@ -60,7 +60,12 @@ test('`entities` is another name for `series`', () => {
 });
 
 test("a radial chart's legend tells each share, as its ring does", () => {
-  const config = { chart_type: 'radialBar', series: [84, 168].map((max) => ({ entity: 'sensor.a', max })) };
+  const config = {
+    chart_type: 'radialBar',
+    layout: 'classic',
+    header: { show: false },
+    series: [84, 168].map((max) => ({ entity: 'sensor.a', max })),
+  };
   expect(textsOf(drawCard(apexchartsCard(config, seriesContext({ entities }, {})), 364))).toEqual([
     'A',
     '50%',

@@ -2,22 +2,22 @@ import merge from 'es-toolkit/compat/merge';
 import { lookUp } from '@/entities/lookup';
 import type { RawConfig } from '../card';
 import { isRecord } from '../fields';
+import { LeftToServer } from '../placeholder/left-to-server';
 
-/** The config with its `config_templates` and `all_series_config` worked in. Undefined if a template is missing or circular. */
-export function expanded(config: RawConfig, dashboard: RawConfig): RawConfig | undefined {
+/** The config with its `config_templates` and `all_series_config` worked in. */
+export function expanded(config: RawConfig, dashboard: RawConfig): RawConfig {
   const templates = isRecord(dashboard.apexcharts_card_templates) ? dashboard.apexcharts_card_templates : {};
   const whole = inherited(config.entities ? { ...config, series: config.entities } : config, templates, []);
-  if (!whole || !Array.isArray(whole.series)) return whole;
-  return { ...whole, series: whole.series.map((series) => merge({}, whole.all_series_config, series)) };
+  const { all_series_config: all, series, ...rest } = whole;
+  return Array.isArray(series) ? { ...rest, series: series.map((each) => merge({}, all, each)) } : whole;
 }
 
-function inherited(config: RawConfig, templates: RawConfig, trail: string[]): RawConfig | undefined {
+function inherited(config: RawConfig, templates: RawConfig, trail: string[]): RawConfig {
   const parents = [config.config_templates ?? []].flat().map((each) => {
     const name = String(each);
     const template = lookUp(templates, name);
-    return isRecord(template) && !trail.includes(name)
-      ? inherited(template, templates, [...trail, name])
-      : undefined;
+    if (!isRecord(template) || trail.includes(name)) throw new LeftToServer();
+    return inherited(template, templates, [...trail, name]);
   });
-  return parents.includes(undefined) ? undefined : (merge({}, ...parents, config) as RawConfig);
+  return merge({}, ...parents, config) as RawConfig;
 }

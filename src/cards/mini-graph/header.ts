@@ -1,19 +1,17 @@
 import { entityIcon } from '@/entities/icon';
-import { entityName } from '@/entities/name';
 import { paletteColor } from '@/entities/palette';
 import { formatDate, formatTime } from '@/i18n/format';
 import { icon } from '@/scene/icon';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
-import { HOUR } from '@/snapshot/resources/series/range';
 import type { CardContext } from '../card';
 import { layered, padded, placed, stacked, wrapped, type Block } from '../parts/block';
 import { serverPicture } from '../parts/picture';
-import { aggregated } from '../series/aggregate';
+import { cssColor } from '../series/custom-colors';
 import { figure } from '../series/figure';
 import type { MiniGraphConfig } from './config';
-import { edgesAt, valueText, type Track } from './tracks';
+import { NO_VALUE, overall, type Track } from './tracks';
 
 const PADDING = 16;
 const ICON = 22;
@@ -52,14 +50,14 @@ function titleRow(
 ): Block | undefined {
   const { theme } = context;
   const { show } = config;
-  const { entity, name, color } = track;
+  const { name, color } = track;
   const iconRoom = show.icon === false || hasIconAtState(config) ? 0 : ICON + 8;
   if (show.name === false && !iconRoom) return undefined;
   const iconFirst = config.align_icon === 'left';
   const height = Math.max(ICON + 2, config.font_size_header * 1.5);
   const title = text(
     rect(iconFirst ? iconRoom : 0, 0, Math.max(1, width - iconRoom), height),
-    config.name ? entityName(context, entity, config.name) : name,
+    config.name || name,
     {
       size: config.font_size_header * 1.1,
       weight: 500,
@@ -82,7 +80,10 @@ function symbol(
 ): SceneNode[] {
   const picture =
     config.icon_image && serverPicture(context, config.icon_image, centred(area, ICON), { fit: 'contain' });
-  const ink = config.show.icon_adaptive_color ? color : (paletteColor(context.theme, 'state-icon') ?? color);
+  const plain = config.show.icon_adaptive_color
+    ? color
+    : (paletteColor(context.theme, 'state-icon') ?? color);
+  const ink = cssColor(context.theme, config.icon_color) ?? plain;
   return picture || [icon(area, entityIcon(context, entity, config.icon), ink, ICON)];
 }
 
@@ -119,12 +120,11 @@ function states(
   if (config.show.state === false) return undefined;
   const shown = tracks.filter(({ entry }, at) => at === 0 || entry.show_state);
   const size = Math.min(tight ? 24 : 64, Math.max(14, (32 * config.font_size) / 100));
-  const [first, ...others] = shown.map(({ state, unit, color, entry }, at) => {
+  const [first, ...others] = shown.map(({ state, color, entry }, at) => {
     const block = figure(
       theme,
       {
-        value: state.text,
-        unit: state.hasUnit ? unit : undefined,
+        ...state,
         color: entry.state_adaptive_color ? color : undefined,
         size: at === 0 ? size : Math.max(13, size / 2),
       },
@@ -152,20 +152,16 @@ function states(
 function extremesRow(
   context: CardContext,
   config: MiniGraphConfig,
-  { samples, until, unit }: Track,
+  track: Track,
   width: number,
 ): Block | undefined {
   const { extrema, average } = config.show;
   const kinds = (['min', 'avg', 'max'] as const).filter((kind) => (kind === 'avg' ? average : extrema));
-  if (kinds.length === 0) return undefined;
-  // A graph by date or hour ends with the present one, and reaches back from there.
-  const isGrouped = config.group_by === 'date' || config.group_by === 'hour';
-  const end = (isGrouped && edgesAt(config, until, context.locale.timeZone).at(-1)) || until;
-  const start = Math.min(until, end - config.hours_to_show * HOUR);
-  const edges = [start, until + 1];
+  if (kinds.length === 0 || !track.resource) return undefined;
+  const { samples, start, until } = track;
   const figures = kinds.map((aggregate) => {
-    const value = aggregated(samples, { aggregate, edges, until, fill: 'null' })[0]?.value ?? null;
-    const words = value === null ? { value: '–' } : { value: valueText(context, config, value), unit };
+    const value = overall(track, aggregate);
+    const { unit, ...words } = value === null ? NO_VALUE : track.measured(value);
     const reached = samples.find(
       (each, at) => each.value === value && (samples[at + 1]?.time ?? until) >= start,
     );
@@ -175,7 +171,11 @@ function extremesRow(
     const caption = hasTime
       ? `${label} · ${momentText(context, config, Math.max(start, reached.time))}`
       : label;
-    return figure(context.theme, { ...words, size: 14, caption }, room);
+    return figure(
+      context.theme,
+      { ...words, unit: config.show.info_hide_unit ? undefined : unit, size: 14, caption },
+      room,
+    );
   });
   const spare = width - figures.reduce((total, each) => total + each.width, 0);
   return wrapped(figures, width, { gap: spare / Math.max(1, kinds.length - 1) });
@@ -189,5 +189,5 @@ function momentText(
 ): string {
   return hours_to_show > 24
     ? formatDate(locale, time, { day: 'numeric', month: 'short' })
-    : formatTime(hour24 ? { ...locale, hour12: false } : locale, time);
+    : formatTime(hour24 === undefined ? locale : { ...locale, hour12: !hour24 }, time);
 }

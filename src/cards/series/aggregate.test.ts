@@ -1,6 +1,7 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { HOUR } from '@/snapshot/resources/series/range';
-import { aggregated, dayEdges, type Grouping } from './aggregate';
+import { LeftToServer } from '../placeholder/left-to-server';
+import { AGGREGATES, aggregated, evenEdges, type Grouping } from './aggregate';
 import { axisBounds } from './bounds';
 import { bucketPoints } from './bucket-points';
 
@@ -22,7 +23,19 @@ const valuesOf = (grouping: Partial<Grouping>) =>
   }).map(({ value }) => value);
 
 test.each(
-  Object.entries({ avg: 5, median: 4, min: 1, max: 10, first: 4, last: 1, sum: 15, delta: 9, diff: -3 }),
+  Object.entries({
+    avg: 5,
+    median: 4,
+    min: 1,
+    max: 10,
+    first: 4,
+    last: 1,
+    sum: 15,
+    delta: 9,
+    diff: -3,
+    increase: 7,
+    time_avg: 3.4,
+  }),
 )('%s of a bucket, with the state in force at the start', (aggregate, value) =>
   expect(valuesOf({ aggregate } as Grouping)[0]).toBe(value),
 );
@@ -42,10 +55,31 @@ test('dropped numbers count in a mean', () => {
   expect(aggregated(thinned, { aggregate: 'avg', edges: [0, 9], until: 9, fill: 'null' })[0]?.value).toBe(3);
 });
 
-test('a day on which the clocks change is one bucket', () => {
-  const end = Date.parse('2026-10-25T23:00Z');
-  const edges = dayEdges({ start: end - 48 * HOUR, end }, 1, 'Europe/Berlin');
-  expect(edges.map((edge) => (end - edge) / HOUR)).toEqual([49, 25, 0]);
+test('a bucket that ends in a gap has no last value', () => {
+  expect(valuesOf({ aggregate: 'last', edges: [10, 40] })).toEqual([null]);
+});
+
+test('a difference starts from the last number before a gap, and an empty bucket is filled as asked', () => {
+  const grouping = { aggregate: 'diff', startWithLast: true, fill: 'null' } as const;
+  expect(valuesOf(grouping)).toEqual([-3, 6, null, 0, null, -4]);
+});
+
+test('no function makes a number of a time in which there was none', () => {
+  const times = fc.uniqueArray(fc.integer({ min: -20, max: 90 }));
+  const aggregates = fc.constantFrom(...AGGREGATES, 'increase', 'time_avg');
+  fc.assert(
+    fc.property(times, aggregates, fc.boolean(), (all, aggregate, startWithLast) => {
+      const gaps = all.sort((a, b) => a - b).map((time) => ({ time, value: null }));
+      const grouping = { aggregate, startWithLast, edges: [0, 30, 60], until: 60, fill: 'last' } as const;
+      expect(aggregated(gaps, grouping).map(({ value }) => value)).toEqual([null, null]);
+    }),
+    { seed: 14 },
+  );
+});
+
+test('too many buckets are widened for a mean, but never for a sum', () => {
+  expect(evenEdges({ start: 0, end: 6000 }, 1, ['avg'])).toHaveLength(3001);
+  expect(() => evenEdges({ start: 0, end: 6000 }, 1, ['avg', 'sum'])).toThrow(LeftToServer);
 });
 
 test('a line through buckets breaks at a missing one, and ends at the fetch', () => {

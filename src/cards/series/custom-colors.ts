@@ -21,8 +21,12 @@ export function cssColor(theme: Theme, config: unknown): Color | undefined {
 }
 
 /** A line's colour, shaded if the card would hide it. One that is see-through is meant to be faint. */
-export function lineColor(theme: Theme, config: unknown): Color | undefined {
-  const color = cssColor(theme, config);
+export function lineColor(
+  theme: Theme,
+  config: unknown,
+  read: typeof cssColor = cssColor,
+): Color | undefined {
+  const color = read(theme, config);
   return color && inEachMode([color], (hex) => (hex.length === 7 ? visibleColor(theme, hex) : hex));
 }
 
@@ -37,7 +41,7 @@ export const thresholdsField = listField(stop);
 export function thresholdsOf(
   theme: Theme,
   config: v.InferOutput<typeof thresholdsField> = [],
-  { blend, fallback }: { blend: boolean; fallback: Color },
+  { blend, fallback, read }: { blend: boolean; fallback: Color; read?: typeof cssColor },
 ): Thresholds | undefined {
   const valued = config.flatMap(({ value }, at) => (value === undefined ? [] : { value, at }));
   const stops = config.flatMap(({ value, color }, at) => {
@@ -50,7 +54,7 @@ export function thresholdsOf(
       after &&
       before.value + ((after.value - before.value) * (at - before.at)) / (after.at - before.at);
     const level = value ?? between;
-    return level === undefined ? [] : { value: level, color: lineColor(theme, color) ?? fallback };
+    return level === undefined ? [] : { value: level, color: lineColor(theme, color, read) ?? fallback };
   });
   return stops.length > 0 ? { stops: stops.sort((one, other) => one.value - other.value), blend } : undefined;
 }

@@ -1,6 +1,6 @@
 import { textWidth } from '@/scene/measure';
 import type { Color } from '@/scene/nodes';
-import { group, rect } from '@/scene/shapes';
+import { box, group, rect } from '@/scene/shapes';
 import { text, type TextStyle } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 import type { Block } from '../parts/block';
@@ -12,9 +12,12 @@ export interface Figure {
   color?: Color;
   size: number;
   caption?: string;
+  /** Before the caption. */
+  dot?: Color;
 }
 
 const CAPTION_LINE = 15;
+const DOT = 7;
 
 /** A large value with its unit on the same baseline, and a caption below. */
 export function figure(theme: Theme, parts: Figure, mostWidth: number): Block {
@@ -25,7 +28,11 @@ export function figure(theme: Theme, parts: Figure, mostWidth: number): Block {
   const captionStyle: TextStyle = { size: 11, color: theme.secondaryText };
   const unitWidth = unit ? Math.min(mostWidth / 2, textWidth(unit, unitStyle) + 4) : 0;
   const valueWidth = Math.min(mostWidth - unitWidth, textWidth(value, valueStyle) + 1);
-  const width = Math.min(mostWidth, Math.max(valueWidth + unitWidth, textWidth(caption, captionStyle) + 1));
+  const indent = parts.dot && caption ? DOT + 4 : 0;
+  const width = Math.min(
+    mostWidth,
+    Math.max(valueWidth + unitWidth, indent + textWidth(caption, captionStyle) + 1),
+  );
   const line = size * 1.25;
   // Roboto's baseline lies about a third of its size below the middle of a line.
   const drop = (size - unitStyle.size) * 0.34;
@@ -35,7 +42,10 @@ export function figure(theme: Theme, parts: Figure, mostWidth: number): Block {
   ];
   const nodes = [
     group(rect(0, 0, valueWidth + unitWidth, line), quantity, { leftToRight: true }),
-    ...(caption ? [text(rect(0, line, width, CAPTION_LINE), caption, captionStyle)] : []),
+    ...(indent
+      ? [box(rect(0, line + (CAPTION_LINE - DOT) / 2, DOT, DOT), { fill: parts.dot, radius: DOT / 2 })]
+      : []),
+    ...(caption ? [text(rect(indent, line, width - indent, CAPTION_LINE), caption, captionStyle)] : []),
   ];
   return { width, height: line + (caption ? CAPTION_LINE : 0), nodes };
 }

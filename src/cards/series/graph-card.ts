@@ -99,8 +99,8 @@ export function graphCard(context: CardContext, parts: GraphCardParts): Card {
     const radius = context.theme.cardRadius;
     return [
       cardSurface(size, context.theme),
-      group(whole(size), content, { clip: radius }),
       ...controlArea(whole(size), body, radius),
+      group(whole(size), content, { clip: radius }),
     ];
   }
 

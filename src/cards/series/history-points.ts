@@ -17,12 +17,12 @@ export function historySamples(
 ): Sample[] {
   const { times, thinned } = history;
   const column = attribute === undefined ? history.states : (history.attributes[attribute] ?? []);
-  return times.map((time, at) => ({
-    time,
-    value: toNumber(column[at]),
-    droppedCount: thinned?.counts[at],
-    droppedSum: thinned?.sums[at],
-  }));
+  return times.map((time, at) => {
+    const count = thinned?.counts[at] ?? 0;
+    const mean = count > 0 ? toNumber((thinned?.sums[at] ?? 0) / count) : null;
+    const value = toNumber(column[at]);
+    return mean === null ? { time, value } : { time, value, droppedCount: count, droppedSum: mean * count };
+  });
 }
 
 /** Carries the last value on to a moment, which is never later than the series was fetched. */

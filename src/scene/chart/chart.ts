@@ -19,6 +19,12 @@ export interface Reading extends Point {
   value: number;
 }
 
+/** Words beside a place in the plot. */
+export interface Label extends Reading {
+  text: string;
+  below: boolean;
+}
+
 export interface Bar extends TimeSpan {
   value: number;
 }
@@ -39,8 +45,8 @@ interface SeriesBase {
   axis?: number;
   /** Series of one kind and one stack pile up, positive values upwards and negative ones downwards. */
   stack?: string;
-  /** Labels the lowest or highest value in the chart. */
-  extremes?: { show: ('min' | 'max')[]; text(value: number): string };
+  /** One that would lie on an earlier one is left out. */
+  labels?: Label[];
 }
 
 export interface LineSeries extends SeriesBase {

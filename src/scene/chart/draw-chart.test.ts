@@ -200,8 +200,9 @@ test('any data at any size gives finite paths, and labels that are whole, distin
   );
 });
 
-test('of two labelled extremes in one place only the first is drawn', () => {
-  const peak = (label: string) => line([1, 9, 1], { extremes: { show: ['max'], text: () => label } });
+test('of two labels in one place only the first is drawn', () => {
+  const peak = (label: string) =>
+    line([1, 9, 1], { labels: [{ time: 0, value: 9, text: label, below: false }] });
   const texts = textsOf(draw([peak('first'), peak('second')]));
   expect([texts.includes('first'), texts.includes('second')]).toEqual([true, false]);
 });

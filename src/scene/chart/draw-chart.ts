@@ -1,4 +1,3 @@
-import { greatest, least } from '@/libraries/d3-array';
 import { HOUR } from '@/snapshot/resources/series/range';
 import { overlaps } from '../areas';
 import { faded } from '../color';
@@ -7,7 +6,7 @@ import { group, inset, vector, whole } from '../shapes';
 import { paragraph } from '../text';
 import { barPaths } from './bar-paths';
 import type { Chart, ChartStyle, Position, Series } from './chart';
-import { layersOf, readingsOf, type Layers } from './layers';
+import { layersOf, type Layers } from './layers';
 import { linePaths, tenths, type Projection } from './line-paths';
 import { pill, PILL_HEIGHT } from './pill';
 import { plotFrame, type PlotFrame } from './plot-frame';
@@ -48,7 +47,7 @@ function chartNodes(size: Size, chart: Chart, style: ChartStyle): SceneNode[] {
     vector(inset(plot, 0, -bleed), paths),
     ...frame.axes.flatMap((axis) => (axis ? valueLabels(axis, frame, style) : [])),
     ...timeLabels(ticks, x, plot, size.width, theme),
-    ...extremeLabels(layers, frame, x, style),
+    ...seriesLabels(layers, frame, x, style),
     ...markerLabel(chart, plot, x, style),
   ];
 }
@@ -129,7 +128,7 @@ function markerLabel(chart: Chart, plot: Rect, x: Position, { theme }: ChartStyl
   return marker?.label ? pill(marker.label, plot.x + x(marker.time), plot.y, plot, theme, marker.color) : [];
 }
 
-function extremeLabels(
+function seriesLabels(
   layers: Layers,
   { plot, axes }: PlotFrame,
   x: Position,
@@ -137,14 +136,12 @@ function extremeLabels(
 ): SceneNode[] {
   const taken: Rect[] = [];
   return [...layers.lines, ...layers.bars].flatMap((layer) => {
-    const { extremes, axis = 0, color } = layer.series;
+    const { labels = [], axis = 0, color } = layer.series;
     const y = axes[axis]?.scale.y;
-    if (!extremes || !y) return [];
-    return extremes.show.flatMap((which) => {
-      const point = (which === 'min' ? least : greatest)(readingsOf(layer), ({ value }) => value);
-      if (!point) return [];
-      const beside = plot.y + y(point.value) + (which === 'min' ? 0.75 : -0.75) * PILL_HEIGHT;
-      const nodes = pill(extremes.text(point.value), plot.x + x(point.time), beside, plot, theme, color);
+    if (!y) return [];
+    return labels.flatMap(({ time, value, text, below }) => {
+      const beside = plot.y + y(value) + (below ? 0.75 : -0.75) * PILL_HEIGHT;
+      const nodes = pill(text, plot.x + x(time), beside, plot, theme, color);
       if (nodes.some((node) => taken.some((other) => overlaps(node, other)))) return [];
       taken.push(...nodes);
       return nodes;
