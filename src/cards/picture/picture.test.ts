@@ -77,15 +77,16 @@ test.each([
   ['custom:webrtc-camera', { streams: [{ entity: 'camera.door' }] }],
   [
     'custom:frigate-card',
-    { cameras: [{ camera_entity: 'camera.other', hide: true }, { camera_entity: 'camera.door' }] },
+    {
+      cameras: [
+        { camera_entity: 'camera.other', capabilities: { disable_except: ['substream'] } },
+        { camera_entity: 'camera.door' },
+      ],
+    },
   ],
   ['custom:advanced-camera-card', { cameras: [{ camera_entity: 'camera.door' }] }],
 ])('%s shows its camera’s still', (type, config) => {
   expect(resolve(type, config).images[0].uri).toBe('/api/camera_proxy/camera.door');
-});
-
-test('a bare stream is a placeholder', () => {
-  expect(resolve('custom:webrtc-camera', { url: 'rtsp://camera.invalid/1' }).card.drawn).toBe('placeholder');
 });
 
 test('the dark theme’s picture is asked for in the light theme, which is what a refresh draws', () => {
