@@ -32,7 +32,8 @@ export function attributeUnit(s: Surroundings, entity: EntityState, attribute: s
   const isTemperature = (isWeather ? WEATHER_TEMPERATURE : TEMPERATURE).test(attribute);
   // A weather entity names its own units, in attributes such as `pressure_unit`.
   const measure = isTemperature ? 'temperature' : attribute === 'wind_gust_speed' ? 'wind_speed' : attribute;
-  const ownUnit = isWeather && textAttribute(entity, `${measure}_unit`);
+  const ownUnit =
+    isWeather && (textAttribute(entity, `${attribute}_unit`) ?? textAttribute(entity, `${measure}_unit`));
   if (ownUnit) return ownUnit;
   if (isTemperature) return s.home.read(serverConfig)?.temperatureUnit ?? '°';
   return lookUp(UNITS, domain)?.find(([pattern]) => pattern.test(attribute))?.[1];

@@ -100,15 +100,20 @@ export const temperatureForecastFeature: FeatureKind = forecastFeature(
 export const precipitationForecastFeature: FeatureKind = forecastFeature(
   (items, cells, config, { context, entity }) => {
     const isChance = config.precipitation_type === 'probability';
-    const values = items.map((item) => (isChance ? item.precipitation_probability : item.precipitation) ?? 0);
+    const values = items.map((item) => (isChance ? item.precipitation_probability : item.precipitation));
     // Without a floor to the scale, a drizzle would fill it.
     const full = isChance
       ? 100
-      : Math.max(max(values) ?? 0, entity.attributes.precipitation_unit === 'in' ? 0.1 : 2.5);
+      : Math.max(
+          max(values, (value) => value) ?? 0,
+          entity.attributes.precipitation_unit === 'in' ? 0.1 : 2.5,
+        );
     const color =
       namedColor(context.theme, config.color) ?? namedColor(context.theme, 'blue') ?? context.theme.primary;
-    return cells.map((cell, at) => {
-      const share = Math.min(1, (values[at] ?? 0) / full);
+    return cells.flatMap((cell, at) => {
+      const value = values[at];
+      if (value === undefined) return [];
+      const share = Math.min(1, value / full);
       const height = Math.max(2, share * cell.height);
       return mark(cell, cell.height - height, height, faded(color, share > 0 ? 0.6 : 0.2));
     });

@@ -11,13 +11,19 @@ import { weatherIcon } from './icons';
 import { noForecast, type Block } from './layout';
 import type { Slot } from './outlook';
 
+export interface Caption {
+  color: Color;
+  /** `covered` runs from the slot up to the next that has a label, and `previous` had the last one. */
+  textOf(slot: Slot, covered: Slot[], previous: Slot | undefined): string;
+}
+
 export interface ConditionBar {
   slots: Slot[];
   /** Undefined leaves the bar out. */
   colorOf?: (condition: string) => Color;
   preferIcons?: boolean;
   /** Lines under the bar, for every `spacing`-th slot, or fewer where they would collide. */
-  captions: { color: Color; textOf: (slot: Slot) => string }[];
+  captions: Caption[];
   spacing: number;
 }
 
@@ -55,18 +61,26 @@ export function barBlock(context: CardContext, entity: EntityState, bar: Conditi
         ? run(rect(at * pitch, 0, length * pitch, BAR_HEIGHT), slot, colorOf(slot.condition ?? ''))
         : [];
     });
+    const textAt = ({ textOf }: Caption, slot: Slot, at: number, every: number): string =>
+      textOf(slot, slots.slice(at, at + every), slots[at - every]);
+    const spacing = Math.max(1, Math.round(bar.spacing));
     const widest = Math.max(
       0,
-      ...captions.flatMap(({ textOf }) => slots.map((slot) => textWidth(textOf(slot), FONT))),
+      ...captions.flatMap((caption) =>
+        slots.map((slot, at) => textWidth(textAt(caption, slot, at, spacing), FONT)),
+      ),
     );
-    const step = Math.max(1, Math.round(bar.spacing), Math.ceil((widest + 10) / pitch));
-    const labels = slots.flatMap((slot, at) =>
-      at % step === 0 && at * pitch + widest <= area.width
-        ? captions.map(({ color, textOf }, row) =>
-            text(rect(at * pitch, captionTop + row * LINE, widest, LINE), textOf(slot), { ...FONT, color }),
-          )
-        : [],
-    );
+    const step = Math.max(spacing, Math.ceil((widest + 10) / pitch));
+    const labels = slots.flatMap((slot, at) => {
+      const room = Math.min(step * pitch - 4, area.width - at * pitch);
+      if (at % step !== 0 || room < widest) return [];
+      return captions.map((caption, row) =>
+        text(rect(at * pitch, captionTop + row * LINE, room, LINE), textAt(caption, slot, at, step), {
+          ...FONT,
+          color: caption.color,
+        }),
+      );
+    });
     return [group(area, [group({ ...whole(area), height: BAR_HEIGHT }, runs, { clip: 10 }), ...labels])];
   }
   return { height: Math.max(LINE, captionTop + LINE * captions.length), draw };

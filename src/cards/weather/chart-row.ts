@@ -36,11 +36,17 @@ export function chartRow({ locale, theme }: CardContext, look: ChartLook): Colum
     });
 
     function series(key: 'temperature' | 'templow', color: Color, labelOffset: number): SceneNode[] {
-      const points = slots.flatMap(({ [key]: value }, at) =>
-        value === undefined ? [] : { value, x: (at + 0.5) * pitch, y: y(value) },
-      );
-      const d = line().curve(curveMonotoneX)(points.map((point) => [point.x, point.y]));
+      const points = slots.map(({ [key]: value }, at) => ({
+        value,
+        x: (at + 0.5) * pitch,
+        y: y(value ?? 0),
+      }));
+      const path = line()
+        .curve(curveMonotoneX)
+        .defined((_, at) => points[at]?.value !== undefined);
+      const d = path(points.map((point) => [point.x, point.y]));
       const marks = points.flatMap((point) => {
+        if (point.value === undefined) return [];
         const middle = rect(area.x + point.x, area.y + point.y, 0, 0);
         const label = centred({ ...middle, y: middle.y + labelOffset }, pitch, LABEL);
         const style = { size: 12, minSize: 10, weight: 500, color: theme.text, align: 'center' } as const;

@@ -1,5 +1,6 @@
 import { attributeName, attributeText } from '@/entities/attribute-text';
 import { attributeUnit } from '@/entities/attribute-unit';
+import { hasNoValue } from '@/entities/domains';
 import { lookUp } from '@/entities/lookup';
 import { isNumeric, numberText, quantity, type Quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
@@ -8,7 +9,7 @@ import { numberAttribute, textAttribute, type EntityState } from '@/home-assista
 import { formatTime } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
 import type { CardContext } from '../card';
-import { dayOf, temperaturesOf, type Slot } from './outlook';
+import { dayOf, extremesOf, type Slot } from './outlook';
 import { COMPASS_POINTS, nearestPoint } from './compass-points';
 
 /** One small reading, such as the humidity. */
@@ -18,6 +19,8 @@ export interface Fact {
   name?: string;
   text: string;
 }
+
+export const MISSING = '—';
 
 const ICONS: Record<string, string> = {
   apparent_temperature: 'thermometer',
@@ -39,7 +42,7 @@ const roundedIf = (isRounded: boolean | undefined, value: number): number =>
   isRounded ? Math.round(value) + 0 : value;
 
 export function degrees(locale: Locale, value: number | undefined, isRounded?: boolean): string {
-  return value === undefined ? '—' : `${numberText(locale, roundedIf(isRounded, value))}°`;
+  return value === undefined ? MISSING : `${numberText(locale, roundedIf(isRounded, value))}°`;
 }
 
 export function currentTemperature(
@@ -53,7 +56,7 @@ export function currentTemperature(
   return quantity(context.locale, numberText(context.locale, roundedIf(isRounded, value)), unit);
 }
 
-/** The weather entity with some attributes taken from sensors, each in the sensor's own unit. */
+/** The weather entity with some attributes taken from sensors, each in the sensor's own unit, or missing with it. */
 export function withSensors(
   context: CardContext,
   entity: EntityState,
@@ -62,8 +65,9 @@ export function withSensors(
   const attributes = { ...entity.attributes };
   for (const [attribute, sensorId] of Object.entries(sensors)) {
     const sensor = sensorId ? readEntity(context, sensorId) : undefined;
-    if (!sensor || !isNumeric(sensor.state)) continue;
-    attributes[attribute] = Number(sensor.state);
+    if (!sensor) continue;
+    const words = hasNoValue(sensor.state) ? undefined : sensor.state;
+    attributes[attribute] = isNumeric(sensor.state) ? Number(sensor.state) : words;
     const unit = textAttribute(sensor, 'unit_of_measurement');
     if (unit) attributes[`${attribute}_unit`] = unit;
   }
@@ -92,7 +96,7 @@ export function attributeFact(
   return [{ icon, text }];
 }
 
-function compassPoint({ t }: Locale, bearing: unknown): string | undefined {
+export function compassPoint({ t }: Locale, bearing: unknown): string | undefined {
   if (bearing == null) return undefined;
   const written = String(bearing);
   const point = isNumeric(written)
@@ -101,19 +105,18 @@ function compassPoint({ t }: Locale, bearing: unknown): string | undefined {
   return point ? t(`picture.weather.compass.${point}`) : written;
 }
 
-/** Today's high and low, as far as these slots tell. */
-export function extremesFact(
-  context: CardContext,
-  entity: EntityState,
-  slots: Slot[],
-  isRounded?: boolean,
-): Fact[] {
+/** Today's high and low, as far as these slots tell. As in the frontend, a slot counts only with a temperature. */
+function extremesFact(context: CardContext, entity: EntityState, slots: Slot[], isRounded?: boolean): Fact[] {
   const today = dayOf(context.locale, context.now);
-  const all = temperaturesOf(slots.filter((slot) => dayOf(context.locale, slot.time) === today));
-  if (all.length === 0) return [];
-  const worded = (value: number): string =>
-    attributeText(context, entity, 'temperature', roundedIf(isRounded, value));
-  return [{ text: `${worded(Math.max(...all))} / ${worded(Math.min(...all))}` }];
+  const { temperature, templow } = extremesOf(
+    slots.filter((slot) => slot.temperature !== undefined && dayOf(context.locale, slot.time) === today),
+  );
+  if (temperature === undefined) return [];
+  const worded = (value: number | undefined): string =>
+    value === undefined
+      ? MISSING
+      : attributeText(context, entity, 'temperature', roundedIf(isRounded, value));
+  return [{ text: `${worded(temperature)} / ${worded(templow)}` }];
 }
 
 /** Today's high and low, or else the coming rain, or else the humidity. */
@@ -125,7 +128,7 @@ export function summaryFact(
 ): Fact[] {
   return [
     ...extremesFact(context, entity, slots, isRounded),
-    ...attributeFact(context, entity, 'precipitation', { value: slots[0]?.precipitation }),
+    ...attributeFact(context, entity, 'precipitation', { value: slots[0]?.precipitation ?? null }),
     ...attributeFact(context, entity, 'humidity').map((fact) => ({
       ...fact,
       name: attributeName(context, entity, 'humidity'),
@@ -133,8 +136,8 @@ export function summaryFact(
   ].slice(0, 1);
 }
 
-export function sunFacts({ home, locale }: CardContext): Fact[] {
-  const sun = home.state('sun.sun');
+export function sunFacts({ home, locale }: CardContext, sunId: string = 'sun.sun'): Fact[] {
+  const sun = home.state(sunId);
   return Object.entries({ next_rising: 'weather-sunset-up', next_setting: 'weather-sunset-down' }).flatMap(
     ([attribute, icon]) => {
       const time = parseTime(sun?.attributes[attribute]);

@@ -5,14 +5,31 @@ import * as v from '@/libraries/valibot';
 import type { Color } from '@/scene/nodes';
 import { FORECAST_TYPES } from '@/snapshot/resources/forecast';
 import type { CardKind } from '../card';
+import type { Upstream } from '../declared-options';
 import { entityField, flagField, isRecord, numberField, rawField, recordField, textField } from '../fields';
 import { renderedText, renderedValue } from '../parts/template';
-import { barBlock } from './bar-block';
+import { barBlock, type Caption } from './bar-block';
 import { rainColor } from './columns-block';
-import { defineWeatherCard } from './define-weather-card';
-import { degrees, slotNote } from './facts';
+import { defineWeatherCard, requireLanguage } from './define-weather-card';
+import { compassPoint, degrees, MISSING, slotNote } from './facts';
 import { titleBlock } from './layout';
-import { BY_HOUR, readOutlook, slotLabel, type Slot } from './outlook';
+import { BY_HOUR, dayOf, readOutlook, slotLabel, totalRain, type Slot } from './outlook';
+
+const upstream: Upstream = {
+  project: 'decompil3d/lovelace-hourly-weather',
+  release: '7.3.0',
+  options: {
+    followed: `entity name icons num_segments num_hours offset label_spacing colors hide_bar hide_hours hide_minutes
+      hide_temperatures round_temperatures show_precipitation_amounts show_precipitation_probability language tap_action`,
+    choices: {
+      forecast_type: 'hourly daily twice-daily twice_daily',
+      show_date: 'false boundary all',
+      show_wind: 'true false speed direction barb barb-and-speed barb-and-direction barb-speed-and-direction',
+    },
+    style: 'icon_map icon_fill auto_label_spacing hold_action double_tap_action',
+    unsupported: 'show_current',
+  },
+};
 
 const schema = v.object({
   entity: entityField,
@@ -26,6 +43,9 @@ const schema = v.object({
   colors: recordField,
   hide_bar: flagField,
   hide_hours: flagField,
+  hide_minutes: flagField,
+  show_date: textField,
+  language: textField,
   hide_temperatures: flagField,
   round_temperatures: flagField,
   show_wind: rawField,
@@ -55,7 +75,8 @@ const COLORED_AS: Record<string, string> = {
   'windy-variant': 'sunny',
 };
 
-export const hourlyWeatherCard: CardKind = defineWeatherCard(schema, (config, context, entity) => {
+export const hourlyWeatherCard: CardKind = defineWeatherCard(upstream, schema, (config, context, entity) => {
+  requireLanguage(context, config.language);
   const { locale, theme } = context;
   const count = (option: unknown): number | undefined => v.parse(numberField, renderedValue(context, option));
   const chosen = FORECAST_TYPES.filter((each) => each === config.forecast_type?.replace('-', '_'));
@@ -70,23 +91,42 @@ export const hourlyWeatherCard: CardKind = defineWeatherCard(schema, (config, co
   }
 
   const hour = (slot: Slot): string =>
-    type === 'hourly' && locale.hour12
+    type === 'hourly' && (locale.hour12 || config.hide_minutes)
       ? formatDate(locale, slot.time, { hour: 'numeric' })
       : slotLabel(locale, type, slot);
-  const temperature = (slot: Slot): string => degrees(locale, slot.temperature, config.round_temperatures);
-  const rain = rainColor(context);
+  const date: Caption['textOf'] = (slot, _, previous) =>
+    config.show_date === 'boundary' && previous && dayOf(locale, previous.time) === dayOf(locale, slot.time)
+      ? ''
+      : formatDate(locale, slot.time, { day: 'numeric', month: 'short' });
+  const direction = (slot: Slot): string =>
+    slot.wind_speed ? (compassPoint(locale, slot.wind_bearing) ?? '') : '';
+  const amount: Caption['textOf'] = (slot, covered) => {
+    const precipitation = totalRain(covered);
+    if (precipitation === undefined && covered.some((each) => each.precipitation)) return MISSING;
+    return slotNote(context, entity, 'precipitation')({ ...slot, precipitation });
+  };
+  // The chance of rain in any of the slots, taken as independent.
+  const chance: Caption['textOf'] = (slot, covered) => {
+    const chances = covered.map((each) => each.precipitation_probability);
+    if (chances.includes(undefined) && chances.some(Boolean)) return MISSING;
+    const dry = chances.reduce<number>((product, each = 0) => product * (1 - each / 100), 1);
+    const note = slotNote(context, entity, 'precipitation_probability');
+    return note({ ...slot, precipitation_probability: Math.round(100 * (1 - dry)) });
+  };
+  // A barb stands for both speed and direction.
+  const wind = String(config.show_wind);
+  const [plain, rain] = [theme.secondaryText, rainColor(context)];
   const captions = [
-    !config.hide_hours && { color: theme.secondaryText, textOf: hour },
-    !config.hide_temperatures && { color: theme.text, textOf: temperature },
-    /true|speed/.test(String(config.show_wind)) && {
-      color: theme.secondaryText,
-      textOf: slotNote(context, entity, 'wind_speed'),
+    /boundary|all/.test(config.show_date ?? '') && { color: plain, textOf: date },
+    !config.hide_hours && { color: plain, textOf: hour },
+    !config.hide_temperatures && {
+      color: theme.text,
+      textOf: (slot: Slot) => degrees(locale, slot.temperature, config.round_temperatures),
     },
-    config.show_precipitation_amounts && { color: rain, textOf: slotNote(context, entity, 'precipitation') },
-    config.show_precipitation_probability && {
-      color: rain,
-      textOf: slotNote(context, entity, 'precipitation_probability'),
-    },
+    /true|speed|barb/.test(wind) && { color: plain, textOf: slotNote(context, entity, 'wind_speed') },
+    /true|direction|barb/.test(wind) && { color: plain, textOf: direction },
+    config.show_precipitation_amounts && { color: rain, textOf: amount },
+    config.show_precipitation_probability && { color: rain, textOf: chance },
   ].flatMap((caption) => caption || []);
 
   const name =

@@ -2,6 +2,7 @@ import { parseTime } from '@/entities/time-text';
 import { supports, type EntityState } from '@/home-assistant/entity';
 import { formatDate, formatTime } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
+import { greatest, groups, max, min, sum } from '@/libraries/d3-array';
 import { forecast, type ForecastSlot, type ForecastType } from '@/snapshot/resources/forecast';
 import type { CardContext } from '../card';
 
@@ -73,28 +74,45 @@ export function temperaturesOf(slots: ForecastSlot[]): number[] {
   return slots.flatMap(({ temperature, templow }) => [temperature ?? [], templow ?? []].flat());
 }
 
-/** One slot for each day, with its high, its low and the condition nearest its middle. */
+/** The highest and lowest temperature of a day's slots. Neither stands in for the other. */
+export function extremesOf(slots: Slot[]): Pick<Slot, 'temperature' | 'templow'> {
+  // A lone temperature is a day's high, and tells nothing of its low.
+  const hasSeveral = slots.filter(({ temperature }) => temperature !== undefined).length > 1;
+  return {
+    temperature: max(slots, (slot) => slot.temperature),
+    templow: min(slots, (slot) => slot.templow ?? (hasSeveral ? slot.temperature : undefined)),
+  };
+}
+
+/** One slot for each day, with its extremes, its rain and its commonest condition by daylight. */
 export function byDay(locale: Locale, { type, slots }: Outlook): Outlook {
   if (type === 'daily') return { type, slots };
-  const days = new Map<string, Slot[]>();
-  for (const slot of slots) {
-    const day = dayOf(locale, slot.time);
-    days.set(day, [...(days.get(day) ?? []), slot]);
-  }
-  const merged = [...days.values()].flatMap((day): Slot[] => {
+  const merged = groups(slots, (slot) => dayOf(locale, slot.time)).map(([, day]): Slot => {
     const daylight = day.filter((slot) => !slot.isNight);
-    const typical = daylight[Math.floor(daylight.length / 2)] ?? day[0];
-    const all = temperaturesOf(day);
-    if (!typical || all.length === 0) return [];
-    return [
-      {
-        time: typical.time,
-        condition: typical.condition,
-        isNight: false,
-        temperature: Math.max(...all),
-        templow: Math.min(...all),
-      },
-    ];
+    // Of two halves of a day, the night's temperature is the low.
+    const halves = day.map((slot) =>
+      slot.isNight ? { ...slot, temperature: undefined, templow: slot.templow ?? slot.temperature } : slot,
+    );
+    return {
+      ...(daylight[0] ?? (day[0] as Slot)),
+      ...extremesOf(type === 'twice_daily' ? halves : day),
+      isNight: false,
+      condition: commonestCondition(daylight) ?? commonestCondition(day),
+      precipitation: totalRain(day),
+      precipitation_probability: max(day, (slot) => slot.precipitation_probability),
+    };
   });
   return { type: 'daily', slots: merged };
+}
+
+function commonestCondition(slots: Slot[]): string | undefined {
+  const conditions = slots.flatMap(({ condition }) => condition ?? []);
+  return greatest(groups(conditions, String), ([, same]) => same.length)?.[0];
+}
+
+/** Undefined if a slot has no amount, since the sum of the rest would pass for the whole. */
+export function totalRain(slots: Slot[]): number | undefined {
+  return slots.some(({ precipitation }) => precipitation === undefined)
+    ? undefined
+    : sum(slots, (slot) => slot.precipitation);
 }

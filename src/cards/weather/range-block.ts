@@ -8,7 +8,7 @@ import type { CardContext } from '../card';
 import { degrees } from './facts';
 import { weatherIcon } from './icons';
 import { noForecast, type Block } from './layout';
-import { dayOf, slotLabel, temperaturesOf, type Outlook, type Slot } from './outlook';
+import { dayOf, slotLabel, type Outlook, type Slot } from './outlook';
 
 const ROW_HEIGHT = 28;
 const LOWEST_ROW = 20;
@@ -27,7 +27,7 @@ export function rangeBlock(
   context: CardContext,
   entity: EntityState,
   { type, slots }: Outlook,
-  { rows, isRounded }: { rows: number; isRounded: boolean },
+  { rows, isRounded, marksPresent }: { rows: number; isRounded?: boolean; marksPresent: boolean },
 ): Block {
   const { locale, theme, now } = context;
   const isFahrenheit = attributeUnit(context, entity, 'temperature') === '°F';
@@ -35,11 +35,26 @@ export function rangeBlock(
   const current = numberAttribute(entity, 'temperature');
   const isToday = (slot: Slot): boolean =>
     type === 'daily' && dayOf(locale, slot.time) === dayOf(locale, now);
-  // Today's bar reaches to the present temperature, which a forecast of the hours ahead can miss.
-  const spanOf = (slot: Slot): number[] => [
-    ...temperaturesOf([slot]),
-    ...(isToday(slot) && current !== undefined ? [current] : []),
-  ];
+  const presentAt = (slot: Slot): number[] =>
+    current !== undefined && (type === 'daily' ? isToday(slot) : slot.time <= now) ? [current] : [];
+
+  /** The low and the high, of which a forecast can lack either. */
+  function rangeOf(slot: Slot): (number | undefined)[] {
+    const { temperature: high, templow: low } = slot;
+    if (type === 'hourly') {
+      const before = slot === slots[0] ? current : slots[slots.indexOf(slot) - 1]?.temperature;
+      return high === undefined
+        ? [high, high]
+        : [Math.min(high, before ?? high), Math.max(high, before ?? high)];
+    }
+    // Today's range reaches to the present temperature, which a forecast of the hours ahead can miss.
+    const present = presentAt(slot);
+    return [
+      low === undefined ? low : Math.min(low, ...present),
+      high === undefined ? high : Math.max(high, ...present),
+    ];
+  }
+  const spanOf = (slot: Slot): number[] => rangeOf(slot).flatMap((value) => value ?? []);
 
   function bar(area: Rect, slot: Slot, all: number[]): SceneNode {
     const [coldest, warmest] = [Math.min(...all), Math.max(...all)];
@@ -62,10 +77,11 @@ export function rangeBlock(
       color,
     }));
     const warmth: Gradient = { from: { x: at(cold), y: 0 }, to: { x: at(hot), y: 0 }, stops };
-    const dot = isToday(slot) && current !== undefined ? [x(current)] : [];
+    const span = spanOf(slot);
+    const dot = marksPresent ? presentAt(slot).map((value) => x(value)) : [];
     return vector(area, [
       stroke(BAR / 2 + 1, area.width - BAR / 2 - 1, theme.control),
-      stroke(x(Math.min(...spanOf(slot))), x(Math.max(...spanOf(slot))), warmth),
+      ...(span.length > 0 ? [stroke(x(Math.min(...span)), x(Math.max(...span)), warmth)] : []),
       ...dot.flatMap((place) => [
         stroke(place, place, theme.card, BAR + 2),
         stroke(place, place, theme.text, BAR - 2),
@@ -80,7 +96,7 @@ export function rangeBlock(
     const width = area.width - start;
     const label = isToday(slot) ? locale.t('picture.weather.today') : slotLabel(locale, type, slot);
     const style = { size: 13, minSize: 10, color: theme.text };
-    const [low, high] = [Math.min, Math.max].map((pick) => degrees(locale, pick(...spanOf(slot)), isRounded));
+    const [low, high] = rangeOf(slot).map((value) => degrees(locale, value, isRounded));
     const barWidth = width - 2 * figureWidth - 12;
     const figures = [
       text(rect(0, 0, figureWidth, height), low ?? '', {
@@ -88,7 +104,9 @@ export function rangeBlock(
         color: theme.secondaryText,
         align: 'right',
       }),
-      ...(barWidth > 2 * BAR ? [bar(rect(figureWidth + 6, 0, barWidth, height), slot, all)] : []),
+      ...(barWidth > 2 * BAR && all.length > 0
+        ? [bar(rect(figureWidth + 6, 0, barWidth, height), slot, all)]
+        : []),
       text(rect(width - figureWidth, 0, figureWidth, height), high ?? '', {
         ...style,
         weight: 500,
@@ -104,7 +122,7 @@ export function rangeBlock(
     ];
   }
 
-  const wanted = slots.filter((slot) => spanOf(slot).length > 0).slice(0, rows);
+  const wanted = slots.slice(0, rows);
   return {
     height: ROW_HEIGHT * (wanted.length || rows),
     least: LOWEST_ROW,
@@ -112,7 +130,7 @@ export function rangeBlock(
       const shown = wanted.slice(0, Math.floor(area.height / LOWEST_ROW));
       if (shown.length === 0) return noForecast(context, area);
       const height = Math.min(ROW_HEIGHT, area.height / shown.length);
-      const all = shown.flatMap(spanOf);
+      const all = shown.flatMap((slot) => [...spanOf(slot), ...presentAt(slot)]);
       return shown.flatMap((slot, at) => row({ ...area, y: area.y + at * height, height }, slot, all));
     },
   };

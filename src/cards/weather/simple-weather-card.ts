@@ -1,3 +1,4 @@
+import { attributeText } from '@/entities/attribute-text';
 import { namedColor } from '@/entities/color';
 import { entityName } from '@/entities/name';
 import { stateText } from '@/entities/state-text';
@@ -6,45 +7,77 @@ import * as v from '@/libraries/valibot';
 import { inkOn } from '@/scene/chart/paint';
 import type { Color } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
+import { earlyAction } from '../adapters/early-action';
 import type { CardKind } from '../card';
+import type { Upstream } from '../declared-options';
 import { entityField, listField, optional, rawField, textField } from '../fields';
 import { currentBlock } from './current-block';
 import { defineWeatherCard } from './define-weather-card';
-import { attributeFact, currentTemperature, extremesFact, withSensors, type Fact } from './facts';
-import { BY_DAY, isNightNow, readOutlook } from './outlook';
+import { attributeFact, currentTemperature, MISSING, withSensors, type Fact } from './facts';
+import { BY_DAY, byDay, isNightNow, readOutlook } from './outlook';
 
+const INFOS =
+  'extrema precipitation precipitation_probability humidity wind_speed wind_bearing pressure false';
+
+const upstream: Upstream = {
+  project: 'kalkih/simple-weather-card',
+  release: '0.8.5',
+  options: {
+    followed: 'entity name custom',
+    choices: { primary_info: INFOS, secondary_info: INFOS },
+    nested: {
+      backdrop: { followed: 'day night text', style: 'fade' },
+      tap_action: { followed: '*', choices: { action: 'more-info navigate call-service none' } },
+    },
+    style: 'bg',
+  },
+};
+
+/** A key that is there but empty takes the default away. */
+const infoField = v.optional(
+  v.mapped(v.unknown(), (value) => [value].flat().filter((each): each is string => typeof each === 'string')),
+);
 const backdropSchema = v.object({ day: rawField, night: rawField, text: rawField });
 const schema = v.object({
   entity: entityField,
   name: textField,
-  primary_info: listField(v.string()),
-  secondary_info: listField(v.string()),
+  primary_info: infoField,
+  secondary_info: infoField,
   backdrop: optional(v.union([v.mapped(v.literal(true), () => ({})), backdropSchema])),
   custom: listField(v.record(v.string(), v.string())),
   tap_action: rawField,
 });
 
-export const simpleWeatherCard: CardKind = defineWeatherCard(schema, (config, context, weather) => {
+export const simpleWeatherCard: CardKind = defineWeatherCard(upstream, schema, (config, context, weather) => {
   const custom: Record<string, string | undefined> = Object.assign({}, ...(config.custom ?? []));
   const { temp, state, 'icon-state': iconState, ...sensors } = custom;
   const entity = withSensors(context, weather, { ...sensors, temperature: temp });
-  const slots = readOutlook(context, entity, BY_DAY)?.slots ?? [];
+  const outlook = readOutlook(context, entity, BY_DAY);
+  const first = outlook && byDay(context.locale, outlook).slots[0];
   const stateOf = (entityId?: string): string | undefined => entityId && context.home.state(entityId)?.state;
+
+  /** A sensor that has no value is not replaced by the forecast. */
+  const sensed = (name: string, foreseen: number | undefined): number | undefined =>
+    name in entity.attributes ? numberAttribute(entity, name) : foreseen;
+
+  /** Each is in the unit of where it comes from, which need not be that of the present temperature. */
+  function extreme(name: 'low' | 'high', foreseen: number | undefined): string {
+    const value = sensed(name, foreseen);
+    const unit = textAttribute(entity, `${name}_unit`) ?? textAttribute(weather, 'temperature_unit');
+    const source = { ...weather, attributes: { temperature_unit: unit } };
+    return value === undefined ? MISSING : attributeText(context, source, 'temperature', value);
+  }
 
   function fact(name: string): Fact[] {
     if (name === 'precipitation' || name === 'precipitation_probability')
-      return attributeFact(context, entity, name, { value: entity.attributes[name] ?? slots[0]?.[name] });
+      return attributeFact(context, entity, name, { value: sensed(name, first?.[name]) });
     if (name !== 'extrema') return attributeFact(context, entity, name);
-    const temperature = numberAttribute(entity, 'high') ?? slots[0]?.temperature;
-    const templow = numberAttribute(entity, 'low') ?? slots[0]?.templow;
-    // Each is in the unit of where it comes from, which need not be that of the present temperature.
-    const unit = textAttribute(entity, 'high_unit') ?? textAttribute(weather, 'temperature_unit');
-    const source = { ...weather, attributes: { temperature_unit: unit } };
-    return extremesFact(context, source, [{ time: context.now, isNight: false, temperature, templow }]);
+    const both = [extreme('low', first?.templow), extreme('high', first?.temperature)];
+    return both.every((each) => each === MISSING) ? [] : [{ text: both.join(' / ') }];
   }
 
   const isNight = isNightNow(context);
-  const name = config.name ?? entityName(context, entity);
+  const name = config.name || entityName(context, entity);
   const look = config.backdrop && backdropLook(context.theme, config.backdrop, isNight);
   const block = currentBlock(look?.theme ?? context.theme, {
     height: 42,
@@ -55,7 +88,7 @@ export const simpleWeatherCard: CardKind = defineWeatherCard(schema, (config, co
     upperFacts: (config.primary_info ?? ['extrema']).flatMap(fact),
     facts: (config.secondary_info ?? ['precipitation']).flatMap(fact),
   });
-  return { blocks: [block], backdrop: look?.fill };
+  return { blocks: [block], backdrop: look?.fill, tapAction: earlyAction(config.tap_action) };
 });
 
 function backdropLook(

@@ -2,12 +2,23 @@ import { stateText } from '@/entities/state-text';
 import * as v from '@/libraries/valibot';
 import { FORECAST_TYPES } from '@/snapshot/resources/forecast';
 import type { CardKind } from '../card';
+import type { Upstream } from '../declared-options';
 import { entityField, flagField, numberField, optional, textField } from '../fields';
 import { columnsBlock, iconRow, labelRows, rainColor, temperatureRows, textRow } from './columns-block';
 import { currentBlock, factsBlock } from './current-block';
 import { defineWeatherCard } from './define-weather-card';
 import { attributeFact, currentTemperature, slotNote, sunFacts } from './facts';
-import { BY_DAY, BY_HOUR, isNightNow, readOutlook } from './outlook';
+import { BY_DAY, isNightNow, readOutlook } from './outlook';
+
+const upstream: Upstream = {
+  project: 'bramkragten/weather-card',
+  release: '2.0.0b0',
+  options: {
+    followed: 'entity name current details forecast number_of_forecasts hide_precipitation',
+    choices: { forecast_type: FORECAST_TYPES.join(' ') },
+    style: 'icons',
+  },
+};
 
 const schema = v.object({
   entity: entityField,
@@ -16,29 +27,28 @@ const schema = v.object({
   details: flagField,
   forecast: flagField,
   forecast_type: optional(v.picklist(FORECAST_TYPES)),
-  hourly_forecast: flagField,
   number_of_forecasts: numberField,
   hide_precipitation: flagField,
 });
 
 const DETAILS = ['humidity', 'wind_speed', 'pressure', 'visibility'];
 
-export const weatherCard: CardKind = defineWeatherCard(schema, (config, context, entity) => {
+export const weatherCard: CardKind = defineWeatherCard(upstream, schema, (config, context, entity) => {
   const { theme } = context;
   const current = currentBlock(theme, {
     condition: entity.state,
     isNight: isNightNow(context),
     primary: stateText(context, entity),
     secondary: config.name,
-    temperature: currentTemperature(context, entity),
+    temperature: currentTemperature(context, entity, entity.attributes.temperature_unit === '°F'),
   });
   const details = [
     ...DETAILS.flatMap((attribute) => attributeFact(context, entity, attribute)),
     ...sunFacts(context),
   ];
-  const types = config.forecast_type ? [config.forecast_type] : config.hourly_forecast ? BY_HOUR : BY_DAY;
+  const types = config.forecast_type ? [config.forecast_type] : BY_DAY;
   const outlook = config.forecast === false ? undefined : readOutlook(context, entity, types);
-  const slots = outlook?.slots.slice(0, config.number_of_forecasts ?? 5) ?? [];
+  const slots = outlook?.slots.slice(0, config.number_of_forecasts || 5) ?? [];
   const rain = (['precipitation', 'precipitation_probability'] as const).map((attribute) =>
     textRow(slots, { size: 11, color: rainColor(context) }, slotNote(context, entity, attribute)),
   );

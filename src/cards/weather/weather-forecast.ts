@@ -11,7 +11,7 @@ import { columnsBlock, iconRow, labelRows, temperatureRows } from './columns-blo
 import { currentBlock } from './current-block';
 import { attributeFact, currentTemperature, summaryFact, type Fact } from './facts';
 import { weatherLayout } from './layout';
-import { isNightNow, readOutlook, type Slot } from './outlook';
+import { isNightNow, readOutlook, temperaturesOf, type Slot } from './outlook';
 
 const schema = v.object({
   entity: entityField,
@@ -38,11 +38,13 @@ export const weatherForecastCard: CardKind = defineCard(schema, (config, context
   const name = entityName(context, entity, config.name);
   const figure = (value: number | undefined): number | undefined => (isRounded ? rounded(value) : value);
   const attributes = { ...entity.attributes, temperature: figure(numberAttribute(entity, 'temperature')) };
-  const figures = slots.map((slot) => ({
-    ...slot,
-    temperature: figure(slot.temperature),
-    templow: figure(slot.templow),
-  }));
+  const figures = slots
+    .filter((slot) => temperaturesOf([slot]).length > 0)
+    .map((slot) => ({
+      ...slot,
+      temperature: figure(slot.temperature),
+      templow: figure(slot.templow),
+    }));
   const current = currentBlock(context.theme, {
     condition: entity.state,
     isNight: isNightNow(context),
@@ -53,8 +55,8 @@ export const weatherForecastCard: CardKind = defineCard(schema, (config, context
   });
   const forecast =
     outlook &&
-    columnsBlock(context, slots, [
-      ...labelRows(context, { ...outlook, slots }),
+    columnsBlock(context, figures, [
+      ...labelRows(context, { ...outlook, slots: figures }),
       iconRow(context),
       ...temperatureRows(context, figures),
     ]);

@@ -19,6 +19,7 @@ const slot = v.mapped(
     precipitation: figure,
     precipitation_probability: figure,
     wind_speed: figure,
+    wind_bearing: v.fallback(v.optional(v.union([v.number(), v.string()])), undefined),
   }),
   ({ datetime, ...figures }) => ({ time: Date.parse(datetime), ...figures }),
 );
