@@ -1,10 +1,23 @@
 import { expect, test } from 'vitest';
 import { setUpOwnServer } from '../setup/own-server';
 import { signedInPhone } from '../setup/signed-in-phone';
+import type { Phone } from '../../tools/phone';
 import { dashboardOf, tile } from './bench';
 
 const DASHBOARD = 'tap-rules';
-const server = setUpOwnServer();
+const count = { action: 'counter.increment', target: { entity_id: 'counter.coffees' } };
+const held = { wait_template: "{{ is_state('input_text.note', 'go') }}" };
+const server = setUpOwnServer({
+  scripts: {
+    broken: { sequence: [{ action: 'notify.nobody', data: { message: 'Hello' } }] },
+    lasting: { sequence: [held, count] },
+    renamed: {
+      sequence: [
+        { action: 'input_text.set_value', data: { entity_id: 'input_text.note', value: '{{ word }}' } },
+      ],
+    },
+  },
+});
 
 async function widgetOf(...cards: object[]) {
   await server.admin.saveDashboard(DASHBOARD, dashboardOf(cards));
@@ -86,4 +99,92 @@ test('a condition that the server judges follows a tap', async () => {
   expect(shown()).not.toContain('Revealed');
   await phone.tap(widget, /^Turn on Bed/);
   expect(shown()).toContain('Revealed');
+});
+
+const stateOf = async (entityId: string) => (await server.admin.state(entityId)).state;
+const note = (value: string) =>
+  server.admin.callService('input_text', 'set_value', { entity_id: 'input_text.note', value });
+const running = (script: string, data?: object) =>
+  performing('It', 'script.turn_on', { target: { entity_id: script }, data });
+const drawn = (phone: Phone, widget: number) => JSON.stringify(phone.pictures(widget));
+
+test('a script that fails at once says why', async () => {
+  const { phone, widget } = await widgetOf(running('script.broken'));
+  await phone.tap(widget, /^Run It/);
+  expect(drawn(phone, widget)).toMatch(/Failed:.*notify\.nobody/);
+});
+
+test('a script whose entity was renamed runs, with its variables', async () => {
+  const names = { entity_id: 'script.renamed', new_entity_id: 'script.other' };
+  await server.admin.command({ type: 'config/entity_registry/update', ...names });
+  await expect.poll(() => stateOf('script.other')).toBe('off');
+  const { phone, widget } = await widgetOf(running('script.other', { variables: { word: 'hello' } }));
+  await phone.tap(widget, /^Run It/);
+  expect(await stateOf('input_text.note')).toBe('hello');
+  expect(drawn(phone, widget)).not.toMatch(/Failed|responded/);
+});
+
+test('a long script is followed to its end, outlasts the socket, and runs again from a stale picture', async () => {
+  const card = tile('script.lasting', { name: 'It', tap_action: { action: 'toggle' } });
+  const { phone, widget, shown } = await widgetOf(card, running('script.lasting'));
+  const before = Number(await stateOf('counter.coffees'));
+  const runs = async () => Number(await stateOf('counter.coffees')) - before;
+  async function start(label: RegExp, heldMs: number) {
+    await note('wait');
+    const task = phone.tap(widget, label);
+    await expect.poll(() => stateOf('script.lasting')).toBe('on');
+    await expect.poll(shown).toContain('It On');
+    phone.clock.advance(heldMs);
+    return { task };
+  }
+
+  const followed = await start(/^Run It$/, 12_000);
+  await note('go');
+  await followed.task;
+  expect([await runs(), shown()]).toEqual([1, expect.stringContaining('It Off')]);
+
+  await (
+    await start(/^Run It$/, 20_000)
+  ).task;
+  await expect.poll(() => phone.connections.some(({ isOpen }) => isOpen)).toBe(false);
+  expect(drawn(phone, widget)).not.toMatch(/Failed|responded|unknown/);
+  await phone.tap(widget, /^Run It, /);
+  expect(drawn(phone, widget)).toMatch(/still running/);
+  await note('go');
+  await expect.poll(runs).toBe(2);
+
+  expect(shown()).toContain('It On');
+  await phone.tap(widget, /^Toggle It/);
+  expect([await runs(), shown()]).toEqual([3, expect.stringContaining('It Off')]);
+});
+
+test('a toggle whose way only the server knows is not sent from a stale picture', async () => {
+  const entity_id = 'cover.probe';
+  await server.admin.callService('test_home', 'add_probe', {
+    id: entity_id,
+    features: 15,
+    position: 40,
+    states: ['open'],
+  });
+  const { phone, widget } = await widgetOf(tile(entity_id, { name: 'It', tap_action: { action: 'toggle' } }));
+  await server.admin.callService('cover', 'close_cover', { entity_id });
+  await Promise.all([phone.tap(widget, /^Toggle It/), phone.tap(widget, /^Confirm/)]);
+  expect((await server.admin.state(entity_id)).attributes.orders).toEqual(['close']);
+  expect(drawn(phone, widget)).toContain('Nothing was sent');
+});
+
+test('an item that someone has deleted is named, not its id, and leaves the list', async () => {
+  const all = await server.admin.command<{ entity_id: string }[]>({ type: 'get_states' });
+  const { entity_id } = all.find((each) => each.entity_id.startsWith('todo.'))!;
+  await server.admin.callService('todo', 'add_item', { entity_id, item: 'Yeast' });
+  const { phone, widget, shown } = await widgetOf({
+    type: 'todo-list',
+    entity: entity_id,
+    display_order: 'alpha_desc',
+  });
+  await server.admin.callService('todo', 'remove_item', { entity_id, item: 'Yeast' });
+  const task = phone.tap(widget, /Yeast/);
+  await expect.poll(shown).toContain('Failed: Unable to find to-do list item: Yeast');
+  await task;
+  expect(shown()).not.toContain('Yeast');
 });

@@ -170,19 +170,3 @@ function hasSwitchableMember(entity: EntityState): boolean {
   const members = textListAttribute(entity, 'entity_id');
   return members.length === 0 || members.some((id) => lookUp(WAYS, domainOf(id))?.on.service === 'turn_on');
 }
-
-const verbOf = ({ phrase, tap }: EntityAction): { verb: Verb; tap: CallTap } => ({
-  verb: phrase.startsWith('action.') ? (phrase.slice('action.'.length) as Verb) : 'run',
-  tap,
-});
-
-/** @deprecated Use `toggleAction` or `switchAction`. */
-export function toggleOf(entity: EntityState): { verb: Verb; tap: CallTap } {
-  return verbOf(switchAction(entity, OFF_STATES.includes(entity.state) ? 'on' : 'off'));
-}
-
-/** @deprecated Use `directedAction`. */
-export function directed(call: CallTap, entity: EntityState): { verb: Verb; tap: CallTap } | undefined {
-  const action = directedAction(call, entity);
-  return action && verbOf(action);
-}

@@ -75,11 +75,11 @@ function writeStore(directory: string, key: string, version: number, data: objec
   writeFileSync(path.join(directory, '.storage', key), JSON.stringify({ key, version, data }));
 }
 
-export function writeConfiguration(directory: string, port: number): void {
+export function writeConfiguration(directory: string, port: number, scripts: object = {}): void {
   const http = { server_host: ['127.0.0.1'], server_port: port };
   writeFileSync(
     path.join(directory, 'configuration.yaml'),
-    stringify({ ...INTEGRATIONS, http }, { version: '1.1' }),
+    stringify({ ...INTEGRATIONS, http, script: { ...INTEGRATIONS.script, ...scripts } }, { version: '1.1' }),
   );
   mkdirSync(path.join(directory, '.storage'));
   // Recent releases treat YAML that differs from this store as a trial, and after five

@@ -22,6 +22,8 @@ export interface HomeAssistantOptions {
   withBusySensor?: boolean;
   /** A loopback server for Home Assistant's tile proxy. By default tiles are not found. */
   mapTilesUrl?: string;
+  /** More scripts, by name, as in `configuration.yaml`. */
+  scripts?: object;
 }
 
 export interface HomeAssistant {
@@ -81,7 +83,7 @@ export async function startHomeAssistant(options: HomeAssistantOptions = {}): Pr
 
   try {
     const seededAt = Date.now();
-    writeConfiguration(configDir, port);
+    writeConfiguration(configDir, port, options.scripts);
     const seed = buildSeed(seededAt, extraEntities, withBusySensor);
     writeFileSync(path.join(configDir, 'seed.json'), JSON.stringify(seed));
     server = await start();
