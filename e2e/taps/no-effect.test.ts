@@ -122,6 +122,34 @@ test('nor has a thermostat that rounds its target', async () => {
   expect(await allSaid(bench, /^Run It/)).not.toMatch(TROUBLE);
 });
 
+test.each<[string, string, string, object | undefined, string[]]>([
+  ['a radio that stops for a pause', 'media_player.media_pause', 'playing', undefined, ['idle']],
+  ['a slow blind', 'cover.set_cover_position', 'open', { position: 100 }, ['opening']],
+  ['a switch that resets itself at once', 'switch.turn_on', 'off', undefined, ['on', 'off']],
+])('nor has %s', async (_, action, state, data, then) => {
+  const entityId = `${action.split('.')[0]}.blind`;
+  const bench = await showing([performs(action, entityId, data)], {
+    [entityId]: [state, { current_position: 40 }],
+  });
+  bench.server.setFaults(NEVER);
+  bench.phone.clock.advance(60_000);
+  for (const each of then) {
+    bench.home.setState(entityId, each);
+    bench.phone.clock.advance(1);
+  }
+  expect(await allSaid(bench, /^Run It/)).not.toMatch(TROUBLE);
+});
+
+test('a plug that was last used since the picture was drawn has still not responded', async () => {
+  const bench = await showing([tile(PLUG)], { [PLUG]: ['off'] });
+  for (const state of ['on', 'off']) {
+    bench.home.setState(PLUG, state);
+    bench.phone.clock.advance(60_000);
+  }
+  bench.server.setFaults(NEVER);
+  expect(await allSaid(bench, /^Turn on/)).toContain('has not responded');
+});
+
 const CHORES = 'todo.chores';
 const chores = () => showing([{ type: 'todo-list', entity: CHORES }], { [CHORES]: ['3'] });
 

@@ -13,6 +13,8 @@ const ENDS: Record<string, string | undefined> = {
 
 /** Lamps keep brightness on scales of their own, and report it rounded. */
 const BRIGHTNESS_SLACK = 3;
+/** The server's clock may be this far behind the phone's. */
+const CLOCK_SLACK_MS = 2000;
 
 export function isDefinite({ state, attributes = {} }: Expectation): boolean {
   return state !== undefined || Object.keys(attributes).length > 0;
@@ -56,12 +58,26 @@ export function hasIgnored(
   if (entity.attributes.assumed_state === true) return false;
   if (expected.changes) return true;
   const { state = entity.state } = expected;
-  if (!isAlike(entity.state, state) && !isAtEnd(entity, state))
-    return Number.isNaN(Number(state)) || entity.state === before?.state;
+  if (!isAlike(entity.state, state) && !isAtEnd(entity, state)) {
+    // A player that is told to pause may go idle, and one that is switched off may stand by.
+    const hasLeeway = !Number.isNaN(Number(state)) || domainOf(entity.entityId) === 'media_player';
+    return !hasLeeway || entity.state === before?.state;
+  }
+  if (isMoving(entity)) return false;
   const unmet = unmetAttributes(expected, entity).filter((name) => name in entity.attributes);
   return (
     unmet.length > 0 && unmet.every((name) => isAlike(entity.attributes[name], before?.attributes[name]))
   );
+}
+
+/** It went and came back before it could be heard, as a switch does that an automation resets. */
+export function hasSprungBack(
+  entity: EntityState,
+  before: EntityState | undefined,
+  tappedAt: number,
+): boolean {
+  const hasChanged = entity.state === before?.state && entity.lastChanged !== before.lastChanged;
+  return hasChanged && Date.parse(entity.lastChanged) >= tappedAt - CLOCK_SLACK_MS;
 }
 
 /** It has nowhere to go. */

@@ -4,7 +4,15 @@ import type { Expectation } from '@/scene/tap';
 import { snapshotKeys } from '@/snapshot/keys';
 import { clearPending, pendingTaps, setPending } from '@/snapshot/pending';
 import { cacheOf } from '@/storage/account-cache';
-import { hasArrived, hasIgnored, isAvailable, isAwaited, isDefinite, isMoving } from './arrival';
+import {
+  hasArrived,
+  hasIgnored,
+  hasSprungBack,
+  isAvailable,
+  isAwaited,
+  isDefinite,
+  isMoving,
+} from './arrival';
 import { randomId } from './random-id';
 import { listsMembers } from './reach';
 
@@ -41,6 +49,7 @@ export interface Outcome {
 /** From now on the expectations are drawn, marked as pending. */
 export function expectOutcome(accountId: string, expectations: Expectation[]): Outcome {
   const tapId = randomId();
+  const tappedAt = Date.now();
   const entityIds = expectations.map(({ entityId }) => entityId);
   const stored = (id: string): EntityState | undefined => cacheOf(accountId).get(snapshotKeys.state(id));
   const before = new Map(entityIds.map((entityId) => [entityId, stored(entityId)]));
@@ -52,7 +61,7 @@ export function expectOutcome(accountId: string, expectations: Expectation[]): O
   const definite = expectations.length > 0 && expectations.every(isDefinite);
   const stillPending = (): string[] => entityIds.filter((id) => pendingTaps(accountId, id).includes(tapId));
   for (const { entityId, ...expected } of expectations)
-    setPending(accountId, entityId, { ...expected, tapId, until: Date.now() + PENDING_MS });
+    setPending(accountId, entityId, { ...expected, tapId, until: tappedAt + PENDING_MS });
 
   /** Behind an earlier tap a match proves nothing: "off" is still true while "on" is on its way. */
   function noteArrivals(): void {
@@ -97,9 +106,8 @@ export function expectOutcome(accountId: string, expectations: Expectation[]): O
         const { entityId } = expected;
         const [entity, earlier] = [heard.get(entityId), before.get(entityId)];
         if (!entity || arrived.has(entityId) || overruled.has(entityId)) return [];
-        return !hasArrived(expected, entity, earlier) && hasIgnored(expected, entity, earlier)
-          ? entityId
-          : [];
+        if (hasArrived(expected, entity, earlier) || hasSprungBack(entity, earlier, tappedAt)) return [];
+        return hasIgnored(expected, entity, earlier) ? entityId : [];
       }),
     withdraw() {
       const rest = stillPending();
