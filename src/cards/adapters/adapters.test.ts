@@ -79,7 +79,7 @@ describe('other custom cards', () => {
     const control = { hvac: { cool: false, heat: { name: 'Warm' } } };
     const thermostat = card('simple-thermostat', { entity: 'climate.hall', step_size: 2, control });
     expect(calls(thermostat, 'set_temperature').map(({ by }) => by)).toEqual([-2, 2]);
-    expect(calls(thermostat, 'set_hvac_mode').map(({ data }) => data.hvac_mode)).toEqual(['off', 'heat']);
+    expect(calls(thermostat, 'set_hvac_mode').map(({ data }) => data.hvac_mode)).toEqual(['heat', 'off']);
   });
 
   it('starts a vacuum with the call that the config puts in its place', () => {
@@ -91,9 +91,12 @@ describe('other custom cards', () => {
   });
 
   it('lists batteries from the emptiest, or by a filter', () => {
-    expect(card('battery-state-card').texts).toEqual(['door', '9%', 'lock', '80%']);
-    const filter = { exclude: [{ name: 'state', operator: '>', value: 50 }] };
-    expect(card('battery-state-card', { filter }).texts).toEqual(['door', '9%']);
+    expect(card('battery-state-card').texts).toEqual(['Door', '9%', 'Lock', '80%']);
+    const filter = {
+      include: [{ name: 'entity_id', value: 'sensor.*' }],
+      exclude: [{ name: 'state', operator: '>', value: 50 }],
+    };
+    expect(card('battery-state-card', { filter }).texts).toEqual(['Door', '9%']);
   });
 
   it.each([
@@ -116,7 +119,7 @@ describe('other custom cards', () => {
     ['plotly-graph', { entities: [{ entity: 'sensor.door', filters: [{ map_y: 'y * 2' }] }] }],
     ['calendar-card-pro', { entities: [{ entity: 'calendar.own', blocklist: 'Private' }] }],
     ['mini-climate', { entity: 'climate.hall', hvac_mode: { change_action: '() => {}' } }],
-    ['battery-state-card', { entities: [{ entity: 'sensor.door', multiplier: 10 }] }],
+    ['battery-state-card', { entities: [{ entity: 'sensor.door', value_override: 10 }] }],
   ])('leaves to the server what %s works out itself', (type, config) => {
     expect(card(type, config).drawn).toEqual(['placeholder']);
   });

@@ -1,53 +1,102 @@
 import { lookUp } from '@/entities/lookup';
-import { friendlyName } from '@/entities/name';
-import { isNumeric } from '@/entities/quantity';
+import { entityName } from '@/entities/name';
+import { readEntity } from '@/entities/read';
+import { relativeTime } from '@/entities/relative-time';
+import { capitalised } from '@/entities/words';
 import type { EntityState } from '@/home-assistant/entity';
+import { collatorOf } from '@/i18n/format';
 import { uniqBy } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { emptyCard } from '../auto-entities/auto-entities';
-import { attributeAt } from '../auto-entities/rules';
-import { sorted, type Sort } from '../auto-entities/sort';
-import type { CardContext, CardKind, RawConfig } from '../card';
-import { entitiesCard } from '../entities/entities';
-import { flagField, isRecord, listField, numberField, optional, rawField, textField } from '../fields';
+import { attributeAt, membersOf } from '../auto-entities/rules';
+import type { CardContext, RawConfig } from '../card';
+import { adapt, type Upstream } from '../declared-options';
+import { holdsScript } from '../decluttering/scripted';
+import { textEnd } from '../entities/ends';
+import type { Row } from '../entities/row';
+import { rowLayout } from '../entities/row-layout';
+import { flagField, isRecord, listField, optional, rawField, textField } from '../fields';
 import { compares } from '../parts/comparison';
 import { entityList } from '../parts/entity-list';
+import { noticeCard } from '../parts/notice';
 import { patternTest } from '../parts/pattern';
+import { stateBadge } from '../parts/state-badge';
 import { LeftToServer } from '../placeholder/left-to-server';
+import { spokenControl } from '../picture/spoken-control';
+import { batteryLevel, levelSchema } from './battery-level';
+import { rowListCard } from './row-list';
+
+/** For one entity, or for all at the top of the card. */
+const BATTERY = {
+  followed: `icon attribute multiplier round unit state_map non_battery_entity bulk_rename secondary_info
+    tap_action respect_visibility_setting`,
+  style: 'colors style default_state_formatting extend_entity_data',
+  unsupported: 'value_override charging_state offline unpack debug',
+};
+
+const UPSTREAM: Upstream = {
+  project: 'maxwroc/battery-state-card',
+  release: '4.5.0',
+  options: {
+    ...BATTERY,
+    followed: `title filter filters sort collapse group empty_message default_config_base battery_notes_dedup
+      ${BATTERY.followed}`,
+    nested: { entities: { ...BATTERY, followed: `entity name ${BATTERY.followed}` } },
+    style: `theme ${BATTERY.style}`,
+  },
+};
 
 const filters = listField(v.anyRecord);
 const sortLevel = v.union([
   v.mapped(v.string(), (by) => ({ by, desc: false })),
   v.object({ by: v.string(), desc: flagField }),
 ]);
-const schema = v.object({
+const schema = v.looseObject({
   title: textField,
   entities: entityList(v.looseObject({ entity: v.string() })),
   filter: optional(v.object({ include: filters, exclude: filters })),
   sort: listField(sortLevel),
   collapse: rawField,
-  group: rawField,
-  bulk_rename: rawField,
 });
 
-const ALL_BATTERIES = { name: 'attributes.device_class', value: 'battery' };
-const WITHOUT_LEVEL = { name: 'entity_id', value: 'binary_sensor.*' };
-/** These work the level out in the card's own language. */
-const OWN_LEVEL = ['multiplier', 'state_map', 'value_override'];
+const USUAL = { sort: 'state', collapse: 8, bulk_rename: [{ from: ' Battery' }, { from: ' level' }] };
+const ALL_BATTERIES = {
+  include: [{ name: 'attributes.device_class', value: 'battery' }],
+  exclude: [{ name: 'entity_id', value: 'binary_sensor.*' }],
+};
 
-function passes(filter: RawConfig, entity: EntityState): boolean {
+interface Battery {
+  entity: EntityState;
+  options: RawConfig;
+  name: string;
+  level?: number;
+  text: string;
+}
+
+/** It fills in keywords between braces, and compares times with spans such as `2h`. */
+const isWorkedOut = (value: unknown, key: string): boolean =>
+  typeof value === 'string' &&
+  !/^\{last_(changed|updated)\}$/.test(value) &&
+  (/\{[a-z]/.test(value) ||
+    (key === 'value' && /^\d+[mhdw]$/.test(value)) ||
+    (key === 'from' && value.startsWith('/')));
+
+function passes(filter: RawConfig, entity: EntityState, level: () => unknown): boolean {
   const each = (key: string): boolean[] =>
     [filter[key]]
       .flat()
       .filter(isRecord)
-      .map((one) => passes(one, entity));
+      .map((one) => passes(one, entity, level));
   if (filter.and) return each('and').every(Boolean);
   if (filter.or) return each('or').some(Boolean);
   if (filter.not) return !each('not').every(Boolean);
   const [head, ...path] = String(filter.name).split('.');
-  const own = { entity_id: entity.entityId, state: entity.state, 'computed.state': entity.state };
-  if (head !== 'attributes' && !lookUp(own, String(filter.name))) throw new LeftToServer();
-  const value = lookUp(own, String(filter.name)) ?? attributeAt(entity, path.join(':'));
+  const own = lookUp(
+    { entity_id: () => entity.entityId, state: () => entity.state, 'computed.state': level },
+    String(filter.name),
+  );
+  if (head !== 'attributes' && !own) throw new LeftToServer();
+  const value = own ? own() : attributeAt(entity, path.join(':'));
   const wanted = String(filter.value);
   const operator = v.parse(textField, filter.operator) ?? (filter.value === undefined ? 'exists' : 'matches');
   if (operator.endsWith('exists')) return (value !== undefined) === (operator === 'exists');
@@ -57,84 +106,122 @@ function passes(filter: RawConfig, entity: EntityState): boolean {
   return patternTest(wanted)?.(String(value)) ?? String(value) === wanted;
 }
 
-function renamed(name: string, rules: unknown): string {
-  const listed = [isRecord(rules) && rules.rules ? rules.rules : rules].flat().filter(isRecord);
-  const plain = listed.filter(({ from }) => typeof from === 'string' && !from.startsWith('/'));
-  return plain
-    .reduce((words, { from, to }) => words.replace(String(from), v.parse(textField, to) ?? ''), name)
+function nameOf(context: CardContext, entity: EntityState, { name, bulk_rename: rules }: RawConfig): string {
+  if (typeof name === 'string') return name;
+  const renamed = [isRecord(rules) && rules.rules ? rules.rules : rules]
+    .flat()
+    .filter(isRecord)
+    .reduce(
+      (words, { from, to }) => words.replace(String(from), v.parse(textField, to) ?? ''),
+      entityName(context, entity, name),
+    )
     .trim();
-}
-
-function levelAttribute(entity: EntityState | undefined, entry: RawConfig): string | undefined {
-  const usual = entry.non_battery_entity ? [] : ['battery_level', 'battery'];
-  const isGiven = (key: string): boolean => entity?.attributes[key] != null;
-  const isLevel = (key: string): boolean => v.parse(numberField, entity?.attributes[key]) !== undefined;
-  return (
-    v.parse(textField, entry.attribute) ?? usual.find(isNumeric(entity?.state ?? '') ? isLevel : isGiven)
-  );
-}
-
-function levelOf(entity: EntityState | undefined, entry: RawConfig): number | undefined {
-  const attribute = levelAttribute(entity, entry);
-  return v.parse(numberField, attribute ? lookUp(entity?.attributes, attribute) : entity?.state);
+  return isRecord(rules) && rules.capitalize_first === false ? renamed : capitalised(renamed);
 }
 
 /** By `state` it means the level, and a battery without one counts as less than empty. */
-function ordered(
-  context: CardContext,
-  entries: RawConfig[],
-  levels: { by: string; desc?: boolean }[],
-): RawConfig[] {
-  const charge = (entry: RawConfig): number => levelOf(context.home.state(String(entry.entity)), entry) ?? -1;
-  return levels.reduceRight(
-    (rows, { by, desc }) =>
-      by === 'state'
-        ? [...rows].sort((one, other) => (desc ? -1 : 1) * (charge(one) - charge(other)))
-        : sorted(rows, [{ method: by.replace(/^entity\./, ''), reverse: desc } as Sort], context),
-    entries,
+function comparison({ locale }: CardContext, by: string): (one: Battery, other: Battery) => number {
+  if (by === 'state') return (one, other) => (one.level ?? -1) - (other.level ?? -1);
+  if (by === 'name') return (one, other) => collatorOf(locale).compare(one.name, other.name);
+  const time = lookUp(
+    { 'entity.last_changed': 'lastChanged', 'entity.last_updated': 'lastUpdated' } as const,
+    by,
+  );
+  if (!time) throw new LeftToServer();
+  return (one, other) => Date.parse(one.entity[time]) - Date.parse(other.entity[time]);
+}
+
+/** The Battery Notes integration adds a second level to a device, which takes the place of its own. */
+function withoutDoubles({ home }: CardContext, found: EntityState[]): EntityState[] {
+  const isNote = ({ entityId, attributes }: EntityState): boolean =>
+    home.display(entityId)?.platform === 'battery_notes' &&
+    attributes.device_class === 'battery' &&
+    attributes.state_class === 'measurement';
+  const deviceOf = ({ entityId }: EntityState): string | undefined => home.display(entityId)?.deviceId;
+  const noted = new Set(found.filter(isNote).flatMap((entity) => deviceOf(entity) ?? []));
+  return found.filter(
+    (entity) =>
+      isNote(entity) || entity.attributes.device_class !== 'battery' || !noted.has(deviceOf(entity) ?? ''),
   );
 }
 
-function rowOf({ home }: CardContext, entry: RawConfig, rules: unknown): RawConfig {
-  const entity = home.state(String(entry.entity));
-  const name = entry.name ?? (entity && rules ? renamed(friendlyName(entity), rules) : undefined);
-  const attribute = levelAttribute(entity, entry);
-  const suffix =
-    levelOf(entity, entry) === undefined
-      ? undefined
-      : (entry.unit ?? entity?.attributes.unit_of_measurement ?? '%');
-  // Never the entity's own row, whose controls the card does not have.
-  const level = attribute
-    ? { type: 'attribute', attribute, suffix, icon: 'mdi:battery' }
-    : { type: 'simple-entity' };
-  return { entity: entry.entity, name, color: 'state', ...level };
-}
-
-export const batteryStateCard: CardKind = (raw, context) => {
-  const { home } = context;
-  const config = v.parse(schema, { filter: raw.filters, ...raw });
-  const named = config.entities ?? [];
-  if ([raw, ...named].some((each) => OWN_LEVEL.some((key) => key in each))) throw new LeftToServer();
-  const {
-    include = config.entities ? [] : [ALL_BATTERIES],
-    exclude = config.filter || config.entities ? [] : [WITHOUT_LEVEL],
-  } = config.filter ?? {};
-  const found = (include.length > 0 ? home.allStates() : [])
-    .filter(
-      (entity) => include.some((filter) => passes(filter, entity)) && !home.display(entity.entityId)?.hidden,
-    )
-    .map(({ entityId }) => ({ entity: entityId }));
-  const entries = uniqBy([...named, ...found], ({ entity }) => entity).filter(({ entity: id }) => {
-    const entity = home.state(id);
-    return !entity || !exclude.some((filter) => passes(filter, entity));
+function batteryRow(context: CardContext, { entity, options, name, text }: Battery): Row {
+  const info = v.parse(
+    textField,
+    isRecord(options.secondary_info) ? options.secondary_info.text : options.secondary_info,
+  );
+  const time = lookUp(
+    { last_changed: entity.lastChanged, last_updated: entity.lastUpdated },
+    info?.replace(/[{}]/g, ''),
+  );
+  const icon =
+    v.parse(textField, options.icon) ??
+    (entity.attributes.device_class === 'battery' ? undefined : 'mdi:battery');
+  const action = typeof options.tap_action === 'string' ? { action: options.tap_action } : options.tap_action;
+  return rowLayout(context.theme, {
+    badge: (area) => stateBadge(context, entity, { icon, color: 'state' }, area),
+    name,
+    secondary: time ? relativeTime(context, Date.parse(time)) : info,
+    end: textEnd(context.theme, text),
+    control: spokenControl(context, action, { entityId: entity.entityId, name, state: text }),
   });
-  if (entries.length === 0) return emptyCard(context, config.title);
+}
 
-  const levels = config.sort ?? (config.entities ? [] : [{ by: 'state', desc: false }]);
-  const most = [config.group, config.collapse].find((limit) => typeof limit === 'number');
-  const rows = ordered(context, entries, levels).slice(0, most || undefined);
-  return entitiesCard(
-    { title: config.title, entities: rows.map((row) => rowOf(context, row, config.bulk_rename)) },
-    context,
+/** A list of levels. What a number in `collapse` folds away is left out, and its groups are unfolded. */
+export const batteryStateCard = adapt(UPSTREAM, (own, context: CardContext) => {
+  const { home } = context;
+  if (holdsScript({ ...own, collapse: undefined, group: undefined }, isWorkedOut)) throw new LeftToServer();
+  const usual = own.default_config_base === false ? {} : { ...USUAL, filter: !own.entities && ALL_BATTERIES };
+  const renamed = {
+    ...(own.filters ? { filter: own.filters } : {}),
+    ...(own.group ? { collapse: own.group } : {}),
+  };
+  const config = v.parse(schema, { ...usual, ...renamed, ...own });
+  const { include = [], exclude = [] } = config.filter ?? {};
+  const levelOf = (entity: EntityState, options: RawConfig): Pick<Battery, 'level' | 'text'> =>
+    batteryLevel(context, entity, v.parse(levelSchema, options));
+  const matches = (rules: RawConfig[], entity: EntityState, options: RawConfig): boolean =>
+    rules.some((filter) => passes(filter, entity, () => levelOf(entity, options).level ?? entity.state));
+
+  const named = (config.entities ?? []).flatMap((entry) =>
+    entry.entity.startsWith('group.')
+      ? membersOf(entry.entity, context).map((entity) => ({ entity }))
+      : [entry],
   );
-};
+  const all = include.length > 0 ? home.allStates().filter((entity) => matches(include, entity, config)) : [];
+  const found = (config.battery_notes_dedup === false ? all : withoutDoubles(context, all)).map(
+    ({ entityId }) => ({ entity: entityId }),
+  );
+  const batteries = uniqBy([...named, ...found], ({ entity }) => entity).flatMap((entry): Battery[] => {
+    const options: RawConfig = { ...config, ...entry };
+    const entity = readEntity(context, entry.entity) ?? lost(entry.entity);
+    const isHidden = options.respect_visibility_setting !== false && home.display(entry.entity)?.hidden;
+    if (isHidden || matches(exclude, entity, options)) return [];
+    return [{ entity, options, name: nameOf(context, entity, options), ...levelOf(entity, options) }];
+  });
+  const message = v.parse(textField, config.empty_message);
+  if (batteries.length === 0)
+    return message
+      ? noticeCard(context, {
+          icon: 'battery',
+          title: config.title ?? message,
+          detail: config.title ? message : '',
+        })
+      : emptyCard(context, config.title);
+
+  for (const { by, desc } of [...(config.sort ?? [])].reverse()) {
+    const compare = comparison(context, by);
+    batteries.sort((one, other) => (desc ? -1 : 1) * compare(one, other));
+  }
+  const most = typeof config.collapse === 'number' ? config.collapse : 0;
+  return rowListCard(
+    context,
+    config.title,
+    batteries.slice(0, most || undefined).map((each) => batteryRow(context, each)),
+  );
+});
+
+/** The card lists an entity that the server lacks as unknown. */
+function lost(entityId: string): EntityState {
+  return { entityId, state: 'unknown', attributes: {}, lastChanged: '', lastUpdated: '' };
+}

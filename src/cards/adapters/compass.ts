@@ -1,32 +1,37 @@
 import { readEntity } from '@/entities/read';
-import { range } from '@/libraries/es-toolkit';
+import { attempt, range } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import type { Color, Rect, SceneNode, VectorPath } from '@/scene/nodes';
 import { centred, group, rect, vector, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
-import { defineCard, type CardContext, type CardKind } from '../card';
+import { defineCard, type CardContext, type RawConfig } from '../card';
 import { subjectCard } from '../controls/subject-card';
+import { adapt, type Options, type Upstream } from '../declared-options';
 import { rawValue } from '../entities/custom/multiple-entity-format';
-import { listField, numberField, optional, rawField, recordField, textField } from '../fields';
+import { flagField, listField, numberField, optional, rawField, recordField, textField } from '../fields';
 import { spokenControl } from '../picture/spoken-control';
 import { cssColor } from '../series/custom-colors';
 import { graphCard, titleHeader } from '../series/graph-card';
 import { COMPASS_POINTS, nearestPoint, POINT_DEGREES } from '../weather/compass-points';
-import { earlyAction } from './early-action';
-import { readingOf } from './readings';
+import { readingOf, withReadings, type Reading } from './readings';
+
+const shownField = optional(v.object({ show: flagField }));
 
 const sensor = v.object({
   sensor: v.string(),
   attribute: textField,
   units: textField,
   decimals: numberField,
-  indicator: optional(v.object({ color: rawField })),
+  indicator: optional(v.object({ color: rawField, show: flagField })),
+  state_value: shownField,
+  state_units: shownField,
+  state_abbreviation: shownField,
 });
 
 const schema = v.object({
   indicator_sensors: v.tupleWithRest([sensor], sensor),
   value_sensors: listField(sensor),
-  header: optional(v.object({ title: optional(v.object({ value: textField })) })),
+  header: optional(v.object({ title: optional(v.object({ value: textField, show: flagField })) })),
   compass: optional(v.object({ north: optional(v.object({ offset: numberField })) })),
   tap_action: recordField,
 });
@@ -44,43 +49,94 @@ function degreesIn(value: unknown): number | undefined {
   return Number.isFinite(degrees) ? ((degrees % 360) + 360) % 360 : undefined;
 }
 
-/** compass-card: an arrow on a ring for each direction, around the first value. */
-export const compassCard: CardKind = defineCard(schema, (config, context) =>
-  subjectCard(context, { entity: config.indicator_sensors[0].sensor }, {}, ({ entity, name }) => {
-    const { theme, locale } = context;
-    const arrows = config.indicator_sensors.flatMap((each, at) => {
-      const source = readEntity(context, each.sensor);
-      const degrees = source && degreesIn(rawValue(source, each.attribute));
-      const color = cssColor(theme, each.indicator?.color) ?? (at === 0 ? theme.accent : theme.primary);
-      return degrees === undefined ? [] : { degrees, color };
-    });
-    const point = arrows[0] && nearestPoint(arrows[0].degrees);
-    const direction = point ? locale.t(`picture.weather.compass.${point}`) : '—';
-    const [value] = (config.value_sensors ?? []).flatMap((each) =>
-      readingOf(context, entity, {
-        ...each,
-        entity: each.sensor,
-        unit: each.units,
-        decimals: each.decimals ?? 0,
-        name,
-      }),
-    );
-    const lines: Dial['lines'] = value ? [value.value, direction] : [direction, ''];
-    const dial = { north: config.compass?.north?.offset ?? 0, arrows, lines };
-    const title = config.header?.title?.value;
-    // Its own `service_data` is a text of JSON, and an action without data could do something else.
-    const action = config.tap_action?.service_data ? undefined : earlyAction(config.tap_action);
-    return graphCard(context, {
-      masonrySize: 4,
-      header: titleHeader(context, title),
-      body: spokenControl(context, action, {
-        entityId: entity.entityId,
-        name: title ?? name,
-        state: lines.join(' '),
-      }),
-      panels: [{ height: (width) => Math.min(width, 160), draw: (area) => drawDial(context, area, dial) }],
-    });
-  }),
+const PART: Options = { followed: 'show', style: 'color dynamic_style' };
+const SENSOR: Options = {
+  followed: 'sensor attribute units decimals',
+  nested: {
+    indicator: { followed: 'show color', style: 'image size radius opacity scale dynamic_style' },
+    state_value: PART,
+    state_units: PART,
+    state_abbreviation: PART,
+  },
+  unsupported: 'tap_action',
+};
+
+const UPSTREAM: Upstream = {
+  project: 'tomvanswam/compass-card',
+  release: '1b1aba2',
+  options: {
+    followed: 'tap_action',
+    choices: { unknown_direction: 'north hide' },
+    nested: {
+      indicator_sensors: SENSOR,
+      value_sensors: SENSOR,
+      header: { nested: { title: { ...PART, followed: 'show value' } }, style: 'icon' },
+      compass: {
+        nested: { north: { followed: 'offset', style: 'show color dynamic_style' } },
+        style: 'circle ticks scale east south west',
+      },
+    },
+    style: 'language debug',
+  },
+};
+
+/** Its `service_data` is a text of JSON. */
+function tapAction({ service_data: json, url, ...action }: RawConfig = {}): RawConfig | undefined {
+  const [fault, data] = attempt<unknown, Error>(() => json && JSON.parse(json as string));
+  // Without its data the call could do something else.
+  return fault ? undefined : { action: 'more-info', data: data || undefined, url_path: url, ...action };
+}
+
+/** An arrow on a ring for each direction that is known, around the first value and above the others. */
+export const compassCard = adapt(
+  UPSTREAM,
+  defineCard(schema, (config, context) =>
+    subjectCard(context, { entity: config.indicator_sensors[0].sensor }, {}, ({ entity, name }) => {
+      const { theme, locale } = context;
+      const directions = config.indicator_sensors.map((each) => {
+        const source = readEntity(context, each.sensor);
+        return source && degreesIn(rawValue(source, each.attribute));
+      });
+      const arrows = config.indicator_sensors.flatMap(({ indicator }, at) => {
+        const degrees = directions[at];
+        const color = cssColor(theme, indicator?.color) ?? (at === 0 ? theme.accent : theme.primary);
+        return degrees === undefined || indicator?.show === false ? [] : { degrees, color };
+      });
+      const [first] = directions;
+      const nearest = first === undefined ? undefined : nearestPoint(first);
+      const point = nearest ? locale.t(`picture.weather.compass.${nearest}`) : '—';
+      const direction = config.indicator_sensors[0].state_abbreviation?.show === false ? '' : point;
+      const read =
+        (isUsual: boolean) =>
+        (each: v.InferOutput<typeof sensor>): Reading[] =>
+          (each.state_value?.show ?? isUsual)
+            ? readingOf(context, entity, {
+                entity: each.sensor,
+                attribute: each.attribute,
+                unit: (each.state_units?.show ?? isUsual) ? each.units : '',
+                decimals: each.decimals ?? 0,
+              })
+            : [];
+      const [value, ...others] = [
+        ...(config.value_sensors ?? []).flatMap(read(true)),
+        ...config.indicator_sensors.flatMap(read(false)),
+      ];
+      const lines: Dial['lines'] = value ? [value.value, direction] : [direction, ''];
+      const dial = { north: config.compass?.north?.offset ?? 0, arrows, lines };
+      const title = config.header?.title?.show === false ? undefined : config.header?.title?.value;
+      const card = graphCard(context, {
+        masonrySize: 4,
+        header: titleHeader(context, title),
+        body: spokenControl(context, tapAction(config.tap_action), {
+          entityId: entity.entityId,
+          name: title ?? name,
+          state: lines.join(' '),
+        }),
+        panels: [{ height: (width) => Math.min(width, 160), draw: (area) => drawDial(context, area, dial) }],
+      });
+      return withReadings(context, card, others);
+    }),
+  ),
 );
 
 function drawDial({ theme, locale }: CardContext, area: Rect, { north, arrows, lines }: Dial): SceneNode {

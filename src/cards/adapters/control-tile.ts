@@ -16,6 +16,8 @@ export interface ControlTile extends Partial<Omit<TileParts, 'features'>> {
   /** One to a row. Those that the entity lacks take no room. */
   controls: (ControlModel | undefined | false)[];
   actions?: TileActions;
+  /** The state then takes the name's line. */
+  hidesName?: boolean;
 }
 
 /** A tile with rows of controls. Like any custom card it spans a section, and is as high as it needs. */
@@ -47,6 +49,7 @@ export function controlTile(context: CardContext, subject: Subject, parts: Contr
     color,
     secondary,
     features,
+    ...(parts.hidesName && { primary: secondary, secondary: undefined }),
   });
   return { ...tile, grid: { min_columns: 6, min_rows: tile.grid?.min_rows } };
 }

@@ -49,6 +49,7 @@ test("rgb-light-card sends each colour's own data, and can hide with its light",
 test('purifier-card has the air quality, its stats and its shortcuts', () => {
   const config = {
     entity: 'fan.air',
+    aqi: { attribute: 'aqi' },
     stats: [{ attribute: 'filter', subtitle: 'Filter', unit: '%' }],
     shortcuts: [{ name: 'Low', percentage: 20 }, { preset_mode: 'auto' }],
   };

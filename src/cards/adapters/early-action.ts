@@ -2,7 +2,7 @@ import type { RawConfig } from '../card';
 import { isRecord } from '../fields';
 
 /**
- * The `tap_action` of mini-graph-card, mini-media-player and compass-card, which carry it out themselves
+ * The `tap_action` of mini-graph-card, mini-media-player and mini-climate-card, which carry it out themselves
  * and know neither `toggle`, `perform-action`, `data` nor `target`. What would not act there opens the server.
  */
 export function earlyAction(config: unknown): RawConfig | undefined {

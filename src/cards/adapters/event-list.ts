@@ -1,113 +1,169 @@
-import { calendarDay } from '@/entities/relative-time';
-import { isEntityId } from '@/home-assistant/entity';
-import { clamp, sortBy, uniq } from '@/libraries/es-toolkit';
+import type { Dayjs } from 'dayjs';
+import { actionControl } from '@/entities/actions';
+import { entityName } from '@/entities/name';
+import { readEntity } from '@/entities/read';
+import { calendarDay, relativeTime } from '@/entities/relative-time';
+import { stateText } from '@/entities/state-text';
+import { formatNumber, formatTime } from '@/i18n/format';
+import { daysIntoWeek } from '@/i18n/week';
+import { clamp, sortBy, uniqBy } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
-import type { Resource } from '@/snapshot/resource';
-import { calendarEvents } from '@/snapshot/resources/calendar';
-import { agendaCard, calendarCard } from '../calendar/calendar';
-import { shownEvent } from '../calendar/events';
-import type { CardContext, CardKind, RawConfig } from '../card';
-import { holdsScript } from '../decluttering/scripted';
-import { numberField } from '../fields';
+import { forecast } from '@/snapshot/resources/forecast';
+import { agendaCard, type ListedEvent } from '../calendar/calendar';
+import type { ShownEvent } from '../calendar/events';
+import type { Card, CardContext } from '../card';
+import { flagField, numberField, optional, rawField, textField } from '../fields';
 import { entityList } from '../parts/entity-list';
-import { isPlainText } from '../parts/plain-text';
-import { placeholderCard } from '../placeholder/placeholder';
+import { actionKind } from '../parts/tile-controls';
+import { degrees } from '../weather/facts';
 
-/**
- * Options that filter events, rewrite their titles or move the first day. Those for declined and private
- * events change nothing, since the server tells neither.
- */
-const CHANGES_WHEN_SET =
-  /(block|allow|black|white)list|^ignoreEvents|TimeFilter$|^(eventTitle|titleReplace|removeFromEventTitle|start_date|startDaysAhead)$/i;
+/** For one calendar, or for all. */
+const eventOptions = {
+  days: numberField,
+  limit: numberField,
+  /** `all`, `timed` or `all_day`. */
+  kind: textField,
+  showsTime: flagField,
+  showsLocation: flagField,
+  showsDescription: flagField,
+  showsTimeToStart: flagField,
+  showsTimeToEnd: flagField,
+};
 
-const changesEvents = (value: unknown, key: string): boolean =>
-  value ? CHANGES_WHEN_SET.test(key) : value === false && key === 'showAllDayEvents';
+const schema = v.object({
+  ...eventOptions,
+  calendars: entityList(
+    v.object({ ...eventOptions, entity: v.string(), name: textField, isHidden: flagField }),
+  ),
+  title: textField,
+  hidesPast: flagField,
+  hidesDoubles: flagField,
+  hidesWhenEmpty: flagField,
+  /** The limit may be passed to finish a day, or by so many events if that lists them all. */
+  finishesDay: flagField,
+  leeway: numberField,
+  showsEnd: flagField,
+  showsCalendar: flagField,
+  hour12: flagField,
+  weather: optional(
+    v.object({ entity: textField, showsCondition: flagField, showsHigh: flagField, showsLow: flagField }),
+  ),
+  tap_action: rawField,
+});
 
-const calendarsField = entityList(v.object({ entity: v.pipe(v.string(), v.check<string>(isEntityId)) }));
+type Config = v.InferOutput<typeof schema>;
 
-interface Listing {
-  days: unknown;
-  hidesPast: unknown;
-  limit: unknown;
+/** The options as a config gave them, of any type. */
+type Given = { [Key in keyof Config]?: unknown } & { weekOf?: (day: Dayjs) => number };
+
+const MOST_DAYS = 62;
+
+/** The agenda that the custom calendars are drawn as. It leaves out days without events. */
+export function eventList(own: CardContext, { weekOf, ...given }: Given): Card | null {
+  const config = v.parse(schema, given);
+  const context = { ...own, locale: { ...own.locale, hour12: config.hour12 ?? own.locale.hour12 } };
+  const calendars = (config.calendars ?? []).filter(({ isHidden }) => !isHidden);
+  const days = clamp(
+    Math.round(Math.max(config.days ?? 7, ...calendars.map((each) => each.days ?? 0))),
+    1,
+    MOST_DAYS,
+  );
+  const weatherOn = weatherNotes(context, config.weather);
+  const opens = ['none', 'expand', 'more-info'].includes(actionKind(config.tap_action) ?? 'none');
+  return agendaCard(days, {
+    arrange: (events) => listed(context, config, events).map((event) => worded(context, config, event)),
+    noteOn: (day) =>
+      [
+        weekOf && context.locale.t('custom.week', { number: formatNumber(context.locale, weekOf(day)) }),
+        weatherOn(day),
+      ]
+        .filter(Boolean)
+        .join(' · '),
+    needsDescriptions: [config, ...calendars].some(({ showsDescription }) => showsDescription),
+    hidesWhenEmpty: config.hidesWhenEmpty && !context.ignoreConditions,
+    body: opens ? undefined : actionControl(context, config.tap_action, undefined, config.title),
+  })({ entities: calendars, title: config.title }, context);
 }
 
-/** Filters could be there to hide private events, so a card with any stays on the server. */
-function eventList(listingOf: (config: RawConfig) => Listing): CardKind {
-  return (config, context) => {
-    if (holdsScript(config, changesEvents)) return placeholderCard(config, context);
-    const shared = { entities: config.entities, title: [config.title, config.name].find(isPlainText) };
-    if (config.defaultMode === 'Calendar') return calendarCard(shared, context);
-    const listing = listingOf(config);
-    const days = clamp(Math.round(v.parse(numberField, listing.days) ?? 7), 1, 62);
-    const calendars = (v.parse(calendarsField, config.entities) ?? []).map(({ entity }) => entity);
-    return agendaCard(days)(shared, withListedEvents(context, calendars, days, listing));
+const calendarOf = (
+  { calendars }: Config,
+  event: ListedEvent,
+): Partial<NonNullable<Config['calendars']>[number]> =>
+  calendars?.find(({ entity }) => entity === event.calendar) ?? {};
+
+function listed({ locale, now }: CardContext, config: Config, events: ListedEvent[]): ListedEvent[] {
+  const today = calendarDay(locale, now);
+  const coming = events.filter((event) => {
+    const { firstDay, lastDay, times } = event;
+    const { days = config.days ?? 7, kind = config.kind } = calendarOf(config, event);
+    const isWithin = !lastDay.isBefore(today) && firstDay.diff(today, 'day') < Math.max(1, days);
+    return (
+      isWithin && kind !== (times ? 'all_day' : 'timed') && !(config.hidesPast && times && times.end <= now)
+    );
+  });
+  const single = config.hidesDoubles
+    ? uniqBy(coming, ({ source }) => [source.summary, source.start, source.end].join())
+    : coming;
+  const ordered = sortBy(single, [({ firstDay }) => firstDay.valueOf(), ({ times }) => times?.start ?? 0]);
+  const counts = new Map<string, number>();
+  const kept = ordered.filter((event) => {
+    const count = (counts.get(event.calendar) ?? 0) + 1;
+    counts.set(event.calendar, count);
+    return count <= (calendarOf(config, event).limit ?? Infinity);
+  });
+  const { limit, leeway = 0 } = config;
+  const last = limit && kept.length > limit + leeway ? kept[limit - 1] : undefined;
+  if (!last) return kept;
+  return config.finishesDay
+    ? kept.filter(({ firstDay }) => !firstDay.isAfter(last.firstDay))
+    : kept.slice(0, limit);
+}
+
+function worded(context: CardContext, config: Config, event: ListedEvent): ShownEvent {
+  const { locale, now } = context;
+  const { times, source } = event;
+  const own = calendarOf(config, event);
+  const shows = (part: `shows${string}` & keyof typeof eventOptions): boolean | undefined =>
+    own[part] ?? config[part];
+  const calendar = config.showsCalendar && readEntity(context, event.calendar);
+  const isRunning = times && times.start <= now && now < times.end;
+  const detail = [
+    shows('showsTimeToStart') && times && now < times.start && relativeTime(context, times.start),
+    shows('showsTimeToEnd') &&
+      isRunning &&
+      locale.t('custom.ends', { when: relativeTime(context, times.end) }),
+    calendar && entityName(context, calendar, own.name),
+    shows('showsLocation') && source.location,
+    shows('showsDescription') && source.description?.replace(/<[^>]*(>|$)/g, ' '),
+  ];
+  const startsOnly = config.showsEnd === false && times && event.firstDay.isSame(event.lastDay);
+  return {
+    ...event,
+    detail: detail.filter(Boolean).join(' · ').replace(/\s+/g, ' ').trim(),
+    when: shows('showsTime') === false ? '' : startsOnly ? formatTime(locale, times.start) : undefined,
   };
 }
 
-/** A context whose calendars hold only the events that the card lists. */
-function withListedEvents(
-  context: CardContext,
-  calendars: string[],
-  days: number,
-  { hidesPast, limit }: Listing,
-): CardContext {
-  const { home, locale, theme, now } = context;
-  const today = calendarDay(locale, now);
-  const resources = uniq(calendars).map((entity) => calendarEvents(entity, 1, days + 1));
-  const coming = resources
-    .flatMap((resource) =>
-      (home.read(resource) ?? []).flatMap((event) =>
-        shownEvent(locale, event, theme.primary).map((shown) => ({ ...shown, event, key: resource.key })),
-      ),
-    )
-    .filter(({ lastDay, times }) => !lastDay.isBefore(today) && !(hidesPast && times && times.end <= now));
-  const ordered = sortBy(coming, [({ firstDay }) => firstDay.valueOf(), ({ times }) => times?.start ?? 0]);
-  const kept = ordered.slice(0, v.parse(numberField, limit) || undefined);
-  function read<T>(resource: Resource<T>): T | undefined {
-    const value = home.read(resource);
-    if (!value || !resources.some(({ key }) => key === resource.key)) return value;
-    return kept.filter(({ key }) => key === resource.key).map(({ event }) => event) as T;
-  }
-  return { ...context, home: { ...home, read } };
+function weatherNotes(context: CardContext, wanted: Config['weather']): (day: Dayjs) => string {
+  const { home, locale } = context;
+  const entity = wanted?.entity ? readEntity(context, wanted.entity) : undefined;
+  const slots = (entity && home.read(forecast(entity.entityId, 'daily'))?.slots) ?? [];
+  return (day) => {
+    const slot = slots.find(({ time }) => calendarDay(locale, time).isSame(day));
+    if (!entity || !slot) return '';
+    const extremes = [
+      ...(wanted?.showsHigh ? [slot.temperature] : []),
+      ...(wanted?.showsLow ? [slot.templow] : []),
+    ];
+    const condition = wanted?.showsCondition && slot.condition && stateText(context, entity, slot.condition);
+    return [condition, extremes.map((value) => degrees(locale, value, true)).join(' / ')]
+      .filter(Boolean)
+      .join(' ');
+  };
 }
 
-// A limit that may be passed to finish a day is not applied, so that no event of that day is missing.
-
-/** It starts in its compact form. */
-export const calendarCardPro: CardKind = eventList((config) => ({
-  days: Math.min(
-    v.parse(numberField, config.days_to_show) ?? 3,
-    v.parse(numberField, config.compact_days_to_show) ?? Infinity,
-  ),
-  hidesPast: !config.show_past_events,
-  limit: config.compact_events_complete_days ? undefined : config.compact_events_to_show,
-}));
-
-export const atomicCalendarCard: CardKind = eventList((config) => ({
-  days: config.maxDaysToShow,
-  hidesPast: config.hideFinishedEvents,
-  limit: config.softLimit ? undefined : config.maxEventCount,
-}));
-
-export const plainCalendarCard: CardKind = eventList((config) => ({
-  days: config.numberOfDays ?? config.days,
-  hidesPast: config.hidePastEvents,
-  limit: config.hardLimit ? config.eventsLimit : undefined,
-}));
-
-const PLANNER_CHANGES =
-  /^(filter(Text)?|replaceTitleText|eventTitleField|initiallyHidden|hide(AllDayEvents|Weekend)|startingDayOffset)$/;
-
-const plannerList = eventList((config) => ({
-  days: config.days,
-  hidesPast: config.hidePastEvents,
-  limit: config.maxEvents,
-}));
-
-export const weekPlannerCard: CardKind = (config, context) => {
-  const { startingDay = 'today', days, showTitle, calendars } = config;
-  const isPlain = startingDay === 'today' && days !== 'month' && showTitle !== false;
-  return isPlain && !holdsScript(config, (value, key) => !!value && PLANNER_CHANGES.test(key))
-    ? plannerList({ ...config, entities: calendars }, context)
-    : placeholderCard(config, context);
-};
+/** A week belongs to the year of its Thursday. */
+export function isoWeek(day: Dayjs): number {
+  const thursday = day.add(3 - daysIntoWeek(day, 'mon'), 'day');
+  return Math.floor(thursday.diff(thursday.startOf('year'), 'day') / 7) + 1;
+}

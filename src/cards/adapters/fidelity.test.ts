@@ -28,10 +28,14 @@ describe('simple-thermostat', () => {
   const thermostat = (config) => card('simple-thermostat', { entity: 'climate.hall', ...config });
 
   test.each([
-    [{}, [-0.5, 0.5]],
-    [{ decimals: 0 }, [-1, 1]],
+    [{}, [-0.1, 0.1]],
+    [{ decimals: 0, step_size: 0.5 }, [-0.5, 0.5]],
+    [{ hide_setpoint: true }, []],
+    [{ disable_setpoint_change: true }, []],
+    [{ disable_setpoint_change_when_off: true }, [-0.1, 0.1]],
+    [{ setpoints: { temperature: { hide_when: ['heat'] } } }, []],
     [{ setpoints: { temperature: { hide: true } } }, []],
-    [{ setpoints: { temperature: null } }, [-0.5, 0.5]],
+    [{ setpoints: { temperature: null } }, [-0.1, 0.1]],
   ])('with %j steps by %j', (config, steps) => {
     expect(thermostat(config).taps.flatMap((tap) => (tap.kind === 'step' ? tap.by : []))).toEqual(steps);
   });
@@ -98,12 +102,12 @@ describe('purifier-card', () => {
 
 describe('battery-state-card', () => {
   test('leaves out binary sensors, and puts a lost battery first', () => {
-    expect(card('battery-state-card', {}).texts).toEqual(['Lost', 'Unavailable', 'Door', '40']);
+    expect(card('battery-state-card', {}).texts).toEqual(['Lost', 'Unavailable', 'Door', '40%']);
   });
 
   test('sorts by the level that it shows, also from an attribute', () => {
     const config = { entities: ['sensor.door', 'lock.gate'], sort: { by: 'state', desc: true }, collapse: 1 };
-    expect(card('battery-state-card', config).texts).toEqual(['Gate', '70 %']);
+    expect(card('battery-state-card', config).texts).toEqual(['Gate', '70%']);
   });
 
   test('shows the state of a non_battery_entity', () => {
@@ -117,7 +121,7 @@ describe('mini-climate', () => {
 
   test("shows its temperature's source in place of the device's own", () => {
     const { texts } = climate({ temperature: { source: { entity: 'sensor.door' } } });
-    expect([texts.includes('40'), texts.join().includes('27')]).toEqual([true, false]);
+    expect(texts).toContain('Heat · 40');
   });
 
   test('steps by whole degrees, within its own limits', () => {

@@ -1,16 +1,28 @@
 import * as v from '@/libraries/valibot';
-import type { CardKind } from '../card';
+import type { CardContext } from '../card';
+import { adapt, type Upstream } from '../declared-options';
 import { textField } from '../fields';
 import { markdownCard } from '../markdown/markdown';
-import { placeholderCard } from '../placeholder/placeholder';
+import { LeftToServer } from '../placeholder/left-to-server';
 
 const HTML_SCRIPT = /<(script|iframe)|\son[a-z]+\s*=/i;
 
-/** html-template-card: Jinja that yields HTML, which the Markdown card reads too. */
-export const htmlTemplateCard: CardKind = (config, context) => {
+const UPSTREAM: Upstream = {
+  project: 'PiotrMachowski/Home-Assistant-Lovelace-HTML-Jinja2-Template-card',
+  release: '1.0.2',
+  options: {
+    followed: 'content title ignore_line_breaks picture_elements_mode',
+    style: 'always_update entities',
+    unsupported: 'do_not_parse',
+  },
+};
+
+/** Jinja that yields HTML, which the Markdown card reads too. Its CSS is left out. */
+export const htmlTemplateCard = adapt(UPSTREAM, (config, context: CardContext) => {
   const html = v.parse(textField, config.content) ?? '';
-  if (HTML_SCRIPT.test(html) || config.do_not_parse) return placeholderCard(config, context);
+  if (HTML_SCRIPT.test(html)) throw new LeftToServer();
   // Markdown would take indented lines for code.
   const content = html.replace(/\n\s*/g, config.ignore_line_breaks ? ' ' : '\n');
-  return markdownCard({ title: config.title, content }, context);
-};
+  const frame = config.picture_elements_mode ? { text_only: true } : { title: config.title };
+  return markdownCard({ ...frame, content }, context);
+});

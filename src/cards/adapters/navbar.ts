@@ -1,9 +1,10 @@
 import { actionControl } from '@/entities/actions';
 import { lookUp } from '@/entities/lookup';
-import { pick } from '@/libraries/es-toolkit';
+import { omit } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { hasScript } from '../button-card/scripts';
-import type { CardContext, CardKind, RawConfig } from '../card';
+import type { CardContext, RawConfig } from '../card';
+import { adapt, followedOptions, type Options, type Upstream } from '../declared-options';
 import { listField, recordField, textField } from '../fields';
 import { padded } from '../parts/block';
 import { blockCard } from '../parts/block-card';
@@ -16,14 +17,38 @@ const routesField = listField(v.anyRecord);
 const SIDE = 4;
 const MOST_ACROSS = 6;
 
-/** navbar-card. It stands in its place in the view, and the routes of a pop-up stand beside the others. */
-export const navbarCard: CardKind = (own, context) => {
+const ROUTE: Options = {
+  followed: 'url icon image label hidden tap_action',
+  style: 'icon_color icon_selected image_selected selected selected_color hold_action double_tap_action',
+  unsupported: 'badge',
+};
+
+const UPSTREAM: Upstream = {
+  project: 'joseluis9595/lovelace-navbar-card',
+  release: '1.8.0',
+  options: {
+    followed: 'template',
+    nested: {
+      routes: { ...ROUTE, nested: { popup: ROUTE, submenu: ROUTE } },
+      mobile: {
+        choices: { hidden: 'true false', show_labels: 'true false popup_only routes_only' },
+        style: 'mode safe_area show_popup_label_backgrounds',
+      },
+    },
+    style: 'desktop layout styles haptic',
+    unsupported: 'media_player',
+  },
+};
+
+/** It stands in its place in the view, with the routes of a pop-up beside the others and none selected. */
+export const navbarCard = adapt(UPSTREAM, (own, context: CardContext) => {
   const shelf = v.parse(recordField, context.dashboard['navbar-templates']);
-  const config = { ...v.parse(recordField, lookUp(shelf, v.parse(textField, own.template))), ...own };
+  const template = v.parse(recordField, lookUp(shelf, v.parse(textField, own.template))) ?? {};
+  const config = followedOptions(UPSTREAM.options, { ...template, ...own });
   const { hidden, show_labels } = v.parse(recordField, config.mobile) ?? {};
   if (hidden === true) return null;
   const routes = (v.parse(routesField, config.routes) ?? []).flatMap(unfolded);
-  if (hasScript(hidden) || routes.length === 0 || config.media_player) throw new LeftToServer();
+  if (routes.length === 0) throw new LeftToServer();
   const cells = routes.map((route) => cellOf(context, route, Boolean(show_labels)));
   const across = Math.ceil(cells.length / Math.ceil(cells.length / MOST_ACROSS));
   return blockCard(context, {
@@ -35,14 +60,12 @@ export const navbarCard: CardKind = (own, context) => {
         bottom: SIDE,
       }),
   });
-};
+});
 
 function unfolded(route: RawConfig): RawConfig[] {
   if (route.hidden === true) return [];
   const popup = route.popup ?? route.submenu;
-  if (hasScript([pick(route, ['hidden', 'icon', 'image', 'label', 'url', 'tap_action', 'badge'])]))
-    throw new LeftToServer();
-  if (typeof popup === 'string') throw new LeftToServer();
+  if (typeof popup === 'string' || hasScript(omit(route, ['popup', 'submenu']))) throw new LeftToServer();
   const opensPopup = (actionKind(route.tap_action) ?? (popup && 'open-popup')) === 'open-popup';
   return opensPopup ? (v.parse(routesField, popup) ?? []).flatMap(unfolded) : [route];
 }

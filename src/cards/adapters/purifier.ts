@@ -1,10 +1,11 @@
 import * as v from '@/libraries/valibot';
-import { defineCard, type CardKind } from '../card';
+import { defineCard } from '../card';
 import { choiceSelect } from '../controls/choices';
 import { FAN_PRESET, fanSpeed } from '../controls/domains/fan';
 import type { Button } from '../controls/model';
 import type { Subject } from '../controls/subject';
 import { subjectCard } from '../controls/subject-card';
+import { adapt, type Upstream } from '../declared-options';
 import {
   entityField,
   flagField,
@@ -16,8 +17,7 @@ import {
   textField,
 } from '../fields';
 import { actionButton, buttonRows, controlTile } from './control-tile';
-import { joined } from './joined';
-import { readingsPart, statsOf } from './readings';
+import { statsOf, withReadings } from './readings';
 
 const shortcut = v.looseObject({
   name: textField,
@@ -31,32 +31,47 @@ const schema = v.object({
   entity: entityField,
   aqi: recordField,
   stats: rawField,
+  show_name: flagField,
+  show_state: flagField,
   show_toolbar: flagField,
+  compact_view: flagField,
   show_preset_mode: flagField,
   shortcuts: listField(shortcut),
 });
 
-/** purifier-card: a fan with its speed, presets and shortcuts, above the air quality and other readings. */
-export const purifierCard: CardKind = defineCard(schema, (config, context) =>
-  subjectCard(context, config, {}, (subject) => {
-    const shortcuts = config.show_toolbar === false ? [] : (config.shortcuts ?? []);
-    const buttons = shortcuts.map((each) => shortcutButton(subject, each));
-    const tile = controlTile(context, subject, {
-      controls: [
-        fanSpeed(subject),
-        config.show_preset_mode !== false && choiceSelect(subject, FAN_PRESET),
-        ...buttonRows(buttons, 4),
-      ],
-    });
-    const quality = {
-      subtitle: 'AQI',
-      ...(config.aqi?.entity_id ? {} : { attribute: 'aqi' }),
-      ...config.aqi,
-    };
-    const hasQuality = config.aqi ?? subject.entity.attributes.aqi;
-    const stats = statsOf(context, subject.entity, [hasQuality ? quality : [], config.stats].flat());
-    return joined(context, [tile, ...readingsPart(context, stats)]);
-  }),
+const UPSTREAM: Upstream = {
+  project: 'denysdovhan/purifier-card',
+  release: 'a663fe8',
+  options: {
+    followed: 'entity show_name show_state show_preset_mode show_toolbar compact_view',
+    nested: {
+      aqi: { followed: 'entity_id attribute unit' },
+      stats: { followed: 'entity_id attribute subtitle unit value_template' },
+      shortcuts: { followed: 'name icon service service_data target preset_mode percentage' },
+    },
+  },
+};
+
+/** A fan with its speed, presets and shortcuts, above the air quality and other readings. */
+export const purifierCard = adapt(
+  UPSTREAM,
+  defineCard(schema, (config, context) =>
+    subjectCard(context, config, {}, (subject) => {
+      const shortcuts = config.show_toolbar === false ? [] : (config.shortcuts ?? []);
+      const buttons = shortcuts.map((each) => shortcutButton(subject, each));
+      const tile = controlTile(context, subject, {
+        hidesName: config.show_name === false,
+        secondary: config.show_state === false ? '' : undefined,
+        controls: [
+          !config.compact_view && fanSpeed(subject),
+          config.show_preset_mode !== false && choiceSelect(subject, FAN_PRESET),
+          ...buttonRows(buttons, 4),
+        ],
+      });
+      const quality = { subtitle: config.aqi?.unit ?? 'AQI', ...config.aqi, unit: '' };
+      return withReadings(context, tile, statsOf(context, subject.entity, [quality, config.stats].flat()));
+    }),
+  ),
 );
 
 function shortcutButton(subject: Subject, each: v.InferOutput<typeof shortcut>): Button {

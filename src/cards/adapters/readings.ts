@@ -1,8 +1,9 @@
 import { attributeName, attributeParts } from '@/entities/attribute-text';
+import { hasNoValue } from '@/entities/domains';
 import { entityName } from '@/entities/name';
 import { isNumeric, numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
-import type { EntityState } from '@/home-assistant/entity';
+import { textAttribute, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -13,6 +14,7 @@ import { padded, wrapped, type Block } from '../parts/block';
 import { blockCard } from '../parts/block-card';
 import { listedState } from '../parts/entity-list';
 import { renderedText } from '../parts/template';
+import { joined } from './joined';
 import { stateWith } from './own-number';
 
 export interface Reading {
@@ -26,34 +28,32 @@ export const readingSchema = v.object({
   name: textField,
   unit: textField,
   decimals: numberField,
-  /** The widget's own: the value is counted in whole multiples of this, such as seconds in hours. */
-  wholes_of: numberField,
 });
 
 /** A state or an attribute, of the card's own entity unless it names another. */
 export function readingOf(
   context: CardContext,
-  own: EntityState,
+  own: EntityState | undefined,
   config: Partial<v.InferOutput<typeof readingSchema>>,
+  convert?: (value: number) => number,
 ): Reading[] {
-  const { attribute, decimals, unit, wholes_of: divisor } = config;
+  const { attribute, decimals, unit } = config;
   const entity = config.entity ? readEntity(context, config.entity) : attribute ? own : undefined;
   if (!entity) return [];
   const name =
     config.name ?? (attribute ? attributeName(context, entity, attribute) : entityName(context, entity));
   if (!attribute && !isNumeric(entity.state)) return [{ name, value: listedState(context, entity, {}) }];
-  if (!attribute && !divisor) return [{ name, value: stateWith(context, entity, config) }];
+  if (!attribute && !convert) return [{ name, value: stateWith(context, entity, config) }];
   const raw = attribute ? attributeAt(entity.attributes, attribute) : entity.state;
   const parts = attribute ? attributeParts(context, entity, attribute, raw) : undefined;
   const read = v.parse(numberField, raw);
-  const isAsRead = unit === undefined && decimals === undefined && !divisor;
+  const isAsRead = unit === undefined && decimals === undefined && !convert;
   if (read === undefined || isAsRead) return [{ name, value: parts?.text ?? entity.state }];
   // The config's unit and decimals are for the number as it is, which the frontend may show as a share.
   const keepsUnit = parts?.value === numberText(context.locale, read);
-  const digits = numberText(context.locale, divisor ? Math.floor(read / divisor) : read, decimals);
-  return [
-    { name, value: quantity(context.locale, digits, unit ?? (keepsUnit ? parts.unit : undefined)).text },
-  ];
+  const digits = numberText(context.locale, convert?.(read) ?? read, decimals);
+  const ownUnit = parts ? (keepsUnit ? parts.unit : undefined) : textAttribute(entity, 'unit_of_measurement');
+  return [{ name, value: quantity(context.locale, digits, unit ?? ownUnit).text }];
 }
 
 const statsField = listField(
@@ -73,6 +73,8 @@ export function statsOf(context: CardContext, entity: EntityState, listed: unkno
     if (!stat.value_template) return readings;
     const source = stat.entity_id ? context.home.state(stat.entity_id) : entity;
     const value = stat.attribute ? attributeAt(source?.attributes, stat.attribute) : source?.state;
+    // A template's default, as in `value | int(0)`, would turn a lost sensor into a number.
+    if (value == null || hasNoValue(String(value))) return readings;
     const shown = renderedText(context, stat.value_template, { value });
     return shown ? readings.map(({ name }) => ({ name, value: [shown, config.unit].join(' ').trim() })) : [];
   });
@@ -81,8 +83,12 @@ export function statsOf(context: CardContext, entity: EntityState, listed: unkno
 const SIDE = 12;
 const NARROWEST = 60;
 
-/** Values above their names, side by side. Nothing where there are none. */
-export function readingsPart(context: CardContext, readings: Reading[]): Card[] {
+/** The card above a row of values and their names, if there are any. */
+export function withReadings(context: CardContext, card: Card, readings: Reading[]): Card {
+  return readings.length > 0 ? joined(context, [card, readingsPart(context, readings)]) : card;
+}
+
+function readingsPart(context: CardContext, readings: Reading[]): Card {
   const { theme } = context;
   function layOut(width: number): Block {
     const room = Math.max(1, width - 2 * SIDE);
@@ -102,5 +108,5 @@ export function readingsPart(context: CardContext, readings: Reading[]): Card[] 
       bottom: SIDE,
     });
   }
-  return readings.length > 0 ? [blockCard(context, { layOut })] : [];
+  return blockCard(context, { layOut });
 }

@@ -1,13 +1,15 @@
 import { capitalised } from '@/entities/words';
 import { textAttribute } from '@/home-assistant/entity';
+import { mapValues } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { isKnownIcon } from '@/scene/icon';
 import { columns, rect } from '@/scene/shapes';
-import { defineCard, type Card, type CardContext, type CardKind } from '../card';
+import { defineCard, type Card, type CardContext } from '../card';
 import { drawButton } from '../controls/draw/buttons';
 import type { Button } from '../controls/model';
 import { lookOf, type Subject } from '../controls/subject';
 import { subjectCard } from '../controls/subject-card';
+import { adapt, type Options, type Upstream } from '../declared-options';
 import { flagField, listField, rawField, textField } from '../fields';
 import { padded, stacked, type Block } from '../parts/block';
 import { blockCard } from '../parts/block-card';
@@ -48,17 +50,38 @@ const KEY_ICONS = {
 const VOLUME_KEYS = ['volume_mute', 'volume_down', 'volume_up'] as const;
 const KEY = { height: 42, gap: 8, margin: 12 };
 
-/** roku-card: a remote control, which people also point at other players through each key's action. */
-export const rokuCard: CardKind = defineCard(schema, (config, context) =>
-  subjectCard(
-    context,
-    { ...config, entity: config.entity ?? v.parse(v.string(), config.remote) },
-    {},
-    (subject) => {
-      const secondary = textAttribute(subject.entity, 'app_name');
-      const head = controlTile(context, subject, { secondary, controls: [] });
-      return joined(context, [head, keypad(context, subject, keyRows(subject, config))]);
+const KEY_OPTIONS: Options = { followed: 'show tap_action', style: 'hold_action double_tap_action' };
+
+const UPSTREAM: Upstream = {
+  project: 'iantrich/roku-card',
+  release: '1.2.4',
+  options: {
+    followed: 'entity remote name tv',
+    nested: {
+      ...mapValues(KEY_ICONS, () => KEY_OPTIONS),
+      apps: { followed: 'app name icon tap_action', style: 'image hold_action double_tap_action' },
     },
+    style: 'theme haptic',
+  },
+};
+
+/**
+ * A remote control, which people also point at other players through each key's action. An app shows its
+ * name in place of an image, and screen readers get the keys' English names.
+ */
+export const rokuCard = adapt(
+  UPSTREAM,
+  defineCard(schema, (config, context) =>
+    subjectCard(
+      context,
+      { ...config, entity: config.entity ?? v.parse(v.string(), config.remote) },
+      {},
+      (subject) => {
+        const secondary = textAttribute(subject.entity, 'app_name');
+        const head = controlTile(context, subject, { secondary, controls: [] });
+        return joined(context, [head, keypad(context, subject, keyRows(subject, config))]);
+      },
+    ),
   ),
 );
 

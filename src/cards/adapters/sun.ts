@@ -6,15 +6,14 @@ import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import type { SceneNode } from '@/scene/nodes';
 import { box, centred, group, rect, vector, whole } from '@/scene/shapes';
-import type { Card, CardContext, CardKind } from '../card';
+import type { Card, CardContext, RawConfig } from '../card';
 import { subjectCard } from '../controls/subject-card';
+import { adapt, type Upstream } from '../declared-options';
 import { recordField, textField } from '../fields';
 import { padded, stacked } from '../parts/block';
 import { blockCard, CARD_INSET } from '../parts/block-card';
 import { cardTop } from '../parts/card-title';
-import { placeholderCard } from '../placeholder/placeholder';
-import { joined } from './joined';
-import { readingsPart } from './readings';
+import { readingOf, withReadings } from './readings';
 
 const DAY_MS = 86_400_000;
 const CURVE_HEIGHT = 72;
@@ -28,40 +27,93 @@ const MOMENTS = [
   ['dusk', 'next_dusk'],
 ] as const;
 
-/** Options for another place or moment than the server's. */
-const ELSEWHERE = ['latitude', 'longitude', 'time_zone', 'now'];
+/** Days differ in length, so a moment that has just passed may come again in more than a day. */
+const LONGEST_WAIT_MS = 1.1 * DAY_MS;
 
-/** horizon-card and sun-card. The server knows only the next of each moment, so those are the times shown. */
-export const sunCard: CardKind = (config, context) => {
-  const { locale, now } = context;
-  if (ELSEWHERE.some((key) => config[key] != null)) return placeholderCard(config, context);
+/** Where the sun rises and where it is, each from solar midnight to solar midnight as 0 to 1. */
+interface Course {
+  rise: number;
+  present: number;
+  isUp: boolean;
+}
+
+const HORIZON: Upstream = {
+  project: 'rejuvenate/lovelace-horizon-card',
+  release: '2.0.0-beta.3',
+  options: {
+    followed: 'title graph',
+    choices: { time_format: '12 24 language system', elevation: '0' },
+    nested: {
+      fields: {
+        followed: 'dawn sunrise noon sunset dusk azimuth sun_azimuth elevation sun_elevation',
+        unsupported: 'moonrise moonset moon_phase moon_azimuth moon_elevation',
+      },
+    },
+    style: `icon dark_mode language number_format sun moon sunrise_sunset_lines southern_flip
+      moon_phase_rotation refresh_period debug_level`,
+    unsupported: 'latitude longitude time_zone now',
+  },
+};
+
+export const horizonCard = adapt(HORIZON, sunPath);
+
+const SUN: Upstream = {
+  project: 'AitorDB/home-assistant-sun-card',
+  release: '0.1.4',
+  options: {
+    followed: 'title showAzimuth showElevation',
+    choices: { timeFormat: '12h 24h' },
+    style: 'darkMode language',
+  },
+};
+
+export const sunCard = adapt(SUN, ({ title, showAzimuth, showElevation, timeFormat }, context: CardContext) =>
+  sunPath(
+    { title, time_format: timeFormat, fields: { azimuth: showAzimuth, elevation: showElevation } },
+    context,
+  ),
+);
+
+/** The server knows only the next of each moment, so those are the times shown. The moon is not. */
+function sunPath(config: RawConfig, context: CardContext): Card {
+  const { now } = context;
+  const hours = parseInt(String(config.time_format));
+  const locale = hours ? { ...context.locale, hour12: hours === 12 } : context.locale;
   const fields = v.parse(recordField, config.fields) ?? {};
   return subjectCard(context, { entity: 'sun.sun' }, {}, ({ entity }) => {
-    const timeOf = (attribute: string): number => Date.parse(textAttribute(entity, attribute) ?? '');
-    const readings = MOMENTS.filter(([field, attribute]) => fields[field] !== false && timeOf(attribute)).map(
+    function timeOf(attribute: string): number {
+      const time = Date.parse(textAttribute(entity, attribute) ?? '');
+      // In a polar day or night the next one is weeks away, and its time of day is not today's.
+      return time - now < LONGEST_WAIT_MS ? time : NaN;
+    }
+    const moments = MOMENTS.filter(([field, attribute]) => fields[field] !== false && timeOf(attribute)).map(
       ([field, attribute]) => ({
         name: locale.t(`custom.sun.${field}`),
         value: formatTime(locale, timeOf(attribute)),
       }),
     );
-    // From solar midnight to solar midnight, as 0 to 1.
+    const angles = ['azimuth', 'elevation']
+      .filter((attribute) => fields[`sun_${attribute}`] ?? fields[attribute])
+      .flatMap((attribute) => readingOf(context, entity, { attribute, unit: '°', decimals: 1 }));
     const shareOfDay = (time: number): number =>
-      ((((time - timeOf('next_noon')) / DAY_MS + 0.5) % 1) + 1) % 1 || 0;
-    const course = coursePart(
-      context,
-      v.parse(textField, config.title),
-      shareOfDay(timeOf('next_rising')),
-      shareOfDay(now),
-    );
-    return joined(context, [course, ...readingsPart(context, readings)]);
+      ((((time - timeOf('next_noon')) / DAY_MS + 0.5) % 1) + 1) % 1;
+    const isUp = entity.state === 'above_horizon';
+    const course = {
+      rise: shareOfDay(timeOf('next_rising')) || (isUp ? 0 : 0.5),
+      present: shareOfDay(now),
+      isUp,
+    };
+    const isDrawn = config.graph !== false && !Number.isNaN(course.present);
+    const top = coursePart(context, v.parse(textField, config.title), isDrawn ? course : undefined);
+    return withReadings(context, top, config.fields === false ? [] : [...moments, ...angles]);
   });
-};
+}
 
-function coursePart(context: CardContext, title: string | undefined, rise: number, present: number): Card {
+function coursePart(context: CardContext, title: string | undefined, shown: Course | undefined): Card {
   const { theme, locale } = context;
   const heightAt = (share: number): number =>
     CURVE_HEIGHT / 2 + ((CURVE_HEIGHT - SUN_SIZE) / 2) * Math.cos(2 * Math.PI * share);
-  function course(width: number): SceneNode {
+  function course(width: number, { rise, present, isUp }: Course): SceneNode {
     const xAt = (share: number): number => SUN_SIZE / 2 + share * (width - SUN_SIZE);
     const path = (from: number, to: number): string =>
       `M${range(41)
@@ -69,7 +121,6 @@ function coursePart(context: CardContext, title: string | undefined, rise: numbe
         .map((share) => `${xAt(share).toFixed(1)} ${heightAt(share).toFixed(1)}`)
         .join('L')}`;
     const area = whole({ width, height: CURVE_HEIGHT });
-    const isUp = heightAt(present) <= heightAt(rise);
     const fill = (isUp && namedColor(theme, 'amber')) || theme.secondaryText;
     const nodes = [
       vector(area, [
@@ -85,7 +136,11 @@ function coursePart(context: CardContext, title: string | undefined, rise: numbe
     body: { label: locale.t('custom.sun.name'), tap: { kind: 'open', entityId: 'sun.sun' } },
     layOut(width) {
       const room = Math.max(SUN_SIZE, width - 2 * CARD_INSET);
-      const picture = { width: room, height: CURVE_HEIGHT, nodes: [course(room)] };
+      const picture = {
+        width: room,
+        height: shown ? CURVE_HEIGHT : 0,
+        nodes: shown ? [course(room, shown)] : [],
+      };
       return stacked([cardTop(theme, width, { title }), padded(picture, { left: CARD_INSET, bottom: 8 })]);
     },
   });

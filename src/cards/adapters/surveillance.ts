@@ -1,16 +1,31 @@
 import * as v from '@/libraries/valibot';
-import type { CardKind } from '../card';
+import type { CardContext } from '../card';
+import { adapt, type Upstream } from '../declared-options';
+import { listField } from '../fields';
 import { entityList } from '../parts/entity-list';
 import { pictureEntityCard } from '../picture/picture-entity';
-import { placeholderCard } from '../placeholder/placeholder';
+import { LeftToServer } from '../placeholder/left-to-server';
 import { joined } from './joined';
 
-const camerasField = entityList(v.object({ entity: v.string() }));
-
-/** surveillance-card, with each camera at full width. */
-export const surveillanceCard: CardKind = (config, context) => {
-  const stills = (v.parse(camerasField, config.cameras) ?? []).flatMap(
-    ({ entity }) => pictureEntityCard({ entity, show_state: false, aspect_ratio: '16:9' }, context) ?? [],
-  );
-  return stills.length > 0 ? joined(context, stills) : placeholderCard(config, context);
+const UPSTREAM: Upstream = {
+  project: 'custom-cards/surveillance-card',
+  release: '0.0.7',
+  options: {
+    nested: { cameras: { followed: 'entity', style: 'motion_entity' } },
+    style: `focus_motion focus_interval thumb_interval thumb_position update_interval camera_view muted
+      show_capture_buttons recording_duration`,
+  },
 };
+
+const camerasField = entityList(v.object({ entity: listField(v.string()) }));
+
+/** Each camera's still, at full width. */
+export const surveillanceCard = adapt(UPSTREAM, (config, context: CardContext) => {
+  const stills = (v.parse(camerasField, config.cameras) ?? [])
+    .flatMap(({ entity }) => entity ?? [])
+    .flatMap(
+      (entity) => pictureEntityCard({ entity, show_state: false, aspect_ratio: '16:9' }, context) ?? [],
+    );
+  if (stills.length === 0) throw new LeftToServer();
+  return joined(context, stills);
+});

@@ -6,10 +6,12 @@ import * as v from '@/libraries/valibot';
 import { icon } from '@/scene/icon';
 import { box, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
-import { defineCard, type CardContext, type CardKind, type RawConfig } from '../card';
+import { defineCard, type CardContext, type RawConfig } from '../card';
+import { adapt, type Upstream } from '../declared-options';
 import type { Row } from '../entities/row';
-import { entityField, flagField, listField, numberField, textField } from '../fields';
+import { entityField, flagField, listField, numberField, rawField, textField } from '../fields';
 import { controlArea } from '../parts/control';
+import { linkControl } from '../parts/link';
 import { missingEntityCard } from '../parts/notice';
 import { serverPicture } from '../parts/picture';
 import { asText } from '../parts/template';
@@ -21,6 +23,8 @@ const schema = v.looseObject({
   entity: entityField,
   title: textField,
   max: numberField,
+  collapse: rawField,
+  url: textField,
   hide_empty: flagField,
   hide_flagged: flagField,
   hide_unflagged: flagField,
@@ -30,32 +34,56 @@ const schema = v.looseObject({
 
 const itemsField = listField(v.anyRecord);
 
-const LINES = ['title', 'line1', 'line2', 'line3'];
+const LINES = ['title', 'line1', 'line2', 'line3', 'line4'];
 const POSTER = rect(0, 0, 52, 78);
 const LINE_HEIGHT = 19;
 const MOST_ITEMS = 20;
 
-/** upcoming-media-card. The first item of the sensor's `data` says what the lines of the others are. */
-export const upcomingMediaCard: CardKind = defineCard(schema, (config, context) => {
-  if (config.filter) throw new LeftToServer();
-  const entity = context.home.state(config.entity);
-  if (!entity) return missingEntityCard(context, config.entity);
-  const { data } = entity.attributes;
-  const listed = typeof data === 'string' ? attempt<unknown, Error>(() => JSON.parse(data))[1] : data;
-  const [defaults = {}, ...all] = v.parse(itemsField, listed) ?? [];
-  const kept = all.filter(({ flag }) => !(flag ? config.hide_flagged : config.hide_unflagged));
-  const { sort_by: key } = config;
-  const sorted = key ? sortBy(kept, [(item) => sortValue(key, item[key])]) : kept;
-  const items = config.sort_by && config.sort_ascending === false ? sorted.reverse() : sorted;
-  if (items.length === 0 && config.hide_empty) return null;
-  const patterns = LINES.map((line) => asText(config[`${line}_text`] ?? defaults[`${line}_default`]) ?? '');
-  const rows = items
-    .slice(0, Math.min(MOST_ITEMS, config.max ?? 5))
-    .map((item) =>
-      itemRow(context, item, patterns.map((each) => filled(context, item, each)).filter(Boolean)),
-    );
-  return rowListCard(context, config.title, rows);
-});
+const UPSTREAM: Upstream = {
+  project: 'custom-cards/upcoming-media-card',
+  release: '0.7.3',
+  options: {
+    followed: `entity title max collapse overflow hide_empty hide_flagged hide_unflagged sort_by sort_ascending
+      title_text line1_text line2_text line3_text line4_text url disable_hyperlinks`,
+    choices: { clock: '12 24' },
+    style: `date image_style icon icon_color flag flag_color title_size line_size line1_size line2_size
+      line3_size line4_size title_color line_color line1_color line2_color line3_color line4_color accent_color
+      border_color corner_radius all_shadows box_shadows text_shadows enable_transparency enable_tooltips
+      tooltip_delay max_columns`,
+    unsupported: 'filter enable_trailers',
+  },
+};
+
+/**
+ * The first item of the sensor's `data` says what the lines of the others are. A poster is shown only if
+ * the server holds it.
+ */
+export const upcomingMediaCard = adapt(
+  UPSTREAM,
+  defineCard(schema, (config, own) => {
+    if (typeof config.collapse === 'string') throw new LeftToServer();
+    const context = config.clock
+      ? { ...own, locale: { ...own.locale, hour12: Number(config.clock) === 12 } }
+      : own;
+    const entity = context.home.state(config.entity);
+    if (!entity) return missingEntityCard(context, config.entity);
+    const { data } = entity.attributes;
+    const listed = typeof data === 'string' ? attempt<unknown, Error>(() => JSON.parse(data))[1] : data;
+    const [defaults = {}, ...all] = v.parse(itemsField, listed) ?? [];
+    const kept = all.filter(({ flag }) => !(flag ? config.hide_flagged : config.hide_unflagged));
+    const { sort_by: key } = config;
+    const sorted = key ? sortBy(kept, [(item) => sortValue(key, item[key])]) : kept;
+    const items = config.sort_by && config.sort_ascending === false ? sorted.reverse() : sorted;
+    if (items.length === 0 && config.hide_empty) return null;
+    const patterns = LINES.map((line) => asText(config[`${line}_text`] ?? defaults[`${line}_default`]) ?? '');
+    const unfolded = (!config.overflow && v.parse(numberField, config.collapse)) || Infinity;
+    const rows = items.slice(0, Math.min(MOST_ITEMS, config.max || 5, unfolded)).map((item) => {
+      const lines = patterns.map((each) => filled(context, item, each)).filter(Boolean);
+      return itemRow(context, item, lines, config.disable_hyperlinks ? undefined : config.url);
+    });
+    return rowListCard(context, config.title, rows);
+  }),
+);
 
 /** Numbers in quotes count as numbers, and case does not count. */
 function sortValue(key: string, value: unknown): unknown {
@@ -92,11 +120,13 @@ function keywordText({ locale }: CardContext, item: RawConfig, keyword: string):
   return [lookUp(item, keyword) ?? []].flat().join(', ');
 }
 
-function itemRow(context: CardContext, { poster }: RawConfig, lines: string[]): Row {
+function itemRow(context: CardContext, { poster }: RawConfig, lines: string[], url?: string): Row {
   const { theme } = context;
   const left = POSTER.width + 12;
-  const top = (POSTER.height - lines.length * LINE_HEIGHT) / 2;
-  const control = spokenControl(context, undefined, { name: lines.join(', ') });
+  const height = Math.max(POSTER.height, lines.length * LINE_HEIGHT);
+  const top = (height - lines.length * LINE_HEIGHT) / 2;
+  const name = lines.join(', ');
+  const control = url ? linkControl(context, url, name) : spokenControl(context, undefined, { name });
   return (width) => {
     const picture =
       typeof poster === 'string' ? serverPicture(context, poster, POSTER, { radius: 6 }) : undefined;
@@ -111,7 +141,7 @@ function itemRow(context: CardContext, { poster }: RawConfig, lines: string[]): 
       box(POSTER, { fill: theme.control, radius: 6 }),
       icon(POSTER, 'movie-open-outline', theme.secondaryText, 24),
     ];
-    const area = { ...POSTER, width };
+    const area = { ...POSTER, width, height };
     return { ...area, nodes: [...(picture ?? blank), ...words, ...controlArea(area, control, 6)] };
   };
 }

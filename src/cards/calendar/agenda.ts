@@ -10,19 +10,26 @@ import { dayHeader } from '../parts/day-header';
 import { eventsOn, type ShownEvent } from './events';
 
 const ROW_HEIGHT = 28;
+const DETAIL_HEIGHT = 16;
 const DOT = 8;
 
 /** The days that have events, each with its own. */
-export function agenda(s: Surroundings, days: Dayjs[], events: ShownEvent[], width: number): Block[] {
+export function agenda(
+  s: Surroundings,
+  days: Dayjs[],
+  events: ShownEvent[],
+  width: number,
+  noteOn?: (day: Dayjs) => string,
+): Block[] {
   return days.flatMap((day) => {
     const rows = eventsOn(events, day).map((event) => eventRow(s, event, day, width));
-    return rows.length > 0 ? [dayHeader(s, day, width), ...rows] : [];
+    return rows.length > 0 ? [dayHeader(s, day, width, noteOn?.(day)), ...rows] : [];
   });
 }
 
 function eventRow(s: Surroundings, event: ShownEvent, day: Dayjs, width: number): Block {
   const { theme } = s;
-  const when = timesOn(s, event, day);
+  const when = event.when ?? timesOn(s, event, day);
   const whenStyle = { size: 12, minSize: 10, color: theme.secondaryText, align: 'right' } as const;
   const whenWidth = Math.min(textWidth(when, whenStyle), width * 0.4);
   const whenLeft = width - CARD_INSET - whenWidth;
@@ -33,7 +40,10 @@ function eventRow(s: Surroundings, event: ShownEvent, day: Dayjs, width: number)
     text(rect(left, 0, Math.max(1, whenLeft - left - 8), ROW_HEIGHT), event.summary, { size: 14, color }),
     text(rect(whenLeft, 0, whenWidth, ROW_HEIGHT), when, whenStyle),
   ];
-  return { width, height: ROW_HEIGHT, nodes };
+  if (!event.detail) return { width, height: ROW_HEIGHT, nodes };
+  const below = rect(left, ROW_HEIGHT - 4, Math.max(1, width - CARD_INSET - left), DETAIL_HEIGHT);
+  const detail = text(below, event.detail, { size: 12, color: theme.secondaryText });
+  return { width, height: ROW_HEIGHT + DETAIL_HEIGHT, nodes: [...nodes, detail] };
 }
 
 function timesOn(

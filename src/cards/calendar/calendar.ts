@@ -1,3 +1,5 @@
+import type { Dayjs } from 'dayjs';
+import type { Control } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
 import { firstWeekday } from '@/entities/first-weekday';
 import { calendarDay } from '@/entities/relative-time';
@@ -6,7 +8,7 @@ import { isEntityId } from '@/home-assistant/entity';
 import { range } from '@/libraries/d3-array';
 import * as v from '@/libraries/valibot';
 import { seriesColor } from '@/scene/chart/paint';
-import { calendarEvents } from '@/snapshot/resources/calendar';
+import { calendarEvents, type CalendarEvent } from '@/snapshot/resources/calendar';
 import { defineCard, type Card, type CardContext, type CardKind } from '../card';
 import { entityOptions } from '../controls/entity-options';
 import { textField } from '../fields';
@@ -17,7 +19,7 @@ import { dayText } from '../parts/day-text';
 import { entityList } from '../parts/entity-list';
 import { remark } from '../parts/remark';
 import { agenda } from './agenda';
-import { shownEvent } from './events';
+import { shownEvent, type ShownEvent } from './events';
 import { monthGrid } from './month';
 
 const schema = v.object({
@@ -39,34 +41,58 @@ export const calendarCard: CardKind = defineCard(schema, (config, context) =>
   calendarOf(config, context, VIEWS[config.initial_view]),
 );
 
+export type ListedEvent = ShownEvent & { calendar: string; source: CalendarEvent };
+
+/** How a custom card's agenda differs from the built-in one. */
+export interface Listing {
+  /** Picks and words the events. */
+  arrange?: (events: ListedEvent[]) => ShownEvent[];
+  noteOn?: (day: Dayjs) => string;
+  needsDescriptions?: boolean;
+  hidesWhenEmpty?: boolean;
+  body?: Control;
+}
+
 /** Only the list, of any number of days. */
-export const agendaCard = (days: number): CardKind =>
+export const agendaCard = (days: number, listing: Listing): CardKind =>
   defineCard(schema, (config, context) =>
-    calendarOf({ ...config, initial_view: 'listWeek' }, context, { back: 1, ahead: days + 1, listed: days }),
+    calendarOf(
+      { ...config, initial_view: 'listWeek' },
+      context,
+      { back: 1, ahead: days + 1, listed: days },
+      listing,
+    ),
   );
 
 function calendarOf(
   config: v.InferOutput<typeof schema>,
   context: CardContext,
   { back, ahead, listed }: (typeof VIEWS)['listWeek'],
-): Card {
+  listing: Listing = {},
+): Card | null {
   const { home, locale, theme } = context;
   const isMonth = config.initial_view === 'dayGridMonth';
   const calendars = (config.entities ?? []).map(({ entity }, at) => {
-    const resource = calendarEvents(entity, back, ahead);
+    const resource = calendarEvents(entity, back, ahead, listing.needsDescriptions);
     const color = namedColor(theme, home.read(entityOptions(entity))?.color) ?? seriesColor(theme, at);
-    const events = home.read(resource)?.flatMap((event) => shownEvent(locale, event, color));
+    const events = home
+      .read(resource)
+      ?.flatMap((source) =>
+        shownEvent(locale, source, color).map((shown) => ({ ...shown, calendar: entity, source })),
+      );
     return { events, failed: home.failure(resource) !== undefined };
   });
-  const events = calendars.flatMap((calendar) => calendar.events ?? []);
+  const all = calendars.flatMap((calendar) => calendar.events ?? []);
+  const events = listing.arrange?.(all) ?? all;
   const lacking = calendars.filter((calendar) => !calendar.events);
+  if (listing.hidesWhenEmpty && events.length === 0 && lacking.length === 0) return null;
   const today = calendarDay(locale, context.now);
   const weekStart = (isMonth && firstWeekday(context)) || locale.firstWeekday;
   const days = range(listed).map((at) => today.add(at, 'day'));
   const title = config.title ?? capitalised(dayText(locale, today, { month: 'long', year: 'numeric' }));
 
   function layOut(width: number): Block {
-    const rows = agenda(context, days, events, width);
+    const rows = agenda(context, days, events, width, listing.noteOn);
     const trouble =
       lacking.length > 0 && (lacking.some(({ failed }) => failed) ? 'list.failed' : 'card.loading');
     const note =
@@ -85,6 +111,6 @@ function calendarOf(
     grid: { columns: 12, rows: 6, min_columns: 4, min_rows: 4 },
     masonrySize: 12,
     mostHeight: USUAL_HEIGHT,
-    body: { label, tap: { kind: 'open' } },
+    body: listing.body ?? { label, tap: { kind: 'open' } },
   });
 }

@@ -7,6 +7,10 @@ import type { CalendarEvent } from '@/snapshot/resources/calendar';
 
 export interface ShownEvent {
   summary: string;
+  /** A second line. */
+  detail?: string;
+  /** Replaces the usual words for its times. */
+  when?: string;
   color: Color;
   firstDay: Dayjs;
   lastDay: Dayjs;

@@ -1,38 +1,38 @@
 import { batteryStateCard } from '../adapters/battery-state';
+import { betterDialCard, betterMiniClimateCard, earlierBetterDialCard } from '../adapters/better-thermostat';
 import { bigNumberCard } from '../adapters/big-number';
+import { calendarCardPro } from '../adapters/calendar-pro';
+import { atomicCalendarCard, plainCalendarCard, weekPlannerCard } from '../adapters/calendars';
+import { digitalClockCard, simpleClockCard } from '../adapters/clocks';
 import { compassCard } from '../adapters/compass';
-import { betterDialCard, darkDialCard, plainDialCard } from '../adapters/dials';
-import {
-  atomicCalendarCard,
-  calendarCardPro,
-  plainCalendarCard,
-  weekPlannerCard,
-} from '../adapters/event-list';
+import { darkDialCard, plainDialCard } from '../adapters/dials';
+import { entityLogbookCard } from '../adapters/entity-logbook';
 import { forecastCard } from '../adapters/forecast';
-import { canvasGaugeCard, rainGaugeCard, templatedGaugeCard, uvIndexCard } from '../adapters/gauges';
+import {
+  canvasGaugeCard,
+  circularGaugeCard,
+  proGaugeCard,
+  rainGaugeCard,
+  uvIndexCard,
+} from '../adapters/gauges';
 import { htmlTemplateCard } from '../adapters/html-template';
 import { lightEntityCard, rgbLightCard } from '../adapters/lights';
-import {
-  alarmoCard,
-  digitalClockCard,
-  entityLogbookCard,
-  groupCard,
-  plotlyCard,
-  simpleClockCard,
-  textDividerCard,
-} from '../adapters/look-alikes';
+import { alarmoCard, groupCard, textDividerCard } from '../adapters/look-alikes';
 import { navbarCard } from '../adapters/navbar';
+import { plotlyCard } from '../adapters/plotly';
 import { powerWheelCard } from '../adapters/power-wheel';
 import { purifierCard } from '../adapters/purifier';
 import { rokuCard } from '../adapters/roku';
 import { schedulerCard } from '../adapters/scheduler';
-import { mySliderCard, shutterCard, sliderButtonCard } from '../adapters/sliders';
-import { sunCard } from '../adapters/sun';
+import { enhancedShutterCard, shutterCard } from '../adapters/shutters';
+import { earlierMySliderCard, mySliderCard, sliderButtonCard } from '../adapters/sliders';
+import { horizonCard, sunCard } from '../adapters/sun';
 import { surveillanceCard } from '../adapters/surveillance';
-import { betterMiniClimateCard, miniClimateCard, simpleThermostatCard } from '../adapters/thermostats';
+import { miniClimateCard, simpleThermostatCard } from '../adapters/thermostats';
 import { flipdownTimerCard, timePickerCard } from '../adapters/time-cards';
 import { upcomingMediaCard } from '../adapters/upcoming-media';
-import { vacuumCard, vacuumMapCard } from '../adapters/vacuums';
+import { vacuumMapCard } from '../adapters/vacuum-map';
+import { vacuumCard } from '../adapters/vacuums';
 import { xiaomiVacuumCard } from '../adapters/xiaomi-vacuum';
 import { autoEntitiesCard } from '../auto-entities/auto-entities';
 import { badgeContainerCard } from '../badges/container-card';
@@ -64,7 +64,7 @@ export const customCards: CardFamily = {
   'custom:battery-state-card': () => batteryStateCard,
   'custom:better-thermostat-mini-climate-card': () => betterMiniClimateCard,
   'custom:better-thermostat-normal-climate-card': () => betterDialCard,
-  'custom:better-thermostat-ui-card': () => betterDialCard,
+  'custom:better-thermostat-ui-card': () => earlierBetterDialCard,
   'custom:bignumber-card': () => bigNumberCard,
   'custom:button-card': () => customButtonCard,
   'custom:calendar-card': () => plainCalendarCard,
@@ -75,14 +75,14 @@ export const customCards: CardFamily = {
   'custom:config-template-card': () => configTemplateCard,
   'custom:decluttering-card': () => declutteringCard,
   'custom:digital-clock': () => digitalClockCard,
-  'custom:enhanced-shutter-card': () => shutterCard,
+  'custom:enhanced-shutter-card': () => enhancedShutterCard,
   'custom:entity-attributes-card': () => entityAttributesCard,
   'custom:entity-progress-card': () => progressCard,
   'custom:flex-table-card': () => flexTableCard,
   'custom:flipdown-timer-card': () => flipdownTimerCard,
-  'custom:gauge-card-pro': () => templatedGaugeCard,
+  'custom:gauge-card-pro': () => proGaugeCard,
   'custom:group-card': () => groupCard,
-  'custom:horizon-card': () => sunCard,
+  'custom:horizon-card': () => horizonCard,
   'custom:html-template-card': () => htmlTemplateCard,
   'custom:irrigation-unlimited-card': () => irrigationCard,
   'custom:light-entity-card': () => lightEntityCard,
@@ -90,8 +90,8 @@ export const customCards: CardFamily = {
   'custom:mini-climate': () => miniClimateCard,
   'custom:mini-media-player': () => miniMediaPlayerCard,
   'custom:minimalistic-area-card': () => minimalisticAreaCard,
-  'custom:modern-circular-gauge': () => templatedGaugeCard,
-  'custom:my-slider': () => mySliderCard,
+  'custom:modern-circular-gauge': () => circularGaugeCard,
+  'custom:my-slider': () => earlierMySliderCard,
   'custom:my-slider-v2': () => mySliderCard,
   'custom:navbar-card': () => navbarCard,
   'custom:neerslag-card': () => neerslagCard,

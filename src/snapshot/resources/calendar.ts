@@ -2,6 +2,8 @@ import { CommandError } from '@/home-assistant/errors';
 import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
+/** More than a line holds. */
+const LONGEST_DESCRIPTION = 200;
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** `start` and `end` are bare dates for an event that lasts whole days, and then `end` is the day after. */
@@ -10,6 +12,7 @@ const event = v.object({
   end: v.string(),
   summary: v.fallback(v.string(), ''),
   location: v.nullish(v.string()),
+  description: v.nullish(v.string()),
 });
 
 export type CalendarEvent = v.InferOutput<typeof event>;
@@ -22,9 +25,14 @@ export function calendarEvents(
   entityId: string,
   daysBack: number,
   daysAhead: number,
+  isDescribed: boolean = false,
 ): Resource<CalendarEvent[]> {
+  const kept = (events: CalendarEvent[]): CalendarEvent[] =>
+    events.map(({ description, ...rest }) =>
+      isDescribed && description ? { ...rest, description: description.slice(0, LONGEST_DESCRIPTION) } : rest,
+    );
   return {
-    key: `calendar/${entityId}/${daysBack}/${daysAhead}`,
+    key: `calendar/${entityId}/${daysBack}/${daysAhead}${isDescribed ? '/described' : ''}`,
     // A calendar is often asked over the internet, which the other cards should not wait for.
     late: true,
     async fetch({ session, now }) {
@@ -34,7 +42,7 @@ export function calendarEvents(
         const command = { type: 'calendar/event/subscribe', entity_id: entityId, start, end };
         const { events } = await session.firstEvent(command, subscribed);
         if (!events) throw new CommandError('no_events', `${entityId} did not answer.`);
-        return events;
+        return kept(events);
       } catch (error) {
         if (!(error instanceof CommandError && error.code === 'unknown_command')) throw error;
       }
@@ -50,7 +58,7 @@ export function calendarEvents(
         },
         serviceReply,
       );
-      return response[entityId]?.events ?? [];
+      return kept(response[entityId]?.events ?? []);
     },
   };
 }
