@@ -42,7 +42,7 @@ describe.each([mushroom('repeat', 'play_pause_stop'), mini({ hide: { repeat: fal
 
 test.each([
   [mushroom('on_off'), 'turn_off'],
-  [{ type: 'custom:bubble-card', card_type: 'media-player' }, 'turn_off'],
+  [{ type: 'custom:bubble-card', card_type: 'media-player', hide: { play_pause_button: true } }, 'turn_off'],
   [mini({ toggle_power: false }), 'turn_off'],
   [mini(), 'turn_on'],
 ])('on standby, the power button of %j sends %s', (config, service) => {
