@@ -73,6 +73,7 @@ function tapOf(
     entityId: (own.action === 'toggle' && v.parse(textField, own.entity)) || entityId,
     action: {
       ...own,
+      perform_action: own.perform_action || own.service,
       data: isRecord(data) && data.entity_id === 'entity' ? { ...data, entity_id: entityId } : data,
       // The question stands in for the lock, so nobody is exempt from it.
       confirmation:

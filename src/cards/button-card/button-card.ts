@@ -41,9 +41,7 @@ function resolveButton(base: RawConfig, context: CardContext): Card | null {
   if (base.hidden) return null;
   const entityId = v.parse(textField, base.entity)?.trim();
   const entity = entityId ? readEntity(context, entityId) : undefined;
-  // A button with a face of its own works on without its entity.
-  if (entityId && !entity && !(context.home.isFetched(entityId) && (base.name || base.icon)))
-    return missingEntityCard(context, entityId);
+  if (entityId && !entity && !context.home.isFetched(entityId)) return missingEntityCard(context, entityId);
 
   const config = inState(base, entity);
   if (isHiddenPart(config, 'card')) return null;
@@ -71,6 +69,8 @@ function resolveButton(base: RawConfig, context: CardContext): Card | null {
     });
   }
   if (!isBare) return button(config, context, entityId, { look, words, face });
+  // Only a button with a face of its own works on without its entity.
+  if (entityId && !entity) return missingEntityCard(context, entityId);
   if (cardTapOf(context, config, entityId).action.action === 'none') return gap(config, context);
   // Its looks are all in CSS, and an empty box would not tell what it does.
   throw new LeftToServer();

@@ -45,9 +45,9 @@ export function wordsOf(context: CardContext, config: RawConfig, entity: EntityS
 /** Parts that are all text need no entity. */
 function nameOf(context: CardContext, name: unknown, entity: EntityState | undefined): unknown {
   if (name && typeof name !== 'object') return name;
-  if (entity) return entityName(context, entity, name || undefined);
   const parts = [name].flat().filter(isRecord);
-  return parts.every(({ type }) => type === 'text') ? parts.map(({ text }) => text).join(' ') : undefined;
+  if (name && parts.every(({ type }) => type === 'text')) return parts.map(({ text }) => text).join(' ');
+  return entity && entityName(context, entity, name || undefined);
 }
 
 /** The custom fields that its CSS does not hide. */

@@ -19,7 +19,10 @@ export function stateOf(s: Surroundings, config: RawConfig, entity: EntityState)
   if (hasNoValue(entity.state)) return stateText(s, entity);
   if (domain === 'timer') return timerText(s, entity);
   if (domain === 'update') return updateText(s, entity);
-  return hasNumericState(entity) ? numericText(s, config, entity) : stateText(s, entity);
+  if (!hasNumericState(entity)) return stateText(s, entity);
+  const { unit_of_measurement: unit, state_class: stateClass } = entity.attributes;
+  // A sensor's device class alone does not make it a number here.
+  return unit || stateClass || domain !== 'sensor' ? numericText(s, config, entity) : entity.state;
 }
 
 /** The version that is on offer, or that was skipped. */
