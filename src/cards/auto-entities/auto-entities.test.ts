@@ -84,6 +84,16 @@ describe('auto-entities', () => {
     expect(names({ filter: { include: [batteries] }, card: { entities: ['light.desk'] } })).toEqual(['Desk']);
   });
 
+  it.each([
+    [{ method: 'area', append: ' lamp' }, 'Study lamp'],
+    [{ method: 'remove_area' }, 'Desk'],
+    [{ type: ['area', { type: 'text', text: 'light' }] }, 'Study light'],
+    [{ find: ['D', 'sk'], replace: [' d'], trim: true, capitalize: true }, 'De'],
+  ])('renames by %j', (rename, name) => {
+    expect(auto({ filter: { include: [{ domain: 'light', rename }] } }).texts[0]).toBe(name);
+    expect(auto({ entities: ['light.desk'], rename }).texts[0]).toBe(name);
+  });
+
   it('lists what the server makes of a template', () => {
     expect(names({ filter: { template: TEMPLATE } })).toEqual(['Desk', 'Lock']);
   });
@@ -129,7 +139,7 @@ describe('auto-entities', () => {
   it.each([
     { name: '/^(?!D)/' },
     { unheard_of: 1 },
-    { domain: 'light', rename: { method: 'area' } },
+    { domain: 'light', rename: { find: '^D' } },
     { domain: 'light', sort: { method: 'area', section: true } },
     { state: { operator: '>', entity_id: 'sensor.door_battery' } },
     { domain: 'light', options: { eval_js: true } },

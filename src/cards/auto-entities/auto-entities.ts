@@ -11,6 +11,7 @@ import { noticeCard } from '../parts/notice';
 import { isPlainText } from '../parts/plain-text';
 import { isTemplate, rendered } from '../parts/template';
 import { LeftToServer } from '../placeholder/left-to-server';
+import { RENAME_OPTIONS, renamed, renameField } from './rename';
 import { attributeAt } from './rules';
 import { included, withoutExcluded } from './select';
 import { paged, SORT_OPTIONS, sorted, sortField } from './sort';
@@ -22,6 +23,7 @@ const schema = v.object({
   entities: rawField,
   filter: optional(v.object({ template: rawField, include: filters, exclude: filters })),
   sort: sortField,
+  rename: renameField,
   unique: rawField,
   show_empty: flagField,
   else: recordField,
@@ -29,18 +31,19 @@ const schema = v.object({
 
 type AutoConfig = v.InferOutput<typeof schema>;
 
-const shared = { style: 'uix_entity_icon_styling', unsupported: 'rename' };
-const filterOptions = { ...shared, followed: '*', nested: { sort: SORT_OPTIONS } };
+const style = 'uix_entity_icon_styling';
+const arranging = { sort: SORT_OPTIONS, rename: RENAME_OPTIONS };
+const filterOptions = { followed: '*', nested: arranging, style };
 
 /** The fork that carries on Thomas Lovén's card. Its template may read any key of the config. */
 const upstream: Upstream = {
   project: 'Lint-Free-Technology/lovelace-auto-entities',
   release: '2.10.0',
   options: {
-    ...shared,
+    style,
     followed: '*',
     nested: {
-      sort: SORT_OPTIONS,
+      ...arranging,
       filter: { followed: 'template', nested: { include: filterOptions, exclude: filterOptions } },
     },
   },
@@ -89,7 +92,12 @@ function entriesOf(
   const { filter, sort = [], unique } = config;
   const found = (filter?.include ?? []).flatMap((each) => filterEntries(each, context, spend));
   const all = [...asEntries(config.entities), ...fromTemplate, ...found];
-  const ordered = sorted(withoutExcluded(all, filter?.exclude ?? [], context), sort, context);
+  const kept = withoutExcluded(all, filter?.exclude ?? [], context);
+  const ordered = sorted(
+    kept.map((entry) => renamed(entry, config.rename, context)),
+    sort,
+    context,
+  );
   const distinct = unique ? uniqBy(ordered, (entry) => identityOf(entry, unique, context)) : ordered;
   return withoutIdleRules(paged(distinct, sort));
 }
@@ -125,10 +133,13 @@ function filterEntries(filter: RawConfig, context: CardContext, spend: Spend): R
   const options = v.parse(recordField, filter.options) ?? {};
   if (options.eval_js) throw new LeftToServer();
   const sort = v.parse(sortField, filter.sort) ?? [];
-  const entries = included(filter, context).map(({ entityId }) => ({ entity: entityId }));
-  return paged(sorted(entries, sort, context), sort).map(({ entity }) => {
-    const own = mapTexts(options, (text) => text.replaceAll('this.entity_id', String(entity)), spend);
-    return { entity, ...(own as RawConfig) };
+  const rename = v.parse(renameField, filter.rename);
+  const entries = included(filter, context).map(({ entityId }) =>
+    renamed({ entity: entityId }, rename, context),
+  );
+  return paged(sorted(entries, sort, context), sort).map((entry) => {
+    const own = mapTexts(options, (text) => text.replaceAll('this.entity_id', String(entry.entity)), spend);
+    return { ...entry, ...(own as RawConfig) };
   });
 }
 

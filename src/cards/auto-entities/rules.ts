@@ -109,7 +109,7 @@ const RULES: Record<string, Rule> = {
   state_translated: reading((entity, s) => [stateText(s, entity)]),
 };
 const RULE_ORDER = Object.keys(RULES);
-const NOT_RULES = ['options', 'sort', 'type'];
+const NOT_RULES = ['options', 'rename', 'sort', 'type'];
 
 export function membersOf(groupId: string, { home }: Surroundings): string[] {
   const group = isEntityId(groupId) ? home.state(groupId) : undefined;
