@@ -152,7 +152,7 @@ function hasGoneIdle(
   return !!when?.[`when_${state}`] || (state !== 'playing' && minutes > (Number(when?.after) || Infinity));
 }
 
-/** What is playing, how far it has come and how loud it is. */
+/** The numbers come first, so that a long title cuts none of them off. */
 function aboutMedia({ s: { locale, now }, entity }: Subject, shows: Shows): string {
   const length = numberAttribute(entity, 'media_duration') ?? 0;
   const progress = shows('progress') ? mediaProgress(entity, now) : undefined;
@@ -166,9 +166,9 @@ function aboutMedia({ s: { locale, now }, entity }: Subject, shows: Shows): stri
           shows('runtime_remaining') && `−${clockDuration((1 - progress) * length, 2)}`,
         ];
   return [
-    ...(shows('info') ? [mediaTitle(entity), mediaDescription(locale, entity)] : []),
     ...times,
     level !== undefined && quantity(locale, numberText(locale, level * 100, 0), '%').text,
+    ...(shows('info') ? [mediaTitle(entity), mediaDescription(locale, entity)] : []),
   ]
     .filter(Boolean)
     .join(' · ');
