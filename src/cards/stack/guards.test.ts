@@ -5,7 +5,11 @@ import { callsOf, shown } from '../adapters/testing';
 import { testEntity } from '../testing';
 
 const entity = 'switch.pump';
-const entities = [testEntity(entity, 'on', { friendly_name: 'Pump' }), testEntity('sensor.guests', '2')];
+const entities = [
+  testEntity(entity, 'on', { friendly_name: 'Pump' }),
+  testEntity('sensor.guests', '2'),
+  testEntity('script.flush', 'off'),
+];
 const resources = [
   [currentUser, { id: 'u1', name: 'Owner', isAdmin: false }],
   [templateRendering('{{ yes }}', {}), { result: true }],
@@ -43,6 +47,7 @@ test.each([
   ['restriction-card', { card: { entity }, restrictions: { hide: true } }],
   ['restriction-card', { card: { type: 'custom:unknown' } }],
   ['unknown', { tap_action: { action: 'toggle', confirmation: true } }],
+  ['unknown', { tap_action: { action: 'none' }, hold_action: { action: 'toggle' } }],
   ['button-card', { name: '[[[ return 1 ]]]', lock: { enabled: true } }],
 ])('a guarded row of %s with %j does not give way to a plain switch', (type, config) => {
   expect(callsOf(row(type, { entity, ...config }))).toEqual([]);
@@ -71,6 +76,10 @@ test.each([
   [{ 'show-button-users': ['Other'], 'start-expanded-users': ['Owner'] }, true],
 ])('expander-card with %j shows its cards: %s', (config, isShown) => {
   expect(card('expander-card', { cards: [tile], ...config }).texts.includes('Pump')).toBe(isShown);
+});
+
+test('the row that stands in for an unknown card asks before it runs a script', () => {
+  expect(callsOf(row('unknown', { entity: 'script.flush' }))[0].confirm).toBeDefined();
 });
 
 test('a tab of simple-tabs counts its badges', () => {

@@ -3,7 +3,7 @@ import type { RawConfig } from '../../card';
 import { holdsScript } from '../../decluttering/scripted';
 import { isPlainText } from '../../parts/plain-text';
 import { isTemplate } from '../../parts/template';
-import { actionKind } from '../../parts/tile-controls';
+import { restrictsTaps } from '../../parts/tile-controls';
 import type { Row, RowContext } from '../row';
 import { rowKind } from '../row-registry';
 
@@ -23,9 +23,11 @@ export function foreignRow(config: RawConfig, context: RowContext): Row | null {
   // The usual row's switch would get round a guard, or act where a custom row has chosen its own controls.
   const isInert =
     !!rowKind(String(config.type)) ||
-    actionKind(config.tap_action) === 'none' ||
+    restrictsTaps(config) ||
     holdsScript(config, (value, key) => !!value && GUARD.test(key));
-  const standIn = { entity, icon, name: plainName, ...(isInert && { type: 'simple-entity' }) };
+  // The real card may not run a script or press a button at one tap.
+  const confirmation = /^(script|(input_)?button)\./.test(String(entity));
+  const standIn = { entity, icon, name: plainName, confirmation, ...(isInert && { type: 'simple-entity' }) };
   return (width) => {
     const size = { width, height: card.height(width) };
     const nodes = card.draw(size);

@@ -12,7 +12,7 @@ import { textWidth } from '@/scene/measure';
 import { centred } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
-import type { Subject } from '../../controls/subject';
+import { subjectOf, type Subject } from '../../controls/subject';
 import { adapt, type Options, type Upstream } from '../../declared-options';
 import { holdsScript } from '../../decluttering/scripted';
 import { flagField, isRecord, optional, rawField, recordField, textField } from '../../fields';
@@ -105,7 +105,7 @@ const plainRow: RowKind = defineRow(schema, (config, context) => {
     const main = isHidden(context, subject.entity, config)
       ? textEnd(context.theme, config.default ?? '')
       : config.toggle
-        ? switchEnd(subject, config.tap_action)
+        ? switchEnd(subjectOf(context, subject.entity, subject.name), config.tap_action)
         : textEnd(context.theme, valueOf(context, subject.entity, config));
     const items = (config.entities ?? []).flatMap((item) => itemEnd(context, subject, item) ?? []);
     const own = config.show_state === false ? [] : [headed(context.theme, config.state_header, main)];

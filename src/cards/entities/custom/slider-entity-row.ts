@@ -57,7 +57,7 @@ export const sliderEntityRow = adapt(
       const { end } = contentOf(subjectOf(context, entity), config, context);
       return end ? (width) => fullLine(end, width) : null;
     }
-    return entityRow(context, config.full_row ? { ...config, name: '' } : config, contentOf);
+    return entityRow(context, config, contentOf);
   }),
 );
 
