@@ -15,3 +15,14 @@ export function earlyAction(config: unknown): RawConfig | undefined {
       : ['toggle', 'perform-action'].includes(String(known.action));
   return isUnknown ? { action: 'more-info' } : { url_path: known.url, ...known };
 }
+
+/**
+ * An action of a card that is built on custom-card-helpers, which knows neither `perform-action` nor `data`.
+ * What would not act there opens the server.
+ */
+export function helperAction(config: unknown): unknown {
+  if (!isRecord(config)) return config;
+  const { data, ...known } = config;
+  const isUnknown = known.action === 'perform-action' || (data && !known.service_data);
+  return isUnknown ? { action: 'more-info' } : known;
+}

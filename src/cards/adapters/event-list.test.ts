@@ -91,14 +91,14 @@ test.each([
   ['calendar-card-pro', { show_countdown: true }, /^in 3 hours$/],
   ['calendar-card-pro', { show_time_left: true, show_location: false }, /^Ends in 2 hours$/],
   ['calendar-card-pro', { show_end_time: false, time_24h: false }, /^3:00\sPM$/],
-  ['calendar-card-pro', { show_week_numbers: 'simple', first_day_of_week: 'sunday' }, / · Week 25$/],
+  ['calendar-card-pro', { show_week_numbers: 'simple', first_day_of_week: 'sunday' }, /^Week 25$/],
   [
     'calendar-card-pro',
     { weather: { entity: 'weather.home', date: { show_low_temp: true } } },
     /Sunny — \/ -3°$/,
   ],
   ['atomic-calendar-revive', { showCalendarName: true, showDescription: true }, /^Home · Hall · Bring cake$/],
-  ['atomic-calendar-revive', { showWeekNumber: true }, / · Week 25$/],
+  ['atomic-calendar-revive', { showWeekNumber: true }, /^Week 25$/],
 ])('%s with %j tells %s', (type, config, line) => {
   const { texts } = shown({ type: `custom:${type}`, entities: [entity], ...config }, detailed);
   expect(texts).toContainEqual(expect.stringMatching(line));

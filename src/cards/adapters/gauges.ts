@@ -11,6 +11,7 @@ import { isPlainText } from '../parts/plain-text';
 import { renderedText, renderedValue } from '../parts/template';
 import { LeftToServer } from '../placeholder/left-to-server';
 import { withAttributes } from './changed-entity';
+import { helperAction } from './early-action';
 import { readingOf, readingSchema, withReadings, type Reading } from './readings';
 
 const MOST_DECIMALS = 20;
@@ -209,7 +210,10 @@ const UV_BANDS = Object.entries({ green: 0, yellow: 3, orange: 6, red: 8, purple
 
 export const uvIndexCard = adapt(UV_INDEX, (config, context: CardContext) => {
   const segments = UV_BANDS.map(([color, from]) => ({ color, from }));
-  return gaugeCard({ ...config, max: 12, needle: true, segments }, context);
+  return gaugeCard(
+    { ...config, tap_action: helperAction(config.tap_action), max: 12, needle: true, segments },
+    context,
+  );
 });
 
 const RAIN: Upstream = {
@@ -230,7 +234,10 @@ export const rainGaugeCard = adapt(RAIN, (config, context: CardContext) => {
     return entity && textAttribute(entity, 'unit_of_measurement');
   };
   const max = config.max_level || (config.is_imperial ? 1.6 : 40);
-  const gauge = gaugeCard({ ...config, unit: ownUnit(config.entity) || usual, max }, context);
+  const gauge = gaugeCard(
+    { ...config, tap_action: helperAction(config.tap_action), unit: ownUnit(config.entity) || usual, max },
+    context,
+  );
   const entity = v.parse(textField, config.hourly_rate_entity);
   const rate = entity ? readingOf(context, undefined, { entity, unit: ownUnit(entity) || `${usual}/h` }) : [];
   return gauge && withReadings(context, gauge, rate);

@@ -5,6 +5,7 @@ import { isNumeric, numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { textAttribute, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { textWidth } from '@/scene/measure';
 import { rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { attributeAt } from '@/snapshot/resources/series/history-rows';
@@ -92,7 +93,11 @@ function readingsPart(context: CardContext, readings: Reading[]): Card {
   const { theme } = context;
   function layOut(width: number): Block {
     const room = Math.max(1, width - 2 * SIDE);
-    const each = room / Math.max(1, Math.min(readings.length, Math.floor(room / NARROWEST)));
+    const needed = Math.max(
+      NARROWEST,
+      ...readings.map(({ value }) => textWidth(value, { size: 12, weight: 500 }) + 4),
+    );
+    const each = room / Math.max(1, Math.min(readings.length, Math.floor(room / needed)));
     const line = { align: 'center', minSize: 11 } as const;
     const cells = readings.map(({ name, value }) => ({
       width: each,

@@ -14,6 +14,7 @@ import { flagField, listField, rawField, textField } from '../fields';
 import { padded, stacked, type Block } from '../parts/block';
 import { blockCard } from '../parts/block-card';
 import { actionButton, controlTile } from './control-tile';
+import { helperAction } from './early-action';
 import { joined } from './joined';
 
 const keySchema = v.object({ show: flagField, tap_action: rawField });
@@ -91,7 +92,7 @@ function keyRows(subject: Subject, config: Config): KeyRow[] {
     v.parsed(keySchema, config[command]) ?? {};
   function key(command: keyof typeof KEY_ICONS): Button | undefined {
     const { show, tap_action: own } = optionsOf(command);
-    const action = own ?? call('remote.send_command', remote, { command });
+    const action = helperAction(own) ?? call('remote.send_command', remote, { command });
     const label = capitalised(command.replace('_', ' '));
     return show === false ? undefined : actionButton(subject, action, { icon: KEY_ICONS[command] }, label);
   }
@@ -113,7 +114,8 @@ function appKey(subject: Subject, config: v.InferOutput<typeof appSchema> | unde
   const { app, icon, tap_action: own } = config;
   const name =
     config.name ?? app ?? capitalised(icon?.replace(/^\w+:/, '').replace(/-/g, ' ') ?? subject.name);
-  const action = own ?? call('media_player.select_source', subject.entity.entityId, { source: app });
+  const action =
+    helperAction(own) ?? call('media_player.select_source', subject.entity.entityId, { source: app });
   return actionButton(subject, action, isKnownIcon(icon) ? { icon } : { text: name }, name);
 }
 

@@ -7,7 +7,7 @@ import * as v from '@/libraries/valibot';
 import { levelOf, sliderOf } from '../bubble/sliders';
 import { hasScript } from '../button-card/scripts';
 import type { Card, CardContext, RawConfig } from '../card';
-import type { SliderModel } from '../controls/model';
+import type { ControlModel, SliderModel } from '../controls/model';
 import type { Subject } from '../controls/subject';
 import { subjectCard } from '../controls/subject-card';
 import { adapt, type Upstream } from '../declared-options';
@@ -16,6 +16,7 @@ import { entityField, numberField, recordField, textField } from '../fields';
 import { actionKind } from '../parts/tile-controls';
 import { LeftToServer } from '../placeholder/left-to-server';
 import { controlTile } from './control-tile';
+import { helperAction } from './early-action';
 
 const BY_DOMAIN: Record<string, string> = {
   light: 'light-brightness',
@@ -34,10 +35,11 @@ const BY_ATTRIBUTE: Record<string, string> = {
   toggle: 'toggle',
   tilt: 'cover-tilt-position',
   color_temp: 'light-color-temp',
-  temperature: 'light-color-temp',
   hue: 'light-color',
   saturation: 'light-color',
 };
+
+const SWITCHES = ['toggle', 'lock-commands'];
 
 const NO_ACTION = { action: 'none' };
 
@@ -75,7 +77,7 @@ function sliderTile(entityId: unknown, context: CardContext, options: SliderOpti
   const type = [lookUp(BY_ATTRIBUTE, attribute), lookUp(BY_DOMAIN, domain)].find((each) =>
     lookUp(controlFeatures, each)?.domains.includes(domain),
   );
-  if (!type) throw new LeftToServer();
+  if (!type || (attribute === 'toggle' && !SWITCHES.includes(type))) throw new LeftToServer();
   const { min, max, step } = v.parse(limitsSchema, options.limits);
   const isLimited = min !== undefined || max !== undefined;
   // These count in other units than a widget's sliders, such as mireds.
@@ -84,12 +86,14 @@ function sliderTile(entityId: unknown, context: CardContext, options: SliderOpti
   const hasOwnScale =
     (isLimited || step !== undefined || inverted !== undefined) &&
     !countsOtherwise &&
-    !['toggle', 'lock-commands'].includes(type);
+    !SWITCHES.includes(type);
   return subjectCard(context, { entity, name: options.name }, {}, (subject) => {
     const cover_slider_type = attribute === 'tilt' ? 'tilt_position' : undefined;
     const scale = { min_value: min, max_value: max, step, cover_slider_type, invert_slider_value: inverted };
     const slider = hasOwnScale ? sliderOf(subject, scale) : undefined;
     const share = inverted !== undefined && slider && shareText(subject, slider, attribute);
+    const usual = (feature: string | undefined): ControlModel | undefined =>
+      lookUp(controlFeatures, feature)?.control(subject, { style: 'slider', controls: [attribute] });
     const about = [
       !options.hidesState && (share || stateContent(context, subject.entity)),
       detail && subject.entity.attributes[detail] != null && attributeText(context, subject.entity, detail),
@@ -98,11 +102,7 @@ function sliderTile(entityId: unknown, context: CardContext, options: SliderOpti
       icon: options.icon,
       hidesName: options.hidesName,
       actions: { icon_tap_action: NO_ACTION, ...(type !== 'numeric-input' && options.actions) },
-      controls: [
-        hasOwnScale
-          ? slider
-          : controlFeatures[type]?.control(subject, { style: 'slider', controls: [attribute] }),
-      ],
+      controls: [hasOwnScale ? slider : (usual(type) ?? (domain === 'light' && usual(BY_DOMAIN.light)))],
       secondary: about.filter(Boolean).join(' · '),
     });
   });
@@ -150,8 +150,8 @@ export const sliderButtonCard = adapt(SLIDER_BUTTON, (config, context: CardConte
     attribute: slider.toggle_on_click === true ? 'toggle' : v.parse(textField, slider.attribute),
     limits: slider,
     actions: {
-      tap_action: actionKind(icon.tap_action) === 'more-info' ? undefined : icon.tap_action,
-      icon_tap_action: button.show === false ? NO_ACTION : action,
+      tap_action: actionKind(icon.tap_action) === 'more-info' ? undefined : helperAction(icon.tap_action),
+      icon_tap_action: button.show === false ? NO_ACTION : helperAction(action),
     },
   });
 });
@@ -178,7 +178,7 @@ export const mySliderCard = adapt(MY_SLIDER, (config, context: CardContext) => {
   const mode = v.parse(textField, config.mode ?? config.colorMode ?? config.coverMode);
   return sliderTile(config.entity, context, {
     name: v.parse(textField, config.label),
-    attribute: mode === 'brightness' ? undefined : mode,
+    attribute: mode === 'temperature' ? 'color_temp' : mode === 'brightness' ? undefined : mode,
     limits: config,
   });
 });
@@ -196,7 +196,7 @@ const EARLIER_MY_SLIDER: Upstream = {
 
 export const earlierMySliderCard = adapt(EARLIER_MY_SLIDER, (config, context: CardContext) =>
   sliderTile(config.entity, context, {
-    attribute: config.function === 'Warmth' ? 'temperature' : undefined,
+    attribute: config.function === 'Warmth' ? 'color_temp' : undefined,
     limits: { min: config.minSet || undefined, max: config.maxSet || undefined, step: config.step },
   }),
 );

@@ -9,6 +9,7 @@ import { subjectCard } from '../controls/subject-card';
 import { adapt, type Upstream } from '../declared-options';
 import { entityField, flagField, numberField, optional, rawField, textField } from '../fields';
 import { controlTile } from './control-tile';
+import { helperAction } from './early-action';
 
 const timerSchema = v.object({ entity: entityField, duration: textField, show_title: flagField });
 
@@ -98,7 +99,7 @@ export const timePickerCard = adapt(
       // The hour stands left of the minute in every language, and the row will be mirrored.
       if (locale.rightToLeft) steppers.reverse();
       return controlTile(context, subject, {
-        actions: config,
+        actions: { tap_action: helperAction(config.tap_action) },
         hidesName: config.hide?.name,
         controls: [steppers.length > 0 && { kind: 'steppers', steppers }],
       });

@@ -19,6 +19,8 @@ const entities = [
   }),
   testEntity('sensor.room', '18.46', { friendly_name: 'Room', unit_of_measurement: '°C' }),
   testEntity('sensor.lost', 'unavailable', { friendly_name: 'Lost', unit_of_measurement: '°C' }),
+  testEntity('sensor.total', '1234567.891', { unit_of_measurement: 'Wh' }),
+  testEntity('light.dim', 'on', { supported_color_modes: ['brightness'], brightness: 128 }),
   testEntity('sensor.rate', '0.4', { friendly_name: 'Rate' }),
   testEntity('sensor.cell', 'low', { friendly_name: 'Door Battery', volts: 0.29, note: 'at 45 % now' }),
   testEntity('switch.boiler', 'on', { friendly_name: 'Boiler' }),
@@ -83,7 +85,7 @@ test.each([
     '18.5 °C',
   ],
   ['gauge-card-pro', { entity: 'sensor.rate', entity2: 'sensor.room', inner: {} }, '18.46 °C'],
-  ['bignumber-card', { entity: 'sensor.room', unit: 'K' }, '°C'],
+  ['bignumber-card', { entity: 'sensor.rate', display_entity: 'sensor.room', round: 1 }, '18.5'],
   ['battery-state-card', cell({}), 'Door'],
   ['battery-state-card', cell({ state_map: [{ from: 'low', to: 25 }] }), '25%'],
   ['battery-state-card', cell({ attribute: 'volts', multiplier: 100 }), '29%'],
@@ -179,8 +181,27 @@ test.each([
   expect(sent(type, config, field)).toEqual(values);
 });
 
+test('a long reading takes the room that it needs', () => {
+  const stats = Array.from({ length: 5 }, () => ({ entity_id: 'sensor.total' }));
+  expect(card('vacuum-card', { ...robo, stats: { default: stats } }).texts).toContain('1,234,567.891 Wh');
+});
+
+test.each([
+  [{ action: 'call-service', service: 'script.tidy', service_data: { room: 1 } }, ['tidy']],
+  [{ action: 'call-service', service: 'script.tidy', data: { room: 1 } }, []],
+  [{ action: 'perform-action', perform_action: 'script.tidy' }, []],
+])('slider-button-card with the action %j calls %j', (tap_action, services) => {
+  const drawn = card('slider-button-card', { entity: 'media_player.den', action_button: { tap_action } });
+  expect(servicesOf(drawn)).toEqual([...services, 'volume_set']);
+});
+
 test('my-slider keeps the volume below its maxSet', () => {
   expect(sent('my-slider', { entity: 'media_player.den', maxSet: 40 }, 'volume_level').at(-1)).toBe(0.4);
+});
+
+test('slider-button-card sets the brightness of a light that has no colour temperature', () => {
+  const config = { entity: 'light.dim', slider: { attribute: 'color_temp' } };
+  expect(sent('slider-button-card', config, 'brightness').at(-1)).toBe(255);
 });
 
 test('shutter-card has a button for its partial position', () => {
@@ -207,6 +228,7 @@ test.each([
   ['enhanced-shutter-card', { shutter_preset: 'awning', entities: ['cover.blind'] }],
   ['my-slider-v2', { entity: 'media_player.den', attribute: 'bass' }],
   ['my-slider-v2', { entity: 'script.dim' }],
+  ['slider-button-card', { entity: 'cover.blind', slider: { toggle_on_click: true } }],
   ['simple-thermostat', { ...hall, control: { fan: { entity: 'select.water' } } }],
   ['simple-thermostat', { entity: 'fan.air' }],
   ['mini-climate', { ...hall, fan_mode: { state: { entity: 'select.water' } } }],

@@ -22,6 +22,7 @@ import {
 import { asText } from '../parts/template';
 import { LeftToServer } from '../placeholder/left-to-server';
 import { actionButton, buttonRows } from './control-tile';
+import { helperAction } from './early-action';
 import { readingOf, type Reading } from './readings';
 import { commandRows, fanSpeeds, vacuumTile } from './vacuum-tile';
 
@@ -147,7 +148,7 @@ function filled(action: unknown, variables: RawConfig): unknown {
     const value = lookUp(variables, name);
     return typeof value === 'string' ? JSON.stringify(value).slice(1, -1) : written;
   });
-  return /\[\[[a-z_]/i.test(json) ? undefined : JSON.parse(json);
+  return /\[\[[a-z_]/i.test(json) ? undefined : helperAction(JSON.parse(json));
 }
 
 function iconButton(

@@ -23,8 +23,14 @@ export function agenda(
 ): Block[] {
   return days.flatMap((day) => {
     const rows = eventsOn(events, day).map((event) => eventRow(s, event, day, width));
-    return rows.length > 0 ? [dayHeader(s, day, width, noteOn?.(day)), ...rows] : [];
+    return rows.length > 0 ? [dayHeader(s, day, width), ...noteRow(s, noteOn?.(day), width), ...rows] : [];
   });
+}
+
+function noteRow({ theme }: Surroundings, note: string | undefined, width: number): Block[] {
+  const area = rect(CARD_INSET, 0, width - 2 * CARD_INSET, DETAIL_HEIGHT);
+  const style = { size: 12, minSize: 10, color: theme.secondaryText };
+  return note ? [{ width, height: DETAIL_HEIGHT, nodes: [text(area, note, style)], keepWithNext: true }] : [];
 }
 
 function eventRow(s: Surroundings, event: ShownEvent, day: Dayjs, width: number): Block {
