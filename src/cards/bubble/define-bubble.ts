@@ -8,6 +8,7 @@ import { numberField, rawField, recordField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
 import { entityPicture } from '../parts/picture';
 import type { ActionSubject } from '../parts/spoken-action';
+import { actionKind } from '../parts/tile-controls';
 import { TILE_ICON_SIZE } from '../parts/tile-icon';
 import type { FlowItem } from '../parts/flow';
 import { bubbleAction } from './action';
@@ -77,6 +78,9 @@ export function defineBubble<Shape extends v.ObjectEntries>(
     const fill = isBare ? groundColor(theme) : theme.card;
     const { main, bottom } = subButtonsOf(config.sub_button, { context, entityId: entity?.entityId, fill });
     const usual = entity && needsEntity ? 'more-info' : 'none';
+    // Only a button's body has an action of its own. The others lend the icon's, while it has one.
+    const usualOfBody =
+      raw.card_type === 'button' || actionKind(config.tap_action) !== 'none' ? usual : 'none';
     const showsPicture = entity && !config.force_icon && !config.icon;
     const ownAtBottom = config.main_buttons_position === 'bottom';
     return bubbleLayout(theme, {
@@ -102,7 +106,7 @@ export function defineBubble<Shape extends v.ObjectEntries>(
       // The card only fades, which says too little on a home screen.
       details: details || (needsEntity && entity?.state === 'unavailable' ? stateText(context, entity) : ''),
       rows: config.rows,
-      body: bubbleAction(context, config.button_action, usual, spoken),
+      body: bubbleAction(context, config.button_action, usualOfBody, spoken),
       iconControl: bubbleAction(context, config, usual, spoken),
       ...traits,
       own: ownAtBottom ? [] : own,

@@ -30,6 +30,9 @@ export const popUpHeader: CardKind = declared(
     const showsMore = showsEntity || config.state_content || main.length > 0;
     if (!showsMore || config.show_header === false) return null;
     const inert = { button_type: 'switch', tap_action: NO_ACTION, button_action: { tap_action: NO_ACTION } };
-    return buttonBubble({ ...config, sub_button: main, ...(isClassic && inert) }, context);
+    return buttonBubble(
+      { ...config, card_type: 'button', sub_button: main, ...(isClassic && inert) },
+      context,
+    );
   },
 );

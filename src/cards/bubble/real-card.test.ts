@@ -2,13 +2,18 @@ import { describe, expect, test } from 'vitest';
 import { calendarEvents } from '@/snapshot/resources/calendar';
 import { templateRendering } from '@/snapshot/resources/template';
 import { callsOf, servicesOf, shown } from '../adapters/testing';
-import { nodesOf, testEntity } from '../testing';
+import { nodesOf, tapAt, testEntity } from '../testing';
 
 // The values are those of Bubble Card 3.4.3.
 
 const track = { supported_features: 16_433, media_title: 'Song', media_artist: 'Band', app_name: 'App' };
 const entities = [
   testEntity('light.desk', 'on', { supported_color_modes: ['color_temp'], brightness: 180 }),
+  testEntity('light.warm', 'on', {
+    supported_color_modes: ['hs', 'color_temp'],
+    color_mode: 'color_temp',
+    hs_color: [28, 68],
+  }),
   testEntity('fan.attic', 'off', { supported_features: 4, percentage: 0, direction: 'forward' }),
   testEntity('cover.blind', 'open', { current_position: 70 }),
   testEntity('cover.gate', 'open', { supported_features: 3 }),
@@ -222,4 +227,17 @@ test("a calendar's tap_action is that of each date, and its event_action that of
   const actions = { tap_action: to('/day'), event_action: { tap_action: to('/event') } };
   const { taps } = bubble({ card_type: 'calendar', entities: ['calendar.home'], ...actions });
   expect(taps.map(({ path }) => path)).toEqual(['/event', '/day', '/day']);
+});
+
+test.each([
+  ['hue', { hs_color: [0, 68] }],
+  ['white_temp', { color_temp_kelvin: 6500 }],
+])('the left end of a %s slider sends %j', (light_slider_type, data) => {
+  const { nodes } = bubble({ button_type: 'slider', entity: 'light.warm', light_slider_type });
+  expect(tapAt(nodes, 70, 28).tap.data).toEqual(data);
+});
+
+test('a climate card whose tap_action is none opens nothing', () => {
+  const { taps } = bubble({ card_type: 'climate', entity: 'humidifier.den', tap_action: none });
+  expect(taps.map(({ kind }) => kind)).toEqual(['step', 'step']);
 });

@@ -86,14 +86,17 @@ function inverted(slider: SliderModel): SliderModel {
   };
 }
 
+/** Below this a hue would not be seen. */
+const LEAST_SATURATION = 10;
+
 function colorSliderOf(subject: Subject, config: SliderConfig): SliderModel | undefined {
   if (config.light_slider_type === 'white_temp') return colorTemperatureSlider(subject);
   if (config.light_slider_type === 'saturation') return colorSlider(subject, 'saturation');
   const slider = colorSlider(subject, 'hue');
-  const saturation = clamp(config.hue_force_saturation_value ?? 100, 0, 100);
-  return slider && config.hue_force_saturation
-    ? sending(slider, (hue) => ({ hs_color: [hue, saturation] }))
-    : slider;
+  const present = Number([subject.entity.attributes.hs_color].flat()[1]);
+  const forced = clamp(config.hue_force_saturation_value ?? 100, 0, 100);
+  const saturation = config.hue_force_saturation ? forced : present >= LEAST_SATURATION ? present : 100;
+  return slider && sending(slider, (hue) => ({ hs_color: [hue, saturation] }));
 }
 
 function lightSlider(subject: Subject, config: SliderConfig): SliderModel | undefined {
