@@ -23,7 +23,7 @@ export function barBlock(theme: Theme, bar: Bar, config: BarConfig, width: numbe
   const { positions = {} } = config;
   const isOff = (part: string): boolean => positions[part] === 'off' || positions[part] === false;
   const name = isOff('name') ? '' : bar.name;
-  const value = isOff('value') ? '' : bar.value;
+  const value = [bar.range, !isOff('value') && bar.value].filter(Boolean).join(' · ');
   const thickness = clamp(pixelsIn(config.height) ?? 40, 4, 200);
   const left = isOff('icon') || bar.upright || width < LEAST_WIDTH_WITH_ICON ? 0 : ICON_ROOM;
   const room = width - left;

@@ -36,3 +36,15 @@ test("a bar's severities add to the card's", () => {
   const own = { entity: 'sensor.tank', severity: [{ from: 50, to: 60, color: 'red' }] };
   expect(bar({ entities: [own], severity: [{ from: 0, to: 20, hide: true }] }).texts).toEqual([]);
 });
+
+test('the ends are shown on request, and a limit without a number is not taken for 100', () => {
+  const tank = { entity: 'sensor.tank', positions: { minmax: 'inside' } };
+  expect(bar({ ...tank, max: 20 }).texts).toContain('0 L / 20 L · 10.4 L');
+  expect(bar({ entity: 'sensor.tank', max: 'sensor.pump', complementary: true }).texts).toEqual(['A', '—']);
+});
+
+test('a reversed bar is left to the server', () => {
+  expect(bar({ entities: [{ entity: 'sensor.tank', direction: 'right-reverse' }] }).drawn).toEqual([
+    'placeholder',
+  ]);
+});

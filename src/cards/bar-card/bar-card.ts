@@ -1,7 +1,8 @@
 import { clamp } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { merged } from '../button-card/templates';
-import type { CardKind } from '../card';
+import type { CardContext } from '../card';
+import { adapt, type Options, type Upstream } from '../declared-options';
 import { flagField, isRecord, listField, numberField, textField } from '../fields';
 import { padded, stacked, wrapped, type Block } from '../parts/block';
 import { blockCard, CARD_INSET } from '../parts/block-card';
@@ -18,10 +19,24 @@ const schema = v.object({
   entities: listField(v.unknown()),
 });
 
+const bar: Options = {
+  followed: `entity attribute name icon color complementary decimal height limit_value min max target
+    unit_of_measurement positions severity tap_action`,
+  // The card draws left and down as it does right.
+  choices: { direction: 'right up left down' },
+  style: 'width animation hold_action double_tap_action card_mod',
+};
+
+const UPSTREAM: Upstream = {
+  project: 'custom-cards/bar-card',
+  release: '2026.7.0',
+  options: { ...bar, followed: `${bar.followed} title columns stack entity_row`, nested: { entities: bar } },
+};
+
 const GAP = 8;
 const NARROWEST_BAR = 56;
 
-export const barCard: CardKind = (raw, context) => {
+export const barCard = adapt(UPSTREAM, (raw, context: CardContext) => {
   const config = v.parse(schema, raw);
   const { theme } = context;
   const bars = (config.entities ?? [{}])
@@ -54,4 +69,4 @@ export const barCard: CardKind = (raw, context) => {
     return stacked([cardTop(theme, width, { title: config.title, overlap: 8 }), body]);
   }
   return blockCard(context, { layOut, bare: config.entity_row, masonrySize: 1 + bars.length });
-};
+});

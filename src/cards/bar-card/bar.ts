@@ -51,6 +51,8 @@ export interface Bar extends Omit<Meter, 'radius'> {
   name: string;
   icon: string;
   value: string;
+  /** Its two ends, where the config shows them. */
+  range?: string;
   control?: Control;
 }
 
@@ -69,9 +71,15 @@ export function barOf(context: CardContext, config: BarConfig): Bar | undefined 
   }
   const attribute = entity.state === 'unavailable' ? undefined : config.attribute;
   const raw = attribute ? entity.attributes[attribute] : entity.state;
-  const range = { min: limitOf(context, config.min) ?? 0, max: limitOf(context, config.max) ?? 100 };
+  // NaN while an entity that sets a limit has no number.
+  const range = {
+    min: limitOf(context, config.min ?? 0) ?? NaN,
+    max: limitOf(context, config.max ?? 100) ?? NaN,
+  };
+  const hasRange = !Number.isNaN(range.min + range.max);
   const read = v.parse(numberField, raw);
-  const limited = read !== undefined && config.limit_value ? clamp(read, range.min, range.max) : read;
+  const limited =
+    read !== undefined && config.limit_value && hasRange ? clamp(read, range.min, range.max) : read;
   const { decimal: decimals, unit_of_measurement: unit } = config;
   const amount =
     limited !== undefined && decimals !== undefined
@@ -86,26 +94,37 @@ export function barOf(context: CardContext, config: BarConfig): Bar | undefined 
 
   const shown = amount !== undefined && config.complementary ? range.max - amount : amount;
   // An attribute is the number that the bar is measured by, even where the frontend words it as a share.
+  const words = (number: number, digits?: number): string =>
+    Number.isNaN(number)
+      ? '—'
+      : quantity(
+          locale,
+          numberText(locale, number, digits),
+          unit ?? textAttribute(entity, 'unit_of_measurement'),
+        ).text;
   const value =
     shown === undefined || (!attribute && shown === read)
       ? attribute
         ? attributeText(context, entity, attribute)
         : stateWith(context, entity, { unit, decimals })
-      : quantity(
-          locale,
-          numberText(locale, shown, decimals),
-          unit ?? textAttribute(entity, 'unit_of_measurement'),
-        ).text;
+      : words(shown, decimals);
+  const showsRange = ['inside', 'outside'].includes(String(config.positions?.minmax));
   const name = entityName(context, entity, config.name);
   const target = limitOf(context, config.target);
   const color = namedColor(theme, level?.color ?? config.color) ?? theme.primary;
   return {
     name,
     value,
+    range: showsRange ? `${words(range.min)} / ${words(range.max)}` : undefined,
     icon: entityIcon(context, entity, level?.icon ?? config.icon),
     color: entity.state === 'unavailable' ? theme.disabledText : color,
-    share: amount === undefined ? Number(raw != null && !hasNoValue(String(raw))) : gaugeShare(range, amount),
-    mark: target === undefined ? undefined : gaugeShare(range, target),
+    share:
+      amount === undefined
+        ? Number(raw != null && !hasNoValue(String(raw)))
+        : hasRange
+          ? gaugeShare(range, amount)
+          : 0,
+    mark: target === undefined || !hasRange ? undefined : gaugeShare(range, target),
     upright: config.direction === 'up',
     control: spokenControl(context, config.tap_action, { entityId: entity.entityId, name, state: value }),
   };

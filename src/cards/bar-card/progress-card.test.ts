@@ -46,3 +46,16 @@ test.each([{ center_zero: true }, { bar_scale: 'log' }, { bar_stack: { entities:
 test('it runs no script unless it is told to', () => {
   expect(servicesOf(card({ entity: 'script.water' }))).toEqual([]);
 });
+
+test.each([
+  [{ hide: ['unit'] }, ['used', '30']],
+  [{ hide: ['value'], custom_info: 'Disk', name_info: 'C' }, ['used · C', 'Disk']],
+  [{ entity: 'sensor.size', state_content: 'spare', unit: 'GB' }, ['size', '60 · 120 GB']],
+])('%j reads %j', (config, texts) => expect(card(config).texts).toEqual(texts));
+
+test.each([{ value_compact: true }, { hide: '{{ true }}' }, { unit: 'flextimer' }])(
+  '%j is left to the server',
+  (config) => {
+    expect(card(config).drawn).toEqual(['placeholder']);
+  },
+);

@@ -12,7 +12,7 @@ import {
 import * as v from '@/libraries/valibot';
 import { stateWith } from '../adapters/own-number';
 import type { CardContext } from '../card';
-import { flagField, isRecord, numberField, rawField, textField } from '../fields';
+import { flagField, isRecord, listField, numberField, rawField, textField } from '../fields';
 import { gaugeShare } from '../parts/gauge';
 import { renderedValue } from '../parts/template';
 
@@ -24,6 +24,8 @@ export const progressSchema = v.object({
   max_value: rawField,
   max_value_attribute: textField,
   reverse: flagField,
+  disable_unit: flagField,
+  hide: listField(v.string()),
   theme: textField,
 });
 
@@ -102,12 +104,16 @@ export function progressOf(context: CardContext, entity: EntityState, config: Co
   const amount = config.reverse ? max - level : level;
   const unit = unitOf(context, entity, config, attribute);
   const share = gaugeShare({ min, max }, amount);
+  const hidesUnit = config.disable_unit || config.hide?.includes('unit');
   const worded = (value: number, decimals?: number): string =>
-    quantity(locale, numberText(locale, value, decimals), unit).text;
+    quantity(locale, numberText(locale, value, decimals), hidesUnit ? undefined : unit).text;
   if (unit === '%') {
     const decimals = config.decimal ?? context.home.display(entity.entityId)?.displayPrecision ?? 0;
     return { share, text: worded((100 * (amount - min)) / (max - min), decimals) };
   }
   if (attribute || config.reverse) return { share, text: worded(amount, config.decimal) };
-  return { share, text: stateWith(context, entity, { unit: config.unit, decimals: config.decimal }) };
+  return {
+    share,
+    text: stateWith(context, entity, { unit: hidesUnit ? '' : config.unit, decimals: config.decimal }),
+  };
 }

@@ -6,6 +6,9 @@ import { max } from '@/libraries/d3-array';
 import type { Meter } from '@/snapshot/resources/energy';
 import { serverConfig } from '@/snapshot/resources/server';
 
+/** In place of an amount of which nothing is known. */
+export const UNKNOWN = '—';
+
 const PREFIXES = ['', 'k', 'M', 'G', 'T'];
 
 /** How many times a thousand goes into the amount, as far as there are prefixes. */

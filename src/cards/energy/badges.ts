@@ -1,24 +1,23 @@
-import { sum } from '@/libraries/d3-array';
 import * as v from '@/libraries/valibot';
 import { energySetup, type EnergySetup } from '@/snapshot/resources/energy';
 import type { BadgeKind } from '../badges/badge';
 import type { CardContext } from '../card';
-import { powerText, roundedText } from './amounts';
+import { powerText, roundedText, UNKNOWN } from './amounts';
 import { sourceColor } from './colors';
 import { openControl, titled } from './define-energy-card';
-import { flowRates, presentFlows, ratesOf } from './model/rates';
+import { flowRates, presentUse, ratesOf, sumOfAll } from './model/rates';
 
 const ICONS = { home: 'home-lightning-bolt', gas: 'fire', water: 'water' };
 
 function rateText(context: CardContext, setup: EnergySetup, type: keyof typeof ICONS): string {
-  if (type === 'home') return powerText(context.locale, Math.max(0, presentFlows(context, setup).used), 2);
+  const { locale } = context;
+  if (type === 'home') {
+    const watts = presentUse(context, setup);
+    return watts === undefined ? UNKNOWN : powerText(locale, watts, 2);
+  }
   const { unit, of } = flowRates(context, setup, type);
-  return roundedText(
-    context.locale,
-    sum(ratesOf(setup, type), ({ id }) => of(id)),
-    unit,
-    1,
-  );
+  const rate = sumOfAll(ratesOf(setup, type).map(({ id }) => of(id)));
+  return rate === undefined ? UNKNOWN : roundedText(locale, rate, unit, 1);
 }
 
 /** What the whole home draws at present: power, gas or water. */

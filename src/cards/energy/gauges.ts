@@ -2,11 +2,11 @@ import { namedColor } from '@/entities/color';
 import type { Color } from '@/scene/nodes';
 import type { Card, CardContext, CardKind } from '../card';
 import { gaugeLayout, type Gauge } from '../parts/gauge';
-import { amountText, roundedText } from './amounts';
+import { amountText, roundedText, UNKNOWN } from './amounts';
 import { sourceColor } from './colors';
 import { defineEnergyCard, openControl, titled } from './define-energy-card';
-import { fossilImport, hourlyFlows } from './model/electricity';
-import { metersOf, meterTotal } from './model/energy-day';
+import { fossilImport, hourlyFlows, isUseKnown } from './model/electricity';
+import { isRecorded, metersOf, meterTotal } from './model/energy-day';
 import { solarShareUsed, totalFlows } from './model/flows';
 
 function gaugeCard(context: CardContext, name: string, gauge: Gauge): Card {
@@ -27,7 +27,7 @@ function shareGauge(
     return percent > 75 ? theme.success : (namedColor(theme, 'var(--info-color)') ?? theme.primary);
   }
   const value = share === undefined ? undefined : share * 100;
-  const valueText = value === undefined ? '—' : roundedText(locale, value, '%', 0);
+  const valueText = value === undefined ? UNKNOWN : roundedText(locale, value, '%', 0);
   return gaugeCard(context, name, { min: 0, max: 100, value, valueText, color: colorOf(value ?? 0) });
 }
 
@@ -36,11 +36,12 @@ export const gridNeutralityCard: CardKind = defineEnergyCard(titled, (_, context
   const imports = metersOf(day.setup, 'grid', false);
   if (imports.length === 0) return null;
   const [bought, sold] = [meterTotal(day, imports), meterTotal(day, metersOf(day.setup, 'grid', true))];
-  return gaugeCard(context, locale.t(bought > sold ? 'energy.netImport' : 'energy.netExport'), {
+  const isKnown = isRecorded(day, metersOf(day.setup, 'grid'));
+  return gaugeCard(context, locale.t(!isKnown || bought > sold ? 'energy.netImport' : 'energy.netExport'), {
     min: -1,
     max: 1,
-    value: (bought - sold) / Math.max(bought, sold) || 0,
-    valueText: amountText(locale, Math.abs(bought - sold), 'kWh'),
+    value: isKnown ? (bought - sold) / Math.max(bought, sold) || 0 : undefined,
+    valueText: isKnown ? amountText(locale, Math.abs(bought - sold), 'kWh') : UNKNOWN,
     color: sourceColor(theme, 'grid', true),
     needle: [{ from: 0, color: sourceColor(theme, 'grid') }],
   });
@@ -50,13 +51,16 @@ export const solarConsumedCard: CardKind = defineEnergyCard(titled, (_, context,
   if (metersOf(day.setup, 'solar').length === 0) return null;
   const knowsExport = metersOf(day.setup, 'grid', true).length > 0;
   const hasBattery = metersOf(day.setup, 'battery').length > 0;
-  const share = knowsExport ? solarShareUsed(hourlyFlows(day), hasBattery) : undefined;
+  const share =
+    knowsExport && isRecorded(day, metersOf(day.setup, 'grid'))
+      ? solarShareUsed(hourlyFlows(day), hasBattery)
+      : undefined;
   return shareGauge(context, context.locale.t('energy.solarConsumed'), share);
 });
 
 export const selfSufficiencyCard: CardKind = defineEnergyCard(titled, (_, context, day) => {
   const { given, used } = totalFlows(hourlyFlows(day));
-  const share = used > 0 ? Math.max(0, 1 - given.grid / used) : undefined;
+  const share = used > 0 && isUseKnown(context, day) ? Math.max(0, 1 - given.grid / used) : undefined;
   return shareGauge(context, context.locale.t('energy.selfSufficiency'), share);
 });
 
@@ -65,6 +69,6 @@ export const carbonConsumedCard: CardKind = defineEnergyCard(titled, (_, context
   const fossil = fossilImport(context, day);
   if (fossil === undefined) return null;
   const consumed = given.grid + Math.max(0, given.solar - taken.grid);
-  const share = consumed > 0 ? 1 - fossil / consumed : undefined;
+  const share = consumed > 0 && isUseKnown(context, day) ? 1 - fossil / consumed : undefined;
   return shareGauge(context, context.locale.t('energy.lowCarbonConsumed'), share, { bad: 10, poor: 30 });
 });

@@ -6,10 +6,10 @@ import { box, group, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { CardKind } from '../card';
 import { blockCard } from '../parts/block-card';
-import { amountText } from './amounts';
+import { amountText, UNKNOWN } from './amounts';
 import { sourceColor } from './colors';
 import { defineEnergyCard, openControl, titled } from './define-energy-card';
-import { metersOf, meterTotal } from './model/energy-day';
+import { isRecorded, metersOf, meterTotal } from './model/energy-day';
 
 const HEIGHT = 120.8;
 const SIDE = 13;
@@ -35,6 +35,8 @@ export const gridBalanceCard: CardKind = defineEnergyCard(titled, (config, conte
   const bought = meterTotal(day, metersOf(day.setup, 'grid', false));
   const sold = meterTotal(day, metersOf(day.setup, 'grid', true));
   const net = bought - sold;
+  const isKnown = isRecorded(day, metersOf(day.setup, 'grid'));
+  const words = (kWh: number): string => (isKnown ? amountText(locale, kWh, 'kWh') : UNKNOWN);
   const colorOf = (signed: number): Color => sourceColor(theme, 'grid', signed < 0);
 
   /** Export grows to the left of the middle, and import to the right. */
@@ -66,11 +68,11 @@ export const gridBalanceCard: CardKind = defineEnergyCard(titled, (config, conte
         icon(rect(SIDE, 13, 36, 36), 'transmission-tower', theme.secondaryText),
         text(rect(TEXT_START, 13, room, 20), title, { size: 14, weight: 500, color: theme.text }),
         equation(rect(TEXT_START, 33, room, 16), [
-          [amountText(locale, bought, 'kWh'), colorOf(1)],
+          [words(bought), colorOf(1)],
           ['-', theme.secondaryText],
-          [amountText(locale, sold, 'kWh'), colorOf(-1)],
+          [words(sold), colorOf(-1)],
           ['=', theme.secondaryText],
-          [amountText(locale, net, 'kWh'), colorOf(net)],
+          [words(net), colorOf(net)],
         ]),
         ...balance(rect(SIDE, 63, width - 2 * SIDE, 42)),
       ];

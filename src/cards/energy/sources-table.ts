@@ -11,11 +11,19 @@ import { flagField, listField } from '../fields';
 import { stacked, type Block } from '../parts/block';
 import { blockCard, CARD_INSET } from '../parts/block-card';
 import { cardTitle } from '../parts/card-title';
-import { amountText, costText, precisionOf } from './amounts';
+import { amountText, costText, precisionOf, UNKNOWN } from './amounts';
 import { channelsOf } from './channels';
 import { sourceColor } from './colors';
 import { defineEnergyCard, openControl, titled } from './define-energy-card';
-import { metersOf, meterTotal, netCost, total, utilityOf, type EnergyDay } from './model/energy-day';
+import {
+  isRecorded,
+  metersOf,
+  meterTotal,
+  netCost,
+  total,
+  utilityOf,
+  type EnergyDay,
+} from './model/energy-day';
 
 const TYPES = ['home', 'solar', 'battery', 'grid', 'gas', 'water'] as const;
 const schema = v.object({
@@ -58,7 +66,7 @@ function rowsOf(config: v.InferOutput<typeof schema>, context: CardContext, day:
         day.unit(utilityOf(type)),
         precisionOf(context, counted),
       );
-      return { amount, cost: priceOf(counted) };
+      return { amount: isRecorded(day, counted) ? amount : UNKNOWN, cost: priceOf(counted) };
     };
     const channels = channelsOf(context, day, type).filter(({ bars }) => bars.length > 0);
     if (type === 'home') {

@@ -1,7 +1,7 @@
 import type { Surroundings } from '@/entities/surroundings';
 import { energySetup } from '@/snapshot/resources/energy';
-import { shortText } from '../energy/amounts';
-import { hourlyFlows } from '../energy/model/electricity';
+import { shortText, UNKNOWN } from '../energy/amounts';
+import { hourlyFlows, isUseKnown } from '../energy/model/electricity';
 import { energyDay } from '../energy/model/energy-day';
 import { totalFlows } from '../energy/model/flows';
 import { calendarRange } from '../series/calendar-range';
@@ -12,5 +12,6 @@ export function energyUsedToday(s: Surroundings): string | undefined {
   if (!setup) return undefined;
   const day = energyDay(s, setup, calendarRange(s, 'day'));
   const { used } = totalFlows(hourlyFlows(day));
-  return day.lacking.length > 0 ? undefined : shortText(s.locale, used, 'kWh');
+  if (day.lacking.length > 0) return undefined;
+  return isUseKnown(s, day) ? shortText(s.locale, used, 'kWh') : UNKNOWN;
 }

@@ -6,7 +6,8 @@ import * as v from '@/libraries/valibot';
 import type { Chart } from '@/scene/chart/chart';
 import { drawChart } from '@/scene/chart/draw-chart';
 import { HOUR } from '@/snapshot/resources/series/range';
-import { defineCard, type CardKind } from '../card';
+import { defineCard, type Card, type CardContext } from '../card';
+import { adapt } from '../declared-options';
 import { flagField, listField, textField } from '../fields';
 import { missingEntityCard } from '../parts/notice';
 import { graphCard, titleHeader } from '../series/graph-card';
@@ -24,7 +25,16 @@ const SERVICES = ['Buienalarm', 'Buienradar'];
 const AXIS_TOP = { usual: 5, zoomed: 0.5 };
 
 /** neerslag-card: the rain of the next two hours. */
-export const neerslagCard: CardKind = defineCard(schema, (config, context) => {
+export const neerslagCard = adapt(
+  {
+    project: 'aex351/home-assistant-neerslag-card',
+    release: '2024.12.28.0',
+    options: { followed: 'title entity entities autozoom', style: 'card_mod' },
+  },
+  defineCard(schema, rain),
+);
+
+function rain(config: v.InferOutput<typeof schema>, context: CardContext): Card {
   const { theme, locale, now } = context;
   const entityIds = config.entity ? [config.entity] : (config.entities ?? []);
   const sources = entityIds
@@ -68,4 +78,4 @@ export const neerslagCard: CardKind = defineCard(schema, (config, context) => {
       },
     ],
   });
-});
+}

@@ -1,9 +1,13 @@
 import type { EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
-import type { Reading } from '@/scene/chart/chart';
+import type { Point } from '@/scene/chart/chart';
 import { DAY, MINUTE } from '@/snapshot/resources/series/range';
 
-const buienalarm = v.object({ start: v.number(), delta: v.number(), precip: v.array(v.number()) });
+const buienalarm = v.object({
+  start: v.number(),
+  delta: v.number(),
+  precip: v.array(v.nullable(v.number())),
+});
 
 const dutchClock = new Intl.DateTimeFormat('en-GB', {
   timeZone: 'Europe/Amsterdam',
@@ -21,7 +25,7 @@ function sinceMidnight(clock: string): number {
 }
 
 /** Buienradar lists `level|14:05` in Dutch time with no date, so each is the one nearest to the update. */
-function buienradar(data: string, updated: number): Reading[] {
+function buienradar(data: string, updated: number): Point[] {
   if (Number.isNaN(updated)) return [];
   const anchor = updated - (updated % MINUTE);
   const anchorClock = sinceMidnight(dutchClock.format(anchor));
@@ -32,8 +36,11 @@ function buienradar(data: string, updated: number): Reading[] {
 }
 
 /** The rain of the next two hours in mm/h, from the `data` attribute of a Buienalarm or Buienradar sensor. */
-export function nowcastOf({ attributes: { data }, lastUpdated }: EntityState): Reading[] {
+export function nowcastOf({ attributes: { data }, lastUpdated }: EntityState): Point[] {
   if (typeof data === 'string') return buienradar(data, Date.parse(lastUpdated));
   const { start = 0, delta = 0, precip = [] } = v.parsed(buienalarm, data) ?? {};
-  return precip.map((level, at) => ({ time: (start + at * delta) * 1000, value: millimetresPerHour(level) }));
+  return precip.map((level, at) => ({
+    time: (start + at * delta) * 1000,
+    value: level === null ? null : millimetresPerHour(level),
+  }));
 }

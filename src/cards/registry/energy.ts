@@ -1,8 +1,8 @@
+import { powerFlowCard } from '../adapters/power-flow';
 import { powerFlowPlusCard } from '../adapters/power-flow-plus';
 import type { CardFamily } from '../card';
 import { compareCard, dateSelectionCard } from '../energy/date-selection';
 import { energyDistributionCard } from '../energy/flow/distribution';
-import { powerFlowCard } from '../energy/flow/power-flow-card';
 import {
   carbonConsumedCard,
   gridNeutralityCard,

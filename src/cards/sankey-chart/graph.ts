@@ -4,7 +4,9 @@ import { LeftToServer } from '../placeholder/left-to-server';
 
 const nodeFields = {
   type: textField,
-  name: textField,
+  name: rawField,
+  entity_id: textField,
+  filters: listField(v.object({ multiply: numberField, divide: numberField, offset: numberField })),
   color: rawField,
   attribute: textField,
   unit_of_measurement: textField,

@@ -5,6 +5,7 @@ import { testEntity } from '../testing';
 const entities = [
   testEntity('sensor.mains', '1.5', { friendly_name: 'Mains', unit_of_measurement: 'kW' }),
   testEntity('sensor.oven', '900', { friendly_name: 'Oven', unit_of_measurement: 'W' }),
+  testEntity('sensor.dark', 'unavailable', { unit_of_measurement: 'W' }),
 ];
 const sankey = (config) => shown({ type: 'custom:sankey-chart', ...config }, { entities });
 const rest = { type: 'remaining_parent_state', name: 'Other' };
@@ -30,6 +31,30 @@ test('nodes and links: a passthrough is passed, and a link that leads back is dr
     .map((link) => link.split('>'))
     .map(([source, target]) => ({ source, target }));
   expect(sankey({ nodes, links }).texts).toEqual(FLOWS);
+});
+
+const pair = (source, config) =>
+  sankey({
+    nodes: [
+      { id: 'a', entity_id: 'sensor.mains', ...source },
+      { id: 'sensor.oven', section: 1 },
+    ],
+    links: [{ source: 'a', target: 'sensor.oven' }],
+    ...config,
+  }).texts;
+
+test('a node reads the entity that it names, through its filters', () => {
+  expect(pair({ filters: [{ multiply: 2 }, { offset: 1 }] })).toEqual(['Mains', '4,000 W', 'Oven', '900 W']);
+});
+
+test('an amount keeps its first digit, and its unit unless that is refused', () => {
+  expect(pair({}, { unit_prefix: 'M', show_units: false })).toEqual(['Mains', '0.002', 'Oven', '0.001']);
+  expect(pair({}, { unit_prefix: 'auto', round: 1 })).toEqual(['Mains', '1.5 kW', 'Oven', '900 W']);
+});
+
+test('a sum that lacks a part is not drawn, and a missing entity is named', () => {
+  expect(pair({ subtract_entities: ['sensor.dark'] })).toEqual(['No data for this period']);
+  expect(pair({ entity_id: 'sensor.gone' })).toContain('sensor.gone');
 });
 
 test('amounts over a period are left to the server', () => {

@@ -4,8 +4,8 @@ import { quantity } from '@/entities/quantity';
 import { formatNumber } from '@/i18n/format';
 import { clamp } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
-import { defineCard, type CardKind } from '../card';
-import { holdsScript } from '../decluttering/scripted';
+import { defineCard, type CardContext, type CardKind } from '../card';
+import { adapt } from '../declared-options';
 import { sankeyPanel } from '../energy/sankey/sankey-panel';
 import {
   energySankeyCard,
@@ -13,11 +13,13 @@ import {
   powerSankeyCard,
   volumeSankeyCard,
 } from '../energy/sankey/sankeys';
-import { numberField, recordField, textField } from '../fields';
+import { flagField, numberField, recordField, textField } from '../fields';
+import { missingEntityCard } from '../parts/notice';
 import { LeftToServer } from '../placeholder/left-to-server';
 import { graphCard, titleHeader } from '../series/graph-card';
 import { graphFields, graphOf } from './graph';
-import { PREFIXES, streamsOf } from './streams';
+import { SANKEY_CHART } from './options';
+import { PREFIXES, sensorOf, streamsOf } from './streams';
 
 const schema = v.object({
   ...graphFields,
@@ -26,16 +28,16 @@ const schema = v.object({
   round: numberField,
   height: numberField,
   min_state: numberField,
+  show_names: flagField,
+  show_states: flagField,
+  show_units: flagField,
+  ignore_missing_entities: flagField,
 });
 
-/** With these the amounts are not the entities' present states. */
-const OTHER_AMOUNTS = ['energy_date_selection', 'time_period_from', 'convert_units_to'];
-
 /** sankey-chart. Its `autoconfig` draws the energy settings, as the built-in sankeys do. */
-export const sankeyChartCard: CardKind = (config, context) => {
-  const others = OTHER_AMOUNTS.slice(config.autoconfig ? 1 : 0);
-  const reconciles = holdsScript(config, (value, key) => !!value && /^(children|parents)_sum$/.test(key));
-  if (reconciles || others.some((key) => config[key])) throw new LeftToServer();
+export const sankeyChartCard = adapt(SANKEY_CHART, (config, context: CardContext) => {
+  // The amounts are then those of a period, and not the entities' present states.
+  if (config.energy_date_selection && !config.autoconfig) throw new LeftToServer();
   if (!config.autoconfig) return presentSankey(config, context);
   const mode = v.parse(textField, v.parse(recordField, config.autoconfig)?.mode);
   const kinds = {
@@ -44,22 +46,26 @@ export const sankeyChartCard: CardKind = (config, context) => {
     water_flow: flowSankeyCard('water'),
   };
   return (lookUp(kinds, mode) ?? energySankeyCard)({ title: config.title }, context);
-};
+});
 
 const presentSankey: CardKind = defineCard(schema, (config, context) => {
   const { locale } = context;
-  const { streams: all, unit } = streamsOf(context, graphOf(config));
-  const streams = all.filter(({ from, to }) => Math.min(from.value, to.value) >= (config.min_state ?? 0));
+  const graph = graphOf(config);
+  const missing = graph.nodes.map(sensorOf).find((id) => id && !context.home.state(id));
+  const { streams: all, unit } = streamsOf(context, graph);
+  if (missing && !config.ignore_missing_entities) return missingEntityCard(context, missing);
+  const streams = all?.filter(({ from, to }) => Math.min(from.value, to.value) >= (config.min_state ?? 0));
+  // The card tells names under the mouse, so they are shown unless they are refused.
+  if (config.show_names === false) for (const { from, to } of streams ?? []) from.name = to.name = '';
   function amountText(value: number): string {
-    const byAmount = value >= 1e6 ? 'M' : value >= 1e3 ? 'k' : '';
-    const prefix = config.unit_prefix === 'auto' ? byAmount : (config.unit_prefix ?? '');
+    if (config.show_states === false) return '';
+    const byAmount = ['m', '', 'k', 'M', 'G', 'T'][clamp(Math.floor(Math.log10(value) / 3) + 1, 0, 5)] ?? '';
+    const prefix = !unit ? '' : config.unit_prefix === 'auto' ? byAmount : (config.unit_prefix ?? '');
     const scaled = value / (lookUp(PREFIXES, prefix) ?? 1);
-    // A small amount keeps a digit, as on the server.
-    const digits =
-      scaled < 1
-        ? { maximumSignificantDigits: 2 }
-        : { maximumFractionDigits: clamp(config.round ?? 0, 0, 6) };
-    return quantity(locale, formatNumber(locale, scaled, digits), `${prefix}${unit}`).text;
+    // A small amount keeps its first digit.
+    const digits = clamp(Math.max(config.round ?? 0, Math.ceil(-Math.log10(2 * scaled))), 0, 10);
+    const words = formatNumber(locale, scaled, { maximumFractionDigits: digits });
+    return quantity(locale, words, config.show_units === false ? undefined : prefix + unit).text;
   }
   return graphCard(context, {
     masonrySize: 4,

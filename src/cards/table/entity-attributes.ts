@@ -3,6 +3,7 @@ import { readEntity } from '@/entities/read';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { defineCard, type CardContext, type CardKind } from '../card';
+import { adapt } from '../declared-options';
 import { listField, textField } from '../fields';
 import { patternTest } from '../parts/pattern';
 import { asText } from '../parts/template';
@@ -31,8 +32,7 @@ function candidates(context: CardContext, { key }: Pattern): EntityState[] {
   return isEntityId(entityId) ? [readEntity(context, entityId) ?? []].flat() : context.home.allStates();
 }
 
-/** entity-attributes-card: the attributes that match keys such as `climate.hall.*`. */
-export const entityAttributesCard: CardKind = defineCard(
+const attributesTable: CardKind = defineCard(
   schema,
   ({ filter: { include = [], exclude = [] }, ...config }, context) => {
     const excluded = exclude.map(keyTest);
@@ -54,4 +54,14 @@ export const entityAttributesCard: CardKind = defineCard(
       rows: [...rows.values()].map((cells) => ({ cells })),
     });
   },
+);
+
+/** entity-attributes-card: the attributes that match keys such as `climate.hall.*`. */
+export const entityAttributesCard = adapt(
+  {
+    project: 'custom-cards/entity-attributes-card',
+    release: '0.1.2',
+    options: { followed: 'title heading_name heading_state filter', style: 'card_mod' },
+  },
+  attributesTable,
 );

@@ -3,6 +3,7 @@ import { clockDuration } from '@/entities/duration';
 import { entityIcon } from '@/entities/icon';
 import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
+import { isNumeric } from '@/entities/quantity';
 import { timeSpan } from '@/entities/relative-time';
 import { stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
@@ -87,21 +88,23 @@ function stepInto(value: unknown, key: string): unknown {
 const sinceThen = (text: string, context: CardContext): string | undefined =>
   Date.parse(text) ? timeSpan(context, Date.parse(text)) : undefined;
 
-const FORMATS: Record<string, (text: string, context: CardContext) => unknown> = {
+const asClock = (text: string): string | undefined =>
+  isNumeric(text) && Number(text) >= 0 ? clockDuration(Number(text)) : undefined;
+
+export const FORMATS: Record<string, (text: string, context: CardContext) => unknown> = {
   number: (text) => parseFloat(text),
   full_datetime: (text) => Date.parse(text),
   hours_passed: (text, { now }) => Math.round((100 * (now - Date.parse(text))) / HOUR) / 100,
   hours_mins_passed: sinceThen,
   time_passed: sinceThen,
-  duration: (text) => clockDuration(Number(text) || 0),
-  duration_h: (text) => clockDuration(Number(text) || 0),
+  duration: asClock,
+  duration_h: asClock,
   icon: (text) => text,
 };
 
 /** Undefined where the entity has nothing for the cell. */
 export function cellText(context: CardContext, { fmt }: Column, value: unknown): string | undefined {
   const format = lookUp(FORMATS, fmt);
-  if (fmt && !format) throw new LeftToServer();
   const text = asText(value);
   const formatted = text !== undefined && format ? format(text, context) : text;
   return Number.isNaN(formatted) ? undefined : asText(formatted);

@@ -5,19 +5,20 @@ import { collatorOf } from '@/i18n/format';
 import { range } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { defineCard, type CardContext, type CardKind } from '../card';
+import { adapt, type Upstream } from '../declared-options';
 import { flagField, isRecord, listField, numberField, rawField, textField } from '../fields';
 import { entityList } from '../parts/entity-list';
 import { regexTest } from '../parts/pattern';
 import { asText } from '../parts/template';
 import { spokenControl } from '../picture/spoken-control';
 import { LeftToServer } from '../placeholder/left-to-server';
-import { cellText, columnData, columnSchema, selectorOf, type Column } from './flex-columns';
+import { cellText, columnData, columnSchema, FORMATS, selectorOf, type Column } from './flex-columns';
 import { tableCard } from './table-card';
 
 const texts = listField(v.string());
 const listed = entityList(v.object({ entity: v.string() }));
 
-const schema = v.looseObject({
+const schema = v.object({
   title: textField,
   entities: rawField,
   columns: v.pipe(v.array(columnSchema), v.nonEmpty()),
@@ -37,16 +38,33 @@ interface FlexRow {
   keys: (string | undefined)[];
 }
 
-const OTHER_SOURCES = ['action', 'service', 'static_data'];
+const UPSTREAM: Upstream = {
+  project: 'custom-cards/flex-table-card',
+  release: '1.5',
+  options: {
+    followed: 'title entities sort_by max_rows strict clickable auto_format',
+    nested: {
+      columns: {
+        followed: `data attr prop attr_as_list id name hidden align prefix suffix modify tap_action
+          multi_delimiter no_auto_format sort_unmodified`,
+        choices: { fmt: Object.keys(FORMATS).join(' ') },
+        style: 'icon hold_action double_tap_action',
+        unsupported: 'multi edit_action',
+      },
+    },
+    style: 'css max_height freeze_row selectable enable_search disable_header_sort card_mod',
+    unsupported: 'action service static_data display_footer',
+  },
+};
 
-/** flex-table-card. A column's `modify` is JavaScript, which matters where it shows, sorts or filters. */
-export const flexTableCard: CardKind = defineCard(schema, (config, context) => {
+/** A column's `modify` is JavaScript, which matters where it shows, sorts or filters. */
+const flexTable: CardKind = defineCard(schema, (config, context) => {
   const { columns, max_rows: most = -1 } = config;
   const order = sortOrder(config);
   const matters = ({ hidden }: Column, at: number): boolean =>
     !hidden || !!config.strict || order.some(({ index }) => index === at);
   const isBeyondUs = columns.some((each, at) => (each.modify || each.tap_action) && matters(each, at));
-  if (isBeyondUs || OTHER_SOURCES.some((key) => config[key])) throw new LeftToServer();
+  if (isBeyondUs) throw new LeftToServer();
 
   const collator = collatorOf(context.locale, { numeric: true });
   const rows = entitiesOf(context, config.entities)
@@ -73,6 +91,8 @@ export const flexTableCard: CardKind = defineCard(schema, (config, context) => {
     }),
   });
 });
+
+export const flexTableCard = adapt(UPSTREAM, flexTable);
 
 function entitiesOf(context: CardContext, entities: unknown): EntityState[] {
   const named = (id: string): EntityState[] => [readEntity(context, id) ?? []].flat();

@@ -19,6 +19,11 @@ describe('flex-table-card', () => {
       ...config,
     });
 
+  test('a duration that is no number is not zero, and a footer is left to the server', () => {
+    expect(table({ columns: [{ data: 'name', fmt: 'duration' }] }).texts).toEqual(['—', '—']);
+    expect(table({ display_footer: true }).drawn).toEqual(['placeholder']);
+  });
+
   test('sorts numbers as numbers, excludes and limits', () => {
     expect(table({ sort_by: 'state-' }).texts).toEqual(['Tag', '80%', 'Door', '9%']);
     expect(table({ sort_by: 'state', max_rows: 1 }).texts).toEqual(['Door', '9%']);

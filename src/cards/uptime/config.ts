@@ -1,4 +1,5 @@
 import * as v from '@/libraries/valibot';
+import type { Upstream } from '../declared-options';
 import {
   entityField,
   flagField,
@@ -10,6 +11,18 @@ import {
   textField,
 } from '../fields';
 
+export const UPTIME: Upstream = {
+  project: 'dylandoamaral/uptime-card',
+  release: '0.16.0',
+  options: {
+    followed: `entity attribute ok ko none icon ko_icon none_icon hours_to_show severity title_template
+      status_template average_template icon_adaptive_color tap_action alias color color_thresholds bar show`,
+    nested: { duration: { followed: 'quantity', choices: { unit: 'minute hour day week month year' } } },
+    style: `title_adaptive_color status_adaptive_color tooltip_adaptive_color tooltip alignment blink init clip
+      update_interval card_mod`,
+  },
+};
+
 // YAML reads a bare `on` as true.
 const states = listField(
   v.union([v.mapped(v.boolean(), (on) => (on ? 'on' : 'off')), v.mapped(v.unknown(), String)]),
@@ -18,12 +31,12 @@ const states = listField(
 export const uptimeSchema = v.object({
   entity: entityField,
   attribute: textField,
-  name: textField,
   ok: states,
   ko: states,
   none: states,
   icon: textField,
   ko_icon: textField,
+  none_icon: textField,
   hours_to_show: numberField,
   duration: optional(v.object({ quantity: numberField, unit: textField })),
   severity: numberField,

@@ -45,3 +45,7 @@ test('a script makes a placeholder only in a text that is shown', () => {
   expect(() => resolve({ status_template })).toThrow(LeftToServer);
   expect(resolve({ status_template, show: { status: false } }).drawn).toBeUndefined();
 });
+
+test('a time of which nothing is known has no share of uptime', () => {
+  expect(textsOf(drawCard(resolve({ ok: undefined }), 364))).toContain('—');
+});

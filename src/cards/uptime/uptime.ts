@@ -12,8 +12,9 @@ import type { Theme } from '@/scene/theme';
 import { entityHistory, lastHours } from '@/snapshot/resources/history';
 import { HOUR } from '@/snapshot/resources/series/range';
 import { hasScript } from '../button-card/scripts';
-import { defineCard, type CardKind } from '../card';
+import { defineCard, type Card, type CardContext } from '../card';
 import { subjectCard } from '../controls/subject-card';
+import { adapt } from '../declared-options';
 import { padded, stacked, type Block } from '../parts/block';
 import { blockCard, CARD_INSET } from '../parts/block-card';
 import { plainIconColor } from '../parts/state-badge';
@@ -21,14 +22,16 @@ import { asText } from '../parts/template';
 import { spokenControl } from '../picture/spoken-control';
 import { LeftToServer } from '../placeholder/left-to-server';
 import { cssColor } from '../series/custom-colors';
-import { uptimeSchema, type UptimeConfig } from './config';
+import { UPTIME, uptimeSchema, type UptimeConfig } from './config';
 import { sharesOver, statusOf, type Shares, type Status } from './shares';
 
 const HOURS_IN = { minute: 1 / 60, hour: 1, day: 24, week: 168, month: 720, year: 8640 };
 const MOST_BARS = 60;
 
 /** uptime-card: whether an entity is up, above a bar for each period and the share of the time that it was. */
-export const uptimeCard: CardKind = defineCard(uptimeSchema, (config, context) => {
+export const uptimeCard = adapt(UPTIME, defineCard(uptimeSchema, uptime));
+
+function uptime(config: UptimeConfig, context: CardContext): Card | null {
   const { theme, locale, now } = context;
   const { attribute, duration, bar } = config;
   const shows = (...parts: string[]): boolean => parts.every((part) => config.show?.[part] !== false);
@@ -45,65 +48,60 @@ export const uptimeCard: CardKind = defineCard(uptimeSchema, (config, context) =
   const hours = clamp(wanted, HOURS_IN.minute, HOURS_IN.year);
   const range = lastHours(now, Math.ceil(hours));
   const history = context.home.read(entityHistory(config.entity, range, attribute ? [attribute] : []));
-  return subjectCard(
-    context,
-    { entity: config.entity, name: title || config.name },
-    {},
-    ({ entity, name }) => {
-      // The bars end where the history does, so that time offline does not count against the entity.
-      const end = history?.until ?? now;
-      const span = { start: end - hours * HOUR, end };
-      const count = clamp(Math.round(bar?.amount ?? 36), 1, MOST_BARS);
-      const periods = history ? sharesOver(config, history, span, count) : [];
-      const present = attribute ? entity.attributes[attribute] : entity.state;
-      const verdict = statusOf(config, present);
-      const color = statusColor(theme, config, verdict);
-      const alias = status || (verdict === 'none' ? undefined : config.alias?.[verdict]);
-      const state = alias ?? (attribute ? asText(present) : undefined) ?? stateText(context, entity);
-      const glyph = entityIcon(context, entity, (verdict === 'ko' && config.ko_icon) || config.icon);
-      const share = { style: 'percent', maximumFractionDigits: 2 } as const;
-      const uptime = history
-        ? formatNumber(
-            locale,
-            meanBy(periods, ({ ok }) => ok),
-            share,
-          )
-        : '';
-      const ends = [
-        relativeTime(context, span.start),
-        shows('average') ? uptime : '',
-        locale.t('entity.now'),
-      ];
+  return subjectCard(context, { entity: config.entity, name: title || undefined }, {}, ({ entity, name }) => {
+    // The bars end where the history does, so that time offline does not count against the entity.
+    const end = history?.until ?? now;
+    const span = { start: end - hours * HOUR, end };
+    const count = clamp(Math.round(bar?.amount ?? 36), 1, MOST_BARS);
+    const periods = history ? sharesOver(config, history, span, count) : [];
+    const present = attribute ? entity.attributes[attribute] : entity.state;
+    const verdict = statusOf(config, present);
+    const color = statusColor(theme, config, verdict);
+    const alias = status || (verdict === 'none' ? undefined : config.alias?.[verdict]);
+    const state = alias ?? (attribute ? asText(present) : undefined) ?? stateText(context, entity);
+    const glyph = entityIcon(context, entity, (verdict !== 'ok' && config[`${verdict}_icon`]) || config.icon);
+    const share = { style: 'percent', maximumFractionDigits: 2 } as const;
+    const percent = periods.some(({ ok, ko }) => ok + ko > 0)
+      ? formatNumber(
+          locale,
+          meanBy(periods, ({ ok }) => ok),
+          share,
+        )
+      : '—';
+    const ends = [
+      relativeTime(context, span.start),
+      shows('average') ? average || percent : '',
+      locale.t('entity.now'),
+    ];
 
-      function layOut(width: number): Block {
-        const room = Math.max(1, width - 2 * CARD_INSET);
-        const line = (height: number, nodes: SceneNode[]): Block => ({ width: room, height, nodes });
-        const iconColor = config.icon_adaptive_color ? color : plainIconColor(theme);
-        const nameStyle = { size: 16, minSize: 13, weight: 500, color: theme.text } as const;
-        const lines = [
-          shows('header') &&
-            line(24, [
-              ...(shows('title') ? [text(rect(0, 0, Math.max(1, room - 30), 24), name, nameStyle)] : []),
-              ...(shows('icon') ? [icon(rect(room - 24, 0, 24, 24), glyph, iconColor, 22)] : []),
-            ]),
-          shows('status') &&
-            line(20, [
-              box(rect(0, 6, 8, 8), { fill: color, radius: 4 }),
-              text(rect(14, 0, Math.max(1, room - 14), 20), state, {
-                size: 14,
-                color: theme.secondaryText,
-              }),
-            ]),
-          shows('timeline') && barsBlock(theme, config, periods, room),
-          shows('timeline', 'footer') && footerBlock(theme, ends, room),
-        ].filter((each) => each !== false);
-        return padded({ ...stacked(lines, 4), breaks: [] }, { left: CARD_INSET, top: 12, bottom: 12 });
-      }
-      const body = spokenControl(context, config.tap_action, { entityId: entity.entityId, name, state });
-      return blockCard(context, { layOut, body, masonrySize: 3 });
-    },
-  );
-});
+    function layOut(width: number): Block {
+      const room = Math.max(1, width - 2 * CARD_INSET);
+      const line = (height: number, nodes: SceneNode[]): Block => ({ width: room, height, nodes });
+      const iconColor = config.icon_adaptive_color ? color : plainIconColor(theme);
+      const nameStyle = { size: 16, minSize: 13, weight: 500, color: theme.text } as const;
+      const lines = [
+        shows('header') &&
+          line(24, [
+            ...(shows('title') ? [text(rect(0, 0, Math.max(1, room - 30), 24), name, nameStyle)] : []),
+            ...(shows('icon') ? [icon(rect(room - 24, 0, 24, 24), glyph, iconColor, 22)] : []),
+          ]),
+        shows('status') &&
+          line(20, [
+            box(rect(0, 6, 8, 8), { fill: color, radius: 4 }),
+            text(rect(14, 0, Math.max(1, room - 14), 20), state, {
+              size: 14,
+              color: theme.secondaryText,
+            }),
+          ]),
+        shows('timeline') && barsBlock(theme, config, periods, room),
+        shows('timeline', 'footer') && footerBlock(theme, ends, room),
+      ].filter((each) => each !== false);
+      return padded({ ...stacked(lines, 4), breaks: [] }, { left: CARD_INSET, top: 12, bottom: 12 });
+    }
+    const body = spokenControl(context, config.tap_action, { entityId: entity.entityId, name, state });
+    return blockCard(context, { layOut, body, masonrySize: 3 });
+  });
+}
 
 function statusColor(theme: Theme, { color }: UptimeConfig, status: Status | 'half'): Color {
   const usual = { ok: theme.success, ko: theme.error, half: theme.warning, none: theme.divider };

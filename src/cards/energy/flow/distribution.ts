@@ -3,11 +3,11 @@ import * as v from '@/libraries/valibot';
 import { serverConfig } from '@/snapshot/resources/server';
 import type { CardKind } from '../../card';
 import { flagField } from '../../fields';
-import { amountText, precisionOf, shortText } from '../amounts';
+import { amountText, precisionOf, shortText, UNKNOWN } from '../amounts';
 import { energyColor } from '../colors';
 import { defineEnergyCard, titled } from '../define-energy-card';
-import { fossilImport, hourlyFlows } from '../model/electricity';
-import { metersOf, meterTotal } from '../model/energy-day';
+import { fossilImport, hourlyFlows, unrecordedSuppliers } from '../model/electricity';
+import { isRecorded, metersOf, meterTotal } from '../model/energy-day';
 import { SUPPLIERS, totalFlows } from '../model/flows';
 import { numberOf } from '../model/rates';
 import { circuitDiagram, flowCard } from './flow-card';
@@ -25,6 +25,8 @@ export const energyDistributionCard: CardKind = defineEnergyCard(schema, (config
     flows,
     amountText: energyText,
     present: SUPPLIERS.filter((type) => metersOf(setup, type).length > 0),
+    unknown: unrecordedSuppliers(day),
+    isMetered: metersOf(setup, 'home').some(({ id }) => day.hours(id).length > 0),
     exports: metersOf(setup, 'grid', true).length > 0,
     batteryLevel:
       context.now < day.range.end
@@ -39,20 +41,15 @@ export const energyDistributionCard: CardKind = defineEnergyCard(schema, (config
     const place = stations.aboveHome ? 'belowHome' : 'aboveHome';
     const color = energyColor(theme, type);
     const [unit, precision] = [day.unit(type), precisionOf(context, metersOf(setup, type))];
-    const lines = [
-      {
-        text:
-          precision === undefined
-            ? shortText(locale, amount, unit)
-            : amountText(locale, amount, unit, precision),
-      },
-    ];
+    const words =
+      precision === undefined ? shortText(locale, amount, unit) : amountText(locale, amount, unit, precision);
+    const lines = [{ text: isRecorded(day, metersOf(setup, type)) ? words : UNKNOWN }];
     stations[place] = { name: locale.t(`energy.name.${type}`), icon: PIPE_ICONS[type], color, lines };
     links.push({ from: place, to: 'home', color, amount });
   }
 
   const fossil = fossilImport(context, day);
-  if (fossil !== undefined) {
+  if (fossil !== undefined && isRecorded(day, metersOf(setup, 'grid'))) {
     const amount = flows.given.grid - fossil;
     const color = energyColor(theme, 'non-fossil');
     stations.aboveGrid = {

@@ -8,10 +8,11 @@ import { controlArea } from '../../parts/control';
 import { linkControl } from '../../parts/link';
 import { cardSurface } from '../../parts/surface';
 import { titleHeader } from '../../series/graph-card';
-import { roundedText } from '../amounts';
+import { roundedText, UNKNOWN } from '../amounts';
 import { sourceColor } from '../colors';
 import { openControl } from '../define-energy-card';
 import { SUPPLIERS, type Flows } from '../model/flows';
+import { addsUpWithout } from '../model/rates';
 import { diagramHeight, drawDiagram, type Diagram, type Link } from './diagram';
 import type { Station, StationLine } from './station';
 
@@ -19,12 +20,17 @@ export interface Circuit {
   flows: Flows;
   /** The sources that the home has. */
   present: Supplier[];
+  /** Those of them whose amounts are not known. */
+  unknown: Supplier[];
+  /** The home's amount is from a meter of its own. */
+  isMetered: boolean;
   exports: boolean;
   /** Per cent. */
   batteryLevel: number | undefined;
   /** What devices with circles of their own use, where the home's amount is to leave it out. */
   shownApart?: number;
-  amountText(amount: number): string;
+  levelDecimals?: number;
+  amountText(amount: number, place: Supplier | 'home'): string;
 }
 
 const FOOTER = 44;
@@ -36,16 +42,23 @@ function batteryIcon(level: number | undefined): string {
 }
 
 /** The grid, the sun, a battery and the home, with the lines between them. */
-export function circuitDiagram({ theme, locale }: CardContext, circuit: Circuit): Diagram {
-  const { flows, amountText, batteryLevel, exports, shownApart = 0 } = circuit;
+export function circuitDiagram(context: CardContext, circuit: Circuit): Diagram {
+  const { theme, locale } = context;
+  const { flows, unknown, batteryLevel, exports, shownApart = 0 } = circuit;
+  const addsUp = addsUpWithout(context, unknown);
+  const sent = (from: Supplier, to: Consumer): number => (addsUp ? flows.sent(from, to) : 0);
+  function amountText(amount: number, place: Supplier | 'home'): string {
+    const isKnown = place === 'home' ? addsUp || circuit.isMetered : !unknown.includes(place);
+    return isKnown ? circuit.amountText(amount, place) : UNKNOWN;
+  }
   const color = (type: Supplier, takes?: boolean): Color => sourceColor(theme, type, takes);
   const line = (type: 'grid' | 'battery', takes: boolean, icon?: string): StationLine => ({
-    text: amountText(takes ? flows.taken[type] : flows.given[type]),
+    text: amountText(takes ? flows.taken[type] : flows.given[type], type),
     color: color(type, takes),
     icon,
   });
   const faces: Record<Supplier, Omit<Station, 'name' | 'color'>> = {
-    solar: { icon: 'solar-power', lines: [{ text: amountText(flows.given.solar) }] },
+    solar: { icon: 'solar-power', lines: [{ text: amountText(flows.given.solar, 'solar') }] },
     grid: {
       icon: 'transmission-tower',
       lines: exports
@@ -54,14 +67,17 @@ export function circuitDiagram({ theme, locale }: CardContext, circuit: Circuit)
     },
     battery: {
       icon: batteryIcon(batteryLevel),
-      note: batteryLevel === undefined ? undefined : roundedText(locale, batteryLevel, '%', 0),
+      note:
+        batteryLevel === undefined
+          ? undefined
+          : roundedText(locale, batteryLevel, '%', circuit.levelDecimals ?? 0),
       lines: [line('battery', true, 'arrow-down'), line('battery', false, 'arrow-up')],
     },
   };
   const link = (from: Supplier, to: Consumer): Link => ({
     from,
     to,
-    amount: flows.sent(from, to),
+    amount: sent(from, to),
     color: to === 'home' || from === 'grid' ? color(from) : color(to, true),
   });
   const sources = circuit.present.map((type) => [
@@ -72,8 +88,8 @@ export function circuitDiagram({ theme, locale }: CardContext, circuit: Circuit)
     name: locale.t('energy.name.home'),
     icon: 'home',
     color: theme.primary,
-    lines: [{ text: amountText(Math.max(0, flows.used - shownApart)) }],
-    shares: SUPPLIERS.map((type) => ({ value: flows.sent(type, 'home'), color: color(type) })),
+    lines: [{ text: amountText(Math.max(0, flows.used - shownApart), 'home') }],
+    shares: SUPPLIERS.map((type) => ({ value: sent(type, 'home'), color: color(type) })),
   };
   const sells = flows.sent('battery', 'grid') > flows.sent('grid', 'battery');
   return {
@@ -88,7 +104,13 @@ export function circuitDiagram({ theme, locale }: CardContext, circuit: Circuit)
 }
 
 /** A flow diagram under a title, and above a link to the dashboard at `path`. */
-export function flowCard(context: CardContext, diagram: Diagram, title?: string, path?: string): Card {
+export function flowCard(
+  context: CardContext,
+  diagram: Diagram,
+  title?: string,
+  path?: string,
+  label?: string,
+): Card {
   const { theme, locale } = context;
   const header = titleHeader(context, title);
   const footer = path ? FOOTER : 0;
@@ -97,7 +119,7 @@ export function flowCard(context: CardContext, diagram: Diagram, title?: string,
 
   function dashboardLink({ width, height: bottom }: Size): SceneNode[] {
     if (!path) return [];
-    const words = locale.t('energy.goToDashboard');
+    const words = label || locale.t('energy.goToDashboard');
     const area = rect(0, bottom - FOOTER, width, FOOTER);
     const line = { ...area, x: CARD_INSET, width: width - 2 * CARD_INSET };
     return [

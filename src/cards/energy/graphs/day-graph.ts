@@ -28,8 +28,12 @@ export function stackedBars(layers: { bars: Bar[]; color: Color }[]): Series[] {
   return layers.map(({ bars, color }) => ({ kind: 'bar', stack: 'day', bars, color }));
 }
 
+/** A line through them breaks where a period is missing. */
 export function midpoints(bars: Bar[]): Point[] {
-  return bars.map(({ start, end, value }) => ({ time: (start + end) / 2, value }));
+  return bars.flatMap(({ start, end, value }, at) => {
+    const point = { time: (start + end) / 2, value };
+    return (bars[at + 1]?.start ?? end) > end ? [point, { time: end, value: null }] : point;
+  });
 }
 
 function chips(theme: Theme, totals: string[]): CardTitle['aside'] {

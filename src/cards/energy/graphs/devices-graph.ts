@@ -1,5 +1,6 @@
 import { max, sum } from '@/libraries/d3-array';
 import * as v from '@/libraries/valibot';
+import type { Bar } from '@/scene/chart/chart';
 import { drawPie } from '@/scene/chart/round-chart';
 import { textWidth } from '@/scene/measure';
 import { inEachMode } from '@/scene/modes';
@@ -13,7 +14,7 @@ import { padded, stacked, type Block } from '../../parts/block';
 import { blockCard, CARD_INSET } from '../../parts/block-card';
 import { cardTop } from '../../parts/card-title';
 import { remark } from '../../parts/remark';
-import { amountText } from '../amounts';
+import { amountText, UNKNOWN } from '../amounts';
 import { untrackedColor } from '../colors';
 import { defineEnergyCard, openControl } from '../define-energy-card';
 import { deviceUses } from '../model/devices';
@@ -31,6 +32,7 @@ interface Share {
   name: string;
   color: Color;
   value: number;
+  bars?: Bar[];
 }
 
 const LINE = 20;
@@ -39,7 +41,7 @@ const DONUT = 170;
 
 /** A name and an amount above a bar, which is full for `largest`. */
 function shareRow({ theme, locale }: CardContext, share: Share, largest: number, width: number): Block {
-  const amount = amountText(locale, share.value, 'kWh');
+  const amount = share.bars?.length === 0 ? UNKNOWN : amountText(locale, share.value, 'kWh');
   const style: TextStyle = { size: 13, weight: 500, color: theme.text, align: 'right' };
   const nameWidth = Math.max(1, width - textWidth(amount, style) - 8);
   const length = Math.max(BAR, (width * share.value) / largest);

@@ -1,4 +1,3 @@
-import { sum } from '@/libraries/d3-array';
 import * as v from '@/libraries/valibot';
 import type { Bar, LineSeries } from '@/scene/chart/chart';
 import type { Color } from '@/scene/nodes';
@@ -8,7 +7,7 @@ import { flagField } from '../../fields';
 import { powerText } from '../amounts';
 import { sourceColor } from '../colors';
 import { defineEnergyCard, titled } from '../define-energy-card';
-import { ratesOf, wattsOf } from '../model/rates';
+import { presentUse, ratesOf, sumOfAll, wattsOf } from '../model/rates';
 import { mapBars, sumBars } from '../model/sum-bars';
 import { dayGraph, midpoints } from './day-graph';
 
@@ -19,17 +18,12 @@ function line(bars: Bar[], color: Color, limit: (zero: 0, value: number) => numb
   return { kind: 'line', points, curve: 'smooth', width: 1, color };
 }
 
-/** Sensors that are all unavailable do not add up to zero. */
-function sumOfKnown(readings: (number | undefined)[]): number | undefined {
-  return readings.some((reading) => reading !== undefined) ? sum(readings) : undefined;
-}
-
 export const powerGraphCard: CardKind = defineEnergyCard(schema, (config, context, day) => {
   const { theme, locale } = context;
   const powerOf = (type: SourceType): Bar[] =>
     sumBars(ratesOf(day.setup, type).flatMap(({ id }) => day.power(id)));
   const wattsNow = (type: SourceType): number | undefined =>
-    sumOfKnown(ratesOf(day.setup, type).map(({ id }) => wattsOf(context, id)));
+    sumOfAll(ratesOf(day.setup, type).map(({ id }) => wattsOf(context, id)));
   const presentText = (watts: number | undefined): string | undefined =>
     watts === undefined ? undefined : powerText(locale, watts);
 
@@ -48,17 +42,22 @@ export const powerGraphCard: CardKind = defineEnergyCard(schema, (config, contex
   const areas = (['max', 'min'] as const).flatMap((side) =>
     sources
       .map(({ bars, color }) => ({ ...line(bars, color, Math[side]), stack: side, fill: { opacity: 0.45 } }))
-      .filter(({ points }) => points.some(({ value }) => value !== 0)),
+      .filter(({ points }) => points.some(({ value }) => value)),
   );
   const measured = powerOf('home');
   const measuredStarts = new Set(measured.map(({ start }) => start));
-  const unmeasured = sources.flatMap(({ bars }) => bars).filter(({ start }) => !measuredStarts.has(start));
+  // Only the sun may be missing from a sum, since many inverters go offline for the night.
+  const needed = types
+    .filter((type) => type !== 'solar')
+    .map((type) => new Set(powerOf(type).map(({ start }) => start)));
+  const unmeasured = sources
+    .flatMap(({ bars }) => bars)
+    .filter(({ start }) => !measuredStarts.has(start) && needed.every((starts) => starts.has(start)));
   const used = sumBars([...measured, ...unmeasured]);
-  const usedNow = wattsNow('home') ?? sumOfKnown(types.map(wattsNow));
   const consumption = {
     name: locale.t('energy.consumption'),
     color: theme.text,
-    value: presentText(usedNow && Math.max(0, usedNow)),
+    value: presentText(presentUse(context, day.setup)),
   };
   return dayGraph(context, day, {
     title: config.title,

@@ -7,7 +7,7 @@ import { amountText, costText } from '../amounts';
 import { channelsOf, type Channel } from '../channels';
 import { sourceColor } from '../colors';
 import { defineEnergyCard, titled } from '../define-energy-card';
-import { flowBars, hourlyFlows } from '../model/electricity';
+import { flowBars, hourlyFlows, isUseKnown } from '../model/electricity';
 import { metersOf, netCost } from '../model/energy-day';
 import { SUPPLIERS, totalFlows, type Flows } from '../model/flows';
 import { negated } from '../model/sum-bars';
@@ -56,7 +56,7 @@ export const usageGraphCard: CardKind = defineEnergyCard(schema, (config, contex
   return dayGraph(context, day, {
     title,
     totals: [
-      ...(used > 0 ? [amountText(locale, used, 'kWh')] : []),
+      ...(used > 0 && isUseKnown(context, day) ? [amountText(locale, used, 'kWh')] : []),
       ...(cost === undefined ? [] : [costText(context, cost)]),
     ],
     unit: 'kWh',

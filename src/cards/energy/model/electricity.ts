@@ -1,9 +1,10 @@
 import type { Surroundings } from '@/entities/surroundings';
 import { sum } from '@/libraries/d3-array';
 import type { Bar, TimeSpan } from '@/scene/chart/chart';
-import { carbonSensors, fossilEnergy, type SourceType } from '@/snapshot/resources/energy';
-import { metersOf, utilityOf, type EnergyDay } from './energy-day';
-import { flowsOf, type Flows, type Route } from './flows';
+import { carbonSensors, fossilEnergy, type SourceType, type Supplier } from '@/snapshot/resources/energy';
+import { isRecorded, metersOf, utilityOf, type EnergyDay } from './energy-day';
+import { flowsOf, SUPPLIERS, type Flows, type Route } from './flows';
+import { addsUpWithout } from './rates';
 import { sumBars } from './sum-bars';
 
 export type HourFlows = Flows & TimeSpan;
@@ -28,6 +29,16 @@ export function hourlyFlows(day: EnergyDay): HourFlows[] {
     });
     return { ...flows, start, end };
   });
+}
+
+/** The sources that the home has, and of which the day has no record. */
+export function unrecordedSuppliers(day: EnergyDay): Supplier[] {
+  return SUPPLIERS.filter((type) => !isRecorded(day, metersOf(day.setup, type)));
+}
+
+/** Whether the day's records tell what the home has used. */
+export function isUseKnown(s: Surroundings, day: EnergyDay): boolean {
+  return addsUpWithout(s, unrecordedSuppliers(day));
 }
 
 export function flowBars(hours: HourFlows[], amount: (hour: Flows) => number): Bar[] {

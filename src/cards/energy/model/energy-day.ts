@@ -42,9 +42,16 @@ export function meterTotal(day: EnergyDay, meters: Meter[]): number {
   return sum(meters, ({ id, type }) => total(day.hours(id, utilityOf(type))));
 }
 
-/** What the meters cost less what they earned. Undefined if none has a price. */
+/** False if the day has no hour of any of them, which is no total of zero. */
+export function isRecorded(day: EnergyDay, meters: Meter[]): boolean {
+  return meters.length === 0 || meters.some(({ id, type }) => day.hours(id, utilityOf(type)).length > 0);
+}
+
+/** What the meters cost less what they earned. Undefined if no price of any is recorded. */
 export function netCost(day: EnergyDay, meters: Meter[]): number | undefined {
-  const costs = meters.flatMap(({ cost, takes }) => (cost ? total(day.hours(cost)) * (takes ? -1 : 1) : []));
+  const costs = meters.flatMap(({ cost, takes }) =>
+    cost && day.hours(cost).length > 0 ? total(day.hours(cost)) * (takes ? -1 : 1) : [],
+  );
   return costs.length > 0 ? sum(costs) : undefined;
 }
 

@@ -4,9 +4,9 @@ import type { Surroundings } from '@/entities/surroundings';
 import { textAttribute } from '@/home-assistant/entity';
 import { sum } from '@/libraries/d3-array';
 import type { EnergySetup, RateSensor, SourceType } from '@/snapshot/resources/energy';
-import { flowsOf, type Flows } from './flows';
+import { flowsOf, SUPPLIERS, type Flows } from './flows';
 
-const WATTS: Record<string, number> = { mW: 1e-3, W: 1, kW: 1e3, MW: 1e6, GW: 1e9, TW: 1e12 };
+export const WATTS: Record<string, number> = { mW: 1e-3, W: 1, kW: 1e3, MW: 1e6, GW: 1e9, TW: 1e12 };
 const GALLON = 3.785411784;
 const LITRES: Record<string, number> = { mL: 1e-3, L: 1, gal: GALLON, 'ft³': 28.316846592, 'm³': 1e3 };
 const MINUTES: Record<string, number> = { s: 1 / 60, min: 1, h: 60, d: 1440 };
@@ -30,10 +30,29 @@ export function ratesOf({ rates }: EnergySetup, type: SourceType): RateSensor[] 
   return rates.filter((rate) => rate.type === type);
 }
 
-/** Where power comes from and goes at present, in watts. */
-export function presentFlows(s: Surroundings, setup: EnergySetup): Flows {
+/** Whether what the home uses can be told without these sources. Many inverters go offline for the night. */
+export function addsUpWithout({ home }: Surroundings, unknown: SourceType[]): boolean {
+  return unknown.every((type) => type === 'solar' && home.state('sun.sun')?.state === 'below_horizon');
+}
+
+/** Undefined unless each has a number. */
+export function sumOfAll(readings: (number | undefined)[]): number | undefined {
+  return readings.length > 0 && !readings.includes(undefined) ? sum(readings) : undefined;
+}
+
+/** What the home draws at present, in watts. Undefined while a sensor that it rests on has no number. */
+export function presentUse(s: Surroundings, setup: EnergySetup): number | undefined {
+  const [measured] = ratesOf(setup, 'home').map(({ id }) => wattsOf(s, id));
+  const used = measured ?? presentFlows(s, setup)?.used;
+  return used && Math.max(0, used);
+}
+
+/** Where power comes from and goes at present, in watts. Undefined while that cannot be told. */
+export function presentFlows(s: Surroundings, setup: EnergySetup): Flows | undefined {
   const readings = (type: SourceType): (number | undefined)[] =>
     ratesOf(setup, type).map(({ id }) => wattsOf(s, id));
+  const unknown = SUPPLIERS.filter((type) => readings(type).includes(undefined));
+  if (!addsUpWithout(s, unknown)) return undefined;
   const watts = (type: SourceType, sign: number): number =>
     sum(readings(type), (reading = 0) => Math.max(0, sign * reading));
   return flowsOf({
@@ -53,7 +72,7 @@ export function flowRates(
   s: Surroundings,
   setup: EnergySetup,
   utility: 'gas' | 'water',
-): { unit: string; of(entityId: string): number } {
+): { unit: string; of(entityId: string): number | undefined } {
   const sensors = [
     ...ratesOf(setup, utility).map(({ id }) => id),
     ...setup.devices[utility].flatMap(({ rate }) => rate ?? []),
@@ -61,5 +80,9 @@ export function flowRates(
   const unit = sensors.map((id) => unitOf(s, id)).find(Boolean) ?? '';
   const factor = (entityId: string): number =>
     litresPerMinute(unitOf(s, entityId)) / litresPerMinute(unit) || 1;
-  return { unit, of: (entityId) => Math.max(0, numberOf(s, entityId) ?? 0) * factor(entityId) };
+  function of(entityId: string): number | undefined {
+    const rate = numberOf(s, entityId);
+    return rate && Math.max(0, rate) * factor(entityId);
+  }
+  return { unit, of };
 }

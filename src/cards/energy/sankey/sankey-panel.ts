@@ -6,10 +6,10 @@ import { drawSankey, type Stream } from './draw-sankey';
 
 const LEAST_SIDE = 48;
 
-/** The diagram, or a line of text where nothing flows or there is no room. */
+/** The diagram, or a line of text where nothing flows, the amounts are unknown, or there is no room. */
 export function sankeyPanel(
   { theme, locale }: CardContext,
-  streams: Stream[],
+  streams: Stream[] | undefined,
   words: (value: number) => string,
   height: number,
 ): Panel {
@@ -17,11 +17,11 @@ export function sankeyPanel(
   return {
     height: () => height,
     draw: (area) =>
-      streams.length > 0 && Math.min(area.width / 2, area.height) >= LEAST_SIDE
+      streams?.length && Math.min(area.width / 2, area.height) >= LEAST_SIDE
         ? drawSankey(area, streams, words, theme)
         : text(
             centred(area, area.width, 20),
-            streams.length > 0 ? '…' : locale.t('energy.nothingFlows'),
+            streams?.length ? '…' : locale.t(streams ? 'energy.nothingFlows' : 'chart.noData'),
             style,
           ),
   };

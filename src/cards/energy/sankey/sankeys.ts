@@ -8,8 +8,8 @@ import { channelsOf } from '../channels';
 import { sourceColor } from '../colors';
 import { defineEnergyCard, openControl, titled } from '../define-energy-card';
 import { namedDevices } from '../model/devices';
-import { hourlyFlows } from '../model/electricity';
-import { total, type EnergyDay } from '../model/energy-day';
+import { hourlyFlows, isUseKnown } from '../model/electricity';
+import { isRecorded, metersOf, total, type EnergyDay } from '../model/energy-day';
 import { totalFlows, type Flows } from '../model/flows';
 import { flowRates, presentFlows, ratesOf, wattsOf } from '../model/rates';
 import type { Stage, Stream } from './draw-sankey';
@@ -21,10 +21,10 @@ type Piped = 'gas' | 'water';
 function sankeyCard(
   context: CardContext,
   title: string | undefined,
-  all: Stream[],
+  all: Stream[] | undefined,
   words: (value: number) => string,
 ): Card {
-  const streams = all.filter(({ value }) => value > 0);
+  const streams = all?.filter(({ value }) => value > 0);
   return graphCard(context, {
     grid: { columns: 12, rows: 6, min_columns: 6, min_rows: 2 },
     masonrySize: 5,
@@ -72,12 +72,16 @@ export const energySankeyCard: CardKind = defineEnergyCard(titled, ({ title }, c
     totalFlows(hourlyFlows(day)),
     dayDevices(context, day, 'electricity'),
   );
-  return sankeyCard(context, title, streams, (kWh) => amountText(context.locale, kWh, 'kWh'));
+  const isKnown = isUseKnown(context, day);
+  return sankeyCard(context, title, isKnown ? streams : undefined, (kWh) =>
+    amountText(context.locale, kWh, 'kWh'),
+  );
 });
 
 export const powerSankeyCard: CardKind = defineEnergyCard(titled, ({ title }, context, { setup }) => {
   const devices = presentDevices(context, setup.devices.electricity, (id) => wattsOf(context, id));
-  const streams = electricStreams(context, presentFlows(context, setup), devices);
+  const flows = presentFlows(context, setup);
+  const streams = flows && electricStreams(context, flows, devices);
   return sankeyCard(context, title, streams, (watts) => powerText(context.locale, watts));
 });
 
@@ -89,7 +93,10 @@ export function volumeSankeyCard(type: Piped): CardKind {
       value: total(channel.bars),
     }));
     const streams = pipedStreams(context, sources, dayDevices(context, day, type));
-    return sankeyCard(context, title, streams, (amount) => amountText(context.locale, amount, unit));
+    const isKnown = isRecorded(day, metersOf(day.setup, type));
+    return sankeyCard(context, title, isKnown ? streams : undefined, (amount) =>
+      amountText(context.locale, amount, unit),
+    );
   });
 }
 
@@ -99,9 +106,12 @@ export function flowSankeyCard(type: Piped): CardKind {
     const sources = ratesOf(setup, type).map(({ id, name }, at) => ({
       name: statisticName(context, id, name),
       color: sourceColor(context.theme, type, false, at),
-      value: of(id),
+      value: of(id) ?? 0,
     }));
     const streams = pipedStreams(context, sources, presentDevices(context, setup.devices[type], of));
-    return sankeyCard(context, title, streams, (rate) => roundedText(context.locale, rate, unit, 2));
+    const isKnown = ratesOf(setup, type).every(({ id }) => of(id) !== undefined);
+    return sankeyCard(context, title, isKnown ? streams : undefined, (rate) =>
+      roundedText(context.locale, rate, unit, 2),
+    );
   });
 }
