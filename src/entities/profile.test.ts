@@ -9,6 +9,7 @@ import { frontendData } from '@/snapshot/resources/dashboards';
 import { serverConfig } from '@/snapshot/resources/server';
 import { profileLocale } from './profile';
 import { numberText } from './quantity';
+import { calendarDay } from './relative-time';
 
 const MOMENT = Date.parse('2026-03-04T15:30:00Z');
 
@@ -67,6 +68,7 @@ test.each([
   const condition = { after: time, before: time, weekdays: [weekday] };
   expect(formatTime(locale, MOMENT)).toBe(time);
   expect(timeInRange(condition, testContext({}, { locale, now: MOMENT }))).toBe(true);
+  expect(calendarDay(locale, MOMENT).format('ddd').toLowerCase()).toBe(weekday);
   expect(startOfUnit(MOMENT, 'day', locale.timeZone)).toBe(Date.parse(dayStart));
 });
 
