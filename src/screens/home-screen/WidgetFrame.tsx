@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useLayoutEffect, useRef, type ReactElement } from 'react';
 import { removeWidget, sendEvent, startConfiguring } from '@/platform/browser/launcher';
 import { TreeHtml } from '@/platform/browser/TreeHtml';
 import { useIsDark } from '@/platform/color-scheme';
 import type { PlacedWidget, WidgetPicture } from '@/platform/widget-types';
+import { SETTLE_MS } from '@/widget/taps/reaction-times';
+import { hasJustArrived } from '@/widget/taps/settling';
 import { useTranslate } from '../use-records';
 import { Glyph } from './Glyph';
 import { ResizeHandle } from './ResizeHandle';
@@ -29,6 +31,17 @@ export function WidgetFrame({
     const element = frame.current;
     return isBeingPlaced ? () => element?.scrollIntoView({ block: 'nearest' }) : undefined;
   }, [isBeingPlaced]);
+  // Unlike a launcher, a page can tell that a control is still ignoring taps.
+  useLayoutEffect(() => {
+    const mark = (): void =>
+      frame.current?.querySelectorAll<HTMLElement>('[data-click-action=TAP]').forEach((area) => {
+        const { id } = JSON.parse(area.dataset.clickData ?? '{}') as { id: string };
+        area.ariaDisabled = hasJustArrived(widgetId, id, Date.now()) ? 'true' : null;
+      });
+    mark();
+    const timer = setTimeout(mark, SETTLE_MS + 1);
+    return () => clearTimeout(timer);
+  }, [tree, widgetId]);
   const tools = [
     { icon: 'pencil-outline', label: t('app.home.configure'), act: startConfiguring },
     { icon: 'trash-can-outline', label: t('app.home.remove'), act: removeWidget },

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator, Text, TouchableRipple } from 'react-native-paper';
 import { sizes, usePalette } from '../theme';
+import { useGuardedPress } from './PressGuard';
 
 interface ButtonProps {
   mode?: 'contained' | 'tonal' | 'outlined' | 'text';
@@ -34,7 +35,7 @@ export function Button({
       aria-busy={loading}
       borderless
       disabled={disabled}
-      onPress={onPress}
+      onPress={useGuardedPress(onPress)}
       rippleColor={`${color}1f`}
       style={[styles.button, frames[mode], disabled && styles.disabled]}
     >

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from 'react-native-paper';
 import { sizes } from '../theme';
+import { useGuardedPress } from './PressGuard';
 
 interface IconActionProps {
   icon: string;
@@ -10,7 +11,14 @@ interface IconActionProps {
 }
 
 export function IconAction({ icon, label, onPress }: IconActionProps): ReactElement {
-  return <IconButton icon={icon} accessibilityLabel={label} onPress={onPress} style={styles.action} />;
+  return (
+    <IconButton
+      icon={icon}
+      accessibilityLabel={label}
+      onPress={useGuardedPress(onPress)}
+      style={styles.action}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

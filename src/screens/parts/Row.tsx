@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, TouchableRipple, type TouchableRippleProps } from 'react-native-paper';
 import { sizes, usePalette } from '../theme';
+import { useGuardedPress } from './PressGuard';
 import { SecondaryText } from './text';
 
 interface RowProps extends Pick<
@@ -14,10 +15,17 @@ interface RowProps extends Pick<
   children: ReactNode;
 }
 
-export function Row({ icon, role = 'button', trailing, children, ...touchable }: RowProps): ReactElement {
+export function Row({
+  icon,
+  role = 'button',
+  trailing,
+  children,
+  onPress,
+  ...touchable
+}: RowProps): ReactElement {
   const { ink } = usePalette();
   return (
-    <TouchableRipple role={role} {...touchable}>
+    <TouchableRipple role={role} onPress={useGuardedPress(onPress)} {...touchable}>
       <View style={styles.row}>
         {icon && (
           <View aria-hidden>

@@ -13,6 +13,7 @@ import { useIsDark } from '@/platform/color-scheme';
 import { readDevice } from '@/platform/device';
 import { currentLocale } from '@/widget/surroundings';
 import { Direction } from '../parts/Direction';
+import { PressGuard } from '../parts/PressGuard';
 import { themeOf } from '../theme';
 import { useRecords } from '../use-records';
 import { NewerDataMessage } from './NewerDataMessage';
@@ -39,12 +40,14 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
   useInFront(!isNewer);
   return (
     <QueryClientProvider client={queryClient}>
-      <Direction rightToLeft={rightToLeft} style={StyleSheet.absoluteFill} {...{ lang: tag }}>
-        <PaperProvider theme={theme}>
-          <StatusBar style={dark ? 'light' : 'dark'} />
-          {(fontsLoaded || fontError) && (isNewer ? <NewerDataMessage t={t} /> : children)}
-        </PaperProvider>
-      </Direction>
+      <PressGuard>
+        <Direction rightToLeft={rightToLeft} style={StyleSheet.absoluteFill} {...{ lang: tag }}>
+          <PaperProvider theme={theme}>
+            <StatusBar style={dark ? 'light' : 'dark'} />
+            {(fontsLoaded || fontError) && (isNewer ? <NewerDataMessage t={t} /> : children)}
+          </PaperProvider>
+        </Direction>
+      </PressGuard>
     </QueryClientProvider>
   );
 }
