@@ -147,6 +147,31 @@ test('a tap on a toast closes it, and neither that tap nor a second one reaches 
   expect(calls()).toHaveLength(1);
 });
 
+test.each([
+  [110, 48, 'en'],
+  [180, 70, 'ar'],
+  [300, 90, 'en'],
+  [150, 150, 'en'],
+  [380, 200, 'ar'],
+])(
+  'at %d×%d in %s, a toast takes the taps on it and leaves the frame its own',
+  async (width, height, language) => {
+    const { phone, widget, deliver, finish } = await benchWith([plugs, plugs], { width, height });
+    phone.settings.languages = [language];
+    await phone.systemUpdate();
+    const kinds = () =>
+      phone
+        .report(widget)
+        .taps.map(({ tap }) => tap.kind)
+        .filter((kind) => kind !== 'call');
+    const before = kinds();
+    const toast = deliver({});
+    // Each picture is checked for tap areas that overlap.
+    expect(kinds()).toEqual([...before, 'dismiss']);
+    await finish(toast);
+  },
+);
+
 describe('a control that stays where it is', () => {
   test.each([
     ['script.good_night', 'script.good_night', 1],

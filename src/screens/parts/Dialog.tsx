@@ -4,6 +4,7 @@ import { Modal, Portal, Text } from 'react-native-paper';
 import { sizes, usePalette } from '../theme';
 import { useTranslate } from '../use-records';
 import { CoverContext } from './Coverable';
+import { useGuardedPress } from './PressGuard';
 import { useDialogKeys } from './use-dialog-keys';
 
 interface DialogProps {
@@ -29,7 +30,7 @@ export function Dialog({ title, onDismiss, buttons, children }: DialogProps): Re
     <Portal>
       <Modal
         visible
-        onDismiss={onDismiss}
+        onDismiss={useGuardedPress(onDismiss)}
         overlayAccessibilityLabel={t('app.close')}
         contentContainerStyle={[styles.sheet, { backgroundColor: panel, borderColor: rule }]}
       >

@@ -9,7 +9,7 @@ interface Spot {
   pageY: number;
 }
 
-type Press = (event: GestureResponderEvent) => void;
+type Press = (event?: GestureResponderEvent) => void;
 
 const GuardContext = createContext<(spot: Spot) => void>(() => undefined);
 
@@ -39,15 +39,15 @@ export function PressGuard({ children }: { children: ReactNode }): ReactElement 
   );
 }
 
-/** For a control's `onPress`. A press by keyboard or screen reader has no spot, and covers none. */
-export function useGuardedPress(onPress: Press | undefined): Press | undefined {
+/** For a control's `onPress`. A press by a key or a screen reader has no spot, and covers none. */
+export function useGuardedPress(onPress: (() => void) | undefined): Press | undefined {
   const cover = useContext(GuardContext);
   return (
     onPress &&
     ((event) => {
-      const { pageX, pageY } = event.nativeEvent;
+      const { pageX = 0, pageY = 0 } = event?.nativeEvent ?? {};
       if (pageX > 0 || pageY > 0) cover({ pageX, pageY });
-      onPress(event);
+      onPress();
     })
   );
 }

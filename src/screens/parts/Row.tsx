@@ -7,9 +7,10 @@ import { SecondaryText } from './text';
 
 interface RowProps extends Pick<
   TouchableRippleProps,
-  'onPress' | 'disabled' | 'aria-label' | 'aria-checked' | 'aria-expanded'
+  'disabled' | 'aria-label' | 'aria-checked' | 'aria-expanded'
 > {
   icon?: string;
+  onPress?: () => void;
   role?: 'button' | 'radio' | 'switch' | 'checkbox';
   trailing?: ReactNode;
   children: ReactNode;
