@@ -141,7 +141,7 @@ test.each([
     chart({ units: { pressure: 'mmHg', speed: 'mph' }, show_humidity: false }),
     '°C 760 mmHg 11 mph (E) 25° 11° Wed 2 mm 9 mph',
   ],
-  [chart({ show_feels_like: true, feels_like: 'sensor.porch' }), '18.5 °C 68 °F'],
+  [chart({ show_feels_like: true, feels_like: 'sensor.porch' }), '18.5 °C Feels like 68 °F'],
   [chart({ show_temperature: false, show_time: true, show_day: true }), 'Sunny Wednesday 61%'],
 ])('%j shows %s', (config, expected) => {
   expect(texts(config).join(' ')).toContain(expected);

@@ -124,6 +124,11 @@ function speedUnit({ speed, units }: Config, weather: EntityState): string | und
 function mainBlock(context: CardContext, config: Config, weather: EntityState): Block {
   const entity = withSensors(context, weather, { temperature: config.temp, description: config.description });
   const felt = withSensors(context, weather, { apparent_temperature: config.feels_like });
+  const feelsLike = attributeFact(
+    context,
+    inUnit(felt, 'apparent_temperature', undefined, 1),
+    'apparent_temperature',
+  ).map(({ text }) => ({ text: context.locale.t('picture.weather.feelsLike', { temperature: text }) }));
   const date: Intl.DateTimeFormatOptions = {
     weekday: config.show_day ? 'long' : undefined,
     ...(config.show_date && { month: 'long', day: 'numeric' }),
@@ -143,9 +148,7 @@ function mainBlock(context: CardContext, config: Config, weather: EntityState): 
       config.show_temperature === false
         ? undefined
         : currentTemperature(context, inUnit(entity, 'temperature', undefined, 1)),
-    facts: config.show_feels_like
-      ? attributeFact(context, inUnit(felt, 'apparent_temperature', undefined, 1), 'apparent_temperature')
-      : [],
+    facts: config.show_feels_like ? feelsLike : [],
   });
 }
 
