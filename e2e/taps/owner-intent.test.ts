@@ -102,3 +102,15 @@ test('changing an armed mode and opening a plain cover ask at home, and open the
   expect(home.kinds(/^Run/)).toEqual(['ask', 'ask', 'call', 'call', 'call']);
   expect(cover.kinds(/^Run/)).toEqual(['open', 'open', 'open', 'open', 'call']);
 });
+
+test('a picture that still shows the alarm disarmed does not lower it', async () => {
+  const alarm = 'alarm_control_panel.stale_panel';
+  await server.admin.setState(alarm, 'disarmed');
+  const { phone, widget, sent, kinds } = await widgetOf([
+    performing('Home', 'alarm_control_panel.alarm_arm_home', on(alarm)),
+  ]);
+  expect(kinds(/^Run/)).toEqual(['call']);
+  await server.admin.setState(alarm, 'armed_away');
+  await phone.tap(widget, /^Run Home/);
+  expect([sent('call_service'), kinds(/^Run/)]).toEqual([[], ['ask']]);
+});

@@ -1,3 +1,4 @@
+import { namedEntities } from '@/entities/call-target';
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import type { ServiceCall } from '@/scene/tap';
 import type { Home } from '@/snapshot/home';
@@ -40,7 +41,9 @@ export function riskOf(call: ServiceCall, home: Home): Risk {
   const { entities, isComplete } = reachOf(call, home, isGeneric);
   if (entities.some(({ entity, byScene }) => !byScene && needsCode(entity, call))) return 'needs-code';
   if (ARMING.test(service)) {
-    if (!isComplete || entities.some(({ entity }) => mayBeArmed(entity))) return 'risky';
+    const panels = entities.map(({ entity }) => entity).filter(({ entityId }) => isAlarm(entityId));
+    const isSafe = panels.every(({ state }) => state === 'disarmed' && armsOnePanel(call));
+    if (!isComplete || !isSafe) return 'risky';
   } else if (!isSafeDirection(call)) {
     const canOpen = isGeneric || domain === 'cover' || domain === 'scene';
     if (
@@ -71,8 +74,15 @@ function isGuarded(entity: EntityState): boolean {
   return deviceClass ? ENTRANCES.includes(deviceClass) : membersOf(entity).length === 0;
 }
 
-function mayBeArmed({ entityId, state }: EntityState): boolean {
-  return domainOf(entityId) === 'alarm_control_panel' && state !== 'disarmed';
+function isAlarm(entityId: string): boolean {
+  return domainOf(entityId) === 'alarm_control_panel';
+}
+
+/** Only such a call can be held back if the alarm has been armed since its picture was drawn. */
+export function armsOnePanel(call: ServiceCall): boolean {
+  if (!ARMING.test(call.service)) return false;
+  const named = namedEntities(call);
+  return named.length === 1 && named.every(isAlarm);
 }
 
 function needsCode({ entityId, attributes }: EntityState, { domain, service, data }: ServiceCall): boolean {

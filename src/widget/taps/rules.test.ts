@@ -42,6 +42,7 @@ const home = testHome({
     { entityId: 'cover.lost_group', platform: 'group' },
   ],
   resources: [
+    [entitiesIn({ area_id: ['hall'] }), ['alarm_control_panel.home']],
     [entitiesIn({ floor_id: ['ground'] }), ['cover.garage', 'light.any']],
     [entitiesIn({ device_id: ['blind'] }), ['cover.blind', 'lock.plain']],
   ],
@@ -67,6 +68,7 @@ test.each([
   ['risky', call('alarm_control_panel.alarm_arm_home', 'alarm_control_panel.pending')],
   ['risky', call('alarm_control_panel.alarm_arm_away', 'alarm_control_panel.triggered')],
   ['risky', call('alarm_control_panel.alarm_arm_home', 'all')],
+  ['risky', call('alarm_control_panel.alarm_arm_home', { area_id: 'hall' })],
   ['risky', call('alarmo.arm', 'alarm_control_panel.armed_away', { mode: 'home' })],
   ['risky', call('cover.toggle', 'cover.garage')],
   ['risky', call('cover.set_cover_position', 'cover.garage', { position: 30 })],

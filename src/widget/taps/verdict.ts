@@ -5,7 +5,7 @@ import type { Home } from '@/snapshot/home';
 import { EVERY_SCRIPT } from '@/storage/appearance';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { neededAllowances } from './cover-screen';
-import { riskOf } from './risk';
+import { armsOnePanel, riskOf } from './risk';
 import { withoutBlocking } from './script-call';
 import { lacksScriptField } from './script-inputs';
 import { callOf, stepped } from './step-value';
@@ -68,7 +68,8 @@ function verdictOnCall(tap: CallTap, home: Home, { onCover, coverAllows }: Place
       return { ...open, refusal: { lacking, isScript } };
   }
   if (lacksScriptField(tap, home)) return open;
-  return { rule: risk === 'risky' || tap.confirm ? 'ask' : 'act', tap };
+  if (risk === 'risky' || tap.confirm) return { rule: 'ask', tap };
+  return { rule: 'act', tap: armsOnePanel(tap) ? { ...tap, ifState: 'disarmed' } : tap };
 }
 
 /** A press that must be confirmed becomes a call of its own, since such presses cannot add up. */
