@@ -81,8 +81,8 @@ describe.each([PINNED_VERSION, OLDEST_VERSION])('on Home Assistant %s', (version
   // A probe can bring its domain's services with it.
   beforeEach(() => void (services = undefined));
 
-  /** A dashboard's toggle: the domain's own service, else a way that follows from the state. */
-  async function dashboardToggle({ entityId, state }: EntityState): Promise<CallTap> {
+  /** The domain's own service, and where it has none, the way that a dashboard takes from the state. */
+  async function serverToggle({ entityId, state }: EntityState): Promise<CallTap> {
     services ??= await server.admin.command<typeof services & object>({ type: 'get_services' });
     const domain = domainOf(entityId);
     if ('toggle' in (services[domain] ?? {})) return callOn(entityId, domain, 'toggle');
@@ -123,7 +123,7 @@ describe.each([PINNED_VERSION, OLDEST_VERSION])('on Home Assistant %s', (version
 
   async function compare(name: string, make: () => Promise<string[]>): Promise<void> {
     const untouched = await fate(make, () => undefined);
-    const theirs = await fate(make, dashboardToggle);
+    const theirs = await fate(make, serverToggle);
     const ours = await fate(make, (entity) => toggleAction(entity)?.tap);
     const doesNothing = JSON.stringify(theirs.ends) === JSON.stringify(untouched.ends);
     expect.soft(ours, name).toEqual({ ends: theirs.ends, isTaken: doesNothing ? undefined : true });
@@ -196,7 +196,7 @@ describe.each([PINNED_VERSION, OLDEST_VERSION])('on Home Assistant %s', (version
     'timer.laundry',
   ])("%s gets the dashboard's own call, if the server takes that", async (entityId) => {
     const entity = await read(entityId);
-    const theirs = await dashboardToggle(entity);
+    const theirs = await serverToggle(entity);
     const ours = toggleAction(entity)?.tap;
     expect(ours && { ...ours, expect: undefined }).toEqual((await send(theirs)) ? theirs : undefined);
   });

@@ -140,6 +140,14 @@ test.each<[string, string, string, object | undefined, string[]]>([
   expect(await allSaid(bench, /^Run It/)).not.toMatch(TROUBLE);
 });
 
+test('nor has a vacuum that goes home when it is stopped', async () => {
+  const features = [{ type: 'vacuum-commands', commands: ['stop'] }];
+  const bench = await showing([tile('vacuum.robot', { features })], { 'vacuum.robot': ['cleaning'] });
+  bench.server.setFaults(NEVER);
+  bench.home.setState('vacuum.robot', 'returning');
+  expect(await allSaid(bench, /^Stop/)).not.toMatch(TROUBLE);
+});
+
 test('a plug that was last used since the picture was drawn has still not responded', async () => {
   const bench = await showing([tile(PLUG)], { [PLUG]: ['off'] });
   for (const state of ['on', 'off']) {

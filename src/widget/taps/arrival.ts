@@ -11,6 +11,9 @@ const ENDS: Record<string, string | undefined> = {
   disarming: 'disarmed',
 };
 
+/** These may obey with another state: a radio that is paused goes idle, and a stopped vacuum goes home. */
+const MANY_STATED = ['media_player', 'vacuum', 'lawn_mower', 'climate', 'water_heater'];
+
 /** Lamps keep brightness on scales of their own, and report it rounded. */
 const BRIGHTNESS_SLACK = 3;
 /** The server's clock may be this far behind the phone's. */
@@ -59,8 +62,7 @@ export function hasIgnored(
   if (expected.changes) return true;
   const { state = entity.state } = expected;
   if (!isAlike(entity.state, state) && !isAtEnd(entity, state)) {
-    // A player that is told to pause may go idle, and one that is switched off may stand by.
-    const hasLeeway = !Number.isNaN(Number(state)) || domainOf(entity.entityId) === 'media_player';
+    const hasLeeway = !Number.isNaN(Number(state)) || MANY_STATED.includes(domainOf(entity.entityId));
     return !hasLeeway || entity.state === before?.state;
   }
   if (isMoving(entity)) return false;

@@ -28,7 +28,6 @@ export function lockCommands({ s, entity }: Subject): Commands {
       service: 'open',
       supported: supports(entity, 1),
       enabled: canReach('open'),
-      becomes: { state: 'opening' },
     },
   };
 }
