@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { templateRendering } from '@/snapshot/resources/template';
 import { servicesOf, shown } from '../adapters/testing';
-import { nodesOf, testEntity } from '../testing';
+import { nodesOf, tapAt, testEntity } from '../testing';
 
 // The values are those of Mushroom 5.5.1 in Home Assistant's frontend.
 
@@ -99,4 +99,12 @@ test.each([
   ['chips', { chips: [{ type: 'entity', entity: 'switch.pump', content_info: 'area' }] }],
 ])('a %s card with the unknown choice %j is a placeholder', (kind, config) => {
   expect(card(kind, PUMP, config).drawn).toEqual(['placeholder']);
+});
+
+test.each([
+  [{}, 'call'],
+  [{ hold_action: { action: 'toggle' } }, 'open'],
+])('the name of a template card with %j is a tap to %s', (config, kind) => {
+  const { nodes } = card('template', PUMP, { primary: 'A', icon: 'mdi:pump', ...config });
+  expect(tapAt(nodes, 120, 28).tap.kind).toBe(kind);
 });

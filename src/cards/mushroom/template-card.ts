@@ -27,6 +27,11 @@ const schema = v.object({
   multiline_secondary: flagField,
   tap_action: rawField,
   icon_tap_action: rawField,
+  // A toggle that is kept behind one of these does not spread to the whole row.
+  hold_action: rawField,
+  double_tap_action: rawField,
+  icon_hold_action: rawField,
+  icon_double_tap_action: rawField,
   features: listField(v.unknown()),
   features_position: textField,
 });
@@ -41,7 +46,11 @@ const ICON_ACTS =
 
 /** Since Mushroom 5 the card is a tile. The legacy one has a single action, and always a disc. */
 export const templateCard: CardKind = mushroom(
-  { followed: WHOLE_CONFIG, choices: { features_position: 'bottom inline' } },
+  {
+    followed: WHOLE_CONFIG,
+    choices: { features_position: 'bottom inline' },
+    style: 'card_mod fill_container',
+  },
   unlessScripted((raw, context) => resolve(raw, context, false)),
 );
 export const legacyTemplateCard: CardKind = mushroom(
