@@ -95,6 +95,7 @@ test.each([
 ])('%s can die anywhere and be run again, and calls at most once', async (_, label) => {
   const thermostat = tile('climate.thermostat', { features: [{ type: 'target-temperature' }] });
   const rig = await rigWith([...CARDS, thermostat]);
+  rig.phone.look(rig.widget);
   const area = rig.phone.tapAreas(rig.widget).find((each) => label.test(each.label));
   const click = { clickAction: 'TAP', clickActionData: JSON.stringify(area.clickActionData) };
   let tappedAt = 0;
