@@ -11,6 +11,7 @@ const entities = [
   testEntity('light.desk', 'on', { brightness: 128 }),
   testEntity('light.porch', 'off'),
   testEntity('climate.hall', 'heat', { temperature: 21 }),
+  testEntity('media_player.radio', 'playing', { volume_level: 0.4 }),
   testEntity('script.water', 'off'),
 ];
 const resources = [[templateRendering('{{ 300 }}'), { result: 300 }]];
@@ -30,6 +31,8 @@ test.each([
   [{ entity: 'sensor.size', max_value: 240 }, '50%'],
   [{ entity: 'input_number.level' }, '25%'],
   [{ entity: 'light.desk', max_value: 100 }, '50%'],
+  [{ entity: 'light.desk', attribute: 'brightness', max_value: 255 }, '50%'],
+  [{ entity: 'media_player.radio' }, '40%'],
   [{ entity: 'light.porch' }, 'Off'],
   [{ entity: 'climate.hall' }, expect.stringMatching(/^21 ?°/)],
 ])('with %j it reads %s', (config, value) => {

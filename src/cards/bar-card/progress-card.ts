@@ -18,7 +18,8 @@ const UPSTREAM: Upstream = {
   release: '1.6.5',
   options: {
     followed: `entity attribute name name_info custom_info state_content icon color bar_color theme decimal unit
-      disable_unit min_value max_value max_value_attribute reverse tap_action icon_tap_action`,
+      disable_unit min_value max_value max_value_attribute reverse tap_action icon_tap_action hold_action
+      double_tap_action icon_hold_action icon_double_tap_action`,
     choices: {
       hide: 'value unit secondary_info info name_info state_content progress_bar shape',
       bar_scale: 'linear',
@@ -27,8 +28,7 @@ const UPSTREAM: Upstream = {
     style: `bar_size bar_orientation bar_color_mode bar_effect bar_position bar_single_line bar_max_width
       bar_segments bar_ring bar_aligned icon_animation layout density min_width height frameless marginless
       multiline content_order reverse_secondary_info_row force_circular_background text_shadow text_effect
-      unit_spacing custom_theme interpolate watermark badge_color hold_action double_tap_action
-      icon_hold_action icon_double_tap_action card_mod`,
+      unit_spacing custom_theme interpolate watermark badge_color card_mod`,
     unsupported: `center_zero bar_stack additions value_compact value_sign trend_indicator peak_marker
       status_label badge_icon alert_when`,
   },
@@ -46,6 +46,11 @@ const schema = v.object({
   custom_info: rawField,
   tap_action: rawField,
   icon_tap_action: rawField,
+  // A toggle that is kept behind one of these does not act from the whole row.
+  hold_action: rawField,
+  double_tap_action: rawField,
+  icon_hold_action: rawField,
+  icon_double_tap_action: rawField,
 });
 
 /** Unlike a tile's icon, it runs no script or scene, and moves no valve. */

@@ -42,11 +42,16 @@ const MEASURES = {
   climate: 'temperature',
   cover: 'current_position',
   fan: 'percentage',
+  humidifier: 'current_humidity',
   light: 'brightness',
+  media_player: 'volume_level',
   valve: 'current_position',
+  water_heater: 'current_temperature',
   weather: 'temperature',
 };
 
+/** These attributes are told as a share of their full scale. */
+const FULL_SCALES = { 'light.brightness': 255, 'media_player.volume_level': 1 };
 /** These themes bring a scale of their own. */
 const THEME_TOPS = { pm25: 200, voc: 50_000 };
 
@@ -84,7 +89,7 @@ function unitOf(context: CardContext, entity: EntityState, config: Config, attri
   if (sourceOf(config.max_value)) return '%';
   const domain = domainOf(entity.entityId);
   if (domain === 'counter') return '';
-  if (attribute && (domain === 'climate' || domain === 'weather'))
+  if (attribute && ['climate', 'water_heater', 'weather'].includes(domain))
     return attributeUnit(context, entity, attribute) ?? '';
   return textAttribute(entity, 'unit_of_measurement') ?? '%';
 }
@@ -96,11 +101,15 @@ export function progressOf(context: CardContext, entity: EntityState, config: Co
   const read = v.parse(numberField, attribute ? lookUp(entity.attributes, attribute) : entity.state);
   if (read === undefined || entity.state === 'unavailable')
     return { share: 0, text: stateText(context, entity) };
-  const { min, max } = rangeOf(context, entity, config);
+  const full = lookUp(FULL_SCALES, `${domainOf(entity.entityId)}.${attribute}`);
+  const { min, max } = rangeOf(
+    context,
+    entity,
+    config.max_value === full ? { ...config, max_value: undefined } : config,
+  );
   if (min === undefined || max === undefined || min === max) return { share: 0, text: '—' };
 
-  const level =
-    attribute === 'brightness' && domainOf(entity.entityId) === 'light' ? (100 * read) / 255 : read;
+  const level = full ? (100 * read) / full : read;
   const amount = config.reverse ? max - level : level;
   const unit = unitOf(context, entity, config, attribute);
   const share = gaugeShare({ min, max }, amount);

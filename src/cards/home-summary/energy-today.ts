@@ -1,5 +1,6 @@
 import type { Surroundings } from '@/entities/surroundings';
 import { energySetup } from '@/snapshot/resources/energy';
+import { HOUR } from '@/snapshot/resources/series/range';
 import { shortText, UNKNOWN } from '../energy/amounts';
 import { hourlyFlows, isUseKnown } from '../energy/model/electricity';
 import { energyDay } from '../energy/model/energy-day';
@@ -13,5 +14,7 @@ export function energyUsedToday(s: Surroundings): string | undefined {
   const day = energyDay(s, setup, calendarRange(s, 'day'));
   const { used } = totalFlows(hourlyFlows(day));
   if (day.lacking.length > 0) return undefined;
-  return isUseKnown(s, day) ? shortText(s.locale, used, 'kWh') : UNKNOWN;
+  // Nothing is counted until the day's first hour is over, which is no fault of the meters.
+  const isKnown = s.now < day.range.start + HOUR || isUseKnown(s, day);
+  return isKnown ? shortText(s.locale, used, 'kWh') : UNKNOWN;
 }
