@@ -7,6 +7,7 @@ import typescript from 'typescript-eslint';
 /** The folders of `src`. Each imports only from those after it, and `app` from all. */
 const LAYERS = [
   'screens',
+  'demo',
   'widget',
   'dashboard',
   'cards',
@@ -14,7 +15,6 @@ const LAYERS = [
   'scene',
   'snapshot',
   'home-assistant',
-  'demo',
   'storage',
   'i18n',
   'platform',
@@ -29,17 +29,14 @@ const TESTS = ['**/*.test.{ts,tsx}'];
 /** @param {string} layer */
 function importRules(layer) {
   const above = LAYERS.slice(0, Math.max(0, LAYERS.indexOf(layer)));
-  // The demo home offers the client's kind of socket.
-  const exception = layer === 'demo' ? '(?!home-assistant/socket$)' : '';
   const patterns = [
     { regex: `^(${SHAKEN})$`, message: 'Import it from @/libraries.' },
     { regex: '^node:|^(\\.\\./)+(tools|e2e)/', message: 'A phone has neither Node nor the tools.' },
     { regex: `^(\\.\\./)+(${[...above, 'app'].join('|')})/`, message: 'Import another layer as @/….' },
     ...above.map((upper) => ({
-      regex: `^@/${exception}${upper}(/|$)`,
+      regex: `^@/${upper}(/|$)`,
       message: `${layer} lies below ${upper}, and imports point down only.`,
     })),
-    ...(exception ? [{ regex: '^@/home-assistant/socket$', allowTypeImports: true }] : []),
   ];
   return { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] };
 }

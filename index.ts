@@ -3,11 +3,15 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { registerWidgetConfigurationScreen } from 'react-native-android-widget/src/api/register-widget-configuration-screen';
+import { BUILT_IN_DEMO_URL } from '@/demo/address';
+import { builtInHome } from '@/demo/in-process';
+import { localServers } from '@/home-assistant/local-server';
 import { onWidgetEvent } from '@/platform/widgets';
 import { ConfigurationRoot } from '@/screens/roots/ConfigurationRoot';
 import { RouterRoot } from '@/screens/roots/RouterRoot';
 import { handleWidgetEvent } from '@/widget/handle-event';
 
+localServers.set(BUILT_IN_DEMO_URL, () => builtInHome());
 onWidgetEvent(handleWidgetEvent);
 registerWidgetConfigurationScreen((props) => createElement(ConfigurationRoot, props));
 registerRootComponent(() => createElement(RouterRoot));

@@ -1,4 +1,7 @@
 import { registerRootComponent } from 'expo';
+import { BUILT_IN_DEMO_URL } from '@/demo/address';
+import { builtInHome } from '@/demo/in-process';
+import { localServers } from '@/home-assistant/local-server';
 import { onWidgetEvent } from '@/platform/widgets';
 import { restoreDemoToken } from '@/screens/accounts/demo-account';
 import { RouterRoot } from '@/screens/roots/RouterRoot';
@@ -12,6 +15,7 @@ async function restoreTab(): Promise<void> {
   await restoreDemoToken();
 }
 
+localServers.set(BUILT_IN_DEMO_URL, () => builtInHome());
 void restoreTab().then(() => {
   onWidgetEvent(handleWidgetEvent);
   registerRootComponent(RouterRoot);

@@ -5,8 +5,8 @@ import { createServer } from 'node:https';
 import path from 'node:path';
 import forge from 'node-forge';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { createDemoHome } from '@/demo/demo-home';
 import { serveDemoHome } from '../../tools/demo-server';
+import { createTestHome } from '../../tools/demo-server/test-home';
 import { startHomeAssistant } from '../../tools/home-assistant/server';
 import { createPhone } from '../../tools/phone';
 import { expectConnectionsTo } from '../privacy/strangers';
@@ -18,7 +18,7 @@ async function newPhone(options?) {
 }
 
 async function newServer(faults = {}) {
-  const home = createDemoHome();
+  const home = createTestHome();
   const server = await serveDemoHome(home, { faults });
   onTestFinished(() => server.close());
   expectConnectionsTo(server.url);

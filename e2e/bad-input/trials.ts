@@ -5,13 +5,13 @@ import { rowTypes } from '@/cards/entities/row-registry';
 import { featureTypes } from '@/cards/features/draw-feature';
 import { isRecord } from '@/cards/fields';
 import { cardTypes } from '@/cards/registry';
-import { createDemoHome } from '@/demo/demo-home';
 import { nodesOf, testContext, testEntity, testHome } from '@/cards/testing';
 import { mentionedEntities } from '@/dashboard/mentioned-entities';
 import { generatedView } from '@/dashboard/sections';
 import { laidOut } from '@/dashboard/testing';
 import { viewsOf } from '@/dashboard/views';
 import type { SceneNode } from '@/scene/nodes';
+import { createTestHome } from '../../tools/demo-server/test-home';
 import { Dice } from './dice';
 import { entityIds, Inventor } from './invent';
 import { ODD_NUMBERS, oddText, oddValue } from './odd-values';
@@ -44,7 +44,7 @@ const VIEW_TYPES = [
 const CONDITIONS = 'state numeric_state screen time location user view_columns and or not sun'.split(' ');
 const CARDS_IN_TRIAL = 3;
 
-const demo = createDemoHome({ now: () => Date.parse('2026-06-17T12:00:00Z') });
+const demo = createTestHome({ now: () => Date.parse('2026-06-17T12:00:00Z') });
 export const entities = entityIds.map((id) =>
   testEntity(id, demo.state(id)?.state ?? '', demo.state(id)?.attributes),
 );

@@ -1,11 +1,11 @@
 import { afterAll, beforeAll, describe, inject, vi } from 'vitest';
-import * as v from '@/libraries/valibot';
 import { DEMO_ACCOUNT } from '@/demo/address';
-import { createDemoHome } from '@/demo/demo-home';
 import { connect } from '@/home-assistant/connect';
 import type { Command, Session } from '@/home-assistant/session';
+import * as v from '@/libraries/valibot';
 import { serveDemoHome } from '../../tools/demo-server';
 import { NodeWebSocket } from '../../tools/demo-server/node-web-socket';
+import { createTestHome } from '../../tools/demo-server/test-home';
 import { fixClock } from '../../tools/test/fixed-clock';
 
 // Connecting to an address touches no storage, whose native module Node cannot load.
@@ -77,7 +77,7 @@ export function signedInTo(kind: 'demo' | 'real'): Server {
   if (kind === 'demo') beforeAll(fixClock);
   beforeAll(async () => {
     if (kind === 'demo') {
-      const { url, close } = await serveDemoHome(createDemoHome());
+      const { url, close } = await serveDemoHome(createTestHome());
       Object.assign(server, { url, token: DEMO_ACCOUNT.token });
       stop = close;
     } else {

@@ -1,8 +1,9 @@
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { controlFeatures } from '@/cards/features/control-features';
 import { DEMO_ACCOUNT } from '@/demo/address';
-import { createDemoHome, type DemoHome } from '@/demo/demo-home';
+import type { DemoHome } from '@/demo/demo-home';
 import { serveDemoHome, type DemoServer } from '../../tools/demo-server';
+import { createTestHome } from '../../tools/demo-server/test-home';
 import { connectAdmin, type Admin } from '../../tools/home-assistant/admin';
 import { startHomeAssistant, type HomeAssistant } from '../../tools/home-assistant/server';
 import { createPhone, type Phone } from '../../tools/phone';
@@ -161,7 +162,7 @@ describe('in the demo home', () => {
   beforeAll(fixClock);
   beforeAll(async () => {
     phone = await createPhone();
-    home = createDemoHome({ now: () => phone.clock.now() });
+    home = createTestHome({ now: () => phone.clock.now() });
     home.setDashboard(dashboardOf(cases.map(({ card }) => card)), DASHBOARD);
     server = await serveDemoHome(home);
     await phone.addAccount({ url: server.url, token: DEMO_ACCOUNT.token });

@@ -1,6 +1,7 @@
 import { expect, onTestFinished } from 'vitest';
-import { createDemoHome, type DemoHome } from '@/demo/demo-home';
+import type { DemoHome } from '@/demo/demo-home';
 import { serveDemoHome, type DemoServer } from '../../tools/demo-server';
+import { createTestHome } from '../../tools/demo-server/test-home';
 import { createPhone, type Phone } from '../../tools/phone';
 import { Lifetime } from '../../tools/phone/lifetime';
 import { Timers } from '../../tools/phone/timers';
@@ -41,7 +42,7 @@ export async function stillPhone(): Promise<Phone> {
 
 /** A demo home on loopback whose delays pass on the phone's clock. It ends with the test. */
 export async function homeFor(phone: Phone, dashboard: object, token: string = TOKEN): Promise<ServedHome> {
-  const home = createDemoHome({ dashboard, token, now: () => phone.clock.steady() });
+  const home = createTestHome({ dashboard, token, now: () => phone.clock.steady() });
   const lifetime = new Lifetime();
   const timers = new Timers(phone.clock, lifetime);
   const server = await serveDemoHome(home, { after: (ms, work) => timers.start(work, ms) });

@@ -4,9 +4,10 @@ import type { AddressInfo } from 'node:net';
 import sharp from 'sharp';
 import { onTestFinished } from 'vitest';
 import { WebSocketServer } from 'ws';
-import { createDemoHome, type DemoHome } from '@/demo/demo-home';
+import type { DemoHome } from '@/demo/demo-home';
 import type { WidgetTree } from '@/platform/widget-types';
 import { serveSocket } from '../../tools/demo-server/socket';
+import { createTestHome } from '../../tools/demo-server/test-home';
 import { createPhone, type Phone } from '../../tools/phone';
 import { fixClock } from '../../tools/test/fixed-clock';
 
@@ -54,7 +55,7 @@ export async function homeWith(
   onTestFinished(fixClock());
   const server = await startServer(answer);
   const section = { type: 'grid', cards: typeof cards === 'function' ? cards(server.url) : cards };
-  const home = createDemoHome({
+  const home = createTestHome({
     token: TOKEN,
     dashboard: { views: [{ type: 'sections', sections: [section] }] },
   });

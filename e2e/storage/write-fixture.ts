@@ -1,7 +1,7 @@
 /** Writes the fixture of the present storage format, from invented data: `npx tsx e2e/storage/write-fixture.ts 2`. */
 import { DEMO_ACCOUNT } from '@/demo/address';
-import { createDemoHome } from '@/demo/demo-home';
 import { serveDemoHome } from '../../tools/demo-server';
+import { createTestHome } from '../../tools/demo-server/test-home';
 import { createPhone } from '../../tools/phone';
 import { finish } from '../faults/still-time';
 import { writeFixture } from './fixture';
@@ -27,7 +27,7 @@ async function main(): Promise<void> {
   const phone = await createPhone();
   phone.clock.stop();
   phone.clock.set('2027-01-06T12:00:00Z');
-  const home = createDemoHome({ dashboard: DASHBOARD, token: TOKEN, now: () => phone.clock.now() });
+  const home = createTestHome({ dashboard: DASHBOARD, token: TOKEN, now: () => phone.clock.now() });
   const server = await serveDemoHome(home);
   const headers = { 'X-Proxy-Key': 'invented-key' };
   await phone.addAccount({ id: 'house', name: 'House', url: server.url, token: TOKEN, headers });

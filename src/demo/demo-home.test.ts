@@ -1,13 +1,15 @@
 import { inflateSync } from 'node:zlib';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import { connect } from '@/home-assistant/connect';
+import { localServers } from '@/home-assistant/local-server';
 import * as v from '@/libraries/valibot';
 import { isKnownIcon } from '@/scene/icon';
+import { findMentions } from '../../tools/demo-server/invent/mentions';
+import { forAnyDashboard } from '../../tools/demo-server/test-home';
 import { BUILT_IN_DEMO_URL } from './address';
 import { DEMO_DASHBOARD } from './dashboard';
 import { houseEntities } from './house';
-import { startBuiltInHome } from './in-process';
-import { findMentions } from './invent/mentions';
+import { storedDemoHome } from './in-process';
 import { ICONS } from './resources/icons';
 
 const stored = vi.hoisted(() => new Map());
@@ -21,7 +23,9 @@ const hoursAgo = (hours) => new Date(Date.now() - hours * HOUR).toISOString();
 let home;
 let session;
 async function start(options?) {
-  home = startBuiltInHome(options);
+  home?.dropConnections();
+  home = storedDemoHome(forAnyDashboard(options));
+  localServers.set(BUILT_IN_DEMO_URL, () => home);
   session = await connect(BUILT_IN_DEMO_URL, { token: 'demo' });
 }
 const ask = (command) => session.command(command, v.any());

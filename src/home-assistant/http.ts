@@ -1,9 +1,8 @@
-import { BUILT_IN_DEMO_URL } from '@/demo/address';
-import { builtInHome } from '@/demo/in-process';
 import { fetch, serverHeaders, tileHeaders } from '@/platform/http';
 import { readSettings } from '@/storage/settings';
 import { originOf } from './address';
 import { ConnectionError } from './errors';
+import { localServers } from './local-server';
 import { requireApprovedNetwork } from './plain-http';
 import { TIMEOUT_MS, withTimeout } from './timeout';
 
@@ -53,7 +52,8 @@ export async function requestServer(
 ): Promise<HttpReply> {
   // Appended to an origin, anything else could name another host.
   if (!path.startsWith('/')) throw new Error(`${path} is not a path on the server.`);
-  if (baseUrl === BUILT_IN_DEMO_URL) return demoReply(path);
+  const local = localServers.get(baseUrl);
+  if (local) return pictureReply(local().picture(path));
   await requireApprovedNetwork(baseUrl, approvedNetworks);
   return exchange(baseUrl + path, {
     ...limits,
@@ -80,8 +80,7 @@ export function textOf({ bytes }: HttpReply): string {
   return new TextDecoder().decode(bytes);
 }
 
-function demoReply(path: string): HttpReply {
-  const picture = builtInHome().picture(path);
+function pictureReply(picture: Uint8Array | undefined): HttpReply {
   return { status: picture ? 200 : 404, header: () => undefined, bytes: picture ?? new Uint8Array() };
 }
 

@@ -1,12 +1,12 @@
 /** `npm run cold-start`: how much of the production bundle a new process evaluates for each kind of task. */
 import { DEMO_ACCOUNT } from '@/demo/address';
-import { createDemoHome } from '@/demo/demo-home';
 import { serveDemoHome } from '../demo-server';
+import { createTestHome } from '../demo-server/test-home';
 import { createMetroPhone, createPhone } from '../phone';
 
 async function measure(): Promise<object[]> {
   const phone = await createMetroPhone();
-  const server = await serveDemoHome(createDemoHome());
+  const server = await serveDemoHome(createTestHome());
   const setUp = await createPhone({ disk: phone.disk });
   await setUp.addAccount({ url: server.url, token: DEMO_ACCOUNT.token });
   const widgetId = phone.restoreWidget(setUp.widget(await setUp.addWidget()));

@@ -1,9 +1,9 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import * as v from '@/libraries/valibot';
-import { createDemoHome } from '@/demo/demo-home';
 import { connect } from '@/home-assistant/connect';
+import * as v from '@/libraries/valibot';
 import { serveDemoHome } from '.';
 import { NodeWebSocket } from './node-web-socket';
+import { createTestHome } from './test-home';
 
 // Connecting to an address touches no storage, whose native module Node cannot load.
 vi.mock('@/platform/key-value', () => ({}));
@@ -21,7 +21,7 @@ async function until(condition) {
 let home;
 let server;
 beforeEach(async () => {
-  home = createDemoHome();
+  home = createTestHome();
   server = await serveDemoHome(home);
 });
 afterEach(async () => {

@@ -2,12 +2,16 @@
  * The entry point of a process on the virtual phone: what `index.ts` does on Android, without the screens.
  * What it exports is `phone.app`. Export a module here when a test needs to reach it.
  */
+import { BUILT_IN_DEMO_URL } from '@/demo/address';
+import type { DemoHome, DemoHomeOptions } from '@/demo/demo-home';
+import { storedDemoHome } from '@/demo/in-process';
+import { localServers } from '@/home-assistant/local-server';
 import { onWidgetEvent } from '@/platform/widgets';
 import { handleWidgetEvent } from '@/widget/handle-event';
+import { forAnyDashboard } from '../demo-server/test-home';
 
 export * from '@/dashboard/load-dashboard';
 export * from '@/dashboard/sections';
-export * from '@/demo/in-process';
 export * from '@/home-assistant/external-auth';
 export * from '@/home-assistant/find-server';
 export * from '@/home-assistant/http';
@@ -31,4 +35,15 @@ export * from '@/widget/save-widget';
 export * from '@/widget/surroundings';
 export * from '@/widget/tree/to-widget-tree';
 
+let home: DemoHome | undefined;
+
+/** Unlike the app's, it can serve any dashboard. */
+export function startBuiltInHome(options?: DemoHomeOptions): DemoHome {
+  home?.dropConnections();
+  return (home = storedDemoHome(forAnyDashboard(options)));
+}
+
+export const builtInHome = (): DemoHome => home ?? startBuiltInHome();
+
+localServers.set(BUILT_IN_DEMO_URL, builtInHome);
 onWidgetEvent(handleWidgetEvent);

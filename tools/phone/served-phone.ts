@@ -1,7 +1,8 @@
 import { onTestFinished } from 'vitest';
 import { DEMO_ACCOUNT } from '@/demo/address';
-import { createDemoHome, type DemoHome } from '@/demo/demo-home';
+import type { DemoHome } from '@/demo/demo-home';
 import { serveDemoHome, type DemoServer } from '../demo-server';
+import { createTestHome } from '../demo-server/test-home';
 import { fixClock } from '../test/fixed-clock';
 import type { PhoneOptions } from './launcher';
 import { createPhone, type Phone } from './phone';
@@ -13,7 +14,7 @@ export async function servedPhone(
 ): Promise<{ phone: Phone; home: DemoHome; server: DemoServer; accountId: string }> {
   onTestFinished(fixClock());
   const phone = await createPhone(options);
-  const home = createDemoHome({ dashboard, now: () => phone.clock.now() });
+  const home = createTestHome({ dashboard, now: () => phone.clock.now() });
   const server = await serveDemoHome(home);
   onTestFinished(async () => {
     await server.close();

@@ -1,7 +1,7 @@
 import { range } from '@/libraries/es-toolkit';
-import type { EntityDetails } from '../devices/describe';
-import type { Attributes } from '../model/entity-spec';
-import { DAY, isoTime, nextAtHour, STEP } from '../time/clock';
+import type { EntityDetails } from '@/demo/devices/describe';
+import type { Attributes } from '@/demo/model/entity-spec';
+import { DAY, isoTime, nextAtHour, STEP } from '@/demo/time/clock';
 
 const NOWCAST_STEPS = 24;
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { describeEntity } from '../devices/describe';
-import { World } from '../model/world';
+import { describeEntity } from '@/demo/devices/describe';
+import { World } from '@/demo/model/world';
 import { renderTemplate } from './render';
 
 const world = new World({ specs: [describeEntity('light.desk', { device: 'Desk lamp' })], now: () => 0 });

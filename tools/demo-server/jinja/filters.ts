@@ -1,5 +1,5 @@
-import { slugOf } from '../model/names';
-import { round } from '../time/curves';
+import { slugOf } from '@/demo/model/names';
+import { round } from '@/demo/time/curves';
 import { percentFormat } from './formats';
 import { Float, isTruthy, numberOf, orDefault, str, type Callable } from './python';
 

@@ -1,6 +1,6 @@
 import { uniqBy } from '@/libraries/es-toolkit';
-import { deviceKinds } from '../devices';
-import { isEntityId } from '../model/names';
+import { deviceKinds } from '@/demo/devices';
+import { isEntityId } from '@/demo/model/names';
 import { literally, shapeIn, type Shape } from './shapes';
 
 /** What a config expects of an entity. */

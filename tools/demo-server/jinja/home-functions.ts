@@ -1,9 +1,9 @@
-import { membersOf, withMembers } from '../model/groups';
-import { objectIdOf, slugOf } from '../model/names';
-import { areaIdOf, deviceIdOf } from '../model/registries';
-import type { SimulatedEntity } from '../model/simulated-entity';
-import type { World } from '../model/world';
-import { stateText } from '../resources/translations';
+import { membersOf, withMembers } from '@/demo/model/groups';
+import { objectIdOf, slugOf } from '@/demo/model/names';
+import { areaIdOf, deviceIdOf } from '@/demo/model/registries';
+import type { SimulatedEntity } from '@/demo/model/simulated-entity';
+import type { World } from '@/demo/model/world';
+import { stateText } from '@/demo/resources/translations';
 import { Moment } from './dates';
 import { isMapping, plain, str, type Callable } from './python';
 

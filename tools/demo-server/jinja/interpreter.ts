@@ -1,5 +1,5 @@
 import { Environment, Interpreter, parse, tokenize } from '@huggingface/jinja';
-import { clamp } from '../time/curves';
+import { clamp } from '@/demo/time/curves';
 import { operateOnTimes } from './dates';
 import { methods, percentFormat } from './formats';
 import { fromLibrary, toLibrary, type LibraryValue } from './library-values';

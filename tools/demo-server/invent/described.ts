@@ -1,8 +1,8 @@
-import { deviceKinds } from '../devices';
-import { describeEntity } from '../devices/describe';
-import { bestMatch } from '../devices/kind';
-import type { Attributes, EntitySpec } from '../model/entity-spec';
-import { domainOf, isEntityId, objectIdOf, slugOf } from '../model/names';
+import { deviceKinds } from '@/demo/devices';
+import { describeEntity } from '@/demo/devices/describe';
+import { bestMatch } from '@/demo/devices/kind';
+import type { Attributes, EntitySpec } from '@/demo/model/entity-spec';
+import { domainOf, isEntityId, objectIdOf, slugOf } from '@/demo/model/names';
 
 const ROOMS = ['Kitchen', 'Office'];
 const MEMBER_DOMAINS: [RegExp, string][] = [

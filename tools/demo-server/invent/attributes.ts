@@ -1,8 +1,8 @@
-import { describeEntity } from '../devices/describe';
-import { bestMatch } from '../devices/kind';
-import type { EntitySpec } from '../model/entity-spec';
-import { domainOf, nameOf, slugOf } from '../model/names';
-import { ICONS } from '../resources/icons';
+import { describeEntity } from '@/demo/devices/describe';
+import { bestMatch } from '@/demo/devices/kind';
+import type { EntitySpec } from '@/demo/model/entity-spec';
+import { domainOf, nameOf, slugOf } from '@/demo/model/names';
+import { ICONS } from '@/demo/resources/icons';
 import type { Shape } from './shapes';
 
 type ValueAt = (time: number) => unknown;

@@ -1,13 +1,13 @@
-import { deviceKinds } from '../devices';
-import { describeEntity } from '../devices/describe';
-import { bestMatch } from '../devices/kind';
-import { measuring, metering } from '../devices/readings';
-import type { Behaviour, EntitySpec } from '../model/entity-spec';
-import { domainOf, isEntityId, isRandomId, nameOf, objectIdOf, slugOf } from '../model/names';
-import type { WorldOptions } from '../model/world';
-import { dailyCycle } from '../time/curves';
-import { consumption } from '../time/flows';
-import { seedOf } from '../time/noise';
+import { deviceKinds } from '@/demo/devices';
+import { describeEntity } from '@/demo/devices/describe';
+import { bestMatch } from '@/demo/devices/kind';
+import { measuring, metering } from '@/demo/devices/readings';
+import type { Behaviour, EntitySpec } from '@/demo/model/entity-spec';
+import { domainOf, isEntityId, isRandomId, nameOf, objectIdOf, slugOf } from '@/demo/model/names';
+import type { WorldOptions } from '@/demo/model/world';
+import { dailyCycle } from '@/demo/time/curves';
+import { consumption } from '@/demo/time/flows';
+import { seedOf } from '@/demo/time/noise';
 import { inventAttribute } from './attributes';
 import { describedEntities, groupWithMembers } from './described';
 import { filledIds } from './filled-ids';
@@ -97,7 +97,7 @@ function furnitureOf(areaId: string, at: number): EntitySpec[] {
 export function furnishFor(
   config: object,
   house: EntitySpec[],
-): Pick<WorldOptions, 'specs' | 'inventMissing' | 'inventsMacros'> {
+): Pick<WorldOptions, 'specs' | 'inventMissing'> {
   const { entities, patterns, areaIds } = findMentions(config);
   const houseAreas = new Set(house.map(({ area }) => slugOf(area ?? '')));
   const furniture = [...areaIds].filter((id) => !houseAreas.has(id)).flatMap(furnitureOf);
@@ -114,7 +114,6 @@ export function furnishFor(
   for (const id of filledIds(config)) if (!specs.has(id)) specs.set(id, inventEntity(id));
   return {
     specs: [...specs.values()],
-    inventsMacros: true,
     inventMissing: (id) =>
       isEntityId(id) && patterns.some((pattern) => pattern.test(id)) ? inventEntity(id) : undefined,
   };

@@ -1,5 +1,4 @@
-import { withInventedMacros } from '../invent/macros';
-import type { World } from '../model/world';
+import type { World } from '@/demo/model/world';
 import { dateFunctions } from './dates';
 import { valueFilters } from './filters';
 import { homeAccess, type Listeners } from './home-functions';
@@ -31,9 +30,6 @@ export function renderTemplate(
   const single = { ...valueFilters, ...dateFunctions(now), ...ofHome };
   const dict: Callable = (_, keywords) => keywords;
   const functions = { ...single, ...listFilters(single), range, dict };
-  const { template, macros } = world.inventsMacros
-    ? withInventedMacros(source)
-    : { template: source, macros: {} };
-  const text = runJinja(template, { ...variables, ...macros }, { functions, statesAt });
+  const text = runJinja(source, variables, { functions, statesAt });
   return { result: asLiteral(text.trim()), listeners };
 }

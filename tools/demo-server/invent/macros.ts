@@ -1,4 +1,4 @@
-import type { Callable } from '../templates/python';
+import type { Callable } from '../jinja/python';
 
 const FROM_IMPORT = /\{%-?\s*from\s+['"][^'"]+['"]\s+import\s+([\w\s,]+?)\s*-?%\}/g;
 const MODULE_IMPORT = /\{%-?\s*import\s+['"][^'"]+['"]\s+as\s+(\w+)[\w\s]*-?%\}/g;

@@ -1,5 +1,5 @@
-import { deviceKinds } from '../devices';
-import { domainOf, isEntityId } from '../model/names';
+import { deviceKinds } from '@/demo/devices';
+import { domainOf, isEntityId } from '@/demo/model/names';
 
 const GAP = /\[\[(\w+)\]\]/;
 const GAPPED_ID = /^(?:[a-z0-9_.]|\[\[\w+\]\])+$/;
