@@ -5,6 +5,14 @@ import { defineConfig } from 'vitest/config';
 // Workers, browsers and commands inherit it, so that no test depends on where it runs.
 process.env.TZ = 'UTC';
 
+/** These need real Home Assistant, Chromium, Expo's tools or javac. Only they install or start anything. */
+const SYSTEM_TESTS = 'e2e/**/*.system.test.ts';
+const endToEnd = {
+  setupFiles: ['e2e/privacy/watch-connections.ts'],
+  testTimeout: 90_000,
+  hookTimeout: 180_000,
+};
+
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('src', import.meta.url)) } },
   test: {
@@ -26,13 +34,15 @@ export default defineConfig({
       },
       {
         extends: true,
+        test: { ...endToEnd, name: 'phone', include: ['e2e/**/*.test.ts'], exclude: [SYSTEM_TESTS] },
+      },
+      {
+        extends: true,
         test: {
-          name: 'e2e',
-          include: ['e2e/**/*.test.ts'],
+          ...endToEnd,
+          name: 'system',
+          include: [SYSTEM_TESTS],
           globalSetup: ['e2e/setup/home-assistant.ts'],
-          setupFiles: ['e2e/privacy/watch-connections.ts'],
-          testTimeout: 90_000,
-          hookTimeout: 180_000,
         },
       },
     ],

@@ -1,9 +1,7 @@
 name: Android
 
-on:
-  workflow_dispatch:
-  push:
-    tags: ['v*']
+# This is the only compiler that the native side has, so it sees every change.
+on: [push, pull_request, workflow_dispatch]
 
 permissions:
   contents: read
@@ -13,7 +11,8 @@ jobs:
     runs-on: ubuntu-latest
     timeout-minutes: 60
     env:
-      HAS_KEYSTORE: ${{ secrets.ANDROID_KEYSTORE_BASE64 != '' }}
+      # Only a release is signed with the publisher's key, since an APK that bears it can read the owner's tokens.
+      SIGNS: ${{ secrets.ANDROID_KEYSTORE_BASE64 != '' && (github.event_name == 'workflow_dispatch' || startsWith(github.ref, 'refs/tags/v')) }}
     steps:
       - uses: actions/checkout@v4
       - uses: actions/setup-node@v4
@@ -33,7 +32,7 @@ jobs:
 
       # Without this step the APK carries the debug key of Expo's template, which anyone can sign with.
       - name: Sign with the publisher's key
-        if: env.HAS_KEYSTORE == 'true'
+        if: env.SIGNS == 'true'
         env:
           KEYSTORE: ${{ secrets.ANDROID_KEYSTORE_BASE64 }}
           KEYSTORE_PASSWORD: ${{ secrets.ANDROID_KEYSTORE_PASSWORD }}
@@ -45,6 +44,6 @@ jobs:
 
       - uses: actions/upload-artifact@v4
         with:
-          name: dashboard-widget-apk
+          name: ${{ env.SIGNS == 'true' && 'dashboard-widget-apk' || 'dashboard-widget-apk-debug-key' }}
           path: android/app/build/outputs/apk/release/app-release.apk
           if-no-files-found: error

@@ -7,7 +7,6 @@ import { HOUR } from '../../tools/home-assistant/recordings';
 import { startHomeAssistant } from '../../tools/home-assistant/server';
 import { zoneAtHour } from '../../tools/test/zone-at-hour';
 import { readBadges } from '../frontend/badges';
-import { awaitCalm } from '../setup/calm-time';
 import { onBothSides } from './both-sides';
 import { addCarbonSensor, extendEnergy, WITH_BATTERY, WITH_DIRECTIONS } from './energy-home';
 
@@ -67,20 +66,34 @@ const VIEW = {
 let server;
 let admin;
 
-beforeAll(async () => {
-  // Both sides must be read in the hour of the seeding, since each hour adds to the day.
-  await awaitCalm(HOUR, 300_000);
+async function stopServer() {
+  admin?.close();
+  await server?.stop();
+}
+
+async function startServer() {
+  await stopServer();
   server = await startHomeAssistant();
   await addCarbonSensor(server);
   admin = await connectAdmin(server.url, server.adminToken);
   await extendEnergy(admin);
   await admin.saveDashboard('parity-energy', { views: [VIEW] });
-}, 600_000);
+}
 
-afterAll(async () => {
-  admin?.close();
-  await server?.stop();
-});
+afterAll(stopServer);
+
+/** The server compiles an hour's statistics ten seconds after its end. */
+const COMPILED_AFTER_MS = 15_000;
+const isSeededThisHour = () =>
+  server && Math.floor((server.seededAt - COMPILED_AFTER_MS) / HOUR) === Math.floor(Date.now() / HOUR);
+
+/** Each hour adds to the day, so a reading in a later hour than the seeding is made again on a new server. */
+async function readWith(preferences, hour) {
+  while (!isSeededThisHour()) await startServer();
+  await admin.command({ type: 'energy/save_prefs', ...preferences });
+  const sides = await readBothSides(zoneAtHour(hour));
+  return isSeededThisHour() ? sides : readWith(preferences, hour);
+}
 
 /** What the frontend hands to its canvas for a card. */
 const plotted = (page, type, tag) =>
@@ -146,9 +159,8 @@ describe.each([
   const textsOn = (side, type) => sides[side].find((card) => card.type === type).texts;
 
   beforeAll(async () => {
-    await admin.command({ type: 'energy/save_prefs', ...preferences });
-    sides = await readBothSides(zoneAtHour(hour));
-  });
+    sides = await readWith(preferences, hour);
+  }, 600_000);
 
   test('the same cards are shown, as wide', () => {
     const outline = (cards) => cards.map(({ type, box }) => [type, Math.round(box.width)]);

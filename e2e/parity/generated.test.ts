@@ -2,12 +2,11 @@ import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { nodesOf } from '@/cards/testing';
 import { launchChromium } from '../../tools/browser/chromium';
 import { connectAdmin } from '../../tools/home-assistant/admin';
-import { HOUR } from '../../tools/home-assistant/recordings';
 import { startHomeAssistant } from '../../tools/home-assistant/server';
 import { createPhone } from '../../tools/phone';
+import { zoneAtHour } from '../../tools/test/zone-at-hour';
 import { readCards } from '../frontend/cards';
 import { openFrontend } from '../frontend/open';
-import { awaitCalm } from '../setup/calm-time';
 import { frontendFacts, snapped, widgetFacts } from './facts';
 import { HABIT, HIDDEN_LIGHT, moveIn, scatter } from './generated-home';
 
@@ -17,12 +16,10 @@ const inSections = (...strategies) => ({
   views: [{ type: 'sections', sections: strategies.map((strategy) => ({ strategy })) }],
 });
 
-// The server keeps habits by the part of the day, and each part begins at an even hour.
-beforeAll(() => awaitCalm(2 * HOUR, 300_000), 400_000);
-
 beforeAll(async () => {
   [server, browser, phone] = await Promise.all([
-    startHomeAssistant(),
+    // The server keeps habits by the part of its day, and its afternoon lasts until 18:00.
+    startHomeAssistant({ timeZone: zoneAtHour(13) }),
     launchChromium(),
     createPhone({ settings: { languages: ['en'], hour12: true } }),
   ]);

@@ -1,6 +1,4 @@
-import { beforeAll } from 'vitest';
-import { HISTORY_STEP } from '../../tools/home-assistant/recordings';
-import { awaitCalm } from '../setup/calm-time';
+import { HISTORY_STEP, HOUR } from '../../tools/home-assistant/recordings';
 import { MADE_UP, useMadeUpEntities } from './made-up-entities';
 import { describeParity } from './parity';
 
@@ -47,13 +45,14 @@ const when = (state: string) => [{ condition: 'state', entity: 'sun.sun', state_
 const secondary = (entity: string, ...infos: unknown[]) =>
   infos.map((secondary_info) => ({ entity, secondary_info }));
 
-// The two sides begin the logbook a few seconds apart, and no entry may lie in between.
-beforeAll(() => awaitCalm(2 * HISTORY_STEP, 60_000));
+// The two sides begin the logbook a few seconds apart, and no entry may lie in between. So it begins
+// just after one.
+const logbookHours = 12 + ((Date.now() % HISTORY_STEP) - 60_000) / HOUR;
 
 describeParity('list', {
   // First, since the frontend draws a logbook's entries only on the screen.
   logbook: {
-    card: { type: 'logbook', hours_to_show: 12, target: { entity_id: 'binary_sensor.front_door' } },
+    card: { type: 'logbook', hours_to_show: logbookHours, target: { entity_id: 'binary_sensor.front_door' } },
     because:
       "the frontend repeats the first day in a header that stays in view, and omits a lone entity's name",
     widget: ({ texts }) => ({

@@ -18,7 +18,7 @@ export function loggedConnections(): LoggedConnection[] {
  * The connections since the last call that nothing allowed. A page's storage cannot be read as a request
  * leaves, so the server of the browser's account is given.
  */
-export function takeStrangers(browserServer: string): string[] {
+export function takeStrangers(browserServer: string = ''): string[] {
   const fresh = loggedConnections().slice(judged);
   judged += fresh.length;
   const strangers = fresh.filter(

@@ -13,7 +13,7 @@ process.env.CONNECTION_LOG = log;
 
 function expectNoStrangers(): void {
   const message = 'Connections to neither an account’s server nor the tile host';
-  expect(takeStrangers(inject('homeAssistant').url), message).toEqual([]);
+  expect(takeStrangers(inject('homeAssistant')?.url), message).toEqual([]);
 }
 
 afterEach(expectNoStrangers);

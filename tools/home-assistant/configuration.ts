@@ -17,7 +17,6 @@ const INTEGRATIONS = {
     ...HOME,
     elevation: 0,
     unit_system: 'metric',
-    time_zone: 'UTC',
     currency: 'EUR',
     country: 'NL',
     language: 'en',
@@ -75,11 +74,17 @@ function writeStore(directory: string, key: string, version: number, data: objec
   writeFileSync(path.join(directory, '.storage', key), JSON.stringify({ key, version, data }));
 }
 
-export function writeConfiguration(directory: string, port: number, scripts: object = {}): void {
+export function writeConfiguration(
+  directory: string,
+  port: number,
+  { scripts = {}, timeZone = 'UTC' }: { scripts?: object; timeZone?: string },
+): void {
+  const homeassistant = { ...INTEGRATIONS.homeassistant, time_zone: timeZone };
+  const script = { ...INTEGRATIONS.script, ...scripts };
   const http = { server_host: ['127.0.0.1'], server_port: port };
   writeFileSync(
     path.join(directory, 'configuration.yaml'),
-    stringify({ ...INTEGRATIONS, http, script: { ...INTEGRATIONS.script, ...scripts } }, { version: '1.1' }),
+    stringify({ ...INTEGRATIONS, homeassistant, http, script }, { version: '1.1' }),
   );
   mkdirSync(path.join(directory, '.storage'));
   // Recent releases treat YAML that differs from this store as a trial, and after five

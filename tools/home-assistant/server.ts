@@ -16,6 +16,8 @@ export interface HomeAssistantOptions {
   /** A free one by default. */
   port?: number;
   version?: string;
+  /** UTC by default. */
+  timeZone?: string;
   /** Adds the registered sensors `sensor.extra_1` to `sensor.extra_N`. */
   extraEntities?: number;
   /** Records a week of readings, one a minute, for the first of them. */
@@ -83,7 +85,7 @@ export async function startHomeAssistant(options: HomeAssistantOptions = {}): Pr
 
   try {
     const seededAt = Date.now();
-    writeConfiguration(configDir, port, options.scripts);
+    writeConfiguration(configDir, port, options);
     const seed = buildSeed(seededAt, extraEntities, withBusySensor);
     writeFileSync(path.join(configDir, 'seed.json'), JSON.stringify(seed));
     server = await start();

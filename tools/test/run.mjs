@@ -1,10 +1,13 @@
-// `npm test`. Plain JavaScript, since on a fresh clone nothing is installed yet. Arguments go to Vitest.
+// `npm test`. Plain JavaScript, since on a fresh clone nothing is installed yet.
+// With arguments, which go to Vitest, it runs those tests and nothing else.
 import { spawnSync } from 'node:child_process';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { installIfMissing, ROOT } from '../install.mjs';
 import { tally } from './tally.mjs';
+
+const filters = process.argv.slice(2);
 
 /**
  * @param {string} title
@@ -20,7 +23,7 @@ function runVitest() {
   const folder = mkdtempSync(path.join(tmpdir(), 'vitest-report-'));
   const report = path.join(folder, 'report.json');
   const reporters = ['--reporter=default', '--reporter=json', `--outputFile.json=${report}`];
-  const succeeded = succeeds('Tests', ['vitest/vitest.mjs', 'run', ...reporters, ...process.argv.slice(2)]);
+  const succeeded = succeeds('Tests', ['vitest/vitest.mjs', 'run', ...reporters, ...filters]);
   const { passed, failed } = tally(
     existsSync(report) ? JSON.parse(readFileSync(report, 'utf8')) : { testResults: [] },
   );
@@ -30,14 +33,15 @@ function runVitest() {
 }
 
 installIfMissing();
-if (!succeeds('Chromium and Home Assistant', ['tsx/dist/cli.mjs', 'tools/test/prepare.ts'])) process.exit(1);
 
 const checks = Object.entries({
   Format: ['prettier/bin/prettier.cjs', '--check', '.'],
   Lint: ['eslint/bin/eslint.js', '--max-warnings=0', '.'],
   Types: ['typescript/bin/tsc', '--noEmit'],
 });
-const failedChecks = checks.filter(([title, command]) => !succeeds(title, command)).map(([title]) => title);
+const failedChecks = (filters.length > 0 ? [] : checks)
+  .filter(([title, command]) => !succeeds(title, command))
+  .map(([title]) => title);
 const tests = runVitest();
 const failed = tests.failed + failedChecks.length;
 
