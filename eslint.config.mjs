@@ -26,10 +26,38 @@ const SHAKEN =
 
 const TESTS = ['**/*.test.{ts,tsx}'];
 
-/** @param {string} layer */
-function importRules(layer) {
+/** The folders of `src/cards`. Each imports only from those of an earlier group. */
+const CARD_LAYERS = [
+  ['core'],
+  ['kit'],
+  ['features', 'badges', 'rows'],
+  ['built-in'],
+  ['custom'],
+  ['registry'],
+];
+/** Any path into a card's folder but its public entry, the file of the folder's name. */
+const INSIDES = '^@/cards/(built-in|custom)/(?!shared/)([^/]+)/(?!\\2$)';
+
+/** @param {string} folder */
+function cardPatterns(folder) {
+  const refused = CARD_LAYERS.slice(CARD_LAYERS.findIndex((group) => group.includes(folder))).flat();
+  const others = refused.filter((other) => other !== folder);
+  return [
+    { regex: `^@/cards/(${others.join('|')})(/|$)`, message: `${folder} may not import from there.` },
+    { regex: `^(\\.\\./)+(${CARD_LAYERS.flat().join('|')})/`, message: 'Import it as @/cards/….' },
+    { regex: '^@/cards/custom/(?!shared/)', message: 'What two projects use belongs in custom/shared.' },
+    { regex: INSIDES, message: 'Wrap a card through its public entry, or move the part to the kit.' },
+  ];
+}
+
+/**
+ * @param {string} layer
+ * @param {{ regex: string, message: string }[]} more
+ */
+function importRules(layer, more = []) {
   const above = LAYERS.slice(0, Math.max(0, LAYERS.indexOf(layer)));
   const patterns = [
+    ...more,
     { regex: `^(${SHAKEN})$`, message: 'Import it from @/libraries.' },
     { regex: '^node:|^(\\.\\./)+(tools|e2e)/', message: 'A phone has neither Node nor the tools.' },
     { regex: `^(\\.\\./)+(${[...above, 'app'].join('|')})/`, message: 'Import another layer as @/….' },
@@ -139,6 +167,26 @@ export default defineConfig(
   LAYERS.map((layer) => ({
     files: [`src/${layer}/**/*.{ts,tsx}`],
     ignores: TESTS,
-    rules: importRules(layer),
+    rules: importRules(
+      layer,
+      layer === 'cards' ? [] : [{ regex: INSIDES, message: 'Use its public entry.' }],
+    ),
   })),
+  CARD_LAYERS.slice(0, -1)
+    .flat()
+    .map((folder) => ({
+      files: [`src/cards/${folder}/**/*.ts`],
+      ignores: [...TESTS, '**/testing.ts'],
+      rules: importRules('cards', cardPatterns(folder)),
+    })),
+  {
+    files: ['src/cards/{built-in,custom}/*/*.ts'],
+    ignores: [...TESTS, '**/testing.ts'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '^\\.\\./', message: 'Import it as @/cards/….' }] },
+      ],
+    },
+  },
 );

@@ -1,9 +1,7 @@
 import { groupBy } from 'es-toolkit';
-import { badgeTypes } from '@/cards/badges/registry';
-import type { RawConfig } from '@/cards/card';
-import { rowTypes } from '@/cards/entities/row-registry';
+import type { RawConfig } from '@/cards/core/card';
 import { featureTypes } from '@/cards/features/draw-feature';
-import { cardTypes } from '@/cards/registry';
+import { badgeTypes, cardTypes, rowTypes } from '@/cards/registry';
 import { houseEntities } from '@/demo/house';
 import { domainOf } from '@/home-assistant/entity';
 import type { Dice } from './dice';

@@ -1,10 +1,8 @@
 import { attempt } from 'es-toolkit';
-import { badgeTypes } from '@/cards/badges/registry';
-import type { RawConfig } from '@/cards/card';
-import { rowTypes } from '@/cards/entities/row-registry';
+import type { RawConfig } from '@/cards/core/card';
+import { isRecord } from '@/cards/core/fields';
 import { featureTypes } from '@/cards/features/draw-feature';
-import { isRecord } from '@/cards/fields';
-import { cardTypes } from '@/cards/registry';
+import { badgeTypes, cardTypes, rowTypes } from '@/cards/registry';
 import { nodesOf, testContext, testEntity, testHome } from '@/cards/testing';
 import { mentionedEntities } from '@/dashboard/mentioned-entities';
 import { generatedView } from '@/dashboard/sections';

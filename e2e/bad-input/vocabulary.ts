@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { memoize, uniq } from 'es-toolkit';
-import { isRecord } from '@/cards/fields';
+import { isRecord } from '@/cards/core/fields';
 import { DEMO_DASHBOARD } from '@/demo/dashboard';
 
 // Read from the product's own code and demo, so that a new option is tried without being listed here.

@@ -1,3 +1,5 @@
+import type { Card, CardContext } from '@/cards/core/card';
+import { customKinds } from '@/cards/registry';
 import type { EntityDisplay, EntityState } from '@/home-assistant/entity';
 import type { Language } from '@/i18n/languages';
 import { createLocale } from '@/i18n/locale';
@@ -6,7 +8,6 @@ import { lightTheme } from '@/scene/theme';
 import { walk } from '@/scene/transform';
 import type { Home } from '@/snapshot/home';
 import type { Resource } from '@/snapshot/resource';
-import type { Card, CardContext } from './card';
 
 /** A Wednesday, at noon in the test context's zone. */
 export const TEST_NOW = Date.parse('2026-06-17T12:00:00Z');
@@ -75,7 +76,7 @@ export function testContext(
     density: 1,
     tileTemplate: undefined,
     iconOnly: false,
-    ignoreConditions: false,
+    ...customKinds,
     card() {
       throw new Error('Give testContext a `card` to resolve nested cards with.');
     },

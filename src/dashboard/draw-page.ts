@@ -1,5 +1,5 @@
-import { backdropBox, bottomOf } from '@/cards/stack/container';
-import { mapSurfaces } from '@/cards/stack/surfaces';
+import { backdropBox, bottomOf } from '@/cards/kit/layout/container';
+import { mapSurfaces } from '@/cards/kit/layout/surfaces';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { group, rect } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';

@@ -1,7 +1,7 @@
-import type { Card, CardArea, CardContext, RawConfig } from '@/cards/card';
-import { isRecord } from '@/cards/fields';
-import { stacked } from '@/cards/stack/arrangements';
-import { bottomOf, CARD_GAP, shifted } from '@/cards/stack/container';
+import type { Card, CardArea, CardContext, RawConfig } from '@/cards/core/card';
+import { isRecord } from '@/cards/core/fields';
+import { stacked } from '@/cards/kit/layout/arrangements';
+import { bottomOf, CARD_GAP, shifted } from '@/cards/kit/layout/container';
 import { leavesOf, type PlacedCard } from './placed';
 import { customView, masonryView, panelView, sidebarView } from './view-types/card-views';
 import { viewHeader } from './view-types/header';

@@ -1,6 +1,6 @@
-import type { RawConfig } from '@/cards/card';
-import { isRecord } from '@/cards/fields';
-import type { Surroundings } from '@/entities/surroundings';
+import type { RawConfig } from '@/cards/core/card';
+import { isRecord } from '@/cards/core/fields';
+import type { Environment } from '@/entities/environment';
 import type { Home } from '@/snapshot/home';
 import { dashboardConfig, frontendData, panels } from '@/snapshot/resources/dashboards';
 import { generateDashboard, generatedPanels, panelConfig } from './strategies/generate';
@@ -15,15 +15,15 @@ export interface Dashboard {
 
 /** `unfetched` until the server has been asked, and `missing` if it has no such dashboard for this user. */
 export function loadDashboard(
-  s: Surroundings,
+  env: Environment,
   chosenPath: string | null,
 ): Dashboard | 'unfetched' | 'missing' {
-  const path = chosenPath ?? defaultPath(s.home);
-  const stored = path === undefined ? 'unfetched' : storedConfig(s.home, path);
-  if (stored === 'missing' && chosenPath === null) return loadDashboard(s, 'home');
+  const path = chosenPath ?? defaultPath(env.home);
+  const stored = path === undefined ? 'unfetched' : storedConfig(env.home, path);
+  if (stored === 'missing' && chosenPath === null) return loadDashboard(env, 'home');
   if (path === undefined || typeof stored === 'string') return stored as 'unfetched' | 'missing';
-  const config = isRecord(stored.strategy) ? generateDashboard(stored.strategy, s) : stored;
-  return { path, config, views: viewsOf(config, s.home) };
+  const config = isRecord(stored.strategy) ? generateDashboard(stored.strategy, env) : stored;
+  return { path, config, views: viewsOf(config, env.home) };
 }
 
 function defaultPath(home: Home): string | undefined {

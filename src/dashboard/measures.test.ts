@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
+import type { Deferral } from '@/cards/registry/resolve-card';
 import { testEntity } from '@/cards/testing';
-import type { Deferral } from '@/cards/resolve-card';
 import { measuring, type Measures } from './measures';
 import { laidOut, nameOf, tile, tiles } from './testing';
 

@@ -1,5 +1,5 @@
-import type { Card, RawConfig } from '@/cards/card';
-import type { Deferral } from '@/cards/resolve-card';
+import type { Card, RawConfig } from '@/cards/core/card';
+import type { Deferral } from '@/cards/registry/resolve-card';
 import { remembered } from '@/remembered';
 
 /** All that laying a card out asks of it, with its answers by width. */

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import type { Card, RawConfig } from '@/cards/card';
-import type { Deferral } from '@/cards/resolve-card';
+import type { Card, RawConfig } from '@/cards/core/card';
+import type { Deferral } from '@/cards/registry/resolve-card';
 import { nodesOf } from '@/cards/testing';
 import { whole } from '@/scene/shapes';
 import { text } from '@/scene/text';

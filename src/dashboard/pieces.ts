@@ -1,4 +1,4 @@
-import { heightOfRows } from '@/cards/grid/section-grid';
+import { heightOfRows } from '@/cards/kit/layout/section-grid';
 import type { PlacedCard } from './placed';
 
 /** A card, or a part of one, with `y` measured from the top of its page. */

@@ -1,4 +1,4 @@
-import type { Backdrop, CardArea } from '@/cards/card';
+import type { Backdrop, CardArea } from '@/cards/core/card';
 import type { Rect } from '@/scene/nodes';
 
 /** The stretch of a view's width that something takes. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { shown } from '@/cards/adapters/testing';
+import { shown } from '@/cards/custom/tests/testing';
 import { testEntity } from '@/cards/testing';
 import { splitPopUps } from './pop-ups';
 

@@ -1,6 +1,6 @@
-import type { RawConfig } from '@/cards/card';
-import { isRecord, textField } from '@/cards/fields';
-import { isPlainText } from '@/cards/parts/plain-text';
+import type { RawConfig } from '@/cards/core/card';
+import { isRecord, textField } from '@/cards/core/fields';
+import { isPlainText } from '@/cards/kit/text/plain-text';
 import * as v from '@/libraries/valibot';
 
 /** Cards that a view keeps out of sight until a `navigate` action names their hash. */

@@ -1,6 +1,6 @@
-import type { RawConfig } from '@/cards/card';
-import { isRecord, textField } from '@/cards/fields';
-import type { Surroundings } from '@/entities/surroundings';
+import type { RawConfig } from '@/cards/core/card';
+import { isRecord, textField } from '@/cards/core/fields';
+import type { Environment } from '@/entities/environment';
 import * as v from '@/libraries/valibot';
 import { distinctKeys } from './distinct-keys';
 import { mentionedEntities } from './mentioned-entities';
@@ -16,12 +16,12 @@ export interface Section {
 }
 
 /** A view's or section's config, with what its strategy generates in place of the strategy. */
-export function generatedView(stored: RawConfig, s: Surroundings): RawConfig {
-  return isRecord(stored.strategy) ? { ...stored, ...generateView(stored.strategy, s) } : stored;
+export function generatedView(stored: RawConfig, env: Environment): RawConfig {
+  return isRecord(stored.strategy) ? { ...stored, ...generateView(stored.strategy, env) } : stored;
 }
 
-function generatedSection(stored: RawConfig, s: Surroundings): RawConfig {
-  return isRecord(stored.strategy) ? { ...stored, ...generateSection(stored.strategy, s) } : stored;
+function generatedSection(stored: RawConfig, env: Environment): RawConfig {
+  return isRecord(stored.strategy) ? { ...stored, ...generateSection(stored.strategy, env) } : stored;
 }
 
 function recordsIn(list: unknown): RawConfig[] {
@@ -29,11 +29,11 @@ function recordsIn(list: unknown): RawConfig[] {
 }
 
 /** The sections of a view, and then those of its sidebar. */
-export function sectionsOf(view: RawConfig, s: Surroundings): Section[] {
+export function sectionsOf(view: RawConfig, env: Environment): Section[] {
   const main = recordsIn(view.sections);
   const stored = [...main, ...recordsIn(isRecord(view.sidebar) && view.sidebar.sections)];
   const sections = stored.map((each, at) => {
-    const config = generatedSection(each, s);
+    const config = generatedSection(each, env);
     return { title: titleOf(config), inSidebar: at >= main.length, config };
   });
   // The stored config names a generated section, whose cards change from hour to hour.

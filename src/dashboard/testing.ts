@@ -1,5 +1,5 @@
-import type { CardContext, RawConfig } from '@/cards/card';
-import { createCardContext, type Deferral } from '@/cards/resolve-card';
+import type { CardContext, RawConfig } from '@/cards/core/card';
+import { createCardContext, type Deferral } from '@/cards/registry/resolve-card';
 import { testContext, testEntity, type TestHomeContents } from '@/cards/testing';
 import type { Rect } from '@/scene/nodes';
 import { textsOf } from '@/scene/transform';

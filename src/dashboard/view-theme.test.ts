@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { sectionBackdrop } from '@/cards/grid/section';
-import { themedContext } from '@/cards/own-theme';
+import { themedContext } from '@/cards/core/own-theme';
+import { sectionBackdrop } from '@/cards/kit/layout/section';
 import { testContext, testHome } from '@/cards/testing';
 import { paletteColor } from '@/entities/palette';
 import { contrast } from '@/scene/color';

@@ -1,4 +1,4 @@
-import { textField } from '@/cards/fields';
+import { textField } from '@/cards/core/fields';
 import * as v from '@/libraries/valibot';
 import { parseColor } from '@/scene/css-color';
 import { lightened } from '@/scene/lightness';

@@ -1,5 +1,5 @@
-import type { RawConfig } from '@/cards/card';
-import { flagField, isRecord, listField, rawField, textField } from '@/cards/fields';
+import type { RawConfig } from '@/cards/core/card';
+import { flagField, isRecord, listField, rawField, textField } from '@/cards/core/fields';
 import * as v from '@/libraries/valibot';
 import { remembered } from '@/remembered';
 import type { Home } from '@/snapshot/home';

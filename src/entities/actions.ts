@@ -4,8 +4,8 @@ import { remembered } from '@/remembered';
 import type { CallTap, Confirmation, Tap } from '@/scene/tap';
 import { currentUser } from '@/snapshot/resources/server';
 import { namedEntities } from './call-target';
+import type { Environment } from './environment';
 import { entityName } from './name';
-import type { Surroundings } from './surroundings';
 import { directedAction, mainAction, toggleAction, type EntityAction } from './toggle';
 
 /** What a tap does, and what a screen reader says for it. */
@@ -48,48 +48,48 @@ function actionOf(config: unknown): Action | undefined {
 
 /** `confirmation` is an action's option of that name. */
 export function entityControl(
-  s: Surroundings,
+  env: Environment,
   entity: EntityState,
   action: EntityAction | undefined,
   name?: string,
   confirmation?: unknown,
 ): Control | undefined {
   if (!action || entity.state === 'unavailable') return undefined;
-  const confirm = confirmationOf(s, confirmation);
+  const confirm = confirmationOf(env, confirmation);
   return {
     tap: confirm ? { ...action.tap, confirm } : action.tap,
-    label: s.locale.t(action.phrase, { name: name ?? entityName(s, entity) }),
+    label: env.locale.t(action.phrase, { name: name ?? entityName(env, entity) }),
   };
 }
 
-export function toggleControl(s: Surroundings, entity: EntityState, name?: string): Control | undefined {
-  return entityControl(s, entity, toggleAction(entity), name);
+export function toggleControl(env: Environment, entity: EntityState, name?: string): Control | undefined {
+  return entityControl(env, entity, toggleAction(entity), name);
 }
 
 /** The toggle, run or press of an entity that has one. */
 export function oneTapControl(
-  s: Surroundings,
+  env: Environment,
   entity: EntityState,
   name?: string,
   confirmation?: unknown,
 ): Control | undefined {
   return ONE_TAP_DOMAINS.has(domainOf(entity.entityId))
-    ? entityControl(s, entity, mainAction(entity), name, confirmation)
+    ? entityControl(env, entity, mainAction(entity), name, confirmation)
     : undefined;
 }
 
 /** A config's `tap_action`. One that is missing or that a widget cannot perform opens the server. */
 export function actionControl(
-  s: Surroundings,
+  env: Environment,
   config: unknown,
   entityId?: string,
   name?: string,
 ): Control | undefined {
-  const { t } = s.locale;
+  const { t } = env.locale;
   const action = actionOf(config);
-  const entity = entityId ? s.home.state(entityId) : undefined;
-  const subject = name ?? (entity ? entityName(s, entity) : t('action.dashboard'));
-  const confirm = confirmationOf(s, action?.confirmation);
+  const entity = entityId ? env.home.state(entityId) : undefined;
+  const subject = name ?? (entity ? entityName(env, entity) : t('action.dashboard'));
+  const confirm = confirmationOf(env, action?.confirmation);
   const [domain, service] = (action?.perform_action ?? action?.service ?? '').trim().toLowerCase().split('.');
 
   switch (action?.action) {
@@ -99,7 +99,7 @@ export function actionControl(
       if (!entity) return undefined;
       const toggle = toggleAction(entity);
       if (!toggle && entity.state !== 'unavailable') break;
-      return entityControl(s, entity, toggle, subject, action.confirmation);
+      return entityControl(env, entity, toggle, subject, action.confirmation);
     }
     case 'perform-action':
     case 'call-service': {
@@ -133,9 +133,9 @@ export function actionControl(
   };
 }
 
-function confirmationOf(s: Surroundings, config: unknown): Confirmation | undefined {
+function confirmationOf(env: Environment, config: unknown): Confirmation | undefined {
   if (!config) return undefined;
   const { text, exemptions = [] } = v.parsed(confirmationSchema, config) ?? {};
-  const isExempt = exemptions.some(({ user }) => user === s.home.read(currentUser)?.id);
+  const isExempt = exemptions.some(({ user }) => user === env.home.read(currentUser)?.id);
   return isExempt ? undefined : { text };
 }

@@ -2,36 +2,36 @@ import { domainOf, type EntityState } from '@/home-assistant/entity';
 import type { Locale } from '@/i18n/locale';
 import { attributeUnit } from './attribute-unit';
 import { clockDuration } from './duration';
+import type { Environment } from './environment';
 import { lookUp } from './lookup';
 import { numberText, quantity, type Quantity } from './quantity';
-import type { Surroundings } from './surroundings';
 import { dateTimeText, parseTime, wallClockText } from './time-text';
 import { capitalised, deviceClassName, serverWords, valueWords } from './words';
 
 /** An attribute's value, or another that it could have, as the frontend words it. */
 export function attributeText(
-  s: Surroundings,
+  env: Environment,
   entity: EntityState,
   attribute: string,
   value?: unknown,
 ): string {
-  return attributeParts(s, entity, attribute, value).text;
+  return attributeParts(env, entity, attribute, value).text;
 }
 
 export function attributeParts(
-  s: Surroundings,
+  env: Environment,
   entity: EntityState,
   attribute: string,
   value: unknown = lookUp(entity.attributes, attribute),
 ): Quantity {
-  if (typeof value !== 'number') return quantity(s.locale, wordedValue(s, entity, attribute, value));
-  const digits = numericValue(s.locale, `${domainOf(entity.entityId)}.${attribute}`, value);
-  return quantity(s.locale, digits, attributeUnit(s, entity, attribute));
+  if (typeof value !== 'number') return quantity(env.locale, wordedValue(env, entity, attribute, value));
+  const digits = numericValue(env.locale, `${domainOf(entity.entityId)}.${attribute}`, value);
+  return quantity(env.locale, digits, attributeUnit(env, entity, attribute));
 }
 
-export function attributeName(s: Surroundings, entity: EntityState, attribute: string): string {
+export function attributeName(env: Environment, entity: EntityState, attribute: string): string {
   return (
-    serverWords(s, entity, `state_attributes.${attribute}.name`) ??
+    serverWords(env, entity, `state_attributes.${attribute}.name`) ??
     capitalised(attribute.replace(/_/g, ' ').replace(/\b(id|ip|mac|gps)\b/g, (word) => word.toUpperCase()))
   );
 }
@@ -51,15 +51,15 @@ function numericValue(locale: Locale, qualifiedAttribute: string, value: number)
   }
 }
 
-function wordedValue(s: Surroundings, entity: EntityState, attribute: string, value: unknown): string {
-  if (value == null) return s.locale.t('entity.unknown');
+function wordedValue(env: Environment, entity: EntityState, attribute: string, value: unknown): string {
+  if (value == null) return env.locale.t('entity.unknown');
   if (Array.isArray(value) && !value.some((item) => item instanceof Object)) {
-    return value.map((item) => attributeText(s, entity, attribute, item ?? null)).join(', ');
+    return value.map((item) => attributeText(env, entity, attribute, item ?? null)).join(', ');
   }
   if (typeof value === 'object') return JSON.stringify(value);
   const raw = String(value);
-  if (attribute === 'device_class') return deviceClassName(s, entity, raw) ?? raw;
-  return dateValue(s.locale, raw) ?? valueWords(s, entity, `state_attributes.${attribute}.state`, raw);
+  if (attribute === 'device_class') return deviceClassName(env, entity, raw) ?? raw;
+  return dateValue(env.locale, raw) ?? valueWords(env, entity, `state_attributes.${attribute}.state`, raw);
 }
 
 function dateValue(locale: Locale, value: string): string | undefined {

@@ -1,7 +1,7 @@
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import { serverConfig } from '@/snapshot/resources/server';
+import type { Environment } from './environment';
 import { lookUp } from './lookup';
-import type { Surroundings } from './surroundings';
 
 const TEMPERATURE = /^((current_|target_)?temperature|target_temp_(high|low|step)|(min|max)_temp)$/;
 const HUMIDITY = /^((current|min|max)_)?humidity$|^target_humidity_(low|high|step)$/;
@@ -26,7 +26,7 @@ const UNITS: Record<string, [attribute: RegExp, unit: string][]> = {
 
 const WEATHER_TEMPERATURE = /^(temperature|templow|apparent_temperature|dew_point)$/;
 
-export function attributeUnit(s: Surroundings, entity: EntityState, attribute: string): string | undefined {
+export function attributeUnit(env: Environment, entity: EntityState, attribute: string): string | undefined {
   const domain = domainOf(entity.entityId);
   const isWeather = domain === 'weather';
   const isTemperature = (isWeather ? WEATHER_TEMPERATURE : TEMPERATURE).test(attribute);
@@ -35,6 +35,6 @@ export function attributeUnit(s: Surroundings, entity: EntityState, attribute: s
   const ownUnit =
     isWeather && (textAttribute(entity, `${attribute}_unit`) ?? textAttribute(entity, `${measure}_unit`));
   if (ownUnit) return ownUnit;
-  if (isTemperature) return s.home.read(serverConfig)?.temperatureUnit ?? '°';
+  if (isTemperature) return env.home.read(serverConfig)?.temperatureUnit ?? '°';
   return lookUp(UNITS, domain)?.find(([pattern]) => pattern.test(attribute))?.[1];
 }

@@ -6,10 +6,10 @@ import type { Color, Hex } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 import { isActive } from './active';
 import { deviceClassOf } from './domains';
+import type { Environment } from './environment';
 import { lookUp } from './lookup';
 import { paletteColor } from './palette';
 import { isNumeric } from './quantity';
-import type { Surroundings } from './surroundings';
 
 const COLORED_DOMAINS = new Set([
   'alarm_control_panel',
@@ -62,7 +62,7 @@ export function namedColor(theme: Theme, name: unknown): Color | undefined {
 
 /** Undefined for entities whose state has no colour, such as most sensors. */
 export function stateColor(
-  { theme }: Surroundings,
+  { theme }: Environment,
   entity: EntityState,
   state: string = entity.state,
 ): Color | undefined {
@@ -70,25 +70,25 @@ export function stateColor(
 }
 
 /** A config's colour counts only while the entity is active. */
-export function tileColor(s: Surroundings, entity: EntityState, configColor?: unknown): Color {
+export function tileColor(env: Environment, entity: EntityState, configColor?: unknown): Color {
   const active = isActive(entity);
-  const plain = paletteColor(s.theme, active ? 'state-icon' : 'state-inactive') ?? s.theme.secondaryText;
-  const chosen = namedColor(s.theme, configColor);
+  const plain = paletteColor(env.theme, active ? 'state-icon' : 'state-inactive') ?? env.theme.secondaryText;
+  const chosen = namedColor(env.theme, configColor);
   if (chosen) return active ? chosen : plain;
   // Where someone is shows in the colour of the icon's badge.
   if (['person', 'device_tracker'].includes(domainOf(entity.entityId))) return plain;
-  return lightColor(entity) ?? stateColor(s, entity) ?? plain;
+  return lightColor(entity) ?? stateColor(env, entity) ?? plain;
 }
 
 /** For an icon within a line of text, whose colour it keeps (undefined) unless the config asks. */
 export function inlineIconColor(
-  s: Surroundings,
+  env: Environment,
   entity: EntityState,
   configColor: unknown,
 ): Color | undefined {
-  if (configColor !== 'state') return isActive(entity) ? namedColor(s.theme, configColor) : undefined;
+  if (configColor !== 'state') return isActive(entity) ? namedColor(env.theme, configColor) : undefined;
   const names = stateColorNames(entity, entity.state).filter((name) => name !== 'state-inactive');
-  return lightColor(entity) ?? firstColor(s.theme, names);
+  return lightColor(entity) ?? firstColor(env.theme, names);
 }
 
 /** A light's own colour, with white darkened and pale tints deepened so that they show on a card. */

@@ -2,10 +2,10 @@ import { domainOf, textAttribute, textListAttribute, type EntityState } from '@/
 import { isKnownIcon } from '@/scene/icon';
 import type { Color } from '@/scene/nodes';
 import { namedColor, stateColor } from './color';
+import type { Environment } from './environment';
 import { attributeIcon } from './icon';
 import { lookUp } from './lookup';
 import { friendlyName } from './name';
-import type { Surroundings } from './surroundings';
 
 /** The small disc at the corner of a tile's icon. */
 export interface IconBadge {
@@ -27,35 +27,35 @@ const STATE_BY_ACTION: Record<string, Record<string, string>> = {
   humidifier: { drying: 'on', humidifying: 'on', idle: 'off' },
 };
 
-export function iconBadge(s: Surroundings, entity: EntityState): IconBadge | undefined {
+export function iconBadge(env: Environment, entity: EntityState): IconBadge | undefined {
   if (entity.state === 'unknown') return undefined;
   if (entity.state === 'unavailable') {
-    return { icon: 'mdi:exclamation-thick', color: namedColor(s.theme, 'orange') ?? s.theme.warning };
+    return { icon: 'mdi:exclamation-thick', color: namedColor(env.theme, 'orange') ?? env.theme.warning };
   }
   switch (domainOf(entity.entityId)) {
     case 'person':
     case 'device_tracker':
-      return { icon: whereaboutsIcon(s, entity), color: stateColor(s, entity) ?? s.theme.primary };
+      return { icon: whereaboutsIcon(env, entity), color: stateColor(env, entity) ?? env.theme.primary };
     case 'climate':
-      return actionBadge(s, entity, 'hvac_action');
+      return actionBadge(env, entity, 'hvac_action');
     case 'humidifier':
-      return actionBadge(s, entity, 'action');
+      return actionBadge(env, entity, 'action');
     default:
       return undefined;
   }
 }
 
-function actionBadge(s: Surroundings, entity: EntityState, attribute: string): IconBadge | undefined {
+function actionBadge(env: Environment, entity: EntityState, attribute: string): IconBadge | undefined {
   const action = textAttribute(entity, attribute);
   if (!action || action === 'off') return undefined;
   const state = lookUp(STATE_BY_ACTION[domainOf(entity.entityId)], action);
   return {
-    icon: attributeIcon(s, entity, attribute),
-    color: stateColor(s, entity, state) ?? s.theme.primary,
+    icon: attributeIcon(env, entity, attribute),
+    color: stateColor(env, entity, state) ?? env.theme.primary,
   };
 }
 
-function whereaboutsIcon({ home }: Surroundings, entity: EntityState): string {
+function whereaboutsIcon({ home }: Environment, entity: EntityState): string {
   if (entity.state === 'not_home') return 'mdi:home-export-outline';
   if (entity.state === 'home') return 'mdi:home';
   // Older servers give only the zone's name. Its id is guessed, as finding it would take every entity.

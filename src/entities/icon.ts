@@ -3,14 +3,14 @@ import { isKnownIcon } from '@/scene/icon';
 import type { Home } from '@/snapshot/home';
 import { domainIcons, integrationIcons, type IconChoice, type IconSet } from '@/snapshot/resources/icons';
 import { deviceClassOf } from './domains';
+import type { Environment } from './environment';
 import { fallbackIcon } from './fallback-icons';
 import { lookUp } from './lookup';
 import { isNumeric } from './quantity';
-import type { Surroundings } from './surroundings';
 
 /** An icon that the bundled font lacks, such as one of a custom set, gives way to the next choice. */
 export function entityIcon(
-  { home }: Surroundings,
+  { home }: Environment,
   entity: EntityState,
   override?: string,
   state: string = entity.state,
@@ -28,7 +28,7 @@ export function entityIcon(
 
 /** The icon of an attribute's value, such as a fan mode. Most attributes have none. */
 export function attributeIcon(
-  { home }: Surroundings,
+  { home }: Environment,
   entity: EntityState,
   attribute: string,
   value: unknown = entity.attributes[attribute],

@@ -1,14 +1,14 @@
 import type { EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import type { Home } from '@/snapshot/home';
+import type { Environment } from './environment';
 import { areaOf, deviceOf, floorOf, parentDeviceOf } from './place';
-import type { Surroundings } from './surroundings';
 
 const namePart = v.object({ type: v.string(), text: v.optional(v.mapped(v.unknown(), String)) });
 type NamePart = v.InferOutput<typeof namePart>;
 
 /** A card's `name` is a text, or parts such as `{ type: 'area' }` that are joined by spaces. */
-export function entityName({ home }: Surroundings, entity: EntityState, nameConfig?: unknown): string {
+export function entityName({ home }: Environment, entity: EntityState, nameConfig?: unknown): string {
   if (typeof nameConfig === 'string' || typeof nameConfig === 'number') return String(nameConfig);
   if (!nameConfig) return defaultName(home, entity);
   const parts = [nameConfig].flat().flatMap((part) => v.parsed(namePart, part) ?? []);

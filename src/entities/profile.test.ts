@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { timeInRange } from '@/cards/conditional/time';
+import { timeInRange } from '@/cards/core/conditions/time';
 import { testContext, testHome } from '@/cards/testing';
 import { formatTime } from '@/i18n/format';
 import { createLocale } from '@/i18n/locale';

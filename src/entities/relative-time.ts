@@ -2,13 +2,13 @@ import dayjs, { type Dayjs } from 'dayjs';
 import { formatDate } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
 import { daysIntoWeek } from '@/i18n/week';
-import type { Surroundings } from './surroundings';
+import type { Environment } from './environment';
 
 type Unit = 'second' | 'minute' | 'hour' | 'day' | 'week' | 'month' | 'year';
 type Distance = [amount: number, unit: Unit];
 
 /** "5 minutes ago", "tomorrow". Hermes has no Intl.RelativeTimeFormat. */
-export function relativeTime({ locale, now }: Pick<Surroundings, 'locale' | 'now'>, time: number): string {
+export function relativeTime({ locale, now }: Pick<Environment, 'locale' | 'now'>, time: number): string {
   const [amount, unit] = distance(locale, now, time);
   if (amount === 0) return locale.t('entity.now');
   const count = Math.abs(amount);
@@ -19,7 +19,7 @@ export function relativeTime({ locale, now }: Pick<Surroundings, 'locale' | 'now
 }
 
 /** "5 minutes", whichever side of now the time lies on. */
-export function timeSpan({ locale, now }: Pick<Surroundings, 'locale' | 'now'>, time: number): string {
+export function timeSpan({ locale, now }: Pick<Environment, 'locale' | 'now'>, time: number): string {
   const [amount, unit] = distance(locale, time, now);
   return locale.t(`entity.span.${unit}`, { count: Math.abs(amount) });
 }

@@ -1,10 +1,10 @@
 import { domainOf, numberAttribute, type EntityState } from '@/home-assistant/entity';
 import { attributeText } from './attribute-text';
 import { deviceClassOf, hasNoValue, hasTimestampState } from './domains';
+import type { Environment } from './environment';
 import { lookUp } from './lookup';
 import { entityName } from './name';
 import { stateText } from './state-text';
-import type { Surroundings } from './surroundings';
 import { parseTime, timeText } from './time-text';
 import { timerText } from './timer';
 import { installStatus } from './update';
@@ -37,40 +37,47 @@ const PLACE_NAME = /^(device|parent_device|area|floor)_name$/;
 
 /** The line under a tile's name, from a card's `state_content`: one item or a list of them. */
 export function stateContent(
-  s: Surroundings,
+  env: Environment,
   entity: EntityState,
   content?: unknown,
   options: ContentOptions = {},
 ): string {
   const items = content ?? lookUp(DEFAULT_CONTENT, domainOf(entity.entityId)) ?? 'state';
-  const texts = [items].flat().map((item) => typeof item === 'string' && itemText(s, entity, item, options));
-  return texts.filter(Boolean).join(' · ') || stateText(s, entity);
+  const texts = [items]
+    .flat()
+    .map((item) => typeof item === 'string' && itemText(env, entity, item, options));
+  return texts.filter(Boolean).join(' · ') || stateText(env, entity);
 }
 
-function itemText(s: Surroundings, entity: EntityState, item: string, options: ContentOptions): string {
-  if (item === 'state') return stateItem(s, entity, options);
+function itemText(env: Environment, entity: EntityState, item: string, options: ContentOptions): string {
+  if (item === 'state') return stateItem(env, entity, options);
   if (item === 'name' && options.name) return options.name;
   if (item === 'entity-id') return entity.entityId;
   const place = PLACE_NAME.exec(item)?.[1];
-  if (place) return entityName(s, entity, { type: place });
+  if (place) return entityName(env, entity, { type: place });
 
   const qualified = `${domainOf(entity.entityId)}.${item}`;
-  if (qualified === 'timer.remaining_time') return timerText(s, entity);
-  if (qualified === 'update.install_status') return installStatus(s, entity);
+  if (qualified === 'timer.remaining_time') return timerText(env, entity);
+  if (qualified === 'update.install_status') return installStatus(env, entity);
   const named = timeNamed(entity, item, qualified);
   const time = named === undefined ? undefined : parseTime(named);
   if (time !== undefined) {
-    return timeText(s, time, options.timeFormat, qualified === 'timer.finishes_at' ? 'datetime' : 'relative');
+    return timeText(
+      env,
+      time,
+      options.timeFormat,
+      qualified === 'timer.finishes_at' ? 'datetime' : 'relative',
+    );
   }
   const value = lookUp(entity.attributes, item);
-  return value == null || (!value && SILENT_AT_ZERO.test(qualified)) ? '' : attributeText(s, entity, item);
+  return value == null || (!value && SILENT_AT_ZERO.test(qualified)) ? '' : attributeText(env, entity, item);
 }
 
-function stateItem(s: Surroundings, entity: EntityState, options: ContentOptions): string {
+function stateItem(env: Environment, entity: EntityState, options: ContentOptions): string {
   if (options.dashForNoValue && hasNoValue(entity.state)) return '—';
   const time = hasTimestampState(entity) ? parseTime(entity.state) : undefined;
-  if (time === undefined) return stateText(s, entity);
-  return timeText(s, time, options.timeFormat, deviceClassOf(entity) === 'uptime' ? 'total' : 'relative');
+  if (time === undefined) return stateText(env, entity);
+  return timeText(env, time, options.timeFormat, deviceClassOf(entity) === 'uptime' ? 'total' : 'relative');
 }
 
 function timeNamed(entity: EntityState, item: string, qualified: string): unknown {

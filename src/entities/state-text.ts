@@ -1,8 +1,8 @@
 import { domainOf, numberAttribute, textAttribute, type EntityState } from '@/home-assistant/entity';
 import { deviceClassOf, hasNoValue, hasTimestampState } from './domains';
 import { splitDuration } from './duration';
+import type { Environment } from './environment';
 import { isNumeric, money, numberText, quantity, type Quantity } from './quantity';
-import type { Surroundings } from './surroundings';
 import { dateTimeText, parseTime, wallClockText } from './time-text';
 import { integrationWords, valueWords } from './words';
 
@@ -11,14 +11,14 @@ const WALL_CLOCK_DOMAINS = ['date', 'input_datetime', 'time'];
 const NON_NUMERIC_SENSOR_CLASSES = ['date', 'enum', 'timestamp', 'uptime'];
 
 /** The state, or another that the entity could be in, as the frontend words it. */
-export function stateText(s: Surroundings, entity: EntityState, state: string = entity.state): string {
-  return stateParts(s, entity, state).text;
+export function stateText(env: Environment, entity: EntityState, state: string = entity.state): string {
+  return stateParts(env, entity, state).text;
 }
 
-export function stateParts(s: Surroundings, entity: EntityState, state: string = entity.state): Quantity {
-  if (hasNoValue(state)) return quantity(s.locale, s.locale.t(`entity.${state}`));
-  if (hasNumericState(entity)) return numericParts(s, entity, state);
-  return quantity(s.locale, wordedState(s, entity, state));
+export function stateParts(env: Environment, entity: EntityState, state: string = entity.state): Quantity {
+  if (hasNoValue(state)) return quantity(env.locale, env.locale.t(`entity.${state}`));
+  if (hasNumericState(entity)) return numericParts(env, entity, state);
+  return quantity(env.locale, wordedState(env, entity, state));
 }
 
 export function hasNumericState(entity: EntityState): boolean {
@@ -31,14 +31,14 @@ export function hasNumericState(entity: EntityState): boolean {
   );
 }
 
-function numericParts(s: Surroundings, entity: EntityState, state: string): Quantity {
-  const { locale } = s;
+function numericParts(env: Environment, entity: EntityState, state: string): Quantity {
+  const { locale } = env;
   const ownUnit = textAttribute(entity, 'unit_of_measurement');
-  const unit = integrationWords(s, entity, 'unit_of_measurement') || ownUnit;
+  const unit = integrationWords(env, entity, 'unit_of_measurement') || ownUnit;
   if (!isNumeric(state)) return quantity(locale, state, unit);
 
   const value = Number(state);
-  const precision = precisionOf(s, entity, value);
+  const precision = precisionOf(env, entity, value);
   if (ownUnit && deviceClassOf(entity) === 'duration') {
     const scale = 10 ** (precision ?? 0);
     const rounded = precision === undefined ? value : Math.round(value * scale) / scale;
@@ -49,7 +49,7 @@ function numericParts(s: Surroundings, entity: EntityState, state: string): Quan
   return price || quantity(locale, numberText(locale, value, precision ?? decimalsIn(state)), unit);
 }
 
-function precisionOf({ home }: Surroundings, entity: EntityState, value: number): number | undefined {
+function precisionOf({ home }: Environment, entity: EntityState, value: number): number | undefined {
   const movesInWholes = Number.isInteger(numberAttribute(entity, 'step')) && Number.isInteger(value);
   return home.display(entity.entityId)?.displayPrecision ?? (movesInWholes ? 0 : undefined);
 }
@@ -60,9 +60,10 @@ function decimalsIn(state: string): number {
   return (digits.split('.')[1]?.length ?? 0) - (Number(exponent) || 0);
 }
 
-function wordedState(s: Surroundings, entity: EntityState, state: string): string {
-  if (WALL_CLOCK_DOMAINS.includes(domainOf(entity.entityId))) return wallClockText(s.locale, state) ?? state;
-  if (!hasTimestampState(entity)) return valueWords(s, entity, 'state', state);
+function wordedState(env: Environment, entity: EntityState, state: string): string {
+  if (WALL_CLOCK_DOMAINS.includes(domainOf(entity.entityId)))
+    return wallClockText(env.locale, state) ?? state;
+  if (!hasTimestampState(entity)) return valueWords(env, entity, 'state', state);
   const time = parseTime(state);
-  return time === undefined ? state : dateTimeText(s.locale, time);
+  return time === undefined ? state : dateTimeText(env.locale, time);
 }

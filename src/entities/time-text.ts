@@ -3,8 +3,8 @@ import { formatDate } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
 import { numericDate } from '@/i18n/numeric-date';
 import * as v from '@/libraries/valibot';
+import type { Environment } from './environment';
 import { relativeTime, timeSpan } from './relative-time';
-import type { Surroundings } from './surroundings';
 import { capitalised } from './words';
 
 const formatType = v.picklist(['relative', 'total', 'date', 'time', 'datetime']);
@@ -45,14 +45,14 @@ export function wallClockText(locale: Locale, value: string, style?: 'short'): s
 
 /** A moment as a card's `time_format` asks: a type, or a type with a style. */
 export function timeText(
-  s: Surroundings,
+  env: Environment,
   time: number,
   formatConfig?: unknown,
   fallback: TimeFormat = 'relative',
 ): string {
   const { type, style } = v.parsed(timeFormat, formatConfig) ?? { type: fallback };
-  if (type === 'relative') return capitalised(relativeTime(s, time));
-  return type === 'total' ? capitalised(timeSpan(s, time)) : momentText(s.locale, time, type, style);
+  if (type === 'relative') return capitalised(relativeTime(env, time));
+  return type === 'total' ? capitalised(timeSpan(env, time)) : momentText(env.locale, time, type, style);
 }
 
 function momentText(

@@ -1,4 +1,5 @@
 import { remembered } from '@/remembered';
+import { MINUTE } from '@/time';
 
 const OFFSET = /^(?:GMT|UTC)?([+-])(\d\d?):?(\d\d)?$/;
 /** A phone whose tables are no longer updated knows these only by their former names. */
@@ -13,7 +14,7 @@ const usableNames = new Map<string, string | null>();
 /** How many milliseconds a zone such as `GMT+05:30` is ahead of UTC. Hermes's Intl takes only named zones. */
 export function fixedOffset(timeZone: string): number | undefined {
   const [, sign, hours, minutes = 0] = OFFSET.exec(timeZone) ?? [];
-  return sign ? Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)) * 60_000 : undefined;
+  return sign ? Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)) * MINUTE : undefined;
 }
 
 /** The name by which this phone knows a zone that a server or a config names. */

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { MINUTE } from '@/time';
 import {
   changeLauncher,
   placeWidget,
@@ -10,7 +11,7 @@ import {
 import { startingSize } from './browser/widget-sizes';
 import type { PlacedWidget, WidgetEvent, WidgetPicture } from './widget-types';
 
-const TICK_MS = 5 * 60_000;
+const TICK_MS = 5 * MINUTE;
 
 export function drawWidget({ widgetId }: PlacedWidget, picture: WidgetPicture): void {
   changeLauncher({ pictures: { ...readLauncher().pictures, [widgetId]: picture } });

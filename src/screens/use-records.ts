@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import type { Locale } from '@/i18n/locale';
 import type { Translate } from '@/i18n/translator';
 import { onRecordsChanged } from '@/storage/table';
-import { currentLocale } from '@/widget/surroundings';
+import { currentLocale } from '@/widget/environment';
 
 let changes = 0;
 onRecordsChanged(() => (changes += 1));

@@ -1,9 +1,9 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { HOUR, lastHours } from '@/time';
 import { resourceFrom } from './recipes';
 import { dashboardConfig, frontendData, panels } from './resources/dashboards';
-import { entityHistory, lastHours } from './resources/history';
+import { entityHistory } from './resources/history';
 import { areaRegistry, deviceRegistry, floorRegistry, labelRegistry } from './resources/registries';
-import { HOUR } from './resources/series/range';
 import { currentUser, serverConfig } from './resources/server';
 import { statistics } from './resources/statistics';
 import { statisticMetadata } from './resources/statistics-metadata';

@@ -1,8 +1,8 @@
+import { rolledTo, type RollingRange } from '@/time';
 import type { Recipe, Resource } from './resource';
 import { dashboardConfig, frontendData, panels } from './resources/dashboards';
 import { entityHistory } from './resources/history';
 import { areaRegistry, deviceRegistry, floorRegistry, labelRegistry } from './resources/registries';
-import { rolledTo, type RollingRange } from './resources/series/range';
 import { currentUser, serverConfig } from './resources/server';
 import { statistics, type StatisticsQuery } from './resources/statistics';
 import { statisticMetadata } from './resources/statistics-metadata';

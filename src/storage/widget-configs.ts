@@ -18,8 +18,6 @@ const widgetConfigSchema = v.object({
   /** The refreshes that have failed in a row, and when the last one did. */
   failures: v.optional(v.object({ count: v.int(), lastAt: v.number() })),
   appearance: v.optional(appearanceSchema, {}),
-  /** Every visibility condition counts as met. Only the render command sets it. */
-  ignoreConditions: v.optional(v.boolean()),
 });
 
 export type Appearance = v.InferOutput<typeof appearanceSchema>;

@@ -5,8 +5,8 @@ import type { Home } from '@/snapshot/home';
 import type { Account } from '@/storage/accounts';
 import { mayLeaveView, type WidgetConfig } from '@/storage/widget-configs';
 import { freshOrStored } from './choices';
-import { layOut } from './lay-out';
-import { surroundingsOf } from './surroundings';
+import { environmentOf } from './environment';
+import { layOut, type ShownWidget } from './lay-out';
 import { rehearseTaps } from './taps/rehearse';
 
 /** Something that acts on a cover tile only if `appearance.coverAllows` names it. */
@@ -23,18 +23,18 @@ const NOTHING_ALLOWED = { onCover: true, coverAllows: [] };
 
 /** Of every page that the tile can show, and of cards that a condition hides for now. */
 export function loadAllowances(account: Account, config: WidgetConfig): Promise<Allowance[]> {
-  return freshOrStored(account, (home) => allowancesIn({ ...config, ignoreConditions: true }, home));
+  return freshOrStored(account, (home) => allowancesIn({ ...config, showsHidden: true }, home));
 }
 
-function allowancesIn(config: WidgetConfig, home: Home): Allowance[] | undefined {
-  const s = { ...surroundingsOf(home), isRehearsal: true };
-  const dashboard = loadDashboard(s, config.dashboardPath);
+function allowancesIn(config: ShownWidget, home: Home): Allowance[] | undefined {
+  const env = { ...environmentOf(home), isRehearsal: true };
+  const dashboard = loadDashboard(env, config.dashboardPath);
   if (typeof dashboard === 'string') return dashboard === 'unfetched' ? undefined : [];
   const others = mayLeaveView(config) ? dashboard.views.map(({ key }) => key) : [];
   const verdicts = [undefined, ...others].flatMap((view) => {
-    const layout = layOut(config, COVER_SIZE, s, view);
+    const layout = layOut(config, COVER_SIZE, env, view);
     const pages = typeof layout === 'string' ? [] : layout.pages;
-    return pages.flatMap((items) => rehearseTaps(drawPage(items, s.theme), home, NOTHING_ALLOWED));
+    return pages.flatMap((items) => rehearseTaps(drawPage(items, env.theme), home, NOTHING_ALLOWED));
   });
   const found = new Map<string, Allowance>();
   for (const verdict of verdicts) {
@@ -43,7 +43,7 @@ function allowancesIn(config: WidgetConfig, home: Home): Allowance[] | undefined
       const entity = home.state(id);
       // Allowing an entity allows all its controls, so one that is more than a script speaks for it.
       const isScript = verdict.refusal.isScript && found.get(id)?.isScript !== false;
-      found.set(id, { id, name: entity && entityName(s, entity), isScript });
+      found.set(id, { id, name: entity && entityName(env, entity), isScript });
     }
   }
   return [...found.values()];

@@ -3,16 +3,16 @@ import { mentionedEntities } from '@/dashboard/mentioned-entities';
 import { generatedView, sectionsOf, type Section } from '@/dashboard/sections';
 import { generatedPanels } from '@/dashboard/strategies/generate';
 import { findView } from '@/dashboard/views';
+import type { Environment } from '@/entities/environment';
 import { entityName } from '@/entities/name';
-import type { Surroundings } from '@/entities/surroundings';
 import { ConnectionError } from '@/home-assistant/errors';
 import { withSession } from '@/home-assistant/shared-session';
 import { fetchSnapshot } from '@/snapshot/fetch-snapshot';
 import type { Home } from '@/snapshot/home';
 import { panels } from '@/snapshot/resources/dashboards';
 import type { Account } from '@/storage/accounts';
+import { environmentOf, storedHome } from './environment';
 import { viewName } from './frame/tabs';
-import { storedHome, surroundingsOf } from './surroundings';
 
 export interface DashboardChoice {
   /** Null is the user's default dashboard. */
@@ -50,14 +50,14 @@ export function loadDashboards(account: Account): Promise<DashboardChoice[]> {
 
 export function loadViews(account: Account, dashboardPath: string | null): Promise<ViewChoice[]> {
   return freshOrStored(account, (home) => {
-    const s = surroundingsOf(home);
-    const dashboard = loadDashboard(s, dashboardPath);
+    const env = environmentOf(home);
+    const dashboard = loadDashboard(env, dashboardPath);
     if (typeof dashboard === 'string') return dashboard === 'missing' ? [] : undefined;
     return dashboard.views
       .filter((view) => view.hasTab || view.isSubview)
       .map((view) => ({
         key: view.key,
-        title: viewName(view, s.locale),
+        title: viewName(view, env.locale),
         icon: view.icon,
         isSubview: view.isSubview,
       }));
@@ -71,21 +71,21 @@ export function loadSections(
   viewKey: string,
 ): Promise<SectionChoice[]> {
   return freshOrStored(account, (home) => {
-    const s = surroundingsOf(home);
-    const dashboard = loadDashboard(s, dashboardPath);
+    const env = environmentOf(home);
+    const dashboard = loadDashboard(env, dashboardPath);
     if (typeof dashboard === 'string') return dashboard === 'missing' ? [] : undefined;
     const view = findView(dashboard.views, viewKey);
-    const sections = view ? sectionsOf(generatedView(view.config, s), s) : [];
-    return sections.map((section, at) => ({ key: section.key, title: sectionName(section, at, s) }));
+    const sections = view ? sectionsOf(generatedView(view.config, env), env) : [];
+    return sections.map((section, at) => ({ key: section.key, title: sectionName(section, at, env) }));
   });
 }
 
 /** A section without a heading is recognised by the first thing in it. */
-function sectionName({ title, config }: Section, at: number, s: Surroundings): string {
+function sectionName({ title, config }: Section, at: number, env: Environment): string {
   if (title) return title;
-  const numbered = s.locale.t('widget.unnamedSection', { number: at + 1 });
-  const entity = s.home.state(mentionedEntities(config.cards)[0] ?? '');
-  return entity ? `${numbered} · ${entityName(s, entity)}` : numbered;
+  const numbered = env.locale.t('widget.unnamedSection', { number: at + 1 });
+  const entity = env.home.state(mentionedEntities(config.cards)[0] ?? '');
+  return entity ? `${numbered} · ${entityName(env, entity)}` : numbered;
 }
 
 export async function freshOrStored<T>(

@@ -1,5 +1,5 @@
 import type { View } from '@/dashboard/views';
-import type { Surroundings } from '@/entities/surroundings';
+import type { Environment } from '@/entities/environment';
 import { isExcess } from '@/limits';
 import { faded } from '@/scene/color';
 import type { Scene, SceneNode, Size } from '@/scene/nodes';
@@ -10,6 +10,7 @@ import type { Home } from '@/snapshot/home';
 import { accounts } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { canvasFor } from './canvas';
+import { currentLocale, environmentOf, plainTheme, storedHome } from './environment';
 import { drawCaption, drawFooter, freshnessSentence, type FooterState } from './frame/footer';
 import { drawMessage, type Message } from './frame/message';
 import { platesBehind } from './frame/plates';
@@ -19,7 +20,6 @@ import { drawTabs, viewName } from './frame/tabs';
 import { offlineReason, waitingMessage, wasRefused } from './frame/trouble';
 import { placeOf } from './place';
 import { shownPage } from './shown-page';
-import { currentLocale, plainTheme, storedHome, surroundingsOf } from './surroundings';
 import { applyTapRules } from './taps/overlay';
 
 const CORNER_RADIUS = 20;
@@ -51,7 +51,7 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
   if (!account) return composeMessage('notSetUp', size, options.mode);
   if (account.lastStatus === 'unauthorized') return composeMessage('signInNeeded', size, options.mode);
 
-  const plain = surroundingsOf(options.home ?? storedHome(account.id), options.mode);
+  const plain = environmentOf(options.home ?? storedHome(account.id), options.mode);
   const offline = account.lastStatus === 'unreachable' || wasRefused(config.lastError);
   const reason = offline ? offlineReason(config.lastError, plain.locale) : undefined;
   const waiting = waitingMessage(config.lastError, offline);
@@ -72,7 +72,7 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
   const { page, pages } = trouble ? { page: 1, pages: 1 } : shown;
   const standIn = trouble ?? (updatedAt === undefined ? waiting : 'emptyView');
   const { areas, view, theme } = layout;
-  const s = { ...plain, theme };
+  const env = { ...plain, theme };
   const state: FooterState = {
     updatedAt,
     offline,
@@ -82,22 +82,22 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
     needsBack: layout.isAway && !areas.tabs,
   };
   const nodes = [
-    ...(areas.tabs ? drawTabs(areas.tabs, layout.tabs, view, s) : []),
+    ...(areas.tabs ? drawTabs(areas.tabs, layout.tabs, view, env) : []),
     ...(shown.nodes && !trouble
       ? [group(areas.content, shown.nodes, { role: 'content' })]
-      : drawMessage(areas.content, standIn, s.locale, theme, reason)),
-    ...(areas.footer ? drawFooter(areas.footer, state, s) : []),
-    ...(areas.caption ? drawCaption(areas.caption, state, s) : []),
-    ...(areas.rail ? drawRail(areas.rail, state, s) : []),
-    ...(offline && !areas.footer ? offlineMark(canvas, s) : []),
+      : drawMessage(areas.content, standIn, env.locale, theme, reason)),
+    ...(areas.footer ? drawFooter(areas.footer, state, env) : []),
+    ...(areas.caption ? drawCaption(areas.caption, state, env) : []),
+    ...(areas.rail ? drawRail(areas.rail, state, env) : []),
+    ...(offline && !areas.footer ? offlineMark(canvas, env) : []),
   ];
   const label = [
-    viewName(view, s.locale),
+    viewName(view, env.locale),
     ...unspokenTexts(nodes, whole(canvas)),
-    ...((areas.footer ?? areas.caption) ? [] : [freshnessSentence(state, s)]),
+    ...((areas.footer ?? areas.caption) ? [] : [freshnessSentence(state, env)]),
   ];
-  const ruled = applyTapRules(nodes, { config, s, place, canvas, content: areas.content });
-  const scene = finish(ruled, canvas, s, config.appearance.backgroundOpacity);
+  const ruled = applyTapRules(nodes, { config, env, place, canvas, content: areas.content });
+  const scene = finish(ruled, canvas, env, config.appearance.backgroundOpacity);
   return {
     scene: { ...scene, label: label.join(', ').trim() || scene.label },
     page,
@@ -109,16 +109,16 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
 
 /** `reason` says why the server cannot be reached. */
 export function composeMessage(message: Message, size: Size, mode: Theme['mode'], reason?: string): Composed {
-  const s = { locale: currentLocale(), theme: plainTheme(mode) };
+  const env = { locale: currentLocale(), theme: plainTheme(mode) };
   const canvas = canvasFor(size);
-  const nodes = drawMessage(whole(canvas), message, s.locale, s.theme, reason);
-  return { scene: finish(nodes, canvas, s, 1), page: 1, pages: 1, view: undefined, views: [] };
+  const nodes = drawMessage(whole(canvas), message, env.locale, env.theme, reason);
+  return { scene: finish(nodes, canvas, env, 1), page: 1, pages: 1, view: undefined, views: [] };
 }
 
 function finish(
   nodes: SceneNode[],
   canvas: Size & { scale: number },
-  { locale, theme }: Pick<Surroundings, 'locale' | 'theme'>,
+  { locale, theme }: Pick<Environment, 'locale' | 'theme'>,
   opacity: number,
 ): Scene {
   const area = whole(canvas);

@@ -1,5 +1,5 @@
-import type { RawConfig } from '@/cards/card';
-import { type Deferral } from '@/cards/resolve-card';
+import type { RawConfig } from '@/cards/core/card';
+import type { Deferral } from '@/cards/registry/resolve-card';
 import type { Home } from '@/snapshot/home';
 import type { Needs } from '@/snapshot/open-home';
 import type { Recipe, Resource } from '@/snapshot/resource';

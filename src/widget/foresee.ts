@@ -1,5 +1,5 @@
-import { createCardContext } from '@/cards/resolve-card';
-import type { Surroundings } from '@/entities/surroundings';
+import { createCardContext } from '@/cards/registry/resolve-card';
+import type { Environment } from '@/entities/environment';
 import { isEntityId } from '@/home-assistant/entity';
 import type { Size } from '@/scene/nodes';
 import { snapshotKeys, type SnapshotSource } from '@/snapshot/keys';
@@ -8,11 +8,11 @@ import { resourceFrom } from '@/snapshot/recipes';
 import { cacheOf } from '@/storage/account-cache';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { canvasFor } from './canvas';
+import { environmentOf } from './environment';
 import { readPlan, type FlightPlan } from './flight-plan';
 import { keptLayout } from './kept-layout';
 import { findShownView } from './lay-out';
 import { rehearseStored } from './rehearse';
-import { surroundingsOf } from './surroundings';
 
 /** What a refresh should ask for in its first flight, as far as what is stored reveals it. */
 export function foresee(config: WidgetConfig, size: Size, view: string | undefined): Needs | undefined {
@@ -28,8 +28,8 @@ export function foresee(config: WidgetConfig, size: Size, view: string | undefin
 function plannedNeeds(config: WidgetConfig, size: Size, view: string | undefined): Needs | undefined {
   function planned(source: SnapshotSource): { needs: Needs; plan: FlightPlan | undefined } {
     const { home, needs } = openHome(source);
-    const s = surroundingsOf(home);
-    const found = findShownView(config, s, view);
+    const env = environmentOf(home);
+    const found = findShownView(config, env, view);
     const plan = typeof found === 'string' ? undefined : readPlan(config, found.view.key);
     if (!plan) return { needs, plan };
     for (const entityId of plan.entityIds) if (isEntityId(entityId)) needs.entityIds.add(entityId);
@@ -38,16 +38,16 @@ function plannedNeeds(config: WidgetConfig, size: Size, view: string | undefined
       const resource = resourceFrom(recipe);
       needs.resources.set(resource.key, { ...resource, keep });
     }
-    if (!isMet(plan, needs)) resolveCards(plan, s);
+    if (!isMet(plan, needs)) resolveCards(plan, env);
     return { needs, plan };
   }
 
-  function resolveCards({ cards }: FlightPlan, s: Surroundings): void {
+  function resolveCards({ cards }: FlightPlan, env: Environment): void {
     const canvas = canvasFor(size, config.appearance.scale);
-    const laidOut = keptLayout({ config, canvas, locale: s.locale }, s, view);
+    const laidOut = keptLayout({ config, canvas, locale: env.locale }, env, view);
     const setting = typeof laidOut === 'string' ? undefined : laidOut.layout.cardSetting;
     if (!setting) return;
-    const context = createCardContext({ ...setting, home: s.home, now: s.now }, (card, resolve) =>
+    const context = createCardContext({ ...setting, home: env.home, now: env.now }, (card, resolve) =>
       cards.includes(card) ? resolve() : null,
     );
     for (const card of cards) context.card(card);

@@ -1,10 +1,11 @@
-import { createCardContext } from '@/cards/resolve-card';
+import { createCardContext } from '@/cards/registry/resolve-card';
 import { measuring, type Measures, type Measuring } from '@/dashboard/measures';
-import type { Surroundings } from '@/entities/surroundings';
+import type { Environment } from '@/entities/environment';
 import { readDevice } from '@/platform/device';
 import type { Home } from '@/snapshot/home';
 import { watchHome, type WatchedHome } from '@/snapshot/watch-home';
 import { readSettings } from '@/storage/settings';
+import { MINUTE } from '@/time';
 import { layOut, type NoLayout, type ViewLayout } from './lay-out';
 import { readMeasures, type Showing } from './stored-measures';
 
@@ -30,10 +31,10 @@ const kept = { minute: 0, layouts: new Map<string, Kept>() };
  */
 export function keptLayout(
   showing: Showing,
-  s: Surroundings,
+  env: Environment,
   view: string | undefined,
 ): MeasuredLayout | NoLayout {
-  const minute = Math.floor(s.now / 60_000);
+  const minute = Math.floor(env.now / MINUTE);
   if (minute !== kept.minute) kept.layouts.clear();
   kept.minute = minute;
   const { lastUpdated: _time, ...choices } = showing.config;
@@ -41,8 +42,8 @@ export function keptLayout(
     choices,
     showing.canvas,
     view,
-    s.theme.mode,
-    s.locale,
+    env.theme.mode,
+    env.locale,
     readSettings(),
     readDevice(),
   ]);
@@ -50,13 +51,13 @@ export function keptLayout(
   const known = kept.layouts.get(key);
   if (known && isAsMeasured(known, showing)) {
     // A caller that goes through all pages passes one home, so a card that runs over many is resolved once.
-    if (known.drawnFrom === s.home) return known;
-    if (known.watched.movesTo(s.home)) return drawingFrom(s, known);
+    if (known.drawnFrom === env.home) return known;
+    if (known.watched.movesTo(env.home)) return drawingFrom(env, known);
   }
-  const watched = watchHome(s.home);
+  const watched = watchHome(env.home);
   let measures: Measures | undefined;
   let measured = measuring();
-  const layout = layOut(showing.config, showing.canvas, { ...s, home: watched.home }, view, (shown) => {
+  const layout = layOut(showing.config, showing.canvas, { ...env, home: watched.home }, view, (shown) => {
     measures = readMeasures(showing, shown.key);
     return (measured = measuring(measures)).defer;
   });
@@ -65,10 +66,10 @@ export function keptLayout(
   if (measured.hasGrown) return { layout, measured };
   const made = { layout, measured, watched, measures };
   kept.layouts.set(key, made);
-  return drawingFrom(s, made);
+  return drawingFrom(env, made);
 }
 
-function drawingFrom({ home, now }: Surroundings, laidOut: Kept): MeasuredLayout {
+function drawingFrom({ home, now }: Environment, laidOut: Kept): MeasuredLayout {
   laidOut.drawnFrom = home;
   const { cardSetting } = laidOut.layout;
   if (cardSetting) laidOut.measured.resolveAnew(createCardContext({ ...cardSetting, home, now }).card);

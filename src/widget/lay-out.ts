@@ -1,5 +1,5 @@
-import type { CardContext } from '@/cards/card';
-import { createCardContext, type Deferral } from '@/cards/resolve-card';
+import type { RawConfig } from '@/cards/core/card';
+import { createCardContext, type CardSetting, type Deferral } from '@/cards/registry/resolve-card';
 import { layoutView, viewColumnsOf } from '@/dashboard/layout-view';
 import { loadDashboard, type Dashboard } from '@/dashboard/load-dashboard';
 import { paginate } from '@/dashboard/paginate';
@@ -7,7 +7,8 @@ import type { PageItem } from '@/dashboard/pieces';
 import { generatedView } from '@/dashboard/sections';
 import { viewTheme } from '@/dashboard/view-theme';
 import { findView, type View } from '@/dashboard/views';
-import type { Surroundings } from '@/entities/surroundings';
+import { withoutConditions } from '@/dashboard/without-conditions';
+import type { Environment } from '@/entities/environment';
 import { LimitError } from '@/limits';
 import { readDevice } from '@/platform/device';
 import { ModesDifferError } from '@/scene/modes';
@@ -29,20 +30,23 @@ export interface ViewLayout {
   areas: FrameAreas;
   pages: PageItem[][];
   /** What its cards were resolved in. */
-  cardSetting?: Omit<CardContext, 'card'>;
+  cardSetting?: CardSetting;
   /** Why it has no pages, if it is past a limit or its own config is at fault. */
   trouble?: Message;
 }
+
+/** With `showsHidden`, which is never stored, it is a survey of all that the widget could come to show. */
+export type ShownWidget = WidgetConfig & { showsHidden?: boolean };
 
 export type NoLayout = 'unfetched' | 'missing' | 'empty';
 
 /** A turned-to view that is gone gives way to the configured one. */
 export function findShownView(
   config: WidgetConfig,
-  s: Surroundings,
+  env: Environment,
   turnedTo: string | undefined,
 ): { dashboard: Dashboard; configured: View | undefined; view: View } | NoLayout {
-  const dashboard = loadDashboard(s, config.dashboardPath);
+  const dashboard = loadDashboard(env, config.dashboardPath);
   if (typeof dashboard === 'string') return dashboard;
   const configured = findView(dashboard.views, config.viewPath);
   const view = (turnedTo === undefined ? undefined : findView(dashboard.views, turnedTo)) ?? configured;
@@ -52,13 +56,13 @@ export function findShownView(
 
 /** Finds the view and cuts it into pages. `deferralFor` lets its cards be placed without resolving them all. */
 export function layOut(
-  config: WidgetConfig,
+  config: ShownWidget,
   canvas: Size,
-  s: Surroundings,
+  env: Environment,
   turnedTo: string | undefined,
   deferralFor?: (view: View) => Deferral,
 ): ViewLayout | NoLayout {
-  const found = findShownView(config, s, turnedTo);
+  const found = findShownView(config, env, turnedTo);
   if (typeof found === 'string') return found;
   const { dashboard, configured, view } = found;
 
@@ -73,17 +77,18 @@ export function layOut(
   const frame = { dashboard, view, tabs, isAway };
 
   try {
-    const viewConfig = generatedView(view.config, s);
-    const wish = { mode: s.theme.mode, insists: appearance.theme !== 'system' };
-    const theme = appearance.serverTheme ? viewTheme(s.home, viewConfig.theme, wish) : s.theme;
+    const shown = config.showsHidden ? withoutConditions : (each: RawConfig): RawConfig => each;
+    const viewConfig = shown(generatedView(view.config, env));
+    const wish = { mode: env.theme.mode, insists: appearance.theme !== 'system' };
+    const theme = appearance.serverTheme ? viewTheme(env.home, viewConfig.theme, wish) : env.theme;
     const fullWidth = config.surface === 'cover';
     const { mapEnabled, tileTemplate } = readSettings();
     const cardSetting = {
-      ...s,
+      ...env,
       theme,
-      dashboard: dashboard.config,
+      dashboard: shown(dashboard.config),
       themeWith: appearance.serverTheme
-        ? (names: string[]) => viewTheme(s.home, [viewConfig.theme, ...names], wish)
+        ? (names: string[]) => viewTheme(env.home, [viewConfig.theme, ...names], wish)
         : undefined,
       viewport: canvas,
       page: roomy.content,
@@ -91,7 +96,6 @@ export function layOut(
       density: readDevice().density,
       tileTemplate: mapEnabled ? tileTemplate : undefined,
       iconOnly: appearance.iconOnly,
-      ignoreConditions: config.ignoreConditions ?? false,
     };
     const defer = deferralFor?.(view);
     const hiddenSections = view === configured ? appearance.hiddenSections : [];
@@ -105,7 +109,7 @@ export function layOut(
   } catch (error) {
     if (error instanceof ModesDifferError) throw error;
     // The frame stays, so that the other views can still be reached.
-    return { ...frame, theme: s.theme, areas: areasFor(1), pages: [], trouble: troubleOf(error) };
+    return { ...frame, theme: env.theme, areas: areasFor(1), pages: [], trouble: troubleOf(error) };
   }
 }
 

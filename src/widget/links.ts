@@ -6,7 +6,7 @@ import type { Tap } from '@/scene/tap';
 import { cacheOf, soundItems } from '@/storage/account-cache';
 import { accounts } from '@/storage/accounts';
 import { mayLeaveView, widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
-import { storedHome, surroundingsOf } from './surroundings';
+import { environmentOf, storedHome } from './environment';
 import { stamped } from './taps/claim';
 import { randomId } from './taps/random-id';
 import { taskClick, type Click } from './tree/tap-views';
@@ -80,7 +80,7 @@ function viewAtPath(config: WidgetConfig, views: View[], path: string): View | u
   const parts = path.split(/[?#]/)[0]?.split('/') ?? [];
   if (!path.startsWith('/')) return parts[0] ? findView(views, parts[0]) : undefined;
   if (isPanelPath(`/${parts[1]}`)) return findView(views, `/${parts[1]}`);
-  const dashboard = loadDashboard(surroundingsOf(storedHome(config.accountId)), config.dashboardPath);
+  const dashboard = loadDashboard(environmentOf(storedHome(config.accountId)), config.dashboardPath);
   return typeof dashboard !== 'string' && parts[1] === dashboard.path
     ? findView(views, parts[2] ?? '')
     : undefined;
@@ -119,7 +119,7 @@ export function serverPageUrl(
   const config = widgetConfigs.get(widgetId);
   const account = config && accounts.get(config.accountId);
   if (!account) return undefined;
-  const dashboard = loadDashboard(surroundingsOf(storedHome(account.id)), config.dashboardPath);
+  const dashboard = loadDashboard(environmentOf(storedHome(account.id)), config.dashboardPath);
   const parts =
     typeof dashboard === 'string'
       ? [config.dashboardPath]

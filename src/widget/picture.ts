@@ -5,9 +5,9 @@ import type { Size } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { composeMessage, composeWidget, type ComposeOptions } from './compose';
+import { modeOf, storedHome } from './environment';
 import type { Message } from './frame/message';
 import { clicksFor } from './links';
-import { modeOf, storedHome } from './surroundings';
 import { taskClick } from './tree/tap-views';
 import { toWidgetPicture } from './tree/to-widget-tree';
 

@@ -1,4 +1,4 @@
-import type { Deferral } from '@/cards/resolve-card';
+import type { Deferral } from '@/cards/registry/resolve-card';
 import { drawPage } from '@/dashboard/draw-page';
 import { measuring, type Measures } from '@/dashboard/measures';
 import { mentionedEntities } from '@/dashboard/mentioned-entities';
@@ -8,10 +8,10 @@ import { openHome, type Needs } from '@/snapshot/open-home';
 import { cacheOf } from '@/storage/account-cache';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { canvasFor } from './canvas';
+import { environmentOf } from './environment';
 import { startPlan, type FlightPlan } from './flight-plan';
 import { layOut } from './lay-out';
 import type { Showing } from './stored-measures';
-import { surroundingsOf } from './surroundings';
 import { rehearseTaps } from './taps/rehearse';
 import { placementOf } from './taps/verdict';
 
@@ -32,15 +32,15 @@ function drawAll(
   defer?: Deferral,
   onLaidOut?: () => void,
 ): Pick<Rehearsal, 'view' | 'showing'> | undefined {
-  const s = { ...surroundingsOf(home), isRehearsal: true };
+  const env = { ...environmentOf(home), isRehearsal: true };
   const canvas = canvasFor(size, config.appearance.scale);
-  const layout = layOut(config, canvas, s, view, defer && (() => defer));
+  const layout = layOut(config, canvas, env, view, defer && (() => defer));
   if (typeof layout === 'string') return undefined;
   onLaidOut?.();
   // Hidden cards too, since a tap can reveal one before any refresh.
   if (!layout.trouble) mentionedEntities(layout.view.config).forEach((entityId) => home.state(entityId));
-  layout.pages.forEach((items) => rehearseTaps(drawPage(items, s.theme), home, placementOf(config)));
-  return { view: layout.view.key, showing: { config, canvas, locale: s.locale } };
+  layout.pages.forEach((items) => rehearseTaps(drawPage(items, env.theme), home, placementOf(config)));
+  return { view: layout.view.key, showing: { config, canvas, locale: env.locale } };
 }
 
 /** Reads all that the view needs from the home, and notes what the next draws and the next refresh go by. */

@@ -1,5 +1,5 @@
 import { drawPage } from '@/dashboard/draw-page';
-import type { Surroundings } from '@/entities/surroundings';
+import type { Environment } from '@/entities/environment';
 import type { SceneNode, Size } from '@/scene/nodes';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { keptLayout } from './kept-layout';
@@ -21,12 +21,12 @@ export interface ShownPage {
 export function shownPage(
   config: WidgetConfig,
   canvas: Size,
-  s: Surroundings,
+  env: Environment,
   wanted: { view: string | undefined; page: number; updatedAt?: number },
   mayRetry: boolean = true,
 ): ShownPage | NoLayout {
-  const showing = { config, canvas, locale: s.locale };
-  const laidOut = keptLayout(showing, s, wanted.view);
+  const showing = { config, canvas, locale: env.locale };
+  const laidOut = keptLayout(showing, env, wanted.view);
   if (typeof laidOut === 'string') return laidOut;
 
   const { layout, measured } = laidOut;
@@ -37,7 +37,7 @@ export function shownPage(
   const nodes = items && drawPage(items, layout.theme);
   if (measured.isOutdated && mayRetry) {
     storeMeasures(showing, layout.view.key, {});
-    return shownPage(config, canvas, s, wanted, false);
+    return shownPage(config, canvas, env, wanted, false);
   }
   if (measured.hasGrown) storeMeasures(showing, layout.view.key, measured.measures);
   return { layout, updatedAt, page, pages, nodes };

@@ -3,11 +3,11 @@ import type { PlacedWidget } from '@/platform/widget-types';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { canvasFor } from './canvas';
 import { hasDrawn } from './draw';
+import { environmentOf, modeOf, storedHome } from './environment';
 import { keptLayout } from './kept-layout';
 import { asLastReported } from './life/placements';
 import { pictureOf } from './picture';
 import { placeOf } from './place';
-import { modeOf, storedHome, surroundingsOf } from './surroundings';
 
 // Work for the time in which a server is awaited. A fault is passed over here: the draw that ends the
 // refresh meets it, and tells of it.
@@ -15,9 +15,9 @@ import { modeOf, storedHome, surroundingsOf } from './surroundings';
 /** For a short wait. The refresh's picture uses this layout, unless the view has changed. */
 export function layOutAhead(config: WidgetConfig, placed: PlacedWidget): void {
   attempt(() => {
-    const s = surroundingsOf(storedHome(config.accountId), modeOf(config));
+    const env = environmentOf(storedHome(config.accountId), modeOf(config));
     const canvas = canvasFor(asLastReported(placed), config.appearance.scale);
-    keptLayout({ config, canvas, locale: s.locale }, s, placeOf(config.widgetId).view);
+    keptLayout({ config, canvas, locale: env.locale }, env, placeOf(config.widgetId).view);
   });
 }
 

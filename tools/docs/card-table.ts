@@ -1,8 +1,6 @@
 import { format, resolveConfig } from 'prettier';
-import { badgeTypes } from '@/cards/badges/registry';
-import { rowTypes } from '@/cards/entities/row-registry';
 import { featureTypes } from '@/cards/features/draw-feature';
-import { cardTypes } from '@/cards/registry';
+import { badgeTypes, cardTypes, rowTypes } from '@/cards/registry';
 import { CARDS_LEFT_TO_SERVER } from '@/cards/registry/left-to-server';
 
 export const CARDS_PAGE = 'docs/cards.md';

@@ -32,7 +32,7 @@ export * from '@/widget/picture';
 export * from '@/widget/place';
 export * from '@/widget/refresh';
 export * from '@/widget/save-widget';
-export * from '@/widget/surroundings';
+export * from '@/widget/environment';
 export * from '@/widget/tree/to-widget-tree';
 
 let home: DemoHome | undefined;

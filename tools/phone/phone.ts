@@ -80,10 +80,11 @@ export class Phone extends Launcher<App> {
   }
 
   /** What the widget shows, or would show at another view or page, from storage alone. It changes nothing. */
-  report(widgetId: number, place: { view?: string; page?: number } = {}): Report {
+  report(widgetId: number, place: { view?: string; page?: number; showsHidden?: boolean } = {}): Report {
     const { composeWidget, storedHome, widgetConfigs } = this.app;
-    const config = widgetConfigs.get(widgetId);
-    if (!config) throw new Error(`Widget ${widgetId} is not configured.`);
+    const stored = widgetConfigs.get(widgetId);
+    if (!stored) throw new Error(`Widget ${widgetId} is not configured.`);
+    const config = { ...stored, showsHidden: place.showsHidden };
     const { width, height } = this.widget(widgetId);
     const mode = this.settings.dark ? 'dark' : 'light';
     const options = { mode, view: place.view, home: storedHome(config.accountId) } as const;

@@ -60,7 +60,6 @@ async function showWidget(phone: Phone, accountId: string, options: RenderOption
     accountId,
     dashboardPath: options.config === undefined ? (options.dashboard ?? null) : FILE_DASHBOARD,
     viewPath: view === 'all' ? '' : view,
-    ignoreConditions: view === 'all',
   };
   updateSettings(tiles ? { mapEnabled: true, tileTemplate: tiles } : { mapEnabled: false });
   phone.restoreWidget({ widgetId: WIDGET_ID, surface, ...options.size });
@@ -101,12 +100,13 @@ async function pressInTurn(phone: Phone, points: { x: number; y: number }[]): Pr
 /** Empty if the dashboard could not be loaded. */
 async function reportAllViews(phone: Phone, page: number): Promise<Report[]> {
   const { refreshWidget, widgetConfigs } = phone.app;
-  const config = widgetConfigs.get(WIDGET_ID);
-  const { view: fetched, views } = phone.report(WIDGET_ID);
+  const stored = widgetConfigs.get(WIDGET_ID);
+  const config = stored && { ...stored, showsHidden: true };
+  const { views } = phone.report(WIDGET_ID);
   const reports: Report[] = [];
   for (const { key } of views) {
-    if (config && key !== fetched) await refreshWidget(config, phone.widget(WIDGET_ID), key);
-    reports.push(phone.report(WIDGET_ID, { view: key, page }));
+    if (config) await refreshWidget(config, phone.widget(WIDGET_ID), key);
+    reports.push(phone.report(WIDGET_ID, { view: key, page, showsHidden: true }));
   }
   return reports;
 }

@@ -1,9 +1,10 @@
+import type { Badge } from '@/cards/core/badge';
+import type { Card } from '@/cards/core/card';
+import { stacked } from '@/cards/kit/layout/arrangements';
+import { CARD_GAP, container } from '@/cards/kit/layout/container';
 import { group, rect } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
-import type { Card } from '../card';
-import { stacked } from '../stack/arrangements';
-import { CARD_GAP, container } from '../stack/container';
-import { BADGE_HEIGHT, badgeWidth, drawBadge, type Badge } from './badge';
+import { BADGE_HEIGHT, badgeWidth, drawBadge } from './badge';
 
 /** How much of a row's spare room lies before its badges. */
 const ALIGNMENT = { start: 0, center: 0.5, end: 1 };

@@ -1,12 +1,11 @@
-import type { Control } from '@/entities/actions';
+import type { Badge } from '@/cards/core/badge';
+import { controlArea } from '@/cards/kit/actions/control';
 import { icon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
-import type { Color, Rect, SceneNode } from '@/scene/nodes';
+import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, inset, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
-import type { CardContext, RawConfig } from '../card';
-import { controlArea } from '../parts/control';
 
 export const BADGE_HEIGHT = 36;
 const ICON_SIZE = 18;
@@ -18,24 +17,6 @@ const PADDING = 13;
 const TAP_MARGIN = 4;
 const LABEL = { size: 10, weight: 500 } as const;
 const CONTENT = { size: 12, weight: 500 } as const;
-
-/** What a badge shows. Every kind has the same shape. */
-export interface Badge {
-  icon?: string;
-  /** Of the icon. */
-  color?: Color;
-  /** Stands in place of the icon once it gives nodes. */
-  picture?: (area: Rect, radius: number) => SceneNode[] | undefined;
-  /** The small line above the content. */
-  label?: string;
-  content?: string;
-  /** Laid over the badge's ground. */
-  tint?: Color;
-  control?: Control;
-}
-
-/** A config can stand for any number of badges. Throwing makes an error badge. */
-export type BadgeKind = (config: RawConfig, context: CardContext) => Badge[];
 
 function textStart({ icon: name }: Badge): number {
   return name ? PADDING - 4 + ICON_SIZE + GAP : PADDING;

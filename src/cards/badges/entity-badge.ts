@@ -1,3 +1,7 @@
+import type { Badge, BadgeKind } from '@/cards/core/badge';
+import type { CardContext } from '@/cards/core/card';
+import { flagField, rawField, textField } from '@/cards/core/fields';
+import { entityPicture } from '@/cards/kit/pictures/picture';
 import { actionControl } from '@/entities/actions';
 import { isActive } from '@/entities/active';
 import { lightColor, namedColor, stateColor } from '@/entities/color';
@@ -10,10 +14,6 @@ import { domainOf, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import type { Color } from '@/scene/nodes';
-import type { CardContext } from '../card';
-import { flagField, rawField, textField } from '../fields';
-import { entityPicture } from '../parts/picture';
-import type { Badge, BadgeKind } from './badge';
 
 const schema = v.object({
   entity: textField,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { testContext } from '../testing';
+import { testContext } from '@/cards/testing';
 import { shortcutBadge } from './shortcut-badge';
 
 test.each([

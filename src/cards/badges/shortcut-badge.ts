@@ -1,9 +1,9 @@
+import type { BadgeKind } from '@/cards/core/badge';
+import { rawField, recordField, textField } from '@/cards/core/fields';
+import { destinationOf } from '@/cards/kit/actions/destination';
 import { actionControl } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
 import * as v from '@/libraries/valibot';
-import { rawField, recordField, textField } from '../fields';
-import { destinationOf } from '../shortcut/destination';
-import type { BadgeKind } from './badge';
 
 const schema = v.object({ text: textField, icon: textField, color: rawField, tap_action: recordField });
 

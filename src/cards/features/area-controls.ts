@@ -1,3 +1,7 @@
+import type { CardContext, RawConfig } from '@/cards/core/card';
+import { listField } from '@/cards/core/fields';
+import type { Button, ButtonsModel } from '@/cards/kit/controls/model';
+import { subjectOf } from '@/cards/kit/controls/subject';
 import { isActive } from '@/entities/active';
 import { stateColor } from '@/entities/color';
 import { deviceClassOf, hasNoValue } from '@/entities/domains';
@@ -8,10 +12,6 @@ import { switchAction } from '@/entities/toggle';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { areaRegistry } from '@/snapshot/resources/registries';
-import type { CardContext, RawConfig } from '../card';
-import type { Button, ButtonsModel } from '../controls/model';
-import { subjectOf } from '../controls/subject';
-import { listField } from '../fields';
 import type { AreaHost } from './draw-feature';
 
 const COVER_CLASSES = [

@@ -1,10 +1,10 @@
+import { numberField } from '@/cards/core/fields';
+import { shareOf } from '@/cards/kit/controls/slider-stops';
 import { isNumeric } from '@/entities/quantity';
 import { domainOf } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import { box, group, rect, whole } from '@/scene/shapes';
-import { shareOf } from '../controls/slider-stops';
-import { numberField } from '../fields';
 import type { FeatureKind } from './draw-feature';
 
 const schema = v.object({ min: numberField, max: numberField });

@@ -1,22 +1,22 @@
+import type { RawConfig } from '@/cards/core/card';
+import { flagField, listField, numberField, recordField, textField } from '@/cards/core/fields';
+import { amountControl, amountSteppers } from '@/cards/kit/controls/amounts';
+import { choiceSelect, type Choice } from '@/cards/kit/controls/choices';
+import { commandButtons } from '@/cards/kit/controls/commands';
+import { alarmModes } from '@/cards/kit/controls/domains/alarm';
+import * as climate from '@/cards/kit/controls/domains/climate';
+import * as cover from '@/cards/kit/controls/domains/cover';
+import * as fan from '@/cards/kit/controls/domains/fan';
+import * as helpers from '@/cards/kit/controls/domains/helpers';
+import * as light from '@/cards/kit/controls/domains/light';
+import { lockCommands } from '@/cards/kit/controls/domains/lock';
+import * as media from '@/cards/kit/controls/domains/media-player';
+import * as robots from '@/cards/kit/controls/domains/robots';
+import { toggleOrButtons, toggleSegments } from '@/cards/kit/controls/domains/toggle';
+import { updateButtons } from '@/cards/kit/controls/domains/update';
+import type { ControlModel } from '@/cards/kit/controls/model';
+import { serverButton, type Subject } from '@/cards/kit/controls/subject';
 import * as v from '@/libraries/valibot';
-import { amountControl, amountSteppers } from '../controls/amounts';
-import { choiceSelect, type Choice } from '../controls/choices';
-import { commandButtons } from '../controls/commands';
-import { alarmModes } from '../controls/domains/alarm';
-import * as climate from '../controls/domains/climate';
-import * as cover from '../controls/domains/cover';
-import * as fan from '../controls/domains/fan';
-import * as helpers from '../controls/domains/helpers';
-import * as light from '../controls/domains/light';
-import { lockCommands } from '../controls/domains/lock';
-import * as media from '../controls/domains/media-player';
-import * as robots from '../controls/domains/robots';
-import { toggleOrButtons, toggleSegments } from '../controls/domains/toggle';
-import { updateButtons } from '../controls/domains/update';
-import type { ControlModel } from '../controls/model';
-import { serverButton, type Subject } from '../controls/subject';
-import type { RawConfig } from '../card';
-import { flagField, listField, numberField, recordField, textField } from '../fields';
 
 export interface ControlFeature {
   domains: string[];
@@ -89,7 +89,7 @@ export const controlFeatures: Record<string, ControlFeature> = {
   'date-set': feature('date datetime input_datetime', (subject) =>
     subject.entity.attributes.has_date === false
       ? undefined
-      : { kind: 'buttons', buttons: [serverButton(subject, subject.s.locale.t('control.setDate'))] },
+      : { kind: 'buttons', buttons: [serverButton(subject, subject.env.locale.t('control.setDate'))] },
   ),
   'fan-direction': choosing('fan', fan.FAN_DIRECTION),
   'fan-oscillate': feature('fan', fan.fanOscillation),

@@ -1,16 +1,16 @@
+import type { CardContext, RawConfig } from '@/cards/core/card';
+import { isRecord } from '@/cards/core/fields';
+import { drawControl } from '@/cards/kit/controls/draw-control';
+import type { Button } from '@/cards/kit/controls/model';
+import { lookOf, subjectOf } from '@/cards/kit/controls/subject';
 import { lookUp } from '@/entities/lookup';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
-import type { CardContext, RawConfig } from '../card';
-import { drawControl } from '../controls/draw-control';
-import type { Button } from '../controls/model';
-import { lookOf, subjectOf } from '../controls/subject';
-import { isRecord } from '../fields';
-import { trendGraphFeature } from '../trend-graph/trend-graph';
 import { areaControls } from './area-controls';
 import { barGaugeFeature } from './bar-gauge';
 import { controlFeatures } from './control-features';
 import { precipitationForecastFeature, temperatureForecastFeature } from './forecasts';
+import { trendGraphFeature } from './trend-graph';
 import { unknownFeature } from './unknown-feature';
 
 /** What a feature takes from the card that it sits in. */

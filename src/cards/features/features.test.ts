@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { entityOptions } from '@/cards/kit/controls/entity-options';
+import { sliderStops } from '@/cards/kit/controls/slider-stops';
+import { cardKind } from '@/cards/registry';
+import { drawCard, nodesOf, testContext, testEntity } from '@/cards/testing';
 import { rect } from '@/scene/shapes';
 import { textsOf } from '@/scene/transform';
 import { areaRegistry } from '@/snapshot/resources/registries';
 import { serverConfig } from '@/snapshot/resources/server';
-import { entityOptions } from '../controls/entity-options';
-import { sliderStops } from '../controls/slider-stops';
-import { controlCards } from '../registry/control';
-import { drawCard, nodesOf, testContext, testEntity } from '../testing';
 import { controlFeatures } from './control-features';
 import { drawFeature } from './draw-feature';
 
@@ -191,7 +191,7 @@ test.each([
       (state, width, height) => {
         const config = { entity: `${domain}.thing`, features: [{ type: 'climate-hvac-modes' }] };
         const nodes = drawCard(
-          controlCards[type]()(config, testContext({ entities: [capable(domain, state)] })),
+          cardKind(type)(config, testContext({ entities: [capable(domain, state)] })),
           width,
           height,
         );

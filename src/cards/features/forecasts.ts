@@ -1,3 +1,6 @@
+import type { RawConfig } from '@/cards/core/card';
+import { flagField, numberField, rawField, textField } from '@/cards/core/fields';
+import { BY_DAY, readOutlook } from '@/cards/kit/weather/outlook';
 import { namedColor } from '@/entities/color';
 import { domainOf } from '@/home-assistant/entity';
 import { formatDate } from '@/i18n/format';
@@ -10,9 +13,6 @@ import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, columns, group, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { ForecastSlot, ForecastType } from '@/snapshot/resources/forecast';
-import type { RawConfig } from '../card';
-import { flagField, numberField, rawField, textField } from '../fields';
-import { BY_DAY, readOutlook } from '../weather/outlook';
 import type { FeatureHost, FeatureKind } from './draw-feature';
 
 const schema = v.object({

@@ -1,10 +1,10 @@
+import type { CardContext } from '@/cards/core/card';
+import { buttonFace } from '@/cards/kit/controls/draw/buttons';
+import { buttonTap, ICON_SIZE } from '@/cards/kit/controls/draw/style';
+import type { Button } from '@/cards/kit/controls/model';
+import type { Subject } from '@/cards/kit/controls/subject';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box } from '@/scene/shapes';
-import type { CardContext } from '../card';
-import { buttonFace } from '../controls/draw/buttons';
-import { buttonTap, ICON_SIZE } from '../controls/draw/style';
-import type { Button } from '../controls/model';
-import type { Subject } from '../controls/subject';
 
 /** A quiet outline that opens the server, where the feature does work. */
 export function unknownFeature(

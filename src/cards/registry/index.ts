@@ -1,40 +1,28 @@
+import { builtInBadgeTypes } from '@/cards/badges/resolve-badges';
+import type { CardContext, CardKind } from '@/cards/core/card';
+import { builtInRowTypes } from '@/cards/rows/kinds';
 import { lookUp } from '@/entities/lookup';
-import type { CardFamily, CardKind } from '../card';
-import { basicCards } from './basic';
-import { bubbleCards } from './bubble';
-import { chartCards } from './chart';
-import { controlCards } from './control';
+import { builtInCards } from './built-in';
 import { customCards } from './custom';
-import { energyCards } from './energy';
-import { layoutCards } from './layout';
-import { listCards } from './list';
-import { mushroomCards } from './mushroom';
-import { summaryCards } from './summary';
-import { visualCards } from './visual';
-
-/** The commonest first, since a search evaluates each family that it passes. */
-const FAMILIES: (() => CardFamily)[] = [
-  () => basicCards,
-  () => controlCards,
-  () => listCards,
-  () => chartCards,
-  () => visualCards,
-  () => layoutCards,
-  () => summaryCards,
-  () => energyCards,
-  () => mushroomCards,
-  () => bubbleCards,
-  () => customCards,
-];
+import { customBadges, customRows } from './custom-parts';
 
 export function cardKind(type: string): CardKind | undefined {
-  for (const family of FAMILIES) {
-    const kind = lookUp(family(), type);
-    if (kind) return kind();
-  }
-  return undefined;
+  return lookUp(type.startsWith('custom:') ? customCards : builtInCards, type)?.();
 }
 
 export function cardTypes(): string[] {
-  return FAMILIES.flatMap((family) => Object.keys(family()));
+  return Object.keys({ ...builtInCards, ...customCards });
 }
+
+export function rowTypes(): string[] {
+  return [...builtInRowTypes(), ...Object.keys(customRows)];
+}
+
+export function badgeTypes(): string[] {
+  return [...builtInBadgeTypes(), ...Object.keys(customBadges)];
+}
+
+export const customKinds: Pick<CardContext, 'customRow' | 'customBadge'> = {
+  customRow: (type) => lookUp(customRows, type)?.(),
+  customBadge: (type) => lookUp(customBadges, type)?.(),
+};

@@ -1,5 +1,5 @@
-import type { RawConfig } from '@/cards/card';
-import type { Surroundings } from '@/entities/surroundings';
+import type { RawConfig } from '@/cards/core/card';
+import type { Environment } from '@/entities/environment';
 import { clamp, compact } from '@/libraries/es-toolkit';
 import type { Area, Floor } from '@/snapshot/resources/registries';
 
@@ -54,7 +54,7 @@ export function columnsView(sections: RawConfig[]): RawConfig {
 }
 
 export function emptyView(
-  { locale }: Surroundings,
+  { locale }: Environment,
   of: 'home' | 'area' | 'otherDevices',
   icon: string,
 ): RawConfig {
@@ -66,7 +66,7 @@ export function emptyView(
 }
 
 export function remark(
-  { locale }: Surroundings,
+  { locale }: Environment,
   about: 'noPrediction' | 'noHabits' | 'noDevice' | 'noEntities',
 ): RawConfig {
   return { type: 'markdown', content: locale.t(`generated.remark.${about}`) };

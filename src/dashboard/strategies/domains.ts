@@ -1,6 +1,6 @@
+import type { Environment } from '@/entities/environment';
 import type { Item } from '@/entities/inventory';
 import { lookUp } from '@/entities/lookup';
-import type { Surroundings } from '@/entities/surroundings';
 import { capitalised } from '@/entities/words';
 import { domainTitles } from '@/snapshot/resources/domain-titles';
 
@@ -21,6 +21,6 @@ export function isBackstage({ domain, display }: Item): boolean {
   return isOfServer || BACKSTAGE_DOMAINS.has(domain) || ASSIST_DOMAINS.has(domain);
 }
 
-export function domainTitle({ home, locale }: Surroundings, domain: string): string {
+export function domainTitle({ home, locale }: Environment, domain: string): string {
   return lookUp(home.read(domainTitles(locale)) ?? {}, domain) ?? capitalised(domain.replace(/_/g, ' '));
 }

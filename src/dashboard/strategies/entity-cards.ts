@@ -1,8 +1,8 @@
-import type { RawConfig } from '@/cards/card';
-import { subjectOf } from '@/cards/controls/subject';
+import type { RawConfig } from '@/cards/core/card';
 import { controlFeatures } from '@/cards/features/control-features';
+import { subjectOf } from '@/cards/kit/controls/subject';
+import type { Environment } from '@/entities/environment';
 import type { Item } from '@/entities/inventory';
-import type { Surroundings } from '@/entities/surroundings';
 import type { Area } from '@/snapshot/resources/registries';
 import { anyOf } from './configs';
 
@@ -27,10 +27,12 @@ export function plainCard({ id: entity, domain }: Item): RawConfig {
   };
 }
 
-export function cardWithControl(s: Surroundings, item: Item): RawConfig {
+export function cardWithControl(env: Environment, item: Item): RawConfig {
   const type = MAIN_FEATURES.find((name) => {
     const feature = controlFeatures[name];
-    return feature?.domains.includes(item.domain) && feature.control(subjectOf(s, item.entity, item.id), {});
+    return (
+      feature?.domains.includes(item.domain) && feature.control(subjectOf(env, item.entity, item.id), {})
+    );
   });
   return { ...plainCard(item), ...(type && { features: [{ type }] }) };
 }
@@ -42,7 +44,7 @@ export function favoriteCard(item: Item): RawConfig {
 
 /** Two heading badges that switch an area's lights, of which the one that fits their state is visible. */
 export function lightSwitches(
-  { locale: { t } }: Surroundings,
+  { locale: { t } }: Environment,
   area: Area,
   lights: Item[],
   when: RawConfig[] = [],

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createCardContext } from '@/cards/resolve-card';
-import { nodesOf, drawCard, testContext, testEntity } from '@/cards/testing';
+import { createCardContext } from '@/cards/registry/resolve-card';
+import { drawCard, nodesOf, testContext, testEntity } from '@/cards/testing';
 import { areaRegistry, deviceRegistry } from '@/snapshot/resources/registries';
 import { generateDashboard, generateSection, generateView } from './generate';
 

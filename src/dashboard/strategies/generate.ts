@@ -1,6 +1,6 @@
-import type { RawConfig } from '@/cards/card';
-import { isRecord } from '@/cards/fields';
-import type { Surroundings } from '@/entities/surroundings';
+import type { RawConfig } from '@/cards/core/card';
+import { isRecord } from '@/cards/core/fields';
+import type { Environment } from '@/entities/environment';
 import type { Home } from '@/snapshot/home';
 import { areaView } from './areas/area-view';
 import { areasDashboard } from './areas/dashboard';
@@ -33,7 +33,7 @@ const dashboardStrategies = new Map<string, () => Strategy>([
   ['original-states', () => oneView('home')],
   ...TOPIC_PANELS.map((panel): [string, () => Strategy] => [
     panel,
-    () => (_, s) => ({ views: [panelView(s, panel)] }),
+    () => (_, env) => ({ views: [panelView(env, panel)] }),
   ]),
 ]);
 
@@ -80,18 +80,18 @@ function flattened({ options, ...strategy }: RawConfig): RawConfig {
   return isRecord(options) ? { ...options, ...strategy } : strategy;
 }
 
-export function generateDashboard(options: RawConfig, s: Surroundings): RawConfig {
+export function generateDashboard(options: RawConfig, env: Environment): RawConfig {
   return (
-    dashboardStrategies.get(String(options.type))?.()(flattened(options), s) ?? {
+    dashboardStrategies.get(String(options.type))?.()(flattened(options), env) ?? {
       views: [leftToServer(options)],
     }
   );
 }
 
-export function generateView(options: RawConfig, s: Surroundings): RawConfig {
-  return viewStrategies.get(String(options.type))?.()(flattened(options), s) ?? leftToServer(options);
+export function generateView(options: RawConfig, env: Environment): RawConfig {
+  return viewStrategies.get(String(options.type))?.()(flattened(options), env) ?? leftToServer(options);
 }
 
-export function generateSection(options: RawConfig, s: Surroundings): RawConfig {
-  return sectionStrategies.get(String(options.type))?.()(flattened(options), s) ?? leftToServer(options);
+export function generateSection(options: RawConfig, env: Environment): RawConfig {
+  return sectionStrategies.get(String(options.type))?.()(flattened(options), env) ?? leftToServer(options);
 }

@@ -1,10 +1,9 @@
-import type { Card, CardArea, CardContext, RawConfig } from '@/cards/card';
-import { listOf } from '@/cards/conditional/list-of';
-import { isRecord } from '@/cards/fields';
-import { columnLayout } from '@/cards/layout-card/columns';
-import { laidOut } from '@/cards/layout-card/layout-card';
-import { stacked } from '@/cards/stack/arrangements';
-import { CARD_GAP, resolveAll, shifted } from '@/cards/stack/container';
+import type { Card, CardArea, CardContext, RawConfig } from '@/cards/core/card';
+import { isRecord, listOf } from '@/cards/core/fields';
+import { laidOut } from '@/cards/custom/layout-card/layout-card';
+import { stacked } from '@/cards/kit/layout/arrangements';
+import { columnLayout } from '@/cards/kit/layout/columns';
+import { CARD_GAP, resolveAll, shifted } from '@/cards/kit/layout/container';
 import type { LayoutOptions } from './options';
 
 const NARROWEST_WITH_SIDEBAR = 744;

@@ -1,8 +1,8 @@
 import { badgeRows } from '@/cards/badges/badge-rows';
-import { resolveBadges } from '@/cards/badges/registry';
-import type { Card, CardContext, RawConfig } from '@/cards/card';
-import { isRecord } from '@/cards/fields';
-import { column, row } from '@/cards/stack/arrangements';
+import { resolveBadges } from '@/cards/badges/resolve-badges';
+import type { Card, CardContext, RawConfig } from '@/cards/core/card';
+import { isRecord } from '@/cards/core/fields';
+import { column, row } from '@/cards/kit/layout/arrangements';
 
 const NARROWEST_SIDE_BY_SIDE = 752;
 

@@ -1,5 +1,5 @@
 import { fixedOffset } from '@/i18n/time-zone';
-import { DAY, floorTo, HOUR, MINUTE } from '@/snapshot/resources/series/range';
+import { DAY, floorTo, HOUR, MINUTE } from '@/time';
 
 // Dates in a named time zone. Day.js's plugin for that parses `toLocaleString`, which Hermes cannot.
 

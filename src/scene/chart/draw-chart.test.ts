@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { nodesOf, testLocale } from '@/cards/testing';
-import { HOUR } from '@/snapshot/resources/series/range';
+import { HOUR } from '@/time';
 import { rect } from '../shapes';
 import { lightTheme } from '../theme';
 import { mirrored, textsOf } from '../transform';

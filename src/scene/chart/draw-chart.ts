@@ -1,4 +1,4 @@
-import { HOUR } from '@/snapshot/resources/series/range';
+import { HOUR } from '@/time';
 import { overlaps } from '../areas';
 import { faded } from '../color';
 import type { GroupNode, Rect, SceneNode, Size, VectorPath } from '../nodes';

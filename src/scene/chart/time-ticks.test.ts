@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createLocale } from '@/i18n/locale';
-import { DAY, HOUR } from '@/snapshot/resources/series/range';
+import { DAY, HOUR } from '@/time';
 import { textWidth } from '../measure';
 import { startOfUnit } from './calendar';
 import { barTicks, TICK_FONT, timeTicks } from './time-ticks';

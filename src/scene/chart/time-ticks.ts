@@ -1,7 +1,7 @@
 import { formatDate, formatTime } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
 import { range } from '@/libraries/d3-array';
-import { DAY, floorTo, HOUR, MINUTE } from '@/snapshot/resources/series/range';
+import { DAY, floorTo, HOUR, MINUTE } from '@/time';
 import { textWidth, type Font } from '../measure';
 import { fromWallClock, toWallClock, zoneOffset } from './calendar';
 import type { TimeSpan } from './chart';

@@ -1,7 +1,7 @@
 import type { CardMark, SceneNode, Size } from '@/scene/nodes';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { composeWidget } from '@/widget/compose';
-import { storedHome } from '@/widget/surroundings';
+import { storedHome } from '@/widget/environment';
 
 export interface ViewSummary {
   /** The cards that only open the server. */

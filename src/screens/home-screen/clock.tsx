@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { formatDate, formatTime } from '@/i18n/format';
-import { currentLocale } from '@/widget/surroundings';
+import { currentLocale } from '@/widget/environment';
 import { useRecords } from '../use-records';
 import { Glyph } from './Glyph';
 

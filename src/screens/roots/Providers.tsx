@@ -11,7 +11,7 @@ import { PaperProvider } from 'react-native-paper';
 import { createLocale } from '@/i18n/locale';
 import { useIsDark } from '@/platform/color-scheme';
 import { readDevice } from '@/platform/device';
-import { currentLocale } from '@/widget/surroundings';
+import { currentLocale } from '@/widget/environment';
 import { Direction } from '../parts/Direction';
 import { PressGuard } from '../parts/PressGuard';
 import { themeOf } from '../theme';

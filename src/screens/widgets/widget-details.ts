@@ -7,8 +7,8 @@ import { isExcess } from '@/limits';
 import { panels } from '@/snapshot/resources/dashboards';
 import { accounts } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
+import { environmentOf, storedHome } from '@/widget/environment';
 import { viewName } from '@/widget/frame/tabs';
-import { storedHome, surroundingsOf } from '@/widget/surroundings';
 import { dashboardTitle } from '../configure/dashboards';
 
 /** What the Widget list says about a config, from storage alone. */
@@ -16,8 +16,8 @@ export function widgetDetails(config: WidgetConfig, locale: Locale): [label: str
   const { t } = locale;
   const { accountId, dashboardPath: path, viewPath, lastUpdated, lastError } = config;
   const home = storedHome(accountId);
-  const s = surroundingsOf(home);
-  const dashboard = loadDashboard(s, path);
+  const env = environmentOf(home);
+  const dashboard = loadDashboard(env, path);
   const view = typeof dashboard === 'string' ? undefined : findView(dashboard.views, viewPath);
   const title = (path && home.read(panels)?.[path]?.title) ?? undefined;
   const details: [string, string][] = [
@@ -26,7 +26,7 @@ export function widgetDetails(config: WidgetConfig, locale: Locale): [label: str
     [t('app.configure.view'), view ? viewName(view, locale) : viewPath || t('app.widgets.firstView')],
     [
       t('app.widgets.updated'),
-      lastUpdated ? moment(s.locale, Date.parse(lastUpdated)) : t('app.widgets.never'),
+      lastUpdated ? moment(env.locale, Date.parse(lastUpdated)) : t('app.widgets.never'),
     ],
   ];
   return lastError ? [...details, [t('app.widgets.lastError'), errorName(lastError, t)]] : details;

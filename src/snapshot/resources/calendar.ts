@@ -1,10 +1,10 @@
 import { CommandError } from '@/home-assistant/errors';
 import * as v from '@/libraries/valibot';
+import { DAY } from '@/time';
 import type { Resource } from '../resource';
 
 /** More than a line holds. */
 const LONGEST_DESCRIPTION = 200;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** `start` and `end` are bare dates for an event that lasts whole days, and then `end` is the day after. */
 const event = v.object({
@@ -36,8 +36,8 @@ export function calendarEvents(
     // A calendar is often asked over the internet, which the other cards should not wait for.
     late: true,
     async fetch({ session, now }) {
-      const start = new Date(now - daysBack * DAY_MS).toISOString();
-      const end = new Date(now + daysAhead * DAY_MS).toISOString();
+      const start = new Date(now - daysBack * DAY).toISOString();
+      const end = new Date(now + daysAhead * DAY).toISOString();
       try {
         const command = { type: 'calendar/event/subscribe', entity_id: entityId, start, end };
         const { events } = await session.firstEvent(command, subscribed);

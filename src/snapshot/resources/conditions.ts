@@ -1,6 +1,7 @@
 import { domainOf } from '@/home-assistant/entity';
 import { fetchStates } from '@/home-assistant/states';
 import * as v from '@/libraries/valibot';
+import { DAY } from '@/time';
 import type { Resource } from '../resource';
 
 /** A condition that cannot be evaluated has an `error` in place of the result. */
@@ -19,7 +20,7 @@ export function serverCondition(condition: Record<string, unknown>): Resource<bo
 export function personOfUser(userId: string): Resource<string | null> {
   return {
     key: `person/${userId}`,
-    keep: { ms: 86_400_000 },
+    keep: { ms: DAY },
     async fetch({ session }) {
       const states = [...(await fetchStates(session, 'all')).values()];
       const person = states.find(

@@ -1,5 +1,6 @@
 import type { Locale } from '@/i18n/locale';
 import * as v from '@/libraries/valibot';
+import { DAY } from '@/time';
 import type { Resource } from '../resource';
 import { serverLanguage } from './translations';
 
@@ -11,7 +12,7 @@ export function domainTitles(locale: Locale): Resource<Record<string, string>> {
   return {
     key: 'domain-titles',
     language,
-    keep: { ms: 24 * 60 * 60 * 1000 },
+    keep: { ms: DAY },
     async fetch({ session }) {
       const command = { type: 'frontend/get_translations', language, category: 'title' };
       const { resources } = await session.command(command, reply);

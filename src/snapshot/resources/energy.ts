@@ -1,6 +1,6 @@
 import * as v from '@/libraries/valibot';
+import { DAY, isoTime, type ClosedRange } from '@/time';
 import type { Resource } from '../resource';
-import { DAY, isoTime, type ClosedRange } from './series/range';
 
 export type Utility = 'electricity' | 'gas' | 'water';
 export type Supplier = 'grid' | 'solar' | 'battery';

@@ -1,4 +1,5 @@
 import * as v from '@/libraries/valibot';
+import { MINUTE } from '@/time';
 import type { Resource } from '../resource';
 
 export const FORECAST_TYPES = ['daily', 'hourly', 'twice_daily'] as const;
@@ -33,7 +34,7 @@ export function forecast(
 ): Resource<{ slots: ForecastSlot[]; fetchedAt: number }> {
   return {
     key: `forecast/${type}/${entityId}`,
-    keep: { ms: 10 * 60_000 },
+    keep: { ms: 10 * MINUTE },
     // The server may have to ask its provider first.
     late: true,
     async fetch({ session, now }) {

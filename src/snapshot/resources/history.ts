@@ -1,12 +1,11 @@
 import * as v from '@/libraries/valibot';
+import { asRolling, floorTo, isoTime, MINUTE, type SeriesRange } from '@/time';
 import type { FetchSource, Resource } from '../resource';
 import { batched, rowsFor } from './series/batch';
 import { attributeAt, columnsOf, rowsOf, type History, type HistoryRow } from './series/history-rows';
-import { asRolling, floorTo, isoTime, MINUTE, type SeriesRange } from './series/range';
 import { thinned } from './series/thin';
 
 export type { History } from './series/history-rows';
-export { lastHours, type SeriesRange } from './series/range';
 
 interface SentRow {
   s?: unknown;

@@ -1,7 +1,7 @@
 import * as v from '@/libraries/valibot';
+import { HOUR } from '@/time';
 import type { Resource } from '../resource';
 
-const HOUR_MS = 60 * 60 * 1000;
 /** More than the tallest card shows. */
 const MOST_ENTRIES = 60;
 
@@ -32,9 +32,9 @@ export function logbookEntries({ entityIds, hours, states }: LogbookQuery): Reso
     // The recorder can be slow, which the other cards should not wait for.
     late: true,
     async fetch({ session, now }) {
-      const start_time = new Date(now - hours * HOUR_MS).toISOString();
+      const start_time = new Date(now - hours * HOUR).toISOString();
       // Without an end the server stops one day after the start.
-      const end_time = new Date(now + HOUR_MS).toISOString();
+      const end_time = new Date(now + HOUR).toISOString();
       const command = { type: 'logbook/get_events', start_time, end_time, entity_ids: entityIds };
       return (await session.command(command, v.array(entry)))
         .filter(({ state }) => states.length === 0 || states.includes(state ?? ''))

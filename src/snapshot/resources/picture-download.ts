@@ -3,6 +3,7 @@ import * as v from '@/libraries/valibot';
 import { LIMITS } from '@/limits';
 import { accounts } from '@/storage/accounts';
 import { readCredentials } from '@/storage/credentials';
+import { DAY, HOUR } from '@/time';
 import type { FetchSource } from '../resource';
 import { isCameraPath, type PictureRequest, type StoredPicture } from './picture';
 import { fitPicture } from './picture-fit';
@@ -26,11 +27,10 @@ interface Download {
 }
 
 const DOWNLOAD = { timeoutMs: 8_000, maxBytes: LIMITS.pictureBytes };
-const HOUR_MS = 3_600_000;
 /** A burst of taps refreshes the view each time, and should not wake the camera each time. */
 const CAMERA_KEEP_MS = 5_000;
 /** The least that OpenStreetMap's tile policy accepts of a cache that does not revalidate. */
-const TILE_KEEP_MS = 7 * 24 * HOUR_MS;
+const TILE_KEEP_MS = 7 * DAY;
 const TILE_PIXELS = 512;
 /** Everything else on a server is public. */
 const NEEDS_TOKEN = /^\/(api|media)\//;
@@ -45,7 +45,7 @@ export function downloadPicture(
   source: Source,
 ): Promise<StoredPicture> {
   const { path, width, version } = request;
-  const keepMs = (): number => (isCameraPath(path) ? CAMERA_KEEP_MS : HOUR_MS);
+  const keepMs = (): number => (isCameraPath(path) ? CAMERA_KEEP_MS : HOUR);
   return download({ key, width, version, keepMs, request: () => askServer(request, source) }, source);
 }
 

@@ -2,10 +2,9 @@ import { textAttribute } from '@/home-assistant/entity';
 import type { Session } from '@/home-assistant/session';
 import * as v from '@/libraries/valibot';
 import { remembered } from '@/remembered';
+import { HOUR } from '@/time';
 import type { Home } from '../home';
 import type { Resource } from '../resource';
-
-const HOUR = 3_600_000;
 
 export interface ScriptFields {
   all: string[];

@@ -1,8 +1,8 @@
 import type { Session } from '@/home-assistant/session';
 import * as v from '@/libraries/valibot';
+import { asRolling, DAY, HOUR, isoTime, MINUTE, type SeriesRange } from '@/time';
 import type { FetchSource, Resource } from '../resource';
 import { batched, rowsFor } from './series/batch';
-import { asRolling, DAY, HOUR, isoTime, MINUTE, type SeriesRange } from './series/range';
 import {
   extended,
   NO_ROWS,

@@ -1,4 +1,5 @@
 import * as v from '@/libraries/valibot';
+import { MINUTE } from '@/time';
 import type { Resource } from '../resource';
 
 /** Longer values are pictures and style sheets, which make up most of a theme's size. */
@@ -32,6 +33,6 @@ export type ServerThemes = v.InferOutput<typeof themesReply>;
 export const serverThemes: Resource<ServerThemes> = {
   key: 'themes',
   recipe: ['themes'],
-  keep: { ms: 30 * 60_000 },
+  keep: { ms: 30 * MINUTE },
   fetch: ({ session }) => session.command({ type: 'frontend/get_themes' }, themesReply),
 };

@@ -1,4 +1,4 @@
-import type { Surroundings } from '@/entities/surroundings';
+import type { Environment } from '@/entities/environment';
 import { icon } from '@/scene/icon';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { tapArea } from '@/scene/shapes';
@@ -13,7 +13,7 @@ export function chevron(towards: 'start' | 'end', rightToLeft: boolean): string 
   return (towards === 'start') === rightToLeft ? 'chevron-right' : 'chevron-left';
 }
 
-export function backButton(area: Rect, { locale, theme }: Surroundings): SceneNode[] {
+export function backButton(area: Rect, { locale, theme }: Environment): SceneNode[] {
   const arrow = locale.rightToLeft ? 'arrow-right' : 'arrow-left';
   return barButton(area, arrow, theme.text, locale.t('widget.back'), { kind: 'back' });
 }

@@ -9,9 +9,9 @@ import { textsOf } from '@/scene/transform';
 import { drawFooter, type FooterState } from './footer';
 
 const HOUR = 3_600_000;
-const s = testContext();
+const env = testContext();
 const fresh: FooterState = { updatedAt: TEST_NOW, offline: false, page: 1, pages: 1, needsBack: false };
-const footer = (width: number, state: Partial<FooterState>, given = s) =>
+const footer = (width: number, state: Partial<FooterState>, given = env) =>
   drawFooter(rect(0, 0, width, 40), { ...fresh, ...state }, given);
 
 test.each([
@@ -45,9 +45,9 @@ test('the time stays whole, and refresh and the next page stay in reach, at any 
     state,
     fc.boolean(),
     (width, given, hour12) => {
-      const t = ((key: never, options: never) => `${s.locale.t(key, options)} and so forth`) as Translate;
-      const locale = { ...s.locale, t, hour12 };
-      const nodes = footer(width, given, { ...s, locale });
+      const t = ((key: never, options: never) => `${env.locale.t(key, options)} and so forth`) as Translate;
+      const locale = { ...env.locale, t, hour12 };
+      const nodes = footer(width, given, { ...env, locale });
       const time = formatTime(locale, given.updatedAt);
       expect(nodesOf(nodes, 'text').find(({ text }) => text.includes(time))?.size).toBeGreaterThanOrEqual(10);
       const taps = nodesOf(nodes, 'tap');

@@ -1,4 +1,4 @@
-import type { Surroundings } from '@/entities/surroundings';
+import type { Environment } from '@/entities/environment';
 import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, group, rect, tapArea } from '@/scene/shapes';
@@ -21,8 +21,8 @@ export interface FooterState extends Freshness, Paging {
   needsBack: boolean;
 }
 
-export function drawFooter(area: Rect, state: FooterState, s: Surroundings): SceneNode[] {
-  const { locale, theme } = s;
+export function drawFooter(area: Rect, state: FooterState, env: Environment): SceneNode[] {
+  const { locale, theme } = env;
   const hasPages = state.pages > 1;
   const start = state.needsBack ? EDGE + BAR_HEIGHT : area.width < 200 ? 12 : LABEL_INSET;
   let spare = area.width - start - EDGE - LEAST_LABEL - (hasPages ? BAR_HEIGHT : 0);
@@ -36,19 +36,19 @@ export function drawFooter(area: Rect, state: FooterState, s: Surroundings): Sce
   const refresh = hasRefresh
     ? barButton(slot(), 'refresh', theme.secondaryText, locale.t('widget.refresh'), { kind: 'refresh' })
     : [];
-  const next = hasPages ? pageButton(slot(), 'end', state, s) : [];
+  const next = hasPages ? pageButton(slot(), 'end', state, env) : [];
   const count = hasPrevious
-    ? [pageCount(centred(slot(COUNT_WIDTH), COUNT_WIDTH + 16, area.height), state, s)]
+    ? [pageCount(centred(slot(COUNT_WIDTH), COUNT_WIDTH + 16, area.height), state, env)]
     : [];
-  const previous = hasPrevious ? pageButton(slot(), 'start', state, s) : [];
+  const previous = hasPrevious ? pageButton(slot(), 'start', state, env) : [];
   const label = rect(start, area.y, end - start, area.height);
   return [
     ...(state.offline
       ? [box(rect(0, area.y + 3, area.width, area.height - 3), { fill: theme.control })]
       : []),
-    ...(state.needsBack ? backButton(rect(EDGE, area.y, BAR_HEIGHT, area.height), s) : []),
-    drawFreshness(label, state, s),
-    ...(hasRefresh ? [] : [refreshingTime(label, state, s)]),
+    ...(state.needsBack ? backButton(rect(EDGE, area.y, BAR_HEIGHT, area.height), env) : []),
+    drawFreshness(label, state, env),
+    ...(hasRefresh ? [] : [refreshingTime(label, state, env)]),
     ...previous,
     ...count,
     ...next,
@@ -57,23 +57,23 @@ export function drawFooter(area: Rect, state: FooterState, s: Surroundings): Sce
 }
 
 /** What is left of the footer in a widget of one row. */
-export function drawCaption(area: Rect, state: Freshness, s: Surroundings): SceneNode[] {
+export function drawCaption(area: Rect, state: Freshness, env: Environment): SceneNode[] {
   const label = rect(LABEL_INSET, area.y, area.width - LABEL_INSET - EDGE, area.height);
-  return [drawFreshness(label, state, s), refreshingTime(label, state, s)];
+  return [drawFreshness(label, state, env), refreshingTime(label, state, env)];
 }
 
 /** Without a button of its own, the time is the refresh control. */
-function refreshingTime(area: Rect, state: Freshness, s: Surroundings): SceneNode {
-  const label = `${s.locale.t('widget.refresh')}. ${freshnessSentence(state, s)}`;
+function refreshingTime(area: Rect, state: Freshness, env: Environment): SceneNode {
+  const label = `${env.locale.t('widget.refresh')}. ${freshnessSentence(state, env)}`;
   return tapArea(area, label, { kind: 'refresh' }, 8);
 }
 
-export function freshnessSentence(state: Freshness, { locale, now }: Surroundings): string {
+export function freshnessSentence(state: Freshness, { locale, now }: Environment): string {
   return freshnessWordings(locale, state, now)[0].join(' · ');
 }
 
-function drawFreshness(area: Rect, state: Freshness, s: Surroundings): SceneNode {
-  const wordings = freshnessWordings(s.locale, state, s.now);
+function drawFreshness(area: Rect, state: Freshness, env: Environment): SceneNode {
+  const wordings = freshnessWordings(env.locale, state, env.now);
   const fits = (lines: string[]): boolean =>
     lines.length * LINE_HEIGHT <= area.height &&
     lines.every((line) => textWidth(line, LEAST_FONT) <= area.width);
@@ -84,10 +84,10 @@ function drawFreshness(area: Rect, state: Freshness, s: Surroundings): SceneNode
     ...text(rect(0, top + at * LINE_HEIGHT, area.width, LINE_HEIGHT), line, {
       size,
       minSize: 8,
-      color: s.theme.secondaryText,
+      color: env.theme.secondaryText,
     }),
     // However it is broken or abridged, it is read out and reported once, in full.
-    fullText: at === 0 ? freshnessSentence(state, s) : '',
+    fullText: at === 0 ? freshnessSentence(state, env) : '',
   }));
   return group(area, nodes, { role: 'footer' });
 }

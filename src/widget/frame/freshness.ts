@@ -1,5 +1,6 @@
 import { formatDate, formatTime } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
+import { DAY, MINUTE } from '@/time';
 
 export interface Freshness {
   updatedAt: number | undefined;
@@ -27,7 +28,7 @@ export function freshnessWordings(
   }
   const time = clock(locale, updatedAt, now);
   // After the clock has been set back, the age cannot be told.
-  const [long, short] = now - updatedAt < -60_000 ? ['', ''] : ages(locale, now - updatedAt);
+  const [long, short] = now - updatedAt < -MINUTE ? ['', ''] : ages(locale, now - updatedAt);
   const full = joined(offline, long, time);
   const withReason = reason
     ? [full, joined(offline, short, time), joined(offline, time)].map((line) => [line, reason])
@@ -45,8 +46,8 @@ export function freshnessWordings(
 
 /** With and without the word "updated". */
 function ages({ t }: Locale, ms: number): [string, string] {
-  if (ms < 60_000) return [t('widget.updatedNow'), t('widget.agoNow')];
-  const minutes = Math.round(ms / 60_000);
+  if (ms < MINUTE) return [t('widget.updatedNow'), t('widget.agoNow')];
+  const minutes = Math.round(ms / MINUTE);
   if (minutes < 60) return [t('widget.updatedMinutes', { minutes }), t('widget.agoMinutes', { minutes })];
   const hours = Math.round(minutes / 60);
   if (hours < 48) return [t('widget.updatedHours', { hours }), t('widget.agoHours', { hours })];
@@ -57,7 +58,7 @@ function ages({ t }: Locale, ms: number): [string, string] {
 function clock(locale: Locale, time: number, now: number): string {
   const day = (moment: number): string => formatDate(locale, moment, { day: 'numeric', month: 'short' });
   // The first test spares a fresh picture the making of a second formatter.
-  const isSameMinute = Math.floor(time / 60_000) === Math.floor(now / 60_000);
-  const isToday = isSameMinute || (Math.abs(now - time) < 86_400_000 && day(time) === day(now));
+  const isSameMinute = Math.floor(time / MINUTE) === Math.floor(now / MINUTE);
+  const isToday = isSameMinute || (Math.abs(now - time) < DAY && day(time) === day(now));
   return isToday ? formatTime(locale, time) : `${day(time)} ${formatTime(locale, time)}`;
 }

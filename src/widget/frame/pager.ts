@@ -1,4 +1,4 @@
-import type { Surroundings } from '@/entities/surroundings';
+import type { Environment } from '@/entities/environment';
 import { formatNumber } from '@/i18n/format';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { text } from '@/scene/text';
@@ -15,18 +15,18 @@ export function pageButton(
   area: Rect,
   towards: 'start' | 'end',
   { page, pages }: Paging,
-  s: Surroundings,
+  env: Environment,
 ): SceneNode[] {
-  const { t, rightToLeft } = s.locale;
+  const { t, rightToLeft } = env.locale;
   const label = t(towards === 'end' ? 'widget.nextPage' : 'widget.previousPage');
   const to = ((page - 1 + (towards === 'end' ? 1 : pages - 1)) % pages) + 1;
-  return barButton(area, chevron(towards, rightToLeft), s.theme.text, label, { kind: 'page', page: to });
+  return barButton(area, chevron(towards, rightToLeft), env.theme.text, label, { kind: 'page', page: to });
 }
 
 export function pageCount(
   area: Rect,
   { page, pages }: Paging,
-  { locale, theme }: Surroundings,
+  { locale, theme }: Environment,
   size: number = 12,
 ): SceneNode {
   const count = `${formatNumber(locale, page)}/${formatNumber(locale, pages)}`;

@@ -6,7 +6,7 @@ import { viewsOf } from '@/dashboard/views';
 import { rect } from '@/scene/shapes';
 import { drawTabs } from './tabs';
 
-const s = testContext();
+const env = testContext();
 const view = fc.record({
   title: fc.string({ maxLength: 30 }),
   icon: fc.constantFrom(undefined, 'mdi:home', 'odd:icon'),
@@ -18,10 +18,10 @@ test('every view can be reached, by tabs that fit the bar and keep clear of each
     fc.array(view, { minLength: 2, maxLength: 20 }),
     fc.integer({ min: 130, max: 900 }),
     (configs, width) => {
-      const views = viewsOf({ views: configs.map((each, at) => ({ ...each, path: `v${at}` })) }, s.home);
+      const views = viewsOf({ views: configs.map((each, at) => ({ ...each, path: `v${at}` })) }, env.home);
       const reached = new Set(views.slice(0, 1));
       for (const shown of reached) {
-        const taps = nodesOf(drawTabs(rect(0, 0, width, 40), views, shown, s), 'tap');
+        const taps = nodesOf(drawTabs(rect(0, 0, width, 40), views, shown, env), 'tap');
         const isMisplaced = (tap: (typeof taps)[number], at: number) =>
           tap.width < 40 ||
           tap.x + tap.width > width + 0.01 ||

@@ -1,5 +1,5 @@
 import type { View } from '@/dashboard/views';
-import type { Surroundings } from '@/entities/surroundings';
+import type { Environment } from '@/entities/environment';
 import type { Locale } from '@/i18n/locale';
 import { icon, isKnownIcon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
@@ -25,25 +25,28 @@ export function viewName(view: View, { t }: Locale): string {
   return view.title ?? t('widget.unnamedView', { number: view.index + 1 });
 }
 
-export function drawTabs(area: Rect, views: View[], shown: View, s: Surroundings): SceneNode[] {
-  const rule = box(rect(0, area.height - 1, area.width, 1), { fill: s.theme.divider });
-  return [rule, ...(views.includes(shown) ? drawStrip(area, views, shown, s) : drawBackBar(area, shown, s))];
+export function drawTabs(area: Rect, views: View[], shown: View, env: Environment): SceneNode[] {
+  const rule = box(rect(0, area.height - 1, area.width, 1), { fill: env.theme.divider });
+  return [
+    rule,
+    ...(views.includes(shown) ? drawStrip(area, views, shown, env) : drawBackBar(area, shown, env)),
+  ];
 }
 
-function drawBackBar(area: Rect, shown: View, s: Surroundings): SceneNode[] {
+function drawBackBar(area: Rect, shown: View, env: Environment): SceneNode[] {
   return [
-    ...backButton(rect(EDGE, 0, BAR_HEIGHT, area.height), s),
-    text(rect(52, 0, area.width - 64, area.height), viewName(shown, s.locale), {
+    ...backButton(rect(EDGE, 0, BAR_HEIGHT, area.height), env),
+    text(rect(52, 0, area.width - 64, area.height), viewName(shown, env.locale), {
       ...FONT,
-      color: s.theme.text,
+      color: env.theme.text,
     }),
   ];
 }
 
-function drawStrip(area: Rect, views: View[], shown: View, s: Surroundings): SceneNode[] {
-  const { t, rightToLeft } = s.locale;
+function drawStrip(area: Rect, views: View[], shown: View, env: Environment): SceneNode[] {
+  const { t, rightToLeft } = env.locale;
   const tabs = views.map((view) =>
-    measure(view, s.locale, Math.max(BAR_HEIGHT, area.width - 2 * BAR_HEIGHT)),
+    measure(view, env.locale, Math.max(BAR_HEIGHT, area.width - 2 * BAR_HEIGHT)),
   );
   const runs = runsOf(tabs, area.width);
   const at = runs.findIndex((run) => run.some((tab) => tab.view === shown));
@@ -53,7 +56,7 @@ function drawStrip(area: Rect, views: View[], shown: View, s: Surroundings): Sce
     barButton(
       rect(x, 0, BAR_HEIGHT, area.height),
       chevron(towards, rightToLeft),
-      s.theme.secondaryText,
+      env.theme.secondaryText,
       label,
       {
         kind: 'view',
@@ -64,7 +67,7 @@ function drawStrip(area: Rect, views: View[], shown: View, s: Surroundings): Sce
   return [
     ...(earlier ? arrow(0, 'start', t('widget.earlierViews'), earlier) : []),
     ...(runs[at] ?? []).flatMap((tab) =>
-      drawTab(rect((x += tab.width) - tab.width, 0, tab.width, area.height), tab, tab.view === shown, s),
+      drawTab(rect((x += tab.width) - tab.width, 0, tab.width, area.height), tab, tab.view === shown, env),
     ),
     ...(later ? arrow(area.width - BAR_HEIGHT, 'end', t('widget.laterViews'), later) : []),
   ];
@@ -98,7 +101,7 @@ function runsOf(tabs: Tab[], width: number): Tab[][] {
   return runs;
 }
 
-function drawTab(area: Rect, tab: Tab, isShown: boolean, { locale, theme }: Surroundings): SceneNode[] {
+function drawTab(area: Rect, tab: Tab, isShown: boolean, { locale, theme }: Environment): SceneNode[] {
   const color = isShown ? theme.primary : theme.secondaryText;
   const left = area.x + PADDING + (tab.icon ? ICON + 6 : 0);
   const labelArea = rect(left, 0, area.x + area.width - PADDING - left, area.height);

@@ -2,8 +2,9 @@ import { isExcess } from '@/limits';
 import type { Size } from '@/scene/nodes';
 import { accounts, type Account } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
+import { MINUTE } from '@/time';
 import { wasRefused } from '../frame/trouble';
-import { hasLooseEndSince } from '../taps/loose-ends';
+import { hasUnconfirmedSince } from '../taps/unconfirmed-calls';
 import { lacksData } from './stored-needs';
 
 /** Ticks are inexact, and one that comes a little early must not cost a whole interval. */
@@ -17,7 +18,7 @@ export function isDue(config: WidgetConfig, size: Size): boolean {
   const account = accounts.get(config.accountId);
   if (!account || account.lastStatus === 'unauthorized' || isBackingOff(config, account)) return false;
   const { lastUpdated, refreshMinutes } = config;
-  if (lastUpdated === null || hasLooseEndSince(account.id, Date.parse(lastUpdated))) return true;
+  if (lastUpdated === null || hasUnconfirmedSince(account.id, Date.parse(lastUpdated))) return true;
   if (refreshMinutes !== null && havePassed(refreshMinutes, Date.parse(lastUpdated))) return true;
   try {
     return lacksData(config, size);
@@ -38,5 +39,5 @@ function isBackingOff({ failures, lastError }: WidgetConfig, account: Account): 
 /** True too if the clock has been set back to before `since`, or that is no time at all. */
 function havePassed(minutes: number, since: number): boolean {
   const age = Date.now() - since;
-  return !(age >= 0 && age < minutes * 60_000 - SLACK_MS);
+  return !(age >= 0 && age < minutes * MINUTE - SLACK_MS);
 }

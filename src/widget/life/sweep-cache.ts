@@ -7,12 +7,13 @@ import { forgetLostPictures, reusePicture } from '@/snapshot/resources/picture-s
 import { cacheOf } from '@/storage/account-cache';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
+import { DAY } from '@/time';
+import { environmentOf, storedHome } from '../environment';
 import { planKey, PLANS } from '../flight-plan';
 import { placeOf } from '../place';
 import { refreshesEnded } from '../refresh';
 import { rehearseStored } from '../rehearse';
 import { MEASURES, measuresKey } from '../stored-measures';
-import { storedHome, surroundingsOf } from '../surroundings';
 import { VIEW_UPDATES, viewUpdatedAt, viewUpdateKey } from '../view-updates';
 import { hasSize, readPlacements } from './placements';
 import { keysOf } from './stored-needs';
@@ -28,9 +29,8 @@ const FETCHED_PREFIXES = [
 ];
 
 const SWEPT_AT = 'swept-at';
-const DAY_MS = 24 * 60 * 60_000;
 /** Counted back from the widget's last refresh, so that a long outage costs no tab. */
-const UNVISITED_VIEW_KEPT_MS = 14 * DAY_MS;
+const UNVISITED_VIEW_KEPT_MS = 14 * DAY;
 
 /** Edits to a dashboard leave data behind. A sweep draws every stored view, so it is done once a day. */
 export async function sweepIfDue(widgetId: number): Promise<void> {
@@ -38,7 +38,7 @@ export async function sweepIfDue(widgetId: number): Promise<void> {
   if (!config || !accounts.get(config.accountId)) return;
   const cache = cacheOf(config.accountId);
   const sweptAt = cache.get<number>(SWEPT_AT);
-  if (sweptAt !== undefined && Math.abs(Date.now() - sweptAt) < DAY_MS) return;
+  if (sweptAt !== undefined && Math.abs(Date.now() - sweptAt) < DAY) return;
   cache.set(SWEPT_AT, Date.now());
   if (sweptAt !== undefined) await sweepCaches();
 }
@@ -64,7 +64,7 @@ export async function sweepCaches(): Promise<void> {
 
 /** For every view that has been fetched of late, since a tab shows its view from storage at once. */
 function keysInUse(config: WidgetConfig, widget: PlacedWidget): string[] {
-  const dashboard = loadDashboard(surroundingsOf(storedHome(config.accountId)), config.dashboardPath);
+  const dashboard = loadDashboard(environmentOf(storedHome(config.accountId)), config.dashboardPath);
   const views = typeof dashboard === 'string' ? [] : dashboard.views.map(({ key }) => key);
   const since = (Date.parse(config.lastUpdated ?? '') || 0) - UNVISITED_VIEW_KEPT_MS;
   const recent = views.filter((view) => (viewUpdatedAt(config, view) ?? -Infinity) > since);

@@ -4,17 +4,18 @@ import { watchStates } from '@/home-assistant/states';
 import * as v from '@/libraries/valibot';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs } from '@/storage/widget-configs';
+import { MINUTE } from '@/time';
 import { redrawAll } from '../draw';
 import { pause } from '../taps/pause';
-import { audienceOf } from './audience';
 import { refreshEach } from './refresh-each';
+import { subscribersOf } from './subscribers';
 
 const DRAW_GAP_MS = 500;
 /** A chatty sensor must not keep the server rendering templates. */
 const FETCH_GAP_MS = 2000;
 /** Taps share this socket, so one that has gone half open must be found out. */
 const PING_MS = 30_000;
-const RETRY_MS = { first: 2000, longest: 60_000 };
+const RETRY_MS = { first: 2000, longest: MINUTE };
 
 /** Follows one server, connecting again after a break. Returns the way to stop. */
 export function followAccount(accountId: string): () => void {
@@ -64,22 +65,22 @@ function widgetsOf(accountId: string): number[] {
 
 /** Draws what changes, until `end`, until a widget needs a refresh or until the socket fails. */
 async function followStates(session: Session, accountId: string, end: Promise<void>): Promise<void> {
-  const audience = await audienceOf(accountId);
+  const subscribers = await subscribersOf(accountId);
   let hasEnded = false;
   const ending = end.then(() => (hasEnded = true));
   let drawTimer: ReturnType<typeof setTimeout> | undefined;
   const draw = (): void => {
     drawTimer = undefined;
-    audience.drawMarked().catch((error: unknown) => console.warn('A live update was not drawn.', error));
+    subscribers.drawMarked().catch((error: unknown) => console.warn('A live update was not drawn.', error));
   };
   let onNews!: () => void;
   const nextNews = (): Promise<void> => new Promise((resolve) => (onNews = resolve));
   let news = nextNews();
-  const selection = audience.listing.length > 0 ? 'all' : audience.entityIds;
+  const selection = subscribers.listing.length > 0 ? 'all' : subscribers.entityIds;
   const stopStates =
     selection.length > 0
       ? await watchStates(session, selection, (states) => {
-          if (audience.hear(states).length > 0) onNews();
+          if (subscribers.hear(states).length > 0) onNews();
           if (!hasEnded) drawTimer ??= setTimeout(draw, DRAW_GAP_MS);
         })
       : undefined;
@@ -89,9 +90,9 @@ async function followStates(session: Session, accountId: string, end: Promise<vo
       await pause(PING_MS, Promise.race([over, news]));
       if (hasEnded) return;
       news = nextNews();
-      const answers = [session.command({ type: 'ping' }, v.unknown()), audience.fetchFollowers(session)];
+      const answers = [session.command({ type: 'ping' }, v.unknown()), subscribers.fetchFollowers(session)];
       await Promise.race([Promise.all(answers), ending]);
-      if (hasEnded || audience.outgrown().length > 0) return;
+      if (hasEnded || subscribers.outgrown().length > 0) return;
       drawTimer ??= setTimeout(draw, DRAW_GAP_MS);
       await pause(FETCH_GAP_MS, over);
     }

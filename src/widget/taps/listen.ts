@@ -2,7 +2,7 @@ import { ConnectionError } from '@/home-assistant/errors';
 import type { Session } from '@/home-assistant/session';
 import { watchStates } from '@/home-assistant/states';
 import { steadyNow } from '@/platform/steady-now';
-import { audienceOf } from '../live/audience';
+import { subscribersOf } from '../live/subscribers';
 import { refreshEach } from '../live/refresh-each';
 import type { Outcome } from './outcome';
 import { pause } from './pause';
@@ -18,7 +18,7 @@ const LISTEN_MS = { proven: 1000, unknownEffects: 4000, pending: 8000 };
 const MOVING_MS = 8000;
 
 /** A call that is on the wire. Its times are by `steadyNow`. */
-export interface Flight {
+export interface SentCall {
   accountId: string;
   widgetId: number;
   outcome: Outcome;
@@ -36,11 +36,11 @@ export interface Flight {
  * or it has failed. Says whether they are all in. Throws only if the socket has failed, or no state could
  * be heard.
  */
-export async function listen(session: Session, flight: Flight): Promise<boolean> {
-  const { accountId, widgetId, outcome } = flight;
-  const audience = await audienceOf(accountId);
-  audience.mark(outcome.entityIds, widgetId);
-  const entityIds = [...new Set([...outcome.entityIds, ...audience.entityIds])];
+export async function listen(session: Session, sent: SentCall): Promise<boolean> {
+  const { accountId, widgetId, outcome } = sent;
+  const subscribers = await subscribersOf(accountId);
+  subscribers.mark(outcome.entityIds, widgetId);
+  const entityIds = [...new Set([...outcome.entityIds, ...subscribers.entityIds])];
   let hasHeard = entityIds.length === 0;
   let hasNews = true;
   let fetchedAt = -Infinity;
@@ -49,46 +49,46 @@ export async function listen(session: Session, flight: Flight): Promise<boolean>
     ? undefined
     : watchStates(session, entityIds, (states) => {
         hasHeard = hasNews = true;
-        if (flight.isOpenEnded) flight.answeredAt ??= steadyNow();
-        outcome.hear(states, audience.hear(states));
+        if (sent.isOpenEnded) sent.answeredAt ??= steadyNow();
+        outcome.hear(states, subscribers.hear(states));
       }).catch((error: unknown) => void (deafness = error));
   let drawnAt = -Infinity;
   const overdueAt = steadyNow() + OVERDUE_MS;
   try {
-    while (!flight.refusal && steadyNow() < endOf(flight)) {
+    while (!sent.refusal && steadyNow() < endOf(sent)) {
       await pause(BEAT_MS);
-      const isDue = flight.answeredAt !== undefined || (hasHeard && steadyNow() >= overdueAt);
+      const isDue = sent.answeredAt !== undefined || (hasHeard && steadyNow() >= overdueAt);
       if (hasNews && isDue && steadyNow() - fetchedAt >= DRAW_GAP_MS) {
         [hasNews, fetchedAt] = [false, steadyNow()];
-        await audience.fetchFollowers(session);
+        await subscribers.fetchFollowers(session);
       }
-      const settled = outcome.settle(flight.answeredAt !== undefined);
-      audience.mark(settled);
+      const settled = outcome.settle(sent.answeredAt !== undefined);
+      subscribers.mark(settled);
       if (!session.isOpen) throw new ConnectionError('lost');
       if (settled.length === 0 && steadyNow() - drawnAt < DRAW_GAP_MS) continue;
-      await audience.drawMarked();
+      await subscribers.drawMarked();
       drawnAt = steadyNow();
     }
     // Even after a reply: the stored states are from before the call, and would pass for its result.
-    if (!hasHeard && !flight.refusal) throw deafness ?? new ConnectionError('timeout');
+    if (!hasHeard && !sent.refusal) throw deafness ?? new ConnectionError('timeout');
     const isOver = !outcome.isPending() && !outcome.isMoving();
-    audience.mark(outcome.withdraw());
+    subscribers.mark(outcome.withdraw());
     // A list that was out of date is the usual reason for refusing to change it.
-    if (flight.refusal) await audience.fetchFollowers(session);
+    if (sent.refusal) await subscribers.fetchFollowers(session);
     // Late in the task there is no time for a refresh, which is then left to the next tick.
-    if (flight.answeredAt === undefined || steadyNow() > flight.deadline) return false;
+    if (sent.answeredAt === undefined || steadyNow() > sent.deadline) return false;
     // A template or a generated list can depend on an entity that nobody has watched.
-    if (hasNews || !outcome.isConfined) await audience.fetchFollowers(session);
-    await audience.drawMarked();
-    await refreshEach([...audience.outgrown(), ...(outcome.isConfined ? [] : audience.listing)]);
+    if (hasNews || !outcome.isConfined) await subscribers.fetchFollowers(session);
+    await subscribers.drawMarked();
+    await refreshEach([...subscribers.outgrown(), ...(outcome.isConfined ? [] : subscribers.listing)]);
     return isOver;
   } finally {
     void watching?.then((stop) => stop?.());
-    await audience.drawMarked();
+    await subscribers.drawMarked();
   }
 }
 
-function endOf({ answeredAt, deadline, outcome }: Flight): number {
+function endOf({ answeredAt, deadline, outcome }: SentCall): number {
   if (answeredAt === undefined) return deadline;
   if (outcome.isFutile()) return answeredAt;
   if (outcome.isMoving()) return deadline + MOVING_MS;

@@ -3,10 +3,10 @@ import type { PlacedWidget } from '@/platform/widget-types';
 import type { Tap } from '@/scene/tap';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { redraw } from '../draw';
+import { environmentOf, storedHome } from '../environment';
 import { viewAt } from '../links';
 import { placeOf, showPlace, type Place } from '../place';
 import { refreshPlaced } from '../refresh-placed';
-import { storedHome, surroundingsOf } from '../surroundings';
 
 /** The taps that change what the widget shows, and nothing on the server. */
 export async function move(tap: Tap, config: WidgetConfig, widget: PlacedWidget): Promise<void> {
@@ -27,7 +27,7 @@ export async function move(tap: Tap, config: WidgetConfig, widget: PlacedWidget)
     case 'back':
       return turnTo({ view: trail.at(-1) ?? config.viewPath, trail: trail.slice(0, -1) });
     case 'navigate': {
-      const dashboard = loadDashboard(surroundingsOf(storedHome(config.accountId)), config.dashboardPath);
+      const dashboard = loadDashboard(environmentOf(storedHome(config.accountId)), config.dashboardPath);
       const target =
         typeof dashboard === 'string' ? undefined : viewAt(config, dashboard.views, tap.path, view);
       return target ? turnTo({ view: target.key, trail: [...trail.slice(-9), view] }) : redraw(widget);

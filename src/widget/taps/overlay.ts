@@ -1,4 +1,4 @@
-import type { Surroundings } from '@/entities/surroundings';
+import type { Environment } from '@/entities/environment';
 import type { Rect, SceneNode, Size, TapNode } from '@/scene/nodes';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { drawToast } from '../frame/toast';
@@ -12,7 +12,7 @@ import { placementOf, verdictOn, type Verdict } from './verdict';
 
 export interface TapContext {
   config: WidgetConfig;
-  s: Surroundings;
+  env: Environment;
   place?: Place;
   canvas: Size;
   content: Rect;
@@ -20,16 +20,16 @@ export interface TapContext {
 
 /** Takes the whole widget before mirroring and scaling. Judges its taps, and adds any question and toast. */
 export function applyTapRules(nodes: SceneNode[], context: TapContext): SceneNode[] {
-  const { config, s, canvas, content } = context;
+  const { config, env, canvas, content } = context;
   const state = tapStateOf(config.widgetId);
-  const question = ifCurrent(state.question, s.now);
-  const toast = ifCurrent(state.toast, s.now);
+  const question = ifCurrent(state.question, env.now);
+  const toast = ifCurrent(state.toast, env.now);
   const sheet =
-    question?.accountId === config.accountId ? drawSheet(question.id, question.ask, canvas, s) : [];
+    question?.accountId === config.accountId ? drawSheet(question.id, question.ask, canvas, env) : [];
   if (sheet.length > 0) return [...mapTaps(nodes, false, () => []), ...sheet];
   if (!toast) return judged(nodes, context);
-  const { bar, nodes: notice } = drawToast(content, toast.text, s.theme);
-  return [...clearOf(bar, judged(nodes, context), s.locale.rightToLeft), ...notice];
+  const { bar, nodes: notice } = drawToast(content, toast.text, env.theme);
+  return [...clearOf(bar, judged(nodes, context), env.locale.rightToLeft), ...notice];
 }
 
 /** Ends above the toast each tap area that would reach under it. */
@@ -44,23 +44,23 @@ function clearOf(bar: Rect, nodes: SceneNode[], rightToLeft: boolean): SceneNode
  * Android does not tell where in an area the finger was. So an area that leaves no room for Confirm is
  * cut at the widget's middle, and so is whatever lies on it, since tap areas may overlap only by nesting.
  */
-function judged(nodes: SceneNode[], { config, s, canvas }: TapContext): SceneNode[] {
+function judged(nodes: SceneNode[], { config, env, canvas }: TapContext): SceneNode[] {
   const placement = placementOf(config);
   const middle = canvas.width / 2;
   const cut: Rect[] = [];
-  return mapTaps(nodes, s.locale.rightToLeft, (drawn, place) => {
+  return mapTaps(nodes, env.locale.rightToLeft, (drawn, place) => {
     const { area } = place;
     // A name can be blank, and Android is given no picture with a tap area that says nothing.
-    const node = /\S/.test(drawn.label) ? drawn : { ...drawn, label: s.locale.t('widget.name') };
-    const verdict = verdictOn(node.tap, s.home, placement);
+    const node = /\S/.test(drawn.label) ? drawn : { ...drawn, label: env.locale.t('widget.name') };
+    const verdict = verdictOn(node.tap, env.home, placement);
     const needsRoom = verdict.rule === 'ask' && !sheetClearOf(area, canvas);
     const liesOnCut =
       area.x < middle && middle < area.x + area.width && cut.some((each) => overlaps(each, area));
-    if (!needsRoom && !liesOnCut) return [ruled(node, area, verdict, s)];
+    if (!needsRoom && !liesOnCut) return [ruled(node, area, verdict, env)];
     cut.push(area);
     return halves(node, place, middle).map(([half, from], at) => {
-      const { label, ...rest } = ruled(half, from, verdict, s);
-      return { ...rest, label: at === 0 ? label : s.locale.t('action.otherHalf', { label }) };
+      const { label, ...rest } = ruled(half, from, verdict, env);
+      return { ...rest, label: at === 0 ? label : env.locale.t('action.otherHalf', { label }) };
     });
   });
 }
@@ -76,8 +76,8 @@ function halves(node: TapNode, { area, isReversed }: TapPlace, middle: number): 
   ]);
 }
 
-function ruled(node: TapNode, from: Rect, verdict: Verdict, s: Surroundings): TapNode {
-  const { t } = s.locale;
+function ruled(node: TapNode, from: Rect, verdict: Verdict, env: Environment): TapNode {
+  const { t } = env.locale;
   switch (verdict.rule) {
     case 'act':
       return verdict.tap === node.tap ? node : { ...node, tap: verdict.tap };

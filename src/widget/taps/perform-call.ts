@@ -8,15 +8,15 @@ import type { PlacedWidget } from '@/platform/widget-types';
 import type { CallTap, ServiceCall } from '@/scene/tap';
 import { accounts, noteStatus, type Account } from '@/storage/accounts';
 import { redraw, redrawAll } from '../draw';
-import { currentLocale } from '../surroundings';
+import { currentLocale } from '../environment';
 import { decideCall, type Decision } from './decision';
 import { expectationsOf } from './expectations';
-import { listen, type Flight } from './listen';
-import { noteLooseEnd } from './loose-ends';
+import { listen, type SentCall } from './listen';
 import { showToast } from './notices';
 import { expectOutcome, type Outcome } from './outcome';
 import { awaitsScriptsEnd } from './script-call';
 import { causeOf, legibleRefusal, shortfallOf, whyUnsent } from './trouble';
+import { noteUnconfirmed } from './unconfirmed-calls';
 
 const RECHECK_MS = 3000;
 
@@ -36,13 +36,13 @@ export async function sendOnce(
   dueAt: number,
 ): Promise<void> {
   const deadline = dueAt + TIMEOUT_MS;
-  const flight: Flight = {
+  const sent: SentCall = {
     accountId: account.id,
     widgetId: widget.widgetId,
     outcome,
     deadline: steadyNow() + deadline - Date.now(),
   };
-  const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, flight.deadline - steadyNow());
+  const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, sent.deadline - steadyNow());
   let isSent = false;
   let hasListened = true;
   let hasHeardAll = false;
@@ -56,26 +56,26 @@ export async function sendOnce(
     if ('unsent' in decision) return void (trouble = whyUnsent(decision, account.id));
     // The socket can open after the tap has given up, and Android can freeze a process with its timers.
     if (trouble || Date.now() >= deadline) throw new ConnectionError('timeout');
-    noteLooseEnd(account.id, outcome.tapId, true);
+    noteUnconfirmed(account.id, outcome.tapId, true);
     isSent = true;
-    send(session, decision, flight);
-    hasHeardAll = await listen(session, flight);
+    send(session, decision, sent);
+    hasHeardAll = await listen(session, sent);
   });
   try {
     await inTime(Promise.race([connected, work]));
     await work;
   } catch (error) {
     fault = error;
-    if (isSent) hasListened = await learnWhatHappened(account, flight);
+    if (isSent) hasListened = await learnWhatHappened(account, sent);
     else trouble = causeOf(error);
   }
 
-  if (flight.refusal) trouble = causeOf(flight.refusal);
-  else if (isSent && (flight.answeredAt === undefined || !hasListened) && !outcome.isProven())
+  if (sent.refusal) trouble = causeOf(sent.refusal);
+  else if (isSent && (sent.answeredAt === undefined || !hasListened) && !outcome.isProven())
     trouble = currentLocale().t('action.unconfirmed', { cause: causeOf(fault) });
   else if (isSent) trouble = shortfallOf(outcome, account.id);
   const hasReverted = outcome.withdraw().length > 0;
-  if (isSent) noteLooseEnd(account.id, outcome.tapId, !hasHeardAll);
+  if (isSent) noteUnconfirmed(account.id, outcome.tapId, !hasHeardAll);
   const showStatus = (): unknown =>
     accounts.get(account.id)?.lastStatus !== account.lastStatus && redrawAll(account.id);
   await Promise.all([
@@ -85,14 +85,14 @@ export async function sendOnce(
   ]);
 }
 
-function send(session: Session, call: ServiceCall, flight: Flight): void {
+function send(session: Session, call: ServiceCall, sent: SentCall): void {
   const { domain, service, data, target } = call;
-  const legible = legibleRefusal(call, flight.accountId);
-  flight.isOpenEnded = awaitsScriptsEnd(call);
+  const legible = legibleRefusal(call, sent.accountId);
+  sent.isOpenEnded = awaitsScriptsEnd(call);
   session.command({ type: 'call_service', domain, service, service_data: data, target }, v.unknown()).then(
-    () => (flight.answeredAt ??= steadyNow()),
+    () => (sent.answeredAt ??= steadyNow()),
     // A broken socket is for the listener to notice.
-    (error: unknown) => error instanceof CommandError && (flight.refusal = legible(error)),
+    (error: unknown) => error instanceof CommandError && (sent.refusal = legible(error)),
   );
 }
 
@@ -100,12 +100,12 @@ function send(session: Session, call: ServiceCall, flight: Flight): void {
  * The socket broke with the call on it. A new one only listens: the call may have been carried out.
  * Says whether it could.
  */
-async function learnWhatHappened(account: Account, flight: Flight): Promise<boolean> {
-  if (flight.refusal || steadyNow() + RECHECK_MS > flight.deadline) return false;
+async function learnWhatHappened(account: Account, sent: SentCall): Promise<boolean> {
+  if (sent.refusal || steadyNow() + RECHECK_MS > sent.deadline) return false;
   const listenAgain = (session: Session): Promise<unknown> => {
     // What is drawn while listening must not say offline.
     noteStatus(account.id, 'ok');
-    return listen(session, { ...flight, isOpenEnded: false, deadline: steadyNow() + RECHECK_MS });
+    return listen(session, { ...sent, isOpenEnded: false, deadline: steadyNow() + RECHECK_MS });
   };
   // The account's status tells of a second failure.
   return withSession(account, listenAgain).then(

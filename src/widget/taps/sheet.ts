@@ -1,4 +1,4 @@
-import type { Surroundings } from '@/entities/surroundings';
+import type { Environment } from '@/entities/environment';
 import { opaque } from '@/scene/color';
 import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
 import { box, centred, inset, tapArea, whole } from '@/scene/shapes';
@@ -15,7 +15,7 @@ export function drawSheet(
   questionId: string,
   ask: AskTap,
   canvas: Size,
-  { locale, theme }: Surroundings,
+  { locale, theme }: Environment,
 ): SceneNode[] {
   const layout = sheetClearOf(ask.from, canvas);
   if (!layout) return [];

@@ -3,7 +3,7 @@ import { entityName } from '@/entities/name';
 import { ConnectionError } from '@/home-assistant/errors';
 import type { ServiceCall } from '@/scene/tap';
 import { todoItems } from '@/snapshot/resources/todo';
-import { currentLocale, storedHome, surroundingsOf } from '../surroundings';
+import { currentLocale, environmentOf, storedHome } from '../environment';
 import type { Unsent } from './decision';
 import type { Outcome } from './outcome';
 
@@ -49,8 +49,8 @@ function about(
   accountId: string,
 ): string | undefined {
   if (entityId === undefined) return undefined;
-  const s = surroundingsOf(storedHome(accountId));
-  const entity = s.home.state(entityId);
-  const name = entity ? entityName(s, entity) : entityId;
-  return s.locale.t(`outcome.${what}`, { name: others.length > 0 ? `${name} (+${others.length})` : name });
+  const env = environmentOf(storedHome(accountId));
+  const entity = env.home.state(entityId);
+  const name = entity ? entityName(env, entity) : entityId;
+  return env.locale.t(`outcome.${what}`, { name: others.length > 0 ? `${name} (+${others.length})` : name });
 }

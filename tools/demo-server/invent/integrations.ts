@@ -1,7 +1,8 @@
-import { range } from '@/libraries/es-toolkit';
 import type { EntityDetails } from '@/demo/devices/describe';
 import type { Attributes } from '@/demo/model/entity-spec';
-import { DAY, isoTime, nextAtHour, STEP } from '@/demo/time/clock';
+import { isoTime, nextAtHour, STEP } from '@/demo/time/clock';
+import { range } from '@/libraries/es-toolkit';
+import { DAY } from '@/time';
 
 const NOWCAST_STEPS = 24;
 

@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
-import { DAY, HOUR, MINUTE } from '@/demo/time/clock';
+import { DAY, HOUR, MINUTE } from '@/time';
 import { Float, numberOf, orDefault, str, type Callable } from './python';
 
 dayjs.extend(customParseFormat);

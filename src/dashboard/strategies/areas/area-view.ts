@@ -1,4 +1,4 @@
-import { textField } from '@/cards/fields';
+import { textField } from '@/cards/core/fields';
 import { inventoryOf, primary, select, type Rule } from '@/entities/inventory';
 import { entryOf } from '@/entities/place';
 import * as v from '@/libraries/valibot';
@@ -41,15 +41,15 @@ const GROUPS = [
   },
 ] as const;
 
-export const areaView: Strategy = defineStrategy(schema, (options, s) => {
-  const items = inventoryOf(s.home).inArea(options.area);
-  const area = entryOf(s.home, areaRegistry, options.area);
+export const areaView: Strategy = defineStrategy(schema, (options, env) => {
+  const items = inventoryOf(env.home).inArea(options.area);
+  const area = entryOf(env.home, areaRegistry, options.area);
   if (!area) return missingAreaView(options.area);
   const sections = GROUPS.flatMap(({ name, icon, rules }) =>
     headed(
-      heading(s.locale.t(`generated.heading.${name}`), { icon }),
+      heading(env.locale.t(`generated.heading.${name}`), { icon }),
       arranged(select(items, [...rules]), options.groups_options?.[name]).map((item) =>
-        cardWithControl(s, item),
+        cardWithControl(env, item),
       ),
     ),
   );

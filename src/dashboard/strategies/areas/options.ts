@@ -1,4 +1,4 @@
-import { listField, optional, textField } from '@/cards/fields';
+import { listField, optional, textField } from '@/cards/core/fields';
 import * as v from '@/libraries/valibot';
 
 export const arrangementField = optional(

@@ -1,4 +1,4 @@
-import type { RawConfig } from '@/cards/card';
+import type { RawConfig } from '@/cards/core/card';
 import { inventoryOf, isPrimary } from '@/entities/inventory';
 import { compact } from '@/libraries/es-toolkit';
 import { floorRegistry, type Area } from '@/snapshot/resources/registries';

@@ -1,7 +1,7 @@
-import type { RawConfig } from '@/cards/card';
+import type { RawConfig } from '@/cards/core/card';
+import type { Environment } from '@/entities/environment';
 import { inventoryOf, isPrimary, ofKind, primary, select, type Item, type Rule } from '@/entities/inventory';
 import { entryOf } from '@/entities/place';
-import type { Surroundings } from '@/entities/surroundings';
 import { TOPICS } from '@/entities/topics';
 import { groups } from '@/libraries/d3-array';
 import { partition } from '@/libraries/es-toolkit';
@@ -33,14 +33,14 @@ const CLAIMS: Rule[] = [
   isAutomation,
 ];
 
-export const homeAreaView: Strategy = (options, s) => {
-  const { home } = s;
-  const { t } = s.locale;
+export const homeAreaView: Strategy = (options, env) => {
+  const { home } = env;
+  const { t } = env.locale;
   const area = entryOf(home, areaRegistry, String(options.area));
   const items = inventoryOf(home).inArea(String(options.area));
   const available = home.read(panels);
   if (!area) return missingAreaView(options.area);
-  const cardsOf = (chosen: Item[]): RawConfig[] => chosen.map((item) => cardWithControl(s, item));
+  const cardsOf = (chosen: Item[]): RawConfig[] => chosen.map((item) => cardWithControl(env, item));
 
   const topics = LISTED_TOPICS.flatMap((topic) => {
     const chosen = select(items, TOPICS[topic].rules);
@@ -48,12 +48,12 @@ export const homeAreaView: Strategy = (options, s) => {
     const head = heading(t(`generated.topic.${topic}`), {
       icon: TOPICS[topic].icon,
       tap_action: link && goTo(link),
-      badges: topic === 'light' ? lightSwitches(s, area, chosen) : undefined,
+      badges: topic === 'light' ? lightSwitches(env, area, chosen) : undefined,
     });
     return headed(head, cardsOf(chosen));
   });
   const devices = deviceSections(
-    s,
+    env,
     items.filter((item) => !CLAIMS.some((claims) => claims(item))),
   );
   const sections = [
@@ -69,13 +69,13 @@ export const homeAreaView: Strategy = (options, s) => {
       cardsOf(items.filter(isAutomation)),
     ),
   ];
-  if (sections.length === 0) return emptyView(s, 'area', area.icon ?? 'mdi:shape-square-rounded-plus');
+  if (sections.length === 0) return emptyView(env, 'area', area.icon ?? 'mdi:shape-square-rounded-plus');
   return { ...columnsView(sections), badges: climateBadges(area) };
 };
 
 /** One for each device, with its battery in the heading, and last one for what has no device. */
-function deviceSections(s: Surroundings, items: Item[]): RawConfig[] {
-  const { t } = s.locale;
+function deviceSections(env: Environment, items: Item[]): RawConfig[] {
+  const { t } = env.locale;
   const ownedFirst = partition(items, ({ device }) => device !== undefined).flat();
   return groups(ownedFirst, ({ device }) => device).flatMap(([device, members]) => {
     const [batteries, rest] = partition(members, isBattery);
@@ -83,7 +83,7 @@ function deviceSections(s: Surroundings, items: Item[]): RawConfig[] {
       ? (device.name ?? t('generated.heading.unnamedDevice'))
       : t('generated.heading.others');
     const badges = batteries.slice(0, 1).map(batteryBadge);
-    const cards = rest.filter(isPrimary).map((item) => ({ ...cardWithControl(s, item), name: OWN_NAME }));
+    const cards = rest.filter(isPrimary).map((item) => ({ ...cardWithControl(env, item), name: OWN_NAME }));
     return headed(heading(name, { badges }), cards);
   });
 }

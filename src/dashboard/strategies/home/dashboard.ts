@@ -1,4 +1,4 @@
-import type { RawConfig } from '@/cards/card';
+import type { RawConfig } from '@/cards/core/card';
 import { TOPICS } from '@/entities/topics';
 import type { Home } from '@/snapshot/home';
 import { panels } from '@/snapshot/resources/dashboards';
@@ -10,11 +10,11 @@ import type { Strategy } from '../strategy';
 const SETTINGS = ['favorite_entities', 'hide_welcome_message', 'hide_suggested_entities', 'shortcuts'];
 
 /** Reads no entity: each view is generated when it is shown. */
-export const homeDashboard: Strategy = (options, s) => {
-  const { t } = s.locale;
-  const available = s.home.read(panels);
+export const homeDashboard: Strategy = (options, env) => {
+  const { t } = env.locale;
+  const available = env.home.read(panels);
   const subviews = [
-    ...(s.home.read(areaRegistry) ?? []).map(({ id, name }) => ({
+    ...(env.home.read(areaRegistry) ?? []).map(({ id, name }) => ({
       title: name,
       path: areaPath(id),
       strategy: { type: 'home-area', area: id },
@@ -31,7 +31,7 @@ export const homeDashboard: Strategy = (options, s) => {
       path: 'other-devices',
       strategy: { type: 'home-other-devices' },
     },
-    ...SUMMARY_PANELS.filter((panel) => available?.[panel]).map((panel) => panelView(s, panel)),
+    ...SUMMARY_PANELS.filter((panel) => available?.[panel]).map((panel) => panelView(env, panel)),
   ];
   const strategy = { ...options, type: 'home-overview' };
   return {

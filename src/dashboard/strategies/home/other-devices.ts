@@ -15,12 +15,12 @@ export function unplacedItems(home: Home): Item[] {
     .filter((item) => isListed(item) && isPrimary(item));
 }
 
-export const otherDevicesView: Strategy = (_, s) => {
-  const listed = inventoryOf(s.home).inArea(undefined).filter(isListed);
+export const otherDevicesView: Strategy = (_, env) => {
+  const listed = inventoryOf(env.home).inArea(undefined).filter(isListed);
   const sections = groups(listed, ({ device }) => device).flatMap(([device, items]) => {
     const entities = items.filter(isPrimary).map(({ id }) => ({ entity: id, name: OWN_NAME }));
-    const name = device?.name ?? s.locale.t('generated.heading.unnamedDevice');
+    const name = device?.name ?? env.locale.t('generated.heading.unnamedDevice');
     return entities.length > 0 ? [grid([heading(name), { type: 'entities', entities }])] : [];
   });
-  return sections.length > 0 ? columnsView(sections) : emptyView(s, 'otherDevices', 'mdi:check-all');
+  return sections.length > 0 ? columnsView(sections) : emptyView(env, 'otherDevices', 'mdi:check-all');
 };

@@ -1,8 +1,8 @@
-import { alertEntitiesField, isUrgent } from '@/cards/alert/alert-entities';
-import type { RawConfig } from '@/cards/card';
-import { flagField, listField } from '@/cards/fields';
+import type { RawConfig } from '@/cards/core/card';
+import { flagField, listField } from '@/cards/core/fields';
+import { alertEntitiesField, isUrgent } from '@/cards/kit/entities/alert-entities';
+import type { Environment } from '@/entities/environment';
 import { namedItems } from '@/entities/inventory';
-import type { Surroundings } from '@/entities/surroundings';
 import { compact } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import type { Area } from '@/snapshot/resources/registries';
@@ -39,18 +39,18 @@ const AREA_SHAPE = { vertical: true, grid_options: { rows: 2, columns: 4 } };
 
 const spanning = (columns: number, card: RawConfig): RawConfig => ({ ...card, grid_options: { columns } });
 
-export const overviewView: Strategy = defineStrategy(schema, (options, s) => {
-  const { t } = s.locale;
+export const overviewView: Strategy = defineStrategy(schema, (options, env) => {
+  const { t } = env.locale;
   const { alert_entities: alerts = [], shortcuts = [] } = options;
-  const named = namedItems(s.home, options.favorite_entities);
-  const favorites = (options.hide_suggested_entities ? named : withSuggestions(s.home, named)).map(
+  const named = namedItems(env.home, options.favorite_entities);
+  const favorites = (options.hide_suggested_entities ? named : withSuggestions(env.home, named)).map(
     favoriteCard,
   );
-  const summaries = summaryCards(s, shortcuts, alerts);
-  const areas = areaSections(s);
-  const urgent = alerts.filter((alert) => isUrgent(s.home, alert));
+  const summaries = summaryCards(env, shortcuts, alerts);
+  const areas = areaSections(env);
+  const urgent = alerts.filter((alert) => isUrgent(env.home, alert));
   if ([favorites, summaries, areas, urgent].every((list) => list.length === 0)) {
-    return emptyView(s, 'home', 'mdi:home-assistant');
+    return emptyView(env, 'home', 'mdi:home-assistant');
   }
 
   const alarm =
@@ -90,9 +90,9 @@ export const overviewView: Strategy = defineStrategy(schema, (options, s) => {
   };
 });
 
-function areaSections(s: Surroundings): RawConfig[] {
-  const { t } = s.locale;
-  const storeys = storeysOf(s.home);
+function areaSections(env: Environment): RawConfig[] {
+  const { t } = env.locale;
+  const storeys = storeysOf(env.home);
   const floors = storeys.flatMap(({ floor, areas }) => {
     if (!floor) return [];
     const name = storeys.length > 1 ? floor.name : t('generated.heading.areas');
@@ -100,7 +100,7 @@ function areaSections(s: Surroundings): RawConfig[] {
   });
 
   const others = storeys.find(({ floor }) => !floor)?.areas ?? [];
-  const devices = unplacedItems(s.home).length > 0 && {
+  const devices = unplacedItems(env.home).length > 0 && {
     type: 'tile',
     entity: 'zone.home',
     name: t('generated.heading.devices'),

@@ -1,8 +1,8 @@
-import type { AlertEntity } from '@/cards/alert/alert-entities';
-import type { RawConfig } from '@/cards/card';
-import { flagField, listField, textField } from '@/cards/fields';
+import type { RawConfig } from '@/cards/core/card';
+import { flagField, listField, textField } from '@/cards/core/fields';
+import type { AlertEntity } from '@/cards/kit/entities/alert-entities';
+import type { Environment } from '@/entities/environment';
 import { inventoryOf, namedItems, primary } from '@/entities/inventory';
-import type { Surroundings } from '@/entities/surroundings';
 import { TOPICS, type TopicName } from '@/entities/topics';
 import { min } from '@/libraries/d3-array';
 import { compact } from '@/libraries/es-toolkit';
@@ -42,8 +42,8 @@ export function summaryCard(summary: TopicName, path: string, alerts: AlertEntit
 }
 
 /** The summaries and the owner's shortcuts in the owner's order, and then the summaries that it leaves out. */
-export function summaryCards(s: Surroundings, shortcuts: Shortcut[], alerts: AlertEntity[]): RawConfig[] {
-  const waiting = new Map(Object.entries(builtInCards(s, alerts)));
+export function summaryCards(env: Environment, shortcuts: Shortcut[], alerts: AlertEntity[]): RawConfig[] {
+  const waiting = new Map(Object.entries(builtInCards(env, alerts)));
   const chosen = shortcuts.map(({ type, key = '', hidden, path = '', label, icon, color }) => {
     if (type !== 'summary') return { type: 'shortcut', label, icon, color, tap_action: goTo(path) };
     const card = waiting.get(key);
@@ -55,7 +55,7 @@ export function summaryCards(s: Surroundings, shortcuts: Shortcut[], alerts: Ale
 
 /** By the key that the settings know each by. A card is there only if the home has something for it. */
 function builtInCards(
-  { home, locale }: Surroundings,
+  { home, locale }: Environment,
   alerts: AlertEntity[],
 ): Record<string, Maybe<RawConfig>> {
   const { items, areas } = inventoryOf(home);

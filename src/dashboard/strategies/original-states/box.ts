@@ -1,8 +1,8 @@
-import type { RawConfig } from '@/cards/card';
+import type { RawConfig } from '@/cards/core/card';
+import type { Environment } from '@/entities/environment';
 import type { Item } from '@/entities/inventory';
 import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
-import type { Surroundings } from '@/entities/surroundings';
 import { textListAttribute } from '@/home-assistant/entity';
 import { compact, partition } from '@/libraries/es-toolkit';
 import { READ_ONLY_DOMAINS } from '../domains';
@@ -25,12 +25,12 @@ const OWN_CARDS: Record<string, (item: Item) => RawConfig> = {
 };
 
 /** A list of the entities with the given options, above the cards of those that have their own. */
-export function box(s: Surroundings, items: Item[], listOptions: RawConfig, name?: RawConfig): RawConfig[] {
+export function box(env: Environment, items: Item[], listOptions: RawConfig, name?: RawConfig): RawConfig[] {
   const listed = items.filter(({ domain }) => !lookUp(OWN_CARDS, domain));
   const [runnable, others] = partition(listed, ({ domain }) => domain === 'scene' || domain === 'script');
   // Scenes and scripts are buttons under the list, unless they are all that it has.
   const [rows, buttons] = others.length > 0 ? [others, runnable] : [runnable, []];
-  const sorted = byName(s.locale, rows, ({ entity }) => entityName(s, entity, name));
+  const sorted = byName(env.locale, rows, ({ entity }) => entityName(env, entity, name));
   const controlsFirst = partition(sorted, ({ domain }) => !READ_ONLY_DOMAINS.has(domain)).flat();
   const footer = {
     type: 'buttons',

@@ -1,8 +1,8 @@
-import type { RawConfig } from '@/cards/card';
-import { flagField } from '@/cards/fields';
+import type { RawConfig } from '@/cards/core/card';
+import { flagField } from '@/cards/core/fields';
+import type { Environment } from '@/entities/environment';
 import { inventoryOf, isPrimary, namedItems, type Item } from '@/entities/inventory';
 import { entityName } from '@/entities/name';
-import type { Surroundings } from '@/entities/surroundings';
 import { numberAttribute, textAttribute, textListAttribute } from '@/home-assistant/entity';
 import { group, groups } from '@/libraries/d3-array';
 import { compact, partition, sortBy } from '@/libraries/es-toolkit';
@@ -24,9 +24,9 @@ const schema = v.object({
 const isShown = (item: Item): boolean => isPrimary(item) && !isBackstage(item);
 
 /** Every entity once: under its area, else its device, else a group, else its domain. */
-export const originalStatesView: Strategy = defineStrategy(schema, (options, s) => {
-  const { t } = s.locale;
-  const { items, areas, inArea } = inventoryOf(s.home);
+export const originalStatesView: Strategy = defineStrategy(schema, (options, env) => {
+  const { t } = env.locale;
+  const { items, areas, inArea } = inventoryOf(env.home);
   const unplaced = options.hide_entities_without_area ? [] : inArea(undefined).filter(isShown);
   const byDevice = group(unplaced, ({ device }) => device);
   // A device with one entity is not worth a card.
@@ -46,34 +46,34 @@ export const originalStatesView: Strategy = defineStrategy(schema, (options, s) 
 
   const cards = compact([
     ...arranged(areas, options.areas).flatMap(({ id, name }) =>
-      box(s, inArea(id).filter(isShown), { title: name }),
+      box(env, inArea(id).filter(isShown), { title: name }),
     ),
     ...sortBy(entityGroups, [({ entity }) => numberAttribute(entity, 'order') ?? 0]).flatMap((each) =>
-      groupBox(s, each),
+      groupBox(env, each),
     ),
     !options.hide_energy &&
-      importsFromGrid(s.home.read(energySetup)) && {
+      importsFromGrid(env.home.read(energySetup)) && {
         type: 'energy-distribution',
         title: t('generated.heading.energyToday'),
         link_dashboard: true,
       },
     people.length > 0 && peopleCard(people),
-    ...domainBoxes(s, rest),
-    ...byName(s.locale, devices, ({ device }) => device.name ?? '').flatMap(({ device, members }) =>
-      box(s, members, { title: device.name ?? t('generated.heading.unnamedDevice') }, OWN_NAME),
+    ...domainBoxes(env, rest),
+    ...byName(env.locale, devices, ({ device }) => device.name ?? '').flatMap(({ device, members }) =>
+      box(env, members, { title: device.name ?? t('generated.heading.unnamedDevice') }, OWN_NAME),
     ),
     items.some(({ domain }) => domain === 'geo_location') && { type: 'map', geo_location_sources: ['all'] },
   ]);
-  return cards.length > 0 ? { cards } : emptyView(s, 'home', 'mdi:home-assistant');
+  return cards.length > 0 ? { cards } : emptyView(env, 'home', 'mdi:home-assistant');
 });
 
 function memberIds({ entity }: Item): string[] {
   return textListAttribute(entity, 'entity_id');
 }
 
-function groupBox(s: Surroundings, item: Item): RawConfig[] {
-  return box(s, namedItems(s.home, memberIds(item)), {
-    title: entityName(s, item.entity),
+function groupBox(env: Environment, item: Item): RawConfig[] {
+  return box(env, namedItems(env.home, memberIds(item)), {
+    title: entityName(env, item.entity),
     show_header_toggle: item.entity.attributes.control !== 'hidden',
   });
 }
@@ -89,14 +89,14 @@ function peopleCard(people: Item[]): RawConfig {
   return { type: 'grid', square: true, columns: 3, cards };
 }
 
-function domainBoxes(s: Surroundings, items: Item[]): RawConfig[] {
+function domainBoxes(env: Environment, items: Item[]): RawConfig[] {
   const titled = groups(items, ({ domain }) => (HELPER_DOMAINS.has(domain) ? undefined : domain)).map(
     ([domain, members]) => ({
-      title: domain ? domainTitle(s, domain) : s.locale.t('generated.heading.helpers'),
-      members: byName(s.locale, members, ({ entity }) => entityName(s, entity)),
+      title: domain ? domainTitle(env, domain) : env.locale.t('generated.heading.helpers'),
+      members: byName(env.locale, members, ({ entity }) => entityName(env, entity)),
     }),
   );
-  return byName(s.locale, titled, ({ title }) => title).flatMap(({ title, members }) =>
-    box(s, members, { title }),
+  return byName(env.locale, titled, ({ title }) => title).flatMap(({ title, members }) =>
+    box(env, members, { title }),
   );
 }

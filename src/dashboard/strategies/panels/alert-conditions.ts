@@ -1,5 +1,5 @@
-import { alertStates, type AlertEntity } from '@/cards/alert/alert-entities';
-import type { RawConfig } from '@/cards/card';
+import type { RawConfig } from '@/cards/core/card';
+import { alertStates, type AlertEntity } from '@/cards/kit/entities/alert-entities';
 import { anyOf } from '../configs';
 
 export function whileAlerting({ entity }: AlertEntity): RawConfig[] {

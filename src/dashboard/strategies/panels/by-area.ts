@@ -1,6 +1,6 @@
-import type { RawConfig } from '@/cards/card';
+import type { RawConfig } from '@/cards/core/card';
+import type { Environment } from '@/entities/environment';
 import { inventoryOf, select, type Item } from '@/entities/inventory';
-import type { Surroundings } from '@/entities/surroundings';
 import { TOPICS, type TopicName } from '@/entities/topics';
 import { group } from '@/libraries/d3-array';
 import type { Area } from '@/snapshot/resources/registries';
@@ -25,7 +25,7 @@ export interface Listing {
 const SPAN = { column_span: 2 };
 
 /** A topic's entities, in a section for each floor and under a subtitle for each area. */
-export function viewByArea({ home, locale: { t } }: Surroundings, listing: Listing): RawConfig {
+export function viewByArea({ home, locale: { t } }: Environment, listing: Listing): RawConfig {
   const { topic, lead = [], linkPrefix = '/home/', otherAreas = t('generated.heading.otherAreas') } = listing;
   const byArea = group(select(inventoryOf(home).items, TOPICS[topic].rules), ({ area }) => area?.id);
 
@@ -45,6 +45,6 @@ export function viewByArea({ home, locale: { t } }: Surroundings, listing: Listi
   return { type: 'sections', max_columns: 2, sections: [...lead, ...placed, ...rest] };
 }
 
-export function deviceHeadings({ locale: { t } }: Surroundings): Listing['rest'] {
+export function deviceHeadings({ locale: { t } }: Environment): Listing['rest'] {
   return [t('generated.heading.devices'), t('generated.heading.otherDevices')];
 }

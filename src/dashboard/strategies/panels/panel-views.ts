@@ -1,5 +1,5 @@
-import type { RawConfig } from '@/cards/card';
-import type { Surroundings } from '@/entities/surroundings';
+import type { RawConfig } from '@/cards/core/card';
+import type { Environment } from '@/entities/environment';
 import { pick } from '@/libraries/es-toolkit';
 import type { Home } from '@/snapshot/home';
 import { frontendData } from '@/snapshot/resources/dashboards';
@@ -18,7 +18,7 @@ export function panelSettings(home: Home, panel: 'home' | 'security', keys: stri
 }
 
 /** Its path starts with a slash, since on the server it is a page of its own. */
-export function panelView({ home, locale }: Surroundings, panel: SummaryPanel): RawConfig {
+export function panelView({ home, locale }: Environment, panel: SummaryPanel): RawConfig {
   const settings =
     panel === 'security' && panelSettings(home, panel, ['alert_entities', 'favorite_entities']);
   return {

@@ -1,5 +1,5 @@
-import { alertEntitiesField, alertStates, isUrgent } from '@/cards/alert/alert-entities';
-import { listField } from '@/cards/fields';
+import { listField } from '@/cards/core/fields';
+import { alertEntitiesField, alertStates, isUrgent } from '@/cards/kit/entities/alert-entities';
 import { inventoryOf, namedItems, select } from '@/entities/inventory';
 import { TOPICS } from '@/entities/topics';
 import * as v from '@/libraries/valibot';
@@ -14,18 +14,18 @@ const schema = v.object({ alert_entities: alertEntitiesField, favorite_entities:
 
 const FULL_WIDTH = { grid_options: { columns: 12 } };
 
-export const securityView: Strategy = defineStrategy(schema, (options, s) => {
-  const { home } = s;
-  const { t } = s.locale;
+export const securityView: Strategy = defineStrategy(schema, (options, env) => {
+  const { home } = env;
+  const { t } = env.locale;
   const { rules } = TOPICS.security;
   const favorites = namedItems(home, options.favorite_entities).filter(
     (item) => !item.display?.hidden && rules.some((rule) => rule(item)),
   );
-  const view = viewByArea(s, {
+  const view = viewByArea(env, {
     topic: 'security',
     cards: (items) => items.map(plainCard),
     lead: headed(title(t('generated.heading.favorites')), favorites.map(favoriteCard), { column_span: 2 }),
-    rest: deviceHeadings(s),
+    rest: deviceHeadings(env),
   });
 
   const alerts = (options.alert_entities ?? []).filter(({ entity }) => alertStates(entity).length > 0);

@@ -1,6 +1,6 @@
-import type { RawConfig } from '@/cards/card';
+import type { RawConfig } from '@/cards/core/card';
+import type { Environment } from '@/entities/environment';
 import { namedItems, type Item } from '@/entities/inventory';
-import type { Surroundings } from '@/entities/surroundings';
 import { chunk } from '@/libraries/es-toolkit';
 import type { Area } from '@/snapshot/resources/registries';
 import { OWN_NAME, WHEN_NARROW, WHEN_WIDE } from '../configs';
@@ -8,12 +8,12 @@ import { cardWithControl, lightSwitches, plainCard } from '../entity-cards';
 import type { Strategy } from '../strategy';
 import { deviceHeadings, viewByArea } from './by-area';
 
-export const lightView: Strategy = (_, s) =>
-  viewByArea(s, {
+export const lightView: Strategy = (_, env) =>
+  viewByArea(env, {
     topic: 'light',
     cards: (lights, area) => (area ? lightRows(lights) : lights.map(plainCard)),
-    badges: (lights, area) => lightSwitches(s, area, lights, [WHEN_NARROW]),
-    rest: [s.locale.t('generated.heading.lights'), s.locale.t('generated.heading.otherLights')],
+    badges: (lights, area) => lightSwitches(env, area, lights, [WHEN_NARROW]),
+    rest: [env.locale.t('generated.heading.lights'), env.locale.t('generated.heading.otherLights')],
   });
 
 /** Where four tiles fit side by side, the first column holds the switch for all and then stays empty. */
@@ -29,17 +29,17 @@ function lightRows(lights: Item[]): RawConfig[] {
   return chunk(lights, 3).flatMap((row, at) => [at === 0 ? switchForAll : gap, ...row.map(plainCard)]);
 }
 
-export const climateView: Strategy = (_, s) =>
-  viewByArea(s, {
+export const climateView: Strategy = (_, env) =>
+  viewByArea(env, {
     topic: 'climate',
     cards: (items, area) => [
-      ...(area ? trendTiles(s, area) : []),
-      ...items.map((item) => cardWithControl(s, item)),
+      ...(area ? trendTiles(env, area) : []),
+      ...items.map((item) => cardWithControl(env, item)),
     ],
-    rest: deviceHeadings(s),
+    rest: deviceHeadings(env),
   });
 
-function trendTiles({ home, locale }: Surroundings, area: Area): RawConfig[] {
+function trendTiles({ home, locale }: Environment, area: Area): RawConfig[] {
   return (['temperature', 'humidity'] as const).flatMap((kind) =>
     namedItems(home, [area[`${kind}EntityId`]]).map((sensor) => ({
       ...plainCard(sensor),
@@ -49,12 +49,12 @@ function trendTiles({ home, locale }: Surroundings, area: Area): RawConfig[] {
   );
 }
 
-export const maintenanceView: Strategy = (_, s) =>
-  viewByArea(s, {
+export const maintenanceView: Strategy = (_, env) =>
+  viewByArea(env, {
     topic: 'maintenance',
     cards: (items) => items.map((item) => ({ ...plainCard(item), name: maintenanceName(item) })),
-    otherAreas: s.locale.t('generated.heading.otherDevices'),
-    rest: deviceHeadings(s),
+    otherAreas: env.locale.t('generated.heading.otherDevices'),
+    rest: deviceHeadings(env),
   });
 
 /** A device has one battery, but may have several kinds of problem. */
@@ -63,10 +63,10 @@ function maintenanceName({ display, deviceClass }: Item): unknown {
   return deviceClass === 'problem' ? [{ type: 'device' }, OWN_NAME] : { type: 'device' };
 }
 
-export const mediaPlayersView: Strategy = (_, s) =>
-  viewByArea(s, {
+export const mediaPlayersView: Strategy = (_, env) =>
+  viewByArea(env, {
     topic: 'media_players',
     cards: (players) => players.map(({ id }) => ({ type: 'media-control', entity: id })),
-    rest: [s.locale.t('generated.heading.media_players'), s.locale.t('generated.heading.otherPlayers')],
+    rest: [env.locale.t('generated.heading.media_players'), env.locale.t('generated.heading.otherPlayers')],
     linkPrefix: '',
   });

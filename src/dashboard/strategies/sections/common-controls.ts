@@ -1,4 +1,4 @@
-import { flagField, listField, numberField, rawField, recordField, textField } from '@/cards/fields';
+import { flagField, listField, numberField, rawField, recordField, textField } from '@/cards/core/fields';
 import { namedItems, type Item } from '@/entities/inventory';
 import { sumBy } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
@@ -42,12 +42,12 @@ export function withSuggestions(
   return chosen;
 }
 
-export const commonControlsSection: Strategy = defineStrategy(schema, (options, s) => {
+export const commonControlsSection: Strategy = defineStrategy(schema, (options, env) => {
   const { title, icon, title_visibilty: visibility } = options;
   const head = options.heading ?? (!!title && heading(title, { icon, visibility }));
-  const named = namedItems(s.home, options.include_entities);
-  const items = withSuggestions(s.home, named, options.limit, options.exclude_entities);
+  const named = namedItems(env.home, options.include_entities);
+  const items = withSuggestions(env.home, named, options.limit, options.exclude_entities);
   if (items.length > 0) return grid([head, ...items.map(favoriteCard)]);
-  const excuse = remark(s, s.home.failure(commonControls) ? 'noPrediction' : 'noHabits');
+  const excuse = remark(env, env.home.failure(commonControls) ? 'noPrediction' : 'noHabits');
   return grid([head, excuse], { disabled: options.hide_empty });
 });

@@ -1,7 +1,7 @@
-import { flagField, listField, textField } from '@/cards/fields';
+import { flagField, listField, textField } from '@/cards/core/fields';
+import type { Environment } from '@/entities/environment';
 import { inventoryOf, ofKind, select, type Item } from '@/entities/inventory';
 import { entryOf } from '@/entities/place';
-import type { Surroundings } from '@/entities/surroundings';
 import { compact } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { areaRegistry, deviceRegistry, type Device } from '@/snapshot/resources/registries';
@@ -29,22 +29,22 @@ function categoryOf({ domain, display }: Item): string {
 }
 
 /** One device's entities, as tiles or as a list. */
-export const deviceSection: Strategy = defineStrategy(schema, (options, s) => {
+export const deviceSection: Strategy = defineStrategy(schema, (options, env) => {
   const { categories = ['control', 'sensor'], exclude_entities: excluded = [] } = options;
-  const { items } = inventoryOf(s.home);
-  const device = entryOf(s.home, deviceRegistry, options.device_id);
-  if (!device) return grid([remark(s, 'noDevice')]);
+  const { items } = inventoryOf(env.home);
+  const device = entryOf(env.home, deviceRegistry, options.device_id);
+  if (!device) return grid([remark(env, 'noDevice')]);
   const own = items.filter((item) => item.device?.id === device.id && !excluded.includes(item.id));
-  const members = byName(s.locale, own, ({ display }) => display?.name ?? '');
+  const members = byName(env.locale, own, ({ display }) => display?.name ?? '');
 
   const hasHeading = options.heading !== 'none';
   const batteries = hasHeading ? select(members, BATTERIES).slice(0, 1) : [];
   const head =
     hasHeading &&
-    heading(deviceTitle(s, device, options.heading === 'area'), { badges: batteries.map(batteryBadge) });
+    heading(deviceTitle(env, device, options.heading === 'area'), { badges: batteries.map(batteryBadge) });
   const parts = CATEGORIES.filter((category) => categories.includes(category))
     .map((category) => ({
-      label: s.locale.t(`generated.category.${category}`),
+      label: env.locale.t(`generated.category.${category}`),
       rows: members
         .filter((item) => categoryOf(item) === category && !batteries.includes(item))
         .map(({ id }) => ({ entity: id, name: OWN_NAME })),
@@ -64,7 +64,7 @@ export const deviceSection: Strategy = defineStrategy(schema, (options, s) => {
   return grid([head, ...tiles]);
 });
 
-function deviceTitle({ home, locale }: Surroundings, device: Device, withArea: boolean): string {
+function deviceTitle({ home, locale }: Environment, device: Device, withArea: boolean): string {
   const parent = entryOf(home, deviceRegistry, device.parentId);
   return compact([
     withArea && entryOf(home, areaRegistry, device.areaId ?? parent?.areaId)?.name,

@@ -1,7 +1,7 @@
-import { flagField, listField, optional, rawField, textField } from '@/cards/fields';
+import { flagField, listField, optional, rawField, textField } from '@/cards/core/fields';
+import type { Environment } from '@/entities/environment';
 import { inventoryOf, isPrimary, namedItems, type Item } from '@/entities/inventory';
 import { entityName } from '@/entities/name';
-import type { Surroundings } from '@/entities/surroundings';
 import { group } from '@/libraries/d3-array';
 import { uniqBy } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
@@ -32,29 +32,29 @@ interface Grouping {
 }
 
 /** The entities of some types within a target, by name. */
-export const entitiesSection: Strategy = defineStrategy(schema, (options, s) => {
+export const entitiesSection: Strategy = defineStrategy(schema, (options, env) => {
   const { title, name, entity_types: types = [] } = options;
   const typeOf = ({ domain, deviceClass }: Item): string | undefined =>
     [domain, `${domain}/${deviceClass}`].find((type) => types.includes(type));
-  const items = byName(s.locale, targeted(s, options).filter(typeOf), ({ entity }) =>
-    entityName(s, entity, name),
+  const items = byName(env.locale, targeted(env, options).filter(typeOf), ({ entity }) =>
+    entityName(env, entity, name),
   );
 
   const { keyOf, groups }: Grouping =
     options.group_by === 'type'
-      ? { keyOf: typeOf, groups: types.map((id) => ({ id, name: typeName(s, id) })) }
-      : byPlace(s, options.group_by);
+      ? { keyOf: typeOf, groups: types.map((id) => ({ id, name: typeName(env, id) })) }
+      : byPlace(env, options.group_by);
   const members = group(items, keyOf);
   const filled = groups.filter(({ id }) => members.has(id));
   const cards = filled.flatMap((each) => [
     filled.length > 1 && subtitle(each.name),
     ...(members.get(each.id) ?? []).map(({ id }) => ({ type: 'tile', entity: id, name })),
   ]);
-  return grid([!!title && heading(title), ...cards, cards.length === 0 && remark(s, 'noEntities')]);
+  return grid([!!title && heading(title), ...cards, cards.length === 0 && remark(env, 'noEntities')]);
 });
 
 function targeted(
-  { home }: Surroundings,
+  { home }: Environment,
   { target = v.parse(targetSchema, {}), include_config_and_diagnostic }: Options,
 ): Item[] {
   const names = (wanted: string[] | undefined, ...own: (string | undefined)[]): boolean =>
@@ -72,7 +72,7 @@ function targeted(
   return uniqBy([...namedItems(home, target.entity_id), ...found], ({ id }) => id);
 }
 
-function byPlace({ home, locale }: Surroundings, kind: string | undefined): Grouping {
+function byPlace({ home, locale }: Environment, kind: string | undefined): Grouping {
   const other = { name: locale.t('generated.heading.other') };
   if (kind === 'area') {
     return {
@@ -87,9 +87,10 @@ function byPlace({ home, locale }: Surroundings, kind: string | undefined): Grou
   };
 }
 
-function typeName(s: Surroundings, type: string): string {
+function typeName(env: Environment, type: string): string {
   const [domain = '', deviceClass] = type.split('/');
   const className =
-    deviceClass && s.home.read(translations(s.locale, 'entity_component', domain))?.[`${deviceClass}.name`];
-  return className || domainTitle(s, domain);
+    deviceClass &&
+    env.home.read(translations(env.locale, 'entity_component', domain))?.[`${deviceClass}.name`];
+  return className || domainTitle(env, domain);
 }

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import type { Command, Session } from '@/home-assistant/session';
 import * as v from '@/libraries/valibot';
 import { LIMITS } from '@/limits';
-import type { Command, Session } from '@/home-assistant/session';
+import { DAY, HOUR, lastHours, MINUTE } from '@/time';
 import type { FetchSource, Resource } from '../../resource';
-import { entityHistory, lastHours, type History } from '../history';
-import { DAY, HOUR, MINUTE } from './range';
+import { entityHistory, type History } from '../history';
 import { statistics, type Statistics } from '../statistics';
 
 const NOON = Date.UTC(2026, 5, 17, 12);

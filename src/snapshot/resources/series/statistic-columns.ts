@@ -1,6 +1,6 @@
 import { mapValues, omitBy } from '@/libraries/es-toolkit';
+import { MINUTE } from '@/time';
 import { recordedNumber } from './history-rows';
-import { MINUTE } from './range';
 
 export const STATISTIC_TYPES = ['change', 'state', 'sum', 'min', 'max', 'mean'] as const;
 export type StatisticType = (typeof STATISTIC_TYPES)[number];

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/limits';
+import { DAY, HOUR, MINUTE } from '@/time';
 import { recordedNumber, type HistoryRow } from './history-rows';
-import { DAY, HOUR, MINUTE } from './range';
 
 /** About one for each dp of a wide chart. */
 const MOST_SLOTS = 400;

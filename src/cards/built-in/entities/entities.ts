@@ -1,0 +1,61 @@
+import { defineCard, type CardKind } from '@/cards/core/card';
+import { flagField, listField, rawField, textField } from '@/cards/core/fields';
+import type { Block } from '@/cards/core/row';
+import { colorChoice } from '@/cards/kit/entities/state-badge';
+import { padded, stacked } from '@/cards/kit/layout/block';
+import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
+import { cardTop } from '@/cards/kit/text/card-title';
+import { headerFooter } from '@/cards/rows/header-footer';
+import { createRowContext } from '@/cards/rows/resolve-row';
+import { ROW_GAP } from '@/cards/rows/row';
+import * as v from '@/libraries/valibot';
+import { headerToggle } from './header-toggle';
+
+const schema = v.object({
+  entities: listField(v.unknown()),
+  title: textField,
+  icon: textField,
+  show_header_toggle: flagField,
+  color: rawField,
+  state_color: flagField,
+  header: rawField,
+  footer: rawField,
+});
+
+/** On a lower page the card's top padding would push its first row over the edge. */
+const LOWEST_PADDED_PAGE = 68;
+
+export const entitiesCard: CardKind = defineCard(schema, (config, context) => {
+  const { entities = [], title, icon } = config;
+  const rowContext = createRowContext(context, colorChoice(config) ?? 'state');
+  const rows = entities.flatMap((row) => rowContext.row(row) ?? []);
+  const toggle = headerToggle(context, config);
+  const header = headerFooter(context, config.header, 'header');
+  const footer = headerFooter(context, config.footer, 'footer');
+  const hasTitle = Boolean(title || icon || toggle);
+  // The frontend would draw an empty box.
+  if (rows.length === 0 && !hasTitle && !header && !footer) return null;
+
+  const isLow = (context.page?.height ?? Infinity) < LOWEST_PADDED_PAGE;
+
+  function layOut(width: number): Block {
+    const blocks = rows.map((row, at) => row(width - 2 * CARD_INSET, at === 0 && !hasTitle && !header));
+    const list = stacked(
+      blocks.filter((block) => block.height > 0),
+      ROW_GAP,
+    );
+    return stacked([
+      ...(header ? [{ ...header(width), keepWithNext: true }] : []),
+      isLow && !hasTitle
+        ? { width, height: ROW_GAP / 2, nodes: [], keepWithNext: true }
+        : cardTop(context.theme, width, { title, icon, aside: toggle, overlap: 8 }),
+      padded(list, { left: CARD_INSET, right: CARD_INSET, bottom: footer ? 12 : CARD_INSET }),
+      ...(footer ? [footer(width)] : []),
+    ]);
+  }
+  return blockCard(context, {
+    layOut,
+    grid: { columns: 12, rows: 'auto', min_columns: 3 },
+    masonrySize: (hasTitle ? 2 : 0) + (entities.length || 1) + (header ? 3 : 0) + (footer ? 3 : 0),
+  });
+});

@@ -1,0 +1,16 @@
+import { isTag, type Markup } from '@/cards/kit/markdown/markup';
+import { readMarkdown } from '@/cards/kit/markdown/read';
+
+const MARKUP = /[*_`~[<&#]/;
+
+function wordsOf(node: Markup): string {
+  if (!isTag(node)) return node;
+  if (node.name === 'script' || node.name === 'style') return '';
+  return node.name === 'br' ? ' ' : node.children.map(wordsOf).join('');
+}
+
+/** The words of a description, which is Markdown. Most have no markup, and need not load the parser. */
+export function descriptionText(description: string): string {
+  if (!MARKUP.test(description)) return description;
+  return wordsOf(readMarkdown(description)).replace(/\s+/g, ' ').trim();
+}

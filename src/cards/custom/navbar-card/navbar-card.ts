@@ -1,0 +1,86 @@
+import type { CardContext, RawConfig } from '@/cards/core/card';
+import { adapt, followedOptions, type Options, type Upstream } from '@/cards/core/declared-options';
+import { listField, recordField, textField } from '@/cards/core/fields';
+import { LeftToServer } from '@/cards/core/left-to-server';
+import { cellGrid, type Cell } from '@/cards/custom/shared/cells';
+import { hasScript } from '@/cards/custom/shared/scripted';
+import { linkControl } from '@/cards/kit/actions/link';
+import { padded } from '@/cards/kit/layout/block';
+import { blockCard } from '@/cards/kit/layout/block-card';
+import { actionKind } from '@/cards/kit/tile/tile-controls';
+import { actionControl } from '@/entities/actions';
+import { lookUp } from '@/entities/lookup';
+import { omit } from '@/libraries/es-toolkit';
+import * as v from '@/libraries/valibot';
+
+const routesField = listField(v.anyRecord);
+const SIDE = 4;
+const MOST_ACROSS = 6;
+
+const ROUTE: Options = {
+  followed: 'url icon image label hidden tap_action',
+  style: 'icon_color icon_selected image_selected selected selected_color hold_action double_tap_action',
+  unsupported: 'badge',
+};
+
+const UPSTREAM: Upstream = {
+  project: 'joseluis9595/lovelace-navbar-card',
+  release: '1.8.0',
+  options: {
+    followed: 'template',
+    nested: {
+      routes: { ...ROUTE, nested: { popup: ROUTE, submenu: ROUTE } },
+      mobile: {
+        choices: { hidden: 'true false', show_labels: 'true false popup_only routes_only' },
+        style: 'mode safe_area show_popup_label_backgrounds',
+      },
+    },
+    style: 'desktop layout styles haptic',
+    unsupported: 'media_player',
+  },
+};
+
+/** It stands in its place in the view, with the routes of a pop-up beside the others and none selected. */
+export const navbarCard = adapt(UPSTREAM, (own, context: CardContext) => {
+  const shelf = v.parse(recordField, context.dashboard['navbar-templates']);
+  const template = v.parse(recordField, lookUp(shelf, v.parse(textField, own.template))) ?? {};
+  const config = followedOptions(UPSTREAM.options, { ...template, ...own });
+  const { hidden, show_labels } = v.parse(recordField, config.mobile) ?? {};
+  if (hidden === true) return null;
+  const routes = (v.parse(routesField, config.routes) ?? []).flatMap(unfolded);
+  if (routes.length === 0) throw new LeftToServer();
+  const cells = routes.map((route) => cellOf(context, route, Boolean(show_labels)));
+  const across = Math.ceil(cells.length / Math.ceil(cells.length / MOST_ACROSS));
+  return blockCard(context, {
+    masonrySize: 1,
+    layOut: (width) =>
+      padded(cellGrid(context.theme, cells, Math.max(1, width - 2 * SIDE), across), {
+        left: SIDE,
+        top: SIDE,
+        bottom: SIDE,
+      }),
+  });
+});
+
+function unfolded(route: RawConfig): RawConfig[] {
+  if (route.hidden === true) return [];
+  const popup = route.popup ?? route.submenu;
+  if (typeof popup === 'string' || hasScript(omit(route, ['popup', 'submenu']))) throw new LeftToServer();
+  const opensPopup = (actionKind(route.tap_action) ?? (popup && 'open-popup')) === 'open-popup';
+  return opensPopup ? (v.parse(routesField, popup) ?? []).flatMap(unfolded) : [route];
+}
+
+function cellOf(context: CardContext, route: RawConfig, showsLabel: boolean): Cell {
+  const [label, url, icon] = [route.label, route.url, route.icon].map((value) => v.parse(textField, value));
+  const name = label ?? url ?? context.locale.t('custom.button');
+  const { entity, entity_id } = v.parse(recordField, route.tap_action) ?? {};
+  return {
+    icon: icon ?? 'image-outline',
+    color: context.theme.primary,
+    name: showsLabel || !icon ? label : undefined,
+    control:
+      url && !route.tap_action
+        ? linkControl(context, url, name)
+        : actionControl(context, route.tap_action, v.parse(textField, entity ?? entity_id), name),
+  };
+}

@@ -1,0 +1,48 @@
+import type { Card, CardContext } from '@/cards/core/card';
+import { icon } from '@/scene/icon';
+import type { Color, SceneNode, Size } from '@/scene/nodes';
+import { rect, tapArea, whole } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import { cardSurface } from '../layout/surface';
+
+export interface Notice {
+  icon: string;
+  color?: Color;
+  title: string;
+  detail: string;
+  entityId?: string;
+}
+
+/** An icon and two lines in place of a card's content. A tap opens the server. */
+export function noticeCard({ theme }: CardContext, notice: Notice): Card {
+  function draw(size: Size): SceneNode[] {
+    const top = size.height / 2 - 18;
+    const left = size.width < 110 ? 10 : 54;
+    const width = size.width - left - 10;
+    return [
+      cardSurface(size, theme),
+      ...(left > 10 ? [icon(rect(10, top, 36, 36), notice.icon, notice.color ?? theme.secondaryText)] : []),
+      text(rect(left, top, width, 20), notice.title, { size: 14, weight: 500, color: theme.text }),
+      text(rect(left, top + 20, width, 16), notice.detail, { size: 12, color: theme.secondaryText }),
+      tapArea(
+        whole(size),
+        `${notice.title}, ${notice.detail}`,
+        { kind: 'open', entityId: notice.entityId },
+        theme.cardRadius,
+      ),
+    ];
+  }
+  return { height: () => 56, draw };
+}
+
+export function missingEntityCard(context: CardContext, entityId: string): Card {
+  const { t } = context.locale;
+  return context.home.isFetched(entityId)
+    ? noticeCard(context, {
+        icon: 'alert-outline',
+        color: context.theme.warning,
+        title: t('card.entityNotFound'),
+        detail: entityId,
+      })
+    : noticeCard(context, { icon: 'timer-sand-empty', title: t('card.loading'), detail: entityId });
+}

@@ -1,6 +1,0 @@
-import type { Card, GridOptions } from '../card';
-
-/** Holds a place among other cards, and shows nothing. */
-export function blankCard(grid?: GridOptions): Card {
-  return { grid, leastWidth: 1, height: () => 0, draw: () => [] };
-}

@@ -1,8 +1,0 @@
-import type { CardFamily } from '../card';
-import { headingCard } from '../heading/heading';
-import { tileCard } from '../tile/tile';
-
-export const basicCards: CardFamily = {
-  heading: () => headingCard,
-  tile: () => tileCard,
-};
