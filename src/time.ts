@@ -15,8 +15,11 @@ export interface SeriesRange {
 
 export type ClosedRange = SeriesRange & { end: number };
 
-/** A range apart from the clock. */
-export type RollingRange = Required<Pick<SeriesRange, 'name' | 'hours'>>;
+/** A range as it is stored for the next refresh. One that moves with the clock is only its length. */
+export type StoredRange = SeriesRange | Required<Pick<SeriesRange, 'name' | 'hours'>>;
+
+/** The first picture waits this long for a series. On most servers that saves drawing it twice. */
+export const SERIES_PATIENCE_MS = 150;
 
 /** Beyond any recording, and well within the dates that the server can read. */
 const LONGEST_HOURS = 50 * 366 * 24;
@@ -25,12 +28,12 @@ export function lastHours(now: number, hours: number): SeriesRange {
   return { name: `${hours}h`, start: now - Math.min(hours, LONGEST_HOURS) * HOUR, hours };
 }
 
-export function asRolling({ name, hours }: SeriesRange): RollingRange | undefined {
-  return hours === undefined ? undefined : { name, hours };
+export function storedRange(range: SeriesRange): StoredRange {
+  return range.hours === undefined ? range : { name: range.name, hours: range.hours };
 }
 
-export function rolledTo(now: number, { name, hours }: RollingRange): SeriesRange {
-  return { ...lastHours(now, hours), name };
+export function rangeAt(now: number, range: StoredRange): SeriesRange {
+  return 'start' in range ? range : { ...lastHours(now, range.hours), name: range.name };
 }
 
 export function floorTo(time: number, step: number): number {

@@ -4,7 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { matchesScreen } from '@/cards/core/conditions/screen';
 import { columnWidths } from '@/cards/custom/layout-card/tracks';
 import { markdownDocument } from '@/cards/built-in/markdown/document';
-import { readMarkdown } from '@/cards/kit/markdown/read';
+import { readMarkdown } from '@/markdown/read';
 import { pixelsIn } from '@/cards/kit/layout/css-length';
 import { linkControl } from '@/cards/kit/actions/link';
 import { parseAspectRatio } from '@/cards/kit/pictures/aspect-ratio';

@@ -37,8 +37,12 @@ test('a widget that is not set up offers to be, and costs no connection', async 
 test('a cancelled set-up leaves nothing of its preview behind', async () => {
   const { phone, accountId } = await servedPhone(dashboard);
   const widgetId = await phone.placeWidget();
-  const { newWidgetConfig, refreshWidget } = phone.app;
-  await refreshWidget(newWidgetConfig({ ...TWO, widgetId, accountId }), phone.widget(widgetId));
+  const { newWidgetConfig, refresh } = phone.app;
+  await refresh({
+    config: newWidgetConfig({ ...TWO, widgetId, accountId }),
+    size: phone.widget(widgetId),
+    draw() {},
+  });
   expect(cachedKeys(phone, accountId)).not.toEqual([]);
   await phone.deleteWidget(widgetId);
   expectNothingLeft(phone, accountId);

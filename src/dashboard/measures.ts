@@ -19,8 +19,6 @@ export interface Measuring {
   hasGrown: boolean;
   /** A card that was drawn is no longer as it was measured, so the layout must be made afresh. */
   isOutdated: boolean;
-  /** Makes the cards that stand in for measured ones draw what this resolves, so that a layout can be kept. */
-  resolveAnew(resolve: (config: RawConfig) => Card | null): void;
 }
 
 const NOTHING: Card = { height: () => 0, draw: () => [] };
@@ -34,21 +32,16 @@ const keys = new WeakMap<RawConfig, string>();
  * page costs little more in a long view than in a short one.
  */
 export function measuring(known: Measures = {}): Measuring {
-  const result: Measuring = { measures: known, hasGrown: false, isOutdated: false, defer, resolveAnew };
-  let renewal: ((config: RawConfig) => Card | null) | undefined;
-
-  function resolveAnew(resolve: typeof renewal): void {
-    renewal = resolve;
-  }
+  const result: Measuring = { measures: known, hasGrown: false, isOutdated: false, defer };
 
   function defer(...[config, resolve]: Parameters<Deferral>): Card | null {
     const key = config.cards ? undefined : remembered(keys, config, () => JSON.stringify(config));
     const measure = key === undefined ? undefined : result.measures[key];
-    if (key !== undefined && measure) return standIn(config, key, measure, resolve);
+    if (key !== undefined && measure) return standIn(key, measure, resolve);
     const card = resolve();
     if (key === undefined || !card || card.arrange || card.hasFailed || CONDITIONAL.test(key)) return card;
     const blank = { traits: traitsOf(card), heights: {}, breaks: card.breaks && {} };
-    return standIn(config, key, keep(key, blank), () => card);
+    return standIn(key, keep(key, blank), () => card);
   }
 
   /** Stored values are shared, so the first change copies them. */
@@ -58,15 +51,13 @@ export function measuring(known: Measures = {}): Measuring {
     return (result.measures[key] = measure);
   }
 
-  function standIn(config: RawConfig, key: string, first: Measure, resolve: () => Card | null): Card {
+  function standIn(key: string, first: Measure, resolve: () => Card | null): Card {
     const { grid, masonrySize, keepWithNext, leastWidth } = first.traits;
     let card: Card | undefined;
-    let resolvedBy: typeof renewal;
     const measure = (): Measure => result.measures[key] ?? first;
     const real = (): Card => {
-      if (card && resolvedBy === renewal) return card;
-      resolvedBy = renewal;
-      card = (renewal ? renewal(config) : resolve()) ?? NOTHING;
+      if (card) return card;
+      card = resolve() ?? NOTHING;
       if (card === NOTHING || !stillHolds(first, card)) result.isOutdated = true;
       return card;
     };

@@ -1,7 +1,7 @@
 import type { RawConfig } from '@/cards/core/card';
 import { isRecord } from '@/cards/core/fields';
-import { lookUp } from '@/entities/lookup';
 import { mapValues, omit } from '@/libraries/es-toolkit';
+import { lookUp } from '@/look-up';
 
 /** The options by which each type hides itself or a part, in its own config or in the entries that it lists. */
 const HIDING_OPTIONS: Record<string, string[]> = {

@@ -1,6 +1,6 @@
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 import { hasNoValue, isTimestampDomain } from './domains';
-import { lookUp } from './lookup';
+import { lookUp } from '@/look-up';
 
 const ACTIVE_ONLY_IN: Record<string, string[]> = {
   camera: ['streaming', 'recording'],

@@ -1,9 +1,9 @@
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 import type { Locale } from '@/i18n/locale';
+import { lookUp } from '@/look-up';
 import { attributeUnit } from './attribute-unit';
 import { clockDuration } from './duration';
 import type { Environment } from './environment';
-import { lookUp } from './lookup';
 import { numberText, quantity, type Quantity } from './quantity';
 import { dateTimeText, parseTime, wallClockText } from './time-text';
 import { capitalised, deviceClassName, serverWords, valueWords } from './words';

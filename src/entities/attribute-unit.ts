@@ -1,7 +1,7 @@
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
+import { lookUp } from '@/look-up';
 import { serverConfig } from '@/snapshot/resources/server';
 import type { Environment } from './environment';
-import { lookUp } from './lookup';
 
 const TEMPERATURE = /^((current_|target_)?temperature|target_temp_(high|low|step)|(min|max)_temp)$/;
 const HUMIDITY = /^((current|min|max)_)?humidity$|^target_humidity_(low|high|step)$/;

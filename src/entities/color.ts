@@ -1,5 +1,6 @@
 import { colord } from 'colord';
 import { domainOf, textListAttribute, type EntityState } from '@/home-assistant/entity';
+import { lookUp } from '@/look-up';
 import { parseColor } from '@/scene/css-color';
 import { TwoTone } from '@/scene/modes';
 import type { Color, Hex } from '@/scene/nodes';
@@ -7,7 +8,6 @@ import type { Theme } from '@/scene/theme';
 import { isActive } from './active';
 import { deviceClassOf } from './domains';
 import type { Environment } from './environment';
-import { lookUp } from './lookup';
 import { paletteColor } from './palette';
 import { isNumeric } from './quantity';
 

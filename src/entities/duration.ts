@@ -1,5 +1,5 @@
 import type { Locale } from '@/i18n/locale';
-import { lookUp } from './lookup';
+import { lookUp } from '@/look-up';
 import { numberText } from './quantity';
 
 type ShortUnit = 'day' | 'hour' | 'minute' | 'second';

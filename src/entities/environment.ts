@@ -10,5 +10,5 @@ export interface Environment {
   /** Milliseconds since the epoch. */
   now: number;
   /** What is drawn is looked at only for its taps, so parts that read nothing may be left out. */
-  isRehearsal?: boolean;
+  isSurvey?: boolean;
 }

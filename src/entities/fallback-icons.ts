@@ -1,4 +1,4 @@
-import { lookUp } from './lookup';
+import { lookUp } from '@/look-up';
 
 /** Some domains publish no icons, and the others' are not there before the first refresh. */
 const DOMAINS_BY_ICON: Record<string, string[]> = {

@@ -1,10 +1,10 @@
 import { domainOf, textAttribute, textListAttribute, type EntityState } from '@/home-assistant/entity';
+import { lookUp } from '@/look-up';
 import { isKnownIcon } from '@/scene/icon';
 import type { Color } from '@/scene/nodes';
 import { namedColor, stateColor } from './color';
 import type { Environment } from './environment';
 import { attributeIcon } from './icon';
-import { lookUp } from './lookup';
 import { friendlyName } from './name';
 
 /** The small disc at the corner of a tile's icon. */

@@ -1,11 +1,11 @@
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
+import { lookUp } from '@/look-up';
 import { isKnownIcon } from '@/scene/icon';
 import type { Home } from '@/snapshot/home';
 import { domainIcons, integrationIcons, type IconChoice, type IconSet } from '@/snapshot/resources/icons';
 import { deviceClassOf } from './domains';
 import type { Environment } from './environment';
 import { fallbackIcon } from './fallback-icons';
-import { lookUp } from './lookup';
 import { isNumeric } from './quantity';
 
 /** An icon that the bundled font lacks, such as one of a custom set, gives way to the next choice. */

@@ -1,6 +1,6 @@
 import type { Color, Hex } from '@/scene/nodes';
 import { byMode, type Theme } from '@/scene/theme';
-import { lookUp } from './lookup';
+import { lookUp } from '@/look-up';
 
 // Names here are those of the frontend's CSS variables without `--` and `-color`.
 

@@ -5,7 +5,7 @@ import { firstWeekdayIn, WEEKDAYS } from '@/i18n/week';
 import type { Home } from '@/snapshot/home';
 import { frontendData } from '@/snapshot/resources/dashboards';
 import { serverConfig } from '@/snapshot/resources/server';
-import { lookUp } from './lookup';
+import { lookUp } from '@/look-up';
 
 /** Each choice of the profile, by a language that writes its numbers so. */
 const NUMBER_FORMATS: Record<string, Locale['numberFormat']> = {

@@ -1,6 +1,6 @@
 import { domainOf, isEntityId, type EntityState } from '@/home-assistant/entity';
 import { domainIcons } from '@/snapshot/resources/icons';
-import { translations } from '@/snapshot/resources/translations';
+import { serverLanguage, translations } from '@/snapshot/resources/translations';
 import type { Environment } from './environment';
 
 /**
@@ -10,7 +10,7 @@ import type { Environment } from './environment';
 export function readEntity({ home, locale }: Environment, entityId: string): EntityState | undefined {
   if (!isEntityId(entityId)) return undefined;
   home.display(entityId);
-  home.read(translations(locale, 'entity_component', domainOf(entityId)));
+  home.read(translations(serverLanguage(locale), 'entity_component', domainOf(entityId)));
   home.read(domainIcons(domainOf(entityId)));
   return home.state(entityId);
 }

@@ -1,8 +1,8 @@
 import { domainOf, numberAttribute, type EntityState } from '@/home-assistant/entity';
+import { lookUp } from '@/look-up';
 import { attributeText } from './attribute-text';
 import { deviceClassOf, hasNoValue, hasTimestampState } from './domains';
 import type { Environment } from './environment';
-import { lookUp } from './lookup';
 import { entityName } from './name';
 import { stateText } from './state-text';
 import { parseTime, timeText } from './time-text';

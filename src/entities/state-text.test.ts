@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { testContext, testEntity, testLocale } from '@/cards/testing';
-import { translations } from '@/snapshot/resources/translations';
+import { serverLanguage, translations } from '@/snapshot/resources/translations';
 import { stateParts, stateText } from './state-text';
 
 const watts = (state) => testEntity('sensor.power', state, { unit_of_measurement: 'W' });
@@ -49,9 +49,9 @@ test('words come from the integration, then the device class, then the domain', 
   const context = testContext({
     displays: [{ entityId: 'cover.a', platform: 'acme', translationKey: 'flap' }],
     resources: [
-      [translations(testLocale(), 'entity', 'acme'), { 'cover.flap.state.open': 'Raised' }],
+      [translations(serverLanguage(testLocale()), 'entity', 'acme'), { 'cover.flap.state.open': 'Raised' }],
       [
-        translations(testLocale(), 'entity_component', 'cover'),
+        translations(serverLanguage(testLocale()), 'entity_component', 'cover'),
         {
           'door.state.open': 'Ajar',
           'door.state.closed': 'Shut',

@@ -1,6 +1,6 @@
 import { domainOf, numberAttribute, textListAttribute, type EntityState } from '@/home-assistant/entity';
 import type { CallTap } from '@/scene/tap';
-import { lookUp } from './lookup';
+import { lookUp } from '@/look-up';
 
 export type Verb = 'turnOn' | 'turnOff' | 'open' | 'close' | 'lock' | 'unlock' | 'press' | 'run';
 

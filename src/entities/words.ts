@@ -1,6 +1,6 @@
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 import { stateWordsIn } from '@/i18n/state-words';
-import { translations } from '@/snapshot/resources/translations';
+import { serverLanguage, translations } from '@/snapshot/resources/translations';
 import { deviceClassOf } from './domains';
 import type { Environment } from './environment';
 
@@ -16,13 +16,15 @@ export function integrationWords(
 ): string | undefined {
   const display = home.display(entity.entityId);
   if (!display?.translationKey) return undefined;
-  const words = home.read(translations(locale, 'entity', display.platform));
+  const words = home.read(translations(serverLanguage(locale), 'entity', display.platform));
   return words?.[`${domainOf(entity.entityId)}.${display.translationKey}.${path}`];
 }
 
 /** The server's words at a path such as `state.on`: the integration's, the device class's, the domain's. */
 export function serverWords(env: Environment, entity: EntityState, path: string): string | undefined {
-  const shared = env.home.read(translations(env.locale, 'entity_component', domainOf(entity.entityId)));
+  const shared = env.home.read(
+    translations(serverLanguage(env.locale), 'entity_component', domainOf(entity.entityId)),
+  );
   return (
     integrationWords(env, entity, path) ||
     shared?.[`${deviceClassOf(entity)}.${path}`] ||
@@ -35,7 +37,9 @@ export function valueWords(env: Environment, entity: EntityState, path: string, 
   const words = serverWords(env, entity, `${path}.${value}`);
   // The server answers in English for each word that a language lacks.
   if (words) return stateWordsIn(env.locale.language, words);
-  const isFetched = env.home.read(translations(env.locale, 'entity_component', domainOf(entity.entityId)));
+  const isFetched = env.home.read(
+    translations(serverLanguage(env.locale), 'entity_component', domainOf(entity.entityId)),
+  );
   if (isFetched || !/^[a-z_]+$/.test(value)) return value;
   return stateWordsIn(env.locale.language, capitalised(value.replace(/_/g, ' ')));
 }
@@ -45,7 +49,7 @@ export function deviceClassName(
   entity: EntityState,
   deviceClass: string,
 ): string | undefined {
-  return env.home.read(translations(env.locale, 'entity_component', domainOf(entity.entityId)))?.[
-    `${deviceClass}.name`
-  ];
+  return env.home.read(
+    translations(serverLanguage(env.locale), 'entity_component', domainOf(entity.entityId)),
+  )?.[`${deviceClass}.name`];
 }

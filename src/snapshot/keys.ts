@@ -6,16 +6,17 @@ export const snapshotKeys = {
   display: (entityId: string): string => `display/${entityId}`,
   entityIds: 'entity-ids',
   resource: (key: string): string => `resource/${key}`,
+  /** When a resource that is kept was fetched. It lies apart, so that an unchanged value is not written again. */
+  fetchedAt: (resourceKey: string): string => `fetched-at/${resourceKey}`,
 };
 
 export interface StoredResource {
   value?: unknown;
   failure?: ResourceFailure;
-  fetchedAt: number;
   serverVersion: string;
   language?: string;
   /** Of the app. Another release's value may have another shape, so it is drawn but never built on. */
-  release?: string;
+  release: string;
 }
 
 export interface SnapshotSource {

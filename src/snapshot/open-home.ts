@@ -1,35 +1,38 @@
 import { isEntityId, type EntityDisplay, type EntityState } from '@/home-assistant/entity';
+import { soundItems } from '@/storage/account-cache';
 import type { Home } from './home';
 import { snapshotKeys, type SnapshotSource, type StoredResource } from './keys';
+import type { Needs } from './needs';
 import { withExpectation, type PendingStates } from './pending';
 import type { Resource } from './resource';
 
-/** What has been read from a home, which is what a refresh must fetch. */
-export interface Needs {
-  entityIds: Set<string>;
-  allEntities: boolean;
-  resources: Map<string, Resource<unknown>>;
+export interface OpenHome {
+  home: Home;
+  /** All that has been read from the home so far. */
+  needs(): Needs;
 }
 
-export function openHome(source: SnapshotSource, pending: PendingStates = {}): { home: Home; needs: Needs } {
-  const needs: Needs = { entityIds: new Set(), allEntities: false, resources: new Map() };
+export function openHome(source: SnapshotSource, pending: PendingStates = {}): OpenHome {
+  const entityIds = new Set<string>();
+  const resources = new Map<string, Resource<unknown>>();
   let everyState: EntityState[] | undefined;
 
   function need(entityId: string): boolean {
-    if (needs.entityIds.has(entityId)) return true;
+    if (entityIds.has(entityId)) return true;
     if (!isEntityId(entityId)) return false;
-    needs.entityIds.add(entityId);
+    entityIds.add(entityId);
     return true;
   }
 
   function stateOf(entityId: string): EntityState | undefined {
-    const stored = source.get<EntityState | null>(snapshotKeys.state(entityId)) ?? undefined;
+    const stored = source.get<EntityState | null>(snapshotKeys.state(entityId));
+    if (!stored?.attributes) return undefined;
     const expected = pending[entityId];
-    return stored && expected ? withExpectation(stored, expected) : stored;
+    return expected ? withExpectation(stored, expected) : stored;
   }
 
   function stored(resource: Resource<unknown>): StoredResource | undefined {
-    needs.resources.set(resource.key, resource);
+    resources.set(resource.key, resource);
     return source.get<StoredResource>(snapshotKeys.resource(resource.key));
   }
 
@@ -40,15 +43,23 @@ export function openHome(source: SnapshotSource, pending: PendingStates = {}): {
       need(entityId)
         ? (source.get<EntityDisplay | null>(snapshotKeys.display(entityId)) ?? undefined)
         : undefined,
-    allStates() {
-      needs.allEntities = true;
-      return (everyState ??= (source.get<string[]>(snapshotKeys.entityIds) ?? []).flatMap(
+    allStates: () =>
+      (everyState ??= soundItems<string>(source.get(snapshotKeys.entityIds), Boolean).flatMap(
         (id) => stateOf(id) ?? [],
-      ));
-    },
+      )),
     isPending: (entityId) => pending[entityId] !== undefined,
     read: <T>(resource: Resource<T>) => stored(resource)?.value as T | undefined,
     failure: (resource) => stored(resource)?.failure,
   };
-  return { home, needs };
+  return {
+    home,
+    needs() {
+      const listed = new Set(everyState?.map(({ entityId }) => entityId));
+      return {
+        entityIds: [...entityIds].filter((entityId) => !listed.has(entityId)),
+        allEntities: everyState !== undefined,
+        resources: [...resources.values()].map(({ key, request, keep }) => ({ key, request, keep })),
+      };
+    },
+  };
 }

@@ -3,7 +3,8 @@ import { cacheStore, readJson } from './store';
 /** What has been fetched from one account's server. Values are shared, so never change one in place. */
 export interface AccountCache {
   get<T>(key: string): T | undefined;
-  set(key: string, value: unknown): void;
+  /** Says whether the value is new. One that is not is not written again. */
+  set(key: string, value: unknown): boolean;
   remove(key: string): void;
   keys(): string[];
   clear(): void;
@@ -36,6 +37,7 @@ function openCache(prefix: string): AccountCache {
       // An unchanged value keeps its identity, which lets work that was derived from it be reused.
       if (!unchanged || !parsed.has(key)) parsed.set(key, value);
       if (!unchanged) store.set(prefix + key, json);
+      return !unchanged;
     },
     remove(key) {
       parsed.delete(key);

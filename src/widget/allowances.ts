@@ -7,7 +7,7 @@ import { mayLeaveView, type WidgetConfig } from '@/storage/widget-configs';
 import { freshOrStored } from './choices';
 import { environmentOf } from './environment';
 import { layOut, type ShownWidget } from './lay-out';
-import { rehearseTaps } from './taps/rehearse';
+import { verdictsIn } from './taps/verdict';
 
 /** Something that acts on a cover tile only if `appearance.coverAllows` names it. */
 export interface Allowance {
@@ -27,14 +27,14 @@ export function loadAllowances(account: Account, config: WidgetConfig): Promise<
 }
 
 function allowancesIn(config: ShownWidget, home: Home): Allowance[] | undefined {
-  const env = { ...environmentOf(home), isRehearsal: true };
+  const env = { ...environmentOf(home), isSurvey: true };
   const dashboard = loadDashboard(env, config.dashboardPath);
   if (typeof dashboard === 'string') return dashboard === 'unfetched' ? undefined : [];
   const others = mayLeaveView(config) ? dashboard.views.map(({ key }) => key) : [];
   const verdicts = [undefined, ...others].flatMap((view) => {
     const layout = layOut(config, COVER_SIZE, env, view);
     const pages = typeof layout === 'string' ? [] : layout.pages;
-    return pages.flatMap((items) => rehearseTaps(drawPage(items, env.theme), home, NOTHING_ALLOWED));
+    return pages.flatMap((items) => verdictsIn(drawPage(items, env.theme), home, NOTHING_ALLOWED));
   });
   const found = new Map<string, Allowance>();
   for (const verdict of verdicts) {

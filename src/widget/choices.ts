@@ -7,12 +7,13 @@ import type { Environment } from '@/entities/environment';
 import { entityName } from '@/entities/name';
 import { ConnectionError } from '@/home-assistant/errors';
 import { withSession } from '@/home-assistant/shared-session';
-import { fetchSnapshot } from '@/snapshot/fetch-snapshot';
+import { startDownload } from '@/snapshot/download';
 import type { Home } from '@/snapshot/home';
 import { panels } from '@/snapshot/resources/dashboards';
 import type { Account } from '@/storage/accounts';
 import { environmentOf, storedHome } from './environment';
 import { viewName } from './frame/tabs';
+import { showNews } from './refresh';
 
 export interface DashboardChoice {
   /** Null is the user's default dashboard. */
@@ -93,7 +94,13 @@ export async function freshOrStored<T>(
   read: (home: Home) => T[] | undefined,
 ): Promise<T[]> {
   try {
-    return (await withSession(account, (session) => fetchSnapshot(session, account, read))).result ?? [];
+    return await withSession(account, async (session) => {
+      const { complete, draft } = startDownload(session, account);
+      const { result } = await complete(read);
+      draft.commit();
+      await showNews(account.id, draft.changed);
+      return result ?? [];
+    });
   } catch (error) {
     const stored = error instanceof ConnectionError ? read(storedHome(account.id)) : undefined;
     if (!stored) throw error;

@@ -18,8 +18,9 @@ import { drawRail, offlineMark } from './frame/rail';
 import { unspokenTexts } from './frame/spoken';
 import { drawTabs, viewName } from './frame/tabs';
 import { offlineReason, waitingMessage, wasRefused } from './frame/trouble';
+import type { ViewLayout } from './lay-out';
 import { placeOf } from './place';
-import { shownPage } from './shown-page';
+import { shownPage, type ShownPage } from './shown-page';
 import { applyTapRules } from './taps/overlay';
 
 const CORNER_RADIUS = 20;
@@ -33,9 +34,11 @@ export interface ComposeOptions {
   home?: Home;
   /** When that home was fetched, if that is not stored yet. */
   updatedAt?: number;
+  /** That of another page, for a caller that goes through them all with one home. */
+  layout?: ViewLayout;
 }
 
-export interface Composed {
+export interface Composed extends Partial<Pick<ShownPage, 'layout' | 'remeasured'>> {
   scene: Scene;
   /** Pages count from 1. */
   page: number;
@@ -61,6 +64,7 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
     view: options.view ?? place.view,
     page: options.page ?? place.page,
     updatedAt: options.updatedAt,
+    layout: options.layout,
   });
   if (typeof shown === 'string') {
     const message = ({ missing: 'viewNotFound', empty: 'noViews', unfetched: waiting } as const)[shown];
@@ -104,6 +108,8 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
     pages,
     view: view.key,
     views: layout.dashboard.views,
+    layout,
+    remeasured: shown.remeasured,
   };
 }
 

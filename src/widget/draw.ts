@@ -2,50 +2,69 @@ import { attempt, once } from '@/libraries/es-toolkit';
 import { readDevice } from '@/platform/device';
 import type { PlacedWidget, WidgetPicture } from '@/platform/widget-types';
 import { drawWidget } from '@/platform/widgets';
-import type { FirstAnswers } from '@/snapshot/fetch-snapshot';
+import type { Download } from '@/snapshot/download';
+import type { Needs } from '@/snapshot/needs';
+import { openHome } from '@/snapshot/open-home';
+import { readPending } from '@/snapshot/pending';
 import { accounts } from '@/storage/accounts';
 import { removedWidgets, widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
+import { openStoredHome } from './environment';
 import { reportFault } from './life/faults';
 import { asLastReported, hasSize, readPlacements } from './life/placements';
-import { faultPicture, messagePicture, pictureOf } from './picture';
+import { drawingOf, faultPicture, messagePicture } from './picture';
+import { storeMeasures } from './stored-measures';
+import { lacksData } from './stored-needs';
 import { noteLayout } from './taps/settling';
 import { areaIdsOf } from './tree/tap-views';
 import { validatePicture } from './tree/validate-tree';
 
 // In memory only: a new process cannot know whether Android finished the last one's drawing.
 const sentPictures = new Map<number, string>();
+const lastReads = new Map<number, { view: string | undefined; needs(): Needs }>();
 
 /** Draws from storage, unless the launcher already shows just that. It never throws. */
 export function redraw(placed: PlacedWidget): void {
   const widget = asLastReported(placed);
+  const { widgetId } = widget;
+  lastReads.delete(widgetId);
+  if (!hasSize(widget)) return;
   try {
-    if (hasSize(widget)) send(widget, storedPicture(widget));
+    const config = widgetConfigs.get(widgetId);
+    if (!config)
+      return send(
+        widget,
+        messagePicture(widgetId, removedWidgets.get(widgetId) ? 'removed' : 'notSetUp', widget),
+      );
+    const { home, needs } = openStoredHome(config.accountId);
+    const { picture, view, remeasured } = drawingOf(config, widget, { home });
+    send(widget, picture);
+    lastReads.set(widgetId, { view, needs });
+    // The other pages must be cut by the same sizes, or a card could fall between two.
+    if (remeasured) storeMeasures(config, remeasured);
   } catch (error) {
     showFault(widget, error);
   }
 }
 
-/**
- * Draws the shown page from a refresh's first answers, so that a long view's other pages do not delay it.
- * Says whether it did, which it does only if the page needs nothing more. It never throws.
- */
-export function drawAhead(config: WidgetConfig, placed: PlacedWidget, answers: FirstAnswers): boolean {
-  const widget = asLastReported(placed);
-  const isWell = config.lastError === null && accounts.get(config.accountId)?.lastStatus === 'ok';
-  if (!isWell || widgetConfigs.get(widget.widgetId) !== config) return false;
-  try {
-    const picture = pictureOf(config, widget, { home: answers.home, updatedAt: Date.now() });
-    if (!answers.suffice()) return false;
-    send(widget, picture);
-    return true;
-  } catch {
-    // The draw that ends the refresh meets the same fault, and tells of it.
-    return false;
-  }
+/** Whether the page that was last drawn has read something that only a refresh can bring. */
+export function isIncomplete(widgetId: number): boolean {
+  const [config, read] = [widgetConfigs.get(widgetId), lastReads.get(widgetId)];
+  return !!config && !!read && lacksData(config, read.view, read.needs());
 }
 
-export function hasDrawn(): boolean {
-  return sentPictures.size > 0;
+/**
+ * Draws the shown page from a refresh's first answers, if it needs nothing more, so that a long view's other
+ * pages do not delay it. A fault is passed over: the draw that ends the refresh meets it, and tells of it.
+ */
+export function drawFromAnswers(config: WidgetConfig, placed: PlacedWidget, download: Download): void {
+  const widget = asLastReported(placed);
+  const isWell = config.lastError === null && accounts.get(config.accountId)?.lastStatus === 'ok';
+  if (!isWell || config.lastUpdated === null || widgetConfigs.get(widget.widgetId) !== config) return;
+  attempt(() => {
+    const { home, needs } = openHome(download.draft, readPending(config.accountId, Date.now()));
+    const { picture } = drawingOf(config, widget, { home, updatedAt: Date.now() });
+    if (download.covers(needs())) send(widget, picture);
+  });
 }
 
 /** Every placed widget, or those of one account. */
@@ -69,13 +88,7 @@ export function showFault(widget: PlacedWidget, error: unknown): void {
 /** Makes the next draw reach Android even if nothing has changed. */
 export function forgetPicture(widgetId: number): void {
   sentPictures.delete(widgetId);
-}
-
-function storedPicture(widget: PlacedWidget): WidgetPicture {
-  const { widgetId } = widget;
-  const config = widgetConfigs.get(widgetId);
-  if (config) return pictureOf(config, widget);
-  return messagePicture(widgetId, removedWidgets.get(widgetId) ? 'removed' : 'notSetUp', widget);
+  lastReads.delete(widgetId);
 }
 
 function send(widget: PlacedWidget, picture: WidgetPicture): void {

@@ -5,7 +5,7 @@ import { readDevice } from '@/platform/device';
 import { pairedTheme } from '@/scene/paired-theme';
 import { darkTheme, lightTheme, type Theme } from '@/scene/theme';
 import type { Home } from '@/snapshot/home';
-import { openHome } from '@/snapshot/open-home';
+import { openHome, type OpenHome } from '@/snapshot/open-home';
 import { readPending } from '@/snapshot/pending';
 import { cacheOf } from '@/storage/account-cache';
 import { readSettings, type AppSettings } from '@/storage/settings';
@@ -27,8 +27,12 @@ function chosenLanguage(): AppSettings['language'] {
 }
 
 /** The account's stored snapshot, with unconfirmed taps applied. */
+export function openStoredHome(accountId: string): OpenHome {
+  return openHome(cacheOf(accountId), readPending(accountId, Date.now()));
+}
+
 export function storedHome(accountId: string): Home {
-  return openHome(cacheOf(accountId), readPending(accountId, Date.now())).home;
+  return openStoredHome(accountId).home;
 }
 
 export function plainTheme(mode: Theme['mode']): Theme {

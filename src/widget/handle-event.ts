@@ -2,7 +2,7 @@ import type { PlacedWidget, WidgetEvent } from '@/platform/widget-types';
 import { widgetConfigs } from '@/storage/widget-configs';
 import { forgetPicture, redraw, showFault } from './draw';
 import { asLastReported, notePlacement, readPlacements } from './life/placements';
-import { refreshIfDue } from './life/refresh-due';
+import { refreshOrRedraw } from './life/refresh-due';
 import { sweepIfDue } from './life/sweep-cache';
 import { forgetWidget } from './save-widget';
 import { handleTap } from './taps/handle-tap';
@@ -36,7 +36,7 @@ async function respond(event: WidgetEvent): Promise<void> {
     forgetPicture(widget.widgetId);
     redraw(widget);
   }
-  if (!(await refreshIfDue(widget, placed)) && event.type === 'tick') redraw(widget);
+  await refreshOrRedraw(widget, placed);
   if (event.type === 'tick') await sweepIfDue(widget.widgetId);
 }
 

@@ -1,5 +1,5 @@
 import type { RawConfig } from '@/cards/core/card';
-import { createCardContext, type CardSetting, type Deferral } from '@/cards/registry/resolve-card';
+import { createCardContext, type Deferral } from '@/cards/registry/resolve-card';
 import { layoutView, viewColumnsOf } from '@/dashboard/layout-view';
 import { loadDashboard, type Dashboard } from '@/dashboard/load-dashboard';
 import { paginate } from '@/dashboard/paginate';
@@ -29,8 +29,6 @@ export interface ViewLayout {
   theme: Theme;
   areas: FrameAreas;
   pages: PageItem[][];
-  /** What its cards were resolved in. */
-  cardSetting?: CardSetting;
   /** Why it has no pages, if it is past a limit or its own config is at fault. */
   trouble?: Message;
 }
@@ -105,7 +103,7 @@ export function layOut(
     };
     const pages = pagesIn(roomy);
     const areas = areasFor(pages.length);
-    return { ...frame, theme, areas, cardSetting, pages: areas === roomy ? pages : pagesIn(areas) };
+    return { ...frame, theme, areas, pages: areas === roomy ? pages : pagesIn(areas) };
   } catch (error) {
     if (error instanceof ModesDifferError) throw error;
     // The frame stays, so that the other views can still be reached.

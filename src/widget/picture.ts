@@ -3,39 +3,57 @@ import type { WidgetPicture } from '@/platform/widget-types';
 import { ModesDifferError } from '@/scene/modes';
 import type { Size } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
+import type { Needs } from '@/snapshot/needs';
 import type { WidgetConfig } from '@/storage/widget-configs';
-import { composeMessage, composeWidget, type ComposeOptions } from './compose';
-import { modeOf, storedHome } from './environment';
+import { composeMessage, composeWidget, type Composed, type ComposeOptions } from './compose';
+import { modeOf, openStoredHome, storedHome } from './environment';
 import type { Message } from './frame/message';
 import { clicksFor } from './links';
+import type { Subject } from './survey';
 import { taskClick } from './tree/tap-views';
 import { toWidgetPicture } from './tree/to-widget-tree';
 
-/** What Android is given for a widget. Without a `source`, it is drawn from storage alone. */
-export function pictureOf(
-  config: WidgetConfig,
-  size: Size,
-  source: Pick<ComposeOptions, 'home' | 'updatedAt'> = { home: storedHome(config.accountId) },
-): WidgetPicture {
-  function pictureIn(mode: Theme['mode'], shown: WidgetConfig): WidgetPicture {
+export interface Drawing extends Pick<Composed, 'view' | 'remeasured'> {
+  /** What Android is given. */
+  picture: WidgetPicture;
+}
+
+type Source = Omit<ComposeOptions, 'mode'>;
+
+/** A widget's picture in the modes that it needs. It writes nothing. */
+export function drawingOf(config: WidgetConfig, size: Size, source: Source): Drawing {
+  function drawingIn(mode: Theme['mode'], shown: WidgetConfig): Drawing {
     const composed = composeWidget(shown, size, { ...source, mode });
-    return toWidgetPicture(composed.scene, clicksFor(config.widgetId, config, composed));
+    const picture = toWidgetPicture(composed.scene, clicksFor(config.widgetId, config, composed));
+    return { picture, view: composed.view, remeasured: composed.remeasured };
   }
-  function picture(shown: WidgetConfig): WidgetPicture {
+  function drawing(shown: WidgetConfig): Drawing {
     try {
-      return pictureIn(modeOf(config), shown);
+      return drawingIn(modeOf(config), shown);
     } catch (error) {
       if (!(error instanceof ModesDifferError)) throw error;
-      return { light: pictureIn('light', shown).light, dark: pictureIn('dark', shown).light };
+      const light = drawingIn('light', shown);
+      return { ...light, picture: { ...light.picture, dark: drawingIn('dark', shown).picture.light } };
     }
   }
   try {
-    return picture(config);
+    return drawing(config);
   } catch (error) {
     if (!(error instanceof LimitError)) throw error;
     // Drawn as if a refresh had met the limit, which keeps the tabs.
-    return picture({ ...config, lastError: error.excess });
+    return drawing({ ...config, lastError: error.excess });
   }
+}
+
+export function pictureOf(config: WidgetConfig, size: Size): WidgetPicture {
+  return drawingOf(config, size, { home: storedHome(config.accountId) }).picture;
+}
+
+/** What one page of a view reads. */
+export function needsOfPage({ config, size, view, page }: Subject & Pick<Source, 'page'>): Needs {
+  const { home, needs } = openStoredHome(config.accountId);
+  drawingOf(config, size, { home, view, page, updatedAt: Date.now() });
+  return needs();
 }
 
 export function messagePicture(widgetId: number, message: Message, size: Size): WidgetPicture {

@@ -1,160 +1,158 @@
-import { CommandError, ConnectionError } from '@/home-assistant/errors';
+import { ConnectionError } from '@/home-assistant/errors';
+import type { Session } from '@/home-assistant/session';
 import { withSession } from '@/home-assistant/shared-session';
-import { withTimeout } from '@/home-assistant/timeout';
-import { LimitError } from '@/limits';
+import { pause } from '@/pause';
 import { steadyNow } from '@/platform/steady-now';
-import type { Size } from '@/scene/nodes';
-import { fetchLateResources } from '@/snapshot/fetch-late';
-import { fetchSnapshot, type FirstAnswers } from '@/snapshot/fetch-snapshot';
-import type { Needs } from '@/snapshot/open-home';
-import { accounts, noteStatus } from '@/storage/accounts';
-import { StorageFullError } from '@/storage/store';
+import type { PlacedWidget } from '@/platform/widget-types';
+import { DOWNLOAD_LIMIT_MS, startDownload, type Download } from '@/snapshot/download';
+import { isPicture, NO_NEEDS, type Need, type Needs } from '@/snapshot/needs';
+import { accounts } from '@/storage/accounts';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
-import { storePlan } from './flight-plan';
-import { foresee } from './foresee';
+import { drawFromAnswers, isIncomplete, redraw } from './draw';
+import { asLastReported, readPlacements } from './life/placements';
+import { isBackingOff } from './life/schedule';
+import { widgetsShowing } from './news';
+import { needsOfPage } from './picture';
 import { placeOf } from './place';
-import { rehearse, type Rehearsal } from './rehearse';
-import { readMeasures, storeMeasures } from './stored-measures';
-import { pause } from './taps/pause';
-import { markViewUpdated } from './view-updates';
+import { recordFailure, recordSuccess } from './refresh-outcome';
+import { storeMeasures, type StoredMeasures } from './stored-measures';
+import { readNeeds, shownView, storeNeeds } from './stored-needs';
+import { surveyView, type Subject } from './survey';
 
-/** Connecting included. It leaves a task the time to draw the outcome. */
-const REFRESH_LIMIT_MS = 22_000;
-/** Lets what is bound for the network leave, before this thread is busy. */
-const HEAD_START_MS = 2;
-/** A server that has not answered by then is far enough away for other work to cost nothing. */
-const IDLE_MS = 50;
+/** Lets what is bound for the network leave, and what has come from it be heard, before this thread is busy. */
+const BREATH_MS = 2;
 
-/** Ways to an earlier picture. */
-export interface Shortcuts {
-  /** The first flight has left. */
-  onAsked(): void;
-  /** The server is taking its time. */
-  onWaiting(): void;
-  /** May draw before the rest of the view has been checked and stored. Says whether it did. */
-  drawAhead(answers: FirstAnswers): boolean;
+export interface Refresh extends Subject {
+  /** In place of the page that the widget has been turned to. */
+  page?: number;
+  /** The owner has pressed Refresh. */
+  isForced?: boolean;
+  /** Where it is on the launcher. */
+  widget?: PlacedWidget;
+  /** Draws it from storage. */
+  draw(): void;
 }
 
-const underWay = new Set<Promise<void>>();
+type Survey = { result: StoredMeasures | undefined; needs: Needs };
 
-/**
- * Fetches what the shown view needs. A failure is stored, and the picture tells of it. So it throws only
- * if the storage is full.
- * `onChange` is called whenever there is something new to draw.
- */
-export function refreshWidget(
-  config: WidgetConfig,
-  size: Size,
-  view: string | undefined = placeOf(config.widgetId).view,
-  onChange: () => void = () => undefined,
-  shortcuts?: Shortcuts,
-): Promise<void> {
-  const refresh = fetchView(config, size, view, onChange, shortcuts)
+const underWay = new Map<Refresh, Promise<void>>();
+/** These are about to draw, so no other widget's news need draw them. */
+const awaitingStates = new Set<Refresh>();
+
+/** Refreshes a widget that is on the launcher. */
+export function refreshWidget(config: WidgetConfig, widget: PlacedWidget, isForced?: boolean): Promise<void> {
+  const { view } = placeOf(widget.widgetId);
+  return refresh({
+    config,
+    size: asLastReported(widget),
+    view,
+    widget,
+    isForced,
+    draw: () => redraw(widget),
+  });
+}
+
+export async function refreshWidgets(widgetIds: number[]): Promise<void> {
+  if (widgetIds.length === 0) return;
+  const refreshes = (await readPlacements()).map((widget) => {
+    const config = widgetIds.includes(widget.widgetId) && widgetConfigs.get(widget.widgetId);
+    return config && refreshWidget(config, widget);
+  });
+  await Promise.all(refreshes);
+}
+
+/** A failure is stored, and the picture tells of it. So it throws only if the storage is full. */
+export function refresh(job: Refresh): Promise<void> {
+  awaitingStates.add(job);
+  const done = connectAndRefresh(job)
     .catch((error: unknown) => {
-      recordFailure(config, error);
-      onChange();
+      recordFailure(job.config, error);
+      job.draw();
     })
-    .finally(() => underWay.delete(refresh));
-  underWay.add(refresh);
-  return refresh;
+    .finally(() => [underWay, awaitingStates].forEach((jobs) => jobs.delete(job)));
+  underWay.set(job, done);
+  return done;
 }
 
 /** Resolves once the refreshes that are under way have stored what they fetched. */
 export async function refreshesEnded(): Promise<void> {
-  await Promise.allSettled([...underWay]);
+  await Promise.allSettled(underWay.values());
 }
 
-async function fetchView(
-  config: WidgetConfig,
-  size: Size,
-  view: string | undefined,
-  onChange: () => void,
-  shortcuts: Shortcuts | undefined,
-): Promise<void> {
+async function connectAndRefresh(job: Refresh): Promise<void> {
+  const { config, view, isForced } = job;
   const account = accounts.get(config.accountId);
   if (!account) return;
-  const deadline = steadyNow() + REFRESH_LIMIT_MS;
-  const inTime = <T>(work: Promise<T>): Promise<T> => withTimeout(work, deadline - steadyNow());
-  const timers: ReturnType<typeof setTimeout>[] = [];
-  const stopWaiting = (): void => timers.forEach((timer) => clearTimeout(timer));
-  function whileWaiting(needs: Needs | undefined, shortcut: 'onAsked' | 'onWaiting', ms: number): void {
-    // Working through every stored entity would outlast the wait.
-    if (shortcuts && !needs?.allEntities) timers.push(setTimeout(shortcuts[shortcut], ms));
-  }
-  const foreseen = pause(HEAD_START_MS).then(() => {
-    const needs = foresee(config, size, view);
-    whileWaiting(needs, 'onWaiting', IDLE_MS);
-    return needs;
-  });
-
-  let isDrawn = false;
-  function onAnswers(answers: FirstAnswers): void {
-    stopWaiting();
-    isDrawn = shortcuts?.drawAhead(answers) ?? false;
-  }
-
-  await withSession(account, async (session) => {
-    const first = await foreseen;
-    whileWaiting(first, 'onAsked', HEAD_START_MS);
-    const { result, needs, wasForeseen } = await inTime(
-      fetchSnapshot(
-        session,
-        account,
-        (...read) => rehearse(config, size, view, ...read),
-        first && { needs: first, onAnswers },
-      ),
-    );
-    stopWaiting();
-    const hasMoved = storeOutcome(config, result);
-    if (!isDrawn || !wasForeseen || hasMoved) onChange();
-    // Pictures that come too late do not make the view offline, and those that have come are drawn.
-    if (await inTime(fetchLateResources(session, account, needs, onChange)).catch(() => true)) onChange();
-  }).finally(() => foreseen.then(stopWaiting));
+  const deadline = steadyNow() + DOWNLOAD_LIMIT_MS;
+  const lastNeeds = pause(BREATH_MS).then(() => readNeeds(config, shownView(config, view)) ?? NO_NEEDS);
+  const run = async (session: Session): Promise<void> =>
+    refreshView(job, await lastNeeds, startDownload(session, account, { isForced, deadline }));
+  await Promise.all([lastNeeds, withSession(account, run)]);
 }
 
-/** Says whether the view's cards may lie elsewhere than they did. */
-function storeOutcome(config: WidgetConfig, shown: Rehearsal | undefined): boolean {
+async function refreshView(job: Refresh, lastNeeds: Needs, download: Download): Promise<void> {
+  const { config, widget } = job;
   const now = Date.now();
-  let hasMoved = true;
-  if (shown) {
-    const before = readMeasures(shown.showing, shown.view);
-    markViewUpdated(config, shown.view, now);
-    storeMeasures(shown.showing, shown.view, shown.measures);
-    storePlan(config, shown.view, shown.plan);
-    hasMoved = before !== readMeasures(shown.showing, shown.view);
+  const fetchView = (): Promise<Survey> => download.complete((home) => surveyView(job, home, now));
+
+  // Most refreshes need what the last one did, so one round trip brings all that the shown page reads.
+  await download.fetch(lastNeeds);
+  if (widget && placeOf(widget.widgetId).view === job.view) drawFromAnswers(config, widget, download);
+  if (awaitingStates.size > 1) await pause(BREATH_MS);
+
+  let survey = await fetchView();
+  download.draft.commit();
+  storeSurvey(config, survey);
+  recordSuccess(config, survey.result?.view);
+  await draw(job, download);
+
+  // The widget is online now, whatever becomes of what its cards still wait for.
+  while (await download.fetchLate(lateNeeds(job, survey.needs))) {
+    survey = (await fetchView().catch(ignoreConnectionError)) ?? survey;
+    storeSurvey(config, survey);
+    await draw(job, download);
   }
-  noteStatus(config.accountId, 'ok');
-  record(config, {
-    lastUpdated: new Date(now).toISOString(),
-    lastError: shown === undefined ? 'view-not-found' : null,
-    failures: undefined,
+}
+
+function storeSurvey(config: WidgetConfig, { result: measures, needs }: Survey): void {
+  storeNeeds(config, measures?.view, needs);
+  if (measures) storeMeasures(config, measures);
+}
+
+function draw(job: Refresh, { draft }: Download): Promise<void> {
+  awaitingStates.delete(job);
+  job.draw();
+  return showNews(job.config.accountId, draft.changed, job.config.widgetId);
+}
+
+function ignoreConnectionError(error: unknown): undefined {
+  if (!(error instanceof ConnectionError)) throw error;
+}
+
+function lateNeeds(job: Refresh, { resources }: Needs): Need[] {
+  const pictures = resources.some(isPicture) ? needsOfPage(job).resources.filter(isPicture) : [];
+  return [...resources.filter((need) => !isPicture(need)), ...pictures];
+}
+
+/** Draws the widgets that show what has changed, and refreshes those to which it has revealed new needs. */
+export async function showNews(
+  accountId: string,
+  changed: Set<string>,
+  exceptWidgetId?: number,
+): Promise<void> {
+  const others = widgetsShowing(accountId, changed, exceptWidgetId);
+  changed.clear();
+  if (others.length === 0) return;
+  const isAwaiting = (id: number): boolean =>
+    [...awaitingStates].some(({ widget }) => widget?.widgetId === id);
+  const refreshes = (await readPlacements()).map((widget) => {
+    const config = others.includes(widget.widgetId) && widgetConfigs.get(widget.widgetId);
+    if (!config || isAwaiting(widget.widgetId)) return;
+    redraw(widget);
+    const isRefreshing = [...underWay.keys()].some((job) => job.widget?.widgetId === widget.widgetId);
+    return (
+      isIncomplete(widget.widgetId) && !isRefreshing && !isBackingOff(config) && refreshWidget(config, widget)
+    );
   });
-  return hasMoved;
-}
-
-function recordFailure(config: WidgetConfig, error: unknown): void {
-  if (error instanceof StorageFullError) throw error;
-  const lastError = causeOf(error);
-  if (lastError === 'failed') console.warn('A refresh failed:', error);
-  const count = (widgetConfigs.get(config.widgetId)?.failures?.count ?? 0) + 1;
-  record(config, {
-    lastError,
-    failures: { count, lastAt: Date.now() },
-  });
-}
-
-function causeOf(error: unknown): string {
-  if (error instanceof ConnectionError) return error.fault;
-  if (error instanceof LimitError) return error.excess;
-  if (!(error instanceof CommandError)) return 'failed';
-  return error.code === 'unauthorized' ? 'forbidden' : 'refused';
-}
-
-/** A preview refreshes a config that is not the stored one, and must not write its outcome there. */
-function record(config: WidgetConfig, outcome: Partial<WidgetConfig>): void {
-  const stored = widgetConfigs.get(config.widgetId);
-  const sameSource = (['accountId', 'dashboardPath', 'viewPath'] as const).every(
-    (key) => stored?.[key] === config[key],
-  );
-  if (sameSource) widgetConfigs.update(config.widgetId, outcome);
+  await Promise.all(refreshes);
 }

@@ -4,7 +4,7 @@ import { forgetPicture, redraw } from './draw';
 import { asLastReported, forgetPlacement, hasSize, readPlacements } from './life/placements';
 import { sweepCaches } from './life/sweep-cache';
 import { places } from './place';
-import { refreshPlaced } from './refresh-placed';
+import { refreshWidget } from './refresh';
 import { forgetTaps } from './taps/tap-state';
 
 /** Stores and draws before it first waits, so that a configuration screen can close right after the call. */
@@ -20,7 +20,7 @@ export async function saveWidget(config: WidgetConfig, widget: PlacedWidget): Pr
   await readPlacements();
   const placed = asLastReported(widget);
   if (placed.width !== widget.width || placed.height !== widget.height) redraw(placed);
-  if (hasSize(placed)) await refreshPlaced(saved, placed);
+  if (hasSize(placed)) await refreshWidget(saved, placed);
 }
 
 /** Deletes the config before it first waits. A widget still on the launcher then offers set-up again. */

@@ -7,13 +7,14 @@ import type { WidgetConfig } from '@/storage/widget-configs';
 export const MEASURES = 'measures/';
 
 /** All that a view's measures depend on, besides the snapshot. */
-export interface Showing {
+interface Format {
   config: WidgetConfig;
   canvas: Size;
   locale: Locale;
 }
 
-interface StoredMeasures {
+export interface StoredMeasures {
+  view: string;
   stamp: string;
   measures: Measures;
 }
@@ -22,17 +23,20 @@ export function measuresKey({ widgetId }: WidgetConfig, view: string): string {
   return `${MEASURES}${widgetId}/${view}`;
 }
 
-function stampOf({ config, canvas, locale }: Showing): string {
+function stampOf({ config, canvas, locale }: Format): string {
   return JSON.stringify([config.dashboardPath, canvas, locale.tag]);
 }
 
-/** They hold until the view is fetched again or shown otherwise. */
-export function readMeasures(showing: Showing, view: string): Measures | undefined {
-  const stored = cacheOf(showing.config.accountId).get<StoredMeasures>(measuresKey(showing.config, view));
-  return stored?.stamp === stampOf(showing) ? stored.measures : undefined;
+export function stampedMeasures(format: Format, view: string, measures: Measures): StoredMeasures {
+  return { view, stamp: stampOf(format), measures };
 }
 
-export function storeMeasures(showing: Showing, view: string, measures: Measures): void {
-  const stored: StoredMeasures = { stamp: stampOf(showing), measures };
-  cacheOf(showing.config.accountId).set(measuresKey(showing.config, view), stored);
+/** They hold until the view is fetched again or shown otherwise. */
+export function readMeasures(format: Format, view: string): Measures | undefined {
+  const stored = cacheOf(format.config.accountId).get<StoredMeasures>(measuresKey(format.config, view));
+  return stored?.stamp === stampOf(format) ? stored.measures : undefined;
+}
+
+export function storeMeasures(config: WidgetConfig, stored: StoredMeasures): void {
+  cacheOf(config.accountId).set(measuresKey(config, stored.view), stored);
 }

@@ -79,6 +79,12 @@ export class Phone extends Launcher<App> {
     return placed;
   }
 
+  /** What a tick does when the widget is due. Unlike its refresh control, that trusts what is kept. */
+  async refreshUnasked(widgetId: number): Promise<void> {
+    await this.app.refreshWidgets([widgetId]);
+    this.throwFaults();
+  }
+
   /** What the widget shows, or would show at another view or page, from storage alone. It changes nothing. */
   report(widgetId: number, place: { view?: string; page?: number; showsHidden?: boolean } = {}): Report {
     const { composeWidget, storedHome, widgetConfigs } = this.app;
@@ -88,9 +94,9 @@ export class Phone extends Launcher<App> {
     const { width, height } = this.widget(widgetId);
     const mode = this.settings.dark ? 'dark' : 'light';
     const options = { mode, view: place.view, home: storedHome(config.accountId) } as const;
-    const compose = (page?: number): ReturnType<typeof composeWidget> =>
-      composeWidget(config, { width, height }, { ...options, page });
-    const shown = compose(place.page);
+    const shown = composeWidget(config, { width, height }, { ...options, page: place.page });
+    const compose = (page: number): typeof shown =>
+      composeWidget(config, { width, height }, { ...options, page, layout: shown.layout });
     const scenes = Array.from(
       { length: shown.pages },
       (_, at) => (at + 1 === shown.page ? shown : compose(at + 1)).scene,

@@ -66,10 +66,11 @@ async function showWidget(phone: Phone, accountId: string, options: RenderOption
 
   const stored: Record<string, unknown> = widgetConfigs.get(WIDGET_ID) ?? {};
   const isSameWidget = Object.entries({ ...choices, surface }).every(([key, value]) => stored[key] === value);
-  await (isSameWidget ? phone.refresh(WIDGET_ID) : phone.configureWidget(WIDGET_ID, choices));
+  await (isSameWidget ? phone.refreshUnasked(WIDGET_ID) : phone.configureWidget(WIDGET_ID, choices));
   if (page === undefined) return;
   showPlace(WIDGET_ID, { page });
   redraw(phone.widget(WIDGET_ID));
+  if (phone.app.isIncomplete(WIDGET_ID)) await phone.refreshUnasked(WIDGET_ID);
 }
 
 /**
@@ -99,13 +100,14 @@ async function pressInTurn(phone: Phone, points: { x: number; y: number }[]): Pr
 
 /** Empty if the dashboard could not be loaded. */
 async function reportAllViews(phone: Phone, page: number): Promise<Report[]> {
-  const { refreshWidget, widgetConfigs } = phone.app;
+  const { refresh, widgetConfigs } = phone.app;
   const stored = widgetConfigs.get(WIDGET_ID);
   const config = stored && { ...stored, showsHidden: true };
   const { views } = phone.report(WIDGET_ID);
   const reports: Report[] = [];
   for (const { key } of views) {
-    if (config) await refreshWidget(config, phone.widget(WIDGET_ID), key);
+    if (config)
+      await refresh({ config, size: phone.widget(WIDGET_ID), view: key, page, draw: () => undefined });
     reports.push(phone.report(WIDGET_ID, { view: key, page, showsHidden: true }));
   }
   return reports;

@@ -1,4 +1,4 @@
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 import { remembered } from '@/remembered';
 import type { RawConfig } from './card';
 import { isRecord } from './fields';

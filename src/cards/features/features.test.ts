@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { entityOptions } from '@/cards/kit/controls/entity-options';
 import { sliderStops } from '@/cards/kit/controls/slider-stops';
 import { cardKind } from '@/cards/registry';
 import { drawCard, nodesOf, testContext, testEntity } from '@/cards/testing';
 import { rect } from '@/scene/shapes';
 import { textsOf } from '@/scene/transform';
+import { entityOptions } from '@/snapshot/resources/entity-options';
 import { areaRegistry } from '@/snapshot/resources/registries';
 import { serverConfig } from '@/snapshot/resources/server';
 import { controlFeatures } from './control-features';

@@ -1,7 +1,7 @@
 import { builtInBadgeTypes } from '@/cards/badges/resolve-badges';
 import type { CardContext, CardKind } from '@/cards/core/card';
 import { builtInRowTypes } from '@/cards/rows/kinds';
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 import { builtInCards } from './built-in';
 import { customCards } from './custom';
 import { customBadges, customRows } from './custom-parts';

@@ -2,7 +2,7 @@ import { tileCard } from '@/cards/built-in/tile/tile';
 import type { Card, CardContext, RawConfig } from '@/cards/core/card';
 import { listOf } from '@/cards/core/fields';
 import { gridOptionsOf } from '@/cards/core/grid-options';
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 
 interface TileStandIn {
   /** The lowest page that the card itself is legible on, if it has no features. */

@@ -1,7 +1,7 @@
 import type { CardContext } from '@/cards/core/card';
 import type { RowKind } from '@/cards/core/row';
-import { lookUp } from '@/entities/lookup';
 import { domainOf } from '@/home-assistant/entity';
+import { lookUp } from '@/look-up';
 import * as devices from './devices';
 import { entityRowKind, type ContentOf } from './entity-row';
 import * as readings from './readings';

@@ -1,8 +1,9 @@
 import type { Environment } from '@/entities/environment';
 import type { Item } from '@/entities/inventory';
-import { lookUp } from '@/entities/lookup';
 import { capitalised } from '@/entities/words';
+import { lookUp } from '@/look-up';
 import { domainTitles } from '@/snapshot/resources/domain-titles';
+import { serverLanguage } from '@/snapshot/resources/translations';
 
 const setOf = (domains: string): Set<string> => new Set(domains.split(' '));
 
@@ -22,5 +23,8 @@ export function isBackstage({ domain, display }: Item): boolean {
 }
 
 export function domainTitle({ home, locale }: Environment, domain: string): string {
-  return lookUp(home.read(domainTitles(locale)) ?? {}, domain) ?? capitalised(domain.replace(/_/g, ' '));
+  return (
+    lookUp(home.read(domainTitles(serverLanguage(locale))) ?? {}, domain) ??
+    capitalised(domain.replace(/_/g, ' '))
+  );
 }

@@ -112,7 +112,7 @@ export interface Chart extends TimeSpan {
 
 export interface ChartStyle {
   /** Nobody will see it. */
-  isRehearsal?: boolean;
+  isSurvey?: boolean;
   theme: Theme;
   locale: Locale;
 }

@@ -20,7 +20,7 @@ const NOTE_LINE = 16;
 /** Lines, bands and bars over time, which runs to the right in every language. */
 export function drawChart(area: Rect, chart: Chart, style: ChartStyle): GroupNode {
   const hasRoom = Math.min(area.width, area.height) >= SMALLEST_PLOT && chart.end > chart.start;
-  return group(area, hasRoom && !style.isRehearsal ? chartNodes(area, chart, style) : [], {
+  return group(area, hasRoom && !style.isSurvey ? chartNodes(area, chart, style) : [], {
     leftToRight: true,
   });
 }

@@ -4,7 +4,7 @@ import type { Size } from '@/scene/nodes';
 import { readSettings } from '@/storage/settings';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { pictureOf } from '@/widget/picture';
-import { refreshWidget } from '@/widget/refresh';
+import { refresh } from '@/widget/refresh';
 import { useRecords } from '../use-records';
 import { summaryOf, type ViewSummary } from './view-summary';
 
@@ -21,7 +21,7 @@ export function usePreview(
   const json = JSON.stringify({ ...config, widgetId: PREVIEW_ID, refreshMinutes: null });
   const previewed = useMemo(() => JSON.parse(json) as WidgetConfig, [json]);
   useEffect(() => {
-    void refreshWidget(previewed, { width, height }, undefined, countAnswer);
+    void refresh({ config: previewed, size: { width, height }, view: undefined, draw: countAnswer });
   }, [previewed, width, height, mapEnabled]);
   return useMemo(
     () => ({ ...pictureOf(previewed, { width, height }), summary: summaryOf(previewed, { width, height }) }),

@@ -12,9 +12,9 @@ export interface ViewSummary {
 /** Of all the view's pages. Undefined while it shows no card. */
 export function summaryOf(config: WidgetConfig, size: Size): ViewSummary | undefined {
   const home = storedHome(config.accountId);
-  const compose = (page: number): ReturnType<typeof composeWidget> =>
-    composeWidget(config, size, { mode: 'light', page, home });
-  const first = compose(1);
+  const first = composeWidget(config, size, { mode: 'light', page: 1, home });
+  const compose = (page: number): typeof first =>
+    composeWidget(config, size, { mode: 'light', page, home, layout: first.layout });
   const pages = Array.from({ length: first.pages }, (_, at) => (at === 0 ? first : compose(at + 1)));
   const cards = pages.flatMap(({ scene }) => cardsIn(scene.nodes));
   if (cards.length === 0) return undefined;

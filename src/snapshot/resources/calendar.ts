@@ -33,6 +33,7 @@ export function calendarEvents(
     );
   return {
     key: `calendar/${entityId}/${daysBack}/${daysAhead}${isDescribed ? '/described' : ''}`,
+    request: ['calendar', entityId, daysBack, daysAhead, isDescribed],
     // A calendar is often asked over the internet, which the other cards should not wait for.
     late: true,
     async fetch({ session, now }) {

@@ -11,6 +11,7 @@ const outcome = v.mapped(v.object({ result: v.nullish(v.boolean()) }), ({ result
 export function serverCondition(condition: Record<string, unknown>): Resource<boolean | null> {
   return {
     key: `condition/${JSON.stringify(condition)}`,
+    request: ['condition', condition],
     followsStates: true,
     fetch: ({ session }) => session.firstEvent({ type: 'subscribe_condition', condition }, outcome),
   };
@@ -20,6 +21,7 @@ export function serverCondition(condition: Record<string, unknown>): Resource<bo
 export function personOfUser(userId: string): Resource<string | null> {
   return {
     key: `person/${userId}`,
+    request: ['person', userId],
     keep: { ms: DAY },
     async fetch({ session }) {
       const states = [...(await fetchStates(session, 'all')).values()];

@@ -8,7 +8,7 @@ export function dashboardConfig(urlPath: string): Resource<Record<string, unknow
   const command = { type: 'lovelace/config', url_path: urlPath === 'lovelace' ? null : urlPath };
   return {
     key: `dashboard/${urlPath}`,
-    recipe: ['dashboard', urlPath],
+    request: ['dashboard', urlPath],
     expectedRefusals: ['config_not_found'],
     async fetch({ session }) {
       const config = await session.command(command, v.anyRecord);
@@ -33,7 +33,7 @@ export type Panels = v.InferOutput<typeof panelsReply>;
 /** The pages that this user may see, by path. */
 export const panels: Resource<Panels> = {
   key: 'panels',
-  recipe: ['panels'],
+  request: ['panels'],
   expectedRefusals: [],
   fetch: ({ session }) => session.command({ type: 'get_panels' }, panelsReply),
 };
@@ -44,7 +44,7 @@ const dataReply = v.mapped(v.object({ value: v.nullable(v.anyRecord) }), ({ valu
 export function frontendData(scope: 'user' | 'system', key: string): Resource<Record<string, unknown>> {
   return {
     key: `frontend-data/${scope}/${key}`,
-    recipe: ['frontendData', scope, key],
+    request: ['frontendData', scope, key],
     expectedRefusals: ['unknown_command', 'bad_reply'],
     fetch: ({ session }) => session.command({ type: `frontend/get_${scope}_data`, key }, dataReply),
   };

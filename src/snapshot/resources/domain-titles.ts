@@ -1,16 +1,14 @@
-import type { Locale } from '@/i18n/locale';
 import * as v from '@/libraries/valibot';
 import { DAY } from '@/time';
 import type { Resource } from '../resource';
-import { serverLanguage } from './translations';
 
 const reply = v.object({ resources: v.record(v.string(), v.string()) });
 
 /** What each loaded integration is called, such as "Binary sensor", by its domain. */
-export function domainTitles(locale: Locale): Resource<Record<string, string>> {
-  const language = serverLanguage(locale);
+export function domainTitles(language: string): Resource<Record<string, string>> {
   return {
     key: 'domain-titles',
+    request: ['domainTitles', language],
     language,
     keep: { ms: DAY },
     async fetch({ session }) {

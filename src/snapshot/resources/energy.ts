@@ -131,6 +131,7 @@ function metersOf(each: Source, place: number, costSensors: Record<string, strin
 /** The server refuses with `not_found` until its energy page has been set up. */
 export const energySetup: Resource<EnergySetup> = {
   key: 'energy-setup',
+  request: ['energySetup'],
   async fetch({ session }) {
     const [prefs, { cost_sensors }] = await Promise.all([
       session.command({ type: 'energy/get_prefs' }, preferences),
@@ -161,6 +162,7 @@ const displayList = v.object({ entities: v.array(v.object({ ei: v.string(), pl: 
 /** The entities of the Electricity Maps integration. Finding them takes the whole registry. */
 export const carbonSensors: Resource<string[]> = {
   key: 'energy-carbon-sensors',
+  request: ['carbonSensors'],
   keep: { ms: DAY },
   async fetch({ session }) {
     const { entities } = await session.command(
@@ -191,6 +193,7 @@ export function fossilEnergy(
   };
   return {
     key: ['energy-fossil', range.name, shareSensor, ...meterIds].join('/'),
+    request: ['fossilEnergy', meterIds, shareSensor, range],
     fetch: ({ session }) => session.command(command, timedAmounts),
   };
 }
@@ -200,6 +203,7 @@ const forecastReply = v.record(v.string(), v.object({ wh_hours: timedAmounts }))
 /** Wh, by config entry. */
 export const solarForecasts: Resource<v.InferOutput<typeof forecastReply>> = {
   key: 'energy-solar-forecasts',
+  request: ['solarForecasts'],
   late: true,
   fetch: ({ session }) => session.command({ type: 'energy/solar_forecast' }, forecastReply),
 };

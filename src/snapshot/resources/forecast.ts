@@ -34,6 +34,7 @@ export function forecast(
 ): Resource<{ slots: ForecastSlot[]; fetchedAt: number }> {
   return {
     key: `forecast/${type}/${entityId}`,
+    request: ['forecast', entityId, type],
     keep: { ms: 10 * MINUTE },
     // The server may have to ask its provider first.
     late: true,

@@ -1,5 +1,5 @@
 import * as v from '@/libraries/valibot';
-import { asRolling, floorTo, isoTime, MINUTE, type SeriesRange } from '@/time';
+import { floorTo, isoTime, MINUTE, SERIES_PATIENCE_MS, storedRange, type SeriesRange } from '@/time';
 import type { FetchSource, Resource } from '../resource';
 import { batched, rowsFor } from './series/batch';
 import { attributeAt, columnsOf, rowsOf, type History, type HistoryRow } from './series/history-rows';
@@ -37,16 +37,22 @@ export function entityHistory(
   range: SeriesRange,
   attributes: string[] = [],
 ): Resource<History> {
-  const rolling = asRolling(range);
   return {
     key: ['history', entityId, range.name, ...attributes].join('/'),
-    recipe: rolling && ['history', entityId, rolling, attributes],
-    fetch: (source) => fetchHistory(source, entityId, range, attributes),
+    request: ['history', entityId, storedRange(range), attributes],
+    patienceMs: SERIES_PATIENCE_MS,
+    fetch: (source) =>
+      fetchHistory(
+        source.isForced ? { ...source, previous: undefined } : source,
+        entityId,
+        range,
+        attributes,
+      ),
   };
 }
 
 async function fetchHistory(
-  { session, previous, now }: Omit<FetchSource<History>, 'account'>,
+  { session, previous, now }: Pick<FetchSource<History>, 'session' | 'previous' | 'now'>,
   entityId: string,
   range: SeriesRange,
   attributes: string[],

@@ -31,6 +31,7 @@ function icons<T>(
 ): Resource<Record<string, T>> {
   return {
     key: `icons/${category}/${integration}`,
+    request: [category === 'entity' ? 'integrationIcons' : 'domainIcons', integration],
     keep: 'server-version',
     async fetch({ session }) {
       try {

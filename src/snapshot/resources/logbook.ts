@@ -29,6 +29,7 @@ export interface LogbookQuery {
 export function logbookEntries({ entityIds, hours, states }: LogbookQuery): Resource<LogbookEntry[]> {
   return {
     key: `logbook/${hours}/${entityIds.join()}/${states.join()}`,
+    request: ['logbook', { entityIds, hours, states }],
     // The recorder can be slow, which the other cards should not wait for.
     late: true,
     async fetch({ session, now }) {

@@ -46,7 +46,11 @@ export function downloadPicture(
 ): Promise<StoredPicture> {
   const { path, width, version } = request;
   const keepMs = (): number => (isCameraPath(path) ? CAMERA_KEEP_MS : HOUR);
-  return download({ key, width, version, keepMs, request: () => askServer(request, source) }, source);
+  const previous = source.isForced && !isCameraPath(path) ? undefined : source.previous;
+  return download(
+    { key, width, version, keepMs, request: () => askServer(request, source) },
+    { ...source, previous },
+  );
 }
 
 export function downloadTile(key: string, url: string, source: Source): Promise<StoredPicture> {

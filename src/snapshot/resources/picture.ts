@@ -31,6 +31,7 @@ export function isCameraPath(path: string): boolean {
 /** The account's own origin, by which a full address is told from a stranger's. */
 export const accountOrigin: Resource<string> = {
   key: 'account-origin',
+  request: ['origin'],
   fetch: async ({ account }) => account.baseUrl,
 };
 
@@ -39,6 +40,7 @@ export function picture({ path, width: shown, version }: PictureRequest): Resour
   const key = `picture/${width}/${path}`;
   return {
     key,
+    request: ['picture', { path, width, version }],
     late: true,
     // Loaded only here, so that cards stay free of native modules.
     fetch: async (source) =>

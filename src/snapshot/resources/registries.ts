@@ -1,7 +1,7 @@
 import { CommandError } from '@/home-assistant/errors';
 import * as v from '@/libraries/valibot';
 import type { FetchSource, Resource } from '../resource';
-import { templateRendering } from './template';
+import { renderTemplate } from './template';
 
 export interface Device {
   id: string;
@@ -47,7 +47,7 @@ function registry<Entry>(
 ): Resource<Entry[]> {
   return {
     key: `registry/${name}`,
-    recipe: [name],
+    request: [name],
     fetch: ({ session }) => session.command({ type: `config/${name}_registry/list` }, v.array(entry)),
   };
 }
@@ -92,14 +92,16 @@ const LAST_DEVICE_CHANGE =
 export const deviceRegistry: Resource<Device[]> = {
   ...deviceList,
   fetch: async (source) =>
-    source.previous && (await holdsLastChange(source)) ? source.previous : deviceList.fetch(source),
+    source.previous && !source.isForced && (await holdsLastChange(source))
+      ? source.previous
+      : deviceList.fetch(source),
 };
 
 async function holdsLastChange(source: FetchSource<Device[]>): Promise<boolean> {
   const times = source.previous?.flatMap(({ modifiedAt }) => modifiedAt ?? []) ?? [];
   if (times.length === 0) return false;
   try {
-    const { result } = await templateRendering(LAST_DEVICE_CHANGE).fetch({ ...source, previous: undefined });
+    const { result } = await renderTemplate(source.session, LAST_DEVICE_CHANGE, {});
     return times.some((time) => Math.abs(time - Number(result)) < 1e-5);
   } catch (error) {
     if (error instanceof CommandError) return false;

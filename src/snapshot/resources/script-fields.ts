@@ -41,6 +41,7 @@ export function scriptFields(
 ): Resource<ScriptFields & Stamp> {
   return {
     key: `script-fields/${entityId}`,
+    request: ['scriptFields', entityId, stamp],
     late: true,
     keep,
     async fetch({ session }) {

@@ -28,7 +28,7 @@ export type ServerConfig = v.InferOutput<typeof configReply>;
 
 export const serverConfig: Resource<ServerConfig> = {
   key: 'server-config',
-  recipe: ['serverConfig'],
+  request: ['serverConfig'],
   fetch: ({ session }) => askConfig(session, configReply),
 };
 
@@ -39,6 +39,6 @@ const userReply = v.mapped(
 
 export const currentUser: Resource<v.InferOutput<typeof userReply>> = {
   key: 'user',
-  recipe: ['user'],
+  request: ['user'],
   fetch: ({ session }) => session.command({ type: 'auth/current_user' }, userReply),
 };

@@ -40,7 +40,7 @@ export async function fetchMetadata(
 export function statisticMetadata(statisticId: string): Resource<StatisticMetadata | null> {
   return {
     key: `statistics-metadata/${statisticId}`,
-    recipe: ['metadata', statisticId],
+    request: ['metadata', statisticId],
     fetch: ({ session }) => fetchMetadata(session, statisticId),
   };
 }

@@ -20,6 +20,7 @@ export function statisticSummary(
   const command = { type: 'recorder/statistic_during_period', statistic_id: statisticId, types };
   return {
     key: `statistics-summary/${statisticId}/${type}/${JSON.stringify(period)}`,
+    request: ['summary', statisticId, type, period],
     fetch: async ({ session }) => (await session.command({ ...command, ...period }, reply))[type] ?? null,
   };
 }

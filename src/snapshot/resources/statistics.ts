@@ -1,6 +1,6 @@
 import type { Session } from '@/home-assistant/session';
 import * as v from '@/libraries/valibot';
-import { asRolling, DAY, HOUR, isoTime, MINUTE, type SeriesRange } from '@/time';
+import { DAY, HOUR, isoTime, MINUTE, SERIES_PATIENCE_MS, storedRange, type SeriesRange } from '@/time';
 import type { FetchSource, Resource } from '../resource';
 import { batched, rowsFor } from './series/batch';
 import {
@@ -52,11 +52,12 @@ const MOST_ROWS = 8800;
 
 export function statistics(statisticId: string, query: StatisticsQuery): Resource<Statistics> {
   const { range, period, types, units = {} } = query;
-  const rolling = asRolling(range);
   return {
     key: ['statistics', statisticId, range.name, period, types.join(), ...Object.values(units)].join('/'),
-    recipe: rolling && ['statistics', statisticId, rolling, { period, types, units: query.units }],
-    fetch: (source) => fetchStatistics(source, statisticId, query),
+    request: ['statistics', statisticId, storedRange(range), { period, types, units: query.units }],
+    patienceMs: SERIES_PATIENCE_MS,
+    fetch: (source) =>
+      fetchStatistics(source.isForced ? { ...source, previous: undefined } : source, statisticId, query),
   };
 }
 
@@ -66,7 +67,7 @@ export function unitOf({ units }: StatisticsQuery, metadata?: StatisticMetadata 
 }
 
 async function fetchStatistics(
-  { session, previous, now }: Omit<FetchSource<Statistics>, 'account'>,
+  { session, previous, now }: Pick<FetchSource<Statistics>, 'session' | 'previous' | 'now'>,
   statisticId: string,
   query: StatisticsQuery,
 ): Promise<Statistics> {

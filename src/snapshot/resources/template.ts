@@ -22,13 +22,17 @@ const outcome = v.union([
 export function templateRendering(template: string, variables: TemplateVariables = {}): Resource<Rendering> {
   return {
     key: `template/${JSON.stringify([template, variables])}`,
-    recipe: ['template', template, variables],
+    request: ['template', template, variables],
     followsStates: true,
-    fetch: ({ session }) => render(session, template, variables),
+    fetch: ({ session }) => renderTemplate(session, template, variables),
   };
 }
 
-async function render(session: Session, template: string, variables: TemplateVariables): Promise<Rendering> {
+export async function renderTemplate(
+  session: Session,
+  template: string,
+  variables: TemplateVariables,
+): Promise<Rendering> {
   let hear!: (event: v.InferOutput<typeof outcome>) => void;
   const heard = new Promise<v.InferOutput<typeof outcome>>((resolve) => (hear = resolve));
   // Without `report_errors` the server says nothing at all about a faulty template.

@@ -32,7 +32,7 @@ export type ServerThemes = v.InferOutput<typeof themesReply>;
 /** The server sends all its themes or none, so they are not fetched at every refresh. */
 export const serverThemes: Resource<ServerThemes> = {
   key: 'themes',
-  recipe: ['themes'],
+  request: ['themes'],
   keep: { ms: 30 * MINUTE },
   fetch: ({ session }) => session.command({ type: 'frontend/get_themes' }, themesReply),
 };

@@ -13,6 +13,7 @@ export function mapTile(template: string, { zoom, x, y }: TileAddress): Resource
   const key = `tile/${url}`;
   return {
     key,
+    request: ['tile', template, { zoom, x, y }],
     late: true,
     fetch: async (source) => (await import('./picture-download')).downloadTile(key, url, source),
   };

@@ -17,6 +17,7 @@ export type ListedTimer = v.InferOutput<typeof timer>;
 export function listedTimers(entityId: string): Resource<ListedTimer[]> {
   return {
     key: `timer-list/${entityId}`,
+    request: ['timers', entityId],
     followsStates: true,
     fetch: ({ session }) => session.command({ type: 'timer_list/item/list', entity_id: entityId }, reply),
   };

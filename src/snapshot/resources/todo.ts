@@ -16,7 +16,7 @@ export type TodoItem = v.InferOutput<typeof item>;
 export function todoItems(entityId: string): Resource<TodoItem[]> {
   return {
     key: `todo/${entityId}`,
-    recipe: ['todo', entityId],
+    request: ['todo', entityId],
     followsStates: true,
     fetch: ({ session }) => session.command({ type: 'todo/item/list', entity_id: entityId }, reply),
   };

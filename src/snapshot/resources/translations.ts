@@ -17,13 +17,13 @@ export function serverLanguage({ language, tag }: Locale): string {
 }
 
 export function translations(
-  locale: Locale,
+  language: string,
   category: PresentationCategory,
   integration: string,
 ): Resource<Translations> {
-  const language = serverLanguage(locale);
   return {
     key: `translations/${category}/${integration}`,
+    request: ['translations', language, category, integration],
     language,
     keep: 'server-version',
     async fetch({ session }) {

@@ -13,6 +13,7 @@ const DISCOVERY_SOURCES =
 /** Repairs that nobody has dismissed. */
 export const repairCount: Resource<number> = {
   key: 'repair-count',
+  request: ['repairs'],
   async fetch({ session }) {
     const reply = await session.command({ type: 'repairs/list_issues' }, issues);
     return reply.issues.filter(({ ignored }) => !ignored).length;
@@ -22,6 +23,7 @@ export const repairCount: Resource<number> = {
 /** Devices that wait to be set up. Only an admin may ask. */
 export const discoveryCount: Resource<number> = {
   key: 'discovery-count',
+  request: ['discoveries'],
   async fetch({ session }) {
     const reply = await session.command({ type: 'config_entries/flow/progress' }, flows);
     return reply.filter(({ context }) => DISCOVERY_SOURCES.includes(context.source ?? '')).length;

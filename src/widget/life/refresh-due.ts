@@ -1,38 +1,40 @@
 import type { PlacedWidget } from '@/platform/widget-types';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
-import { refreshPlaced } from '../refresh-placed';
+import { isIncomplete, redraw } from '../draw';
+import { refreshWidget } from '../refresh';
 import { asLastReported, hasSize } from './placements';
-import { isDue } from './schedule';
+import { isBackingOff, isDue } from './schedule';
 
 const running = new Map<number, Promise<void>>();
 
+/** Ticks come about this often. */
+const TICK_MINUTES = 5;
+
 /**
- * Refreshes the widget if it is due, and with it every other due widget of its account, since Android
- * may start their tasks one after another and each would then open a connection of its own.
- * Says whether it did, in which case the widget has been drawn.
+ * Refreshes the widget if it is due or lacks data, and otherwise draws it. Each other widget of its account
+ * that would be due before this one is again comes along, so that they fall into step and share a socket.
  */
-export async function refreshIfDue(widget: PlacedWidget, placed: PlacedWidget[]): Promise<boolean> {
+export async function refreshOrRedraw(widget: PlacedWidget, placed: PlacedWidget[]): Promise<void> {
   // A refresh that is under way may be for another size, so the question is asked after it.
   while (running.has(widget.widgetId)) await running.get(widget.widgetId);
-  const config = dueConfig(asLastReported(widget));
-  if (!config) return false;
+  const config = widgetConfigs.get(widget.widgetId);
+  if (!config || !hasSize(asLastReported(widget)) || !isDue(config)) {
+    redraw(widget);
+    if (!config || isBackingOff(config) || !isIncomplete(widget.widgetId)) return;
+  }
+  const withinMinutes = Math.max(0, (config.refreshMinutes ?? 0) - TICK_MINUTES);
   const companions = placed.flatMap((other) => {
-    const isCompanion = other.widgetId !== widget.widgetId && !running.has(other.widgetId);
-    const due = isCompanion && dueConfig(other, config.accountId);
-    return due ? [start(due, other)] : [];
+    const own = widgetConfigs.get(other.widgetId);
+    const isFree = other.widgetId !== widget.widgetId && hasSize(other) && !running.has(other.widgetId);
+    return isFree && own?.accountId === config.accountId && isDue(own, withinMinutes)
+      ? start(own, other)
+      : [];
   });
   await Promise.all([start(config, widget), ...companions]);
-  return true;
-}
-
-function dueConfig(widget: PlacedWidget, accountId?: string): WidgetConfig | undefined {
-  const config = widgetConfigs.get(widget.widgetId);
-  if (!config || !hasSize(widget) || (accountId ?? config.accountId) !== config.accountId) return undefined;
-  return isDue(config, widget) ? config : undefined;
 }
 
 function start(config: WidgetConfig, widget: PlacedWidget): Promise<void> {
-  const refresh = refreshPlaced(config, widget).finally(() => running.delete(widget.widgetId));
+  const refresh = refreshWidget(config, widget).finally(() => running.delete(widget.widgetId));
   running.set(widget.widgetId, refresh);
   return refresh;
 }

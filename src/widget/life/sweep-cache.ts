@@ -1,7 +1,8 @@
 import { loadDashboard } from '@/dashboard/load-dashboard';
+import { uniq } from '@/libraries/es-toolkit';
 import { deleteFile } from '@/platform/files';
-import type { PlacedWidget } from '@/platform/widget-types';
 import { snapshotKeys, type StoredResource } from '@/snapshot/keys';
+import { keysOf, NO_NEEDS } from '@/snapshot/needs';
 import type { StoredPicture } from '@/snapshot/resources/picture';
 import { forgetLostPictures, reusePicture } from '@/snapshot/resources/picture-store';
 import { cacheOf } from '@/storage/account-cache';
@@ -9,30 +10,28 @@ import { accounts } from '@/storage/accounts';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { DAY } from '@/time';
 import { environmentOf, storedHome } from '../environment';
-import { planKey, PLANS } from '../flight-plan';
-import { placeOf } from '../place';
 import { refreshesEnded } from '../refresh';
-import { rehearseStored } from '../rehearse';
 import { MEASURES, measuresKey } from '../stored-measures';
+import { NEEDS, needsKey, readNeeds, shownView } from '../stored-needs';
 import { VIEW_UPDATES, viewUpdatedAt, viewUpdateKey } from '../view-updates';
-import { hasSize, readPlacements } from './placements';
-import { keysOf } from './stored-needs';
+import { readPlacements } from './placements';
 
 const FETCHED_PREFIXES = [
   snapshotKeys.state(''),
   snapshotKeys.display(''),
   snapshotKeys.resource(''),
+  snapshotKeys.fetchedAt(''),
   snapshotKeys.entityIds,
   VIEW_UPDATES,
   MEASURES,
-  PLANS,
+  NEEDS,
 ];
 
 const SWEPT_AT = 'swept-at';
 /** Counted back from the widget's last refresh, so that a long outage costs no tab. */
 const UNVISITED_VIEW_KEPT_MS = 14 * DAY;
 
-/** Edits to a dashboard leave data behind. A sweep draws every stored view, so it is done once a day. */
+/** Edits to a dashboard leave data behind. A sweep reads every key, so it is done once a day. */
 export async function sweepIfDue(widgetId: number): Promise<void> {
   const config = widgetConfigs.get(widgetId);
   if (!config || !accounts.get(config.accountId)) return;
@@ -48,13 +47,13 @@ export async function sweepCaches(): Promise<void> {
   await refreshesEnded();
   const placed = await readPlacements();
   for (const { id } of accounts.all()) {
-    const users = placed.flatMap((widget) => {
-      const config = widgetConfigs.get(widget.widgetId);
-      return config?.accountId === id ? [{ config, widget }] : [];
-    });
-    // What a widget without a size needs cannot be told.
-    if (!users.every(({ widget }) => hasSize(widget))) continue;
-    const used = new Set(users.flatMap(({ config, widget }) => keysInUse(config, widget)));
+    const users = placed
+      .flatMap(({ widgetId }) => widgetConfigs.get(widgetId) ?? [])
+      .filter(({ accountId }) => accountId === id);
+    // What a widget needs is known only once it has been refreshed by this release.
+    if (!users.every((config) => config.lastUpdated === null || readNeeds(config, shownView(config))))
+      continue;
+    const used = new Set(users.flatMap(keysInUse));
     const isUnused = (key: string): boolean =>
       users.length === 0 || (!used.has(key) && FETCHED_PREFIXES.some((prefix) => key.startsWith(prefix)));
     drop(id, cacheOf(id).keys().filter(isUnused));
@@ -63,16 +62,27 @@ export async function sweepCaches(): Promise<void> {
 }
 
 /** For every view that has been fetched of late, since a tab shows its view from storage at once. */
-function keysInUse(config: WidgetConfig, widget: PlacedWidget): string[] {
+function keysInUse(config: WidgetConfig): string[] {
   const dashboard = loadDashboard(environmentOf(storedHome(config.accountId)), config.dashboardPath);
   const views = typeof dashboard === 'string' ? [] : dashboard.views.map(({ key }) => key);
   const since = (Date.parse(config.lastUpdated ?? '') || 0) - UNVISITED_VIEW_KEPT_MS;
   const recent = views.filter((view) => (viewUpdatedAt(config, view) ?? -Infinity) > since);
-  return [...new Set([undefined, placeOf(config.widgetId).view, ...recent])].flatMap((view) => {
-    const { shown, needs } = rehearseStored(config, widget, view);
-    const own =
-      shown === undefined ? [] : [viewUpdateKey, measuresKey, planKey].map((keyOf) => keyOf(config, shown));
-    return [...own, ...keysOf(needs, config.accountId)];
+  const kept = [shownView(config), shownView(config, config.viewPath), ...recent];
+  const cache = cacheOf(config.accountId);
+  const widgetIds = cache
+    .keys()
+    .flatMap((key) => (key.startsWith(NEEDS) ? parseInt(key.slice(NEEDS.length)) : []));
+  const fetchers = [config, ...uniq(widgetIds).map((widgetId) => ({ ...config, widgetId }))];
+  return uniq(kept).flatMap((view) => {
+    // A tab that only another widget has fetched is shown from storage too.
+    const fetcher = fetchers.find((each) => readNeeds(each, view)) ?? config;
+    const needs = readNeeds(fetcher, view) ?? NO_NEEDS;
+    return [
+      ...[viewUpdateKey, measuresKey].map((keyOf) => keyOf(config, view ?? '')),
+      needsKey(fetcher, view),
+      ...keysOf(needs, cache),
+      ...needs.resources.map(({ key }) => snapshotKeys.fetchedAt(key)),
+    ];
   });
 }
 

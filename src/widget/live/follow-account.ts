@@ -2,12 +2,12 @@ import type { Session } from '@/home-assistant/session';
 import { withSession } from '@/home-assistant/shared-session';
 import { watchStates } from '@/home-assistant/states';
 import * as v from '@/libraries/valibot';
+import { pause } from '@/pause';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs } from '@/storage/widget-configs';
 import { MINUTE } from '@/time';
 import { redrawAll } from '../draw';
-import { pause } from '../taps/pause';
-import { refreshEach } from './refresh-each';
+import { refreshWidgets } from '../refresh';
 import { subscribersOf } from './subscribers';
 
 const DRAW_GAP_MS = 500;
@@ -31,7 +31,7 @@ export function followAccount(accountId: string): () => void {
       const edits = { type: 'subscribe_events', event_type: 'lovelace_updated' };
       const stopEdits = await session.subscribe(edits, v.unknown(), onEdit);
       try {
-        await Promise.race([refreshEach(widgetsOf(accountId)), stopped]);
+        await Promise.race([refreshWidgets(widgetsOf(accountId)), stopped]);
         if (!isStopped) await followStates(session, accountId, Promise.race([edited, stopped]));
       } finally {
         stopEdits();
@@ -92,8 +92,8 @@ async function followStates(session: Session, accountId: string, end: Promise<vo
       news = nextNews();
       const answers = [session.command({ type: 'ping' }, v.unknown()), subscribers.fetchFollowers(session)];
       await Promise.race([Promise.all(answers), ending]);
+      await subscribers.drawMarked();
       if (hasEnded || subscribers.outgrown().length > 0) return;
-      drawTimer ??= setTimeout(draw, DRAW_GAP_MS);
       await pause(FETCH_GAP_MS, over);
     }
   } finally {

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { testEntity, testHome } from '@/cards/testing';
 import { scriptFields } from '@/snapshot/resources/script-fields';
+import { entitiesIn } from '@/snapshot/resources/target';
 import { EVERY_SCRIPT } from '@/storage/appearance';
 import { neededAllowances } from './cover-screen';
-import { entitiesIn } from './reach';
 import { testCall as call } from './testing';
 import { verdictOn } from './verdict';
 

@@ -2,7 +2,8 @@ import { targetOf } from '@/entities/call-target';
 import { domainOf, isEntityId, textAttribute } from '@/home-assistant/entity';
 import type { CallTap } from '@/scene/tap';
 import type { Home } from '@/snapshot/home';
-import { entitiesIn, hidesItsMembers, membersOf } from './reach';
+import { entitiesIn } from '@/snapshot/resources/target';
+import { hidesItsMembers, membersOf } from './reach';
 import { SWITCHING } from './risk';
 
 const HARMLESS_DOMAINS = ['light', 'fan', 'media_player', 'climate', 'humidifier', 'vacuum'];

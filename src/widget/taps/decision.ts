@@ -3,8 +3,7 @@ import { isEntityId, type EntityState } from '@/home-assistant/entity';
 import type { Session } from '@/home-assistant/session';
 import { fetchStates } from '@/home-assistant/states';
 import type { CallTap, ServiceCall } from '@/scene/tap';
-import { storeStates } from '@/snapshot/store-states';
-import { cacheOf } from '@/storage/account-cache';
+import { storeStates } from '@/snapshot/store';
 import { isAvailable } from './arrival';
 import { canStart, reportingRun, startsScript } from './script-call';
 
@@ -23,7 +22,7 @@ export async function presentState(
   entityId: string,
 ): Promise<EntityState | null | undefined> {
   const states = await fetchStates(session, [entityId]);
-  storeStates(cacheOf(accountId), states);
+  storeStates(accountId, states);
   return states.get(entityId);
 }
 

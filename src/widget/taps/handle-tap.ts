@@ -2,7 +2,7 @@ import type { PlacedWidget } from '@/platform/widget-types';
 import type { AskTap, CallTap, StepTap } from '@/scene/tap';
 import { accounts, type Account } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
-import { redraw, redrawAll } from '../draw';
+import { redraw } from '../draw';
 import { currentLocale, storedHome } from '../environment';
 import { refreshWidget } from '../refresh';
 import { tapIn } from '../tree/tap-views';
@@ -86,5 +86,5 @@ async function act(
 /** For a tap that has been handled before, by a task that may not have lived to hear the outcome. */
 function showTruth(config: WidgetConfig, widget: PlacedWidget): Promise<void> {
   redraw(widget);
-  return refreshWidget(config, widget).then(() => redrawAll(config.accountId));
+  return refreshWidget(config, widget);
 }

@@ -1,11 +1,11 @@
 import { ConnectionError } from '@/home-assistant/errors';
 import type { Session } from '@/home-assistant/session';
 import { watchStates } from '@/home-assistant/states';
+import { pause } from '@/pause';
 import { steadyNow } from '@/platform/steady-now';
 import { subscribersOf } from '../live/subscribers';
-import { refreshEach } from '../live/refresh-each';
+import { refreshWidgets } from '../refresh';
 import type { Outcome } from './outcome';
-import { pause } from './pause';
 
 const BEAT_MS = 100;
 /** A chatty sensor must not keep the phone drawing. */
@@ -80,7 +80,7 @@ export async function listen(session: Session, sent: SentCall): Promise<boolean>
     // A template or a generated list can depend on an entity that nobody has watched.
     if (hasNews || !outcome.isConfined) await subscribers.fetchFollowers(session);
     await subscribers.drawMarked();
-    await refreshEach([...subscribers.outgrown(), ...(outcome.isConfined ? [] : subscribers.listing)]);
+    await refreshWidgets([...subscribers.outgrown(), ...(outcome.isConfined ? [] : subscribers.listing)]);
     return isOver;
   } finally {
     void watching?.then((stop) => stop?.());

@@ -3,7 +3,7 @@ import type { AskTap } from '@/scene/tap';
 import { onRecordsChanged } from '@/storage/table';
 import { redraw } from '../draw';
 import { readPlacements } from '../life/placements';
-import { pause } from './pause';
+import { pause } from '@/pause';
 import { randomId } from './random-id';
 import { changeTapState, tapStateOf } from './tap-state';
 

@@ -1,9 +1,8 @@
 import { targetOf } from '@/entities/call-target';
 import { domainOf, isEntityId, textListAttribute, type EntityState } from '@/home-assistant/entity';
-import * as v from '@/libraries/valibot';
 import type { ServiceCall } from '@/scene/tap';
 import type { Home } from '@/snapshot/home';
-import type { Resource } from '@/snapshot/resource';
+import { entitiesIn } from '@/snapshot/resources/target';
 
 /** What a call can act on, with groups and scenes opened up. */
 export interface Reach {
@@ -21,19 +20,6 @@ const MEMBER_LISTS = ['entity_id', 'group_entities'];
 
 /** Their scenes list no members, and can hold nothing but lamps and plugs. */
 const LIGHTING_PLATFORMS = ['hue', 'lifx_cloud', 'deconz', 'litejet'];
-
-const extracted = v.object({ referenced_entities: v.array(v.string()) });
-
-/** The server's own reading of a target, which spares a download of every registry. */
-export function entitiesIn(places: Record<string, string[]>): Resource<string[]> {
-  return {
-    key: `target/${JSON.stringify(places)}`,
-    fetch: async ({ session }) =>
-      (
-        await session.command({ type: 'extract_from_target', target: places }, extracted)
-      ).referenced_entities.sort(),
-  };
-}
 
 /** A generic service acts on entities of other domains than its own. */
 export function reachOf(call: ServiceCall, home: Home, isGeneric: boolean): Reach {

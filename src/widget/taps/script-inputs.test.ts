@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { testEntity, testHome } from '@/cards/testing';
 import { scriptFields } from '@/snapshot/resources/script-fields';
-import { entitiesIn } from './reach';
+import { entitiesIn } from '@/snapshot/resources/target';
 import { testCall as call } from './testing';
 import { verdictOn } from './verdict';
 

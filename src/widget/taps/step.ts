@@ -10,7 +10,7 @@ import { redraw } from '../draw';
 import { hasArrived, isAvailable } from './arrival';
 import { presentState, type Decision } from './decision';
 import { expectOutcome } from './outcome';
-import { pause } from './pause';
+import { pause } from '@/pause';
 import { sendOnce } from './perform-call';
 import { callOf, expectationOf, holds, isSameValue, stepped, type Setting } from './step-value';
 

@@ -1,6 +1,8 @@
 import { namedEntities } from '@/entities/call-target';
 import { domainOf, isEntityId } from '@/home-assistant/entity';
+import type { SceneNode } from '@/scene/nodes';
 import type { CallTap, GuardedTap, StepTap, Tap } from '@/scene/tap';
+import { walk } from '@/scene/transform';
 import type { Home } from '@/snapshot/home';
 import { EVERY_SCRIPT } from '@/storage/appearance';
 import type { WidgetConfig } from '@/storage/widget-configs';
@@ -78,4 +80,13 @@ function verdictOnStep(tap: StepTap, home: Home, placement: Placement): Verdict 
   if (value === undefined) return { rule: 'act', tap };
   const verdict = verdictOnCall(callOf(tap, [{ ...tap, value }], home.state(tap.entityId)), home, placement);
   return verdict.rule === 'act' ? { rule: 'act', tap } : verdict;
+}
+
+/** Judges every tap, so that a refresh fetches what that reads. */
+export function verdictsIn(nodes: SceneNode[], home: Home, placement: Placement): Verdict[] {
+  const verdicts: Verdict[] = [];
+  walk(nodes, (node) => {
+    if (node.kind === 'tap') verdicts.push(verdictOn(node.tap, home, placement));
+  });
+  return verdicts;
 }

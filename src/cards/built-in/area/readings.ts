@@ -1,13 +1,13 @@
 import { hasNoValue } from '@/entities/domains';
 import type { Environment } from '@/entities/environment';
 import type { Item } from '@/entities/inventory';
-import { lookUp } from '@/entities/lookup';
 import { isNumeric, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { hasNumericState, stateText } from '@/entities/state-text';
 import { numberAttribute, textAttribute } from '@/home-assistant/entity';
 import { formatNumber } from '@/i18n/format';
 import { median, sum } from '@/libraries/d3-array';
+import { lookUp } from '@/look-up';
 import type { Area } from '@/snapshot/resources/registries';
 import { serverConfig } from '@/snapshot/resources/server';
 

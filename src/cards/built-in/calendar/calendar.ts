@@ -4,7 +4,6 @@ import { textField } from '@/cards/core/fields';
 import type { Block } from '@/cards/core/row';
 import { agenda } from '@/cards/kit/calendar/agenda';
 import { shownEvent, type ShownEvent } from '@/cards/kit/calendar/events';
-import { entityOptions } from '@/cards/kit/controls/entity-options';
 import { entityList } from '@/cards/kit/entities/entity-list';
 import { padded, stacked } from '@/cards/kit/layout/block';
 import { blockCard } from '@/cards/kit/layout/block-card';
@@ -21,6 +20,7 @@ import { range } from '@/libraries/d3-array';
 import * as v from '@/libraries/valibot';
 import { seriesColor } from '@/scene/chart/paint';
 import { calendarEvents, type CalendarEvent } from '@/snapshot/resources/calendar';
+import { entityOptions } from '@/snapshot/resources/entity-options';
 import { monthGrid } from './month';
 
 const schema = v.object({

@@ -1,4 +1,4 @@
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 import { range } from '@/libraries/d3-array';
 import type { Color, Rect, SceneNode, VectorPath } from '@/scene/nodes';
 import { box, centred, group, rect, vector, whole } from '@/scene/shapes';

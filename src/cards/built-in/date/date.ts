@@ -3,10 +3,10 @@ import { flagField, listField, textField, timeZoneField } from '@/cards/core/fie
 import { controlArea } from '@/cards/kit/actions/control';
 import { cardSurface } from '@/cards/kit/layout/surface';
 import { actionControl } from '@/entities/actions';
-import { lookUp } from '@/entities/lookup';
 import { formatDate } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { rect, whole } from '@/scene/shapes';
 import { text, wrap, type TextStyle } from '@/scene/text';

@@ -7,8 +7,8 @@ import { pill, type Pill } from '@/cards/kit/text/pill';
 import { textBlock } from '@/cards/kit/text/text-block';
 import { actionControl } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
-import { lookUp } from '@/entities/lookup';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { icon } from '@/scene/icon';
 import { rect } from '@/scene/shapes';
 

@@ -1,9 +1,9 @@
 import type { CardContext } from '@/cards/core/card';
 import { stateColor } from '@/entities/color';
-import { lookUp } from '@/entities/lookup';
 import { paletteColor } from '@/entities/palette';
 import { stateText } from '@/entities/state-text';
 import { domainOf, textListAttribute, type EntityState } from '@/home-assistant/entity';
+import { lookUp } from '@/look-up';
 import { seriesColor } from '@/scene/chart/paint';
 import type { Segment } from '@/scene/chart/timeline';
 import { lightened } from '@/scene/lightness';

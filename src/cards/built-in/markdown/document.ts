@@ -1,10 +1,10 @@
 import type { Block } from '@/cards/core/row';
 import { layered, padded, stacked } from '@/cards/kit/layout/block';
-import { isTag, type Element, type Markup } from '@/cards/kit/markdown/markup';
 import { alertBlock, isAlertType } from '@/cards/kit/text/alert';
 import { BODY_LINE, textBlock } from '@/cards/kit/text/text-block';
 import type { Environment } from '@/entities/environment';
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
+import { isTag, type Element, type Markup } from '@/markdown/markup';
 import { isKnownIcon } from '@/scene/icon';
 import { mixed } from '@/scene/mix';
 import type { SceneNode } from '@/scene/nodes';

@@ -13,8 +13,8 @@ import { actionControl } from '@/entities/actions';
 import * as v from '@/libraries/valibot';
 import { whole } from '@/scene/shapes';
 import { textsOf } from '@/scene/transform';
+import { keptMarkup } from '@/snapshot/resources/markup';
 import { markdownDocument } from './document';
-import { keptMarkup } from './kept-markup';
 
 // Loose, since templates can read any key of the config.
 const schema = v.looseObject({

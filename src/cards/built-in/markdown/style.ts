@@ -1,7 +1,7 @@
-import type { Element } from '@/cards/kit/markdown/markup';
 import { LINE_SPACING } from '@/cards/kit/text/text-block';
 import { namedColor } from '@/entities/color';
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
+import type { Element } from '@/markdown/markup';
 import type { TextStyle } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 

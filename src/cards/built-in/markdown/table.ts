@@ -1,7 +1,7 @@
 import type { Block } from '@/cards/core/row';
 import { placed, stacked } from '@/cards/kit/layout/block';
-import { isTag, type Element } from '@/cards/kit/markdown/markup';
 import { sum } from '@/libraries/d3-array';
+import { isTag, type Element } from '@/markdown/markup';
 import type { Color } from '@/scene/nodes';
 import { box, rect } from '@/scene/shapes';
 

@@ -9,12 +9,12 @@ import { tileLayout, tileSizing } from '@/cards/kit/tile/tile-layout';
 import { tileColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { iconBadge } from '@/entities/icon-badge';
-import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import { domainOf } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { rect } from '@/scene/shapes';
 
 const schema = v.object({

@@ -1,5 +1,5 @@
-import { isTag, type Markup } from '@/cards/kit/markdown/markup';
-import { readMarkdown } from '@/cards/kit/markdown/read';
+import { isTag, type Markup } from '@/markdown/markup';
+import { readMarkdown } from '@/markdown/read';
 
 const MARKUP = /[*_`~[<&#]/;
 

@@ -1,8 +1,8 @@
 import { attributeText } from '@/entities/attribute-text';
 import type { Environment } from '@/entities/environment';
-import { lookUp } from '@/entities/lookup';
 import { stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
+import { lookUp } from '@/look-up';
 import { recordedNumber } from '@/snapshot/resources/series/history-rows';
 import type { ApexSeries } from './config';
 import { knownTransform, type Reader } from './transform';

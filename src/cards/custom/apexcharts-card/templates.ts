@@ -2,7 +2,7 @@ import merge from 'es-toolkit/compat/merge';
 import type { RawConfig } from '@/cards/core/card';
 import { isRecord } from '@/cards/core/fields';
 import { LeftToServer } from '@/cards/core/left-to-server';
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 
 /** The config with its `config_templates` and `all_series_config` worked in. */
 export function expanded(config: RawConfig, dashboard: RawConfig): RawConfig {

@@ -1,7 +1,7 @@
 import { isRecord } from '@/cards/core/fields';
 import { compares } from '@/cards/custom/shared/comparison';
 import { patternTest } from '@/cards/custom/shared/pattern';
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 import { DAY, HOUR, MINUTE } from '@/time';
 
 export type Matcher = (value: unknown) => boolean;

@@ -3,11 +3,11 @@ import type { Options } from '@/cards/core/declared-options';
 import { flagField, listField, optional, textField } from '@/cards/core/fields';
 import { LeftToServer } from '@/cards/core/left-to-server';
 import type { Environment } from '@/entities/environment';
-import { lookUp } from '@/entities/lookup';
 import { entityName, friendlyName } from '@/entities/name';
 import { areaOf, deviceOf } from '@/entities/place';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 
 type Method = (entity: EntityState, env: Environment) => string | undefined;
 

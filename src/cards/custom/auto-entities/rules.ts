@@ -3,10 +3,10 @@ import { isRecord } from '@/cards/core/fields';
 import { LeftToServer } from '@/cards/core/left-to-server';
 import { attributeAt, membersOf } from '@/cards/custom/shared/entity-lists';
 import type { Environment } from '@/entities/environment';
-import { lookUp } from '@/entities/lookup';
 import { areaOf, deviceOf, entryOf, floorOf } from '@/entities/place';
 import { stateText } from '@/entities/state-text';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
+import { lookUp } from '@/look-up';
 import { labelRegistry } from '@/snapshot/resources/registries';
 import { AGO, chosenValue, matcher } from './matcher';
 

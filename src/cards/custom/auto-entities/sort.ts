@@ -3,12 +3,12 @@ import type { Options } from '@/cards/core/declared-options';
 import { flagField, listField, numberField, optional, textField } from '@/cards/core/fields';
 import { attributeAt } from '@/cards/custom/shared/entity-lists';
 import type { Environment } from '@/entities/environment';
-import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
 import { areaOf, deviceOf } from '@/entities/place';
 import { domainOf, isEntityId, type EntityState } from '@/home-assistant/entity';
 import { collatorOf } from '@/i18n/format';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 
 export const SORT_OPTIONS: Options = {
   followed: 'method attribute reverse ignore_case ip first count',

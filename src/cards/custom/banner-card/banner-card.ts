@@ -10,12 +10,12 @@ import { spokenControl } from '@/cards/kit/actions/spoken-action';
 import { entityList } from '@/cards/kit/entities/entity-list';
 import { cssColor } from '@/cards/kit/series/custom-colors';
 import { toggleControl } from '@/entities/actions';
-import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
 import { quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { opaque } from '@/scene/color';
 
 const schema = v.object({

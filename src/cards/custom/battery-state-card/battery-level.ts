@@ -2,12 +2,12 @@ import { flagField, listField, numberField, textField } from '@/cards/core/field
 import { stateWith } from '@/cards/kit/entities/own-number';
 import { asText } from '@/cards/kit/templates/template';
 import type { Environment } from '@/entities/environment';
-import { lookUp } from '@/entities/lookup';
 import { numberText, quantity } from '@/entities/quantity';
 import { stateText } from '@/entities/state-text';
 import { capitalised } from '@/entities/words';
 import { textAttribute, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 
 export const levelSchema = v.object({
   attribute: textField,

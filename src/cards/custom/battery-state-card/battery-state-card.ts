@@ -14,7 +14,6 @@ import { holdsScript } from '@/cards/kit/templates/holds-script';
 import { noticeCard } from '@/cards/kit/text/notice';
 import { textEnd } from '@/cards/rows/ends';
 import { rowLayout } from '@/cards/rows/row-layout';
-import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { relativeTime } from '@/entities/relative-time';
@@ -23,6 +22,7 @@ import type { EntityState } from '@/home-assistant/entity';
 import { collatorOf } from '@/i18n/format';
 import { uniqBy } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { batteryLevel, levelSchema } from './battery-level';
 
 /** For one entity, or for all at the top of the card. */

@@ -8,8 +8,8 @@ import { MEDIA_SOUND_MODE, MEDIA_SOURCE } from '@/cards/kit/controls/domains/med
 import { VACUUM_FAN_SPEED } from '@/cards/kit/controls/domains/robots';
 import type { ControlModel } from '@/cards/kit/controls/model';
 import type { Subject } from '@/cards/kit/controls/subject';
-import { lookUp } from '@/entities/lookup';
 import { domainOf } from '@/home-assistant/entity';
+import { lookUp } from '@/look-up';
 
 const CHOICES: Record<string, Choice[]> = {
   climate: [

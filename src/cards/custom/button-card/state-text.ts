@@ -3,13 +3,13 @@ import { numberField, textField } from '@/cards/core/fields';
 import { deviceClassOf, hasNoValue } from '@/entities/domains';
 import { clockDuration } from '@/entities/duration';
 import type { Environment } from '@/entities/environment';
-import { lookUp } from '@/entities/lookup';
 import { isNumeric, money, numberText, quantity } from '@/entities/quantity';
 import { stateContent } from '@/entities/state-content';
 import { hasNumericState, stateParts, stateText } from '@/entities/state-text';
 import { timerText } from '@/entities/timer';
 import { domainOf, textAttribute, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { DAY, HOUR, MINUTE } from '@/time';
 
 const MILLISECONDS_IN: Record<string, number> = { ms: 1, s: 1000, min: MINUTE, h: HOUR, d: DAY };

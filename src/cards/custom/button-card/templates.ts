@@ -2,8 +2,8 @@ import type { CardContext, RawConfig } from '@/cards/core/card';
 import { isRecord, recordField } from '@/cards/core/fields';
 import { LeftToServer } from '@/cards/core/left-to-server';
 import { LONGEST_LIST, merged } from '@/cards/custom/shared/merged';
-import { lookUp } from '@/entities/lookup';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 
 /** Far more than any real chain of templates, and the end of one that names itself. */
 const MOST_TEMPLATES = 100;

@@ -5,9 +5,9 @@ import { numberField, recordField } from '@/cards/core/fields';
 import { eventList, isoWeek } from '@/cards/custom/shared/event-list';
 import { entityList } from '@/cards/kit/entities/entity-list';
 import { firstWeekday } from '@/entities/first-weekday';
-import { lookUp } from '@/entities/lookup';
 import { daysIntoWeek, type Weekday } from '@/i18n/week';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 
 /** For one calendar, or for all. */
 const SHARED = {

@@ -32,13 +32,13 @@ import {
   type Slot,
 } from '@/cards/kit/weather/outlook';
 import { attributeUnit } from '@/entities/attribute-unit';
-import { lookUp } from '@/entities/lookup';
 import { numberText, quantity, type Quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
 import { numberAttribute, textAttribute, type EntityState } from '@/home-assistant/entity';
 import { formatDate } from '@/i18n/format';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { serverConfig } from '@/snapshot/resources/server';
 import { rangeBlock } from './range-block';
 

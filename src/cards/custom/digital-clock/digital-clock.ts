@@ -3,9 +3,9 @@ import type { CardContext } from '@/cards/core/card';
 import { adapt, type Upstream } from '@/cards/core/declared-options';
 import { isRecord, textField, timeZoneField } from '@/cards/core/fields';
 import { LeftToServer } from '@/cards/core/left-to-server';
-import { lookUp } from '@/entities/lookup';
 import { formatDate } from '@/i18n/format';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { serverConfig } from '@/snapshot/resources/server';
 
 // A widget does not tick, so neither shows seconds.

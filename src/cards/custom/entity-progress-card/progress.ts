@@ -4,7 +4,6 @@ import { gaugeShare } from '@/cards/kit/dials/gauge';
 import { stateWith } from '@/cards/kit/entities/own-number';
 import { renderedValue } from '@/cards/kit/templates/template';
 import { attributeUnit } from '@/entities/attribute-unit';
-import { lookUp } from '@/entities/lookup';
 import { numberText, quantity } from '@/entities/quantity';
 import { stateText } from '@/entities/state-text';
 import {
@@ -15,6 +14,7 @@ import {
   type EntityState,
 } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 
 export const progressSchema = v.object({
   attribute: textField,

@@ -5,13 +5,13 @@ import { asText } from '@/cards/kit/templates/template';
 import { attributeText } from '@/entities/attribute-text';
 import { clockDuration } from '@/entities/duration';
 import { entityIcon } from '@/entities/icon';
-import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
 import { isNumeric } from '@/entities/quantity';
 import { timeSpan } from '@/entities/relative-time';
 import { stateText } from '@/entities/state-text';
 import type { EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { HOUR } from '@/time';
 
 export const columnSchema = v.object({

@@ -16,9 +16,9 @@ import { compassPoint, degrees, MISSING, slotNote } from '@/cards/kit/weather/fa
 import { titleBlock } from '@/cards/kit/weather/layout';
 import { BY_HOUR, dayOf, readOutlook, slotLabel, totalRain, type Slot } from '@/cards/kit/weather/outlook';
 import { namedColor } from '@/entities/color';
-import { lookUp } from '@/entities/lookup';
 import { formatDate } from '@/i18n/format';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import type { Color } from '@/scene/nodes';
 import { FORECAST_TYPES } from '@/snapshot/resources/forecast';
 import { barBlock, type Caption } from './bar-block';

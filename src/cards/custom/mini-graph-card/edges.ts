@@ -1,5 +1,5 @@
 import { calendarEdges, evenEdges } from '@/cards/kit/series/aggregate';
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 import { fromWallClock, startOfUnit, toWallClock } from '@/scene/chart/calendar';
 import { floorTo, HOUR } from '@/time';
 import { aggregateOf, isBar, type MiniGraphConfig } from './config';

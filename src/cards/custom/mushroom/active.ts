@@ -1,5 +1,5 @@
 import { hasNoValue } from '@/entities/domains';
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 
 const AT_REST_IN: Record<string, string[]> = {

@@ -1,5 +1,5 @@
 import { lightColor } from '@/entities/color';
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 import type { EntityState } from '@/home-assistant/entity';
 
 // Mushroom has its own colour for each state, which differs from the frontend's.

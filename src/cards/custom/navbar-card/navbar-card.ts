@@ -9,9 +9,9 @@ import { padded } from '@/cards/kit/layout/block';
 import { blockCard } from '@/cards/kit/layout/block-card';
 import { actionKind } from '@/cards/kit/tile/tile-controls';
 import { actionControl } from '@/entities/actions';
-import { lookUp } from '@/entities/lookup';
 import { omit } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 
 const routesField = listField(v.anyRecord);
 const SIDE = 4;

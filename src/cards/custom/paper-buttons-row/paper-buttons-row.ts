@@ -12,11 +12,11 @@ import { pill, type Pill } from '@/cards/kit/text/pill';
 import { defineRow } from '@/cards/rows/row';
 import { actionControl } from '@/entities/actions';
 import { entityIcon } from '@/entities/icon';
-import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import type { EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { isKnownIcon } from '@/scene/icon';
 
 /** A button's templates may read any of its keys. */

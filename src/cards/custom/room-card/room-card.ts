@@ -10,11 +10,11 @@ import { spokenControl } from '@/cards/kit/actions/spoken-action';
 import { entityList } from '@/cards/kit/entities/entity-list';
 import { column } from '@/cards/kit/layout/arrangements';
 import { resolveAll } from '@/cards/kit/layout/container';
-import { lookUp } from '@/entities/lookup';
 import { friendlyName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import type { EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 
 const records = listField(v.anyRecord);
 const entries = entityList(v.anyRecord);

@@ -2,12 +2,12 @@ import type { CardContext } from '@/cards/core/card';
 import { numberField } from '@/cards/core/fields';
 import type { Stage, Stream } from '@/cards/kit/energy/sankey/draw-sankey';
 import { cssColor } from '@/cards/kit/series/custom-colors';
-import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { textAttribute } from '@/home-assistant/entity';
 import { partition, sumBy } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { seriesColor } from '@/scene/chart/paint';
 import type { Graph, SankeyNode } from './graph';
 

@@ -3,8 +3,8 @@ import { mapTexts, type Spend } from '@/cards/core/expansion';
 import { isRecord, recordField, textField } from '@/cards/core/fields';
 import { LeftToServer } from '@/cards/core/left-to-server';
 import { asText } from '@/cards/kit/templates/template';
-import { lookUp } from '@/entities/lookup';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 
 export const options = { followed: 'template variables' };
 

@@ -1,4 +1,4 @@
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 import { isNumeric } from '@/entities/quantity';
 
 const ORDERINGS: Record<string, (difference: number) => boolean> = {

@@ -1,8 +1,8 @@
 import type { Card, CardContext, RawConfig } from '@/cards/core/card';
 import { noticeCard } from '@/cards/kit/text/notice';
 import type { Environment } from '@/entities/environment';
-import { lookUp } from '@/entities/lookup';
 import { isEntityId, textListAttribute, type EntityState } from '@/home-assistant/entity';
+import { lookUp } from '@/look-up';
 
 export function emptyCard(context: CardContext, title: string | undefined, isLoading: boolean = false): Card {
   const { t } = context.locale;

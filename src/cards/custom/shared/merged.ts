@@ -1,6 +1,6 @@
 import type { RawConfig } from '@/cards/core/card';
 import { isRecord } from '@/cards/core/fields';
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 
 export const LONGEST_LIST = 2000;
 

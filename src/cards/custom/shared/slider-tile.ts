@@ -6,11 +6,11 @@ import type { ControlModel, SliderModel } from '@/cards/kit/controls/model';
 import type { Subject } from '@/cards/kit/controls/subject';
 import { subjectCard } from '@/cards/kit/controls/subject-card';
 import { attributeText } from '@/entities/attribute-text';
-import { lookUp } from '@/entities/lookup';
 import { numberText, quantity } from '@/entities/quantity';
 import { stateContent } from '@/entities/state-content';
 import { domainOf } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { controlTile } from './control-tile';
 import { levelOf, sliderOf } from './entity-slider';
 

@@ -19,12 +19,12 @@ import { entityOfDomain, subjectCard } from '@/cards/kit/controls/subject-card';
 import { statusOf } from '@/cards/kit/dials/status';
 import { actionControl } from '@/entities/actions';
 import { attributeParts } from '@/entities/attribute-text';
-import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import { numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { numberAttribute, textListAttribute } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { buttonRows, controlTile } from './control-tile';
 import { readingOf, readingSchema, withReadings } from './readings';
 

@@ -1,10 +1,10 @@
 import { stateWith } from '@/cards/kit/entities/own-number';
 import { clockDuration } from '@/entities/duration';
 import type { Environment } from '@/entities/environment';
-import { lookUp } from '@/entities/lookup';
 import { isNumeric, numberText, quantity } from '@/entities/quantity';
 import { parseTime, timeText } from '@/entities/time-text';
 import { textAttribute, type EntityState } from '@/home-assistant/entity';
+import { lookUp } from '@/look-up';
 import { inCase } from './letter-case';
 
 export interface ValueConfig {

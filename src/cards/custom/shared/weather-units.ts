@@ -1,6 +1,6 @@
 import { LeftToServer } from '@/cards/core/left-to-server';
-import { lookUp } from '@/entities/lookup';
 import { numberAttribute, textAttribute, type EntityState } from '@/home-assistant/entity';
+import { lookUp } from '@/look-up';
 
 /** Each unit as a multiple of the first of its kind. */
 const SCALES: Record<string, number>[] = [

@@ -5,10 +5,10 @@ import { compares } from '@/cards/custom/shared/comparison';
 import { part, unfolded } from '@/cards/custom/shared/unfolded';
 import { resolveAll } from '@/cards/kit/layout/container';
 import { renderedText, renderedValue } from '@/cards/kit/templates/template';
-import { lookUp } from '@/entities/lookup';
 import { isNumeric } from '@/entities/quantity';
 import { formatNumber } from '@/i18n/format';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { currentUser } from '@/snapshot/resources/server';
 
 const simpleTab = v.object({

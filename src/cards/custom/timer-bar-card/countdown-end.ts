@@ -2,10 +2,10 @@ import { meter } from '@/cards/custom/shared/meter';
 import { joinedEnds, textEnd } from '@/cards/rows/ends';
 import type { RowEnd } from '@/cards/rows/row-layout';
 import { clockDuration } from '@/entities/duration';
-import { lookUp } from '@/entities/lookup';
 import { numberText } from '@/entities/quantity';
 import type { Locale } from '@/i18n/locale';
 import { clamp } from '@/libraries/es-toolkit';
+import { lookUp } from '@/look-up';
 import { centred } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
 

@@ -1,10 +1,10 @@
 import { flagField, listField, optional, rawField, textField } from '@/cards/core/fields';
 import type { Subject } from '@/cards/kit/controls/subject';
 import { secondsIn } from '@/entities/duration';
-import { lookUp } from '@/entities/lookup';
 import { parseTime } from '@/entities/time-text';
 import { domainOf } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 
 const sourceField = optional(
   v.object({

@@ -6,9 +6,9 @@ import { commandRows, fanSpeeds, shortcutRows, vacuumTile } from '@/cards/custom
 import type { ControlModel } from '@/cards/kit/controls/model';
 import type { Subject } from '@/cards/kit/controls/subject';
 import { subjectCard } from '@/cards/kit/controls/subject-card';
-import { lookUp } from '@/entities/lookup';
 import { isEntityId } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 
 const UPSTREAM: Upstream = {
   project: 'benct/lovelace-xiaomi-vacuum-card',

@@ -19,11 +19,11 @@ import type { Button, ControlModel } from '@/cards/kit/controls/model';
 import type { Subject } from '@/cards/kit/controls/subject';
 import { subjectCard } from '@/cards/kit/controls/subject-card';
 import { asText } from '@/cards/kit/templates/template';
-import { lookUp } from '@/entities/lookup';
 import { readEntity } from '@/entities/read';
 import { textListAttribute } from '@/home-assistant/entity';
 import { sortBy } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { isKnownIcon } from '@/scene/icon';
 
 /** These change what the card makes up for the vacuum's platform. */

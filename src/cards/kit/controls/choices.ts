@@ -1,7 +1,7 @@
 import { attributeName, attributeText } from '@/entities/attribute-text';
 import { stateColor } from '@/entities/color';
 import { attributeIcon } from '@/entities/icon';
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 import { stateText } from '@/entities/state-text';
 import { supports, textAttribute, textListAttribute } from '@/home-assistant/entity';
 import type { Button, SelectModel } from './model';

@@ -1,4 +1,4 @@
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 import type { Verb } from '@/entities/toggle';
 import type { english } from '@/i18n/locales/en';
 import type { Button, ButtonsModel } from './model';

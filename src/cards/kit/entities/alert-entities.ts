@@ -1,9 +1,9 @@
 import { listField, textField } from '@/cards/core/fields';
 import { namedItems } from '@/entities/inventory';
-import { lookUp } from '@/entities/lookup';
 import { isHazardSensor } from '@/entities/topics';
 import { domainOf, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import type { Home } from '@/snapshot/home';
 
 const ALERT_STATES: Record<string, string[]> = {

@@ -1,8 +1,8 @@
 import type { CardContext } from '@/cards/core/card';
 import { optional, recordField, textField } from '@/cards/core/fields';
-import { lookUp } from '@/entities/lookup';
 import { domainOf, isEntityId } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { isDark } from '@/scene/theme';
 import { pictureSourceOf, type PictureSource } from './picture';
 

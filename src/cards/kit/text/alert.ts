@@ -1,21 +1,13 @@
 import type { Block } from '@/cards/core/row';
 import { paletteColor } from '@/entities/palette';
+import { ICONS, type AlertType } from '@/markdown/markup';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import { box, rect, whole } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
 import { layered, padded } from '../layout/block';
-
-const ICONS = {
-  info: 'information-outline',
-  warning: 'alert-outline',
-  error: 'alert-circle-outline',
-  success: 'checkbox-marked-circle-outline',
-};
 const PADDING = 8;
 const ICON_ROOM = 40;
-
-export type AlertType = keyof typeof ICONS;
 
 export function isAlertType(value: unknown): value is AlertType {
   return Object.keys(ICONS).includes(String(value));

@@ -2,13 +2,13 @@ import type { CardContext } from '@/cards/core/card';
 import { attributeName, attributeText } from '@/entities/attribute-text';
 import { attributeUnit } from '@/entities/attribute-unit';
 import { hasNoValue } from '@/entities/domains';
-import { lookUp } from '@/entities/lookup';
 import { isNumeric, numberText, quantity, type Quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { parseTime } from '@/entities/time-text';
 import { numberAttribute, textAttribute, type EntityState } from '@/home-assistant/entity';
 import { formatTime } from '@/i18n/format';
 import type { Locale } from '@/i18n/locale';
+import { lookUp } from '@/look-up';
 import { COMPASS_POINTS, nearestPoint } from './compass-points';
 import { dayOf, extremesOf, type Slot } from './outlook';
 

@@ -1,4 +1,4 @@
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 import { icon } from '@/scene/icon';
 import type { Color, Gradient, Rect, SceneNode, VectorPath } from '@/scene/nodes';
 import { centred, vector } from '@/scene/shapes';

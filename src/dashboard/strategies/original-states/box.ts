@@ -1,10 +1,10 @@
 import type { RawConfig } from '@/cards/core/card';
 import type { Environment } from '@/entities/environment';
 import type { Item } from '@/entities/inventory';
-import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import { textListAttribute } from '@/home-assistant/entity';
 import { compact, partition } from '@/libraries/es-toolkit';
+import { lookUp } from '@/look-up';
 import { READ_ONLY_DOMAINS } from '../domains';
 import { byName } from '../ordering';
 

@@ -5,7 +5,7 @@ import { entityName } from '@/entities/name';
 import { group } from '@/libraries/d3-array';
 import { uniqBy } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
-import { translations } from '@/snapshot/resources/translations';
+import { serverLanguage, translations } from '@/snapshot/resources/translations';
 import { grid, heading, remark, subtitle } from '../configs';
 import { domainTitle } from '../domains';
 import { byName } from '../ordering';
@@ -91,6 +91,8 @@ function typeName(env: Environment, type: string): string {
   const [domain = '', deviceClass] = type.split('/');
   const className =
     deviceClass &&
-    env.home.read(translations(env.locale, 'entity_component', domain))?.[`${deviceClass}.name`];
+    env.home.read(translations(serverLanguage(env.locale), 'entity_component', domain))?.[
+      `${deviceClass}.name`
+    ];
   return className || domainTitle(env, domain);
 }

@@ -1,6 +1,6 @@
 import { stateColor } from '@/entities/color';
 import { deviceClassOf } from '@/entities/domains';
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 import { domainOf, numberAttribute, supports, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { amountSlider, amountText, type Amount } from '../amounts';

@@ -1,5 +1,5 @@
 import { isActive } from '@/entities/active';
-import { lookUp } from '@/entities/lookup';
+import { lookUp } from '@/look-up';
 import { switchAction } from '@/entities/toggle';
 import { domainOf } from '@/home-assistant/entity';
 import { commandButton, type Command } from '../commands';

@@ -12,12 +12,12 @@ import {
 import { LeftToServer } from '@/cards/core/left-to-server';
 import { namedColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
-import { lookUp } from '@/entities/lookup';
 import { entityName } from '@/entities/name';
 import { numberText, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { clamp, sumBy } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
+import { lookUp } from '@/look-up';
 import { seriesColor } from '@/scene/chart/paint';
 import type { Supplier } from '@/snapshot/resources/energy';
 import { stateWith } from '../../entities/own-number';

@@ -1,8 +1,8 @@
 import type { Environment } from '@/entities/environment';
-import { lookUp } from '@/entities/lookup';
 import { isNumeric } from '@/entities/quantity';
 import { textAttribute } from '@/home-assistant/entity';
 import { sum } from '@/libraries/d3-array';
+import { lookUp } from '@/look-up';
 import type { EnergySetup, RateSensor, SourceType } from '@/snapshot/resources/energy';
 import { flowsOf, SUPPLIERS, type Flows } from './flows';
 

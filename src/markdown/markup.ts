@@ -10,3 +10,12 @@ export interface Element {
 export function isTag(node: Markup): node is Element {
   return typeof node !== 'string';
 }
+
+export const ICONS = {
+  info: 'information-outline',
+  warning: 'alert-outline',
+  error: 'alert-circle-outline',
+  success: 'checkbox-marked-circle-outline',
+};
+
+export type AlertType = keyof typeof ICONS;

@@ -1,9 +1,8 @@
 import { Marked } from 'marked';
-import { lookUp } from '@/entities/lookup';
 import { DomHandler, isTag, isText, Parser, type ChildNode } from '@/libraries/html';
 import { LIMITS } from '@/limits';
-import type { AlertType } from '../text/alert';
-import type { Element, Markup } from './markup';
+import { lookUp } from '@/look-up';
+import type { AlertType, Element, Markup } from './markup';
 
 const CALLOUTS: Record<string, AlertType> = {
   caution: 'error',

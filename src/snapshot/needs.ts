@@ -1,0 +1,42 @@
+import { enforce } from '@/limits';
+import { snapshotKeys, type SnapshotSource } from './keys';
+import { resourceFor } from './requests';
+import type { Resource } from './resource';
+
+/** What has been read from a home, which is what a refresh must fetch. Plain data, so that it can be stored. */
+export interface Needs {
+  /** With `allEntities`, only those that the server lacks. */
+  entityIds: string[];
+  allEntities: boolean;
+  resources: Need[];
+}
+
+export type Need = Pick<Resource<unknown>, 'key' | 'request' | 'keep'>;
+
+export const NO_NEEDS: Needs = { entityIds: [], allEntities: false, resources: [] };
+
+export function resourceOf({ request, keep }: Need): Resource<unknown> {
+  return { ...resourceFor(request), keep };
+}
+
+/** Only those of the shown page are downloaded. */
+export function isPicture({ request: [kind] }: Need): boolean {
+  return kind === 'picture' || kind === 'tile';
+}
+
+/** Throws for a view that would flood the server or the picture store, before any of it is asked for. */
+export function checkNeeds({ resources }: Needs): void {
+  enforce('templates', resources.filter(({ request }) => request[0] === 'template').length);
+  enforce('pictures', resources.filter(isPicture).length);
+  enforce('requests', resources.length);
+}
+
+/** The keys that hold what is needed. */
+export function keysOf({ entityIds, allEntities, resources }: Needs, source: SnapshotSource): string[] {
+  const listed = (allEntities && source.get<string[]>(snapshotKeys.entityIds)) || [];
+  return [
+    ...[...entityIds, ...listed].flatMap((id) => [snapshotKeys.state(id), snapshotKeys.display(id)]),
+    ...resources.map(({ key }) => snapshotKeys.resource(key)),
+    ...(allEntities ? [snapshotKeys.entityIds] : []),
+  ];
+}

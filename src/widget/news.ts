@@ -1,0 +1,17 @@
+import { keysOf } from '@/snapshot/needs';
+import { snapshotStore } from '@/snapshot/store';
+import { widgetConfigs } from '@/storage/widget-configs';
+import { readNeeds, shownView } from './stored-needs';
+
+/** The ids of the account's widgets whose views need one of these keys. */
+export function widgetsShowing(accountId: string, keys: Set<string>, exceptWidgetId?: number): number[] {
+  if (keys.size === 0) return [];
+  return widgetConfigs.all().flatMap((config) => {
+    if (config.accountId !== accountId || config.widgetId === exceptWidgetId) return [];
+    // Without needs, its view has just come or gone.
+    const needs = readNeeds(config, shownView(config));
+    return !needs || keysOf(needs, snapshotStore(accountId)).some((key) => keys.has(key))
+      ? config.widgetId
+      : [];
+  });
+}

@@ -1,0 +1,39 @@
+import { CommandError, ConnectionError } from '@/home-assistant/errors';
+import { LimitError } from '@/limits';
+import { noteStatus } from '@/storage/accounts';
+import { StorageFullError } from '@/storage/store';
+import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
+import { markViewUpdated } from './view-updates';
+
+/** `view` is the one that was fetched, if it was found. */
+export function recordSuccess(config: WidgetConfig, view: string | undefined): void {
+  const now = Date.now();
+  if (view !== undefined) markViewUpdated(config, view, now);
+  noteStatus(config.accountId, 'ok');
+  const lastError = view === undefined ? 'view-not-found' : null;
+  record(config, { lastUpdated: new Date(now).toISOString(), lastError, failures: undefined });
+}
+
+export function recordFailure(config: WidgetConfig, error: unknown): void {
+  if (error instanceof StorageFullError) throw error;
+  const lastError = causeOf(error);
+  if (lastError === 'failed') console.warn('A refresh failed:', error);
+  const count = (widgetConfigs.get(config.widgetId)?.failures?.count ?? 0) + 1;
+  record(config, { lastError, failures: { count, lastAt: Date.now() } });
+}
+
+function causeOf(error: unknown): string {
+  if (error instanceof ConnectionError) return error.fault;
+  if (error instanceof LimitError) return error.excess;
+  if (!(error instanceof CommandError)) return 'failed';
+  return error.code === 'unauthorized' ? 'forbidden' : 'refused';
+}
+
+/** A preview refreshes a config that is not the stored one, and must not write its outcome there. */
+function record(config: WidgetConfig, outcome: Partial<WidgetConfig>): void {
+  const stored = widgetConfigs.get(config.widgetId);
+  const sameSource = (['accountId', 'dashboardPath', 'viewPath'] as const).every(
+    (key) => stored?.[key] === config[key],
+  );
+  if (sameSource) widgetConfigs.update(config.widgetId, outcome);
+}
