@@ -66,7 +66,7 @@ test.each(NUISANCES)('a refresh and a tap get through %s', async (_, faults) => 
   expect(home.log.calls).toHaveLength(1);
 });
 
-test('flights that are each in time, but too slow together, end within the task', async () => {
+test('round trips that are each in time, but too slow together, end within the task', async () => {
   const { phone, server, shown, run } = await rigWith(undefined, { isFetched: false });
   server.setFaults({ delayMs: 4900 });
   const update = phone.systemUpdate();

@@ -54,6 +54,8 @@ describe.each([OLDEST_VERSION, PINNED_VERSION])('Home Assistant %s', (version) =
     const texts = cards.flatMap((card) => card.texts).join(' ');
     expect(texts).toContain('Sum 2');
     expect(texts).not.toMatch(/not available|unavailable|couldn’t|not found|no history|no statistics/i);
+    phone.app.showPlace(widget, { page: cards.at(-1).page });
+    await phone.refresh(widget);
     expect(phone.disk.files.size).toBe(1);
   });
 

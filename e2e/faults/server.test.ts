@@ -112,11 +112,11 @@ test('a dashboard that is gone is said to be', async () => {
   expect(shown()).toContain('View not found');
 });
 
-test('asking whether the server has started costs a warm refresh no flight', async () => {
-  const { server, refresh } = await rigWith();
+test('asking whether the server has started costs a warm refresh no round trip', async () => {
+  const { phone, server, widget, run } = await rigWith();
   server.setFaults({ delayMs: 1000 });
-  // The greeting, the verdict on the token, and one flight.
-  expect(await refresh()).toBe(3000);
+  // The greeting, the verdict on the token, and one round trip.
+  expect(await run(phone.refreshUnasked(widget))).toBe(3000);
 });
 
 test('the open app does not follow a starting server into showing its entities as unavailable', async () => {

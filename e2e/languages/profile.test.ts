@@ -18,7 +18,7 @@ async function widgetOn(settings) {
   return { phone, id, texts: () => phone.texts(id).map((text) => text.replace(/\s/g, ' ')) };
 }
 
-test('a changed profile shows at the next refresh, and later ones ask for it in their one flight', async () => {
+test('a changed profile shows at the next refresh, and later ones ask for it in their one round trip', async () => {
   const { phone, id, texts } = await widgetOn({ timeZone: 'Asia/Shanghai' });
   expect(texts()).toEqual(expect.arrayContaining(['12,346 W', '23:30']));
   const heardBefore = new Map();
@@ -30,7 +30,7 @@ test('a changed profile shows at the next refresh, and later ones ask for it in 
   expect(texts()).toEqual(expect.arrayContaining(['12.346 W', '3:30 PM']));
 
   phone.kill();
-  await phone.refresh(id);
+  await phone.refreshUnasked(id);
   const first = heardBefore.get('lovelace/config');
   expect(
     ['frontend/get_user_data', 'get_config', 'subscribe_entities'].map((type) => heardBefore.get(type)),

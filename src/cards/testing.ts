@@ -77,6 +77,10 @@ export function testContext(
     tileTemplate: undefined,
     iconOnly: false,
     ...customKinds,
+    allowance: { inView: Infinity, inCard: 0, depth: 0 },
+    themed() {
+      return this;
+    },
     card() {
       throw new Error('Give testContext a `card` to resolve nested cards with.');
     },

@@ -22,8 +22,6 @@ export interface Measuring {
 }
 
 const NOTHING: Card = { height: () => 0, draw: () => [] };
-/** A tap may hide or show these, on any page. */
-const CONDITIONAL = /"(visibility|conditions|state_filter|states)":/;
 
 const keys = new WeakMap<RawConfig, string>();
 
@@ -39,7 +37,7 @@ export function measuring(known: Measures = {}): Measuring {
     const measure = key === undefined ? undefined : result.measures[key];
     if (key !== undefined && measure) return standIn(key, measure, resolve);
     const card = resolve();
-    if (key === undefined || !card || card.arrange || card.hasFailed || CONDITIONAL.test(key)) return card;
+    if (key === undefined || !card || card.arrange || card.hasFailed || card.isConditional) return card;
     const blank = { traits: traitsOf(card), heights: {}, breaks: card.breaks && {} };
     return standIn(key, keep(key, blank), () => card);
   }

@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { themedContext } from '@/cards/core/own-theme';
 import { sectionBackdrop } from '@/cards/kit/layout/section';
+import { cardKind } from '@/cards/registry';
+import { createCardContext } from '@/cards/registry/resolve-card';
 import { testContext, testHome } from '@/cards/testing';
 import { paletteColor } from '@/entities/palette';
 import { contrast } from '@/scene/color';
@@ -129,13 +130,12 @@ describe('as in the frontend', () => {
   test.each([
     ['entities', true],
     ['sensor', true],
-    [undefined, true],
+    ['custom:bubble-card', true],
     ['tile', false],
     ['history-graph', false],
     ['vertical-stack', false],
   ])('whether the type %s takes a theme: %s', (type, takes) => {
-    const context = testContext({}, { themeWith: (names) => (names.length > 0 ? darkTheme : lightTheme) });
-    expect(themedContext({ type, theme: 'Night' }, context).theme.mode === 'dark').toBe(takes);
+    expect(cardKind(type).takesTheme ?? false).toBe(takes);
   });
 });
 
@@ -179,9 +179,8 @@ test('text is legible on cards and background in any theme', () => {
 });
 
 test('a section whose theme is dark on a light view brings its own ground, and any other none', () => {
-  const context = testContext(
-    {},
-    { themeWith: ([name]) => (name === 'Night' ? darkTheme : { ...lightTheme }) },
+  const context = createCardContext(
+    testContext({}, { themeWith: ([name]) => (name === 'Night' ? darkTheme : { ...lightTheme }) }),
   );
   expect(sectionBackdrop({ theme: 'Night' }, context)?.fill).toBe(darkTheme.background);
   expect(sectionBackdrop({ theme: 'Day' }, context)).toBeUndefined();

@@ -20,7 +20,7 @@ export async function askConfig<T>(session: Session, reply: v.Schema<T>): Promis
 /**
  * A server that is starting answers, but its entities are missing or unavailable and its translations
  * incomplete. Call this just before sending the commands that it vouches for: it travels in their
- * flight, and only once for each socket.
+ * round trip, and only once for each socket.
  */
 export function requireRunning(session: Session): Promise<void> {
   const check = checks.get(session) ?? ask(session);

@@ -1,4 +1,5 @@
-import type { SnapshotSource } from './keys';
+import { partition } from '@/libraries/es-toolkit';
+import { snapshotKeys, type SnapshotSource } from './keys';
 import type { SnapshotStore } from './store';
 
 /** Answers over the stored snapshot. They are stored together, so that a refresh that breaks off leaves it whole. */
@@ -24,9 +25,10 @@ export function openDraft(store: SnapshotStore): Draft {
       else if (store.set(key, value, askedAt)) draft.changed.add(key);
     },
     commit() {
-      const held = answers;
+      // If the process dies in between, a new config never names an entity that is not stored.
+      const held = partition([...(answers ?? [])], ([key]) => !key.startsWith(snapshotKeys.resource('')));
       answers = undefined;
-      held?.forEach(({ value, askedAt }, key) => draft.set(key, value, askedAt));
+      for (const [key, { value, askedAt }] of held.flat()) draft.set(key, value, askedAt);
     },
   };
   return draft;

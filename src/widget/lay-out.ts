@@ -1,12 +1,12 @@
 import type { RawConfig } from '@/cards/core/card';
 import { createCardContext, type Deferral } from '@/cards/registry/resolve-card';
 import { layoutView, viewColumnsOf } from '@/dashboard/layout-view';
-import { loadDashboard, type Dashboard } from '@/dashboard/load-dashboard';
+import type { Dashboard } from '@/dashboard/load-dashboard';
 import { paginate } from '@/dashboard/paginate';
 import type { PageItem } from '@/dashboard/pieces';
 import { generatedView } from '@/dashboard/sections';
 import { viewTheme } from '@/dashboard/view-theme';
-import { findView, type View } from '@/dashboard/views';
+import type { View } from '@/dashboard/views';
 import { withoutConditions } from '@/dashboard/without-conditions';
 import type { Environment } from '@/entities/environment';
 import { LimitError } from '@/limits';
@@ -18,6 +18,7 @@ import { readSettings } from '@/storage/settings';
 import { mayLeaveView, type WidgetConfig } from '@/storage/widget-configs';
 import { frameAreas, withRail, type FrameAreas } from './frame/areas';
 import type { Message } from './frame/message';
+import { findShownView, type NoLayout } from './shown-view';
 
 export interface ViewLayout {
   dashboard: Dashboard;
@@ -35,22 +36,6 @@ export interface ViewLayout {
 
 /** With `showsHidden`, which is never stored, it is a survey of all that the widget could come to show. */
 export type ShownWidget = WidgetConfig & { showsHidden?: boolean };
-
-export type NoLayout = 'unfetched' | 'missing' | 'empty';
-
-/** A turned-to view that is gone gives way to the configured one. */
-export function findShownView(
-  config: WidgetConfig,
-  env: Environment,
-  turnedTo: string | undefined,
-): { dashboard: Dashboard; configured: View | undefined; view: View } | NoLayout {
-  const dashboard = loadDashboard(env, config.dashboardPath);
-  if (typeof dashboard === 'string') return dashboard;
-  const configured = findView(dashboard.views, config.viewPath);
-  const view = (turnedTo === undefined ? undefined : findView(dashboard.views, turnedTo)) ?? configured;
-  if (!view) return config.viewPath === '' ? 'empty' : 'missing';
-  return { dashboard, configured, view };
-}
 
 /** Finds the view and cuts it into pages. `deferralFor` lets its cards be placed without resolving them all. */
 export function layOut(

@@ -3,7 +3,8 @@ import { measuring, type Measuring } from '@/dashboard/measures';
 import type { Environment } from '@/entities/environment';
 import type { SceneNode, Size } from '@/scene/nodes';
 import type { WidgetConfig } from '@/storage/widget-configs';
-import { layOut, type NoLayout, type ViewLayout } from './lay-out';
+import { layOut, type ViewLayout } from './lay-out';
+import type { NoLayout } from './shown-view';
 import { readMeasures, stampedMeasures, type StoredMeasures } from './stored-measures';
 import { viewUpdatedAt } from './view-updates';
 

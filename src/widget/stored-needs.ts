@@ -7,8 +7,8 @@ import { snapshotStore } from '@/snapshot/store';
 import { cacheOf } from '@/storage/account-cache';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { environmentOf } from './environment';
-import { findShownView } from './lay-out';
 import { placeOf } from './place';
+import { findShownView } from './shown-view';
 
 export const NEEDS = 'needs/';
 

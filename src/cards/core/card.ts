@@ -2,7 +2,6 @@ import type { Environment } from '@/entities/environment';
 import * as v from '@/libraries/valibot';
 import { remembered } from '@/remembered';
 import type { BoxNode, CardMark, Rect, SceneNode, Size } from '@/scene/nodes';
-import type { Theme } from '@/scene/theme';
 import type { BadgeKind } from './badge';
 import type { RowKind } from './row';
 
@@ -38,6 +37,8 @@ export interface Card {
   keepWithNext?: boolean;
   /** `native` unless it says otherwise. A container is counted through the cards inside it. */
   drawn?: CardMark['drawn'] | 'container';
+  /** A condition decides what it shows, so a tap on any page may change its size. */
+  isConditional?: boolean;
   /** An error card. The same config may work in another place, such as less deeply nested. */
   hasFailed?: boolean;
   /** The narrowest that it is legible at, where its `grid` does not tell. Rows of cards wrap by it. */
@@ -59,6 +60,15 @@ export interface Backdrop extends Pick<BoxNode, 'fill' | 'border' | 'radius'> {
   padding: number;
 }
 
+/** Characters of config that templates and generated lists may still make. */
+export interface Allowance {
+  inView: number;
+  /** For the outermost card that is generating, with all inside it. */
+  inCard: number;
+  /** How many generating cards lie inside one another. */
+  depth: number;
+}
+
 export interface CardContext extends Environment {
   /** The whole dashboard's config, where custom cards keep their named templates. */
   dashboard: RawConfig;
@@ -66,8 +76,6 @@ export interface CardContext extends Environment {
   viewport: Size;
   /** The room for cards on a page. Without it, no card changes its shape. */
   page?: Size;
-  /** The view's theme under those of the server that are named. Absent if the widget keeps its own colours. */
-  themeWith?(names: string[]): Theme;
   /** Section columns across the view, for `view_columns` conditions. 0 in a view without sections. */
   viewColumns: number;
   /** Pixels per dp, for asking for pictures of the right size. */
@@ -79,12 +87,27 @@ export interface CardContext extends Environment {
   /** The rows and badges of custom projects, which the cards that hold them cannot import. */
   customRow(type: string): RowKind | undefined;
   customBadge(type: string): BadgeKind | undefined;
+  /** What the view's cards may still generate. */
+  allowance: Allowance;
+  /** The context inside a section or card that has this `theme`. */
+  themed(name: unknown): CardContext;
   /** Resolves a nested card, which fails alone. Null if it is hidden. */
   card(config: unknown): Card | null;
 }
 
 /** Turns a card's config into a card, or null if it shows nothing. Throwing makes an error card. */
-export type CardKind = (config: RawConfig, context: CardContext) => Card | null;
+export interface CardKind {
+  (config: RawConfig, context: CardContext): Card | null;
+  /** It has the `theme` option. */
+  takesTheme?: boolean;
+  /** A tile of its entity stands for it where it would be cut across pages. */
+  asTile?: {
+    /** The lowest page that the card itself is legible on, if it has no features. */
+    leastHeight: number;
+    feature?: string;
+    content?: string[];
+  };
+}
 
 /** Each kind is behind a function, so that its code is evaluated only when a view uses it. */
 export type CardFamily = Record<string, () => CardKind>;

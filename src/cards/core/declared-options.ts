@@ -36,7 +36,7 @@ const SLOT_OPTIONS = 'type grid_options layout_options view_layout';
 export function adapt<Context, Result>(
   upstream: Upstream,
   adapter: (config: RawConfig, context: Context) => Result,
-): ((config: RawConfig, context: Context) => Result) & { upstream: Upstream } {
+): ((config: RawConfig, context: Context) => Result) & { upstream: Upstream; takesTheme: boolean } {
   const options = { ...upstream.options, followed: `${SLOT_OPTIONS} ${upstream.options.followed ?? ''}` };
   // Schemas remember what they have parsed by the config's identity.
   const followed = new WeakMap<RawConfig, RawConfig>();
@@ -45,7 +45,7 @@ export function adapt<Context, Result>(
       remembered(followed, config, () => followedOptions(options, config)),
       context,
     );
-  return Object.assign(kind, { upstream });
+  return Object.assign(kind, { upstream, takesTheme: true });
 }
 
 /** The config without what is not followed. Throws `LeftToServer` if it asks for what cannot be. */

@@ -9,34 +9,26 @@ const DEEPEST = 8;
 /** Throws once too much config has been generated. */
 export type Spend = (characters?: number) => void;
 
-const accounts = new WeakMap<CardContext['card'], { left: number; depth: number }>();
-/** Without it, a view could hold thousands of cards that each use up their allowance. */
-const viewAccounts = new WeakMap<CardContext['card'], { left: number }>();
-
 /**
  * For cards that generate other cards' configs. All that is generated inside the outermost of them
  * draws on one allowance, so a template that multiplies itself ends as a single error card.
  */
 export function expanding(context: CardContext, build: (spend: Spend) => Card | null): Card | null {
-  const outer = accounts.get(context.card);
-  const account = outer ?? { left: LIMITS.generatedByCard, depth: 0 };
-  const view = viewAccounts.get(context.card) ?? { left: LIMITS.generatedInView };
-  viewAccounts.set(context.card, view);
+  const { allowance } = context;
   function spend(characters: number = 0): void {
-    account.left -= COST_OF_VALUE + characters;
-    if (Number.isFinite(characters)) view.left -= COST_OF_VALUE + characters;
-    if (account.left < 0 || view.left < 0) throw new Error(context.locale.t('custom.tooLarge'));
+    allowance.inCard -= COST_OF_VALUE + characters;
+    if (Number.isFinite(characters)) allowance.inView -= COST_OF_VALUE + characters;
+    if (allowance.inCard < 0 || allowance.inView < 0) throw new Error(context.locale.t('custom.tooLarge'));
   }
-  accounts.set(context.card, account);
-  account.depth += 1;
+  if (allowance.depth === 0) allowance.inCard = LIMITS.generatedByCard;
+  allowance.depth += 1;
   try {
-    spend(account.depth > DEEPEST ? Infinity : 0);
+    spend(allowance.depth > DEEPEST ? Infinity : 0);
     const card = build(spend);
     spend();
     return card;
   } finally {
-    account.depth -= 1;
-    if (!outer) accounts.delete(context.card);
+    allowance.depth -= 1;
   }
 }
 

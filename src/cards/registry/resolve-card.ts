@@ -1,15 +1,15 @@
-import type { Card, CardContext, RawConfig } from '@/cards/core/card';
+import type { Card, CardContext, CardKind, RawConfig } from '@/cards/core/card';
 import { conditionsMet } from '@/cards/core/conditions/conditions';
 import { builtInType } from '@/cards/core/element-type';
 import { isRecord } from '@/cards/core/fields';
 import { gridOptionsOf } from '@/cards/core/grid-options';
 import { isLeftToServer } from '@/cards/core/left-to-server';
-import { themedContext } from '@/cards/core/own-theme';
 import { placeholderCard } from '@/cards/kit/placeholder/placeholder';
 import { formatNumber } from '@/i18n/format';
 import { enforce, LIMITS } from '@/limits';
 import type { SceneNode, Size } from '@/scene/nodes';
 import { group, inset, whole } from '@/scene/shapes';
+import type { Theme } from '@/scene/theme';
 import { reachesBeyond } from '@/scene/transform';
 import { cardKind, customKinds } from '.';
 import { errorCard } from './error-card';
@@ -22,7 +22,10 @@ const MOST_OVERHANG = 8;
 export type Deferral = (config: RawConfig, resolve: () => Card | null) => Card | null;
 
 /** What a view gives its cards. */
-export type CardSetting = Omit<CardContext, 'card' | 'customRow' | 'customBadge'>;
+export type CardSetting = Omit<CardContext, 'card' | 'themed' | 'allowance' | keyof typeof customKinds> & {
+  /** The view's theme under those of the server that are named. Absent if the widget keeps its own colours. */
+  themeWith?(names: string[]): Theme;
+};
 
 export function createCardContext(
   base: CardSetting,
@@ -30,7 +33,8 @@ export function createCardContext(
 ): CardContext {
   let depth = 0;
   let count = 0;
-  function resolve(config: RawConfig): Card | null {
+  const allowance = { inView: LIMITS.generatedInView, inCard: 0, depth: 0 };
+  function resolve(config: RawConfig, context: CardContext): Card | null {
     depth += 1;
     try {
       return resolveCard(config, context, depth);
@@ -38,15 +42,25 @@ export function createCardContext(
       depth -= 1;
     }
   }
-  const context: CardContext = {
-    ...base,
-    ...customKinds,
-    card(config) {
-      enforce('cards', (count += 1));
-      return isRecord(config) ? defer(config, () => resolve(config)) : resolve({});
-    },
-  };
-  return context;
+  function contextUnder(themes: string[], theme: Theme): CardContext {
+    const context: CardContext = {
+      ...base,
+      ...customKinds,
+      theme,
+      allowance,
+      themed(name) {
+        if (!name || typeof name !== 'string' || !base.themeWith) return context;
+        const inner = base.themeWith([...themes, name]);
+        return inner === base.theme && themes.length === 0 ? context : contextUnder([...themes, name], inner);
+      },
+      card(config) {
+        enforce('cards', (count += 1));
+        return isRecord(config) ? defer(config, () => resolve(config, context)) : resolve({}, context);
+      },
+    };
+    return context;
+  }
+  return contextUnder([], base.theme);
 }
 
 function resolveCard(config: RawConfig, context: CardContext, depth: number): Card | null {
@@ -57,10 +71,11 @@ function resolveCard(config: RawConfig, context: CardContext, depth: number): Ca
     if (depth > LIMITS.cardDepth) throw new Error(context.locale.t('card.tooDeep'));
     const entityId = typeof config.entity === 'string' ? config.entity : undefined;
     if (config.disabled === true || !conditionsMet(config.visibility, context, entityId)) return null;
-    // A section has the type `grid` too, and only a section takes a theme.
-    const inside = themedContext(type === 'grid' ? { ...config, theme: undefined } : config, context);
-    card = (cardKind(type) ?? placeholderCard)(config, inside);
-    card &&= fittedToPage(card, config, inside);
+    const kind: CardKind = cardKind(type) ?? placeholderCard;
+    const inside = kind.takesTheme ? context.themed(config.theme) : context;
+    card = kind(config, inside);
+    card &&= fittedToPage(card, kind, config, inside);
+    if (card && config.visibility) card.isConditional = true;
   } catch (error) {
     card = standInFor(config, context, error);
     card = { ...card, grid: { ...card.grid, ...gridOptionsOf(config) } };

@@ -61,6 +61,6 @@ function isHarmless(entityId: string, home: Home, seen: Set<string> = new Set())
   const deviceClass = textAttribute(entity, 'device_class');
   // A group of switches or covers has no class of its own.
   if (classes && (deviceClass ? !classes.includes(deviceClass) : members.length === 0)) return false;
-  // Every member is read, so that one flight fetches them all.
+  // Every member is read, so that one round trip fetches them all.
   return members.map((member) => isHarmless(member, home, seen)).every(Boolean);
 }

@@ -1,6 +1,6 @@
 import { cacheOf, soundItems } from '@/storage/account-cache';
 
-const KEY = 'loose-ends';
+const KEY = 'unconfirmed-calls';
 const MOST_KEPT = 12;
 
 /** A call whose effects have not been heard to their end. It is stored, since the process may die. */

@@ -84,6 +84,8 @@ export const alarmPanelCard: CardKind = defineCard(schema, (config, context) =>
     return { height: (width) => HEADER_HEIGHT + rowsAt(width).length * (BUTTON_HEIGHT + PADDING), draw };
   }),
 );
+alarmPanelCard.takesTheme = true;
+alarmPanelCard.asTile = { leastHeight: 96, feature: 'alarm-modes' };
 
 /** The frontend's keypad counts, so that the cards after it fall into the same columns. */
 function masonrySizeOf(context: CardContext, entityId: string): number {

@@ -121,6 +121,7 @@ export const buttonCard: CardKind = defineCard(schema, (config, context) => {
     forPage: (page) => (page.height < heightOfRows(rows) ? { height: () => page.height, draw } : undefined),
   };
 });
+buttonCard.takesTheme = true;
 
 function iconColor(context: CardContext, config: ButtonConfig, entity: EntityState | undefined): Color {
   const { theme } = context;

@@ -41,6 +41,7 @@ const USUAL_HEIGHT = 376;
 export const calendarCard: CardKind = defineCard(schema, (config, context) =>
   calendarOf(config, context, VIEWS[config.initial_view]),
 );
+calendarCard.takesTheme = true;
 
 export type ListedEvent = ShownEvent & { calendar: string; source: CalendarEvent };
 

@@ -1,5 +1,5 @@
 import { defineCard, type CardKind } from '@/cards/core/card';
-import { flagField, listField, rawField, textField } from '@/cards/core/fields';
+import { flagField, isRecord, listField, rawField, textField } from '@/cards/core/fields';
 import type { Block } from '@/cards/core/row';
 import { colorChoice } from '@/cards/kit/entities/state-badge';
 import { padded, stacked } from '@/cards/kit/layout/block';
@@ -53,9 +53,11 @@ export const entitiesCard: CardKind = defineCard(schema, (config, context) => {
       ...(footer ? [footer(width)] : []),
     ]);
   }
-  return blockCard(context, {
+  const card = blockCard(context, {
     layOut,
     grid: { columns: 12, rows: 'auto', min_columns: 3 },
     masonrySize: (hasTitle ? 2 : 0) + (entities.length || 1) + (header ? 3 : 0) + (footer ? 3 : 0),
   });
+  return { ...card, isConditional: entities.some((row) => isRecord(row) && row.type === 'conditional') };
 });
+entitiesCard.takesTheme = true;

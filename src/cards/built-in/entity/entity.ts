@@ -39,6 +39,8 @@ export const entityCard: CardKind = defineCard(schema, (config, context) => {
     body: tileControls(context, entity, config, { name, state: reading.text }).body,
   });
 });
+entityCard.takesTheme = true;
+entityCard.asTile = { leastHeight: 90 };
 
 function readingOf(
   context: CardContext,

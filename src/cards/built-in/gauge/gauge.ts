@@ -65,6 +65,8 @@ export const gaugeCard: CardKind = defineCard(schema, (config, context) => {
     control: spokenControl(context, config.tap_action, { entityId: entity.entityId, name, state: valueText }),
   });
 });
+gaugeCard.takesTheme = true;
+gaugeCard.asTile = { leastHeight: 104 };
 
 function levelsOf({ segments, severity, min = 0, color }: GaugeConfig, theme: Theme, normal: Color): Level[] {
   const own = segments || severity ? undefined : namedColor(theme, color);

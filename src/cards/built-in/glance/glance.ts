@@ -97,6 +97,7 @@ export const glanceCard: CardKind = defineCard(schema, (config, context) => {
     forPage: (page) => (page.height < LOWEST_PAGE ? blockCard(context, { layOut: layOutLow }) : undefined),
   };
 });
+glanceCard.takesTheme = true;
 
 function itemOf(context: CardContext, entry: Item['entry']): Item {
   const { locale, home } = context;

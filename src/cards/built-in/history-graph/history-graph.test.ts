@@ -82,7 +82,7 @@ describe('several charts on pages that are too low for them', () => {
     const config = { title: 'Title', entities: ['switch.c', 'sensor.a', 'sensor.b'], ...more };
     const series = Object.fromEntries(config.entities.map((id) => [`history/${id}`, day]));
     const context = { ...seriesContext({ entities }, series), page: { width: 364, height } };
-    return fittedToPage(historyGraphCard(config, context)!, config, context);
+    return fittedToPage(historyGraphCard(config, context)!, historyGraphCard, config, context);
   }
 
   test.each([80, 112, 162, 250])('at %d dp each lies whole between two breaks that a page spans', (page) => {

@@ -14,6 +14,8 @@ const schema = v.object({ ...dialCardSchema.entries, entity: entityOfDomain('hum
 export const humidifierCard: CardKind = defineCard(schema, (config, context) =>
   dialCard(context, config, humidifierDial),
 );
+humidifierCard.takesTheme = true;
+humidifierCard.asTile = { leastHeight: 104, feature: 'target-humidity' };
 
 function humidifierDial(subject: Subject): TargetDial {
   const { env, entity } = subject;

@@ -86,6 +86,8 @@ export const lightCard: CardKind = defineCard(schema, (config, context) =>
     return { height: () => HEIGHT, draw };
   }),
 );
+lightCard.takesTheme = true;
+lightCard.asTile = { leastHeight: 190, feature: 'light-brightness' };
 
 function brightnessDial(
   square: Rect,

@@ -81,6 +81,7 @@ export const logbookCard: CardKind = defineCard(schema, (config, context) => {
     },
   });
 });
+logbookCard.takesTheme = true;
 
 function entryRow(
   context: CardContext,

@@ -65,6 +65,7 @@ export const markdownCard: CardKind = defineCard(schema, (config, context) => {
     },
   };
 });
+markdownCard.takesTheme = true;
 
 /** In place of a template's result. The template itself is never shown. */
 function standIn({ theme, locale }: CardContext, error: string | undefined): (width: number) => Block {

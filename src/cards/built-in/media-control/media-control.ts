@@ -82,6 +82,8 @@ export const mediaControlCard: CardKind = defineCard(schema, (config, context) =
     return { height: () => (titles.length > 0 ? PLAYING_HEIGHT : RESTING_HEIGHT), draw };
   }),
 );
+mediaControlCard.takesTheme = true;
+mediaControlCard.asTile = { leastHeight: 120, feature: 'media-player-playback' };
 
 /** Where there is no room for all, those at the start give way, as power comes first. */
 function transport(area: Rect, buttons: Button[], ink: Color, look: ControlLook): SceneNode[] {

@@ -40,3 +40,4 @@ export const pictureElementsCard: CardKind = defineCard(schema, (config, context
     ...titledLayout(context.theme, { title: config.title, control, ratio: face.ratio, draw }),
   };
 });
+pictureElementsCard.takesTheme = true;

@@ -48,3 +48,4 @@ export const pictureEntityCard: CardKind = defineCard(schema, (config, context) 
     drawn: face.canShow ? 'native' : 'placeholder',
   };
 });
+pictureEntityCard.takesTheme = true;

@@ -74,6 +74,7 @@ export const pictureGlanceCard: CardKind = defineCard(schema, (config, context) 
     glanceFooter(config.title, entries),
   );
 });
+pictureGlanceCard.takesTheme = true;
 
 function entryOf(
   context: CardContext,

@@ -31,3 +31,4 @@ export const pictureCard: CardKind = defineCard(schema, (config, context) => {
     drawn: face.canShow ? 'native' : 'placeholder',
   };
 });
+pictureCard.takesTheme = true;

@@ -51,6 +51,7 @@ export const plantStatusCard: CardKind = defineCard(schema, (config, context) =>
     body: { label, tap: { kind: 'open', entityId: plant.entityId } },
   });
 });
+plantStatusCard.takesTheme = true;
 
 function banner(context: CardContext, plant: EntityState, name: string, width: number): Block {
   const { theme } = context;

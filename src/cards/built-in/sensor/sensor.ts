@@ -15,3 +15,5 @@ export const sensorCard: CardKind = (config, context) => {
   const footer = graph === 'line' ? { type: 'graph', entity, hours_to_show, detail, limits } : config.footer;
   return entityCard({ ...config, footer }, context);
 };
+sensorCard.takesTheme = true;
+sensorCard.asTile = { leastHeight: 90 };

@@ -71,3 +71,4 @@ export const statisticCard: CardKind = defineCard(schema, (config, context) => {
     body: actionControl(context, undefined, entity?.entityId, name),
   });
 });
+statisticCard.takesTheme = true;

@@ -14,6 +14,8 @@ const schema = v.object({ ...dialCardSchema.entries, entity: entityOfDomain('cli
 export const thermostatCard: CardKind = defineCard(schema, (config, context) =>
   dialCard(context, config, thermostatDial),
 );
+thermostatCard.takesTheme = true;
+thermostatCard.asTile = { leastHeight: 104, feature: 'target-temperature' };
 
 function thermostatDial(subject: Subject): TargetDial {
   const { env, entity } = subject;

@@ -48,6 +48,7 @@ export const timerListCard: CardKind = defineCard(schema, ({ entity: entityId, t
     });
   }),
 );
+timerListCard.takesTheme = true;
 
 function timerRow(list: Subject, timer: ListedTimer): Row {
   const { env } = list;

@@ -103,6 +103,7 @@ export const todoListCard: CardKind = defineCard(schema, (config, context) => {
     body: { label, tap: { kind: 'navigate', path: pageOf(config.entity) } },
   });
 });
+todoListCard.takesTheme = true;
 
 /** It names no list: it shows the shopping list integration's. */
 export const shoppingListCard: CardKind = (config, context) => {
@@ -114,6 +115,7 @@ export const shoppingListCard: CardKind = (config, context) => {
   );
   return todoListCard({ entity: renamed?.entityId ?? usual, ...config }, context);
 };
+shoppingListCard.takesTheme = true;
 
 function pageOf(entityId: string): string {
   return `/todo?entity_id=${entityId}`;

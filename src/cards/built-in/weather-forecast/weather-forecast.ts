@@ -68,6 +68,8 @@ export const weatherForecastCard: CardKind = defineCard(schema, (config, context
     ...sizing(config),
   };
 });
+weatherForecastCard.takesTheme = true;
+weatherForecastCard.asTile = { leastHeight: 90, content: ['temperature', 'state'] };
 
 function secondaryFact(
   context: CardContext,

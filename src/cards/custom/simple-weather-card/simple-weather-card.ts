@@ -63,12 +63,12 @@ export const simpleWeatherCard: CardKind = defineWeatherCard(upstream, schema, (
   const stateOf = (entityId?: string): string | undefined => entityId && context.home.state(entityId)?.state;
 
   /** A sensor that has no value is not replaced by the forecast. */
-  const sensed = (name: string, foreseen: number | undefined): number | undefined =>
-    name in entity.attributes ? numberAttribute(entity, name) : foreseen;
+  const sensed = (name: string, forecast: number | undefined): number | undefined =>
+    name in entity.attributes ? numberAttribute(entity, name) : forecast;
 
   /** Each is in the unit of where it comes from, which need not be that of the present temperature. */
-  function extreme(name: 'low' | 'high', foreseen: number | undefined): string {
-    const value = sensed(name, foreseen);
+  function extreme(name: 'low' | 'high', forecast: number | undefined): string {
+    const value = sensed(name, forecast);
     const unit = textAttribute(entity, `${name}_unit`) ?? textAttribute(weather, 'temperature_unit');
     const source = { ...weather, attributes: { temperature_unit: unit } };
     return value === undefined ? MISSING : attributeText(context, source, 'temperature', value);

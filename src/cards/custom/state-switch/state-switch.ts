@@ -2,7 +2,7 @@ import { defineCard, type CardContext, type CardKind } from '@/cards/core/card';
 import { matchesScreen } from '@/cards/core/conditions/screen';
 import { adapt, type Upstream } from '@/cards/core/declared-options';
 import { textField } from '@/cards/core/fields';
-import { wrapped } from '@/cards/kit/layout/container';
+import { conditionally } from '@/cards/kit/layout/container';
 import { isTemplate, renderedText } from '@/cards/kit/templates/template';
 import * as v from '@/libraries/valibot';
 import { currentUser } from '@/snapshot/resources/server';
@@ -27,7 +27,7 @@ export const stateSwitchCard: CardKind = adapt(
     const names = Object.keys(config.states);
     const choices = [presentState(config, context), config.default];
     const shown = choices.find((name) => name !== undefined && names.includes(name));
-    return shown === undefined ? null : wrapped(context.card(config.states[shown]));
+    return shown === undefined ? null : conditionally(context.card(config.states[shown]));
   }),
 );
 

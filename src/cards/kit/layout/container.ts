@@ -76,3 +76,8 @@ export function mapLeaves(card: Card, change: (nodes: SceneNode[], size: Size) =
 export function wrapped(card: Card | null): Card | null {
   return card && { ...card, grid: undefined, leastWidth: leastWidthOf(card) };
 }
+
+/** A wrapper that shows its card, or parts of it, only while a condition holds. */
+export function conditionally(card: Card | null): Card | null {
+  return wrapped(card && { ...card, isConditional: true });
+}

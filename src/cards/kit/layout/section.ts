@@ -1,7 +1,6 @@
 import type { Backdrop, Card, CardContext, RawConfig } from '@/cards/core/card';
 import { conditionsMet } from '@/cards/core/conditions/conditions';
 import { isRecord, listOf, numberField, rawField } from '@/cards/core/fields';
-import { themedContext } from '@/cards/core/own-theme';
 import { namedColor } from '@/entities/color';
 import * as v from '@/libraries/valibot';
 import { contrast, faded } from '@/scene/color';
@@ -23,7 +22,7 @@ const backgroundSchema = v.object({ color: rawField, opacity: numberField });
 export function sectionCards(config: RawConfig, context: CardContext): Card[] {
   if (!isVisible(config, context)) return [];
   const heading = config.title ? [{ type: 'heading', heading: config.title }] : [];
-  const inside = themedContext(config, context);
+  const inside = context.themed(config.theme);
   return [...resolveAll(heading, inside), ...resolveAll(config.cards, inside)];
 }
 
@@ -51,7 +50,7 @@ export function section(
 /** A section whose own theme would make its headings illegible on the view brings that theme's ground along. */
 export function sectionBackdrop(config: RawConfig, context: CardContext): Backdrop | undefined {
   const { background } = config;
-  const { theme } = themedContext(config, context);
+  const { theme } = context.themed(config.theme);
   const needsGround =
     theme !== context.theme &&
     inBothModes(

@@ -52,3 +52,4 @@ export function placeholderCard(config: RawConfig, context: CardContext): Card {
     ],
   };
 }
+placeholderCard.takesTheme = true;

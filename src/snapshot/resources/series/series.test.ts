@@ -63,7 +63,7 @@ describe('history', () => {
     );
   });
 
-  test('series of one flight share a command, also when they are refreshed', async () => {
+  test('series of one round trip share a command, also when they are refreshed', async () => {
     const { clock, day, commands } = recorder(every(HOUR, (at) => at));
     const ids = ['sensor.a', 'sensor.b', 'sensor.c'];
     const stored = await Promise.all(ids.map((id, at) => day(NOON + at, undefined, id)));

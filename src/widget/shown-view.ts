@@ -1,0 +1,20 @@
+import { loadDashboard, type Dashboard } from '@/dashboard/load-dashboard';
+import { findView, type View } from '@/dashboard/views';
+import type { Environment } from '@/entities/environment';
+import type { WidgetConfig } from '@/storage/widget-configs';
+
+export type NoLayout = 'unfetched' | 'missing' | 'empty';
+
+/** A turned-to view that is gone gives way to the configured one. */
+export function findShownView(
+  config: WidgetConfig,
+  env: Environment,
+  turnedTo: string | undefined,
+): { dashboard: Dashboard; configured: View | undefined; view: View } | NoLayout {
+  const dashboard = loadDashboard(env, config.dashboardPath);
+  if (typeof dashboard === 'string') return dashboard;
+  const configured = findView(dashboard.views, config.viewPath);
+  const view = (turnedTo === undefined ? undefined : findView(dashboard.views, turnedTo)) ?? configured;
+  if (!view) return config.viewPath === '' ? 'empty' : 'missing';
+  return { dashboard, configured, view };
+}
