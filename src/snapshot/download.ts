@@ -29,7 +29,7 @@ export interface Download {
   /** Whether a picture that has read only this is up to date, but for what may come late. */
   covers(needs: Needs): boolean;
   /** Resolves once states and config have come, and the rest has come or is late. Only those two can fail it. */
-  fetch(needs: Needs): Promise<void>;
+  load(needs: Needs): Promise<void>;
   /** Fetches what `read` reads from the home, until it reads nothing new. */
   complete<T>(read: (home: Home) => T): Promise<{ result: T; needs: Needs }>;
   /** Asks for what must not delay a picture. Says whether more has been stored, or else that all is done. */
@@ -76,7 +76,7 @@ export function startDownload(
 
   const covers = (needs: Needs): boolean => entities.has(needs) && urgent(needs).length === 0;
 
-  async function fetch(needs: Needs): Promise<void> {
+  async function load(needs: Needs): Promise<void> {
     checkNeeds(needs);
     const askedAt = nextMoment();
     const wanted = urgent(needs);
@@ -103,14 +103,14 @@ export function startDownload(
   return {
     draft,
     covers,
-    fetch,
+    load,
     async complete(read) {
       for (let trips = 0; ; trips += 1) {
         const opened = openHome(draft);
         const [result, needs] = [read(opened.home), opened.needs()];
         checkNeeds(needs);
         if (covers(needs) || trips === MOST_ROUND_TRIPS) return { result, needs };
-        await fetch(needs);
+        await load(needs);
       }
     },
     async fetchLate(resources) {

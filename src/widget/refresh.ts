@@ -96,7 +96,7 @@ async function refreshView(job: Refresh, lastNeeds: Needs, download: Download): 
   const fetchView = (): Promise<Survey> => download.complete((home) => surveyView(job, home, now));
 
   // Most refreshes need what the last one did, so one round trip brings all that the shown page reads.
-  await download.fetch(lastNeeds);
+  await download.load(lastNeeds);
   if (widget && placeOf(widget.widgetId).view === job.view) drawFromAnswers(config, widget, download);
   if (awaitingStates.size > 1) await pause(BREATH_MS);
 
