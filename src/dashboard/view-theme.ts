@@ -1,8 +1,10 @@
 import { textField } from '@/cards/core/fields';
+import { paletteColor } from '@/entities/palette';
 import * as v from '@/libraries/valibot';
 import { parseColor } from '@/scene/css-color';
 import { lightened } from '@/scene/lightness';
 import type { Mode } from '@/scene/modes';
+import type { Color } from '@/scene/nodes';
 import { pairedTheme } from '@/scene/paired-theme';
 import { themeFrom, type Variables } from '@/scene/server-theme';
 import { darkTheme, lightTheme, type Theme } from '@/scene/theme';
@@ -14,17 +16,16 @@ import { cascaded } from './theme-cascade';
 /** Making a theme takes hundreds of colour conversions, and each draw needs two. */
 const made = new WeakMap<ServerThemes, Map<string, Theme>>();
 
-export interface ThemeWish {
-  mode: Theme['mode'];
+export interface ThemeWish extends Pick<Theme, 'mode' | 'pairing'> {
   /** The owner chose light or dark for this widget, so a theme of the other kind lends only its accents. */
   insists: boolean;
 }
 
 /** The view's theme, or a list of those of the view, section and card, over the user's own or the server's default. */
-export function viewTheme(home: Home, themeNames: unknown, { mode, insists }: ThemeWish): Theme {
-  if (mode === 'both') {
+export function viewTheme(home: Home, themeNames: unknown, { mode, pairing, insists }: ThemeWish): Theme {
+  if (pairing) {
     const themeIn = (each: Mode): Theme => viewTheme(home, themeNames, { mode: each, insists });
-    return pairedTheme(themeIn('light'), themeIn('dark'));
+    return pairedTheme(pairing, themeIn('light'), themeIn('dark'), usualColor);
   }
   const dark = mode === 'dark';
   const base = dark ? darkTheme : lightTheme;
@@ -58,6 +59,10 @@ export function viewTheme(home: Home, themeNames: unknown, { mode, insists }: Th
   const theme = known.get(key) ?? make();
   made.set(all, known.set(key, theme));
   return insists && theme.mode !== mode ? { ...base, primary: theme.primary, accent: theme.accent } : theme;
+}
+
+function usualColor(theme: Theme, variable: string): Color | undefined {
+  return variable.endsWith('-color') ? paletteColor(theme, variable.slice(0, -'-color'.length)) : undefined;
 }
 
 /** The colours from the user's profile, which give way to a theme's own. */

@@ -5,8 +5,11 @@ import type { Color, Hex } from './nodes';
 
 export type Mode = 'light' | 'dark';
 
-/** The pictures differ in more than colour, so each has to be drawn by itself. */
-export class ModesDifferError extends Error {}
+/** One drawing for both modes. Where they differ in more than colour, it follows the light one and says so. */
+export interface Pairing {
+  /** The scene does not hold the dark picture. */
+  isUneven: boolean;
+}
 
 /** A class, so that it can be told from whatever a config holds. */
 export class TwoTone {
@@ -42,10 +45,14 @@ export function inEachMode<const Colors extends readonly (Color | undefined)[]>(
   return twoTone(derived('light'), derived('dark'));
 }
 
-/** Asks something of colours that decides more than a colour. Throws unless both modes answer alike. */
-export function inBothModes(colors: Color[], ask: (...hexes: Hex[]) => boolean): boolean {
+/** Asks something of a theme's colours that decides more than a colour. */
+export function inBothModes(
+  { pairing }: { pairing?: Pairing },
+  colors: Color[],
+  ask: (...hexes: Hex[]) => boolean,
+): boolean {
   const answer = (mode: Mode): boolean => ask(...colors.map((color) => hexIn(mode, color)));
   const light = answer('light');
-  if (light !== answer('dark')) throw new ModesDifferError();
+  if (pairing && light !== answer('dark')) pairing.isUneven = true;
   return light;
 }

@@ -1,8 +1,10 @@
-import { ModesDifferError, twoTone, type Mode } from './modes';
+import { twoTone, type Mode, type Pairing } from './modes';
 import type { Color, Hex } from './nodes';
 
 export interface Theme<Tone extends Color = Color> {
   mode: Mode | 'both';
+  /** Of the drawing that it serves, if that is for both modes. */
+  pairing?: Pairing;
   background: Tone;
   card: Tone;
   cardRadius: number;
@@ -58,8 +60,8 @@ export function byMode({ mode }: Theme, onLight: Color, onDark: Color): Color {
   return mode === 'dark' ? onDark : onLight;
 }
 
-/** For a choice of more than a colour. It costs a drawing for each mode. */
-export function isDark({ mode }: Theme): boolean {
-  if (mode === 'both') throw new ModesDifferError();
+/** For a choice of more than a colour. It costs a second drawing. */
+export function isDark({ mode, pairing }: Theme): boolean {
+  if (mode === 'both' && pairing) pairing.isUneven = true;
   return mode === 'dark';
 }

@@ -46,6 +46,8 @@ export interface Composed extends Partial<Pick<ShownPage, 'layout' | 'remeasured
   /** The shown view's key, unless a message stands in its place. */
   view: string | undefined;
   views: View[];
+  /** It was to be for both modes, but the dark picture differs from it in more than colour. */
+  isUneven?: boolean;
 }
 
 /** The widget's whole picture, from storage alone. */
@@ -110,6 +112,7 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
     views: layout.dashboard.views,
     layout,
     remeasured: shown.remeasured,
+    isUneven: plain.theme.pairing?.isUneven,
   };
 }
 

@@ -36,7 +36,7 @@ export function storedHome(accountId: string): Home {
 }
 
 export function plainTheme(mode: Theme['mode']): Theme {
-  if (mode === 'both') return pairedTheme(lightTheme, darkTheme);
+  if (mode === 'both') return pairedTheme({ isUneven: false }, lightTheme, darkTheme);
   return mode === 'dark' ? darkTheme : lightTheme;
 }
 

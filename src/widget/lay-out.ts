@@ -11,7 +11,6 @@ import { withoutConditions } from '@/dashboard/without-conditions';
 import type { Environment } from '@/entities/environment';
 import { LimitError } from '@/limits';
 import { readDevice } from '@/platform/device';
-import { ModesDifferError } from '@/scene/modes';
 import type { Size } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 import { readSettings } from '@/storage/settings';
@@ -62,7 +61,7 @@ export function layOut(
   try {
     const shown = config.showsHidden ? withoutConditions : (each: RawConfig): RawConfig => each;
     const viewConfig = shown(generatedView(view.config, env));
-    const wish = { mode: env.theme.mode, insists: appearance.theme !== 'system' };
+    const wish = { mode: env.theme.mode, pairing: env.theme.pairing, insists: appearance.theme !== 'system' };
     const theme = appearance.serverTheme ? viewTheme(env.home, viewConfig.theme, wish) : env.theme;
     const fullWidth = config.surface === 'cover';
     const { mapEnabled, tileTemplate } = readSettings();
@@ -90,7 +89,6 @@ export function layOut(
     const areas = areasFor(pages.length);
     return { ...frame, theme, areas, pages: areas === roomy ? pages : pagesIn(areas) };
   } catch (error) {
-    if (error instanceof ModesDifferError) throw error;
     // The frame stays, so that the other views can still be reached.
     return { ...frame, theme: env.theme, areas: areasFor(1), pages: [], trouble: troubleOf(error) };
   }

@@ -1,8 +1,6 @@
 import { LimitError } from '@/limits';
 import type { WidgetPicture } from '@/platform/widget-types';
-import { ModesDifferError } from '@/scene/modes';
 import type { Size } from '@/scene/nodes';
-import type { Theme } from '@/scene/theme';
 import type { Needs } from '@/snapshot/needs';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { composeMessage, composeWidget, type Composed, type ComposeOptions } from './compose';
@@ -22,19 +20,14 @@ type Source = Omit<ComposeOptions, 'mode'>;
 
 /** A widget's picture in the modes that it needs. It writes nothing. */
 export function drawingOf(config: WidgetConfig, size: Size, source: Source): Drawing {
-  function drawingIn(mode: Theme['mode'], shown: WidgetConfig): Drawing {
-    const composed = composeWidget(shown, size, { ...source, mode });
-    const picture = toWidgetPicture(composed.scene, clicksFor(config.widgetId, config, composed));
-    return { picture, view: composed.view, remeasured: composed.remeasured };
-  }
+  const pictureFrom = (composed: Composed): WidgetPicture =>
+    toWidgetPicture(composed.scene, clicksFor(config.widgetId, config, composed));
   function drawing(shown: WidgetConfig): Drawing {
-    try {
-      return drawingIn(modeOf(config), shown);
-    } catch (error) {
-      if (!(error instanceof ModesDifferError)) throw error;
-      const light = drawingIn('light', shown);
-      return { ...light, picture: { ...light.picture, dark: drawingIn('dark', shown).picture.light } };
-    }
+    const composed = composeWidget(shown, size, { ...source, mode: modeOf(config) });
+    const picture = pictureFrom(composed);
+    if (composed.isUneven)
+      picture.dark = pictureFrom(composeWidget(shown, size, { ...source, mode: 'dark' })).light;
+    return { picture, view: composed.view, remeasured: composed.remeasured };
   }
   try {
     return drawing(config);

@@ -7,7 +7,6 @@ import { isLeftToServer } from '@/cards/core/left-to-server';
 import { filteredEntries, filterSchema } from '@/cards/kit/entities/filter';
 import { isEntityId } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
-import { ModesDifferError } from '@/scene/modes';
 import { rateBadge } from './energy-badges';
 import { alertBadge, entityBadge, stateLabelBadge } from './entity-badge';
 import { shortcutBadge } from './shortcut-badge';
@@ -44,7 +43,6 @@ export function resolveBadges(configs: unknown, context: CardContext): Badge[] {
       const kind = kinds.get(type)?.() ?? context.customBadge(type);
       return kind ? kind(config, context) : standIn(entityId, context);
     } catch (error) {
-      if (error instanceof ModesDifferError) throw error;
       if (isLeftToServer(error, config.type)) return standIn(entityId, context);
       return [
         { icon: 'alert-circle', color: context.theme.error, content: context.locale.t('card.configError') },

@@ -3,11 +3,10 @@ import { noticeCard } from '@/cards/kit/text/notice';
 import type { Translate } from '@/i18n/translator';
 import { getDotPath, isValiError } from '@/libraries/valibot';
 import { LimitError } from '@/limits';
-import { ModesDifferError } from '@/scene/modes';
 
 /** What concerns the whole view is no fault of the card that met it, so it is thrown on. */
 export function errorCard(context: CardContext, error: unknown): Card {
-  if (error instanceof LimitError || error instanceof ModesDifferError) throw error;
+  if (error instanceof LimitError) throw error;
   const { t } = context.locale;
   const notice = {
     icon: 'alert-circle-outline',

@@ -20,11 +20,11 @@ const ALIGNMENT = { left: 0, center: 0.5, right: 1 };
 export function platesBehind(nodes: SceneNode[], canvas: Rect, ground: Color, theme: Theme): SceneNode[] {
   const isLegible = (ink: Hex, hex: Hex): boolean =>
     ['#000000', '#ffffff'].every((wallpaper) => contrast(ink, laidOver(hex, wallpaper)) >= LEAST_CONTRAST);
-  if (inBothModes([theme.secondaryText, ground], isLegible)) return [];
+  if (inBothModes(theme, [theme.secondaryText, ground], isLegible)) return [];
 
   const shown = shownNodes(nodes, canvas);
   const solids = shown.filter(
-    ({ node }) => node.kind === 'image' || (node.kind === 'box' && isOpaque(node.fill)),
+    ({ node }) => node.kind === 'image' || (node.kind === 'box' && isOpaque(node.fill, theme)),
   );
   const inks = shown.flatMap(inkOf).filter((ink) => !solids.some(({ area }) => holdsMiddleOf(area, ink)));
   const plates: Rect[] = [];
@@ -42,8 +42,8 @@ export function platesBehind(nodes: SceneNode[], canvas: Rect, ground: Color, th
 
 const middleOf = (area: Rect): number => area.y + area.height / 2;
 
-function isOpaque(fill: Color | undefined): boolean {
-  return fill !== undefined && inBothModes([fill], (hex) => opacityOf(hex) === 1);
+function isOpaque(fill: Color | undefined, theme: Theme): boolean {
+  return fill !== undefined && inBothModes(theme, [fill], (hex) => opacityOf(hex) === 1);
 }
 
 function inkOf({ node, area }: Shown): Rect[] {

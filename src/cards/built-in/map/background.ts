@@ -7,7 +7,7 @@ import { mixed } from '@/scene/mix';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, rect, vector } from '@/scene/shapes';
 import { text } from '@/scene/text';
-import { isDark } from '@/scene/theme';
+import { byMode } from '@/scene/theme';
 import { serverConfig } from '@/snapshot/resources/server';
 import { mapTile } from '@/snapshot/resources/tile';
 import type { Viewport } from './projection';
@@ -31,12 +31,9 @@ export function mapBackground(
     return stored ? [{ kind: 'image', ...tile.area, width: side, height: side, uri: stored.uri }] : [];
   });
   const hasTiles = tiles.length > 0;
+  const dusk = byMode(theme, '#00000000', faded(theme.background, 0.62));
   return {
-    below: [
-      ...canvas(context, area),
-      ...tiles,
-      ...(hasTiles && isDark(theme) ? [box(area, { fill: faded(theme.background, 0.62) })] : []),
-    ],
+    below: [...canvas(context, area), ...tiles, ...(hasTiles ? [box(area, { fill: dusk })] : [])],
     above: [
       ...(alwaysRuler || !hasTiles ? ruler(context, area, viewport) : []),
       ...(hasTiles ? credit(context, area) : []),

@@ -44,7 +44,7 @@ export function lookOfButton(context: CardContext, config: RawConfig, entity: En
   const isTinted = ['card', 'label-card'].includes(String(config.color_type));
   const tint = isTinted && (chosen || (entity && isActive(entity))) ? color : undefined;
   const wanted = colorOf(card['background-color'] ?? card.background) ?? tint;
-  const shows = wanted && inBothModes([wanted], (hex) => opacityOf(hex) > 0);
+  const shows = wanted && inBothModes(theme, [wanted], (hex) => opacityOf(hex) > 0);
   const fill = shows
     ? inEachMode([theme.card, wanted], (ground, hex) => mixed(ground, opaque(hex), opacityOf(hex)))
     : undefined;

@@ -37,7 +37,7 @@ export function barBlock(context: CardContext, entity: EntityState, bar: Conditi
   const captionTop = colorOf ? BAR_HEIGHT + 4 : 0;
 
   function run(area: Rect, { condition = '', isNight }: Slot, fill: Color): SceneNode[] {
-    const isDark = inBothModes([fill], isDarkGround);
+    const isDark = inBothModes(context.theme, [fill], isDarkGround);
     const label = condition && stateText(context, entity, condition);
     const content =
       !bar.preferIcons && textWidth(label, FONT) + 8 <= area.width

@@ -54,6 +54,7 @@ export function sectionBackdrop(config: RawConfig, context: CardContext): Backdr
   const needsGround =
     theme !== context.theme &&
     inBothModes(
+      theme,
       [theme.secondaryText, context.theme.background],
       (ink, ground) => contrast(ink, ground) < LEAST_CONTRAST,
     );

@@ -14,6 +14,6 @@ export function mapSurfaces(
       return [{ ...node, children: mapSurfaces(node.children, node, theme, change) }];
     const fillsGroup = node.width === size.width && node.height === size.height;
     if (node.kind !== 'box' || !fillsGroup || !node.fill) return [node];
-    return inBothModes([node.fill, theme.card], (fill, card) => fill === card) ? change(node) : [node];
+    return inBothModes(theme, [node.fill, theme.card], (fill, card) => fill === card) ? change(node) : [node];
   });
 }
