@@ -1,4 +1,4 @@
-/** Each is far above real use. `docs/limits.md` says what happens past it. */
+/** Each is far above real use. `docs/development/architecture.md` says what happens past it. */
 export const LIMITS = {
   /** Of a dashboard's config as JSON. */
   configCharacters: 4_000_000,
