@@ -13,6 +13,8 @@ const choices = v.object({
   backgroundOpacity: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(1)), 1),
   scale: v.optional(v.pipe(v.number(), v.minValue(0.5), v.maxValue(2)), 1),
   showTabs: v.optional(v.boolean(), true),
+  showBadges: v.optional(v.boolean(), true),
+  showHeader: v.optional(v.boolean(), true),
   /** Keys of the configured view's sections that are left out. */
   hiddenSections: v.optional(v.array(v.string()), []),
   /** Only a tile's icon acts, as on the server, and not its whole row. */

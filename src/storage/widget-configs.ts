@@ -1,5 +1,6 @@
 import * as v from '@/libraries/valibot';
 import { appearanceSchema } from './appearance';
+import { contentSchema } from './content';
 import { table } from './table';
 
 const widgetConfigSchema = v.object({
@@ -9,6 +10,8 @@ const widgetConfigSchema = v.object({
   dashboardPath: v.nullable(v.string()),
   /** The view's key: see `viewKey`. Empty is the dashboard's first view. */
   viewPath: v.string(),
+  /** Without it, the whole view is shown. */
+  content: v.optional(contentSchema),
   /** Null is manual. */
   refreshMinutes: v.optional(v.nullable(v.int()), 15),
   surface: v.optional(v.picklist(['home', 'cover']), 'home'),

@@ -1,3 +1,4 @@
+import { devicesDashboard } from '@/dashboard/chosen/chosen-view';
 import { loadDashboard, type Dashboard } from '@/dashboard/load-dashboard';
 import { findView, type View } from '@/dashboard/views';
 import type { Environment } from '@/entities/environment';
@@ -5,15 +6,24 @@ import type { WidgetConfig } from '@/storage/widget-configs';
 
 export type NoLayout = 'unfetched' | 'missing' | 'empty';
 
+/** The dashboard as the widget has it. Chosen content is its only tab, which the empty key finds. */
+export function dashboardOf(
+  { dashboardPath, content }: WidgetConfig,
+  env: Environment,
+): Dashboard | 'unfetched' | 'missing' {
+  if (content?.kind === 'devices') return devicesDashboard(content.entityIds, env);
+  return loadDashboard(env, dashboardPath);
+}
+
 /** A turned-to view that is gone gives way to the configured one. */
 export function findShownView(
   config: WidgetConfig,
   env: Environment,
   turnedTo: string | undefined,
 ): { dashboard: Dashboard; configured: View | undefined; view: View } | NoLayout {
-  const dashboard = loadDashboard(env, config.dashboardPath);
+  const dashboard = dashboardOf(config, env);
   if (typeof dashboard === 'string') return dashboard;
-  const configured = findView(dashboard.views, config.viewPath);
+  const configured = findView(dashboard.views, config.content ? '' : config.viewPath);
   const view = (turnedTo === undefined ? undefined : findView(dashboard.views, turnedTo)) ?? configured;
   if (!view) return config.viewPath === '' ? 'empty' : 'missing';
   return { dashboard, configured, view };

@@ -54,18 +54,21 @@ export async function render(options: RenderOptions, token: string | undefined):
 
 async function showWidget(phone: Phone, accountId: string, options: RenderOptions): Promise<void> {
   const { redraw, showPlace, updateSettings, widgetConfigs } = phone.app;
-  const { view = '', tiles, page } = options;
+  const { view = '', entities, tiles, page } = options;
   const surface = options.cover ? 'cover' : 'home';
   const choices = {
     accountId,
     dashboardPath: options.config === undefined ? (options.dashboard ?? null) : FILE_DASHBOARD,
     viewPath: view === 'all' ? '' : view,
+    content: entities && ({ kind: 'devices', entityIds: entities } as const),
   };
   updateSettings(tiles ? { mapEnabled: true, tileTemplate: tiles } : { mapEnabled: false });
   phone.restoreWidget({ widgetId: WIDGET_ID, surface, ...options.size });
 
   const stored: Record<string, unknown> = widgetConfigs.get(WIDGET_ID) ?? {};
-  const isSameWidget = Object.entries({ ...choices, surface }).every(([key, value]) => stored[key] === value);
+  const isSameWidget = Object.entries({ ...choices, surface }).every(
+    ([key, value]) => JSON.stringify(stored[key]) === JSON.stringify(value),
+  );
   await (isSameWidget ? phone.refreshUnasked(WIDGET_ID) : phone.configureWidget(WIDGET_ID, choices));
   if (page === undefined) return;
   showPlace(WIDGET_ID, { page });

@@ -1,3 +1,4 @@
+import { digest } from '@/digest';
 import { namedEntities } from '@/entities/call-target';
 import type { Rect } from '@/scene/nodes';
 import type { CallTap, Tap } from '@/scene/tap';
@@ -45,11 +46,4 @@ function subjectOf(tap: Tap): string {
     default:
       return JSON.stringify(tap);
   }
-}
-
-/** FNV-1a. A call can be thousands of characters long, and every id is stored and sent to Android. */
-function digest(text: string): string {
-  let hash = 0x811c9dc5;
-  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  return (hash >>> 0).toString(36);
 }
