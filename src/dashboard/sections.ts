@@ -7,11 +7,14 @@ import { mentionedEntities } from './mentioned-entities';
 import { generateSection, generateView } from './strategies/generate';
 
 export interface Section {
-  /** Finds the section again after the view has been edited or reordered. */
+  /** Unique in its view. To last through edits, it is remembered with `find-again`. */
   key: string;
   /** Its first heading. */
   title?: string;
   inSidebar: boolean;
+  /** The type of the strategy that generates it. */
+  strategy?: string;
+  stored: RawConfig;
   config: RawConfig;
 }
 
@@ -29,18 +32,20 @@ function recordsIn(list: unknown): RawConfig[] {
 }
 
 /** The sections of a view, and then those of its sidebar. */
+export function storedSections(view: RawConfig): RawConfig[] {
+  return [...recordsIn(view.sections), ...recordsIn(isRecord(view.sidebar) && view.sidebar.sections)];
+}
+
 export function sectionsOf(view: RawConfig, env: Environment): Section[] {
   const main = recordsIn(view.sections);
-  const stored = [...main, ...recordsIn(isRecord(view.sidebar) && view.sidebar.sections)];
-  const sections = stored.map((each, at) => {
-    const config = generatedSection(each, env);
-    return { title: titleOf(config), inSidebar: at >= main.length, config };
+  const sections = storedSections(view).map((stored, at) => {
+    const config = generatedSection(stored, env);
+    const strategy = isRecord(stored.strategy) ? String(stored.strategy.type) : undefined;
+    return { title: titleOf(config), inSidebar: at >= main.length, strategy, stored, config };
   });
   // The stored config names a generated section, whose cards change from hour to hour.
-  const contentOf = (at: number): string => {
-    const { strategy, cards } = stored[at] ?? {};
-    return String(isRecord(strategy) ? strategy.type : (mentionedEntities(cards)[0] ?? ''));
-  };
+  const contentOf = (at: number): string =>
+    sections[at]?.strategy ?? mentionedEntities(sections[at]?.stored.cards)[0] ?? '';
   const keys = distinctKeys(
     sections.map(({ title }, at) => title ?? `~${contentOf(at)}`),
     contentOf,
@@ -48,7 +53,7 @@ export function sectionsOf(view: RawConfig, env: Environment): Section[] {
   return sections.map((section, at) => ({ ...section, key: keys[at] ?? '' }));
 }
 
-function titleOf(section: RawConfig): string | undefined {
+export function titleOf(section: RawConfig): string | undefined {
   const heading = recordsIn(section.cards).find((card) => card.type === 'heading' && card.heading);
   return v.parse(textField, section.title || heading?.heading) || undefined;
 }

@@ -9,10 +9,12 @@ import { mentionedEntities } from './mentioned-entities';
 import { splitPopUps, type PopUp } from './pop-ups';
 
 export interface View {
-  /** Finds the view again after the dashboard has been edited. */
+  /** Names the view in taps and links. To last through edits, it is remembered with `find-again`. */
   key: string;
   /** Its part of the page's address on the server. */
   path: string;
+  /** The path that its config gives, if any. */
+  ownPath?: string;
   index: number;
   /** Set for a pop-up, which has the path and index of the view that holds it. */
   hash?: string;
@@ -20,6 +22,8 @@ export interface View {
   icon?: string;
   showIconAndTitle: boolean;
   isSubview: boolean;
+  /** To this user. A link still opens a view that is not. */
+  isVisible: boolean;
   hasTab: boolean;
   config: RawConfig;
 }
@@ -59,11 +63,13 @@ export function viewsOf(dashboard: RawConfig, home: Home): View[] {
   const views = parsed.map((view, index): View => ({
     key: view.key,
     path: view.path || String(index),
+    ownPath: view.path || undefined,
     index,
     title: view.title || undefined,
     icon: view.icon || undefined,
     showIconAndTitle: view.show_icon_and_title ?? false,
     isSubview: view.subview ?? false,
+    isVisible: isVisible(view.visible, home),
     hasTab: !view.subview && isVisible(view.visible, home),
     config: view.config,
   }));

@@ -1,0 +1,77 @@
+import { partition, sortBy } from '@/libraries/es-toolkit';
+import type { Memo } from '@/storage/memo';
+import { difference, distance, readSketch, writeSketch, type Sketch } from './sketch';
+
+/** Things of one sort, among which one is looked for. */
+export interface Lineup<Item extends { key: string }> {
+  items: Item[];
+  sketch(item: Item): Sketch;
+  /** Whether edits could have turned the one into the other. */
+  couldBecome(before: Sketch, after: Sketch): boolean;
+  /** How many rivals to remember that are no look-alikes, but could take over its path or title. */
+  bystanders: number;
+}
+
+/** By how much the best reading of an edit must beat every other. */
+const MARGIN = 0.5;
+
+export function memoOf<Item extends { key: string }>(item: Item, lineup: Lineup<Item>): Memo {
+  const own = lineup.sketch(item);
+  const others = lineup.items.filter(({ key }) => key !== item.key).map(lineup.sketch);
+  const [alike, unlike] = partition(others, (other) => lineup.couldBecome(own, other));
+  const nearest = lineup.bystanders > 0 ? sortBy(unlike, [(other) => distance(own, other)]) : [];
+  const rivals = [...alike, ...nearest.slice(0, lineup.bystanders)];
+  return { key: item.key, sketch: writeSketch(own), rivals: rivals.map(writeSketch) };
+}
+
+export function untouched<Item extends { key: string }>(memo: Memo, lineup: Lineup<Item>): Item | undefined {
+  return lineup.items.find((item) => item.key === memo.key && writeSketch(lineup.sketch(item)) === memo.sketch);
+}
+
+/**
+ * The remembered thing and its rivals each take the present thing that is most like them, the surest
+ * first. So a look-alike that is still there is known as itself, and never stands in for one that is gone.
+ */
+export function match<Item extends { key: string }>(memo: Memo, lineup: Lineup<Item>): Item | undefined {
+  const { items, couldBecome } = lineup;
+  const same = untouched(memo, lineup);
+  if (same) return same;
+
+  const own = readSketch(memo.sketch);
+  const rivals = memo.rivals.map(readSketch);
+  const present = items.map(lineup.sketch);
+  const candidates = present.filter((each) => couldBecome(own, each));
+  if (candidates.length === 0) return undefined;
+  const taken = pairOff([
+    ...rivals.flatMap((before) => present.map((after) => ({ before, after }))),
+    ...candidates.map((after) => ({ before: own, after })),
+  ]);
+  const found = taken.get(own);
+  if (!found) return undefined;
+
+  const spoken = new Set(taken.values());
+  const otherReadings = [
+    ...candidates.filter((each) => !spoken.has(each)).map((each) => distance(own, each)),
+    ...rivals.map((rival) => {
+      const its = taken.get(rival);
+      const swap = its && couldBecome(own, its) ? distance(own, its) - distance(rival, its) : 0;
+      return distance(rival, found) + swap;
+    }),
+  ];
+  // Of twins, either shows the same.
+  const isUnedited = difference(own.whole, found.whole) === 0;
+  const isSure = isUnedited || otherReadings.every((cost) => cost >= distance(own, found) + MARGIN);
+  return isSure ? items[present.indexOf(found)] : undefined;
+}
+
+function pairOff(pairs: { before: Sketch; after: Sketch }[]): Map<Sketch, Sketch> {
+  const taken = new Map<Sketch, Sketch>();
+  const spoken = new Set<Sketch>();
+  const measured = pairs.map((pair) => ({ ...pair, apart: distance(pair.before, pair.after) }));
+  for (const { before, after } of measured.sort((one, other) => one.apart - other.apart)) {
+    if (taken.has(before) || spoken.has(after)) continue;
+    taken.set(before, after);
+    spoken.add(after);
+  }
+  return taken;
+}
