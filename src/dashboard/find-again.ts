@@ -45,7 +45,8 @@ export function rememberCard(card: ViewCard, views: View[], env: Environment): M
 /** In any view of the dashboard, and at any depth. */
 export function findCardAgain(memo: Memo, views: View[], env: Environment): ViewCard | undefined {
   const own = views.filter((view) => isIn(view, memo.key));
-  const card = untouched(memo, cardLineup(memo.key, own, env)) ?? match(memo, cardLineup(memo.key, views, env));
+  const card =
+    untouched(memo, cardLineup(memo.key, own, env)) ?? match(memo, cardLineup(memo.key, views, env));
   return card && mayShow(card.view, memo) ? card : undefined;
 }
 
@@ -95,7 +96,10 @@ function cardLineup(key: string, views: View[], env: Environment): Lineup<ViewCa
       own,
       () => {
         const within = holders.map((holder) => `${String(holder.type)} ${titleOf(holder)}`);
-        return sketchOf({ ...cardTraits(config), place: [view.key, ...within, ...neighboursOf(siblings, at)] });
+        return sketchOf({
+          ...cardTraits(config),
+          place: [view.key, ...within, ...neighboursOf(siblings, at)],
+        });
       },
     );
   const items = views.flatMap((view) => cardsOf(view, isIn(view, key) ? env : undefined));
@@ -140,6 +144,13 @@ function couldBecomeCard(before: Sketch, after: Sketch): boolean {
   const isSameTitle = shares(before.title, after.title);
   const isInPlace = difference(before.place, after.place) === 0;
   if (before.subjects.length > 0)
-    return keepsSubjects(before, after) || ((isSameTitle || isInPlace) && shares(before.subjects, after.subjects));
-  return isSameTitle || shares(before.whole, after.whole) || keepsDetails(before, after) || (isInPlace && after.subjects.length === 0);
+    return (
+      keepsSubjects(before, after) || ((isSameTitle || isInPlace) && shares(before.subjects, after.subjects))
+    );
+  return (
+    isSameTitle ||
+    shares(before.whole, after.whole) ||
+    keepsDetails(before, after) ||
+    (isInPlace && after.subjects.length === 0)
+  );
 }

@@ -25,7 +25,9 @@ export function memoOf<Item extends { key: string }>(item: Item, lineup: Lineup<
 }
 
 export function untouched<Item extends { key: string }>(memo: Memo, lineup: Lineup<Item>): Item | undefined {
-  return lineup.items.find((item) => item.key === memo.key && writeSketch(lineup.sketch(item)) === memo.sketch);
+  return lineup.items.find(
+    (item) => item.key === memo.key && writeSketch(lineup.sketch(item)) === memo.sketch,
+  );
 }
 
 /**

@@ -1,6 +1,7 @@
 import * as v from '@/libraries/valibot';
 import { appearanceSchema } from './appearance';
 import { contentSchema } from './content';
+import { viewMemosSchema } from './memo';
 import { table } from './table';
 
 const widgetConfigSchema = v.object({
@@ -20,6 +21,8 @@ const widgetConfigSchema = v.object({
   lastError: v.optional(v.nullable(v.string()), null),
   /** The refreshes that have failed in a row, and when the last one did. */
   failures: v.optional(v.object({ count: v.int(), lastAt: v.number() })),
+  /** By which the view and its hidden sections are found after the dashboard is edited. */
+  memos: v.optional(viewMemosSchema),
   appearance: v.optional(appearanceSchema, {}),
 });
 

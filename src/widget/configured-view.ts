@@ -35,7 +35,11 @@ function hiddenAmong(
 }
 
 /** The present keys of the configured view's sections that the owner has hidden. */
-export function hiddenSectionKeys(config: WidgetConfig, viewConfig: View['config'], env: Environment): string[] {
+export function hiddenSectionKeys(
+  config: WidgetConfig,
+  viewConfig: View['config'],
+  env: Environment,
+): string[] {
   if (config.appearance.hiddenSections.length === 0) return [];
   const hidden = hiddenAmong(sectionsOf(viewConfig, env), config, config.memos?.sections);
   return hidden.flatMap(({ section }) => section?.key ?? []);
@@ -45,7 +49,11 @@ export function hiddenSectionKeys(config: WidgetConfig, viewConfig: View['config
  * The config with its view and hidden sections remembered as they are now, and named by their present
  * keys. What is not found keeps its memo, since the edit may be undone.
  */
-export function withViewRemembered(config: WidgetConfig, dashboard: Dashboard, env: Environment): WidgetConfig {
+export function withViewRemembered(
+  config: WidgetConfig,
+  dashboard: Dashboard,
+  env: Environment,
+): WidgetConfig {
   const view = configuredView(config, dashboard);
   if (!view) return config;
   const hasHidden = config.appearance.hiddenSections.length > 0;
