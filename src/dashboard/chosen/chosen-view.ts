@@ -19,6 +19,7 @@ function fittedView(choice: unknown, config: RawConfig, { locale }: Environment)
     title: locale.t('widget.name'),
     showIconAndTitle: false,
     isSubview: false,
+    isVisible: true,
     hasTab: true,
     config: { type: 'fitted', ...config },
   };
