@@ -60,6 +60,15 @@ onBothServers((server) => {
     expect(Math.abs(Date.now() / 1000 - a[thermometer].lc)).toBeLessThan(2 * 86_400);
   });
 
+  test('sends the states of one domain, even if it has none', async () => {
+    const inDomain = async (domain) =>
+      Object.keys(
+        (await server.firstEvent({ type: 'subscribe_entities', include: { domains: [domain] } })).a,
+      );
+    expect(await inDomain('sun')).toEqual(['sun.sun']);
+    expect(await inDomain('no_such_domain')).toEqual([]);
+  });
+
   test('takes an empty list for every entity', async () => {
     const { a } = await server.firstEvent({ type: 'subscribe_entities', entity_ids: [] });
     expect(Object.keys(a)).toEqual(expect.arrayContaining(Object.values(server.ids)));

@@ -3,11 +3,13 @@ import { customKinds } from '@/cards/registry';
 import type { EntityDisplay, EntityState } from '@/home-assistant/entity';
 import type { Language } from '@/i18n/languages';
 import { createLocale } from '@/i18n/locale';
+import { once } from '@/libraries/es-toolkit';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { lightTheme } from '@/scene/theme';
 import { walk } from '@/scene/transform';
 import type { Home } from '@/snapshot/home';
 import type { Resource } from '@/snapshot/resource';
+import { catalogue, listedFrom } from '@/snapshot/resources/catalogue';
 
 /** A Wednesday, at noon in the test context's zone. */
 export const TEST_NOW = Date.parse('2026-06-17T12:00:00Z');
@@ -37,24 +39,29 @@ export function testEntity(
 export function testHome(contents: TestHomeContents = {}): TestHome {
   const { entities = [], displays = [], resources = [], pending = [] } = contents;
   const readKeys = new Set<string>();
-  // An inventory is kept by this list, so each home has one of its own.
-  const states = [...entities];
-  return {
+  const state = (entityId: string): EntityState | undefined =>
+    entities.find((entity) => entity.entityId === entityId);
+  const listed = once(() => entities.map((entity) => listedFrom(entity, home.display(entity.entityId))));
+  const home: TestHome = {
     readKeys,
-    state: (entityId) => entities.find((entity) => entity.entityId === entityId),
+    state,
+    bareState: state,
     display(entityId) {
       const display = displays.find((entry) => entry.entityId === entityId);
       return display && { platform: 'test', displayPrecision: null, name: null, icon: null, ...display };
     },
     isFetched: () => true,
-    allStates: () => states,
     isPending: (entityId) => pending.includes(entityId),
-    read<T>({ key }: Resource<T>) {
+    read<T>({ key, request }: Resource<T>) {
       readKeys.add(key);
+      if (key === catalogue.key) return listed() as T;
+      if (request[0] === 'present')
+        return listed().flatMap(({ id, domain }) => (domain === request[1] ? id : [])) as T;
       return resources.find(([resource]) => resource.key === key)?.[1] as T | undefined;
     },
     failure: () => undefined,
   };
+  return home;
 }
 
 export function testLocale(language: Language = 'en'): CardContext['locale'] {

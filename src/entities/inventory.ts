@@ -1,68 +1,94 @@
-import { domainOf, type EntityDisplay, type EntityState } from '@/home-assistant/entity';
-import { group } from '@/libraries/d3-array';
+import type { EntityState } from '@/home-assistant/entity';
+import { groupBy } from '@/libraries/es-toolkit';
+import { lookUp } from '@/look-up';
 import { remembered } from '@/remembered';
 import type { Home } from '@/snapshot/home';
-import { areaRegistry, deviceRegistry, type Area, type Device } from '@/snapshot/resources/registries';
-import { deviceClassOf } from './domains';
-import { areaWith, deviceWith } from './place';
+import { catalogue, listedFrom, type Listed } from '@/snapshot/resources/catalogue';
+import { areaRegistry, deviceRegistry } from '@/snapshot/resources/registries';
 
-/** An entity with all that generated lists sort it by. */
-export interface Item {
-  id: string;
-  domain: string;
-  /** `none` for an entity without one. */
-  deviceClass: string;
+// A list is chosen from the catalogue, which is kept. Only the chosen entities' states are then fetched.
+
+export type { Listed };
+
+export interface Item extends Listed {
   entity: EntityState;
-  display?: EntityDisplay;
-  device?: Device;
-  area?: Area;
 }
 
-/** Every entity that is not hidden, in the server's order. */
-export interface Inventory {
-  items: Item[];
-  areas: Area[];
-  /** Without an id, those in no area. */
-  inArea(areaId: string | undefined): Item[];
-  /** As `select` gives them. A summary asks several times for one picture, so pass the same list. */
-  selected(rules: Rule[]): Item[];
+export interface Rule {
+  (listed: Listed): boolean;
+  /** The only one that it takes, which spares a pass over all the others. */
+  domain?: string;
 }
 
-const inventories = new WeakMap<EntityState[], Inventory>();
+const NONE: never[] = [];
+/** The registry entries of a longer list would take more bytes than all the rest of a refresh. */
+const MOST_DESCRIBED = 100;
 
-/** Made once for each reading of a snapshot, however many cards ask. */
-export function inventoryOf(home: Home): Inventory {
-  const states = home.allStates();
-  const known = inventories.get(states);
-  if (known) return known;
-  // Declared before any entity is known, so that they come in the same round trip.
-  home.read(deviceRegistry);
-  const areas = home.read(areaRegistry) ?? [];
-  const items = states.map((entity) => itemOf(home, entity)).filter(({ display }) => !display?.hidden);
-  const byArea = group(items, ({ area }) => area?.id);
-  const selections = new Map<Rule[], Item[]>();
-  const inventory: Inventory = {
-    items,
-    areas,
-    inArea: (areaId) => byArea.get(areaId) ?? [],
-    selected: (rules) => remembered(selections, rules, () => select(items, rules)),
-  };
-  inventories.set(states, inventory);
-  return inventory;
+/** Hidden or not, in the server's order. */
+export function everyListed(home: Home): Listed[] {
+  return home.read(catalogue) ?? NONE;
 }
 
-function itemOf(home: Home, entity: EntityState): Item {
-  const id = entity.entityId;
-  const display = home.display(id);
-  const device = deviceWith(home, display);
+const domainIndexes = new WeakMap<Listed[], Record<string, Listed[]>>();
+
+/** Hidden or not. */
+export function inDomain(home: Home, domain: string): Listed[] {
+  const all = everyListed(home);
+  const index = remembered(domainIndexes, all, () => groupBy(all, (each) => each.domain));
+  return lookUp(index, domain) ?? NONE;
+}
+
+/** As `select` gives them from the whole home, without the hidden ones. */
+export function listedBy(home: Home, rules: Rule[]): Listed[] {
+  const taken = rules.flatMap((rule) =>
+    (rule.domain ? inDomain(home, rule.domain) : everyListed(home)).filter(rule),
+  );
+  return [...new Set(taken)].filter(({ hidden }) => !hidden);
+}
+
+const areaIndexes = new WeakMap<Listed[], WeakMap<object, Record<string, Listed[]>>>();
+
+/** Without the hidden ones. Without an id, those in no area. */
+export function inArea(home: Home, areaId: string | undefined): Listed[] {
+  const [all, devices = NONE] = [everyListed(home), home.read(deviceRegistry)];
+  const byDevices = remembered(areaIndexes, all, () => new WeakMap());
+  const index = remembered(byDevices, devices, () => {
+    const own = new Map<string | undefined, string | undefined>(
+      devices.map((each) => [each.id, each.areaId]),
+    );
+    const areaIds = new Map(own);
+    for (const { id, areaId, parentId } of devices) if (!areaId) areaIds.set(id, own.get(parentId));
+    const shown = all.filter(({ hidden }) => !hidden);
+    return groupBy(shown, (each) => each.areaId ?? areaIds.get(each.deviceId) ?? '');
+  });
+  if (areaId !== undefined) return lookUp(index, areaId) ?? NONE;
+  // An area that has been deleted since leaves its entities in none.
+  const present = new Set(home.read(areaRegistry)?.map(({ id }) => id));
+  return Object.entries(index).flatMap(([id, members]) => (present.has(id) ? NONE : members));
+}
+
+/** Those that no longer exist are left out. */
+export function withStates(home: Home, listed: Listed[]): Item[] {
+  return listed.flatMap((each) => {
+    const entity = home.bareState(each.id);
+    return entity ? { ...each, entity } : NONE;
+  });
+}
+
+/** For a card that shows whichever of them pass a test. Of a short list, each is ready to be shown at once. */
+export function statesOf(home: Home, listed: Listed[]): EntityState[] {
+  const read = listed.length > MOST_DESCRIBED ? home.bareState : home.state;
+  return listed.map(({ id }) => read(id)).filter((entity) => entity !== undefined);
+}
+
+/** For trying a test of states on the catalogue: it has the id and the device class, and nothing else. */
+export function outlineOf({ id, deviceClass }: Listed): EntityState {
   return {
-    id,
-    domain: domainOf(id),
-    deviceClass: deviceClassOf(entity) || 'none',
-    entity,
-    display,
-    device,
-    area: areaWith(home, display, device),
+    entityId: id,
+    state: '',
+    attributes: { device_class: deviceClass },
+    lastChanged: '',
+    lastUpdated: '',
   };
 }
 
@@ -70,27 +96,29 @@ function itemOf(home: Home, entity: EntityState): Item {
 export function namedItems(home: Home, entityIds: (string | undefined)[] = []): Item[] {
   return entityIds.flatMap((entityId) => {
     const entity = entityId ? home.state(entityId) : undefined;
-    return entity ? itemOf(home, entity) : [];
+    return entity ? { ...listedFrom(entity, home.display(entity.entityId)), entity } : [];
   });
 }
 
-export type Rule = (item: Item) => boolean;
-
-/** Domains and device classes are separated by spaces. */
-export function ofKind(domains: string, deviceClasses?: string): Rule {
+/** Domains and device classes are separated by spaces. The class `none` takes an entity without one. */
+export function ofKind(domains: string, deviceClasses?: string, further?: Rule): Rule {
   const [inDomains, inClasses] = [new Set(domains.split(' ')), new Set(deviceClasses?.split(' '))];
-  return ({ domain, deviceClass }) => inDomains.has(domain) && (!deviceClasses || inClasses.has(deviceClass));
+  const rule: Rule = (each) =>
+    (!deviceClasses || inClasses.has(each.deviceClass ?? 'none')) &&
+    inDomains.has(each.domain) &&
+    (!further || further(each));
+  rule.domain = inDomains.size === 1 ? domains : undefined;
+  return rule;
 }
 
 /** Neither a device's setting nor a diagnostic. */
-export const isPrimary: Rule = ({ display }) => !display?.category;
+export const isPrimary: Rule = ({ category }) => !category;
 
 export function primary(domains: string, deviceClasses?: string): Rule {
-  const isOfKind = ofKind(domains, deviceClasses);
-  return (item) => isOfKind(item) && isPrimary(item);
+  return ofKind(domains, deviceClasses, isPrimary);
 }
 
 /** What the first rule takes, then what the second adds, and so on. */
-export function select(items: Item[], rules: Rule[]): Item[] {
+export function select<Each extends Listed>(items: Each[], rules: Rule[]): Each[] {
   return [...new Set(rules.flatMap((rule) => items.filter(rule)))];
 }

@@ -2,6 +2,7 @@ import type { EntityDisplay } from '@/home-assistant/entity';
 import type { Home } from '@/snapshot/home';
 import {
   areaRegistry,
+  deviceList,
   deviceRegistry,
   floorRegistry,
   type Area,
@@ -9,6 +10,9 @@ import {
   type Floor,
 } from '@/snapshot/resources/registries';
 import type { Resource } from '@/snapshot/resource';
+
+/** A registry entry, or an entity as the catalogue lists it. */
+type Placed = Pick<EntityDisplay, 'deviceId' | 'areaId'>;
 
 const indexes = new WeakMap<object, Map<string, unknown>>();
 
@@ -33,17 +37,19 @@ export function parentDeviceOf(home: Home, entityId: string): Device | undefined
 }
 
 export function areaOf(home: Home, entityId: string): Area | undefined {
-  const display = home.display(entityId);
-  return areaWith(home, display, display?.areaId ? undefined : deviceWith(home, display));
+  return areaWith(home, home.display(entityId));
 }
 
-/** For a caller that has looked the entity up already, as one that lists thousands does. */
-export function deviceWith(home: Home, display: EntityDisplay | undefined): Device | undefined {
-  return entryOf(home, deviceRegistry, display?.deviceId);
+/** The kept list lacks a device that has been added since, and is then fetched anew. */
+export function deviceWith(home: Home, placed: Placed | undefined): Device | undefined {
+  const id = placed?.deviceId;
+  if (id === undefined || !home.read(deviceRegistry)) return undefined;
+  return entryOf(home, deviceRegistry, id) ?? entryOf(home, deviceList, id);
 }
 
-export function areaWith(home: Home, display?: EntityDisplay, device?: Device): Area | undefined {
-  const areaId = display?.areaId ?? device?.areaId ?? entryOf(home, deviceRegistry, device?.parentId)?.areaId;
+export function areaWith(home: Home, placed: Placed | undefined): Area | undefined {
+  const device = placed?.areaId ? undefined : deviceWith(home, placed);
+  const areaId = placed?.areaId ?? device?.areaId ?? entryOf(home, deviceRegistry, device?.parentId)?.areaId;
   return entryOf(home, areaRegistry, areaId);
 }
 

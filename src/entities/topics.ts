@@ -2,7 +2,6 @@ import { ofKind, primary, type Rule } from './inventory';
 
 const OPENINGS = 'lock door window garage_door opening';
 const HAZARDS = 'carbon_monoxide gas glass_break moisture safety smoke';
-const isTamperSensor = ofKind('binary_sensor', 'tamper');
 
 export const isHazardSensor: Rule = ofKind('binary_sensor', HAZARDS);
 
@@ -36,7 +35,7 @@ export const TOPICS: Record<TopicName, Topic> = {
       ...['camera', 'alarm_control_panel', 'lock'].map((domain) => primary(domain)),
       primary('cover', 'door garage gate window'),
       primary('binary_sensor', `${OPENINGS} ${HAZARDS} tamper`),
-      (item) => isTamperSensor(item) && item.display?.category === 'diagnostic',
+      ofKind('binary_sensor', 'tamper', ({ category }) => category === 'diagnostic'),
     ],
   },
   media_players: { icon: 'mdi:multimedia', color: 'blue', rules: [primary('media_player')] },

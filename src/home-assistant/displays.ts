@@ -2,7 +2,6 @@ import * as v from '@/libraries/valibot';
 import type { EntityDisplay } from './entity';
 import { CommandError } from './errors';
 import type { Session } from './session';
-import type { EntitySelection } from './states';
 
 type Entry = Record<string, unknown> | null;
 
@@ -16,13 +15,18 @@ const displayList = v.object({
 /** Registry entries by entity id; null for an entity that is not registered. */
 export type Displays = Map<string, EntityDisplay | null>;
 
+/** A named entry is three times as long as a listed one, so past this many the whole list is the shorter. */
+const MOST_NAMED = 1500;
+
 /** Undefined if the server refuses, since states can be shown without their entries. */
 export async function fetchDisplays(
   session: Session,
-  selection: EntitySelection,
+  selection: string[] | 'all',
 ): Promise<Displays | undefined> {
   try {
-    return await (selection === 'all' ? fetchAll(session) : fetchNamed(session, selection));
+    return await (selection === 'all' || selection.length > MOST_NAMED
+      ? fetchAll(session)
+      : fetchNamed(session, selection));
   } catch (error) {
     if (error instanceof CommandError) return undefined;
     throw error;

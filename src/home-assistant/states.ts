@@ -43,12 +43,14 @@ const statesEvent = v.object({
 export type States = Map<string, EntityState | null>;
 
 /** The server reads an empty list as every entity, so callers must not pass one. */
-export type EntitySelection = string[] | 'all';
+export type EntitySelection = string[] | { domain: string } | 'all';
 
 function subscription(selection: EntitySelection): Command {
-  return selection === 'all'
-    ? { type: 'subscribe_entities' }
-    : { type: 'subscribe_entities', entity_ids: selection };
+  const type = 'subscribe_entities';
+  if (selection === 'all') return { type };
+  return Array.isArray(selection)
+    ? { type, entity_ids: selection }
+    : { type, include: { domains: [selection.domain] } };
 }
 
 export async function fetchStates(session: Session, selection: EntitySelection): Promise<States> {
@@ -91,7 +93,7 @@ export async function watchStates(
 }
 
 function absent(selection: EntitySelection): [string, null][] {
-  return selection === 'all' ? [] : selection.map((entityId) => [entityId, null]);
+  return Array.isArray(selection) ? selection.map((entityId) => [entityId, null]) : [];
 }
 
 function changesIn(event: v.InferOutput<typeof statesEvent>, known: States): States {

@@ -17,8 +17,8 @@ export interface Home {
   isFetched(entityId: string): boolean;
   /** Undefined for an entity that is not in the registry. */
   display(entityId: string): EntityDisplay | undefined;
-  /** Makes every refresh download every entity, so use it only where a list is generated. */
-  allStates(): EntityState[];
+  /** As `state`, without having the registry entry fetched: for one of many that are only counted or sifted. */
+  bareState(entityId: string): EntityState | undefined;
   /** True while `state` shows the result of a tap that the server has not confirmed. */
   isPending(entityId: string): boolean;
   /** Undefined until it has been fetched, and if the server refused it. */

@@ -4,7 +4,6 @@ import type { ResourceFailure } from './home';
 export const snapshotKeys = {
   state: (entityId: string): string => `state/${entityId}`,
   display: (entityId: string): string => `display/${entityId}`,
-  entityIds: 'entity-ids',
   resource: (key: string): string => `resource/${key}`,
   /** When a resource that is kept was fetched. It lies apart, so that an unchanged value is not written again. */
   fetchedAt: (resourceKey: string): string => `fetched-at/${resourceKey}`,

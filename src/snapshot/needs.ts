@@ -1,19 +1,19 @@
 import { enforce } from '@/limits';
-import { snapshotKeys, type SnapshotSource } from './keys';
+import { snapshotKeys } from './keys';
 import { resourceFor } from './requests';
 import type { Resource } from './resource';
 
 /** What has been read from a home, which is what a refresh must fetch. Plain data, so that it can be stored. */
 export interface Needs {
-  /** With `allEntities`, only those that the server lacks. */
   entityIds: string[];
-  allEntities: boolean;
+  /** Further entities, of which only the states are needed. */
+  bareIds: string[];
   resources: Need[];
 }
 
 export type Need = Pick<Resource<unknown>, 'key' | 'request' | 'keep'>;
 
-export const NO_NEEDS: Needs = { entityIds: [], allEntities: false, resources: [] };
+export const NO_NEEDS: Needs = { entityIds: [], bareIds: [], resources: [] };
 
 export function resourceOf({ request, keep }: Need): Resource<unknown> {
   return { ...resourceFor(request), keep };
@@ -31,12 +31,15 @@ export function checkNeeds({ resources }: Needs): void {
   enforce('requests', resources.length);
 }
 
+export function stateIdsOf({ entityIds, bareIds }: Needs): string[] {
+  return entityIds.concat(bareIds);
+}
+
 /** The keys that hold what is needed. */
-export function keysOf({ entityIds, allEntities, resources }: Needs, source: SnapshotSource): string[] {
-  const listed = (allEntities && source.get<string[]>(snapshotKeys.entityIds)) || [];
+export function keysOf(needs: Needs): string[] {
   return [
-    ...[...entityIds, ...listed].flatMap((id) => [snapshotKeys.state(id), snapshotKeys.display(id)]),
-    ...resources.map(({ key }) => snapshotKeys.resource(key)),
-    ...(allEntities ? [snapshotKeys.entityIds] : []),
+    ...stateIdsOf(needs).map(snapshotKeys.state),
+    ...needs.entityIds.map(snapshotKeys.display),
+    ...needs.resources.map(({ key }) => snapshotKeys.resource(key)),
   ];
 }

@@ -1,5 +1,4 @@
 import { isEntityId, type EntityDisplay, type EntityState } from '@/home-assistant/entity';
-import { soundItems } from '@/storage/account-cache';
 import type { Home } from './home';
 import { snapshotKeys, type SnapshotSource, type StoredResource } from './keys';
 import type { Needs } from './needs';
@@ -14,8 +13,8 @@ export interface OpenHome {
 
 export function openHome(source: SnapshotSource, pending: PendingStates = {}): OpenHome {
   const entityIds = new Set<string>();
+  const bareIds = new Set<string>();
   const resources = new Map<string, Resource<unknown>>();
-  let everyState: EntityState[] | undefined;
 
   function need(entityId: string): boolean {
     if (entityIds.has(entityId)) return true;
@@ -32,7 +31,9 @@ export function openHome(source: SnapshotSource, pending: PendingStates = {}): O
   }
 
   function stored(resource: Resource<unknown>): StoredResource | undefined {
-    resources.set(resource.key, resource);
+    // One reader that will not have it kept outweighs the others.
+    const known = resources.get(resource.key);
+    if (!known || known.keep || !resource.keep) resources.set(resource.key, resource);
     return source.get<StoredResource>(snapshotKeys.resource(resource.key));
   }
 
@@ -43,23 +44,17 @@ export function openHome(source: SnapshotSource, pending: PendingStates = {}): O
       need(entityId)
         ? (source.get<EntityDisplay | null>(snapshotKeys.display(entityId)) ?? undefined)
         : undefined,
-    allStates: () =>
-      (everyState ??= soundItems<string>(source.get(snapshotKeys.entityIds), Boolean).flatMap(
-        (id) => stateOf(id) ?? [],
-      )),
+    bareState: (entityId) => (bareIds.add(entityId), stateOf(entityId)),
     isPending: (entityId) => pending[entityId] !== undefined,
     read: <T>(resource: Resource<T>) => stored(resource)?.value as T | undefined,
     failure: (resource) => stored(resource)?.failure,
   };
   return {
     home,
-    needs() {
-      const listed = new Set(everyState?.map(({ entityId }) => entityId));
-      return {
-        entityIds: [...entityIds].filter((entityId) => !listed.has(entityId)),
-        allEntities: everyState !== undefined,
-        resources: [...resources.values()].map(({ key, request, keep }) => ({ key, request, keep })),
-      };
-    },
+    needs: () => ({
+      entityIds: [...entityIds],
+      bareIds: [...bareIds].filter((entityId) => !entityIds.has(entityId)),
+      resources: [...resources.values()].map(({ key, request, keep }) => ({ key, request, keep })),
+    }),
   };
 }

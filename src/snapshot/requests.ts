@@ -1,6 +1,7 @@
 import { rangeAt, type StoredRange } from '@/time';
 import type { Request, Resource } from './resource';
 import { calendarEvents } from './resources/calendar';
+import { catalogue, presentIn } from './resources/catalogue';
 import { commonControls } from './resources/common-controls';
 import { personOfUser, serverCondition } from './resources/conditions';
 import { dashboardConfig, frontendData, panels } from './resources/dashboards';
@@ -36,6 +37,8 @@ const MAKERS = {
   themes: () => () => serverThemes,
   serverConfig: () => () => serverConfig,
   user: () => () => currentUser,
+  catalogue: () => () => catalogue,
+  present: () => presentIn,
   device: () => () => deviceRegistry,
   area: () => () => areaRegistry,
   floor: () => () => floorRegistry,

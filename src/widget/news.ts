@@ -1,5 +1,4 @@
 import { keysOf } from '@/snapshot/needs';
-import { snapshotStore } from '@/snapshot/store';
 import { widgetConfigs } from '@/storage/widget-configs';
 import { readNeeds, shownView } from './stored-needs';
 
@@ -10,8 +9,6 @@ export function widgetsShowing(accountId: string, keys: Set<string>, exceptWidge
     if (config.accountId !== accountId || config.widgetId === exceptWidgetId) return [];
     // Without needs, its view has just come or gone.
     const needs = readNeeds(config, shownView(config));
-    return !needs || keysOf(needs, snapshotStore(accountId)).some((key) => keys.has(key))
-      ? config.widgetId
-      : [];
+    return !needs || keysOf(needs).some((key) => keys.has(key)) ? config.widgetId : [];
   });
 }

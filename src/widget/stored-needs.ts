@@ -1,6 +1,6 @@
 import { version as release } from '@/libraries/release';
 import { snapshotKeys, type StoredResource } from '@/snapshot/keys';
-import { isPicture, resourceOf, type Need, type Needs } from '@/snapshot/needs';
+import { isPicture, resourceOf, stateIdsOf, type Need, type Needs } from '@/snapshot/needs';
 import { openHome } from '@/snapshot/open-home';
 import type { StoredPicture } from '@/snapshot/resources/picture';
 import { snapshotStore } from '@/snapshot/store';
@@ -50,13 +50,13 @@ export function shownView(
 /** A new page, size, language, setting or state can call for something that the last refresh did not fetch. */
 export function lacksData(config: WidgetConfig, view: string | undefined, page: Needs): boolean {
   const fetched = readNeeds(config, view);
-  if (!fetched || (page.allEntities && !fetched.allEntities)) return true;
+  if (!fetched) return true;
   const store = snapshotStore(config.accountId);
-  const entityIds = new Set(fetched.entityIds);
+  const [entityIds, stateIds] = [new Set(fetched.entityIds), new Set(stateIdsOf(fetched))];
   const keys = new Set(fetched.resources.map(({ key }) => key));
 
   const hasEntity = (entityId: string): boolean =>
-    (fetched.allEntities || entityIds.has(entityId)) && store.get(snapshotKeys.state(entityId)) !== undefined;
+    entityIds.has(entityId) && store.get(snapshotKeys.state(entityId)) !== undefined;
 
   function hasResource(need: Need): boolean {
     const stored = store.get<StoredResource>(snapshotKeys.resource(need.key));
@@ -68,5 +68,9 @@ export function lacksData(config: WidgetConfig, view: string | undefined, page: 
     return goodUntil + LONGEST_REFRESH_MS >= Date.parse(config.lastUpdated ?? '');
   }
 
-  return !page.entityIds.every(hasEntity) || !page.resources.every(hasResource);
+  return (
+    !page.entityIds.every(hasEntity) ||
+    !page.bareIds.every((id) => stateIds.has(id)) ||
+    !page.resources.every(hasResource)
+  );
 }

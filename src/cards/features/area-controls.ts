@@ -4,12 +4,12 @@ import type { Button, ButtonsModel } from '@/cards/kit/controls/model';
 import { subjectOf } from '@/cards/kit/controls/subject';
 import { isActive } from '@/entities/active';
 import { stateColor } from '@/entities/color';
-import { deviceClassOf, hasNoValue } from '@/entities/domains';
+import { hasNoValue } from '@/entities/domains';
 import { entityIcon } from '@/entities/icon';
-import { areaOf } from '@/entities/place';
+import { inArea, isPrimary, statesOf } from '@/entities/inventory';
 import { readEntity } from '@/entities/read';
 import { switchAction } from '@/entities/toggle';
-import { domainOf, type EntityState } from '@/home-assistant/entity';
+import type { EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { areaRegistry } from '@/snapshot/resources/registries';
 import type { AreaHost } from './draw-feature';
@@ -72,13 +72,14 @@ function groupOf(key: string, { context, areaId, excludedEntities = [] }: AreaHo
     const entity = excludedEntities.includes(key) ? undefined : readEntity(context, key);
     return entity && { name: subjectOf(context, entity).name, members: [entity], lead: entity, face: entity };
   }
-  const members = home.allStates().filter((entity) => {
-    const { entityId } = entity;
-    if (domainOf(entityId) !== kind.domain || excludedEntities.includes(entityId)) return false;
-    if (kind.domain === 'cover' && deviceClassOf(entity) !== kind.noun) return false;
-    const display = home.display(entityId);
-    return !display?.hidden && !display?.category && areaOf(home, entityId)?.id === areaId;
-  });
+  const listed = inArea(home, areaId).filter(
+    (each) =>
+      each.domain === kind.domain &&
+      (kind.domain !== 'cover' || each.deviceClass === kind.noun) &&
+      isPrimary(each) &&
+      !excludedEntities.includes(each.id),
+  );
+  const members = statesOf(home, listed);
   const lead =
     members.find((each) => isActive(each)) ?? members.find((each) => !hasNoValue(each.state)) ?? members[0];
   if (!lead) return undefined;

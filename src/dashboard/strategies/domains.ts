@@ -1,5 +1,5 @@
 import type { Environment } from '@/entities/environment';
-import type { Item } from '@/entities/inventory';
+import type { Listed } from '@/entities/inventory';
 import { capitalised } from '@/entities/words';
 import { lookUp } from '@/look-up';
 import { domainTitles } from '@/snapshot/resources/domain-titles';
@@ -17,8 +17,8 @@ const BACKSTAGE_DOMAINS = setOf(
 );
 
 /** Part of the server's own workings, which lists of everything leave out. */
-export function isBackstage({ domain, display }: Item): boolean {
-  const isOfServer = display?.platform === 'backup' || display?.platform === 'mobile_app';
+export function isBackstage({ domain, platform }: Listed): boolean {
+  const isOfServer = platform === 'backup' || platform === 'mobile_app';
   return isOfServer || BACKSTAGE_DOMAINS.has(domain) || ASSIST_DOMAINS.has(domain);
 }
 

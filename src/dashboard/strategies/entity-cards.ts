@@ -2,7 +2,7 @@ import type { RawConfig } from '@/cards/core/card';
 import { controlFeatures } from '@/cards/features/control-features';
 import { subjectOf } from '@/cards/kit/controls/subject';
 import type { Environment } from '@/entities/environment';
-import type { Item } from '@/entities/inventory';
+import type { Listed } from '@/entities/inventory';
 import type { Area } from '@/snapshot/resources/registries';
 import { anyOf } from './configs';
 
@@ -16,7 +16,7 @@ const MAIN_FEATURES = [
   'lock-commands',
 ];
 
-export function plainCard({ id: entity, domain }: Item): RawConfig {
+export function plainCard({ id: entity, domain }: Listed): RawConfig {
   if (domain !== 'camera') return { type: 'tile', entity };
   return {
     type: 'picture-entity',
@@ -27,17 +27,18 @@ export function plainCard({ id: entity, domain }: Item): RawConfig {
   };
 }
 
-export function cardWithControl(env: Environment, item: Item): RawConfig {
+export function cardWithControl(env: Environment, item: Listed): RawConfig {
+  const entity = env.home.state(item.id);
   const type = MAIN_FEATURES.find((name) => {
     const feature = controlFeatures[name];
     return (
-      feature?.domains.includes(item.domain) && feature.control(subjectOf(env, item.entity, item.id), {})
+      entity && feature?.domains.includes(item.domain) && feature.control(subjectOf(env, entity, item.id), {})
     );
   });
   return { ...plainCard(item), ...(type && { features: [{ type }] }) };
 }
 
-export function favoriteCard(item: Item): RawConfig {
+export function favoriteCard(item: Listed): RawConfig {
   if (item.domain === 'camera') return plainCard(item);
   return { ...plainCard(item), state_content: ['state', 'area_name'], show_entity_picture: true };
 }
@@ -46,7 +47,7 @@ export function favoriteCard(item: Item): RawConfig {
 export function lightSwitches(
   { locale: { t } }: Environment,
   area: Area,
-  lights: Item[],
+  lights: Listed[],
   when: RawConfig[] = [],
 ): RawConfig[] {
   const anyOn = anyOf(lights.map(({ id }) => ({ condition: 'state', entity: id, state: 'on' })));
@@ -71,6 +72,6 @@ export function lightSwitches(
   ];
 }
 
-export function batteryBadge({ id }: Item): RawConfig {
+export function batteryBadge({ id }: Listed): RawConfig {
   return { type: 'entity', entity: id, tap_action: { action: 'more-info' } };
 }

@@ -62,11 +62,11 @@ test('the cards of all areas sort the entities once between them', () => {
 
 test.each(['home', 'areas'])('the views of %s are listed without reading an entity', (type) => {
   const { context, counter } = homeOf(500);
-  context.home.allStates = () => expect.unreachable();
   expect(generateDashboard({ type }, context).views).toContainEqual(
     expect.objectContaining({ path: 'areas-a9' }),
   );
   expect(counter.lookups).toBe(0);
+  expect(context.home.readKeys).not.toContain('catalogue');
 });
 
 test('any options give a config, whether or not anything has been fetched', () => {

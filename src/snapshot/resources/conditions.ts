@@ -1,4 +1,3 @@
-import { domainOf } from '@/home-assistant/entity';
 import { fetchStates } from '@/home-assistant/states';
 import * as v from '@/libraries/valibot';
 import { DAY } from '@/time';
@@ -17,17 +16,15 @@ export function serverCondition(condition: Record<string, unknown>): Resource<bo
   };
 }
 
-/** The id of a user's person. Only the list of all entities tells it, so the answer is kept for a day. */
+/** The id of a user's person. It rarely changes, so the answer is kept for a day. */
 export function personOfUser(userId: string): Resource<string | null> {
   return {
     key: `person/${userId}`,
     request: ['person', userId],
     keep: { ms: DAY },
     async fetch({ session }) {
-      const states = [...(await fetchStates(session, 'all')).values()];
-      const person = states.find(
-        (each) => each && domainOf(each.entityId) === 'person' && each.attributes.user_id === userId,
-      );
+      const states = [...(await fetchStates(session, { domain: 'person' })).values()];
+      const person = states.find((each) => each?.attributes.user_id === userId);
       return person?.entityId ?? null;
     },
   };

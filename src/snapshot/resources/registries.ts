@@ -1,7 +1,9 @@
-import { CommandError } from '@/home-assistant/errors';
 import * as v from '@/libraries/valibot';
-import type { FetchSource, Resource } from '../resource';
-import { renderTemplate } from './template';
+import { MINUTE } from '@/time';
+import type { Resource } from '../resource';
+
+/** For long lists that rarely change. Short of an hour, so that a refresh on the hour finds them due. */
+export const STRUCTURE_KEPT = { ms: 55 * MINUTE };
 
 export interface Device {
   id: string;
@@ -15,8 +17,6 @@ export interface Device {
   labels?: string[];
   /** The server is recent enough to build an entity's default name from its device's. */
   lendsName: boolean;
-  /** Seconds, by the server's clock. */
-  modifiedAt?: number;
 }
 
 export interface Area {
@@ -52,7 +52,8 @@ function registry<Entry>(
   };
 }
 
-const deviceList: Resource<Device[]> = registry(
+/** As it is now, at every refresh. */
+export const deviceList: Resource<Device[]> = registry(
   'device',
   v.mapped(
     v.object({
@@ -64,7 +65,6 @@ const deviceList: Resource<Device[]> = registry(
       manufacturer: v.fallback(maybeText, undefined),
       model: v.fallback(maybeText, undefined),
       next_name_part: v.nullish(v.string()),
-      modified_at: v.fallback(v.optional(v.number()), undefined),
       labels,
     }),
     (device) => ({
@@ -77,37 +77,11 @@ const deviceList: Resource<Device[]> = registry(
       model: device.model,
       lendsName: device.next_name_part !== undefined,
       labels: device.labels,
-      modifiedAt: device.modified_at,
     }),
   ),
 );
 
-/** When a device that has an entity, or the parent of one, was last changed. */
-const LAST_DEVICE_CHANGE =
-  "{% set own = states | map(attribute='entity_id') | map('device_id') | select | unique | list %}" +
-  "{% set parents = own | map('device_attr', 'parent_device_id') | select | list %}" +
-  "{{ (own + parents) | map('device_attr', 'modified_at') | select | map('as_timestamp') | max }}";
-
-/** The list is long and can only be fetched whole, so the server is first asked whether it has changed. */
-export const deviceRegistry: Resource<Device[]> = {
-  ...deviceList,
-  fetch: async (source) =>
-    source.previous && !source.isForced && (await holdsLastChange(source))
-      ? source.previous
-      : deviceList.fetch(source),
-};
-
-async function holdsLastChange(source: FetchSource<Device[]>): Promise<boolean> {
-  const times = source.previous?.flatMap(({ modifiedAt }) => modifiedAt ?? []) ?? [];
-  if (times.length === 0) return false;
-  try {
-    const { result } = await renderTemplate(source.session, LAST_DEVICE_CHANGE, {});
-    return times.some((time) => Math.abs(time - Number(result)) < 1e-5);
-  } catch (error) {
-    if (error instanceof CommandError) return false;
-    throw error;
-  }
-}
+export const deviceRegistry: Resource<Device[]> = { ...deviceList, keep: STRUCTURE_KEPT };
 
 /** In the owner's order. */
 export const areaRegistry: Resource<Area[]> = registry(

@@ -21,7 +21,8 @@ const FETCHED_PREFIXES = [
   snapshotKeys.display(''),
   snapshotKeys.resource(''),
   snapshotKeys.fetchedAt(''),
-  snapshotKeys.entityIds,
+  // Left by the first release.
+  'entity-ids',
   VIEW_UPDATES,
   MEASURES,
   NEEDS,
@@ -80,7 +81,7 @@ function keysInUse(config: WidgetConfig): string[] {
     return [
       ...[viewUpdateKey, measuresKey].map((keyOf) => keyOf(config, view ?? '')),
       needsKey(fetcher, view),
-      ...keysOf(needs, cache),
+      ...keysOf(needs),
       ...needs.resources.map(({ key }) => snapshotKeys.fetchedAt(key)),
     ];
   });

@@ -76,10 +76,9 @@ async function followStates(session: Session, accountId: string, end: Promise<vo
   let onNews!: () => void;
   const nextNews = (): Promise<void> => new Promise((resolve) => (onNews = resolve));
   let news = nextNews();
-  const selection = subscribers.listing.length > 0 ? 'all' : subscribers.entityIds;
   const stopStates =
-    selection.length > 0
-      ? await watchStates(session, selection, (states) => {
+    subscribers.entityIds.length > 0
+      ? await watchStates(session, subscribers.entityIds, (states) => {
           if (subscribers.hear(states).length > 0) onNews();
           if (!hasEnded) drawTimer ??= setTimeout(draw, DRAW_GAP_MS);
         })
@@ -93,7 +92,7 @@ async function followStates(session: Session, accountId: string, end: Promise<vo
       const answers = [session.command({ type: 'ping' }, v.unknown()), subscribers.fetchFollowers(session)];
       await Promise.race([Promise.all(answers), ending]);
       await subscribers.drawMarked();
-      if (hasEnded || subscribers.outgrown().length > 0) return;
+      if (hasEnded || subscribers.outgrown().length > 0 || subscribers.isOutdated()) return;
       await pause(FETCH_GAP_MS, over);
     }
   } finally {

@@ -6,7 +6,7 @@ import { steadyNow } from '@/platform/steady-now';
 import { openDraft } from '@/snapshot/draft';
 import { fetchResource } from '@/snapshot/fetch-resource';
 import { snapshotKeys } from '@/snapshot/keys';
-import { isPicture, resourceOf, type Needs } from '@/snapshot/needs';
+import { isPicture, resourceOf, stateIdsOf, type Needs } from '@/snapshot/needs';
 import { snapshotStore, storeStates } from '@/snapshot/store';
 import { accounts } from '@/storage/accounts';
 import { widgetConfigs } from '@/storage/widget-configs';
@@ -17,8 +17,8 @@ import { readNeeds, shownView } from '../stored-needs';
 /** One account's widgets, with what each shows. */
 export interface Subscribers {
   entityIds: string[];
-  /** The widgets that generate a list, which any entity can join. */
-  listing: number[];
+  /** Another refresh has since found that a widget needs further states, as of a list's new members. */
+  isOutdated(): boolean;
   /** Stores states, marks the widgets that show one that is news, and returns the ids of those states. */
   hear(states: States): string[];
   /** Marks the widgets that show one of the entities. */
@@ -34,9 +34,12 @@ export async function subscribersOf(accountId: string): Promise<Subscribers> {
   const shown = new Map<number, Needs>();
   const marked = new Set<number>();
   const drawn = new Set<number>();
-  for (const { widgetId } of await readPlacements()) {
+  function needsOf(widgetId: number): Needs | undefined {
     const config = widgetConfigs.get(widgetId);
-    const needs = config?.accountId === accountId && readNeeds(config, shownView(config));
+    return config?.accountId === accountId ? readNeeds(config, shownView(config)) : undefined;
+  }
+  for (const { widgetId } of await readPlacements()) {
+    const needs = needsOf(widgetId);
     if (needs) shown.set(widgetId, needs);
   }
 
@@ -47,15 +50,17 @@ export async function subscribersOf(accountId: string): Promise<Subscribers> {
   function mark(entityIds: string[], exceptWidgetId?: number): void {
     const changed = new Set(entityIds);
     if (changed.size > 0)
-      markWhere(
-        (needs) => needs.allEntities || needs.entityIds.some((id) => changed.has(id)),
-        exceptWidgetId,
-      );
+      markWhere((needs) => stateIdsOf(needs).some((id) => changed.has(id)), exceptWidgetId);
   }
 
+  const followed = new Set([...shown.values()].flatMap(stateIdsOf));
   return {
-    entityIds: [...new Set([...shown.values()].flatMap((needs) => needs.entityIds))].sort(),
-    listing: [...shown].flatMap(([widgetId, needs]) => (needs.allEntities ? widgetId : [])),
+    entityIds: [...followed].sort(),
+    isOutdated: () =>
+      [...shown].some(([widgetId, before]) => {
+        const needs = needsOf(widgetId) ?? before;
+        return needs !== before && stateIdsOf(needs).some((id) => !followed.has(id));
+      }),
     mark,
     hear(states) {
       const news = storeStates(accountId, states);

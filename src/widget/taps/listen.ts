@@ -77,10 +77,10 @@ export async function listen(session: Session, sent: SentCall): Promise<boolean>
     if (sent.refusal) await subscribers.fetchFollowers(session);
     // Late in the task there is no time for a refresh, which is then left to the next tick.
     if (sent.answeredAt === undefined || steadyNow() > sent.deadline) return false;
-    // A template or a generated list can depend on an entity that nobody has watched.
+    // A template can depend on an entity that nobody has watched.
     if (hasNews || !outcome.isConfined) await subscribers.fetchFollowers(session);
     await subscribers.drawMarked();
-    await refreshWidgets([...subscribers.outgrown(), ...(outcome.isConfined ? [] : subscribers.listing)]);
+    await refreshWidgets(subscribers.outgrown());
     return isOver;
   } finally {
     void watching?.then((stop) => stop?.());

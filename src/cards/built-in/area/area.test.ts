@@ -17,10 +17,10 @@ test('gives a long name two lines when it stands upright', () => {
 
 test('does not list the entities unless it shows some', () => {
   const context = withAreas({ id: 'bedroom', name: 'Bedroom', temperatureEntityId: 'sensor.bedroom' });
-  context.home.allStates = () => expect.unreachable();
   expect(textsOf(drawCard(areaCard({ ...config, sensor_classes: ['temperature'] }, context)))).toEqual([
     'Bedroom',
   ]);
+  expect(context.home.readKeys).not.toContain('catalogue');
 });
 
 test('calls an area missing only once the areas are known', () => {

@@ -10,10 +10,9 @@ import { tileSizing, type TileShape } from '@/cards/kit/tile/tile-layout';
 import { actionControl, type Control } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
-import { inventoryOf, isPrimary, type Item } from '@/entities/inventory';
+import { inArea, isPrimary, ofKind, withStates, type Item, type Rule } from '@/entities/inventory';
 import { entryOf } from '@/entities/place';
 import { readEntity } from '@/entities/read';
-import { once } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import type { Color, SceneNode, Size } from '@/scene/nodes';
 import { group, rect } from '@/scene/shapes';
@@ -60,17 +59,18 @@ export const areaCard: CardKind = defineCard(schema, (config, context) => {
     return { ...noticeCard(context, { icon: 'texture-box', title, detail: config.area }), ...sizing };
   }
 
-  // Behind a function, since listing an area's entities has every entity downloaded.
-  const members = once(() =>
-    inventoryOf(home)
-      .inArea(area.id)
-      .filter((item) => isPrimary(item) && !config.exclude_entities?.includes(item.id)),
-  );
+  const members = (rule: Rule): Item[] =>
+    withStates(
+      home,
+      inArea(home, area.id).filter(
+        (each) => rule(each) && isPrimary(each) && !config.exclude_entities?.includes(each.id),
+      ),
+    );
   const name = config.name || area.name;
   const color = namedColor(theme, config.color) ?? namedColor(theme, 'state-icon') ?? theme.primary;
   const alertColor = namedColor(theme, 'orange') ?? theme.warning;
   const alertIcons = (config.alert_classes ?? []).flatMap(
-    (kind) => alertIcon(context, members(), kind) ?? [],
+    (kind) => alertIcon(context, members(ofKind('binary_sensor', kind))) ?? [],
   );
   const readings = (config.sensor_classes ?? []).flatMap(
     (kind) => areaReading(context, area, kind, members) ?? [],
@@ -86,14 +86,14 @@ export const areaCard: CardKind = defineCard(schema, (config, context) => {
     badge: isCompact ? { icon: alertIcons[0], color: alertColor } : undefined,
     primary: name,
     secondary: readings.join(' · '),
-    features: config.features?.length ? areaFeatures(config, context, members(), color) : [],
+    features: areaFeatures(config, context, color),
     ground: isCompact ? undefined : 'bare',
     control,
   };
   const tile = summaryTile(context, parts);
   if (isCompact) return { ...tile, ...sizing };
 
-  const camera = display === 'camera' ? members().find(({ domain }) => domain === 'camera')?.id : undefined;
+  const camera = display === 'camera' ? members(ofKind('camera'))[0]?.id : undefined;
   const picture = display === 'icon' ? undefined : area.picture;
   const pictureAction = config.image_tap_action ?? (camera && { action: 'more-info' });
   const pictureControl =
@@ -123,26 +123,15 @@ function areaSizing(shape: TileShape, isCompact: boolean): Pick<Card, 'grid' | '
   };
 }
 
-function alertIcon(context: CardContext, members: Item[], deviceClass: string): string | undefined {
-  const raised = members.find(
-    (item) =>
-      item.domain === 'binary_sensor' && item.deviceClass === deviceClass && item.entity.state === 'on',
-  );
+function alertIcon(context: CardContext, sensors: Item[]): string | undefined {
+  const raised = sensors.find(({ entity }) => entity.state === 'on');
   const entity = raised && readEntity(context, raised.id);
   return entity && entityIcon(context, entity);
 }
 
-function areaFeatures(
-  config: AreaConfig,
-  context: CardContext,
-  members: Item[],
-  color: Color,
-): DrawFeature[] {
-  // The controls search the home for what to switch, so they get a home that is only this area.
-  const states = members.map(({ entity }) => entity);
-  const narrowed = { ...context, home: { ...context.home, allStates: () => states } };
+function areaFeatures(config: AreaConfig, context: CardContext, color: Color): DrawFeature[] {
   const host = {
-    context: narrowed,
+    context,
     areaId: config.area,
     excludedEntities: config.exclude_entities,
     color,

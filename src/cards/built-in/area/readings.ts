@@ -1,6 +1,6 @@
 import { hasNoValue } from '@/entities/domains';
 import type { Environment } from '@/entities/environment';
-import type { Item } from '@/entities/inventory';
+import type { Item, Rule } from '@/entities/inventory';
 import { isNumeric, quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { hasNumericState, stateText } from '@/entities/state-text';
@@ -26,35 +26,34 @@ export function areaReading(
   env: Environment,
   area: Area,
   deviceClass: string,
-  members: () => Item[],
+  members: (rule: Rule) => Item[],
 ): string | undefined {
   const chosenId = lookUp(
     { temperature: area.temperatureEntityId, humidity: area.humidityEntityId },
     deviceClass,
   );
-  if (!chosenId) return combined(env, deviceClass, members());
+  if (!chosenId) return combined(env, deviceClass, members);
   const chosen = readEntity(env, chosenId);
   return chosen && !hasNoValue(chosen.state) ? stateText(env, chosen) : undefined;
 }
 
-function combined({ home, locale }: Environment, deviceClass: string, members: Item[]): string | undefined {
+function combined(
+  { home, locale }: Environment,
+  deviceClass: string,
+  members: (rule: Rule) => Item[],
+): string | undefined {
   const unitOf = ({ entity }: Item): string | undefined => textAttribute(entity, 'unit_of_measurement');
-  const working = members.filter(
-    (item) =>
-      item.domain === 'sensor' &&
-      item.deviceClass === deviceClass &&
-      hasNumericState(item.entity) &&
-      isNumeric(item.entity.state),
+  const working = members((each) => each.domain === 'sensor' && each.deviceClass === deviceClass).filter(
+    ({ entity }) => hasNumericState(entity) && isNumeric(entity.state),
   );
   const sensorUnit = working.map(unitOf).find(Boolean);
   const sensors = working.filter((item) => unitOf(item) === sensorUnit);
   // A thermostat that also offers its reading as a sensor counts once.
-  const heard = new Set(sensors.flatMap(({ device }) => device?.id ?? []));
+  const heard = new Set(sensors.flatMap(({ deviceId }) => deviceId ?? []));
   const values = [
     ...sensors.map(({ entity }) => Number(entity.state)),
-    ...members
-      .filter(({ domain }) => lookUp(ALSO_MEASURED_BY, deviceClass)?.includes(domain))
-      .filter(({ device }) => !device || !heard.has(device.id))
+    ...members(({ domain }) => !!lookUp(ALSO_MEASURED_BY, deviceClass)?.includes(domain))
+      .filter(({ deviceId }) => !deviceId || !heard.has(deviceId))
       .flatMap(({ entity }) => numberAttribute(entity, `current_${deviceClass}`) ?? []),
   ];
   const value = values.length > 0 && ADDITIVE.includes(deviceClass) ? sum(values) : median(values);

@@ -1,15 +1,20 @@
 import { isAlerting, isUrgent, type AlertEntity } from '@/cards/kit/entities/alert-entities';
-import { deviceClassOf } from '@/entities/domains';
 import type { Environment } from '@/entities/environment';
-import { inventoryOf, type Item } from '@/entities/inventory';
+import { inDomain, ofKind, withStates, type Item, type Rule } from '@/entities/inventory';
 import { numberText } from '@/entities/quantity';
 import type { TopicName } from '@/entities/topics';
 import { textListAttribute } from '@/home-assistant/entity';
 import { extent } from '@/libraries/d3-array';
 import type { Home } from '@/snapshot/home';
+import { areaRegistry } from '@/snapshot/resources/registries';
 import { energyUsedToday } from './energy-today';
 
-type Summary = (env: Environment, items: Item[], alerts: AlertEntity[]) => string | undefined;
+/** Only the members that it asks for have their states fetched. */
+type Summary = (
+  env: Environment,
+  members: (only?: Rule) => Item[],
+  alerts: AlertEntity[],
+) => string | undefined;
 type Counted =
   | 'lightsOn'
   | 'alerts'
@@ -38,17 +43,18 @@ const raised = (home: Home, alerts: AlertEntity[]): AlertEntity[] =>
 export const SUMMARIES: Record<TopicName, Summary> = {
   alerts: (env, _, alerts) => counted(env, 'alerts', raised(env.home, alerts)),
   light: (env, lights) =>
-    counted(env, 'lightsOn', inState(withoutGroups(lights), 'on')) ?? env.locale.t('generated.group.allOff'),
+    counted(env, 'lightsOn', inState(withoutGroups(lights()), 'on')) ??
+    env.locale.t('generated.group.allOff'),
   climate({ home, locale }) {
-    const readings = inventoryOf(home).areas.map(({ temperatureEntityId: id }) =>
+    const readings = (home.read(areaRegistry) ?? []).map(({ temperatureEntityId: id }) =>
       parseFloat((id && home.state(id)?.state) ?? ''),
     );
     const ends = extent(readings).flatMap((end) => (end === undefined ? [] : numberText(locale, end, 1)));
     return ends.length > 0 ? `${[...new Set(ends)].join(' - ')}°` : undefined;
   },
-  security(env, items, alerts) {
-    const locks = items.filter(({ domain }) => domain === 'lock');
-    const alarms = items.filter(({ domain }) => domain === 'alarm_control_panel');
+  security(env, members, alerts) {
+    const locks = members(ofKind('lock'));
+    const alarms = members(ofKind('alarm_control_panel'));
     const unlocked = locks.filter(({ entity }) => isAlerting(entity));
     const warnings = raised(env.home, alerts).filter((alert) => !isUrgent(env.home, alert));
     const faults = listed(
@@ -58,8 +64,9 @@ export const SUMMARIES: Record<TopicName, Summary> = {
     return faults || (locks.length + alarms.length > 0 ? env.locale.t('generated.allSecure') : undefined);
   },
   media_players: (env, players) =>
-    counted(env, 'playing', inState(players, 'playing')) ?? env.locale.t('generated.nothingPlaying'),
-  maintenance(env, items) {
+    counted(env, 'playing', inState(players(), 'playing')) ?? env.locale.t('generated.nothingPlaying'),
+  maintenance(env, members) {
+    const items = members();
     const problems = inState(items, 'on').filter(({ deviceClass }) => deviceClass === 'problem');
     const faults = listed(
       counted(env, 'lowBatteries', lowBatteries(env.home, items)),
@@ -70,7 +77,7 @@ export const SUMMARIES: Record<TopicName, Summary> = {
   },
   energy: energyUsedToday,
   persons: (env, people) =>
-    counted(env, 'peopleHome', inState(people, 'home')) ?? env.locale.t('generated.nobodyHome'),
+    counted(env, 'peopleHome', inState(people(), 'home')) ?? env.locale.t('generated.nobodyHome'),
 };
 
 /** A group would count its members a second time. */
@@ -85,15 +92,13 @@ function withoutGroups(lights: Item[]): Item[] {
 
 /** One that is being charged needs no attention. */
 function lowBatteries(home: Home, items: Item[]): Item[] {
-  const charging = new Set(
-    home
-      .allStates()
-      .filter((entity) => entity.state === 'on' && deviceClassOf(entity) === 'battery_charging')
-      .map(({ entityId }) => home.display(entityId)?.deviceId),
+  const chargers = inDomain(home, 'binary_sensor').filter(
+    ({ deviceClass }) => deviceClass === 'battery_charging',
   );
-  return items.filter(({ domain, deviceClass, entity, device }) =>
+  const charging = new Set(inState(withStates(home, chargers), 'on').map(({ deviceId }) => deviceId));
+  return items.filter(({ domain, deviceClass, entity, deviceId }) =>
     domain === 'binary_sensor'
       ? deviceClass === 'battery' && entity.state === 'on'
-      : parseFloat(entity.state) <= LOW_BATTERY_PERCENT && !(device && charging.has(device.id)),
+      : parseFloat(entity.state) <= LOW_BATTERY_PERCENT && !(deviceId && charging.has(deviceId)),
   );
 }

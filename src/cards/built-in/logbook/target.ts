@@ -1,5 +1,6 @@
 import { listField } from '@/cards/core/fields';
-import { areaOf, deviceOf } from '@/entities/place';
+import { everyListed, type Listed } from '@/entities/inventory';
+import { areaWith, deviceWith } from '@/entities/place';
 import { isEntityId } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import type { Home } from '@/snapshot/home';
@@ -20,22 +21,16 @@ export function targetedEntities(home: Home, target: Partial<v.InferOutput<typeo
   const byPlace = area_id.length + floor_id.length + label_id.length > 0;
   const isLabelled = (labelled?: { labels?: string[] }): boolean =>
     labelled?.labels?.some((label) => label_id.includes(label)) ?? false;
-  function isReached(entityId: string): boolean {
-    const device = deviceOf(home, entityId);
-    const area = byPlace ? areaOf(home, entityId) : undefined;
-    const display = home.display(entityId);
+  function isReached(listed: Listed): boolean {
+    const device = deviceWith(home, listed);
+    const area = byPlace ? areaWith(home, listed) : undefined;
     return (
-      [display?.deviceId, device?.parentId].some((id) => device_id.includes(id ?? '')) ||
+      [listed.deviceId, device?.parentId].some((id) => device_id.includes(id ?? '')) ||
       area_id.includes(area?.id ?? '') ||
       floor_id.includes(area?.floorId ?? '') ||
-      [display, device, area].some(isLabelled)
+      [listed, device, area].some(isLabelled)
     );
   }
-  const candidates = byPlace || device_id.length > 0 ? home.allStates() : [];
-  return [
-    ...new Set([
-      ...entity_id.filter(isEntityId),
-      ...candidates.map(({ entityId }) => entityId).filter(isReached),
-    ]),
-  ];
+  const candidates = byPlace || device_id.length > 0 ? everyListed(home) : [];
+  return [...new Set([...entity_id.filter(isEntityId), ...candidates.filter(isReached).map(({ id }) => id)])];
 }

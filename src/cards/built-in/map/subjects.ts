@@ -3,6 +3,7 @@ import { conditionsMet } from '@/cards/core/conditions/conditions';
 import { entityField, flagField, listField, numberField, rawField, textField } from '@/cards/core/fields';
 import { attributeText } from '@/entities/attribute-text';
 import { namedColor } from '@/entities/color';
+import { everyListed, statesOf } from '@/entities/inventory';
 import { entityName } from '@/entities/name';
 import { quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
@@ -11,6 +12,7 @@ import { domainOf, textAttribute, textListAttribute, type EntityState } from '@/
 import * as v from '@/libraries/valibot';
 import { seriesColor } from '@/scene/chart/paint';
 import type { Color } from '@/scene/nodes';
+import { presentIn } from '@/snapshot/resources/catalogue';
 import { entityHistory } from '@/snapshot/resources/history';
 import { lastHours } from '@/time';
 import type { Place } from './projection';
@@ -97,10 +99,22 @@ function placeOfZone({ home }: CardContext, entity: EntityState): Place | undefi
     .find(Boolean);
 }
 
+/** Such as quakes and lightning, which come and go too quickly for the catalogue. */
+const EVENTS = 'geo_location';
+
+function presentEvents(home: CardContext['home']): EntityState[] {
+  return (home.read(presentIn(EVENTS)) ?? []).flatMap((entityId) => home.state(entityId) ?? []);
+}
+
 /** Without the trackers that stand for a person, who would otherwise be there twice. */
 function everyLocated({ home }: CardContext): Entry[] {
   const isPerson = (entity: EntityState): boolean => domainOf(entity.entityId) === 'person';
-  const located = home.allStates().filter((entity) => ownPlace(entity) || isPerson(entity));
+  const settled = everyListed(home).filter(
+    ({ domain, isLocated }) => (isLocated || /^(person|device_tracker)$/.test(domain)) && domain !== EVENTS,
+  );
+  const located = [...statesOf(home, settled), ...presentEvents(home)].filter(
+    (entity) => ownPlace(entity) || isPerson(entity),
+  );
   const sources = located.filter(isPerson).map((person) => textAttribute(person, 'source'));
   return located
     .filter(({ entityId }) => !sources.includes(entityId) && !home.display(entityId)?.hidden)
@@ -111,9 +125,8 @@ function fromSources({ home }: CardContext, { geo_location_sources: sources = []
   if (sources.length === 0) return [];
   const named = (name: unknown): v.InferOutput<typeof sourceSchema> | undefined =>
     sources.find(({ source }) => source === name);
-  return home.allStates().flatMap(({ entityId, attributes }) => {
-    const source =
-      domainOf(entityId) === 'geo_location' ? (named(attributes.source) ?? named('all')) : undefined;
+  return presentEvents(home).flatMap(({ entityId, attributes }) => {
+    const source = named(attributes.source) ?? named('all');
     return source ? v.parse(entrySchema, { ...source, entity: entityId }) : [];
   });
 }

@@ -7,10 +7,11 @@ import { cardTitle } from '@/cards/kit/text/card-title';
 import { missingEntityCard } from '@/cards/kit/text/notice';
 import { remark } from '@/cards/kit/text/remark';
 import { hasNoValue } from '@/entities/domains';
+import { inDomain } from '@/entities/inventory';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { stateText } from '@/entities/state-text';
-import { domainOf, supports } from '@/home-assistant/entity';
+import { supports } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { icon } from '@/scene/icon';
 import { box, rect, tapArea } from '@/scene/shapes';
@@ -110,10 +111,10 @@ export const shoppingListCard: CardKind = (config, context) => {
   const { home } = context;
   const usual = 'todo.shopping_list';
   const isRenamed = home.isFetched(usual) && !home.state(usual);
-  const renamed = (isRenamed ? home.allStates() : []).find(
-    ({ entityId }) => domainOf(entityId) === 'todo' && home.display(entityId)?.platform === 'shopping_list',
+  const renamed = (isRenamed ? inDomain(home, 'todo') : []).find(
+    ({ platform }) => platform === 'shopping_list',
   );
-  return todoListCard({ entity: renamed?.entityId ?? usual, ...config }, context);
+  return todoListCard({ entity: renamed?.id ?? usual, ...config }, context);
 };
 shoppingListCard.takesTheme = true;
 

@@ -2,7 +2,8 @@ import { defineCard, type CardKind } from '@/cards/core/card';
 import { flagField, rawField } from '@/cards/core/fields';
 import { summaryTile } from '@/cards/kit/tile/summary-tile';
 import { actionControl } from '@/entities/actions';
-import { domainOf, supports } from '@/home-assistant/entity';
+import { inDomain, withStates } from '@/entities/inventory';
+import { supports } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import type { Home } from '@/snapshot/home';
 import { currentUser } from '@/snapshot/resources/server';
@@ -56,11 +57,9 @@ export const updatesCard = choreCard({
   color: 'info',
   page: '/config/updates',
   count: (home) =>
-    home
-      .allStates()
-      .filter(
-        (each) => each.state === 'on' && domainOf(each.entityId) === 'update' && supports(each, CAN_INSTALL),
-      ).length,
+    withStates(home, inDomain(home, 'update')).filter(
+      ({ entity }) => entity.state === 'on' && supports(entity, CAN_INSTALL),
+    ).length,
 });
 
 export const discoveredDevicesCard = choreCard({

@@ -58,8 +58,8 @@ test.each([
 
 test("a location is judged without reading every entity's state", () => {
   const given = context();
-  given.home.allStates = () => expect.unreachable();
   expect(conditionsMet([{ condition: 'location', locations: ['Work'] }], given)).toBe(true);
+  expect(given.home.readKeys).not.toContain('catalogue');
 });
 
 test('a condition behind one that fails is fetched all the same', () => {

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { shown } from '@/cards/custom/tests/testing';
 import { createCardContext } from '@/cards/registry/resolve-card';
 import { testContext, testEntity } from '@/cards/testing';
@@ -115,18 +115,17 @@ describe('auto-entities', () => {
     expect(auto({ filter, else: { type: 'heading', heading: 'Calm' } }).texts).toEqual(['Calm']);
   });
 
-  it('reads all entities only for a filter that needs them', () => {
+  it('reads the catalogue only for a filter that needs it', () => {
     const context = testContext(home);
-    const allStates = vi.spyOn(context.home, 'allStates');
     const resolve = (filter) => createCardContext(context).card({ type: 'custom:auto-entities', filter });
     resolve({
       template: TEMPLATE,
       include: [{ entity_id: 'light.desk' }, { group: 'group.work' }],
       exclude: [batteries],
     });
-    expect(allStates).not.toHaveBeenCalled();
+    expect(context.home.readKeys).not.toContain('catalogue');
     resolve({ include: [batteries] });
-    expect(allStates).toHaveBeenCalled();
+    expect(context.home.readKeys).toContain('catalogue');
   });
 
   it('ends a pattern that would backtrack for ever', () => {

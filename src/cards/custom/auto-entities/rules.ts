@@ -105,6 +105,26 @@ const RULES: Record<string, Rule> = {
 const RULE_ORDER = Object.keys(RULES);
 const NOT_RULES = ['options', 'rename', 'sort', 'type'];
 
+/** The rules that read only what the catalogue and the registries tell. */
+const SETTLED =
+  'domain entity_id integration entity_category hidden_by device device_manufacturer device_model area floor level label'.split(
+    ' ',
+  );
+
+/** The filter without its rules on states, which lets in at least as much. Undefined if that is everything. */
+export function settledPart(filter: RawConfig): RawConfig | undefined {
+  const rules = Object.entries(filter).flatMap(([key, given]): [string, unknown][] => {
+    const [name, value] = [bareKey(key), chosenValue(given)];
+    if (SETTLED.includes(name)) return [[key, value]];
+    if (name === 'attributes' && isRecord(value) && 'device_class' in value)
+      return [[key, { device_class: value.device_class }]];
+    if (name !== 'and' && name !== 'or') return [];
+    const parts = [value].flat().filter(isRecord).map(settledPart);
+    return (name === 'and' ? parts.some(Boolean) : parts.every(Boolean)) ? [[key, parts]] : [];
+  });
+  return rules.length > 0 ? Object.fromEntries(rules) : undefined;
+}
+
 /** An entity passes a filter if it passes all of its rules. A filter without any passes nothing. */
 export function filterTest(filter: RawConfig, env: Environment): EntityTest {
   const tests = Object.entries(filter)

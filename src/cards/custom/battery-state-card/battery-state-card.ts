@@ -14,6 +14,7 @@ import { holdsScript } from '@/cards/kit/templates/holds-script';
 import { noticeCard } from '@/cards/kit/text/notice';
 import { textEnd } from '@/cards/rows/ends';
 import { rowLayout } from '@/cards/rows/row-layout';
+import { everyListed, outlineOf, statesOf, type Listed } from '@/entities/inventory';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { relativeTime } from '@/entities/relative-time';
@@ -79,6 +80,15 @@ const isWorkedOut = (value: unknown, key: string): boolean =>
   (/\{[a-z]/.test(value) ||
     (key === 'value' && /^\d+[mhdw]$/.test(value)) ||
     (key === 'from' && value.startsWith('/')));
+
+/** Whether its id and device class leave the filter a chance, so that its state is worth fetching. */
+function mayPass(filter: RawConfig, listed: Listed): boolean {
+  const parts = [filter.and || filter.or].flat().filter(isRecord);
+  if (filter.and) return parts.every((part) => mayPass(part, listed));
+  if (filter.or) return parts.some((part) => mayPass(part, listed));
+  const isSettled = !filter.not && (filter.name === 'entity_id' || filter.name === 'attributes.device_class');
+  return !isSettled || passes(filter, outlineOf(listed), () => undefined);
+}
 
 function passes(filter: RawConfig, entity: EntityState, level: () => unknown): boolean {
   const each = (key: string): boolean[] =>
@@ -187,7 +197,11 @@ export const batteryStateCard = adapt(UPSTREAM, (own, context: CardContext) => {
       ? membersOf(entry.entity, context).map((entity) => ({ entity }))
       : [entry],
   );
-  const all = include.length > 0 ? home.allStates().filter((entity) => matches(include, entity, config)) : [];
+  const candidates =
+    include.length > 0
+      ? everyListed(home).filter((each) => include.some((filter) => mayPass(filter, each)))
+      : [];
+  const all = statesOf(home, candidates).filter((entity) => matches(include, entity, config));
   const found = (config.battery_notes_dedup === false ? all : withoutDoubles(context, all)).map(
     ({ entityId }) => ({ entity: entityId }),
   );

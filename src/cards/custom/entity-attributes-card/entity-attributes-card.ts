@@ -4,6 +4,7 @@ import { listField, textField } from '@/cards/core/fields';
 import { patternTest } from '@/cards/custom/shared/pattern';
 import { tableCard } from '@/cards/custom/shared/table-card';
 import { asText } from '@/cards/kit/templates/template';
+import { everyListed, statesOf } from '@/entities/inventory';
 import { quantity } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
@@ -26,10 +27,15 @@ type Pattern = v.InferOutput<typeof pattern>;
 const keyTest = ({ key }: Pattern): ((path: string) => boolean) =>
   patternTest(key) ?? ((path) => path === key);
 
-/** A key that names its entity spares the download of all. */
+/** The entities whose ids fit what stands before a plain glob's first star. */
 function candidates(context: CardContext, { key }: Pattern): EntityState[] {
   const entityId = key.split('.').slice(0, 2).join('.');
-  return isEntityId(entityId) ? [readEntity(context, entityId) ?? []].flat() : context.home.allStates();
+  if (isEntityId(entityId)) return [readEntity(context, entityId) ?? []].flat();
+  const start = new RegExp(`^${/^([\w.]*)\*[\w.*]*$/.exec(key)?.[1] ?? ''}`);
+  return statesOf(
+    context.home,
+    everyListed(context.home).filter(({ id }) => start.test(id)),
+  );
 }
 
 const attributesTable: CardKind = defineCard(

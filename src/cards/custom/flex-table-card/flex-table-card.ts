@@ -7,6 +7,7 @@ import { tableCard } from '@/cards/custom/shared/table-card';
 import { spokenControl } from '@/cards/kit/actions/spoken-action';
 import { entityList } from '@/cards/kit/entities/entity-list';
 import { asText } from '@/cards/kit/templates/template';
+import { everyListed, statesOf } from '@/entities/inventory';
 import { isNumeric } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { isEntityId, type EntityState } from '@/home-assistant/entity';
@@ -104,7 +105,10 @@ function entitiesOf(context: CardContext, entities: unknown): EntityState[] {
     .flatMap((pattern) => {
       if (isEntityId(pattern)) return named(pattern);
       const test = testOf(pattern);
-      return context.home.allStates().filter(({ entityId }) => test(entityId));
+      return statesOf(
+        context.home,
+        everyListed(context.home).filter(({ id }) => test(id)),
+      );
     })
     .filter(({ entityId }) => !excluded.some((test) => test(entityId)));
 }

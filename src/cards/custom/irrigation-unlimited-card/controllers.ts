@@ -1,3 +1,4 @@
+import { inDomain, statesOf } from '@/entities/inventory';
 import { numberAttribute, type EntityState } from '@/home-assistant/entity';
 import { sortBy } from '@/libraries/es-toolkit';
 import type { Home } from '@/snapshot/home';
@@ -17,7 +18,10 @@ const indexOf = (entity: EntityState): number => numberAttribute(entity, 'index'
 /** Irrigation Unlimited starts the ids of zones and sequences with that of their controller. */
 export function irrigationControllers(home: Home): Controller[] {
   const all = sortBy(
-    home.allStates().filter(({ entityId }) => entityId.startsWith(PREFIX)),
+    statesOf(
+      home,
+      inDomain(home, 'binary_sensor').filter(({ id }) => id.startsWith(PREFIX)),
+    ),
     [indexOf],
   );
   const under = (stem: string): EntityState[] =>

@@ -8,13 +8,15 @@ import { formattedValue } from '@/cards/custom/shared/value-format';
 import { spokenControl } from '@/cards/kit/actions/spoken-action';
 import { entityList } from '@/cards/kit/entities/entity-list';
 import { cssColor } from '@/cards/kit/series/custom-colors';
-import { inventoryOf, isPrimary } from '@/entities/inventory';
+import { inArea, isPrimary } from '@/entities/inventory';
 import { entityName } from '@/entities/name';
+import { entryOf } from '@/entities/place';
 import { readEntity } from '@/entities/read';
 import { domainOf } from '@/home-assistant/entity';
 import { partition } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { opaque } from '@/scene/color';
+import { areaRegistry } from '@/snapshot/resources/registries';
 
 const entry = v.object({
   entity: v.string(),
@@ -65,11 +67,10 @@ export const minimalisticAreaCard: CardKind = adapt(
   upstream,
   unlessScripted(
     defineCard(schema, (config, context) => {
-      const inventory =
-        config.area && !(config.entities && config.title) ? inventoryOf(context.home) : undefined;
-      const inArea = inventory?.inArea(config.area).filter(isPrimary) ?? [];
-      const entries = config.entities ?? inArea.map(({ id }) => ({ entity: id }));
-      const title = config.title ?? inventory?.areas.find(({ id }) => id === config.area)?.name;
+      const { home } = context;
+      const members = config.area && !config.entities ? inArea(home, config.area).filter(isPrimary) : [];
+      const entries = config.entities ?? members.map(({ id }) => ({ entity: id }));
+      const title = config.title ?? entryOf(home, areaRegistry, config.area)?.name;
       const name = title ?? context.locale.t('action.dashboard');
       const ground = cssColor(context.theme, config.background_color);
       return roomLayout(context, {

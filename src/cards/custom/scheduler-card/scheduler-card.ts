@@ -9,6 +9,7 @@ import { toggleSwitch } from '@/cards/kit/controls/domains/toggle';
 import { stateBadge } from '@/cards/kit/entities/state-badge';
 import { endFor } from '@/cards/rows/devices';
 import { rowLayout } from '@/cards/rows/row-layout';
+import { inDomain, statesOf } from '@/entities/inventory';
 import { entityName, friendlyName } from '@/entities/name';
 import { relativeTime } from '@/entities/relative-time';
 import { stateText } from '@/entities/state-text';
@@ -58,9 +59,8 @@ export const schedulerCard = adapt(
   UPSTREAM,
   defineCard(schema, (config, context) => {
     const { sort_by: order = ['relative-time', 'state'] } = config;
-    const schedules = context.home
-      .allStates()
-      .filter(({ entityId, attributes }) => entityId.startsWith('switch.') && 'timeslots' in attributes)
+    const schedules = statesOf(context.home, inDomain(context.home, 'switch'))
+      .filter(({ attributes }) => 'timeslots' in attributes)
       .filter((schedule) => belongs(schedule, config));
     const sorted = sortBy(schedules, [
       ({ state }) => Number(order.includes('state') && state === 'off'),

@@ -1,5 +1,5 @@
 import { textField } from '@/cards/core/fields';
-import { inventoryOf, primary, select, type Rule } from '@/entities/inventory';
+import { inArea, primary, select, type Rule } from '@/entities/inventory';
 import { entryOf } from '@/entities/place';
 import * as v from '@/libraries/valibot';
 import { areaRegistry } from '@/snapshot/resources/registries';
@@ -42,7 +42,7 @@ const GROUPS = [
 ] as const;
 
 export const areaView: Strategy = defineStrategy(schema, (options, env) => {
-  const items = inventoryOf(env.home).inArea(options.area);
+  const items = inArea(env.home, options.area);
   const area = entryOf(env.home, areaRegistry, options.area);
   if (!area) return missingAreaView(options.area);
   const sections = GROUPS.flatMap(({ name, icon, rules }) =>

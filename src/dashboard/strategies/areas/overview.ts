@@ -1,7 +1,7 @@
 import type { RawConfig } from '@/cards/core/card';
-import { inventoryOf, isPrimary } from '@/entities/inventory';
+import { inArea, isPrimary } from '@/entities/inventory';
 import { compact } from '@/libraries/es-toolkit';
-import { floorRegistry, type Area } from '@/snapshot/resources/registries';
+import { areaRegistry, floorRegistry, type Area } from '@/snapshot/resources/registries';
 import { areaPath, floorIcon, grid, title } from '../configs';
 import { arranged } from '../ordering';
 import { storeysOf } from '../storeys';
@@ -12,14 +12,11 @@ const COVERS = 'shutter blind curtain shade awning garage gate door window dampe
 const CONTROLS = ['light', 'fan', ...COVERS.map((deviceClass) => `cover-${deviceClass}`)];
 
 export const areasOverview: Strategy = defineStrategy(areasOptions, (options, { home, locale: { t } }) => {
-  const inventory = inventoryOf(home);
-
   function areaCard(area: Area): RawConfig {
     const { card_size, groups_options = {} } = options.areas_options?.[area.id] ?? {};
     const hidden = Object.values(groups_options).flatMap((group) => group?.hidden ?? []);
     const present = new Set(
-      inventory
-        .inArea(area.id)
+      inArea(home, area.id)
         .filter((item) => isPrimary(item) && !hidden.includes(item.id))
         .map(({ domain, deviceClass }) => (domain === 'cover' ? `cover-${deviceClass}` : domain)),
     );
@@ -41,9 +38,11 @@ export const areasOverview: Strategy = defineStrategy(areasOptions, (options, { 
   }
 
   const floors = arranged(home.read(floorRegistry) ?? [], { order: options.floors_display?.order });
-  const storeys = storeysOf(home, arranged(inventory.areas, options.areas_display), floors).filter(
-    ({ areas }) => areas.length > 0,
-  );
+  const storeys = storeysOf(
+    home,
+    arranged(home.read(areaRegistry) ?? [], options.areas_display),
+    floors,
+  ).filter(({ areas }) => areas.length > 0);
   const sections = storeys.map(({ floor, areas }) => {
     const name = floor?.name ?? t(`generated.heading.${storeys.length > 1 ? 'otherAreas' : 'areas'}`);
     return grid([title(name, { icon: floorIcon(floor ?? {}) }), ...areas.map(areaCard)]);

@@ -1,7 +1,7 @@
 import type { RawConfig } from '@/cards/core/card';
 import type { Environment } from '@/entities/environment';
-import { inventoryOf, isPrimary, ofKind, primary, select, type Item, type Rule } from '@/entities/inventory';
-import { entryOf } from '@/entities/place';
+import { inArea, isPrimary, ofKind, primary, select, type Listed, type Rule } from '@/entities/inventory';
+import { deviceWith, entryOf } from '@/entities/place';
 import { TOPICS } from '@/entities/topics';
 import { groups } from '@/libraries/d3-array';
 import { partition } from '@/libraries/es-toolkit';
@@ -37,10 +37,10 @@ export const homeAreaView: Strategy = (options, env) => {
   const { home } = env;
   const { t } = env.locale;
   const area = entryOf(home, areaRegistry, String(options.area));
-  const items = inventoryOf(home).inArea(String(options.area));
+  const items = inArea(home, String(options.area));
   const available = home.read(panels);
   if (!area) return missingAreaView(options.area);
-  const cardsOf = (chosen: Item[]): RawConfig[] => chosen.map((item) => cardWithControl(env, item));
+  const cardsOf = (chosen: Listed[]): RawConfig[] => chosen.map((item) => cardWithControl(env, item));
 
   const topics = LISTED_TOPICS.flatMap((topic) => {
     const chosen = select(items, TOPICS[topic].rules);
@@ -74,10 +74,10 @@ export const homeAreaView: Strategy = (options, env) => {
 };
 
 /** One for each device, with its battery in the heading, and last one for what has no device. */
-function deviceSections(env: Environment, items: Item[]): RawConfig[] {
+function deviceSections(env: Environment, items: Listed[]): RawConfig[] {
   const { t } = env.locale;
-  const ownedFirst = partition(items, ({ device }) => device !== undefined).flat();
-  return groups(ownedFirst, ({ device }) => device).flatMap(([device, members]) => {
+  const ownedFirst = partition(items, ({ deviceId }) => deviceId !== undefined).flat();
+  return groups(ownedFirst, (item) => deviceWith(env.home, item)).flatMap(([device, members]) => {
     const [batteries, rest] = partition(members, isBattery);
     const name = device
       ? (device.name ?? t('generated.heading.unnamedDevice'))

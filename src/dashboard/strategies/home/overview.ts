@@ -22,7 +22,7 @@ import { whileAnyAlerts } from '../panels/alert-conditions';
 import { withSuggestions } from '../sections/common-controls';
 import { storeysOf } from '../storeys';
 import { defineStrategy, type Strategy } from '../strategy';
-import { unplacedItems } from './other-devices';
+import { hasUnplacedDevices } from './other-devices';
 import { CHORE_CARDS, shortcutsField, summaryCard, summaryCards } from './summaries';
 
 const schema = v.object({
@@ -100,7 +100,7 @@ function areaSections(env: Environment): RawConfig[] {
   });
 
   const others = storeys.find(({ floor }) => !floor)?.areas ?? [];
-  const devices = unplacedItems(env.home).length > 0 && {
+  const devices = hasUnplacedDevices(env.home) && {
     type: 'tile',
     entity: 'zone.home',
     name: t('generated.heading.devices'),

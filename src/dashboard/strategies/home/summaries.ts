@@ -2,13 +2,14 @@ import type { RawConfig } from '@/cards/core/card';
 import { flagField, listField, textField } from '@/cards/core/fields';
 import type { AlertEntity } from '@/cards/kit/entities/alert-entities';
 import type { Environment } from '@/entities/environment';
-import { inventoryOf, namedItems, primary } from '@/entities/inventory';
+import { listedBy, namedItems, primary } from '@/entities/inventory';
 import { TOPICS, type TopicName } from '@/entities/topics';
 import { min } from '@/libraries/d3-array';
 import { compact } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { panels } from '@/snapshot/resources/dashboards';
 import { energySetup, importsFromGrid } from '@/snapshot/resources/energy';
+import { areaRegistry } from '@/snapshot/resources/registries';
 import { goTo, type Maybe } from '../configs';
 
 export const shortcutsField = listField(
@@ -58,16 +59,17 @@ function builtInCards(
   { home, locale }: Environment,
   alerts: AlertEntity[],
 ): Record<string, Maybe<RawConfig>> {
-  const { items, areas } = inventoryOf(home);
+  const areas = home.read(areaRegistry) ?? [];
   const available = home.read(panels) ?? {};
-  const has = (topic: TopicName): boolean => TOPICS[topic].rules.some((rule) => items.some(rule));
+  const has = (topic: TopicName): boolean =>
+    TOPICS[topic].rules.some((rule) => listedBy(home, [rule]).length > 0);
   const panelCard = (topic: TopicName, hasContent: boolean = has(topic)): Maybe<RawConfig> =>
     available[topic] && hasContent && summaryCard(topic, `/${topic}`, topic === 'security' ? alerts : []);
   const areaSensors = namedItems(
     home,
     areas.flatMap((area) => [area.temperatureEntityId, area.humidityEntityId]),
   );
-  const weather = min(items.filter(primary('weather')), ({ id }) => id);
+  const weather = min(listedBy(home, [primary('weather')]), ({ id }) => id);
   return {
     light: panelCard('light'),
     climate: panelCard('climate', areaSensors.length > 0 || has('climate')),

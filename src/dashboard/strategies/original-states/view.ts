@@ -1,13 +1,15 @@
 import type { RawConfig } from '@/cards/core/card';
 import { flagField } from '@/cards/core/fields';
 import type { Environment } from '@/entities/environment';
-import { inventoryOf, isPrimary, namedItems, type Item } from '@/entities/inventory';
+import { inArea, isPrimary, listedBy, namedItems, ofKind, withStates, type Item } from '@/entities/inventory';
 import { entityName } from '@/entities/name';
+import { deviceWith } from '@/entities/place';
 import { numberAttribute, textAttribute, textListAttribute } from '@/home-assistant/entity';
 import { group, groups } from '@/libraries/d3-array';
 import { compact, partition, sortBy } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { energySetup, importsFromGrid } from '@/snapshot/resources/energy';
+import { areaRegistry } from '@/snapshot/resources/registries';
 import { arrangementField } from '../areas/options';
 import { emptyView, OWN_NAME } from '../configs';
 import { domainTitle, HELPER_DOMAINS, isBackstage } from '../domains';
@@ -21,14 +23,17 @@ const schema = v.object({
   hide_energy: flagField,
 });
 
-const isShown = (item: Item): boolean => isPrimary(item) && !isBackstage(item);
-
 /** Every entity once: under its area, else its device, else a group, else its domain. */
 export const originalStatesView: Strategy = defineStrategy(schema, (options, env) => {
   const { t } = env.locale;
-  const { items, areas, inArea } = inventoryOf(env.home);
-  const unplaced = options.hide_entities_without_area ? [] : inArea(undefined).filter(isShown);
-  const byDevice = group(unplaced, ({ device }) => device);
+  const { home } = env;
+  const shownIn = (areaId?: string): Item[] =>
+    withStates(
+      home,
+      inArea(home, areaId).filter((each) => isPrimary(each) && !isBackstage(each)),
+    );
+  const unplaced = options.hide_entities_without_area ? [] : shownIn(undefined);
+  const byDevice = group(unplaced, (item) => deviceWith(home, item));
   // A device with one entity is not worth a card.
   const devices = [...byDevice].flatMap(([device, members]) =>
     device && members.length > 1 ? { device, members } : [],
@@ -45,14 +50,14 @@ export const originalStatesView: Strategy = defineStrategy(schema, (options, env
   );
 
   const cards = compact([
-    ...arranged(areas, options.areas).flatMap(({ id, name }) =>
-      box(env, inArea(id).filter(isShown), { title: name }),
+    ...arranged(home.read(areaRegistry) ?? [], options.areas).flatMap(({ id, name }) =>
+      box(env, shownIn(id), { title: name }),
     ),
     ...sortBy(entityGroups, [({ entity }) => numberAttribute(entity, 'order') ?? 0]).flatMap((each) =>
       groupBox(env, each),
     ),
     !options.hide_energy &&
-      importsFromGrid(env.home.read(energySetup)) && {
+      importsFromGrid(home.read(energySetup)) && {
         type: 'energy-distribution',
         title: t('generated.heading.energyToday'),
         link_dashboard: true,
@@ -62,7 +67,7 @@ export const originalStatesView: Strategy = defineStrategy(schema, (options, env
     ...byName(env.locale, devices, ({ device }) => device.name ?? '').flatMap(({ device, members }) =>
       box(env, members, { title: device.name ?? t('generated.heading.unnamedDevice') }, OWN_NAME),
     ),
-    items.some(({ domain }) => domain === 'geo_location') && { type: 'map', geo_location_sources: ['all'] },
+    listedBy(home, [ofKind('geo_location')]).length > 0 && { type: 'map', geo_location_sources: ['all'] },
   ]);
   return cards.length > 0 ? { cards } : emptyView(env, 'home', 'mdi:home-assistant');
 });

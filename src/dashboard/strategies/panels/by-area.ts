@@ -1,6 +1,7 @@
 import type { RawConfig } from '@/cards/core/card';
 import type { Environment } from '@/entities/environment';
-import { inventoryOf, select, type Item } from '@/entities/inventory';
+import { listedBy, type Listed } from '@/entities/inventory';
+import { areaWith } from '@/entities/place';
 import { TOPICS, type TopicName } from '@/entities/topics';
 import { group } from '@/libraries/d3-array';
 import type { Area } from '@/snapshot/resources/registries';
@@ -10,8 +11,8 @@ import { storeysOf } from '../storeys';
 export interface Listing {
   topic: TopicName;
   /** The cards of one area, or without one, of the entities that have none. */
-  cards(items: Item[], area?: Area): RawConfig[];
-  badges?(items: Item[], area: Area): RawConfig[];
+  cards(items: Listed[], area?: Area): RawConfig[];
+  badges?(items: Listed[], area: Area): RawConfig[];
   /** Heads the entities without an area: the first if nothing comes before them, else the second. */
   rest: [alone: string, after: string];
   /** Heads the areas without a floor. */
@@ -27,7 +28,7 @@ const SPAN = { column_span: 2 };
 /** A topic's entities, in a section for each floor and under a subtitle for each area. */
 export function viewByArea({ home, locale: { t } }: Environment, listing: Listing): RawConfig {
   const { topic, lead = [], linkPrefix = '/home/', otherAreas = t('generated.heading.otherAreas') } = listing;
-  const byArea = group(select(inventoryOf(home).items, TOPICS[topic].rules), ({ area }) => area?.id);
+  const byArea = group(listedBy(home, TOPICS[topic].rules), (item) => areaWith(home, item)?.id);
 
   function areaCards(area: Area): RawConfig[] {
     const items = byArea.get(area.id) ?? [];

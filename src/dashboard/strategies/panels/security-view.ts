@@ -1,6 +1,6 @@
 import { listField } from '@/cards/core/fields';
 import { alertEntitiesField, alertStates, isUrgent } from '@/cards/kit/entities/alert-entities';
-import { inventoryOf, namedItems, select } from '@/entities/inventory';
+import { listedBy, namedItems } from '@/entities/inventory';
 import { TOPICS } from '@/entities/topics';
 import * as v from '@/libraries/valibot';
 import { serverConfig } from '@/snapshot/resources/server';
@@ -19,7 +19,7 @@ export const securityView: Strategy = defineStrategy(schema, (options, env) => {
   const { t } = env.locale;
   const { rules } = TOPICS.security;
   const favorites = namedItems(home, options.favorite_entities).filter(
-    (item) => !item.display?.hidden && rules.some((rule) => rule(item)),
+    (item) => !item.hidden && rules.some((rule) => rule(item)),
   );
   const view = viewByArea(env, {
     topic: 'security',
@@ -36,7 +36,7 @@ export const securityView: Strategy = defineStrategy(schema, (options, env) => {
     visibility: whileAlerting(alert),
     ...FULL_WIDTH,
   }));
-  const logged = select(inventoryOf(home).items, [...rules, ...TOPICS.persons.rules]).map(({ id }) => id);
+  const logged = listedBy(home, [...rules, ...TOPICS.persons.rules]).map(({ id }) => id);
   const hasLog = logged.length > 0 && home.read(serverConfig)?.components.includes('logbook');
   const log = { type: 'logbook', target: { entity_id: logged }, hours_to_show: 24, ...FULL_WIDTH };
   const sections = [

@@ -1,6 +1,6 @@
 import type { RawConfig } from '@/cards/core/card';
 import type { Environment } from '@/entities/environment';
-import { namedItems, type Item } from '@/entities/inventory';
+import { namedItems, type Listed } from '@/entities/inventory';
 import { chunk } from '@/libraries/es-toolkit';
 import type { Area } from '@/snapshot/resources/registries';
 import { OWN_NAME, WHEN_NARROW, WHEN_WIDE } from '../configs';
@@ -17,7 +17,7 @@ export const lightView: Strategy = (_, env) =>
   });
 
 /** Where four tiles fit side by side, the first column holds the switch for all and then stays empty. */
-function lightRows(lights: Item[]): RawConfig[] {
+function lightRows(lights: Listed[]): RawConfig[] {
   const slot = { visibility: [WHEN_WIDE], grid_options: { columns: 6, rows: 1 } };
   const switchForAll = {
     type: 'toggle-group',
@@ -58,8 +58,8 @@ export const maintenanceView: Strategy = (_, env) =>
   });
 
 /** A device has one battery, but may have several kinds of problem. */
-function maintenanceName({ display, deviceClass }: Item): unknown {
-  if (!display?.deviceId) return OWN_NAME;
+function maintenanceName({ deviceId, deviceClass }: Listed): unknown {
+  if (!deviceId) return OWN_NAME;
   return deviceClass === 'problem' ? [{ type: 'device' }, OWN_NAME] : { type: 'device' };
 }
 

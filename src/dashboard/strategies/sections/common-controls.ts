@@ -35,7 +35,7 @@ export function withSuggestions(
   const taken = new Set([...excluded, ...named.map(({ id }) => id)]);
   const chosen = [...named];
   for (const item of namedItems(home, home.read(commonControls))) {
-    if (item.display?.hidden || taken.has(item.id) || slotsOf(item) > free) continue;
+    if (item.hidden || taken.has(item.id) || slotsOf(item) > free) continue;
     chosen.push(item);
     free -= slotsOf(item);
   }

@@ -1,6 +1,6 @@
 import { flagField, listField, textField } from '@/cards/core/fields';
 import type { Environment } from '@/entities/environment';
-import { inventoryOf, ofKind, select, type Item } from '@/entities/inventory';
+import { listedBy, ofKind, select, type Listed } from '@/entities/inventory';
 import { entryOf } from '@/entities/place';
 import { compact } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
@@ -23,19 +23,20 @@ const schema = v.object({
 const CATEGORIES = ['control', 'sensor', 'event', 'config', 'diagnostic'] as const;
 const BATTERIES = [ofKind('sensor', 'battery'), ofKind('binary_sensor', 'battery')];
 
-function categoryOf({ domain, display }: Item): string {
+function categoryOf({ domain, category }: Listed): string {
   if (domain === 'event' || domain === 'notify' || ASSIST_DOMAINS.has(domain)) return domain;
-  return display?.category ?? (READ_ONLY_DOMAINS.has(domain) ? 'sensor' : 'control');
+  return category ?? (READ_ONLY_DOMAINS.has(domain) ? 'sensor' : 'control');
 }
 
 /** One device's entities, as tiles or as a list. */
 export const deviceSection: Strategy = defineStrategy(schema, (options, env) => {
   const { categories = ['control', 'sensor'], exclude_entities: excluded = [] } = options;
-  const { items } = inventoryOf(env.home);
+  const own = listedBy(env.home, [
+    ({ id, deviceId }) => !!deviceId && deviceId === options.device_id && !excluded.includes(id),
+  ]);
   const device = entryOf(env.home, deviceRegistry, options.device_id);
   if (!device) return grid([remark(env, 'noDevice')]);
-  const own = items.filter((item) => item.device?.id === device.id && !excluded.includes(item.id));
-  const members = byName(env.locale, own, ({ display }) => display?.name ?? '');
+  const members = byName(env.locale, own, ({ id }) => env.home.display(id)?.name ?? '');
 
   const hasHeading = options.heading !== 'none';
   const batteries = hasHeading ? select(members, BATTERIES).slice(0, 1) : [];

@@ -1,7 +1,16 @@
 import { flagField, listField, optional, rawField, textField } from '@/cards/core/fields';
 import type { Environment } from '@/entities/environment';
-import { inventoryOf, isPrimary, namedItems, type Item } from '@/entities/inventory';
+import {
+  isPrimary,
+  listedBy,
+  namedItems,
+  withStates,
+  type Item,
+  type Listed,
+  type Rule,
+} from '@/entities/inventory';
 import { entityName } from '@/entities/name';
+import { areaWith, deviceWith } from '@/entities/place';
 import { group } from '@/libraries/d3-array';
 import { uniqBy } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
@@ -34,10 +43,15 @@ interface Grouping {
 /** The entities of some types within a target, by name. */
 export const entitiesSection: Strategy = defineStrategy(schema, (options, env) => {
   const { title, name, entity_types: types = [] } = options;
-  const typeOf = ({ domain, deviceClass }: Item): string | undefined =>
+  const typeOf = ({ domain, deviceClass = 'none' }: Listed): string | undefined =>
     [domain, `${domain}/${deviceClass}`].find((type) => types.includes(type));
-  const items = byName(env.locale, targeted(env, options).filter(typeOf), ({ entity }) =>
-    entityName(env, entity, name),
+  const items = byName(
+    env.locale,
+    withStates(
+      env.home,
+      targeted(env, options, (item) => !!typeOf(item)),
+    ),
+    ({ entity }) => entityName(env, entity, name),
   );
 
   const { keyOf, groups }: Grouping =
@@ -56,33 +70,35 @@ export const entitiesSection: Strategy = defineStrategy(schema, (options, env) =
 function targeted(
   { home }: Environment,
   { target = v.parse(targetSchema, {}), include_config_and_diagnostic }: Options,
-): Item[] {
+  isOfType: Rule,
+): Listed[] {
   const names = (wanted: string[] | undefined, ...own: (string | undefined)[]): boolean =>
     !!wanted?.some((id) => own.includes(id));
-  const found = inventoryOf(home).items.filter((item) => {
-    const { display, device, area } = item;
-    if (names(target.label_id, ...(display?.labels ?? []))) return true;
+  function isTargeted(item: Listed): boolean {
+    const [device, area] = [deviceWith(home, item), areaWith(home, item)];
+    if (names(target.label_id, ...(item.labels ?? []))) return true;
     const isWithin =
       names(target.device_id, device?.id, device?.parentId) ||
       names(target.area_id, area?.id) ||
       names(target.floor_id, area?.floorId) ||
       names(target.label_id, ...(device?.labels ?? []), ...(area?.labels ?? []));
     return isWithin && (include_config_and_diagnostic || isPrimary(item));
-  });
-  return uniqBy([...namedItems(home, target.entity_id), ...found], ({ id }) => id);
+  }
+  const found = listedBy(home, [(item) => isOfType(item) && isTargeted(item)]);
+  return uniqBy([...namedItems(home, target.entity_id).filter(isOfType), ...found], ({ id }) => id);
 }
 
 function byPlace({ home, locale }: Environment, kind: string | undefined): Grouping {
   const other = { name: locale.t('generated.heading.other') };
   if (kind === 'area') {
     return {
-      keyOf: ({ area }) => area?.id,
+      keyOf: (item) => areaWith(home, item)?.id,
       groups: [...storeysOf(home).flatMap(({ areas }) => areas), other],
     };
   }
   if (kind !== 'floor') return { keyOf: () => undefined, groups: [other] };
   return {
-    keyOf: ({ area }) => area?.floorId,
+    keyOf: (item) => areaWith(home, item)?.floorId,
     groups: [...storeysOf(home).flatMap(({ floor }) => floor ?? []), other],
   };
 }
