@@ -1,4 +1,4 @@
-import { devicesDashboard } from '@/dashboard/chosen/chosen-view';
+import { cardsDashboard, devicesDashboard } from '@/dashboard/chosen/chosen-view';
 import { loadDashboard, type Dashboard } from '@/dashboard/load-dashboard';
 import { findView, type View } from '@/dashboard/views';
 import type { Environment } from '@/entities/environment';
@@ -12,7 +12,8 @@ export function dashboardOf(
   env: Environment,
 ): Dashboard | 'unfetched' | 'missing' {
   if (content?.kind === 'devices') return devicesDashboard(content.entityIds, env);
-  return loadDashboard(env, dashboardPath);
+  const dashboard = loadDashboard(env, dashboardPath);
+  return content && typeof dashboard !== 'string' ? cardsDashboard(content, dashboard, env) : dashboard;
 }
 
 /** A turned-to view that is gone gives way to the configured one. */

@@ -10,6 +10,7 @@ import { onWidgetEvent } from '@/platform/widgets';
 import { handleWidgetEvent } from '@/widget/handle-event';
 import { forAnyDashboard } from '../demo-server/test-home';
 
+export * from '@/dashboard/chosen/chosen-cards';
 export * from '@/dashboard/load-dashboard';
 export * from '@/dashboard/sections';
 export * from '@/home-assistant/external-auth';
@@ -24,8 +25,10 @@ export * from '@/storage/accounts';
 export * from '@/storage/credentials';
 export * from '@/storage/settings';
 export * from '@/storage/widget-configs';
+export * from '@/widget/canvas';
 export * from '@/widget/compose';
 export * from '@/widget/draw';
+export * from '@/widget/drawn-cards';
 export * from '@/widget/links';
 export * from '@/widget/live/follow-live';
 export * from '@/widget/picture';

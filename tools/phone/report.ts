@@ -56,19 +56,24 @@ export function reportPage(scene: Scene): PageReport {
  * reported where it starts, with the area that it takes there and all of its texts.
  */
 export function reportCards(pages: Scene[]): CardReport[] {
+  return markedCards(pages).map(({ mark: { type, drawn }, page, visible, nodes }) => ({
+    type,
+    drawn,
+    page,
+    ...roundedArea(visible),
+    texts: textsOf(nodes),
+    nodes,
+  }));
+}
+
+export function markedCards(
+  pages: Scene[],
+): { mark: CardMark; page: number; visible: Rect; nodes: SceneNode[] }[] {
   return pages.flatMap((scene, at) =>
     shownNodes(scene.nodes, whole(scene)).flatMap(({ node, area, visible }) => {
       const startedEarlier = visible.y > area.y + 0.5;
       if (node.kind !== 'group' || !node.card || node.children.some(holdsCard) || startedEarlier) return [];
-      const { type, drawn } = node.card;
-      return {
-        type,
-        drawn,
-        page: at + 1,
-        ...roundedArea(visible),
-        texts: textsOf(node.children),
-        nodes: node.children,
-      };
+      return { mark: node.card, page: at + 1, visible, nodes: node.children };
     }),
   );
 }

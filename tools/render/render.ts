@@ -6,7 +6,8 @@ import type { Rect } from '@/scene/nodes';
 import { rect } from '@/scene/shapes';
 import { tapIn } from '@/widget/tree/tap-views';
 import type { Disk } from '../phone/disk';
-import { createPhone, type Phone, type Report } from '../phone/phone';
+import { createPhone, type Phone, type Report, type WidgetChoices } from '../phone/phone';
+import { cardsAt } from './chosen-cards';
 import type { RenderOptions } from './options';
 import { addSource } from './source';
 import { loadState, saveState } from './state-folder';
@@ -19,6 +20,8 @@ export interface Rendering {
 }
 
 const WIDGET_ID = 1;
+/** The widget whose cards `--cards` counts. */
+const WHOLE_VIEW_ID = 2;
 const TAP_INTERVAL_MS = 200;
 /** The taps that ask for another picture. */
 const TURNS: unknown[] = ['ask', 'page', 'view', 'navigate', 'back'];
@@ -54,22 +57,32 @@ export async function render(options: RenderOptions, token: string | undefined):
 
 async function showWidget(phone: Phone, accountId: string, options: RenderOptions): Promise<void> {
   const { redraw, showPlace, updateSettings, widgetConfigs } = phone.app;
-  const { view = '', entities, tiles, page } = options;
+  const { view = '', cards, entities, tiles, page } = options;
   const surface = options.cover ? 'cover' : 'home';
-  const choices = {
+  const source = {
     accountId,
     dashboardPath: options.config === undefined ? (options.dashboard ?? null) : FILE_DASHBOARD,
     viewPath: view === 'all' ? '' : view,
-    content: entities && ({ kind: 'devices', entityIds: entities } as const),
   };
   updateSettings(tiles ? { mapEnabled: true, tileTemplate: tiles } : { mapEnabled: false });
-  phone.restoreWidget({ widgetId: WIDGET_ID, surface, ...options.size });
 
-  const stored: Record<string, unknown> = widgetConfigs.get(WIDGET_ID) ?? {};
-  const isSameWidget = Object.entries({ ...choices, surface }).every(
-    ([key, value]) => JSON.stringify(stored[key]) === JSON.stringify(value),
-  );
-  await (isSameWidget ? phone.refreshUnasked(WIDGET_ID) : phone.configureWidget(WIDGET_ID, choices));
+  /** A widget that an earlier run has left is refreshed, and keeps its place and its open question. */
+  async function show(widgetId: number, choices: WidgetChoices): Promise<void> {
+    phone.restoreWidget({ widgetId, surface, ...options.size });
+    const stored: Record<string, unknown> = widgetConfigs.get(widgetId) ?? {};
+    const isSameWidget = Object.entries({ ...choices, surface }).every(
+      ([key, value]) => JSON.stringify(stored[key]) === JSON.stringify(value),
+    );
+    await (isSameWidget
+      ? phone.refreshUnasked(widgetId)
+      : phone.configureWidget(widgetId, { ...choices, memos: undefined }));
+  }
+
+  if (cards) await show(WHOLE_VIEW_ID, source);
+  const content = cards
+    ? cardsAt(phone, WHOLE_VIEW_ID, cards)
+    : entities && { kind: 'devices' as const, entityIds: entities };
+  await show(WIDGET_ID, { ...source, content });
   if (page === undefined) return;
   showPlace(WIDGET_ID, { page });
   redraw(phone.widget(WIDGET_ID));

@@ -5,8 +5,10 @@ import { lookUp } from '@/look-up';
 import { builtInCards } from './built-in';
 import { customCards } from './custom';
 import { customBadges, customRows } from './custom-parts';
+import { LOST_CARD, lostCard } from './lost-card';
 
 export function cardKind(type: string): CardKind | undefined {
+  if (type === LOST_CARD) return lostCard;
   return lookUp(type.startsWith('custom:') ? customCards : builtInCards, type)?.();
 }
 

@@ -1,7 +1,7 @@
 import type { Card, CardContext, CardKind, RawConfig } from '@/cards/core/card';
 import { conditionsMet } from '@/cards/core/conditions/conditions';
 import { builtInType } from '@/cards/core/element-type';
-import { isRecord } from '@/cards/core/fields';
+import { isRecord, listOf } from '@/cards/core/fields';
 import { gridOptionsOf } from '@/cards/core/grid-options';
 import { isLeftToServer } from '@/cards/core/left-to-server';
 import { placeholderCard } from '@/cards/kit/placeholder/placeholder';
@@ -72,7 +72,9 @@ function resolveCard(config: RawConfig, context: CardContext, depth: number): Ca
     const entityId = typeof config.entity === 'string' ? config.entity : undefined;
     if (config.disabled === true || !conditionsMet(config.visibility, context, entityId)) return null;
     const kind: CardKind = cardKind(type) ?? placeholderCard;
-    const inside = kind.takesTheme ? context.themed(config.theme) : context;
+    // A chosen card brings along the themes of its view and section.
+    const themes = [...listOf(config.outer_themes), ...(kind.takesTheme ? [config.theme] : [])];
+    const inside = themes.reduce((outer: CardContext, name) => outer.themed(name), context);
     card = kind(config, inside);
     card &&= fittedToPage(card, kind, config, inside);
     if (card && config.visibility) card.isConditional = true;

@@ -2,6 +2,7 @@ import type { Card, CardContext } from '@/cards/core/card';
 import { icon } from '@/scene/icon';
 import type { Color, SceneNode, Size } from '@/scene/nodes';
 import { rect, tapArea, whole } from '@/scene/shapes';
+import type { Tap } from '@/scene/tap';
 import { text } from '@/scene/text';
 import { cardSurface } from '../layout/surface';
 
@@ -11,6 +12,8 @@ export interface Notice {
   title: string;
   detail: string;
   entityId?: string;
+  /** In place of opening the server. */
+  tap?: Tap;
 }
 
 /** An icon and two lines in place of a card's content. A tap opens the server. */
@@ -27,7 +30,7 @@ export function noticeCard({ theme }: CardContext, notice: Notice): Card {
       tapArea(
         whole(size),
         `${notice.title}, ${notice.detail}`,
-        { kind: 'open', entityId: notice.entityId },
+        notice.tap ?? { kind: 'open', entityId: notice.entityId },
         theme.cardRadius,
       ),
     ];
