@@ -56,7 +56,9 @@ export async function homeFor(phone: Phone, dashboard: object, token: string = T
 export function entriesOf({ app }: Phone): unknown {
   return [
     app.accounts.all().map(({ lastStatus, ...entered }) => entered),
-    app.widgetConfigs.all().map(({ lastUpdated, lastError, failures, ...entered }) => entered),
+    app.widgetConfigs
+      .all()
+      .map(({ lastUpdated, lastError, failures, memos, memoStamp, ...entered }) => entered),
   ];
 }
 

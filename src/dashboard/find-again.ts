@@ -70,7 +70,7 @@ function viewLineup(views: View[]): Lineup<View> {
       sketchOf({ ...namesOf(view), ...contentTraits(view.config), place: [] }),
     );
   // One config can stand in a dashboard twice, and a sketch stands for one thing.
-  return { items: views, sketch: (view) => ({ ...sketch(view) }), ...GROUPS };
+  return { items: views, config: ({ config }) => config, sketch: (view) => ({ ...sketch(view) }), ...GROUPS };
 }
 
 function sectionLineup(sections: Section[]): Lineup<Section> {
@@ -83,7 +83,7 @@ function sectionLineup(sections: Section[]): Lineup<Section> {
       title: section.title,
       place: neighboursOf(configs, sections.indexOf(section)),
     });
-  return { items: sections, sketch, ...GROUPS };
+  return { items: sections, config: ({ stored }) => stored, sketch, ...GROUPS };
 }
 
 const cardSketches = new WeakMap<unknown[], Map<string, Sketch>>();
@@ -103,7 +103,7 @@ function cardLineup(key: string, views: View[], env: Environment): Lineup<ViewCa
       },
     );
   const items = views.flatMap((view) => cardsOf(view, isIn(view, key) ? env : undefined));
-  return { items, sketch, couldBecome: couldBecomeCard, bystanders: 0 };
+  return { items, config: ({ config }) => config, sketch, couldBecome: couldBecomeCard, bystanders: 0 };
 }
 
 const GROUPS = { couldBecome: couldBecomeGroup, bystanders: BYSTANDERS };

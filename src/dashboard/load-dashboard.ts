@@ -2,7 +2,8 @@ import type { RawConfig } from '@/cards/core/card';
 import { isRecord } from '@/cards/core/fields';
 import type { Environment } from '@/entities/environment';
 import type { Home } from '@/snapshot/home';
-import { dashboardConfig, frontendData, panels } from '@/snapshot/resources/dashboards';
+import { dashboardConfig, dashboardList, frontendData, panels } from '@/snapshot/resources/dashboards';
+import { currentUser } from '@/snapshot/resources/server';
 import { generateDashboard, generatedPanels, panelConfig } from './strategies/generate';
 import { viewsOf, type View } from './views';
 
@@ -19,9 +20,14 @@ export function loadDashboard(
   chosenPath: string | null,
 ): Dashboard | 'unfetched' | 'missing' {
   const path = chosenPath ?? defaultPath(env.home);
-  const stored = path === undefined ? 'unfetched' : storedConfig(env.home, path);
-  if (stored === 'missing' && chosenPath === null) return loadDashboard(env, 'home');
-  if (path === undefined || typeof stored === 'string') return stored as 'unfetched' | 'missing';
+  if (path === undefined) return 'unfetched';
+  const stored = isWithheld(env.home, path) ? 'missing' : storedConfig(env.home, path);
+  if (stored === 'missing' && chosenPath === null)
+    return dashboardFrom(panelConfig('home', env.home), 'home', env);
+  return typeof stored === 'string' ? stored : dashboardFrom(stored, path, env);
+}
+
+function dashboardFrom(stored: RawConfig, path: string, env: Environment): Dashboard {
   const config = isRecord(stored.strategy) ? generateDashboard(stored.strategy, env) : stored;
   return { path, config, views: viewsOf(config, env.home) };
 }
@@ -37,6 +43,16 @@ function defaultPath(home: Home): string | undefined {
   return (
     available && (available.home && settings.every((resource) => home.read(resource)) ? 'home' : 'lovelace')
   );
+}
+
+/** The server gives any user the config of a dashboard that it shows only to administrators. */
+function isWithheld(home: Home, path: string): boolean {
+  if (generatedPanels.includes(path)) {
+    const available = home.read(panels);
+    return available !== undefined && !available[path];
+  }
+  const entry = home.read(dashboardList)?.find(({ url_path }) => url_path === path);
+  return !!entry?.require_admin && home.read(currentUser)?.isAdmin === false;
 }
 
 function storedConfig(home: Home, path: string): RawConfig | 'unfetched' | 'missing' {

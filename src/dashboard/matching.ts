@@ -1,3 +1,5 @@
+import type { RawConfig } from '@/cards/core/card';
+import { digest } from '@/digest';
 import { partition, sortBy } from '@/libraries/es-toolkit';
 import type { Memo } from '@/storage/memo';
 import { difference, distance, readSketch, writeSketch, type Sketch } from './sketch';
@@ -5,6 +7,8 @@ import { difference, distance, readSketch, writeSketch, type Sketch } from './sk
 /** Things of one sort, among which one is looked for. */
 export interface Lineup<Item extends { key: string }> {
   items: Item[];
+  /** The config whose text is its `whole`. */
+  config(item: Item): RawConfig;
   sketch(item: Item): Sketch;
   /** Whether edits could have turned the one into the other. */
   couldBecome(before: Sketch, after: Sketch): boolean;
@@ -24,10 +28,11 @@ export function memoOf<Item extends { key: string }>(item: Item, lineup: Lineup<
   return { key: item.key, sketch: writeSketch(own), rivals: rivals.map(writeSketch) };
 }
 
+/** Nearly always so, and told without a sketch of anything. */
 export function untouched<Item extends { key: string }>(memo: Memo, lineup: Lineup<Item>): Item | undefined {
-  return lineup.items.find(
-    (item) => item.key === memo.key && writeSketch(lineup.sketch(item)) === memo.sketch,
-  );
+  const item = lineup.items.find(({ key }) => key === memo.key);
+  const [whole] = readSketch(memo.sketch).whole;
+  return item && digest(JSON.stringify(lineup.config(item))) === whole ? item : undefined;
 }
 
 /**

@@ -4,7 +4,7 @@ import { calendarEvents } from './resources/calendar';
 import { catalogue, presentIn } from './resources/catalogue';
 import { commonControls } from './resources/common-controls';
 import { personOfUser, serverCondition } from './resources/conditions';
-import { dashboardConfig, frontendData, panels } from './resources/dashboards';
+import { dashboardConfig, dashboardList, frontendData, panels } from './resources/dashboards';
 import { domainTitles } from './resources/domain-titles';
 import { carbonSensors, energySetup, fossilEnergy, solarForecasts } from './resources/energy';
 import { entityOptions } from './resources/entity-options';
@@ -32,6 +32,7 @@ import { discoveryCount, repairCount } from './resources/upkeep';
 /** What makes each kind of resource. Each is behind a function, so that only those in use are evaluated. */
 const MAKERS = {
   dashboard: () => dashboardConfig,
+  dashboards: () => () => dashboardList,
   frontendData: () => frontendData,
   panels: () => () => panels,
   themes: () => () => serverThemes,

@@ -9,7 +9,7 @@ const widgetConfigSchema = v.object({
   accountId: v.string(),
   /** Null is the user's default dashboard. */
   dashboardPath: v.nullable(v.string()),
-  /** The view's key: see `viewKey`. Empty is the dashboard's first view. */
+  /** The view's key: see `configuredView`. Empty is the dashboard's first view. */
   viewPath: v.string(),
   /** Without it, the whole view is shown. */
   content: v.optional(contentSchema),
@@ -23,6 +23,8 @@ const widgetConfigSchema = v.object({
   failures: v.optional(v.object({ count: v.int(), lastAt: v.number() })),
   /** By which the view and its hidden sections are found after the dashboard is edited. */
   memos: v.optional(viewMemosSchema),
+  /** Of the dashboard and the choices when the memos were last renewed. */
+  memoStamp: v.optional(v.string()),
   appearance: v.optional(appearanceSchema, {}),
 });
 

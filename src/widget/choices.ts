@@ -9,7 +9,7 @@ import { ConnectionError } from '@/home-assistant/errors';
 import { withSession } from '@/home-assistant/shared-session';
 import { startDownload } from '@/snapshot/download';
 import type { Home } from '@/snapshot/home';
-import { panels } from '@/snapshot/resources/dashboards';
+import { dashboardList, panels } from '@/snapshot/resources/dashboards';
 import type { Account } from '@/storage/accounts';
 import { environmentOf, storedHome } from './environment';
 import { viewName } from './frame/tabs';
@@ -38,7 +38,7 @@ export interface SectionChoice {
 export function loadDashboards(account: Account): Promise<DashboardChoice[]> {
   return freshOrStored(account, (home) => {
     const available = home.read(panels);
-    if (!available) return undefined;
+    if (!available) return listedDashboards(home);
     const dashboards = Object.entries(available)
       .filter(
         ([path, panel]) =>
@@ -47,6 +47,14 @@ export function loadDashboards(account: Account): Promise<DashboardChoice[]> {
       .map(([path, { title, icon }]) => ({ path, title: title ?? undefined, icon: icon ?? undefined }));
     return [{ path: null }, ...dashboards];
   });
+}
+
+/** An update of the app voids the stored panels, and a widget's refresh brings back only this list. */
+function listedDashboards(home: Home): DashboardChoice[] | undefined {
+  const listed = home
+    .read(dashboardList)
+    ?.map(({ url_path: path, title }) => ({ path, title: title ?? path }));
+  return listed && [{ path: null }, ...listed];
 }
 
 export function loadViews(account: Account, dashboardPath: string | null): Promise<ViewChoice[]> {

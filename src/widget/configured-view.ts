@@ -10,14 +10,15 @@ import type { WidgetConfig } from '@/storage/widget-configs';
 /** Keeps a hidden section that is gone from lending its key to another. */
 const GONE = '~gone~';
 
-/** A widget for "the default dashboard" goes along when the user makes another the default. */
+/** A widget for the default dashboard's first view goes along when the user makes another the default. */
 function memosFor({ memos, viewPath }: WidgetConfig, dashboard: Dashboard): ViewMemos | undefined {
-  const isForView = memos && (viewPath === '' || viewPath === memos.view.key);
-  return isForView && memos.dashboard === dashboard.path ? memos : undefined;
+  const applies = viewPath === '' ? memos?.dashboard === dashboard.path : memos?.view.key === viewPath;
+  return applies ? memos : undefined;
 }
 
 /** The view that the owner chose. Until it has been seen once, only its key is known. */
 export function configuredView(config: WidgetConfig, dashboard: Dashboard): View | undefined {
+  if (config.content) return findView(dashboard.views, '');
   const memos = memosFor(config, dashboard);
   return memos ? findViewAgain(memos.view, dashboard.views) : findView(dashboard.views, config.viewPath);
 }

@@ -15,6 +15,7 @@ import type { Size } from '@/scene/nodes';
 import type { Theme } from '@/scene/theme';
 import { readSettings } from '@/storage/settings';
 import { mayLeaveView, type WidgetConfig } from '@/storage/widget-configs';
+import { hiddenSectionKeys } from './configured-view';
 import { frameAreas, withRail, type FrameAreas } from './frame/areas';
 import type { Message } from './frame/message';
 import { findShownView, type NoLayout } from './shown-view';
@@ -80,7 +81,7 @@ export function layOut(
       iconOnly: appearance.iconOnly,
     };
     const defer = deferralFor?.(view);
-    const hiddenSections = view === configured ? appearance.hiddenSections : [];
+    const hiddenSections = view === configured ? hiddenSectionKeys(config, viewConfig, env) : [];
     const pagesIn = ({ content: { width, height } }: FrameAreas): PageItem[][] => {
       const options = { width, pageHeight: height, fullWidth, hiddenSections };
       return paginate(layoutView(viewConfig, createCardContext(cardSetting, defer), options), height);

@@ -1,4 +1,3 @@
-import { loadDashboard } from '@/dashboard/load-dashboard';
 import { isPanelPath } from '@/dashboard/strategies/generate';
 import { findPopUp, findView, type View } from '@/dashboard/views';
 import { isEntityId } from '@/home-assistant/entity';
@@ -7,6 +6,7 @@ import { cacheOf, soundItems } from '@/storage/account-cache';
 import { accounts } from '@/storage/accounts';
 import { mayLeaveView, widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { environmentOf, storedHome } from './environment';
+import { dashboardOf, findShownView } from './shown-view';
 import { stamped } from './taps/claim';
 import { randomId } from './taps/random-id';
 import { taskClick, type Click } from './tree/tap-views';
@@ -80,7 +80,7 @@ function viewAtPath(config: WidgetConfig, views: View[], path: string): View | u
   const parts = path.split(/[?#]/)[0]?.split('/') ?? [];
   if (!path.startsWith('/')) return parts[0] ? findView(views, parts[0]) : undefined;
   if (isPanelPath(`/${parts[1]}`)) return findView(views, `/${parts[1]}`);
-  const dashboard = loadDashboard(environmentOf(storedHome(config.accountId)), config.dashboardPath);
+  const dashboard = dashboardOf(config, environmentOf(storedHome(config.accountId)));
   return typeof dashboard !== 'string' && parts[1] === dashboard.path
     ? findView(views, parts[2] ?? '')
     : undefined;
@@ -119,11 +119,8 @@ export function serverPageUrl(
   const config = widgetConfigs.get(widgetId);
   const account = config && accounts.get(config.accountId);
   if (!account) return undefined;
-  const dashboard = loadDashboard(environmentOf(storedHome(account.id)), config.dashboardPath);
-  const parts =
-    typeof dashboard === 'string'
-      ? [config.dashboardPath]
-      : [dashboard.path, findView(dashboard.views, view ?? config.viewPath)?.path];
+  const shown = findShownView(config, environmentOf(storedHome(account.id)), view);
+  const parts = typeof shown === 'string' ? [config.dashboardPath] : [shown.dashboard.path, shown.view.path];
   const path = isPanelPath(parts[1] ?? undefined)
     ? parts[1]?.slice(1)
     : parts.flatMap((part) => (part ? encodeURIComponent(part) : [])).join('/');

@@ -3,6 +3,7 @@ import { LimitError } from '@/limits';
 import { noteStatus } from '@/storage/accounts';
 import { StorageFullError } from '@/storage/store';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
+import { renewMemos } from './renew-memos';
 import { markViewUpdated } from './view-updates';
 
 /** `view` is the one that was fetched, if it was found. */
@@ -11,7 +12,10 @@ export function recordSuccess(config: WidgetConfig, view: string | undefined): v
   if (view !== undefined) markViewUpdated(config, view, now);
   noteStatus(config.accountId, 'ok');
   const lastError = view === undefined ? 'view-not-found' : null;
-  record(config, { lastUpdated: new Date(now).toISOString(), lastError, failures: undefined });
+  if (!isStored(config)) return;
+  const lastUpdated = new Date(now).toISOString();
+  widgetConfigs.update(config.widgetId, { lastUpdated, lastError, failures: undefined });
+  renewMemos(config.widgetId);
 }
 
 export function recordFailure(config: WidgetConfig, error: unknown): void {
@@ -19,7 +23,8 @@ export function recordFailure(config: WidgetConfig, error: unknown): void {
   const lastError = causeOf(error);
   if (lastError === 'failed') console.warn('A refresh failed:', error);
   const count = (widgetConfigs.get(config.widgetId)?.failures?.count ?? 0) + 1;
-  record(config, { lastError, failures: { count, lastAt: Date.now() } });
+  if (isStored(config))
+    widgetConfigs.update(config.widgetId, { lastError, failures: { count, lastAt: Date.now() } });
 }
 
 function causeOf(error: unknown): string {
@@ -30,10 +35,16 @@ function causeOf(error: unknown): string {
 }
 
 /** A preview refreshes a config that is not the stored one, and must not write its outcome there. */
-function record(config: WidgetConfig, outcome: Partial<WidgetConfig>): void {
+function isStored(config: WidgetConfig): boolean {
   const stored = widgetConfigs.get(config.widgetId);
-  const sameSource = (['accountId', 'dashboardPath', 'viewPath'] as const).every(
-    (key) => stored?.[key] === config[key],
-  );
-  if (sameSource) widgetConfigs.update(config.widgetId, outcome);
+  return stored !== undefined && sourceOf(stored) === sourceOf(config);
+}
+
+function sourceOf({ accountId, dashboardPath, viewPath, content }: WidgetConfig): string {
+  return JSON.stringify([
+    accountId,
+    dashboardPath,
+    viewPath,
+    content && ('id' in content ? content.id : content),
+  ]);
 }

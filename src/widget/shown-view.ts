@@ -1,8 +1,9 @@
 import { cardsDashboard, devicesDashboard } from '@/dashboard/chosen/chosen-view';
 import { loadDashboard, type Dashboard } from '@/dashboard/load-dashboard';
-import { findView, type View } from '@/dashboard/views';
+import type { View } from '@/dashboard/views';
 import type { Environment } from '@/entities/environment';
 import type { WidgetConfig } from '@/storage/widget-configs';
+import { configuredView } from './configured-view';
 
 export type NoLayout = 'unfetched' | 'missing' | 'empty';
 
@@ -24,8 +25,9 @@ export function findShownView(
 ): { dashboard: Dashboard; configured: View | undefined; view: View } | NoLayout {
   const dashboard = dashboardOf(config, env);
   if (typeof dashboard === 'string') return dashboard;
-  const configured = findView(dashboard.views, config.content ? '' : config.viewPath);
-  const view = (turnedTo === undefined ? undefined : findView(dashboard.views, turnedTo)) ?? configured;
-  if (!view) return config.viewPath === '' ? 'empty' : 'missing';
+  const configured = configuredView(config, dashboard);
+  const isTurned = turnedTo !== undefined && turnedTo !== config.viewPath;
+  const view = (isTurned && dashboard.views.find(({ key }) => key === turnedTo)) || configured;
+  if (!view) return config.viewPath === '' && dashboard.views.length === 0 ? 'empty' : 'missing';
   return { dashboard, configured, view };
 }

@@ -18,6 +18,17 @@ export function dashboardConfig(urlPath: string): Resource<Record<string, unknow
   };
 }
 
+const listReply = v.array(
+  v.object({ url_path: v.string(), title: v.nullish(v.string()), require_admin: v.nullish(v.boolean()) }),
+);
+
+/** The dashboards that people have made, whoever may see them. It is a fraction of the size of `panels`. */
+export const dashboardList: Resource<v.InferOutput<typeof listReply>> = {
+  key: 'dashboards',
+  request: ['dashboards'],
+  fetch: ({ session }) => session.command({ type: 'lovelace/dashboards/list' }, listReply),
+};
+
 const panelsReply = v.record(
   v.string(),
   v.object({

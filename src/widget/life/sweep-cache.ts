@@ -3,6 +3,7 @@ import { uniq } from '@/libraries/es-toolkit';
 import { deleteFile } from '@/platform/files';
 import { snapshotKeys, type StoredResource } from '@/snapshot/keys';
 import { keysOf, NO_NEEDS } from '@/snapshot/needs';
+import { panels } from '@/snapshot/resources/dashboards';
 import type { StoredPicture } from '@/snapshot/resources/picture';
 import { forgetLostPictures, reusePicture } from '@/snapshot/resources/picture-store';
 import { cacheOf } from '@/storage/account-cache';
@@ -27,6 +28,9 @@ const FETCHED_PREFIXES = [
   MEASURES,
   NEEDS,
 ];
+
+/** No view needs it, but the widget list and set-up name dashboards by it, offline too. */
+const NAMES = [snapshotKeys.resource(panels.key)];
 
 const SWEPT_AT = 'swept-at';
 /** Counted back from the widget's last refresh, so that a long outage costs no tab. */
@@ -54,7 +58,7 @@ export async function sweepCaches(): Promise<void> {
     // What a widget needs is known only once it has been refreshed by this release.
     if (!users.every((config) => config.lastUpdated === null || readNeeds(config, shownView(config))))
       continue;
-    const used = new Set(users.flatMap(keysInUse));
+    const used = new Set([...NAMES, ...users.flatMap(keysInUse)]);
     const isUnused = (key: string): boolean =>
       users.length === 0 || (!used.has(key) && FETCHED_PREFIXES.some((prefix) => key.startsWith(prefix)));
     drop(id, cacheOf(id).keys().filter(isUnused));

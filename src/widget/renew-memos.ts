@@ -1,0 +1,21 @@
+import { loadDashboard } from '@/dashboard/load-dashboard';
+import { digest } from '@/digest';
+import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
+import { withViewRemembered } from './configured-view';
+import { environmentOf, storedHome } from './environment';
+
+/** Remembers what a widget shows as it is now, so that many small edits never add up to a stranger. */
+export function renewMemos(widgetId: number): void {
+  const config = widgetConfigs.get(widgetId);
+  if (!config || config.content) return;
+  const env = environmentOf(storedHome(config.accountId));
+  const dashboard = loadDashboard(env, config.dashboardPath);
+  if (typeof dashboard === 'string') return;
+  // Remembering reads every card of the dashboard, which most refreshes find unchanged.
+  const edition = digest(JSON.stringify(dashboard.config));
+  const stampOf = ({ viewPath, appearance, memos, content }: WidgetConfig): string =>
+    digest(JSON.stringify([edition, viewPath, appearance.hiddenSections, memos, content]));
+  if (config.memoStamp === stampOf(config)) return;
+  const renewed = withViewRemembered(config, dashboard, env);
+  widgetConfigs.put(widgetId, { ...renewed, memoStamp: stampOf(renewed) });
+}
