@@ -12,6 +12,7 @@ import type { WidgetConfig } from '@/storage/widget-configs';
 import { canvasFor } from './canvas';
 import { currentLocale, environmentOf, plainTheme, storedHome } from './environment';
 import { drawCaption, drawFooter, freshnessSentence, type FooterState } from './frame/footer';
+import { drawMark } from './frame/mark';
 import { drawMessage, type Message } from './frame/message';
 import { platesBehind } from './frame/plates';
 import { drawRail, offlineMark } from './frame/rail';
@@ -95,12 +96,13 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
     ...(areas.footer ? drawFooter(areas.footer, state, env) : []),
     ...(areas.caption ? drawCaption(areas.caption, state, env) : []),
     ...(areas.rail ? drawRail(areas.rail, state, env) : []),
-    ...(offline && !areas.footer ? offlineMark(canvas, env) : []),
+    ...(areas.mark ? drawMark(areas.mark, state, env) : []),
+    ...(offline && !areas.footer && !areas.mark ? offlineMark(canvas, env) : []),
   ];
   const label = [
     viewName(view, env.locale),
     ...unspokenTexts(nodes, whole(canvas)),
-    ...((areas.footer ?? areas.caption) ? [] : [freshnessSentence(state, env)]),
+    ...((areas.footer ?? areas.caption ?? areas.mark) ? [] : [freshnessSentence(state, env)]),
   ];
   const ruled = applyTapRules(nodes, { config, env, place, canvas, content: areas.content });
   const scene = finish(ruled, canvas, env, config.appearance.backgroundOpacity);

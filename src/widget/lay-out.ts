@@ -1,5 +1,6 @@
 import type { RawConfig } from '@/cards/core/card';
 import { createCardContext, type Deferral } from '@/cards/registry/resolve-card';
+import { fittedView } from '@/dashboard/fitted/fitted-view';
 import { layoutView, viewColumnsOf } from '@/dashboard/layout-view';
 import type { Dashboard } from '@/dashboard/load-dashboard';
 import { paginate } from '@/dashboard/paginate';
@@ -12,6 +13,7 @@ import type { Environment } from '@/entities/environment';
 import { LimitError } from '@/limits';
 import { readDevice } from '@/platform/device';
 import type { Size } from '@/scene/nodes';
+import { whole } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
 import { readSettings } from '@/storage/settings';
 import { mayLeaveView, type WidgetConfig } from '@/storage/widget-configs';
@@ -80,9 +82,16 @@ export function layOut(
       tileTemplate: mapEnabled ? tileTemplate : undefined,
       iconOnly: appearance.iconOnly,
     };
+    const fitted = viewConfig.type === 'fitted' ? fittedView(viewConfig, cardSetting) : undefined;
+    const only = view === configured ? fitted?.onOnePage() : undefined;
+    if (only) {
+      const areas = { content: whole(canvas), mark: only.mark };
+      return { ...frame, theme: only.theme, areas, pages: [only.items] };
+    }
     const defer = deferralFor?.(view);
     const hiddenSections = view === configured ? hiddenSectionKeys(config, viewConfig, env) : [];
     const pagesIn = ({ content: { width, height } }: FrameAreas): PageItem[][] => {
+      if (fitted) return fitted.onPages({ width, height });
       const options = { width, pageHeight: height, fullWidth, hiddenSections };
       return paginate(layoutView(viewConfig, createCardContext(cardSetting, defer), options), height);
     };

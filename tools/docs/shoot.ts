@@ -9,7 +9,7 @@ export const LOOKS = ['light', 'dark'] as const;
 export type Look = (typeof LOOKS)[number];
 
 /** By then the day's charts are nearly full. */
-const EVENING_HOUR = 19;
+export const EVENING_HOUR = 19;
 const TALL = 3000;
 /** The widget's footer, and the margin above it. */
 const BELOW_CARDS = 56;

@@ -3,6 +3,7 @@ import * as v from '@/libraries/valibot';
 import { remembered } from '@/remembered';
 import type { BoxNode, CardMark, Rect, SceneNode, Size } from '@/scene/nodes';
 import type { BadgeKind } from './badge';
+import type { Cell, CellNeeds, CellShape } from './cell';
 import type { RowKind } from './row';
 
 export type RawConfig = Record<string, unknown>;
@@ -28,11 +29,15 @@ export interface Card {
   /** The height it takes when no rows are set for it. */
   height(width: number): number;
   /** Nodes from the card's own top left. The size can differ from the one it asked for. */
-  draw(size: Size): SceneNode[];
+  draw(size: Cell): SceneNode[];
   /** Heights at which it may continue on the next page. A card without any is drawn shorter. */
   breaks?(width: number): number[];
   /** Another shape of it, if pages of this size are too small for its own. */
   forPage?(page: Size): Card | undefined;
+  /** Its shape in a fitted view. Without one it is drawn there as in any view. */
+  forCell?(): CellShape;
+  /** Set once it has taken that shape. */
+  cell?: CellNeeds;
   /** A page never ends with it. */
   keepWithNext?: boolean;
   /** `native` unless it says otherwise. A container is counted through the cards inside it. */
@@ -76,6 +81,8 @@ export interface CardContext extends Environment {
   viewport: Size;
   /** The room for cards on a page. Without it, no card changes its shape. */
   page?: Size;
+  /** The cards are an owner's choice, and take their shapes for cells. */
+  isFitted?: boolean;
   /** Section columns across the view, for `view_columns` conditions. 0 in a view without sections. */
   viewColumns: number;
   /** Pixels per dp, for asking for pictures of the right size. */
@@ -100,6 +107,8 @@ export interface CardKind {
   (config: RawConfig, context: CardContext): Card | null;
   /** It has the `theme` option. */
   takesTheme?: boolean;
+  /** The tiles that stand for it in a fitted view, if they can do all that it does. */
+  asTiles?(config: RawConfig): RawConfig[] | undefined;
   /** A tile of its entity stands for it where it would be cut across pages. */
   asTile?: {
     /** The lowest page that the card itself is legible on, if it has no features. */

@@ -2,11 +2,13 @@ import { tileCard } from '@/cards/built-in/tile/tile';
 import type { Card, CardContext, CardKind, RawConfig } from '@/cards/core/card';
 import { listOf } from '@/cards/core/fields';
 import { gridOptionsOf } from '@/cards/core/grid-options';
+import { inCell } from './in-cell';
 
 const HEIGHT_FOR_FEATURE = 44;
 
 /** The card with its config's `grid_options`, in the shape that suits the widget's pages. */
 export function fittedToPage(card: Card, kind: CardKind, config: RawConfig, context: CardContext): Card {
+  if (context.isFitted) return inCell(card, kind, config, context);
   const grid = { ...card.grid, ...gridOptionsOf(config) };
   const { page } = context;
   const standIn = page && tileInPlaceOf(kind, config, page.height, context);

@@ -2,6 +2,7 @@ import type { CardContext } from '@/cards/core/card';
 import { isRecord, numberField, optional, rawField, textField } from '@/cards/core/fields';
 import type { Block } from '@/cards/core/row';
 import { controlArea } from '@/cards/kit/actions/control';
+import type { Visual } from '@/cards/kit/cell/gist';
 import { layered, padded } from '@/cards/kit/layout/block';
 import { CARD_INSET } from '@/cards/kit/layout/block-card';
 import { pictureNode, readPicture } from '@/cards/kit/pictures/picture';
@@ -39,6 +40,17 @@ export function headerFooter(context: CardContext, config: unknown, edge: Edge):
     default:
       return undefined;
   }
+}
+
+/** A graph in a cell: with axes where they have room, and else a bare line along the foot. */
+export function footerVisuals(context: CardContext, config: unknown): Visual[] {
+  if (!isRecord(config) || config.type !== 'graph') return [];
+  const { entity = '', hours_to_show: hours, detail, limits } = v.parse(graphSchema, config);
+  const options = { hours, limits, detailed: detail === 2 };
+  return [
+    { least: { width: 240, height: 100 }, draw: trend(context, entity, { ...options, hasAxes: true }) },
+    { least: { width: 60, height: 24 }, fit: 'edge', draw: trend(context, entity, options) },
+  ];
 }
 
 function buttons(context: CardContext, config: v.InferOutput<typeof stripSchema>, edge: Edge): Trim {

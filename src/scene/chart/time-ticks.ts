@@ -13,7 +13,7 @@ export interface TimeTick {
   major: boolean;
 }
 
-export const TICK_FONT: Font = { size: 11 };
+export const TICK_FONT: Font = { size: 12 };
 const LABEL_GAP = 12;
 const MONTH = 30 * DAY;
 const FIRST_MONDAY = 4 * DAY;

@@ -1,3 +1,4 @@
+import type { MarkRoom } from '@/dashboard/fitted/mark-room';
 import type { Rect, Size } from '@/scene/nodes';
 import { rect } from '@/scene/shapes';
 
@@ -16,6 +17,8 @@ export interface FrameAreas {
   caption?: Rect;
   /** Beside the content of a widget that is too low for a footer. */
   rail?: Rect;
+  /** In place of all these, on chosen cards that fit one page. */
+  mark?: MarkRoom;
 }
 
 /** A low widget sheds its tabs first and then its footer. */

@@ -1,6 +1,9 @@
 import { defineCard, type CardContext, type CardKind } from '@/cards/core/card';
+import type { CellShape } from '@/cards/core/cell';
 import { listField, rawField } from '@/cards/core/fields';
-import { dialogArea } from '@/cards/kit/actions/dialog-area';
+import { dialogArea, dialogControl } from '@/cards/kit/actions/dialog-area';
+import { iconEmblem } from '@/cards/kit/cell/emblem';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
 import { commandButtons } from '@/cards/kit/controls/commands';
 import { alarmCommands } from '@/cards/kit/controls/domains/alarm';
 import { buttonRow } from '@/cards/kit/controls/draw/buttons';
@@ -81,7 +84,25 @@ export const alarmPanelCard: CardKind = defineCard(schema, (config, context) =>
         }),
       ];
     }
-    return { height: (width) => HEADER_HEIGHT + rowsAt(width).length * (BUTTON_HEIGHT + PADDING), draw };
+    const forCell = (): CellShape =>
+      gistShape(theme, {
+        name,
+        emblem: iconEmblem(theme, { icon: entityIcon(context, entity), color, pending: look.pending }),
+        state,
+        controls:
+          buttons.length > 0
+            ? [
+                (slot) =>
+                  buttonRow(slot, slot.width < 80 * buttons.length ? buttons.map(iconOnly) : buttons, look),
+              ]
+            : [],
+        body: dialogControl(subject, state),
+      });
+    return {
+      height: (width) => HEADER_HEIGHT + rowsAt(width).length * (BUTTON_HEIGHT + PADDING),
+      draw,
+      forCell,
+    };
   }),
 );
 alarmPanelCard.takesTheme = true;
@@ -90,6 +111,10 @@ alarmPanelCard.asTile = { leastHeight: 96, feature: 'alarm-modes' };
 /** The frontend's keypad counts, so that the cards after it fall into the same columns. */
 function masonrySizeOf(context: CardContext, entityId: string): number {
   return readEntity(context, entityId)?.attributes.code_format === 'number' ? 10 : 4;
+}
+
+function iconOnly(button: Button): Button {
+  return button.icon ? { ...button, text: undefined } : button;
 }
 
 function panelButtons(subject: Subject, actions: string[]): Button[] {

@@ -105,6 +105,7 @@ export const areaCard: CardKind = defineCard(schema, (config, context) => {
     ...sizing,
     height: (width) => width / ratio + tile.height(width),
     draw: (size) => drawWithBanner(context, size, tile, banner, pictureControl),
+    forCell: summaryTile(context, { ...parts, badge: { icon: alertIcons[0], color: alertColor } }).forCell,
     forPage(page) {
       if (page.height >= tile.height(page.width) + LEAST_BANNER) return undefined;
       const compact = summaryTile(context, { ...parts, ground: undefined });

@@ -1,6 +1,8 @@
 import { defineCard, type CardContext, type CardKind } from '@/cards/core/card';
 import { flagField, rawField, textField } from '@/cards/core/fields';
 import { controlArea } from '@/cards/kit/actions/control';
+import { iconEmblem } from '@/cards/kit/cell/emblem';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
 import { visibleColor } from '@/cards/kit/entities/visible-color';
 import { pixelsIn } from '@/cards/kit/layout/css-length';
 import { heightOfRows } from '@/cards/kit/layout/section-grid';
@@ -118,6 +120,14 @@ export const buttonCard: CardKind = defineCard(schema, (config, context) => {
     ...sizing,
     height: (width) => Math.max(48, iconSizeAt(width) + textHeight + 3 * PADDING),
     draw,
+    forCell: () =>
+      gistShape(theme, {
+        name: shownName,
+        emblem: glyph ? iconEmblem(theme, { icon: glyph, color, pending }) : undefined,
+        state: shownState,
+        tint: entity?.state === 'on' ? color : undefined,
+        body: control,
+      }),
     forPage: (page) => (page.height < heightOfRows(rows) ? { height: () => page.height, draw } : undefined),
   };
 });

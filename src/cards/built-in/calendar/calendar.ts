@@ -21,6 +21,7 @@ import * as v from '@/libraries/valibot';
 import { seriesColor } from '@/scene/chart/paint';
 import { calendarEvents, type CalendarEvent } from '@/snapshot/resources/calendar';
 import { entityOptions } from '@/snapshot/resources/entity-options';
+import { agendaShape } from './agenda-shape';
 import { monthGrid } from './month';
 
 const schema = v.object({
@@ -108,11 +109,22 @@ function calendarOf(
     return padded(body, { bottom: 8 });
   }
   const label = locale.t('action.details', { name: config.title ?? locale.t('list.calendar.name') });
+  const body = listing.body ?? { label, tap: { kind: 'open' } };
   return blockCard(context, {
     layOut,
     grid: { columns: 12, rows: 6, min_columns: 4, min_rows: 4 },
     masonrySize: 12,
     mostHeight: USUAL_HEIGHT,
-    body: listing.body ?? { label, tap: { kind: 'open' } },
+    body,
+    forCell() {
+      const month = isMonth
+        ? (width: number) => monthGrid(context, today, weekStart, events, width)
+        : undefined;
+      const trouble =
+        lacking.length > 0
+          ? locale.t(lacking.some(({ failed }) => failed) ? 'list.failed' : 'card.loading')
+          : undefined;
+      return agendaShape(context, { title: config.title, days, events, month, trouble, body });
+    },
   });
 }

@@ -1,6 +1,7 @@
 import { defineCard, type CardKind, type GridOptions } from '@/cards/core/card';
 import { flagField, optional, textField, timeZoneField } from '@/cards/core/fields';
 import type { Block } from '@/cards/core/row';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
 import { placed, stacked } from '@/cards/kit/layout/block';
 import { cardSurface } from '@/cards/kit/layout/surface';
 import { formatDate, formatTime } from '@/i18n/format';
@@ -42,6 +43,7 @@ export const clockCard: CardKind = defineCard(schema, (config, context) => {
   const isAnalog = config.clock_style === 'analog';
   const titleHeight = config.title ? sizes.title * 1.2 : 0;
   const around = 2 * sizes.padding + titleHeight + CAPTION_HEIGHT;
+  const label = locale.t('list.clock.update', { time: [config.title, asOf].filter(Boolean).join(', ') });
 
   function draw(size: Size): SceneNode[] {
     const width = size.width - 16;
@@ -71,7 +73,6 @@ export const clockCard: CardKind = defineCard(schema, (config, context) => {
             line(time, digits * 1.15, { size: digits, minSize: 12, weight: 500, color: theme.text }),
           ]),
     ]);
-    const label = locale.t('list.clock.update', { time: [config.title, asOf].filter(Boolean).join(', ') });
     return [
       ...(config.no_background ? [] : [cardSurface(size, theme)]),
       placed(content, 8, (size.height - content.height) / 2),
@@ -84,6 +85,13 @@ export const clockCard: CardKind = defineCard(schema, (config, context) => {
     masonrySize: config.clock_size === 'small' ? 1 : 2,
     height: () => around + (isAnalog ? sizes.dial : sizes.digits * 1.15),
     draw,
+    forCell: () =>
+      gistShape(theme, {
+        name: [config.title, locale.t('list.clock.asOf')].filter(Boolean).join(' · '),
+        emblem: (area) => [clockFace(area, minutesOfDay(locale, now), {}, theme)],
+        figure: { value: time, text: time },
+        body: { label, tap: { kind: 'refresh' } },
+      }),
   };
 });
 

@@ -1,6 +1,8 @@
 import { defineCard, type CardKind } from '@/cards/core/card';
 import { flagField, listField, textField, timeZoneField } from '@/cards/core/fields';
 import { controlArea } from '@/cards/kit/actions/control';
+import { iconEmblem } from '@/cards/kit/cell/emblem';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
 import { cardSurface } from '@/cards/kit/layout/surface';
 import { actionControl } from '@/entities/actions';
 import { formatDate } from '@/i18n/format';
@@ -89,5 +91,12 @@ export const dateCard: CardKind = defineCard(schema, (config, context) => {
       titleHeight +
       line * wrap(date, { size: sizes.date, weight: 500 }, width - 2 * SIDE).length,
     draw,
+    forCell: () =>
+      gistShape(theme, {
+        name: date,
+        emblem: iconEmblem(theme, { icon: 'calendar-today', color: theme.primary }),
+        state: title,
+        body: actionControl(context, undefined, undefined, date),
+      }),
   };
 });

@@ -1,7 +1,10 @@
 import { defineCard, type CardContext, type CardKind } from '@/cards/core/card';
+import type { CellShape } from '@/cards/core/cell';
 import { flagField, listField, rawField, textField } from '@/cards/core/fields';
 import type { Block } from '@/cards/core/row';
-import { padded, stacked, wrapped } from '@/cards/kit/layout/block';
+import { iconEmblem } from '@/cards/kit/cell/emblem';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
+import { padded, placed, stacked, wrapped } from '@/cards/kit/layout/block';
 import { blockCard, CARD_BORDER, CARD_INSET } from '@/cards/kit/layout/block-card';
 import { pill, type Pill } from '@/cards/kit/text/pill';
 import { textBlock } from '@/cards/kit/text/text-block';
@@ -34,9 +37,9 @@ const LOOKS: Record<string, Pill['look']> = { filled: 'tinted', outlined: 'tinte
 
 export const emptyStateCard: CardKind = defineCard(schema, (config, context) => {
   const { theme } = context;
+  const color = namedColor(theme, config.icon_color) ?? theme.secondaryText;
   function layOut(cardWidth: number): Block {
     const width = cardWidth - 2 * CARD_INSET;
-    const color = namedColor(theme, config.icon_color) ?? theme.secondaryText;
     const top = rect(0, 0, width, ICON_SIZE);
     const buttons = (config.buttons ?? []).map((button) => pill(theme, pillOf(context, button), width));
     const parts = [
@@ -49,7 +52,19 @@ export const emptyStateCard: CardKind = defineCard(schema, (config, context) => 
     // Without breaks it is drawn smaller on a low page, and its message stays whole.
     return { ...padded(stacked(parts, 16), { left: CARD_INSET, top: margin, bottom: margin }), breaks: [] };
   }
-  return blockCard(context, { layOut, bare: config.content_only, masonrySize: 2 });
+  const forCell = (): CellShape =>
+    gistShape(theme, {
+      name: config.title,
+      emblem: config.icon ? iconEmblem(theme, { icon: config.icon, color }) : undefined,
+      state: config.content,
+      controls: config.buttons?.map((button) => (slot) => {
+        const face = pill(theme, pillOf(context, button), slot.width);
+        return [
+          placed(face, slot.x + (slot.width - face.width) / 2, slot.y + (slot.height - face.height) / 2),
+        ];
+      }),
+    });
+  return blockCard(context, { layOut, forCell, bare: config.content_only, masonrySize: 2 });
 });
 
 function pillOf(context: CardContext, button: v.InferOutput<typeof buttonSchema>): Pill {

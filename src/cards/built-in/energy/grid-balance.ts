@@ -1,4 +1,7 @@
 import type { CardKind } from '@/cards/core/card';
+import { iconEmblem } from '@/cards/kit/cell/emblem';
+import { plainFigure } from '@/cards/kit/cell/gist';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
 import { amountText, UNKNOWN } from '@/cards/kit/energy/amounts';
 import { sourceColor } from '@/cards/kit/energy/colors';
 import { defineEnergyCard, openControl, titled } from '@/cards/kit/energy/define-energy-card';
@@ -8,7 +11,7 @@ import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
-import { box, group, rect, whole } from '@/scene/shapes';
+import { box, group, inset, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
 
 const HEIGHT = 120.8;
@@ -62,6 +65,16 @@ export const gridBalanceCard: CardKind = defineEnergyCard(titled, (config, conte
   return blockCard(context, {
     masonrySize: 1,
     body: openControl(context, title),
+    forCell: () =>
+      gistShape(theme, {
+        name: config.title || locale.t(net < 0 ? 'energy.netExport' : 'energy.netImport'),
+        emblem: iconEmblem(theme, { icon: 'transmission-tower', color: colorOf(net) }),
+        figure: plainFigure(words(Math.abs(net))),
+        visuals: [
+          { least: { width: 120, height: 44 }, mostHeight: 60, draw: (area) => balance(inset(area, 0, 8)) },
+        ],
+        body: openControl(context, title),
+      }),
     layOut(width) {
       const room = Math.max(1, width - TEXT_START - SIDE);
       const nodes = [

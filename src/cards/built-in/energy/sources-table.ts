@@ -1,6 +1,9 @@
 import type { CardContext, CardKind } from '@/cards/core/card';
 import { flagField, listField } from '@/cards/core/fields';
 import type { Block } from '@/cards/core/row';
+import type { Visual } from '@/cards/kit/cell/gist';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
+import { rowsVisual } from '@/cards/kit/cell/rows';
 import { amountText, costText, precisionOf, UNKNOWN } from '@/cards/kit/energy/amounts';
 import { channelsOf } from '@/cards/kit/energy/channels';
 import { sourceColor } from '@/cards/kit/energy/colors';
@@ -14,7 +17,7 @@ import {
   utilityOf,
   type EnergyDay,
 } from '@/cards/kit/energy/model/energy-day';
-import { stacked } from '@/cards/kit/layout/block';
+import { placed, stacked } from '@/cards/kit/layout/block';
 import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
 import { cardTitle } from '@/cards/kit/text/card-title';
 import { max } from '@/libraries/d3-array';
@@ -136,6 +139,26 @@ export const sourcesTableCard: CardKind = defineEnergyCard(schema, (config, cont
   return blockCard(context, {
     masonrySize: 3,
     body: openControl(context, title),
+    forCell() {
+      const totals = rowsOf({ ...config, show_only_totals: true }, context, day).slice(1);
+      const listed = totals.map(({ name, color, amount, cost }) => ({
+        label: name,
+        color,
+        detail: amount ?? cost,
+      }));
+      const least = { width: 300, height: rows.length * ROW_HEIGHT };
+      const full: Visual = {
+        least,
+        draw: (area) => [
+          placed(table(theme, rows, area.width + 2 * CARD_INSET), area.x - CARD_INSET, area.y),
+        ],
+      };
+      return gistShape(theme, {
+        name: title || context.locale.t('energy.energy'),
+        visuals: [full, ...rowsVisual(context, listed)],
+        body: openControl(context, title),
+      });
+    },
     layOut: (width) =>
       stacked([
         ...(title ? [cardTitle(theme, width, { title, overlap: 16 })] : []),

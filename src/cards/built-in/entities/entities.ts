@@ -9,6 +9,7 @@ import { headerFooter } from '@/cards/rows/header-footer';
 import { createRowContext } from '@/cards/rows/resolve-row';
 import { ROW_GAP } from '@/cards/rows/row';
 import * as v from '@/libraries/valibot';
+import { rowsAsTiles } from './as-tiles';
 import { headerToggle } from './header-toggle';
 
 const schema = v.object({
@@ -61,3 +62,4 @@ export const entitiesCard: CardKind = defineCard(schema, (config, context) => {
   return { ...card, isConditional: entities.some((row) => isRecord(row) && row.type === 'conditional') };
 });
 entitiesCard.takesTheme = true;
+entitiesCard.asTiles = (config) => rowsAsTiles(config);

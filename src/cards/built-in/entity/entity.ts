@@ -4,7 +4,7 @@ import { badgeColor, badgeFields, colorChoice } from '@/cards/kit/entities/state
 import { READING_GRID, readingCard } from '@/cards/kit/series/reading-card';
 import { missingEntityCard } from '@/cards/kit/text/notice';
 import { tileControls } from '@/cards/kit/tile/tile-controls';
-import { headerFooter } from '@/cards/rows/header-footer';
+import { footerVisuals, headerFooter } from '@/cards/rows/header-footer';
 import { attributeParts } from '@/entities/attribute-text';
 import { deviceClassOf, hasNoValue } from '@/entities/domains';
 import { entityIcon } from '@/entities/icon';
@@ -36,6 +36,7 @@ export const entityCard: CardKind = defineCard(schema, (config, context) => {
     icon: entityIcon(context, entity, config.icon),
     iconColor: badgeColor(context, entity, colorChoice(config)),
     footer: headerFooter(context, config.footer, 'footer'),
+    visuals: () => footerVisuals(context, config.footer),
     body: tileControls(context, entity, config, { name, state: reading.text }).body,
   });
 });

@@ -9,7 +9,7 @@ import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
 import { cardTop } from '@/cards/kit/text/card-title';
 import { nameLines } from '@/cards/kit/text/name-lines';
 import { BODY_LINE } from '@/cards/kit/text/text-block';
-import { tileControls } from '@/cards/kit/tile/tile-controls';
+import { tileControls, withUsualKind } from '@/cards/kit/tile/tile-controls';
 import { hasTimestampState } from '@/entities/domains';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
@@ -98,6 +98,20 @@ export const glanceCard: CardKind = defineCard(schema, (config, context) => {
   };
 });
 glanceCard.takesTheme = true;
+glanceCard.asTiles = (config) =>
+  v
+    .parse(schema, config)
+    .entities?.map(({ entity, name, icon, show_state, show_last_changed, tap_action }) => ({
+      type: 'tile',
+      entity,
+      name,
+      icon,
+      hide_state: (show_state ?? config.show_state) === false,
+      state_content: show_last_changed ? 'last_changed' : undefined,
+      // A glance switches nothing unless its config says so.
+      tap_action: withUsualKind(tap_action, 'more-info'),
+      icon_tap_action: { action: 'none' },
+    }));
 
 function itemOf(context: CardContext, entry: Item['entry']): Item {
   const { locale, home } = context;

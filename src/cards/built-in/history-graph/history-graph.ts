@@ -84,6 +84,7 @@ export const historyGraphCard: CardKind = defineCard(schema, (config, context) =
     grid: { columns: 12, min_columns: 6, min_rows: 2 },
     masonrySize: config.title ? 2 : 2 * config.entities.length,
     header: titleHeader(context, config.title),
+    gist: { name: config.title || shown.map(({ name }) => name).join(', ') },
     panels,
     body: actionControl(
       context,

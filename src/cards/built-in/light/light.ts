@@ -1,7 +1,10 @@
 import { defineCard, type CardKind } from '@/cards/core/card';
+import type { CellShape } from '@/cards/core/cell';
 import { rawField, textField } from '@/cards/core/fields';
 import { controlArea } from '@/cards/kit/actions/control';
-import { dialogArea } from '@/cards/kit/actions/dialog-area';
+import { dialogArea, dialogControl } from '@/cards/kit/actions/dialog-area';
+import { iconEmblem } from '@/cards/kit/cell/emblem';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
 import { brightnessSlider } from '@/cards/kit/controls/domains/light';
 import { drawControl } from '@/cards/kit/controls/draw-control';
 import { DIAL_HEIGHT_SHARE, drawDial } from '@/cards/kit/controls/draw/dial';
@@ -83,7 +86,21 @@ export const lightCard: CardKind = defineCard(schema, (config, context) =>
         ...slots.flatMap((slot) => drawControl(slot, slider, look)),
       ];
     }
-    return { height: () => HEIGHT, draw };
+    const forCell = (): CellShape =>
+      gistShape(theme, {
+        name,
+        emblem: iconEmblem(theme, {
+          icon: entityIcon(context, entity, config.icon),
+          color,
+          pending: look.pending,
+        }),
+        state,
+        controls: slider && [(slot) => drawControl(slot, slider, look)],
+        tint: entity.state === 'on' ? color : undefined,
+        body: dialogControl(subject, state),
+        row: control,
+      });
+    return { height: () => HEIGHT, draw, forCell };
   }),
 );
 lightCard.takesTheme = true;

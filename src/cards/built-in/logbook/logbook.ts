@@ -1,19 +1,26 @@
 import { defineCard, type CardContext, type CardKind } from '@/cards/core/card';
 import { listField, numberField, optional, textField } from '@/cards/core/fields';
 import type { Block } from '@/cards/core/row';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
+import { rowsVisual, type ListRow } from '@/cards/kit/cell/rows';
 import { entityList } from '@/cards/kit/entities/entity-list';
 import { padded, stacked } from '@/cards/kit/layout/block';
 import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
 import { cardTitle } from '@/cards/kit/text/card-title';
 import { dayHeader } from '@/cards/kit/text/day-header';
+import { dayText } from '@/cards/kit/text/day-text';
 import { remark } from '@/cards/kit/text/remark';
+import type { Control } from '@/entities/actions';
 import { stateColor } from '@/entities/color';
 import { entityName } from '@/entities/name';
 import { readEntity } from '@/entities/read';
 import { calendarDay } from '@/entities/relative-time';
 import { timeText } from '@/entities/time-text';
+import type { EntityState } from '@/home-assistant/entity';
+import { formatTime } from '@/i18n/format';
 import * as v from '@/libraries/valibot';
 import { textWidth } from '@/scene/measure';
+import type { Color } from '@/scene/nodes';
 import { box, centred, rect, tapArea } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { logbookEntries, type LogbookEntry } from '@/snapshot/resources/logbook';
@@ -55,6 +62,10 @@ export const logbookCard: CardKind = defineCard(schema, (config, context) => {
   entityIds.forEach((entityId) => readEntity(context, entityId));
   const nameConfig = NAME_PARTS[config.name_detail ?? '']?.map((type) => ({ type }));
 
+  const whyEmpty = locale.t(entries ? 'list.logbook.empty' : failed ? 'list.failed' : 'card.loading');
+  const name = title ?? locale.t('list.logbook.name');
+  const control: Control = { label: locale.t('action.details', { name }), tap: { kind: 'open' } };
+
   function layOut(width: number): Block {
     const days = (entries ?? []).map(({ when }) => calendarDay(locale, when * 1000));
     const rows = days.flatMap((day, at) => {
@@ -63,7 +74,6 @@ export const logbookCard: CardKind = defineCard(schema, (config, context) => {
       const row = entryRow(context, entries?.[at] as LogbookEntry, nameConfig, joins, width);
       return joins.above ? [row] : [dayHeader(context, day, width), row];
     });
-    const whyEmpty = locale.t(entries ? 'list.logbook.empty' : failed ? 'list.failed' : 'card.loading');
     const body = stacked([
       ...(title ? [cardTitle(theme, width, { title, overlap: 20 })] : []),
       ...(rows.length > 0 ? rows : [remark(theme, whyEmpty, width)]),
@@ -75,13 +85,41 @@ export const logbookCard: CardKind = defineCard(schema, (config, context) => {
     grid: { columns: 12, rows: 6, min_columns: 6, min_rows: 3 },
     masonrySize: title ? 10 : 9,
     mostHeight: USUAL_HEIGHT,
-    body: {
-      label: locale.t('action.details', { name: title ?? locale.t('list.logbook.name') }),
-      tap: { kind: 'open' },
+    body: control,
+    forCell() {
+      const rows = (entries ?? []).map((entry) => briefRow(context, entry, nameConfig));
+      const state = rows.length > 0 ? undefined : whyEmpty;
+      return gistShape(theme, { name, state, visuals: rowsVisual(context, rows), body: control });
     },
   });
 });
 logbookCard.takesTheme = true;
+
+function described(
+  context: CardContext,
+  entry: LogbookEntry,
+  nameConfig: unknown,
+): { entity?: EntityState; name: string; what: string; color: Color } {
+  const entity = entry.entity_id ? readEntity(context, entry.entity_id) : undefined;
+  const state = entry.state ?? undefined;
+  return {
+    entity,
+    name: entity ? entityName(context, entity, nameConfig) : (entry.name ?? entry.entity_id ?? ''),
+    what: entryText(context, entry, entity),
+    color:
+      (entity && state !== undefined && stateColor(context, entity, state)) || context.theme.secondaryText,
+  };
+}
+
+function briefRow(context: CardContext, entry: LogbookEntry, nameConfig: unknown): ListRow {
+  const { locale, now } = context;
+  const { name, what, color } = described(context, entry, nameConfig);
+  const day = calendarDay(locale, entry.when * 1000);
+  const when = day.isSame(calendarDay(locale, now))
+    ? formatTime(locale, entry.when * 1000)
+    : dayText(locale, day, { day: 'numeric', month: 'short' });
+  return { label: name, detail: `${what} · ${when}`, color };
+}
 
 function entryRow(
   context: CardContext,
@@ -91,12 +129,8 @@ function entryRow(
   width: number,
 ): Block {
   const { theme } = context;
-  const entity = entry.entity_id ? readEntity(context, entry.entity_id) : undefined;
-  const state = entry.state ?? undefined;
-  const name = entity ? entityName(context, entity, nameConfig) : (entry.name ?? entry.entity_id ?? '');
-  const what = entryText(context, entry, entity);
+  const { entity, name, what, color } = described(context, entry, nameConfig);
   const when = timeText(context, entry.when * 1000, { type: 'time', style: 'long' });
-  const color = (entity && state !== undefined && stateColor(context, entity, state)) || theme.secondaryText;
 
   const left = CARD_INSET + DOT + 14;
   const room = width - CARD_INSET - left;

@@ -1,14 +1,20 @@
 import { defineCard, type CardKind } from '@/cards/core/card';
+import type { CellShape } from '@/cards/core/cell';
 import { rawField } from '@/cards/core/fields';
+import { dialogControl } from '@/cards/kit/actions/dialog-area';
+import { iconEmblem } from '@/cards/kit/cell/emblem';
+import type { Visual } from '@/cards/kit/cell/gist';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
 import { commandButtons } from '@/cards/kit/controls/commands';
 import { mediaCommands, usualMediaCommands } from '@/cards/kit/controls/domains/media-player';
+import { buttonRow } from '@/cards/kit/controls/draw/buttons';
 import { buttonTap, FINGER, fingersAcross, inkOn } from '@/cards/kit/controls/draw/style';
 import type { Button, ControlLook } from '@/cards/kit/controls/model';
 import { lookOf } from '@/cards/kit/controls/subject';
 import { entityOfDomain, subjectCard } from '@/cards/kit/controls/subject-card';
 import { mediaDescription, mediaProgress, mediaTitle } from '@/cards/kit/entities/now-playing';
 import { cardSurface } from '@/cards/kit/layout/surface';
-import { entityPicture } from '@/cards/kit/pictures/picture';
+import { entityPicture, pictureSourceOf } from '@/cards/kit/pictures/picture';
 import { iconLabel } from '@/cards/kit/text/icon-label';
 import { isActive } from '@/entities/active';
 import { entityIcon } from '@/entities/icon';
@@ -17,7 +23,7 @@ import * as v from '@/libraries/valibot';
 import { faded } from '@/scene/color';
 import { icon } from '@/scene/icon';
 import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
-import { box, columns, group, rect, tapArea, whole } from '@/scene/shapes';
+import { box, centred, columns, group, rect, tapArea, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
 
 const schema = v.object({ entity: entityOfDomain('media_player'), name: rawField });
@@ -79,7 +85,35 @@ export const mediaControlCard: CardKind = defineCard(schema, (config, context) =
         ...(bar.y >= 32 ? transport(bar, buttons, ink, look) : []),
       ];
     }
-    return { height: () => (titles.length > 0 ? PLAYING_HEIGHT : RESTING_HEIGHT), draw };
+    function forCell(): CellShape {
+      const color = isOn ? theme.primary : theme.secondaryText;
+      const plain = iconEmblem(theme, { icon: entityIcon(context, entity), color, pending: look.pending });
+      const art = (area: Rect): SceneNode[] | undefined =>
+        isOn
+          ? entityPicture(context, entity, centred(area, Math.min(area.width, area.height)), 8)
+          : undefined;
+      const hasArt = isOn && pictureSourceOf(entity) !== undefined;
+      const cover: Visual = {
+        least: { width: 130, height: 130 },
+        fit: 'square',
+        isEmblem: true,
+        draw: (area) => art(area) ?? plain(area),
+      };
+      const [title = name, below = titles.length > 0 ? name : state] = titles;
+      return gistShape(theme, {
+        name: title,
+        emblem: (area) => art(area) ?? plain(area),
+        state: below,
+        visuals: hasArt ? [cover] : [],
+        controls:
+          buttons.length > 0
+            ? [(slot) => buttonRow(slot, buttons.slice(-fingersAcross(slot.width)), look)]
+            : [],
+        tint: isOn ? theme.primary : undefined,
+        body: dialogControl(subject, [state, ...titles].join(', ')),
+      });
+    }
+    return { height: () => (titles.length > 0 ? PLAYING_HEIGHT : RESTING_HEIGHT), draw, forCell };
   }),
 );
 mediaControlCard.takesTheme = true;

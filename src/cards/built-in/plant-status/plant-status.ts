@@ -1,6 +1,8 @@
 import { defineCard, type CardContext, type CardKind } from '@/cards/core/card';
 import { entityField, isRecord, rawField } from '@/cards/core/fields';
 import type { Block } from '@/cards/core/row';
+import { iconEmblem } from '@/cards/kit/cell/emblem';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
 import { plainIconColor } from '@/cards/kit/entities/state-badge';
 import { stacked } from '@/cards/kit/layout/block';
 import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
@@ -8,17 +10,19 @@ import { entityPicture } from '@/cards/kit/pictures/picture';
 import { asText } from '@/cards/kit/templates/template';
 import { missingEntityCard } from '@/cards/kit/text/notice';
 import { BODY_LINE } from '@/cards/kit/text/text-block';
+import type { Control } from '@/entities/actions';
 import { attributeName } from '@/entities/attribute-text';
 import { entityName } from '@/entities/name';
 import { isNumeric, numberText } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateParts } from '@/entities/state-text';
+import { stateText } from '@/entities/state-text';
 import { isEntityId, textAttribute, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { lookUp } from '@/look-up';
 import { icon } from '@/scene/icon';
 import type { Rect, SceneNode } from '@/scene/nodes';
-import { box, columns, group, rect, tapArea, whole } from '@/scene/shapes';
+import { box, centred, columns, group, rect, tapArea, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
 
 const schema = v.object({ entity: entityField, name: rawField });
@@ -45,10 +49,27 @@ export const plantStatusCard: CardKind = defineCard(schema, (config, context) =>
     return { ...stacked([banner(context, plant, name, width), readings]), breaks: [] };
   };
   const label = context.locale.t('action.details', { name });
+  const body: Control = { label, tap: { kind: 'open', entityId: plant.entityId } };
   return blockCard(context, {
     layOut,
     masonrySize: 3,
-    body: { label, tap: { kind: 'open', entityId: plant.entityId } },
+    body,
+    forCell() {
+      const { theme } = context;
+      const draw = (area: Rect): SceneNode[] => {
+        const shown = kinds.slice(0, area.width / 44);
+        const cells = columns(centred(area, area.width, READING_HEIGHT), shown.length);
+        return shown.flatMap((kind, at) => reading(context, plant, kind, cells[at] as Rect));
+      };
+      const color = plant.state === 'problem' ? theme.error : theme.success;
+      return gistShape(theme, {
+        name,
+        emblem: iconEmblem(theme, { icon: 'flower', color }),
+        state: stateText(context, plant),
+        visuals: [{ least: { width: 120, height: READING_HEIGHT }, mostHeight: READING_HEIGHT + 24, draw }],
+        body,
+      });
+    },
   });
 });
 plantStatusCard.takesTheme = true;

@@ -1,4 +1,8 @@
 import type { Card, CardContext, CardKind } from '@/cards/core/card';
+import type { CellShape } from '@/cards/core/cell';
+import type { Visual } from '@/cards/kit/cell/gist';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
+import { rowsVisual } from '@/cards/kit/cell/rows';
 import { amountText, powerText, roundedText } from '@/cards/kit/energy/amounts';
 import { channelsOf } from '@/cards/kit/energy/channels';
 import { sourceColor } from '@/cards/kit/energy/colors';
@@ -25,13 +29,29 @@ function sankeyCard(
   words: (value: number) => string,
 ): Card {
   const streams = all?.filter(({ value }) => value > 0);
-  return graphCard(context, {
+  const panel = sankeyPanel(context, streams, words, 300);
+  const card = graphCard(context, {
     grid: { columns: 12, rows: 6, min_columns: 6, min_rows: 2 },
     masonrySize: 5,
     header: titleHeader(context, title),
     body: openControl(context, title),
-    panels: [sankeyPanel(context, streams, words, 300)],
+    panels: [panel],
   });
+  function forCell(): CellShape {
+    const diagram: Visual = { least: { width: 280, height: 200 }, draw: (area) => [panel.draw(area)] };
+    const ends = (streams ?? []).filter(({ from }) => !streams?.some(({ to }) => to === from));
+    const rows = ends.map(({ from, value }) => ({
+      label: from.name,
+      color: from.color,
+      detail: words(value),
+    }));
+    return gistShape(context.theme, {
+      name: title || context.locale.t('energy.energy'),
+      visuals: [diagram, ...rowsVisual(context, rows)],
+      body: openControl(context, title),
+    });
+  }
+  return { ...card, forCell };
 }
 
 function dayDevices(context: CardContext, day: EnergyDay, utility: Piped | 'electricity'): DeviceStage[] {

@@ -1,7 +1,11 @@
 import type { Card, CardContext } from '@/cards/core/card';
+import type { CellShape } from '@/cards/core/cell';
 import { flagField, listField, rawField } from '@/cards/core/fields';
 import { resolveFeatures } from '@/cards/features/draw-feature';
-import { dialogArea } from '@/cards/kit/actions/dialog-area';
+import { dialogArea, dialogControl } from '@/cards/kit/actions/dialog-area';
+import { iconEmblem } from '@/cards/kit/cell/emblem';
+import { plainFigure } from '@/cards/kit/cell/gist';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
 import { amountStepper } from '@/cards/kit/controls/amounts';
 import { DIAL_HEIGHT_SHARE } from '@/cards/kit/controls/draw/dial';
 import { roundButton } from '@/cards/kit/controls/draw/round-button';
@@ -12,6 +16,7 @@ import { drawTargetDial, measuredText, type TargetDial } from '@/cards/kit/dials
 import { cardSurface } from '@/cards/kit/layout/surface';
 import { featuresHeight, featureSlots } from '@/cards/kit/tile/feature-slots';
 import { tileColor } from '@/entities/color';
+import { entityIcon } from '@/entities/icon';
 import * as v from '@/libraries/valibot';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { centred, inset, rect } from '@/scene/shapes';
@@ -73,7 +78,30 @@ export function dialCard(
       Math.min(LARGEST_DIAL, Math.max(DIAL_WITH_BUTTONS, width - 2 * PADDING)) +
       PADDING +
       featuresHeight(arrangement);
-    return { height, draw };
+    function forCell(): CellShape {
+      const look = lookOf(subject);
+      const steppers = dial.targets.map(({ amount }) => amountStepper(subject, amount));
+      const color = tileColor(context, entity);
+      const drawDial = (area: Rect): SceneNode[] => {
+        const side = Math.min(area.width, area.height / DIAL_HEIGHT_SHARE);
+        const square = { ...centred(area, side, side * DIAL_HEIGHT_SHARE), height: side };
+        return drawTargetDial(square, subject, dial, look);
+      };
+      const state = [dial.status.text, measuredText(subject, dial)].filter(Boolean).join(', ');
+      return gistShape(theme, {
+        name,
+        emblem: iconEmblem(theme, { icon: entityIcon(context, entity), color, pending: look.pending }),
+        figure: plainFigure(measuredText(subject, dial)),
+        state: dial.status.text,
+        visuals: [{ least: { width: 140, height: 140 }, fit: 'square', tellsAll: true, draw: drawDial }],
+        controls: [
+          ...(steppers.length > 0 ? [(slot: Rect) => stepperRow(slot, steppers, look)] : []),
+          ...features,
+        ],
+        body: dialogControl(subject, state),
+      });
+    }
+    return { height, draw, forCell };
   });
 }
 

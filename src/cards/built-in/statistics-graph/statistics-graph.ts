@@ -70,6 +70,7 @@ export const statisticsGraphCard: CardKind = defineCard(schema, (config, context
     grid: { columns: 12, min_columns: 6, min_rows: 3 },
     masonrySize: 5 + (config.title ? 2 : 0) + (config.hide_legend ? 0 : entities.length),
     header: titleHeader(context, config.title),
+    gist: { name: config.title },
     body: actionControl(context, undefined, isEntityId(only) ? only : undefined, config.title),
     panels: [
       {

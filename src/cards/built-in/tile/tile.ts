@@ -10,6 +10,7 @@ import { tileColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
 import { iconBadge } from '@/entities/icon-badge';
 import { entityName } from '@/entities/name';
+import { isNumeric } from '@/entities/quantity';
 import { readEntity } from '@/entities/read';
 import { stateContent } from '@/entities/state-content';
 import { domainOf } from '@/home-assistant/entity';
@@ -65,6 +66,8 @@ export const tileCard: CardKind = defineCard(schema, (config, context) => {
     disc: Boolean(controls.row ?? controls.iconControl) || hasIconActionOnServer(config),
     badge: iconBadge(context, entity),
     pending: context.home.isPending(entity.entityId),
+    isReading: !config.state_content && isNumeric(entity.state) && !controls.row,
+    isLit: controls.row !== undefined && entity.state === 'on',
     primary: name,
     secondary: config.hide_state ? undefined : state,
     features: shape.inlineFeatures

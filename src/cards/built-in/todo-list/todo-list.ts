@@ -1,6 +1,9 @@
 import { defineCard, type CardContext, type CardKind } from '@/cards/core/card';
 import { entityField, flagField, numberField, optional, textField } from '@/cards/core/fields';
 import type { Block } from '@/cards/core/row';
+import { iconEmblem } from '@/cards/kit/cell/emblem';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
+import { rowsVisual } from '@/cards/kit/cell/rows';
 import { padded, stacked } from '@/cards/kit/layout/block';
 import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
 import { cardTitle } from '@/cards/kit/text/card-title';
@@ -20,6 +23,7 @@ import { todoItems } from '@/snapshot/resources/todo';
 import { ITEM_HEIGHT, itemRow, TEXT_LEFT } from './item-row';
 import {
   COMPLETED,
+  isDone,
   isDueBy,
   lastDayOf,
   NEEDS_ACTION,
@@ -97,11 +101,30 @@ export const todoListCard: CardKind = defineCard(schema, (config, context) => {
     return padded(body, { top: config.title ? 0 : 8, bottom: 8 });
   }
 
-  const label = locale.t('action.details', { name: config.title ?? entityName(context, list) });
+  const name = config.title ?? entityName(context, list);
+  const open = {
+    label: locale.t('action.details', { name }),
+    tap: { kind: 'navigate', path: pageOf(config.entity) },
+  } as const;
   return blockCard(context, {
     layOut,
     masonrySize: config.title ? 5 : 3,
-    body: { label, tap: { kind: 'navigate', path: pageOf(config.entity) } },
+    body: open,
+    forCell() {
+      const rows = [...active, ...unmarked].map((item) => ({
+        label: item.summary ?? '',
+        icon: isDone(item) ? 'checkbox-marked-circle' : 'checkbox-blank-circle-outline',
+        color: theme.primary,
+        control: canTick && item.status ? tickControl(locale, list, all, item) : undefined,
+      }));
+      return gistShape(theme, {
+        name,
+        emblem: iconEmblem(theme, { icon: 'clipboard-list', color: theme.primary }),
+        state: rows.length > 0 ? undefined : whyEmpty,
+        visuals: rowsVisual(context, rows),
+        body: open,
+      });
+    },
   });
 });
 todoListCard.takesTheme = true;

@@ -1,9 +1,12 @@
 import { defineCard, type Card, type CardContext, type CardKind } from '@/cards/core/card';
 import { entityField, flagField, numberField, optional, rawField, textField } from '@/cards/core/fields';
+import { spokenControl } from '@/cards/kit/actions/spoken-action';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
 import { missingEntityCard } from '@/cards/kit/text/notice';
 import { columnsBlock, iconRow, labelRows, temperatureRows } from '@/cards/kit/weather/columns-block';
 import { currentBlock } from '@/cards/kit/weather/current-block';
 import { attributeFact, currentTemperature, summaryFact, type Fact } from '@/cards/kit/weather/facts';
+import { weatherIcon } from '@/cards/kit/weather/icons';
 import { weatherLayout } from '@/cards/kit/weather/layout';
 import { isNightNow, readOutlook, temperaturesOf, type Slot } from '@/cards/kit/weather/outlook';
 import { entityName } from '@/entities/name';
@@ -12,6 +15,7 @@ import { stateText } from '@/entities/state-text';
 import { numberAttribute, type EntityState } from '@/home-assistant/entity';
 import * as v from '@/libraries/valibot';
 import { FORECAST_TYPES } from '@/snapshot/resources/forecast';
+import { forecastVisuals } from './forecast-visuals';
 
 const schema = v.object({
   entity: entityField,
@@ -65,6 +69,24 @@ export const weatherForecastCard: CardKind = defineCard(schema, (config, context
     ...weatherLayout(context, { entity, name, blocks, tapAction: config.tap_action }),
     // Its least rows let it fit a low page whole.
     forPage: undefined,
+    forCell() {
+      const [state, temperature] = [
+        stateText(context, entity),
+        currentTemperature(context, { ...entity, attributes }),
+      ];
+      const spoken = {
+        entityId: entity.entityId,
+        name,
+        state: [state, temperature?.text ?? []].flat().join(', '),
+      };
+      return gistShape(context.theme, {
+        name: state,
+        emblem: (area) => [weatherIcon(area, entity.state, isNightNow(context), context.theme)],
+        figure: temperature,
+        visuals: outlook ? forecastVisuals(context, { ...outlook, slots: figures }) : [],
+        body: spokenControl(context, config.tap_action, spoken),
+      });
+    },
     ...sizing(config),
   };
 });

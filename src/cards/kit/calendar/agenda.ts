@@ -54,7 +54,7 @@ function eventRow(env: Environment, event: ShownEvent, day: Dayjs, width: number
   return { width, height: ROW_HEIGHT + DETAIL_HEIGHT, nodes: [...nodes, detail] };
 }
 
-function timesOn(
+export function timesOn(
   { locale }: Environment,
   { times, firstDay, lastDay, hidesEnd }: ShownEvent,
   day: Dayjs,

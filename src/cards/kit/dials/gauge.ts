@@ -1,10 +1,12 @@
 import type { Card } from '@/cards/core/card';
 import type { Control } from '@/entities/actions';
 import type { Color, Rect, SceneNode, Size, TextNode, VectorPath } from '@/scene/nodes';
-import { rect, vector, whole } from '@/scene/shapes';
+import { inset, rect, vector, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 import { controlArea } from '../actions/control';
+import { plainFigure } from '../cell/gist';
+import { gistShape } from '../cell/gist-shape';
 import { cardSurface } from '../layout/surface';
 import { nameLines } from '../text/name-lines';
 
@@ -57,7 +59,17 @@ export function gaugeLayout(theme: Theme, parts: Gauge & { name: string; control
       ...controlArea(whole(size), parts.control, theme.cardRadius),
     ];
   }
-  return { masonrySize: 4, height: (width) => dialHeight(width) + HEIGHT_BESIDE_DIAL, draw };
+  const forCell: Card['forCell'] = () =>
+    gistShape(theme, {
+      name: parts.name,
+      emblem: (area) => gaugeDial(inset(area, -3, 0), parts, theme).slice(0, 1),
+      figure: plainFigure(parts.valueText),
+      visuals: [
+        { least: { width: 140, height: 80 }, tellsAll: true, draw: (area) => gaugeDial(area, parts, theme) },
+      ],
+      body: parts.control,
+    });
+  return { masonrySize: 4, height: (width) => dialHeight(width) + HEIGHT_BESIDE_DIAL, draw, forCell };
 }
 
 /** The half circle and its value, as large as fits and centred in the area. */

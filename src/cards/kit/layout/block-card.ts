@@ -18,7 +18,7 @@ const MORE_HEIGHT = 24;
 const LOW_CARD = 130;
 const LEAST_SCALE = 0.7;
 
-export interface BlockCardParts extends Pick<Card, 'grid' | 'masonrySize'> {
+export interface BlockCardParts extends Pick<Card, 'grid' | 'masonrySize' | 'forCell'> {
   /** The whole card at a width, with its border and padding. */
   layOut(width: number): Block;
   /** What a tap does where nothing else takes it. */

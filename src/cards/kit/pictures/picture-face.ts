@@ -4,6 +4,7 @@ import { icon } from '@/scene/icon';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, inset, rect } from '@/scene/shapes';
 import { text } from '@/scene/text';
+import { mirrored } from '@/scene/transform';
 import { iconLabel } from '../text/icon-label';
 import { dayOf } from '../weather/outlook';
 import { parseAspectRatio } from './aspect-ratio';
@@ -26,6 +27,8 @@ interface FaceOptions {
   covered?: number;
   /** A missing picture leaves a bare ground, since other things lie on it. */
   isBare?: boolean;
+  /** The widget's mark lies on it and tells the time, so only an old picture tells its own, at the other end. */
+  hasMark?: boolean;
 }
 
 const DEFAULT_RATIO = 16 / 9;
@@ -49,7 +52,7 @@ export function pictureFace(context: CardContext, config: ImageConfig): PictureF
         parseAspectRatio(config.aspect_ratio) ?? (picture ? picture.width / picture.height : DEFAULT_RATIO)
       );
     },
-    draw(area, { covered = 0, isBare } = {}) {
+    draw(area, { covered = 0, isBare, hasMark } = {}) {
       others.forEach((other) => readPicture(context, other, fetchWidth(area.width)));
       const reading = read(area.width);
       const { picture, isCamera, isStale } = reading;
@@ -62,10 +65,11 @@ export function pictureFace(context: CardContext, config: ImageConfig): PictureF
       }
       // The time stays on a picture that is lower than the card, and keeps the card's whole width.
       const stampRoom = { ...area, y: pictureArea(picture, area, config.fit_mode).y };
+      const stamp = isCamera ? timeStamp(context, stampRoom, picture.fetchedAt, isStale) : [];
       return [
         pictureNode(picture, area, { fit: config.fit_mode }),
         ...(isDull || isStale ? [veil(area)] : []),
-        ...(isCamera ? timeStamp(context, stampRoom, picture.fetchedAt, isStale) : []),
+        ...(hasMark ? mirrored(isStale ? stamp : [], area.width) : stamp),
       ];
     },
   };

@@ -1,8 +1,9 @@
 import type { Card } from '@/cards/core/card';
+import type { CellShape } from '@/cards/core/cell';
 import type { Control } from '@/entities/actions';
 import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
-import { box, group, inset, rect, whole } from '@/scene/shapes';
+import { box, group, inset, rect, vector, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Theme } from '@/scene/theme';
 import { controlArea } from '../actions/control';
@@ -19,6 +20,7 @@ export interface Footer {
 export const ON_PICTURE = '#ffffff';
 /** Dark enough for white text over a white picture. */
 const BAND = '#00000090';
+const SHADE_REACH = 16;
 
 export function pictureLayout(theme: Theme, face: PictureFace, control?: Control, footer?: Footer): Card {
   function draw(size: Size): SceneNode[] {
@@ -40,7 +42,41 @@ export function pictureLayout(theme: Theme, face: PictureFace, control?: Control
     const inner = width - 2 * CARD_BORDER;
     return Math.max(inner / face.ratio(inner), footer?.height(inner) ?? 0) + 2 * CARD_BORDER;
   };
-  return { grid: { crops: true }, masonrySize: 3, height, draw };
+  const forCell = (): CellShape => ({
+    isPicture: true,
+    leastHeight: (width) => (width < 100 ? Infinity : 64),
+    wish: { width: 280, height: 170 },
+    draw(cell) {
+      const area = whole(cell);
+      const clear = cell.height - (cell.corner?.height ?? 0);
+      const asked = footer?.height(cell.width) ?? 0;
+      // Controls on the band must not reach under the mark.
+      const band = rect(0, cell.height - Math.min(asked, clear), cell.width, Math.min(asked, clear));
+      const picture = [
+        ...face.draw(area, { covered: band.height, hasMark: !!cell.corner }),
+        ...(footer ? [shade(band)] : []),
+      ];
+      return [
+        group(area, picture, { clip: theme.cardRadius }),
+        ...controlArea(area, control, theme.cardRadius),
+        ...(footer?.draw(band) ?? []),
+      ];
+    },
+  });
+  return { grid: { crops: true }, masonrySize: 3, height, draw, forCell };
+}
+
+/** The band with a soft upper edge, so that the picture seems to go on to the foot. */
+function shade(band: Rect): SceneNode {
+  const { width } = band;
+  const height = band.height + SHADE_REACH;
+  const stops = [
+    { offset: 0, color: '#00000000' },
+    { offset: (SHADE_REACH + 8) / height, color: BAND },
+    { offset: 1, color: '#000000b0' },
+  ];
+  const fill = { from: { x: 0, y: 0 }, to: { x: 0, y: height }, stops };
+  return vector(rect(0, band.y - SHADE_REACH, width, height), [{ d: `M0 0H${width}V${height}H0Z`, fill }]);
 }
 
 /** A name and a state at the two ends of the band, or either alone in its middle. */

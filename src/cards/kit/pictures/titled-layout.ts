@@ -1,4 +1,5 @@
 import type { Card } from '@/cards/core/card';
+import type { CellShape } from '@/cards/core/cell';
 import type { Control } from '@/entities/actions';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { group, rect, whole } from '@/scene/shapes';
@@ -21,7 +22,7 @@ export interface Stage {
 export function titledLayout(
   theme: Theme,
   { title, control, ratio, draw }: Stage,
-): Pick<Card, 'height' | 'draw'> {
+): Pick<Card, 'height' | 'draw' | 'forCell'> {
   const fullTop = title ? CARD_TITLE_HEIGHT : CARD_BORDER;
   function drawCard(size: Size): SceneNode[] {
     // In a low card the stage has the greater need of the room.
@@ -42,5 +43,15 @@ export function titledLayout(
     const inner = width - 2 * CARD_BORDER;
     return fullTop + inner / ratio(inner) + CARD_BORDER;
   };
-  return { height, draw: drawCard };
+  const forCell = (): CellShape => ({
+    isPicture: true,
+    leastHeight: (width) => (width < 120 ? Infinity : 80),
+    wish: { width: 280, height: 200 },
+    draw: (cell) => [
+      cardSurface(cell, theme),
+      ...controlArea(whole(cell), control, theme.cardRadius),
+      group(whole(cell), draw(whole(cell)), { clip: theme.cardRadius, leftToRight: true }),
+    ],
+  });
+  return { height, draw: drawCard, forCell };
 }

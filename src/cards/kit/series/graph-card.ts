@@ -7,6 +7,8 @@ import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { group, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { controlArea } from '../actions/control';
+import { chartShape } from '../cell/chart-shape';
+import type { Gist } from '../cell/gist';
 import { placed } from '../layout/block';
 import { roomOnPage } from '../layout/page-room';
 import { cardSurface } from '../layout/surface';
@@ -28,6 +30,8 @@ export interface GraphCardParts extends Pick<Card, 'grid' | 'masonrySize'> {
   body: Control | undefined;
   /** The panels reach the card's edges, and their legends stand above them. */
   flush?: boolean;
+  /** What stands for the header in a cell. */
+  gist?: Gist;
 }
 
 const SIDE = 12;
@@ -57,7 +61,7 @@ export function titleHeader({ theme }: CardContext, title: string | undefined): 
 
 /** A header above charts, which share whatever height the card is given. */
 export function graphCard(context: CardContext, parts: GraphCardParts): Card {
-  const { header, panels, body, flush, ...sizing } = parts;
+  const { header, panels, body, flush, gist, ...sizing } = parts;
   const [side, bottom] = flush ? [0, 0] : [SIDE, GAP];
   const topOf = (width: number, tight: boolean): Block =>
     header?.(width, tight) ?? { width, height: SIDE, nodes: [] };
@@ -113,5 +117,6 @@ export function graphCard(context: CardContext, parts: GraphCardParts): Card {
   }
   // Least rows let a chart with axes give up some height to stay on a page.
   const grid = flush ? sizing.grid : { min_rows: 2, ...sizing.grid };
-  return { ...sizing, grid, height, draw, breaks };
+  const forCell = gist && (() => chartShape(context, panels, { body, ...gist }));
+  return { ...sizing, grid, height, draw, breaks, forCell };
 }

@@ -7,6 +7,9 @@ import type { Color } from '@/scene/nodes';
 import { rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { controlArea } from '../actions/control';
+import { iconEmblem } from '../cell/emblem';
+import type { Visual } from '../cell/gist';
+import { gistShape } from '../cell/gist-shape';
 import { placed } from '../layout/block';
 import { CARD_INSET } from '../layout/block-card';
 import { cardSurface } from '../layout/surface';
@@ -18,8 +21,12 @@ export interface ReadingCardParts {
   iconColor?: Color;
   value: string;
   unit?: string;
+  /** The two together. */
+  text?: string;
   /** Along the bottom edge. */
   footer?(width: number): Block;
+  /** In a cell, in place of the footer. */
+  visuals?(): Visual[];
   body: Control | undefined;
 }
 
@@ -30,6 +37,8 @@ const OWN_HEIGHT = 95.6;
 
 /** A name, an icon and one large value. */
 export function readingCard({ theme }: CardContext, parts: ReadingCardParts): Card {
+  const iconColor = parts.iconColor ?? paletteColor(theme, 'state-icon') ?? theme.secondaryText;
+  const { name, value: shown, unit, text: words = [shown, unit].filter(Boolean).join(' '), body } = parts;
   return {
     grid: READING_GRID,
     masonrySize: parts.footer ? 5 : 2,
@@ -39,7 +48,6 @@ export function readingCard({ theme }: CardContext, parts: ReadingCardParts): Ca
       const inner = Math.max(1, width - 2 * CARD_INSET);
       const value = figure(theme, { value: parts.value, unit: parts.unit, size: 28 }, inner);
       const nameArea = rect(CARD_INSET, 9, Math.max(1, inner - (parts.icon ? 28 : 0)), 40);
-      const iconColor = parts.iconColor ?? paletteColor(theme, 'state-icon') ?? theme.secondaryText;
       const footer = parts.footer?.(width);
       return [
         cardSurface(size, theme),
@@ -54,5 +62,13 @@ export function readingCard({ theme }: CardContext, parts: ReadingCardParts): Ca
         ),
       ];
     },
+    forCell: () =>
+      gistShape(theme, {
+        name,
+        emblem: parts.icon ? iconEmblem(theme, { icon: parts.icon, color: iconColor }) : undefined,
+        ...(/\p{Nd}/u.test(shown) ? { figure: { value: shown, unit, text: words } } : { state: words }),
+        visuals: parts.visuals?.(),
+        body,
+      }),
   };
 }

@@ -20,6 +20,7 @@ export interface TrendOptions {
   color?: Color;
   /** The scale reaches at least this far. */
   limits?: { min?: number; max?: number };
+  hasAxes?: boolean;
 }
 
 const DEFAULT_HOURS = 24;
@@ -53,7 +54,7 @@ export function trend(
     const chart = {
       start: range.start,
       end: env.now,
-      bare: true,
+      bare: !options.hasAxes,
       series: [line],
       axes: [{ softMin: limits?.min, softMax: limits?.max }],
       emptyText: emptyText(env, [resource]),

@@ -4,6 +4,9 @@ import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { box, centred, whole } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
 import { controlArea } from '../actions/control';
+import { iconEmblem } from '../cell/emblem';
+import { plainFigure, type Gist } from '../cell/gist';
+import { gistShape } from '../cell/gist-shape';
 import { heightOfRows } from '../layout/section-grid';
 import { cardSurface } from '../layout/surface';
 import { featureRows, featuresHeight, featureSlots, type FeatureArrangement } from './feature-slots';
@@ -30,6 +33,10 @@ export interface TileParts extends TileHeader, TileControls {
   features?: ((slot: Rect) => SceneNode[])[];
   /** The first feature stands beside the text, unless the tile is vertical. */
   inlineFeatures?: boolean;
+  /** In a cell, the second line is a value to be shown large. */
+  isReading?: boolean;
+  /** In a cell, the card takes a wash of the icon's colour. */
+  isLit?: boolean;
 }
 
 export type TileShape = Pick<TileParts, 'vertical' | 'inlineFeatures'> & { features?: unknown[] };
@@ -62,6 +69,22 @@ export function tileLayout(theme: Theme, parts: TileParts): Card {
       ...drawTile(size, theme, parts, Math.abs(size.height - ownHeight(size.width)) > 0.5),
     ],
     forPage: (page) => tileForPage(theme, parts, page),
+    forCell: () => gistShape(theme, tileGist(theme, parts)),
+  };
+}
+
+export function tileGist(theme: Theme, parts: TileParts): Gist {
+  const { primary, secondary, isReading, body, row, iconControl } = parts;
+  return {
+    name: primary,
+    emblem: parts.hidesIcon ? undefined : iconEmblem(theme, parts),
+    figure: isReading ? plainFigure(secondary) : undefined,
+    state: isReading ? undefined : secondary,
+    controls: parts.features,
+    tint: parts.isLit ? parts.color : undefined,
+    body,
+    row,
+    iconControl,
   };
 }
 

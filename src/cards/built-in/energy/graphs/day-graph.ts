@@ -1,4 +1,5 @@
 import type { Card, CardContext } from '@/cards/core/card';
+import { plainFigure } from '@/cards/kit/cell/gist';
 import { openControl } from '@/cards/kit/energy/define-energy-card';
 import type { EnergyDay } from '@/cards/kit/energy/model/energy-day';
 import { graphCard, standardHeight, titleHeader } from '@/cards/kit/series/graph-card';
@@ -62,6 +63,7 @@ export function dayGraph(context: CardContext, { range }: EnergyDay, graph: DayG
   return graphCard(context, {
     masonrySize: 3,
     body: openControl(context, title),
+    gist: { name: title || locale.t('energy.energy'), figure: plainFigure(totals[0]), state: totals[1] },
     header:
       plain &&
       ((width, tight) =>

@@ -1,6 +1,8 @@
 import type { CardContext, CardKind } from '@/cards/core/card';
 import { flagField, listField } from '@/cards/core/fields';
 import type { Block } from '@/cards/core/row';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
+import { rowsVisual } from '@/cards/kit/cell/rows';
 import { amountText, UNKNOWN } from '@/cards/kit/energy/amounts';
 import { untrackedColor } from '@/cards/kit/energy/colors';
 import { defineEnergyCard, openControl } from '@/cards/kit/energy/define-energy-card';
@@ -40,9 +42,14 @@ const LINE = 20;
 const BAR = 8;
 const DONUT = 170;
 
+function amountOf({ locale }: CardContext, share: Share): string {
+  return share.bars?.length === 0 ? UNKNOWN : amountText(locale, share.value, 'kWh');
+}
+
 /** A name and an amount above a bar, which is full for `largest`. */
-function shareRow({ theme, locale }: CardContext, share: Share, largest: number, width: number): Block {
-  const amount = share.bars?.length === 0 ? UNKNOWN : amountText(locale, share.value, 'kWh');
+function shareRow(context: CardContext, share: Share, largest: number, width: number): Block {
+  const { theme } = context;
+  const amount = amountOf(context, share);
   const style: TextStyle = { size: 13, weight: 500, color: theme.text, align: 'right' };
   const nameWidth = Math.max(1, width - textWidth(amount, style) - 8);
   const length = Math.max(BAR, (width * share.value) / largest);
@@ -89,6 +96,19 @@ export const devicesGraphCard: CardKind = defineEnergyCard(schema, (config, cont
   return blockCard(context, {
     masonrySize: 3,
     body: openControl(context, config.title),
+    forCell() {
+      const rows = shares.map((share) => ({
+        label: share.name,
+        color: share.color,
+        detail: amountOf(context, share),
+      }));
+      return gistShape(theme, {
+        name: config.title || locale.t('energy.consumption'),
+        state: rows.length > 0 ? undefined : locale.t('energy.noDevices'),
+        visuals: rowsVisual(context, rows),
+        body: openControl(context, config.title),
+      });
+    },
     layOut(width) {
       const content =
         shares.length > 0

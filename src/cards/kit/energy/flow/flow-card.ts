@@ -1,10 +1,15 @@
 import type { Card, CardContext } from '@/cards/core/card';
+import type { CellShape } from '@/cards/core/cell';
 import type { Color, SceneNode, Size } from '@/scene/nodes';
 import { box, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import type { Consumer, Supplier } from '@/snapshot/resources/energy';
 import { controlArea } from '../../actions/control';
 import { linkControl } from '../../actions/link';
+import { iconEmblem } from '../../cell/emblem';
+import { plainFigure, type Visual } from '../../cell/gist';
+import { gistShape } from '../../cell/gist-shape';
+import { rowsVisual } from '../../cell/rows';
 import { CARD_INSET } from '../../layout/block-card';
 import { cardSurface } from '../../layout/surface';
 import { titleHeader } from '../../series/graph-card';
@@ -145,5 +150,30 @@ export function flowCard(
       ...dashboardLink(size),
     ];
   }
-  return { masonrySize: 3, leastWidth: 220, height, draw };
+  function forCell(): CellShape {
+    const { home, ...others } = diagram.stations;
+    const rows = Object.values(others).flatMap(({ name, icon, color, lines }) =>
+      lines.map((line) => ({
+        label: name,
+        icon: line.icon ?? icon,
+        color: line.color ?? color,
+        detail: line.text,
+      })),
+    );
+    const least = { width: 300, height: diagramHeight(diagram, 320) };
+    const drawn: Visual = {
+      least,
+      wishedHeight: least.height,
+      tellsAll: true,
+      draw: (area) => drawDiagram(area, diagram, theme),
+    };
+    return gistShape(theme, {
+      name: title || home?.name,
+      emblem: home && iconEmblem(theme, home),
+      figure: plainFigure(home?.lines[0]?.text),
+      visuals: [drawn, ...rowsVisual(context, rows)],
+      body: openControl(context, title),
+    });
+  }
+  return { masonrySize: 3, leastWidth: 220, height, draw, forCell };
 }

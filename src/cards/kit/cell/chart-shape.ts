@@ -1,0 +1,41 @@
+import type { CardContext } from '@/cards/core/card';
+import type { CellShape } from '@/cards/core/cell';
+import type { Rect, SceneNode } from '@/scene/nodes';
+import { placed } from '../layout/block';
+import type { Panel } from '../series/graph-card';
+import { legend } from '../series/legend';
+import { plainFigure, type Gist } from './gist';
+import { gistShape } from './gist-shape';
+
+const LEAST_PANEL = 36;
+const LOWEST_WITH_LEGEND = 84;
+const GAP = 6;
+
+/** Charts under their title. A lone series gives its name and value to the heading, and needs no legend. */
+export function chartShape(context: CardContext, panels: Panel[], gist: Gist): CellShape {
+  const entries = panels.flatMap((panel) => panel.legend ?? []);
+  const [first] = entries;
+  const isLone = entries.length === 1 && panels.length === 1;
+  function draw(area: Rect): SceneNode[] {
+    const shown = panels.slice(0, Math.max(1, (area.height + GAP) / (LEAST_PANEL + GAP)));
+    const wishes = shown.map((panel) => panel.height(area.width));
+    const spare = area.height + GAP - shown.length * (LEAST_PANEL + GAP);
+    let y = area.y;
+    return shown.flatMap((panel, at) => {
+      const height = LEAST_PANEL + (spare * (wishes[at] ?? 0)) / wishes.reduce((all, each) => all + each);
+      const room = isLone || height < LOWEST_WITH_LEGEND ? 0 : Math.max(18, height * 0.28);
+      const key = legend(context, panel.legend ?? [], area.width, Math.min(54, room));
+      const plot = { ...area, y, height: height - key.height };
+      y += height + GAP;
+      return [panel.draw(plot), ...(key.height > 0 ? [placed(key, area.x, plot.y + plot.height)] : [])];
+    });
+  }
+  const names = entries.map(({ name }) => name).join(', ');
+  const chart = { least: { width: 120, height: LEAST_PANEL }, wishedHeight: 130 * panels.length, draw };
+  return gistShape(context.theme, {
+    figure: isLone ? plainFigure(first?.value) : undefined,
+    visuals: [chart],
+    ...gist,
+    name: gist.name || names,
+  });
+}

@@ -1,0 +1,198 @@
+import { LEAST_TEXT, MARK_LINE } from '@/cards/core/cell';
+import { clamp } from '@/libraries/es-toolkit';
+import { textWidth } from '@/scene/measure';
+import type { Rect, SceneNode } from '@/scene/nodes';
+import { group, inset, rect } from '@/scene/shapes';
+import { text, wrap, type TextStyle } from '@/scene/text';
+import type { Theme } from '@/scene/theme';
+import { placed } from '../layout/block';
+import { figure } from '../series/figure';
+import { fitsTwoLines } from '../text/name-lines';
+import type { Gist } from './gist';
+
+/** In a narrower area the emblem stands above the words. */
+export const NARROWEST_ROW = 124;
+export const LOWEST_CHIP = 60;
+const LOWEST_POSTER = 108;
+/** Words that would have less room than this take the emblem's. */
+const LEAST_WORDS = 64;
+/** Below this size a figure's unit would be too small, so it is set as plain text. */
+const LEAST_FIGURE = 22;
+const LINE_SPACING = 1.25;
+
+export interface Heading {
+  nodes: SceneNode[];
+  emblem?: Rect;
+}
+
+interface Line {
+  height: number;
+  draw(area: Rect): SceneNode[];
+}
+
+interface Type {
+  name: number;
+  state: number;
+  /** Without it, the figure joins the state. */
+  figure?: number;
+  align?: 'center';
+  /** The state gets a line of its own under a figure, and a long name a second one. */
+  isRoomy?: boolean;
+}
+
+/** A card's emblem and words, in the arrangement that suits the area. Nothing passes `markStart` on the mark's line. */
+export function drawHeading(area: Rect, gist: Gist, theme: Theme, markStart: number = Infinity): Heading {
+  const { width, height } = area;
+  if (width < NARROWEST_ROW && height >= LOWEST_CHIP) return centredHeading(area, gist, theme, markStart);
+  if (height >= 200) return centredHeading(area, gist, theme, markStart);
+  return (height >= LOWEST_POSTER && width < 2 * height + 40 ? poster : row)(area, gist, theme, markStart);
+}
+
+export function paddingAt(width: number): number {
+  return width < 200 ? 10 : 14;
+}
+
+function row(area: Rect, gist: Gist, theme: Theme, markStart: number): Heading {
+  const { height } = area;
+  const padding = Math.min(paddingAt(area.width), Math.max(8, height / 4));
+  const side = clamp(height * 0.55, 30, area.width < 200 ? 40 : 60);
+  const isBig = height >= 84 && area.width >= 260;
+  const type = {
+    name: isBig ? 18 : 14,
+    state: isBig ? 15 : height >= 56 ? 13 : LEAST_TEXT,
+    figure: height >= 52 ? clamp((height - 24) * 0.55, LEAST_FIGURE, 48) : undefined,
+    isRoomy: height >= 100,
+  };
+  const end = area.x + area.width - padding;
+  const indented = area.x + padding + side + (area.width < 200 ? 8 : 12);
+  const room = (height < 72 ? Math.min(end, markStart) : end) - indented;
+  const hasEmblem = gist.emblem && room >= Math.max(LEAST_WORDS, leastWidthOfFigure(gist));
+  const emblem = hasEmblem ? rect(area.x + padding, area.y + (height - side) / 2, side, side) : undefined;
+  const left = emblem ? indented : area.x + Math.max(padding, paddingAt(area.width));
+  const lines = linesOf(gist, theme, type, end - left);
+  const centredTop = area.y + (height - heightOf(lines)) / 2;
+  // A small step down gives the name the whole width under the mark.
+  const canDuck = markStart < end && MARK_LINE - 4 + heightOf(lines) <= area.y + height - 6;
+  const top = canDuck ? Math.max(centredTop, MARK_LINE - 4) : centredTop;
+  return withEmblem(gist, emblem, stack(lines, rect(left, top, end - left, 0), markStart));
+}
+
+/** The emblem at the top, and the words at the foot. */
+function poster(area: Rect, gist: Gist, theme: Theme, markStart: number): Heading {
+  const inner = inset(area, paddingAt(area.width) + 2, 12);
+  const isBig = inner.height >= 130;
+  const type = {
+    name: isBig ? 18 : 15,
+    state: isBig ? 15 : 13,
+    figure: clamp(inner.height * 0.26, LEAST_FIGURE, 44),
+    isRoomy: isBig,
+  };
+  const lines = linesOf(gist, theme, type, inner.width);
+  const top = inner.y + inner.height - heightOf(lines) + 2;
+  const side = Math.min(56, top - inner.y - 6);
+  const emblem = gist.emblem && side >= 28 ? rect(inner.x, inner.y, side, side) : undefined;
+  return withEmblem(gist, emblem, stack(lines, { ...inner, y: top }, markStart));
+}
+
+function centredHeading(area: Rect, gist: Gist, theme: Theme, markStart: number): Heading {
+  const isChip = area.width < NARROWEST_ROW;
+  const inner = inset(area, isChip ? 4 : 14, 4);
+  const top = markStart < area.x + area.width ? Math.max(inner.y, MARK_LINE - 4) : inner.y;
+  const room = inner.y + inner.height - top;
+  const size = isChip ? (room >= 100 ? 14 : LEAST_TEXT) : clamp(Math.min(area.width, room) / 12, 16, 24);
+  const type = {
+    name: size,
+    state: Math.max(LEAST_TEXT, size * 0.8),
+    figure: room >= 96 ? clamp(room * 0.22, LEAST_FIGURE, 72) : undefined,
+    align: 'center',
+    isRoomy: room >= 110,
+  } as const;
+  const lines = linesOf(gist, theme, type, inner.width);
+  const gap = clamp((room - 60) / 10, 2, 20);
+  const most = Math.min(room - heightOf(lines) - gap, inner.width * 0.5, Math.max(36, room * 0.36), 132);
+  const side = gist.emblem && most >= 18 ? most : 0;
+  const above = side && side + gap;
+  const y = top + (room - above - heightOf(lines)) / 2;
+  const emblem = side ? rect(inner.x + (inner.width - side) / 2, y, side, side) : undefined;
+  return withEmblem(gist, emblem, stack(lines, { ...inner, y: y + above }, markStart));
+}
+
+function withEmblem(gist: Gist, emblem: Rect | undefined, words: SceneNode[]): Heading {
+  return { emblem, nodes: [...((emblem && gist.emblem?.(emblem)) ?? []), ...words] };
+}
+
+export function leastWidthOfFigure(gist: Gist): number {
+  return gist.figure ? textWidth(gist.figure.text, { size: LEAST_TEXT, weight: 500 }) : 0;
+}
+
+function heightOf(lines: Line[]): number {
+  return lines.reduce((all, { height }) => all + height, 0);
+}
+
+function stack(lines: Line[], from: Rect, markStart: number): SceneNode[] {
+  return lines.flatMap((line, at) => {
+    const y = from.y + heightOf(lines.slice(0, at));
+    const width = y < MARK_LINE - 4 ? Math.min(from.width, markStart - from.x) : from.width;
+    return line.draw(rect(from.x, y, width, line.height));
+  });
+}
+
+function textLine(content: string, style: TextStyle, fullText?: string): Line {
+  const minSize = Math.max(LEAST_TEXT, style.size - 3);
+  return {
+    height: style.size * LINE_SPACING,
+    draw(area) {
+      const node = text(area, content, { minSize, ...style });
+      return [fullText === undefined ? node : { ...node, fullText }];
+    },
+  };
+}
+
+function linesOf(gist: Gist, theme: Theme, type: Type, width: number): Line[] {
+  const { name, state } = gist;
+  const { align } = type;
+  const quiet = { size: type.state, color: theme.secondaryText, align };
+  if (gist.figure && type.figure) {
+    return [
+      ...(name ? [textLine(name, { ...quiet, weight: 500 })] : []),
+      figureLine(gist.figure, type.isRoomy ? undefined : state, theme, { ...type, figure: type.figure }),
+      ...(state && type.isRoomy ? [textLine(state, quiet)] : []),
+    ];
+  }
+  const strong = { size: type.name, weight: 500, color: theme.text, align } as const;
+  const wraps = name && type.isRoomy && fitsTwoLines(name, strong, width);
+  const names = wraps ? wrap(name, strong, width, 2) : name ? [name] : [];
+  const both = [gist.figure?.text, state].filter(Boolean).join(' · ');
+  const below = gist.figure && textWidth(both, { size: LEAST_TEXT }) > width ? gist.figure.text : both;
+  return [
+    // Reports and screen readers get the name once, and whole.
+    ...names.map((line, at) => textLine(line, strong, names.length < 2 ? undefined : at === 0 ? name : '')),
+    ...(below ? [textLine(below, name ? quiet : strong)] : []),
+  ];
+}
+
+/** As large as the line has room for, and followed by the state if that fits whole. */
+function figureLine(
+  value: NonNullable<Gist['figure']>,
+  state: string | undefined,
+  theme: Theme,
+  type: Type & { figure: number },
+): Line {
+  function draw(area: Rect): SceneNode[] {
+    const widthAt = (size: number): number => figure(theme, { ...value, size }, Infinity).width;
+    const size = Math.min(type.figure, (type.figure * (area.width - 6)) / widthAt(type.figure));
+    if (size < LEAST_FIGURE) {
+      const style = { size: LEAST_FIGURE, minSize: LEAST_TEXT, color: theme.text, align: type.align };
+      return [text(area, value.text, style)];
+    }
+    const block = figure(theme, { ...value, size }, Infinity);
+    const left = type.align ? (area.width - block.width) / 2 : 0;
+    const top = (area.height - block.height) / 2;
+    const style = { size: type.state, color: theme.secondaryText };
+    const drop = (size - type.state) * 0.68;
+    const after = rect(block.width + 8, top + drop, area.width - block.width - 8, block.height - drop);
+    const fits = state && !type.align && textWidth(state, style) <= after.width;
+    return [group(area, [placed(block, left, top), ...(fits ? [text(after, state, style)] : [])])];
+  }
+  return { height: type.figure * LINE_SPACING, draw };
+}

@@ -1,0 +1,50 @@
+import { LEAST_TAP, LEAST_TEXT } from '@/cards/core/cell';
+import { clamp } from '@/libraries/es-toolkit';
+import { contains, overlaps } from '@/scene/areas';
+import { textWidth } from '@/scene/measure';
+import type { Rect, SceneNode, Size, TextNode } from '@/scene/nodes';
+import { centred } from '@/scene/shapes';
+import { text } from '@/scene/text';
+import { walk } from '@/scene/transform';
+
+/** How much wider a line's box may become. The gaps around it have that to spare. */
+const MOST_WIDENING = 8;
+const SHARE_BEFORE = { left: 0, center: 0.5, right: 1 };
+
+/** A card's drawing with its small print raised to the least size, and its small tap areas to a finger's. */
+export function withFloors(nodes: SceneNode[], cell: Size): SceneNode[] {
+  const taps = new Map<SceneNode, Rect>();
+  walk(nodes, (node, area) => node.kind === 'tap' && taps.set(node, area));
+
+  /** A control that has no room to grow stays as it is, since it must still work. */
+  function reach(node: SceneNode, area: Rect): Rect {
+    const wanted = centred(area, Math.max(LEAST_TAP, area.width), Math.max(LEAST_TAP, area.height));
+    const x = clamp(wanted.x, 0, cell.width - wanted.width);
+    const grown = { ...wanted, x, y: clamp(wanted.y, 0, cell.height - wanted.height) };
+    for (const [other, taken] of taps)
+      if (other !== node && overlaps(grown, taken) && !contains(taken, grown)) return area;
+    taps.set(node, grown);
+    return grown;
+  }
+
+  function raised(node: SceneNode): SceneNode {
+    if (node.kind === 'group') return { ...node, children: node.children.map(raised) };
+    if (node.kind === 'text') return node.size < LEAST_TEXT ? legible(node) : node;
+    const area = taps.get(node);
+    if (!area || Math.min(area.width, area.height) >= LEAST_TAP - 0.01) return node;
+    const { x, y, width, height } = reach(node, area);
+    return { ...node, x: node.x + x - area.x, y: node.y + y - area.y, width, height };
+  }
+  return nodes.map(raised);
+}
+
+function legible(node: TextNode): TextNode {
+  const style = { ...node, size: LEAST_TEXT };
+  const growth = clamp(textWidth(node.text, style) - node.width, 0, MOST_WIDENING);
+  const { y, height } = centred(node, node.width, Math.max(node.height, LEAST_TEXT + 2));
+  const area = { x: node.x - growth * SHARE_BEFORE[node.align], y, width: node.width + growth, height };
+  const line = text(area, node.text, style);
+  // Only a number is still smaller. It is left out, since part of it would read as another.
+  const shown = line.size < LEAST_TEXT ? text(area, '…', style) : line;
+  return { ...shown, fullText: node.fullText ?? (shown.text === node.text ? undefined : node.text) };
+}

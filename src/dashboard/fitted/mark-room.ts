@@ -1,0 +1,48 @@
+import { LEAST_TAP, LEAST_TEXT } from '@/cards/core/cell';
+import { formatTime } from '@/i18n/format';
+import type { Locale } from '@/i18n/locale';
+import { textWidth } from '@/scene/measure';
+import type { Rect, Size } from '@/scene/nodes';
+import { rect } from '@/scene/shapes';
+import { GAP } from './arrange';
+
+/** The place of the mark that tells a fitted view's age and refreshes it. */
+export interface MarkRoom extends Rect {
+  /** `rail` runs down the widget's end, and `strip` along its foot. */
+  kind: 'corner' | 'rail' | 'strip';
+  isOnPicture?: boolean;
+}
+
+const LOWEST_WITH_STRIP = 120;
+const NARROWEST_WITH_RAIL = 250;
+/** Its icon and margins. */
+const BESIDE_TIME = 28;
+/** The widest time of day, in nearly every time zone. */
+const LATE = Date.UTC(2000, 0, 1, 22, 48);
+
+function timeWidth(locale: Locale): number {
+  return textWidth(formatTime({ ...locale, timeZone: 'UTC' }, LATE), { size: LEAST_TEXT });
+}
+
+function rail({ width, height }: Size, locale: Locale): MarkRoom {
+  const own = Math.max(LEAST_TAP + 4, Math.ceil(timeWidth(locale)) + 8);
+  return { kind: 'rail', ...rect(width - own, 0, own, height) };
+}
+
+/** On a card that is the whole widget. */
+export function markOnCard(canvas: Size, locale: Locale, isOnPicture: boolean | undefined): MarkRoom {
+  const isLong = canvas.height < 100 && canvas.width >= NARROWEST_WITH_RAIL;
+  if (isLong && !isOnPicture) return rail(canvas, locale);
+  const width = Math.ceil(timeWidth(locale)) + BESIDE_TIME;
+  return { kind: 'corner', isOnPicture, ...rect(canvas.width - width, 0, width, LEAST_TAP) };
+}
+
+/** Beside or below several cards, with the area that it leaves them. The likelier place comes first. */
+export function marksBesideCards(canvas: Size, locale: Locale): { mark: MarkRoom; area: Rect }[] {
+  const { width, height } = canvas;
+  const side = rail(canvas, locale);
+  const beside = { mark: side, area: rect(GAP, GAP, side.x - GAP, height - 2 * GAP) };
+  const strip: MarkRoom = { kind: 'strip', ...rect(0, height - LEAST_TAP, width, LEAST_TAP) };
+  const below = { mark: strip, area: rect(GAP, GAP, width - 2 * GAP, strip.y - GAP) };
+  return height < LOWEST_WITH_STRIP ? [beside, below] : [below, beside];
+}
