@@ -77,14 +77,14 @@ function writeStore(directory: string, key: string, version: number, data: objec
 export function writeConfiguration(
   directory: string,
   port: number,
-  { scripts = {}, timeZone = 'UTC' }: { scripts?: object; timeZone?: string },
+  { scripts = {}, themes = {}, timeZone = 'UTC' }: { scripts?: object; themes?: object; timeZone?: string },
 ): void {
   const homeassistant = { ...INTEGRATIONS.homeassistant, time_zone: timeZone };
   const script = { ...INTEGRATIONS.script, ...scripts };
   const http = { server_host: ['127.0.0.1'], server_port: port };
   writeFileSync(
     path.join(directory, 'configuration.yaml'),
-    stringify({ ...INTEGRATIONS, homeassistant, http, script }, { version: '1.1' }),
+    stringify({ ...INTEGRATIONS, homeassistant, http, script, frontend: { themes } }, { version: '1.1' }),
   );
   mkdirSync(path.join(directory, '.storage'));
   // Recent releases treat YAML that differs from this store as a trial, and after five

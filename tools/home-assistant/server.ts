@@ -26,6 +26,8 @@ export interface HomeAssistantOptions {
   mapTilesUrl?: string;
   /** More scripts, by name, as in `configuration.yaml`. */
   scripts?: object;
+  /** By name, as in `configuration.yaml`. */
+  themes?: object;
 }
 
 export interface HomeAssistant {

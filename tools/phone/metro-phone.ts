@@ -12,8 +12,6 @@ export interface MetroApp {
   /** The modules that have run in this process, in order. React Native's own start-up is not among them. */
   evaluated: MetroModule[];
   evaluatedBytes(): number;
-  /** The source of the module on a line of `metro-modules.js`, counted from 0 as a profiler does. */
-  sourceAt(line: number): string | undefined;
   /** The exports of the module with this source, which runs now if it has not yet. */
   load<T>(source: string): T;
 }
@@ -51,7 +49,6 @@ function programOf({ prelude, modules, start }: MetroBundle): Program<MetroApp> 
   ];
   const fakeNames = modules.map(({ source }) => fakeNameOf(source));
   const ids = new Map(modules.map(({ source, id }) => [source, id]));
-  const lines = modules.flatMap(({ source, code }) => code.split('\n').map(() => source));
 
   return (process: AppProcess<unknown>) => {
     const { Buffer: _buffer, crypto: _crypto, ...globals } = fakeGlobals(process);
@@ -78,7 +75,7 @@ function programOf({ prelude, modules, start }: MetroBundle): Program<MetroApp> 
     for (const script of scripts) script.runInContext(global);
     const evaluatedBytes = (): number =>
       evaluated.reduce((sum, { code }) => sum + Buffer.byteLength(code), 0);
-    return { global, startedAt, evaluated, evaluatedBytes, load, sourceAt: (line) => lines[line] };
+    return { global, startedAt, evaluated, evaluatedBytes, load };
   };
 }
 
