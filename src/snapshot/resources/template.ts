@@ -8,41 +8,76 @@ export type TemplateVariables = Record<string, unknown>;
 /** Wrapped, since null is a result too. The server turns text that reads as a number or a list into one. */
 export interface Rendering {
   result: unknown;
+  /** The template uses something that is undefined, so it has no strict rendering. */
+  isLenient?: boolean;
 }
 
 /** Shorter than a command's limit, so that a slow template fails alone. */
 const LONGEST_WAIT_MS = 5000;
 
-// Warnings, such as one about an undefined variable, come first and are followed by the result.
 const outcome = v.union([
   v.object({ error: v.string(), level: v.literal('ERROR') }),
   v.object({ result: v.unknown(), listeners: v.object({}) }),
 ]);
+
+type Outcome = v.InferOutput<typeof outcome>;
 
 export function templateRendering(template: string, variables: TemplateVariables = {}): Resource<Rendering> {
   return {
     key: `template/${JSON.stringify([template, variables])}`,
     request: ['template', template, variables],
     followsStates: true,
-    fetch: ({ session }) => renderTemplate(session, template, variables),
+    fetch: ({ session, previous }) => renderTemplate(session, template, variables, previous?.isLenient),
   };
 }
 
+/**
+ * Without `report_errors` the server says nothing at all about a faulty template. With it, unless `strict`, it
+ * sends a warning for each use of something undefined, and drops the socket when 4,096 are waiting. So errors
+ * come from a strict rendering, and a template that is only careless gets a lenient one that reports nothing.
+ */
 export async function renderTemplate(
   session: Session,
   template: string,
   variables: TemplateVariables,
+  wasLenient: boolean = false,
 ): Promise<Rendering> {
-  let hear!: (event: v.InferOutput<typeof outcome>) => void;
-  const heard = new Promise<v.InferOutput<typeof outcome>>((resolve) => (hear = resolve));
-  // Without `report_errors` the server says nothing at all about a faulty template.
-  const command = { type: 'render_template', template, variables, report_errors: true };
-  const stop = await session.subscribe(command, outcome, hear);
-  const timer = setTimeout(() => hear({ error: 'No answer', level: 'ERROR' }), LONGEST_WAIT_MS);
+  const known = wasLenient && (await renderLeniently(session, template, variables));
+  if (known) return known;
+  const strict = await firstOutcome(session, { template, variables, strict: true, report_errors: true });
+  if (!strict) throw new ConnectionError('timeout');
+  if ('result' in strict) return { result: strict.result };
+  const isCareless = !wasLenient && strict.error.startsWith('UndefinedError');
+  const lenient = isCareless && (await renderLeniently(session, template, variables));
+  if (!lenient) throw new CommandError('template_error', strict.error);
+  return lenient;
+}
+
+async function renderLeniently(
+  session: Session,
+  template: string,
+  variables: TemplateVariables,
+): Promise<Rendering | undefined> {
+  // The server keeps what it has compiled by its text, and the frontend may have had this text compiled strictly.
+  const event = await firstOutcome(session, { template: `${template}{##}`, variables });
+  return event && 'result' in event ? { result: event.result, isLenient: true } : undefined;
+}
+
+/** Undefined if the server says nothing. */
+async function firstOutcome(
+  session: Session,
+  options: { template: string; variables: TemplateVariables; strict?: true; report_errors?: true },
+): Promise<Outcome | undefined> {
+  let hear!: (event: Outcome | undefined) => void;
+  const heard = new Promise<Outcome | undefined>((resolve) => (hear = resolve));
+  const stop = await session.subscribe({ type: 'render_template', ...options }, outcome, hear);
+  const giveUp = (): void => hear(undefined);
+  const timer = setTimeout(giveUp, LONGEST_WAIT_MS);
+  // The server renders before it reads another command, so a pong shows that silence is its answer.
+  if (!options.report_errors) session.command({ type: 'ping' }, v.unknown()).then(giveUp, () => undefined);
   const event = await Promise.race([heard, session.closed]);
   clearTimeout(timer);
   stop();
-  if (!event) throw new ConnectionError('lost');
-  if ('error' in event) throw new CommandError('template_error', event.error);
-  return { result: event.result };
+  if (!event && !session.isOpen) throw new ConnectionError('lost');
+  return event ?? undefined;
 }

@@ -4,7 +4,7 @@ import type { Block } from '@/cards/core/row';
 import { controlArea } from '@/cards/kit/actions/control';
 import { padded, stacked } from '@/cards/kit/layout/block';
 import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
-import { asText, rendered } from '@/cards/kit/templates/template';
+import { asText, rendered, type Rendered } from '@/cards/kit/templates/template';
 import { alertBlock } from '@/cards/kit/text/alert';
 import { cardTop } from '@/cards/kit/text/card-title';
 import { textBlock } from '@/cards/kit/text/text-block';
@@ -30,14 +30,14 @@ const MOST_SPOKEN = 400;
 
 export const markdownCard: CardKind = defineCard(schema, (config, context) => {
   const { theme } = context;
-  const { value, error } = rendered(context, config.content, { config });
+  const { value, error, isFaulty } = rendered(context, config.content, { config });
   const source = value === null ? '' : asText(value);
   if (config.show_empty === false && !error && !source?.trim()) return null;
 
   const title = config.text_only ? undefined : config.title;
   const content =
     source === undefined
-      ? standIn(context, error)
+      ? standIn(context, { error, isFaulty })
       : markdownDocument(context, keptMarkup(context.home, config.content, source));
   const [side, bottom] = config.text_only ? [4, 2] : [CARD_INSET, CARD_INSET];
   const layOut = (width: number): Block =>
@@ -68,9 +68,10 @@ export const markdownCard: CardKind = defineCard(schema, (config, context) => {
 markdownCard.takesTheme = true;
 
 /** In place of a template's result. The template itself is never shown. */
-function standIn({ theme, locale }: CardContext, error: string | undefined): (width: number) => Block {
-  if (error === undefined) {
-    return (width) => textBlock(locale.t('card.loading'), { size: 14, color: theme.secondaryText }, width);
+function standIn({ theme, locale }: CardContext, { error, isFaulty }: Rendered): (width: number) => Block {
+  if (!error || !isFaulty) {
+    const words = locale.t(error === undefined ? 'card.loading' : 'list.failed');
+    return (width) => textBlock(words, { size: 14, color: theme.secondaryText }, width);
   }
   return (width) =>
     alertBlock(theme, 'error', width, (room) =>

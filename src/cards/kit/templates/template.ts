@@ -8,8 +8,10 @@ type Reader = Pick<Environment, 'home'>;
 /** A template that has not been fetched yet has neither a value nor an error. */
 export interface Rendered {
   value?: unknown;
-  /** What the server found wrong with the template. */
+  /** Why there is no value. */
   error?: string;
+  /** The error is what the server found wrong with the template, and not that it gave no answer. */
+  isFaulty?: boolean;
 }
 
 export function isTemplate(value: unknown): value is string {
@@ -21,7 +23,9 @@ export function rendered(context: Reader, value: unknown, variables: TemplateVar
   if (!isTemplate(value)) return { value };
   const resource = resourceFor(context, value, variables);
   if (!resource) return {};
-  return { value: context.home.read(resource)?.result, error: context.home.failure(resource)?.message };
+  const failure = context.home.failure(resource);
+  const isFaulty = failure && failure.code === 'template_error';
+  return { value: context.home.read(resource)?.result, error: failure?.message, isFaulty };
 }
 
 /** A number, flag, list or object stays one. Undefined while a template is unfetched, and if it failed. */
