@@ -9,7 +9,11 @@ import { withTimeout } from './timeout';
 const greeting = v.object({
   type: v.picklist(['auth_required', 'auth_ok', 'auth_invalid']),
   ha_version: v.optional(v.string(), ''),
+  message: v.optional(v.string(), ''),
 });
+
+/** The server's words for a request from a public address, and for one through its cloud. */
+const LOCAL_ONLY = ['User cannot authenticate remotely', 'User is local only'];
 
 /** The token is sent only after the other end has greeted as Home Assistant does. See also `openSession`. */
 export async function connect(baseUrl: string, { token, headers }: Credentials): Promise<Session> {
@@ -25,7 +29,10 @@ export async function connect(baseUrl: string, { token, headers }: Credentials):
       if (abandoned) return socket.close();
       const message = readGreeting(event.data);
       if (!message) return refuse(new ConnectionError('not-home-assistant'));
-      if (message.type === 'auth_invalid') return refuse(new ConnectionError('unauthorized'));
+      if (message.type === 'auth_invalid')
+        return refuse(
+          new ConnectionError(LOCAL_ONLY.includes(message.message) ? 'local-only' : 'unauthorized'),
+        );
       if (message.type === 'auth_required')
         return socket.send(JSON.stringify({ type: 'auth', access_token: token }));
       socket.removeEventListener('message', onMessage);

@@ -1,6 +1,8 @@
 /** Why the server could not be talked to. */
 export type ConnectionFault =
   | 'unauthorized'
+  /** The token is good, but its user may sign in only from the server's own network. */
+  | 'local-only'
   | 'unreachable'
   | 'timeout'
   | 'lost'

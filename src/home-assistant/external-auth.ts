@@ -3,6 +3,8 @@ import { readCredentials } from '@/storage/credentials';
 import { readSettings } from '@/storage/settings';
 import { originOf } from './address';
 import { ConnectionError } from './errors';
+import { countsAsLocal, noteRefusal, requireWelcome } from './local-only';
+import { openSession } from './open-session';
 import { guardScript } from './page-guard';
 import { requireApprovedNetwork } from './plain-http';
 
@@ -51,11 +53,12 @@ export type PageAnswer = { kind: 'run'; script: string } | { kind: 'log-out' | '
 export async function answerPage(account: Account, request: string, sourceUrl: string): Promise<PageAnswer> {
   if (originOf(sourceUrl) !== account.baseUrl) return { kind: 'nothing' };
   if (request === 'log-out' || request === 'too-late') return { kind: request };
-  if (request === 'token-refused') accounts.update(account.id, { lastStatus: 'unauthorized' });
-  else if (request !== 'token') return { kind: 'nothing' };
+  if (request === 'token-refused') return rejectPage(account);
+  if (request !== 'token') return { kind: 'nothing' };
 
   await requireApprovedNetwork(account.baseUrl);
   const credentials = await readCredentials(account);
+  if (credentials) await requireWelcome(account, credentials);
   const stored = accounts.get(account.id);
   // A refused token is never tried again, and a token for a new address is not for this page.
   if (!credentials || stored?.baseUrl !== account.baseUrl || stored.lastStatus === 'unauthorized')
@@ -64,4 +67,23 @@ export async function answerPage(account: Account, request: string, sourceUrl: s
   // The main frame may have gone elsewhere since it asked.
   const isSamePage = `location.origin === ${JSON.stringify(account.baseUrl)} && window.dashboardWidgetGuard`;
   return { kind: 'run', script: `if (${isSamePage}) window.externalAuthSetToken(true, ${grant});` };
+}
+
+/** The page does not say why it was refused. Away from the server's network there are two reasons, so we ask. */
+async function rejectPage(account: Account): Promise<never> {
+  const { lastStatus = 'unknown' } = accounts.get(account.id) ?? {};
+  // First, so that nothing else tries the token meanwhile.
+  accounts.update(account.id, { lastStatus: 'unauthorized' });
+  const credentials = lastStatus === 'unauthorized' ? undefined : await readCredentials(account);
+  const refusal =
+    credentials && (await countsAsLocal(account, credentials)) === false
+      ? await openSession({ ...credentials, baseUrl: account.baseUrl }).then(
+          (session) => session.close(),
+          (error: ConnectionError) => error,
+        )
+      : undefined;
+  if (!refusal || refusal.fault !== 'local-only') throw new ConnectionError('unauthorized');
+  await noteRefusal(account);
+  accounts.update(account.id, { lastStatus: 'unreachable' });
+  throw refusal;
 }

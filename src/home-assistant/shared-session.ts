@@ -1,6 +1,7 @@
 import { accounts, noteStatus, type Account } from '@/storage/accounts';
 import { readCredentials } from '@/storage/credentials';
 import { ConnectionError } from './errors';
+import { noteRefusal, requireWelcome } from './local-only';
 import { openSession } from './open-session';
 import type { Session } from './session';
 
@@ -76,5 +77,9 @@ async function open(account: Account): Promise<Session> {
     (await readCredentials(account).catch(() => undefined)) ??
     (await readCredentials(account).catch(() => Promise.reject(new ConnectionError('secure-storage'))));
   if (!credentials) throw new ConnectionError('unauthorized');
-  return openSession({ ...credentials, baseUrl: account.baseUrl });
+  await requireWelcome(account, credentials);
+  return openSession({ ...credentials, baseUrl: account.baseUrl }).catch(async (error: ConnectionError) => {
+    if (error.fault === 'local-only') await noteRefusal(account);
+    throw error;
+  });
 }

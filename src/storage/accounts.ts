@@ -10,6 +10,8 @@ const accountSchema = v.object({
   tokenRef: v.string(),
   /** The ids of the networks on which a plain-http address may be used. */
   approvedNetworks: v.optional(v.array(v.string())),
+  /** The networks on which the server has refused the user for being local only. */
+  refusedOn: v.optional(v.array(v.string())),
   isDemo: v.optional(v.boolean(), false),
   lastStatus: v.optional(v.picklist(['ok', 'unauthorized', 'unreachable', 'unknown']), 'unknown'),
   createdAt: v.optional(v.string(), ''),

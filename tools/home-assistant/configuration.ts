@@ -81,7 +81,9 @@ export function writeConfiguration(
 ): void {
   const homeassistant = { ...INTEGRATIONS.homeassistant, time_zone: timeZone };
   const script = { ...INTEGRATIONS.script, ...scripts };
-  const http = { server_host: ['127.0.0.1'], server_port: port };
+  // So that a test can come from outside the home, by `X-Forwarded-For`.
+  const proxy = { use_x_forwarded_for: true, trusted_proxies: ['127.0.0.1'] };
+  const http = { server_host: ['127.0.0.1'], server_port: port, ...proxy };
   writeFileSync(
     path.join(directory, 'configuration.yaml'),
     stringify({ ...INTEGRATIONS, homeassistant, http, script, frontend: { themes } }, { version: '1.1' }),

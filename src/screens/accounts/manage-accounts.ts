@@ -27,7 +27,15 @@ export async function saveAccount(details: AccountDetails, existing?: Account): 
   const hasMoved = existing !== undefined && existing.baseUrl !== fields.baseUrl;
   // A key of its own for each address, so that no token can meet the other one, even in the middle of this.
   const tokenRef = existing && !hasMoved ? existing.tokenRef : `token-${randomUUID()}`;
-  const account: Account = { id, isDemo: false, createdAt, ...existing, ...fields, tokenRef };
+  const account: Account = {
+    id,
+    isDemo: false,
+    createdAt,
+    ...existing,
+    ...fields,
+    tokenRef,
+    refusedOn: undefined,
+  };
   await writeCredentials(account, { token, headers });
   accounts.put(id, account);
   if (!existing) return account;

@@ -5,6 +5,7 @@ import type { Message } from './message';
 /** The faults that tell an owner more than "offline" does. */
 const TELLING_FAULTS = [
   'wrong-network',
+  'local-only',
   'banned',
   'certificate',
   'login-page',

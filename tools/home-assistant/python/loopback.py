@@ -42,6 +42,7 @@ def disable_outside_services(map_tiles_url: str) -> None:
 
     from aiohttp.resolver import ThreadedResolver
     from homeassistant import bootstrap
+    from homeassistant.components.http import ban
     from homeassistant.components.network import util as network_util
     from homeassistant.helpers import aiohttp_client
 
@@ -54,6 +55,8 @@ def disable_outside_services(map_tiles_url: str) -> None:
     bootstrap.DEFAULT_INTEGRATIONS_RECOVERY_MODE -= {"cloud"}
     # The original connects a UDP socket to a public or multicast address.
     network_util.async_get_source_ip = lambda _target: LOOPBACK
+    # The original asks DNS for the name of whoever fails to sign in.
+    ban.gethostbyaddr = lambda address: (address, [], [])
     # The original starts zeroconf, and asks DNS from C code that the guard cannot see.
     aiohttp_client._async_make_resolver = lambda _hass: GuardedResolver()
 
