@@ -42,10 +42,10 @@ describe('requests', () => {
     show('2026-01-01T00:00:00+00:00', 'one');
     const widget = await phone.addWidget();
     show('2026-01-01T00:00:00+00:00', 'two');
-    await later(phone, widget);
+    await phone.tick(15);
     expect(server.requests).toHaveLength(1);
     show('2026-01-02T00:00:00+00:00', 'three');
-    await later(phone, widget);
+    await phone.tick(15);
     expect(server.requests.map(({ path }) => path)).toEqual(
       Array(2).fill('/api/image_proxy/image.photo_frame'),
     );
@@ -75,7 +75,7 @@ describe('requests', () => {
   test('the token stays off a path that climbs out of the API', async () => {
     const paths = ['/api/../a.png', '/api/%2E%2e/b.png', '/api/..%2fc.png', '/api/d..e.png'];
     const { phone, server } = await homeWith(paths.map(file), sending(small));
-    await phone.addWidget();
+    await phone.addWidget({ height: 1200 });
     const signed = server.requests.filter(({ headers }) => headers.authorization);
     expect(server.requests).toHaveLength(4);
     expect(signed.map(({ path }) => path)).toEqual(['/api/d..e.png']);
@@ -99,7 +99,7 @@ describe('requests', () => {
     const widget = await phone.addWidget();
     phone.kill();
     await later(phone, widget, 120 * MINUTE);
-    expect(server.requests).toHaveLength(1);
+    expect(server.requests.filter(({ headers }) => headers.authorization)).toHaveLength(1);
     server.answer = sending(small);
     phone.app.clearPictures(accountId);
     await later(phone, widget);

@@ -1,4 +1,4 @@
-import { fetch, serverHeaders, tileHeaders } from '@/platform/http';
+import { fetch, revalidatesItself, serverHeaders, tileHeaders } from '@/platform/http';
 import { readSettings } from '@/storage/settings';
 import { originOf } from './address';
 import { ConnectionError } from './errors';
@@ -15,13 +15,21 @@ export interface HttpReply {
   bytes: Uint8Array;
 }
 
-interface Limits {
+/** A reply's `ETag` and `Last-Modified`. */
+export interface Validators {
+  tag?: string;
+  modified?: string;
+}
+
+interface Terms {
+  /** Of the copy that is stored. If that is still good, the reply is a 304. */
+  unless?: Validators;
   /** For the whole exchange, the body included. */
   timeoutMs?: number;
   maxBytes?: number;
 }
 
-export interface ServerRequest extends Limits {
+export interface ServerRequest extends Terms {
   /** A token that the server rejects counts towards a ban. */
   token?: string;
   headers?: Record<string, string>;
@@ -31,7 +39,7 @@ export interface ServerRequest extends Limits {
   approvedNetworks?: string[];
 }
 
-interface Exchange extends Limits {
+interface Exchange extends Terms {
   headers: Record<string, string>;
   body?: string;
 }
@@ -48,7 +56,7 @@ const DEFAULT_MAX_BYTES = 1024 * 1024;
 export async function requestServer(
   baseUrl: string,
   path: string,
-  { token, headers, form, approvedNetworks, ...limits }: ServerRequest = {},
+  { token, headers, form, approvedNetworks, ...terms }: ServerRequest = {},
 ): Promise<HttpReply> {
   // Appended to an origin, anything else could name another host.
   if (!path.startsWith('/')) throw new Error(`${path} is not a path on the server.`);
@@ -56,7 +64,7 @@ export async function requestServer(
   if (local) return pictureReply(local().picture(path));
   await requireApprovedNetwork(baseUrl, approvedNetworks);
   return exchange(baseUrl + path, {
-    ...limits,
+    ...terms,
     headers: {
       ...serverHeaders,
       ...headers,
@@ -68,16 +76,30 @@ export async function requestServer(
 }
 
 /** A request to the tile host. It has no way to take a token or a header. */
-export async function requestTile(url: string, { timeoutMs, maxBytes }: Limits = {}): Promise<HttpReply> {
+export async function requestTile(
+  url: string,
+  { timeoutMs, maxBytes, unless }: Terms = {},
+): Promise<HttpReply> {
   const { mapEnabled, tileTemplate } = readSettings();
   const origin = originOf(url);
   if (!mapEnabled || !origin || origin !== originOf(tileTemplate))
     throw new Error(`${url} is not on the tile host.`);
-  return exchange(url, { timeoutMs, maxBytes, headers: tileHeaders });
+  return exchange(url, { timeoutMs, maxBytes, unless, headers: tileHeaders });
 }
 
 export function textOf({ bytes }: HttpReply): string {
   return new TextDecoder().decode(bytes);
+}
+
+export function validatorsOf({ header }: HttpReply): Validators {
+  // OkHttp reads any bytes in a header, and throws at sending them back.
+  const sendable = (name: string): string | undefined => /^[ -~]{1,200}$/.exec(header(name) ?? '')?.[0];
+  return { tag: sendable('etag'), modified: sendable('last-modified') };
+}
+
+function conditionsOf({ tag, modified }: Validators = {}): Record<string, string> {
+  if (revalidatesItself) return {};
+  return { ...(tag && { 'If-None-Match': tag }), ...(modified && { 'If-Modified-Since': modified }) };
 }
 
 function pictureReply(picture: Uint8Array | undefined): HttpReply {
@@ -90,7 +112,7 @@ async function exchange(url: string, request: Exchange): Promise<HttpReply> {
   async function send(): Promise<HttpReply> {
     const response = await fetch(url, {
       method: body === undefined ? 'GET' : 'POST',
-      headers,
+      headers: { ...headers, ...conditionsOf(request.unless) },
       body,
       redirect: 'manual',
       credentials: 'omit',

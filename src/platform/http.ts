@@ -10,3 +10,6 @@ export const tileHeaders: Record<string, string> = {
 
 /** Keeps a server's replies out of OkHttp's disk cache, where they would outlive their account. */
 export const serverHeaders: Record<string, string> = { 'Cache-Control': 'no-store' };
+
+/** OkHttp passes a request's own conditions on, and hands the 304 back. */
+export const revalidatesItself: boolean = false;

@@ -1,59 +1,77 @@
 import { randomUUID } from 'expo-crypto';
+import * as v from '@/libraries/valibot';
 import { LIMITS } from '@/limits';
 import { deleteFile, fileExists, fileUri, writeFile } from '@/platform/files';
 import { cacheOf, soundItems } from '@/storage/account-cache';
 import { cacheStore, readJson } from '@/storage/store';
+import { HOUR } from '@/time';
 import { snapshotKeys, type StoredResource } from '../keys';
 
-interface PictureFile {
-  accountId: string;
-  /** Of the resource that refers to it. */
-  key: string;
-  uri: string;
-  bytes: number;
-}
+const entry = v.fallback(
+  // `key` is that of the resource that refers to the file.
+  v.object({ accountId: v.string(), key: v.string(), bytes: v.number(), wantedAt: v.number() }),
+  { accountId: '', key: '', bytes: 0, wantedAt: 0 },
+);
+
+type PictureFile = v.InferOutput<typeof entry> & { uri: string };
 
 /** For the pictures and map tiles of all accounts together. */
 export const PICTURE_BOUNDS = { files: LIMITS.pictures, bytes: 40 * 1024 * 1024 };
 
-const INDEX_KEY = 'picture-files';
-const REJECTED_KEY = 'rejected-pictures';
+/** Each file has an entry of its own, so that storing one writes nothing about the others. */
+const ENTRIES = 'picture-file/';
+/** The first release kept them all in one list. */
+const FIRST_RELEASE_LIST = 'picture-files';
+/** A server may refuse a path to this user wherever the phone is, or only away from its own network. */
+const REJECTED_KEYS = { anywhere: 'rejected-pictures', away: 'rejected-pictures-away' };
 
-/** The one that was wanted longest ago comes first. */
-function readIndex(): PictureFile[] {
-  return soundItems<PictureFile>(readJson(cacheStore(), INDEX_KEY), ({ uri }) => typeof uri === 'string');
+type Whereabouts = keyof typeof REJECTED_KEYS;
+
+let files: Map<string, PictureFile> | undefined;
+
+function allFiles(): Map<string, PictureFile> {
+  if (files) return files;
+  const store = cacheStore();
+  const isSound = ({ uri }: PictureFile): boolean => typeof uri === 'string';
+  for (const file of soundItems(readJson(store, FIRST_RELEASE_LIST), isSound)) list({ ...file, wantedAt: 0 });
+  store.remove(FIRST_RELEASE_LIST);
+  const keys = store.getAllKeys().filter((key) => key.startsWith(ENTRIES));
+  // A damaged entry still names its file, which is then the first to go.
+  const entries = keys.map((key) => ({
+    ...v.parse(entry, readJson(store, key)),
+    uri: key.slice(ENTRIES.length),
+  }));
+  return (files = new Map(entries.map((file) => [file.uri, file])));
 }
 
-function writeIndex(index: PictureFile[]): void {
-  cacheStore().set(INDEX_KEY, JSON.stringify(index));
+function list({ uri, ...rest }: PictureFile): void {
+  cacheStore().set(ENTRIES + uri, JSON.stringify(rest));
+  files?.set(uri, { uri, ...rest });
 }
 
 function discard(isUnwanted: (file: PictureFile) => boolean): void {
-  const index = readIndex();
-  const unwanted = index.filter(isUnwanted);
-  if (unwanted.length === 0) return;
-  for (const { accountId, key, uri } of unwanted) {
+  for (const { accountId, key, uri } of [...allFiles().values()].filter(isUnwanted)) {
     const stored = cacheOf(accountId).get<StoredResource>(snapshotKeys.resource(key));
     // A file that could not be written is listed too, while its resource still has the one before.
     if ((stored?.value as { uri?: string } | undefined)?.uri === uri)
       cacheOf(accountId).remove(snapshotKeys.resource(key));
     deleteFile(uri);
+    cacheStore().remove(ENTRIES + uri);
+    files?.delete(uri);
   }
-  writeIndex(index.filter((file) => !unwanted.includes(file)));
 }
 
 /** Stores a resource's picture in place of its last, under a new name, so that none is read half written. */
 export function storePicture(accountId: string, key: string, bytes: Uint8Array): string {
-  const added = { accountId, key, uri: fileUri(randomUUID()), bytes: bytes.length };
+  const others = [...allFiles().values()].filter((file) => file.accountId !== accountId || file.key !== key);
+  const added = { accountId, key, uri: fileUri(randomUUID()), bytes: bytes.length, wantedAt: Date.now() };
   // Listed first: if the process dies here, no file is left that nothing would ever delete.
-  const index = [...readIndex(), added];
-  writeIndex(index);
+  list(added);
   writeFile(added.uri, bytes);
 
   const kept = new Set<string>();
   let total = 0;
-  for (const file of index.reverse()) {
-    if (file !== added && file.accountId === accountId && file.key === key) continue;
+  for (const file of [added, ...others.reverse().sort((one, other) => other.wantedAt - one.wantedAt)]) {
     total += file.bytes;
     if (kept.size < PICTURE_BOUNDS.files && total <= PICTURE_BOUNDS.bytes) kept.add(file.uri);
   }
@@ -61,13 +79,12 @@ export function storePicture(accountId: string, key: string, bytes: Uint8Array):
   return added.uri;
 }
 
-/** Whether the file is still there. If so, it becomes the last to be evicted. */
+/** Whether the file is still there. If so, it goes among the last to be evicted. */
 export function reusePicture(uri: string): boolean {
-  const index = readIndex();
-  const file = index.find((each) => each.uri === uri);
+  const known = v.parse(entry, readJson(cacheStore(), ENTRIES + uri));
+  const file = known.key ? { ...known, uri } : allFiles().get(uri);
   if (!file || !fileExists(uri)) return false;
-  // Rewriting the index for every picture of every refresh would buy nothing while there is room.
-  if (index.length > PICTURE_BOUNDS.files / 2) writeIndex([...index.filter((each) => each !== file), file]);
+  if (Math.abs(Date.now() - file.wantedAt) > HOUR) list({ ...file, wantedAt: Date.now() });
   return true;
 }
 
@@ -79,14 +96,14 @@ export function forgetLostPictures(): void {
 /** Call it when an account is deleted or its address or credentials change. */
 export function clearPictures(accountId: string): void {
   discard((file) => file.accountId === accountId);
-  cacheOf(accountId).remove(REJECTED_KEY);
+  Object.values(REJECTED_KEYS).forEach(cacheOf(accountId).remove);
 }
 
 /** The paths for which the server has rejected the account's token. */
-export function rejectedPaths(accountId: string): string[] {
-  return soundItems<string>(cacheOf(accountId).get(REJECTED_KEY), (path) => typeof path === 'string');
+export function rejectedPaths(accountId: string, where: Whereabouts): string[] {
+  return soundItems<string>(cacheOf(accountId).get(REJECTED_KEYS[where]), (path) => typeof path === 'string');
 }
 
-export function noteRejectedPath(accountId: string, path: string): void {
-  cacheOf(accountId).set(REJECTED_KEY, [...rejectedPaths(accountId), path]);
+export function noteRejectedPath(accountId: string, where: Whereabouts, path: string): void {
+  cacheOf(accountId).set(REJECTED_KEYS[where], [...rejectedPaths(accountId, where), path]);
 }

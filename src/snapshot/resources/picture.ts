@@ -1,3 +1,4 @@
+import type { Validators } from '@/home-assistant/http';
 import type { Resource } from '../resource';
 
 export interface StoredPicture {
@@ -10,6 +11,8 @@ export interface StoredPicture {
   /** It is not asked for again before this time. */
   goodUntil: number;
   version?: string;
+  /** What lets the server answer that the picture has not changed. */
+  validators?: Validators;
 }
 
 export interface PictureRequest {
