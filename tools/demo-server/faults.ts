@@ -21,6 +21,8 @@ export interface Faults {
   breakOff?: { within: string; then: 'hang' | 'drop' };
   /** Holds back each frame and each picture. */
   delayMs?: number;
+  /** Carries out commands of these types at once, and holds their answers back for so long. Others overtake them. */
+  slow?: Record<string, number>;
   /** Carries out each call, and then either never answers it or cuts the connection. */
   loseCallReply?: 'silently' | 'by-dropping';
   /** Refuses commands of these types without carrying them out, such as `call_service`. */

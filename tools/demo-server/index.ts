@@ -13,7 +13,7 @@ export interface DemoServerOptions {
   /** Any free port by default. */
   port?: number;
   faults?: Faults;
-  /** Measures `delayMs`, in real time by default. */
+  /** Measures `delayMs` and `slow`, in real time by default. */
   after?: (ms: number, work: () => void) => void;
 }
 
@@ -43,10 +43,11 @@ export async function serveDemoHome(home: DemoHome, options: DemoServerOptions =
     faults = next;
   }
 
-  function delayed(work: () => void): void {
-    if (!faults.delayMs) return work();
-    if (options.after) return options.after(faults.delayMs, work);
-    const timer = setTimeout(() => timers.delete(timer) && work(), faults.delayMs);
+  function delayed(work: () => void, extraMs: number = 0): void {
+    const ms = (faults.delayMs ?? 0) + extraMs;
+    if (!ms) return work();
+    if (options.after) return options.after(ms, work);
+    const timer = setTimeout(() => timers.delete(timer) && work(), ms);
     timers.add(timer);
   }
 

@@ -1,4 +1,5 @@
 import type { Duplex } from 'node:stream';
+import { group } from 'd3-array';
 import type { WebSocket } from 'ws';
 import type { DemoHome } from '@/demo/demo-home';
 import type { Message } from '@/demo/model/server-state';
@@ -7,7 +8,7 @@ import type { Faults, Step } from './faults';
 export interface Circumstances {
   faults(): Faults;
   /** Runs work once the injected delay has passed. */
-  delayed(work: () => void): void;
+  delayed(work: () => void, extraMs?: number): void;
   /** The connection beneath the WebSocket. */
   wire: Duplex;
 }
@@ -25,6 +26,7 @@ export function serveSocket(
   { faults, delayed, wire }: Circumstances,
 ): void {
   const lostReplies = new Set<number>();
+  const slowReplies = new Map<number, number>();
   let hasSentToken = false;
   let hasBrokenOff = false;
 
@@ -47,7 +49,8 @@ export function serveSocket(
 
   function admits({ id, type }: Message): boolean {
     if (!survives(type)) return false;
-    const { fail, loseCallReply } = faults();
+    const { fail, loseCallReply, slow } = faults();
+    if (slow?.[type]) slowReplies.set(id, slow[type]);
     const error = fail?.[type];
     if (error) send(JSON.stringify({ id, type: 'result', success: false, error }));
     else if (type === 'call_service' && loseCallReply) lostReplies.add(id);
@@ -55,11 +58,12 @@ export function serveSocket(
   }
 
   function send(frame: string): void {
-    const messages: Message[] = lostReplies.size > 0 ? [JSON.parse(frame)].flat() : [];
+    const messages: Message[] = lostReplies.size + slowReplies.size > 0 ? [JSON.parse(frame)].flat() : [];
     const kept = messages.filter(({ id }) => !lostReplies.delete(id));
-    if (kept.length === messages.length) delayed(() => transmit(frame));
-    else if (faults().loseCallReply === 'by-dropping') socket.terminate();
-    else if (kept.length > 0) delayed(() => transmit(JSON.stringify(kept)));
+    if (kept.length < messages.length && faults().loseCallReply === 'by-dropping') return socket.terminate();
+    if (messages.length === 0) return delayed(() => transmit(frame));
+    for (const [extraMs, batch] of group(kept, ({ id }) => slowReplies.get(id)))
+      delayed(() => transmit(JSON.stringify(batch)), extraMs);
   }
 
   socket.on('error', () => socket.terminate());
