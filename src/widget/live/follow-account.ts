@@ -83,6 +83,7 @@ async function followStates(session: Session, accountId: string, end: Promise<vo
           if (!hasEnded) drawTimer ??= setTimeout(draw, DRAW_GAP_MS);
         })
       : undefined;
+  const check = setInterval(() => subscribers.isOutdated() && onNews(), FETCH_GAP_MS);
   try {
     const over = Promise.race([ending, session.closed]);
     for (;;) {
@@ -98,6 +99,7 @@ async function followStates(session: Session, accountId: string, end: Promise<vo
   } finally {
     hasEnded = true;
     stopStates?.();
+    clearInterval(check);
     clearTimeout(drawTimer);
     draw();
   }
