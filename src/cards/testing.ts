@@ -1,5 +1,4 @@
 import type { Card, CardContext } from '@/cards/core/card';
-import { customKinds } from '@/cards/registry';
 import type { EntityDisplay, EntityState } from '@/home-assistant/entity';
 import type { Language } from '@/i18n/languages';
 import { createLocale } from '@/i18n/locale';
@@ -83,7 +82,8 @@ export function testContext(
     density: 1,
     tileTemplate: undefined,
     iconOnly: false,
-    ...customKinds,
+    customRow: () => undefined,
+    customBadge: () => undefined,
     allowance: { inView: Infinity, inCard: 0, depth: 0 },
     themed() {
       return this;
