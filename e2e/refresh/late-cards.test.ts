@@ -69,3 +69,16 @@ describe.each(Object.entries(FAULTS))('an answer that is %s', (name, faultsFor) 
     expect(house.shown(widget)).toContain('Door Unlocked');
   });
 });
+
+test('a card that was still late when its process died is fetched at the next tick', async () => {
+  const { phone, server, add, run, wait, shown } = await household(dashboardOf([door, sentence]));
+  const widget = await add({ refreshMinutes: null });
+  server.setFaults({ slow: { render_template: 4000 } });
+  void phone.refresh(widget);
+  await wait(3000);
+  expect(shown(widget)).toContain('Loading');
+  phone.kill();
+  server.setFaults({});
+  await run(phone.tick(5));
+  expect(shown(widget)).toContain('It is locked');
+});

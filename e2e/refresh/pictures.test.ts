@@ -1,4 +1,8 @@
-import { describe, expect, test } from 'vitest';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { render } from '../../tools/render/render';
 import { flatPicture, homeWith, imagesIn, sending, startServer } from '../pictures/servers';
 import { dashboardOf, tile } from '../taps/bench';
 
@@ -50,6 +54,38 @@ describe('only the shown page’s pictures are downloaded', () => {
     await Promise.all([tick, turn]);
     expect(asked(server)).toEqual(['c0', 'c0', 'c1']);
     expect(imagesIn(phone.picture(widget)).map((uri) => phone.disk.files.has(uri))).toEqual([true]);
+  });
+
+  test('and an image entity’s again, if it has changed while another page was shown', async () => {
+    const frame = { type: 'picture-entity', entity: 'image.photo_frame' };
+    const { phone, server, home } = await homeWith([frame, file('plan')], sending(small));
+    const change = (state) =>
+      home.setState(frame.entity, state, { entity_picture: '/api/image_proxy/frame.png' });
+    change('2026-01-01T00:00:00+00:00');
+    const widget = await phone.addWidget(ONE_A_PAGE);
+    for (const state of ['2026-01-01T00:00:00+00:00', '2026-01-02T00:00:00+00:00']) {
+      await phone.tap(widget, /^Next page/);
+      change(state);
+      await phone.tick(15);
+      await phone.tap(widget, /^Previous page/);
+    }
+    expect(asked(server)).toEqual(['frame', 'plan', 'frame']);
+  });
+
+  test.each([
+    [{ page: 3 }, 1],
+    [{ page: 2, view: 'all' }, 2],
+  ])('by the render command, with %j', async (flags, views) => {
+    const folder = mkdtempSync(path.join(tmpdir(), 'cameras-'));
+    onTestFinished(() => rmSync(folder, { recursive: true }));
+    const config = path.join(folder, 'cameras.json');
+    writeFileSync(config, JSON.stringify(dashboardOf(cameras(9), cameras(9, 9))));
+    const { trees, files } = await render({ config, size: { width: 380, height: 380 }, ...flags }, undefined);
+    expect(trees.map((tree) => imagesIn(tree).map((uri) => files.has(uri)))).toEqual(
+      Array(views).fill([true]),
+    );
+    // The widget starts on its first page.
+    expect(files.size).toBe(views + 1);
   });
 
   test('of tabs, and of a preview', async () => {

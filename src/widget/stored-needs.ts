@@ -61,10 +61,18 @@ export function lacksData(config: WidgetConfig, view: string | undefined, page: 
   function hasResource(need: Need): boolean {
     const stored = store.get<StoredResource>(snapshotKeys.resource(need.key));
     if (!stored || stored.language !== resourceOf(need).language) return false;
-    if (!isPicture(need)) return keys.has(need.key) || need.keep !== undefined;
-    // The refreshes of other pages have passed it over, so it may be older than the footer says.
-    const triedAt = Number(store.get(snapshotKeys.fetchedAt(need.key)));
-    const goodUntil = Math.max(triedAt, (stored.value as StoredPicture | undefined)?.goodUntil ?? 0);
+    // The process has died while the answer was late.
+    if (stored.value === undefined && !stored.failure) return false;
+    return isPicture(need) ? isCurrent(need, stored) : keys.has(need.key) || need.keep !== undefined;
+  }
+
+  /** The refreshes of other pages have passed a picture over, so it may be older than the footer says. */
+  function isCurrent({ key, request }: Need, { value, failure }: StoredResource): boolean {
+    const picture = value as StoredPicture | undefined;
+    const version = request[0] === 'picture' ? request[1].version : undefined;
+    if (!failure && version !== undefined && version !== picture?.version) return false;
+    const triedAt = Number(store.get(snapshotKeys.fetchedAt(key)));
+    const goodUntil = Math.max(triedAt, (!failure && picture?.goodUntil) || 0);
     return goodUntil + LONGEST_REFRESH_MS >= Date.parse(config.lastUpdated ?? '');
   }
 
