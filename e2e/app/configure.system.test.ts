@@ -64,6 +64,8 @@ test('the preview counts the cards of all pages that open on the server, and fol
     backgroundOpacity: 0.7,
     serverTheme: false,
     showTabs: false,
+    showBadges: true,
+    showHeader: true,
     iconOnly: true,
     coverAllows: [],
     coverNavigates: false,

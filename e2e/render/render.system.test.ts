@@ -45,6 +45,23 @@ test('with no flags it reports the demo home under the documented names', async 
   expect(view.footer).toMatch(/just now · \d\d:\d\d/);
 });
 
+test('--cards draws the cards at those places of the report, and --entities devices', async () => {
+  const namesOf = ([{ cards }]) => cards.map(({ texts }) => texts[0]);
+  const all = namesOf(await views([]));
+  expect(namesOf(await views(['--cards', `${all.length},2`]))).toEqual([all.at(-1), all[1]]);
+  expect(namesOf(await views(['--entities', 'lock.front_door,light.hall']))).toEqual(['Front door', 'Hall']);
+  for (const wrong of [
+    `--cards ${all.length + 1}`,
+    '--cards 0',
+    '--entities hall',
+    '--cards 1 --entities light.hall',
+  ])
+    expect(await run(wrong.split(' '))).toMatchObject({
+      status: 2,
+      stderr: expect.stringMatching(/^render: .*--/),
+    });
+});
+
 test('--config draws the visible cards of a file', async () => {
   const [view] = await views(LIGHTS);
   expect(view.path).toBe('hall');

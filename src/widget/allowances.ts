@@ -1,5 +1,4 @@
 import { drawPage } from '@/dashboard/draw-page';
-import { loadDashboard } from '@/dashboard/load-dashboard';
 import { entityName } from '@/entities/name';
 import type { Home } from '@/snapshot/home';
 import type { Account } from '@/storage/accounts';
@@ -7,6 +6,7 @@ import { mayLeaveView, type WidgetConfig } from '@/storage/widget-configs';
 import { freshOrStored } from './choices';
 import { environmentOf } from './environment';
 import { layOut, type ShownWidget } from './lay-out';
+import { dashboardOf } from './shown-view';
 import { verdictsIn } from './taps/verdict';
 
 /** Something that acts on a cover tile only if `appearance.coverAllows` names it. */
@@ -28,7 +28,7 @@ export function loadAllowances(account: Account, config: WidgetConfig): Promise<
 
 function allowancesIn(config: ShownWidget, home: Home): Allowance[] | undefined {
   const env = { ...environmentOf(home), isSurvey: true };
-  const dashboard = loadDashboard(env, config.dashboardPath);
+  const dashboard = dashboardOf(config, env);
   if (typeof dashboard === 'string') return dashboard === 'unfetched' ? undefined : [];
   const others = mayLeaveView(config) ? dashboard.views.map(({ key }) => key) : [];
   const verdicts = [undefined, ...others].flatMap((view) => {

@@ -1,3 +1,4 @@
+import { isRecord, listOf } from '@/cards/core/fields';
 import { loadDashboard } from '@/dashboard/load-dashboard';
 import { mentionedEntities } from '@/dashboard/mentioned-entities';
 import { generatedView, sectionsOf, type Section } from '@/dashboard/sections';
@@ -11,6 +12,8 @@ import { startDownload } from '@/snapshot/download';
 import type { Home } from '@/snapshot/home';
 import { dashboardList, panels } from '@/snapshot/resources/dashboards';
 import type { Account } from '@/storage/accounts';
+import type { WidgetConfig } from '@/storage/widget-configs';
+import { configuredView, withViewRemembered } from './configured-view';
 import { environmentOf, storedHome } from './environment';
 import { viewName } from './frame/tabs';
 import { showNews } from './refresh';
@@ -29,9 +32,11 @@ export interface ViewChoice {
   isSubview: boolean;
 }
 
-export interface SectionChoice {
-  key: string;
-  title: string;
+/** What can be left out of a view. */
+export interface ViewParts {
+  hasHeader: boolean;
+  hasBadges: boolean;
+  sections: { key: string; title: string }[];
 }
 
 /** The dashboards that this user may see. */
@@ -73,20 +78,37 @@ export function loadViews(account: Account, dashboardPath: string | null): Promi
   });
 }
 
-/** The sections that `appearance.hiddenSections` can name. Only a sections view has any. */
-export function loadSections(
+export function loadViewParts(
   account: Account,
   dashboardPath: string | null,
   viewKey: string,
-): Promise<SectionChoice[]> {
+): Promise<ViewParts> {
   return freshOrStored(account, (home) => {
     const env = environmentOf(home);
     const dashboard = loadDashboard(env, dashboardPath);
-    if (typeof dashboard === 'string') return dashboard === 'missing' ? [] : undefined;
-    const view = findView(dashboard.views, viewKey);
-    const sections = view ? sectionsOf(generatedView(view.config, env), env) : [];
-    return sections.map((section, at) => ({ key: section.key, title: sectionName(section, at, env) }));
+    if (dashboard === 'unfetched') return undefined;
+    const found = dashboard === 'missing' ? undefined : findView(dashboard.views, viewKey);
+    const view = found ? generatedView(found.config, env) : {};
+    return {
+      hasHeader: isRecord(view.header) && isRecord(view.header.card),
+      hasBadges: listOf(view.badges).length > 0,
+      sections: sectionsOf(view, env).map((section, at) => ({
+        key: section.key,
+        title: sectionName(section, at, env),
+      })),
+    };
   });
+}
+
+/** The config with its view and hidden sections under the keys that they have in the stored dashboard. */
+export function withViewFound(config: WidgetConfig): { config: WidgetConfig; viewKey: string | undefined } {
+  const env = environmentOf(storedHome(config.accountId));
+  const dashboard = loadDashboard(env, config.dashboardPath);
+  if (typeof dashboard === 'string') return { config, viewKey: undefined };
+  return {
+    config: withViewRemembered(config, dashboard, env),
+    viewKey: configuredView(config, dashboard)?.key,
+  };
 }
 
 /** A section without a heading is recognised by the first thing in it. */
@@ -97,17 +119,16 @@ function sectionName({ title, config }: Section, at: number, env: Environment): 
   return entity ? `${numbered} · ${entityName(env, entity)}` : numbered;
 }
 
-export async function freshOrStored<T>(
-  account: Account,
-  read: (home: Home) => T[] | undefined,
-): Promise<T[]> {
+/** `read` gives undefined for as long as the home lacks what it needs. */
+export async function freshOrStored<T>(account: Account, read: (home: Home) => T | undefined): Promise<T> {
   try {
     return await withSession(account, async (session) => {
       const { complete, draft } = startDownload(session, account);
       const { result } = await complete(read);
       draft.commit();
       await showNews(account.id, draft.changed);
-      return result ?? [];
+      if (result === undefined) throw new Error('The server has not answered all that set-up asked.');
+      return result;
     });
   } catch (error) {
     const stored = error instanceof ConnectionError ? read(storedHome(account.id)) : undefined;

@@ -15,6 +15,8 @@ export interface TracedLayout {
   layout: ViewLayout;
   /** For a mark on one of the layout's pages. Undefined for what the view adds itself. */
   sourceOf(mark: CardMark): FoundCard | undefined;
+  /** Of the view's cards, those that the layout has left out. */
+  leftOut(): ViewCard[];
 }
 
 /** Lays a view out so that each card that is drawn can be traced to its config. */
@@ -22,11 +24,13 @@ export function tracedLayout(config: WidgetConfig, canvas: Size, env: Environmen
   /** The configs that a card was resolved within, and last its own. */
   const lineages = new WeakMap<CardMark, RawConfig[]>();
   const open: RawConfig[] = [];
+  const visible: RawConfig[] = [];
   const trace: Deferral = (own, resolve) => {
     open.push(own);
     const lineage = [...open];
     const card = resolve();
     open.pop();
+    if (card) visible.push(own);
     return (
       card && {
         ...card,
@@ -62,7 +66,11 @@ export function tracedLayout(config: WidgetConfig, canvas: Size, env: Environmen
     });
     return { stored, shown: lineage.map(partAs).find(Boolean) ?? stored };
   }
-  return { layout, sourceOf };
+  function leftOut(): ViewCard[] {
+    const shown = new Set(visible.map(storedAs));
+    return cards.filter((card) => !shown.has(card));
+  }
+  return { layout, sourceOf, leftOut };
 }
 
 /** Generated configs are made anew each time, so they are told by their content. */

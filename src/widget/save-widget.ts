@@ -9,7 +9,7 @@ import { forgetTaps } from './taps/tap-state';
 
 /** Stores and draws before it first waits, so that a configuration screen can close right after the call. */
 export async function saveWidget(config: WidgetConfig, widget: PlacedWidget): Promise<void> {
-  const saved = { ...config, surface: widget.surface, failures: undefined };
+  const saved = { ...withOneSource(config), surface: widget.surface, failures: undefined };
   widgetConfigs.put(widget.widgetId, saved);
   removedWidgets.remove(widget.widgetId);
   places.remove(widget.widgetId);
@@ -21,6 +21,20 @@ export async function saveWidget(config: WidgetConfig, widget: PlacedWidget): Pr
   const placed = asLastReported(widget);
   if (placed.width !== widget.width || placed.height !== widget.height) redraw(placed);
   if (hasSize(placed)) await refreshWidget(saved, placed);
+}
+
+/** Set-up keeps the view while the owner tries chosen content, which is then the widget's first view. */
+function withOneSource(config: WidgetConfig): WidgetConfig {
+  const { content, appearance } = config;
+  if (!content) return config;
+  const dashboardPath = content.kind === 'cards' ? config.dashboardPath : null;
+  return {
+    ...config,
+    dashboardPath,
+    viewPath: '',
+    memos: undefined,
+    appearance: { ...appearance, hiddenSections: [] },
+  };
 }
 
 /** Deletes the config before it first waits. A widget still on the launcher then offers set-up again. */

@@ -25,6 +25,7 @@ export * from '@/storage/accounts';
 export * from '@/storage/credentials';
 export * from '@/storage/settings';
 export * from '@/storage/widget-configs';
+export * from '@/widget/allowances';
 export * from '@/widget/canvas';
 export * from '@/widget/compose';
 export * from '@/widget/draw';

@@ -82,7 +82,12 @@ async function showWidget(phone: Phone, accountId: string, options: RenderOption
   const content = cards
     ? cardsAt(phone, WHOLE_VIEW_ID, cards)
     : entities && { kind: 'devices' as const, entityIds: entities };
-  await show(WIDGET_ID, { ...source, content });
+  await show(WIDGET_ID, {
+    ...source,
+    content,
+    ...(content && { viewPath: '' }),
+    ...(entities && { dashboardPath: null }),
+  });
   if (page === undefined) return;
   showPlace(WIDGET_ID, { page });
   redraw(phone.widget(WIDGET_ID));

@@ -22,7 +22,15 @@ export function AppearanceChoices({ draft }: { draft: WidgetDraft }): ReactEleme
   const { config, chooseAppearance: choose } = draft;
   const { appearance } = config;
   const { hiddenSections } = appearance;
-  const sections = draft.sections.data ?? [];
+  const { hasHeader, hasBadges, sections = [] } = (config.content ? undefined : draft.parts.data) ?? {};
+  const offersSections = sections.length > 1 || sections.some(({ key }) => hiddenSections.includes(key));
+  const part = (name: 'showHeader' | 'showBadges'): ReactElement => (
+    <CheckRow
+      title={t(`app.appearance.${name}`)}
+      value={appearance[name]}
+      onChange={(value) => choose({ [name]: value })}
+    />
+  );
   const percentages = (values: number[]): Option<number>[] =>
     values.map((value) => ({ value, label: formatNumber(locale, value, { style: 'percent' }) }));
   const toggle = (name: Switched): ReactElement => (
@@ -55,24 +63,27 @@ export function AppearanceChoices({ draft }: { draft: WidgetDraft }): ReactEleme
             value={appearance.backgroundOpacity}
             onChange={(backgroundOpacity) => choose({ backgroundOpacity })}
           />
-          {toggle('serverTheme')}
-          {mayLeaveView(config) && toggle('showTabs')}
+          {config.content?.kind !== 'devices' && toggle('serverTheme')}
+          {!config.content && mayLeaveView(config) && toggle('showTabs')}
         </Panel>
       </Section>
-      {(sections.length > 1 || sections.some(({ key }) => hiddenSections.includes(key))) && (
+      {(hasHeader || hasBadges || offersSections) && (
         <Section label={t('app.appearance.sections')}>
           <Panel>
-            {sections.map(({ key, title }) => {
-              const others = hiddenSections.filter((each) => each !== key);
-              return (
-                <CheckRow
-                  key={key}
-                  title={title}
-                  value={!hiddenSections.includes(key)}
-                  onChange={(isShown) => choose({ hiddenSections: isShown ? others : [...others, key] })}
-                />
-              );
-            })}
+            {hasHeader && part('showHeader')}
+            {hasBadges && part('showBadges')}
+            {offersSections &&
+              sections.map(({ key, title }) => {
+                const others = hiddenSections.filter((each) => each !== key);
+                return (
+                  <CheckRow
+                    key={key}
+                    title={title}
+                    value={!hiddenSections.includes(key)}
+                    onChange={(isShown) => choose({ hiddenSections: isShown ? others : [...others, key] })}
+                  />
+                );
+              })}
           </Panel>
         </Section>
       )}

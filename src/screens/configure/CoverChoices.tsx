@@ -32,14 +32,16 @@ export function CoverChoices({ draft }: { draft: WidgetDraft }): ReactElement {
   const rows = offered.concat(absent.map((id) => ({ id })));
   return (
     <Section label={t('app.cover.title')}>
-      <Panel>
-        <Toggle
-          label={t('app.cover.navigates')}
-          hint={t('app.cover.navigatesHint')}
-          value={coverNavigates}
-          onChange={(value) => choose({ coverNavigates: value })}
-        />
-      </Panel>
+      {draft.config.content?.kind !== 'devices' && (
+        <Panel>
+          <Toggle
+            label={t('app.cover.navigates')}
+            hint={t('app.cover.navigatesHint')}
+            value={coverNavigates}
+            onChange={(value) => choose({ coverNavigates: value })}
+          />
+        </Panel>
+      )}
       <SecondaryText>{t('app.cover.harmless')}</SecondaryText>
       {allowances.isPending && <Loading />}
       {allowances.error && !draft.views.error && (

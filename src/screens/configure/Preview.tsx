@@ -12,13 +12,11 @@ import { DIMENSION_BAND, DimensionLine } from './DimensionLine';
 import { usePreview } from './use-preview';
 import { ViewNotes } from './ViewNotes';
 
-/** Four cells by four, for as long as the launcher has not told the size. */
-const LIKELY_SIZE: Size = { width: 360, height: 400 };
 const EDGE = 12;
 
 export function Preview({ config, size }: { config: WidgetConfig; size: Size }): ReactElement {
   const t = useTranslate();
-  const { width, height } = size.width > 0 && size.height > 0 ? size : LIKELY_SIZE;
+  const { width, height } = size;
   const { light, dark, summary } = usePreview(config, { width, height });
   const tree = useIsDark() ? (dark ?? light) : light;
   const [sheetWidth, setSheetWidth] = useState(0);

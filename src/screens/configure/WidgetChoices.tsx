@@ -24,27 +24,20 @@ export function WidgetChoices({
         value={config.accountId}
         onChange={draft.chooseAccount}
       />
-      <Choice
-        label={t('app.configure.dashboard')}
-        options={ownFirst(dashboards.data ?? []).map((each) => ({
-          value: each.path,
-          label: dashboardTitle(each, t),
-          fact: each.path === null ? undefined : `/${each.path}`,
-        }))}
-        value={config.dashboardPath}
-        onChange={draft.chooseDashboard}
-        loading={dashboards.isFetching}
-      />
-      <Choice
-        label={t('app.configure.view')}
-        options={(views.data ?? []).map(({ key, title, isSubview }) => ({
-          value: key,
-          label: isSubview ? t('app.configure.subview', { title }) : title,
-        }))}
-        value={config.viewPath || (views.data?.find((view) => !view.isSubview)?.key ?? '')}
-        onChange={draft.chooseView}
-        loading={views.isFetching}
-      />
+      {(config.content?.kind !== 'devices' || draft.isProposed) && (
+        <Choice
+          label={t('app.configure.dashboard')}
+          options={ownFirst(dashboards.data ?? []).map((each) => ({
+            value: each.path,
+            label: dashboardTitle(each, t),
+            fact: each.path === null ? undefined : `/${each.path}`,
+          }))}
+          value={config.dashboardPath}
+          onChange={draft.chooseDashboard}
+          loading={dashboards.isFetching}
+        />
+      )}
+      {!config.content && <ViewChoiceRow views={views} value={draft.viewKey} onChange={draft.chooseView} />}
       <Choice
         label={t('app.configure.refresh')}
         options={refreshIntervals.map((count) => ({
@@ -55,5 +48,27 @@ export function WidgetChoices({
         onChange={draft.chooseInterval}
       />
     </Panel>
+  );
+}
+
+interface ViewChoiceRowProps {
+  views: WidgetDraft['views'];
+  value: string | undefined;
+  onChange: (key: string) => void;
+}
+
+export function ViewChoiceRow({ views, value = '', onChange }: ViewChoiceRowProps): ReactElement {
+  const t = useTranslate();
+  return (
+    <Choice
+      label={t('app.configure.view')}
+      options={(views.data ?? []).map(({ key, title, isSubview }) => ({
+        value: key,
+        label: isSubview ? t('app.configure.subview', { title }) : title,
+      }))}
+      value={value}
+      onChange={onChange}
+      loading={views.isFetching}
+    />
   );
 }

@@ -1,19 +1,31 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import type { PlacedWidget } from '@/platform/widget-types';
+import type { Size } from '@/scene/nodes';
 import type { Account } from '@/storage/accounts';
+import { cardsContent, type Content } from '@/storage/content';
 import { saveWidget } from '@/widget/save-widget';
 import { AccountEditScreen } from '../account-edit/AccountEditScreen';
 import { Button } from '../parts/Button';
 import { FaultNotice } from '../parts/FaultNotice';
+import { Loading } from '../parts/Loading';
 import { Screen } from '../parts/Screen';
 import { Section } from '../parts/Section';
+import { SecondaryText } from '../parts/text';
 import { useTranslate } from '../use-records';
 import { AppearanceChoices } from './AppearanceChoices';
+import { CardPicker } from './content/CardPicker';
+import { ChosenList } from './content/ChosenList';
+import { DevicePicker } from './content/DevicePicker';
+import { KindChoice } from './content/KindChoice';
+import { CopyChoice } from './CopyChoice';
 import { CoverChoices, CoverNotice } from './CoverChoices';
 import { Preview } from './Preview';
-import { useWidgetDraft } from './use-widget-draft';
+import { kindOf, useWidgetDraft, type ContentKind } from './use-widget-draft';
 import { WidgetChoices } from './WidgetChoices';
+
+/** Four cells by four, for as long as the launcher has not told the size. */
+const LIKELY_SIZE: Size = { width: 360, height: 400 };
 
 interface WidgetFormProps {
   widget: PlacedWidget;
@@ -24,46 +36,86 @@ interface WidgetFormProps {
 
 export function WidgetForm({ widget, accounts, onSaved, onCancel }: WidgetFormProps): ReactElement {
   const t = useTranslate();
-  const draft = useWidgetDraft(widget, accounts);
-  const [editsAccount, setEditsAccount] = useState(false);
+  const size = widget.width > 0 && widget.height > 0 ? widget : LIKELY_SIZE;
+  const draft = useWidgetDraft(widget, size, accounts);
+  const { config } = draft;
+  const { content } = config;
+  const [opened, open] = useState<'account' | 'picker'>();
+  const [wasRefused, setRefused] = useState(false);
   // Storing and drawing are over when the call returns, so the screen need not wait for the refresh.
   const save = useMutation({
-    mutationFn: async () => void saveWidget(draft.config, widget),
+    mutationFn: async () => void saveWidget(config, widget),
     onSuccess: onSaved,
   });
   const isCover = widget.surface === 'cover';
-  const loadError = draft.dashboards.error ?? draft.views.error;
+  const loadError = draft.dashboards.error ?? (content?.kind === 'devices' ? null : draft.views.error);
 
   function reload(): void {
-    setEditsAccount(false);
-    void draft.dashboards.refetch();
-    void draft.views.refetch();
-    void draft.sections.refetch();
-    if (isCover) void draft.allowances.refetch();
+    open(undefined);
+    draft.reload();
   }
 
-  if (editsAccount) return <AccountEditScreen accountId={draft.account.id} onClose={reload} />;
+  function chooseKind(kind: ContentKind): void {
+    draft.chooseKind(kind);
+    if (kind !== 'view') open('picker');
+  }
+
+  function closePicker(picked: Content): void {
+    draft.chooseContent(picked);
+    open(undefined);
+  }
+
+  if (opened === 'account') return <AccountEditScreen accountId={draft.account.id} onClose={reload} />;
+  if (opened === 'picker' && content?.kind === 'cards')
+    return (
+      <CardPicker draft={draft} cards={content.cards} onDone={(cards) => closePicker(cardsContent(cards))} />
+    );
+  if (opened === 'picker' && content?.kind === 'devices')
+    return (
+      <DevicePicker
+        account={draft.account}
+        entityIds={content.entityIds}
+        onDone={(entityIds) => closePicker({ ...content, entityIds })}
+      />
+    );
   return (
     <Screen
       title={t('app.configure.title')}
       onBack={onCancel}
+      objection={wasRefused && draft.isBlank ? t(`app.content.needs.${kindOf(config)}`) : undefined}
       footer={
-        <Button mode="contained" disabled={save.isSuccess} onPress={() => save.mutate()}>
+        <Button
+          mode="contained"
+          disabled={save.isSuccess || draft.awaitsProposal}
+          onPress={() => (draft.isBlank ? setRefused(true) : save.mutate())}
+        >
           {t('app.save')}
         </Button>
       }
     >
       {save.error && <FaultNotice error={save.error} />}
       {isCover && <CoverNotice />}
-      <WidgetChoices draft={draft} accounts={accounts} />
+      <Section label={t('app.content.title')}>
+        <KindChoice value={kindOf(config)} onChange={chooseKind} />
+        <WidgetChoices draft={draft} accounts={accounts} />
+        <CopyChoice draft={draft} />
+      </Section>
       {loadError ? (
         <FaultNotice error={loadError}>
-          <Button onPress={() => setEditsAccount(true)}>{t('app.account.editTitle')}</Button>
+          <Button onPress={() => open('account')}>{t('app.account.editTitle')}</Button>
           <Button onPress={reload}>{t('app.retry')}</Button>
         </FaultNotice>
       ) : (
-        <Section label={t('app.configure.preview')}>
-          <Preview config={draft.config} size={widget} />
+        !(content && draft.isBlank) && (
+          <Section label={t('app.configure.preview')}>
+            {draft.awaitsProposal ? <Loading /> : <Preview config={config} size={size} />}
+          </Section>
+        )
+      )}
+      {content && (
+        <Section label={t(`app.content.kinds.${content.kind}`)}>
+          {draft.isProposed && <SecondaryText>{t('app.content.proposed')}</SecondaryText>}
+          <ChosenList draft={draft} content={content} onChoose={() => open('picker')} />
         </Section>
       )}
       {isCover && <CoverChoices draft={draft} />}

@@ -1,12 +1,16 @@
+import { LOST_CARD } from '@/cards/registry/lost-card';
 import type { CardMark, SceneNode, Size } from '@/scene/nodes';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { composeWidget } from '@/widget/compose';
 import { storedHome } from '@/widget/environment';
+import { fitOf, type Fit } from '@/widget/fit';
 
 export interface ViewSummary {
   /** The cards that only open the server. */
   onServer: number;
   hasMap: boolean;
+  /** Set for chosen content, which is meant for one page. */
+  fit?: Fit;
 }
 
 /** Of all the view's pages. Undefined while it shows no card. */
@@ -19,8 +23,9 @@ export function summaryOf(config: WidgetConfig, size: Size): ViewSummary | undef
   const cards = pages.flatMap(({ scene }) => cardsIn(scene.nodes));
   if (cards.length === 0) return undefined;
   return {
-    onServer: cards.filter(({ drawn }) => drawn !== 'native').length,
+    onServer: cards.filter(({ drawn, type }) => drawn !== 'native' && type !== LOST_CARD).length,
     hasMap: cards.some(({ type }) => type === 'map'),
+    fit: config.content && fitOf(config, size, home),
   };
 }
 

@@ -7,14 +7,16 @@ import { useGuardedPress } from './PressGuard';
 interface IconActionProps {
   icon: string;
   label: string;
+  disabled?: boolean;
   onPress: () => void;
 }
 
-export function IconAction({ icon, label, onPress }: IconActionProps): ReactElement {
+export function IconAction({ icon, label, disabled, onPress }: IconActionProps): ReactElement {
   return (
     <IconButton
       icon={icon}
       accessibilityLabel={label}
+      disabled={disabled}
       onPress={useGuardedPress(onPress)}
       style={styles.action}
     />

@@ -7,6 +7,7 @@ import { useLocale } from '../use-records';
 import { ButtonRow } from './Button';
 import { Coverable } from './Coverable';
 import { IconAction } from './IconAction';
+import { StateMark } from './StateMark';
 
 interface ScreenProps {
   title: string;
@@ -15,12 +16,25 @@ interface ScreenProps {
   actions?: ReactNode;
   /** How the main action turned out. It follows the content, and is scrolled into view as it appears. */
   outcome?: ReactNode;
+  /** Why the main action was not taken. It stands above the buttons. */
+  objection?: string;
+  /** The content has a long list, which scrolls in its place. */
+  holdsList?: boolean;
   /** Buttons that stay in view below the content, the main one last. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
-export function Screen({ title, onBack, actions, outcome, footer, children }: ScreenProps): ReactElement {
+export function Screen({
+  title,
+  onBack,
+  actions,
+  outcome,
+  objection,
+  holdsList,
+  footer,
+  children,
+}: ScreenProps): ReactElement {
   const { t, rightToLeft } = useLocale();
   const { rule } = usePalette();
   const scroller = useRef<ScrollView>(null);
@@ -47,17 +61,26 @@ export function Screen({ title, onBack, actions, outcome, footer, children }: Sc
   );
   return (
     <Frame header={header}>
-      <ScrollView
-        ref={scroller}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.column, styles.content]}
-      >
-        {children}
-        {outcome && <Outcome onAppear={() => scroller.current?.scrollToEnd()}>{outcome}</Outcome>}
-      </ScrollView>
+      {holdsList ? (
+        <View style={[styles.column, styles.content, styles.fill]}>{children}</View>
+      ) : (
+        <ScrollView
+          ref={scroller}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.column, styles.content]}
+        >
+          {children}
+          {outcome && <Outcome onAppear={() => scroller.current?.scrollToEnd()}>{outcome}</Outcome>}
+        </ScrollView>
+      )}
       {footer && (
         <View style={[styles.footer, { borderColor: rule }]}>
           <View style={[styles.column, styles.buttons]}>
+            {objection && (
+              <View role="alert" aria-live="polite">
+                <StateMark tone="error">{objection}</StateMark>
+              </View>
+            )}
             <ButtonRow>{footer}</ButtonRow>
           </View>
         </View>
@@ -121,5 +144,5 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: sizes.column, alignSelf: 'center' },
   content: { padding: sizes.margin, gap: sizes.margin },
   footer: { borderTopWidth: 1 },
-  buttons: { paddingHorizontal: sizes.margin, paddingVertical: 12 },
+  buttons: { paddingHorizontal: sizes.margin, paddingVertical: 12, gap: 12 },
 });

@@ -29,6 +29,7 @@ export function diagnosticsReport(entries: WidgetEntry[]): string {
       size: placed && `${placed.width}x${placed.height}`,
       ...(config && {
         account: accounts.findIndex(({ id }) => id === config.accountId),
+        shows: config.content?.kind ?? 'view',
         isDefaultDashboard: config.dashboardPath === null,
         refreshMinutes: config.refreshMinutes,
         lastUpdated: config.lastUpdated,
