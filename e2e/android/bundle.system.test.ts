@@ -163,7 +163,7 @@ test("its globals are Hermes's and Expo's, not Node's or a browser's", async () 
 
 test('patterns match and a median is found, though Hermes fills no typed array from an iterator', async () => {
   const { app } = await createMetroPhone();
-  const hasDoor = app.load('/src/cards/parts/pattern.ts').patternTest('*door*');
+  const hasDoor = app.load('/src/cards/custom/shared/pattern.ts').patternTest('*door*');
   const { median } = app.load('/src/libraries/d3-array.ts');
   expect([hasDoor('Front door'), hasDoor('Kitchen'), median([3, 1, 8])]).toEqual([true, false, 3]);
 });

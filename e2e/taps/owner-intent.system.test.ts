@@ -70,7 +70,7 @@ test('services are downloaded after an edit, hourly for a script that runs, and 
   const { phone, widget, sent, kinds } = await widgetOf([performing('It', 'script.edited')]);
   async function afterRefresh(minutes = 0) {
     phone.clock.advance(minutes * 60_000);
-    await phone.refresh(widget);
+    await phone.refreshUnasked(widget);
     return [sent('get_services').length, ...kinds(/^Run It/)];
   }
   expect(await afterRefresh(3 * 24 * 60)).toEqual([1, 'call']);
