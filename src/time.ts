@@ -9,14 +9,14 @@ export interface SeriesRange {
   start: number;
   /** Exclusive. Without it the series runs up to the present. */
   end?: number;
-  /** Its length, if it always starts so long before the present. */
+  /** Set if it moves with the clock, and always starts so many hours before the present. */
   hours?: number;
 }
 
 export type ClosedRange = SeriesRange & { end: number };
 
-/** A range as it is stored for the next refresh. One that moves with the clock is only its length. */
-export type StoredRange = SeriesRange | Required<Pick<SeriesRange, 'name' | 'hours'>>;
+/** A range as it is stored for the next refresh. One that moves with the clock names no moment. */
+export type StoredRange = SeriesRange | { name: string; hours: number; length?: number };
 
 /** The first picture waits this long for a series. On most servers that saves drawing it twice. */
 export const SERIES_PATIENCE_MS = 150;
@@ -25,15 +25,18 @@ export const SERIES_PATIENCE_MS = 150;
 const LONGEST_HOURS = 50 * 366 * 24;
 
 export function lastHours(now: number, hours: number): SeriesRange {
-  return { name: `${hours}h`, start: now - Math.min(hours, LONGEST_HOURS) * HOUR, hours };
+  return { name: `${hours}h`, start: now - Math.round(Math.min(hours, LONGEST_HOURS) * HOUR), hours };
 }
 
 export function storedRange(range: SeriesRange): StoredRange {
-  return range.hours === undefined ? range : { name: range.name, hours: range.hours };
+  const { name, start, end, hours } = range;
+  return hours === undefined ? range : { name, hours, length: end && end - start };
 }
 
 export function rangeAt(now: number, range: StoredRange): SeriesRange {
-  return 'start' in range ? range : { ...lastHours(now, range.hours), name: range.name };
+  if ('start' in range) return range;
+  const { start, hours } = lastHours(now, range.hours);
+  return { name: range.name, start, end: range.length && start + range.length, hours };
 }
 
 export function floorTo(time: number, step: number): number {

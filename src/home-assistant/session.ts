@@ -11,7 +11,7 @@ export type Command = { type: string } & Record<string, unknown>;
 export interface Session {
   readonly version: string;
   readonly isOpen: boolean;
-  command<T>(command: Command, reply: v.Schema<T>): Promise<T>;
+  command<T>(command: Command, reply: v.Schema<T>, timeoutMs?: number): Promise<T>;
   /** For data that the server offers only as a subscription. */
   firstEvent<T>(command: Command, event: v.Schema<T>): Promise<T>;
   /** Resolves, with the way to stop, once the server has agreed. Malformed events are dropped. */
@@ -50,7 +50,7 @@ export function startSession(socket: Socket, version: string): Session {
   // The library leaves a socket of its own accord only over a frame that it cannot parse.
   connection.addEventListener('disconnected', () => garbled('A frame is not JSON.'));
 
-  async function answered<T>(send: () => Promise<T>): Promise<T> {
+  async function answered<T>(send: () => Promise<T>, timeoutMs?: number): Promise<T> {
     if (closedBy) throw closedBy;
     let abandon!: (error: ConnectionError) => void;
     const answer = new Promise<T>((resolve, reject) => {
@@ -61,7 +61,7 @@ export function startSession(socket: Socket, version: string): Session {
       });
     });
     try {
-      return await withTimeout(answer);
+      return await withTimeout(answer, timeoutMs);
     } finally {
       waiting.delete(abandon);
     }
@@ -79,8 +79,8 @@ export function startSession(socket: Socket, version: string): Session {
     get isOpen() {
       return isOpen;
     },
-    command: async (command, reply) =>
-      checked(command, reply, await answered(() => connection.sendMessagePromise({ ...command }))),
+    command: async (command, reply, timeoutMs) =>
+      checked(command, reply, await answered(() => connection.sendMessagePromise({ ...command }), timeoutMs)),
     async firstEvent(command, event) {
       const first = (): Promise<unknown> =>
         new Promise((resolve, reject) => {

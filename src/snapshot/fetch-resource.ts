@@ -26,7 +26,7 @@ export function isFresh(resource: Resource<unknown>, source: SnapshotSource, ses
   if (!stored || stored.failure || stored.language !== language) return false;
   if (keep === 'server-version') return stored.serverVersion === session.version;
   const fetchedAt = Number(source.get(snapshotKeys.fetchedAt(key)));
-  return fetchedAt <= Date.now() && Date.now() < ('until' in keep ? keep.until : fetchedAt + keep.ms);
+  return fetchedAt <= Date.now() && Date.now() < fetchedAt + keep.ms;
 }
 
 /** A failure concerns the resource's cards alone, and is stored with it. Only a vital one's is thrown. */

@@ -72,8 +72,8 @@ const MAKERS = {
   carbonSensors: () => () => carbonSensors,
   fossilEnergy: () => fossilEnergy,
   solarForecasts: () => () => solarForecasts,
-  history: () => (entityId: string, range: StoredRange, attributes: string[]) =>
-    entityHistory(entityId, rangeAt(Date.now(), range), attributes),
+  history: () => (entityId: string, range: StoredRange, attributes: string[], isOutline: boolean) =>
+    entityHistory(entityId, rangeAt(Date.now(), range), attributes, isOutline),
   statistics: () => (statisticId: string, range: StoredRange, query: Omit<StatisticsQuery, 'range'>) =>
     statistics(statisticId, { ...query, range: rangeAt(Date.now(), range) }),
 };

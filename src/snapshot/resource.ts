@@ -27,7 +27,7 @@ export interface Resource<T> {
   /** Of the value's words. A value stored in another language is drawn until it can be replaced. */
   language?: string;
   /** How long a stored value is good. Without it, every refresh fetches again. */
-  keep?: 'server-version' | { ms: number } | { until: number };
+  keep?: 'server-version' | { ms: number };
   /** Asked for only after the view is drawn, so that it delays nothing. */
   late?: boolean;
   /** How long the first picture waits for it once the states have come, if not the usual two seconds. */

@@ -1,7 +1,6 @@
-import type { Session } from '@/home-assistant/session';
 import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
-import { batched } from './series/batch';
+import { batched, type Lane } from './series/lanes';
 
 export interface StatisticMetadata {
   /** Only statistics that belong to no entity have one. */
@@ -25,12 +24,9 @@ const reply = v.array(
 );
 
 /** Null if the server keeps no such statistic. */
-export async function fetchMetadata(
-  session: Session,
-  statisticId: string,
-): Promise<StatisticMetadata | null> {
+export async function fetchMetadata(lane: Lane, statisticId: string): Promise<StatisticMetadata | null> {
   const command = { type: 'recorder/get_statistics_metadata' };
-  const entries = await batched(session, command, 'statistic_ids', statisticId, reply);
+  const entries = await batched(lane, command, 'statistic_ids', statisticId, reply);
   const entry = entries.find((each) => each.statistic_id === statisticId);
   if (!entry) return null;
   const unit = entry.display_unit_of_measurement ?? entry.statistics_unit_of_measurement;
@@ -41,6 +37,6 @@ export function statisticMetadata(statisticId: string): Resource<StatisticMetada
   return {
     key: `statistics-metadata/${statisticId}`,
     request: ['metadata', statisticId],
-    fetch: ({ session }) => fetchMetadata(session, statisticId),
+    fetch: (source) => fetchMetadata(source, statisticId),
   };
 }

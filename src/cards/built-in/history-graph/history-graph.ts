@@ -53,7 +53,7 @@ export const historyGraphCard: CardKind = defineCard(schema, (config, context) =
     .filter(({ entity }) => isEntityId(entity))
     .map((entry) => ({
       ...entry,
-      resource: entityHistory(entry.entity, range, attributesToRecord(entry.entity)),
+      resource: entityHistory(entry.entity, range, attributesToRecord(entry.entity), true),
     }));
   const shown = entries.flatMap(({ resource, ...entry }): Shown[] => {
     const [entity, stored] = [recordedEntity(context, entry.entity, range), context.home.read(resource)];
@@ -69,13 +69,8 @@ export const historyGraphCard: CardKind = defineCard(schema, (config, context) =
     ({ unit, entity }) => `${unit}/${config.split_device_classes ? deviceClassOf(entity) : ''}`,
   ).map(([, alike]) => alike);
   const margin = byUnit.length + Math.min(1, states.length) > 1 ? SHARED_MARGIN : 0;
-  const frame = {
-    leastLeftMargin: margin,
-    emptyText: emptyText(
-      context,
-      entries.map(({ resource }) => resource),
-    ),
-  };
+  const series = entries.map(({ resource }) => resource);
+  const frame = { leastLeftMargin: margin, emptyText: emptyText(context, series) };
   const panels = [
     ...(states.length > 0 ? [timelinePanel(context, config, range, states, margin)] : []),
     ...(shown.length === 0 ? [[]] : byUnit).map((alike) => linePanel(context, config, range, alike, frame)),
@@ -86,6 +81,7 @@ export const historyGraphCard: CardKind = defineCard(schema, (config, context) =
     header: titleHeader(context, config.title),
     gist: { name: config.title || shown.map(({ name }) => name).join(', ') },
     panels,
+    series,
     body: actionControl(
       context,
       undefined,

@@ -3,6 +3,7 @@ import { flagField, numberField, textField } from '@/cards/core/fields';
 import { spokenControl } from '@/cards/kit/actions/spoken-action';
 import { parseAspectRatio } from '@/cards/kit/pictures/aspect-ratio';
 import { titledLayout } from '@/cards/kit/pictures/titled-layout';
+import { caveat } from '@/cards/kit/series/empty-text';
 import * as v from '@/libraries/valibot';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { text } from '@/scene/text';
@@ -52,6 +53,11 @@ export const mapCard: CardKind = defineCard(schema, (config, outer) => {
       overlays(subjects, viewport, area, theme),
       ...markers(context, subjects, viewport, area),
       ...above,
+      ...caveat(
+        context,
+        subjects.flatMap(({ past }) => past ?? []),
+        area,
+      ),
     ];
   }
 

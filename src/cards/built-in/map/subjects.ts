@@ -12,8 +12,9 @@ import { domainOf, textAttribute, textListAttribute, type EntityState } from '@/
 import * as v from '@/libraries/valibot';
 import { seriesColor } from '@/scene/chart/paint';
 import type { Color } from '@/scene/nodes';
+import type { Resource } from '@/snapshot/resource';
 import { presentIn } from '@/snapshot/resources/catalogue';
-import { entityHistory } from '@/snapshot/resources/history';
+import { entityHistory, type History } from '@/snapshot/resources/history';
 import { lastHours } from '@/time';
 import type { Place } from './projection';
 
@@ -50,6 +51,8 @@ export interface Subject {
   isFocus: boolean;
   /** Oldest first. */
   trail: Place[];
+  /** What the trail is taken from. */
+  past?: Resource<History>;
 }
 
 export function placeAt(latitude: unknown, longitude: unknown): Place | undefined {
@@ -71,16 +74,21 @@ export function readSubjects(context: CardContext, config: SubjectsConfig): Subj
     const isZone = domainOf(entry.entity) === 'zone';
     const hours = isZone || at >= listed.length ? 0 : (config.hours_to_show ?? 0);
     const radius = v.parse(numberField, entity.attributes[isZone ? 'radius' : 'gps_accuracy']);
+    const past =
+      hours > 0
+        ? entityHistory(entry.entity, lastHours(context.now, hours), ['latitude', 'longitude'])
+        : undefined;
     return [
       {
         entity,
+        past,
         place: { ...place, radius: Math.max(0, radius ?? 0) },
         name: entityName(context, entity, entry.name),
         shows: labelOf(context, entity, entry),
         color: namedColor(context.theme, entry.color) ?? seriesColor(context.theme, at),
         isZone,
         isFocus: entry.focus !== false,
-        trail: hours > 0 ? [...trailOf(context, entry.entity, hours), place] : [],
+        trail: past ? [...trailOf(context.home.read(past)), place] : [],
       },
     ];
   });
@@ -142,8 +150,7 @@ function labelOf(
   return { reading: quantity(context.locale, attributeText(context, entity, attribute), unit).text };
 }
 
-function trailOf({ home, now }: CardContext, entityId: string, hours: number): Place[] {
-  const history = home.read(entityHistory(entityId, lastHours(now, hours), ['latitude', 'longitude']));
+function trailOf(history: History | undefined): Place[] {
   const { latitude = [], longitude = [] } = history?.attributes ?? {};
   return latitude.flatMap((north, at) => placeAt(north, longitude[at]) ?? []);
 }

@@ -16,13 +16,13 @@ import {
   FIXED_LENGTHS,
   PERIODS,
   STATISTIC_TYPES,
+  statistics,
   type Statistics,
   type StatisticsQuery,
 } from '@/snapshot/resources/statistics';
 import { statisticMetadata } from '@/snapshot/resources/statistics-metadata';
 import { floorTo, lastHours, MINUTE } from '@/time';
 import { CHART_TYPES, statisticSeries } from './statistic-series';
-import { untilNextPeriod } from './until-next-period';
 
 const schema = v.object({
   ...graphOptions.entries,
@@ -50,11 +50,7 @@ export const statisticsGraphCard: CardKind = defineCard(schema, (config, context
     const { unit, unitClass } = leading ?? {};
     const needsConverting =
       unit && unitClass && metadata[at]?.unitClass === unitClass && metadata[at].unit !== unit;
-    return untilNextPeriod(
-      home,
-      entity,
-      needsConverting ? { ...query, units: { [unitClass]: unit } } : query,
-    );
+    return statistics(entity, needsConverting ? { ...query, units: { [unitClass]: unit } } : query);
   });
 
   let colorsTaken = 0;
@@ -72,6 +68,7 @@ export const statisticsGraphCard: CardKind = defineCard(schema, (config, context
     header: titleHeader(context, config.title),
     gist: { name: config.title },
     body: actionControl(context, undefined, isEntityId(only) ? only : undefined, config.title),
+    series: resources,
     panels: [
       {
         height: standardHeight,

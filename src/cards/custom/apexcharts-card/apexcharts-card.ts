@@ -68,6 +68,7 @@ export const apexchartsCard = adapt(APEXCHARTS, (raw, context: CardContext) => {
         ? (width, tight) => apexHeader(context, config, tracks, width, tight)
         : titleHeader(context, (header.standard_format && header.title) || config.apex_config.title?.text),
     body: actionControl(context, undefined, isEntityId(entityId) ? entityId : undefined, header.title),
+    series: tracks.flatMap(({ resource }) => resource ?? []),
     panels: [
       {
         height: (width) => chart?.height ?? Math.min(TALLEST_BY_DEFAULT, width / ASPECT_RATIO),

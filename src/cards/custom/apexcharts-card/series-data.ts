@@ -108,7 +108,8 @@ function dataOf(
   const [opening, ...later] = samples;
   const isCarried = opening?.time === first && !('starts' in stored) && !older;
   const earlier = isCarried ? [{ ...opening, time: first - 1 }, ...later] : samples;
-  const grouping = { aggregate: func, edges: [first - 1, ...edges], until, fill, startWithLast };
+  const missing = 'starts' in stored ? undefined : stored.missing;
+  const grouping = { aggregate: func, edges: [first - 1, ...edges], until, missing, fill, startWithLast };
   const groups = aggregated(earlier, grouping).slice(1);
   // Without a filling, the series ends with the last group in which something was recorded.
   const last = fill === 'null' && func !== 'time_avg' ? (earlier.at(-1)?.time ?? -Infinity) : Infinity;

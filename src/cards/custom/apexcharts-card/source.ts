@@ -5,7 +5,7 @@ import type { TimeSpan } from '@/scene/chart/chart';
 import type { Resource } from '@/snapshot/resource';
 import { entityHistory, type History } from '@/snapshot/resources/history';
 import { statistics, type Statistics, type StatisticType } from '@/snapshot/resources/statistics';
-import { HOUR, MINUTE, type SeriesRange } from '@/time';
+import { floorTo, HOUR, lastHours, MINUTE, type SeriesRange } from '@/time';
 import type { ApexSeries } from './config';
 import { groupEdges, shifted, type ApexSpan } from './span';
 
@@ -29,28 +29,38 @@ export function readSource(
   const [first = start, second = start] = groupEdges({ ...span, start, end }, grouping);
   // Statistics have no value that is in force at the start, so the group before the first gives it.
   const from = wanted ? first - (second - first) : first;
-  // Without an end, the series of a view share their commands.
-  const range: SeriesRange = {
-    name: [span.name, offset?.ms ?? 0, ...(from < start ? [grouping.duration?.ms ?? HOUR] : [])].join(),
-    start: from,
-    end: end < now ? end : undefined,
-  };
+  const name = [span.name, offset?.ms ?? 0, ...(from < start ? [grouping.duration?.ms ?? HOUR] : [])].join();
+  function rangeFrom(earliest: number): SeriesRange {
+    // Without an end, the series of a view share their commands.
+    const range = { name, start: earliest, end: end < now ? end : undefined };
+    // A range that is stored as a distance from the present is still right at the next refresh.
+    if (span.rolls) return { ...range, hours: (now - earliest) / HOUR };
+    if (!span.step || range.end) return range;
+    return { ...lastHours(now, (floorTo(now - earliest, span.step) + span.step) / HOUR), name };
+  }
+  const range = rangeFrom(from);
   const type = wanted?.type ?? 'mean';
   const resource: Resource<History | Statistics> = wanted
     ? statistics(id, { range, period: wanted.period ?? 'hour', types: [type] })
-    : entityHistory(id, range, attribute ? [attribute] : []);
+    : entityHistory(id, range, attribute ? [attribute] : [], isOutline(series));
   const stored = home.read(resource);
   const source = { start, end, resource, stored };
   const types = olderTypes(series, entity);
   const earliest = stored && (('starts' in stored ? stored.starts : stored.times)[0] ?? stored.until);
   if (!types || earliest === undefined || earliest < from + 5 * MINUTE) return source;
 
-  const hourly = statistics(id, { range: { ...range, start: from - 2 * HOUR }, period: 'hour', types });
+  const hourly = statistics(id, { range: rangeFrom(from - 2 * HOUR), period: 'hour', types });
   const older = home.read(hourly);
   // Until they have come, a total would lack its first part.
   return older || home.failure(hourly)
     ? { ...source, older }
     : { ...source, resource: hourly, stored: undefined };
+}
+
+/** Whether the card draws only the course of a series, and writes no figure that statistics would give otherwise. */
+function isOutline({ group_by: { func = 'raw' }, type, transform, offset, show }: ApexSeries): boolean {
+  const isLine = func === 'raw' && type !== 'column' && !show.datalabels && !offset;
+  return !transform && (isLine || func === 'min' || func === 'max');
 }
 
 /** Which hourly statistics can stand in for a series' purged rows, if any can. */

@@ -3,12 +3,14 @@ import type { Environment } from '@/entities/environment';
 import { firstWeekday } from '@/entities/first-weekday';
 import { WEEKDAYS } from '@/i18n/week';
 import { fromWallClock, startOfUnit, toWallClock } from '@/scene/chart/calendar';
-import { DAY, HOUR, type ClosedRange } from '@/time';
+import { DAY, HOUR, MINUTE, type ClosedRange } from '@/time';
 import type { ApexConfig, ApexSeries, Duration } from './config';
 
 export type ApexSpan = ClosedRange & {
   /** It moves with the clock, and is tied to no hour or day. */
   rolls: boolean;
+  /** It moves with the clock, but a whole minute or hour at a time. */
+  step?: number;
   timeZone: string;
 };
 
@@ -46,7 +48,8 @@ export function spanOf(env: Environment, config: ApexConfig): ApexSpan {
     shifted(time, offset, 1, calendar),
   );
   const name = [length.ms, from, to, offset?.ms ?? 0, ...(lead.ms ? [weekday] : [])].join();
-  return { ...calendar, name, start: Math.min(...ends), end: Math.max(...ends) };
+  const step = unit === 'minute' ? MINUTE : unit === 'hour' ? HOUR : undefined;
+  return { ...calendar, name, step, start: Math.min(...ends), end: Math.max(...ends) };
 }
 
 /** Groups are counted back from the span's end, so the first may begin before the span. */

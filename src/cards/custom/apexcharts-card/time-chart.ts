@@ -81,7 +81,7 @@ function stateAxis(tracks: Track[]): ValueAxis | undefined {
 
 /** The series' own extremes, or all its values, whatever it is stacked on and whichever way up it is drawn. */
 function labelsOf(track: Track, { start, end }: TimeSpan, labelsAll: boolean): Label[] {
-  const asked = String(track.series.show.extremas ?? false);
+  const asked = String(!track.isPartial && (track.series.show.extremas ?? false));
   const wanted = (['min', 'max'] as const).filter(
     (which) => /^(true|time)$/.test(asked) || asked.startsWith(which),
   );

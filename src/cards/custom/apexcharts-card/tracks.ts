@@ -24,6 +24,8 @@ import { stateLabels, stateReader, valueReader } from './states';
 /** One series of the card, with its data. */
 export interface Track extends SeriesData {
   resource: Resource<unknown> | undefined;
+  /** Some of its time has not been fetched, so its extremes are not known. */
+  isPartial: boolean;
   series: ApexSeries;
   entity: EntityState | undefined;
   name: string;
@@ -85,6 +87,7 @@ export function readTracks(context: CardContext, config: ApexConfig, span: ApexS
     return {
       ...data,
       resource: source?.resource,
+      isPartial: Boolean(source?.stored && 'missing' in source.stored),
       series,
       entity,
       color,

@@ -52,6 +52,7 @@ function miniGraph(config: MiniGraphConfig, context: CardContext): Card {
     masonrySize: 3,
     header: (width, tight) => miniGraphHeader(context, config, [first, ...others], width, tight),
     panels: hasGraph ? [graph] : [],
+    series: tracks.flatMap((track) => track?.resource ?? []),
     flush: hasGraph,
     body: actionControl(
       context,

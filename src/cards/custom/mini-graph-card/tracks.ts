@@ -13,7 +13,7 @@ import type { Color } from '@/scene/nodes';
 import type { Resource } from '@/snapshot/resource';
 import { entityHistory, type History } from '@/snapshot/resources/history';
 import { lastHours } from '@/time';
-import { aggregateOf, isBar, type MiniGraphConfig, type MiniGraphEntry } from './config';
+import { aggregateOf, axisOf, isBar, type MiniGraphConfig, type MiniGraphEntry } from './config';
 import { edgesAt, hoursFetched } from './edges';
 import { wordingOf, type Wording } from './wording';
 
@@ -33,16 +33,20 @@ export interface Track extends Wording {
   /** The samples before this moment lie outside the graph. */
   start: number;
   until: number;
+  missing: History['missing'];
 }
 
 export const NO_VALUE: Quantity = { value: '–', text: '–' };
 
 /** One value for all of a track's time. */
 export function overall(
-  { samples, start, until }: Pick<Track, 'samples' | 'start' | 'until'>,
+  { samples, start, until, missing }: Pick<Track, 'samples' | 'start' | 'until' | 'missing'>,
   aggregate: Aggregate,
 ): number | null {
-  return aggregated(samples, { aggregate, edges: [start, until + 1], until, fill: 'null' })[0]?.value ?? null;
+  return (
+    aggregated(samples, { aggregate, edges: [start, until + 1], until, missing, fill: 'null' })[0]?.value ??
+    null
+  );
 }
 
 function overallAggregate(config: MiniGraphConfig, entry: MiniGraphEntry): Aggregate | undefined {
@@ -58,6 +62,15 @@ function needsHistory(config: MiniGraphConfig, entry: MiniGraphEntry, at: number
   return entry.show_graph !== false && (hasFigures || !entry.fixed_value);
 }
 
+/** Whether the card draws only the course of a series, and writes no figure or time that is taken from it. */
+function isOutline(config: MiniGraphConfig, entry: MiniGraphEntry): boolean {
+  const { state, extrema, average, labels, labels_secondary } = config.show;
+  const hasFigures =
+    extrema || average || labels || labels_secondary || state === 'last' || overallAggregate(config, entry);
+  const hasStates = entry.state_map ?? config.axes[axisOf(entry)].states;
+  return !hasFigures && !hasStates && ['avg', 'min', 'max'].includes(aggregateOf(config, entry));
+}
+
 /** Undefined for an entity that the server lacks. */
 export function readTracks(context: CardContext, config: MiniGraphConfig): (Track | undefined)[] {
   const { home, locale, now } = context;
@@ -67,6 +80,7 @@ export function readTracks(context: CardContext, config: MiniGraphConfig): (Trac
           entry.entity,
           lastHours(now, hoursFetched(config)),
           entry.attribute ? [entry.attribute] : [],
+          isOutline(config, entry),
         )
       : undefined,
   );
@@ -91,10 +105,10 @@ function readTrack(
   const stored = resource && home.read(resource);
   const history = stored && orPresentState(stored, entity);
   const [start = now, until] = [edges[0], history?.until ?? now];
-  const aggregate = aggregateOf(config, entry);
+  const [aggregate, missing] = [aggregateOf(config, entry), history?.missing];
   // A value that only stood is no part of a sum.
   const bucketsOf = (samples: Sample[]): Bucket[] =>
-    aggregated(samples, { aggregate, edges, until, fill: aggregate === 'sum' ? 'null' : 'last' });
+    aggregated(samples, { aggregate, edges, until, missing, fill: aggregate === 'sum' ? 'null' : 'last' });
   const variant = JSON.stringify(['mini', aggregate, start, edges[1], edges.length, wording.states]);
   const recorded = history
     ? derived(history, variant, () => {
@@ -103,7 +117,7 @@ function readTrack(
       })
     : { samples: [], buckets: [] };
   const buckets = entry.fixed_value ? bucketsOf([{ time: start, value }]) : recorded.buckets;
-  const data = { samples: recorded.samples, buckets, start, until };
+  const data = { samples: recorded.samples, buckets, start, until, missing };
 
   const own = lineColor(theme, entry.color);
   const fallback = own ?? lineColor(theme, config.line_color?.[index]) ?? defaultColor(theme, index);
@@ -126,7 +140,7 @@ function readTrack(
 function shownState(
   config: MiniGraphConfig,
   entry: MiniGraphEntry,
-  track: Wording & Pick<Track, 'samples' | 'buckets' | 'start' | 'until'>,
+  track: Wording & Pick<Track, 'samples' | 'buckets' | 'start' | 'until' | 'missing'>,
 ): Quantity {
   const aggregate = overallAggregate(config, entry);
   // The card takes the last value from its bars or points, and the present state where it has neither.

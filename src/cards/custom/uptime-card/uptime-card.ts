@@ -9,6 +9,7 @@ import { plainIconColor } from '@/cards/kit/entities/state-badge';
 import { padded, stacked } from '@/cards/kit/layout/block';
 import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
 import { cssColor } from '@/cards/kit/series/custom-colors';
+import { caveatText, emptyText } from '@/cards/kit/series/empty-text';
 import { asText } from '@/cards/kit/templates/template';
 import { entityIcon } from '@/entities/icon';
 import { relativeTime } from '@/entities/relative-time';
@@ -16,6 +17,7 @@ import { stateText } from '@/entities/state-text';
 import { formatNumber } from '@/i18n/format';
 import { clamp, meanBy, sortBy } from '@/libraries/es-toolkit';
 import { lookUp } from '@/look-up';
+import { pill } from '@/scene/chart/pill';
 import { icon } from '@/scene/icon';
 import type { Color, SceneNode } from '@/scene/nodes';
 import { box, columns, group, rect } from '@/scene/shapes';
@@ -48,7 +50,11 @@ function uptime(config: UptimeConfig, context: CardContext): Card | null {
     : (config.hours_to_show ?? 24);
   const hours = clamp(wanted, HOURS_IN.minute, HOURS_IN.year);
   const range = lastHours(now, Math.ceil(hours));
-  const history = context.home.read(entityHistory(config.entity, range, attribute ? [attribute] : []));
+  const resource = entityHistory(config.entity, range, attribute ? [attribute] : []);
+  const stored = context.home.read(resource);
+  // Time that has not been fetched would count as neither up nor down.
+  const history = stored?.missing ? undefined : stored;
+  const note = stored ? caveatText(context, [resource]) : emptyText(context, [resource]);
   return subjectCard(context, { entity: config.entity, name: title || undefined }, {}, ({ entity, name }) => {
     // The bars end where the history does, so that time offline does not count against the entity.
     const end = history?.until ?? now;
@@ -94,7 +100,7 @@ function uptime(config: UptimeConfig, context: CardContext): Card | null {
               color: theme.secondaryText,
             }),
           ]),
-        shows('timeline') && barsBlock(theme, config, periods, room),
+        shows('timeline') && barsBlock(theme, config, periods, room, note),
         shows('timeline', 'footer') && footerBlock(theme, ends, room),
       ].filter((each) => each !== false);
       return padded({ ...stacked(lines, 4), breaks: [] }, { left: CARD_INSET, top: 12, bottom: 12 });
@@ -117,13 +123,20 @@ function barColor(theme: Theme, config: UptimeConfig, { ok, ko }: Shares): Color
   return cssColor(theme, threshold?.color) ?? statusColor(theme, config, status);
 }
 
-function barsBlock(theme: Theme, config: UptimeConfig, periods: Shares[], width: number): Block {
+function barsBlock(
+  theme: Theme,
+  config: UptimeConfig,
+  periods: Shares[],
+  width: number,
+  note?: string,
+): Block {
   const area = rect(0, 0, width, clamp(config.bar?.height ?? 46, 4, 80));
   const slots = columns(area, periods.length, Math.min(3, width / periods.length / 3));
   const bars = periods.map((shares, at) =>
     box(slots[at] ?? area, { fill: barColor(theme, config, shares), radius: config.bar?.round ?? 2 }),
   );
-  return { ...area, nodes: [group(area, bars, { leftToRight: true })] };
+  const label = note ? pill(note, width / 2, area.height / 2, area, theme) : [];
+  return { ...area, nodes: [group(area, bars, { leftToRight: true }), ...label] };
 }
 
 function footerBlock(theme: Theme, words: string[], width: number): Block {

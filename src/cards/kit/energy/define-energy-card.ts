@@ -3,7 +3,7 @@ import { textField } from '@/cards/core/fields';
 import { actionControl, type Control } from '@/entities/actions';
 import * as v from '@/libraries/valibot';
 import { energySetup } from '@/snapshot/resources/energy';
-import { emptyText } from '../series/empty-text';
+import { emptyText, withCaveat } from '../series/empty-text';
 import { noticeCard } from '../text/notice';
 import { energyDay, type EnergyDay } from './model/energy-day';
 
@@ -26,7 +26,8 @@ export function defineEnergyCard<Config extends { title?: string }>(
     if (!setup) return notice(emptyText(context, [energySetup]));
     const day = energyDay(context, setup);
     const card = resolve(config, context, day);
-    return day.lacking.length > 0 ? { ...notice(emptyText(context, day.lacking)), grid: card?.grid } : card;
+    if (day.lacking.length > 0) return { ...notice(emptyText(context, day.lacking)), grid: card?.grid };
+    return card && withCaveat(context, day.needed, card);
   });
 }
 

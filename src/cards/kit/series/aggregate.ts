@@ -1,6 +1,7 @@
 import { LeftToServer } from '@/cards/core/left-to-server';
 import { max, median, min, pairs, range, sum } from '@/libraries/d3-array';
 import type { Bar, TimeSpan } from '@/scene/chart/chart';
+import type { Span } from '@/snapshot/resources/series/history-rows';
 import type { Sample } from './history-points';
 
 export const AGGREGATES = ['avg', 'median', 'min', 'max', 'first', 'last', 'sum', 'delta', 'diff'] as const;
@@ -16,6 +17,8 @@ export interface Grouping {
   edges: number[];
   /** Buckets that begin later are unknown, and are left out. */
   until: number;
+  /** Time that has not been fetched. A bucket that reaches into it has no value. */
+  missing?: Span[];
   /** What a bucket without a number holds. `last` does not reach across a gap. */
   fill: 'last' | 'zero' | 'null';
   /** Each bucket in which something was recorded also holds the last number before it. */
@@ -82,7 +85,7 @@ export function calendarEdges(start: number, back: (lengths: number) => number):
 
 /** The value in force at the first edge counts as the first bucket's first. */
 export function aggregated(all: Sample[], grouping: Grouping): Bucket[] {
-  const { aggregate, edges, until, fill, startWithLast } = grouping;
+  const { aggregate, edges, until, fill, startWithLast, missing = [] } = grouping;
   let next = 0;
   let held: number | null = null;
   let lastNumber: number | null = null;
@@ -108,6 +111,7 @@ export function aggregated(all: Sample[], grouping: Grouping): Bucket[] {
       const opening =
         inForce ?? (startWithLast && first < end && aggregate !== 'time_avg' ? lastNumber : null);
       const samples = [...(opening === null ? [] : [{ time: start, value: opening }]), ...takeBefore(end)];
+      if (missing.some((span) => span[0] < end && start < span[1])) return { start, end, value: null };
       const known = Math.min(end, until);
       const isEmpty = samples.every(({ value }) => value === null);
       const filler = { time: start, value: fill === 'zero' ? 0 : fill === 'null' ? null : held };

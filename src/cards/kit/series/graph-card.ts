@@ -3,9 +3,11 @@ import type { Block } from '@/cards/core/row';
 import type { Control } from '@/entities/actions';
 import { sum } from '@/libraries/d3-array';
 import { remembered } from '@/remembered';
+import { PILL_HEIGHT } from '@/scene/chart/pill';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { group, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
+import type { Resource } from '@/snapshot/resource';
 import { controlArea } from '../actions/control';
 import { chartShape } from '../cell/chart-shape';
 import type { Gist } from '../cell/gist';
@@ -13,6 +15,7 @@ import { placed } from '../layout/block';
 import { roomOnPage } from '../layout/page-room';
 import { cardSurface } from '../layout/surface';
 import { cardTitle } from '../text/card-title';
+import { caveat } from './empty-text';
 import { legend, type LegendEntry } from './legend';
 
 /** One chart of a card, with its legend. */
@@ -27,6 +30,8 @@ export interface GraphCardParts extends Pick<Card, 'grid' | 'masonrySize'> {
   /** From the card's top edge. `tight` says that the card is low. */
   header?(width: number, tight: boolean): Block;
   panels: Panel[];
+  /** The card says so if one of these is late, partial or failed. */
+  series?: Resource<unknown>[];
   body: Control | undefined;
   /** The panels reach the card's edges, and their legends stand above them. */
   flush?: boolean;
@@ -61,7 +66,7 @@ export function titleHeader({ theme }: CardContext, title: string | undefined): 
 
 /** A header above charts, which share whatever height the card is given. */
 export function graphCard(context: CardContext, parts: GraphCardParts): Card {
-  const { header, panels, body, flush, gist, ...sizing } = parts;
+  const { header, panels, body, flush, gist, series = [], ...sizing } = parts;
   const [side, bottom] = flush ? [0, 0] : [SIDE, GAP];
   const topOf = (width: number, tight: boolean): Block =>
     header?.(width, tight) ?? { width, height: SIDE, nodes: [] };
@@ -100,7 +105,8 @@ export function graphCard(context: CardContext, parts: GraphCardParts): Card {
       y += room + GAP;
       return [panel.draw(area), ...keyNodes];
     });
-    const content = [...top.nodes, ...drawn];
+    const below = Math.max(0, Math.min(top.height, size.height - PILL_HEIGHT));
+    const content = [...top.nodes, ...drawn, ...caveat(context, series, rect(0, below, width, PILL_HEIGHT))];
     const radius = context.theme.cardRadius;
     return [
       cardSurface(size, context.theme),

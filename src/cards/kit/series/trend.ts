@@ -8,7 +8,7 @@ import { floorTo, HOUR, lastHours, MINUTE } from '@/time';
 import { visibleColor } from '../entities/visible-color';
 import { aggregated, evenEdges } from './aggregate';
 import { bucketPoints } from './bucket-points';
-import { emptyText } from './empty-text';
+import { caveat, emptyText } from './empty-text';
 import { derived, historyPoints, historySamples, orPresentState } from './history-points';
 
 export interface TrendOptions {
@@ -37,7 +37,7 @@ export function trend(
   if (!isEntityId(entityId)) return () => [];
   const { hours = 0, detailed, color = env.theme.accent, limits } = options;
   const range = lastHours(env.now, hours > 0 ? hours : DEFAULT_HOURS);
-  const resource = entityHistory(entityId, range);
+  const resource = entityHistory(entityId, range, [], true);
   const stored = env.home.read(resource);
   // Only an entity without a past needs its state.
   const history = stored?.times.length === 0 ? orPresentState(stored, env.home.state(entityId)) : stored;
@@ -59,7 +59,7 @@ export function trend(
       axes: [{ softMin: limits?.min, softMax: limits?.max }],
       emptyText: emptyText(env, [resource]),
     };
-    return [drawChart(area, chart, env)];
+    return [drawChart(area, chart, env), ...caveat(env, [resource], area)];
   };
 }
 

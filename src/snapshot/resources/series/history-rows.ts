@@ -1,3 +1,5 @@
+export type Span = [start: number, end: number];
+
 /** An entity's recorded past, in columns of equal length, oldest first. */
 export interface History {
   /** Milliseconds since the epoch. The first row is the state in force at `from`, if there was one. */
@@ -17,6 +19,12 @@ export interface History {
   until: number;
   /** By the server's clock, the moment up to which no row can be missing. */
   completeUntil: number;
+  /** Time that has yet to be fetched, oldest first. No total, mean or extreme that reaches into it is true. */
+  missing?: Span[];
+  /** Time whose rows are drawn, but have not been fetched again since the owner pressed Refresh. */
+  doubted?: Span[];
+  /** The server has been asked for newer rows, and is slow to answer. */
+  isLate?: boolean;
 }
 
 export interface HistoryRow {

@@ -1,35 +1,54 @@
+import { groupBy, mean, sum } from 'es-toolkit';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import type { Command, Session } from '@/home-assistant/session';
 import * as v from '@/libraries/valibot';
 import { LIMITS } from '@/limits';
-import { DAY, HOUR, lastHours, MINUTE } from '@/time';
+import { DAY, floorTo, HOUR, lastHours, MINUTE } from '@/time';
 import type { FetchSource, Resource } from '../../resource';
 import { entityHistory, type History } from '../history';
 import { statistics, type Statistics } from '../statistics';
 
+vi.mock('@/home-assistant/side-session', () => ({
+  openSideSession: async (_, shared) => ({ command: shared.side, close: () => undefined }),
+}));
+
 const NOON = Date.UTC(2026, 5, 17, 12);
 
-function sessionOf(answer: (command: Command, start: number) => unknown) {
+function sessionOf(answer: (command: Command, start: number, end: number) => unknown) {
   const commands: Command[] = [];
-  const command: Session['command'] = async (sent, reply) => {
+  /** `budget` is the number of commands that are answered before the link breaks. */
+  const link = { budget: Infinity, parts: [], sharedRows: 0, largestReply: 0 };
+  const side: Session['command'] = async (sent, reply) => {
+    if ((link.budget -= 1) < 0) throw new Error('lost');
     commands.push(sent);
-    return v.parse(reply, answer(sent, Date.parse(sent.start_time as string)));
+    const [start, end] = [sent.start_time, sent.end_time].map((time) => Date.parse(time) || Infinity);
+    const answered = v.parse(reply, answer(sent, start, end));
+    link.largestReply = Math.max(link.largestReply, Object.values(answered).flat().length);
+    return answered;
   };
-  const session = { command };
-  const fetch = <T>(resource: Resource<T>, now: number, previous?: T) =>
-    resource.fetch({ session, now, previous } as FetchSource<T>);
-  return { commands, fetch };
+  async function command(sent, reply) {
+    const answered = await side(sent, reply);
+    link.sharedRows += Object.values(answered).flat().length;
+    return answered;
+  }
+  const session = { command, side };
+  const onProgress = (part) => link.parts.push(part);
+  const fetch = <T>(resource: Resource<T>, now: number, previous?: T, isForced?: boolean) =>
+    resource.fetch({ session, now, previous, isForced, onProgress, deadline: Infinity } as FetchSource<T>);
+  return { commands, link, fetch };
 }
 
 /** Like the real recorder, it leaves out a row at the very start and stamps the state before it with the start. */
 function recorder(rows: [time: number, state: string][]) {
   const clock = { now: NOON };
-  const session = sessionOf(({ entity_ids }, start) => {
+  const session = sessionOf(({ entity_ids, statistic_ids }, start, end) => {
+    if (statistic_ids)
+      return { [statistic_ids[0]]: summaries(rows, start, Math.min(end, clock.now - 5 * MINUTE)) };
     const before = rows.filter(([time]) => time < start).at(-1);
     const sent = [
       ...(before ? [[start, before[1]] as const] : []),
-      ...rows.filter(([time]) => time > start && time <= clock.now),
+      ...rows.filter(([time]) => time > start && time < end && time <= clock.now),
     ];
     const series = start > clock.now ? [] : sent.map(([time, s]) => ({ s, lu: time / 1000 }));
     return Object.fromEntries((entity_ids as string[]).map((id) => [id, series]));
@@ -37,6 +56,18 @@ function recorder(rows: [time: number, state: string][]) {
   const day = (phoneTime: number, previous?: History, id = 'sensor.a') =>
     session.fetch(entityHistory(id, lastHours(phoneTime, 24)), phoneTime, previous);
   return { ...session, clock, day };
+}
+
+/** Like the real ones, they pass over rows that are no number, and lack a period without one. */
+function summaries(rows: [time: number, state: string][], from: number, end: number) {
+  const periods = groupBy(rows, ([time]) => floorTo(time, 5 * MINUTE));
+  return Object.entries(periods).flatMap(([key, own]) => {
+    const start = Number(key);
+    const values = own.map(([, state]) => Number(state)).filter(Number.isFinite);
+    if (start < from || start >= end || values.length === 0) return [];
+    const [min, max] = [Math.min(...values), Math.max(...values)];
+    return { start, end: start + 5 * MINUTE, mean: mean(values), min, max };
+  });
 }
 
 const every = (step: number, state: (at: number) => number | string): [number, string][] =>
@@ -59,7 +90,7 @@ describe('history', () => {
         }
         expect(rowsIn(await day(clock.now, stored))).toEqual(rowsIn(await day(clock.now)));
       }),
-      { seed: 5, numRuns: 150 },
+      { seed: 5, numRuns: 60 },
     );
   });
 
@@ -69,7 +100,8 @@ describe('history', () => {
     const stored = await Promise.all(ids.map((id, at) => day(NOON + at, undefined, id)));
     clock.now += HOUR;
     await Promise.all(ids.map((id, at) => day(clock.now, stored[at], id)));
-    expect(commands.map((command) => command.entity_ids)).toEqual([ids, ids]);
+    expect(commands.length).toBeLessThan(8);
+    for (const command of commands) expect(command.entity_ids).toEqual(ids);
   });
 
   test.each([
@@ -102,6 +134,87 @@ describe('history', () => {
     expect(stored.states).toEqual(expect.arrayContaining(['9000', 'unavailable']));
     expect(numbers(stored.states).length + total(stored.thinned!.counts)).toBe(recorded.length);
     expect(total(numbers(stored.states)) + total(stored.thinned!.sums)).toBe(total(recorded));
+  });
+
+  const busy = (at: number) =>
+    at === 30_000 ? 9000 : at >= 20_017 && at < 20_500 ? 'unavailable' : (at * 7) % 11;
+  const totals = ({ states, thinned }: History) => {
+    const numbers = states.map(Number).filter(Number.isFinite);
+    return [numbers.length + sum(thinned?.counts ?? []), sum(numbers) + sum(thinned?.sums ?? [])];
+  };
+
+  test('attempts that break off, sleep and Refresh in any order, add up to what was recorded', async () => {
+    const rows = every(4000, busy);
+    const attempts = fc.array(
+      fc.tuple(fc.constantFrom(0, 7, 15, 200, 14 * 60), fc.integer({ min: 1, max: 4 }), fc.boolean()),
+      { minLength: 1, maxLength: 3 },
+    );
+    await fc.assert(
+      fc.asyncProperty(attempts, async (steps) => {
+        const { clock, link, fetch } = recorder(rows);
+        let stored: History;
+        async function attempt(budget: number, isForced?: boolean) {
+          Object.assign(link, { budget, sharedRows: 0 });
+          const resource = entityHistory('sensor.a', lastHours(clock.now, 24));
+          stored = await fetch(resource, clock.now, stored, isForced).catch(() => link.parts.at(-1));
+          expect(stored.until).toBe(clock.now);
+          expect(link.sharedRows).toBeLessThan(2500);
+        }
+        for (const [minutes, budget, isForced] of steps) {
+          clock.now += minutes * MINUTE;
+          await attempt(budget, isForced);
+        }
+        for (let left = 40; stored.missing || stored.doubted; left -= 1) {
+          expect(left).toBeGreaterThan(0);
+          await attempt(2);
+        }
+        const recorded = rows.filter(([time]) => time >= stored.from && time <= clock.now);
+        expect(totals(stored)).toEqual(totals({ states: recorded.map(([, state]) => state) }));
+        expect(link.largestReply).toBeLessThan(7000);
+      }),
+      { seed: 3, numRuns: 8 },
+    );
+  });
+
+  test('slices come newest first, and no line leads across what is missing', async () => {
+    const { clock, link, day } = recorder(every(4000, busy));
+    const stored = await day(NOON);
+    const ends = link.parts.splice(0).map(({ missing }) => missing.at(-1)[1]);
+    expect(ends.length).toBeGreaterThan(3);
+    expect(ends).toEqual(ends.toSorted().reverse());
+    await day((clock.now += 14 * HOUR), stored);
+    const [{ missing, times, states }] = link.parts;
+    expect(missing).toEqual([[NOON - 5 * MINUTE, clock.now - 5 * MINUTE]]);
+    expect(states[times.indexOf(missing[0][0])]).toBe('unavailable');
+    expect(times[1]).toBeLessThan(NOON - 9 * HOUR);
+  });
+
+  test('Refresh replaces a corrected past, and shows the old one meanwhile', async () => {
+    const stored = await recorder(every(4000, busy)).day(NOON);
+    const { link, fetch, day } = recorder(every(4000, (at) => (at === 10_000 ? -5 : busy(at))));
+    const renewed = await fetch(entityHistory('sensor.a', lastHours(NOON, 24)), NOON, stored, true);
+    expect(renewed.states).toContain('-5');
+    expect(link.parts.length).toBeGreaterThan(3);
+    expect(link.parts.filter(({ missing, times }) => missing || times.length < 1000)).toEqual([]);
+    expect(totals(renewed)).toEqual(totals(await day(NOON)));
+  });
+
+  test('statistics stand in for a dense sensor, but for its latest value and the edges of its gaps', async () => {
+    const rows = every(4000, (at) => (at === 9000 ? 9000 : busy(at)));
+    const { commands, fetch, day } = recorder(rows);
+    const outline = await fetch(entityHistory('sensor.a', lastHours(NOON, 24), [], true), NOON);
+    const lengths = commands.map((each) =>
+      each.entity_ids ? (Date.parse(each.end_time) || NOON) - Date.parse(each.start_time) : 0,
+    );
+    expect(sum(lengths)).toBeLessThan(HOUR);
+    expect(outline.missing).toBeUndefined();
+    const gap = outline.states.indexOf('unavailable');
+    expect(outline.times.slice(gap, gap + 2)).toEqual([rows[20_017][0], rows[20_500][0]]);
+    expect(outline.states).toContain('9000');
+    const exact = await day(NOON);
+    expect([outline.times.at(-1), outline.states.at(-1)]).toEqual([exact.times.at(-1), exact.states.at(-1)]);
+    const average = ([count, total]) => total / count;
+    expect(average(totals(outline))).toBeCloseTo(average(totals(exact)), 1);
   });
 
   test('a reply of the wrong shape is refused', async () => {

@@ -8,8 +8,12 @@ const MOST_WORDS_IN_SLOT = 2;
 /** Each divides the next, so thinning again with a wider slot loses nothing that it would have kept. */
 const SLOTS = [1000, 5000, 15_000, MINUTE, 5 * MINUTE, 15 * MINUTE, 30 * MINUTE, HOUR, 6 * HOUR, DAY];
 
-/** Too long a series keeps, of each slot of time, its first and last rows, its extremes and its gaps. */
-export function thinned(rows: HistoryRow[], earlierSlot?: number): { rows: HistoryRow[]; slot?: number } {
+/** Too long a series keeps, of each slot of time, its first and last rows, its extremes and its gaps. A seam parts a slot. */
+export function thinned(
+  rows: HistoryRow[],
+  earlierSlot: number | undefined,
+  seams: number[],
+): { rows: HistoryRow[]; slot?: number } {
   if (rows.length <= LIMITS.historyPoints) return { rows, slot: earlierSlot };
   const extent = (rows.at(-1)?.time ?? 0) - (rows[0]?.time ?? 0);
   const fitting = SLOTS.find((width) => extent / width <= MOST_SLOTS) ?? DAY;
@@ -18,7 +22,8 @@ export function thinned(rows: HistoryRow[], earlierSlot?: number): { rows: Histo
   let first = 0;
   rows.forEach((row, at) => {
     const next = rows[at + 1];
-    if (next && Math.floor(next.time / slot) === Math.floor(row.time / slot)) return;
+    const isInSlot = next && Math.floor(next.time / slot) === Math.floor(row.time / slot);
+    if (isInSlot && !seams.some((seam) => row.time < seam && seam <= next.time)) return;
     kept.push(...thinnedSlot(rows.slice(first, at + 1)));
     first = at + 1;
   });

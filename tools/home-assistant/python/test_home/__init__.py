@@ -1,4 +1,4 @@
-"""Adds what Home Assistant's API cannot: the first users, registered sensors, a past and probes."""
+"""Adds what Home Assistant's API cannot: the first users, registered sensors, a past, busy meters and probes."""
 
 import asyncio
 import os
@@ -13,6 +13,7 @@ from homeassistant.helpers.start import async_at_started
 from homeassistant.helpers.typing import ConfigType
 from homeassistant.util.json import load_json
 
+from .meters import register_meters
 from .probes import register_probes
 from .recordings import record_past
 from .users import create_user
@@ -28,6 +29,7 @@ async def async_setup(hass: HomeAssistant, config: ConfigType) -> bool:
     seed = await hass.async_add_executor_job(load_json, hass.config.path("seed.json"))
     await async_load_platform(hass, "sensor", DOMAIN, {"entities": seed["sensors"]}, config)
     register_probes(hass, DOMAIN)
+    register_meters(hass, DOMAIN)
     for state in seed["states"]:
         hass.states.async_set(state["entityId"], state["state"], state["attributes"])
 

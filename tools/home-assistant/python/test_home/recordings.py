@@ -22,7 +22,7 @@ async def record_past(hass: HomeAssistant, history: dict[str, list[Json]], stati
     for entity_id, points in history.items():
         _queue_states(recorder, hass.states.get(entity_id), points)
     for statistic in statistics:
-        recorder.async_import_statistics(_metadata(statistic), [], Statistics)
+        recorder.async_import_statistics(statistic_metadata(statistic), [], Statistics)
     await recorder.async_block_till_done()
     await recorder.async_add_executor_job(_insert_statistics, recorder, statistics)
     # The recorder takes the first row it wrote for its oldest, and would leave the
@@ -52,7 +52,7 @@ def _queue_states(recorder: Recorder, live: State, points: list[Json]) -> None:
             recorder.queue_task(CommitTask())
 
 
-def _metadata(statistic: Json) -> Json:
+def statistic_metadata(statistic: Json) -> Json:
     converter = STATISTIC_UNIT_TO_UNIT_CONVERTER.get(statistic["unit"])
     return {
         "statistic_id": statistic["entityId"],

@@ -20,6 +20,7 @@ export interface EnergyDay {
   /** Mean kW, by five minutes. */
   power(statisticId: string): Bar[];
   need<T>(resource: Resource<T>): T | undefined;
+  needed: Resource<unknown>[];
   lacking: Resource<unknown>[];
 }
 
@@ -60,10 +61,12 @@ export function energyDay(
   setup: EnergySetup,
   range: ClosedRange = shownDay(env),
 ): EnergyDay {
+  const needed: Resource<unknown>[] = [];
   const lacking: Resource<unknown>[] = [];
 
   function need<T>(resource: Resource<T>): T | undefined {
     const value = env.home.read(resource);
+    needed.push(resource);
     if (value === undefined) lacking.push(resource);
     return value;
   }
@@ -94,6 +97,7 @@ export function energyDay(
     setup,
     range,
     need,
+    needed,
     lacking,
     unit: (utility) => measure(utility)?.[1] ?? '',
     hours(statisticId, utility = 'electricity') {
