@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { expect, inject, test, vi } from 'vitest';
 import { connect } from '@/home-assistant/connect';
+import { steadyNow } from '@/platform/steady-now';
 import { axisReader, barValues, lineOf, marksOf } from '@/scene/chart/testing';
 import type { FetchSource, Resource } from '@/snapshot/resource';
 import { entityHistory } from '@/snapshot/resources/history';
@@ -13,6 +14,9 @@ import { signedInPhone } from '../setup/signed-in-phone';
 
 // Connecting to an address touches no storage, whose native module Node cannot load.
 vi.mock('@/platform/key-value', () => ({}));
+vi.mock('@/home-assistant/side-session', () => ({
+  openSideSession: () => connect(inject('homeAssistant').url, { token: inject('homeAssistant').userToken }),
+}));
 vi.stubGlobal('WebSocket', NodeWebSocket);
 
 const [BLUE, YELLOW] = ['#4269d0', '#f4bd4a'];
@@ -152,7 +156,7 @@ test('a week of history refreshed 15 minutes later moves under a twentieth of it
     const sent = () => phone.connections.flatMap((connection) => connection.sent);
     const [cold, coldCommands] = [received(), sent().length];
     phone.clock.advance(HOUR / 4);
-    await phone.refresh(widgetId);
+    await phone.refreshUnasked(widgetId);
     const asked = sent()
       .slice(coldCommands)
       .map(({ type }) => type);
@@ -183,9 +187,14 @@ test.each(Object.keys(cases))('fetching %s bit by bit equals fetching them whole
   const last = Math.floor(Date.now() / HOUR) * HOUR - DAY / 2;
   const fetchAt = async (end: number, previous?: object) => {
     const resource = cases[name]!({ ...lastHours(end, 48), end });
-    return JSON.parse(
-      JSON.stringify(await resource.fetch({ session, previous, now: end + 1 } as FetchSource<object>)),
-    );
+    const source = {
+      session,
+      previous,
+      now: end + 1,
+      deadline: steadyNow() + 20_000,
+      onProgress: () => undefined,
+    };
+    return JSON.parse(JSON.stringify(await resource.fetch(source as FetchSource<object>)));
   };
   try {
     let stored;

@@ -11,6 +11,16 @@ export interface EntityState {
   last_updated: string;
 }
 
+interface MeterPast {
+  hours: number;
+  /** The recorder has five-minute statistics of it. */
+  statistics?: boolean;
+  /** When it read 9,000 W, which is otherwise between 300 and 880. */
+  spike?: number;
+  gap_start?: number;
+  gap_end?: number;
+}
+
 /** The tests' own view of the server, which shares no code with the app's client. */
 export interface Admin {
   /** Rejects with `code: message` when the server refuses. Events are ignored. */
@@ -23,6 +33,8 @@ export interface Admin {
   callService(domain: string, service: string, data?: Json): Promise<void>;
   /** Hourly means of power in watts, oldest first. Resolves once the recorder has them. */
   importWatts(entityId: string, hours: { start: number; mean: number }[]): Promise<void>;
+  /** A power meter that has had a reading each second, and now reads 555.5 W. Moments are in Unix seconds. */
+  addMeter(entityId: string, past: MeterPast): Promise<void>;
   /** Creates the dashboard when it is missing. `urlPath` must contain a hyphen. */
   saveDashboard(urlPath: string, config: object): Promise<void>;
   close(): void;
@@ -103,6 +115,14 @@ export async function connectAdmin(url: string, token: string): Promise<Admin> {
       const last = { statistic_ids: [entityId], period: 'hour', start_time: stats.at(-1)?.start };
       while (!(await command<Json>({ type: 'recorder/statistics_during_period', ...last }))[entityId])
         await sleep(50);
+    },
+    async addMeter(id, past) {
+      await command({
+        type: 'call_service',
+        domain: 'test_home',
+        service: 'add_meter',
+        service_data: { id, ...past },
+      });
     },
     async saveDashboard(urlPath, config) {
       const dashboards = await command<{ url_path: string }[]>({

@@ -26,8 +26,13 @@ export function outlined(work: Patchwork, [start, end]: Span, sent: Row[], rate:
     run.span[1] = period.end;
     run.rows.push(...rowsOfPeriod(period, after.mean >= before.mean, Math.round(rate * PERIOD)));
   });
+  if (runs.length === 0) return work;
+  const slot = Math.max(PERIOD, work.slot ?? 0);
   // The row just before a run's end opens the slice that follows it.
-  return runs.reduce((filled, { span, rows }) => patched(filled, span, rows, span[1] - 1), work);
+  return runs.reduce<Patchwork>((filled, { span, rows }) => patched(filled, span, rows, span[1] - 1), {
+    ...work,
+    slot,
+  });
 }
 
 /** The extremes, which answer for `count` readings of the period's mean, as the rows of a thinned slot do. */

@@ -98,9 +98,10 @@ describe('history', () => {
     const { clock, day, commands } = recorder(every(HOUR, (at) => at));
     const ids = ['sensor.a', 'sensor.b', 'sensor.c'];
     const stored = await Promise.all(ids.map((id, at) => day(NOON + at, undefined, id)));
+    const first = commands.length;
     clock.now += HOUR;
     await Promise.all(ids.map((id, at) => day(clock.now, stored[at], id)));
-    expect(commands.length).toBeLessThan(8);
+    expect(commands).toHaveLength(first + 1);
     for (const command of commands) expect(command.entity_ids).toEqual(ids);
   });
 
