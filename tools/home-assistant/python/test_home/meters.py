@@ -30,7 +30,7 @@ PERIODS = text("""
     SELECT (SELECT id FROM statistics_meta WHERE statistic_id = :id), CAST(last_updated_ts / 300 AS INT) * 300 AS period,
         avg(state + 0), min(state + 0), max(state + 0)
     FROM states JOIN states_meta USING (metadata_id)
-    WHERE entity_id = :id AND state != 'unavailable' GROUP BY period HAVING period + 300 <= :last
+    WHERE states_meta.entity_id = :id AND state != 'unavailable' GROUP BY period HAVING period + 300 <= :last
 """)
 
 
