@@ -36,18 +36,8 @@ function finishedPeriods(sensor: RecordedSensor, now: number, days: number, peri
     .map((start) => statisticRow(sensor, start, period, now));
 }
 
-/** One of the extra sensors. */
-export const BUSY_SENSOR = 'sensor.extra_1';
-
-function readingEachMinute(now: number): object[] {
-  return stepsUntil(now, 7, HOUR / 60).map((time, at) => ({
-    time,
-    state: (20 + 2 * Math.sin(at / 229) + 0.4 * Math.sin(at * at)).toFixed(1),
-  }));
-}
-
 /** What the test_home integration reads from seed.json. */
-export function buildSeed(now: number, extraEntities: number, withBusySensor: boolean): object {
+export function buildSeed(now: number, extraEntities: number): object {
   const lastStep = now - (now % HISTORY_STEP);
   const sensors = Object.entries(RECORDED_SENSORS);
   const thermometer = { unit: '°C', deviceClass: 'temperature' };
@@ -83,7 +73,6 @@ export function buildSeed(now: number, extraEntities: number, withBusySensor: bo
         changesUntil(now, (time) => ({ state: String(sensor.valueAt(time)) })),
       ]),
       ...Object.entries(RECORDED_STATES).map(([entityId, stateAt]) => [entityId, changesUntil(now, stateAt)]),
-      ...(withBusySensor ? [[BUSY_SENSOR, readingEachMinute(now)]] : []),
     ]),
     statistics: sensors.map(([entityId, sensor]) => ({
       entityId,

@@ -20,8 +20,6 @@ export interface HomeAssistantOptions {
   timeZone?: string;
   /** Adds the registered sensors `sensor.extra_1` to `sensor.extra_N`. */
   extraEntities?: number;
-  /** Records a week of readings, one a minute, for the first of them. */
-  withBusySensor?: boolean;
   /** A loopback server for Home Assistant's tile proxy. By default tiles are not found. */
   mapTilesUrl?: string;
   /** More scripts, by name, as in `configuration.yaml`. */
@@ -56,7 +54,7 @@ async function checkFreePort(port: number): Promise<number> {
 
 /** Starts a real, seeded Home Assistant of its own on loopback, installing it if need be. */
 export async function startHomeAssistant(options: HomeAssistantOptions = {}): Promise<HomeAssistant> {
-  const { version = PINNED_VERSION, extraEntities = 0, withBusySensor = false } = options;
+  const { version = PINNED_VERSION, extraEntities = 0 } = options;
   const python = await installHomeAssistant(version);
   const port = await checkFreePort(options.port ?? 0);
   const url = `http://127.0.0.1:${port}`;
@@ -88,7 +86,7 @@ export async function startHomeAssistant(options: HomeAssistantOptions = {}): Pr
   try {
     const seededAt = Date.now();
     writeConfiguration(configDir, port, options);
-    const seed = buildSeed(seededAt, extraEntities, withBusySensor);
+    const seed = buildSeed(seededAt, extraEntities);
     writeFileSync(path.join(configDir, 'seed.json'), JSON.stringify(seed));
     server = await start();
     const tokensJson = readFileSync(path.join(configDir, 'tokens.json'), 'utf8');

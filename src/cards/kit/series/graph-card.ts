@@ -3,7 +3,6 @@ import type { Block } from '@/cards/core/row';
 import type { Control } from '@/entities/actions';
 import { sum } from '@/libraries/d3-array';
 import { remembered } from '@/remembered';
-import { PILL_HEIGHT } from '@/scene/chart/pill';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { group, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -15,7 +14,7 @@ import { placed } from '../layout/block';
 import { roomOnPage } from '../layout/page-room';
 import { cardSurface } from '../layout/surface';
 import { cardTitle } from '../text/card-title';
-import { caveat } from './empty-text';
+import { caveat, caveatText } from './empty-text';
 import { legend, type LegendEntry } from './legend';
 
 /** One chart of a card, with its legend. */
@@ -64,9 +63,20 @@ export function titleHeader({ theme }: CardContext, title: string | undefined): 
   };
 }
 
+function noting(context: CardContext, series: Resource<unknown>[], panel: Panel): Panel {
+  function draw(area: Rect): SceneNode {
+    const own = whole(area);
+    return group(area, [panel.draw(own), ...caveat(context, series, own)]);
+  }
+  return { ...panel, draw };
+}
+
 /** A header above charts, which share whatever height the card is given. */
 export function graphCard(context: CardContext, parts: GraphCardParts): Card {
-  const { header, panels, body, flush, gist, series = [], ...sizing } = parts;
+  const { header, panels: plain, body, flush, gist, series = [], ...sizing } = parts;
+  const panels = caveatText(context, series)
+    ? plain.map((panel, at) => (at === 0 ? noting(context, series, panel) : panel))
+    : plain;
   const [side, bottom] = flush ? [0, 0] : [SIDE, GAP];
   const topOf = (width: number, tight: boolean): Block =>
     header?.(width, tight) ?? { width, height: SIDE, nodes: [] };
@@ -105,8 +115,11 @@ export function graphCard(context: CardContext, parts: GraphCardParts): Card {
       y += room + GAP;
       return [panel.draw(area), ...keyNodes];
     });
-    const below = Math.max(0, Math.min(top.height, size.height - PILL_HEIGHT));
-    const content = [...top.nodes, ...drawn, ...caveat(context, series, rect(0, below, width, PILL_HEIGHT))];
+    const content = [
+      ...top.nodes,
+      ...drawn,
+      ...(panels.length > 0 ? [] : caveat(context, series, whole(size))),
+    ];
     const radius = context.theme.cardRadius;
     return [
       cardSurface(size, context.theme),
