@@ -1,17 +1,16 @@
 // Views, sections and cards have no ids. Each is remembered as a memo, and found again after edits by
 // its path, title and content. Where that leaves doubt, nothing is found.
 import type { RawConfig } from '@/cards/core/card';
+import { digest } from '@/digest';
 import type { Environment } from '@/entities/environment';
 import { remembered } from '@/remembered';
 import type { Memo } from '@/storage/memo';
 import { match, memoOf, untouched, type Lineup } from './matching';
 import { titleOf, type Section } from './sections';
 import { compare, difference, readSketch, sketchOf, type Sketch } from './sketch';
-import { cardTraits, contentTraits, neighboursOf } from './traits';
+import { addressOf, cardTraits, contentTraits, neighboursOf } from './traits';
 import { cardsOf, isIn, type ViewCard } from './view-cards';
 import type { View } from './views';
-
-const BYSTANDERS = 12;
 
 export function rememberView(view: View, views: View[]): Memo {
   return noteHidden(memoOf(view, viewLineup(views)), view);
@@ -23,7 +22,10 @@ export function findViewAgain(memo: Memo, views: View[]): View | undefined {
   const named = views.find((view) => {
     if (view.key !== memo.key) return false;
     const after = sketchOf({ ...namesOf(view), subjects: [], details: [], place: [], whole: '' });
-    return shares(before.address, after.address) && shares(before.title, after.title);
+    const names = (['address', 'title'] as const).map((name) => [before[name], after[name]] as const);
+    // The only view of a dashboard has no other to be mixed up with.
+    const isOnly = views.length === 1 && memo.rivals.length === 0;
+    return names.every(([was, is]) => difference(was, is) === 0 && (isOnly || is.length > 0));
   });
   const view = named ?? match(memo, viewLineup(views));
   return view && mayShow(view, memo) ? view : undefined;
@@ -39,14 +41,17 @@ export function findSectionAgain(memo: Memo, sections: Section[]): Section | und
 
 /** `card` is one of `cardsOf` a view among `views`. */
 export function rememberCard(card: ViewCard, views: View[], env: Environment): Memo {
-  return noteHidden(memoOf(card, cardLineup(card.key, views, env)), card.view);
+  const address = addressOf(card.config);
+  const lineup = cardLineup(card.key, address && digest(address), views, env);
+  return noteHidden(memoOf(card, lineup), card.view);
 }
 
 /** In any view of the dashboard, and at any depth. */
 export function findCardAgain(memo: Memo, views: View[], env: Environment): ViewCard | undefined {
   const own = views.filter((view) => isIn(view, memo.key));
-  const card =
-    untouched(memo, cardLineup(memo.key, own, env)) ?? match(memo, cardLineup(memo.key, views, env));
+  const [address] = readSketch(memo.sketch).address;
+  const among = (some: View[]): Lineup<ViewCard> => cardLineup(memo.key, address, some, env);
+  const card = untouched(memo, among(own)) ?? match(memo, among(views));
   return card && mayShow(card.view, memo) ? card : undefined;
 }
 
@@ -88,25 +93,47 @@ function sectionLineup(sections: Section[]): Lineup<Section> {
 
 const cardSketches = new WeakMap<unknown[], Map<string, Sketch>>();
 
-/** Only the card's own view is generated, since all that a strategy reads is fetched. */
-function cardLineup(key: string, views: View[], env: Environment): Lineup<ViewCard> {
+/**
+ * Only the card's own view is generated, since all that a strategy reads is fetched. `address` is a digest,
+ * and cards for another are left out.
+ */
+function cardLineup(
+  key: string,
+  address: string | undefined,
+  views: View[],
+  env: Environment,
+): Lineup<ViewCard> {
   const sketch = ({ key: own, config, view, holders, siblings, at }: ViewCard): Sketch =>
     remembered(
       remembered(cardSketches, siblings, () => new Map()),
       own,
       () => {
-        const within = holders.map((holder) => `${String(holder.type)} ${titleOf(holder)}`);
+        // A heading gives its section the title, which would change along with it.
+        const within = holders.map(
+          (holder) => `${String(holder.type)} ${config.type === 'heading' ? '' : titleOf(holder)}`,
+        );
         return sketchOf({
           ...cardTraits(config),
           place: [view.key, ...within, ...neighboursOf(siblings, at)],
         });
       },
     );
-  const items = views.flatMap((view) => cardsOf(view, isIn(view, key) ? env : undefined));
-  return { items, config: ({ config }) => config, sketch, couldBecome: couldBecomeCard, bystanders: 0 };
+  const items = views
+    .flatMap((view) => cardsOf(view, isIn(view, key) ? env : undefined))
+    .filter(({ config }) => {
+      const its = addressOf(config);
+      return !address || !its || digest(its) === address;
+    });
+  return {
+    items,
+    config: ({ config }) => config,
+    sketch,
+    couldBecome: couldBecomeCard,
+    isRival: isRivalCard,
+  };
 }
 
-const GROUPS = { couldBecome: couldBecomeGroup, bystanders: BYSTANDERS };
+const GROUPS = { couldBecome: couldBecomeGroup, isRival: () => true };
 
 const shares = (one: string[], other: string[]): boolean => one.some((each) => other.includes(each));
 
@@ -128,8 +155,9 @@ function couldBecomeGroup(before: Sketch, after: Sketch): boolean {
   const isOtherRoom =
     before.subjects.length > 0 && after.subjects.length > 0 && !shares(before.subjects, after.subjects);
   if (shares(before.address, after.address)) return isSameTitle || !isOtherRoom;
+  const isSameAddress = difference(before.address, after.address) === 0;
   return (
-    shares(before.title, after.title) ||
+    (shares(before.title, after.title) && (isSameAddress || !isOtherRoom)) ||
     shares(before.whole, after.whole) ||
     keepsSubjects(before, after) ||
     keepsDetails(before, after)
@@ -143,14 +171,18 @@ function couldBecomeCard(before: Sketch, after: Sketch): boolean {
     return before.subjects.length > 0 && difference(before.subjects, after.subjects) === 0;
   const isSameTitle = shares(before.title, after.title);
   const isInPlace = difference(before.place, after.place) === 0;
-  if (before.subjects.length > 0)
+  if (before.subjects.length === 0)
     return (
-      keepsSubjects(before, after) || ((isSameTitle || isInPlace) && shares(before.subjects, after.subjects))
+      isSameTitle ||
+      shares(before.whole, after.whole) ||
+      keepsDetails(before, after) ||
+      (isInPlace && after.subjects.length === 0)
     );
-  return (
-    isSameTitle ||
-    shares(before.whole, after.whole) ||
-    keepsDetails(before, after) ||
-    (isInPlace && after.subjects.length === 0)
-  );
+  const { kept, gained } = compare(before.subjects, after.subjects);
+  return isSameTitle || isInPlace ? kept > 0 : keepsSubjects(before, after) && kept >= gained;
+}
+
+function isRivalCard(own: Sketch, other: Sketch): boolean {
+  const lacksEntity = own.address.length === 0 || other.address.length === 0;
+  return couldBecomeCard(own, other) || (lacksEntity && shares(own.kind, other.kind));
 }

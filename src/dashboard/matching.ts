@@ -1,6 +1,5 @@
 import type { RawConfig } from '@/cards/core/card';
 import { digest } from '@/digest';
-import { partition, sortBy } from '@/libraries/es-toolkit';
 import type { Memo } from '@/storage/memo';
 import { difference, distance, readSketch, writeSketch, type Sketch } from './sketch';
 
@@ -12,20 +11,27 @@ export interface Lineup<Item extends { key: string }> {
   sketch(item: Item): Sketch;
   /** Whether edits could have turned the one into the other. */
   couldBecome(before: Sketch, after: Sketch): boolean;
-  /** How many rivals to remember that are no look-alikes, but could take over its path or title. */
-  bystanders: number;
+  /** Whether the other could be taken for it, once it has its name, its place or some of its content. */
+  isRival(own: Sketch, other: Sketch): boolean;
 }
 
 /** By how much the best reading of an edit must beat every other. */
 const MARGIN = 0.5;
+const MOST_RIVALS = 30;
 
 export function memoOf<Item extends { key: string }>(item: Item, lineup: Lineup<Item>): Memo {
   const own = lineup.sketch(item);
   const others = lineup.items.filter(({ key }) => key !== item.key).map(lineup.sketch);
-  const [alike, unlike] = partition(others, (other) => lineup.couldBecome(own, other));
-  const nearest = lineup.bystanders > 0 ? sortBy(unlike, [(other) => distance(own, other)]) : [];
-  const rivals = [...alike, ...nearest.slice(0, lineup.bystanders)];
-  return { key: item.key, sketch: writeSketch(own), rivals: rivals.map(writeSketch) };
+  const rivals = others
+    .filter((other) => lineup.isRival(own, other))
+    .map((sketch) => ({ sketch, apart: distance(own, sketch) }))
+    .sort((one, other) => one.apart - other.apart);
+  return {
+    key: item.key,
+    sketch: writeSketch(own),
+    rivals: rivals.slice(0, MOST_RIVALS).map(({ sketch }) => writeSketch(sketch)),
+    horizon: rivals[MOST_RIVALS]?.apart,
+  };
 }
 
 /** Nearly always so, and told without a sketch of anything. */
@@ -40,17 +46,20 @@ export function untouched<Item extends { key: string }>(memo: Memo, lineup: Line
  * first. So a look-alike that is still there is known as itself, and never stands in for one that is gone.
  */
 export function match<Item extends { key: string }>(memo: Memo, lineup: Lineup<Item>): Item | undefined {
-  const { items, couldBecome } = lineup;
+  const { items } = lineup;
   const same = untouched(memo, lineup);
   if (same) return same;
 
   const own = readSketch(memo.sketch);
   const rivals = memo.rivals.map(readSketch);
   const present = items.map(lineup.sketch);
-  const candidates = present.filter((each) => couldBecome(own, each));
+  // A title that others had too proves nothing.
+  const telling = rivals.some(({ title }) => title[0] === own.title[0]) ? { ...own, title: [] } : own;
+  const candidates = present.filter((each) => lineup.couldBecome(telling, each));
   if (candidates.length === 0) return undefined;
+  const contested = present.filter((each) => candidates.includes(each) || lineup.isRival(own, each));
   const taken = pairOff([
-    ...rivals.flatMap((before) => present.map((after) => ({ before, after }))),
+    ...rivals.flatMap((before) => contested.map((after) => ({ before, after }))),
     ...candidates.map((after) => ({ before: own, after })),
   ]);
   const found = taken.get(own);
@@ -58,10 +67,11 @@ export function match<Item extends { key: string }>(memo: Memo, lineup: Lineup<I
 
   const spoken = new Set(taken.values());
   const otherReadings = [
+    memo.horizon ?? Infinity,
     ...candidates.filter((each) => !spoken.has(each)).map((each) => distance(own, each)),
     ...rivals.map((rival) => {
       const its = taken.get(rival);
-      const swap = its && couldBecome(own, its) ? distance(own, its) - distance(rival, its) : 0;
+      const swap = its && candidates.includes(its) ? distance(own, its) - distance(rival, its) : 0;
       return distance(rival, found) + swap;
     }),
   ];

@@ -36,10 +36,15 @@ export function contentTraits(config: RawConfig): Pick<Traits, 'subjects' | 'det
   return { subjects, details: [...details], whole: JSON.stringify(config) };
 }
 
+/** The one entity or room that a card is for. */
+export function addressOf(card: RawConfig): string | undefined {
+  return textOf(card.entity ?? card.camera_image ?? card.area);
+}
+
 export function cardTraits(card: RawConfig): Omit<Traits, 'place'> {
   return {
     ...contentTraits(card),
-    address: textOf(card.entity ?? card.camera_image ?? card.area),
+    address: addressOf(card),
     title: textOf(card.title ?? card.name ?? card.heading),
     kind: String(card.type),
   };

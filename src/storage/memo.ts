@@ -6,6 +6,8 @@ export const memoSchema = v.object({
   sketch: v.string(),
   /** The sketches of what stood beside it and could be taken for it. */
   rivals: v.array(v.string()),
+  /** How far off the nearest rival was for which there was no room. */
+  horizon: v.optional(v.number()),
   /** Its view was chosen although the dashboard hides it, as subviews often are. */
   wasHidden: v.optional(v.boolean()),
 });

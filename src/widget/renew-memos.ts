@@ -1,3 +1,4 @@
+import { withCardsRemembered } from '@/dashboard/chosen/chosen-cards';
 import { loadDashboard } from '@/dashboard/load-dashboard';
 import { digest } from '@/digest';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
@@ -7,7 +8,7 @@ import { environmentOf, storedHome } from './environment';
 /** Remembers what a widget shows as it is now, so that many small edits never add up to a stranger. */
 export function renewMemos(widgetId: number): void {
   const config = widgetConfigs.get(widgetId);
-  if (!config || config.content) return;
+  if (!config || config.content?.kind === 'devices') return;
   const env = environmentOf(storedHome(config.accountId));
   const dashboard = loadDashboard(env, config.dashboardPath);
   if (typeof dashboard === 'string') return;
@@ -16,6 +17,8 @@ export function renewMemos(widgetId: number): void {
   const stampOf = ({ viewPath, appearance, memos, content }: WidgetConfig): string =>
     digest(JSON.stringify([edition, viewPath, appearance.hiddenSections, memos, content]));
   if (config.memoStamp === stampOf(config)) return;
-  const renewed = withViewRemembered(config, dashboard, env);
+  const renewed = config.content
+    ? { ...config, content: withCardsRemembered(config.content, dashboard, env) }
+    : withViewRemembered(config, dashboard, env);
   widgetConfigs.put(widgetId, { ...renewed, memoStamp: stampOf(renewed) });
 }

@@ -13,6 +13,7 @@ import { forAnyDashboard } from '../demo-server/test-home';
 export * from '@/dashboard/chosen/chosen-cards';
 export * from '@/dashboard/load-dashboard';
 export * from '@/dashboard/sections';
+export * from '@/dashboard/view-cards';
 export * from '@/home-assistant/external-auth';
 export * from '@/home-assistant/find-server';
 export * from '@/home-assistant/http';

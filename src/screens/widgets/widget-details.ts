@@ -35,6 +35,7 @@ export function widgetDetails(config: WidgetConfig, locale: Locale): [label: str
 
 function shownName(config: WidgetConfig, env: Environment, locale: Locale): string {
   const { t } = locale;
+  if (config.content) return t(`app.content.kinds.${config.content.kind}`);
   const dashboard = dashboardOf(config, env);
   if (dashboard === 'unfetched') return config.viewPath.replace(/^~/, '') || t('app.widgets.firstView');
   const view = dashboard === 'missing' ? undefined : configuredView(config, dashboard);
