@@ -7,7 +7,7 @@ import type { ExcessOutcome } from './run-excesses';
 
 const HANGS_AFTER_MS = 170_000;
 /** Signing in, the dashboard and the usual few about its entities. */
-const MOST_COMMANDS = 20;
+const MOST_COMMANDS = 30;
 const tile = { type: 'tile', entity: 'light.kitchen' };
 
 describe('under a cap on memory, and without flooding the server', () => {

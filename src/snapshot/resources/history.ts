@@ -141,8 +141,11 @@ async function fetchHistory(
         const first = Math.max(earliest, floorTo(last - length, gridFor(length, work.slot)));
         const slice = await inTurn(lane, pace * (last - first), () => fetchSlice(lane, subject, first, last));
         take([first, last], slice);
-        pace = slice.rows.length / (last - first);
-        [peak, fetched] = [Math.max(peak, pace), fetched + last - first];
+        // No state was in force, so the recording begins here and the rest is empty.
+        const isFirst = latest.rows.length > 0 && (slice.rows[0]?.time ?? first) >= first;
+        pace = isFirst ? 0 : slice.rows.length / (last - first);
+        peak = Math.max(peak, pace);
+        fetched += isFirst ? Math.max(DAY, until - from) : last - first;
       }
       if (nextSpan()) source.onProgress(result());
     }

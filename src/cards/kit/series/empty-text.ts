@@ -36,5 +36,10 @@ export function caveat(env: Environment, series: Resource<unknown>[], area: Rect
 /** The same along a card's top edge. */
 export function withCaveat(env: Environment, series: Resource<unknown>[], card: Card): Card {
   if (!caveatText(env, series)) return card;
-  return { ...card, draw: (size) => [...card.draw(size), ...caveat(env, series, whole(size))] };
+  const noted = <Drawn extends Pick<Card, 'draw'>>(drawn: Drawn): Drawn => ({
+    ...drawn,
+    draw: (size) => [...drawn.draw(size), ...caveat(env, series, whole(size))],
+  });
+  const { forCell } = card;
+  return { ...noted(card), forCell: forCell && (() => noted(forCell())) };
 }

@@ -50,13 +50,12 @@ export async function onSideLane<T>(source: Source, work: (lane: Lane) => Promis
     users: 0,
   }));
   side.users += 1;
-  const opened = await side.opened;
   try {
-    return await work({ session: opened, deadline });
+    return await work({ session: await side.opened, deadline });
   } finally {
     if ((side.users -= 1) === 0) {
       sideSockets.delete(session);
-      opened.close();
+      side.opened.then((opened) => opened.close()).catch(() => undefined);
     }
   }
 }
