@@ -82,3 +82,16 @@ test('a card that was still late when its process died is fetched at the next ti
   await run(phone.tick(5));
   expect(shown(widget)).toContain('It is locked');
 });
+
+test('a card whose answer never comes says so in the owner’s language', async () => {
+  const mean = {
+    type: 'statistic',
+    entity: 'sensor.living_room_co2',
+    stat_type: 'mean',
+    period: { calendar: { period: 'day' } },
+  };
+  const { phone, server, add, shown } = await household(dashboardOf([door, mean]));
+  phone.settings.languages = ['de-DE'];
+  server.setFaults({ hangAt: 'recorder/statistic_during_period' });
+  expect(shown(await add())).toMatch(/Server.*antwort/i);
+});

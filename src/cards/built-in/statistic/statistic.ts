@@ -1,5 +1,6 @@
 import { defineCard, type CardContext, type CardKind } from '@/cards/core/card';
 import { entityField, flagField, rawField, recordField, textField } from '@/cards/core/fields';
+import { failureText } from '@/cards/kit/text/failure-text';
 import { shownDay } from '@/cards/kit/series/calendar-range';
 import { READING_GRID, readingCard } from '@/cards/kit/series/reading-card';
 import { statisticName } from '@/cards/kit/series/statistic-name';
@@ -59,7 +60,12 @@ export const statisticCard: CardKind = defineCard(schema, (config, context) => {
   const name = statisticName(context, config.entity, config.name);
   const precision = home.display(config.entity)?.displayPrecision ?? undefined;
   if (failure) {
-    const notice = { icon: 'alert-circle-outline', color: theme.error, title: name, detail: failure.message };
+    const notice = {
+      icon: 'alert-circle-outline',
+      color: theme.error,
+      title: name,
+      detail: failureText(locale, failure),
+    };
     return { ...noticeCard(context, notice), grid: READING_GRID };
   }
   return readingCard(context, {

@@ -5,6 +5,7 @@ import { commandButton, type Command } from '@/cards/kit/controls/commands';
 import { lookOf, type Subject } from '@/cards/kit/controls/subject';
 import { entityOfDomain, subjectCard } from '@/cards/kit/controls/subject-card';
 import { stateBadge } from '@/cards/kit/entities/state-badge';
+import { failureText } from '@/cards/kit/text/failure-text';
 import { padded, stacked } from '@/cards/kit/layout/block';
 import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
 import { controlEnd, textEnd } from '@/cards/rows/ends';
@@ -26,12 +27,15 @@ export const timerListCard: CardKind = defineCard(schema, ({ entity: entityId, t
     const { entity, name } = subject;
     const resource = listedTimers(entityId);
     const timers = home.read(resource)?.filter(({ status }) => status === 'active' || status === 'paused');
+    const failure = home.failure(resource);
     const head = rowLayout(theme, {
       badge: (area) => stateBadge(context, entity, { icon: 'mdi:timer-outline', color: 'state' }, area),
       name,
       secondary: timers
         ? locale.t('list.clock.asOfTime', { time: formatTime(locale, now) })
-        : (home.failure(resource)?.message ?? locale.t('card.loading')),
+        : failure
+          ? failureText(locale, failure)
+          : locale.t('card.loading'),
       end: timers && textEnd(theme, formatNumber(locale, timers.length)),
     });
     const rows = [head, ...(timers ?? []).map((timer) => timerRow(subject, timer))];
