@@ -44,7 +44,7 @@ function cardPatterns(folder) {
   const others = refused.filter((other) => other !== folder);
   return [
     { regex: `^@/cards/(${others.join('|')})(/|$)`, message: `${folder} may not import from there.` },
-    { regex: `^(\\.\\./)+(${CARD_LAYERS.flat().join('|')})/`, message: 'Import it as @/cards/….' },
+    { regex: `^(\\.\\./)+(${CARD_LAYERS.flat().join('|')})(/|$)`, message: 'Import it as @/cards/….' },
     { regex: '^@/cards/custom/(?!shared/)', message: 'What two projects use belongs in custom/shared.' },
     { regex: INSIDES, message: 'Wrap a card through its public entry, or move the part to the kit.' },
   ];
