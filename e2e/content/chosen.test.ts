@@ -51,6 +51,22 @@ test('cards of several views and depths are shown in the chosen order, and follo
   ]);
 });
 
+test('a section’s title and a header’s text can be chosen as cards', async () => {
+  const view = {
+    path: 'hall',
+    header: { card: note('Hello') },
+    sections: [{ title: 'Attic', cards: [note('Dust')] }],
+  };
+  const { names } = await choosing(
+    [view],
+    [
+      ['hall', 2],
+      ['hall', 1],
+    ],
+  );
+  expect(names()).toEqual(['Attic', 'Hello']);
+});
+
 test('a card that is gone says so in its place and opens set-up, until it is back', async () => {
   const [first, second] = [tile('light.hall'), tile('light.garden')];
   const { phone, widget, edit } = await choosing(

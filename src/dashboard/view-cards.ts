@@ -31,12 +31,19 @@ export function cardsOf(view: View, env?: Environment): ViewCard[] {
   const list = (): Listed[] => [
     ...inside(config.header, [], 'header'),
     ...inside({ cards: config.cards }, [], ''),
-    ...sections.flatMap((section, at) => inside(section, [section], String(at))),
+    ...sections.flatMap((section, at) =>
+      inside({ card: headingOf(section), ...section }, [section], String(at)),
+    ),
     ...inside(config.footer, [], 'footer'),
   ];
   const isGenerated = [config, ...sections].some(({ strategy }) => strategy);
   const cards = isGenerated ? list() : remembered(listed, config, list);
   return cards.map((card) => ({ ...card, key: `${view.key}/${card.key}`, view }));
+}
+
+/** An older section has a title, which is drawn as this card. */
+function headingOf({ title }: RawConfig): unknown {
+  return title && { type: 'heading', heading: title };
 }
 
 /** Custom cards keep theirs deeper, as in `tabs[].card`. */

@@ -26,6 +26,7 @@ import { WidgetChoices } from './WidgetChoices';
 
 /** Four cells by four, for as long as the launcher has not told the size. */
 const LIKELY_SIZE: Size = { width: 360, height: 400 };
+const NO_DEVICES: string[] = [];
 
 interface WidgetFormProps {
   widget: PlacedWidget;
@@ -40,7 +41,7 @@ export function WidgetForm({ widget, accounts, onSaved, onCancel }: WidgetFormPr
   const draft = useWidgetDraft(widget, size, accounts);
   const { config } = draft;
   const { content } = config;
-  const [opened, open] = useState<'account' | 'picker'>();
+  const [opened, open] = useState<'account' | 'picker' | 'empty picker'>();
   const [wasRefused, setRefused] = useState(false);
   // Storing and drawing are over when the call returns, so the screen need not wait for the refresh.
   const save = useMutation({
@@ -56,28 +57,37 @@ export function WidgetForm({ widget, accounts, onSaved, onCancel }: WidgetFormPr
   }
 
   function chooseKind(kind: ContentKind): void {
+    // Whoever asks to choose devices should not have to untick ours first.
+    if (kind === 'devices' && draft.isProposed) return open('empty picker');
     draft.chooseKind(kind);
     if (kind !== 'view') open('picker');
   }
 
-  function closePicker(picked: Content): void {
-    draft.chooseContent(picked);
+  /** An unchanged choice keeps what was fetched for it. */
+  function closePicker<Pick>(before: Pick[], after: Pick[], picked: Content): void {
+    if (JSON.stringify(before) !== JSON.stringify(after)) draft.chooseContent(picked);
     open(undefined);
   }
 
   if (opened === 'account') return <AccountEditScreen accountId={draft.account.id} onClose={reload} />;
   if (opened === 'picker' && content?.kind === 'cards')
     return (
-      <CardPicker draft={draft} cards={content.cards} onDone={(cards) => closePicker(cardsContent(cards))} />
+      <CardPicker
+        draft={draft}
+        cards={content.cards}
+        onDone={(cards) => closePicker(content.cards, cards, cardsContent(cards))}
+      />
     );
-  if (opened === 'picker' && content?.kind === 'devices')
+  if (opened && content?.kind === 'devices') {
+    const before = opened === 'picker' ? content.entityIds : NO_DEVICES;
     return (
       <DevicePicker
         account={draft.account}
-        entityIds={content.entityIds}
-        onDone={(entityIds) => closePicker({ ...content, entityIds })}
+        entityIds={before}
+        onDone={(entityIds) => closePicker(before, entityIds, { ...content, entityIds })}
       />
     );
+  }
   return (
     <Screen
       title={t('app.configure.title')}

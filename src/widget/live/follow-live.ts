@@ -31,11 +31,12 @@ function subjects(): Map<string, string> {
     accounts.all().flatMap(({ id, baseUrl, lastStatus }) => {
       const views = configs
         .filter(({ accountId }) => accountId === id)
-        .map(({ widgetId, dashboardPath, viewPath, appearance }) =>
+        .map(({ widgetId, dashboardPath, viewPath, content, appearance }) =>
           JSON.stringify([
             widgetId,
             dashboardPath,
             placeOf(widgetId).view ?? viewPath,
+            content?.kind === 'cards' ? content.id : content,
             appearance.hiddenSections,
           ]),
         );

@@ -53,7 +53,11 @@ function Kind({
         <View aria-hidden>
           <Icon source={ICONS[kind]} size={24} color={isChosen ? onInk : ink} />
         </View>
-        <Text variant="labelLarge" style={[styles.label, { color: isChosen ? onInk : text }]}>
+        <Text
+          variant="labelMedium"
+          maxFontSizeMultiplier={1.3}
+          style={[styles.label, { color: isChosen ? onInk : text }]}
+        >
           {t(`app.content.kinds.${kind}`)}
         </Text>
       </View>

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
   mark: {
     minWidth: 20,
     height: 20,
-    margin: -2,
+    margin: -6,
     borderWidth: 2,
     borderRadius: sizes.corner,
     alignItems: 'center',
