@@ -9,7 +9,7 @@ export interface ViewSummary {
   /** The cards that only open the server. */
   onServer: number;
   hasMap: boolean;
-  /** Set for chosen content, which is meant for one page. */
+  /** Set for chosen content, which is meant for one page. A cover tile has no other size. */
   fit?: Fit;
 }
 
@@ -25,7 +25,7 @@ export function summaryOf(config: WidgetConfig, size: Size): ViewSummary | undef
   return {
     onServer: cards.filter(({ drawn, type }) => drawn !== 'native' && type !== LOST_CARD).length,
     hasMap: cards.some(({ type }) => type === 'map'),
-    fit: config.content && fitOf(config, size, home),
+    fit: config.content && (config.surface === 'cover' ? { pages: first.pages } : fitOf(config, size, home)),
   };
 }
 
