@@ -36,6 +36,19 @@ test('a widget of the first format keeps its view, and is protected from its nex
   expect(await shownAfter(second, { ...first, path: 'moved' })).toContain('Lamp');
 });
 
+test("a widget without memos gets them from another's refresh", async () => {
+  const { phone, home, accountId } = await phoneWith(first, second);
+  const { newWidgetConfig, widgetConfigs } = phone.app;
+  const widgetId = phone.restoreWidget();
+  const choices = { widgetId, accountId, dashboardPath: 'lovelace', viewPath: '', refreshMinutes: null };
+  widgetConfigs.put(widgetId, newWidgetConfig(choices));
+  const other = await phone.addWidget({ dashboardPath: 'lovelace', viewPath: 'second' });
+  home.setDashboard({ views: [second, first] });
+  await phone.refresh(other);
+  await phone.refresh(widgetId);
+  expect(phone.report(widgetId).view).toBe('first');
+});
+
 test('a chosen card is followed through edits that together leave nothing of it', async () => {
   const list = (title, ...entities) => ({ cards: [{ type: 'entities', title, entities }] });
   const { phone, home, accountId } = await phoneWith(list('One', lamp.entity), second);

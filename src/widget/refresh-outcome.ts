@@ -15,7 +15,7 @@ export function recordSuccess(config: WidgetConfig, view: string | undefined): v
   if (!isStored(config)) return;
   const lastUpdated = new Date(now).toISOString();
   widgetConfigs.update(config.widgetId, { lastUpdated, lastError, failures: undefined });
-  renewMemos(config.widgetId);
+  renewMemos(config);
 }
 
 export function recordFailure(config: WidgetConfig, error: unknown): void {
@@ -41,10 +41,6 @@ function isStored(config: WidgetConfig): boolean {
 }
 
 function sourceOf({ accountId, dashboardPath, viewPath, content }: WidgetConfig): string {
-  return JSON.stringify([
-    accountId,
-    dashboardPath,
-    viewPath,
-    content && ('id' in content ? content.id : content),
-  ]);
+  const chosen = content?.kind === 'cards' ? content.id : content;
+  return JSON.stringify([accountId, dashboardPath, viewPath, chosen]);
 }

@@ -6,9 +6,17 @@ import { withViewRemembered } from './configured-view';
 import { environmentOf, storedHome } from './environment';
 
 /** Remembers what a widget shows as it is now, so that many small edits never add up to a stranger. */
-export function renewMemos(widgetId: number): void {
-  const config = widgetConfigs.get(widgetId);
-  if (!config || config.content?.kind === 'devices') return;
+export function renewMemos({ widgetId, accountId, dashboardPath }: WidgetConfig): void {
+  for (const each of widgetConfigs.all()) {
+    // One that is seldom refreshed draws from the same dashboard, and needs memos before that is edited.
+    const isBare =
+      !each.memos && !each.content && each.accountId === accountId && each.dashboardPath === dashboardPath;
+    if (each.widgetId === widgetId || isBare) renew(each);
+  }
+}
+
+function renew(config: WidgetConfig): void {
+  if (config.content?.kind === 'devices') return;
   const env = environmentOf(storedHome(config.accountId));
   const dashboard = loadDashboard(env, config.dashboardPath);
   if (typeof dashboard === 'string') return;
@@ -20,5 +28,5 @@ export function renewMemos(widgetId: number): void {
   const renewed = config.content
     ? { ...config, content: withCardsRemembered(config.content, dashboard, env) }
     : withViewRemembered(config, dashboard, env);
-  widgetConfigs.put(widgetId, { ...renewed, memoStamp: stampOf(renewed) });
+  widgetConfigs.put(config.widgetId, { ...renewed, memoStamp: stampOf(renewed) });
 }
