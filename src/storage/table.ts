@@ -29,23 +29,44 @@ function salvaged<Row>(schema: v.Schema<Row>, stored: unknown): Row | undefined 
   return v.parsed(schema, Object.fromEntries(sound));
 }
 
-/** Rows are stored one to a key, so that a damaged one takes no other with it. */
-export function table<Row extends object>(name: string, schema: v.Schema<Row>): Table<Row> {
+/** Says whether that has changed what is stored. */
+function write(key: string, value: unknown): boolean {
+  const json: string | undefined = JSON.stringify(value);
+  if (json === recordStore().getString(key)) return false;
+  if (json === undefined) recordStore().remove(key);
+  else recordStore().set(key, json);
+  return true;
+}
+
+/**
+ * Rows are stored one to a key, so that a damaged one takes no other with it. A `bulky` field, which must be
+ * optional, has a key of its own, so that it is not written again with every change of the others.
+ */
+export function table<Row extends object>(
+  name: string,
+  schema: v.Schema<Row>,
+  bulky?: keyof Row & string,
+): Table<Row> {
   const prefix = `${name}/`;
+  const annexOf = (key: string): string => `${bulky}/${key}`;
   // One draw reads the same few rows many times, and checking a row costs far more than comparing its text.
   const lastRead = new Map<string, { json: string | undefined; row: Row | undefined }>();
   const read = (key: string): Row | undefined => {
-    const json = recordStore().getString(key);
-    if (lastRead.get(key)?.json !== json)
-      lastRead.set(key, { json, row: salvaged(schema, readJson(recordStore(), key)) });
+    const own = recordStore().getString(key);
+    const json = own && bulky ? own + recordStore().getString(annexOf(key)) : own;
+    if (lastRead.get(key)?.json !== json) {
+      const stored = readJson(recordStore(), key);
+      const annex = bulky && readJson(recordStore(), annexOf(key));
+      const whole = annex && typeof stored === 'object' ? { ...stored, [bulky]: annex } : stored;
+      lastRead.set(key, { json, row: salvaged(schema, whole) });
+    }
     return lastRead.get(key)?.row;
   };
   const changed = (): void => listeners.forEach((listener) => listener());
   const put = (id: string | number, row: Row): void => {
-    const json = JSON.stringify(v.parse(schema, row));
-    if (json === recordStore().getString(prefix + id)) return;
-    recordStore().set(prefix + id, json);
-    changed();
+    const parsed = v.parse(schema, row);
+    const isAnnexNew = bulky && write(annexOf(prefix + id), parsed[bulky]);
+    if (write(prefix + id, bulky ? { ...parsed, [bulky]: undefined } : parsed) || isAnnexNew) changed();
   };
   return {
     get: (id) => read(prefix + id),
@@ -59,6 +80,7 @@ export function table<Row extends object>(name: string, schema: v.Schema<Row>): 
       if (row) put(id, { ...row, ...change });
     },
     remove(id) {
+      if (bulky) write(annexOf(prefix + id), undefined);
       recordStore().remove(prefix + id);
       changed();
     },

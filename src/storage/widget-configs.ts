@@ -31,7 +31,7 @@ const widgetConfigSchema = v.object({
 export type Appearance = v.InferOutput<typeof appearanceSchema>;
 export type WidgetConfig = v.InferOutput<typeof widgetConfigSchema>;
 
-export const widgetConfigs = table('widget', widgetConfigSchema);
+export const widgetConfigs = table('widget', widgetConfigSchema, 'memos');
 
 /** Widgets whose config the owner has removed in the app. An app cannot take one off the launcher. */
 export const removedWidgets = table('removed', v.object({ widgetId: v.int() }));
