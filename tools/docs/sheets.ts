@@ -1,5 +1,6 @@
 import { launchChromium } from '../browser/chromium';
 import { createPhone } from '../phone';
+import type { Disk } from '../phone/disk';
 import { showTrees } from '../render/png';
 import { zoneAtHour } from '../test/zone-at-hour';
 import { EVENING_HOUR, type Look } from './shoot';
@@ -19,13 +20,16 @@ export async function drawSheet(specimens: Specimen[], look: Look): Promise<Buff
     phone.app.startBuiltInHome({ dashboard: dashboardOf(specimens) });
     await phone.addAccount();
     const trees = [];
+    // A later widget's picture of a camera replaces an earlier one's file.
+    const files: Disk['files'] = new Map();
     for (const at of specimens.keys()) {
       for (const size of Object.values(SIZES)) {
         const viewPath = `specimen-${at}`;
         trees.push(phone.picture(await phone.addWidget({ ...size, dashboardPath: 'lovelace', viewPath })));
+        phone.disk.files.forEach((bytes, uri) => files.set(uri, bytes));
       }
     }
-    const page = await showTrees(browser, trees, phone.disk.files);
+    const page = await showTrees(browser, trees, files);
     await page.addStyleTag({ content: styleOf(trees.length, look) });
     return await page.locator('main').screenshot();
   } finally {

@@ -31,6 +31,7 @@ export * from '@/widget/canvas';
 export * from '@/widget/compose';
 export * from '@/widget/draw';
 export * from '@/widget/drawn-cards';
+export * from '@/widget/fit';
 export * from '@/widget/links';
 export * from '@/widget/live/follow-live';
 export * from '@/widget/picture';

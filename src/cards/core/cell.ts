@@ -20,6 +20,8 @@ export interface CellNeeds {
   wish: Size;
   /** It is a picture from edge to edge. */
   isPicture?: boolean;
+  /** It has a row to itself, as a heading has. */
+  spansRow?: boolean;
 }
 
 /** A card as it fills a cell of any size that meets its needs. */

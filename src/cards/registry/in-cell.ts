@@ -13,5 +13,13 @@ export function inCell(card: Card, kind: CardKind, config: RawConfig, context: C
   if (tiles.length > 0) return container(tiles, (room) => stacked(tiles, room));
   if (!card.forCell) return card;
   const { draw, ...cell } = card.forCell();
-  return { ...card, draw, cell, grid: undefined, breaks: undefined, forCell: undefined };
+  return {
+    ...card,
+    height: () => cell.wish.height,
+    draw,
+    cell,
+    grid: undefined,
+    breaks: undefined,
+    forCell: undefined,
+  };
 }

@@ -57,7 +57,13 @@ function rowsOf(cards: CellNeeds[], across: number, largeAcross: number | undefi
   for (const card of cards) {
     const row = rows.at(-1);
     const isAlike = row?.[0] && (largeAcross === undefined || isLarge(row[0]) === isLarge(card));
-    if (isAlike && row.length < ((isLarge(card) && largeAcross) || across)) row.push(card);
+    if (
+      isAlike &&
+      !card.spansRow &&
+      !row[0]?.spansRow &&
+      row.length < ((isLarge(card) && largeAcross) || across)
+    )
+      row.push(card);
     else rows.push([card]);
   }
   return rows;

@@ -7,14 +7,19 @@ import { mapSurfaces } from '@/cards/kit/layout/surfaces';
 import { createCardContext, type CardSetting } from '@/cards/registry/resolve-card';
 import { enforce } from '@/limits';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
-import { whole } from '@/scene/shapes';
+import { centred, whole } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
+import { scaled } from '@/scene/transform';
 import { paginate } from '../paginate';
 import type { PageItem } from '../pieces';
 import { leavesOf } from '../placed';
-import { arrange } from './arrange';
+import { arrange, GAP } from './arrange';
 import { withFloors } from './floors';
 import { markOnCard, marksBesideCards, type MarkRoom } from './mark-room';
+
+/** A lone card without a shape for cells is enlarged by the first of these that it has room for. */
+const ZOOMS = [1.5, 1.25];
+const NARROWEST_OWN = 120;
 
 export interface OnePage {
   items: PageItem[];
@@ -37,17 +42,9 @@ export function fittedView(view: RawConfig, setting: CardSetting): FittedView {
 
   function onOnePage(): OnePage | undefined {
     const [lone] = cards.length === 1 ? cards : [];
-    const plain = { ...theme, background: theme.card };
-    const bare = (card: Card, cell: Cell): SceneNode[] => mapSurfaces(card.draw(cell), cell, theme, () => []);
-    if (lone?.cell) {
-      const mark = markOnCard(canvas, locale, lone.cell.isPicture);
-      const item = itemOf(lone, whole(canvas), (size) => bare(lone, { ...size, corner: mark }));
-      return { items: [item], mark, theme: plain };
-    }
-    for (const { mark, area } of marksBesideCards(canvas, locale)) {
+    if (lone) return alone(lone, canvas, setting);
+    for (const { mark, area } of cards.length > 0 ? marksBesideCards(canvas, locale, GAP) : []) {
       const items = arranged(cards, area);
-      if (items && lone)
-        return { items: [itemOf(lone, area, (size) => bare(lone, size))], mark, theme: plain };
       if (items) return { items, mark, theme };
     }
     return undefined;
@@ -55,26 +52,61 @@ export function fittedView(view: RawConfig, setting: CardSetting): FittedView {
   return { onOnePage, onPages: (page) => onPages(cards, page) };
 }
 
-/** A card without a shape for cells needs the height that it has in a view, unless it is a chart or the like. */
+/** One card is the widget, whose ground takes the place of the card's own. */
+function alone(card: Card, canvas: Size, { locale, theme }: CardSetting): OnePage | undefined {
+  const bare = (cell: Cell): SceneNode[] => mapSurfaces(card.draw(cell), cell, theme, () => []);
+  const plain = { ...theme, background: theme.card };
+  if (card.cell) {
+    const mark = markOnCard(canvas, locale, card.cell.isPicture);
+    const draw = (size: Size): SceneNode[] => withFloors(bare({ ...size, corner: mark }), size, mark);
+    return { items: [itemOf({ ...card, draw }, whole(canvas))], mark, theme: plain };
+  }
+  const needs = needsOf(card);
+  const place = marksBesideCards(canvas, locale, 0).find(
+    ({ area }) => needs.leastHeight(area.width) <= area.height,
+  );
+  if (!place) return undefined;
+  const { mark, area } = place;
+  const heightAt = (zoom: number): number => card.height(area.width / zoom) * zoom;
+  const zoom = ZOOMS.find((each) => area.width / each >= 220 && heightAt(each) <= area.height) ?? 1;
+  const height = stretches(card, area.width) ? area.height : Math.min(area.height, heightAt(zoom));
+  const draw = (size: Size): SceneNode[] =>
+    scaled(bare({ width: size.width / zoom, height: size.height / zoom }), zoom);
+  return {
+    items: [itemOf(floored({ ...card, draw }), centred(area, area.width, height))],
+    mark,
+    theme: plain,
+  };
+}
+
+/** It arranges itself in the height that it is given, as a chart does. */
+function stretches(card: Card, width: number): boolean {
+  return (card.grid?.min_rows ?? 0) >= 2 && !card.breaks?.(width).length;
+}
+
+/** A card without a shape for cells needs the height that it has in a view, unless it stretches. */
 function needsOf(card: Card): CellNeeds {
   if (card.cell) return card.cell;
   const width = Math.max(leastWidthOf(card), card.breaks ? 300 : 160);
   function leastHeight(given: number): number {
-    if (given < Math.min(150, leastWidthOf(card))) return Infinity;
-    const rows = card.breaks?.(given).length ? 0 : (card.grid?.min_rows ?? 0);
-    return Math.max(LEAST_TAP, Math.min(card.height(given), rows >= 2 ? heightOfRows(rows) : Infinity));
+    if (given < Math.min(NARROWEST_OWN, leastWidthOf(card))) return Infinity;
+    const least = stretches(card, given) ? heightOfRows(card.grid?.min_rows ?? 0) : Infinity;
+    return Math.max(LEAST_TAP, Math.min(card.height(given), least));
   }
-  return { leastHeight, wish: { width, height: card.height(width) } };
+  return { leastHeight, wish: { width, height: card.height(width) }, spansRow: card.keepWithNext };
 }
 
-function itemOf(card: Card, area: Rect, draw: Card['draw'] = card.draw): PageItem {
-  const floored = { ...card, draw: (size: Size) => withFloors(draw(size), size) };
-  return { ...area, card: floored, section: area, backdrops: [] };
+function floored(card: Card): Card {
+  return { ...card, draw: (size) => withFloors(card.draw(size), size) };
+}
+
+function itemOf(card: Card, area: Rect, section: Rect = area): PageItem {
+  return { ...area, card, section, backdrops: [] };
 }
 
 function arranged(cards: Card[], area: Rect): PageItem[] | undefined {
   const cells = arrange(cards.map(needsOf), area);
-  return cells && cards.map((card, at) => ({ ...itemOf(card, cells[at] as Rect), section: area }));
+  return cells && cards.map((card, at) => itemOf(floored(card), cells[at] as Rect, area));
 }
 
 /** Each page takes as many cards as fit it. One that is too long for a page goes over several. */
@@ -96,7 +128,7 @@ function onPages(cards: Card[], page: Size): PageItem[][] {
 }
 
 function inParts(card: Card, area: Rect): PageItem[][] {
-  const item = itemOf(card, area);
+  const item = itemOf(floored(card), area);
   if (card.cell) return [[item]];
   return paginate([{ ...item, height: card.height(area.width) }], area.height);
 }

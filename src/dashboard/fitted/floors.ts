@@ -11,18 +11,26 @@ import { walk } from '@/scene/transform';
 const MOST_WIDENING = 8;
 const SHARE_BEFORE = { left: 0, center: 0.5, right: 1 };
 
-/** A card's drawing with its small print raised to the least size, and its small tap areas to a finger's. */
-export function withFloors(nodes: SceneNode[], cell: Size): SceneNode[] {
+/**
+ * A card's drawing with its small print raised to the least size, and its small tap areas to a finger's.
+ * A tap area that the `mark` would partly cover moves out from under it.
+ */
+export function withFloors(nodes: SceneNode[], cell: Size, mark?: Rect): SceneNode[] {
   const taps = new Map<SceneNode, Rect>();
   walk(nodes, (node, area) => node.kind === 'tap' && taps.set(node, area));
+
+  const isUnderMark = (area: Rect): boolean => !!mark && overlaps(area, mark) && !contains(area, mark);
+  const clearOfMark = (area: Rect): Rect =>
+    mark && isUnderMark(area) ? { ...area, x: mark.x - area.width } : area;
 
   /** A control that has no room to grow stays as it is, since it must still work. */
   function reach(node: SceneNode, area: Rect): Rect {
     const wanted = centred(area, Math.max(LEAST_TAP, area.width), Math.max(LEAST_TAP, area.height));
     const x = clamp(wanted.x, 0, cell.width - wanted.width);
-    const grown = { ...wanted, x, y: clamp(wanted.y, 0, cell.height - wanted.height) };
+    const grown = clearOfMark({ ...wanted, x, y: clamp(wanted.y, 0, cell.height - wanted.height) });
     for (const [other, taken] of taps)
-      if (other !== node && overlaps(grown, taken) && !contains(taken, grown)) return area;
+      if (other !== node && overlaps(grown, taken) && !contains(taken, grown) && !contains(grown, taken))
+        return clearOfMark(area);
     taps.set(node, grown);
     return grown;
   }
@@ -31,7 +39,7 @@ export function withFloors(nodes: SceneNode[], cell: Size): SceneNode[] {
     if (node.kind === 'group') return { ...node, children: node.children.map(raised) };
     if (node.kind === 'text') return node.size < LEAST_TEXT ? legible(node) : node;
     const area = taps.get(node);
-    if (!area || Math.min(area.width, area.height) >= LEAST_TAP - 0.01) return node;
+    if (!area || (Math.min(area.width, area.height) >= LEAST_TAP - 0.01 && !isUnderMark(area))) return node;
     const { x, y, width, height } = reach(node, area);
     return { ...node, x: node.x + x - area.x, y: node.y + y - area.y, width, height };
   }

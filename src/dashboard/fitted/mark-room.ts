@@ -4,7 +4,6 @@ import type { Locale } from '@/i18n/locale';
 import { textWidth } from '@/scene/measure';
 import type { Rect, Size } from '@/scene/nodes';
 import { rect } from '@/scene/shapes';
-import { GAP } from './arrange';
 
 /** The place of the mark that tells a fitted view's age and refreshes it. */
 export interface MarkRoom extends Rect {
@@ -17,6 +16,8 @@ const LOWEST_WITH_STRIP = 120;
 const NARROWEST_WITH_RAIL = 250;
 /** Its icon and margins. */
 const BESIDE_TIME = 28;
+/** A wide widget has room for "12 min ago" before the time. */
+const FOR_AGE = 72;
 /** The widest time of day, in nearly every time zone. */
 const LATE = Date.UTC(2000, 0, 1, 22, 48);
 
@@ -33,16 +34,21 @@ function rail({ width, height }: Size, locale: Locale): MarkRoom {
 export function markOnCard(canvas: Size, locale: Locale, isOnPicture: boolean | undefined): MarkRoom {
   const isLong = canvas.height < 100 && canvas.width >= NARROWEST_WITH_RAIL;
   if (isLong && !isOnPicture) return rail(canvas, locale);
-  const width = Math.ceil(timeWidth(locale)) + BESIDE_TIME;
+  const width =
+    Math.ceil(timeWidth(locale)) + BESIDE_TIME + (canvas.height >= 100 && canvas.width >= 300 ? FOR_AGE : 0);
   return { kind: 'corner', isOnPicture, ...rect(canvas.width - width, 0, width, LEAST_TAP) };
 }
 
 /** Beside or below several cards, with the area that it leaves them. The likelier place comes first. */
-export function marksBesideCards(canvas: Size, locale: Locale): { mark: MarkRoom; area: Rect }[] {
+export function marksBesideCards(
+  canvas: Size,
+  locale: Locale,
+  margin: number,
+): { mark: MarkRoom; area: Rect }[] {
   const { width, height } = canvas;
   const side = rail(canvas, locale);
-  const beside = { mark: side, area: rect(GAP, GAP, side.x - GAP, height - 2 * GAP) };
+  const beside = { mark: side, area: rect(margin, margin, side.x - margin, height - 2 * margin) };
   const strip: MarkRoom = { kind: 'strip', ...rect(0, height - LEAST_TAP, width, LEAST_TAP) };
-  const below = { mark: strip, area: rect(GAP, GAP, width - 2 * GAP, strip.y - GAP) };
+  const below = { mark: strip, area: rect(margin, margin, width - 2 * margin, strip.y - margin) };
   return height < LOWEST_WITH_STRIP ? [beside, below] : [below, beside];
 }

@@ -113,6 +113,8 @@ export interface Chart extends TimeSpan {
 export interface ChartStyle {
   /** Nobody will see it. */
   isSurvey?: boolean;
+  /** In a fitted view an axis ends just beyond its data, and a low chart saves on its margins. */
+  isFitted?: boolean;
   theme: Theme;
   locale: Locale;
 }

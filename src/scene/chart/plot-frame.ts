@@ -31,11 +31,18 @@ export const UNIT_ROW = 14;
 const HALF_LABEL = 7;
 
 /** Shares a chart's room among its axes and its plot. */
-export function plotFrame(size: Size, chart: Chart, layers: Layers, { locale }: ChartStyle): PlotFrame {
+export function plotFrame(
+  size: Size,
+  chart: Chart,
+  layers: Layers,
+  { locale, isFitted }: ChartStyle,
+): PlotFrame {
   const { axes: wanted = [{}], bare } = chart;
-  const hasTimeAxis = !bare && size.height >= 48;
+  const hasTimeAxis = !bare && size.height >= (isFitted ? 76 : 48);
   const hasUnitRow =
-    !bare && size.height >= 80 && wanted.some(({ unit, labels }) => unit && labels !== 'none');
+    !bare &&
+    size.height >= (isFitted ? 160 : 80) &&
+    wanted.some(({ unit, labels }) => unit && labels !== 'none');
   const top = (hasUnitRow ? UNIT_ROW : 0) + HALF_LABEL;
   const height = bare ? size.height : size.height - top - (hasTimeAxis ? TIME_AXIS_HEIGHT : HALF_LABEL);
   const stroke = Math.max(
@@ -50,7 +57,7 @@ export function plotFrame(size: Size, chart: Chart, layers: Layers, { locale }: 
     const axis: ValueAxis = bare ? { labels: 'none', ...given } : given;
     const extent = extentOf(layers, axis, index);
     if (!extent) return undefined;
-    const scale = valueScale(axis, extent, height - footroom, headroom);
+    const scale = valueScale(axis, extent, height - footroom, headroom, isFitted);
     const labels = scale.ticks.length > 0 ? labelsWithin(size.width / 4, scale.ticks, axis, locale) : [];
     const widest = columnFor(labels);
     const side = axis.side ?? 'left';

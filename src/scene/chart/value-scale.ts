@@ -16,13 +16,20 @@ export type Extent = [low: number, high: number];
 
 const DP_PER_TICK = 24;
 const MOST_STEPS = 6;
+const SNUG_STEPS = 20;
 /** Forgives the last digits of a division, by which 0.3 is not quite three tenths. */
 const SLACK = 1e-9;
 /** Smaller values and differences are the noise of arithmetic. */
 export const FINEST = 1e-7;
 
-/** Spreads values over the dp from `bottom` up to `top`. */
-export function valueScale(axis: ValueAxis, data: Extent, bottom: number, top: number): ValueScale {
+/** Spreads values over the dp from `bottom` up to `top`. A snug scale need not end on a tick. */
+export function valueScale(
+  axis: ValueAxis,
+  data: Extent,
+  bottom: number,
+  top: number,
+  isSnug?: boolean,
+): ValueScale {
   const hasTicks = (axis.labels ?? 'ticks') === 'ticks';
   const [low, high] = limits(axis, data);
   const isLogarithmic = axis.logarithmic && low > FINEST / 2;
@@ -33,8 +40,9 @@ export function valueScale(axis: ValueAxis, data: Extent, bottom: number, top: n
     Math.max(2, Math.min(MOST_STEPS, Math.floor((bottom - top) / DP_PER_TICK))),
   );
   if (hasTicks && !axis.alignTo && !isLogarithmic) {
-    const [first, last] = stepsAround(low, high, step);
-    scale.domain([axis.min === low ? low : first * step, axis.max === high ? high : last * step]);
+    const unit = isSnug ? tickStep(low, high, SNUG_STEPS) : step;
+    const [first, last] = stepsAround(low, high, unit);
+    scale.domain([axis.min === low ? low : first * unit, axis.max === high ? high : last * unit]);
   }
   const [min = low, max = high] = scale.domain();
   const ticks = !hasTicks

@@ -2,11 +2,12 @@ import { defineCard, type Card, type CardContext, type CardKind } from '@/cards/
 import { flagField, listField, rawField, textField } from '@/cards/core/fields';
 import { resolveFeatures, type DrawFeature } from '@/cards/features/draw-feature';
 import { controlArea } from '@/cards/kit/actions/control';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
 import { cardSurface } from '@/cards/kit/layout/surface';
 import { parseAspectRatio } from '@/cards/kit/pictures/aspect-ratio';
 import { noticeCard } from '@/cards/kit/text/notice';
 import { summaryTile, type SummaryTile } from '@/cards/kit/tile/summary-tile';
-import { tileSizing, type TileShape } from '@/cards/kit/tile/tile-layout';
+import { tileGist, tileSizing, type TileShape } from '@/cards/kit/tile/tile-layout';
 import { actionControl, type Control } from '@/entities/actions';
 import { namedColor } from '@/entities/color';
 import { entityIcon } from '@/entities/icon';
@@ -14,8 +15,8 @@ import { inArea, isPrimary, ofKind, withStates, type Item, type Rule } from '@/e
 import { entryOf } from '@/entities/place';
 import { readEntity } from '@/entities/read';
 import * as v from '@/libraries/valibot';
-import type { Color, SceneNode, Size } from '@/scene/nodes';
-import { group, rect } from '@/scene/shapes';
+import type { Color, Rect, SceneNode, Size } from '@/scene/nodes';
+import { group, rect, whole } from '@/scene/shapes';
 import { areaRegistry } from '@/snapshot/resources/registries';
 import { drawBanner, type Banner } from './banner';
 import { areaReading } from './readings';
@@ -105,7 +106,18 @@ export const areaCard: CardKind = defineCard(schema, (config, context) => {
     ...sizing,
     height: (width) => width / ratio + tile.height(width),
     draw: (size) => drawWithBanner(context, size, tile, banner, pictureControl),
-    forCell: summaryTile(context, { ...parts, badge: { icon: alertIcons[0], color: alertColor } }).forCell,
+    forCell() {
+      const badge = { icon: alertIcons[0], color: alertColor };
+      const draw = (area: Rect): SceneNode[] => [
+        group(area, drawBanner(context, whole(area), banner), { clip: theme.cardRadius }),
+        ...controlArea(area, pictureControl, theme.cardRadius),
+      ];
+      const visuals = camera || picture ? [{ least: { width: 140, height: 80 }, acts: true, draw }] : [];
+      return gistShape(theme, {
+        ...tileGist(theme, { ...parts, color, badge, disc: true, body: control }),
+        visuals,
+      });
+    },
     forPage(page) {
       if (page.height >= tile.height(page.width) + LEAST_BANNER) return undefined;
       const compact = summaryTile(context, { ...parts, ground: undefined });

@@ -42,13 +42,13 @@ export function agendaShape(context: CardContext, agenda: Agenda): CellShape {
         return { label: event.summary, color: event.color, detail: [named, hour].flat().join(' ') };
       }),
   );
-  const lists = rowsVisual(context, rows);
+  const lists = rowsVisual(context, rows, { isFeed: true });
   const months = (month ? [month] : []).map((grid): Visual => ({
     least: { width: NARROWEST_MONTH, height: grid(NARROWEST_MONTH).height + UNDER_MONTH },
     wishedHeight: 120,
     draw(area) {
       const block = grid(area.width);
-      const below = { ...area, y: area.y + block.height, height: area.height - block.height };
+      const below = { ...area, y: area.y + block.height + 8, height: area.height - block.height - 8 };
       return [placed(block, area.x, area.y), ...(lists[0]?.draw(below) ?? [])];
     },
   }));

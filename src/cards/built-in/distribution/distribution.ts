@@ -1,11 +1,10 @@
 import { defineCard, type CardKind } from '@/cards/core/card';
 import { entityField, rawField, textField } from '@/cards/core/fields';
 import type { Block } from '@/cards/core/row';
-import type { Visual } from '@/cards/kit/cell/gist';
 import { gistShape } from '@/cards/kit/cell/gist-shape';
 import { rowsVisual } from '@/cards/kit/cell/rows';
 import { entityList } from '@/cards/kit/entities/entity-list';
-import { padded, placed, stacked, wrapped } from '@/cards/kit/layout/block';
+import { padded, stacked, wrapped } from '@/cards/kit/layout/block';
 import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
 import { cardTop } from '@/cards/kit/text/card-title';
 import { textBlock } from '@/cards/kit/text/text-block';
@@ -73,24 +72,19 @@ export const distributionCard: CardKind = defineCard(schema, ({ title, entities 
   }
   const label = [title, ...shares.map(({ name, state }) => `${name} ${state}`)].filter(Boolean).join(', ');
   const body = { label: label || locale.t('list.distribution.empty'), tap: { kind: 'open' } } as const;
-  const rows = shares.map(({ name, state, color }) => ({ label: name, detail: state, color }));
+  const total = sum(shares, ({ amount }) => amount) || 1;
+  const rows = shares.map(({ name, state, color, amount }) => ({
+    label: name,
+    detail: state,
+    color,
+    share: amount / total,
+  }));
   return blockCard(context, {
     layOut,
     grid: { columns: 12, rows: 'auto', min_columns: 3 },
     masonrySize: 3,
     body,
-    forCell() {
-      const visuals = rowsVisual(context, rows);
-      const withBar = visuals.map((list): Visual => ({
-        least: { ...list.least, height: rows.length * 24 + 2 * BAR_HEIGHT },
-        draw: (area) => [
-          placed(bar(shares, area.width), area.x, area.y + 4),
-          ...list.draw({ ...area, y: area.y + 2 * BAR_HEIGHT, height: area.height - 2 * BAR_HEIGHT }),
-        ],
-      }));
-      const hasBar = shares.some(({ amount }) => amount > 0);
-      return gistShape(theme, { name: title, visuals: [...(hasBar ? withBar : []), ...visuals], body });
-    },
+    forCell: () => gistShape(theme, { name: title, visuals: rowsVisual(context, rows), body }),
   });
 });
 

@@ -144,7 +144,7 @@ export const sourcesTableCard: CardKind = defineEnergyCard(schema, (config, cont
       const listed = totals.map(({ name, color, amount, cost }) => ({
         label: name,
         color,
-        detail: amount ?? cost,
+        detail: [amount, cost].filter(Boolean).join(' · '),
       }));
       const least = { width: 300, height: rows.length * ROW_HEIGHT };
       const full: Visual = {

@@ -79,7 +79,7 @@ export const historyGraphCard: CardKind = defineCard(schema, (config, context) =
     grid: { columns: 12, min_columns: 6, min_rows: 2 },
     masonrySize: config.title ? 2 : 2 * config.entities.length,
     header: titleHeader(context, config.title),
-    gist: { name: config.title || shown.map(({ name }) => name).join(', ') },
+    gist: { name: config.title || (shown.length === 1 ? shown[0]?.name : undefined) },
     panels,
     series,
     body: actionControl(

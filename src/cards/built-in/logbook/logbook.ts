@@ -89,7 +89,12 @@ export const logbookCard: CardKind = defineCard(schema, (config, context) => {
     forCell() {
       const rows = (entries ?? []).map((entry) => briefRow(context, entry, nameConfig));
       const state = rows.length > 0 ? undefined : whyEmpty;
-      return gistShape(theme, { name, state, visuals: rowsVisual(context, rows), body: control });
+      return gistShape(theme, {
+        name: title,
+        state,
+        visuals: rowsVisual(context, rows, { isFeed: true }),
+        body: control,
+      });
     },
   });
 });

@@ -12,6 +12,9 @@ import { serverConfig } from '@/snapshot/resources/server';
 import { mapTile } from '@/snapshot/resources/tile';
 import type { Viewport } from './projection';
 
+/** In a lower map the ruler would lie on a marker's name. */
+const LOWEST_WITH_RULER = 110;
+
 const GRID = 32;
 const LONGEST_RULER = 72;
 const CREDIT_LINE = 14;
@@ -35,7 +38,9 @@ export function mapBackground(
   return {
     below: [...canvas(context, area), ...tiles, ...(hasTiles ? [box(area, { fill: dusk })] : [])],
     above: [
-      ...(alwaysRuler || !hasTiles ? ruler(context, area, viewport) : []),
+      ...(alwaysRuler || (!hasTiles && area.height >= LOWEST_WITH_RULER)
+        ? ruler(context, area, viewport)
+        : []),
       ...(hasTiles ? credit(context, area) : []),
     ],
   };

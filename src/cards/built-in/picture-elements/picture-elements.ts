@@ -19,13 +19,13 @@ export const pictureElementsCard: CardKind = defineCard(schema, (config, context
   const face = pictureFace(context, config);
 
   /** The elements belong to points of the picture, so a low card shrinks it and never crops it. */
-  function draw(area: Rect): SceneNode[] {
+  function draw(area: Rect, hasMark?: boolean): SceneNode[] {
     const ratio = face.ratio(area.width);
     const width = Math.min(area.width, area.height * ratio);
     const stage = centred(area, width, width / ratio);
     const density = (context.density * face.fetchWidth(area.width)) / width;
     const elements = placeElements({ ...context, density }, config.elements ?? [], stage);
-    const picture = face.draw(whole(stage), { isBare: elements.length > 0 });
+    const picture = face.draw(whole(stage), { isBare: elements.length > 0, hasMark });
     const nodes = [
       ...picture,
       ...elements.flatMap((each) => each.nodes),

@@ -66,7 +66,14 @@ export const plantStatusCard: CardKind = defineCard(schema, (config, context) =>
         name,
         emblem: iconEmblem(theme, { icon: 'flower', color }),
         state: stateText(context, plant),
-        visuals: [{ least: { width: 120, height: READING_HEIGHT }, mostHeight: READING_HEIGHT + 24, draw }],
+        visuals: [
+          {
+            least: { width: 120, height: READING_HEIGHT + 8 },
+            mostHeight: READING_HEIGHT + 24,
+            acts: true,
+            draw,
+          },
+        ],
         body,
       });
     },

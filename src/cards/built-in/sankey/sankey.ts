@@ -39,15 +39,19 @@ function sankeyCard(
   });
   function forCell(): CellShape {
     const diagram: Visual = { least: { width: 280, height: 200 }, draw: (area) => [panel.draw(area)] };
-    const ends = (streams ?? []).filter(({ from }) => !streams?.some(({ to }) => to === from));
-    const rows = ends.map(({ from, value }) => ({
-      label: from.name,
-      color: from.color,
+    const fed = new Set(streams?.map(({ to }) => to));
+    const sources = [...new Set(streams?.map(({ from }) => from))].filter((stage) => !fed.has(stage));
+    const total = sum(sources, ({ value }) => value);
+    const rows = sources.map(({ name, color, value }) => ({
+      label: name,
+      color,
       detail: words(value),
+      share: value / total,
     }));
     return gistShape(context.theme, {
       name: title || context.locale.t('energy.energy'),
-      visuals: [diagram, ...rowsVisual(context, rows)],
+      state: rows.length > 0 ? undefined : context.locale.t(streams ? 'energy.nothingFlows' : 'chart.noData'),
+      visuals: [...(rows.length > 0 ? [diagram] : []), ...rowsVisual(context, rows)],
       body: openControl(context, title),
     });
   }

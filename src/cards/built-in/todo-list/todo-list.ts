@@ -117,11 +117,14 @@ export const todoListCard: CardKind = defineCard(schema, (config, context) => {
         color: theme.primary,
         control: canTick && item.status ? tickControl(locale, list, all, item) : undefined,
       }));
+      const add = { label: locale.t('list.todo.add') };
       return gistShape(theme, {
         name,
         emblem: iconEmblem(theme, { icon: 'clipboard-list', color: theme.primary }),
         state: rows.length > 0 ? undefined : whyEmpty,
-        visuals: rowsVisual(context, rows),
+        visuals: rowsVisual(context, rows, {
+          last: canAdd ? { ...add, icon: 'plus', control: { ...open, ...add } } : undefined,
+        }),
         body: open,
       });
     },

@@ -23,19 +23,22 @@ export function chartShape(context: CardContext, panels: Panel[], gist: Gist): C
     let y = area.y;
     return shown.flatMap((panel, at) => {
       const height = LEAST_PANEL + (spare * (wishes[at] ?? 0)) / wishes.reduce((all, each) => all + each);
-      const room = isLone || height < LOWEST_WITH_LEGEND ? 0 : Math.max(18, height * 0.28);
+      const room = isLone || height < LOWEST_WITH_LEGEND ? 0 : Math.max(18, height * 0.26);
       const key = legend(context, panel.legend ?? [], area.width, Math.min(54, room));
       const plot = { ...area, y, height: height - key.height };
       y += height + GAP;
       return [panel.draw(plot), ...(key.height > 0 ? [placed(key, area.x, plot.y + plot.height)] : [])];
     });
   }
-  const names = entries.map(({ name }) => name).join(', ');
   const chart = { least: { width: 120, height: LEAST_PANEL }, wishedHeight: 130 * panels.length, draw };
+  const isNamedByLegend = !gist.name && entries.length > 1;
+  const keyed = { ...chart, least: { width: 120, height: LOWEST_WITH_LEGEND + 16 }, tellsName: true };
+  const values = entries.flatMap(({ value }) => value ?? []).join(' · ');
   return gistShape(context.theme, {
     figure: isLone ? plainFigure(first?.value) : undefined,
-    visuals: [chart],
+    state: isNamedByLegend ? values : undefined,
+    visuals: isNamedByLegend ? [keyed, chart] : [chart],
     ...gist,
-    name: gist.name || names,
+    name: gist.name || entries.map(({ name }) => name).join(', '),
   });
 }

@@ -16,6 +16,12 @@ export interface Visual {
   tellsAll?: boolean;
   /** It is the emblem writ large, and takes its place. */
   isEmblem?: boolean;
+  /** It has tap areas of its own. */
+  acts?: boolean;
+  /** Its legend says what the card's name would. */
+  tellsName?: boolean;
+  /** Stands as the state where the visual has no room. */
+  brief?: string;
   draw: Drawing;
 }
 

@@ -15,7 +15,9 @@ export const NARROWEST_ROW = 124;
 export const LOWEST_CHIP = 60;
 const LOWEST_POSTER = 108;
 /** Words that would have less room than this take the emblem's. */
-const LEAST_WORDS = 64;
+const LEAST_WORDS = 72;
+/** A line that starts here passes under the mark. */
+const UNDER_MARK = MARK_LINE - 4;
 /** Below this size a figure's unit would be too small, so it is set as plain text. */
 const LEAST_FIGURE = 22;
 const LINE_SPACING = 1.25;
@@ -36,8 +38,10 @@ interface Type {
   /** Without it, the figure joins the state. */
   figure?: number;
   align?: 'center';
-  /** The state gets a line of its own under a figure, and a long name a second one. */
-  isRoomy?: boolean;
+  /** The state gets a line of its own under a figure. */
+  isRoomy: boolean;
+  /** A long name may take a second line. */
+  wraps: boolean;
 }
 
 /** A card's emblem and words, in the arrangement that suits the area. Nothing passes `markStart` on the mark's line. */
@@ -45,35 +49,57 @@ export function drawHeading(area: Rect, gist: Gist, theme: Theme, markStart: num
   const { width, height } = area;
   if (width < NARROWEST_ROW && height >= LOWEST_CHIP) return centredHeading(area, gist, theme, markStart);
   if (height >= 200) return centredHeading(area, gist, theme, markStart);
-  return (height >= LOWEST_POSTER && width < 2 * height + 40 ? poster : row)(area, gist, theme, markStart);
+  const isUpright = height >= LOWEST_POSTER && width < 240 && (gist.emblem || width < 1.5 * height);
+  return (isUpright ? poster : row)(area, gist, theme, markStart);
 }
 
 export function paddingAt(width: number): number {
   return width < 200 ? 10 : 14;
 }
 
+/** One line, level with the mark. */
+export function drawTitle(
+  width: number,
+  name: string | undefined,
+  theme: Theme,
+  markStart: number = Infinity,
+): Heading {
+  const left = paddingAt(width) + 2;
+  const area = rect(left, 6, Math.min(width - left, markStart) - left, MARK_LINE - 6);
+  const style = { size: width < 200 ? 14 : 15, minSize: LEAST_TEXT, weight: 500, color: theme.text } as const;
+  return { nodes: name ? [text(area, name, style)] : [] };
+}
+
 function row(area: Rect, gist: Gist, theme: Theme, markStart: number): Heading {
-  const { height } = area;
-  const padding = Math.min(paddingAt(area.width), Math.max(8, height / 4));
-  const side = clamp(height * 0.55, 30, area.width < 200 ? 40 : 60);
-  const isBig = height >= 84 && area.width >= 260;
+  const { width, height } = area;
+  const padding = Math.min(paddingAt(width) + (height >= 140 ? 8 : 0), Math.max(8, height / 4));
+  const side = clamp(height * 0.55, 30, width < 200 ? 40 : 88);
+  const size = width < 260 ? 14 : clamp(height / 4.5, 14, height >= 140 ? 24 : 18);
+  const end = area.x + width - Math.min(padding, 10);
+  const indented = area.x + padding + side + (width < 200 ? 8 : side / 4);
+  const nameWidth = textWidth(gist.name ?? '', { size: LEAST_TEXT, weight: 500 });
+  // A step down gives a long name the whole width under the mark.
+  const mayDuck = height >= 70;
+  const room = (mayDuck ? end : Math.min(end, markStart)) - indented;
+  const wanted = Math.max(
+    clamp(nameWidth, 40, LEAST_WORDS),
+    gist.figure ? leastWidthOfFigure(gist) * 1.4 : 0,
+  );
+  const hasEmblem = gist.emblem && room >= wanted;
+  const left = hasEmblem ? indented : area.x + paddingAt(width) + 2;
+  const ducks = mayDuck && markStart < end && left + (nameWidth * size) / LEAST_TEXT > markStart;
+  const free = height - (ducks ? UNDER_MARK - 6 : 0);
   const type = {
-    name: isBig ? 18 : 14,
-    state: isBig ? 15 : height >= 56 ? 13 : LEAST_TEXT,
-    figure: height >= 52 ? clamp((height - 24) * 0.55, LEAST_FIGURE, 48) : undefined,
-    isRoomy: height >= 100,
+    name: size,
+    state: height >= 56 ? Math.max(13, size * 0.8) : LEAST_TEXT,
+    figure: height >= 52 ? clamp((free - 24) * 0.55, LEAST_FIGURE, 56) : undefined,
+    isRoomy: free >= 100,
+    wraps: free >= (gist.state ? 66 : 48),
   };
-  const end = area.x + area.width - padding;
-  const indented = area.x + padding + side + (area.width < 200 ? 8 : 12);
-  const room = (height < 72 ? Math.min(end, markStart) : end) - indented;
-  const hasEmblem = gist.emblem && room >= Math.max(LEAST_WORDS, leastWidthOfFigure(gist));
-  const emblem = hasEmblem ? rect(area.x + padding, area.y + (height - side) / 2, side, side) : undefined;
-  const left = emblem ? indented : area.x + Math.max(padding, paddingAt(area.width));
   const lines = linesOf(gist, theme, type, end - left);
-  const centredTop = area.y + (height - heightOf(lines)) / 2;
-  // A small step down gives the name the whole width under the mark.
-  const canDuck = markStart < end && MARK_LINE - 4 + heightOf(lines) <= area.y + height - 6;
-  const top = canDuck ? Math.max(centredTop, MARK_LINE - 4) : centredTop;
+  const top = Math.max(area.y + (height - heightOf(lines)) / 2, ducks ? UNDER_MARK : 0);
+  const emblemTop = Math.min(top + (heightOf(lines) - side) / 2, area.y + height - side - 4);
+  const emblem = hasEmblem ? rect(area.x + padding, emblemTop, side, side) : undefined;
   return withEmblem(gist, emblem, stack(lines, rect(left, top, end - left, 0), markStart));
 }
 
@@ -86,6 +112,7 @@ function poster(area: Rect, gist: Gist, theme: Theme, markStart: number): Headin
     state: isBig ? 15 : 13,
     figure: clamp(inner.height * 0.26, LEAST_FIGURE, 44),
     isRoomy: isBig,
+    wraps: inner.height >= 100,
   };
   const lines = linesOf(gist, theme, type, inner.width);
   const top = inner.y + inner.height - heightOf(lines) + 2;
@@ -97,7 +124,7 @@ function poster(area: Rect, gist: Gist, theme: Theme, markStart: number): Headin
 function centredHeading(area: Rect, gist: Gist, theme: Theme, markStart: number): Heading {
   const isChip = area.width < NARROWEST_ROW;
   const inner = inset(area, isChip ? 4 : 14, 4);
-  const top = markStart < area.x + area.width ? Math.max(inner.y, MARK_LINE - 4) : inner.y;
+  const top = markStart < area.x + area.width ? Math.max(inner.y, UNDER_MARK) : inner.y;
   const room = inner.y + inner.height - top;
   const size = isChip ? (room >= 100 ? 14 : LEAST_TEXT) : clamp(Math.min(area.width, room) / 12, 16, 24);
   const type = {
@@ -106,6 +133,7 @@ function centredHeading(area: Rect, gist: Gist, theme: Theme, markStart: number)
     figure: room >= 96 ? clamp(room * 0.22, LEAST_FIGURE, 72) : undefined,
     align: 'center',
     isRoomy: room >= 110,
+    wraps: room >= 84,
   } as const;
   const lines = linesOf(gist, theme, type, inner.width);
   const gap = clamp((room - 60) / 10, 2, 20);
@@ -132,7 +160,7 @@ function heightOf(lines: Line[]): number {
 function stack(lines: Line[], from: Rect, markStart: number): SceneNode[] {
   return lines.flatMap((line, at) => {
     const y = from.y + heightOf(lines.slice(0, at));
-    const width = y < MARK_LINE - 4 ? Math.min(from.width, markStart - from.x) : from.width;
+    const width = y + 2 < UNDER_MARK ? Math.min(from.width, markStart - from.x) : from.width;
     return line.draw(rect(from.x, y, width, line.height));
   });
 }
@@ -160,7 +188,11 @@ function linesOf(gist: Gist, theme: Theme, type: Type, width: number): Line[] {
     ];
   }
   const strong = { size: type.name, weight: 500, color: theme.text, align } as const;
-  const wraps = name && type.isRoomy && fitsTwoLines(name, strong, width);
+  const wraps =
+    name &&
+    type.wraps &&
+    textWidth(name, { ...strong, size: Math.max(LEAST_TEXT, type.name - 1) }) > width &&
+    fitsTwoLines(name, strong, width);
   const names = wraps ? wrap(name, strong, width, 2) : name ? [name] : [];
   const both = [gist.figure?.text, state].filter(Boolean).join(' · ');
   const below = gist.figure && textWidth(both, { size: LEAST_TEXT }) > width ? gist.figure.text : both;

@@ -59,13 +59,15 @@ export function gaugeLayout(theme: Theme, parts: Gauge & { name: string; control
       ...controlArea(whole(size), parts.control, theme.cardRadius),
     ];
   }
+  const arcAlone = (area: Rect): SceneNode[] => gaugeDial(inset(area, -3, 0), parts, theme).slice(0, 1);
   const forCell: Card['forCell'] = () =>
     gistShape(theme, {
       name: parts.name,
-      emblem: (area) => gaugeDial(inset(area, -3, 0), parts, theme).slice(0, 1),
+      emblem: arcAlone,
       figure: plainFigure(parts.valueText),
       visuals: [
         { least: { width: 140, height: 80 }, tellsAll: true, draw: (area) => gaugeDial(area, parts, theme) },
+        { least: { width: 100, height: 48 }, mostHeight: 60, isEmblem: true, draw: arcAlone },
       ],
       body: parts.control,
     });

@@ -13,7 +13,7 @@ import type { PictureFace } from './picture-face';
 
 /** A dark band over the foot of a picture. */
 export interface Footer {
-  height(width: number): number;
+  height(width: number, isLow?: boolean): number;
   draw(area: Rect): SceneNode[];
 }
 
@@ -49,7 +49,9 @@ export function pictureLayout(theme: Theme, face: PictureFace, control?: Control
     draw(cell) {
       const area = whole(cell);
       const clear = cell.height - (cell.corner?.height ?? 0);
-      const asked = footer?.height(cell.width) ?? 0;
+      const asked = footer?.height(cell.width, cell.height < 240) ?? 0;
+      // A cell that is taller than the picture shows only its middle, so the whole must be wider.
+      face.fetchWidth(Math.max(cell.width, (cell.height * 4) / 3));
       // Controls on the band must not reach under the mark.
       const band = rect(0, cell.height - Math.min(asked, clear), cell.width, Math.min(asked, clear));
       const picture = [
@@ -73,7 +75,7 @@ function shade(band: Rect): SceneNode {
   const stops = [
     { offset: 0, color: '#00000000' },
     { offset: (SHADE_REACH + 8) / height, color: BAND },
-    { offset: 1, color: '#000000b0' },
+    { offset: 1, color: BAND },
   ];
   const fill = { from: { x: 0, y: 0 }, to: { x: 0, y: height }, stops };
   return vector(rect(0, band.y - SHADE_REACH, width, height), [{ d: `M0 0H${width}V${height}H0Z`, fill }]);
@@ -84,9 +86,13 @@ export function captionFooter(name: string | undefined, state: string | undefine
   if (!name && !state) return undefined;
   const isNarrow = (width: number): boolean => width < 240;
   return {
-    height: (width) => (isNarrow(width) ? 28 : 40),
+    height: (width, isLow) => (isLow || isNarrow(width) ? 28 : 40),
     draw(band) {
-      const style = { size: isNarrow(band.width) ? 12 : 15, weight: 500, color: ON_PICTURE } as const;
+      const style = {
+        size: isNarrow(band.width) || band.height < 40 ? 12 : 15,
+        weight: 500,
+        color: ON_PICTURE,
+      } as const;
       const area = inset(band, isNarrow(band.width) ? 10 : 14, 0);
       if (!name || !state) return [text(area, name || state || '', { ...style, align: 'center' })];
       const stateWidth = Math.min(area.width / 2, textWidth(state, { size: style.size }));

@@ -15,7 +15,7 @@ export interface Stage {
   /** Width over height, at a width. */
   ratio(width: number): number;
   /** Clipped to the area, and never mirrored. */
-  draw(area: Rect): SceneNode[];
+  draw(area: Rect, hasMark?: boolean): SceneNode[];
 }
 
 /** A card that a picture or a map fills, below its title if it has one. */
@@ -50,7 +50,7 @@ export function titledLayout(
     draw: (cell) => [
       cardSurface(cell, theme),
       ...controlArea(whole(cell), control, theme.cardRadius),
-      group(whole(cell), draw(whole(cell)), { clip: theme.cardRadius, leftToRight: true }),
+      group(whole(cell), draw(whole(cell), !!cell.corner), { clip: theme.cardRadius, leftToRight: true }),
     ],
   });
   return { height, draw: drawCard, forCell };

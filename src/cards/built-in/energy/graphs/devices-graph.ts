@@ -101,6 +101,7 @@ export const devicesGraphCard: CardKind = defineEnergyCard(schema, (config, cont
         label: share.name,
         color: share.color,
         detail: amountOf(context, share),
+        share: share.value / (largest || 1),
       }));
       return gistShape(theme, {
         name: config.title || locale.t('energy.consumption'),

@@ -1,5 +1,6 @@
 import type { Card, CardContext } from '@/cards/core/card';
 import type { CellShape } from '@/cards/core/cell';
+import { lookUp } from '@/look-up';
 import type { Color, SceneNode, Size } from '@/scene/nodes';
 import { box, rect, whole } from '@/scene/shapes';
 import { text } from '@/scene/text';
@@ -39,6 +40,13 @@ export interface Circuit {
 }
 
 const FOOTER = 44;
+/** Away from the diagram an arrow points at nothing, so a row says what it means. */
+const ARROW_PHRASES = {
+  'arrow-left': 'energy.taken.grid',
+  'arrow-right': 'energy.given.grid',
+  'arrow-down': 'energy.taken.battery',
+  'arrow-up': 'energy.given.battery',
+} as const;
 
 function batteryIcon(level: number | undefined): string {
   if (level === undefined) return 'battery-high';
@@ -150,11 +158,16 @@ export function flowCard(
       ...dashboardLink(size),
     ];
   }
+  function directed(name: string, arrow: string | undefined): string {
+    const phrase = lookUp(ARROW_PHRASES, arrow);
+    return phrase ? locale.t(phrase, { name }) : name;
+  }
+
   function forCell(): CellShape {
     const { home, ...others } = diagram.stations;
     const rows = Object.values(others).flatMap(({ name, icon, color, lines }) =>
       lines.map((line) => ({
-        label: name,
+        label: directed(name, line.icon),
         icon: line.icon ?? icon,
         color: line.color ?? color,
         detail: line.text,
