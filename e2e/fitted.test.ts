@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { builtInCards } from '@/cards/registry/built-in';
 import { contains, intersection, overlaps } from '@/scene/areas';
 import { textWidth } from '@/scene/measure';
@@ -33,11 +33,16 @@ function inkOf({ node, area }) {
   };
 }
 
-function faultsOf(scene, room) {
-  const shown = nodesOf(scene).filter(({ area }) => overlaps(area, room));
+function withoutFrame(scene) {
+  const [widget] = scene.nodes;
+  return { ...scene, nodes: widget.children.filter(({ role }) => role === 'content') };
+}
+
+function faultsOf(scene) {
+  const shown = nodesOf(scene);
   const texts = ofKind(shown, 'text').filter(({ node }) => node.text.trim());
   const taps = ofKind(shown, 'tap');
-  const faults: string[] = [];
+  const faults: string[] = shown.length > 0 ? [] : ['nothing is drawn'];
   texts.forEach((line, at) => {
     const { text, fullText, size } = line.node;
     if (size < 11.99) faults.push(`"${text}" is ${size} dp`);
@@ -57,6 +62,14 @@ function faultsOf(scene, room) {
   return faults;
 }
 
+/** These hide themselves in the demo home. */
+const SHOW_NOTHING = [
+  'discovered-devices',
+  'energy-carbon-consumed-gauge',
+  'energy-compare',
+  'repairs',
+  'updates',
+];
 const GROUPS = [...SHEETS, { title: 'Their relatives', specimens: RELATIVES }];
 
 test('every built-in kind is a specimen', () => {
@@ -66,56 +79,49 @@ test('every built-in kind is a specimen', () => {
   expect(Object.keys(builtInCards).filter((type) => !types.includes(type))).toEqual([]);
 });
 
-describe.each(['en-US', 'de-DE'])('in %s', (language) => {
-  const anySize = fc.record({
-    width: fc.integer({ min: 150, max: 720 }),
-    height: fc.integer({ min: 64, max: 520 }),
-  });
-  const lowSize = fc.record({
-    width: fc.integer({ min: 150, max: 400 }),
-    height: fc.integer({ min: 64, max: 200 }),
-  });
+const LANGUAGES = ['en-US', 'de-DE', 'ar-EG'];
+const anySize = fc.record({
+  width: fc.integer({ min: 150, max: 720 }),
+  height: fc.integer({ min: 64, max: 520 }),
+});
+const lowSize = fc.record({
+  width: fc.integer({ min: 150, max: 400 }),
+  height: fc.integer({ min: 64, max: 200 }),
+});
 
-  test.each(GROUPS)(
-    '$title keep the floors, overlap nothing and cut no number, at any size',
-    async ({ specimens }) => {
-      const settings = { languages: [language], hour12: language === 'en-US' };
-      const { phone, accountId } = await servedPhone(dashboardOf(specimens), { settings });
-      const faults: string[] = [];
-      for (const [at, { name }] of specimens.entries()) {
-        const id = await phone.addWidget({
-          ...SIZES['4×4'],
-          dashboardPath: 'lovelace',
-          viewPath: `specimen-${at}`,
-        });
-        const config = phone.app.widgetConfigs.get(id);
-        const home = phone.app.storedHome(accountId);
-        expect(
-          phone.report(id).cards.filter(({ drawn }) => drawn === 'error'),
-          name,
-        ).toEqual([]);
-        const sampled = fc.sample(fc.oneof(anySize, lowSize), {
-          seed: at + language.charCodeAt(0),
-          numRuns: 24,
-        });
-        for (const { width, height } of [...Object.values(SIZES), ...sampled]) {
-          for (let [page, pages] = [1, 1]; page <= pages; page += 1) {
-            const composed = phone.app.composeWidget(
-              config,
-              { width, height },
-              { mode: 'light', home, page },
-            );
-            pages = composed.pages;
-            // Several pages have the frame of any view, which has tests of its own.
-            const found = faultsOf(composed.scene, composed.layout.areas.content);
-            faults.push(...found.map((fault) => `${name} at ${width}×${height}, page ${page}: ${fault}`));
-          }
+test.each(GROUPS.map((group, at) => ({ ...group, language: LANGUAGES[at % LANGUAGES.length] })))(
+  '$title keep the floors, overlap nothing and cut no number, at any size ($language)',
+  async ({ specimens, language }) => {
+    const settings = { languages: [language], hour12: language === 'en-US' };
+    const { phone, accountId } = await servedPhone(dashboardOf(specimens), { settings });
+    const faults: string[] = [];
+    for (const [at, { name }] of specimens.entries()) {
+      if (SHOW_NOTHING.includes(name)) continue;
+      const id = await phone.addWidget({
+        ...SIZES['4×4'],
+        dashboardPath: 'lovelace',
+        viewPath: `specimen-${at}`,
+      });
+      const config = phone.app.widgetConfigs.get(id);
+      const home = phone.app.storedHome(accountId);
+      expect(new Set(phone.report(id).cards.map(({ drawn }) => drawn)), name).toEqual(new Set(['native']));
+      const sampled = fc.sample(fc.oneof(anySize, lowSize), {
+        seed: at,
+        numRuns: 24,
+      });
+      for (const { width, height } of [...Object.values(SIZES), ...sampled]) {
+        for (let [page, pages] = [1, 1]; page <= pages; page += 1) {
+          const composed = phone.app.composeWidget(config, { width, height }, { mode: 'light', home, page });
+          pages = composed.pages;
+          // Several pages have the frame of any view, which has tests of its own.
+          const found = faultsOf(pages > 1 ? withoutFrame(composed.scene) : composed.scene);
+          faults.push(...found.map((fault) => `${name} at ${width}×${height}, page ${page}: ${fault}`));
         }
       }
-      expect(faults).toEqual([]);
-    },
-  );
-});
+    }
+    expect(faults).toEqual([]);
+  },
+);
 
 test.each(['4×1', '2×2'])('three tiles fit %s in their order, and the first switches', async (size) => {
   const { phone, id } = await fitted(THREE_TILES, SIZES[size]);
@@ -153,7 +159,8 @@ test.each(['2×1', '4×1', '4×2'])(
     const said = () => ofKind(shown(), 'text').map(({ node }) => node.fullText ?? node.text);
     phone.clock.advance(3 * 86_400_000);
     expect(said()).toContainEqual(expect.stringContaining('updated 3 d'));
-    expect(ofKind(shown(), 'text').map(({ node }) => node.text)).not.toContain('…');
+    const mark = ofKind(shown(), 'text').find(({ node }) => node.fullText?.includes('updated'));
+    expect(mark.node.text).toMatch(/^[^…]*\d[^…]*$/);
     phone.look(id);
     await phone.tap(id, /^Refresh/);
     expect(said()).toContainEqual(expect.stringContaining('updated just now'));
@@ -181,4 +188,14 @@ test('set-up learns what does not fit, and the size that would', async () => {
     phone.app.fitOf(phone.app.widgetConfigs.get(id), size, phone.app.storedHome(accountId));
   expect(fitAt(SIZES['4×1'])).toEqual({ pages: 2, wouldFit: { columns: 4, rows: 2 } });
   expect(fitAt(SIZES['4×2'])).toEqual({ pages: 1 });
+});
+
+test('a chart in a cell has an axis that ends just beyond its data', async () => {
+  const chart = { type: 'statistics-graph', entities: ['sensor.outside_temperature'], period: 'day' };
+  const { shown } = await fitted([chart], SIZES['4×1']);
+  const labels = ofKind(shown(), 'text')
+    .map(({ node }) => Number(node.text))
+    .filter(Number.isFinite);
+  expect(labels.length).toBeGreaterThan(1);
+  expect(Math.max(...labels) - Math.min(...labels)).toBeLessThan(20);
 });

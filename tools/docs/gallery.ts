@@ -1,5 +1,7 @@
 import sharp from 'sharp';
+import { drawSheet } from './sheets';
 import { fittingHeight, LOOKS, shoot, type Look } from './shoot';
+import { SHEETS, type Sheet } from './specimens';
 
 export const GALLERY_PAGE = 'docs/gallery.md';
 
@@ -23,20 +25,43 @@ export const EXHIBITS: Exhibit[] = [
 
 const COLUMN_WIDTH = 380;
 const PIXELS_PER_DP = 1.25;
+const SHEET_PIXELS = 1100;
 
 /** From the docs folder. */
 export function picturePath(view: string, look: Look): string {
   return `gallery/${view}-${look}.png`;
 }
 
+export function sheetName({ key }: Sheet): string {
+  return `sizes-${key}`;
+}
+
 export function galleryPage(): string {
-  const sections = EXHIBITS.flatMap(({ title, view }) => [
-    `## ${title}`,
-    ...LOOKS.map((look) => `![${title}, ${look}](${picturePath(view, look)})`),
-  ]);
-  const introduction =
-    'Views of the demo home on a wide widget, in light and dark. `npm run docs` writes this page and draws its pictures with the render command, in Chromium. [Cards](cards.md) lists all that is drawn.';
-  return `${['# Gallery', introduction, ...sections].join('\n\n')}\n`;
+  const pictures = (title: string, name: string): string[] =>
+    LOOKS.map((look) => `![${title}, ${look}](${picturePath(name, look)})`);
+  const parts = [
+    '# Gallery',
+    'The demo home, in light and dark. `npm run docs` writes this page and draws its pictures in Chromium. [Cards](cards.md) lists all that is drawn.',
+    '## Chosen cards, at each size',
+    'Each block is one choice at 2×1, 4×1, 2×2, 4×2, 4×4 and on the cover screen. A built-in kind that is not shown has the shape of one that is.',
+    ...SHEETS.flatMap((sheet) => [
+      `### ${sheet.title}`,
+      `From the top: ${sheet.specimens.map(({ name }) => name).join('; ')}.`,
+      ...pictures(sheet.title, sheetName(sheet)),
+    ]),
+    '## Whole views, on a wide widget',
+    ...EXHIBITS.flatMap(({ title, view }) => [`### ${title}`, ...pictures(title, view)]),
+  ];
+  return `${parts.join('\n\n')}\n`;
+}
+
+export async function writeSheet(sheet: Sheet): Promise<void> {
+  for (const look of LOOKS) {
+    await sharp(await drawSheet(sheet.specimens, look))
+      .resize(SHEET_PIXELS)
+      .png({ palette: true, colours: 128, dither: 0, effort: 10 })
+      .toFile(`docs/${picturePath(sheetName(sheet), look)}`);
+  }
 }
 
 export async function drawExhibit({ view, columns }: Exhibit): Promise<void> {

@@ -151,7 +151,7 @@ export const RELATIVES: Specimen[] = [
     'updates water-flow-sankey water-sankey',
   ].flatMap((types) => types.split(' ').map((type) => card(type))),
   ...['grid', 'horizontal-stack', 'vertical-stack'].map((type) => card(type, { cards: THREE_TILES })),
-  card('section', { section: { type: 'grid', cards: THREE_TILES } }),
+  card('section', { cards: THREE_TILES }),
   card('conditional', { conditions: [], card: TREND }),
   card('entity-filter', { entities: LIGHTS, state_filter: ['on', 'off'] }),
   card('home-summary', { summary: 'light' }),

@@ -70,8 +70,7 @@ function alone(card: Card, canvas: Size, { locale, theme }: CardSetting): OnePag
   const heightAt = (zoom: number): number => card.height(area.width / zoom) * zoom;
   const zoom = ZOOMS.find((each) => area.width / each >= 220 && heightAt(each) <= area.height) ?? 1;
   const height = stretches(card, area.width) ? area.height : Math.min(area.height, heightAt(zoom));
-  const draw = (size: Size): SceneNode[] =>
-    scaled(bare({ width: size.width / zoom, height: size.height / zoom }), zoom);
+  const draw = zoomed(bare, zoom);
   return {
     items: [itemOf(floored({ ...card, draw }), centred(area, area.width, height))],
     mark,
@@ -130,5 +129,24 @@ function onPages(cards: Card[], page: Size): PageItem[][] {
 function inParts(card: Card, area: Rect): PageItem[][] {
   const item = itemOf(floored(card), area);
   if (card.cell) return [[item]];
-  return paginate([{ ...item, height: card.height(area.width) }], area.height);
+  const height = stretches(card, area.width) ? area.height : card.height(area.width);
+  return paginate([{ ...item, height }], area.height).map((page) =>
+    page.map((part) => legiblePart(part, card)),
+  );
+}
+
+/** A card that was shrunk to its page gets its floors afterwards, and no part of one is lower than a finger. */
+function legiblePart(part: PageItem, card: Card): PageItem {
+  const { slice, shrunkFrom } = part;
+  if (shrunkFrom) {
+    const draw = zoomed(card.draw, part.height / shrunkFrom);
+    return { ...part, card: floored({ ...card, draw }), shrunkFrom: undefined };
+  }
+  if (!slice || part.height >= LEAST_TAP) return part;
+  const offset = Math.min(slice.offset, slice.wholeHeight - LEAST_TAP);
+  return { ...part, height: LEAST_TAP, slice: { ...slice, offset } };
+}
+
+function zoomed(draw: Card['draw'], zoom: number): Card['draw'] {
+  return ({ width, height }) => scaled(draw({ width: width / zoom, height: height / zoom }), zoom);
 }

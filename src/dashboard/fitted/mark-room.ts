@@ -15,7 +15,7 @@ export interface MarkRoom extends Rect {
 const LOWEST_WITH_STRIP = 120;
 const NARROWEST_WITH_RAIL = 250;
 /** Its icon and margins. */
-const BESIDE_TIME = 28;
+const BESIDE_TIME = 30;
 /** A wide widget has room for "12 min ago" before the time. */
 const FOR_AGE = 72;
 /** The widest time of day, in nearly every time zone. */

@@ -2,6 +2,7 @@ import { LEAST_TEXT, MARK_LINE } from '@/cards/core/cell';
 import { iconLabel } from '@/cards/kit/text/icon-label';
 import type { MarkRoom } from '@/dashboard/fitted/mark-room';
 import type { Environment } from '@/entities/environment';
+import { formatDate } from '@/i18n/format';
 import { icon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
@@ -26,12 +27,15 @@ interface Face {
 export function drawMark(room: MarkRoom, state: Freshness, { locale, theme, now }: Environment): SceneNode[] {
   const all = freshnessWordings(locale, state, now).map((lines) => lines.join(' · '));
   const sentence = all[0] ?? '';
-  // A dated time may be too long, and then the age alone says more than the hour would.
+  // A dated time may be too long, and then the age or the date alone says more than the hour would.
   const age = freshnessWordings(locale, { ...state, offline: false }, now).at(-2)?.[0] ?? '';
+  const day = state.updatedAt
+    ? formatDate(locale, state.updatedAt, { day: 'numeric', month: 'numeric' })
+    : '';
   const face = {
     glyph: state.offline ? 'cloud-off-outline' : 'refresh',
     ink: room.isOnPicture ? '#ffffff' : state.offline ? theme.text : theme.secondaryText,
-    wordings: [...all, age],
+    wordings: [...all, age, day],
     sentence,
   };
   const ground = room.isOnPicture ? '#000000a0' : state.offline ? theme.control : undefined;
@@ -54,7 +58,7 @@ function level(room: MarkRoom, face: Face, ground: Color | undefined): SceneNode
   const most = room.width - 2 * MARGIN - ICON - 2;
   const label = face.wordings.find((each) => textWidth(each, FONT) <= most + 0.01);
   const style = { ...FONT, color: face.ink };
-  const line = iconLabel({ icon: face.glyph, iconSize: ICON, gap: 2, label: label ?? '…', style });
+  const line = iconLabel({ icon: face.glyph, iconSize: ICON, gap: 2, label, style });
   const area =
     room.kind === 'strip'
       ? centred(whole(room), line.width, 20)
@@ -65,10 +69,13 @@ function level(room: MarkRoom, face: Face, ground: Color | undefined): SceneNode
 
 function upright(area: Rect, face: Face, ground: Color | undefined): SceneNode[] {
   const width = area.width - 4;
-  const [time = '', age = ''] = face.wordings.slice(-2);
   const fits = (lines: string[]): boolean =>
     20 + lines.length * LINE <= area.height && lines.every((line) => textWidth(line, FONT) <= width);
-  const lines = [time, age].map((each) => wrap(each, FONT, width, 3)).find(fits) ?? ['…'];
+  const lines =
+    face.wordings
+      .slice(-3)
+      .map((each) => wrap(each, FONT, width, 3))
+      .find(fits) ?? [];
   const block = centred(area, width, 20 + lines.length * LINE);
   const style = { ...FONT, color: face.ink, align: 'center' } as const;
   const texts = lines.map((line, at) =>

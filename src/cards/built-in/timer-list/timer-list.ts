@@ -1,7 +1,11 @@
 import { defineCard, type CardKind } from '@/cards/core/card';
 import { textField } from '@/cards/core/fields';
 import type { Row } from '@/cards/core/row';
+import { iconEmblem } from '@/cards/kit/cell/emblem';
+import { gistShape } from '@/cards/kit/cell/gist-shape';
+import { rowsVisual, type ListRow } from '@/cards/kit/cell/rows';
 import { commandButton, type Command } from '@/cards/kit/controls/commands';
+import type { Button } from '@/cards/kit/controls/model';
 import { lookOf, type Subject } from '@/cards/kit/controls/subject';
 import { entityOfDomain, subjectCard } from '@/cards/kit/controls/subject-card';
 import { stateBadge } from '@/cards/kit/entities/state-badge';
@@ -28,19 +32,32 @@ export const timerListCard: CardKind = defineCard(schema, ({ entity: entityId, t
     const resource = listedTimers(entityId);
     const timers = home.read(resource)?.filter(({ status }) => status === 'active' || status === 'paused');
     const failure = home.failure(resource);
+    const state = timers
+      ? locale.t('list.clock.asOfTime', { time: formatTime(locale, now) })
+      : failure
+        ? failureText(locale, failure)
+        : locale.t('card.loading');
     const head = rowLayout(theme, {
       badge: (area) => stateBadge(context, entity, { icon: 'mdi:timer-outline', color: 'state' }, area),
       name,
-      secondary: timers
-        ? locale.t('list.clock.asOfTime', { time: formatTime(locale, now) })
-        : failure
-          ? failureText(locale, failure)
-          : locale.t('card.loading'),
+      secondary: state,
       end: timers && textEnd(theme, formatNumber(locale, timers.length)),
     });
     const rows = [head, ...(timers ?? []).map((timer) => timerRow(subject, timer))];
+    const body = actionControl(context, undefined, entityId, name);
     return blockCard(context, {
-      body: actionControl(context, undefined, entityId, name),
+      body,
+      forCell: () =>
+        gistShape(theme, {
+          name,
+          emblem: iconEmblem(theme, { icon: 'timer-outline', color: theme.primary }),
+          state,
+          visuals: rowsVisual(
+            context,
+            (timers ?? []).map((timer) => briefRow(subject, timer)),
+          ),
+          body,
+        }),
       layOut: (width) =>
         padded(
           stacked(
@@ -54,7 +71,7 @@ export const timerListCard: CardKind = defineCard(schema, ({ entity: entityId, t
 );
 timerListCard.takesTheme = true;
 
-function timerRow(list: Subject, timer: ListedTimer): Row {
+function described(list: Subject, timer: ListedTimer): { name: string; left: string; buttons: Button[] } {
   const { env } = list;
   const finish = timer.status === 'active' ? parseTime(timer.finishes_at) : undefined;
   const remaining = finish === undefined ? (timer.paused_remaining ?? 0) : (finish - env.now) / 1000;
@@ -68,8 +85,29 @@ function timerRow(list: Subject, timer: ListedTimer): Row {
   const buttons = commands.map((command) =>
     commandButton({ ...list, name }, { ...command, data: { timer_id: timer.timer_id } }),
   );
+  return { name, left: clockDuration(remaining, 2), buttons };
+}
+
+/** A tap pauses the timer, or starts it again. */
+function briefRow(list: Subject, timer: ListedTimer): ListRow {
+  const {
+    name,
+    left,
+    buttons: [main],
+  } = described(list, timer);
+  return {
+    label: name,
+    detail: left,
+    icon: main?.icon,
+    control: main?.tap && { label: main.label, tap: main.tap },
+  };
+}
+
+function timerRow(list: Subject, timer: ListedTimer): Row {
+  const { env } = list;
+  const { name, left, buttons } = described(list, timer);
   return rowLayout(env.theme, {
-    name: clockDuration(remaining, 2),
+    name: left,
     secondary: name,
     end: controlEnd({ kind: 'buttons', buttons }, lookOf(list, env.theme.primary)),
   });

@@ -114,7 +114,9 @@ function withAside(room: Size, gist: Gist): Plan {
   const { controls = [], visuals = [] } = gist;
   const hasWords = gist.name || gist.figure || gist.state;
   const share = controls.length > 0 ? 0.43 : gist.figure ? 0.5 : 0.6;
-  const width = hasWords ? Math.max(NARROWEST_CONTROL, room.width * share) : room.width - 22;
+  const width = hasWords
+    ? Math.max(NARROWEST_CONTROL, Math.min(room.width * share, room.width - NARROWEST_ROW - 12))
+    : room.width - 22;
   const area = rect(room.width - width - 8, 0, width, room.height);
   const heading = rect(0, 0, area.x, room.height);
   if (controls.length > 0) return { heading, slots: [centred(area, width, Math.min(48, room.height - 8))] };

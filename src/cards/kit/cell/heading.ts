@@ -12,7 +12,7 @@ import type { Gist } from './gist';
 
 /** In a narrower area the emblem stands above the words. */
 export const NARROWEST_ROW = 124;
-export const LOWEST_CHIP = 60;
+export const LOWEST_CHIP = 56;
 const LOWEST_POSTER = 108;
 /** Words that would have less room than this take the emblem's. */
 const LEAST_WORDS = 72;
@@ -85,7 +85,8 @@ function row(area: Rect, gist: Gist, theme: Theme, markStart: number): Heading {
     clamp(nameWidth, 40, LEAST_WORDS),
     gist.figure ? leastWidthOfFigure(gist) * 1.4 : 0,
   );
-  const hasEmblem = gist.emblem && room >= wanted;
+  // An emblem that is a control stays, whatever it costs the name.
+  const hasEmblem = gist.emblem && (room >= wanted || gist.iconControl);
   const left = hasEmblem ? indented : area.x + paddingAt(width) + 2;
   const ducks = mayDuck && markStart < end && left + (nameWidth * size) / LEAST_TEXT > markStart;
   const free = height - (ducks ? UNDER_MARK - 6 : 0);
@@ -123,7 +124,7 @@ function poster(area: Rect, gist: Gist, theme: Theme, markStart: number): Headin
 
 function centredHeading(area: Rect, gist: Gist, theme: Theme, markStart: number): Heading {
   const isChip = area.width < NARROWEST_ROW;
-  const inner = inset(area, isChip ? 4 : 14, 4);
+  const inner = inset(area, isChip ? 4 : 14, area.height < 64 ? 2 : 4);
   const top = markStart < area.x + area.width ? Math.max(inner.y, UNDER_MARK) : inner.y;
   const room = inner.y + inner.height - top;
   const size = isChip ? (room >= 100 ? 14 : LEAST_TEXT) : clamp(Math.min(area.width, room) / 12, 16, 24);
