@@ -46,7 +46,7 @@ function faultsOf(scene) {
   texts.forEach((line, at) => {
     const { text, fullText, size } = line.node;
     if (size < 11.99) faults.push(`"${text}" is ${size} dp`);
-    const kept = text.replace(/ ?…$/, '');
+    const kept = text.replace(/[ \p{Cf}]*…$/u, '');
     if (kept !== text && fullText?.startsWith(kept) && quantityAt(fullText, kept.length))
       faults.push(`"${text}" cuts a number`);
     const inked = [...texts.slice(0, at).map(inkOf), ...ofKind(shown, 'icon').map(({ area }) => area)];
@@ -113,8 +113,8 @@ test.each(GROUPS.map((group, at) => ({ ...group, language: LANGUAGES[at % LANGUA
         for (let [page, pages] = [1, 1]; page <= pages; page += 1) {
           const composed = phone.app.composeWidget(config, { width, height }, { mode: 'light', home, page });
           pages = composed.pages;
-          // Several pages have the frame of any view, which has tests of its own.
-          const found = faultsOf(pages > 1 ? withoutFrame(composed.scene) : composed.scene);
+          // What does not fit beside the mark has the frame of any view, which has tests of its own.
+          const found = faultsOf(composed.layout.areas.mark ? composed.scene : withoutFrame(composed.scene));
           faults.push(...found.map((fault) => `${name} at ${width}×${height}, page ${page}: ${fault}`));
         }
       }

@@ -69,12 +69,13 @@ function rowsOf(cards: CellNeeds[], across: number, largeAcross: number | undefi
   return rows;
 }
 
-/** Spare height goes first to the rows that wish for more, and then to all. */
+/** Spare height goes first to the rows that wish for more, and then to all but headings. */
 function filled(rows: CellNeeds[][], area: Rect): Arrangement | undefined {
   const sized = rows.map((row) => {
     const width = (area.width + GAP) / row.length - GAP;
     const least = Math.max(...row.map((card) => card.leastHeight(width)));
-    return { row, least, wish: Math.max(least, ...row.map(({ wish }) => wish.height)) };
+    const wish = Math.max(least, ...row.map((card) => card.wish.height));
+    return { row, least, wish, growth: row[0]?.spansRow ? 0 : wish };
   });
   const room = area.height - GAP * (rows.length - 1);
   const [least, wished] = [sum(sized, (each) => each.least), sum(sized, (each) => each.wish)];
@@ -85,7 +86,7 @@ function filled(rows: CellNeeds[][], area: Rect): Arrangement | undefined {
     const height =
       wished > room + 0.01
         ? each.least + ((each.wish - each.least) * (room - least)) / (wished - least)
-        : (each.wish * room) / wished;
+        : each.wish + (each.growth * (room - wished)) / (sum(sized, ({ growth }) => growth) || 1);
     y += height + GAP;
     return columns({ ...area, y: y - height - GAP, height }, each.row.length, GAP);
   });

@@ -19,7 +19,8 @@ import { markOnCard, marksBesideCards, type MarkRoom } from './mark-room';
 
 /** A lone card without a shape for cells is enlarged by the first of these that it has room for. */
 const ZOOMS = [1.5, 1.25];
-const NARROWEST_OWN = 120;
+const LEAST_ZOOM = 0.55;
+const NARROWEST_OWN = 112;
 
 export interface OnePage {
   items: PageItem[];
@@ -62,13 +63,18 @@ function alone(card: Card, canvas: Size, { locale, theme }: CardSetting): OnePag
     return { items: [itemOf({ ...card, draw }, whole(canvas))], mark, theme: plain };
   }
   const needs = needsOf(card);
-  const place = marksBesideCards(canvas, locale, 0).find(
-    ({ area }) => needs.leastHeight(area.width) <= area.height,
-  );
+  const places = marksBesideCards(canvas, locale, card.breaks ? 0 : GAP);
+  const shareOf = ({ width, height }: Size): number => height / needs.leastHeight(width);
+  // A card that cannot be split is drawn smaller sooner than cut.
+  const place =
+    places.find(({ area }) => shareOf(area) >= 1) ??
+    (card.breaks?.(canvas.width).length ? undefined : places.find(({ area }) => shareOf(area) >= LEAST_ZOOM));
   if (!place) return undefined;
   const { mark, area } = place;
   const heightAt = (zoom: number): number => card.height(area.width / zoom) * zoom;
-  const zoom = ZOOMS.find((each) => area.width / each >= 220 && heightAt(each) <= area.height) ?? 1;
+  const zoom =
+    ZOOMS.find((each) => area.width / each >= 220 && heightAt(each) <= area.height) ??
+    Math.min(1, shareOf(area));
   const height = stretches(card, area.width) ? area.height : Math.min(area.height, heightAt(zoom));
   const draw = zoomed(bare, zoom);
   return {
@@ -119,9 +125,15 @@ function onPages(cards: Card[], page: Size): PageItem[][] {
       if (!more) break;
       items = more;
     }
-    pages.push(...(items ? [items] : inParts(cards[from] as Card, area)));
+    const taken = cards.slice(from, from + (items?.length ?? 1));
+    const kept =
+      from + taken.length < cards.length
+        ? taken.slice(0, taken.map(({ keepWithNext }) => !keepWithNext).lastIndexOf(true) + 1)
+        : taken;
+    // A heading follows its card to the next page, and is left out where a page is too low for both.
+    if (kept[0]) pages.push(...(items ? [arranged(kept, area) ?? items] : inParts(kept[0], area)));
     enforce('pages', pages.length);
-    from += items?.length ?? 1;
+    from += kept.length || 1;
   }
   return pages;
 }

@@ -43,7 +43,7 @@ export function timeLabels(
     const labelWidth = textWidth(label, style) + 2;
     const centred = plot.x + x(time) - labelWidth / 2;
     const left = Math.max(0, Math.min(width - labelWidth, centred));
-    if (Math.abs(left - centred) > MOST_NUDGE) return [];
+    if (labelWidth > width || Math.abs(left - centred) > MOST_NUDGE) return [];
     return text(rect(left, plot.y + plot.height + 5, labelWidth, TIME_AXIS_HEIGHT - 5), label, style);
   });
 }

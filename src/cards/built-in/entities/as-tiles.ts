@@ -16,7 +16,9 @@ const FEATURES: Record<string, string> = {
 };
 
 export function rowsAsTiles({ entities, header, footer }: RawConfig): RawConfig[] | undefined {
-  const rows = listOf(entities).map((row): RawConfig => (isRecord(row) ? row : { entity: row }));
+  const rows = listOf(entities)
+    .map((row): RawConfig => (isRecord(row) ? row : { entity: row }))
+    .filter(({ type }) => type !== 'divider');
   const tiles = rows.flatMap(({ entity, name, icon, ...rest }) => {
     if (!isEntityId(entity) || Object.keys(rest).some((key) => !PLAIN_OPTIONS.includes(key))) return [];
     const type = lookUp(FEATURES, domainOf(entity));

@@ -1,6 +1,7 @@
 import type { CardContext, RawConfig } from '@/cards/core/card';
 import { adapt, followedOptions } from '@/cards/core/declared-options';
 import { LeftToServer } from '@/cards/core/left-to-server';
+import { plainFigure } from '@/cards/kit/cell/gist';
 import { graphCard, titleHeader } from '@/cards/kit/series/graph-card';
 import { missingEntityCard } from '@/cards/kit/text/notice';
 import { actionControl } from '@/entities/actions';
@@ -60,6 +61,7 @@ export const apexchartsCard = adapt(APEXCHARTS, (raw, context: CardContext) => {
     (legend?.show ?? !['modern', 'minimal'].includes(config.layout)) &&
     (charted.length > 1 || legend?.showForSingleSeries);
   const { header } = config;
+  const only = tracks.length === 1 ? tracks[0] : undefined;
   const entityId = config.series[0]?.entity;
   return graphCard(context, {
     masonrySize: 3,
@@ -68,6 +70,14 @@ export const apexchartsCard = adapt(APEXCHARTS, (raw, context: CardContext) => {
         ? (width, tight) => apexHeader(context, config, tracks, width, tight)
         : titleHeader(context, (header.standard_format && header.title) || config.apex_config.title?.text),
     body: actionControl(context, undefined, isEntityId(entityId) ? entityId : undefined, header.title),
+    // A header of several values has no place in a cell's heading.
+    gist:
+      header.show_states && !only
+        ? undefined
+        : {
+            name: header.title || only?.name,
+            figure: only && header.show_states ? plainFigure(legendValue(context, config, only)) : undefined,
+          },
     series: tracks.flatMap(({ resource }) => resource ?? []),
     panels: [
       {

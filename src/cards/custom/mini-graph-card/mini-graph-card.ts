@@ -54,6 +54,7 @@ function miniGraph(config: MiniGraphConfig, context: CardContext): Card {
     panels: hasGraph ? [graph] : [],
     series: tracks.flatMap((track) => track?.resource ?? []),
     flush: hasGraph,
+    gist: { name: config.name || first.name, figure: config.show.state === false ? undefined : first.state },
     body: actionControl(
       context,
       earlyAction(config.tap_action),

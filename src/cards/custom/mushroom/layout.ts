@@ -62,6 +62,7 @@ export function mushroomLayout(theme: Theme, parts: TileParts): Card {
     grid: gridOf(parts, Boolean(parts.inlineFeatures)),
     masonrySize: own.masonrySize,
     forPage: own.forPage,
+    forCell: own.forCell,
     leastWidth: leastWidthOf(parts),
     height: (width) => (isWide(width) ? own : upright).height(width),
     draw(size) {

@@ -35,10 +35,10 @@ export function chartShape(context: CardContext, panels: Panel[], gist: Gist): C
   const keyed = { ...chart, least: { width: 120, height: LOWEST_WITH_LEGEND + 16 }, tellsName: true };
   const values = entries.flatMap(({ value }) => value ?? []).join(' · ');
   return gistShape(context.theme, {
-    figure: isLone ? plainFigure(first?.value) : undefined,
     state: isNamedByLegend ? values : undefined,
-    visuals: isNamedByLegend ? [keyed, chart] : [chart],
+    visuals: panels.length === 0 ? [] : isNamedByLegend ? [keyed, chart] : [chart],
     ...gist,
+    figure: gist.figure ?? (isLone ? plainFigure(first?.value) : undefined),
     name: gist.name || entries.map(({ name }) => name).join(', '),
   });
 }

@@ -52,7 +52,7 @@ export function gistShape(theme: Theme, gist: Gist): CellShape {
 function drawGist(cell: Cell, gist: Gist, theme: Theme): SceneNode[] {
   const { corner } = cell;
   const hasRail = corner !== undefined && corner.height >= cell.height;
-  const room = { width: cell.width - (hasRail ? corner.width - 6 : 0), height: cell.height };
+  const room = { width: cell.width - (hasRail ? corner.width : 0), height: cell.height };
   const markStart = corner && !hasRail ? cell.width - corner.width - 2 : undefined;
   const { heading, slots, stage, isTitle } = planOf(room, gist, markStart !== undefined);
   const { nodes, emblem } = isTitle
