@@ -199,3 +199,13 @@ test('a chart in a cell has an axis that ends just beyond its data', async () =>
   expect(labels.length).toBeGreaterThan(1);
   expect(Math.max(...labels) - Math.min(...labels)).toBeLessThan(20);
 });
+
+test('a list of entities keeps its own shape where that fits, and else gives way to its tiles', async () => {
+  const list = { type: 'entities', title: 'Hall', entities: THREE_TILES.map(({ entity }) => entity) };
+  const typesAt = async (size) => {
+    const { phone, id } = await fitted([list], SIZES[size]);
+    return phone.report(id).cards.map(({ type }) => type);
+  };
+  expect(await typesAt('4×4')).toEqual(['entities']);
+  expect(await typesAt('4×1')).toEqual(['tile', 'tile', 'tile']);
+});

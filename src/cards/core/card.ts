@@ -83,6 +83,8 @@ export interface CardContext extends Environment {
   page?: Size;
   /** The cards are an owner's choice, and take their shapes for cells. */
   isFitted?: boolean;
+  /** They do not fit as they are, so lists of entities give way to their tiles. */
+  splitsLists?: boolean;
   /** Section columns across the view, for `view_columns` conditions. 0 in a view without sections. */
   viewColumns: number;
   /** Pixels per dp, for asking for pictures of the right size. */

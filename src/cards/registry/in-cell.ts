@@ -7,9 +7,7 @@ import { container, resolveAll } from '@/cards/kit/layout/container';
  * that a wrapper which locks or dims its drawing does so in a cell too.
  */
 export function inCell(card: Card, kind: CardKind, config: RawConfig, context: CardContext): Card {
-  const { width, height } = context.viewport;
-  const keepsTitle = config.title && card.height(width) <= height / 2;
-  const tiles = resolveAll(keepsTitle ? [] : kind.asTiles?.(config), context);
+  const tiles = resolveAll(context.splitsLists ? kind.asTiles?.(config) : [], context);
   if (tiles.length > 0) return container(tiles, (room) => stacked(tiles, room));
   if (!card.forCell) return card;
   const { draw, ...cell } = card.forCell();

@@ -5,6 +5,7 @@ import { leastWidthOf, resolveAll } from '@/cards/kit/layout/container';
 import { heightOfRows } from '@/cards/kit/layout/section-grid';
 import { mapSurfaces } from '@/cards/kit/layout/surfaces';
 import { createCardContext, type CardSetting } from '@/cards/registry/resolve-card';
+import { once } from '@/libraries/es-toolkit';
 import { enforce } from '@/limits';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { centred, whole } from '@/scene/shapes';
@@ -20,6 +21,8 @@ import { markOnCard, marksBesideCards, type MarkRoom } from './mark-room';
 /** A lone card without a shape for cells is enlarged by the first of these that it has room for. */
 const ZOOMS = [1.5, 1.25];
 const LEAST_ZOOM = 0.55;
+/** In a narrower widget the rows of a list would have no room for their names. */
+const NARROWEST_WITH_LISTS = 280;
 const NARROWEST_OWN = 112;
 
 export interface OnePage {
@@ -38,10 +41,13 @@ export interface FittedView {
 /** Chosen cards, laid out for the widget's size in the owner's order. Stacks and grids give up their own arrangement. */
 export function fittedView(view: RawConfig, setting: CardSetting): FittedView {
   const { viewport: canvas, locale, theme } = setting;
-  const context = createCardContext({ ...setting, page: undefined, isFitted: true });
-  const cards = leavesOf(stacked(resolveAll(view.cards, context), canvas.width)).map(({ card }) => card);
+  function cardsOf(splitsLists: boolean): Card[] {
+    const context = createCardContext({ ...setting, page: undefined, isFitted: true, splitsLists });
+    return leavesOf(stacked(resolveAll(view.cards, context), canvas.width)).map(({ card }) => card);
+  }
+  const split = once(() => cardsOf(true));
 
-  function onOnePage(): OnePage | undefined {
+  function onOnePage(cards: Card[]): OnePage | undefined {
     const [lone] = cards.length === 1 ? cards : [];
     if (lone) return alone(lone, canvas, setting);
     for (const { mark, area } of cards.length > 0 ? marksBesideCards(canvas, locale, GAP) : []) {
@@ -50,7 +56,11 @@ export function fittedView(view: RawConfig, setting: CardSetting): FittedView {
     }
     return undefined;
   }
-  return { onOnePage, onPages: (page) => onPages(cards, page) };
+  return {
+    onOnePage: () =>
+      (canvas.width >= NARROWEST_WITH_LISTS ? onOnePage(cardsOf(false)) : undefined) ?? onOnePage(split()),
+    onPages: (page) => onPages(split(), page),
+  };
 }
 
 /** One card is the widget, whose ground takes the place of the card's own. */

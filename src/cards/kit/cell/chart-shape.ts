@@ -4,7 +4,7 @@ import type { Rect, SceneNode } from '@/scene/nodes';
 import { placed } from '../layout/block';
 import type { Panel } from '../series/graph-card';
 import { legend } from '../series/legend';
-import { plainFigure, type Gist } from './gist';
+import { plainFigure, type Gist, type Visual } from './gist';
 import { gistShape } from './gist-shape';
 
 const LEAST_PANEL = 36;
@@ -12,7 +12,7 @@ const LOWEST_WITH_LEGEND = 84;
 const GAP = 6;
 
 /** Charts under their title. A lone series gives its name and value to the heading, and needs no legend. */
-export function chartShape(context: CardContext, panels: Panel[], gist: Gist): CellShape {
+export function chartShape(context: CardContext, panels: Panel[], gist: Gist, isFlush?: boolean): CellShape {
   const entries = panels.flatMap((panel) => panel.legend ?? []);
   const [first] = entries;
   const isLone = entries.length === 1 && panels.length === 1;
@@ -30,7 +30,13 @@ export function chartShape(context: CardContext, panels: Panel[], gist: Gist): C
       return [panel.draw(plot), ...(key.height > 0 ? [placed(key, area.x, plot.y + plot.height)] : [])];
     });
   }
-  const chart = { least: { width: 120, height: LEAST_PANEL }, wishedHeight: 130 * panels.length, draw };
+  const fit = isFlush && entries.length === 0 ? 'edge' : undefined;
+  const chart: Visual = {
+    least: { width: 120, height: fit ? 24 : LEAST_PANEL },
+    wishedHeight: 130 * panels.length,
+    fit,
+    draw,
+  };
   const isNamedByLegend = !gist.name && entries.length > 1;
   const keyed = { ...chart, least: { width: 120, height: LOWEST_WITH_LEGEND + 16 }, tellsName: true };
   const values = entries.flatMap(({ value }) => value ?? []).join(' · ');

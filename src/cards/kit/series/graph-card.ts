@@ -136,6 +136,6 @@ export function graphCard(context: CardContext, parts: GraphCardParts): Card {
   }
   // Least rows let a chart with axes give up some height to stay on a page.
   const grid = flush ? sizing.grid : { min_rows: 2, ...sizing.grid };
-  const forCell = gist && (() => chartShape(context, panels, { body, ...gist }));
+  const forCell = gist && (() => chartShape(context, panels, { body, ...gist }, flush));
   return { ...sizing, grid, height, draw, breaks, forCell };
 }
