@@ -1,5 +1,5 @@
 import type { RawConfig } from '@/cards/core/card';
-import type { Deferral } from '@/cards/registry/resolve-card';
+import type { CardSetting, Deferral } from '@/cards/registry/resolve-card';
 import { partsOf } from '@/dashboard/chosen/card-parts';
 import type { FoundCard } from '@/dashboard/chosen/chosen-cards';
 import { cardsOf, type ViewCard } from '@/dashboard/view-cards';
@@ -45,7 +45,9 @@ export function tracedLayout(config: WidgetConfig, canvas: Size, env: Environmen
       }
     );
   };
-  const layout = layOut(config, canvas, env, undefined, () => trace);
+  // A layout hands its environment on to its cards.
+  const tracing: Environment & Pick<CardSetting, 'trace'> = { ...env, trace };
+  const layout = layOut(config, canvas, tracing, undefined);
   if (typeof layout === 'string') return undefined;
 
   const { dashboard, view } = layout;

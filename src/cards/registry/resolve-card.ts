@@ -25,6 +25,8 @@ export type Deferral = (config: RawConfig, resolve: () => Card | null) => Card |
 export type CardSetting = Omit<CardContext, 'card' | 'themed' | 'allowance' | keyof typeof customKinds> & {
   /** The view's theme under those of the server that are named. Absent if the widget keeps its own colours. */
   themeWith?(names: string[]): Theme;
+  /** Sees every card being resolved, however often and in whichever way the view is laid out. */
+  trace?: Deferral;
 };
 
 export function createCardContext(
@@ -37,7 +39,8 @@ export function createCardContext(
   function resolve(config: RawConfig, context: CardContext): Card | null {
     depth += 1;
     try {
-      return resolveCard(config, context, depth);
+      if (!base.trace) return resolveCard(config, context, depth);
+      return base.trace(config, () => resolveCard(config, context, depth));
     } finally {
       depth -= 1;
     }
