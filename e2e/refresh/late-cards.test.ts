@@ -56,6 +56,17 @@ describe.each(Object.entries(FAULTS))('an answer that is %s', (name, faultsFor) 
     expect(pictures.at(-1).includes(old.at(-1))).toBe(name === 'slow');
   });
 
+  test.each([
+    ['logbook/get_events', { type: 'logbook', target: { entity_id: [DOOR] } }, '08:25'],
+    ['calendar/event/subscribe', { type: 'calendar', entities: ['calendar.family'] }, 'Recycling'],
+  ])('to %s does not leave the last one looking complete', async (type, card, entry) => {
+    const house = await household(dashboardOf([door, card]));
+    const widget = await house.add({ height: 800 });
+    expect(house.shown(widget)).toContain(entry);
+    const pictures = await picturesUnder(house, widget, type);
+    expect(pictures.at(-1)).toContain(name === 'slow' ? entry : 'could not provide');
+  });
+
   test('costs a first picture only the server’s words', async () => {
     const house = await household(dashboardOf([door]));
     const widget = await house.add();

@@ -70,6 +70,21 @@ test.each([false, true])('what one widget learns, the other shows (new process: 
   expect(phone.connections).toHaveLength(1);
 });
 
+test.each([0, 4000])(
+  'the other widget’s template, which takes %d ms, never contradicts such a state',
+  async (ms) => {
+    const { phone, home, server, add, run, shown } = await household(dashboardOf([lamp], [sentence, lamp]));
+    home.setState(LAMP, 'off');
+    const [one, other] = [await add(), await add({ viewPath: 'v1' })];
+    home.setState(LAMP, 'on');
+    server.setFaults({ slow: { render_template: ms } });
+    await run(phone.refresh(one));
+    expect(shown(other)).toMatch(/It is on Lamp (On|\d+%)/);
+    const pictures = phone.pictures(other).map((tree) => textsOfTree(tree).join(' '));
+    expect(pictures.filter((texts) => /It is off Lamp (On|\d+%)/.test(texts))).toEqual([]);
+  },
+);
+
 const garage = (more) =>
   tile('switch.garage_opener', {
     name: 'Garage',

@@ -56,7 +56,7 @@ export async function fetchResource(resource: Resource<unknown>, fetching: Fetch
     if (!isExpected || error instanceof StorageFullError) throw error;
     // An answer that did not come leaves the last one, unless that could contradict newer states.
     const stillHolds = resource.late || (error instanceof ConnectionError && !resource.followsStates);
-    store(stillHolds ? stored() : undefined, failureOf(error));
+    store(stillHolds && !resource.perishes ? stored() : undefined, failureOf(error));
   }
   if (resource.keep || isPicture(resource)) into.set(snapshotKeys.fetchedAt(resource.key), now, askedAt);
 }

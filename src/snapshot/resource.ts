@@ -36,5 +36,7 @@ export interface Resource<T> {
   expectedRefusals?: string[];
   /** It changes along with entities, so it is fetched again while a tap's effects come in. */
   followsStates?: boolean;
+  /** The last value would pass for a complete and current one, so a failure drops it. */
+  perishes?: boolean;
   fetch(source: FetchSource<T>): Promise<T>;
 }

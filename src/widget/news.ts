@@ -1,4 +1,4 @@
-import { keysOf } from '@/snapshot/needs';
+import { keysOf, NO_NEEDS, resourceOf, type Needs } from '@/snapshot/needs';
 import { widgetConfigs } from '@/storage/widget-configs';
 import { readNeeds, shownView } from './stored-needs';
 
@@ -11,4 +11,11 @@ export function widgetsShowing(accountId: string, keys: Set<string>, exceptWidge
     const needs = readNeeds(config, shownView(config));
     return !needs || keysOf(needs).some((key) => keys.has(key)) ? config.widgetId : [];
   });
+}
+
+/** What a widget shows that changes along with states. */
+export function followersOf(widgetId: number): Needs {
+  const config = widgetConfigs.get(widgetId);
+  const { resources } = (config && readNeeds(config, shownView(config))) ?? NO_NEEDS;
+  return { ...NO_NEEDS, resources: resources.filter((need) => resourceOf(need).followsStates) };
 }

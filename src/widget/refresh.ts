@@ -11,7 +11,7 @@ import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { drawFromAnswers, isIncomplete, redraw } from './draw';
 import { asLastReported, readPlacements } from './life/placements';
 import { isBackingOff } from './life/schedule';
-import { widgetsShowing } from './news';
+import { followersOf, widgetsShowing } from './news';
 import { needsOfPage } from './picture';
 import { placeOf } from './place';
 import { recordFailure, recordSuccess } from './refresh-outcome';
@@ -119,10 +119,18 @@ function storeSurvey(config: WidgetConfig, { result: measures, needs }: Survey):
   if (measures) storeMeasures(config, measures);
 }
 
-function draw(job: Refresh, { draft }: Download): Promise<void> {
+async function draw(job: Refresh, { draft, load }: Download): Promise<void> {
+  const { accountId, widgetId } = job.config;
   awaitingStates.delete(job);
   job.draw();
-  return showNews(job.config.accountId, draft.changed, job.config.widgetId);
+  // Beside the new states, another widget's last templates and lists could be untrue.
+  const idle = widgetsShowing(accountId, draft.changed, widgetId).filter((id) => !isAwaitingStates(id));
+  await Promise.all(idle.map((id) => load(followersOf(id)).catch(ignoreConnectionError)));
+  return showNews(accountId, draft.changed, widgetId);
+}
+
+function isAwaitingStates(widgetId: number): boolean {
+  return [...awaitingStates].some(({ widget }) => widget?.widgetId === widgetId);
 }
 
 function ignoreConnectionError(error: unknown): undefined {
@@ -143,11 +151,9 @@ export async function showNews(
   const others = widgetsShowing(accountId, changed, exceptWidgetId);
   changed.clear();
   if (others.length === 0) return;
-  const isAwaiting = (id: number): boolean =>
-    [...awaitingStates].some(({ widget }) => widget?.widgetId === id);
   const refreshes = (await readPlacements()).map((widget) => {
     const config = others.includes(widget.widgetId) && widgetConfigs.get(widget.widgetId);
-    if (!config || isAwaiting(widget.widgetId)) return;
+    if (!config || isAwaitingStates(widget.widgetId)) return;
     redraw(widget);
     const isRefreshing = [...underWay.keys()].some((job) => job.widget?.widgetId === widget.widgetId);
     return (

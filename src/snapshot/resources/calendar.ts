@@ -36,6 +36,7 @@ export function calendarEvents(
     request: ['calendar', entityId, daysBack, daysAhead, isDescribed],
     // A calendar is often asked over the internet, which the other cards should not wait for.
     late: true,
+    perishes: true,
     async fetch({ session, now }) {
       const start = new Date(now - daysBack * DAY).toISOString();
       const end = new Date(now + daysAhead * DAY).toISOString();

@@ -32,6 +32,7 @@ export function logbookEntries({ entityIds, hours, states }: LogbookQuery): Reso
     request: ['logbook', { entityIds, hours, states }],
     // The recorder can be slow, which the other cards should not wait for.
     late: true,
+    perishes: true,
     async fetch({ session, now }) {
       const start_time = new Date(now - hours * HOUR).toISOString();
       // Without an end the server stops one day after the start.
