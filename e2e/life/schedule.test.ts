@@ -108,7 +108,8 @@ test('a manual widget fetches a view that it was turned to while offline', async
   server.setFaults({ refuse: true });
   await phone.tap(id, 'Show two');
   server.setFaults({});
-  await phone.tick(5);
+  phone.app.accounts.update(phone.app.widgetConfigs.get(id).accountId, { lastStatus: 'ok' });
+  await phone.tick(1);
   expect(phone.texts(id)).toContain('Kettle');
 });
 

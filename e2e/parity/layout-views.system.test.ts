@@ -115,7 +115,9 @@ function arrangement(cards: { name?: string; x: number; y: number }[]): string[]
 describe('parity with the frontend: views', () => {
   const cases = Object.keys(VIEWS).flatMap((view) => [PHONE, TABLET].map((width) => ({ view, width })));
 
-  test.each([...cases, { view: 'with-sidebar', width: TABLET }])(
+  const secondColumn = [735, 736].map((width) => ({ view: 'sections', width }));
+
+  test.each([...cases, ...secondColumn, { view: 'with-sidebar', width: TABLET }])(
     '$view at $width',
     async ({ view, width }) => {
       const { frontend, widget } = await show(view, width, readCards);

@@ -43,31 +43,48 @@ function drawBackdrops(items: PageItem[]): SceneNode[] {
 
 function drawItem(item: PageItem, theme: Theme): SceneNode {
   const { card, width, height, slice, shrunkFrom } = item;
-  if (slice) {
-    const entire = rect(0, -slice.offset, width, slice.wholeHeight);
-    const drawn = card.draw({ width, height: entire.height });
-    // The first part keeps everything, since it stands for the card in reports.
-    const near = slice.offset === 0 ? drawn : between(drawn, slice.offset, slice.offset + height);
-    // Each part gets a closed outline of its own.
-    const nodes = mapSurfaces(near, entire, theme, (surface) => [
-      surface.height === entire.height ? { ...surface, y: slice.offset, height } : surface,
-    ]);
-    return group(item, [group(entire, nodes)], { clip: theme.cardRadius });
-  }
   const factor = height / (shrunkFrom ?? height);
-  return group(item, scaled(card.draw({ width: width / factor, height: height / factor }), factor));
+  const size = { width: width / factor, height: height / factor };
+  if (!slice) {
+    const nodes = scaled(card.draw(size), factor);
+    return group(item, item.isRepeat ? nodes.map(unmarked) : nodes);
+  }
+  // Its breaks hold only at its own width, so a shrunk part lies in the middle.
+  const margin = (size.width - width) / 2;
+  const entire = rect(margin, -slice.offset, width, slice.wholeHeight);
+  const drawn = card.draw({ width, height: entire.height });
+  const part = between(drawn, slice.offset, slice.offset + size.height, slice.offset === 0);
+  // Each part gets a closed outline of its own.
+  const nodes = mapSurfaces(part, entire, theme, (surface) => [
+    surface.height === entire.height ? { ...surface, ...size, x: -margin, y: slice.offset } : surface,
+  ]);
+  return group(item, scaled([group(entire, nodes)], factor), { clip: theme.cardRadius * factor });
+}
+
+/** So that reports count the card once. */
+function unmarked(node: SceneNode): SceneNode {
+  return node.kind === 'group' ? { ...node, card: undefined, children: node.children.map(unmarked) } : node;
 }
 
 /** How far what a group holds may reach beyond it. */
 const OVERHANG = 32;
+/** Less of a tap area than this is the fringe of a control on another page. */
+const LEAST_TAP = 20;
 
-/** Without what lies well above or below, so that each page of a long card costs only its own share. */
-function between(nodes: SceneNode[], top: number, bottom: number): SceneNode[] {
+/**
+ * Without what lies well above or below, so that each page of a long card costs only its own share. The
+ * first part keeps all but tap areas, since it stands for the card in reports.
+ */
+function between(nodes: SceneNode[], top: number, bottom: number, isFirst: boolean): SceneNode[] {
   return nodes
-    .filter(({ y, height }) => y < bottom + OVERHANG && y + height > top - OVERHANG)
+    .filter(({ kind, y, height }) =>
+      kind === 'tap'
+        ? Math.min(y + height, bottom) - Math.max(y, top) >= Math.min(LEAST_TAP, height * 0.9)
+        : isFirst || (y < bottom + OVERHANG && y + height > top - OVERHANG),
+    )
     .map((node) =>
       node.kind === 'group'
-        ? { ...node, children: between(node.children, top - node.y, bottom - node.y) }
+        ? { ...node, children: between(node.children, top - node.y, bottom - node.y, isFirst) }
         : node,
     );
 }

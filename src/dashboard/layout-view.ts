@@ -2,7 +2,7 @@ import type { Card, CardArea, CardContext, RawConfig } from '@/cards/core/card';
 import { isRecord } from '@/cards/core/fields';
 import { stacked } from '@/cards/kit/layout/arrangements';
 import { bottomOf, CARD_GAP, shifted } from '@/cards/kit/layout/container';
-import { leavesOf, type PlacedCard } from './placed';
+import { leavesOf, LOW_PAGE, type PlacedCard } from './placed';
 import { customView, masonryView, panelView, sidebarView } from './view-types/card-views';
 import { viewHeader } from './view-types/header';
 import type { LayoutOptions } from './view-types/options';
@@ -18,7 +18,6 @@ const VIEW_TYPES = new Map<unknown, ViewType>([
 ]);
 
 /** On a low page, a header that leaves no room for a heading and a tile comes after the cards. */
-const LOW_PAGE = 320;
 const ROOM_UNDER_HEADER = 112;
 const SECTIONS_MARGIN = 16;
 

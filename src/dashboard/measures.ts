@@ -4,7 +4,7 @@ import { remembered } from '@/remembered';
 
 /** All that laying a card out asks of it, with its answers by width. */
 interface Measure {
-  traits: Pick<Card, 'grid' | 'masonrySize' | 'keepWithNext' | 'leastWidth'>;
+  traits: Pick<Card, 'grid' | 'masonrySize' | 'keepWithNext' | 'role' | 'leastWidth'>;
   heights: Record<number, number>;
   breaks?: Record<number, number[]>;
 }
@@ -50,7 +50,7 @@ export function measuring(known: Measures = {}): Measuring {
   }
 
   function standIn(key: string, first: Measure, resolve: () => Card | null): Card {
-    const { grid, masonrySize, keepWithNext, leastWidth } = first.traits;
+    const { grid, masonrySize, keepWithNext, role, leastWidth } = first.traits;
     let card: Card | undefined;
     const measure = (): Measure => result.measures[key] ?? first;
     const real = (): Card => {
@@ -74,6 +74,7 @@ export function measuring(known: Measures = {}): Measuring {
       grid,
       masonrySize,
       keepWithNext,
+      role,
       leastWidth,
       drawn: 'container',
       height: (width) => answer('heights', width, () => real().height(width)),
@@ -84,8 +85,8 @@ export function measuring(known: Measures = {}): Measuring {
   return result;
 }
 
-function traitsOf({ grid, masonrySize, keepWithNext, leastWidth }: Card): Measure['traits'] {
-  return { grid, masonrySize, keepWithNext, leastWidth };
+function traitsOf({ grid, masonrySize, keepWithNext, role, leastWidth }: Card): Measure['traits'] {
+  return { grid, masonrySize, keepWithNext, role, leastWidth };
 }
 
 function stillHolds({ traits, heights, breaks = {} }: Measure, card: Card): boolean {

@@ -1,6 +1,11 @@
 import type { Backdrop, CardArea } from '@/cards/core/card';
 import type { Rect } from '@/scene/nodes';
 
+/** On a lower page, room counts for more than the dashboard's spacing. */
+export const LOW_PAGE = 320;
+/** What is left there of the gap between two cards, if that brings another onto the page. */
+export const LEAST_GAP = 4;
+
 /** The stretch of a view's width that something takes. */
 export type Lane = Pick<Rect, 'x' | 'width'>;
 

@@ -9,6 +9,8 @@ export interface PopUp {
   hash: string;
   title?: string;
   icon?: string;
+  /** It closes when it has not been touched for so long. */
+  autoCloseMs?: number;
   cards: unknown[];
 }
 
@@ -41,6 +43,7 @@ function popUpOf(card: RawConfig): PopUp | undefined {
     hash,
     title: [v.parse(textField, head.name)].find(isPlainText) ?? hash.slice(1),
     icon: v.parse(textField, head.icon),
+    autoCloseMs: Number(head.auto_close) > 0 ? Number(head.auto_close) : undefined,
     cards: visibility ? [{ type: 'vertical-stack', visibility, cards: inside }] : inside,
   };
 }

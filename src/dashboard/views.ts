@@ -18,6 +18,7 @@ export interface View {
   index: number;
   /** Set for a pop-up, which has the path and index of the view that holds it. */
   hash?: string;
+  autoCloseMs?: number;
   title?: string;
   icon?: string;
   showIconAndTitle: boolean;
@@ -79,12 +80,13 @@ export function viewsOf(dashboard: RawConfig, home: Home): View[] {
   ];
 }
 
-function asSubview({ hash, title, icon, cards }: PopUp, parent: View): View {
+function asSubview({ hash, autoCloseMs, title, icon, cards }: PopUp, parent: View): View {
   const config = { type: 'masonry', theme: parent.config.theme, cards };
   return {
     ...parent,
     key: parent.key + keyPart(hash),
     hash,
+    autoCloseMs,
     title,
     icon,
     isSubview: true,

@@ -85,6 +85,8 @@ export type Tap =
   | { kind: 'view'; view: string }
   | { kind: 'back' }
   | { kind: 'page'; page: number }
+  /** Opens the index, at the sheet that these entries lead to, one inside another. */
+  | { kind: 'index'; path: number[] }
   | { kind: 'refresh' }
   | { kind: 'edit-account' }
   | { kind: 'configure' };

@@ -11,11 +11,12 @@ import { accounts } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { canvasFor } from './canvas';
 import { currentLocale, environmentOf, plainTheme, storedHome } from './environment';
-import { drawCaption, drawFooter, freshnessSentence, type FooterState } from './frame/footer';
-import { drawMark } from './frame/mark';
+import { drawControls, showsTime } from './frame/controls';
+import type { FooterState } from './frame/footer';
+import { freshnessSentence } from './frame/freshness-label';
+import { drawIndex } from './frame/index-sheet';
 import { drawMessage, type Message } from './frame/message';
 import { platesBehind } from './frame/plates';
-import { drawRail, offlineMark } from './frame/rail';
 import { unspokenTexts } from './frame/spoken';
 import { drawTabs, viewName } from './frame/tabs';
 import { offlineReason, waitingMessage, wasRefused } from './frame/trouble';
@@ -31,6 +32,8 @@ export interface ComposeOptions {
   /** In place of the view and page that the widget has been turned to. */
   view?: string;
   page?: number;
+  /** With `page`, the sheet of the index that lies over it. */
+  index?: number[];
   /** In place of the stored one. A caller that draws both themes passes one, so that lists are made once. */
   home?: Home;
   /** When that home was fetched, if that is not stored yet. */
@@ -80,6 +83,10 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
   const standIn = trouble ?? (updatedAt === undefined ? waiting : 'emptyView');
   const { areas, view, theme } = layout;
   const env = { ...plain, theme };
+  const hasIndex = pages > 1 || layout.offersViews || layout.spareBadges.length > 0;
+  const path = hasIndex ? (options.page === undefined ? place : options).index : undefined;
+  const index =
+    path && drawIndex(pages > 1 ? layout : { ...layout, pages: [] }, path, page, whole(canvas), env);
   const state: FooterState = {
     updatedAt,
     offline,
@@ -87,24 +94,27 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
     page,
     pages,
     needsBack: layout.isAway && !areas.tabs,
+    hasIndex,
+    isIndexOpen: !!index,
   };
-  const nodes = [
-    ...(areas.tabs ? drawTabs(areas.tabs, layout.tabs, view, env) : []),
-    ...(shown.nodes && !trouble
+  const body =
+    index?.nodes ??
+    (shown.nodes && !trouble
       ? [group(areas.content, shown.nodes, { role: 'content' })]
-      : drawMessage(areas.content, standIn, env.locale, theme, reason)),
-    ...(areas.footer ? drawFooter(areas.footer, state, env) : []),
-    ...(areas.caption ? drawCaption(areas.caption, state, env) : []),
-    ...(areas.rail ? drawRail(areas.rail, state, env) : []),
-    ...(areas.mark ? drawMark(areas.mark, state, env) : []),
-    ...(offline && !areas.footer && !areas.mark ? offlineMark(canvas, env) : []),
-  ];
+      : drawMessage(areas.content, standIn, env.locale, theme, reason));
+  const nodes = index?.fillsWidget
+    ? body
+    : [
+        ...(areas.tabs ? drawTabs(areas.tabs, layout.tabs, view, env) : []),
+        ...body,
+        ...drawControls(areas, state, env),
+      ];
   const label = [
     viewName(view, env.locale),
     ...unspokenTexts(nodes, whole(canvas)),
-    ...((areas.footer ?? areas.caption ?? areas.mark) ? [] : [freshnessSentence(state, env)]),
+    ...(showsTime(areas) ? [] : [freshnessSentence(state, env)]),
   ];
-  const ruled = applyTapRules(nodes, { config, env, place, canvas, content: areas.content });
+  const ruled = applyTapRules(nodes, { config, env, canvas, content: areas.content });
   const scene = finish(ruled, canvas, env, config.appearance.backgroundOpacity);
   return {
     scene: { ...scene, label: label.join(', ').trim() || scene.label },

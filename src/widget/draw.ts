@@ -12,6 +12,7 @@ import { openStoredHome } from './environment';
 import { reportFault } from './life/faults';
 import { asLastReported, hasSize, readPlacements } from './life/placements';
 import { drawingOf, faultPicture, messagePicture } from './picture';
+import { returnIfIdle } from './place';
 import { storeMeasures } from './stored-measures';
 import { lacksData } from './stored-needs';
 import { noteLayout } from './taps/settling';
@@ -35,6 +36,8 @@ export function redraw(placed: PlacedWidget): void {
         widget,
         messagePicture(widgetId, removedWidgets.get(widgetId) ? 'removed' : 'notSetUp', widget),
       );
+    // With the storage full it stays where it is.
+    attempt(() => returnIfIdle(widgetId));
     const { home, needs } = openStoredHome(config.accountId);
     const { picture, view, remeasured } = drawingOf(config, widget, { home });
     send(widget, picture);

@@ -1,37 +1,44 @@
 import type { RawConfig } from '@/cards/core/card';
-import { createCardContext, type Deferral } from '@/cards/registry/resolve-card';
+import { isRecord } from '@/cards/core/fields';
+import type { Deferral } from '@/cards/registry/resolve-card';
+import type { Pages } from '@/dashboard/badge-pages';
 import { fittedView } from '@/dashboard/fitted/fitted-view';
-import { layoutView, viewColumnsOf } from '@/dashboard/layout-view';
+import { viewColumnsOf } from '@/dashboard/layout-view';
 import type { Dashboard } from '@/dashboard/load-dashboard';
-import { paginate } from '@/dashboard/paginate';
-import type { PageItem } from '@/dashboard/pieces';
 import { generatedView } from '@/dashboard/sections';
+import { viewPages } from '@/dashboard/view-pages';
 import { viewTheme } from '@/dashboard/view-theme';
 import type { View } from '@/dashboard/views';
 import { withoutConditions } from '@/dashboard/without-conditions';
 import type { Environment } from '@/entities/environment';
 import { LimitError } from '@/limits';
 import { readDevice } from '@/platform/device';
-import type { Size } from '@/scene/nodes';
+import { contains } from '@/scene/areas';
 import { whole } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
 import { readSettings } from '@/storage/settings';
 import { mayLeaveView, type WidgetConfig } from '@/storage/widget-configs';
 import { hiddenSectionKeys } from './configured-view';
-import { frameAreas, withRail, type FrameAreas } from './frame/areas';
+import { frameAreas, pagedAreas, type Canvas, type FrameAreas } from './frame/areas';
 import type { Message } from './frame/message';
 import { findShownView, type NoLayout } from './shown-view';
 
-export interface ViewLayout {
+/** A view of so few pages may fit on one without the pager's buttons. */
+const FEW_PAGES = 3;
+
+export interface ViewLayout extends Pages {
   dashboard: Dashboard;
   view: View;
   tabs: View[];
+  /** Those that the index leads to. */
+  otherViews: View[];
+  /** No tabs lead to them, so even a view of one page has an index. */
+  offersViews: boolean;
   /** The view is neither the configured one nor a tab, so it needs a way back. */
   isAway: boolean;
   /** With the server's colours, where the widget uses them. */
   theme: Theme;
   areas: FrameAreas;
-  pages: PageItem[][];
   /** Why it has no pages, if it is past a limit or its own config is at fault. */
   trouble?: Message;
 }
@@ -42,7 +49,7 @@ export type ShownWidget = WidgetConfig & { showsHidden?: boolean };
 /** Finds the view and cuts it into pages. `deferralFor` lets its cards be placed without resolving them all. */
 export function layOut(
   config: ShownWidget,
-  canvas: Size,
+  canvas: Canvas,
   env: Environment,
   turnedTo: string | undefined,
   deferralFor?: (view: View) => Deferral,
@@ -52,18 +59,21 @@ export function layOut(
   const { dashboard, configured, view } = found;
 
   const { appearance } = config;
-  const tabs =
-    appearance.showTabs && mayLeaveView(config) ? dashboard.views.filter((each) => each.hasTab) : [];
-  const hasStrip = tabs.length > 1 && tabs.includes(view);
-  const roomy = frameAreas(canvas, hasStrip || (view !== configured && !tabs.includes(view)));
-  const isAway = view !== configured && !(roomy.tabs && tabs.includes(view));
-  const areasFor = (pageCount: number): FrameAreas =>
-    !roomy.footer && (pageCount > 1 || isAway) ? withRail(roomy, canvas) : roomy;
-  const frame = { dashboard, view, tabs, isAway };
+  const reachable = mayLeaveView(config) ? dashboard.views.filter((each) => each.hasTab) : [];
+  const tabs = appearance.showTabs ? reachable : [];
+  const wantsTabs = (tabs.length > 1 && tabs.includes(view)) || (view !== configured && !tabs.includes(view));
+  const paged = pagedAreas(canvas, wantsTabs);
+  const showsStrip = !!paged.tabs && tabs.includes(view);
+  const isAway = view !== configured && !showsStrip;
+  const otherViews = reachable.filter((each) => each !== view);
+  const offersViews = otherViews.length > 0 && !showsStrip;
+  const roomy = frameAreas(canvas, wantsTabs, isAway || offersViews);
+  const frame = { dashboard, view, tabs, otherViews, offersViews, isAway };
 
   try {
     const shown = config.showsHidden ? withoutConditions : (each: RawConfig): RawConfig => each;
-    const viewConfig = shown(generatedView(view.config, env));
+    const generated = shown(generatedView(view.config, env));
+    const viewConfig = view === configured ? withChosenTop(generated, appearance) : generated;
     const wish = { mode: env.theme.mode, pairing: env.theme.pairing, insists: appearance.theme !== 'system' };
     const theme = appearance.serverTheme ? viewTheme(env.home, viewConfig.theme, wish) : env.theme;
     const fullWidth = config.surface === 'cover';
@@ -77,6 +87,7 @@ export function layOut(
         : undefined,
       viewport: canvas,
       page: roomy.content,
+      fullWidth,
       viewColumns: viewColumnsOf(viewConfig, canvas.width, fullWidth),
       density: readDevice().density,
       tileTemplate: mapEnabled ? tileTemplate : undefined,
@@ -86,22 +97,43 @@ export function layOut(
     const only = view === configured ? fitted?.onOnePage() : undefined;
     if (only) {
       const areas = { content: whole(canvas), mark: only.mark };
-      return { ...frame, theme: only.theme, areas, pages: [only.items] };
+      return { ...frame, theme: only.theme, areas, pages: [only.items], spareBadges: [] };
     }
     const defer = deferralFor?.(view);
     const hiddenSections = view === configured ? hiddenSectionKeys(config, viewConfig, env) : [];
-    const pagesIn = ({ content: { width, height } }: FrameAreas): PageItem[][] => {
-      if (fitted) return fitted.onPages({ width, height });
-      const options = { width, pageHeight: height, fullWidth, hiddenSections };
-      return paginate(layoutView(viewConfig, createCardContext(cardSetting, defer), options), height);
-    };
-    const pages = pagesIn(roomy);
-    const areas = areasFor(pages.length);
-    return { ...frame, theme, areas, pages: areas === roomy ? pages : pagesIn(areas) };
+    // Enlarged text is never traded for room.
+    const mayShrink = (canvas.scale ?? 1) <= 1;
+    const pagesIn = ({ content: page }: FrameAreas, isPaged: boolean, deferral?: Deferral): Pages =>
+      fitted
+        ? { pages: fitted.onPages(page), spareBadges: [] }
+        : viewPages(
+            viewConfig,
+            { ...cardSetting, isPaged },
+            { page, hiddenSections, mayShrink, defer: deferral },
+          );
+    const cut = pagesIn(paged, true, defer);
+    const pagerTakesRoom = !contains(paged.content, roomy.content);
+    // Pictures take their own shapes only where that cannot change the number of pages.
+    const uncut =
+      cut.pages.length <= (pagerTakesRoom ? FEW_PAGES : 1) && pagesIn(roomy, cut.pages.length > 1);
+    const isUncut = uncut && uncut.pages.length <= 1 && uncut.spareBadges.length === 0;
+    return { ...frame, theme, ...(isUncut ? { ...uncut, areas: roomy } : { ...cut, areas: paged }) };
   } catch (error) {
     // The frame stays, so that the other views can still be reached.
-    return { ...frame, theme: env.theme, areas: areasFor(1), pages: [], trouble: troubleOf(error) };
+    return {
+      ...frame,
+      theme: env.theme,
+      areas: roomy,
+      pages: [],
+      spareBadges: [],
+      trouble: troubleOf(error),
+    };
   }
+}
+
+function withChosenTop(view: RawConfig, { showBadges, showHeader }: WidgetConfig['appearance']): RawConfig {
+  const header = showHeader || !isRecord(view.header) ? view.header : { ...view.header, card: undefined };
+  return showBadges && showHeader ? view : { ...view, header, badges: showBadges ? view.badges : undefined };
 }
 
 function troubleOf(error: unknown): Message {

@@ -7,6 +7,7 @@ import { accounts } from '@/storage/accounts';
 import { mayLeaveView, widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { environmentOf, storedHome } from './environment';
 import { dashboardOf, findShownView } from './shown-view';
+import { withPlace } from './place';
 import { stamped } from './taps/claim';
 import { randomId } from './taps/random-id';
 import { taskClick, type Click } from './tree/tap-views';
@@ -33,8 +34,11 @@ export function clicksFor(
     clickActionData: { uri: SCHEME + path },
   });
   const stamp = stamped(widgetId);
-  const task = (tap: Tap): Click =>
-    JSON.stringify(tap).length > LONGEST_TAP ? dashboard('') : taskClick(stamp(tap));
+  const placed = withPlace(widgetId);
+  const task = (drawn: Tap): Click => {
+    const tap = placed(drawn);
+    return JSON.stringify(tap).length > LONGEST_TAP ? dashboard('') : taskClick(stamp(tap));
+  };
   const dashboard = (more: string, viewKey: string = view): Click =>
     link(`dashboard/${widgetId}?view=${encodeURIComponent(viewKey)}${more}`);
   const stored = (target: string): Click =>

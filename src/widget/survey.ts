@@ -34,6 +34,8 @@ export function surveyView(
   if (typeof layout === 'string') return undefined;
   // Hidden cards too, since a tap can reveal one before any refresh.
   if (!layout.trouble) mentionedEntities(layout.view.config).forEach((entityId) => home.state(entityId));
-  layout.pages.forEach((items) => verdictsIn(drawPage(items, env.theme), home, placementOf(config)));
+  [...layout.pages, ...layout.spareBadges].forEach((items) =>
+    verdictsIn(drawPage(items, env.theme), home, placementOf(config)),
+  );
   return stampedMeasures({ config, canvas, locale: env.locale }, layout.view.key, measured.measures);
 }

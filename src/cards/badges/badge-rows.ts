@@ -27,11 +27,12 @@ export function badgeRows(badges: Badge[], alignment: BadgeAlignment, theme: The
     }
     const cards = rows.map((row): Card => {
       const used = Math.max(...row.map((each) => each.x + each.width));
-      const left = (width - used) * ALIGNMENT[alignment];
       return {
+        role: 'badges',
         height: () => BADGE_HEIGHT,
-        draw: () =>
+        draw: (size) =>
           row.map((each) => {
+            const left = (size.width - used) * ALIGNMENT[alignment];
             const area = rect(0, 0, each.width, BADGE_HEIGHT);
             return group({ ...area, x: left + each.x }, drawBadge(area, each.badge, theme), {
               role: 'badge',

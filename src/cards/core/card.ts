@@ -40,6 +40,8 @@ export interface Card {
   cell?: CellNeeds;
   /** A page never ends with it. */
   keepWithNext?: boolean;
+  /** A `bar` stays at the foot of every page, and a row of `badges` never has a page to itself. */
+  role?: 'bar' | 'badges';
   /** `native` unless it says otherwise. A container is counted through the cards inside it. */
   drawn?: CardMark['drawn'] | 'container';
   /** A condition decides what it shows, so a tap on any page may change its size. */
@@ -85,6 +87,10 @@ export interface CardContext extends Environment {
   isFitted?: boolean;
   /** They do not fit as they are, so lists of entities give way to their tiles. */
   splitsLists?: boolean;
+  /** Only the shown page's pictures are fetched, so no card's size may depend on its picture. */
+  isPaged?: boolean;
+  /** No cards lie side by side, not even in a stack or a grid. */
+  fullWidth?: boolean;
   /** Section columns across the view, for `view_columns` conditions. 0 in a view without sections. */
   viewColumns: number;
   /** Pixels per dp, for asking for pictures of the right size. */

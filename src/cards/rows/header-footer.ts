@@ -5,7 +5,7 @@ import { controlArea } from '@/cards/kit/actions/control';
 import type { Visual } from '@/cards/kit/cell/gist';
 import { layered, padded } from '@/cards/kit/layout/block';
 import { CARD_INSET } from '@/cards/kit/layout/block-card';
-import { pictureNode, readPicture } from '@/cards/kit/pictures/picture';
+import { pathOnServer, pictureNode, readPicture } from '@/cards/kit/pictures/picture';
 import { trend } from '@/cards/kit/series/trend';
 import { actionKind } from '@/cards/kit/tile/tile-controls';
 import { actionControl } from '@/entities/actions';
@@ -26,6 +26,8 @@ const graphSchema = v.object({
 });
 const pictureSchema = v.object({ image: textField, alt_text: textField, tap_action: rawField });
 
+/** The shape of a picture on pages, where it must be known before the picture is. */
+const BANNER_RATIO = 3;
 const GRAPH_RATIO = 5;
 
 /** A card's `header` or `footer`. Undefined where there is none, or one of a custom kind. */
@@ -83,9 +85,14 @@ function picture(context: CardContext, config: v.InferOutput<typeof pictureSchem
     : undefined;
   return (width) => {
     const stored = image ? readPicture(context, { address: image }, width).picture : undefined;
-    if (!stored) return { width, height: 0, nodes: [] };
-    const area = rect(0, 0, width, (width * stored.height) / stored.width);
-    const block = atEdge(context, { ...area, nodes: [pictureNode(stored, area)] }, edge);
+    const hasSlot = context.isPaged && pathOnServer(context, { address: image }) !== undefined;
+    const height = hasSlot
+      ? Math.min(width / BANNER_RATIO, (context.page?.height ?? Infinity) / 2)
+      : stored && (width * stored.height) / stored.width;
+    if (!height) return { width, height: 0, nodes: [] };
+    const area = rect(0, 0, width, height);
+    const face = stored ? pictureNode(stored, area) : box(area, { fill: context.theme.control });
+    const block = atEdge(context, { ...area, nodes: [face] }, edge);
     return layered(block, [], controlArea(area, control));
   };
 }

@@ -14,8 +14,8 @@ import { sectionsOf } from '../sections';
 import type { LayoutOptions } from './options';
 
 const SECTION_GAP = 24;
-/** The frontend's least column with its gap. Counting by it gives a widget a browser's columns. */
-const COLUMN_PITCH = 352;
+/** The frontend's least column, and the gap that it keeps between columns and on either side. */
+const FRONTEND = { column: 320, gap: 32 };
 const MOST_ROW_SPAN = 20;
 
 interface ShownSection {
@@ -27,7 +27,8 @@ interface ShownSection {
 /** How many columns of sections a widget so wide has room for. */
 export function sectionColumns(view: RawConfig, viewportWidth: number): number {
   const most = Math.floor(v.parse(numberField, view.max_columns) ?? 4);
-  return Math.max(1, Math.min(most, Math.floor((viewportWidth + 32) / COLUMN_PITCH)));
+  const fitting = Math.floor((viewportWidth - FRONTEND.gap) / (FRONTEND.column + FRONTEND.gap));
+  return Math.max(1, Math.min(most, fitting));
 }
 
 export function sectionsView(view: RawConfig, context: CardContext, options: LayoutOptions): CardArea[] {

@@ -4,45 +4,115 @@ import { rect } from '@/scene/shapes';
 
 export const BAR_HEIGHT = 40;
 const PADDING = 8;
+/** Around the cards of a widget that has no room to spare. */
+const TIGHT_PADDING = 6;
 const TILE_HEIGHT = 56;
+const CAPTION_HEIGHT = 16;
 const LOWEST_WITH_TABS = 200;
 export const LOWEST_WITH_FOOTER = PADDING + TILE_HEIGHT + BAR_HEIGHT;
 const LOWEST_WITH_CAPTION = PADDING + TILE_HEIGHT + 18;
+/** Three buttons and a dated clock time. */
+const NARROWEST_FULL_FOOTER = 220;
+const NARROWEST_WITH_RAILS = 260;
+const RAIL_WIDTH = { tall: 48, usual: BAR_HEIGHT, narrow: 32 };
 
 export interface FrameAreas {
   tabs?: Rect;
   content: Rect;
+  /** The buttons, and the time too unless there is a caption. */
   footer?: Rect;
-  /** Below the one row of a widget that is too low for a footer, if a line of text fits there. */
+  /** A line for the time. */
   caption?: Rect;
-  /** Beside the content of a widget that is too low for a footer. */
+  /** The buttons, after the content of a low widget. */
   rail?: Rect;
+  /** The time and Previous, before the content of a widget of one row. */
+  startRail?: Rect;
   /** In place of all these, on chosen cards that fit one page. */
   mark?: MarkRoom;
 }
 
-/** A low widget sheds its tabs first and then its footer. */
-export function frameAreas({ width, height }: Size, wantsTabs: boolean): FrameAreas {
+/** `scale` is how much the canvas is enlarged. */
+export type Canvas = Size & { scale?: number };
+
+/** The frame keeps its size on the screen as text is enlarged, or it would leave the cards less room. */
+function unscaled(length: number, { scale = 1 }: Canvas): number {
+  return length / Math.min(Math.max(1, scale), 1.5);
+}
+
+/** The frame of a view with one page. A low widget sheds its tabs first, and then its footer for a rail. */
+export function frameAreas(canvas: Canvas, wantsTabs: boolean, hasButtons: boolean = false): FrameAreas {
+  const { width, height } = canvas;
+  if (height < LOWEST_WITH_FOOTER) {
+    const areas = oneRow(canvas);
+    return hasButtons ? withRail(areas, canvas) : areas;
+  }
+  const [bar, padding] = [unscaled(BAR_HEIGHT, canvas), unscaled(PADDING, canvas)];
+  const tabs = wantsTabs && height >= LOWEST_WITH_TABS ? rect(0, 0, width, bar) : undefined;
+  const top = (tabs?.height ?? 0) + padding;
+  const content = rect(padding, top, width - 2 * padding, height - bar - top);
+  return { tabs, content, footer: rect(0, height - bar, width, bar) };
+}
+
+/** The frame of a view with pages: Previous, the page's number and Next at every size. */
+export function pagedAreas(canvas: Canvas, wantsTabs: boolean): FrameAreas {
+  const { width, height } = canvas;
+  const isWide = width >= NARROWEST_WITH_RAILS;
+  if (height < LOWEST_WITH_FOOTER) return isWide ? betweenRails(canvas) : withRail(oneRow(canvas), canvas);
+  // A widget of two rows holds a third row of tiles if its buttons stand beside them.
+  if (isWide && height >= 4 * BAR_HEIGHT && height < LOWEST_WITH_TABS) return besideTallRail(canvas);
+  const areas = frameAreas(canvas, wantsTabs);
+  return width >= NARROWEST_FULL_FOOTER ? areas : withCaption(areas, canvas);
+}
+
+function oneRow({ width, height }: Size): FrameAreas {
   if (height < LOWEST_WITH_CAPTION) {
     const top = Math.max(0, (height - TILE_HEIGHT) / 2);
     const left = Math.min(PADDING, top);
     return { content: rect(left, top, width - 2 * left, height - 2 * top) };
   }
-  const tabs = wantsTabs && height >= LOWEST_WITH_TABS ? rect(0, 0, width, BAR_HEIGHT) : undefined;
-  const top = (tabs?.height ?? 0) + PADDING;
-  const bottom = Math.max(top + TILE_HEIGHT, height - BAR_HEIGHT);
-  const content = rect(PADDING, top, width - 2 * PADDING, bottom - top);
-  const below = rect(0, bottom, width, height - bottom);
-  return height >= LOWEST_WITH_FOOTER ? { tabs, content, footer: below } : { content, caption: below };
+  const bottom = PADDING + TILE_HEIGHT;
+  const content = rect(PADDING, PADDING, width - 2 * PADDING, TILE_HEIGHT);
+  return { content, caption: rect(0, bottom, width, height - bottom) };
 }
 
 /** Two cells across have no room for a full button beside a tile. */
-export function withRail({ content, caption }: FrameAreas, { width }: Size): FrameAreas {
-  const railWidth = width >= 220 ? BAR_HEIGHT : 28;
-  const rail = rect(width - railWidth, 0, railWidth, 2 * content.y + content.height);
+function withRail({ content, caption }: FrameAreas, { width, height }: Size): FrameAreas {
+  const railWidth = width >= NARROWEST_FULL_FOOTER ? RAIL_WIDTH.usual : RAIL_WIDTH.narrow;
+  const rail = rect(width - railWidth, 0, railWidth, height);
   return {
     rail,
     content: { ...content, width: rail.x - content.x },
     caption: caption && { ...caption, width: rail.x },
+  };
+}
+
+function betweenRails(canvas: Canvas): FrameAreas {
+  const { width, height } = canvas;
+  const [start, end] = [RAIL_WIDTH.tall - 2, RAIL_WIDTH.usual];
+  const rowHeight = Math.min(height, Math.max(TILE_HEIGHT, height - 2 * 12));
+  return {
+    startRail: rect(0, 0, start, height),
+    content: rect(start, (height - rowHeight) / 2, width - start - end, rowHeight),
+    rail: rect(width - end, 0, end, height),
+  };
+}
+
+function besideTallRail(canvas: Canvas): FrameAreas {
+  const { width, height } = canvas;
+  const padding = unscaled(TIGHT_PADDING, canvas);
+  const rail = rect(width - RAIL_WIDTH.tall, 0, RAIL_WIDTH.tall, height);
+  return { content: rect(padding, padding, rail.x - padding, height - 2 * padding), rail };
+}
+
+/** A narrow footer is all buttons, below a line for the time. */
+function withCaption({ tabs, content, footer }: FrameAreas, canvas: Canvas): FrameAreas {
+  const { width, height } = canvas;
+  const top = (tabs?.height ?? 0) + unscaled(TIGHT_PADDING, canvas);
+  const bottom = Math.max(top + TILE_HEIGHT, (footer?.y ?? height) - CAPTION_HEIGHT);
+  return {
+    tabs,
+    content: { ...content, y: top, height: bottom - top },
+    caption: rect(0, bottom, width, CAPTION_HEIGHT),
+    footer: rect(0, bottom + CAPTION_HEIGHT, width, height - bottom - CAPTION_HEIGHT),
   };
 }

@@ -1,6 +1,7 @@
 import type { PlacedWidget } from '@/platform/widget-types';
 import { widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { isIncomplete, redraw } from '../draw';
+import { returnIfIdle } from '../place';
 import { refreshWidget } from '../refresh';
 import { asLastReported, hasSize } from './placements';
 import { isBackingOff, isDue } from './schedule';
@@ -18,7 +19,10 @@ export async function refreshOrRedraw(widget: PlacedWidget, placed: PlacedWidget
   // A refresh that is under way may be for another size, so the question is asked after it.
   while (running.has(widget.widgetId)) await running.get(widget.widgetId);
   const config = widgetConfigs.get(widget.widgetId);
-  if (!config || !hasSize(asLastReported(widget)) || !isDue(config)) {
+  // The view that it returns to was not refreshed while another was shown.
+  const hasReturned =
+    !!config && returnIfIdle(widget.widgetId) && config.refreshMinutes !== null && !isBackingOff(config);
+  if (!config || !hasSize(asLastReported(widget)) || !(hasReturned || isDue(config))) {
     redraw(widget);
     if (!config || isBackingOff(config) || !isIncomplete(widget.widgetId)) return;
   }
@@ -34,6 +38,7 @@ export async function refreshOrRedraw(widget: PlacedWidget, placed: PlacedWidget
 }
 
 function start(config: WidgetConfig, widget: PlacedWidget): Promise<void> {
+  returnIfIdle(widget.widgetId);
   const refresh = refreshWidget(config, widget).finally(() => running.delete(widget.widgetId));
   running.set(widget.widgetId, refresh);
   return refresh;

@@ -4,6 +4,7 @@ import { accounts, type Account } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { redraw } from '../draw';
 import { currentLocale, storedHome } from '../environment';
+import { noteTouch } from '../place';
 import { refreshWidget } from '../refresh';
 import { tapIn } from '../tree/tap-views';
 import { claim } from './claim';
@@ -34,6 +35,7 @@ export async function handleTap(
   const tap = tapIn(data);
   if (!tap) return showToast(widget, t('action.outdated'));
   const areaId = String(data.id);
+  noteTouch(widget.widgetId);
   if (hasJustArrived(widget.widgetId, areaId, tappedAt)) return redraw(widget);
   // Any tap ends an open question, so that it can be confirmed only once.
   const question = ifCurrent(tapStateOf(widget.widgetId).question, Date.now());

@@ -1,37 +1,46 @@
-import { loadDashboard } from '@/dashboard/load-dashboard';
 import type { PlacedWidget } from '@/platform/widget-types';
-import type { Tap } from '@/scene/tap';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { isIncomplete, redraw } from '../draw';
 import { environmentOf, storedHome } from '../environment';
 import { viewAt } from '../links';
-import { placeOf, showPlace, type Place } from '../place';
+import { placeBefore, placeOf, putPlace, tappedPlace, type Place, type PlacedTap } from '../place';
 import { refreshWidget } from '../refresh';
+import { findShownView } from '../shown-view';
+
+/** Each tap that leads on carries the trail, and Android takes little data for one. */
+const LONGEST_TRAIL = 5;
 
 /** The taps that change what the widget shows, and nothing on the server. */
-export async function move(tap: Tap, config: WidgetConfig, widget: PlacedWidget): Promise<void> {
-  const turnTo = (place: Partial<Place>): Promise<void> => {
-    showPlace(widget.widgetId, place);
+export async function move(tap: PlacedTap, config: WidgetConfig, widget: PlacedWidget): Promise<void> {
+  const { widgetId } = widget;
+  const from = tappedPlace(tap);
+  const trail = [...from.trail, { view: from.view ?? config.viewPath, page: from.page }].slice(
+    -LONGEST_TRAIL,
+  );
+
+  function turnTo(place: Place, fetches: () => boolean = () => true): Promise<void> | void {
+    const leavesView = place.view !== placeOf(widgetId).view;
+    putPlace(widgetId, place);
     redraw(widget);
-    return refreshWidget(config, widget);
-  };
-  const { view = config.viewPath, trail } = placeOf(widget.widgetId);
+    if (leavesView || fetches()) return refreshWidget(config, widget);
+  }
   switch (tap.kind) {
     case 'refresh':
       return refreshWidget(config, widget, true);
     case 'page':
-      showPlace(widget.widgetId, { page: tap.page });
-      redraw(widget);
-      return isIncomplete(widget.widgetId) ? refreshWidget(config, widget) : undefined;
+      return turnTo({ ...from, page: tap.page }, () => isIncomplete(widgetId));
+    case 'index':
+      return turnTo({ ...from, index: tap.path }, () => false);
     case 'view':
-      return turnTo({ view: tap.view, trail: [] });
+      return turnTo({ view: tap.view, page: 1, trail: trail.slice(-1) });
     case 'back':
-      return turnTo({ view: trail.at(-1) ?? config.viewPath, trail: trail.slice(0, -1) });
+      return turnTo(placeBefore(from));
     case 'navigate': {
-      const dashboard = loadDashboard(environmentOf(storedHome(config.accountId)), config.dashboardPath);
-      const target =
-        typeof dashboard === 'string' ? undefined : viewAt(config, dashboard.views, tap.path, view);
-      return target ? turnTo({ view: target.key, trail: [...trail.slice(-9), view] }) : redraw(widget);
+      const shown = findShownView(config, environmentOf(storedHome(config.accountId)), from.view);
+      if (typeof shown === 'string') return redraw(widget);
+      const target = viewAt(config, shown.dashboard.views, tap.path, shown.view.key);
+      if (!target) return redraw(widget);
+      return turnTo({ view: target.key, page: 1, trail, autoCloseMs: target.autoCloseMs });
     }
   }
 }

@@ -2,7 +2,6 @@ import type { Environment } from '@/entities/environment';
 import type { Rect, SceneNode, Size, TapNode } from '@/scene/nodes';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { drawToast } from '../frame/toast';
-import type { Place } from '../place';
 import { overlaps } from '../tree/areas';
 import { mapTaps, type TapPlace } from './map-taps';
 import { drawSheet } from './sheet';
@@ -13,7 +12,6 @@ import { placementOf, verdictOn, type Verdict } from './verdict';
 export interface TapContext {
   config: WidgetConfig;
   env: Environment;
-  place?: Place;
   canvas: Size;
   content: Rect;
 }

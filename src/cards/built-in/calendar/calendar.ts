@@ -101,7 +101,7 @@ function calendarOf(
     const note =
       trouble || (rows.length === 0 && (isMonth ? 'list.calendar.noneAhead' : 'list.calendar.empty'));
     const body = stacked([
-      cardTitle(theme, width, { title, overlap: 16 }),
+      cardTitle(theme, width, { title, overlap: 16, page: context.page }),
       ...(isMonth ? [monthGrid(context, today, weekStart, events, width)] : []),
       ...(note ? [remark(theme, locale.t(note), width)] : []),
       ...rows,

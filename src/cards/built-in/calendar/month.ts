@@ -62,5 +62,6 @@ export function monthGrid(
       drawDay(cell, dayAt(week * 7 + at)),
     ),
   );
-  return { width, height: HEADER_HEIGHT + weeks * WEEK_HEIGHT, nodes: [...names, ...days] };
+  const breaks = range(1, weeks).map((week) => HEADER_HEIGHT + week * WEEK_HEIGHT);
+  return { width, height: HEADER_HEIGHT + weeks * WEEK_HEIGHT, nodes: [...names, ...days], breaks };
 }

@@ -161,7 +161,7 @@ export const sourcesTableCard: CardKind = defineEnergyCard(schema, (config, cont
     },
     layOut: (width) =>
       stacked([
-        ...(title ? [cardTitle(theme, width, { title, overlap: 16 })] : []),
+        ...(title ? [cardTitle(theme, width, { title, overlap: 16, page: context.page })] : []),
         table(theme, rows, width),
       ]),
   });

@@ -4,11 +4,13 @@ import type { Block } from '@/cards/core/row';
 import { colorChoice } from '@/cards/kit/entities/state-badge';
 import { padded, stacked } from '@/cards/kit/layout/block';
 import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
-import { cardTop } from '@/cards/kit/text/card-title';
+import { isLowPage } from '@/cards/kit/layout/page-room';
+import { cardTop, edgeInset } from '@/cards/kit/text/card-title';
 import { headerFooter } from '@/cards/rows/header-footer';
 import { createRowContext } from '@/cards/rows/resolve-row';
 import { ROW_GAP } from '@/cards/rows/row';
 import * as v from '@/libraries/valibot';
+import { group, rect } from '@/scene/shapes';
 import { rowsAsTiles } from './as-tiles';
 import { headerToggle } from './header-toggle';
 
@@ -23,8 +25,7 @@ const schema = v.object({
   footer: rawField,
 });
 
-/** On a lower page the card's top padding would push its first row over the edge. */
-const LOWEST_PADDED_PAGE = 68;
+const LOW_ROW_GAP = 2;
 
 export const entitiesCard: CardKind = defineCard(schema, (config, context) => {
   const { entities = [], title, icon } = config;
@@ -37,20 +38,22 @@ export const entitiesCard: CardKind = defineCard(schema, (config, context) => {
   // The frontend would draw an empty box.
   if (rows.length === 0 && !hasTitle && !header && !footer) return null;
 
-  const isLow = (context.page?.height ?? Infinity) < LOWEST_PADDED_PAGE;
+  const { theme, page } = context;
 
   function layOut(width: number): Block {
     const blocks = rows.map((row, at) => row(width - 2 * CARD_INSET, at === 0 && !hasTitle && !header));
-    const list = stacked(
-      blocks.filter((block) => block.height > 0),
-      ROW_GAP,
-    );
+    const shown = blocks.filter((block) => block.height > 0);
+    const list = isLowPage(page) ? stacked(shown.map(closeSet), LOW_ROW_GAP) : stacked(shown, ROW_GAP);
     return stacked([
       ...(header ? [{ ...header(width), keepWithNext: true }] : []),
-      isLow && !hasTitle
-        ? { width, height: ROW_GAP / 2, nodes: [], keepWithNext: true }
-        : cardTop(context.theme, width, { title, icon, aside: toggle, overlap: 8 }),
-      padded(list, { left: CARD_INSET, right: CARD_INSET, bottom: footer ? 12 : CARD_INSET }),
+      cardTop(theme, width, { title, icon, aside: toggle, overlap: 8, page }),
+      padded(list, {
+        left: CARD_INSET,
+        right: CARD_INSET,
+        // The first row's tap area reaches above it.
+        top: hasTitle && isLowPage(page) ? LOW_ROW_GAP / 2 : 0,
+        bottom: footer ? 12 : edgeInset(page),
+      }),
       ...(footer ? [footer(width)] : []),
     ]);
   }
@@ -63,3 +66,10 @@ export const entitiesCard: CardKind = defineCard(schema, (config, context) => {
 });
 entitiesCard.takesTheme = true;
 entitiesCard.asTiles = (config) => rowsAsTiles(config);
+
+/** A row's tap areas reach into the usual gap, so they are clipped to a narrower one. */
+function closeSet(row: Block): Block {
+  const [side, edge] = [CARD_INSET, LOW_ROW_GAP / 2];
+  const clip = rect(-side, -edge, row.width + 2 * side, row.height + 2 * edge);
+  return { ...row, nodes: [group(clip, padded(row, { left: side, top: edge }).nodes, { clip: 0 })] };
+}

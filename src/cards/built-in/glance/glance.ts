@@ -6,7 +6,7 @@ import { entityList, listedState, timeFormatFields } from '@/cards/kit/entities/
 import { BADGE_SIZE, badgeFields, colorChoice, stateBadge } from '@/cards/kit/entities/state-badge';
 import { padded, stacked, wrapped } from '@/cards/kit/layout/block';
 import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
-import { cardTop } from '@/cards/kit/text/card-title';
+import { cardTop, edgeInset } from '@/cards/kit/text/card-title';
 import { nameLines } from '@/cards/kit/text/name-lines';
 import { BODY_LINE } from '@/cards/kit/text/text-block';
 import { tileControls, withUsualKind } from '@/cards/kit/tile/tile-controls';
@@ -54,11 +54,15 @@ interface Item {
 
 const USUAL_COLUMNS = 5;
 const NARROWEST_COLUMN = 40;
+/** In a widget of two cells, fewer columns leave room for whole values. */
+const NARROW_PAGE = 200;
+const COLUMN_ON_NARROW_PAGE = 56;
 const ICON_HEIGHT = BADGE_SIZE + 16;
 const ROW_GAP = 12;
 const TEXT_INSET = 2;
-/** The card's top padding and one row of icons with names and states. */
-const LOWEST_PAGE = 124;
+/** One row of icons with names and states, in its padding. */
+const LOWEST_PAGE = 114;
+const TITLE_ROOM = 34;
 const LOW_INSET = 4;
 /** A name's second line borrows from the empty room above it and around the icon. */
 const TALLEST_NAME = 30;
@@ -67,8 +71,10 @@ export const glanceCard: CardKind = defineCard(schema, (config, context) => {
   const { entities = [], title } = config;
   const wanted = Math.max(1, Math.floor(config.columns || Math.min(entities.length, USUAL_COLUMNS)));
   const items = entities.map((entry) => itemOf(context, entry));
+  const narrowest =
+    (context.page?.width ?? Infinity) < NARROW_PAGE ? COLUMN_ON_NARROW_PAGE : NARROWEST_COLUMN;
   function cellsOf(room: number, card: GlanceConfig): Block {
-    const columns = Math.max(1, Math.min(wanted, Math.floor(room / NARROWEST_COLUMN)));
+    const columns = Math.max(1, Math.min(wanted, Math.floor(room / narrowest)));
     const cellWidth = room / columns;
     // All names have one size, and so have all states, unless one is longer still.
     const sizeOf = (key: 'name' | 'state'): number =>
@@ -80,21 +86,27 @@ export const glanceCard: CardKind = defineCard(schema, (config, context) => {
   function layOut(width: number): Block {
     const grid = cellsOf(width - 2 * CARD_INSET, config);
     return stacked([
-      cardTop(context.theme, width, { title }),
-      padded(grid, { left: CARD_INSET, bottom: CARD_INSET }),
+      cardTop(context.theme, width, { title, page: context.page }),
+      padded(grid, { left: CARD_INSET, bottom: edgeInset(context.page) }),
     ]);
   }
   const lines = [config.show_name, config.show_icon, config.show_state].filter((flag) => flag !== false);
   const masonrySize = (title ? 2 : 0) + lines.length * Math.ceil(entities.length / wanted);
-  /** Without the title, and without icons if there are words to show. */
+  /** Without icons if there are words to show. */
   function layOutLow(width: number): Block {
     const hasWords = config.show_name !== false || config.show_state !== false;
     const grid = cellsOf(width - 2 * LOW_INSET, { ...config, show_icon: !hasWords });
-    return padded(grid, { left: LOW_INSET, top: LOW_INSET, bottom: LOW_INSET });
+    return stacked([
+      cardTop(context.theme, width, { title, page: context.page }),
+      padded(grid, { left: LOW_INSET, bottom: edgeInset(context.page) }),
+    ]);
   }
   return {
     ...blockCard(context, { layOut, masonrySize }),
-    forPage: (page) => (page.height < LOWEST_PAGE ? blockCard(context, { layOut: layOutLow }) : undefined),
+    forPage: (page) =>
+      page.height < LOWEST_PAGE + (title ? TITLE_ROOM : 0)
+        ? blockCard(context, { layOut: layOutLow })
+        : undefined,
   };
 });
 glanceCard.takesTheme = true;

@@ -19,7 +19,7 @@ export const gridCard: CardKind = defineCard(schema, (config, context) => {
   const wanted = clamp(Math.round(config.columns || 3), 1, 24);
 
   function arrangement(width: number, leastHeight: number): CardArea[] {
-    const across = Math.min(wanted, mostAcross(cards, width));
+    const across = context.fullWidth ? 1 : Math.min(wanted, mostAcross(cards, width));
     const rows = chunks(cards, across);
     const cellWidth = (width + CARD_GAP) / across - CARD_GAP;
     // With fewer columns than its author meant, squares would be far larger than their content.

@@ -75,7 +75,7 @@ export const logbookCard: CardKind = defineCard(schema, (config, context) => {
       return joins.above ? [row] : [dayHeader(context, day, width), row];
     });
     const body = stacked([
-      ...(title ? [cardTitle(theme, width, { title, overlap: 20 })] : []),
+      ...(title ? [cardTitle(theme, width, { title, overlap: 20, page: context.page })] : []),
       ...(rows.length > 0 ? rows : [remark(theme, whyEmpty, width)]),
     ]);
     return padded(body, { top: title ? 0 : 8, bottom: 8 });

@@ -6,7 +6,7 @@ import { padded, stacked } from '@/cards/kit/layout/block';
 import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
 import { asText, rendered, type Rendered } from '@/cards/kit/templates/template';
 import { alertBlock } from '@/cards/kit/text/alert';
-import { cardTop } from '@/cards/kit/text/card-title';
+import { cardTop, edgeInset } from '@/cards/kit/text/card-title';
 import { textBlock } from '@/cards/kit/text/text-block';
 import { actionKind } from '@/cards/kit/tile/tile-controls';
 import { actionControl } from '@/entities/actions';
@@ -39,12 +39,12 @@ export const markdownCard: CardKind = defineCard(schema, (config, context) => {
     source === undefined
       ? standIn(context, { error, isFaulty })
       : markdownDocument(context, keptMarkup(context.home, config.content, source));
-  const [side, bottom] = config.text_only ? [4, 2] : [CARD_INSET, CARD_INSET];
+  const [side, bottom] = config.text_only ? [4, 2] : [CARD_INSET, edgeInset(context.page)];
   const layOut = (width: number): Block =>
     stacked([
       config.text_only
         ? { width, height: 2, nodes: [], keepWithNext: true }
-        : cardTop(theme, width, { title }),
+        : cardTop(theme, width, { title, page: context.page }),
       padded(content(width - 2 * side), { left: side, right: side, bottom }),
     ]);
   const card = blockCard(context, {

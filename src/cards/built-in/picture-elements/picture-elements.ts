@@ -12,11 +12,14 @@ import { elementSchema, placeElements } from './elements';
 
 const schema = v.object({ ...imageFields, title: textField, elements: listField(elementSchema) });
 
+/** Most are floor plans, which are taller than a camera's picture. */
+const USUAL_RATIO = 4 / 3;
+
 export const pictureElementsCard: CardKind = defineCard(schema, (config, context) => {
   const { t } = context.locale;
   if (!config.image && !config.image_entity && !config.camera_image && !config.state_image)
     throw new Error(t('picture.noImage'));
-  const face = pictureFace(context, config);
+  const face = pictureFace(context, config, USUAL_RATIO);
 
   /** The elements belong to points of the picture, so a low card shrinks it and never crops it. */
   function draw(area: Rect, hasMark?: boolean): SceneNode[] {
@@ -37,7 +40,8 @@ export const pictureElementsCard: CardKind = defineCard(schema, (config, context
   const control = spokenControl(context, undefined, { name: config.title ?? t('picture.picture') });
   return {
     masonrySize: 4,
-    ...titledLayout(context.theme, { title: config.title, control, ratio: face.ratio, draw }),
+    grid: { crops: true },
+    ...titledLayout(context.theme, { title: config.title, control, ratio: face.slotRatio, draw }),
   };
 });
 pictureElementsCard.takesTheme = true;

@@ -16,7 +16,13 @@ import { descriptionText } from './description';
 import { dueDay, hasDueTime, isDone, type ShownItem } from './items';
 
 export const ITEM_HEIGHT = 44;
-export const TEXT_LEFT = 64;
+const NARROWEST_ROOMY = 200;
+
+/** Where a row's box and words lie. A narrow row gives up its margins. */
+export function itemColumns(width: number): Record<'boxLeft' | 'boxWidth' | 'textLeft' | 'room', number> {
+  const [boxLeft, boxWidth, textLeft, right] = width < NARROWEST_ROOMY ? [0, 36, 36, 4] : [6, 48, 64, 16];
+  return { boxLeft, boxWidth, textLeft, room: Math.max(1, width - textLeft - right) };
+}
 
 /** Where `rowTicks` is false, only the box ticks, and the rest of the row leaves the tap to the card. */
 export function itemRow(
@@ -26,7 +32,7 @@ export function itemRow(
   { tick, rowTicks }: { tick: Control | undefined; rowTicks: boolean },
 ): Block {
   const { theme } = env;
-  const room = Math.max(1, width - TEXT_LEFT - 16);
+  const { boxLeft, boxWidth, textLeft, room } = itemColumns(width);
   const done = isDone(item);
   const due = dueOf(env, item);
   const summary = textBlock(
@@ -46,14 +52,14 @@ export function itemRow(
     ),
   ]);
   const margin = Math.max(6, (ITEM_HEIGHT - lines.height) / 2);
-  const row = { ...padded(lines, { left: TEXT_LEFT, top: margin, bottom: margin }), width, breaks: [] };
-  const boxArea = rect(6, 0, 48, row.height);
+  const row = { ...padded(lines, { left: textLeft, top: margin, bottom: margin }), width, breaks: [] };
+  const boxArea = rect(boxLeft, 0, boxWidth, row.height);
   const color = !tick ? theme.disabledText : done ? theme.primary : theme.secondaryText;
   const glyph = done ? 'checkbox-marked' : 'checkbox-blank-outline';
   return layered(
     row,
     item.status ? [icon(boxArea, glyph, item.pendingStatus ? faded(color, 0.6) : color)] : [],
-    controlArea(rowTicks ? { ...boxArea, width: width - 12 } : boxArea, tick, 8),
+    controlArea(rowTicks ? { ...boxArea, width: width - 2 * boxLeft } : boxArea, tick, 8),
   );
 }
 

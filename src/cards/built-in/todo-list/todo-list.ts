@@ -6,6 +6,7 @@ import { gistShape } from '@/cards/kit/cell/gist-shape';
 import { rowsVisual } from '@/cards/kit/cell/rows';
 import { padded, stacked } from '@/cards/kit/layout/block';
 import { blockCard, CARD_INSET } from '@/cards/kit/layout/block-card';
+import { isLowPage } from '@/cards/kit/layout/page-room';
 import { cardTitle } from '@/cards/kit/text/card-title';
 import { missingEntityCard } from '@/cards/kit/text/notice';
 import { remark } from '@/cards/kit/text/remark';
@@ -20,7 +21,7 @@ import { icon } from '@/scene/icon';
 import { box, rect, tapArea } from '@/scene/shapes';
 import { text } from '@/scene/text';
 import { todoItems } from '@/snapshot/resources/todo';
-import { ITEM_HEIGHT, itemRow, TEXT_LEFT } from './item-row';
+import { ITEM_HEIGHT, itemColumns, itemRow } from './item-row';
 import {
   COMPLETED,
   isDone,
@@ -49,9 +50,11 @@ const schema = v.object({
 const CAN_CREATE = 1;
 const CAN_UPDATE = 4;
 const HEADER_HEIGHT = 32;
+/** A title, a section's header and an item. On a lower page, the ticks alone tell the sections apart. */
+const LOWEST_HEADED_PAGE = 120;
 
 export const todoListCard: CardKind = defineCard(schema, (config, context) => {
-  const { home, locale, theme } = context;
+  const { home, locale, theme, page } = context;
   const resource = todoItems(config.entity);
   const stored = home.read(resource);
   const list = readEntity(context, config.entity);
@@ -74,7 +77,9 @@ export const todoListCard: CardKind = defineCard(schema, (config, context) => {
       const tick = canTick && item.status ? tickControl(locale, list!, all, item) : undefined;
       return itemRow(context, item, width, { tick, rowTicks });
     });
-    return config.hide_section_headers || rows.length === 0 ? rows : [header(context, title, width), ...rows];
+    const isHeaded =
+      !config.hide_section_headers && rows.length > 0 && (page?.height ?? Infinity) >= LOWEST_HEADED_PAGE;
+    return isHeaded ? [header(context, title, width), ...rows] : rows;
   }
 
   const active = withStatus(NEEDS_ACTION);
@@ -91,12 +96,13 @@ export const todoListCard: CardKind = defineCard(schema, (config, context) => {
     );
     const rule = { width, height: 13, nodes: [box(rect(0, 6, width, 1), { fill: theme.divider })] };
     const body = stacked([
-      ...(config.title ? [cardTitle(theme, width, { title: config.title, overlap: 16 })] : []),
+      ...(config.title ? [cardTitle(theme, width, { title: config.title, overlap: 16, page })] : []),
       ...(active.length + unmarked.length === 0 ? [remark(theme, whyEmpty, width)] : []),
       ...section(locale.t('list.todo.active'), active, width),
       ...section(locale.t('list.todo.noStatus'), unmarked, width),
       ...(canAdd ? [addRow(context, config.entity, width)] : []),
-      ...(done.length > 0 ? [{ ...rule, keepWithNext: true }, ...done] : []),
+      ...(done.length > 0 && !isLowPage(page) ? [{ ...rule, keepWithNext: true }] : []),
+      ...done,
     ]);
     return padded(body, { top: config.title ? 0 : 8, bottom: 8 });
   }
@@ -157,12 +163,13 @@ function header({ theme }: CardContext, title: string, width: number): Block {
 /** A widget takes no typing, so this leads to the list's page on the server. */
 function addRow({ theme, locale }: CardContext, entityId: string, width: number): Block {
   const label = locale.t('list.todo.add');
+  const { boxLeft, boxWidth, textLeft, room } = itemColumns(width);
   return {
     width,
     height: ITEM_HEIGHT,
     nodes: [
-      icon(rect(6, 0, 48, ITEM_HEIGHT), 'plus', theme.primary),
-      text(rect(TEXT_LEFT, 0, width - TEXT_LEFT - 16, ITEM_HEIGHT), label, {
+      icon(rect(boxLeft, 0, boxWidth, ITEM_HEIGHT), 'plus', theme.primary),
+      text(rect(textLeft, 0, room, ITEM_HEIGHT), label, {
         size: 14,
         color: theme.secondaryText,
       }),

@@ -67,7 +67,7 @@ export const barCard = adapt(UPSTREAM, (raw, context: CardContext) => {
       right: CARD_INSET,
       bottom: CARD_INSET,
     });
-    return stacked([cardTop(theme, width, { title: config.title, overlap: 8 }), body]);
+    return stacked([cardTop(theme, width, { title: config.title, overlap: 8, page: context.page }), body]);
   }
   return blockCard(context, { layOut, bare: config.entity_row, masonrySize: 1 + bars.length });
 });

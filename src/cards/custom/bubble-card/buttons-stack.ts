@@ -11,7 +11,7 @@ import { optionText } from './details';
 import { capsuleItem } from './items';
 import { declared } from './upstream';
 
-/** The frontend fixes these to the foot of the screen. Here they wrap, where the view has them. */
+/** The frontend fixes these to the foot of the screen. Here they wrap, at the foot of every page. */
 export const buttonsStack: CardKind = declared({ followed: '*' }, (config, context) => {
   const { home, theme } = context;
   const numbers: number[] = [];
@@ -38,8 +38,9 @@ export const buttonsStack: CardKind = declared({ followed: '*' }, (config, conte
   if (buttons.length === 0) return null;
   const ordered = sortBy(buttons, [(each) => Number(!each.isOccupied), (each) => -each.changedAt, 'number']);
   const items = ordered.map(({ item }) => item);
-  return blockCard(context, {
+  const card = blockCard(context, {
     bare: true,
     layOut: (width) => flow(items, width, { gap: ITEM_GAP, alignment: 'center' }),
   });
+  return { ...card, role: 'bar' };
 });

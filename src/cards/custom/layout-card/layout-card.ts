@@ -3,6 +3,7 @@ import { matchesScreen } from '@/cards/core/conditions/screen';
 import { adapt, type Options } from '@/cards/core/declared-options';
 import { flagField, isRecord, listOf, numberField } from '@/cards/core/fields';
 import { withEntityKey } from '@/cards/kit/entities/entity-list';
+import { column } from '@/cards/kit/layout/arrangements';
 import { columnLayout, type ColumnEntry } from '@/cards/kit/layout/columns';
 import { container } from '@/cards/kit/layout/container';
 import { clamp } from '@/cards/kit/layout/placement';
@@ -61,6 +62,7 @@ export function laidOut(type: unknown, layout: unknown, configs: unknown, contex
   const entries = listOf(configs).flatMap((each) => entryOf(each, context) ?? []);
   const cards = entries.filter((entry) => entry !== 'break');
   if (cards.length === 0) return null;
+  if (context.fullWidth) return column(cards.map(({ card }) => card));
   if (kind === 'grid') return cssGrid(cards, { ...options, ...overrideFor(options.mediaquery, context) });
 
   const { width, max_cols, min_height, rtl } = v.parse(columnSchema, options);

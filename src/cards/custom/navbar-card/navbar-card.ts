@@ -2,11 +2,13 @@ import type { CardContext, RawConfig } from '@/cards/core/card';
 import { adapt, followedOptions, type Options, type Upstream } from '@/cards/core/declared-options';
 import { listField, recordField, textField } from '@/cards/core/fields';
 import { LeftToServer } from '@/cards/core/left-to-server';
+import type { Block } from '@/cards/core/row';
 import { cellGrid, type Cell } from '@/cards/custom/shared/cells';
 import { hasScript } from '@/cards/custom/shared/scripted';
 import { linkControl } from '@/cards/kit/actions/link';
 import { padded } from '@/cards/kit/layout/block';
 import { blockCard } from '@/cards/kit/layout/block-card';
+import { isLowPage } from '@/cards/kit/layout/page-room';
 import { actionKind } from '@/cards/kit/tile/tile-controls';
 import { actionControl } from '@/entities/actions';
 import { omit } from '@/libraries/es-toolkit';
@@ -15,12 +17,13 @@ import { lookUp } from '@/look-up';
 
 const routesField = listField(v.anyRecord);
 const SIDE = 4;
-const MOST_ACROSS = 6;
+const NARROWEST_ROUTE = 40;
+const MOST_ACROSS = 7;
 
 const ROUTE: Options = {
   followed: 'url icon image label hidden tap_action',
-  style: 'icon_color icon_selected image_selected selected selected_color hold_action double_tap_action',
-  unsupported: 'badge',
+  style:
+    'badge icon_color icon_selected image_selected selected selected_color hold_action double_tap_action',
 };
 
 const UPSTREAM: Upstream = {
@@ -40,7 +43,7 @@ const UPSTREAM: Upstream = {
   },
 };
 
-/** It stands in its place in the view, with the routes of a pop-up beside the others and none selected. */
+/** It stays on every page, with the routes of a pop-up beside the others and none selected. */
 export const navbarCard = adapt(UPSTREAM, (own, context: CardContext) => {
   const shelf = v.parse(recordField, context.dashboard['navbar-templates']);
   const template = v.parse(recordField, lookUp(shelf, v.parse(textField, own.template))) ?? {};
@@ -51,23 +54,30 @@ export const navbarCard = adapt(UPSTREAM, (own, context: CardContext) => {
   if (routes.length === 0) throw new LeftToServer();
   const cells = routes.map((route) => cellOf(context, route, Boolean(show_labels)));
   const across = Math.ceil(cells.length / Math.ceil(cells.length / MOST_ACROSS));
-  return blockCard(context, {
-    masonrySize: 1,
-    layOut: (width) =>
-      padded(cellGrid(context.theme, cells, Math.max(1, width - 2 * SIDE), across), {
-        left: SIDE,
-        top: SIDE,
-        bottom: SIDE,
-      }),
-  });
+  const margin = isLowPage(context.page) ? 0 : SIDE;
+  const layOut = (width: number): Block =>
+    padded(cellGrid(context.theme, cells, Math.max(1, width - 2 * SIDE), across, NARROWEST_ROUTE), {
+      left: SIDE,
+      top: margin,
+      bottom: margin,
+    });
+  return { ...blockCard(context, { masonrySize: 1, layOut }), role: 'bar' as const };
 });
 
 function unfolded(route: RawConfig): RawConfig[] {
   if (route.hidden === true) return [];
   const popup = route.popup ?? route.submenu;
-  if (typeof popup === 'string' || hasScript(omit(route, ['popup', 'submenu']))) throw new LeftToServer();
+  const plain = withPlainFace(route);
+  if (typeof popup === 'string' || hasScript(omit(plain, ['popup', 'submenu']))) throw new LeftToServer();
   const opensPopup = (actionKind(route.tap_action) ?? (popup && 'open-popup')) === 'open-popup';
-  return opensPopup ? (v.parse(routesField, popup) ?? []).flatMap(unfolded) : [route];
+  return opensPopup ? (v.parse(routesField, popup) ?? []).flatMap(unfolded) : [plain];
+}
+
+/** A scripted icon, picture or label only decorates a route that another of them tells apart. */
+function withPlainFace(route: RawConfig): RawConfig {
+  const scripted = ['icon', 'image', 'label'].filter((key) => hasScript(route[key]));
+  const plain: RawConfig = omit(route, scripted);
+  return plain.icon || plain.label ? plain : route;
 }
 
 function cellOf(context: CardContext, route: RawConfig, showsLabel: boolean): Cell {

@@ -47,8 +47,14 @@ export function entitySymbol(
 }
 
 /** Rows of at most `across` columns, and of fewer where a finger would not fit. */
-export function cellGrid(theme: Theme, cells: Cell[], width: number, across: number): Block {
-  const count = clamp(Math.floor(width / LEAST_WIDTH), 1, Math.max(1, Math.floor(across)));
+export function cellGrid(
+  theme: Theme,
+  cells: Cell[],
+  width: number,
+  across: number,
+  leastWidth: number = LEAST_WIDTH,
+): Block {
+  const count = clamp(Math.floor(width / leastWidth), 1, Math.max(1, Math.floor(across)));
   const sized = cells.map((cell) => ({ cell, width: (width / count) * clamp(cell.span ?? 1, 1, count) }));
   return stacked(
     linesOf(sized, width, 0).map((line) => {

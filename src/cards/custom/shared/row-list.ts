@@ -17,7 +17,10 @@ export function rowListCard(context: CardContext, title: string | undefined, row
         rows.length > 0
           ? padded(stacked(blocks, ROW_GAP), { left: CARD_INSET, right: CARD_INSET })
           : remark(theme, locale.t('custom.nothingMatches'), width);
-      return stacked([cardTop(theme, width, { title, overlap: 8 }), padded(list, { bottom: CARD_INSET })]);
+      return stacked([
+        cardTop(theme, width, { title, overlap: 8, page: context.page }),
+        padded(list, { bottom: CARD_INSET }),
+      ]);
     },
   });
 }

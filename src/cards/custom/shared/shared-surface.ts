@@ -27,7 +27,10 @@ export const sharedSurface = defineCard(schema, (config, context) => {
     mapSurfaces(nodes, size, theme, () => []);
   const cards = config.keep?.background ? resolved : resolved.map((card) => mapLeaves(card, withoutSurfaces));
   const gap = config.keep?.margin ? CARD_GAP : 0;
-  const body = (config.horizontal || config.mode === 'horizontal' ? row : column)(cards, { gap });
+  const body = ((config.horizontal || config.mode === 'horizontal') && !context.fullWidth ? row : column)(
+    cards,
+    { gap },
+  );
   const padding = (config.keep?.outer_padding ?? config.keep?.margin) ? CARD_GAP : 0;
   return column(isPlainText(config.title) ? [titleLine(context, config.title), body] : [body], {
     gap,

@@ -78,7 +78,7 @@ export function tableCard(context: CardContext, { title, columns, rows: all }: T
       const note = left > 0 ? locale.t('chart.more', { number: left }) : locale.t('custom.nothingMatches');
       return padded(
         stacked([
-          cardTop(theme, width, { title, overlap: 16 }),
+          cardTop(theme, width, { title, overlap: 16, page: context.page }),
           padded(lines, { left: side }),
           ...(left > 0 || rows.length === 0 ? [remark(theme, note, width)] : []),
         ]),

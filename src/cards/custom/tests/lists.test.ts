@@ -64,7 +64,12 @@ describe('navbar-card', () => {
     expect(taps.map(({ path }) => path)).toEqual(['/lovelace/home', '/lovelace/bed']);
   });
 
-  test.each(['label', 'hidden', 'url', 'badge'])('a script in %s makes a placeholder', (option) => {
+  test.each(['label', 'icon', 'badge'])('a script in %s leaves the route', (option) => {
+    const { taps } = card('navbar-card', { routes: [{ ...home, [option]: '[[[ return 1 ]]]' }] });
+    expect(taps.map(({ path }) => path)).toEqual(['/lovelace/home']);
+  });
+
+  test.each(['hidden', 'url'])('a script in %s makes a placeholder', (option) => {
     expect(card('navbar-card', { routes: [{ ...home, [option]: '[[[ return 1 ]]]' }] }).drawn).toEqual([
       'placeholder',
     ]);

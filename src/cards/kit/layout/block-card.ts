@@ -45,10 +45,9 @@ export function blockCard(context: CardContext, parts: BlockCardParts): Card {
 
   function content(size: Size): SceneNode[] {
     const block = blockAt(size.width);
-    if (block.height - size.height <= CARD_PADDING / 2) return block.nodes;
+    if (!overflows(block.height, size.height)) return block.nodes;
     const factor = size.height / block.height;
-    const fitting = (block.breaks ?? []).filter((at) => at <= size.height - MORE_HEIGHT);
-    const cut = Math.max(0, ...fitting);
+    const cut = cutFor(block.breaks ?? [], size.height);
     if (cut === 0 || (size.height <= LOW_CARD && factor >= LEAST_SCALE)) {
       const scale = Math.max(factor, LEAST_SCALE);
       return [
@@ -67,13 +66,27 @@ export function blockCard(context: CardContext, parts: BlockCardParts): Card {
   return {
     ...sizing,
     height: (width) => Math.min(mostHeight, blockAt(width).height),
-    breaks: (width) => blockAt(width).breaks ?? [],
+    breaks: (width) => breaksWithin(blockAt(width).breaks ?? [], blockAt(width).height, mostHeight),
     draw: (size) => [
       ...(bare ? [] : [cardSurface(size, theme)]),
       ...controlArea(whole(size), body, theme.cardRadius),
       ...content(size),
     ],
   };
+}
+
+function overflows(ownHeight: number, height: number): boolean {
+  return ownHeight - height > CARD_PADDING / 2;
+}
+
+function cutFor(breaks: number[], height: number): number {
+  return breaks.reduce((last, at) => (at <= height - MORE_HEIGHT ? Math.max(last, at) : last), 0);
+}
+
+/** The breaks of a card that ends at a height, so that the mark for the rest stays with the last line. */
+export function breaksWithin(breaks: number[], ownHeight: number, height: number): number[] {
+  const cut = overflows(ownHeight, height) ? cutFor(breaks, height) : Infinity;
+  return breaks.filter((at) => at < cut);
 }
 
 function startingAbove(nodes: SceneNode[], limit: number): SceneNode[] {

@@ -10,7 +10,9 @@ export const stackSchema = v.object({ title: textField, cards: v.array(v.unknown
 function stackOf(arrange: typeof column): CardKind {
   return defineCard(stackSchema, (config, context) => {
     const cards = resolveAll(config.cards, context);
-    return cards.length > 0 ? withTitle(arrange(cards), config.title, context) : null;
+    return cards.length > 0
+      ? withTitle((context.fullWidth ? column : arrange)(cards), config.title, context)
+      : null;
   });
 }
 

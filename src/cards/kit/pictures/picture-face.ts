@@ -9,7 +9,15 @@ import { iconLabel } from '../text/icon-label';
 import { dayOf } from '../weather/outlook';
 import { parseAspectRatio } from './aspect-ratio';
 import { chooseImage, type ImageConfig } from './image-config';
-import { pathOnServer, pictureArea, pictureNode, readPicture, veil, type PictureReading } from './picture';
+import {
+  pathOnServer,
+  pictureArea,
+  pictureNode,
+  readPicture,
+  veil,
+  type PictureFit,
+  type PictureReading,
+} from './picture';
 
 /** A card's picture, or what stands in its place. */
 export interface PictureFace {
@@ -17,6 +25,8 @@ export interface PictureFace {
   canShow: boolean;
   /** Width over height: the config's, else the picture's own once it is known. */
   ratio(width: number): number;
+  /** That of the room which its card asks for. On pages it does not wait for the picture. */
+  slotRatio(width: number): number;
   /** The width at which the picture is fetched: the first that the card was measured or drawn at. */
   fetchWidth(width: number): number;
   draw(area: Rect, options?: FaceOptions): SceneNode[];
@@ -34,7 +44,11 @@ interface FaceOptions {
 const DEFAULT_RATIO = 16 / 9;
 const STAMP_HEIGHT = 20;
 
-export function pictureFace(context: CardContext, config: ImageConfig): PictureFace {
+export function pictureFace(
+  context: CardContext,
+  config: ImageConfig,
+  usualRatio: number = DEFAULT_RATIO,
+): PictureFace {
   const { source, others, isDull } = chooseImage(context, config);
   // A tall picture makes its card be drawn at another width, where no picture would have been fetched.
   let firstWidth: number | undefined;
@@ -43,14 +57,25 @@ export function pictureFace(context: CardContext, config: ImageConfig): PictureF
     source
       ? readPicture(context, source, fetchWidth(width))
       : { isCamera: false, isStale: false, problem: 'failed' };
+  const setRatio = parseAspectRatio(config.aspect_ratio);
+  const hasUsualSlot = context.isPaged === true && setRatio === undefined;
+  function ratio(width: number): number {
+    const { picture } = read(width);
+    return setRatio ?? (picture ? picture.width / picture.height : usualRatio);
+  }
+  /** A picture that the frontend shows whole is not cropped to a slot of another shape. */
+  function fitIn(area: Rect): PictureFit | undefined {
+    const isUsual = (each: number): boolean => Math.abs(each / usualRatio - 1) < 0.05;
+    const isMisfit = hasUsualSlot && isUsual(area.width / area.height) && !isUsual(ratio(area.width));
+    return isMisfit ? 'contain' : config.fit_mode;
+  }
   return {
     canShow: !!source && pathOnServer(context, source) !== undefined,
     fetchWidth,
-    ratio(width) {
-      const { picture } = read(width);
-      return (
-        parseAspectRatio(config.aspect_ratio) ?? (picture ? picture.width / picture.height : DEFAULT_RATIO)
-      );
+    ratio,
+    slotRatio(width) {
+      fetchWidth(width);
+      return hasUsualSlot ? usualRatio : ratio(width);
     },
     draw(area, { covered = 0, isBare, hasMark } = {}) {
       others.forEach((other) => readPicture(context, other, fetchWidth(area.width)));
@@ -64,10 +89,10 @@ export function pictureFace(context: CardContext, config: ImageConfig): PictureF
         ];
       }
       // The time stays on a picture that is lower than the card, and keeps the card's whole width.
-      const stampRoom = { ...area, y: pictureArea(picture, area, config.fit_mode).y };
+      const stampRoom = { ...area, y: pictureArea(picture, area, fitIn(area)).y };
       const stamp = isCamera ? timeStamp(context, stampRoom, picture.fetchedAt, isStale) : [];
       return [
-        pictureNode(picture, area, { fit: config.fit_mode }),
+        pictureNode(picture, area, { fit: fitIn(area) }),
         ...(isDull || isStale ? [veil(area)] : []),
         ...(hasMark ? mirrored(isStale ? stamp : [], area.width) : stamp),
       ];

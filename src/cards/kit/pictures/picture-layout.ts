@@ -40,7 +40,7 @@ export function pictureLayout(theme: Theme, face: PictureFace, control?: Control
   }
   const height = (width: number): number => {
     const inner = width - 2 * CARD_BORDER;
-    return Math.max(inner / face.ratio(inner), footer?.height(inner) ?? 0) + 2 * CARD_BORDER;
+    return Math.max(inner / face.slotRatio(inner), footer?.height(inner) ?? 0) + 2 * CARD_BORDER;
   };
   const forCell = (): CellShape => ({
     isPicture: true,

@@ -1,5 +1,6 @@
 import type { Card, CardContext } from '@/cards/core/card';
 import type { CellShape } from '@/cards/core/cell';
+import type { Block } from '@/cards/core/row';
 import { lookUp } from '@/look-up';
 import type { Color, SceneNode, Size } from '@/scene/nodes';
 import { box, rect, whole } from '@/scene/shapes';
@@ -11,9 +12,11 @@ import { iconEmblem } from '../../cell/emblem';
 import { plainFigure, type Visual } from '../../cell/gist';
 import { gistShape } from '../../cell/gist-shape';
 import { rowsVisual } from '../../cell/rows';
-import { CARD_INSET } from '../../layout/block-card';
+import { padded, stacked } from '../../layout/block';
+import { blockCard, CARD_INSET } from '../../layout/block-card';
 import { cardSurface } from '../../layout/surface';
 import { titleHeader } from '../../series/graph-card';
+import { cardTop, edgeInset } from '../../text/card-title';
 import { roundedText, UNKNOWN } from '../amounts';
 import { sourceColor } from '../colors';
 import { openControl } from '../define-energy-card';
@@ -21,6 +24,7 @@ import { SUPPLIERS, type Flows } from '../model/flows';
 import { addsUpWithout } from '../model/rates';
 import { diagramHeight, drawDiagram, type Diagram, type Link } from './diagram';
 import type { Station, StationLine } from './station';
+import { stationList } from './station-list';
 
 export interface Circuit {
   flows: Flows;
@@ -40,6 +44,9 @@ export interface Circuit {
 }
 
 const FOOTER = 44;
+const LEAST_WIDTH = 220;
+/** A diagram that a page would shrink further becomes a list. */
+const LEAST_SCALE = 0.8;
 /** Away from the diagram an arrow points at nothing, so a row says what it means. */
 const ARROW_PHRASES = {
   'arrow-left': 'energy.taken.grid',
@@ -188,5 +195,16 @@ export function flowCard(
       body: openControl(context, title),
     });
   }
-  return { masonrySize: 3, leastWidth: 220, height, draw, forCell };
+  function asList(page: Size): Card {
+    const layOut = (width: number): Block =>
+      stacked([
+        cardTop(theme, width, { title, page }),
+        padded(stationList(Object.values(diagram.stations), width, theme), { bottom: edgeInset(page) }),
+      ]);
+    const body = path ? linkControl(context, path, locale.t('energy.energy')) : openControl(context, title);
+    return blockCard(context, { layOut, body });
+  }
+  const forPage = (page: Size): Card | undefined =>
+    page.height < height(page.width) * LEAST_SCALE || page.width < LEAST_WIDTH ? asList(page) : undefined;
+  return { masonrySize: 3, leastWidth: LEAST_WIDTH, height, draw, forPage, forCell };
 }
