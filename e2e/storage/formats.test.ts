@@ -36,6 +36,7 @@ describe('the first format', () => {
         dashboardPath: 'lovelace',
         viewPath: 'first',
         refreshMinutes: 15,
+        live: false,
         surface: 'home',
       },
       {

@@ -15,6 +15,8 @@ const widgetConfigSchema = v.object({
   content: v.optional(contentSchema),
   /** Null is manual. */
   refreshMinutes: v.optional(v.nullable(v.int()), 15),
+  /** Follows changes while the screen is on. Where Android refuses that, the interval holds. */
+  live: v.optional(v.boolean(), false),
   surface: v.optional(v.picklist(['home', 'cover']), 'home'),
   lastUpdated: v.optional(v.nullable(v.string()), null),
   /** The name of the cause of the last refresh's failure. */
