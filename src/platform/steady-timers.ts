@@ -12,16 +12,15 @@ interface Timers {
 }
 
 /**
- * React Native fires timers on display frames, which Samsung's phones withhold from an app in the background.
- * A timeout that starts while `isNeeded` therefore also waits on an Android `Handler`, and the first one wins.
+ * React Native fires timers on display frames, and only for an open screen or a task. Samsung's phones withhold
+ * even a task's frames. Each timeout therefore also waits on an Android `Handler`, and the first one wins.
  */
-export function steadyTimeouts(isNeeded: () => boolean): void {
+export function steadyTimeouts(): void {
   const timers = globalThis as unknown as Timers;
   const { setTimeout: start, clearTimeout: clear } = timers;
   const pending = new Set<number>();
 
   timers.setTimeout = (callback, ms = 0, ...values) => {
-    if (!isNeeded()) return start(callback, ms, ...values);
     function fire(): void {
       if (!pending.delete(id)) return;
       clear(id);

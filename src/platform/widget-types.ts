@@ -14,8 +14,21 @@ export interface PlacedWidget {
 export type WidgetEvent =
   /** `tick` is the app's own alarm. `update` is Android asking for a picture, which it may have lost. */
   | { type: 'added' | 'tick' | 'update' | 'resized' | 'deleted'; widget: PlacedWidget }
+  /** Asked for with `requestTask`. The size is from then, and so may be old. */
+  | { type: 'saved' | 'network'; widget: PlacedWidget }
   /** `data` is the `clickActionData` of the tap area. `tappedAt` is left out where no queue lies between. */
   | { type: 'click'; widget: PlacedWidget; data: Record<string, unknown>; tappedAt?: number };
+
+/** When a task that is asked for runs: at once, or as soon as there is such a network. */
+export type TaskCause = 'saved' | 'connected' | 'unmetered';
+
+export interface LiveState {
+  /** `off` also while it starts. `refused`: it is wanted, but Android did not let it start, or ended it. */
+  service: 'off' | 'running' | 'refused';
+  isScreenOn: boolean;
+  /** When Android last began to refuse, or 0. It stays for as long as the service is wanted. */
+  refusedAt: number;
+}
 
 /** The JSON that react-native-android-widget hands to its Java. */
 export interface WidgetTree {

@@ -1,32 +1,52 @@
-import { TurboModuleRegistry, type TurboModule } from 'react-native';
 import type { WidgetInfo } from 'react-native-android-widget';
 // The library's index would evaluate all its components for every task.
 import { getWidgetInfo } from 'react-native-android-widget/src/api/get-widget-info';
 import { registerWidgetTaskHandler } from 'react-native-android-widget/src/api/register-widget-task-handler';
 import { requestPinWidget as requestPin } from 'react-native-android-widget/src/api/request-pin-widget';
-import { setTaskFontScale } from './device';
+import { nativeWidgets } from './native-widgets';
 import { steadyTimeouts } from './steady-timers';
+import { holdTasksFor, runTask, type TaskData } from './task';
 import { mendTypedArrays } from './typed-arrays';
-import { providerNames, type PlacedWidget, type WidgetEvent, type WidgetPicture } from './widget-types';
-
-interface NativeWidgets extends TurboModule {
-  drawWidgetById(picture: WidgetPicture, widgetName: string, widgetId: number): void;
-}
+import {
+  providerNames,
+  type PlacedWidget,
+  type TaskCause,
+  type WidgetEvent,
+  type WidgetPicture,
+} from './widget-types';
 
 const EVENT_TYPES = {
   WIDGET_ADDED: 'added',
   WIDGET_UPDATE: 'update',
-  // From the library's patch.
-  WIDGET_TICK: 'tick',
   WIDGET_RESIZED: 'resized',
   WIDGET_DELETED: 'deleted',
   WIDGET_CLICK: 'click',
+  // From the library's patch.
+  WIDGET_TICK: 'tick',
+  WIDGET_SAVED: 'saved',
+  WIDGET_NETWORK: 'network',
 } as const;
 
-/** The library's own functions take only JSX, so a finished tree goes straight to its native module. */
-export function drawWidget({ surface, widgetId }: PlacedWidget, picture: WidgetPicture): void {
-  const native = TurboModuleRegistry.getEnforcing<NativeWidgets>('AndroidWidget');
-  native.drawWidgetById(picture, providerNames[surface], widgetId);
+const REQUESTS = {
+  saved: ['WIDGET_SAVED', 'NOT_REQUIRED'],
+  connected: ['WIDGET_NETWORK', 'CONNECTED'],
+  unmetered: ['WIDGET_NETWORK', 'UNMETERED'],
+} as const;
+
+/**
+ * Resolves once the launcher has this picture or a newer one, or with false if Android failed to draw it.
+ * The library's own functions take only JSX, so a finished tree goes straight to its native module.
+ */
+export function drawWidget({ surface, widgetId }: PlacedWidget, picture: WidgetPicture): Promise<boolean> {
+  const drawn = nativeWidgets().drawWidgetById(picture, providerNames[surface], widgetId);
+  holdTasksFor(drawn);
+  return drawn;
+}
+
+/** The request outlives the process. One for a network is dropped while its like waits or runs. */
+export function requestTask({ surface, widgetId }: PlacedWidget, cause: TaskCause): void {
+  const [action, network] = REQUESTS[cause];
+  nativeWidgets().requestTask(providerNames[surface], widgetId, action, network);
 }
 
 export async function listPlacedWidgets(): Promise<PlacedWidget[]> {
@@ -42,20 +62,15 @@ export function requestPinWidget(): Promise<boolean> {
 /** Call it once, from the entry file. Android keeps the process's timers running until the handler ends. */
 export function onWidgetEvent(handler: (event: WidgetEvent) => Promise<void>): void {
   mendTypedArrays();
-  let runningTasks = 0;
-  steadyTimeouts(() => runningTasks > 0);
-  registerWidgetTaskHandler(async ({ widgetAction, widgetInfo, clickActionData: data = {} }) => {
+  steadyTimeouts();
+  registerWidgetTaskHandler(({ widgetAction, widgetInfo, clickActionData: data = {} }) => {
     const type = EVENT_TYPES[widgetAction];
     const widget = placedWidget(widgetInfo);
-    // From the library's patch.
-    const { tappedAt, screenInfo } = widgetInfo as { tappedAt?: number; screenInfo: { fontScale?: number } };
-    setTaskFontScale(screenInfo.fontScale);
-    runningTasks++;
-    try {
-      await handler(type === 'click' ? { type, widget, data, tappedAt } : { type, widget });
-    } finally {
-      runningTasks--;
-    }
+    const task = widgetInfo as TaskData & { tappedAt?: number };
+    const { tappedAt } = task;
+    return runTask(task, () =>
+      handler(type === 'click' ? { type, widget, data, tappedAt } : { type, widget }),
+    );
   });
 }
 

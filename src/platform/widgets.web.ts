@@ -9,12 +9,21 @@ import {
   startConfiguring,
 } from './browser/launcher';
 import { startingSize } from './browser/widget-sizes';
-import type { PlacedWidget, WidgetEvent, WidgetPicture } from './widget-types';
+import { onLiveStateChanged, readLiveState } from './live-service.web';
+import type { PlacedWidget, TaskCause, WidgetEvent, WidgetPicture } from './widget-types';
 
 const TICK_MS = 5 * MINUTE;
 
-export function drawWidget({ widgetId }: PlacedWidget, picture: WidgetPicture): void {
+const awaitingNetwork = new Map<number, PlacedWidget>();
+
+export async function drawWidget({ widgetId }: PlacedWidget, picture: WidgetPicture): Promise<boolean> {
   changeLauncher({ pictures: { ...readLauncher().pictures, [widgetId]: picture } });
+  return true;
+}
+
+export function requestTask(widget: PlacedWidget, cause: TaskCause): void {
+  if (cause === 'saved') queueMicrotask(() => sendEvent({ type: 'saved', widget }));
+  else awaitingNetwork.set(widget.widgetId, widget);
 }
 
 export async function listPlacedWidgets(): Promise<PlacedWidget[]> {
@@ -29,8 +38,19 @@ export async function requestPinWidget(): Promise<boolean> {
 
 /** Loading the page is like starting the phone: every widget is asked for its picture. */
 export function onWidgetEvent(handler: (event: WidgetEvent) => Promise<void>): void {
-  const tick = (): void => readLauncher().widgets.forEach((widget) => sendEvent({ type: 'update', widget }));
+  const sendAll = (type: 'tick' | 'update'): void =>
+    readLauncher().widgets.forEach((widget) => sendEvent({ type, widget }));
+  let isOverdue = false;
+  function tick(): void {
+    isOverdue = !readLiveState().isScreenOn;
+    if (!isOverdue) sendAll('tick');
+  }
   setEventHandler(handler);
   setInterval(tick, TICK_MS);
-  tick();
+  onLiveStateChanged(() => isOverdue && tick());
+  addEventListener('online', () => {
+    awaitingNetwork.forEach((widget) => sendEvent({ type: 'network', widget }));
+    awaitingNetwork.clear();
+  });
+  sendAll('update');
 }

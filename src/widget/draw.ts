@@ -102,6 +102,6 @@ function send(widget: PlacedWidget, picture: WidgetPicture): void {
   validatePicture(picture);
   // The picture that says that storage has failed must still be shown.
   attempt(() => widgetConfigs.get(widget.widgetId) && noteLayout(widget.widgetId, areaIdsOf(picture.light)));
-  drawWidget(widget, picture);
+  void drawWidget(widget, picture);
   sentPictures.set(widget.widgetId, json());
 }

@@ -19,6 +19,7 @@ export * from '@/home-assistant/find-server';
 export * from '@/home-assistant/http';
 export * from '@/home-assistant/login';
 export * from '@/home-assistant/open-session';
+export * from '@/platform/live-service';
 export * from '@/platform/widgets';
 export * from '@/snapshot/resources/picture-store';
 export * from '@/storage/account-cache';

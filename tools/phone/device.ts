@@ -1,6 +1,7 @@
 import type { PlacedWidget, WidgetPicture } from '@/platform/widget-types';
 import type { Clock } from './clock';
 import type { Disk } from './disk';
+import type { LiveService } from './live-service';
 
 /** The phone's system settings. A test may change them at any time. */
 export interface SystemSettings {
@@ -13,6 +14,8 @@ export interface SystemSettings {
   dark: boolean;
   /** As on Samsung's phones in the background: React Native's own timers never fire. */
   withholdsFrames: boolean;
+  /** How long Android takes over a picture, by the phone's clock. With 0 it is there at once. */
+  drawMs: number;
 }
 
 export type SentMessage = { type: string } & Record<string, unknown>;
@@ -41,12 +44,28 @@ export interface Drawing extends WidgetPicture {
   at: number;
 }
 
+/** `cover`: only the cover screen is lit, on a phone that does not count that as being awake. */
+export type Screen = 'on' | 'off' | 'cover';
+
+/** A task that the app has asked WorkManager for. */
+export interface Job {
+  widget: PlacedWidget;
+  action: string;
+  network: string;
+}
+
 /** All that lies outside the app's process. The fakes read and write it. */
 export interface Device {
   clock: Clock;
   disk: Disk;
   settings: SystemSettings;
   network: Network;
+  screen: Screen;
+  isAppOpen: boolean;
+  service: LiveService;
+  enqueue(job: Job): void;
+  /** Returns the way to stop listening. */
+  onNetworkChanged(listener: () => void): () => void;
   widgets: Map<number, PlacedWidget>;
   drawings: Drawing[];
   connections: Connection[];

@@ -1,94 +1,25 @@
 import { tapAreaAt, tapAreasOf, type TapArea } from '@/platform/tree-html';
-import { providerNames, type PlacedWidget, type WidgetTree } from '@/platform/widget-types';
+import type { PlacedWidget, WidgetTree } from '@/platform/widget-types';
 import { SETTLE_MS } from '@/widget/taps/reaction-times';
 import { areaIdsOf, taskClick, type Click } from '@/widget/tree/tap-views';
-import { AppProcess, type Program } from './app-process';
 import { throughBundle } from './click-data';
-import { Clock } from './clock';
-import type { Connection, Device, Drawing, Network, SystemSettings } from './device';
-import { emptyDisk, type Disk } from './disk';
+import type { Drawing } from './device';
 import { labelled, textsOfTree } from './read-tree';
 import { keptView } from './stable-views';
+import { System } from './system';
 
-export interface PhoneOptions {
-  settings?: Partial<SystemSettings>;
-  network?: Partial<Network>;
-  disk?: Disk;
-  /** Where the clock starts; the present by default. */
-  now?: Date | number | string;
-}
+export type { PhoneOptions } from './system';
 
 /** A point in dp, or the accessibility label of exactly one tap area. */
 export type TapTarget = { x: number; y: number } | string | RegExp;
 
-const TASK_LIMIT_MS = 30_000;
-
-/**
- * Android's part: the home screen, and the app's processes. Each event resolves when its task has ended
- * or its process has been killed. Events that are not awaited overlap, as they do on a phone.
- */
-export class Launcher<App> implements Device {
-  readonly clock = new Clock();
-  readonly disk: Disk;
-  readonly settings: SystemSettings;
-  readonly network: Network;
-  readonly widgets = new Map<number, PlacedWidget>();
-  readonly drawings: Drawing[] = [];
-  readonly connections: Connection[] = [];
-  readonly requests: Device['requests'] = [];
-  readonly log: string[] = [];
-  readonly faults: Error[] = [];
+/** The home screen: placing, touching and reading widgets. */
+export class Launcher<App> extends System<App> {
   /** The links that taps have opened. */
   readonly openedUris: string[] = [];
   /** Widgets whose owner is just back from setting them up, and so looks before any tap. */
   protected readonly unseen = new Set<number>();
-  private process?: AppProcess<App>;
   private lastWidgetId = 0;
-
-  constructor(
-    private readonly program: Program<App>,
-    { settings, network, disk = emptyDisk(), now }: PhoneOptions = {},
-  ) {
-    this.disk = disk;
-    this.settings = {
-      languages: ['en-US'],
-      timeZone: 'UTC',
-      hour12: false,
-      fontScale: 1,
-      density: 2,
-      dark: false,
-      withholdsFrames: false,
-      ...settings,
-    };
-    this.network = { type: 'WIFI', ipAddress: '192.168.1.20', loopbackOnly: true, ...network };
-    if (now !== undefined) this.clock.set(now);
-  }
-
-  /** The product's modules inside the process, which starts if none is running. */
-  get app(): App {
-    return this.running().app;
-  }
-
-  get components(): string[] {
-    return [...this.running().components];
-  }
-
-  /** Android would stall these, since timers run only while a task lasts. */
-  get pendingTimers(): number {
-    return this.process?.timers.count ?? 0;
-  }
-
-  /** Cuts the process's timers, sockets and writes. The next event starts a new one. */
-  kill(): void {
-    this.process?.lifetime.end();
-    this.process = undefined;
-  }
-
-  /** Call it at the end of a test. */
-  close(): void {
-    this.kill();
-    this.throwFaults();
-  }
 
   /** Puts a widget on the screen without telling the app, as if it had been there all along. */
   restoreWidget(choice: Partial<PlacedWidget> = {}): number {
@@ -115,29 +46,6 @@ export class Launcher<App> implements Device {
     const widget = this.widget(widgetId);
     this.widgets.delete(widgetId);
     return this.runTask({ ...widget, width: 0, height: 0 }, 'WIDGET_DELETED');
-  }
-
-  /** The five-minute alarm, after so many minutes have passed. Android may run its tasks in turn. */
-  async tick(minutes: number = 0, { inTurn = false }: { inTurn?: boolean } = {}): Promise<void> {
-    this.clock.advance(minutes * 60_000);
-    if (!inTurn) return this.runForAll('WIDGET_TICK');
-    for (const widget of [...this.widgets.values()]) await this.runTask(widget, 'WIDGET_TICK');
-  }
-
-  /** Android asks for every picture: each half hour, and whenever it has dropped them. */
-  systemUpdate(): Promise<void> {
-    return this.runForAll('WIDGET_UPDATE');
-  }
-
-  /** A restart of the phone, or an update of the app: the process and the launcher's pictures are gone. */
-  reboot(): Promise<void> {
-    this.kill();
-    this.drawings.length = 0;
-    return this.systemUpdate();
-  }
-
-  private async runForAll(widgetAction: string): Promise<void> {
-    await Promise.all([...this.widgets.values()].map((widget) => this.runTask(widget, widgetAction)));
   }
 
   /**
@@ -192,6 +100,7 @@ export class Launcher<App> implements Device {
       clickActionData: JSON.stringify(throughBundle(clickActionData)),
       tappedAt: this.clock.now(),
     };
+    this.service.start(true);
     if (heldBackMs > 0) this.clock.advance(heldBackMs);
     await this.runTask(this.widget(widgetId), 'WIDGET_CLICK', click);
   }
@@ -238,47 +147,5 @@ export class Launcher<App> implements Device {
     const drawing = this.drawingsOf(widgetId).at(-1);
     if (!drawing) throw new Error([`Widget ${widgetId} has not been drawn.`, ...this.log].join('\n'));
     return drawing;
-  }
-
-  private running(): AppProcess<App> {
-    return (this.process ??= new AppProcess(this, this.program));
-  }
-
-  private async runTask(
-    { surface, ...widget }: PlacedWidget,
-    widgetAction: string,
-    click?: object,
-  ): Promise<void> {
-    const { headlessTasks, lifetime } = this.running();
-    const task = headlessTasks.get('RNWidgetBackgroundTask')?.();
-    if (!task) throw new Error('The app has registered no widget task.');
-    await new Promise<void>((resolve, reject) => {
-      const limit = setTimeout(
-        () => reject(new Error(`${widgetAction} outlasted Android's 30 seconds.`)),
-        TASK_LIMIT_MS,
-      );
-      const withdraw = lifetime.onEnd(() => {
-        clearTimeout(limit);
-        resolve();
-      });
-      task({
-        ...widget,
-        widgetName: providerNames[surface],
-        widgetAction,
-        screenInfo: { fontScale: this.settings.fontScale },
-        ...click,
-      })
-        .finally(() => {
-          clearTimeout(limit);
-          withdraw();
-        })
-        .then(resolve, reject);
-    });
-    this.throwFaults();
-  }
-
-  protected throwFaults(): void {
-    const [fault] = this.faults.splice(0);
-    if (fault) throw fault;
   }
 }

@@ -62,8 +62,8 @@ export class Phone extends Launcher<App> {
       appearance: { ...stored?.appearance, ...choices.appearance },
     });
     await saveWidget(config, widget);
+    await this.settled();
     this.unseen.add(widgetId);
-    this.throwFaults();
   }
 
   /** Places and configures a widget, and resolves with its id once it shows the dashboard. */

@@ -18,17 +18,19 @@ export class Timers {
   constructor(
     private readonly clock: Clock,
     private readonly lifetime: Lifetime,
+    /** While this is false, timers that fall due wait for `resume`. */
+    private readonly canFire: () => boolean = () => true,
   ) {
-    const rearmAll = (): void =>
-      [...this.pending.values()]
-        .sort((one, other) => one.due - other.due)
-        .forEach((timer) => this.arm(timer));
-    lifetime.onEnd(clock.onJump(rearmAll));
+    lifetime.onEnd(clock.onJump(() => this.resume()));
     lifetime.onEnd(() => [...this.pending.keys()].forEach((id) => this.clear(id)));
   }
 
   get count(): number {
     return this.pending.size;
+  }
+
+  resume(): void {
+    [...this.pending.values()].sort((one, other) => one.due - other.due).forEach((timer) => this.arm(timer));
   }
 
   start(callback: () => void, ms: number, repeats: boolean = false): number {
@@ -39,6 +41,7 @@ export class Timers {
       this.arm(timer);
     };
     const fire = (): void => {
+      if (!this.canFire()) return;
       if (repeats) schedule();
       else this.pending.delete(id);
       callback();

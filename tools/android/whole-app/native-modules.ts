@@ -28,7 +28,10 @@ export function turboModules(state: NativeState): Record<string, object> {
     AccessibilityInfo: ignoring('isReduceMotionEnabled', 'isTouchExplorationEnabled'),
     AndroidWidget: {
       getWidgetInfo: async (name: string) => state.widgets.filter(({ widgetName }) => widgetName === name),
-      drawWidgetById: (picture: WidgetPicture, _name: string, id: number) => state.pictures.set(id, picture),
+      drawWidgetById: async (picture: WidgetPicture, _name: string, id: number) =>
+        !!state.pictures.set(id, picture),
+      ...ignoring('requestTask', 'setLiveWanted'),
+      getLiveState: () => ({ service: 'off', isScreenOn: true, refusedAt: 0 }),
       createPreview: async () => ({ base64Image: '' }),
       finishWidgetConfiguration: (_id: number, result: string) => state.results.push(result),
     },

@@ -1,9 +1,7 @@
-import { Timers } from '../timers';
 import type { Fake } from './fake';
 
 /** The app's own native modules. */
-export const expo: Fake = ({ device, lifetime, components }) => {
-  const handler = new Timers(device.clock, lifetime);
+export const expo: Fake = ({ device, lifetime, components, handler }) => {
   const modules: Record<string, object> = {
     NetworkGuard: { isVpnActive: () => lifetime.call(() => device.network.type === 'VPN') },
     SteadyTimer: { wait: (ms: number) => new Promise<void>((resolve) => handler.start(resolve, ms)) },

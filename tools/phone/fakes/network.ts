@@ -14,5 +14,9 @@ export const network: Fake = ({ device, lifetime }) => ({
       const { type } = device.network;
       return { type, isConnected: type !== 'NONE', isInternetReachable: type !== 'NONE' };
     }),
+  addNetworkStateListener(listener: () => void) {
+    const remove = device.onNetworkChanged(() => lifetime.isAlive && listener());
+    return { remove };
+  },
   getIpAddressAsync: () => lifetime.call(() => device.network.ipAddress),
 });

@@ -25,7 +25,7 @@ function endsTheApp({ url, headers }: Connection): boolean {
 }
 
 /** React Native's WebSocket on Android, with its quirks. */
-export const webSocket: Fake = ({ device, lifetime, timers }) => {
+export const webSocket: Fake = ({ device, lifetime }) => {
   const nativeTimers = new Timers(device.clock, lifetime);
 
   class WebSocket {
@@ -41,7 +41,7 @@ export const webSocket: Fake = ({ device, lifetime, timers }) => {
       device.connections.push(this.connection);
       logConnection(device, url);
       const obstacle = unreachable(device.network, url);
-      if (obstacle) timers.start(() => this.fail(obstacle), 0);
+      if (obstacle) nativeTimers.start(() => this.fail(obstacle), 0);
       else this.connect();
     }
 
@@ -61,7 +61,7 @@ export const webSocket: Fake = ({ device, lifetime, timers }) => {
       const result = device.network.answer?.(message);
       if (result === undefined) return this.socket?.send(data, { compress: data.length >= LEAST_COMPRESSED });
       const reply = JSON.stringify({ id: message.id, type: 'result', success: true, result });
-      timers.start(() => this.dispatch('message', { data: reply }), 0);
+      nativeTimers.start(() => this.dispatch('message', { data: reply }), 0);
     }
 
     /** Android ignores this while the socket is connecting, and the socket may open afterwards. */
@@ -81,6 +81,10 @@ export const webSocket: Fake = ({ device, lifetime, timers }) => {
       const socket = (this.socket = new NodeWebSocket(connection.url, { headers }));
       const withdraw = lifetime.onEnd(() => {
         connection.isOpen = false;
+        socket.terminate();
+      });
+      const stopListening = device.onNetworkChanged(() => {
+        this.fail('Software caused connection abort');
         socket.terminate();
       });
       const upgradeTimeout = nativeTimers.start(() => {
@@ -105,6 +109,7 @@ export const webSocket: Fake = ({ device, lifetime, timers }) => {
       socket.on('error', (error) => this.fail(error.message));
       socket.on('close', (code, reason) => {
         withdraw();
+        stopListening();
         if (code === 1006) this.fail('Connection reset');
         else this.end(code, reason.toString());
       });
