@@ -25,7 +25,7 @@ export const EXHIBITS: Exhibit[] = [
 
 const COLUMN_WIDTH = 380;
 const PIXELS_PER_DP = 1.25;
-const SHEET_PIXELS = 1100;
+const SHEET_PIXELS = 1000;
 
 /** From the docs folder. */
 export function picturePath(view: string, look: Look): string {
@@ -59,7 +59,7 @@ export async function writeSheet(sheet: Sheet): Promise<void> {
   for (const look of LOOKS) {
     await sharp(await drawSheet(sheet.specimens, look))
       .resize(SHEET_PIXELS)
-      .png({ palette: true, colours: 128, dither: 0, effort: 10 })
+      .png({ palette: true, quality: 50, dither: 0, effort: 10 })
       .toFile(`docs/${picturePath(sheetName(sheet), look)}`);
   }
 }

@@ -10,7 +10,7 @@ import { enforce } from '@/limits';
 import type { Rect, SceneNode, Size } from '@/scene/nodes';
 import { centred, whole } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
-import { scaled } from '@/scene/transform';
+import { scaled, walk } from '@/scene/transform';
 import { paginate } from '../paginate';
 import type { PageItem } from '../pieces';
 import { leavesOf } from '../placed';
@@ -47,9 +47,9 @@ export function fittedView(view: RawConfig, setting: CardSetting): FittedView {
   }
   const split = once(() => cardsOf(true));
 
-  function onOnePage(cards: Card[]): OnePage | undefined {
+  function onOnePage(cards: Card[], leastZoom: number): OnePage | undefined {
     const [lone] = cards.length === 1 ? cards : [];
-    if (lone) return alone(lone, canvas, setting);
+    if (lone) return alone(lone, setting, leastZoom);
     for (const { mark, area } of cards.length > 0 ? marksBesideCards(canvas, locale, GAP) : []) {
       const items = arranged(cards, area);
       if (items) return { items, mark, theme };
@@ -58,13 +58,18 @@ export function fittedView(view: RawConfig, setting: CardSetting): FittedView {
   }
   return {
     onOnePage: () =>
-      (canvas.width >= NARROWEST_WITH_LISTS ? onOnePage(cardsOf(false)) : undefined) ?? onOnePage(split()),
+      (canvas.width >= NARROWEST_WITH_LISTS ? onOnePage(cardsOf(false), 1) : undefined) ??
+      onOnePage(split(), LEAST_ZOOM),
     onPages: (page) => onPages(split(), page),
   };
 }
 
 /** One card is the widget, whose ground takes the place of the card's own. */
-function alone(card: Card, canvas: Size, { locale, theme }: CardSetting): OnePage | undefined {
+function alone(
+  card: Card,
+  { viewport: canvas, locale, theme }: CardSetting,
+  leastZoom: number,
+): OnePage | undefined {
   const bare = (cell: Cell): SceneNode[] => mapSurfaces(card.draw(cell), cell, theme, () => []);
   const plain = { ...theme, background: theme.card };
   if (card.cell) {
@@ -78,13 +83,15 @@ function alone(card: Card, canvas: Size, { locale, theme }: CardSetting): OnePag
   // A card that cannot be split is drawn smaller sooner than cut.
   const place =
     places.find(({ area }) => shareOf(area) >= 1) ??
-    (card.breaks?.(canvas.width).length ? undefined : places.find(({ area }) => shareOf(area) >= LEAST_ZOOM));
+    (card.breaks?.(canvas.width).length ? undefined : places.find(({ area }) => shareOf(area) >= leastZoom));
   if (!place) return undefined;
   const { mark, area } = place;
   const heightAt = (zoom: number): number => card.height(area.width / zoom) * zoom;
   const zoom =
-    ZOOMS.find((each) => area.width / each >= 220 && heightAt(each) <= area.height) ??
-    Math.min(1, shareOf(area));
+    ZOOMS.find(
+      (each) =>
+        area.width / each >= 220 && heightAt(each) <= area.height && !cutsWords(card, area.width / each),
+    ) ?? Math.min(1, shareOf(area));
   const height = stretches(card, area.width) ? area.height : Math.min(area.height, heightAt(zoom));
   const draw = zoomed(bare, zoom);
   return {
@@ -92,6 +99,14 @@ function alone(card: Card, canvas: Size, { locale, theme }: CardSetting): OnePag
     mark,
     theme: plain,
   };
+}
+
+function cutsWords(card: Card, width: number): boolean {
+  let isCut = false;
+  walk(card.draw({ width, height: card.height(width) }), (node) => {
+    isCut ||= node.kind === 'text' && node.text.endsWith('…');
+  });
+  return isCut;
 }
 
 /** It arranges itself in the height that it is given, as a chart does. */
