@@ -38,11 +38,15 @@ export function inDomain(home: Home, domain: string): Listed[] {
   return lookUp(index, domain) ?? NONE;
 }
 
-/** As `select` gives them from the whole home, without the hidden ones. */
+const selections = new WeakMap<Listed[], WeakMap<Rule, Listed[]>>();
+
+/** As `select` gives them from the whole home, without the hidden ones. A rule is tried once on a catalogue. */
 export function listedBy(home: Home, rules: Rule[]): Listed[] {
-  const taken = rules.flatMap((rule) =>
-    (rule.domain ? inDomain(home, rule.domain) : everyListed(home)).filter(rule),
-  );
+  const taken = rules.flatMap((rule) => {
+    const candidates = rule.domain ? inDomain(home, rule.domain) : everyListed(home);
+    const byRule = remembered(selections, candidates, () => new WeakMap());
+    return remembered(byRule, rule, () => candidates.filter(rule));
+  });
   return [...new Set(taken)].filter(({ hidden }) => !hidden);
 }
 
@@ -58,13 +62,14 @@ export function inArea(home: Home, areaId: string | undefined): Listed[] {
     );
     const areaIds = new Map(own);
     for (const { id, areaId, parentId } of devices) if (!areaId) areaIds.set(id, own.get(parentId));
-    const shown = all.filter(({ hidden }) => !hidden);
-    return groupBy(shown, (each) => each.areaId ?? areaIds.get(each.deviceId) ?? '');
+    const shown = all.filter((each) => !each.hidden);
+    return groupBy(shown, (each) => each.areaId ?? (each.deviceId && areaIds.get(each.deviceId)) ?? '');
   });
   if (areaId !== undefined) return lookUp(index, areaId) ?? NONE;
   // An area that has been deleted since leaves its entities in none.
   const present = new Set(home.read(areaRegistry)?.map(({ id }) => id));
-  return Object.entries(index).flatMap(([id, members]) => (present.has(id) ? NONE : members));
+  const strays = Object.entries(index).flatMap(([id, members]) => (id && !present.has(id) ? members : NONE));
+  return (index[''] ?? []).concat(strays);
 }
 
 /** Those that no longer exist are left out. */
