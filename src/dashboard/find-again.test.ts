@@ -79,6 +79,11 @@ describe('a view', () => {
     ['a view of the same title', [bedroom, { ...bedroom, ...hob }], [{ ...bedroom, ...hob }]],
     ['a view that always had its cards too', [bedroom, showing('bed', 'hob')], [showing('bed', 'hob')]],
     ['a view that is given its cards', [bedroom, kitchen], [{ ...kitchen, ...showing('hob', 'bed') }]],
+    [
+      'a small view that is given its many cards',
+      [{ ...bedroom, ...showing(...'abcdefgh') }, kitchen],
+      [{ ...kitchen, ...showing(...'abcdefgh', 'hob') }, showing('new')],
+    ],
     ['a view that is given its title', [bedroom, kitchen], [{ ...kitchen, title: 'Bedroom' }]],
     ['a view that is given its path', [{ path: 'a', ...bed }, hob], [{ path: 'a', ...hob }]],
     [

@@ -63,7 +63,7 @@ export function match<Item extends { key: string }>(memo: Memo, lineup: Lineup<I
     ...candidates.map((after) => ({ before: own, after })),
   ]);
   const found = taken.get(own);
-  if (!found) return undefined;
+  if (!found || rivals.some((rival) => isMergedInto(rival, own, taken))) return undefined;
 
   const spoken = new Set(taken.values());
   const otherReadings = [
@@ -79,6 +79,15 @@ export function match<Item extends { key: string }>(memo: Memo, lineup: Lineup<I
   const isUnedited = difference(own.whole, found.whole) === 0;
   const isSure = isUnedited || otherReadings.every((cost) => cost >= distance(own, found) + MARGIN);
   return isSure ? items[present.indexOf(found)] : undefined;
+}
+
+/** It has the rival's path or title, and more has happened than an exchange of names. */
+function isMergedInto(rival: Sketch, own: Sketch, taken: Map<Sketch, Sketch>): boolean {
+  const now = (before: Sketch): Sketch => taken.get(before) ?? before;
+  const isRivals = (name: 'address' | 'title'): boolean =>
+    now(own)[name].some((each) => rival[name].includes(each) && !own[name].includes(each));
+  const hasChanged = (before: Sketch): boolean => difference(before.subjects, now(before).subjects) > 0;
+  return (isRivals('address') || isRivals('title')) && [own, rival].some(hasChanged);
 }
 
 function pairOff(pairs: { before: Sketch; after: Sketch }[]): Map<Sketch, Sketch> {
