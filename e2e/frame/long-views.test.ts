@@ -199,7 +199,7 @@ describe('at any size', () => {
     const kinds = new Set<string>();
     walk(scene.nodes, (node) => node.kind === 'tap' && kinds.add(node.label.replace(/ \d.*/, '')));
     return [
-      ...(inks.length === 0 ? ['blank'] : []),
+      ...(inks.some(({ node }) => node.kind === 'text') ? [] : ['blank']),
       ...(layout.pages[page - 1].every(({ card }) => card.role === 'badges') ? ['only badges'] : []),
       ...cut.map(({ node }) => `cuts ${node.text ?? node.label ?? node.name}`),
       ...['Previous page', 'Page', 'Next page'].filter(

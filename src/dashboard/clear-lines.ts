@@ -10,7 +10,9 @@ const GRAZE = 1;
  */
 export function clearLines(nodes: SceneNode[], room: number): number[] {
   const spans: { top: number; bottom: number }[] = [];
+  let lastWords = 0;
   walk(nodes, (node, { y, height }) => {
+    if (node.kind === 'text') lastWords = Math.max(lastWords, y + height / 2);
     if (node.kind === 'group' || ((node.kind === 'box' || node.kind === 'tap') && height > room)) return;
     const margin = node.kind === 'text' ? Math.max(0, height / 2 - node.size * 0.6) : 0;
     spans.push({ top: y + margin, bottom: y + height - margin });
@@ -22,5 +24,6 @@ export function clearLines(nodes: SceneNode[], room: number): number[] {
       lines.push((reached + top) / 2);
     reached = Math.max(reached ?? bottom, bottom);
   }
-  return lines;
+  // A page of a card's last marks and rules would say nothing.
+  return lines.filter((at) => at < lastWords);
 }

@@ -85,6 +85,11 @@ describe('page breaks', () => {
     );
   });
 
+  test('shrink a card to fill a page only where that is allowed', () => {
+    const placed = laidOut({ cards: [block('A', 100), block('B', 100)] }, { pageHeight: 200, defer: blocks });
+    expect([true, false].map((mayShrink) => paginate(placed, 200, mayShrink).length)).toEqual([1, 2]);
+  });
+
   test('narrow the gaps of a low page as far as another card needs, and no further', () => {
     const tops = (height: number) =>
       pagesOf({ cards: [...'ABC'].map((name) => block(name)) }, height)[0]?.map(({ y }) => y);

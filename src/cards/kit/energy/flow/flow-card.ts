@@ -196,10 +196,18 @@ export function flowCard(
     });
   }
   function asList(page: Size): Card {
+    const amounts = Object.values(diagram.stations).flatMap(({ name, note, icon, color, lines }) =>
+      lines.map((line, at) => ({
+        name: directed(name, line.icon),
+        value: at === 0 && note ? `${line.text} · ${note}` : line.text,
+        icon,
+        color: line.color ?? color,
+      })),
+    );
     const layOut = (width: number): Block =>
       stacked([
         cardTop(theme, width, { title, page }),
-        padded(stationList(Object.values(diagram.stations), width, theme), { bottom: edgeInset(page) }),
+        padded(stationList(amounts, width, theme), { bottom: edgeInset(page) }),
       ]);
     const body = path ? linkControl(context, path, locale.t('energy.energy')) : openControl(context, title);
     return blockCard(context, { layOut, body });
