@@ -25,7 +25,6 @@ const config: ExpoConfig = {
       'VIBRATE',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
-      'FOREGROUND_SERVICE',
     ].map((name) => `android.permission.${name}`),
   },
   web: { bundler: 'metro', output: 'single', favicon: './assets/icon.png' },

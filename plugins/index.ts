@@ -5,6 +5,7 @@ import { withBuildMemory } from './with-build-memory';
 import { withConfigurationActivity } from './with-configuration-activity';
 import { withCoverScreen } from './with-cover-screen';
 import { withHomeNetwork } from './with-home-network';
+import { withLiveService } from './with-live-service';
 import { withLoadingLayout } from './with-loading-layout';
 import { withNoBackup } from './with-no-backup';
 import { withPatchedLibraries } from './with-patched-libraries';
@@ -15,7 +16,8 @@ import { withWidgetProviders } from './with-widget-providers';
 
 const withAndroidApp: ConfigPlugin = (config) =>
   withPlugins(config, [
-    // Changes to the manifest run from last to first, and these two amend what the providers add.
+    // Changes to the manifest run from last to first, and these three amend what the providers add.
+    withLiveService,
     withCoverScreen,
     withConfigurationActivity,
     withWidgetProviders,

@@ -9,6 +9,8 @@ const LABELS = {
   coverName: 'widget_cover_label',
   description: 'widget_description',
   loading: 'widget_loading',
+  // In place of the library's own.
+  liveNotice: 'rn_widget_live',
 };
 
 export const label = (key: keyof typeof LABELS): string => `@string/${LABELS[key]}`;

@@ -65,6 +65,7 @@ test('every resource that the widget library names exists', () => {
   const defined = resources.flatMap((file) => [
     `${path.basename(path.dirname(file)).split('-')[0]}.${path.parse(file).name}`,
     ...[...read(file).matchAll(/@\+id\/(\w+)/g)].map(([, name]) => `id.${name}`),
+    ...[...read(file).matchAll(/<string name="(\w+)"/g)].map(([, name]) => `string.${name}`),
   ]);
   const used = javaOf('.', library).flatMap((file) => read(file).match(/(?<=[^.\w]R\.)\w+\.\w+/g) ?? []);
   expect(used).toContain('layout.rn_widget');

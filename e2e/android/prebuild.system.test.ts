@@ -51,8 +51,12 @@ test.each(['home', 'cover'])('the %s provider is private, resizable and reconfig
     'android:exported': 'false',
     'android:label': expect.stringMatching(/^@string/),
   });
-  expect(receiver['intent-filter'][0].action.map(nameOf)).toContain(
-    'android.appwidget.action.APPWIDGET_UPDATE',
+  expect(receiver['intent-filter'].flatMap(({ action }) => action.map(nameOf))).toEqual(
+    expect.arrayContaining([
+      'android.appwidget.action.APPWIDGET_UPDATE',
+      'android.intent.action.BOOT_COMPLETED',
+      'android.intent.action.MY_PACKAGE_REPLACED',
+    ]),
   );
   expect(info).toMatchObject({
     'android:targetCellWidth': '4',
@@ -75,6 +79,17 @@ test("the cover tile has what Samsung's cover screen asks for", async () => {
   expect(await xml(`res/${$['android:resource'].slice(1)}.xml`)).toEqual({
     'samsung-appwidget-provider': { $: { display: 'sub_screen' } },
   });
+});
+
+test('the live service is private, of a type without a time limit, and a class of the library', () => {
+  const service = named(application.service, 'com.reactnativeandroidwidget.RNWidgetLiveService');
+  expect(service.$).toMatchObject({
+    'android:exported': 'false',
+    'android:foregroundServiceType': 'specialUse',
+  });
+  expect(service.property.map(nameOf)).toEqual(['android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE']);
+  const java = `node_modules/react-native-android-widget/android/src/main/java/${nameOf(service).replaceAll('.', '/')}.java`;
+  expect(fs.readFileSync(java, 'utf8')).toContain('class RNWidgetLiveService extends Service');
 });
 
 test('each provider and the set-up screen has a class, where the patched library looks for it', () => {
@@ -161,7 +176,7 @@ test("the main activity takes the widget's links, and no web address", () => {
   ]);
 });
 
-test('the app and its native packages together ask only for the network', () => {
+test('the app and its native packages together ask only for the network and the live service', () => {
   const { packages } = JSON.parse(fs.readFileSync('package-lock.json', 'utf8'));
   const local = fs.existsSync('modules') ? fs.readdirSync('modules').map((name) => `modules/${name}`) : [];
   const asked = [...Object.keys(packages), ...local]
@@ -173,7 +188,14 @@ test('the app and its native packages together ask only for the network', () => 
   const removed = own.filter(({ $ }) => $['tools:node'] === 'remove').map(nameOf);
   const kept = [...new Set([...asked, ...own.map(nameOf)])].filter((name) => !removed.includes(name));
   expect(kept.sort()).toEqual(
-    ['ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE', 'INTERNET'].map((name) => `android.permission.${name}`),
+    [
+      'ACCESS_NETWORK_STATE',
+      'ACCESS_WIFI_STATE',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_SPECIAL_USE',
+      'INTERNET',
+      'RECEIVE_BOOT_COMPLETED',
+    ].map((name) => `android.permission.${name}`),
   );
 });
 

@@ -28,7 +28,10 @@ export function steadyTimeouts(): void {
     }
     const id = start(fire, ms);
     pending.add(id);
-    void requireNativeModule<SteadyTimer>('SteadyTimer').wait(ms).then(fire);
+    // A library may pass null or text, which the native module would refuse.
+    void requireNativeModule<SteadyTimer>('SteadyTimer')
+      .wait(Number(ms) || 0)
+      .then(fire);
     return id;
   };
   timers.clearTimeout = (id) => {

@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -80,6 +80,49 @@ test("the patched library parses, and all that it uses of React Native's exists"
   expect(kotlin('uimanager/style/BorderRadiusStyle')).toMatch(
     /data class BorderRadiusStyle\((\s+var \w+: \S+ = null,)+\s+\)[^]*fun set\([^]*fun get\([^]*fun hasRoundedBorders\([^]*fun resolve\(/,
   );
+}, 60_000);
+
+test('the module has each method that React Native generates from its spec, and the app calls no other', () => {
+  const out = mkdtempSync(path.join(tmpdir(), 'widget-codegen-'));
+  onTestFinished(() => rmSync(out, { recursive: true }));
+  const schema = path.join(out, 'schema.json');
+  // The two steps of React Native's Gradle plugin.
+  const run = (script, ...more) => execFileSync(process.execPath, [script, '--platform', 'android', ...more]);
+  run(
+    'node_modules/@react-native/codegen/lib/cli/combine/combine-js-to-schema-cli.js',
+    schema,
+    `${LIBRARY}/src`,
+  );
+  run(
+    'node_modules/react-native/scripts/generate-specs-cli.js',
+    ...[
+      '--schemaPath',
+      schema,
+      '--outputDir',
+      out,
+      '--libraryName',
+      'AndroidWidget',
+      '--javaPackageName',
+      'spec',
+    ],
+  );
+  const methodsOf = (file) =>
+    [
+      ...readFileSync(file, 'utf8').matchAll(
+        /(@ReactMethod\S*)[^;{]*?public (?:abstract )?(\w+ \w+)\((.*)\)/g,
+      ),
+    ]
+      .map(
+        ([, annotation, method, parameters]) =>
+          `${annotation} ${method}(${parameters.replace(/ \w+(?=,|$)/g, '')})`,
+      )
+      .sort();
+  const methods = methodsOf(`${JAVA}/AndroidWidgetModule.java`);
+  expect(methods).toEqual(methodsOf(path.join(out, 'java/spec/NativeAndroidWidgetSpec.java')));
+
+  const called = readFileSync('src/platform/native-widgets.ts', 'utf8').match(/(?<=^  )\w+\(/gm);
+  expect(called).toContain('getLiveState(');
+  for (const name of called) expect(methods.join()).toContain(` ${name}`);
 }, 60_000);
 
 test('that check notices a method, an override or a class that React Native has dropped', () => {

@@ -107,6 +107,16 @@ test.each(['on', 'cover'])('no tick runs in the dark, and one is overdue at "%s"
   expect(phone.tasks).toEqual(['WIDGET_TICK']);
 });
 
+test('an update in the dark waits for the screen', async () => {
+  const { phone } = await probe();
+  await phone.turnScreen('off');
+  await phone.systemUpdate();
+  expect(phone.tasks).toEqual([]);
+  await phone.turnScreen('on');
+  await withTick(phone, phone.tick(5));
+  expect(phone.tasks).toEqual(['WIDGET_UPDATE', 'WIDGET_TICK']);
+});
+
 test('a job waits for its kind of network, outlives the process and runs once', async () => {
   const { phone, id } = await probe({ network: { type: 'NONE' } });
   phone.app.requestTask(phone.widget(id), 'unmetered');

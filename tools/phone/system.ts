@@ -22,7 +22,6 @@ const LIVE_CHANGED = 'LIVE_CHANGED';
 const EXPEDITED = new Set([
   'WIDGET_ADDED',
   'WIDGET_RESIZED',
-  'WIDGET_UPDATE',
   'WIDGET_CLICK',
   'WIDGET_DELETED',
   'WIDGET_SAVED',
@@ -54,6 +53,7 @@ export class System<App> implements Device {
   isAppOpen = true;
   private process?: AppProcess<App>;
   private tickDueAt: number;
+  private isUpdateOwed = false;
   /** Tasks that no event of the test's has started directly. */
   private readonly ownTasks = new Set<Promise<void>>();
   private readonly startedJobs = new WeakSet<Job>();
@@ -135,8 +135,10 @@ export class System<App> implements Device {
     if (!this.standby.admitAlarm() || this.screen === 'off') return;
     this.tickDueAt += TICK_MS;
     this.service.start(false);
-    if (!inTurn) return this.runForAll('WIDGET_TICK');
-    for (const widget of [...this.widgets.values()]) await this.runTask(widget, 'WIDGET_TICK');
+    const action = this.isUpdateOwed ? 'WIDGET_UPDATE' : 'WIDGET_TICK';
+    this.isUpdateOwed = false;
+    if (!inTurn) return this.runForAll(action);
+    for (const widget of [...this.widgets.values()]) await this.runTask(widget, action);
   }
 
   /** A screen that lights up brings the tick that fell due in the dark. */
@@ -161,9 +163,11 @@ export class System<App> implements Device {
     return () => this.networkListeners.delete(listener);
   }
 
-  /** Android asks for every picture, as it does whenever it has dropped them. */
-  systemUpdate(): Promise<void> {
-    return this.runForAll('WIDGET_UPDATE');
+  /** Android asks for every picture: each half hour, and whenever it has dropped them. The dark defers that. */
+  async systemUpdate(): Promise<void> {
+    if (this.screen !== 'off') return this.runForAll('WIDGET_UPDATE');
+    this.isUpdateOwed = true;
+    this.tickDueAt = this.clock.steady();
   }
 
   /** A restart of the phone, or an update of the app: the process and the launcher's pictures are gone. */
