@@ -9,12 +9,28 @@ const LIBRARIES = ['react-native-android-widget', 'react-native-webview'];
 
 /** Android's own names that our Java inherits or writes out in full, and that javac cannot know. */
 const ANDROID_NAMES = {
-  'react-native-android-widget': ['RNWidget.java: cant.resolve org.json'],
+  'react-native-android-widget': [
+    'RNWidget.java: cant.resolve org.json',
+    ...['START_NOT_STICKY', 'START_STICKY', 'getPackageManager', 'getPackageName', 'stopSelf', 'super'].map(
+      (name) => `RNWidgetLiveService.java: cant.resolve ${name}`,
+    ),
+    'RNWidgetLiveService.java: method.does.not.override.superclass',
+  ],
   'react-native-webview': [],
 };
 
 /** Android's classes that our Java imports and no installed library does. Look a new one up before it is added. */
-const WITHOUT_PRECEDENT = ['android.app.AlarmManager'];
+const WITHOUT_PRECEDENT = [
+  'android.app.AlarmManager',
+  // These three as in termux/termux-app, `NotificationUtils`.
+  'android.app.Notification',
+  'android.app.NotificationChannel',
+  'android.app.NotificationManager',
+  'android.hardware.display.DisplayManager',
+  // These two as in home-assistant/android, `SensorWorker`.
+  'androidx.work.Constraints',
+  'androidx.work.NetworkType',
+];
 
 const read = (file) => readFileSync(file, 'utf8');
 const filesIn = (folder, ending) =>
@@ -27,7 +43,9 @@ const javaOf = (root, library) => filesIn(sourcesOf(root, library), /\.java$/);
 // The libraries as published are known to compile, so whatever javac finds in them comes of the missing classes.
 const published = mkdtempSync(path.join(tmpdir(), 'published-'));
 beforeAll(() => {
-  const parts = LIBRARIES.flatMap((name) => [sourcesOf('', name), `node_modules/${name}/package.json`]);
+  const parts = LIBRARIES.flatMap((name) =>
+    ['android/src', 'src', 'package.json'].map((part) => `node_modules/${name}/${part}`),
+  );
   for (const part of [...parts, 'patches']) cpSync(part, path.join(published, part), { recursive: true });
   writeFileSync(path.join(published, 'package.json'), '{}');
   const patchPackage = path.resolve('node_modules/patch-package/index.js');

@@ -7,8 +7,7 @@ import { reactUses } from './java-calls';
 import { parseReactApi } from './react-api';
 
 const LIBRARY = 'node_modules/react-native-android-widget';
-const MAIN = `${LIBRARY}/android/src/main`;
-const JAVA = `${MAIN}/java/com/reactnativeandroidwidget`;
+const JAVA = `${LIBRARY}/android/src/main/java/com/reactnativeandroidwidget`;
 const PATCH = readdirSync('patches').find((name) => name.startsWith('react-native-android-widget'));
 
 const REACT_ANDROID = 'node_modules/react-native/ReactAndroid';
@@ -44,7 +43,10 @@ test('the patch is for the installed version, is applied, and applies again to t
 
   const copy = mkdtempSync(path.join(tmpdir(), 'widget-patch-'));
   onTestFinished(() => rmSync(copy, { recursive: true }));
-  for (const file of [MAIN, `${LIBRARY}/package.json`, `patches/${PATCH}`])
+  for (const file of [
+    ...['android/src', 'src', 'package.json'].map((part) => `${LIBRARY}/${part}`),
+    `patches/${PATCH}`,
+  ])
     cpSync(file, path.join(copy, file), { recursive: true });
   writeFileSync(path.join(copy, 'package.json'), '{}');
   const program = [path.resolve('node_modules/patch-package/index.js'), '--error-on-fail'];
@@ -52,7 +54,7 @@ test('the patch is for the installed version, is applied, and applies again to t
   const sources = (root) => javaFiles.map((name) => readFileSync(path.join(root, JAVA, name), 'utf8'));
 
   expect(patch('--reverse')).toBe(0);
-  expect(sources(copy).join()).not.toContain('WIDGET_TICK');
+  expect(readFileSync(path.join(copy, JAVA, 'RNWidgetProvider.java'), 'utf8')).not.toContain('WIDGET_TICK');
   expect(patch()).toBe(0);
   // Each prebuild applies it once more.
   expect(patch()).toBe(0);
@@ -120,7 +122,7 @@ test('the module has each method that React Native generates from its spec, and 
   const methods = methodsOf(`${JAVA}/AndroidWidgetModule.java`);
   expect(methods).toEqual(methodsOf(path.join(out, 'java/spec/NativeAndroidWidgetSpec.java')));
 
-  const called = readFileSync('src/platform/native-widgets.ts', 'utf8').match(/(?<=^  )\w+\(/gm);
+  const called = readFileSync('src/platform/native-widgets.ts', 'utf8').match(/(?<=^ {2})\w+\(/gm);
   expect(called).toContain('getLiveState(');
   for (const name of called) expect(methods.join()).toContain(` ${name}`);
 }, 60_000);
