@@ -10,8 +10,10 @@ import { onWidgetEvent } from '@/platform/widgets';
 import { ConfigurationRoot } from '@/screens/roots/ConfigurationRoot';
 import { RouterRoot } from '@/screens/roots/RouterRoot';
 import { handleWidgetEvent } from '@/widget/handle-event';
+import { serveLiveWidgets } from '@/widget/live/service';
 
 localServers.set(BUILT_IN_DEMO_URL, () => builtInHome());
 onWidgetEvent(handleWidgetEvent);
+serveLiveWidgets();
 registerWidgetConfigurationScreen((props) => createElement(ConfigurationRoot, props));
 registerRootComponent(() => createElement(RouterRoot));

@@ -8,6 +8,7 @@ import { RouterRoot } from '@/screens/roots/RouterRoot';
 import { isStorageNewer } from '@/screens/roots/storage-check';
 import { forgetLostPictures } from '@/snapshot/resources/picture-store';
 import { handleWidgetEvent } from '@/widget/handle-event';
+import { serveLiveWidgets } from '@/widget/live/service';
 
 async function restoreTab(): Promise<void> {
   if (isStorageNewer()) return;
@@ -18,5 +19,6 @@ async function restoreTab(): Promise<void> {
 localServers.set(BUILT_IN_DEMO_URL, () => builtInHome());
 void restoreTab().then(() => {
   onWidgetEvent(handleWidgetEvent);
+  serveLiveWidgets();
   registerRootComponent(RouterRoot);
 });

@@ -14,6 +14,8 @@ export interface Session {
   command<T>(command: Command, reply: v.Schema<T>, timeoutMs?: number): Promise<T>;
   /** For data that the server offers only as a subscription. */
   firstEvent<T>(command: Command, event: v.Schema<T>): Promise<T>;
+  /** Ends the subscriptions that `firstEvent` has left, which would pile up on a socket that stays open. */
+  tidy(): void;
   /** Resolves, with the way to stop, once the server has agreed. Malformed events are dropped. */
   subscribe<T>(command: Command, event: v.Schema<T>, listener: (event: T) => void): Promise<() => void>;
   /** Resolves when the socket has closed, for whatever reason. */
@@ -29,6 +31,7 @@ export function startSession(socket: Socket, version: string): Session {
     createSocket: () => Promise.reject(new ConnectionError('lost')),
   };
   const waiting = new Set<(error: ConnectionError) => void>();
+  const leftOver = new Set<() => void>();
   let isOpen = true;
   let closedBy: ConnectionError | undefined;
   let announceClosed: () => void;
@@ -85,15 +88,18 @@ export function startSession(socket: Socket, version: string): Session {
       const first = (): Promise<unknown> =>
         new Promise((resolve, reject) => {
           let heard = 0;
+          const end = (): void => void (leftOver.delete(end) && listening.then((stop) => stop(), reject));
           const listening = listen(command, (received) => {
             // Most sockets close before a second event, and the subscription ends with them.
-            if ((heard += 1) === 2) listening.then((stop) => stop(), reject);
+            if ((heard += 1) === 1) leftOver.add(end);
+            else end();
             resolve(received);
           });
           listening.catch(reject);
         });
       return checked(command, event, await answered(first));
     },
+    tidy: () => leftOver.forEach((end) => end()),
     subscribe: (command, event, listener) =>
       answered(() =>
         listen(command, (received) => {

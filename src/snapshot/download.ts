@@ -17,7 +17,7 @@ import { nextMoment, snapshotStore } from './store';
 
 /** Connecting included. It leaves a task the time to draw the outcome. */
 export const DOWNLOAD_LIMIT_MS = 22_000;
-const USUAL_PATIENCE_MS = 2000;
+export const USUAL_PATIENCE_MS = 2000;
 /** Late answers that come within this time are drawn together. */
 const GATHER_MS = 1000;
 /** Each round trip can reveal further needs. Real dashboards settle in five or fewer when nothing is stored. */

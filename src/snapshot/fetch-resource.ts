@@ -36,9 +36,7 @@ export async function fetchResource(resource: Resource<unknown>, fetching: Fetch
   const [askedAt, now] = [nextMoment(), Date.now()];
   const stored = (): unknown => into.get<StoredResource>(key)?.value;
   function store(value: unknown, failure?: ResourceFailure): void {
-    const { language } = resource;
-    const entry: StoredResource = { value, failure, serverVersion: session.version, language, release };
-    into.set(key, entry, askedAt);
+    into.set(key, storedForm(resource, session, value, failure), askedAt);
   }
   const answer = async (): Promise<unknown> =>
     resource.fetch({
@@ -59,6 +57,15 @@ export async function fetchResource(resource: Resource<unknown>, fetching: Fetch
     store(stillHolds && !resource.perishes ? stored() : undefined, failureOf(error));
   }
   if (resource.keep || isPicture(resource)) into.set(snapshotKeys.fetchedAt(resource.key), now, askedAt);
+}
+
+export function storedForm(
+  { language }: Resource<unknown>,
+  session: Session,
+  value: unknown,
+  failure?: ResourceFailure,
+): StoredResource {
+  return { value, failure, serverVersion: session.version, language, release };
 }
 
 function failureOf(error: unknown): ResourceFailure {

@@ -16,6 +16,14 @@ export interface FetchSource<T> {
   onProgress(part: T): void;
 }
 
+export interface WatchSource<T> {
+  session: Session;
+  previous: T | undefined;
+  onValue(value: T): void;
+  /** The value has changed, and only a fetch can tell to what. */
+  onStale(): void;
+}
+
 /** A resource as plain data: its kind, and the arguments that make it. */
 export type Request = { [Kind in keyof Makers]: [Kind, ...Parameters<Makers[Kind]>] }[keyof Makers];
 
@@ -39,4 +47,6 @@ export interface Resource<T> {
   /** The last value would pass for a complete and current one, so a failure drops it. */
   perishes?: boolean;
   fetch(source: FetchSource<T>): Promise<T>;
+  /** Tells of the present value and of each change, while a widget is live. Resolves with the way to stop. */
+  watch?(source: WatchSource<T>): Promise<() => void>;
 }

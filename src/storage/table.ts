@@ -11,10 +11,10 @@ export interface Table<Row> {
   remove(id: string | number): void;
 }
 
-const listeners = new Set<() => void>();
+const listeners = new Set<(table: string) => void>();
 
-/** Calls back after any row of any table has changed. Returns the way to stop. */
-export function onRecordsChanged(listener: () => void): () => void {
+/** Calls back with a table's name after any of its rows has changed. Returns the way to stop. */
+export function onRecordsChanged(listener: (table: string) => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
 }
@@ -62,7 +62,7 @@ export function table<Row extends object>(
     }
     return lastRead.get(key)?.row;
   };
-  const changed = (): void => listeners.forEach((listener) => listener());
+  const changed = (): void => listeners.forEach((listener) => listener(name));
   const put = (id: string | number, row: Row): void => {
     const parsed = v.parse(schema, row);
     const isAnnexNew = bulky && write(annexOf(prefix + id), parsed[bulky]);

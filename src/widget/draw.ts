@@ -11,6 +11,7 @@ import { removedWidgets, widgetConfigs, type WidgetConfig } from '@/storage/widg
 import { openStoredHome } from './environment';
 import { reportFault } from './life/faults';
 import { asLastReported, hasSize, readPlacements } from './life/placements';
+import { forgetHeard, shownPageId } from './live/status';
 import { drawingOf, faultPicture, messagePicture } from './picture';
 import { returnIfIdle } from './place';
 import { storeMeasures } from './stored-measures';
@@ -21,13 +22,32 @@ import { validatePicture } from './tree/validate-tree';
 
 // In memory only: a new process cannot know whether Android finished the last one's drawing.
 const sentPictures = new Map<number, string>();
-const lastReads = new Map<number, { view: string | undefined; needs(): Needs }>();
+const lastDrawings = new Map<number, LastDrawing>();
+const drawListeners = new Set<() => void>();
+
+/** The page that this process last drew of a widget, and what that read. */
+export interface LastDrawing {
+  widget: PlacedWidget;
+  view: string | undefined;
+  page: string;
+  needs(): Needs;
+}
+
+export function lastDrawing(widgetId: number): LastDrawing | undefined {
+  return lastDrawings.get(widgetId);
+}
+
+/** Calls back after a widget's page has been drawn from storage. Returns the way to stop. */
+export function onDrawn(listener: () => void): () => void {
+  drawListeners.add(listener);
+  return () => drawListeners.delete(listener);
+}
 
 /** Draws from storage, unless the launcher already shows just that. It never throws. */
 export function redraw(placed: PlacedWidget): void {
   const widget = asLastReported(placed);
   const { widgetId } = widget;
-  lastReads.delete(widgetId);
+  lastDrawings.delete(widgetId);
   if (!hasSize(widget)) return;
   try {
     const config = widgetConfigs.get(widgetId);
@@ -41,17 +61,18 @@ export function redraw(placed: PlacedWidget): void {
     const { home, needs } = openStoredHome(config.accountId);
     const { picture, view, remeasured } = drawingOf(config, widget, { home });
     send(widget, picture);
-    lastReads.set(widgetId, { view, needs });
+    lastDrawings.set(widgetId, { widget, view, page: shownPageId(widgetId), needs: once(needs) });
     // The other pages must be cut by the same sizes, or a card could fall between two.
     if (remeasured) storeMeasures(config, remeasured);
   } catch (error) {
     showFault(widget, error);
   }
+  drawListeners.forEach((listener) => listener());
 }
 
 /** Whether the page that was last drawn has read something that only a refresh can bring. */
 export function isIncomplete(widgetId: number): boolean {
-  const [config, read] = [widgetConfigs.get(widgetId), lastReads.get(widgetId)];
+  const [config, read] = [widgetConfigs.get(widgetId), lastDrawings.get(widgetId)];
   return !!config && !!read && lacksData(config, read.view, read.needs());
 }
 
@@ -91,7 +112,8 @@ export function showFault(widget: PlacedWidget, error: unknown): void {
 /** Makes the next draw reach Android even if nothing has changed. */
 export function forgetPicture(widgetId: number): void {
   sentPictures.delete(widgetId);
-  lastReads.delete(widgetId);
+  lastDrawings.delete(widgetId);
+  forgetHeard(widgetId);
 }
 
 function send(widget: PlacedWidget, picture: WidgetPicture): void {

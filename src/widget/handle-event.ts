@@ -4,6 +4,7 @@ import { forgetPicture, redraw, showFault } from './draw';
 import { asLastReported, notePlacement, readPlacements } from './life/placements';
 import { refreshOrRedraw } from './life/refresh-due';
 import { sweepIfDue } from './life/sweep-cache';
+import { attend } from './live/follow-live';
 import { forgetWidget } from './save-widget';
 import { handleTap } from './taps/handle-tap';
 
@@ -46,6 +47,7 @@ async function respondToTap(
   tappedAt: number = Date.now(),
 ): Promise<void> {
   notePlacement(widget);
+  attend();
   const config = widgetConfigs.get(widget.widgetId);
   return config ? handleTap(data, config, widget, tappedAt) : redraw(widget);
 }

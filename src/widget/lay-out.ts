@@ -114,8 +114,10 @@ export function layOut(
     const cut = pagesIn(paged, true, defer);
     const pagerTakesRoom = !contains(paged.content, roomy.content);
     // Pictures take their own shapes only where that cannot change the number of pages.
+    const isLong = cut.pages.length > 1;
     const uncut =
-      cut.pages.length <= (pagerTakesRoom ? FEW_PAGES : 1) && pagesIn(roomy, cut.pages.length > 1);
+      cut.pages.length <= (pagerTakesRoom ? FEW_PAGES : 1) &&
+      pagesIn(roomy, isLong, isLong ? defer : undefined);
     const isUncut = uncut && uncut.pages.length <= 1 && uncut.spareBadges.length === 0;
     return { ...frame, theme, ...(isUncut ? { ...uncut, areas: roomy } : { ...cut, areas: paged }) };
   } catch (error) {

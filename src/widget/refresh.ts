@@ -74,6 +74,10 @@ export function refresh(job: Refresh): Promise<void> {
   return done;
 }
 
+export function isRefreshing(widgetId: number): boolean {
+  return [...underWay.keys()].some(({ widget }) => widget?.widgetId === widgetId);
+}
+
 /** Resolves once the refreshes that are under way have stored what they fetched. */
 export async function refreshesEnded(): Promise<void> {
   await Promise.allSettled(underWay.values());
@@ -155,9 +159,11 @@ export async function showNews(
     const config = others.includes(widget.widgetId) && widgetConfigs.get(widget.widgetId);
     if (!config || isAwaitingStates(widget.widgetId)) return;
     redraw(widget);
-    const isRefreshing = [...underWay.keys()].some((job) => job.widget?.widgetId === widget.widgetId);
     return (
-      isIncomplete(widget.widgetId) && !isRefreshing && !isBackingOff(config) && refreshWidget(config, widget)
+      isIncomplete(widget.widgetId) &&
+      !isRefreshing(widget.widgetId) &&
+      !isBackingOff(config) &&
+      refreshWidget(config, widget)
     );
   });
   await Promise.all(refreshes);

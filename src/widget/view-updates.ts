@@ -1,5 +1,6 @@
 import { cacheOf } from '@/storage/account-cache';
 import type { WidgetConfig } from '@/storage/widget-configs';
+import { heardUntil } from './live/status';
 
 export const VIEW_UPDATES = 'updated/';
 
@@ -9,10 +10,10 @@ export const viewUpdateKey = (config: WidgetConfig, view: string): string =>
 
 export function viewUpdatedAt(config: WidgetConfig, view: string): number | undefined {
   const time = cacheOf(config.accountId).get(viewUpdateKey(config, view));
+  if (typeof time !== 'number') return undefined;
   // Another widget's refresh of the view leaves out the sections that it hides, and pictures of other sizes.
-  return typeof time === 'number'
-    ? Math.min(time, Date.parse(config.lastUpdated ?? '') || Infinity)
-    : undefined;
+  const refreshedAt = Math.min(time, Date.parse(config.lastUpdated ?? '') || Infinity);
+  return Math.max(refreshedAt, heardUntil(config.widgetId, viewUpdateKey(config, view)));
 }
 
 export function markViewUpdated(config: WidgetConfig, view: string, time: number): void {

@@ -8,6 +8,7 @@ import { storedDemoHome } from '@/demo/in-process';
 import { localServers } from '@/home-assistant/local-server';
 import { onWidgetEvent } from '@/platform/widgets';
 import { handleWidgetEvent } from '@/widget/handle-event';
+import { serveLiveWidgets } from '@/widget/live/service';
 import { forAnyDashboard } from '../demo-server/test-home';
 
 export * from '@/dashboard/chosen/chosen-cards';
@@ -35,6 +36,7 @@ export * from '@/widget/drawn-cards';
 export * from '@/widget/fit';
 export * from '@/widget/links';
 export * from '@/widget/live/follow-live';
+export { isLive } from '@/widget/live/status';
 export * from '@/widget/picture';
 export * from '@/widget/place';
 export * from '@/widget/refresh';
@@ -54,3 +56,4 @@ export const builtInHome = (): DemoHome => home ?? startBuiltInHome();
 
 localServers.set(BUILT_IN_DEMO_URL, builtInHome);
 onWidgetEvent(handleWidgetEvent);
+serveLiveWidgets();

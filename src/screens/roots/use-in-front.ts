@@ -2,6 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 import { followLive } from '@/widget/live/follow-live';
+import { askForService } from '@/widget/live/service';
 
 function subscribe(listener: () => void): () => void {
   const subscription = AppState.addEventListener('change', listener);
@@ -12,5 +13,9 @@ function subscribe(listener: () => void): () => void {
 export function useInFront(canFollow: boolean): void {
   const isInFront = useSyncExternalStore(subscribe, () => AppState.currentState === 'active');
   useEffect(() => focusManager.setFocused(isInFront), [isInFront]);
-  useEffect(() => (isInFront && canFollow ? followLive() : undefined), [isInFront, canFollow]);
+  useEffect(() => {
+    if (!isInFront || !canFollow) return;
+    askForService();
+    return followLive();
+  }, [isInFront, canFollow]);
 }

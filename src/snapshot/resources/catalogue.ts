@@ -7,7 +7,7 @@ import {
   type EntityState,
 } from '@/home-assistant/entity';
 import type { Session } from '@/home-assistant/session';
-import { fetchStates } from '@/home-assistant/states';
+import { fetchStates, watchStates } from '@/home-assistant/states';
 import { compact } from '@/libraries/es-toolkit';
 import { remembered } from '@/remembered';
 import type { Resource } from '../resource';
@@ -72,5 +72,14 @@ export function presentIn(domain: string): Resource<string[]> {
     request: ['present', domain],
     followsStates: true,
     fetch: async ({ session }) => [...(await fetchStates(session, { domain })).keys()],
+    watch({ session, onValue }) {
+      let present: Set<string> | undefined;
+      return watchStates(session, { domain }, (changes) => {
+        const isSame = present && [...changes].every(([id, state]) => present?.has(id) === !!state);
+        present ??= new Set();
+        changes.forEach((state, id) => (state ? present?.add(id) : present?.delete(id)));
+        if (!isSame) onValue([...present]);
+      });
+    },
   };
 }

@@ -8,11 +8,13 @@ const outcome = v.mapped(v.object({ result: v.nullish(v.boolean()) }), ({ result
 
 /** Whether a condition in the syntax of automations holds, or null if the server cannot tell. */
 export function serverCondition(condition: Record<string, unknown>): Resource<boolean | null> {
+  const command = { type: 'subscribe_condition', condition };
   return {
     key: `condition/${JSON.stringify(condition)}`,
     request: ['condition', condition],
     followsStates: true,
-    fetch: ({ session }) => session.firstEvent({ type: 'subscribe_condition', condition }, outcome),
+    fetch: ({ session }) => session.firstEvent(command, outcome),
+    watch: ({ session, onValue }) => session.subscribe(command, outcome, onValue),
   };
 }
 

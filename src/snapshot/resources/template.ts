@@ -1,7 +1,7 @@
 import { CommandError, ConnectionError } from '@/home-assistant/errors';
-import type { Session } from '@/home-assistant/session';
+import type { Command, Session } from '@/home-assistant/session';
 import * as v from '@/libraries/valibot';
-import type { Resource } from '../resource';
+import type { Resource, WatchSource } from '../resource';
 
 export type TemplateVariables = Record<string, unknown>;
 
@@ -22,12 +22,24 @@ const outcome = v.union([
 
 type Outcome = v.InferOutput<typeof outcome>;
 
+function strictly(template: string, variables: TemplateVariables): Command {
+  return { type: 'render_template', template, variables, strict: true, report_errors: true };
+}
+
+function leniently(template: string, variables: TemplateVariables): Command {
+  // The server keeps what it has compiled by its text, and the frontend may have had this text compiled strictly.
+  return { type: 'render_template', template: `${template}{##}`, variables };
+}
+
+const usesUndefined = (error: string): boolean => error.startsWith('UndefinedError');
+
 export function templateRendering(template: string, variables: TemplateVariables = {}): Resource<Rendering> {
   return {
     key: `template/${JSON.stringify([template, variables])}`,
     request: ['template', template, variables],
     followsStates: true,
     fetch: ({ session, previous }) => renderTemplate(session, template, variables, previous?.isLenient),
+    watch: (source) => watchTemplate(template, variables, source),
   };
 }
 
@@ -44,10 +56,10 @@ export async function renderTemplate(
 ): Promise<Rendering> {
   const known = wasLenient && (await renderLeniently(session, template, variables));
   if (known) return known;
-  const strict = await firstOutcome(session, { template, variables, strict: true, report_errors: true });
+  const strict = await firstOutcome(session, strictly(template, variables));
   if (!strict) throw new ConnectionError('timeout');
   if ('result' in strict) return { result: strict.result };
-  const isCareless = !wasLenient && strict.error.startsWith('UndefinedError');
+  const isCareless = !wasLenient && usesUndefined(strict.error);
   const lenient = isCareless && (await renderLeniently(session, template, variables));
   if (!lenient) throw new CommandError('template_error', strict.error);
   return lenient;
@@ -58,23 +70,48 @@ async function renderLeniently(
   template: string,
   variables: TemplateVariables,
 ): Promise<Rendering | undefined> {
-  // The server keeps what it has compiled by its text, and the frontend may have had this text compiled strictly.
-  const event = await firstOutcome(session, { template: `${template}{##}`, variables });
+  const event = await firstOutcome(session, leniently(template, variables));
   return event && 'result' in event ? { result: event.result, isLenient: true } : undefined;
 }
 
+/** A strict rendering tracks nothing past its first undefined name, so a lenient one runs while it fails. */
+async function watchTemplate(
+  template: string,
+  variables: TemplateVariables,
+  { session, previous, onValue, onStale }: WatchSource<Rendering>,
+): Promise<() => void> {
+  let lenient: Promise<(() => void) | void> | undefined;
+  let lastError: string | undefined;
+  function startLenient(): void {
+    const hear = (event: Outcome): unknown =>
+      lenient && 'result' in event && onValue({ result: event.result, isLenient: true });
+    lenient ??= session.subscribe(leniently(template, variables), outcome, hear).catch(onStale);
+  }
+  function stopLenient(): void {
+    void lenient?.then((stop) => stop?.());
+    lenient = lastError = undefined;
+  }
+  const subscribing = session.subscribe(strictly(template, variables), outcome, (event) => {
+    if ('result' in event) return (stopLenient(), onValue({ result: event.result }));
+    if (event.error === lastError) return;
+    lastError = event.error;
+    if (usesUndefined(event.error)) startLenient();
+    onStale();
+  });
+  if (previous?.isLenient) startLenient();
+  const stopStrict = await subscribing;
+  return () => (stopLenient(), stopStrict());
+}
+
 /** Undefined if the server says nothing. */
-async function firstOutcome(
-  session: Session,
-  options: { template: string; variables: TemplateVariables; strict?: true; report_errors?: true },
-): Promise<Outcome | undefined> {
+async function firstOutcome(session: Session, command: Command): Promise<Outcome | undefined> {
   let hear!: (event: Outcome | undefined) => void;
   const heard = new Promise<Outcome | undefined>((resolve) => (hear = resolve));
-  const stop = await session.subscribe({ type: 'render_template', ...options }, outcome, hear);
+  const stop = await session.subscribe(command, outcome, hear);
   const giveUp = (): void => hear(undefined);
   const timer = setTimeout(giveUp, LONGEST_WAIT_MS);
   // The server renders before it reads another command, so a pong shows that silence is its answer.
-  if (!options.report_errors) session.command({ type: 'ping' }, v.unknown()).then(giveUp, () => undefined);
+  if (!command.report_errors) session.command({ type: 'ping' }, v.unknown()).then(giveUp, () => undefined);
   const event = await Promise.race([heard, session.closed]);
   clearTimeout(timer);
   stop();

@@ -11,6 +11,8 @@ const timer = v.object({
   paused_remaining: v.nullish(v.number()),
 });
 const reply = v.mapped(v.object({ timers: v.array(timer) }), ({ timers }) => timers);
+/** Only a subscription's first event holds the list. */
+const listOrChange = v.fallback(v.optional(reply), undefined);
 
 export type ListedTimer = v.InferOutput<typeof timer>;
 
@@ -20,5 +22,9 @@ export function listedTimers(entityId: string): Resource<ListedTimer[]> {
     request: ['timers', entityId],
     followsStates: true,
     fetch: ({ session }) => session.command({ type: 'timer_list/item/list', entity_id: entityId }, reply),
+    watch: ({ session, onValue, onStale }) =>
+      session.subscribe({ type: 'timer_list/item/subscribe', entity_id: entityId }, listOrChange, (timers) =>
+        timers ? onValue(timers) : onStale(),
+      ),
   };
 }

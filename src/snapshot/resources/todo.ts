@@ -1,3 +1,4 @@
+import { omitBy } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import type { Resource } from '../resource';
 
@@ -9,7 +10,10 @@ const item = v.object({
   due: v.nullish(v.string()),
   description: v.nullish(v.string()),
 });
-const reply = v.mapped(v.object({ items: v.array(item) }), ({ items }) => items);
+// A subscription sends null where the list leaves a field out, which must not pass for a change.
+const reply = v.mapped(v.object({ items: v.nullable(v.array(item)) }), ({ items }): TodoItem[] =>
+  (items ?? []).map((each) => omitBy(each, (field) => field === null)),
+);
 
 export type TodoItem = v.InferOutput<typeof item>;
 
@@ -19,5 +23,7 @@ export function todoItems(entityId: string): Resource<TodoItem[]> {
     request: ['todo', entityId],
     followsStates: true,
     fetch: ({ session }) => session.command({ type: 'todo/item/list', entity_id: entityId }, reply),
+    watch: ({ session, onValue }) =>
+      session.subscribe({ type: 'todo/item/subscribe', entity_id: entityId }, reply, onValue),
   };
 }

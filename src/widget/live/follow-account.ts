@@ -1,106 +1,138 @@
+import { ConnectionError } from '@/home-assistant/errors';
 import type { Session } from '@/home-assistant/session';
 import { withSession } from '@/home-assistant/shared-session';
-import { watchStates } from '@/home-assistant/states';
 import * as v from '@/libraries/valibot';
 import { pause } from '@/pause';
-import { accounts } from '@/storage/accounts';
+import { onNetworkChanged } from '@/platform/network-state';
+import { steadyNow } from '@/platform/steady-now';
+import { accounts, type Account } from '@/storage/accounts';
 import { widgetConfigs } from '@/storage/widget-configs';
 import { MINUTE } from '@/time';
-import { redrawAll } from '../draw';
-import { refreshWidgets } from '../refresh';
-import { subscribersOf } from './subscribers';
+import { lastDrawing, redraw, redrawAll } from '../draw';
+import { readPlacements } from '../life/placements';
+import { recordFailure } from '../refresh-outcome';
+import { followPages, type FollowedPages } from './follow-pages';
+import { renewals } from './renewals';
 
-const DRAW_GAP_MS = 500;
-/** A chatty sensor must not keep the server rendering templates. */
-const FETCH_GAP_MS = 2000;
-/** Taps share this socket, so one that has gone half open must be found out. */
-const PING_MS = 30_000;
+/** A socket that has been silent for so long is pinged, since it may be half open. */
+const SILENCE_MS = 30_000;
+/** After a change of network the socket is probably dead, so its answer is not waited for long. */
+const DOUBTFUL_PING_MS = 3000;
 const RETRY_MS = { first: 2000, longest: MINUTE };
 
-/** Follows one server, connecting again after a break. Returns the way to stop. */
-export function followAccount(accountId: string): () => void {
-  let isStopped = false;
-  let stop!: () => void;
-  const stopped = new Promise<void>((resolve) => (stop = resolve));
-  let retryMs = RETRY_MS.first;
+export interface FollowedAccount {
+  /** Call it when the widgets to follow, or their pace, may have changed. */
+  review(): void;
+  /** Resolves once the socket is let go and the widgets are drawn as no longer live. */
+  stop(): Promise<void>;
+}
 
-  async function follow(session: Session): Promise<void> {
-    while (!isStopped) {
-      let onEdit!: () => void;
-      const edited = new Promise<void>((resolve) => (onEdit = resolve));
-      const edits = { type: 'subscribe_events', event_type: 'lovelace_updated' };
-      const stopEdits = await session.subscribe(edits, v.unknown(), onEdit);
-      try {
-        await Promise.race([refreshWidgets(widgetsOf(accountId)), stopped]);
-        if (!isStopped) await followStates(session, accountId, Promise.race([edited, stopped]));
-      } finally {
-        stopEdits();
-      }
+/** Follows some widgets of one server, connecting again after a break. */
+export function followAccount(accountId: string, widgetIds: () => number[]): FollowedAccount {
+  let isStopped = false;
+  /** Since the last ping or attempt, and since the last attempt. */
+  let [hasNewNetwork, hasMoved] = [false, false];
+  let caughtUpAt = Infinity;
+  let told: string | undefined;
+  let pages: FollowedPages | undefined;
+  let wake = (): void => undefined;
+  // A promise for each wait, as one that lasts would keep every wait in memory.
+  const woken = (): Promise<void> => new Promise((resolve) => (wake = resolve));
+
+  /** What a page reads is known only once this process has drawn it. */
+  async function drawUnknown(): Promise<void> {
+    const isUnknown = (widgetId: number): boolean => widgetIds().includes(widgetId) && !lastDrawing(widgetId);
+    if (!widgetIds().some(isUnknown)) return;
+    for (const widget of await readPlacements()) if (isUnknown(widget.widgetId)) redraw(widget);
+  }
+
+  async function follow(session: Session, account: Account): Promise<void> {
+    if (isStopped) return;
+    let fault: unknown;
+    let isOver = false;
+    const onFault = (error: unknown): void => void (isOver || ((fault ??= error), wake()));
+    void session.closed.then(() => onFault(new ConnectionError('lost')));
+    const renewing = renewals(session, account, widgetIds, onFault);
+    function onCaughtUp(widgetId: number): void {
+      caughtUpAt = Math.min(caughtUpAt, steadyNow());
+      // The account's other widgets say "offline" too.
+      if (told) redrawAll(accountId).catch(onFault);
+      told = undefined;
+      renewing.consider(widgetId);
     }
+    const own = (pages = followPages(session, account, {
+      widgetIds,
+      onFault,
+      onCaughtUp,
+    }));
+    hasNewNetwork = hasMoved = false;
+    try {
+      while (!isStopped) {
+        if (fault) throw fault;
+        session.tidy();
+        const silence = Math.abs(Date.now() - own.heardAt);
+        if (silence < SILENCE_MS && !hasNewNetwork) {
+          await pause(SILENCE_MS - silence, woken());
+          continue;
+        }
+        const pong = session.command(
+          { type: 'ping' },
+          v.unknown(),
+          hasNewNetwork ? DOUBTFUL_PING_MS : undefined,
+        );
+        hasNewNetwork = false;
+        await Promise.race([pong.then(() => (own.heardAt = Date.now())), woken()]);
+      }
+    } finally {
+      isOver = true;
+      pages = undefined;
+      renewing.stop();
+      own.stop();
+    }
+  }
+
+  /** The same fault again is not stored and drawn again. */
+  async function tellOf(error: unknown): Promise<void> {
+    if (told === String(error)) return;
+    told = String(error);
+    const configs = widgetIds().flatMap((widgetId) => widgetConfigs.get(widgetId) ?? []);
+    configs.forEach((config) => recordFailure(config, error));
+    await redrawAll(accountId);
   }
 
   async function keepFollowing(): Promise<void> {
+    let retryMs = RETRY_MS.first;
     // The caller may be in the middle of a write, and may stop again at once.
     await Promise.resolve();
-    for (let account; !isStopped && (account = accounts.get(accountId));) {
-      const startedAt = Date.now();
-      await withSession(account, follow).catch(() => undefined);
-      if (accounts.get(accountId)?.lastStatus !== account.lastStatus) await redrawAll(accountId);
-      if (Date.now() - startedAt > RETRY_MS.longest) retryMs = RETRY_MS.first;
-      await pause(retryMs, stopped);
-      retryMs = Math.min(2 * retryMs, RETRY_MS.longest);
+    while (!isStopped) {
+      const account = accounts.get(accountId);
+      if (!account) return;
+      [caughtUpAt, hasNewNetwork, hasMoved] = [Infinity, false, false];
+      const ending = withSession(account, (session) => follow(session, account));
+      const [error] = await Promise.all([ending.catch((fault: unknown) => fault), drawUnknown()]);
+      // A socket that has served well, or whose network has gone, says nothing against the server.
+      if (steadyNow() - caughtUpAt >= (hasMoved ? 0 : RETRY_MS.longest)) {
+        retryMs = RETRY_MS.first;
+        continue;
+      }
+      if (error) await tellOf(error);
+      if (!isStopped && !hasNewNetwork) await pause(retryMs, woken());
+      retryMs = hasNewNetwork ? RETRY_MS.first : Math.min(2 * retryMs, RETRY_MS.longest);
     }
   }
 
-  keepFollowing().catch((error: unknown) => console.warn('Live updates have stopped.', error));
-  return () => {
-    isStopped = true;
-    stop();
+  const warn = (error: unknown): void => console.warn('Live updates have failed.', error);
+  const stopHearingNetwork = onNetworkChanged(() => ((hasNewNetwork = hasMoved = true), wake()));
+  const ended = keepFollowing().catch(warn).finally(stopHearingNetwork);
+  return {
+    review() {
+      pages?.review();
+      if (pages) drawUnknown().catch(warn);
+    },
+    stop() {
+      isStopped = true;
+      wake();
+      return ended;
+    },
   };
-}
-
-function widgetsOf(accountId: string): number[] {
-  return widgetConfigs.all().flatMap((config) => (config.accountId === accountId ? config.widgetId : []));
-}
-
-/** Draws what changes, until `end`, until a widget needs a refresh or until the socket fails. */
-async function followStates(session: Session, accountId: string, end: Promise<void>): Promise<void> {
-  const subscribers = await subscribersOf(accountId);
-  let hasEnded = false;
-  const ending = end.then(() => (hasEnded = true));
-  let drawTimer: ReturnType<typeof setTimeout> | undefined;
-  const draw = (): void => {
-    drawTimer = undefined;
-    subscribers.drawMarked().catch((error: unknown) => console.warn('A live update was not drawn.', error));
-  };
-  let onNews!: () => void;
-  const nextNews = (): Promise<void> => new Promise((resolve) => (onNews = resolve));
-  let news = nextNews();
-  const stopStates =
-    subscribers.entityIds.length > 0
-      ? await watchStates(session, subscribers.entityIds, (states) => {
-          if (subscribers.hear(states).length > 0) onNews();
-          if (!hasEnded) drawTimer ??= setTimeout(draw, DRAW_GAP_MS);
-        })
-      : undefined;
-  const check = setInterval(() => subscribers.isOutdated() && onNews(), FETCH_GAP_MS);
-  try {
-    const over = Promise.race([ending, session.closed]);
-    for (;;) {
-      await pause(PING_MS, Promise.race([over, news]));
-      if (hasEnded) return;
-      news = nextNews();
-      const answers = [session.command({ type: 'ping' }, v.unknown()), subscribers.fetchFollowers(session)];
-      await Promise.race([Promise.all(answers), ending]);
-      await subscribers.drawMarked();
-      if (hasEnded || subscribers.outgrown().length > 0 || subscribers.isOutdated()) return;
-      await pause(FETCH_GAP_MS, over);
-    }
-  } finally {
-    hasEnded = true;
-    stopStates?.();
-    clearInterval(check);
-    clearTimeout(drawTimer);
-    draw();
-  }
 }

@@ -3,9 +3,9 @@ import type { Session } from '@/home-assistant/session';
 import { watchStates } from '@/home-assistant/states';
 import { pause } from '@/pause';
 import { steadyNow } from '@/platform/steady-now';
-import { subscribersOf } from '../live/subscribers';
 import { refreshWidgets } from '../refresh';
 import type { Outcome } from './outcome';
+import { subscribersOf } from './subscribers';
 
 const BEAT_MS = 100;
 /** A chatty sensor must not keep the phone drawing. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { benchWith, dashboardOf, tile } from './bench';
+import { benchWith, dashboardOf, tile } from '../taps/bench';
 
 test('widgets follow states, edits and a broken connection until stopped', async () => {
   const { phone, home, server, widget, shown, until, finish } = await benchWith([[tile('light.hall')]]);
@@ -52,13 +52,11 @@ test('a revoked token ends the following', async () => {
 test('templates follow too, in a card that a state reveals as well', async () => {
   const says = (word: string) => ({ type: 'markdown', content: `${word} {{ states('light.hall') }}` });
   const visibility = [{ condition: 'state', entity: 'light.bedroom', state: 'on' }];
-  const { phone, home, shown, until, finish } = await benchWith([
+  const { phone, home, widget, shown, until, finish } = await benchWith([
     [tile('light.hall'), says('Always'), { ...says('Revealed'), visibility }],
   ]);
-  phone.connections.length = 0;
   const stop = phone.app.followLive();
-  // The first is that of the refresh with which following begins.
-  await until(() => phone.connections[0]?.sent.filter(({ type }) => type === 'subscribe_entities')[1]);
+  await until(() => phone.app.isLive(widget));
   home.setState('light.hall', 'on');
   await until(() => shown().includes('Always on'));
   home.setState('light.bedroom', 'on');

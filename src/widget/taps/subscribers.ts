@@ -17,8 +17,6 @@ import { readNeeds, shownView } from '../stored-needs';
 /** One account's widgets, with what each shows. */
 export interface Subscribers {
   entityIds: string[];
-  /** Another refresh has since found that a widget needs further states, as of a list's new members. */
-  isOutdated(): boolean;
   /** Stores states, marks the widgets that show one that is news, and returns the ids of those states. */
   hear(states: States): string[];
   /** Marks the widgets that show one of the entities. */
@@ -34,12 +32,9 @@ export async function subscribersOf(accountId: string): Promise<Subscribers> {
   const shown = new Map<number, Needs>();
   const marked = new Set<number>();
   const drawn = new Set<number>();
-  function needsOf(widgetId: number): Needs | undefined {
-    const config = widgetConfigs.get(widgetId);
-    return config?.accountId === accountId ? readNeeds(config, shownView(config)) : undefined;
-  }
   for (const { widgetId } of await readPlacements()) {
-    const needs = needsOf(widgetId);
+    const config = widgetConfigs.get(widgetId);
+    const needs = config?.accountId === accountId && readNeeds(config, shownView(config));
     if (needs) shown.set(widgetId, needs);
   }
 
@@ -56,11 +51,6 @@ export async function subscribersOf(accountId: string): Promise<Subscribers> {
   const followed = new Set([...shown.values()].flatMap(stateIdsOf));
   return {
     entityIds: [...followed].sort(),
-    isOutdated: () =>
-      [...shown].some(([widgetId, before]) => {
-        const needs = needsOf(widgetId) ?? before;
-        return needs !== before && stateIdsOf(needs).some((id) => !followed.has(id));
-      }),
     mark,
     hear(states) {
       const news = storeStates(accountId, states);
