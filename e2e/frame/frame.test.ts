@@ -106,7 +106,7 @@ describe('turning', () => {
       expect(pages[0].pages).toBe(3);
       expect(names.map((lines) => lines[0]?.size)).toEqual([14, 11, 11]);
       expect(calls.map((areas) => areas.length)).toEqual([1, 3, 1]);
-      expect(calls.flat().filter((area) => area.height < 38)).toEqual([]);
+      expect(calls.flat().filter((area) => area.height < Math.min(38, height - 15))).toEqual([]);
     },
   );
 
@@ -131,7 +131,8 @@ describe('turning', () => {
       text.y < edge - 1 && text.y + text.height > edge + 1;
     const texts = pages.flatMap(({ scene }) => nodesOf(scene.nodes, 'text'));
     expect(pages.length).toBeLessThanOrEqual(2);
-    expect([...texts.filter(crosses(8)), ...texts.filter(crosses(64))]).toEqual([]);
+    const { y, height } = pages[0].layout.areas.content;
+    expect([...texts.filter(crosses(y)), ...texts.filter(crosses(y + height))]).toEqual([]);
     expect(pages.flatMap(({ taps }) => taps.map((tap) => tap.label))).toContainEqual(
       expect.stringMatching(label),
     );

@@ -11,9 +11,8 @@ import { accounts } from '@/storage/accounts';
 import type { WidgetConfig } from '@/storage/widget-configs';
 import { canvasFor } from './canvas';
 import { currentLocale, environmentOf, plainTheme, storedHome } from './environment';
-import { drawControls, showsTime } from './frame/controls';
+import { drawControls } from './frame/controls';
 import type { FooterState } from './frame/footer';
-import { freshnessSentence } from './frame/freshness-label';
 import { drawIndex } from './frame/index-sheet';
 import { drawMessage, type Message } from './frame/message';
 import { platesBehind } from './frame/plates';
@@ -21,6 +20,8 @@ import { unspokenTexts } from './frame/spoken';
 import { drawTabs, viewName } from './frame/tabs';
 import { offlineReason, waitingMessage, wasRefused } from './frame/trouble';
 import type { ViewLayout } from './lay-out';
+import { isOverdue } from './life/schedule';
+import { isLive } from './live/status';
 import { placeOf } from './place';
 import { shownPage, type ShownPage } from './shown-page';
 import { applyTapRules } from './taps/overlay';
@@ -87,10 +88,13 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
   const path = hasIndex ? (options.page === undefined ? place : options).index : undefined;
   const index =
     path && drawIndex(pages > 1 ? layout : { ...layout, pages: [] }, path, page, whole(canvas), env);
+  const live = !offline && isLive(config.widgetId);
   const state: FooterState = {
     updatedAt,
     offline,
     reason,
+    isLive: live,
+    isOverdue: !live && updatedAt !== undefined && isOverdue(config, updatedAt, env.now),
     page,
     pages,
     needsBack: layout.isAway && !areas.tabs,
@@ -109,11 +113,7 @@ export function composeWidget(config: WidgetConfig, size: Size, options: Compose
         ...body,
         ...drawControls(areas, state, env),
       ];
-  const label = [
-    viewName(view, env.locale),
-    ...unspokenTexts(nodes, whole(canvas)),
-    ...(showsTime(areas) ? [] : [freshnessSentence(state, env)]),
-  ];
+  const label = [viewName(view, env.locale), ...unspokenTexts(nodes, whole(canvas))];
   const ruled = applyTapRules(nodes, { config, env, canvas, content: areas.content });
   const scene = finish(ruled, canvas, env, config.appearance.backgroundOpacity);
   return {

@@ -1,4 +1,5 @@
 import type { MarkRoom } from '@/dashboard/fitted/mark-room';
+import { clamp } from '@/libraries/es-toolkit';
 import type { Rect, Size } from '@/scene/nodes';
 import { rect } from '@/scene/shapes';
 
@@ -10,11 +11,13 @@ const TILE_HEIGHT = 56;
 const CAPTION_HEIGHT = 16;
 const LOWEST_WITH_TABS = 200;
 export const LOWEST_WITH_FOOTER = PADDING + TILE_HEIGHT + BAR_HEIGHT;
-const LOWEST_WITH_CAPTION = PADDING + TILE_HEIGHT + 18;
+/** Of the caption below a single row. */
+const ROW_CAPTION = { least: 10, usual: 18 };
+const LOWEST_WITH_CAPTION = PADDING + TILE_HEIGHT + ROW_CAPTION.usual;
 /** Three buttons and a dated clock time. */
 const NARROWEST_FULL_FOOTER = 220;
 const NARROWEST_WITH_RAILS = 260;
-const RAIL_WIDTH = { tall: 48, usual: BAR_HEIGHT, narrow: 32 };
+const RAIL_WIDTH = { tall: 48, usual: BAR_HEIGHT, narrow: 32, narrowWithTime: 36, wideWithTime: 54 };
 
 export interface FrameAreas {
   tabs?: Rect;
@@ -23,7 +26,7 @@ export interface FrameAreas {
   footer?: Rect;
   /** A line for the time. */
   caption?: Rect;
-  /** The buttons, after the content of a low widget. */
+  /** The buttons, after the content of a low widget, and the time too unless it has another place. */
   rail?: Rect;
   /** The time and Previous, before the content of a widget of one row. */
   startRail?: Rect;
@@ -43,6 +46,9 @@ function unscaled(length: number, { scale = 1 }: Canvas): number {
 export function frameAreas(canvas: Canvas, wantsTabs: boolean, hasButtons: boolean = false): FrameAreas {
   const { width, height } = canvas;
   if (height < LOWEST_WITH_FOOTER) {
+    // A narrow widget gives up its margins for the caption, and a wide one has the width for a better target.
+    const lowest = LOWEST_WITH_CAPTION - (width < NARROWEST_WITH_RAILS ? TIGHT_PADDING : 0);
+    if (height < lowest) return besideTimeRail(canvas);
     const areas = oneRow(canvas);
     return hasButtons ? withRail(areas, canvas) : areas;
   }
@@ -64,15 +70,21 @@ export function pagedAreas(canvas: Canvas, wantsTabs: boolean): FrameAreas {
   return width >= NARROWEST_FULL_FOOTER ? areas : withCaption(areas, canvas);
 }
 
+/** The margins give way to the caption first, and then the tile and the caption both shrink. */
 function oneRow({ width, height }: Size): FrameAreas {
-  if (height < LOWEST_WITH_CAPTION) {
-    const top = Math.max(0, (height - TILE_HEIGHT) / 2);
-    const left = Math.min(PADDING, top);
-    return { content: rect(left, top, width - 2 * left, height - 2 * top) };
-  }
-  const bottom = PADDING + TILE_HEIGHT;
-  const content = rect(PADDING, PADDING, width - 2 * PADDING, TILE_HEIGHT);
+  const captionHeight = clamp(Math.floor((height - 26) * 0.4), ROW_CAPTION.least, ROW_CAPTION.usual);
+  const margin = clamp(height - captionHeight - TILE_HEIGHT, 0, PADDING);
+  const bottom = Math.min(margin + TILE_HEIGHT, height - captionHeight);
+  const content = rect(margin, margin, width - 2 * margin, bottom - margin);
   return { content, caption: rect(0, bottom, width, height - bottom) };
+}
+
+function besideTimeRail({ width, height }: Size): FrameAreas {
+  const railWidth = width >= NARROWEST_FULL_FOOTER ? RAIL_WIDTH.wideWithTime : RAIL_WIDTH.narrowWithTime;
+  const rail = rect(width - railWidth, 0, railWidth, height);
+  const top = Math.max(0, (height - TILE_HEIGHT) / 2);
+  const left = Math.min(PADDING, top);
+  return { content: rect(left, top, rail.x - left - 2, height - 2 * top), rail };
 }
 
 /** Two cells across have no room for a full button beside a tile. */

@@ -27,6 +27,7 @@ test.each([
   [{ updatedAt: TEST_NOW - 72 * HOUR }, /^updated 3 days ago · (14 Jun|Jun 14) 12:00$/],
   [{ offline: true, reason: 'Blocked' }, /^offline · updated just now · 12:00 · Blocked$/],
   [{ updatedAt: undefined }, /^not updated yet$/],
+  [{ isLive: true }, /^live · 12:00$/],
 ])('%j reads %s', (state, expected) => expect(textsOf(footer(380, state)).join()).toMatch(expected));
 
 test('the pages form a ring', () => {
@@ -67,3 +68,15 @@ test('the time stays whole, and refresh and the next page stay in reach, at any 
   );
   fc.assert(property, { seed: 3, numRuns: 300 });
 });
+
+test.each([
+  [29, 'updated 29 min ago'],
+  [34, 'updated 30 min ago'],
+  [56, 'updated 1 h ago'],
+  [11 * 60, 'updated 11 h ago'],
+  [17 * 60, 'updated 18 h ago'],
+  [23 * 60, 'updated 1 day ago'],
+  [37 * 60, 'updated 2 days ago'],
+])('an age of %i minutes reads "%s"', (minutes, expected) =>
+  expect(textsOf(footer(380, { updatedAt: TEST_NOW - minutes * 60_000 })).join()).toContain(`${expected} ·`),
+);

@@ -1,10 +1,12 @@
 import type { Environment } from '@/entities/environment';
+import { icon } from '@/scene/icon';
 import type { Rect, SceneNode } from '@/scene/nodes';
 import { box, columns, inset, rect } from '@/scene/shapes';
 import { BAR_HEIGHT } from './areas';
 import { backButton, barButton } from './bar-button';
 import type { Freshness } from './freshness';
 import { drawFreshness, refreshingTime } from './freshness-label';
+import { freshnessLook } from './freshness-look';
 import { pagerButtons, type Paging } from './pager';
 
 const EDGE = 4;
@@ -25,8 +27,11 @@ export function drawFooter(area: Rect, state: FooterState, env: Environment): Sc
   const hasOwnBack = state.needsBack && own < slots(LEAST_LABEL);
   const pager = pagerButtons(state, env, { hasOwnBack }).slice(0, Math.max(1, slots(LEAST_TIME)));
   const hasRefresh = pager.length + Number(hasOwnBack) < slots(LEAST_LABEL);
+  const { glyph, ink, ground } = freshnessLook(state, theme);
+  // There is room for the words "offline" and "live", so the button keeps its own symbol for them.
+  const symbol = state.isOverdue && !state.offline ? glyph : 'refresh';
   const refresh = (cell: Rect): SceneNode[] =>
-    barButton(cell, 'refresh', theme.secondaryText, locale.t('widget.refresh'), { kind: 'refresh' });
+    barButton(cell, symbol, ink, locale.t('widget.refresh'), { kind: 'refresh' });
   const buttons = hasRefresh ? [...pager, refresh] : pager;
 
   const cell = (x: number): Rect => rect(x, area.y, BAR_HEIGHT, area.height);
@@ -34,9 +39,9 @@ export function drawFooter(area: Rect, state: FooterState, env: Environment): Sc
   const end = area.width - EDGE - buttons.length * BAR_HEIGHT;
   const label = rect(start, area.y, end - start, area.height);
   return [
-    ...offlineBand(area, state, env),
+    ...band(area, state, env),
     ...(hasOwnBack ? backButton(cell(EDGE), env) : []),
-    drawFreshness(state.offline ? { ...label, y: label.y + 1 } : label, state, env),
+    drawFreshness(ground ? { ...label, y: label.y + 1 } : label, state, env),
     ...(hasRefresh ? [] : [refreshingTime(label, state, env)]),
     ...buttons.flatMap((button, at) => button(cell(end + at * BAR_HEIGHT))),
   ];
@@ -53,7 +58,7 @@ export function drawNarrowFooter(
   const buttons = pagerButtons(state, env);
   const cells = columns(area, buttons.length);
   return [
-    ...offlineBand({ ...caption, y: caption.y - 1, height: caption.height + area.height + 1 }, state, env),
+    ...band({ ...caption, y: caption.y - 1, height: caption.height + area.height + 1 }, state, env),
     drawFreshness(line, state, env, { align: 'center', size: 11 }),
     refreshingTime(caption, state, env),
     ...buttons.flatMap((button, at) => button(cells[at] ?? area)),
@@ -62,10 +67,21 @@ export function drawNarrowFooter(
 
 /** What is left of the footer in a widget of one row. */
 export function drawCaption(area: Rect, state: Freshness, env: Environment): SceneNode[] {
-  const label = rect(LABEL_INSET, area.y, area.width - LABEL_INSET - EDGE, area.height);
-  return [drawFreshness(label, state, env), refreshingTime(label, state, env)];
+  const { glyph, ink, ground } = freshnessLook(state, env.theme);
+  const size = Math.min(12, area.height - 1);
+  const symbol = rect(LABEL_INSET - 2, area.y, size + 2, area.height);
+  const start = symbol.x + symbol.width + 3;
+  const label = rect(start, area.y, area.width - start - 2 * EDGE, area.height);
+  const top = area.height > 16 ? 2 : 0;
+  return [
+    ...(ground ? [box({ ...area, y: area.y + top, height: area.height - top }, { fill: ground })] : []),
+    icon(symbol, glyph, ink, size),
+    drawFreshness(label, state, env, { size }),
+    refreshingTime(area, state, env),
+  ];
 }
 
-function offlineBand(area: Rect, { offline }: Freshness, { theme }: Environment): SceneNode[] {
-  return offline ? [box({ ...area, y: area.y + 3, height: area.height - 3 }, { fill: theme.control })] : [];
+function band(area: Rect, state: Freshness, { theme }: Environment): SceneNode[] {
+  const { ground } = freshnessLook(state, theme);
+  return ground ? [box({ ...area, y: area.y + 3, height: area.height - 3 }, { fill: ground })] : [];
 }

@@ -3,7 +3,8 @@ import { textWidth } from '@/scene/measure';
 import type { Rect, SceneNode, TextNode } from '@/scene/nodes';
 import { group, rect, tapArea } from '@/scene/shapes';
 import { text, wrap } from '@/scene/text';
-import { freshnessWordings, type Freshness } from './freshness';
+import { briefDates, freshnessWordings, type Freshness } from './freshness';
+import { freshnessLook } from './freshness-look';
 
 export function freshnessSentence(state: Freshness, { locale, now }: Environment): string {
   return freshnessWordings(locale, state, now)[0].join(' · ');
@@ -29,13 +30,19 @@ export function drawFreshness(
   const fits = (lines: string[]): boolean =>
     lines.length <= most && lines.every((line) => textWidth(line, least) <= area.width);
   const briefest = wordings.at(-1)?.join(' ') ?? '';
-  const lines = wordings.find(fits) ?? wrap(briefest, least, area.width, most);
+  function lastResort(): string[] {
+    const wrapped = wrap(briefest, least, area.width);
+    if (fits(wrapped)) return wrapped;
+    const dates = briefDates(env.locale, state.updatedAt, env.now);
+    return [dates.find((date) => fits([date])) ?? dates.at(-1) ?? briefest];
+  }
+  const lines = wordings.find(fits) ?? lastResort();
   const top = (area.height - lines.length * lineHeight) / 2;
   const style = { size: lines.length > 1 ? Math.max(10, least.size) : size, minSize: 7, align };
   const nodes = lines.map((line, at) => ({
     ...text(rect(0, top + at * lineHeight, area.width, lineHeight), line, {
       ...style,
-      color: env.theme.secondaryText,
+      color: freshnessLook(state, env.theme).ink,
     }),
     // However it is broken or abridged, it is read out and reported once, in full.
     fullText: at === 0 ? freshnessSentence(state, env) : '',

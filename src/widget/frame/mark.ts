@@ -2,25 +2,29 @@ import { LEAST_TEXT, MARK_LINE } from '@/cards/core/cell';
 import { iconLabel } from '@/cards/kit/text/icon-label';
 import type { MarkRoom } from '@/dashboard/fitted/mark-room';
 import type { Environment } from '@/entities/environment';
-import { formatDate } from '@/i18n/format';
 import { icon } from '@/scene/icon';
 import { textWidth } from '@/scene/measure';
 import type { Color, Rect, SceneNode } from '@/scene/nodes';
 import { box, centred, group, inset, rect, tapArea, whole } from '@/scene/shapes';
 import { text, wrap } from '@/scene/text';
-import { freshnessWordings, type Freshness } from './freshness';
+import { briefDates, freshnessWordings, type Freshness } from './freshness';
+import { freshnessLook } from './freshness-look';
 
 const FONT = { size: LEAST_TEXT };
 const ICON = 14;
 const LINE = 15;
 const MARGIN = 6;
+const OVERDUE_ON_PICTURE = '#8a5300';
 
 interface Face {
   glyph: string;
   ink: Color;
   /** From the fullest to the briefest. */
   wordings: string[];
+  /** Where those begin that a rail may break into lines. */
+  firstBrief: number;
   sentence: string;
+  isLive?: boolean;
 }
 
 /** All that is left of the frame around a fitted view. It tells the picture's age, and refreshes. */
@@ -29,16 +33,19 @@ export function drawMark(room: MarkRoom, state: Freshness, { locale, theme, now 
   const sentence = all[0] ?? '';
   // A dated time may be too long, and then the age or the date alone says more than the hour would.
   const age = freshnessWordings(locale, { ...state, offline: false }, now).at(-2)?.[0] ?? '';
-  const day = state.updatedAt
-    ? formatDate(locale, state.updatedAt, { day: 'numeric', month: 'numeric' })
-    : '';
+  const dates = briefDates(locale, state.updatedAt, now);
+  const look = freshnessLook(state, theme);
   const face = {
-    glyph: state.offline ? 'cloud-off-outline' : 'refresh',
-    ink: room.isOnPicture ? '#ffffff' : state.offline ? theme.text : theme.secondaryText,
-    wordings: [...all, age, day],
+    glyph: look.glyph,
+    ink: room.isOnPicture ? '#ffffff' : look.ink,
+    // "Live" never stands without its time.
+    wordings: state.isLive ? all : [...all, age, ...dates],
+    firstBrief: state.isLive ? 1 : all.length - 1,
     sentence,
+    isLive: state.isLive,
   };
-  const ground = room.isOnPicture ? '#000000a0' : state.offline ? theme.control : undefined;
+  const onPicture = state.isOverdue ? OVERDUE_ON_PICTURE : '#000000a0';
+  const ground = room.isOnPicture ? onPicture : look.ground;
   const nodes = room.kind === 'rail' ? upright(whole(room), face, ground) : level(room, face, ground);
   return [
     group(room, nodes, { role: 'footer' }),
@@ -55,14 +62,19 @@ function spoken(nodes: SceneNode[], { sentence }: Face): SceneNode[] {
 }
 
 function level(room: MarkRoom, face: Face, ground: Color | undefined): SceneNode[] {
-  const most = room.width - 2 * MARGIN - ICON - 2;
-  const label = face.wordings.find((each) => textWidth(each, FONT) <= most + 0.01);
   const style = { ...FONT, color: face.ink };
-  const line = iconLabel({ icon: face.glyph, iconSize: ICON, gap: 2, label, style });
+  const lineOf = (label?: string, glyph?: string): ReturnType<typeof iconLabel> =>
+    iconLabel({ icon: glyph, iconSize: ICON, gap: 2, label, style });
+  // The word "live" says more than its symbol, and may take that one's place and some of the margin.
+  const line =
+    face.wordings
+      .flatMap((each) => [lineOf(each, face.glyph), ...(face.isLive ? [lineOf(each)] : [])])
+      .find(({ width }) => width <= room.width - (face.isLive ? 1 : 2) * MARGIN + 0.01) ??
+    lineOf(undefined, face.glyph);
   const area =
     room.kind === 'strip'
       ? centred(whole(room), line.width, 20)
-      : rect(room.width - line.width - 2 * MARGIN, MARGIN, line.width, MARK_LINE - MARGIN - 2);
+      : rect(Math.max(0, room.width - line.width - 2 * MARGIN), MARGIN, line.width, MARK_LINE - MARGIN - 2);
   const pill = ground ? [box(inset(area, -5, -1), { fill: ground, radius: 10 })] : [];
   return [...pill, ...spoken(line.draw(area), face)];
 }
@@ -73,7 +85,7 @@ function upright(area: Rect, face: Face, ground: Color | undefined): SceneNode[]
     20 + lines.length * LINE <= area.height && lines.every((line) => textWidth(line, FONT) <= width);
   const lines =
     face.wordings
-      .slice(-3)
+      .slice(face.firstBrief)
       .map((each) => wrap(each, FONT, width, 3))
       .find(fits) ?? [];
   const block = centred(area, width, 20 + lines.length * LINE);

@@ -1,23 +1,27 @@
 import type { Environment } from '@/entities/environment';
 import { icon } from '@/scene/icon';
-import type { Rect, SceneNode, Size } from '@/scene/nodes';
-import { box, inset, rect } from '@/scene/shapes';
+import type { Rect, SceneNode } from '@/scene/nodes';
+import { box, inset } from '@/scene/shapes';
 import { BAR_HEIGHT } from './areas';
 import type { FooterState } from './footer';
 import { drawFreshness, refreshingTime } from './freshness-label';
+import { freshnessLook } from './freshness-look';
 import { pagerButtons, type Button } from './pager';
 
 const SYMBOL = 16;
+const LINE = 12;
 const TIME = { align: 'center', size: 10 } as const;
 
-/** A rail of this height has room for the time above its three buttons. */
-export function railTellsTime({ height }: Size): boolean {
-  return height >= 4 * BAR_HEIGHT;
+/** The buttons alone, beside a caption. */
+export function drawButtonRail(area: Rect, state: FooterState, env: Environment): SceneNode[] {
+  return stackedIn(area, pagerButtons(state, env, { isUpright: true }));
 }
 
+/** The time above the buttons. */
 export function drawRail(area: Rect, state: FooterState, env: Environment): SceneNode[] {
   const buttons = pagerButtons(state, env, { isUpright: true });
-  if (!railTellsTime(area)) return stackedIn(area, buttons);
+  if (area.height < 4 * BAR_HEIGHT)
+    return stackedIn(area, [(cell) => timeCell(cell, state, env), ...buttons]);
   const pagerHeight = buttons.length * BAR_HEIGHT;
   const timeHeight = Math.min(area.height - pagerHeight, 2 * BAR_HEIGHT);
   return [
@@ -38,26 +42,21 @@ function stackedIn(area: Rect, buttons: Button[]): SceneNode[] {
   return buttons.flatMap((button, at) => button({ ...area, y: area.y + at * height, height }));
 }
 
-/** Refresh, with the time below its symbol. Offline, the symbol says so. */
+/** Refresh, with the time below its symbol. The lowest cells have room for the time alone. */
 function timeCell(area: Rect, state: FooterState, env: Environment): SceneNode[] {
-  const top = Math.max(0, Math.min(12, (area.height - SYMBOL - 14) * 0.7));
-  const symbol = { ...area, y: area.y + top, height: SYMBOL };
-  const below = area.height - top - SYMBOL;
-  const words = { ...inset(area, 1, 0), y: symbol.y + SYMBOL, height: Math.min(below, 38) };
+  const { glyph, ink, ground } = freshnessLook(state, env.theme);
+  const symbolHeight = area.height < SYMBOL + LINE ? 0 : SYMBOL;
+  // Beside the widget's round corner, a low cell's words sit as far down as they can.
+  const wordsHeight = Math.min(
+    area.height - symbolHeight,
+    area.height < 3 * SYMBOL ? LINE + 2 : 2 * LINE + 2,
+  );
+  const top = area.y + (area.height - symbolHeight - wordsHeight) * 0.6;
+  const words = { ...inset(area, area.width > 50 ? 3 : 1, 0), y: top + symbolHeight, height: wordsHeight };
   return [
-    state.offline
-      ? icon(symbol, 'cloud-off-outline', env.theme.text, SYMBOL)
-      : icon(symbol, 'refresh', env.theme.secondaryText, SYMBOL),
+    ...(ground ? [box(area, { fill: ground })] : []),
+    ...(symbolHeight ? [icon({ ...area, y: top, height: SYMBOL }, glyph, ink, SYMBOL)] : []),
     drawFreshness(words, state, env, TIME),
     refreshingTime(area, state, env),
-  ];
-}
-
-/** Tells a widget without a footer from one that is up to date. */
-export function offlineMark({ x, width }: Rect, { theme }: Environment): SceneNode[] {
-  const disc = rect(x + width - 25, 3, 18, 18);
-  return [
-    box(disc, { fill: theme.background, radius: 9 }),
-    icon(disc, 'cloud-off-outline', theme.secondaryText, 13),
   ];
 }

@@ -4,6 +4,7 @@ import type { Message } from './message';
 
 /** The faults that tell an owner more than "offline" does. */
 const TELLING_FAULTS = [
+  'no-network',
   'wrong-network',
   'local-only',
   'banned',

@@ -5,6 +5,11 @@ import { MINUTE } from '@/time';
 import { wasRefused } from '../frame/trouble';
 import { hasUnconfirmedSince } from '../taps/unconfirmed-calls';
 
+/** Ticks come about this often. */
+export const TICK_MINUTES = 5;
+/** In minutes. */
+export const REFRESH_INTERVALS = [5, 15, 30, 60];
+
 /** Ticks are inexact, and one that comes a little early must not cost a whole interval. */
 const SLACK_MS = 90_000;
 const FIRST_RETRY_MINUTES = 5;
@@ -17,6 +22,12 @@ export function isDue(config: WidgetConfig, withinMinutes: number = 0): boolean 
   const { accountId, lastUpdated, refreshMinutes } = config;
   if (lastUpdated === null || hasUnconfirmedSince(accountId, Date.parse(lastUpdated))) return true;
   return refreshMinutes !== null && havePassed(refreshMinutes - withinMinutes, Date.parse(lastUpdated));
+}
+
+/** Whether data of this time has missed its refresh by two ticks. A manual widget has the longest interval's time. */
+export function isOverdue({ refreshMinutes }: WidgetConfig, updatedAt: number, now: number): boolean {
+  const interval = refreshMinutes ?? Math.max(...REFRESH_INTERVALS);
+  return now - updatedAt >= (interval + 2 * TICK_MINUTES) * MINUTE;
 }
 
 /** Whether it must not fetch unless its owner asks. */
