@@ -55,7 +55,7 @@ export async function homeFor(phone: Phone, dashboard: object, token: string = T
 
 export function entriesOf({ app }: Phone): unknown {
   return [
-    app.accounts.all().map(({ lastStatus, ...entered }) => entered),
+    app.accounts.all().map(({ lastStatus, outage, ...entered }) => entered),
     app.widgetConfigs
       .all()
       .map(({ lastUpdated, lastError, failures, memos, memoStamp, ...entered }) => entered),

@@ -61,7 +61,8 @@ test('a set-up screen that opened at size 0 saves at the size that the launcher 
   const { phone, accountId } = await servedPhone(dashboard);
   const widgetId = phone.restoreWidget();
   const config = phone.app.newWidgetConfig({ ...ONE, widgetId, accountId });
-  await phone.app.saveWidget(config, { ...phone.widget(widgetId), width: 0, height: 0 });
+  phone.app.saveWidget(config, { ...phone.widget(widgetId), width: 0, height: 0 });
+  await phone.settled();
   expect(sizeOf(phone.picture(widgetId))).toEqual([380, 500]);
   expect(phone.texts(widgetId)).toContain('Pump');
 });

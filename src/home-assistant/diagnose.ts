@@ -1,3 +1,4 @@
+import { readNetwork } from '@/platform/network-state';
 import { ConnectionError, type ConnectionFault } from './errors';
 import { requestServer, textOf, type HttpReply, type ServerRequest } from './http';
 import { SOCKET_PATH } from './network';
@@ -19,6 +20,8 @@ export async function diagnose(
 ): Promise<ConnectionError> {
   // A browser throws at once for a socket that it will not open, such as ws:// from an https page.
   if (!(error instanceof ConnectionError)) return new ConnectionError('unreachable', String(error));
+  const isUnanswered = error.fault === 'unreachable' || error.fault === 'timeout';
+  if (isUnanswered && (await readNetwork()).kind === 'none') return new ConnectionError('no-network');
   if (error.fault !== 'unreachable' || !error.detail) return error;
   const status = Number(REFUSED_UPGRADE.exec(error.detail)?.[1]);
   if (!status)

@@ -4,6 +4,8 @@ export type ConnectionFault =
   /** The token is good, but its user may sign in only from the server's own network. */
   | 'local-only'
   | 'unreachable'
+  /** The phone has none, or Android withholds it from the app, as in Doze. */
+  | 'no-network'
   | 'timeout'
   | 'lost'
   /** The server sent a frame that is malformed or too large. */

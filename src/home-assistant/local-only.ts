@@ -1,5 +1,6 @@
 import { uniq } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
+import { networkName } from '@/platform/network-name';
 import { readNetwork } from '@/platform/network-state';
 import { accounts, type Account } from '@/storage/accounts';
 import type { Credentials } from '@/storage/credentials';
@@ -28,16 +29,12 @@ export async function countsAsLocal(
 export async function requireWelcome(account: Account, credentials: Credentials): Promise<void> {
   const refusedOn = accounts.get(account.id)?.refusedOn;
   if (!refusedOn) return;
-  const isWelcome = (await countsAsLocal(account, credentials)) ?? !refusedOn.includes(await networkName());
+  const isWelcome =
+    (await countsAsLocal(account, credentials)) ?? !refusedOn.includes(networkName(await readNetwork()));
   if (!isWelcome) throw new ConnectionError('local-only');
 }
 
 export async function noteRefusal({ id }: Account): Promise<void> {
-  const network = await networkName();
+  const network = networkName(await readNetwork());
   accounts.update(id, { refusedOn: uniq([...(accounts.get(id)?.refusedOn ?? []), network]) });
-}
-
-async function networkName(): Promise<string> {
-  const network = await readNetwork();
-  return network.kind === 'local' ? network.id : network.kind;
 }

@@ -11,7 +11,7 @@ export async function requireApprovedNetwork(baseUrl: string, approved?: string[
   if (!travelsInClear(baseUrl)) return;
   const network = await readNetwork();
   if (network.kind === 'vpn') return;
-  if (network.kind === 'none') throw new ConnectionError('unreachable');
+  if (network.kind === 'none') throw new ConnectionError('no-network');
   if (network.kind !== 'local' || !(approved ?? storedApprovals(baseUrl)).includes(network.id))
     throw new ConnectionError('wrong-network');
 }

@@ -14,6 +14,8 @@ const accountSchema = v.object({
   refusedOn: v.optional(v.array(v.string())),
   isDemo: v.optional(v.boolean(), false),
   lastStatus: v.optional(v.picklist(['ok', 'unauthorized', 'unreachable', 'unknown']), 'unknown'),
+  /** Where and when the last try found the server unreachable. It is noted after the status. */
+  outage: v.optional(v.object({ network: v.string(), at: v.number() })),
   createdAt: v.optional(v.string(), ''),
 });
 
@@ -23,5 +25,6 @@ export const accounts = table('account', accountSchema);
 
 /** How a socket has fared. It may be older than a rejection, and lifting that would have the token tried again. */
 export function noteStatus(accountId: string, lastStatus: Account['lastStatus']): void {
-  if (accounts.get(accountId)?.lastStatus !== 'unauthorized') accounts.update(accountId, { lastStatus });
+  if (accounts.get(accountId)?.lastStatus !== 'unauthorized')
+    accounts.update(accountId, { lastStatus, outage: undefined });
 }

@@ -4,6 +4,8 @@ import { contentSchema } from './content';
 import { viewMemosSchema } from './memo';
 import { table } from './table';
 
+export const USUAL_REFRESH_MINUTES = 15;
+
 const widgetConfigSchema = v.object({
   widgetId: v.int(),
   accountId: v.string(),
@@ -14,7 +16,7 @@ const widgetConfigSchema = v.object({
   /** Without it, the whole view is shown. */
   content: v.optional(contentSchema),
   /** Null is manual. */
-  refreshMinutes: v.optional(v.nullable(v.int()), 15),
+  refreshMinutes: v.optional(v.nullable(v.int()), USUAL_REFRESH_MINUTES),
   /** Follows changes while the screen is on. Where Android refuses that, the interval holds. */
   live: v.optional(v.boolean(), false),
   surface: v.optional(v.picklist(['home', 'cover']), 'home'),

@@ -11,6 +11,7 @@ import { removedWidgets, widgetConfigs, type WidgetConfig } from '@/storage/widg
 import { openStoredHome } from './environment';
 import { reportFault } from './life/faults';
 import { asLastReported, hasSize, readPlacements } from './life/placements';
+import { forgetSent, sendIfNew } from './life/sent-pictures';
 import { forgetHeard, shownPageId } from './live/status';
 import { drawingOf, faultPicture, messagePicture } from './picture';
 import { returnIfIdle } from './place';
@@ -20,8 +21,6 @@ import { noteLayout } from './taps/settling';
 import { areaIdsOf } from './tree/tap-views';
 import { validatePicture } from './tree/validate-tree';
 
-// In memory only: a new process cannot know whether Android finished the last one's drawing.
-const sentPictures = new Map<number, string>();
 const lastDrawings = new Map<number, LastDrawing>();
 const drawListeners = new Set<() => void>();
 
@@ -111,19 +110,20 @@ export function showFault(widget: PlacedWidget, error: unknown): void {
 
 /** Makes the next draw reach Android even if nothing has changed. */
 export function forgetPicture(widgetId: number): void {
-  sentPictures.delete(widgetId);
   lastDrawings.delete(widgetId);
   forgetHeard(widgetId);
+  forgetSent(widgetId);
 }
 
 function send(widget: PlacedWidget, picture: WidgetPicture): void {
   // The bitmap is in pixels, so a change of display size makes another picture of the same tree.
   const json = once(() => JSON.stringify([picture, readDevice().density]));
-  const sent = sentPictures.get(widget.widgetId);
-  if (sent && sent === json()) return;
-  validatePicture(picture);
-  // The picture that says that storage has failed must still be shown.
-  attempt(() => widgetConfigs.get(widget.widgetId) && noteLayout(widget.widgetId, areaIdsOf(picture.light)));
-  void drawWidget(widget, picture);
-  sentPictures.set(widget.widgetId, json());
+  sendIfNew(widget.widgetId, json, () => {
+    validatePicture(picture);
+    // The picture that says that storage has failed must still be shown.
+    attempt(
+      () => widgetConfigs.get(widget.widgetId) && noteLayout(widget.widgetId, areaIdsOf(picture.light)),
+    );
+    return drawWidget(widget, picture);
+  });
 }

@@ -1,11 +1,13 @@
+import { readLiveState } from '@/platform/live-service';
 import type { PlacedWidget, WidgetEvent } from '@/platform/widget-types';
 import { widgetConfigs } from '@/storage/widget-configs';
 import { forgetPicture, redraw, showFault } from './draw';
+import { awaitNetwork, forgetOutage } from './life/outage';
 import { asLastReported, notePlacement, readPlacements } from './life/placements';
 import { refreshOrRedraw } from './life/refresh-due';
 import { sweepIfDue } from './life/sweep-cache';
 import { attend } from './live/follow-live';
-import { forgetWidget } from './save-widget';
+import { forgetWidget, refreshSaved } from './save-widget';
 import { handleTap } from './taps/handle-tap';
 
 /** Android stops a task's timers after 30 seconds. */
@@ -28,17 +30,28 @@ export async function handleWidgetEvent(event: WidgetEvent): Promise<void> {
 async function respond(event: WidgetEvent): Promise<void> {
   const { widget } = event;
   if (event.type === 'deleted') return forgetWidget(widget.widgetId);
-  if (event.type === 'click') return respondToTap(event.data, widget, event.tappedAt);
+  if (event.type === 'click') await respondToTap(event.data, widget, event.tappedAt);
+  else {
+    const placed = await readPlacements();
+    // A task can outlive its widget in Android's queue.
+    if (!placed.some(({ widgetId }) => widgetId === widget.widgetId)) return;
+    // Nobody is looking, so the next tick does the fetching.
+    if (event.type === 'network' && !readLiveState().isScreenOn) return forgetOutage(widget);
+    await bringUpToDate(event, placed);
+  }
+  await awaitNetwork(widget);
+}
 
-  const placed = await readPlacements();
-  // A task can outlive its widget in Android's queue.
-  if (!placed.some(({ widgetId }) => widgetId === widget.widgetId)) return;
-  if (event.type !== 'tick') {
+async function bringUpToDate({ type, widget }: WidgetEvent, placed: PlacedWidget[]): Promise<void> {
+  if (type === 'saved') return refreshSaved(widget);
+  if (type !== 'tick' && type !== 'network') {
     forgetPicture(widget.widgetId);
     redraw(widget);
   }
-  await refreshOrRedraw(widget, placed);
-  if (event.type === 'tick') await sweepIfDue(widget.widgetId);
+  // Stores update apps at night. The tick that is overdue by morning fetches.
+  if (type === 'update' && !readLiveState().isScreenOn) return;
+  await refreshOrRedraw(widget, placed, type === 'network');
+  if (type === 'tick') await sweepIfDue(widget.widgetId);
 }
 
 async function respondToTap(

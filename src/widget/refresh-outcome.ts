@@ -23,8 +23,9 @@ export function recordFailure(config: WidgetConfig, error: unknown): void {
   const lastError = causeOf(error);
   if (lastError === 'failed') console.warn('A refresh failed:', error);
   const count = (widgetConfigs.get(config.widgetId)?.failures?.count ?? 0) + 1;
-  if (isStored(config))
-    widgetConfigs.update(config.widgetId, { lastError, failures: { count, lastAt: Date.now() } });
+  // No server was troubled, so there is nothing to back off from.
+  const failures = lastError === 'no-network' ? undefined : { count, lastAt: Date.now() };
+  if (isStored(config)) widgetConfigs.update(config.widgetId, { lastError, failures });
 }
 
 function causeOf(error: unknown): string {

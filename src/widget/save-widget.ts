@@ -1,4 +1,5 @@
 import type { PlacedWidget } from '@/platform/widget-types';
+import { requestTask } from '@/platform/widgets';
 import { removedWidgets, widgetConfigs, type WidgetConfig } from '@/storage/widget-configs';
 import { forgetPicture, redraw } from './draw';
 import { asLastReported, forgetPlacement, hasSize, readPlacements } from './life/placements';
@@ -7,8 +8,8 @@ import { places } from './place';
 import { refreshWidget } from './refresh';
 import { forgetTaps } from './taps/tap-state';
 
-/** Stores and draws before it first waits, so that a configuration screen can close right after the call. */
-export async function saveWidget(config: WidgetConfig, widget: PlacedWidget): Promise<void> {
+/** Stores and draws at once. The refresh is a task, since the screen that saves is about to close. */
+export function saveWidget(config: WidgetConfig, widget: PlacedWidget): void {
   const saved = { ...withOneSource(config), surface: widget.surface, failures: undefined };
   widgetConfigs.put(widget.widgetId, saved);
   removedWidgets.remove(widget.widgetId);
@@ -16,11 +17,14 @@ export async function saveWidget(config: WidgetConfig, widget: PlacedWidget): Pr
   forgetTaps(widget.widgetId);
   forgetPicture(widget.widgetId);
   redraw(widget);
-  // A configuration screen knows the size from when it opened, which is often 0.
-  await readPlacements();
-  const placed = asLastReported(widget);
-  if (placed.width !== widget.width || placed.height !== widget.height) redraw(placed);
-  if (hasSize(placed)) await refreshWidget(saved, placed);
+  requestTask(widget, 'saved');
+}
+
+/** Call it with the placements read: a configuration screen knows the size from when it opened, often 0. */
+export async function refreshSaved(widget: PlacedWidget): Promise<void> {
+  const [config, placed] = [widgetConfigs.get(widget.widgetId), asLastReported(widget)];
+  redraw(placed);
+  if (config && hasSize(placed)) await refreshWidget(config, placed);
 }
 
 /** Set-up keeps the view while the owner tries chosen content, which is then the widget's first view. */

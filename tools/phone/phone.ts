@@ -61,7 +61,7 @@ export class Phone extends Launcher<App> {
       surface: widget.surface,
       appearance: { ...stored?.appearance, ...choices.appearance },
     });
-    await saveWidget(config, widget);
+    saveWidget(config, widget);
     await this.settled();
     this.unseen.add(widgetId);
   }
