@@ -1,4 +1,4 @@
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Providers } from '@/screens/roots/Providers';
 
@@ -6,7 +6,7 @@ export { ErrorBoundary } from 'expo-router';
 
 export default function Layout(): ReactElement {
   return (
-    <Providers>
+    <Providers isLauncher={usePathname() === '/home-screen'}>
       <Stack screenOptions={{ headerShown: false }} />
     </Providers>
   );

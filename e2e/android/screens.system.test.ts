@@ -23,11 +23,12 @@ const shows = (activity, text) => eventually(activity.texts).toContain(text);
 const picture = () => JSON.stringify(app.state.pictures.get(7));
 const openSetUp = () => app.startActivity('RNWidgetConfigurationScreen', { widgetInfo });
 
-async function setUpDemoWidget() {
+async function setUpDemoWidget(choose?) {
   const setUp = openSetUp();
   await shows(setUp, 'Try demo');
   setUp.press('Try demo');
   await shows(setUp, 'Every card is drawn in the widget.');
+  await choose?.(setUp);
   setUp.press('Save');
   await eventually(() => app.state.results).toEqual(['ok']);
   setUp.destroy();
@@ -44,6 +45,20 @@ test("a widget's link starts the app at its screen", async () => {
   await setUpDemoWidget();
   app.state.initialUrl = 'hawidget://configure/7';
   await shows(app.startActivity('main'), 'Sections shown');
+});
+
+test('the widget list says why a live widget is not, while Android refuses the service', async () => {
+  await setUpDemoWidget(async (setUp) => {
+    setUp.press('Refresh: Every 15 minutes');
+    await shows(setUp, 'Live while the screen is on');
+    setUp.press('Live while the screen is on');
+    await eventually(setUp.texts).not.toContain('Manually');
+  });
+  app.state.live = { service: 'refused', isScreenOn: true, refusedAt: Date.now() };
+  app.state.initialUrl = 'hawidget://widgets';
+  const main = app.startActivity('main');
+  await shows(main, 'Not live');
+  expect(main.texts().join()).toMatch(/Android last refused live updates.*Unrestricted.*Open app settings/);
 });
 
 test('the screens render, and going back passes through them all before it leaves the app', async () => {

@@ -33,7 +33,7 @@ test('a widget is listed with its place and source, and edited from there', asyn
   await page.goto('/widgets');
   await text(entry(page, 1), 'Working').waitFor();
   expect(await entry(page, 1).innerText()).toMatch(
-    /Home screen\s+Working\s+Id 1\s+Account\s+Demo home\s+Dashboard\s+Default dashboard\s+View\s+Home\s+Last update\s+\w+ \d+ · \d/,
+    /Home screen\s+Working\s+Id 1\s+Account\s+Demo home\s+Dashboard\s+Default dashboard\s+View\s+Home\s+Refresh\s+Every 15 minutes\s+Last update\s+\w+ \d+ · \d/,
   );
   await button(entry(page, 1), 'Edit').click();
   await button(page, 'Account: Demo home').waitFor();

@@ -5,7 +5,8 @@ import { Choice } from '../parts/Choice';
 import { Panel } from '../parts/Panel';
 import { useTranslate } from '../use-records';
 import { dashboardTitle, ownFirst } from './dashboards';
-import { refreshIntervals, type WidgetDraft } from './use-widget-draft';
+import { refreshChoiceOf, refreshChoices, refreshName } from './refresh-choices';
+import type { WidgetDraft } from './use-widget-draft';
 
 export function WidgetChoices({
   draft,
@@ -40,12 +41,13 @@ export function WidgetChoices({
       {!config.content && <ViewChoiceRow views={views} value={draft.viewKey} onChange={draft.chooseView} />}
       <Choice
         label={t('app.configure.refresh')}
-        options={refreshIntervals.map((count) => ({
-          value: count,
-          label: count === null ? t('app.configure.manual') : t('app.configure.every', { count }),
+        options={refreshChoices.map((choice) => ({
+          value: choice,
+          label: refreshName(choice, t),
+          hint: choice === 'live' ? t('app.configure.liveAbout') : undefined,
         }))}
-        value={config.refreshMinutes}
-        onChange={draft.chooseInterval}
+        value={refreshChoiceOf(config)}
+        onChange={draft.chooseRefresh}
       />
     </Panel>
   );

@@ -43,9 +43,8 @@ export function WidgetForm({ widget, accounts, onSaved, onCancel }: WidgetFormPr
   const { content } = config;
   const [opened, open] = useState<'account' | 'picker' | 'empty picker'>();
   const [wasRefused, setRefused] = useState(false);
-  // Storing and drawing are over when the call returns, so the screen need not wait for the refresh.
   const save = useMutation({
-    mutationFn: async () => void saveWidget(config, widget),
+    mutationFn: async () => saveWidget(config, widget),
     onSuccess: onSaved,
   });
   const isCover = widget.surface === 'cover';

@@ -18,7 +18,7 @@ export function usePreview(
 ): WidgetPicture & { summary?: ViewSummary } {
   const [answers, countAnswer] = useReducer((count: number) => count + 1, 0);
   const { mapEnabled } = useRecords(readSettings);
-  const json = JSON.stringify({ ...config, widgetId: PREVIEW_ID, refreshMinutes: null });
+  const json = JSON.stringify({ ...config, widgetId: PREVIEW_ID, refreshMinutes: null, live: false });
   const previewed = useMemo(() => JSON.parse(json) as WidgetConfig, [json]);
   useEffect(() => {
     void refresh({ config: previewed, size: { width, height }, view: undefined, draw: countAnswer });

@@ -17,9 +17,7 @@ import {
   type ViewParts,
 } from '@/widget/choices';
 import { loadProposal } from '@/widget/content-choices';
-
-/** In minutes. Null is manual. */
-export const refreshIntervals = [5, 15, 30, 60, null];
+import { withRefresh, type RefreshChoice } from './refresh-choices';
 
 export type ContentKind = 'view' | Content['kind'];
 
@@ -44,7 +42,7 @@ export interface WidgetDraft {
   chooseView(viewPath: string): void;
   chooseKind(kind: ContentKind): void;
   chooseContent(content: Content): void;
-  chooseInterval(refreshMinutes: number | null): void;
+  chooseRefresh(choice: RefreshChoice): void;
   chooseAppearance(choices: Partial<Appearance>): void;
   copy(other: WidgetConfig): void;
   reload(): void;
@@ -158,7 +156,7 @@ export function useWidgetDraft(
       decide(withSource(own, { content: setAside[kind] }));
     },
     chooseContent: (picked) => decide({ ...config, ...NOT_FETCHED, content: picked }),
-    chooseInterval: (refreshMinutes) => change({ refreshMinutes }),
+    chooseRefresh: (choice) => setDraft(withRefresh(own, choice)),
     chooseAppearance: (choices) => change({ appearance: { ...config.appearance, ...choices } }),
     copy(other) {
       putAside(NOTHING_CHOSEN);

@@ -295,7 +295,7 @@
   display: grid;
   justify-items: center;
   gap: 6px;
-  flex: 0 1 88px;
+  flex: 0 1 76px;
   min-width: 0;
   overflow-wrap: anywhere;
   font:
@@ -327,6 +327,13 @@
 
 .dock button:active .dock-icon {
   scale: 0.94;
+}
+
+/* The widgets stay faintly in sight, to show that nothing is drawn. */
+.phone[data-screen-on='false'] > :not(.dock),
+.dock button:disabled {
+  filter: brightness(0.2);
+  pointer-events: none;
 }
 
 @media (max-width: 940px) {

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-nati
 import { Text } from 'react-native-paper';
 import { sizes, usePalette } from '../theme';
 import { Row } from './Row';
-import { Fact } from './text';
+import { Fact, SecondaryText } from './text';
 
 /** Half a row shows that there are more. */
 const ABOVE_CHOSEN = 3.5 * sizes.row;
@@ -13,6 +13,8 @@ export interface Option<Value> {
   label: string;
   /** A machine fact that tells apart options of the same name. */
   fact?: string;
+  /** A sentence, for an option whose name does not say enough. */
+  hint?: string;
 }
 
 interface OptionListProps<Value> {
@@ -43,6 +45,7 @@ export function OptionList<Value>({ options, value, onPick }: OptionListProps<Va
               onPress={() => onPick(option.value)}
             >
               <Text variant="bodyLarge">{option.label}</Text>
+              {option.hint ? <SecondaryText>{option.hint}</SecondaryText> : null}
               {option.fact ? <Fact>{option.fact}</Fact> : null}
             </Row>
           </View>

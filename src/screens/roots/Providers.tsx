@@ -28,8 +28,14 @@ const queryClient = new QueryClient({
 
 const fonts = { Roboto_400Regular, Roboto_500Medium, RobotoMono_400Regular, RobotoMono_500Medium };
 
+interface ProvidersProps {
+  /** The browser's home screen is shown, behind which the app counts as closed. */
+  isLauncher?: boolean;
+  children: ReactNode;
+}
+
 /** What every screen needs, in the app and in the launcher's configuration Activity. */
-export function Providers({ children }: { children: ReactNode }): ReactElement {
+export function Providers({ isLauncher, children }: ProvidersProps): ReactElement {
   const dark = useIsDark();
   const [fontsLoaded, fontError] = useFonts(fonts);
   const isNewer = isStorageNewer();
@@ -37,7 +43,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
     isNewer ? createLocale('system', readDevice()) : currentLocale(),
   );
   const theme = useMemo(() => themeOf(dark, rightToLeft), [dark, rightToLeft]);
-  useInFront(!isNewer);
+  useInFront(!isNewer && !isLauncher);
   return (
     <QueryClientProvider client={queryClient}>
       <PressGuard>

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import { readDevice } from '@/platform/device';
 import { DEFAULT_TILE_TEMPLATE, readSettings } from '@/storage/settings';
+import { isoTime } from '@/time';
 import { accountsByAge } from '../accounts/manage-accounts';
 import type { WidgetEntry } from '../widgets/widget-entries';
 
@@ -22,7 +23,7 @@ export function diagnosticsReport(entries: WidgetEntry[]): string {
       lastStatus,
       approvedNetworks: approvedNetworks.length,
     })),
-    widgets: entries.map(({ widgetId, surface, state, placed, config }) => ({
+    widgets: entries.map(({ widgetId, surface, state, placed, config, refusedAt }) => ({
       widgetId,
       surface,
       state,
@@ -32,6 +33,8 @@ export function diagnosticsReport(entries: WidgetEntry[]): string {
         shows: config.content?.kind ?? 'view',
         isDefaultDashboard: config.dashboardPath === null,
         refreshMinutes: config.refreshMinutes,
+        live: config.live,
+        liveRefusedAt: refusedAt && isoTime(refusedAt),
         lastUpdated: config.lastUpdated,
         lastError: config.lastError,
         appearance: { ...config.appearance, hiddenSections: config.appearance.hiddenSections.length },

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 import { Button } from '../parts/Button';
 import { Detail } from '../parts/Detail';
@@ -8,12 +8,13 @@ import { StateMark, type Tone } from '../parts/StateMark';
 import { Fact, SecondaryText } from '../parts/text';
 import { sizes } from '../theme';
 import { useLocale } from '../use-records';
-import { connectionAdvice, widgetDetails } from './widget-details';
+import { connectionAdvice, moment, widgetDetails } from './widget-details';
 import type { WidgetEntry, WidgetState } from './widget-entries';
 
 const tones: Record<WidgetState, Tone> = {
   working: 'good',
   failing: 'error',
+  notLive: 'warning',
   stale: 'warning',
   ghost: 'warning',
   unconfigured: 'warning',
@@ -30,7 +31,7 @@ interface WidgetPanelProps {
 export function WidgetPanel({ entry, onEdit, onEditAccount, onRemove }: WidgetPanelProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const { widgetId, surface, state, config, placed } = entry;
+  const { widgetId, surface, state, config, placed, refusedAt } = entry;
   const advice = config && state === 'failing' ? connectionAdvice(config, t) : '';
   return (
     <View role="listitem" aria-label={t('app.widgets.label', { widgetId })}>
@@ -49,7 +50,7 @@ export function WidgetPanel({ entry, onEdit, onEditAccount, onRemove }: WidgetPa
                 {value}
               </Detail>
             ))}
-          {state !== 'working' && state !== 'failing' && (
+          {state !== 'working' && state !== 'failing' && state !== 'notLive' && (
             <SecondaryText>{t(`app.widgets.about.${state}`)}</SecondaryText>
           )}
         </View>
@@ -58,6 +59,14 @@ export function WidgetPanel({ entry, onEdit, onEditAccount, onRemove }: WidgetPa
             <SecondaryText>{advice}</SecondaryText>
             <Button mode="tonal" onPress={() => onEditAccount(config.accountId)}>
               {t('app.account.editTitle')}
+            </Button>
+          </View>
+        )}
+        {refusedAt !== undefined && (
+          <View style={[styles.body, styles.advice]}>
+            <SecondaryText>{t('app.widgets.liveRefused', { time: moment(locale, refusedAt) })}</SecondaryText>
+            <Button mode="tonal" onPress={() => void Linking.openSettings()}>
+              {t('app.widgets.openSettings')}
             </Button>
           </View>
         )}

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { listPlacedWidgets } from '@/platform/widgets';
 import { widgetConfigs } from '@/storage/widget-configs';
+import { useLiveState } from '../use-live-state';
 import { useRecords } from '../use-records';
 import { widgetEntries, type WidgetEntry } from './widget-entries';
 
@@ -13,5 +14,6 @@ export function useWidgetEntries(): { entries?: WidgetEntry[]; error: Error | nu
     queryFn: listPlacedWidgets,
     refetchOnWindowFocus: true,
   });
-  return { entries: data && widgetEntries(data), error, retry: () => void refetch() };
+  const live = useLiveState();
+  return { entries: data && widgetEntries(data, live), error, retry: () => void refetch() };
 }

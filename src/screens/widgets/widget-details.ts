@@ -11,6 +11,7 @@ import { environmentOf, storedHome } from '@/widget/environment';
 import { viewName } from '@/widget/frame/tabs';
 import { dashboardOf } from '@/widget/shown-view';
 import { dashboardTitle } from '../configure/dashboards';
+import { refreshChoiceOf, refreshName } from '../configure/refresh-choices';
 
 /** What the Widget list says about a config, from storage alone. */
 export function widgetDetails(config: WidgetConfig, locale: Locale): [label: string, value: string][] {
@@ -25,6 +26,7 @@ export function widgetDetails(config: WidgetConfig, locale: Locale): [label: str
     [t('app.configure.account'), accounts.get(accountId)?.name ?? t('app.notFound.title')],
     ...(content?.kind === 'devices' ? [] : [dashboard]),
     [t('app.configure.view'), shownName(config, env, locale)],
+    [t('app.configure.refresh'), refreshName(refreshChoiceOf(config), t)],
     [
       t('app.widgets.updated'),
       lastUpdated ? moment(env.locale, Date.parse(lastUpdated)) : t('app.widgets.never'),
@@ -44,10 +46,12 @@ function shownName(config: WidgetConfig, env: Environment, locale: Locale): stri
 
 /** Empty unless the fault lies with the account or its server. */
 export function connectionAdvice({ lastError }: WidgetConfig, t: Translate): string {
-  return lastError ? t(`app.fault.${lastError}.advice`, { defaultValue: '' }) : '';
+  return lastError && lastError !== 'no-network'
+    ? t(`app.fault.${lastError}.advice`, { defaultValue: '' })
+    : '';
 }
 
-function moment(locale: Locale, time: number): string {
+export function moment(locale: Locale, time: number): string {
   return `${formatDate(locale, time, { day: 'numeric', month: 'short' })} · ${formatTime(locale, time)}`;
 }
 

@@ -1,10 +1,11 @@
-import type { WidgetPicture } from '@/platform/widget-types';
+import type { LiveState, WidgetPicture } from '@/platform/widget-types';
 
 /** What the native side holds, and what it has been asked to do. */
 export interface NativeState {
   initialUrl: string | null;
   widgets: { widgetName: string; widgetId: number; width: number; height: number }[];
   pictures: Map<number, WidgetPicture>;
+  live: LiveState;
   /** `ok` and `cancel` from the set-up screen, and `exit` for a back gesture that JavaScript left to Android. */
   results: string[];
   /** Each would end the app, or be logged as an error. */
@@ -31,7 +32,7 @@ export function turboModules(state: NativeState): Record<string, object> {
       drawWidgetById: async (picture: WidgetPicture, _name: string, id: number) =>
         !!state.pictures.set(id, picture),
       ...ignoring('requestTask', 'setLiveWanted'),
-      getLiveState: () => ({ service: 'off', isScreenOn: true, refusedAt: 0 }),
+      getLiveState: () => state.live,
       createPreview: async () => ({ base64Image: '' }),
       finishWidgetConfiguration: (_id: number, result: string) => state.results.push(result),
     },

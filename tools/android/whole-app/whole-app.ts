@@ -18,6 +18,7 @@ export class WholeApp {
     initialUrl: null,
     widgets: [],
     pictures: new Map(),
+    live: { service: 'off', isScreenOn: true, refusedAt: 0 },
     results: [],
     faults: [],
     onTaskFinished: new Map(),
