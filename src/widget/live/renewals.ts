@@ -1,6 +1,5 @@
 import type { Session } from '@/home-assistant/session';
 import { TIMEOUT_MS } from '@/home-assistant/timeout';
-import { once } from '@/libraries/es-toolkit';
 import * as v from '@/libraries/valibot';
 import { steadyNow } from '@/platform/steady-now';
 import { remembered } from '@/remembered';
@@ -31,13 +30,10 @@ export function renewals(
   const checked = new Map<string, Promise<boolean>>();
   const known = new Set<number>();
   let isStopped = false;
-  let edits: Promise<(() => void) | void> | undefined;
   const renew = (ids: number[]): void => void (isStopped || refreshWidgets(ids).catch(onFault));
 
-  const hearEdits = once(() => {
-    const command = { type: 'subscribe_events', event_type: 'lovelace_updated' };
-    edits = session.subscribe(command, v.unknown(), () => renew(widgetIds())).catch(onFault);
-  });
+  const command = { type: 'subscribe_events', event_type: 'lovelace_updated' };
+  const edits = session.subscribe(command, v.unknown(), () => renew(widgetIds())).catch(onFault);
 
   /** While nobody listened. It stores nothing, since a config must be stored with the states that it names. */
   async function wasEdited(widgetId: number): Promise<boolean> {
@@ -56,7 +52,6 @@ export function renewals(
 
   return {
     consider(widgetId) {
-      hearEdits();
       const config = widgetConfigs.get(widgetId);
       if (!config || isBackingOff(config)) return;
       const isFirst = !known.has(widgetId);
@@ -67,7 +62,7 @@ export function renewals(
     },
     stop() {
       isStopped = true;
-      void edits?.then((stop) => stop?.());
+      void edits.then((stop) => stop?.());
     },
   };
 }
