@@ -69,3 +69,16 @@ test('a list is followed again after its integration has been reloaded', async (
   await server.admin.callService('todo', 'add_item', { ...list, item: 'Medlars' });
   await expect.poll(shown).toMatch(/Medlars.*live/);
 });
+
+test('a careless template that fails without a word keeps its last number for a minute at most', async () => {
+  await server.admin.setState('sensor.count', '2');
+  const { phone, sent, shown } = await liveWidgetOf(
+    markdown("Is {{ nothing }}{{ states('sensor.count') | int }}"),
+  );
+  await expect.poll(() => sent().filter((type) => type === 'unsubscribe_events')).not.toEqual([]);
+  await server.admin.setState('sensor.count', 'unavailable');
+  phone.clock.advance(61_000);
+  await expect.poll(shown).not.toContain('Is 2');
+  await phone.turnScreen('off');
+  expect(phone.pendingTimers).toBe(0);
+});

@@ -1,6 +1,7 @@
 import { CommandError, ConnectionError } from '@/home-assistant/errors';
 import type { Command, Session } from '@/home-assistant/session';
 import * as v from '@/libraries/valibot';
+import { MINUTE } from '@/time';
 import type { Resource, WatchSource } from '../resource';
 
 export type TemplateVariables = Record<string, unknown>;
@@ -82,12 +83,25 @@ async function watchTemplate(
 ): Promise<() => void> {
   let lenient: Promise<(() => void) | void> | undefined;
   let lastError: string | undefined;
+  let isStopped = false;
+  let silence: ReturnType<typeof setTimeout> | undefined;
+  /** A lenient rendering that fails says nothing, so a long silence is looked into. */
+  function awaitWord(): void {
+    clearTimeout(silence);
+    silence = setTimeout(() => (onStale(), awaitWord()), MINUTE);
+  }
   function startLenient(): void {
-    const hear = (event: Outcome): unknown =>
-      lenient && 'result' in event && onValue({ result: event.result, isLenient: true });
-    lenient ??= session.subscribe(leniently(template, variables), outcome, hear).catch(onStale);
+    if (lenient || isStopped) return;
+    const subscribed = session.subscribe(leniently(template, variables), outcome, (event) => {
+      if (!lenient || !('result' in event)) return;
+      awaitWord();
+      onValue({ result: event.result, isLenient: true });
+    });
+    lenient = subscribed.catch(onStale);
+    awaitWord();
   }
   function stopLenient(): void {
+    clearTimeout(silence);
     void lenient?.then((stop) => stop?.());
     lenient = lastError = undefined;
   }
@@ -99,8 +113,12 @@ async function watchTemplate(
     onStale();
   });
   if (previous?.isLenient) startLenient();
-  const stopStrict = await subscribing;
-  return () => (stopLenient(), stopStrict());
+  const stopStrict = await subscribing.catch((error: unknown) => (stopLenient(), Promise.reject(error)));
+  return () => {
+    isStopped = true;
+    stopLenient();
+    stopStrict();
+  };
 }
 
 /** Undefined if the server says nothing. */
