@@ -2,7 +2,7 @@ import { CommandError } from '@/home-assistant/errors';
 import type { EntityState } from '@/home-assistant/entity';
 import { requireRunning } from '@/home-assistant/readiness';
 import type { Session } from '@/home-assistant/session';
-import { watchStates } from '@/home-assistant/states';
+import { fetchStates, watchStates } from '@/home-assistant/states';
 import { TIMEOUT_MS } from '@/home-assistant/timeout';
 import { steadyNow } from '@/platform/steady-now';
 import type { Account } from '@/storage/accounts';
@@ -26,6 +26,9 @@ export interface Watch {
   /** Never from a server that is still starting. */
   hasHeard(keys: Set<string>): boolean;
   store(keys: Set<string>): void;
+  /** Leaves these states out of the subscription, so that only `sample` brings them. */
+  mute(keys: Set<string>): void;
+  sample(): Promise<void>;
   stop(): void;
 }
 
@@ -39,12 +42,16 @@ export function startWatch(session: Session, account: Account, { onHeard, onFaul
   const store = snapshotStore(account.id);
   const heard = new Map<string, { value: unknown; at: number; isStored?: boolean }>();
   const resources = new Map<string, { resource: Resource<unknown>; stop(): void }>();
+  let [wantedIds, muted] = [[] as string[], new Set<string>()];
   let isRunning = false;
   requireRunning(session).then(() => ((isRunning = true), onHeard()), onFault);
   let states: { ids: string; stop(): void } | undefined;
 
   const latest = <T>(key: string): T | undefined =>
     heard.has(key) ? (heard.get(key)?.value as T) : store.get<T>(key);
+
+  /** A page that has just come to read a state must not wait for the next sample. */
+  const isMuted = (key: string): boolean => muted.has(key) && heard.has(key);
 
   function hear(key: string, value: unknown, at: number = nextMoment()): void {
     if (!session.isOpen || at < (heard.get(key)?.at ?? 0)) return;
@@ -99,6 +106,19 @@ export function startWatch(session: Session, account: Account, { onHeard, onFaul
     resources.set(key, { resource, stop: () => (clearTimeout(patience), stop()) });
   }
 
+  function subscribeToStates(): void {
+    const entityIds = wantedIds.filter((entityId) => !isMuted(snapshotKeys.state(entityId)));
+    if (entityIds.join() === (states?.ids ?? '')) return;
+    states?.stop();
+    const stop = subscribed(async (isOn) => {
+      if (entityIds.length === 0) return;
+      return watchStates(session, entityIds, (changes) =>
+        changes.forEach((state, entityId) => isOn() && hearState(entityId, state)),
+      );
+    });
+    states = { ids: entityIds.join(), stop };
+  }
+
   function keepTo(pages: Needs[]): Set<string>[] {
     const wanted = pages.map((needs) => ({
       entityIds: stateIdsOf(needs),
@@ -115,17 +135,8 @@ export function startWatch(session: Session, account: Account, { onHeard, onFaul
     for (const key of heard.keys()) if (!isWanted(key)) heard.delete(key);
     for (const [key, { stop }] of resources) if (!isWanted(key) && resources.delete(key)) stop();
 
-    const entityIds = [...new Set(wanted.flatMap((each) => each.entityIds))].sort();
-    if (entityIds.join() !== (states?.ids ?? '')) {
-      states?.stop();
-      const stop = subscribed(async (isOn) => {
-        if (entityIds.length === 0) return;
-        return watchStates(session, entityIds, (changes) =>
-          changes.forEach((state, entityId) => isOn() && hearState(entityId, state)),
-        );
-      });
-      states = { ids: entityIds.join(), stop };
-    }
+    wantedIds = [...new Set(wanted.flatMap((each) => each.entityIds))].sort();
+    subscribeToStates();
     for (const resource of wanted.flatMap((each) => each.watched))
       if (!resources.has(snapshotKeys.resource(resource.key))) watchResource(resource);
     return keys;
@@ -140,6 +151,17 @@ export function startWatch(session: Session, account: Account, { onHeard, onFaul
         store.set(key, held.value, held.at);
         held.isStored = true;
       }
+    },
+    mute(keys) {
+      muted = keys;
+      subscribeToStates();
+    },
+    async sample() {
+      const entityIds = wantedIds.filter((entityId) => isMuted(snapshotKeys.state(entityId)));
+      if (entityIds.length === 0) return;
+      const askedAt = nextMoment();
+      for (const [entityId, state] of await fetchStates(session, entityIds))
+        if (wantedIds.includes(entityId)) hear(snapshotKeys.state(entityId), state, askedAt);
     },
     stop: () => void keepTo([]),
   };

@@ -9,6 +9,7 @@ import { lastDrawing, onDrawn, redraw } from '../draw';
 import { returnIfIdle } from '../place';
 import { viewUpdatedAt, viewUpdateKey } from '../view-updates';
 import { restlessDueAt, restlessness } from './pace';
+import { sampledMeters } from './sampled-meters';
 import { isLive, noteLive, noteNotLive, shownPageId } from './status';
 
 /** News is drawn at once, but a scene that changes twenty lamps one by one is not drawn twenty times. */
@@ -54,7 +55,8 @@ export function followPages(session: Session, account: Account, owner: PagesOwne
     onHeard(change) {
       followed.heardAt = Date.now();
       if (!change) return queue();
-      const news = isRestless(change) ? 'restless' : 'prompt';
+      const isSample = meters.hear(change);
+      const news = isRestless(change) && !isSample ? 'restless' : 'prompt';
       for (const [widgetId, page] of pages) {
         if (!page.keys.has(change.key)) continue;
         // Its timer is set already.
@@ -64,6 +66,8 @@ export function followPages(session: Session, account: Account, owner: PagesOwne
       }
     },
   });
+
+  const meters = sampledMeters(watch, queue, owner.onFault);
 
   /** Waits for the rest of a frame's events, and for the end of a draw. */
   function queue(): void {
@@ -82,12 +86,13 @@ export function followPages(session: Session, account: Account, owner: PagesOwne
     clearTimeout(timer);
     if (isStopped) return;
     if (mayReadOther) subscribe();
-    let next = Infinity;
+    let next = meters.advance();
     for (const [widgetId, page] of pages) {
       if (!watch.hasHeard(page.keys)) {
         noteNotLive(widgetId);
         continue;
       }
+      if (meters.isSampling() && page.news !== 'prompt' && isLive(widgetId)) continue;
       const dueAt = dueAtOf(widgetId, page);
       if (dueAt <= steadyNow()) draw(widgetId, page);
       else next = Math.min(next, dueAt);

@@ -21,10 +21,14 @@ export function noteAttention(): void {
   attendedAt = steadyNow();
 }
 
+export function isIdle(): boolean {
+  return steadyNow() >= attendedAt + IDLE_AFTER_MS;
+}
+
 /** When what is restless may be drawn again, by `steadyNow`. */
 export function restlessDueAt(drawnAt: number): number {
   const soon = drawnAt + RESTLESS_GAP_MS.watched;
-  return Math.max(soon, steadyNow()) < attendedAt + IDLE_AFTER_MS ? soon : drawnAt + RESTLESS_GAP_MS.idle;
+  return !isIdle() && soon < attendedAt + IDLE_AFTER_MS ? soon : drawnAt + RESTLESS_GAP_MS.idle;
 }
 
 /** Makes a judge that must be shown every change, and says whether it is one of a value that never rests. */
@@ -39,6 +43,11 @@ export function restlessness(): (change: Change) => boolean {
       runs.set(change.key, { length: run.length + 1, at: now });
     return (runs.get(change.key)?.length ?? 0) > allowed;
   };
+}
+
+/** Whether only a sensor's digits have changed. */
+export function isReading(change: Change): boolean {
+  return promptChanges(change) === PROMPT_CHANGES.reading;
 }
 
 function promptChanges({ key, before, after }: Change): number {
