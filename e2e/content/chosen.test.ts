@@ -188,6 +188,15 @@ test('chosen devices are drawn and switched on a server without any dashboard', 
   expect(calls()).toEqual(['light.turn_on']);
 });
 
+test.each(['light.gone', 'climate.gone', 'camera.gone'])(
+  'the deleted device %s offers set-up',
+  async (id) => {
+    const { phone, widget } = await benchWith([[]], { ...SIZE, ...devices('light.hall', id) });
+    await phone.tap(widget, /^Entity not found/);
+    expect(phone.openedUris).toEqual([`hawidget://configure/${widget}`]);
+  },
+);
+
 test('a chosen lock asks first, and on the cover screen opens the app until it is allowed', async () => {
   const { phone, widget, shown, calls, finish } = await benchWith([[]], {
     ...SIZE,

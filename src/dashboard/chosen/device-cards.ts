@@ -1,6 +1,7 @@
 import type { RawConfig } from '@/cards/core/card';
 import { controlFeatures } from '@/cards/features/control-features';
 import { subjectOf } from '@/cards/kit/controls/subject';
+import { LOST_CARD } from '@/cards/registry/lost-card';
 import type { Environment } from '@/entities/environment';
 import { hasNumericState } from '@/entities/state-text';
 import { domainOf } from '@/home-assistant/entity';
@@ -39,11 +40,12 @@ const MAIN_CONTROLS = [
 
 /** The card and main control that suit an entity. */
 export function deviceCard(env: Environment, entityId: string): RawConfig {
+  const entity = env.home.state(entityId);
+  if (!entity && env.home.isFetched(entityId)) return { type: LOST_CARD, entity: entityId };
   const domain = domainOf(entityId);
   const own = lookUp(OWN_CARDS, domain);
   if (own) return own(entityId);
   const tile = { type: 'tile', entity: entityId };
-  const entity = env.home.state(entityId);
   if (!entity) return tile;
   if (domain === 'sensor' && hasNumericState(entity)) return { ...tile, type: 'sensor', graph: 'line' };
   const type = MAIN_CONTROLS.find((name) => {
