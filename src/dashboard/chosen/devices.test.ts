@@ -22,6 +22,24 @@ test.each([
 });
 
 test.each([
+  [3, 'daily'],
+  [6, 'twice_daily'],
+  [2, 'hourly'],
+  [0, undefined],
+])('weather with the features %i has the forecast %s', (supported_features, expected) => {
+  const env = testContext({ entities: [testEntity('weather.home', 'sunny', { supported_features })] });
+  expect(deviceCard(env, 'weather.home').forecast_type).toBe(expected);
+});
+
+test.each([
+  ['unknown', true],
+  ['unavailable', undefined],
+])('a scene that is %s hides its state: %s', (state, expected) => {
+  const env = testContext({ entities: [testEntity('scene.film', state)] });
+  expect(deviceCard(env, 'scene.film').hide_state).toBe(expected);
+});
+
+test.each([
   ['favourites', ['lock.door', 'switch.pump'], ['light.hall'], ['switch.pump', 'lock.door']],
   [
     'favourites that only show, after a control',

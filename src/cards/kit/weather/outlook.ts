@@ -24,12 +24,16 @@ export const BY_DAY: ForecastType[] = ['daily', 'twice_daily', 'hourly'];
 export const BY_HOUR: ForecastType[] = ['hourly', 'twice_daily', 'daily'];
 
 /** The first of these kinds of forecast that the entity offers. */
+export function offeredForecast(entity: EntityState, types: ForecastType[]): ForecastType | undefined {
+  return types.find((each) => supports(entity, FEATURES[each]));
+}
+
 export function readOutlook(
   context: CardContext,
   entity: EntityState,
   types: ForecastType[],
 ): Outlook | undefined {
-  const type = types.find((each) => supports(entity, FEATURES[each]));
+  const type = offeredForecast(entity, types);
   if (!type) return undefined;
   const { slots = [], fetchedAt = 0 } = context.home.read(forecast(entity.entityId, type)) ?? {};
   // While the widget is offline, the slots that have passed give way to those that follow.
