@@ -12,6 +12,7 @@ export function iconEmblem(theme: Theme, parts: Omit<TileIcon, 'disc'>): Drawing
   const badge = parts.badge?.text ? undefined : parts.badge;
   return (area) => {
     const nodes = tileIcon(own, { ...parts, badge, disc: true, color: visibleColor(theme, parts.color) });
-    return [group(centred(area, area.height), scaled(nodes, area.height / TILE_ICON_SIZE))];
+    const side = Math.min(area.width, area.height);
+    return [group(centred(area, side), scaled(nodes, side / TILE_ICON_SIZE))];
   };
 }

@@ -193,13 +193,17 @@ function linesOf(gist: Gist, theme: Theme, type: Type, width: number): Line[] {
     name &&
     type.wraps &&
     textWidth(name, { ...strong, size: Math.max(LEAST_TEXT, type.name - 1) }) > width &&
-    fitsTwoLines(name, strong, width);
+    (fitsTwoLines(name, strong, width) || name.startsWith(`${wrap(name, strong, width, 2)[0]} `));
   const names = wraps ? wrap(name, strong, width, 2) : name ? [name] : [];
   const both = [gist.figure?.text, state].filter(Boolean).join(' · ');
   const below = gist.figure && textWidth(both, { size: LEAST_TEXT }) > width ? gist.figure.text : both;
   return [
     // Reports and screen readers get the name once, and whole.
-    ...names.map((line, at) => textLine(line, strong, names.length < 2 ? undefined : at === 0 ? name : '')),
+    ...names.map((line, at) =>
+      wraps
+        ? textLine(line, { ...strong, minSize: strong.size }, at === 0 ? name : '')
+        : textLine(line, strong),
+    ),
     ...(below ? [textLine(below, name ? quiet : strong)] : []),
   ];
 }

@@ -8,6 +8,7 @@ import { buttonFace } from './buttons';
 import { buttonTap, ground, inkOf } from './style';
 
 const END_WIDTH = 36;
+const CLEAR_OF_SIGN = 24;
 
 /** A text between two buttons. Each button takes the taps on its half of the whole. */
 export function drawStepper(area: Rect, stepper: Stepper, look: ControlLook): SceneNode[] {
@@ -19,7 +20,9 @@ export function drawStepper(area: Rect, stepper: Stepper, look: ControlLook): Sc
   const face = (x: number, button: Button): SceneNode[] =>
     buttonFace(rect(x, area.y, end, area.height), button, inkOf(look, button));
   const middle = rect(area.x + end, area.y, area.width - 2 * end, area.height);
-  const fits = textWidth(stepper.text, { size: 13, weight: 500 }) <= middle.width;
+  // Right after the minus, a number would read as negative.
+  const fits =
+    textWidth(stepper.text, { size: 13, weight: 500 }) <= area.width - 2 * Math.max(end, CLEAR_OF_SIGN);
   const content = fits ? stepper.text : (stepper.shortText ?? stepper.text);
   return [
     look.pending ? { ...ground(area, look, faded(look.color, 0.1)), border: look.color } : ground(area, look),
