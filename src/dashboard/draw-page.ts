@@ -4,6 +4,7 @@ import type { Rect, SceneNode } from '@/scene/nodes';
 import { group, rect } from '@/scene/shapes';
 import type { Theme } from '@/scene/theme';
 import { scaled } from '@/scene/transform';
+import { drawEnlarged } from './enlarge';
 import type { PageItem } from './pieces';
 import { paddingOf } from './placed';
 
@@ -42,17 +43,17 @@ function drawBackdrops(items: PageItem[]): SceneNode[] {
 }
 
 function drawItem(item: PageItem, theme: Theme): SceneNode {
-  const { card, width, height, slice, shrunkFrom } = item;
+  const { card, width, height, slice, shrunkFrom, corner, scale = 1 } = item;
   const factor = height / (shrunkFrom ?? height);
   const size = { width: width / factor, height: height / factor };
   if (!slice) {
-    const nodes = scaled(card.draw(size), factor);
+    const nodes = scaled(drawEnlarged(card, { ...size, corner }, scale * factor, false), factor);
     return group(item, item.isRepeat ? nodes.map(unmarked) : nodes);
   }
   // Its breaks hold only at its own width, so a shrunk part lies in the middle.
   const margin = (size.width - width) / 2;
   const entire = rect(margin, -slice.offset, width, slice.wholeHeight);
-  const drawn = card.draw({ width, height: entire.height });
+  const drawn = drawEnlarged(card, { width, height: entire.height }, scale, true);
   const part = between(drawn, slice.offset, slice.offset + size.height, slice.offset === 0);
   // Each part gets a closed outline of its own.
   const nodes = mapSurfaces(part, entire, theme, (surface) => [

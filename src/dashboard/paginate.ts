@@ -133,7 +133,7 @@ function fitsAt(
   rules: Thrift & { mayShrink: boolean },
 ): boolean {
   const room = bottom - y;
-  const spared = isTied ? MOST_GIVEN_UP_WHEN_TIED : rules.mostGivenUp;
+  const spared = isTied ? MOST_GIVEN_UP_WHEN_TIED : rules.mayShrink ? rules.mostGivenUp : 0;
   return row.every((placed) => {
     const { card, height } = placed;
     if (height <= room + SLACK) return true;

@@ -1,5 +1,6 @@
 import { breaksWithin } from '@/cards/kit/layout/block-card';
 import { heightOfRows } from '@/cards/kit/layout/section-grid';
+import type { Size } from '@/scene/nodes';
 import { clearLines } from './clear-lines';
 import type { PlacedCard } from './placed';
 
@@ -13,6 +14,10 @@ export interface PageItem extends PlacedCard {
   leftOutHeading?: PlacedCard;
   /** A bar, on any page but the first. */
   isRepeat?: boolean;
+  /** How much the canvas is enlarged. */
+  scale?: number;
+  /** What the widget's mark takes of a card that is the whole widget. */
+  corner?: Size;
 }
 
 /** The part of each page that a card may take. */

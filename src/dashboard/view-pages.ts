@@ -11,14 +11,14 @@ export interface PageOptions {
   page: Size;
   /** The keys of sections that are left out. */
   hiddenSections: string[];
-  /** Cards may be drawn a little smaller to fill a page. */
-  mayShrink: boolean;
+  /** How much the canvas is enlarged. */
+  scale: number;
   defer?: Deferral;
 }
 
 /** A view as pages, each with the view's bars at its foot. A bar that would crowd the cards out stays among them. */
 export function viewPages(view: RawConfig, setting: CardSetting, options: PageOptions): Pages {
-  const { page, hiddenSections, mayShrink, defer = (_, resolve) => resolve() } = options;
+  const { page, hiddenSections, scale, defer = (_, resolve) => resolve() } = options;
   const { width } = page;
   const bars = new Map<RawConfig, PageItem>();
   let room = page.height;
@@ -32,13 +32,16 @@ export function viewPages(view: RawConfig, setting: CardSetting, options: PageOp
     room = y - LEAST_GAP;
     return true;
   }
-  const context = createCardContext({ ...setting, page }, (config, resolve) => {
+  // Compact shapes have smaller text, so a larger font must not bring them on.
+  const onScreen = scale > 1 ? { width: width * scale, height: page.height * scale } : page;
+  const context = createCardContext({ ...setting, page: onScreen }, (config, resolve) => {
     const card = defer(config, resolve);
     return card?.role === 'bar' && pinned(config, card) ? null : card;
   });
   const fullWidth = setting.fullWidth ?? false;
   const placed = layoutView(view, context, { width, pageHeight: page.height, fullWidth, hiddenSections });
-  const { pages, spareBadges } = paginateWithBadges(placed, room, mayShrink);
+  // Enlarged text is never traded for a fuller page.
+  const { pages, spareBadges } = paginateWithBadges(placed, room, scale <= 1);
   if (bars.size === 0) return { pages, spareBadges };
   const barsOn = (at: number): PageItem[] => [...bars.values()].map((bar) => ({ ...bar, isRepeat: at > 0 }));
   return {

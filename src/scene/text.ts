@@ -17,6 +17,9 @@ const DIGIT = /\p{Nd}/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{Nd}]/u;
 /** More than any widget can show on a line or a screen reader should say for one. */
 const LONGEST_LINE = 400;
+/** How much wider a line's box may become. The gaps around it have that to spare. */
+export const MOST_WIDENING = 8;
+const SHARE_BEFORE = { left: 0, center: 0.5, right: 1 };
 
 /** One line, centred vertically in the area and shortened with an ellipsis if it is too wide. */
 export function text(area: Rect, content: string, style: TextStyle): TextNode {
@@ -42,6 +45,12 @@ export function text(area: Rect, content: string, style: TextStyle): TextNode {
     align,
   };
   return (natural * size) / style.size <= width + 0.01 ? node : shortened(node);
+}
+
+/** A line's box, as near to the wanted width as it may grow, away from the side that it is aligned to. */
+export function widened({ x, width, align }: TextNode, wanted: number): Pick<Rect, 'x' | 'width'> {
+  const growth = Math.min(Math.max(0, wanted - width), MOST_WIDENING);
+  return { x: x - growth * SHARE_BEFORE[align], width: width + growth };
 }
 
 function fittingSize(content: string, font: Font, width: number): number {

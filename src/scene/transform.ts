@@ -17,15 +17,14 @@ export function mirrored(nodes: SceneNode[], width: number): SceneNode[] {
   });
 }
 
+export function times({ x, y, width, height }: Rect, factor: number): Rect {
+  return { x: x * factor, y: y * factor, width: width * factor, height: height * factor };
+}
+
 export function scaled(nodes: SceneNode[], factor: number): SceneNode[] {
   if (factor === 1) return nodes;
   return nodes.map((node): SceneNode => {
-    const area: Rect = {
-      x: node.x * factor,
-      y: node.y * factor,
-      width: node.width * factor,
-      height: node.height * factor,
-    };
+    const area = times(node, factor);
     switch (node.kind) {
       case 'text':
         return { ...node, ...area, size: node.size * factor };

@@ -6,7 +6,7 @@ import { LOWEST_WITH_FOOTER } from './frame/areas';
 export function canvasFor(size: Size, chosenScale: number = 1): Size & { scale: number } {
   const wanted = chosenScale * readDevice().fontScale;
   // One tile must always fit, and in a low widget the button beside it too.
-  const leastWidth = size.height / wanted < LOWEST_WITH_FOOTER ? 150 : 110;
-  const scale = Math.min(wanted, size.width / leastWidth, size.height / 48);
+  const aboveFooter = Math.min(size.width / 110, size.height / (LOWEST_WITH_FOOTER + 0.01));
+  const scale = Math.min(wanted, Math.max(aboveFooter, size.width / 150), size.height / 48);
   return { width: size.width / scale, height: size.height / scale, scale };
 }

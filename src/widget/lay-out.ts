@@ -5,6 +5,7 @@ import type { Pages } from '@/dashboard/badge-pages';
 import { fittedView } from '@/dashboard/fitted/fitted-view';
 import { viewColumnsOf } from '@/dashboard/layout-view';
 import type { Dashboard } from '@/dashboard/load-dashboard';
+import type { PageItem } from '@/dashboard/pieces';
 import { generatedView } from '@/dashboard/sections';
 import { viewPages } from '@/dashboard/view-pages';
 import { viewTheme } from '@/dashboard/view-theme';
@@ -93,23 +94,24 @@ export function layOut(
       tileTemplate: mapEnabled ? tileTemplate : undefined,
       iconOnly: appearance.iconOnly,
     };
-    const fitted = viewConfig.type === 'fitted' ? fittedView(viewConfig, cardSetting) : undefined;
+    const { scale = 1 } = canvas;
+    const enlarged = (pages: PageItem[][]): PageItem[][] =>
+      scale > 1 ? pages.map((items) => items.map((item) => ({ ...item, scale }))) : pages;
+    const fitted = viewConfig.type === 'fitted' ? fittedView(viewConfig, cardSetting, scale) : undefined;
     const only = view === configured ? fitted?.onOnePage() : undefined;
     if (only) {
       const areas = { content: whole(canvas), mark: only.mark };
-      return { ...frame, theme: only.theme, areas, pages: [only.items], spareBadges: [] };
+      return { ...frame, theme: only.theme, areas, pages: enlarged([only.items]), spareBadges: [] };
     }
     const defer = deferralFor?.(view);
     const hiddenSections = view === configured ? hiddenSectionKeys(config, viewConfig, env) : [];
-    // Enlarged text is never traded for room.
-    const mayShrink = (canvas.scale ?? 1) <= 1;
     const pagesIn = ({ content: page }: FrameAreas, isPaged: boolean, deferral?: Deferral): Pages =>
       fitted
         ? { pages: fitted.onPages(page), spareBadges: [] }
         : viewPages(
             viewConfig,
             { ...cardSetting, isPaged },
-            { page, hiddenSections, mayShrink, defer: deferral },
+            { page, scale, hiddenSections, defer: deferral },
           );
     const cut = pagesIn(paged, true, defer);
     const pagerTakesRoom = !contains(paged.content, roomy.content);
@@ -117,7 +119,8 @@ export function layOut(
     const uncut =
       cut.pages.length <= (pagerTakesRoom ? FEW_PAGES : 1) && pagesIn(roomy, cut.pages.length > 1);
     const isUncut = uncut && uncut.pages.length <= 1 && uncut.spareBadges.length === 0;
-    return { ...frame, theme, ...(isUncut ? { ...uncut, areas: roomy } : { ...cut, areas: paged }) };
+    const { pages, spareBadges } = isUncut ? uncut : cut;
+    return { ...frame, theme, pages: enlarged(pages), spareBadges, areas: isUncut ? roomy : paged };
   } catch (error) {
     // The frame stays, so that the other views can still be reached.
     return {

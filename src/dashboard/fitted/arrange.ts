@@ -2,12 +2,15 @@ import type { CellNeeds } from '@/cards/core/cell';
 import { range, sum } from '@/libraries/d3-array';
 import type { Rect } from '@/scene/nodes';
 import { columns } from '@/scene/shapes';
+import { times } from '@/scene/transform';
 
 export const GAP = 6;
 const MOST_ACROSS = 6;
 const MOST_LARGE_ACROSS = 3;
 /** A card that wishes for more is a large one, and is not put in a row with tiles if that can be helped. */
 const TALLEST_SMALL = 112;
+/** A card goes without so much of a larger font sooner than have its page rearranged or split. */
+const MOST_FORGONE = 1.3;
 
 interface Arrangement {
   cells: Rect[];
@@ -17,8 +20,15 @@ interface Arrangement {
 /**
  * A cell for each card, in their order, that together fill the area. Of the regular grids that meet all
  * their needs it is the one that comes nearest to their wishes. Undefined if there is none.
+ * On a canvas that is enlarged by `scale`, the cells keep their places on the screen while they suffice.
  */
-export function arrange(cards: CellNeeds[], area: Rect): Rect[] | undefined {
+export function arrange(cards: CellNeeds[], area: Rect, scale: number = 1): Rect[] | undefined {
+  const kept =
+    scale > 1 ? arrange(cards, times(area, scale))?.map((cell) => times(cell, 1 / scale)) : undefined;
+  const spared = Math.min(scale, MOST_FORGONE);
+  const suffices = ({ width, height }: Rect, at: number): boolean =>
+    (cards[at] as CellNeeds).leastHeight(width * spared + 0.01) <= height * spared + 0.01;
+  if (kept?.every(suffices)) return kept;
   return best([inRows(cards, area), inHalves(cards, area)])?.cells;
 }
 

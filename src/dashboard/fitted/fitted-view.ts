@@ -18,7 +18,7 @@ import { arrange, GAP } from './arrange';
 import { withFloors } from './floors';
 import { markOnCard, marksBesideCards, type MarkRoom } from './mark-room';
 
-/** A lone card without a shape for cells is enlarged by the first of these that it has room for. */
+/** A lone card without a shape for cells is enlarged on the screen by the first of these that it has room for. */
 const ZOOMS = [1.5, 1.25];
 const LEAST_ZOOM = 0.55;
 /** In a narrower widget the rows of a list would have no room for their names. */
@@ -39,7 +39,8 @@ export interface FittedView {
 }
 
 /** Chosen cards, laid out for the widget's size in the owner's order. Stacks and grids give up their own arrangement. */
-export function fittedView(view: RawConfig, setting: CardSetting): FittedView {
+export function fittedView(view: RawConfig, setting: CardSetting, enlargement: number): FittedView {
+  const scale = Math.max(1, enlargement);
   const { viewport: canvas, locale, theme } = setting;
   function cardsOf(splitsLists: boolean): Card[] {
     const context = createCardContext({ ...setting, page: undefined, isFitted: true, splitsLists });
@@ -49,16 +50,16 @@ export function fittedView(view: RawConfig, setting: CardSetting): FittedView {
 
   function onOnePage(cards: Card[], leastZoom: number): OnePage | undefined {
     const [lone] = cards.length === 1 ? cards : [];
-    if (lone) return alone(lone, setting, leastZoom);
-    for (const { mark, area } of cards.length > 0 ? marksBesideCards(canvas, locale, GAP) : []) {
-      const items = arranged(cards, area);
+    if (lone) return alone(lone, setting, leastZoom, scale);
+    for (const { mark, area } of cards.length > 0 ? marksBesideCards(canvas, locale, GAP, scale) : []) {
+      const items = arranged(cards, area, scale);
       if (items) return { items, mark, theme };
     }
     return undefined;
   }
   return {
     onOnePage: () =>
-      (canvas.width >= NARROWEST_WITH_LISTS ? onOnePage(cardsOf(false), 1) : undefined) ??
+      (canvas.width * scale >= NARROWEST_WITH_LISTS ? onOnePage(cardsOf(false), 1) : undefined) ??
       onOnePage(split(), LEAST_ZOOM),
     onPages: (page) => onPages(split(), page),
   };
@@ -69,16 +70,17 @@ function alone(
   card: Card,
   { viewport: canvas, locale, theme }: CardSetting,
   leastZoom: number,
+  scale: number,
 ): OnePage | undefined {
   const bare = (cell: Cell): SceneNode[] => mapSurfaces(card.draw(cell), cell, theme, () => []);
   const plain = { ...theme, background: theme.card };
   if (card.cell) {
     const mark = markOnCard(canvas, locale, card.cell.isPicture);
-    const draw = (size: Size): SceneNode[] => withFloors(bare({ ...size, corner: mark }), size, mark);
-    return { items: [itemOf({ ...card, draw }, whole(canvas))], mark, theme: plain };
+    const draw = (cell: Cell): SceneNode[] => withFloors(bare(cell), cell);
+    return { items: [{ ...itemOf({ ...card, draw }, whole(canvas)), corner: mark }], mark, theme: plain };
   }
   const needs = needsOf(card);
-  const places = marksBesideCards(canvas, locale, card.breaks ? 0 : GAP);
+  const places = marksBesideCards(canvas, locale, card.breaks ? 0 : GAP, scale);
   const shareOf = ({ width, height }: Size): number => height / needs.leastHeight(width);
   // A card that cannot be split is drawn smaller sooner than cut.
   const place =
@@ -88,9 +90,12 @@ function alone(
   const { mark, area } = place;
   const heightAt = (zoom: number): number => card.height(area.width / zoom) * zoom;
   const zoom =
-    ZOOMS.find(
+    ZOOMS.map((each) => each / scale).find(
       (each) =>
-        area.width / each >= 220 && heightAt(each) <= area.height && !cutsWords(card, area.width / each),
+        each > 1 &&
+        area.width / each >= 220 &&
+        heightAt(each) <= area.height &&
+        !cutsWords(card, area.width / each),
     ) ?? Math.min(1, shareOf(area));
   const height = stretches(card, area.width) ? area.height : Math.min(area.height, heightAt(zoom));
   const draw = zoomed(bare, zoom);
@@ -134,9 +139,12 @@ function itemOf(card: Card, area: Rect, section: Rect = area): PageItem {
   return { ...area, card, section, backdrops: [] };
 }
 
-function arranged(cards: Card[], area: Rect): PageItem[] | undefined {
-  const cells = arrange(cards.map(needsOf), area);
-  return cells && cards.map((card, at) => itemOf(floored(card), cells[at] as Rect, area));
+function arranged(cards: Card[], area: Rect, scale?: number): PageItem[] | undefined {
+  const needs = cards.map(needsOf);
+  const cells = arrange(needs, area, scale);
+  return (
+    cells && cards.map((card, at) => itemOf({ ...floored(card), cell: needs[at] }, cells[at] as Rect, area))
+  );
 }
 
 /** Each page takes as many cards as fit it. One that is too long for a page goes over several. */

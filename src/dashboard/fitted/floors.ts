@@ -1,21 +1,18 @@
-import { LEAST_TAP, LEAST_TEXT } from '@/cards/core/cell';
+import { LEAST_TAP, LEAST_TEXT, type Cell } from '@/cards/core/cell';
 import { clamp } from '@/libraries/es-toolkit';
 import { contains, overlaps } from '@/scene/areas';
 import { textWidth } from '@/scene/measure';
-import type { Rect, SceneNode, Size, TextNode } from '@/scene/nodes';
-import { centred } from '@/scene/shapes';
-import { text } from '@/scene/text';
+import type { Rect, SceneNode, TextNode } from '@/scene/nodes';
+import { centred, whole } from '@/scene/shapes';
+import { text, widened } from '@/scene/text';
 import { walk } from '@/scene/transform';
-
-/** How much wider a line's box may become. The gaps around it have that to spare. */
-const MOST_WIDENING = 8;
-const SHARE_BEFORE = { left: 0, center: 0.5, right: 1 };
 
 /**
  * A card's drawing with its small print raised to the least size, and its small tap areas to a finger's.
- * A tap area that the `mark` would partly cover moves out from under it.
+ * A tap area that the widget's mark would partly cover moves out from under it.
  */
-export function withFloors(nodes: SceneNode[], cell: Size, mark?: Rect): SceneNode[] {
+export function withFloors(nodes: SceneNode[], cell: Cell): SceneNode[] {
+  const mark = cell.corner && { ...whole(cell.corner), x: cell.width - cell.corner.width };
   const taps = new Map<SceneNode, Rect>();
   walk(nodes, (node, area) => node.kind === 'tap' && taps.set(node, area));
 
@@ -48,9 +45,8 @@ export function withFloors(nodes: SceneNode[], cell: Size, mark?: Rect): SceneNo
 
 function legible(node: TextNode): TextNode {
   const style = { ...node, size: LEAST_TEXT };
-  const growth = clamp(textWidth(node.text, style) - node.width, 0, MOST_WIDENING);
   const { y, height } = centred(node, node.width, Math.max(node.height, LEAST_TEXT + 2));
-  const area = { x: node.x - growth * SHARE_BEFORE[node.align], y, width: node.width + growth, height };
+  const area = { ...widened(node, textWidth(node.text, style)), y, height };
   const line = text(area, node.text, style);
   // Only a number is still smaller. It is left out, since part of it would read as another.
   const shown = line.size < LEAST_TEXT ? text(area, '…', style) : line;

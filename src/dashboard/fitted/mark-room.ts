@@ -39,16 +39,21 @@ export function markOnCard(canvas: Size, locale: Locale, isOnPicture: boolean | 
   return { kind: 'corner', isOnPicture, ...rect(canvas.width - width, 0, width, LEAST_TAP) };
 }
 
-/** Beside or below several cards, with the area that it leaves them. The likelier place comes first. */
+/**
+ * Beside or below several cards, with the area that it leaves them. The likelier place comes first.
+ * The strip and the margins keep their size on the screen as the canvas is enlarged by `scale`.
+ */
 export function marksBesideCards(
   canvas: Size,
   locale: Locale,
-  margin: number,
+  gap: number,
+  scale: number,
 ): { mark: MarkRoom; area: Rect }[] {
   const { width, height } = canvas;
+  const [margin, stripHeight] = [gap / scale, LEAST_TAP / scale];
   const side = rail(canvas, locale);
   const beside = { mark: side, area: rect(margin, margin, side.x - margin, height - 2 * margin) };
-  const strip: MarkRoom = { kind: 'strip', ...rect(0, height - LEAST_TAP, width, LEAST_TAP) };
+  const strip: MarkRoom = { kind: 'strip', ...rect(0, height - stripHeight, width, stripHeight) };
   const below = { mark: strip, area: rect(margin, margin, width - 2 * margin, strip.y - margin) };
-  return height < LOWEST_WITH_STRIP ? [beside, below] : [below, beside];
+  return height * scale < LOWEST_WITH_STRIP ? [beside, below] : [below, beside];
 }
