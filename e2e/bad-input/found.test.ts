@@ -36,6 +36,11 @@ test.each<[string, Trial, RegExp]>([
     /^updated/,
   ],
   [
+    'rows of badges on a low page keep clear of one another',
+    { size: '380x100', view: { badges: Array(6).fill('sensor.outside_temperature') } },
+    /°C/,
+  ],
+  [
     'a badge keeps clear of the button beside it',
     { size: '110x48', view: { badges: ['sensor.outside_temperature', {}] } },
     /°C|…/,

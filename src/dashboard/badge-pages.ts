@@ -1,7 +1,7 @@
 import { bottomOf, CARD_GAP } from '@/cards/kit/layout/container';
 import { paginate } from './paginate';
 import { SLACK, type PageItem } from './pieces';
-import { LEAST_GAP, paddingOf, type PlacedCard } from './placed';
+import { leastGapBetween, paddingOf, type PlacedCard } from './placed';
 
 /** A page is drawn this much smaller sooner than leave badges out. */
 const LEAST_SCALE = 0.8;
@@ -50,11 +50,12 @@ function footOf(page: PageItem[]): number {
 
 /** Puts the row at the foot of a page that it leaves no taller than `most`, and within no list if it can. Says if there was one. */
 function appendTo(pages: PageItem[][], row: PlacedCard, most: number): boolean {
+  const topOn = (page: PageItem[]): number => footOf(page) + leastGapBetween(page.at(-1), row);
   const roomy = pages.filter(
-    (each) => footOf(each) + LEAST_GAP + row.height <= most && !each.some((item) => item.shrunkFrom),
+    (each) => topOn(each) + row.height <= most && !each.some((item) => item.shrunkFrom),
   );
   const page = roomy.find((each) => !each.some(goesOn)) ?? roomy[0];
-  page?.push({ ...row, section: { ...row.section }, y: footOf(page) + LEAST_GAP });
+  page?.push({ ...row, section: { ...row.section }, y: topOn(page) });
   return page !== undefined;
 }
 

@@ -1,7 +1,7 @@
 import type { Backdrop } from '@/cards/core/card';
 import { enforce } from '@/limits';
 import { leastHeightOf, partThatFits, piecesOf, SLACK, trimmed, type PageItem, type Room } from './pieces';
-import { LEAST_GAP, LOW_PAGE, paddingOf, type Lane, type PlacedCard } from './placed';
+import { LEAST_GAP, leastGapBetween, LOW_PAGE, paddingOf, type Lane, type PlacedCard } from './placed';
 
 /** A heading gives way sooner than shrink its card below this. */
 const LEAST_SCALE_UNDER_HEADING = 0.75;
@@ -200,7 +200,10 @@ function narrowed(gap: number, upper: PlacedCard, row: PlacedCard[]): number {
   const isShared = (backdrop: Backdrop): boolean =>
     [upper, ...row].every(({ backdrops }) => backdrops.some((each) => each === backdrop));
   const padding = paddingOf([...new Set(around)].filter((each) => !isShared(each)));
-  return Math.min(gap, padding + (gap - padding > 2 * LEAST_GAP ? 2 : 1) * LEAST_GAP);
+  return Math.min(
+    gap,
+    padding + (gap - padding > 2 * LEAST_GAP ? 2 * LEAST_GAP : leastGapBetween(upper, row[0])),
+  );
 }
 
 /** Between sections their whole width counts, since a backdrop or a later card may take it. */

@@ -1,4 +1,5 @@
 import type { Backdrop, CardArea } from '@/cards/core/card';
+import { CARD_GAP } from '@/cards/kit/layout/container';
 import type { Rect } from '@/scene/nodes';
 
 /** On a lower page, room counts for more than the dashboard's spacing. */
@@ -46,4 +47,9 @@ export function leavesOf(sections: CardArea[]): PlacedCard[] {
 /** The room that backdrops take above and below a card. */
 export function paddingOf(backdrops: Backdrop[]): number {
   return backdrops.reduce((sum, { padding }) => sum + padding, 0);
+}
+
+/** Badges' tap areas reach into the gap, so two rows of them need all of it. */
+export function leastGapBetween(upper: PlacedCard | undefined, lower: PlacedCard | undefined): number {
+  return upper?.card.role === 'badges' && lower?.card.role === 'badges' ? CARD_GAP : LEAST_GAP;
 }
