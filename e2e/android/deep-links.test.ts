@@ -4,7 +4,7 @@ import { FORGED } from './forged-values';
 
 const dashboard = { views: [{ path: 'one', cards: [{ type: 'tile', entity: 'sensor.level' }] }] };
 
-test("a forged link leads to the widget's own dashboard or nowhere, and sends nothing", async () => {
+test("a forged link leads to the widget's own view or nowhere, and sends nothing", async () => {
   const { phone, server } = await servedPhone(dashboard);
   const id = await phone.addWidget({ dashboardPath: 'lovelace' });
   const { linkTarget, serverPageUrl } = phone.app;
@@ -15,7 +15,7 @@ test("a forged link leads to the widget's own dashboard or nowhere, and sends no
     `${server.url}/lovelace/one?more-info-entity-id=sensor.level`,
   );
   for (const forged of FORGED) {
-    expect(serverPageUrl(id, { view: forged, entity: forged })).toBe(`${server.url}/lovelace`);
+    expect(serverPageUrl(id, { view: forged, entity: forged })).toBe(`${server.url}/lovelace/one`);
     expect(linkTarget(id, forged)).toBeUndefined();
   }
   expect(serverPageUrl(id + 1, {})).toBeUndefined();

@@ -41,7 +41,7 @@ export const excesses: Record<string, [dashboard: () => object, shown: string]> 
   'too many pages': [
     () =>
       withCards(
-        many(1000, () => ({ ...tile, type: 'gauge', grid_options: { rows: 100 } })).map((each) => ({
+        many(3000, () => ({ ...tile, type: 'gauge', grid_options: { rows: 100 } })).map((each) => ({
           ...each,
           type: 'section',
         })),

@@ -31,12 +31,13 @@ describe('only the shown page’s pictures are downloaded', () => {
     expect(asked(server)).toEqual(['c1']);
     expect(imagesIn(phone.picture(widget))).toHaveLength(1);
     phone.kill();
+    // Left alone, the widget is back on its first page.
     await phone.tick(15);
-    expect(asked(server)).toEqual(['c1']);
-    // It would be older than the footer says.
-    await phone.tap(widget, /^Previous page/);
     expect(asked(server)).toEqual(['c0']);
-    await phone.tick(5);
+    // It would be older than the footer says.
+    await phone.tap(widget, /^Next page/);
+    expect(asked(server)).toEqual(['c1']);
+    await phone.tick(1);
     expect(asked(server)).toEqual([]);
   });
 
