@@ -2,7 +2,9 @@ import { execFile } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, describe, expect, inject, test } from 'vitest';
+import { afterAll, describe, expect, inject, onTestFinished, test } from 'vitest';
+import { openLink } from '../../tools/bench/link';
+import { connectAdmin } from '../../tools/home-assistant/admin';
 import { fixedClockScript } from '../../tools/test/fixed-clock';
 
 const LIGHTS = ['--config', path.join(__dirname, 'lights.yaml')];
@@ -153,7 +155,7 @@ test('a second --tap does not switch the tile that the first has moved under the
 });
 
 describe('with a real server', () => {
-  const { url, userToken } = inject('homeAssistant');
+  const { url, userToken, adminToken } = inject('homeAssistant');
 
   test('--state keeps the storage, and never the token', async () => {
     const args = ['--url', url, ...LIGHTS, '--state', path.join(scratch, 'state')];
@@ -163,6 +165,25 @@ describe('with a real server', () => {
     expect(stored).toContain('light.ceiling_lights');
     expect(stored).not.toContain(userToken);
     expect((await views(args, userToken))[0].texts).toContain('Ceiling');
+  });
+
+  test('--live shows what changes meanwhile, and a later run without it is not live', async () => {
+    const [admin, link] = await Promise.all([connectAdmin(url, adminToken), openLink(url)]);
+    onTestFinished(() => [admin, link].forEach((each) => each.close()));
+    const entity = 'binary_sensor.rendered_garage';
+    const garage = { friendly_name: 'Garage', device_class: 'garage_door' };
+    await admin.setState(entity, 'off', garage);
+    const card = file('garage.json', JSON.stringify({ type: 'tile', entity }));
+    const args = ['--url', link.url, '--config', card, '--state', path.join(scratch, 'live')];
+
+    const rendering = views([...args, '--live', '6'], userToken);
+    await expect.poll(() => link.connectionsSince(0), { timeout: 60_000 }).toBeGreaterThan(0);
+    await link.quiet(1500);
+    await admin.setState(entity, 'on', garage);
+    expect(await rendering).toMatchObject([
+      { cards: [{ texts: ['Garage', 'Open'] }], footer: expect.stringMatching(/^live · /) },
+    ]);
+    expect((await views(args, userToken))[0].footer).toMatch(/^updated just now/);
   });
 });
 
@@ -177,6 +198,7 @@ test.concurrent.each([
   [['--size', '380'], '--size takes a width and a height in dp, such as 380x500, not "380"'],
   [['--page', '0'], '--page takes'],
   [['--tap', '4'], '--tap takes'],
+  [['--live', 'long'], '--live takes seconds'],
   [['--lang', 'xx'], '--lang takes one of en'],
   [['--url', 'home'], '--url takes'],
   [['--url', 'http://127.0.0.1:1'], 'HA_TOKEN'],

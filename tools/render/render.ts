@@ -42,7 +42,7 @@ export async function render(options: RenderOptions, token: string | undefined):
   });
   try {
     await showWidget(phone, await addSource(phone, options, token), options);
-    await pressInTurn(phone, options.tap ?? []);
+    await Promise.all([stayLive(phone, options.live), pressInTurn(phone, options.tap ?? [])]);
     const all = options.view === 'all' ? await reportAllViews(phone, options.page ?? 1) : [];
     if (options.state !== undefined) saveState(options.state, phone.disk);
     return {
@@ -85,6 +85,7 @@ async function showWidget(phone: Phone, accountId: string, options: RenderOption
   await show(WIDGET_ID, {
     ...source,
     content,
+    live: options.live !== undefined,
     ...(content && { viewPath: '' }),
     ...(entities && { dashboardPath: null }),
   });
@@ -92,6 +93,14 @@ async function showWidget(phone: Phone, accountId: string, options: RenderOption
   showPlace(WIDGET_ID, { page });
   redraw(phone.widget(WIDGET_ID));
   if (phone.app.isIncomplete(WIDGET_ID)) await phone.refreshUnasked(WIDGET_ID);
+}
+
+async function stayLive(phone: Phone, seconds: number | undefined): Promise<void> {
+  if (seconds === undefined) return;
+  // Android keeps this wish, and a state folder does not.
+  phone.service.want(true, true);
+  phone.closeApp();
+  await Promise.all([phone.settled(), sleep(seconds * 1000)]);
 }
 
 /**
