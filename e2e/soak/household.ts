@@ -1,3 +1,4 @@
+import type { Faults } from '../../tools/demo-server';
 import type { Phone } from '../../tools/phone';
 import { homeFor, LAMP, stillPhone, type ServedHome } from '../faults/rig';
 import { dashboardOf, tile } from '../taps/bench';
@@ -11,6 +12,7 @@ export interface House extends ServedHome {
   token: string;
   accountId: string;
   edits: number;
+  hasFaults: boolean;
 }
 
 export interface Household {
@@ -48,16 +50,24 @@ export function editDashboard(house: House): void {
   );
 }
 
+export function setFaults(house: House, faults: Faults = {}): void {
+  house.server.setFaults(faults);
+  house.hasFaults = Object.keys(faults).length > 0;
+}
+
 export async function addWidget({ phone, widgets }: Household, house: House, chance: Chance): Promise<void> {
   const widgetId = phone.restoreWidget({ surface: chance(['home', 'home', 'cover'] as const) });
   widgets.set(widgetId, house);
+  phone.openApp();
   await phone.configureWidget(widgetId, {
     accountId: house.accountId,
     dashboardPath: 'lovelace',
     viewPath: chance(['v0', 'v1']),
     refreshMinutes: chance([5, 15, 30, 60, null]),
+    live: widgetId % 3 === 1,
     appearance: { theme: 'light' },
   });
+  phone.closeApp();
 }
 
 export async function settleIn(chance: Chance): Promise<Household> {
@@ -67,7 +77,7 @@ export async function settleIn(chance: Chance): Promise<Household> {
     const token = `invented-token-${household.houses.length}`;
     const served = await homeFor(phone, { views: [] }, token);
     const accountId = await phone.addAccount({ url: served.server.url, token });
-    const house = { ...served, name, token, accountId, edits: 0 };
+    const house = { ...served, name, token, accountId, edits: 0, hasFaults: false };
     house.home.setState(LAMP, 'off', { friendly_name: `${name} lamp` });
     editDashboard(house);
     household.houses.push(house);
