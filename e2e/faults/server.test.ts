@@ -134,7 +134,7 @@ test('the open app does not follow a starting server into showing its entities a
   home.setState(LAMP, 'on');
   server.setFaults({});
   await pass(65);
-  expect(shown()).toMatch(/^Lamp 100% .* updated/);
+  expect(shown()).toMatch(/^Lamp 100% .* live/);
   expect(JSON.stringify(phone.pictures(widget))).not.toContain('Unavailable');
   stop();
   await vi.waitFor(() => expect(server.connections.open).toBe(0), 30_000);

@@ -113,12 +113,13 @@ async function watchTemplate(
     onStale();
   });
   if (previous?.isLenient) startLenient();
-  const stopStrict = await subscribing.catch((error: unknown) => (stopLenient(), Promise.reject(error)));
-  return () => {
+  function stop(): void {
     isStopped = true;
     stopLenient();
-    stopStrict();
-  };
+  }
+  // Frames still come while a socket closes, so a failure must stop it for good too.
+  const stopStrict = await subscribing.catch((error: unknown) => (stop(), Promise.reject(error)));
+  return () => (stop(), stopStrict());
 }
 
 /** Undefined if the server says nothing. */
