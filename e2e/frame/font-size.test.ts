@@ -55,7 +55,7 @@ test('a larger font brings no card of the demo’s views into a shape with small
   const served = await servedPhone();
   const id = await served.phone.addWidget({ ...SIZES['4×4'], dashboardPath: 'lovelace' });
   const viewPaths = served.phone.report(id).views.map(({ key }) => key);
-  expect(await shrunkTexts(served, viewPaths, [SIZES['4×4'], SIZES.cover])).toEqual([]);
+  expect(await shrunkTexts(served, viewPaths, [SIZES['4×4'], SIZES['4×2'], SIZES.cover])).toEqual([]);
 });
 
 test('nor any chosen card', async () => {

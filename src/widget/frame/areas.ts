@@ -65,7 +65,9 @@ export function pagedAreas(canvas: Canvas, wantsTabs: boolean): FrameAreas {
   const isWide = width >= NARROWEST_WITH_RAILS;
   if (height < LOWEST_WITH_FOOTER) return isWide ? betweenRails(canvas) : withRail(oneRow(canvas), canvas);
   // A widget of two rows holds a third row of tiles if its buttons stand beside them.
-  if (isWide && height >= 4 * BAR_HEIGHT && height < LOWEST_WITH_TABS) return besideTallRail(canvas);
+  const hasRoomForRail =
+    width >= unscaled(NARROWEST_WITH_RAILS, canvas) && height >= unscaled(4 * BAR_HEIGHT, canvas);
+  if (hasRoomForRail && height < LOWEST_WITH_TABS) return besideTallRail(canvas);
   const areas = frameAreas(canvas, wantsTabs);
   return width >= NARROWEST_FULL_FOOTER ? areas : withCaption(areas, canvas);
 }
@@ -112,7 +114,8 @@ function betweenRails(canvas: Canvas): FrameAreas {
 function besideTallRail(canvas: Canvas): FrameAreas {
   const { width, height } = canvas;
   const padding = unscaled(TIGHT_PADDING, canvas);
-  const rail = rect(width - RAIL_WIDTH.tall, 0, RAIL_WIDTH.tall, height);
+  const railWidth = unscaled(RAIL_WIDTH.tall, canvas);
+  const rail = rect(width - railWidth, 0, railWidth, height);
   return { content: rect(padding, padding, rail.x - padding, height - 2 * padding), rail };
 }
 
