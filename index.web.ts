@@ -8,7 +8,7 @@ import { RouterRoot } from '@/screens/roots/RouterRoot';
 import { isStorageNewer } from '@/screens/roots/storage-check';
 import { forgetLostPictures } from '@/snapshot/resources/picture-store';
 import { handleWidgetEvent } from '@/widget/handle-event';
-import { serveLiveWidgets } from '@/widget/live/service';
+import { askForService, serveLiveWidgets } from '@/widget/live/service';
 
 async function restoreTab(): Promise<void> {
   if (isStorageNewer()) return;
@@ -20,5 +20,7 @@ localServers.set(BUILT_IN_DEMO_URL, () => builtInHome());
 void restoreTab().then(() => {
   onWidgetEvent(handleWidgetEvent);
   serveLiveWidgets();
+  // Unlike Android, a page does not remember the wish.
+  if (!isStorageNewer()) askForService();
   registerRootComponent(RouterRoot);
 });

@@ -48,5 +48,6 @@ test('a widget that is set to live follows while the screen is on, and is silent
 
   await button(page, 'Screen on').click();
   await text(widget, 'Closed').waitFor();
+  await page.reload();
   await text(widget, /^live · \d/).waitFor();
 });
