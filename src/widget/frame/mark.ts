@@ -21,26 +21,30 @@ interface Face {
   ink: Color;
   /** From the fullest to the briefest. */
   wordings: string[];
-  /** Where those begin that a rail may break into lines. */
-  firstBrief: number;
+  /** For a rail: a word above the time, and then those that may be broken into lines. */
+  stacked: string[];
+  briefest: string[];
   sentence: string;
   isLive?: boolean;
 }
 
 /** All that is left of the frame around a fitted view. It tells the picture's age, and refreshes. */
 export function drawMark(room: MarkRoom, state: Freshness, { locale, theme, now }: Environment): SceneNode[] {
-  const all = freshnessWordings(locale, state, now).map((lines) => lines.join(' · '));
+  const wordings = freshnessWordings(locale, state, now);
+  const all = wordings.map((lines) => lines.join(' · '));
   const sentence = all[0] ?? '';
   // A dated time may be too long, and then the age or the date alone says more than the hour would.
   const age = freshnessWordings(locale, { ...state, offline: false }, now).at(-2)?.[0] ?? '';
   const dates = briefDates(locale, state.updatedAt, now);
+  // "Live" never stands without its time.
+  const briefest = [...all.slice(-1), ...(state.isLive ? [] : [age, ...dates])];
   const look = freshnessLook(state, theme);
   const face = {
     glyph: look.glyph,
     ink: room.isOnPicture ? '#ffffff' : look.ink,
-    // "Live" never stands without its time.
-    wordings: state.isLive ? all : [...all, age, ...dates],
-    firstBrief: state.isLive ? 1 : all.length - 1,
+    wordings: [...all, ...briefest],
+    stacked: wordings.at(-2) ?? [],
+    briefest,
     sentence,
     isLive: state.isLive,
   };
@@ -83,11 +87,7 @@ function upright(area: Rect, face: Face, ground: Color | undefined): SceneNode[]
   const width = area.width - 4;
   const fits = (lines: string[]): boolean =>
     20 + lines.length * LINE <= area.height && lines.every((line) => textWidth(line, FONT) <= width);
-  const lines =
-    face.wordings
-      .slice(face.firstBrief)
-      .map((each) => wrap(each, FONT, width, 3))
-      .find(fits) ?? [];
+  const lines = [face.stacked, ...face.briefest.map((each) => wrap(each, FONT, width, 3))].find(fits) ?? [];
   const block = centred(area, width, 20 + lines.length * LINE);
   const style = { ...FONT, color: face.ink, align: 'center' } as const;
   const texts = lines.map((line, at) =>
