@@ -33,6 +33,7 @@ async function bedroomWidget() {
 test('a widget whose view is deleted leads to set-up, where another can be chosen', async () => {
   const { admin, page, widget } = await bedroomWidget();
   await admin.saveDashboard(DASHBOARD, { views: [kitchen] });
+  await button(widget, 'Refresh').click();
   await button(widget, /View not found/).click();
   await choose(page, 'View', 'Kitchen');
   await button(page, 'Save').click();

@@ -116,8 +116,7 @@ test('a widget whose token is gone leads to its account, and recovers once that 
   const widget = await placeWidget(page, DASHBOARD, 'Porch');
   await button(widget, /Lantern/).waitFor();
   await page.evaluate(() => sessionStorage.clear());
-  // The open page would go on using its socket.
-  await page.reload();
+  await button(widget, 'Refresh').click();
   await button(widget, /Sign-in needed/).click();
   expect(await page.getByRole('alert').innerText()).toMatch(/^Sign-in needed\s+Sign in, or paste a token/);
   await field(page, 'Long-lived access token').fill(inject('homeAssistant').userToken);
