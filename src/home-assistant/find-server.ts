@@ -7,7 +7,13 @@ import { ConnectionError, type ConnectionFault } from './errors';
 const TIMEOUT_MS = 5000;
 
 /** What an answer says about the server, the most telling first. */
-const TELLING: ConnectionFault[] = ['banned', 'login-page', 'not-home-assistant', 'unreachable'];
+const TELLING: ConnectionFault[] = [
+  'banned',
+  'login-page',
+  'not-home-assistant',
+  'no-network',
+  'unreachable',
+];
 
 /**
  * The first of the origins at which Home Assistant greets, https before http. It has no token to send.
