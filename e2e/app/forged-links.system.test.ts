@@ -52,13 +52,13 @@ async function installedApp() {
   };
 }
 
-test("a forged view or entity opens only the widget's own dashboard", async () => {
+test("a forged view or entity opens only the widget's own view", async () => {
   const { page, opened, expectNothingDone } = await installedApp();
   await page.goto(`/dashboard/1?view=one&entity=${SENSOR}`);
   await expect.poll(opened).toEqual([`${url}/${DASHBOARD}/one?more-info-entity-id=${SENSOR}`]);
   for (const forged of FORGED) {
     await page.goto(`/dashboard/1?${query(['view', 'entity', 'url', 'account', 'onClose'], forged)}`);
-    await expect.poll(opened, { message: String(forged) }).toEqual([`${url}/${DASHBOARD}`]);
+    await expect.poll(opened, { message: String(forged) }).toEqual([`${url}/${DASHBOARD}/one`]);
   }
   await expectNothingDone();
 }, 240_000);

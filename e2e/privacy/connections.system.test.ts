@@ -90,7 +90,9 @@ test.each([301, 302, 303, 307, 308])(
 );
 
 test('no address in a dashboard or a state is contacted', async () => {
-  const { phone, home, stranger, refresh, shown } = await withStranger();
+  // The widget knows its view again by this card.
+  const kept = { type: 'tile', entity: 'light.kitchen' };
+  const { phone, home, stranger, refresh, shown } = await withStranger([kept]);
   const { host } = new URL(stranger.url);
   const addresses = [
     `http://${host}/a.png`,
@@ -109,7 +111,7 @@ test('no address in a dashboard or a state is contacted', async () => {
       { type: 'markdown', content: `![](${address}) <img src="${address}">` },
     ];
   });
-  home.setDashboard({ views: [{ background: { image: addresses[0] }, cards }] });
+  home.setDashboard({ views: [{ background: { image: addresses[0] }, cards: [kept, ...cards] }] });
   await refresh();
   expect(shown()).toContain('just now');
   expect(stranger.connections.total).toBe(0);

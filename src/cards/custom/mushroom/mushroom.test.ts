@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { resolveBadges } from '@/cards/badges/resolve-badges';
 import { shown } from '@/cards/custom/tests/testing';
-import { cardKind } from '@/cards/registry';
+import { cardKind, customKinds } from '@/cards/registry';
 import { drawCard, nodesOf, tapAt, testContext, testEntity } from '@/cards/testing';
 import { textsOf } from '@/scene/transform';
 import { templateRendering } from '@/snapshot/resources/template';
@@ -171,7 +171,7 @@ test('the template badge is rendered by the server', () => {
     label: 'Pump',
     content: '{{ states(entity) }}',
   };
-  expect(resolveBadges([config], context())).toMatchObject([
+  expect(resolveBadges([config], { ...context(), ...customKinds })).toMatchObject([
     { label: 'Pump', content: 'running', control: undefined },
   ]);
 });
