@@ -151,7 +151,7 @@ describe('plain http', () => {
     [{ type: 'WIFI', ipAddress: '198.51.100.7' }, 'wrong-network', 0],
     [{ type: 'WIFI', ipAddress: '0.0.0.0' }, 'wrong-network', 0],
     [{ type: 'CELLULAR', ipAddress: '192.0.2.77' }, 'wrong-network', 0],
-    [{ type: 'NONE', ipAddress: '192.0.2.77' }, 'unreachable', 0],
+    [{ type: 'NONE', ipAddress: '192.0.2.77' }, 'no-network', 0],
   ])('approved for 192.0.2.0/24, on %j, is %s after %i attempts', async (network, fault, attempts) => {
     const phone = await newPhone({ network });
     const accountId = await phone.addAccount({ url: baseUrl, token: 'demo' });
