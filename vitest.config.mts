@@ -7,6 +7,9 @@ process.env.TZ = 'UTC';
 
 /** These need real Home Assistant, Chromium, Expo's tools or javac. Only they install or start anything. */
 const SYSTEM_TESTS = 'e2e/**/*.system.test.ts';
+/** Unit tests share their modules, which take most of their time to load. One that replaces a module cannot. */
+const MOCKING_TESTS = '{src,tools,plugins}/**/*.mocked.test.ts';
+const unit = { setupFiles: ['tools/test/start-at-fixed-time.ts'], testTimeout: 60_000 };
 const endToEnd = {
   setupFiles: ['e2e/privacy/watch-connections.ts'],
   testTimeout: 90_000,
@@ -26,12 +29,14 @@ export default defineConfig({
       {
         extends: true,
         test: {
+          ...unit,
           name: 'unit',
           include: ['{src,tools,plugins}/**/*.test.ts'],
-          setupFiles: ['tools/test/start-at-fixed-time.ts'],
-          testTimeout: 60_000,
+          exclude: [MOCKING_TESTS],
+          isolate: false,
         },
       },
+      { extends: true, test: { ...unit, name: 'unit-mocked', include: [MOCKING_TESTS] } },
       {
         extends: true,
         test: { ...endToEnd, name: 'phone', include: ['e2e/**/*.test.ts'], exclude: [SYSTEM_TESTS] },
