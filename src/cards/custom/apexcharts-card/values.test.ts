@@ -78,7 +78,7 @@ test.each([
     apexchartsCard({ ...card, series: [{ entity: 'sensor.a', ...series }] }, { ...context, home, now });
     return requests.filter(([kind]) => kind === 'history' || kind === 'statistics');
   }
-  expect(requestsAt(TEST_NOW + 4321)).not.toEqual([]);
+  expect(requestsAt(TEST_NOW + 4321)).toHaveLength(2);
   expect(requestsAt(TEST_NOW + 4321)).toEqual(requestsAt(TEST_NOW + 5_678_901));
 });
 
